@@ -1,0 +1,174 @@
+const DEVICE_LIBRARIES = [
+  '@kingstinct/*',
+  '@react-native-async-storage/*',
+  '@react-native-community/*',
+  '@react-native-documents/*',
+  'react-native-blob-util',
+  'react-native-config',
+  'react-native-health-connect',
+  'react-native-image-picker',
+  'react-native-keychain',
+  'react-native-maps',
+  'react-native-notify-kit',
+  'react-native-share',
+  'react-native-vision-camera*',
+];
+
+// These work in Chromium and Node, and fail on a tablet.
+const HERMES_LACKS = {
+  globals: [
+    'Buffer',
+    'crypto',
+    'document',
+    'FinalizationRegistry',
+    'Iterator',
+    'localStorage',
+    'ReadableStream',
+    'structuredClone',
+    'Temporal',
+    'TextDecoder',
+    'URL',
+    'URLSearchParams',
+    'window',
+  ],
+  methods: [
+    'toSorted',
+    'toArray',
+    'formatRange',
+    'formatToParts',
+    'throwIfAborted',
+    'toBase64',
+    'union',
+    'intersection',
+    'isSubsetOf',
+  ],
+  statics: {
+    AbortSignal: ['any', 'timeout'],
+    Array: ['fromAsync'],
+    Intl: [
+      'DisplayNames',
+      'ListFormat',
+      'Locale',
+      'RelativeTimeFormat',
+      'Segmenter',
+      'supportedValuesOf',
+    ],
+    Map: ['groupBy'],
+    Object: ['groupBy'],
+    Uint8Array: ['fromBase64'],
+  },
+};
+const message = 'Hermes lacks this.';
+
+// Imports run one way: screens → components, hooks → api, redux → domain ← server.
+const MAY_NOT_IMPORT = {
+  './domain/src': ['./src', './server', './dev'],
+  './server/src': ['./src', './dev', './server/test'],
+  './src': ['./server', './dev'],
+  './App.js': ['./src/device', './server', './dev'],
+  './index.js': ['./server', './dev'],
+  './dev': ['./src/device'],
+  './src/!(device)/**': ['./src/device'],
+  './src/!(navigation)/**': ['./src/navigation'],
+  './src/!(navigation|screens)/**': ['./src/screens'],
+  './src/@(api|redux|utils|device)/**': ['./src/components', './src/hooks'],
+};
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  plugins: ['import'],
+  env: { es2022: true },
+  ignorePatterns: ['build/', 'test-results/', '!.*.js'],
+  reportUnusedDisableDirectives: true,
+  settings: { 'import/ignore': ['node_modules'] },
+  rules: {
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/no-duplicates': 'error',
+    'import/named': 'error',
+    'import/order': [
+      'error',
+      {
+        alphabetize: { order: 'asc', caseInsensitive: true },
+        groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+      },
+    ],
+    'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+    'no-nested-ternary': 'error',
+    'prefer-const': 'error',
+    'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+  },
+  overrides: [
+    {
+      files: ['./App.js', './index.js', 'src/**', 'domain/src/**', 'server/src/**', 'dev/**'],
+      rules: {
+        'import/no-restricted-paths': [
+          'error',
+          {
+            basePath: __dirname,
+            zones: Object.entries(MAY_NOT_IMPORT).map(([target, from]) => ({ target, from })),
+          },
+        ],
+      },
+    },
+    {
+      files: ['./App.js', './index.js', 'src/**', 'domain/src/**'],
+      rules: {
+        'no-console': 'error',
+        'no-restricted-globals': [
+          'error',
+          ...HERMES_LACKS.globals.map(name => ({ name, message })),
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...Object.entries(HERMES_LACKS.statics).flatMap(([object, names]) =>
+            names.map(property => ({ object, property, message })),
+          ),
+        ],
+        'no-restricted-syntax': [
+          'error',
+          {
+            message,
+            selector: `CallExpression[callee.property.name=/^(${HERMES_LACKS.methods.join('|')})$/][callee.object.name!=/^(z|Children)$/]`,
+          },
+          {
+            message: 'Hermes lacks iterator helpers. Spread into an array first.',
+            selector:
+              'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+          },
+        ],
+      },
+    },
+    {
+      files: ['./App.js', './index.js', 'src/**'],
+      excludedFiles: ['src/device/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              { group: DEVICE_LIBRARIES, message: 'Reach the tablet through useDevice().' },
+            ],
+            paths: [{ name: 'react-native', importNames: ['Alert', 'PermissionsAndroid'] }],
+          },
+        ],
+      },
+    },
+    {
+      files: [
+        'server/**',
+        'domain/test/**',
+        'dev/**',
+        'e2e/**',
+        'bench/**',
+        '__tests__/**',
+        '*.config.js',
+        '.*.js',
+      ].map(glob => (glob.endsWith('**') ? `${glob}/*.js` : glob)),
+      env: { node: true },
+    },
+    { files: ['server/**/*.js'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+    { files: ['*.mjs'], env: { node: true }, parserOptions: { ecmaVersion: 'latest' } },
+    { files: ['dev/**/*.js', 'e2e/**/*.js', 'bench/**/*.js'], env: { browser: true } },
+  ],
+};
