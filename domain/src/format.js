@@ -1,0 +1,51 @@
+import { DateTime } from 'luxon';
+import { COST_PLACES, placesOf, toMoney } from './money.js';
+import { inZone } from './time.js';
+
+// British English puts the day first and uses the 24-hour clock, as medicine labels do.
+const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+
+const isPlainDate = value => typeof value === 'string' && value.length === 'YYYY-MM-DD'.length;
+
+/** Words for numbers, money and time, on screens and in documents. A plain date reads the same in every zone. */
+export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
+  const locale = LOCALES[language];
+  const numberFormats = new Map();
+
+  const formatNumber = (value, options) => {
+    const key = JSON.stringify(options);
+    if (!numberFormats.has(key)) {
+      numberFormats.set(key, new Intl.NumberFormat(locale, options));
+    }
+    return numberFormats.get(key).format(Number(value));
+  };
+  const formatMoney = (value, currency, maximumFractionDigits) =>
+    formatNumber(value, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'narrowSymbol',
+      minimumFractionDigits: placesOf(currency),
+      maximumFractionDigits,
+    });
+  const timeAs = options => value =>
+    (isPlainDate(value)
+      ? DateTime.fromISO(value, { zone: 'utc' })
+      : inZone(value, timeZone)
+    ).toLocaleString(options, { locale });
+
+  return {
+    number: (value, places = 2) => formatNumber(value, { maximumFractionDigits: places }),
+    percent: (share, places = 0) =>
+      formatNumber(share, { style: 'percent', maximumFractionDigits: places }),
+    money: (value, currency = ownCurrency) =>
+      formatMoney(toMoney(value, currency), currency, placesOf(currency)),
+    unitCost: (value, currency = ownCurrency) => formatMoney(value, currency, COST_PLACES),
+    date: timeAs(DateTime.DATE_MED),
+    dayMonth: timeAs({ day: 'numeric', month: 'short' }),
+    monthYear: timeAs({ month: 'short', year: 'numeric' }),
+    weekday: timeAs({ weekday: 'short' }),
+    longDay: timeAs({ weekday: 'long', day: 'numeric', month: 'long' }),
+    time: timeAs({ hour: '2-digit', minute: '2-digit' }),
+    dateTime: timeAs({ ...DateTime.DATE_MED, hour: '2-digit', minute: '2-digit' }),
+  };
+};

@@ -1,0 +1,32 @@
+import Big from 'big.js';
+import currencies from 'currency-codes';
+import { Refusal } from './errors.js';
+
+export const COST_PLACES = 4;
+export const PAYMENT_METHODS = ['cash', 'mobile_money', 'card', 'insurance'];
+
+// ISO 4217, not Intl, whose places differ between platforms.
+const PLACES = new Map(currencies.data.map(({ code, digits }) => [code, digits]));
+
+export const CURRENCIES = [...PLACES.keys()];
+
+export const placesOf = currency => PLACES.get(currency);
+
+/** Rounds half up to the currency's places and gives the decimal string that we store and send. */
+export const toMoney = (amount, currency) =>
+  Big(amount).round(placesOf(currency), Big.roundHalfUp).toFixed(placesOf(currency));
+
+export const sumOf = amounts => amounts.reduce((sum, amount) => sum.plus(amount), Big(0));
+
+/** For an amount that someone entered: one finer than the currency is refused, never rounded. */
+export const exactMoney = (amount, currency, field) => {
+  const money = toMoney(amount, currency);
+  if (!Big(money).eq(amount)) {
+    throw new Refusal(
+      'validation.currencyPlaces',
+      { currency, places: placesOf(currency) },
+      { field },
+    );
+  }
+  return money;
+};

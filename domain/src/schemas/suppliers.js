@@ -1,0 +1,12 @@
+import { z } from 'zod';
+import { id, optional, pageQuery, text } from './fields.js';
+
+export const supplierSchema = z.object({
+  name: text(120),
+  contact: optional(text(500)),
+  terms: optional(text(500)),
+});
+
+export const newSupplierSchema = supplierSchema.extend({ id });
+
+export const supplierQuerySchema = pageQuery.extend({ q: optional(text()) });

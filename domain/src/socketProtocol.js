@@ -1,0 +1,3 @@
+export const HEARTBEAT_MS = 20000;
+
+export const CLOSE_CODES = { restart: 1012, tryAgain: 1013, signedOut: 4401, tooMany: 4429 };

@@ -1,0 +1,27 @@
+import { DateTime, IANAZone } from 'luxon';
+
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const calendarDay = date => DateTime.fromISO(date, { zone: 'utc' });
+
+export const isTimeZone = zone => IANAZone.isValidZone(zone);
+
+/** An instant (Date, ISO text or milliseconds) as a luxon DateTime in the zone. */
+export const inZone = (instant, zone) => DateTime.fromJSDate(new Date(instant), { zone });
+
+/** The plain date, YYYY-MM-DD, that the zone's calendar shows at an instant. */
+export const dateIn = (instant, zone) => inZone(instant, zone).toISODate();
+
+export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODate();
+
+export const daysBetween = (from, to) => calendarDay(to).diff(calendarDay(from), 'days').days;
+
+export const startOfDate = (date, zone) => DateTime.fromISO(date, { zone }).toJSDate();
+
+/** The instants that bound whole days: `start` is included and `end` is not. */
+export const spanOfDates = (from, to, zone) => ({
+  start: startOfDate(from, zone),
+  end: startOfDate(addDays(to, 1), zone),
+});
