@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { buffer } from 'node:stream/consumers';
+import PostalMime from 'postal-mime';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback that keeps what it receives, newest first, and delivers nothing. */
+export const startMailbox = async onMail => {
+  const messages = [];
+  const keep = async stream => {
+    const { to, subject, text } = await PostalMime.parse(await buffer(stream));
+    messages.unshift({ to: to[0].address, subject, text });
+    onMail?.(messages[0]);
+  };
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onData: (stream, session, done) => keep(stream).then(() => done(), done),
+  });
+  // A sender that dies in mid-message is its own problem.
+  smtp.on('error', () => {});
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `smtp://127.0.0.1:${smtp.server.address().port}?requireTLS=false`,
+    messages,
+    stop: () => new Promise(resolve => smtp.close(resolve)),
+  };
+};

@@ -1,0 +1,16 @@
+import { DataTypes } from 'sequelize';
+import { sequelize } from '../connection.js';
+
+export const StockBatch = sequelize.define('StockBatch', {
+  id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+  tenantId: DataTypes.UUID,
+  branchId: DataTypes.UUID,
+  productId: DataTypes.UUID,
+  batchNo: DataTypes.TEXT,
+  expiry: DataTypes.DATEONLY,
+  qty: DataTypes.INTEGER,
+  quarantinedQty: DataTypes.INTEGER,
+  costPrice: DataTypes.DECIMAL,
+  supplierId: DataTypes.UUID,
+  receivedAt: DataTypes.DATE,
+});

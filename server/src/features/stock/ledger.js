@@ -1,0 +1,107 @@
+import { found, Refusal } from '@ambervial/domain/errors';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { allocate, unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { Product } from '../../db/models/Product.js';
+import { queryRows, sql } from '../../db/query.js';
+import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { lockStock } from './lockStock.js';
+import { releaseStock } from './reservations.js';
+
+// The only module that changes a batch's quantity. Each function runs in the caller's transaction,
+// and `cause` is the moves' `{reason, refId, note, at}`.
+
+/** Applies `{batchId, delta, quarantineDelta}` moves to batches that `lockStock` has locked. */
+export const moveStock = async (staff, moves, { reason, refId, note, at }) => {
+  await queryRows(sql`
+    WITH moves AS (
+      SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
+      FROM ${rowsAsTable('given', moves, { batchId: 'uuid', delta: 'int', quarantineDelta: 'int' })} GROUP BY batch_id
+    ), moved AS (
+      UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
+      FROM moves m WHERE b.id = m.batch_id
+      RETURNING b.id, b.branch_id, b.product_id, m.delta, m.quarantine_delta
+    )
+    INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, ref_id, note, membership_id, at)
+    SELECT moved.*, ${reason}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, coalesce(${at}::timestamptz, clock_timestamp()) FROM moved`);
+};
+
+/**
+ * Takes `{productId, qty}` lines from the batches that expire first, and says which gave what.
+ * With `cause.orderId`, it draws on that order's reservation and ends it.
+ */
+export const takeStock = async (staff, branch, lines, { orderId, ...cause }) => {
+  const wanted = unitsByProduct(lines);
+  const stock = await lockStock(branch, [...wanted.keys()], { orderId });
+
+  const allocations = [];
+  for (const [productId, units] of wanted) {
+    const { batches, sellable } = stock.get(productId);
+    if (units > sellable) {
+      const product = found(
+        await Product.findOne({ where: { id: productId, tenantId: branch.tenantId } }),
+      );
+      throw new Refusal(
+        'stock.short',
+        { name: productLabel(product), sellable },
+        { details: { productId, sellable } },
+      );
+    }
+    for (const { batch, qty } of allocate(batches, units)) {
+      const { id: batchId, batchNo, expiry, costPrice, supplierId } = batch;
+      allocations.push({ productId, batchId, batchNo, expiry, costPrice, supplierId, qty });
+    }
+  }
+
+  await moveStock(
+    staff,
+    allocations.map(({ batchId, qty }) => ({ batchId, delta: -qty })),
+    cause,
+  );
+  if (orderId) {
+    await releaseStock(orderId);
+  }
+  return allocations;
+};
+
+const ARRIVAL_TYPES = {
+  position: 'int',
+  newBatchId: 'uuid',
+  productId: 'uuid',
+  batchNo: 'text',
+  expiry: 'date',
+  costPrice: 'numeric(16,4)',
+  supplierId: 'uuid',
+};
+
+/**
+ * Books `{productId, batchNo, expiry, qty, costPrice, supplierId, newBatchId}` lines in, and gives them back
+ * with their `batchId`. Units join a batch only at the same lot, expiry and cost, so that valuations stay exact.
+ */
+export const addStock = async (staff, branch, lines, cause) => {
+  const arrivals = rowsAsTable(
+    'arrival',
+    lines.map((line, position) => ({ ...line, position })),
+    ARRIVAL_TYPES,
+  );
+
+  await lockStock(branch, [...unitsByProduct(lines).keys()]);
+  await queryRows(sql`
+    INSERT INTO stock_batches (id, tenant_id, branch_id, product_id, batch_no, expiry, cost_price, supplier_id, received_at)
+    SELECT coalesce(new_batch_id, gen_random_uuid()), p.tenant_id, ${branch.id}, p.id, batch_no, expiry, arrival.cost_price,
+      arrival.supplier_id, coalesce(${cause.at}::timestamptz, now())
+    FROM ${arrivals} JOIN products p ON p.id = arrival.product_id AND p.tenant_id = ${branch.tenantId}
+    ORDER BY p.id, expiry, batch_no
+    ON CONFLICT (branch_id, product_id, expiry, batch_no, cost_price) DO NOTHING`);
+  const batches = await queryRows(sql`
+    SELECT b.id FROM ${arrivals}
+    LEFT JOIN (SELECT * FROM stock_batches WHERE branch_id = ${branch.id}) b USING (product_id, expiry, batch_no, cost_price)
+    ORDER BY arrival.position`);
+
+  const booked = lines.map((line, position) => ({ ...line, batchId: found(batches[position].id) }));
+  await moveStock(
+    staff,
+    booked.map(({ batchId, qty }) => ({ batchId, delta: qty })),
+    cause,
+  );
+  return booked;
+};

@@ -1,0 +1,52 @@
+import PgBoss from 'pg-boss';
+import { QueryTypes } from 'sequelize';
+import { sequelize } from '../db/connection.js';
+import { log } from '../log.js';
+
+const RETRIES = { retryLimit: 12, retryDelay: 5, retryBackoff: true };
+
+let boss;
+
+// Through Sequelize, a job joins the open transaction and so exists only if its cause does.
+const throughSequelize = {
+  executeSql: async (text, values) => ({
+    rows: await sequelize.query(text, {
+      bind: values.map(value => value ?? null),
+      type: QueryTypes.SELECT,
+    }),
+  }),
+};
+
+/** Queues a job. `data` holds ids only, since finished jobs are kept for a while. */
+export const enqueue = (name, data, options) =>
+  boss.send(name, data, { ...RETRIES, ...options, db: throughSequelize });
+
+const workerFor =
+  job =>
+  async ([{ data }]) => {
+    try {
+      await job.run(data ?? {});
+    } catch (error) {
+      log.error({ error, job: job.name }, 'job failed');
+      // pg-boss stores what is thrown, and the original may quote personal data.
+      throw new Error(error.name);
+    }
+  };
+
+/** Runs jobs of the form `{name, cron, run}`. Each goes to one server, and again if it fails. */
+export const startJobs = async (config, jobs) => {
+  const started = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
+  started.on('error', error => log.warn({ error }, 'job queue interrupted'));
+  boss = await started.start();
+
+  for (const { name } of jobs) {
+    await started.createQueue(name);
+  }
+  for (const job of jobs) {
+    await started.work(job.name, { pollingIntervalSeconds: job.cron ? 10 : 0.5 }, workerFor(job));
+    if (job.cron) {
+      await started.schedule(job.name, job.cron);
+    }
+  }
+  return { stop: () => started.stop() };
+};

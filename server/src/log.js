@@ -1,0 +1,11 @@
+import pino from 'pino';
+
+// Error messages can quote row values and addresses, so only the kind and the place are logged.
+const describeError = error => ({
+  type: error.name,
+  code: error.original?.code ?? error.code,
+  constraint: error.original?.constraint,
+  stack: error.stack?.split('\n').filter(line => /^\s+at /.test(line)),
+});
+
+export const log = pino({ serializers: { error: describeError } });

@@ -1,0 +1,16 @@
+import { rolesThatCan } from '@ambervial/domain/roles';
+import { queryRow, sql } from '../db/query.js';
+
+export const CHANNEL = 'ambervial_events';
+
+/**
+ * Sends an event (ids and status only) to the people in `profileIds`, to the active `membershipIds`, and to
+ * the staff of `branchId` who may read one of `modules`. PostgreSQL holds it back until the transaction commits.
+ */
+export const publish = async (
+  event,
+  { profileIds = [], membershipIds = [], branchId, modules = [] },
+) => {
+  const audience = { profileIds, membershipIds, branchId, roles: rolesThatCan('read', ...modules) };
+  await queryRow(sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify({ event, audience })})`);
+};

@@ -1,0 +1,60 @@
+import { LIMITS } from '@ambervial/domain/limits';
+import { CLOSE_CODES } from '@ambervial/domain/socketProtocol';
+import { WebSocketServer } from 'ws';
+import { queryRows, sql } from '../db/query.js';
+import { log } from '../log.js';
+import { acceptSocket } from './acceptSocket.js';
+import { listen } from './listen.js';
+
+// Read for each event, so that a sign-out or a deactivation on any server stops events at once.
+const sessionsIn = ({ profileIds, membershipIds, branchId, roles }) =>
+  queryRows(sql`
+    SELECT id, profile_id FROM sessions
+    WHERE expires_at > now() AND profile_id = ANY(${profileIds}::uuid[] || ARRAY(
+      SELECT profile_id FROM memberships
+      WHERE active AND (id = ANY(${membershipIds}::uuid[]) OR (
+        tenant_id = (SELECT tenant_id FROM branches WHERE id = ${branchId})
+        AND role = ANY(${roles}::text[]) AND (branch_id IS NULL OR branch_id = ${branchId})))))`);
+
+export const startRealtime = async (config, server) => {
+  const socketsByPerson = new Map();
+  const sockets = new WebSocketServer({
+    server,
+    path: '/ws',
+    maxPayload: LIMITS.socketFrameBytes,
+    closeTimeout: 1000,
+  });
+  sockets.on('connection', socket => acceptSocket(socket, socketsByPerson));
+  sockets.on('error', error => log.error({ error }, 'socket server failed'));
+
+  // An app that reconnects fetches again what it shows, which makes up for any lost event.
+  const reconnectAll = () => sockets.clients.forEach(socket => socket.close(CLOSE_CODES.restart));
+
+  const deliver = async payload => {
+    const { event, audience } = JSON.parse(payload);
+    for (const session of socketsByPerson.size > 0 ? await sessionsIn(audience) : []) {
+      socketsByPerson
+        .get(session.profileId)
+        ?.forEach(
+          (sessionId, socket) => sessionId === session.id && socket.send(JSON.stringify(event)),
+        );
+    }
+  };
+
+  let deliveries = Promise.resolve();
+  const listener = await listen(config.databaseUrl, {
+    onPayload: payload => {
+      deliveries = deliveries.then(() => deliver(payload)).catch(reconnectAll);
+    },
+    onRestored: reconnectAll,
+  });
+
+  return {
+    stop: async () => {
+      sockets.close();
+      await listener.stop();
+      await deliveries;
+      reconnectAll();
+    },
+  };
+};

@@ -1,0 +1,35 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
+import { createApp } from './app.js';
+import { loadFromFeatures } from './features/loadFromFeatures.js';
+import { startJobs } from './jobs/queue.js';
+import { log } from './log.js';
+import { connectMail } from './mail.js';
+import { startRealtime } from './realtime/startRealtime.js';
+
+const SHUTDOWN_GRACE_MS = 10000;
+
+/** Serves the API, the socket and the jobs from a database that is connected and migrated. */
+export const startServer = async config => {
+  log.level = config.logLevel;
+  connectMail(config.mail);
+
+  const app = createApp(config, await loadFromFeatures('routes.js'));
+  const server = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
+  const jobs = await startJobs(config, await loadFromFeatures('jobs.js'));
+  const realtime = await startRealtime(config, server);
+  await once(server.listen(config.port, config.host), 'listening');
+
+  const stop = async () => {
+    const closed = once(server.close(), 'close');
+    const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const sweep = setInterval(() => server.closeIdleConnections(), 50);
+    await realtime.stop();
+    await closed;
+    clearTimeout(deadline);
+    clearInterval(sweep);
+    await jobs.stop();
+  };
+  return { port: server.address().port, stop };
+};
