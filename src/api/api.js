@@ -1,0 +1,55 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { callServer } from './client';
+
+/** A server event named 'order.updated' refreshes whatever provides the tag 'order'. */
+export const TAGS = [
+  'me',
+  'session',
+  'measurement',
+  'enrollment',
+  'medicine',
+  'doseLog',
+  'pharmacy',
+  'product',
+  'productImport',
+  'stock',
+  'stocktake',
+  'transfer',
+  'recall',
+  'notice',
+  'stockAlert',
+  'order',
+  'message',
+  'sale',
+  'finance',
+  'supplier',
+  'purchaseOrder',
+  'staff',
+  'audit',
+];
+
+export const api = createApi({
+  baseQuery: (request, { extra, getState }) =>
+    callServer(extra, {
+      membershipId: getState().workspace.membershipId,
+      ...(typeof request === 'string' ? { url: request } : request),
+    }),
+  tagTypes: TAGS,
+  refetchOnMountOrArgChange: 5,
+  refetchOnReconnect: true,
+  endpoints: () => ({}),
+});
+
+/** An endpoint for a list that the server gives in pages. Its argument becomes the query string. */
+export const pagedQuery = (build, request, options) =>
+  build.infiniteQuery({
+    infiniteQueryOptions: { initialPageParam: '', getNextPageParam: page => page.nextCursor },
+    query: ({ queryArg, pageParam }) => {
+      const { url, params } =
+        typeof request === 'string' ? { url: request, params: queryArg } : request(queryArg);
+      return { url, params: { ...params, cursor: pageParam } };
+    },
+    ...options,
+  });
+
+export const itemsOf = pagedData => pagedData?.pages.flatMap(page => page.items) ?? [];

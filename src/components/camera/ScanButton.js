@@ -1,0 +1,55 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../hooks/useDevice';
+import IconButton from '../controls/IconButton';
+import Text from '../display/Text';
+import CameraDialog from './CameraDialog';
+
+const ScanDialog = ({ onScan, onClose }) => {
+  const { t } = useTranslation();
+  const { camera } = useDevice();
+  const hasScanned = useRef(false);
+
+  // The camera reports a code in every frame until it has closed.
+  const scanOnce = code => {
+    if (!hasScanned.current) {
+      hasScanned.current = true;
+      onClose();
+      onScan(code);
+    }
+  };
+
+  return (
+    <CameraDialog
+      title={t('common.camera.scanTitle')}
+      Preview={camera.Scanner}
+      previewProps={{ onScan: scanOnce }}
+      footer={
+        <Text grow tone="muted" align="center">
+          {t('common.camera.scanHint')}
+        </Text>
+      }
+      onClose={onClose}
+    />
+  );
+};
+
+/** Opens the camera and gives `onScan` the text of one barcode. */
+const ScanButton = ({ onScan }) => {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        raised
+        icon="qr-code-scanner"
+        label={t('common.camera.scanTitle')}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <ScanDialog onScan={onScan} onClose={() => setOpen(false)} />}
+    </>
+  );
+};
+
+export default ScanButton;

@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, space, TOUCH_TARGET } from '../../styles/theme';
+import Text from '../display/Text';
+import Touchable from './Touchable';
+
+/** Underlined tabs for a Screen's `tabs`. Each option is `{value, label, count}`. */
+const Tabs = ({ options, value, onChange }) => (
+  <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar}>
+    <View role="tablist" style={styles.list}>
+      {options.map(option => {
+        const isOpen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isOpen}
+            onPress={() => onChange(option.value)}
+            style={[styles.tab, isOpen && styles.open]}
+          >
+            <Text tone={isOpen ? 'brand' : 'muted'} bold={isOpen}>
+              {option.count ? `${option.label} (${option.count})` : option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  </ScrollView>
+);
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.outline },
+  list: { flexDirection: 'row', paddingHorizontal: space(2) },
+  tab: {
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space(4),
+    borderBottomWidth: 3,
+    borderColor: colors.clear,
+  },
+  open: { borderColor: colors.brand },
+});
+
+export default Tabs;

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { colors, radii, space } from '../../styles/theme';
+import Button from '../controls/Button';
+import Icon from '../display/Icon';
+import Text from '../display/Text';
+import Row from '../layout/Row';
+
+const ABOVE_TAB_BAR = 84;
+
+const renderToast = ({ isVisible, text1, hide, props: { action, isError } }) =>
+  isVisible && (
+    <Row role={isError ? 'alert' : 'status'} style={styles.toast}>
+      <Icon name={isError ? 'error' : 'check-circle'} tone="inverse" />
+      <Text tone="inverse">{text1}</Text>
+      {action && (
+        <Button
+          label={action.label}
+          onPress={() => {
+            hide();
+            return action.onPress();
+          }}
+        />
+      )}
+    </Row>
+  );
+
+const Toasts = () => (
+  <Toast
+    config={{ success: renderToast }}
+    position="bottom"
+    bottomOffset={ABOVE_TAB_BAR + useSafeAreaInsets().bottom}
+  />
+);
+
+const styles = StyleSheet.create({
+  toast: {
+    maxWidth: '92%',
+    minHeight: 56,
+    paddingHorizontal: space(4),
+    paddingVertical: space(2),
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+});
+
+export default Toasts;

@@ -1,0 +1,54 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../controls/Button';
+import Card from '../layout/Card';
+import Screen from '../layout/Screen';
+import DiscardDialog from '../modals/DiscardDialog';
+import Form from './Form';
+import FormError from './FormError';
+
+/** A long `useSchemaForm` form on a screen of its own. It asks before typed text is lost. */
+const FormScreen = ({ form, submitLabel, children, ...screen }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState();
+  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
+
+  // Leaving from within `onSubmit` means that the form was saved.
+  usePreventRemove(isEdited, ({ data }) =>
+    form.isSending() ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  return (
+    <Screen
+      narrow
+      {...screen}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button kind="secondary" label={t('common.cancel')} onPress={navigation.goBack} />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            busy={form.isBusy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Card padding={6}>
+        <Form form={form} hidesError>
+          {children}
+        </Form>
+      </Card>
+      {leaving && (
+        <DiscardDialog
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default FormScreen;

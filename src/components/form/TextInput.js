@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
+import { colors, space, typography } from '../../styles/theme';
+import IconButton from '../controls/IconButton';
+import Icon from '../display/Icon';
+import Text from '../display/Text';
+import InputFrame from './InputFrame';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const KINDS = {
+  text: {},
+  long: { multiline: true },
+  code: VERBATIM,
+  email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel' },
+  whole: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+  password: { ...VERBATIM, secureTextEntry: true },
+  pin: { inputMode: 'numeric', autoComplete: 'off', secureTextEntry: true },
+};
+
+/** `kind` picks the keypad, and `suffix` shows a unit. */
+const TextInput = ({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  kind = 'text',
+  icon,
+  suffix,
+  ...props
+}) => {
+  const { t } = useTranslation();
+  const [hasFocus, setFocus] = useState(false);
+  const [isRevealed, setRevealed] = useState(false);
+
+  return (
+    <InputFrame {...{ label, error, hint, hasFocus }}>
+      {icon && <Icon name={icon} tone="muted" />}
+      <NativeTextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        value={String(value ?? '')}
+        onChangeText={onChange}
+        onFocus={() => setFocus(true)}
+        onBlur={() => setFocus(false)}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, kind === 'long' && styles.long]}
+        {...KINDS[kind]}
+        {...(isRevealed && { secureTextEntry: false })}
+        {...props}
+      />
+      {suffix && (
+        <Text tone="muted" style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
+      {kind === 'password' && (
+        <IconButton
+          icon={isRevealed ? 'visibility-off' : 'visibility'}
+          tone="muted"
+          label={t(isRevealed ? 'common.hideTyping' : 'common.showTyping')}
+          onPress={() => setRevealed(!isRevealed)}
+        />
+      )}
+    </InputFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 54,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  long: { minHeight: 96, paddingVertical: space(4), textAlignVertical: 'top' },
+  suffix: { flexShrink: 0, paddingRight: space(3) },
+});
+
+export default TextInput;

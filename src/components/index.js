@@ -1,0 +1,60 @@
+export { default as Badge } from './display/Badge';
+export { default as CountBadge } from './display/CountBadge';
+export { default as DetailRow } from './display/DetailRow';
+export { default as Icon } from './display/Icon';
+export { default as IconTile } from './display/IconTile';
+export { default as Logo } from './display/Logo';
+export { default as PlaceMap } from './display/PlaceMap';
+export { default as Stat } from './display/Stat';
+export { default as Text } from './display/Text';
+
+export { default as BranchPicker } from './controls/BranchPicker';
+export { default as Button } from './controls/Button';
+export { default as Chips } from './controls/Chips';
+export { default as IconButton } from './controls/IconButton';
+export { default as SearchBar } from './controls/SearchBar';
+export { default as ShareButton } from './controls/ShareButton';
+export { default as Stepper } from './controls/Stepper';
+export { default as Tabs } from './controls/Tabs';
+export { default as Touchable } from './controls/Touchable';
+
+export { default as PhotoDialog } from './camera/PhotoDialog';
+export { default as ScanButton } from './camera/ScanButton';
+
+export { default as Banner } from './feedback/Banner';
+export { default as ProgressBar } from './feedback/ProgressBar';
+
+export { default as ChoiceInput } from './form/ChoiceInput';
+export { default as DateInput } from './form/DateInput';
+export { default as Field } from './form/Field';
+export { default as Form } from './form/Form';
+export { default as FormScreen } from './form/FormScreen';
+export { default as SelectInput } from './form/SelectInput';
+export { default as TextInput } from './form/TextInput';
+export { default as Toggle } from './form/Toggle';
+
+export { default as Card } from './layout/Card';
+export { default as Column } from './layout/Column';
+export { default as Divider } from './layout/Divider';
+export { default as Panes } from './layout/Panes';
+export { default as Row } from './layout/Row';
+export { default as Screen } from './layout/Screen';
+export { default as Scroll } from './layout/Scroll';
+export { default as Section } from './layout/Section';
+export { default as SplitView } from './layout/SplitView';
+export { default as WelcomeFrame } from './layout/WelcomeFrame';
+
+export { default as ListRow } from './lists/ListRow';
+export { default as PagedGrid } from './lists/PagedGrid';
+export { default as PagedList } from './lists/PagedList';
+export { default as PagedTable } from './lists/PagedTable';
+
+export { default as ConfirmButton } from './modals/ConfirmButton';
+export { default as ConfirmDialog } from './modals/ConfirmDialog';
+export { default as Dialog } from './modals/Dialog';
+export { default as FormDialog } from './modals/FormDialog';
+export { default as OptionsDialog } from './modals/OptionsDialog';
+
+export { default as EmptyState } from './states/EmptyState';
+export { default as QueryView } from './states/QueryView';
+export { default as Skeleton } from './states/Skeleton';

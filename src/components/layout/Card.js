@@ -1,0 +1,26 @@
+import { Children, Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radii } from '../../styles/theme';
+import Column from './Column';
+import Divider from './Divider';
+
+const withDividers = children =>
+  Children.toArray(children).map((child, index) => (
+    <Fragment key={child.key}>
+      {index > 0 && <Divider />}
+      {child}
+    </Fragment>
+  ));
+
+/** A white Column. `divided` makes it a short list of rows, from edge to edge. */
+const Card = ({ divided, style, children, ...props }) => (
+  <Column padding={divided ? 0 : 4} gap={divided ? 0 : 3} style={[styles.card, style]} {...props}>
+    {divided ? withDividers(children) : children}
+  </Column>
+);
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+});
+
+export default Card;

@@ -1,0 +1,53 @@
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, space } from '../../styles/theme';
+import Column from './Column';
+import Row from './Row';
+import Scroll from './Scroll';
+import TitleBar from './TitleBar';
+
+/**
+ * A title bar, optional `tabs`, the content and a `footer` of buttons. The content scrolls unless `fixed`,
+ * which suits a list that scrolls itself. `narrow` centres it at reading width. `aside` is a full-height pane.
+ */
+const Screen = ({ tabs, footer, aside, fixed, narrow, children, ...titleBar }) => {
+  const { gutter } = useLayout();
+  const padding = { paddingHorizontal: space(gutter), paddingVertical: space(4) };
+  const content = [padding, narrow && styles.narrow];
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+      <SafeAreaView edges={['top']} style={styles.panes}>
+        <Column grow gap={0}>
+          <TitleBar {...titleBar} />
+          {tabs}
+          <View style={styles.page}>
+            {fixed ? (
+              <Column grow style={content}>
+                {children}
+              </Column>
+            ) : (
+              <Scroll contentStyle={content}>{children}</Scroll>
+            )}
+          </View>
+          {footer && (
+            <Row wrap justify="flex-end" style={content}>
+              {footer}
+            </Row>
+          )}
+        </Column>
+        {aside}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.card },
+  panes: { flex: 1, flexDirection: 'row' },
+  page: { flex: 1, backgroundColor: colors.page },
+  narrow: { width: '100%', maxWidth: 760, alignSelf: 'center' },
+});
+
+export default Screen;

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../styles/theme';
+import Touchable from '../controls/Touchable';
+import Text from '../display/Text';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+
+/** `leading` and `trailing` are part of what is tapped. Buttons of the row's own go in `action`. */
+const ListRow = ({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  selected,
+  onPress,
+  children,
+  ...props
+}) => {
+  const Body = onPress ? Touchable : View;
+
+  return (
+    <Row gap={0} style={selected && styles.selected}>
+      <Body onPress={onPress} style={styles.body} {...props}>
+        {leading}
+        <Column grow gap={0.5}>
+          <Text bold>{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {children}
+        </Column>
+        {trailing}
+      </Body>
+      {action && (
+        <Row gap={2} style={styles.action}>
+          {action}
+        </Row>
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(3),
+    minHeight: 56,
+    paddingHorizontal: space(4),
+    paddingVertical: space(2.5),
+  },
+  action: { paddingRight: space(3), paddingVertical: space(1) },
+  selected: { backgroundColor: colors.brandTint },
+});
+
+export default ListRow;

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { itemsOf } from '../../api/api';
+import { colors, radii } from '../../styles/theme';
+import Button from '../controls/Button';
+import Divider from '../layout/Divider';
+import Scroll from '../layout/Scroll';
+import QueryView from '../states/QueryView';
+
+/** The rows of a `pagedQuery`, loading more as they scroll. It belongs in a `fixed` Screen or Dialog. */
+const PagedList = ({
+  query,
+  renderItem,
+  empty,
+  staleMessage,
+  keyOf = item => item.id,
+  ...props
+}) => {
+  const { t } = useTranslation();
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetching) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <QueryView keepPrevious query={query} staleMessage={staleMessage}>
+      {data =>
+        data.pages[0].items.length === 0 ? (
+          <Scroll>{empty}</Scroll>
+        ) : (
+          <FlatList
+            tabIndex={0}
+            data={itemsOf(data)}
+            keyExtractor={keyOf}
+            renderItem={({ item }) => renderItem(item)}
+            initialNumToRender={14}
+            windowSize={7}
+            onEndReached={query.isError ? undefined : loadMore}
+            onEndReachedThreshold={0.5}
+            keyboardShouldPersistTaps="handled"
+            ItemSeparatorComponent={Divider}
+            ListFooterComponent={
+              query.hasNextPage ? (
+                <Button
+                  kind="link"
+                  label={t('common.loadMore')}
+                  busy={query.isFetchingNextPage}
+                  onPress={loadMore}
+                />
+              ) : null
+            }
+            contentContainerStyle={styles.card}
+            {...props}
+          />
+        )
+      }
+    </QueryView>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+});
+
+export default PagedList;

@@ -1,0 +1,68 @@
+import { isValidElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, space } from '../../styles/theme';
+import Touchable from '../controls/Touchable';
+import Text from '../display/Text';
+import PagedList from './PagedList';
+
+const Cells = ({ columns, contentOf }) =>
+  columns.map(column => {
+    const content = contentOf(column);
+    return (
+      <View
+        key={column.title}
+        style={[{ flex: column.weight ?? 1 }, column.isNumber && styles.number]}
+      >
+        {isValidElement(content) ? content : <Text>{content ?? '–'}</Text>}
+      </View>
+    );
+  });
+
+const titleOf = column => (
+  <Text variant="secondary" bold align={column.isNumber ? 'right' : undefined}>
+    {column.title}
+  </Text>
+);
+
+/** A PagedList in columns, each `{title, render, weight, isNumber, isMinor}`. Minor ones hide at phone width. */
+const PagedTable = ({ columns, onPress, selectedId, ...props }) => {
+  const { isPhone } = useLayout();
+  const shown = columns.filter(column => !(isPhone && column.isMinor));
+  const Line = onPress ? Touchable : View;
+
+  return (
+    <PagedList
+      ListHeaderComponent={
+        <View style={[styles.line, styles.head]}>
+          <Cells columns={shown} contentOf={titleOf} />
+        </View>
+      }
+      renderItem={item => (
+        <Line
+          onPress={onPress && (() => onPress(item))}
+          style={[styles.line, selectedId && item.id === selectedId && styles.selected]}
+        >
+          <Cells columns={shown} contentOf={column => column.render(item)} />
+        </Line>
+      )}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(4),
+    minHeight: 56,
+    paddingHorizontal: space(4),
+    paddingVertical: space(2),
+  },
+  head: { minHeight: 40, borderBottomWidth: 1, borderColor: colors.divider },
+  number: { alignItems: 'flex-end' },
+  selected: { backgroundColor: colors.brandTint },
+});
+
+export default PagedTable;

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, space } from '../../styles/theme';
+import IconButton from '../controls/IconButton';
+import Text from '../display/Text';
+import Toasts from '../feedback/Toasts';
+import Card from '../layout/Card';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import Scroll from '../layout/Scroll';
+
+/** Open while it is rendered. The content scrolls unless `fixed`, which gives a list the full height. */
+const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const insets = useSafeAreaInsets();
+  const sides = { paddingHorizontal: space(isPhone ? 4 : 6) };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.centre,
+            { padding: space(isPhone ? 2 : 6), marginTop: insets.top, marginBottom: insets.bottom },
+          ]}
+        >
+          <Card
+            padding={0}
+            gap={0}
+            style={[styles.sheet, wide && styles.wide, fixed && styles.tall]}
+          >
+            <Row style={[sides, styles.head]}>
+              <Text grow variant="title" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Row>
+            {fixed ? (
+              <Column grow style={[sides, styles.content]}>
+                {children}
+              </Column>
+            ) : (
+              <Scroll contentStyle={[sides, styles.content]}>{children}</Scroll>
+            )}
+            {footer && (
+              <Row wrap justify="flex-end" style={[sides, styles.footer]}>
+                {footer}
+              </Row>
+            )}
+          </Card>
+        </View>
+      </KeyboardAvoidingView>
+      <Toasts />
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  sheet: { width: '100%', maxWidth: 560, flexShrink: 1 },
+  wide: { maxWidth: 840 },
+  tall: { flexGrow: 1, maxHeight: 860 },
+  head: { paddingTop: space(3), paddingRight: space(3) },
+  content: { paddingTop: space(3), paddingBottom: space(6) },
+  footer: { paddingVertical: space(4), borderTopWidth: 1, borderColor: colors.divider },
+});
+
+export default Dialog;

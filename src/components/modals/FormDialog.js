@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../controls/Button';
+import Form from '../form/Form';
+import FormError from '../form/FormError';
+import Dialog from './Dialog';
+import DiscardDialog from './DiscardDialog';
+
+/** A short `useSchemaForm` form in a dialog. It asks before typed text is lost. */
+const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialog }) => {
+  const { t } = useTranslation();
+  const [isDiscarding, setDiscarding] = useState(false);
+  const { dirtyFields } = form.formState;
+  const close = () => (Object.keys(dirtyFields).length > 0 ? setDiscarding(true) : onClose());
+
+  return (
+    <Dialog
+      {...dialog}
+      onClose={close}
+      footer={
+        <>
+          <FormError form={form} />
+          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
+          <Button
+            kind={submitKind}
+            label={submitLabel ?? t('common.save')}
+            busy={form.isBusy}
+            onPress={form.submit}
+          />
+        </>
+      }
+    >
+      <Form form={form} hidesError>
+        {children}
+      </Form>
+      {isDiscarding && <DiscardDialog onConfirm={onClose} onClose={() => setDiscarding(false)} />}
+    </Dialog>
+  );
+};
+
+export default FormDialog;

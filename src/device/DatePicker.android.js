@@ -1,0 +1,22 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+
+/** Android's picker is a dialog of its own, and takes a date or a time, so 'datetime' asks twice. */
+const DatePicker = ({ mode, value, onPick, onDismiss }) => {
+  const ask = ([step, ...later], soFar) =>
+    DateTimePickerAndroid.open({
+      mode: step,
+      value: soFar,
+      is24Hour: true,
+      onDismiss,
+      onValueChange: (event, date) => (later.length > 0 ? ask(later, date) : onPick(date)),
+    });
+  const open = useEffectEvent(() => ask(mode === 'datetime' ? ['date', 'time'] : [mode], value));
+
+  useEffect(() => {
+    open();
+  }, []);
+  return null;
+};
+
+export default DatePicker;

@@ -1,0 +1,22 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { launchImageLibrary } from 'react-native-image-picker';
+
+// A quality below 1 makes iOS write real JPEG instead of passing HEIC through.
+const AS_JPEG = {
+  mediaType: 'photo',
+  maxWidth: 2400,
+  maxHeight: 2400,
+  quality: 0.8,
+  assetRepresentationMode: 'compatible',
+};
+
+export const pickPhotos = async limit => {
+  const { assets = [], errorCode } = await launchImageLibrary({
+    ...AS_JPEG,
+    selectionLimit: limit,
+  });
+  if (errorCode) {
+    throw new Refusal('common.fileUnreadable');
+  }
+  return assets.map(({ uri, fileName, type }) => ({ uri, name: fileName, type }));
+};

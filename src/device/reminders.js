@@ -1,0 +1,3 @@
+import notifee from 'react-native-notify-kit';
+
+export const reminders = { cancelAll: () => notifee.cancelAllNotifications() };

@@ -1,0 +1,36 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { settled } from '../utils/settled';
+import { toastError } from '../utils/toast';
+
+/**
+ * Wraps work that a tap starts: it cannot run twice at once, `isBusy` says that it runs, and a failure is shown.
+ * Gives `[run, isBusy]`.
+ */
+export const useAction = (work, onError = toastError) => {
+  const { t } = useTranslation();
+  const [isBusy, setBusy] = useState(false);
+  const isRunning = useRef(false);
+
+  const run = async (...args) => {
+    if (isRunning.current) {
+      return;
+    }
+    try {
+      const result = work(...args);
+      if (result?.then) {
+        isRunning.current = true;
+        setBusy(true);
+        await settled(result);
+      }
+    } catch (error) {
+      const message = error instanceof Refusal ? t(error.code, error.values) : error.message;
+      onError({ ...error, message, ...(error.field && { fields: { [error.field]: message } }) });
+    } finally {
+      isRunning.current = false;
+      setBusy(false);
+    }
+  };
+  return [run, isBusy];
+};

@@ -1,0 +1,97 @@
+import accountMessages from '@ambervial/domain/messages/en/account.json';
+import adminMessages from '@ambervial/domain/messages/en/admin.json';
+import authMessages from '@ambervial/domain/messages/en/auth.json';
+import errorsMessages from '@ambervial/domain/messages/en/errors.json';
+import financeMessages from '@ambervial/domain/messages/en/finance.json';
+import healthMessages from '@ambervial/domain/messages/en/health.json';
+import importsMessages from '@ambervial/domain/messages/en/imports.json';
+import inventoryMessages from '@ambervial/domain/messages/en/inventory.json';
+import medicinesMessages from '@ambervial/domain/messages/en/medicines.json';
+import messagingMessages from '@ambervial/domain/messages/en/messaging.json';
+import ordersMessages from '@ambervial/domain/messages/en/orders.json';
+import procurementMessages from '@ambervial/domain/messages/en/procurement.json';
+import productsMessages from '@ambervial/domain/messages/en/products.json';
+import recallsMessages from '@ambervial/domain/messages/en/recalls.json';
+import reportsMessages from '@ambervial/domain/messages/en/reports.json';
+import salesMessages from '@ambervial/domain/messages/en/sales.json';
+import shopMessages from '@ambervial/domain/messages/en/shop.json';
+import stockMessages from '@ambervial/domain/messages/en/stock.json';
+import summaryMessages from '@ambervial/domain/messages/en/summary.json';
+import termsMessages from '@ambervial/domain/messages/en/terms.json';
+import validationMessages from '@ambervial/domain/messages/en/validation.json';
+import account from './account.json';
+import admin from './admin.json';
+import analytics from './analytics.json';
+import auth from './auth.json';
+import common from './common.json';
+import finance from './finance.json';
+import health from './health.json';
+import imports from './imports.json';
+import inventory from './inventory.json';
+import medicines from './medicines.json';
+import messaging from './messaging.json';
+import orderQueue from './orderQueue.json';
+import orders from './orders.json';
+import pos from './pos.json';
+import procurement from './procurement.json';
+import products from './products.json';
+import programs from './programs.json';
+import recalls from './recalls.json';
+import reports from './reports.json';
+import review from './review.json';
+import shop from './shop.json';
+import suppliers from './suppliers.json';
+import today from './today.json';
+import workspaces from './workspaces.json';
+
+export default [
+  {
+    account: accountMessages,
+    admin: adminMessages,
+    auth: authMessages,
+    errors: errorsMessages,
+    finance: financeMessages,
+    health: healthMessages,
+    imports: importsMessages,
+    inventory: inventoryMessages,
+    medicines: medicinesMessages,
+    messaging: messagingMessages,
+    orders: ordersMessages,
+    procurement: procurementMessages,
+    products: productsMessages,
+    recalls: recallsMessages,
+    reports: reportsMessages,
+    sales: salesMessages,
+    shop: shopMessages,
+    stock: stockMessages,
+    summary: summaryMessages,
+    terms: termsMessages,
+    validation: validationMessages,
+  },
+  {
+    account,
+    admin,
+    analytics,
+    auth,
+    common,
+    finance,
+    health,
+    imports,
+    inventory,
+    medicines,
+    messaging,
+    orderQueue,
+    orders,
+    pos,
+    procurement,
+    products,
+    programs,
+    recalls,
+    reports,
+    review,
+    shop,
+    suppliers,
+    today,
+    workspaces,
+  },
+];

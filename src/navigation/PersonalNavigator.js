@@ -1,0 +1,33 @@
+import accountScreens from '../screens/signedIn/account/screens';
+import healthScreens from '../screens/signedIn/health/screens';
+import medicineScreens from '../screens/signedIn/medicines/screens';
+import messagingScreens from '../screens/signedIn/messaging/screens';
+import orderScreens from '../screens/signedIn/orders/screens';
+import programScreens from '../screens/signedIn/programs/screens';
+import shopScreens from '../screens/signedIn/shop/screens';
+import todayScreens from '../screens/signedIn/today/screens';
+import SectionNavigator from './SectionNavigator';
+import { PERSONAL_SECTIONS } from './sections';
+import TabBar from './TabBar';
+
+const SCREENS = {
+  ...todayScreens,
+  ...healthScreens,
+  ...programScreens,
+  ...medicineScreens,
+  ...shopScreens,
+  ...orderScreens,
+  ...messagingScreens,
+  ...accountScreens,
+};
+
+const PersonalNavigator = () => (
+  <SectionNavigator
+    sections={PERSONAL_SECTIONS}
+    screens={SCREENS}
+    Menu={TabBar}
+    menuPosition="bottom"
+  />
+);
+
+export default PersonalNavigator;

@@ -1,0 +1,19 @@
+import { useSession } from '../hooks/useSession';
+import signedOutScreens from '../screens/signedOut/screens';
+import NavigationRoot from './NavigationRoot';
+import ScreenStack from './ScreenStack';
+import SignedInNavigator from './SignedInNavigator';
+import WorkspaceProvider from './WorkspaceProvider';
+
+const RootNavigator = () =>
+  useSession().session ? (
+    <WorkspaceProvider>
+      <SignedInNavigator />
+    </WorkspaceProvider>
+  ) : (
+    <NavigationRoot>
+      <ScreenStack screens={signedOutScreens} first="SignIn" />
+    </NavigationRoot>
+  );
+
+export default RootNavigator;

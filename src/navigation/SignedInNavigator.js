@@ -1,0 +1,37 @@
+import { useSelector } from 'react-redux';
+import { useWorkspace } from '../hooks/useWorkspace';
+import workspaceScreens from '../screens/signedIn/workspaces/screens';
+import NavigationRoot from './NavigationRoot';
+import PersonalNavigator from './PersonalNavigator';
+import ScreenStack from './ScreenStack';
+import StaffNavigator from './StaffNavigator';
+
+const useDestination = () => {
+  const { profile, memberships, membership } = useWorkspace();
+  const { chosen, membershipId } = useSelector(state => state.workspace);
+  const lostMembership = membershipId && !membership;
+
+  if (!profile.fullName || !profile.hasPassword) {
+    return 'Welcome';
+  }
+  return lostMembership || (!chosen && memberships.length > 0)
+    ? 'Workspaces'
+    : (membership?.id ?? 'personal');
+};
+
+const SignedInNavigator = () => {
+  const destination = useDestination();
+  const WorkspaceNavigator = destination === 'personal' ? PersonalNavigator : StaffNavigator;
+
+  return (
+    <NavigationRoot key={destination}>
+      {workspaceScreens[destination] ? (
+        <ScreenStack screens={workspaceScreens} first={destination} />
+      ) : (
+        <WorkspaceNavigator />
+      )}
+    </NavigationRoot>
+  );
+};
+
+export default SignedInNavigator;

@@ -1,0 +1,42 @@
+import { useWorkspace } from '../hooks/useWorkspace';
+import accountScreens from '../screens/signedIn/account/screens';
+import adminScreens from '../screens/signedIn/admin/screens';
+import analyticsScreens from '../screens/signedIn/analytics/screens';
+import financeScreens from '../screens/signedIn/finance/screens';
+import inventoryScreens from '../screens/signedIn/inventory/screens';
+import messagingScreens from '../screens/signedIn/messaging/screens';
+import orderQueueScreens from '../screens/signedIn/orderQueue/screens';
+import posScreens from '../screens/signedIn/pos/screens';
+import procurementScreens from '../screens/signedIn/procurement/screens';
+import productScreens from '../screens/signedIn/products/screens';
+import reportScreens from '../screens/signedIn/reports/screens';
+import reviewScreens from '../screens/signedIn/review/screens';
+import supplierScreens from '../screens/signedIn/suppliers/screens';
+import Rail from './Rail';
+import SectionNavigator from './SectionNavigator';
+import { STAFF_SECTIONS } from './sections';
+
+const SCREENS = {
+  ...posScreens,
+  ...reviewScreens,
+  ...orderQueueScreens,
+  ...inventoryScreens,
+  ...productScreens,
+  ...procurementScreens,
+  ...supplierScreens,
+  ...financeScreens,
+  ...reportScreens,
+  ...messagingScreens,
+  ...analyticsScreens,
+  ...adminScreens,
+  ...accountScreens,
+};
+
+const StaffNavigator = () => {
+  const { can } = useWorkspace();
+  const sections = STAFF_SECTIONS.filter(({ modules }) => !modules || can('read', ...modules));
+
+  return <SectionNavigator sections={sections} screens={SCREENS} Menu={Rail} menuPosition="left" />;
+};
+
+export default StaffNavigator;

@@ -1,0 +1,2 @@
+/** How many things wait in each section, by its name. */
+export const useSectionCounts = () => ({});

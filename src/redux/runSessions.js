@@ -1,0 +1,50 @@
+import { cacheFolder } from '../api/offlineCache';
+import { accountFolder } from '../utils/storageFolder';
+import { readSession, writeSession } from '../utils/storedSession';
+import { openStore } from './store';
+
+/** Opens the stored session, and tells `onChange` of it and of each one after it. */
+export const runSessions = async ({ device, config, onChange }) => {
+  const open = async session => {
+    const account = session && accountFolder(device.storage, session.profileId);
+    let isCurrent = true;
+
+    const end = async folderToClear => {
+      if (!isCurrent) {
+        return;
+      }
+      isCurrent = false;
+      persistor.pause();
+      await persistor.flush();
+      await Promise.all([
+        device.keystore.clear(),
+        device.files.clearDownloads(),
+        folderToClear.clear(),
+      ]);
+      await open(null);
+    };
+    // After a 401 the queue, the carts and the reminders wait for the same person to return.
+    const onSignedOut = () => end(cacheFolder(account));
+
+    const { store, persistor } = await openStore({
+      device,
+      config,
+      session,
+      account,
+      onSignedOut,
+      isCurrent: () => isCurrent,
+    });
+    onChange({
+      store,
+      config,
+      session,
+      account,
+      onSignedOut,
+      saveNow: () => persistor.flush(),
+      begin: next => writeSession(device.keystore, next).then(() => open(next)),
+      forget: () => end(account).then(device.reminders.cancelAll),
+    });
+  };
+
+  await open(await readSession(device.keystore));
+};

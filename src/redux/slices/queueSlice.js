@@ -1,0 +1,20 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** What screens see of the offline queue. A `sent` item stays until the server's own copy has been fetched. */
+const queueSlice = createSlice({
+  name: 'queue',
+  initialState: [],
+  reducers: {
+    queueRead: (items, { payload: stored }) => {
+      const sent = items.filter(item => item.sent);
+      return [...sent, ...stored.filter(({ key }) => !sent.some(item => item.key === key))];
+    },
+    itemSent: (items, { payload: key }) =>
+      items.map(item => (item.key === key ? { ...item, sent: true } : item)),
+    itemsSettled: (items, { payload: keys }) => items.filter(item => !keys.includes(item.key)),
+  },
+});
+
+export const { queueRead, itemSent, itemsSettled } = queueSlice.actions;
+
+export default queueSlice;

@@ -1,0 +1,3 @@
+import SuppliersScreen from './SuppliersScreen';
+
+export default { Suppliers: SuppliersScreen };

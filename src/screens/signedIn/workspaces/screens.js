@@ -1,0 +1,4 @@
+import WelcomeScreen from './WelcomeScreen';
+import WorkspacesScreen from './WorkspacesScreen';
+
+export default { Welcome: WelcomeScreen, Workspaces: WorkspacesScreen };

@@ -1,0 +1,42 @@
+import { passwordSignInSchema } from '@ambervial/domain/schemas/auth';
+import { useTranslation } from 'react-i18next';
+import { useSignInMutation } from '../../api/auth';
+import { Button, Field, Form, Row, WelcomeFrame } from '../../components';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useBeginSession } from './useBeginSession';
+
+const SignInScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const [signIn] = useSignInMutation();
+  const form = useSchemaForm({
+    schema: passwordSignInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: useBeginSession(signIn),
+  });
+  const askForCode = purpose => () =>
+    navigation.navigate('Email', { purpose, email: form.getValues('email') });
+
+  return (
+    <WelcomeFrame title={t('auth.signIn')} message={t('auth.welcomeBack')}>
+      <Form form={form}>
+        <Field name="email" kind="email" icon="mail" label={t('auth.email')} />
+        <Field
+          submits
+          name="password"
+          kind="password"
+          icon="lock"
+          autoComplete="current-password"
+          label={t('auth.password')}
+        />
+      </Form>
+      <Button large label={t('auth.signIn')} busy={form.isBusy} onPress={form.submit} />
+      <Button large kind="secondary" label={t('auth.emailCode')} onPress={askForCode('signIn')} />
+      <Row wrap justify="space-between">
+        <Button kind="link" label={t('auth.forgotPassword')} onPress={askForCode('reset')} />
+        <Button kind="link" label={t('auth.purpose.signUp.title')} onPress={askForCode('signUp')} />
+      </Row>
+    </WelcomeFrame>
+  );
+};
+
+export default SignInScreen;

@@ -1,0 +1,1 @@
+export const deviceTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
