@@ -1,0 +1,3 @@
+const HealthStorePanel = () => null;
+
+export default HealthStorePanel;

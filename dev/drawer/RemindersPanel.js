@@ -1,0 +1,3 @@
+const RemindersPanel = () => null;
+
+export default RemindersPanel;

@@ -1,0 +1,3 @@
+import { readFileSync } from 'node:fs';
+
+export const LOGINS = JSON.parse(readFileSync(new URL('../logins.json', import.meta.url), 'utf8'));

@@ -1,0 +1,89 @@
+import { readFileSync } from 'node:fs';
+import { checkDigitOf } from '@ambervial/domain/barcodes/gtin';
+import { addDays, DAY_MS } from '@ambervial/domain/time';
+import Big from 'big.js';
+import Papa from 'papaparse';
+import { Product } from '../../../server/src/db/models/Product.js';
+import { Supplier } from '../../../server/src/db/models/Supplier.js';
+import { addStock } from '../../../server/src/features/stock/ledger.js';
+import { todayAt } from '../../../server/src/features/stock/sellable.js';
+import { createRandom } from '../random.js';
+
+const CATALOGUE = Papa.parse(readFileSync(new URL('../catalogue.csv', import.meta.url), 'utf8'), {
+  header: true,
+  skipEmptyLines: true,
+}).data;
+
+const SUPPLIERS = [
+  {
+    name: 'Northline Wholesale',
+    contact: 'Ruth Adeyemi, +1 207 555 0142',
+    terms: '30 days, delivers Tuesday and Friday',
+  },
+  { name: 'Atlantic Generics', contact: 'orders@atlantic-generics.test', terms: '45 days' },
+  { name: 'Beacon Health Supplies', contact: 'Marc Duval, +1 207 555 0168', terms: 'On delivery' },
+];
+
+const OUT_OF_STOCK = ['Salbutamol', 'Melatonin', 'Permethrin'];
+const OPENED_DAYS_AGO = 70;
+
+const random = createRandom(20);
+
+// GS1 keeps the prefix 200 for use inside a shop, so these match no real pack.
+const barcodeOf = index => {
+  const digits = `200${String(index + 1).padStart(9, '0')}`;
+  return digits + checkDigitOf(digits);
+};
+
+const addProducts = ({ tenant }, rows) =>
+  Product.bulkCreate(
+    rows.map((row, index) => ({
+      ...row,
+      tenantId: tenant.id,
+      genericName: row.genericName || row.name,
+      strength: row.strength || null,
+      rxRequired: row.rx === 'yes',
+      taxRate: row.rx === 'yes' ? '0' : '5.5',
+      sku: `P${1001 + index}`,
+      barcode: barcodeOf(index),
+    })),
+  );
+
+const openingBatches = (product, branch, supplier) =>
+  [random.between(20, 420), random.between(430, 900)].map(daysLeft => ({
+    productId: product.id,
+    batchNo: `${product.name[0]}${random.between(1000, 9999)}`,
+    expiry: addDays(todayAt(branch), daysLeft),
+    qty: random.between(25, 70),
+    costPrice: Big(product.price).times(random.between(52, 68)).div(100).toFixed(2),
+    supplierId: supplier?.id,
+  }));
+
+const stockUp = async (staff, { branches }, products, suppliers = []) => {
+  for (const branch of branches) {
+    const lines = products.flatMap((product, index) =>
+      OUT_OF_STOCK.includes(product.name)
+        ? []
+        : openingBatches(product, branch, suppliers[index % suppliers.length]),
+    );
+    await addStock(staff, branch, lines, {
+      reason: 'receive',
+      at: new Date(Date.now() - OPENED_DAYS_AGO * DAY_MS),
+    });
+  }
+};
+
+export default async ({ harbour, cedar, staff }) => {
+  const suppliers = await Supplier.bulkCreate(
+    SUPPLIERS.map(supplier => ({ ...supplier, tenantId: harbour.tenant.id })),
+  );
+  const products = await addProducts(harbour, CATALOGUE);
+  await stockUp(staff.admin, harbour, products, suppliers);
+  await stockUp(staff.otherAdmin, cedar, await addProducts(cedar, CATALOGUE.slice(0, 70)));
+
+  return {
+    suppliers,
+    products,
+    productNamed: name => products.find(product => product.name === name),
+  };
+};

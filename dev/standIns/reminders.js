@@ -1,0 +1,3 @@
+import { surroundings } from './surroundings';
+
+export const reminders = { cancelAll: async () => surroundings.set({ reminders: [] }) };

@@ -1,0 +1,15 @@
+import { availableParallelism } from 'node:os';
+import { defineConfig } from '@playwright/test';
+import { LAUNCH_OPTIONS } from './support/chromium.js';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  globalSetup: './support/buildApp.js',
+  fullyParallel: true,
+  workers: Math.min(availableParallelism(), 4),
+  forbidOnly: true,
+  timeout: 120000,
+  expect: { timeout: 15000 },
+  reporter: 'list',
+  use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 15000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,11 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { buildPreview } from '../../dev/preview/servePreview.js';
+
+/** Builds the app once for all workers, in development mode so that React's warnings fail the tests. */
+export default async () => {
+  process.env.PREVIEW_DIR = await mkdtemp(join(tmpdir(), 'ambervial-preview-'));
+  await buildPreview(process.env.PREVIEW_DIR, 'development');
+  return () => rm(process.env.PREVIEW_DIR, { recursive: true });
+};
