@@ -1,0 +1,11 @@
+import { sql, when } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import { listedBranches } from './listedBranches.js';
+
+export const listPharmacies = ({ q, ...page }) =>
+  queryPage(
+    sql`${listedBranches}
+      ${when(q, sql`AND strpos(lower(concat_ws(' ', t.name, b.name, b.address)), lower(${q})) > 0`)}`,
+    { by: ['tenant_name', 'name', 'id'] },
+    page,
+  );

@@ -1,0 +1,20 @@
+import { pharmacyQuerySchema } from '@ambervial/domain/schemas/pharmacies';
+import { signedIn } from '../../http/access.js';
+import { findListedBranch } from './listedBranches.js';
+import { listPharmacies } from './listPharmacies.js';
+
+export default [
+  {
+    call: 'GET /pharmacies',
+    summary: 'The branches that take orders, by name',
+    access: signedIn,
+    query: pharmacyQuerySchema,
+    handle: ({ query }) => listPharmacies(query),
+  },
+  {
+    call: 'GET /pharmacies/:id',
+    summary: 'One branch that takes orders',
+    access: signedIn,
+    handle: ({ params }) => findListedBranch(params.id),
+  },
+];

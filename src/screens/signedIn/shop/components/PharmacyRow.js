@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { IconTile, ListRow } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
+
+/** A pharmacy's name, address, hours and phone. */
+const PharmacyRow = ({ pharmacy, ...row }) => {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+
+  return (
+    <ListRow
+      leading={!isPhone && <IconTile icon="local-pharmacy" size={44} />}
+      title={t('shop.pharmacy.name', pharmacy)}
+      subtitle={[pharmacy.address, pharmacy.hours, pharmacy.phone].filter(Boolean).join(' · ')}
+      {...row}
+    />
+  );
+};
+
+export default PharmacyRow;
