@@ -11,11 +11,13 @@ CREATE TABLE stock_batches (
   cost_price numeric(16, 4) NOT NULL CHECK (cost_price >= 0),
   supplier_id uuid REFERENCES suppliers,
   received_at timestamptz NOT NULL DEFAULT now(),
+  -- Indexed in place of qty, which would make every sale rewrite the indexes.
+  has_units boolean GENERATED ALWAYS AS (qty > 0) STORED,
   CHECK (quarantined_qty BETWEEN 0 AND qty),
   UNIQUE (branch_id, product_id, expiry, batch_no, cost_price)
 ) WITH (fillfactor = 85);
 CREATE INDEX ON stock_batches (product_id, upper(batch_no));
-CREATE INDEX ON stock_batches (branch_id, expiry, id);
+CREATE INDEX ON stock_batches (branch_id, expiry, id) WHERE has_units;
 
 CREATE TABLE stock_moves (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -26,6 +28,8 @@ CREATE TABLE stock_moves (
   delta int NOT NULL,
   quarantine_delta int NOT NULL DEFAULT 0,
   reason text NOT NULL CHECK (reason IN ('sale', 'receive', 'adjust', 'expire', 'return', 'transfer', 'quarantine')),
+  -- Why a member of staff adjusted the batch.
+  kind text CHECK (kind IN ('missing', 'found', 'damaged', 'expired', 'sent_back')),
   ref_id uuid,
   note text,
   membership_id uuid REFERENCES memberships,
@@ -33,12 +37,16 @@ CREATE TABLE stock_moves (
 );
 CREATE INDEX ON stock_moves (branch_id, product_id, at, id);
 
-CREATE TABLE reorder_levels (
+CREATE TABLE stock_levels (
   branch_id uuid REFERENCES branches,
   product_id uuid REFERENCES products,
-  reorder_level int NOT NULL CHECK (reorder_level >= 0),
+  reorder_level int NOT NULL DEFAULT 5 CHECK (reorder_level >= 0),
+  -- The batches' units outside quarantine. It finds what runs low without reading every batch.
+  open_qty int NOT NULL DEFAULT 0,
+  is_low boolean GENERATED ALWAYS AS (open_qty <= reorder_level) STORED,
   PRIMARY KEY (branch_id, product_id)
-);
+) WITH (fillfactor = 85);
+CREATE INDEX ON stock_levels (branch_id, product_id) WHERE is_low;
 
 CREATE TABLE recalls (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -50,3 +58,4 @@ CREATE TABLE recalls (
   at timestamptz NOT NULL DEFAULT now()
 );
 CREATE UNIQUE INDEX ON recalls (product_id, upper(batch_no));
+CREATE INDEX ON recalls (tenant_id, at, id);

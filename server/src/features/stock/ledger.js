@@ -4,14 +4,15 @@ import { allocate, unitsByProduct } from '@ambervial/domain/stock/allocate';
 import { Product } from '../../db/models/Product.js';
 import { queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { announceStock } from '../stockAlerts/announceStock.js';
 import { lockStock } from './lockStock.js';
 import { releaseStock } from './reservations.js';
 
 // The only module that changes a batch's quantity. Each function runs in the caller's transaction,
-// and `cause` is the moves' `{reason, refId, note, at}`.
+// and `cause` is the moves' `{reason, kind, refId, note, at}`.
 
 /** Applies `{batchId, delta, quarantineDelta}` moves to batches that `lockStock` has locked. */
-export const moveStock = async (staff, moves, { reason, refId, note, at }) => {
+export const moveStock = async (staff, moves, { reason, kind, refId, note, at }) => {
   await queryRows(sql`
     WITH moves AS (
       SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
@@ -20,9 +21,13 @@ export const moveStock = async (staff, moves, { reason, refId, note, at }) => {
       UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
       FROM moves m WHERE b.id = m.batch_id
       RETURNING b.id, b.branch_id, b.product_id, m.delta, m.quarantine_delta
+    ), levels AS (
+      INSERT INTO stock_levels (branch_id, product_id, open_qty)
+      SELECT branch_id, product_id, sum(delta - quarantine_delta) FROM moved GROUP BY 1, 2 ORDER BY 1, 2
+      ON CONFLICT (branch_id, product_id) DO UPDATE SET open_qty = stock_levels.open_qty + excluded.open_qty
     )
-    INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, ref_id, note, membership_id, at)
-    SELECT moved.*, ${reason}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, coalesce(${at}::timestamptz, clock_timestamp()) FROM moved`);
+    INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
+    SELECT moved.*, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, coalesce(${at}::timestamptz, clock_timestamp()) FROM moved`);
 };
 
 /**
@@ -83,8 +88,9 @@ export const addStock = async (staff, branch, lines, cause) => {
     lines.map((line, position) => ({ ...line, position })),
     ARRIVAL_TYPES,
   );
+  const productIds = [...unitsByProduct(lines).keys()];
 
-  await lockStock(branch, [...unitsByProduct(lines).keys()]);
+  await lockStock(branch, productIds);
   await queryRows(sql`
     INSERT INTO stock_batches (id, tenant_id, branch_id, product_id, batch_no, expiry, cost_price, supplier_id, received_at)
     SELECT coalesce(new_batch_id, gen_random_uuid()), p.tenant_id, ${branch.id}, p.id, batch_no, expiry, arrival.cost_price,
@@ -103,5 +109,6 @@ export const addStock = async (staff, branch, lines, cause) => {
     booked.map(({ batchId, qty }) => ({ batchId, delta: qty })),
     cause,
   );
+  await announceStock(branch, productIds);
   return booked;
 };

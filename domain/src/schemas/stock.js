@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { ADJUSTMENT_KINDS } from '../stock/adjustments.js';
+import { readExpiry } from '../stock/readExpiry.js';
+import {
+  amount,
+  because,
+  flag,
+  id,
+  optional,
+  pageQuery,
+  quantity,
+  text,
+  wholeNumber,
+} from './fields.js';
+
+export const batchNo = text(40);
+
+/** A date, or a month and year as a pack prints them. */
+export const expiry = text(20)
+  .transform(readExpiry)
+  .refine(dates => dates.length > 0, because('stock.expiryUnreadable'))
+  .refine(dates => dates.length < 2, because('stock.expiryAmbiguous'))
+  .transform(([date]) => date);
+
+export const unitCount = wholeNumber(0, LIMITS.quantity);
+
+export const branchSchema = z.object({ branchId: optional(id) });
+
+export const branchPageSchema = pageQuery.extend(branchSchema.shape);
+
+export const lotSchema = z.object({ batchNo, expiry, qty: quantity, costPrice: amount });
+
+export const newBatchSchema = lotSchema.extend({ ...branchSchema.shape, id, productId: id });
+
+export const batchQuerySchema = branchPageSchema.extend({
+  productId: optional(id),
+  inStock: optional(flag),
+});
+
+export const moveQuerySchema = branchPageSchema.extend({ productId: id });
+
+export const productFilterSchema = branchPageSchema.extend({
+  q: optional(text()),
+  barcode: optional(text()),
+  category: optional(text()),
+});
+
+export const levelQuerySchema = productFilterSchema.extend({
+  show: z.enum(['all', 'low', 'out', 'expiring']).default('all'),
+  archived: flag.default(false),
+});
+
+export const reorderLevelSchema = branchSchema.extend({ reorderLevel: unitCount });
+
+export const quarantineSchema = z.object({ id, qty: quantity, note: text(300) });
+
+export const adjustmentSchema = z.object({
+  id,
+  kind: z.enum(ADJUSTMENT_KINDS),
+  qty: quantity,
+  fromQuarantine: flag.default(false),
+  note: optional(text(300)),
+});

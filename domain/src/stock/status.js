@@ -1,0 +1,20 @@
+import { daysBetween } from '../time.js';
+
+export const DEFAULT_REORDER_LEVEL = 5;
+export const EXPIRING_DAYS = 90;
+
+/** 'expired' after the date, 'expiring' in the days up to it, and otherwise undefined. */
+export const expiryStatus = (expiry, today) => {
+  if (expiry < today) {
+    return 'expired';
+  }
+  return daysBetween(today, expiry) <= EXPIRING_DAYS ? 'expiring' : undefined;
+};
+
+/** The most pressing thing about a product's stock. `firstExpiry` is that of any unit on hand. */
+export const stockStatus = ({ sellable, reorderLevel, firstExpiry }, today) => {
+  if (sellable === 0) {
+    return 'out';
+  }
+  return sellable <= reorderLevel ? 'low' : (expiryStatus(firstExpiry, today) ?? 'in_stock');
+};

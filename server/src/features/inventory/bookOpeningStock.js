@@ -1,0 +1,45 @@
+import { found } from '@ambervial/domain/errors';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { createOnce } from '../../db/createOnce.js';
+import { Product } from '../../db/models/Product.js';
+import { queryRow, sql } from '../../db/query.js';
+import { branchOf } from '../../http/identify.js';
+import { audit } from '../audit/audit.js';
+import { addStock } from '../stock/ledger.js';
+import { publishStock } from './publishStock.js';
+import { findBatch } from './readBatches.js';
+
+/** Books in stock that no purchase order brought. */
+export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
+  const branch = branchOf(staff, branchId);
+  const product = found(
+    await Product.findOne({ where: { id: lot.productId, tenantId: staff.tenantId } }),
+  );
+
+  // The units may have joined an older batch, so the move says where they went.
+  const find = async () => {
+    const { batchId } = await queryRow(sql`
+      SELECT batch_id FROM stock_moves WHERE branch_id = ${branch.id} AND product_id = ${product.id} AND ref_id = ${id}`);
+    return findBatch(staff, batchId);
+  };
+
+  return createOnce({
+    id,
+    sameAs: [branch.id, lot],
+    find,
+    create: async () => {
+      const [{ batchId }] = await addStock(staff, branch, [{ ...lot, newBatchId: id }], {
+        reason: 'receive',
+        refId: id,
+      });
+      const batch = await findBatch(staff, batchId);
+      await audit(staff, 'stockBatch.opened', batch, {
+        name: productLabel(product),
+        batchNo: lot.batchNo,
+        qty: lot.qty,
+      });
+      await publishStock(branch.id);
+      return batch;
+    },
+  });
+};

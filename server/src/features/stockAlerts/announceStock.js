@@ -1,0 +1,20 @@
+import { queryRows, sql, when } from '../../db/query.js';
+import { publishNotices } from '../notices/publishNotices.js';
+import { joinStock } from '../stock/sellable.js';
+
+/** Tells the people who wait for products that can be sold again. Ending the wait in the same statement makes it once. */
+export const announceStock = async (branch, productIds) =>
+  publishNotices(
+    await queryRows(sql`
+      WITH ended AS (
+        DELETE FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id IN (
+          SELECT product_id FROM (
+            SELECT DISTINCT product_id FROM stock_alerts WHERE branch_id = ${branch.id}
+            ${when(productIds, sql`AND product_id = ANY(${productIds}::uuid[])`)}
+          ) awaited ${joinStock(branch, 'awaited.product_id')}
+          WHERE stock.sellable > 0)
+        RETURNING profile_id, branch_id, product_id
+      )
+      INSERT INTO notices (kind, profile_id, branch_id, product_id)
+      SELECT 'back_in_stock', * FROM ended RETURNING profile_id`),
+  );
