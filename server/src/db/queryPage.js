@@ -16,16 +16,27 @@ const readCursor = (cursor, length) => {
 /**
  * One page of a SELECT, as `{items, nextCursor}`. It seeks by key, so a deep page costs what the first does.
  * `by` names output columns that are never null and are unique together, such as ['at', 'id'].
+ * Several selects, such as one per branch, are merged, each walking its own index.
  */
 export const queryPage = async (select, { by, descending = false }, { limit, cursor }) => {
   const keys = by.map(column => `page.${column}`);
   const after = cursor && join(readCursor(cursor, by.length));
-  const rows = await queryRows(sql`
-    SELECT page.*, json_build_array(${raw(keys.map(key => `${key}::text`).join())})::text AS page_key
-    FROM (${select}) page
+  const firstRowsOf = (source, columns = sql`*`) => sql`(
+    SELECT ${columns} FROM (${source}) page
     ${when(cursor, sql`WHERE (${raw(keys.join())}) ${raw(descending ? '<' : '>')} (${after})`)}
     ORDER BY ${raw(keys.map(key => (descending ? `${key} DESC` : key)).join())}
-    LIMIT ${limit + 1}`);
+    LIMIT ${limit + 1})`;
+
+  const selects = [select].flat();
+  const source =
+    selects.length > 1
+      ? join(
+          selects.map(one => firstRowsOf(one)),
+          ' UNION ALL ',
+        )
+      : selects[0];
+  const keyColumn = raw(`json_build_array(${keys.map(key => `${key}::text`)})::text AS page_key`);
+  const rows = await queryRows(firstRowsOf(source, sql`*, ${keyColumn}`));
 
   return {
     items: rows.slice(0, limit).map(({ pageKey, ...item }) => item),

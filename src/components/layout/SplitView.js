@@ -27,6 +27,7 @@ const useBackButton = onBack =>
 /**
  * A list (the children) with the chosen item's `detail`: beside it in landscape, under it in portrait and
  * in its place on a phone. `placeholder` fills the landscape pane while nothing is chosen.
+ * The detail scrolls unless `fixed`.
  */
 const SplitView = ({
   detail,
@@ -34,6 +35,7 @@ const SplitView = ({
   detailFooter,
   detailWidth = 380,
   placeholder,
+  fixed,
   onClose,
   children,
 }) => {
@@ -67,7 +69,13 @@ const SplitView = ({
               />
             </Row>
           )}
-          <Scroll contentStyle={styles.content}>{detail || placeholder}</Scroll>
+          {fixed ? (
+            <Column grow style={styles.content}>
+              {detail || placeholder}
+            </Column>
+          ) : (
+            <Scroll contentStyle={styles.content}>{detail || placeholder}</Scroll>
+          )}
           {hasDetail && detailFooter && (
             <Row wrap padding={4} justify="flex-end" style={styles.footer}>
               {detailFooter}

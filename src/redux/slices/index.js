@@ -1,7 +1,8 @@
+import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
 import workspaceSlice from './workspaceSlice';
 
 /** Kept on the device for the account, so they outlast a restart. */
-export const savedSlices = [workspaceSlice];
+export const savedSlices = [messageDraftsSlice, workspaceSlice];
 
 export const memorySlices = [queueSlice];

@@ -1,1 +1,4 @@
-export default {};
+import MessagingScreen from './MessagingScreen';
+import ThreadScreen from './ThreadScreen';
+
+export default { Messaging: MessagingScreen, Thread: ThreadScreen };

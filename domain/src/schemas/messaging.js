@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { because, id, optional, pageQuery, text, wholeNumber } from './fields.js';
+
+export const THREAD_KINDS = ['customers', 'staff'];
+
+export const threadQuerySchema = pageQuery.extend({ kind: z.enum(THREAD_KINDS).optional() });
+
+export const staffThreadSchema = z.object({
+  members: z
+    .array(id)
+    .max(50)
+    .refine(members => members.length > 0, because('messaging.chooseSomeone')),
+  subject: optional(text(120)),
+});
+
+export const newThreadSchema = staffThreadSchema
+  .partial()
+  .extend({ id, orderId: id.optional() })
+  .refine(
+    thread => Boolean(thread.orderId) !== Boolean(thread.members),
+    because('messaging.orderOrMembers'),
+  );
+
+export const messageSchema = z.object({ id, body: text(LIMITS.messageLength) });
+
+export const readMarkSchema = z.object({ number: wholeNumber(0, 1e9) });

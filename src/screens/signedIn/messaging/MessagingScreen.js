@@ -1,0 +1,81 @@
+import { THREAD_KINDS } from '@ambervial/domain/schemas/messaging';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useThreadsInfiniteQuery, useUnreadMessagesQuery } from '../../../api/threads';
+import { Button, EmptyState, PagedList, Screen, SplitView, Tabs } from '../../../components';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import Conversation from './components/Conversation';
+import NewThreadDialog from './components/NewThreadDialog';
+import ThreadRow from './components/ThreadRow';
+import { threadTitle } from './threadTitle';
+
+const MessagingScreen = () => {
+  const { t } = useTranslation();
+  const writesToCustomers = useWorkspace().can('write', 'customerThreads');
+  const [kind, setKind] = useState(writesToCustomers ? 'customers' : 'staff');
+  const [open, setOpen] = useState();
+  const [isStarting, setStarting] = useState(false);
+  const threads = useThreadsInfiniteQuery({ kind });
+  const { data: unread } = useUnreadMessagesQuery();
+
+  const show = (nextKind, thread) => {
+    setKind(nextKind);
+    setOpen(thread);
+  };
+  const kinds = THREAD_KINDS.map(value => ({
+    value,
+    label: t(`messaging.kind.${value}`),
+    count: unread?.[value],
+  }));
+
+  return (
+    <Screen
+      fixed
+      title={t('common.section.Messaging')}
+      tabs={writesToCustomers && <Tabs options={kinds} value={kind} onChange={show} />}
+      action={
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t('messaging.start')}
+          onPress={() => setStarting(true)}
+        />
+      }
+    >
+      <SplitView
+        fixed
+        detailWidth={600}
+        detailTitle={open && threadTitle(t, open)}
+        detail={open && <Conversation key={open.id} thread={open} />}
+        placeholder={<EmptyState icon="forum" title={t('messaging.choose')} />}
+        onClose={() => setOpen(undefined)}
+      >
+        <PagedList
+          query={threads}
+          empty={
+            <EmptyState
+              icon="chat"
+              title={t('messaging.noThreads')}
+              message={t(`messaging.noThreadsHint.${kind}`)}
+            />
+          }
+          renderItem={thread => (
+            <ThreadRow
+              thread={thread}
+              selected={thread.id === open?.id}
+              onPress={() => setOpen(thread)}
+            />
+          )}
+        />
+      </SplitView>
+      {isStarting && (
+        <NewThreadDialog
+          onStarted={thread => show('staff', thread)}
+          onClose={() => setStarting(false)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default MessagingScreen;
