@@ -2,6 +2,7 @@ import accountScreens from '../screens/signedIn/account/screens';
 import healthScreens from '../screens/signedIn/health/screens';
 import medicineScreens from '../screens/signedIn/medicines/screens';
 import messagingScreens from '../screens/signedIn/messaging/screens';
+import noticeScreens from '../screens/signedIn/notices/screens';
 import orderScreens from '../screens/signedIn/orders/screens';
 import programScreens from '../screens/signedIn/programs/screens';
 import shopScreens from '../screens/signedIn/shop/screens';
@@ -17,6 +18,7 @@ const SCREENS = {
   ...medicineScreens,
   ...shopScreens,
   ...orderScreens,
+  ...noticeScreens,
   ...messagingScreens,
   ...accountScreens,
 };

@@ -9,6 +9,7 @@ CREATE TABLE notices (
   at timestamptz NOT NULL DEFAULT clock_timestamp(),
   mailed_at timestamptz,
   read_at timestamptz,
+  dismissed_at timestamptz,
   UNIQUE (recall_id, profile_id)
 );
 CREATE INDEX ON notices (profile_id, at, id);

@@ -1,0 +1,3 @@
+import RecallNoticeScreen from './RecallNoticeScreen';
+
+export default { RecallNotice: RecallNoticeScreen };

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDismissNoticeMutation, useOpenNoticesQuery } from '../../../api/notices';
+import { useOpenSection } from '../../../hooks/useOpenSection';
+
+/** Today's cards for recalls and for products that are back. A recall stays until it has been read. */
+export const useNoticeCards = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSection = useOpenSection();
+  const { data, isLoading } = useOpenNoticesQuery();
+  const [dismiss] = useDismissNoticeMutation();
+
+  const cardsOf = (kind, { onView, ...look }) =>
+    (data?.items ?? [])
+      .filter(notice => notice.kind === kind)
+      .map(notice => ({
+        ...look,
+        key: notice.id,
+        title: notice.title,
+        subtitle: notice.message,
+        button: { label: t('common.view'), onPress: () => onView(notice) },
+        onDismiss: kind === 'recall' && !notice.readAt ? undefined : () => dismiss(notice.id),
+      }));
+
+  return {
+    isLoading,
+    recalls: cardsOf('recall', {
+      icon: 'report',
+      tone: 'danger',
+      onView: notice => navigation.navigate('RecallNotice', { notice }),
+    }),
+    backInStock: cardsOf('back_in_stock', {
+      icon: 'notifications-active',
+      tone: 'good',
+      onView: ({ id, branchId, productId }) => {
+        dismiss(id);
+        openSection('Pharmacy', { branchId, productId });
+      },
+    }),
+  };
+};
