@@ -1,0 +1,81 @@
+import { DateTime } from 'luxon';
+import { addDays, dateIn, daysBetween, HOUR_MS } from '../time.js';
+
+// A dose is known by its instant as ISO text in UTC, which sorts and compares as time does.
+
+const MISSED_AFTER_MS = 2 * HOUR_MS;
+const LONGEST_CLOCK_CHANGE_MS = 2 * HOUR_MS;
+
+export const isoOf = (instant, shiftMs = 0) =>
+  new Date(new Date(instant).getTime() + shiftMs).toISOString();
+
+/** When a dose that is still not logged becomes missed. */
+export const missedAt = scheduledAt => isoOf(scheduledAt, MISSED_AFTER_MS);
+
+/** The earliest dose that is not yet missed at `now`. */
+export const openFrom = now => isoOf(now, 1 - MISSED_AFTER_MS);
+
+/** A time that the clocks skip moves forward with them. One that comes twice means the first. */
+export const instantOf = (date, time, zone) =>
+  isoOf(Math.min(...DateTime.fromISO(`${date}T${time}`, { zone }).getPossibleOffsets()));
+
+function* doseDates({ active, schedule, weekdays, everyDays, startDate, endDate }, from) {
+  if (!active || schedule === 'as_needed') {
+    return;
+  }
+  const step = schedule === 'interval' ? everyDays : 1;
+  const stepsPassed = Math.ceil(Math.max(daysBetween(startDate, from), 0) / step);
+
+  for (
+    let date = addDays(startDate, stepsPassed * step);
+    !endDate || date <= endDate;
+    date = addDays(date, step)
+  ) {
+    if (
+      schedule !== 'weekdays' ||
+      weekdays.includes(DateTime.fromISO(date, { zone: 'utc' }).weekday)
+    ) {
+      yield date;
+    }
+  }
+}
+
+const timesOn = ({ times, timeZone }, date) =>
+  [...new Set(times.map(time => instantOf(date, time, timeZone)))].sort();
+
+/** What the schedule alone asks for on a date, whenever it came into force. */
+export const scheduleOn = (medicine, date) =>
+  doseDates(medicine, date).next().value === date ? timesOn(medicine, date) : [];
+
+/** A medicine's doses from an instant on, in order. It has no end unless the course has. */
+export function* dosesFrom(medicine, instant) {
+  const from = isoOf(instant);
+  yield* medicine.carriedDoses.filter(dose => dose >= from);
+
+  const start = [from, isoOf(medicine.scheduleFrom)].sort()[1];
+  // A change of the clocks can push a late dose past midnight.
+  const firstDate = dateIn(isoOf(start, -LONGEST_CLOCK_CHANGE_MS), medicine.timeZone);
+  for (const date of doseDates(medicine, firstDate)) {
+    yield* timesOn(medicine, date).filter(dose => dose >= start);
+  }
+}
+
+export const firstDoseFrom = (medicine, instant) =>
+  dosesFrom(medicine, instant).next().value ?? null;
+
+/** The doses from `start` up to, but not including, `end`. */
+export const dosesBetween = (medicine, start, end) => {
+  const until = isoOf(end);
+  const doses = [];
+  for (const dose of dosesFrom(medicine, start)) {
+    if (dose >= until) {
+      break;
+    }
+    doses.push(dose);
+  }
+  return doses;
+};
+
+/** Neither stopped nor past the end of its course. */
+export const isCurrent = ({ active, endDate, timeZone }, now) =>
+  active && (!endDate || endDate >= dateIn(now, timeZone));

@@ -1,0 +1,61 @@
+import { found } from '@ambervial/domain/errors';
+import { withShare } from '@ambervial/domain/medicines/adherence';
+import { isCurrent, isoOf } from '@ambervial/domain/medicines/schedule';
+import { DAY_MS, spanOfDates } from '@ambervial/domain/time';
+import { queryRow, queryRows, sql } from '../../db/query.js';
+
+const RECENT_MS = 2 * DAY_MS;
+
+export const MEDICINE_COLUMNS = sql`
+  id, profile_id, product_id, name, strength, dose, unit, units_per_dose::float8, stock_count::float8,
+  refill_threshold, active, schedule, times, weekdays, every_days, start_date, end_date, time_zone,
+  schedule_from, carried_doses, unchecked_from, created_at`;
+
+// One statement, so that the stock and the logs agree. With these the app works out any day to come.
+const withRecentLogs = where =>
+  queryRows(sql`
+    SELECT ${MEDICINE_COLUMNS}, (
+      SELECT coalesce(json_agg(json_build_object(
+        'scheduledAt', to_char(scheduled_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+        'status', status, 'loggedAt', logged_at, 'planned', planned, 'units', units, 'deducted', deducted)), '[]')
+      FROM dose_logs WHERE medicine_id = medicines.id AND scheduled_at >= ${isoOf(Date.now(), -RECENT_MS)}) AS logs
+    FROM medicines WHERE ${where} ORDER BY lower(name), id`);
+
+export const listMedicines = async person => ({
+  items: await withRecentLogs(sql`profile_id = ${person.id}`),
+  nextCursor: null,
+});
+
+export const findMedicine = async (person, id) =>
+  found((await withRecentLogs(sql`id = ${id} AND profile_id = ${person.id}`))[0]);
+
+/** Whatever changes a medicine's logs, stock or schedule holds this lock. */
+export const lockMedicine = async (person, id) =>
+  found(
+    await queryRow(
+      sql`SELECT ${MEDICINE_COLUMNS} FROM medicines WHERE id = ${id} AND profile_id = ${person.id} FOR NO KEY UPDATE`,
+    ),
+  );
+
+/** What the person takes now: nothing stopped, and no course that has ended. */
+export const currentMedicines = async profileId =>
+  (
+    await queryRows(
+      sql`SELECT ${MEDICINE_COLUMNS} FROM medicines WHERE profile_id = ${profileId} ORDER BY lower(name), id`,
+    )
+  ).filter(medicine => isCurrent(medicine, Date.now()));
+
+/** For each medicine with a log between two dates: `{medicineId, name, strength, taken, skipped, missed, extra, due, share}`. */
+export const adherenceOf = async (person, from, to) => {
+  const { start, end } = spanOfDates(from, to, person.timeZone);
+  const counts = await queryRows(sql`
+    SELECT m.id AS medicine_id, m.name, m.strength,
+      count(*) FILTER (WHERE planned AND status = 'taken')::int AS taken,
+      count(*) FILTER (WHERE planned AND status = 'skipped')::int AS skipped,
+      count(*) FILTER (WHERE planned AND status = 'missed')::int AS missed,
+      count(*) FILTER (WHERE NOT planned AND status = 'taken')::int AS extra
+    FROM dose_logs l JOIN medicines m ON m.id = l.medicine_id
+    WHERE l.profile_id = ${person.id} AND l.scheduled_at >= ${start} AND l.scheduled_at < ${end}
+    GROUP BY m.id ORDER BY lower(m.name), m.id`);
+  return counts.map(withShare);
+};
