@@ -5,6 +5,7 @@ export { default as Icon } from './display/Icon';
 export { default as IconTile } from './display/IconTile';
 export { default as Logo } from './display/Logo';
 export { default as PlaceMap } from './display/PlaceMap';
+export { default as ProductTile } from './display/ProductTile';
 export { default as Stat } from './display/Stat';
 export { default as Text } from './display/Text';
 

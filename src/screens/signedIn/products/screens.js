@@ -1,1 +1,3 @@
-export default {};
+import ProductFormScreen from './ProductFormScreen';
+
+export default { ProductForm: ProductFormScreen };

@@ -1,0 +1,9 @@
+const FEW_UNITS = 5;
+
+/** All that a customer learns of a branch's stock. */
+export const availabilityOf = sellable => {
+  if (sellable === 0) {
+    return 'out';
+  }
+  return sellable <= FEW_UNITS ? 'low' : 'in_stock';
+};

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import {
+  amount,
+  because,
+  flag,
+  id,
+  optional,
+  pageQuery,
+  percent,
+  quantity,
+  text,
+} from './fields.js';
+
+// Packs print their number in groups, which people copy with the spaces.
+const barcode = text(64).overwrite(code =>
+  /^[\d\s]+$/.test(code) ? code.replace(/\s/g, '') : code,
+);
+
+export const productSchema = z.object({
+  name: text(300),
+  genericName: optional(text(300)),
+  strength: optional(text(100)),
+  form: optional(text(120)),
+  category: optional(text(100)),
+  price: amount,
+  taxRate: percent,
+  rxRequired: z.boolean(),
+  sku: optional(text(64)),
+  barcode: optional(
+    barcode.refine(code => !/^\d([.,]\d+)?E\+\d+$/i.test(code), because('products.roundedCode')),
+  ),
+  packSize: quantity,
+  orderMultiple: quantity,
+});
+
+export const PRODUCT_DEFAULTS = { taxRate: '0', packSize: 1, orderMultiple: 1 };
+
+export const newProductSchema = productSchema
+  .partial({ taxRate: true, packSize: true, orderMultiple: true })
+  .extend({ id });
+
+export const productChangesSchema = productSchema.extend({ archived: z.boolean() }).partial();
+
+export const catalogueQuerySchema = z.object({ branchId: optional(id) });
+
+export const productQuerySchema = pageQuery.extend({
+  ...catalogueQuerySchema.shape,
+  q: optional(text(300)),
+  barcode: optional(barcode),
+  category: optional(text()),
+  ids: optional(
+    z
+      .string()
+      .transform(ids => ids.split(','))
+      .pipe(z.array(id).max(LIMITS.pageSize)),
+  ),
+  inStock: optional(flag),
+  archived: optional(flag),
+  sort: optional(z.enum(['name', 'top'])),
+});

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, ShareButton } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+
+/** The buttons for Inventory's title bar. */
+const ProductActions = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { can } = useWorkspace();
+
+  return (
+    <>
+      <ShareButton
+        label={t('products.export')}
+        file={{ url: '/products/export', name: t('products.exportName') }}
+      />
+      {can('write', 'inventory') && (
+        <>
+          <Button
+            kind="secondary"
+            icon="upload-file"
+            label={t('products.import')}
+            onPress={() => navigation.navigate('ProductImport')}
+          />
+          <Button
+            icon="add"
+            label={t('products.add')}
+            onPress={() => navigation.navigate('ProductForm')}
+          />
+        </>
+      )}
+    </>
+  );
+};
+
+export default ProductActions;

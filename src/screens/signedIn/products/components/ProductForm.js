@@ -1,0 +1,99 @@
+import { PRODUCT_DEFAULTS, productSchema } from '@ambervial/domain/schemas/products';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAddProductMutation, useChangeProductMutation } from '../../../../api/products';
+import {
+  Banner,
+  ChoiceInput,
+  Column,
+  Field,
+  FormScreen,
+  Panes,
+  Row,
+  ScanButton,
+} from '../../../../components';
+import { useNewId } from '../../../../hooks/useNewId';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { toast } from '../../../../utils/toast';
+import ArchiveButton from './ArchiveButton';
+import CategoryInput from './CategoryInput';
+
+const valuesOf = product =>
+  Object.fromEntries(Object.keys(productSchema.shape).map(field => [field, product[field] ?? '']));
+
+const ProductForm = ({ product }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { tenant } = useWorkspace();
+  const id = useNewId();
+  const [add] = useAddProductMutation();
+  const [change] = useChangeProductMutation();
+  const form = useSchemaForm({
+    schema: productSchema,
+    defaultValues: valuesOf(product ?? PRODUCT_DEFAULTS),
+    onSubmit: async values => {
+      // Only what was edited is sent, so that a colleague's change to another field stays.
+      const edits = Object.entries(values).filter(([field]) => form.getFieldState(field).isDirty);
+      await (
+        product ? change({ ...Object.fromEntries(edits), id: product.id }) : add({ ...values, id })
+      ).unwrap();
+      toast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+  const named = name => ({ name, label: t(`products.field.${name}`) });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(product ? 'products.edit' : 'products.add')}
+      action={product && <ArchiveButton product={product} />}
+    >
+      {product?.archived && (
+        <Banner tone="caution" icon="archive" message={t('products.isArchived')} />
+      )}
+      <Panes compact weights={[2, 1]}>
+        <Field {...named('name')} />
+        <Field {...named('strength')} hint={t('products.hint.strength')} />
+      </Panes>
+      <Panes compact weights={[2, 1]}>
+        <Field {...named('genericName')} hint={t('products.hint.genericName')} />
+        <Field {...named('form')} hint={t('products.hint.form')} />
+      </Panes>
+      <Field
+        {...named('rxRequired')}
+        as={ChoiceInput}
+        options={[
+          { value: true, label: t('products.prescriptionOnly') },
+          { value: false, label: t('products.overTheCounter') },
+        ]}
+      />
+      <Panes compact>
+        <Field
+          {...named('price')}
+          kind="decimal"
+          suffix={tenant.currency}
+          hint={t('products.hint.price')}
+        />
+        <Field {...named('taxRate')} kind="decimal" suffix="%" />
+      </Panes>
+      <Panes compact>
+        <Field {...named('sku')} kind="code" hint={t('products.hint.sku')} />
+        <Row gap={1} align="flex-start">
+          <Column grow>
+            <Field {...named('barcode')} kind="code" />
+          </Column>
+          <ScanButton onScan={code => form.setValue('barcode', code, { shouldDirty: true })} />
+        </Row>
+      </Panes>
+      <Panes compact>
+        <Field {...named('packSize')} kind="whole" hint={t('products.hint.packSize')} />
+        <Field {...named('orderMultiple')} kind="whole" hint={t('products.hint.orderMultiple')} />
+      </Panes>
+      <Field {...named('category')} as={CategoryInput} />
+    </FormScreen>
+  );
+};
+
+export default ProductForm;

@@ -1,0 +1,70 @@
+import { packLabel } from '@ambervial/domain/products/packLabel';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useTranslation } from 'react-i18next';
+import { useProductsInfiniteQuery } from '../../../../api/products';
+import {
+  Badge,
+  Column,
+  Dialog,
+  EmptyState,
+  ListRow,
+  PagedList,
+  ScanButton,
+  SearchBar,
+  Text,
+} from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useSearch } from '../../../../hooks/useSearch';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+
+/** Lets staff find one product, and closes before it calls `onPick`. `params` narrow the list, as `{inStock: true}` does. */
+const ProductPicker = ({ title, params, initialSearch, onPick, onClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { branch } = useWorkspace();
+  const [q, search] = useSearch(initialSearch ?? '');
+  const products = useProductsInfiniteQuery({ branchId: branch.id, ...params, q });
+
+  return (
+    <Dialog fixed title={title ?? t('products.choose')} onClose={onClose}>
+      <SearchBar autoFocus label={t('products.search')} {...search}>
+        <ScanButton onScan={search.onChange} />
+      </SearchBar>
+      <PagedList
+        query={products}
+        empty={
+          <EmptyState
+            icon="search-off"
+            title={t(q ? 'common.noMatch' : 'products.empty')}
+            message={t(q ? 'products.noMatchHint' : 'products.emptyHint')}
+          />
+        }
+        renderItem={product => (
+          <ListRow
+            title={productLabel(product)}
+            subtitle={[packLabel(product), product.sku].filter(Boolean).join(' · ')}
+            trailing={
+              <>
+                {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
+                <Column gap={0.5} align="flex-end">
+                  <Text bold>{format.money(product.price)}</Text>
+                  <Text variant="secondary" tone={product.sellable > 0 ? 'muted' : 'danger'}>
+                    {t(product.sellable > 0 ? 'products.inStock' : 'products.outOfStock', {
+                      units: product.sellable,
+                    })}
+                  </Text>
+                </Column>
+              </>
+            }
+            onPress={() => {
+              onClose();
+              onPick(product);
+            }}
+          />
+        )}
+      />
+    </Dialog>
+  );
+};
+
+export default ProductPicker;
