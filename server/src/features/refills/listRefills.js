@@ -1,0 +1,22 @@
+import { queryRows, sql } from '../../db/query.js';
+import { listedBranches } from '../pharmacies/listedBranches.js';
+
+/**
+ * How to order each medicine again whose confirmed product is still sold: as many packs as last time, from
+ * the person's own pharmacy if that sells it, or else from the branch that they last asked.
+ */
+export const listRefills = async person => ({
+  items: await queryRows(sql`
+    WITH last_lines AS MATERIALIZED (
+      SELECT DISTINCT ON (l.product_id) l.product_id, l.qty, o.branch_id
+      FROM orders o JOIN order_lines l ON l.order_id = o.id
+      WHERE o.profile_id = ${person.id} ORDER BY l.product_id, o.created_at DESC)
+    SELECT DISTINCT ON (m.id) m.id AS medicine_id, m.product_id, listed.id AS branch_id, coalesce(last.qty, 1) AS qty
+    FROM medicines m
+    JOIN products p ON p.id = m.product_id AND NOT p.archived
+    JOIN (${listedBranches}) listed ON listed.tenant_id = p.tenant_id
+    LEFT JOIN last_lines last ON last.product_id = p.id
+    WHERE m.profile_id = ${person.id} AND listed.id IN (${person.homeBranchId}::uuid, last.branch_id)
+    ORDER BY m.id, listed.id = ${person.homeBranchId} DESC`),
+  nextCursor: null,
+});

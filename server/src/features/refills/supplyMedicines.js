@@ -1,0 +1,32 @@
+import { matchSupply } from '@ambervial/domain/refills/supplies';
+import { Supply } from '../../db/models/Supply.js';
+import { queryRows, sql } from '../../db/query.js';
+import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { changeHomeStock } from '../medicines/homeStock.js';
+import { currentMedicines } from '../medicines/readMedicines.js';
+
+const recordOnce = (order, lines) =>
+  queryRows(sql`
+    INSERT INTO supplies (profile_id, order_id, ordered_product_id, product_id, units)
+    SELECT ${order.profileId}, ${order.id}, line.ordered_product_id, p.id, line.qty * p.pack_size
+    FROM ${rowsAsTable('line', lines, { productId: 'uuid', orderedProductId: 'uuid', qty: 'numeric' })}
+    JOIN products p ON p.id = line.product_id
+    ORDER BY p.id -- so that two orders lock the same medicines in the same order
+    ON CONFLICT DO NOTHING
+    RETURNING *, (SELECT pack_size FROM products WHERE id = product_id)`);
+
+/** Records what a completed order brought home, in its transaction, and raises the stocks that are beyond doubt. */
+export const supplyMedicines = async (order, lines) => {
+  if (!order.profileId) {
+    return;
+  }
+  const medicines = await currentMedicines(order.profileId);
+
+  for (const supply of await recordOnce(order, lines)) {
+    const { medicine, isCertain } = matchSupply(supply, medicines);
+    if (medicine) {
+      const addedUnits = isCertain ? await changeHomeStock(medicine.id, supply.units) : null;
+      await Supply.update({ medicineId: medicine.id, addedUnits }, { where: { id: supply.id } });
+    }
+  }
+};
