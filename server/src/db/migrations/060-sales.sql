@@ -128,3 +128,15 @@ CREATE TABLE daily_product_sales (
 
 -- The same by month (its first day), so that a year's top products need not read every day.
 CREATE TABLE monthly_product_sales (LIKE daily_product_sales INCLUDING ALL);
+
+-- Payments (net of change) and refunds by method, for finance and the day close.
+CREATE TABLE daily_payments (
+  branch_id uuid,
+  date date,
+  till_date date,
+  method text,
+  taken numeric NOT NULL,
+  refunded numeric NOT NULL,
+  PRIMARY KEY (branch_id, date, till_date, method)
+);
+CREATE INDEX ON daily_payments (branch_id, till_date);

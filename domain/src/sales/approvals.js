@@ -1,0 +1,19 @@
+import Big from 'big.js';
+
+export const APPROVER_ROLES = ['pharmacist', 'admin'];
+
+/** Whether a role may approve 'prescription', 'discount' or 'refund'. */
+export const mayApprove = (role, matter) =>
+  matter === 'prescription' ? role === 'pharmacist' : APPROVER_ROLES.includes(role);
+
+/** A percent is judged as it was asked for, so that rounding never tips it over the limit. */
+export const isOverLimit = ({ subtotal, discount, discountPercent }, limitPercent) =>
+  Number(discountPercent) > 0
+    ? Big(discountPercent).gt(limitPercent)
+    : Big(discount).times(100).gt(Big(subtotal).times(limitPercent));
+
+/** What a priced sale needs approved. */
+export const mattersToApprove = (sale, limitPercent) => [
+  ...(sale.lines.some(line => line.rxRequired) ? ['prescription'] : []),
+  ...(isOverLimit(sale, limitPercent) ? ['discount'] : []),
+];

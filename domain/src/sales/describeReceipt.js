@@ -1,0 +1,79 @@
+import { sumOf } from '../money.js';
+import { grossOf } from './priceSale.js';
+import { tenderedFor } from './settle.js';
+
+const isAboveZero = amount => Number(amount) > 0;
+
+/** A receipt in words, for the screen and the PDF alike. Its rows are `{label, value, notes?, strong?}`. */
+export const describeReceipt = (sale, { t, format, currency }) => {
+  const { money } = format;
+  const less = amount => `−${money(amount)}`;
+  const methodOf = ({ method }) => t(`terms.method.${method}`);
+  const nameOf = productId => sale.items.find(item => item.productId === productId).name;
+  const taxRates = [...new Set(sale.items.map(item => Number(item.taxRate)))].filter(isAboveZero);
+
+  const items = sale.items.map(item => ({
+    label: item.name,
+    value: money(grossOf(item, currency)),
+    notes: [
+      `${format.number(item.qty)} × ${money(item.unitPrice)}`,
+      ...sale.allocations
+        .filter(({ productId }) => productId === item.productId)
+        .map(({ batchNo, expiry, qty }) =>
+          t(qty === item.qty ? 'sales.receipt.lot' : 'sales.receipt.partLot', {
+            batchNo,
+            qty,
+            expiry: format.monthYear(expiry),
+          }),
+        ),
+    ],
+  }));
+
+  const totals = [
+    ...(isAboveZero(sale.discount)
+      ? [
+          { label: t('sales.receipt.subtotal'), value: money(sale.subtotal) },
+          { label: t('sales.receipt.discount'), value: less(sale.discount) },
+        ]
+      : []),
+    { label: t('sales.receipt.total'), value: money(sale.total), strong: true },
+    ...taxRates.map(rate => ({
+      label: t('sales.receipt.tax', { rate: format.percent(rate / 100, 4) }),
+      value: money(
+        sumOf(sale.items.filter(item => Number(item.taxRate) === rate).map(item => item.tax)),
+      ),
+    })),
+  ];
+
+  const payments = [
+    ...tenderedFor(sale).map(payment => ({
+      label: methodOf(payment),
+      value: money(payment.amount),
+      notes: payment.paymentRef ? [t('sales.receipt.reference', payment)] : [],
+    })),
+    ...(isAboveZero(sale.change)
+      ? [{ label: t('sales.receipt.change'), value: money(sale.change) }]
+      : []),
+  ];
+
+  const refunds = sale.refunds.map(refund => ({
+    label: t('sales.receipt.refund', { method: methodOf(refund) }),
+    value: less(refund.total),
+    notes: [
+      ...refund.lines.map(({ productId, qty }) => `${format.number(qty)} × ${nameOf(productId)}`),
+      [format.dateTime(refund.at), refund.reason].filter(Boolean).join(' · '),
+    ],
+  }));
+
+  return {
+    title: t('sales.receipt.title', { receiptNo: sale.receiptNo }),
+    facts: [
+      format.dateTime(sale.at),
+      t('sales.receipt.servedBy', { name: sale.cashierName }),
+      ...(sale.prescriptionRef
+        ? [t('sales.receipt.prescription', { reference: sale.prescriptionRef })]
+        : []),
+    ],
+    sections: [items, totals, payments, refunds].filter(rows => rows.length > 0),
+  };
+};

@@ -1,0 +1,60 @@
+import { found } from '@ambervial/domain/errors';
+import { addDays, startOfDate } from '@ambervial/domain/time';
+import { queryRow, sql, when } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import { branchIdsOf, branchOf } from '../../http/identify.js';
+
+// Costs stay out, since cashiers read these.
+const SALE_COLUMNS = sql`
+  s.id, s.branch_id, s.receipt_no, s.cashier_id, s.customer_id, s.order_id, s.subtotal, s.discount, s.tax, s.total,
+  s.change, s.method, s.payment_ref, s.verified_location, s.prescription_ref, s.business_date, s.at`;
+
+export const findSale = async (staff, id) =>
+  found(
+    await queryRow(sql`
+      SELECT ${SALE_COLUMNS},
+        (SELECT staff_name FROM memberships WHERE id = s.cashier_id) AS cashier_name,
+        (SELECT json_agg(json_build_object(
+            'productId', product_id, 'name', name, 'qty', qty, 'unitPrice', unit_price::text, 'taxRate', tax_rate::text,
+            'discount', discount::text, 'tax', tax::text, 'total', total::text, 'scannedLots', scanned_lots) ORDER BY position)
+          FROM sale_lines WHERE sale_id = s.id) AS items,
+        (SELECT json_agg(json_build_object(
+            'productId', a.product_id, 'batchId', b.id, 'batchNo', b.batch_no, 'expiry', b.expiry, 'qty', a.qty)
+            ORDER BY a.product_id, b.expiry, b.id)
+          FROM sale_allocations a JOIN stock_batches b ON b.id = a.batch_id WHERE a.sale_id = s.id) AS allocations,
+        (SELECT json_agg(json_build_object('method', method, 'amount', amount::text, 'paymentRef', payment_ref) ORDER BY position)
+          FROM payments WHERE sale_id = s.id) AS payments,
+        (SELECT coalesce(json_agg(json_build_object(
+            'id', r.id, 'saleId', r.sale_id, 'method', r.method, 'reason', r.reason, 'tax', r.tax::text, 'total', r.total::text,
+            'at', to_char(r.at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+            'lines', (
+              SELECT json_agg(json_build_object('productId', product_id, 'qty', qty, 'tax', tax::text, 'total', total::text) ORDER BY product_id)
+              FROM refund_lines WHERE refund_id = r.id)) ORDER BY r.at), '[]')
+          FROM refunds r WHERE r.sale_id = s.id) AS refunds
+      FROM sales s WHERE s.id = ${id} AND s.branch_id = ANY(${branchIdsOf(staff)})`),
+  );
+
+const salesAt = (branch, { from, to, productId, method, receiptNo }) => sql`
+  SELECT ${SALE_COLUMNS},
+    ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position) AS item_names,
+    (SELECT sum(total) FROM refunds WHERE sale_id = s.id) AS refunded
+  FROM sales s WHERE s.branch_id = ${branch.id}
+  ${when(from, sql`AND s.at >= ${from && startOfDate(from, branch.timeZone)}`)}
+  ${when(to, sql`AND s.at < ${to && startOfDate(addDays(to, 1), branch.timeZone)}`)}
+  ${when(receiptNo, sql`AND s.receipt_no = ${receiptNo}`)}
+  ${when(method, sql`AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`)}
+  ${when(
+    productId,
+    sql`AND s.id IN (
+      SELECT a.sale_id FROM stock_batches b JOIN sale_allocations a ON a.batch_id = b.id
+      WHERE b.branch_id = ${branch.id} AND b.product_id = ${productId})`,
+  )}`;
+
+export const listSales = (staff, { branchId, limit, cursor, ...filters }) => {
+  const branches = branchId ? [branchOf(staff, branchId)] : staff.branches;
+  return queryPage(
+    branches.map(branch => salesAt(branch, filters)),
+    { by: ['at', 'id'], descending: true },
+    { limit, cursor },
+  );
+};

@@ -1,0 +1,125 @@
+import { COST_PLACES } from '@ambervial/domain/money';
+import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { settle } from '@ambervial/domain/sales/settle';
+import { shareOf } from '@ambervial/domain/sales/shareOf';
+import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { dateIn } from '@ambervial/domain/time';
+import { queryRow, sql } from '../../db/query.js';
+import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { addTakings, costOf, lockTill } from './till.js';
+
+const LINE_TYPES = {
+  position: 'int',
+  productId: 'uuid',
+  name: 'text',
+  qty: 'int',
+  unitPrice: 'numeric',
+  taxRate: 'numeric',
+  discount: 'numeric',
+  tax: 'numeric',
+  total: 'numeric',
+  cost: 'numeric',
+  lots: 'json',
+};
+const ALLOCATION_TYPES = { batchId: 'uuid', productId: 'uuid', qty: 'int', costPrice: 'numeric' };
+const PAYMENT_TYPES = { position: 'int', method: 'text', amount: 'numeric', paymentRef: 'text' };
+
+const numbered = rows => rows.map((row, position) => ({ ...row, position }));
+
+// A substitute can put one product on two lines of an order, which then share its cost.
+const lineRows = (items, allocations) => {
+  const sold = unitsByProduct(items);
+  const costed = new Map();
+  return numbered(items).map(item => {
+    const { productId, qty, scannedLots } = item;
+    const units = { before: costed.get(productId) ?? 0, size: qty, whole: sold.get(productId) };
+    const cost = costOf(allocations.filter(allocation => allocation.productId === productId));
+    costed.set(productId, units.before + qty);
+    return { ...item, cost: shareOf(cost, units, COST_PLACES), lots: JSON.stringify(scannedLots) };
+  });
+};
+
+// One statement, because every other sale at the branch waits from here until the commit.
+const insertSale = (sale, allocations) =>
+  queryRow(sql`
+    WITH till AS (${lockTill({ id: sale.branchId }, sale.businessDate, 1)}),
+    entry AS (
+      INSERT INTO sales (id, branch_id, receipt_no, cashier_id, customer_id, order_id, subtotal, discount, tax, total,
+        cost, change, method, payment_ref, verified_location, prescription_ref, business_date, till_date, at)
+      SELECT ${sale.id}, ${sale.branchId}, receipt_no, ${sale.cashierId}, ${sale.customerId}, ${sale.orderId},
+        ${sale.subtotal}, ${sale.discount}, ${sale.tax}, ${sale.total}, ${costOf(allocations)}, ${sale.change},
+        ${sale.method}, ${sale.paymentRef}, ${sale.verifiedLocation}, ${sale.prescriptionRef},
+        ${sale.businessDate}, till_date, ${sale.at}
+      FROM till RETURNING id, branch_id, business_date, till_date
+    ),
+    lines AS (
+      INSERT INTO sale_lines (sale_id, position, product_id, name, qty, unit_price, tax_rate, discount, tax, total, cost, scanned_lots)
+      SELECT id, position, product_id, name, qty, unit_price, tax_rate, discount, tax, total, cost,
+        ARRAY(SELECT json_array_elements_text(lots))
+      FROM entry, ${rowsAsTable('line', lineRows(sale.items, allocations), LINE_TYPES)}
+      RETURNING product_id, qty, discount, total, tax, cost
+    ),
+    allocated AS (
+      INSERT INTO sale_allocations (sale_id, batch_id, product_id, qty, cost_price)
+      SELECT id, taken.* FROM entry, ${rowsAsTable('taken', allocations, ALLOCATION_TYPES)}
+    ),
+    paid AS (
+      INSERT INTO payments (sale_id, position, method, amount, payment_ref)
+      SELECT id, payment.* FROM entry, ${rowsAsTable('payment', numbered(sale.payments), PAYMENT_TYPES)}
+      RETURNING method, amount AS taken, 0 AS refunded
+    ),
+    ${addTakings}
+    SELECT receipt_no FROM till`);
+
+/**
+ * Prices and writes a sale whose stock has already left, in the caller's transaction.
+ * It locks the till, so call it last. Gives the sale as `findSale` would.
+ */
+export const recordSale = async (staff, branch, details) => {
+  const { currency } = staff.tenant;
+  const { lines, ...totals } = priceSale(details, currency);
+  const { payments, change } = settle(totals.total, details.payments, currency);
+  const at = new Date(details.at ?? Date.now());
+
+  const sale = {
+    id: details.id,
+    branchId: branch.id,
+    cashierId: staff.id,
+    cashierName: staff.name,
+    customerId: details.customerId ?? null,
+    orderId: details.orderId ?? null,
+    ...totals,
+    change,
+    method: payments[0].method,
+    paymentRef: payments[0].paymentRef,
+    verifiedLocation: details.verifiedLocation,
+    prescriptionRef: details.prescriptionRef ?? null,
+    businessDate: dateIn(at, branch.timeZone),
+    at,
+    items: lines.map(
+      ({ productId, name, qty, unitPrice, taxRate, discount, tax, total, scannedLots = [] }) => ({
+        productId,
+        name,
+        qty,
+        unitPrice,
+        taxRate,
+        discount,
+        tax,
+        total,
+        scannedLots,
+      }),
+    ),
+    allocations: details.allocations
+      .map(({ productId, batchId, batchNo, expiry, qty }) => ({
+        productId,
+        batchId,
+        batchNo,
+        expiry,
+        qty,
+      }))
+      .sort((one, other) => one.productId.localeCompare(other.productId)),
+    payments,
+    refunds: [],
+  };
+  return { ...sale, ...(await insertSale(sale, details.allocations)) };
+};

@@ -1,0 +1,66 @@
+import {
+  branchQuerySchema,
+  packQuerySchema,
+  receiptQuerySchema,
+  refundSchema,
+  saleSchema,
+  salesQuerySchema,
+} from '@ambervial/domain/schemas/sales';
+import { canRead, canWrite } from '../../http/access.js';
+import { branchOf } from '../../http/identify.js';
+import { listApprovers } from './approvers.js';
+import { checkPacks } from './checkPacks.js';
+import { makeSale } from './makeSale.js';
+import { findSale, listSales } from './readSales.js';
+import { receiptPdf } from './receiptPdf.js';
+import { refundSale } from './refundSale.js';
+
+export default [
+  {
+    call: 'POST /sales',
+    summary: 'Sells a cart, or hands over a ready order',
+    access: canWrite('pos'),
+    creates: true,
+    body: saleSchema,
+    handle: ({ staff, body }) => makeSale(staff, body),
+  },
+  {
+    call: 'GET /sales',
+    summary: 'Sales, newest first',
+    access: canRead('pos', 'finance'),
+    query: salesQuerySchema,
+    handle: ({ staff, query }) => listSales(staff, query),
+  },
+  {
+    call: 'GET /sales/:id',
+    summary: 'A sale with its items, batches, payments and refunds, or its receipt as a PDF',
+    access: canRead('pos', 'finance'),
+    query: receiptQuerySchema,
+    handle: async ({ staff, params, query, t, language }) => {
+      const sale = await findSale(staff, params.id);
+      return query.format ? receiptPdf(staff, sale, { t, language }) : sale;
+    },
+  },
+  {
+    call: 'POST /sales/:id/refunds',
+    summary: 'Pays back some or all of a sale, and quarantines the units',
+    access: canWrite('pos'),
+    creates: true,
+    body: refundSchema,
+    handle: ({ staff, params, body }) => refundSale(staff, params.id, body),
+  },
+  {
+    call: 'GET /approvers',
+    summary: 'The pharmacists and admins who can approve at a branch',
+    access: canRead('pos'),
+    query: branchQuerySchema,
+    handle: ({ staff, query }) => listApprovers(branchOf(staff, query.branchId)),
+  },
+  {
+    call: 'GET /pack-checks',
+    summary: 'Refuses a scanned pack that is expired or recalled',
+    access: canRead('pos'),
+    query: packQuerySchema,
+    handle: ({ staff, query }) => checkPacks(branchOf(staff, query.branchId), [query]),
+  },
+];

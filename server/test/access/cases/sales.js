@@ -1,0 +1,42 @@
+import { createStockedProduct } from '../../support/products.js';
+import { approvalBy, refundOf, saleOf, sell, units } from '../../support/sales.js';
+import { COUNTER_STAFF } from '../who.js';
+
+const READERS = [...COUNTER_STAFF, 'finance'];
+
+const onProduct =
+  request =>
+  async ({ pharmacy }) =>
+    request(await createStockedProduct(pharmacy), pharmacy);
+
+const onSale = request =>
+  onProduct(async (product, pharmacy) =>
+    request(await sell(pharmacy.cashier, [units(product)]), pharmacy),
+  );
+
+export default {
+  'POST /sales': {
+    allow: COUNTER_STAFF,
+    prepare: onProduct((product, { branch }) => ({
+      body: saleOf([units(product)], { branchId: branch.id }),
+    })),
+  },
+  'GET /sales': { allow: READERS, prepare: onSale(({ id }) => ({ hides: id })) },
+  'GET /sales/:id': { allow: READERS, prepare: onSale(({ id }) => ({ path: `/sales/${id}` })) },
+  'POST /sales/:id/refunds': {
+    allow: COUNTER_STAFF,
+    prepare: onSale(({ id, items }, { pharmacist }) => ({
+      path: `/sales/${id}/refunds`,
+      body: refundOf(items, { approval: approvalBy(pharmacist) }),
+    })),
+  },
+  'GET /approvers': {
+    allow: COUNTER_STAFF,
+    prepare: ({ pharmacy }) => ({ hides: pharmacy.pharmacist.membershipId }),
+  },
+  'GET /pack-checks': {
+    allow: COUNTER_STAFF,
+    tenantWide: true,
+    prepare: onProduct(({ id }) => ({ path: `/pack-checks?productId=${id}&batchNo=A1` })),
+  },
+};
