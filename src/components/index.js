@@ -22,6 +22,8 @@ export { default as Touchable } from './controls/Touchable';
 export { default as PhotoDialog } from './camera/PhotoDialog';
 export { default as ScanButton } from './camera/ScanButton';
 
+export { default as LineChart } from './charts/LineChart';
+
 export { default as Banner } from './feedback/Banner';
 export { default as ProgressBar } from './feedback/ProgressBar';
 

@@ -9,7 +9,7 @@ import multer from 'multer';
 
 const MOST_FIELD_ERRORS = 50;
 
-const validate = (schema, input, t) => {
+export const validate = (schema, input, t) => {
   const { data, error } = schema.safeParse(input, { error: describeIssue(t) });
   if (!error) {
     return data;

@@ -1,0 +1,65 @@
+import { max, min, sum } from 'simple-statistics';
+import { addDays, dateIn, daysBetween } from '../time.js';
+import { convert, MEASUREMENTS } from './measurementTypes.js';
+
+// A day is `{date, count, sum1, sum2, low, high}`: one type's readings on one of the person's dates, in the base unit.
+
+export const TREND_DAYS = [7, 30, 90];
+
+export const lastDays = (count, today) => ({ from: addDays(today, 1 - count), to: today });
+
+export const datesOf = ({ from, to }) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+export const daysWithin = (days, { from, to }) =>
+  days.filter(({ date }) => date >= from && date <= to);
+
+/** Counts further readings, such as those that wait to be sent, into their days. */
+export const addToDays = (days, readings, zone) => {
+  const byDate = new Map(days.map(day => [day.date, day]));
+  for (const { type, value1, value2, unit, takenAt } of readings) {
+    const date = dateIn(takenAt, zone);
+    const value = convert(value1, unit, MEASUREMENTS[type].unit);
+    const day = byDate.get(date) ?? { count: 0, sum1: 0, sum2: 0, low: value, high: value };
+    byDate.set(date, {
+      date,
+      count: day.count + 1,
+      sum1: day.sum1 + value,
+      sum2: value2 && day.sum2 + value2,
+      low: Math.min(day.low, value),
+      high: Math.max(day.high, value),
+    });
+  }
+  return [...byDate.keys()].sort().map(date => byDate.get(date));
+};
+
+/** One point a day over a period, with the period's average, lowest and highest, in `unit`. Null without readings. */
+export const trendOf = (type, allDays, { unit, ...period }) => {
+  const { addsUp, unit: baseUnit } = MEASUREMENTS[type];
+  const days = daysWithin(allDays, period).map(day =>
+    addsUp ? { ...day, count: 1, low: day.sum1, high: day.sum1 } : day,
+  );
+  if (days.length === 0) {
+    return null;
+  }
+  const column = name => days.map(day => day[name] ?? 0);
+  const asReading = (value1, value2) => ({
+    type,
+    unit,
+    value1: convert(value1, baseUnit, unit),
+    value2: value2 || null,
+  });
+  const count = sum(column('count'));
+
+  return {
+    count,
+    points: days.map(day => ({
+      date: day.date,
+      count: day.count,
+      ...asReading(day.sum1 / day.count, day.sum2 / day.count),
+    })),
+    average: asReading(sum(column('sum1')) / count, sum(column('sum2')) / count),
+    lowest: asReading(min(column('low'))),
+    highest: asReading(max(column('high'))),
+  };
+};

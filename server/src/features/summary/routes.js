@@ -1,0 +1,14 @@
+import { summaryQuerySchema } from '@ambervial/domain/schemas/health';
+import { signedIn } from '../../http/access.js';
+import { readSummary } from './readSummary.js';
+
+export default [
+  {
+    call: 'GET /me/health-summary',
+    summary:
+      'The latest readings and program results; as a PDF, a period’s summary for a clinician',
+    access: signedIn,
+    query: summaryQuerySchema,
+    handle: ({ person }) => readSummary(person),
+  },
+];

@@ -1,0 +1,74 @@
+import { line } from 'd3-shape';
+import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import { colors, fonts, tones } from '../../styles/theme';
+
+const MOST_DOTS = 45;
+
+/** Draws the axes and lines of a LineChart, and marks the points at `chosenX`. */
+const ChartPlot = ({ series, layout, size: { width, height, fontSize }, chosenX }) => {
+  const { xAt, yAt, left, top, bottom, xLabels, yLabels } = layout;
+  const pathOf = line(
+    point => xAt(point.x),
+    point => yAt(point.y),
+  );
+  const lettering = { fontSize, fontFamily: fonts.regular, fill: colors.muted };
+
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      {yLabels.map(({ at, text, isTarget }) => (
+        <G key={at}>
+          <Line
+            x1={left}
+            x2={width}
+            y1={at}
+            y2={at}
+            stroke={isTarget ? tones.good.color : colors.divider}
+            strokeDasharray={isTarget ? '4 4' : undefined}
+          />
+          <Text
+            {...lettering}
+            {...(isTarget && { fill: tones.good.color })}
+            x={left - 8}
+            y={at + fontSize / 3}
+            textAnchor="end"
+          >
+            {text}
+          </Text>
+        </G>
+      ))}
+      {xLabels.map(({ at, text }) => (
+        <Text key={at} {...lettering} x={at} y={height - fontSize / 3} textAnchor="middle">
+          {text}
+        </Text>
+      ))}
+      {chosenX !== undefined && (
+        <Line
+          x1={xAt(chosenX)}
+          x2={xAt(chosenX)}
+          y1={top}
+          y2={bottom}
+          stroke={colors.fieldBorder}
+        />
+      )}
+      {series.map(({ label, points }, index) => (
+        <G key={label} fill={colors.chart[index]}>
+          <Path
+            d={pathOf(points) ?? ''}
+            fill="none"
+            stroke={colors.chart[index]}
+            strokeWidth={2.5}
+            strokeLinejoin="round"
+          />
+          {points.map(
+            ({ x, y }, place) =>
+              (points.length <= MOST_DOTS || x === chosenX) && (
+                <Circle key={place} cx={xAt(x)} cy={yAt(y)} r={x === chosenX ? 6 : 3.5} />
+              ),
+          )}
+        </G>
+      ))}
+    </Svg>
+  );
+};
+
+export default ChartPlot;

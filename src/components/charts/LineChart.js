@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, typography } from '../../styles/theme';
+import Text from '../display/Text';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+import ChartPlot from './ChartPlot';
+import { layOutChart } from './layOutChart';
+
+/**
+ * One or two `series` of `{label, points: [{x, y}]}` in x order, where x is a number, a date or an instant.
+ * `targets` are y values, drawn dashed. `xTicks` are the x values to label where there is room, which also stretch
+ * the axis. A tap shows the nearest point, in the words of `describePoint` if given. A screen reader hears `summary`.
+ */
+const LineChart = ({
+  series,
+  targets = [],
+  summary,
+  height = 220,
+  describePoint,
+  onPressPoint,
+  ...axes
+}) => {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const [chosenX, setChosenX] = useState();
+  const { points } = series[0];
+  const size = { width, height, fontSize: typography.badge.fontSize * fontScale };
+  const layout = width > 0 && points.length > 0 && layOutChart({ series, targets, ...axes }, size);
+  const chosen = series.flatMap(line => line.points.find(point => point.x === chosenX) ?? []);
+
+  const chooseNearest = ({ nativeEvent }) => {
+    const distanceTo = point => Math.abs(layout.xAt(point.x) - nativeEvent.locationX);
+    const nearest = points.reduce((best, point) =>
+      distanceTo(point) < distanceTo(best) ? point : best,
+    );
+    setChosenX(nearest.x);
+    return nearest;
+  };
+  const press = event => {
+    const point = chooseNearest(event);
+    onPressPoint?.(point);
+  };
+
+  return (
+    <Column gap={1}>
+      <Row wrap justify="space-between" style={styles.caption}>
+        <Row wrap style={styles.caption}>
+          {series.map(({ label }, index) => (
+            <Row key={label} gap={1.5}>
+              <View style={[styles.swatch, { backgroundColor: colors.chart[index] }]} />
+              <Text variant="secondary">{label}</Text>
+            </Row>
+          ))}
+        </Row>
+        {chosen.length > 0 && (
+          <Text bold variant="secondary" tone="plain" role="status">
+            {describePoint?.(chosen[0]) ??
+              `${axes.formatX(chosenX)} · ${chosen.map(point => axes.formatY(point.y)).join(' / ')}`}
+          </Text>
+        )}
+      </Row>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        style={[styles.plot, { height }]}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onStartShouldSetResponder={() => Boolean(layout)}
+        onResponderMove={chooseNearest}
+        onResponderRelease={press}
+      >
+        {layout && <ChartPlot {...{ series, layout, size }} chosenX={chosen[0]?.x} />}
+      </View>
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  caption: { rowGap: 0 },
+  swatch: { width: 10, height: 10, borderRadius: 5 },
+  plot: { pointerEvents: 'box-only', overflow: 'hidden' },
+});
+
+export default LineChart;

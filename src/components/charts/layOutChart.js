@@ -1,0 +1,63 @@
+import { scaleLinear } from 'd3-scale';
+
+const EDGE = 10;
+const Y_TICKS = 4;
+const LABEL_GAP = 14;
+// Lato's digits are about this share of their height wide.
+const LETTER_WIDTH = 0.6;
+
+const positionOf = x => (typeof x === 'number' ? x : Date.parse(x));
+
+/** Keeps the labels that have room, starting from the last. */
+const spacedOut = labels =>
+  labels.reduceRight((kept, label) => {
+    const [next] = kept;
+    const fits =
+      !next ||
+      (next.at - label.at >= (next.width + label.width) / 2 + LABEL_GAP &&
+        next.text !== label.text);
+    return fits ? [label, ...kept] : kept;
+  }, []);
+
+/** Where everything goes in a chart of this size: the scales `xAt` and `yAt`, the plot's edges and the axes' labels. */
+export const layOutChart = (
+  { series, targets, xTicks, fromZero, formatX, formatY },
+  { width, height, fontSize },
+) => {
+  const points = series.flatMap(line => line.points);
+  const widthOf = text => text.length * fontSize * LETTER_WIDTH;
+
+  const heights = [...points.map(point => point.y), ...targets, ...(fromZero ? [0] : [])];
+  const [least, most] = [Math.min(...heights), Math.max(...heights)];
+  const margin = (most - least) * 0.05 || 2;
+  const bottom = height - fontSize * 2;
+  const yAt = scaleLinear(
+    [least >= 0 ? Math.max(least - margin, 0) : least - margin, most + margin],
+    [bottom, EDGE],
+  ).nice(Y_TICKS * 2);
+  const isClearOfTargets = y =>
+    targets.every(target => Math.abs(yAt(target) - yAt(y)) > fontSize * 1.2);
+  const yLabels = [...yAt.ticks(Y_TICKS).filter(isClearOfTargets), ...targets].map(y => ({
+    at: yAt(y),
+    text: formatY(y),
+    isTarget: targets.includes(y),
+  }));
+
+  const ticks = (xTicks ?? series[0].points.map(point => point.x)).map(x => ({
+    x,
+    text: formatX(x),
+  }));
+  const positions = [...ticks, ...points].map(({ x }) => positionOf(x));
+  const left = Math.max(...yLabels.map(label => widthOf(label.text))) + EDGE;
+  const inset = Math.max(widthOf(ticks.at(-1).text) / 2, EDGE);
+  const scale = scaleLinear(
+    [Math.min(...positions), Math.max(...positions)],
+    [left + EDGE, width - inset],
+  );
+  const xAt = x => scale(positionOf(x));
+  const xLabels = spacedOut(
+    ticks.map(({ x, text }) => ({ at: xAt(x), text, width: widthOf(text) })),
+  );
+
+  return { xAt, yAt, left, top: EDGE, bottom, xLabels, yLabels };
+};
