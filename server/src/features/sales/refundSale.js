@@ -60,14 +60,14 @@ const insertRefund = (staff, branch, refund, returns) => {
       INSERT INTO refunds (id, sale_id, branch_id, cashier_id, method, reason, tax, total, cost, business_date, till_date, at)
       SELECT ${refund.id}, ${refund.saleId}, ${branch.id}, ${staff.id}, ${refund.method}, ${refund.reason},
         ${refund.tax}, ${refund.total}, ${costOf(returns)}, ${businessDate}, till_date, ${refund.at}
-      FROM till RETURNING id, branch_id, business_date, till_date, method, total AS refunded
+      FROM till RETURNING id, branch_id, business_date, till_date
     ),
     lines AS (
       INSERT INTO refund_lines (refund_id, product_id, qty, tax, total, cost)
       SELECT id, line.* FROM entry, ${rowsAsTable('line', lines, LINE_TYPES)}
       RETURNING product_id, -qty AS qty, 0 AS discount, -total AS total, -tax AS tax, -cost AS cost
     ),
-    paid AS (SELECT method, 0 AS taken, refunded FROM entry),
+    paid AS (SELECT ${refund.method}::text AS method, 0 AS taken, ${refund.total}::numeric AS refunded),
     ${addTakings}
     UPDATE sale_allocations a SET returned_qty = a.returned_qty + back.qty
     FROM ${rowsAsTable('back', returns, { batchId: 'uuid', qty: 'int' })}
