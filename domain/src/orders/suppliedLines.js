@@ -1,0 +1,39 @@
+import Big from 'big.js';
+import { sumOf, toMoney } from '../money.js';
+
+export const isSubstituted = line => line.reviewStatus === 'substitute_offered';
+
+const offeredFor = line =>
+  isSubstituted(line)
+    ? {
+        productId: line.substituteProductId,
+        name: line.substituteName,
+        qty: line.substituteQty,
+        unitPrice: line.substituteUnitPrice,
+        taxRate: line.substituteTaxRate,
+      }
+    : line;
+
+/** What the customer gets for a line, after its review and any shortfall. */
+export const supplyOf = line => {
+  const { productId, name, qty, unitPrice, taxRate } = offeredFor(line);
+  return {
+    productId,
+    name,
+    qty: line.reviewStatus === 'rejected' ? 0 : (line.available ?? qty),
+    unitPrice,
+    taxRate,
+    orderedProductId: line.productId,
+  };
+};
+
+/** The lines that are reserved, picked and sold. */
+export const suppliedLines = ({ lines }) => lines.map(supplyOf).filter(({ qty }) => qty > 0);
+
+export const suppliedProductIds = order => suppliedLines(order).map(line => line.productId);
+
+export const totalOf = ({ lines, currency }) =>
+  toMoney(
+    sumOf(suppliedLines({ lines }).map(({ qty, unitPrice }) => Big(unitPrice).times(qty))),
+    currency,
+  );

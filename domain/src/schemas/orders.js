@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { FULFILMENTS, ORDER_STATUSES } from '../orders/orderSteps.js';
+import { unitsByProduct } from '../stock/allocate.js';
+import {
+  because,
+  flag,
+  id,
+  latitude,
+  longitude,
+  optional,
+  pageQuery,
+  quantity,
+  text,
+} from './fields.js';
+import { paymentsSchema } from './sales.js';
+
+const note = text(500);
+
+const lineList = z
+  .array(z.object({ productId: id, qty: quantity }))
+  .min(1)
+  .max(LIMITS.cartLines);
+
+const lines = lineList
+  .transform(given => [...unitsByProduct(given)].map(([productId, qty]) => ({ productId, qty })))
+  .pipe(lineList);
+
+const draftSchema = z.object({
+  fulfilment: z.enum(FULFILMENTS),
+  deliveryLat: optional(latitude),
+  deliveryLng: optional(longitude),
+  deliveryNote: optional(note),
+  lines,
+});
+
+export const newOrderSchema = draftSchema.extend({ id, branchId: id });
+
+export const draftChangesSchema = draftSchema.partial();
+
+export const orderCountsQuerySchema = z.object({ branchId: optional(id) });
+
+export const orderQuerySchema = pageQuery.extend({
+  branchId: optional(id),
+  status: optional(
+    text()
+      .transform(list => list.split(','))
+      .pipe(z.array(z.enum(ORDER_STATUSES))),
+  ),
+  open: flag.optional(),
+  placed: flag.optional(),
+  awaitingReply: flag.optional(),
+  oldestFirst: flag.optional(),
+  q: optional(text()),
+});
+
+export const acceptanceSchema = z.object({ version: z.number().int() });
+
+export const reasonSchema = z.object({ reason: note });
+
+export const cancellationSchema = z.object({ reason: optional(note) });
+
+export const deliverySchema = z.object({ id, payments: paymentsSchema });
+
+export const lineReviewSchema = z
+  .object({
+    reviewStatus: z.enum(['approved', 'rejected', 'substitute_offered']),
+    reviewNote: optional(note),
+    substituteProductId: optional(id),
+    substituteQty: optional(quantity),
+  })
+  .refine(
+    review => review.reviewStatus !== 'rejected' || review.reviewNote,
+    because('orders.refusal.reasonNeeded', {}, 'reviewNote'),
+  )
+  .refine(
+    review =>
+      review.reviewStatus !== 'substitute_offered' ||
+      (review.substituteProductId && review.substituteQty),
+    because('orders.refusal.substituteNeeded', {}, 'substituteQty'),
+  );
+
+export const newPrescriptionSchema = z.object({ id });
+
+export const snapshotConsentSchema = z.object({ fingerprint: text(64) });

@@ -1,0 +1,57 @@
+import { CLOSED_STATUSES, OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
+import { queryRows, sql, when } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import { branchIdsOf } from '../../http/identify.js';
+import { unreadByCustomer } from '../messaging/unread.js';
+import { ordersWithBranch } from './findOrder.js';
+
+const briefLines = sql`(
+  SELECT json_agg(json_build_object('productId', product_id, 'name', name, 'qty', qty) ORDER BY position)
+  FROM order_lines WHERE order_id = o.id) AS lines`;
+
+const statusFilter = ({ status, open }) => sql`
+  ${when(status, sql`AND o.status = ANY(${status})`)}
+  ${when(open !== undefined, sql`AND o.status = ANY(${open ? OPEN_STATUSES : CLOSED_STATUSES}) AND o.submitted_at IS NOT NULL`)}`;
+
+const searchFilter = (staff, q) => {
+  const number = q.match(/^#?(\d{1,9})$/)?.[1];
+  return number
+    ? sql`o.tenant_id = ${staff.tenantId} AND o.number = ${number}`
+    : sql`o.profile_id IN (SELECT id FROM profiles WHERE strpos(lower(unaccent(full_name)), lower(unaccent(${q}))) > 0)`;
+};
+
+export const listOwnOrders = (person, query) =>
+  queryPage(
+    sql`
+      SELECT o.*, ${briefLines}, ${unreadByCustomer} AS unread FROM ${ordersWithBranch} o
+      WHERE o.profile_id = ${person.id} ${statusFilter(query)}
+        ${when(query.placed, sql`AND o.submitted_at IS NOT NULL`)}
+        ${when(query.awaitingReply, sql`AND (o.status = 'partially_available' OR ${unreadByCustomer} > 0)`)}`,
+    { by: ['created_at', 'id'], descending: !query.oldestFirst },
+    query,
+  );
+
+export const listBranchOrders = (staff, query) =>
+  queryPage(
+    branchIdsOf(staff, query.branchId).map(
+      branchId => sql`
+      SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, ${briefLines},
+        (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name
+      FROM orders o
+      WHERE o.branch_id = ${branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}
+        AND ${query.q ? searchFilter(staff, query.q) : sql`true`}`,
+    ),
+    { by: ['submitted_at', 'id'], descending: !query.oldestFirst },
+    query,
+  );
+
+/** Open orders by status. `review` and `queue` are those that wait for a pharmacist and for the counter. */
+export const countOpenOrders = async (staff, { branchId }) => {
+  const rows = await queryRows(sql`
+    SELECT status, count(*)::int FROM orders
+    WHERE status = ANY(${OPEN_STATUSES}) AND branch_id = ANY(${branchIdsOf(staff, branchId)}) GROUP BY status`);
+  const byStatus = Object.fromEntries(
+    OPEN_STATUSES.map(status => [status, rows.find(row => row.status === status)?.count ?? 0]),
+  );
+  return { review: byStatus.in_review, queue: byStatus.submitted + byStatus.ready, byStatus };
+};

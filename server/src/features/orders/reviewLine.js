@@ -1,0 +1,66 @@
+import { Conflict, found, Refusal } from '@ambervial/domain/errors';
+import { awaitsReview, outcomeOf } from '@ambervial/domain/orders/offer';
+import { OrderLine } from '../../db/models/OrderLine.js';
+import { queryRow, sql } from '../../db/query.js';
+import { audit } from '../audit/audit.js';
+import { joinStock } from '../stock/sellable.js';
+import { withOrder } from './findOrder.js';
+import { reserveOrder } from './reserveOrder.js';
+import { priceLines, saveLines } from './saveLines.js';
+import { announceOrder, takeStep } from './takeStep.js';
+
+const AUDITED_AS = {
+  approved: 'order.lineApproved',
+  rejected: 'order.lineRejected',
+  substitute_offered: 'order.substituteOffered',
+};
+
+const substituteFor = async (order, { substituteProductId: productId, substituteQty: qty }) => {
+  const [{ name, unitPrice, taxRate }] = await priceLines(order, [{ productId, qty }]);
+  if (order.lines.some(line => [line.productId, line.substituteProductId].includes(productId))) {
+    throw new Refusal('orders.refusal.substituteOnOrder', { name });
+  }
+  const { sellable } = await queryRow(
+    sql`SELECT stock.sellable FROM products p ${joinStock(order.branch)} WHERE p.id = ${productId}`,
+  );
+  if (sellable < qty) {
+    throw new Refusal('stock.short', { name, sellable }, { field: 'substituteQty' });
+  }
+  return {
+    substituteProductId: productId,
+    substituteName: name,
+    substituteQty: qty,
+    substituteUnitPrice: unitPrice,
+    substituteTaxRate: taxRate,
+  };
+};
+
+/** Records a pharmacist's decision on one line; the last one settles the order. Gives the order's id. */
+export const reviewLine = async (staff, lineId, review) => {
+  const { reviewStatus, reviewNote } = review;
+  const { orderId } = found(await OrderLine.findByPk(lineId, { raw: true }));
+
+  await withOrder({ staff }, orderId, 'review', async order => {
+    const line = found(order.lines.find(({ id }) => id === lineId));
+    if (order.profileId === staff.profileId) {
+      throw new Refusal('orders.refusal.ownOrder');
+    }
+    if (!awaitsReview(line)) {
+      throw new Conflict('orders.refusal.alreadyDecided');
+    }
+    const substitute =
+      reviewStatus === 'substitute_offered' && (await substituteFor(order, review));
+    const decided = { ...line, ...substitute, reviewStatus, reviewNote, reviewerId: staff.id };
+    const lines = order.lines.map(other => (other === line ? decided : other));
+
+    await saveLines(order, lines);
+    await audit(staff, AUDITED_AS[reviewStatus], order, { number: order.number, name: line.name });
+    if (lines.some(awaitsReview)) {
+      await announceOrder(order);
+    } else {
+      const reserved = await reserveOrder({ ...order, lines });
+      await takeStep(order, 'review', { staff, outcome: outcomeOf(reserved.lines) });
+    }
+  });
+  return orderId;
+};

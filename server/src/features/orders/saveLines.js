@@ -1,0 +1,46 @@
+import { found, Refusal } from '@ambervial/domain/errors';
+import { toMoney } from '@ambervial/domain/money';
+import { totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { Op } from 'sequelize';
+import { Order } from '../../db/models/Order.js';
+import { OrderLine } from '../../db/models/OrderLine.js';
+import { Product } from '../../db/models/Product.js';
+
+/** Gives `{productId, qty}` lines today's name, price, tax and need for a prescription. */
+export const priceLines = async ({ tenantId, currency }, wanted) => {
+  const products = await Product.findAll({
+    where: { tenantId, id: wanted.map(line => line.productId) },
+    raw: true,
+  });
+
+  return wanted.map(({ id, productId, qty }, position) => {
+    const product = found(products.find(candidate => candidate.id === productId));
+    const name = productLabel(product);
+    if (product.archived) {
+      throw new Refusal('orders.refusal.notSold', { name }, { details: { productId } });
+    }
+    return {
+      id,
+      position,
+      productId,
+      name,
+      qty,
+      unitPrice: toMoney(product.price, currency),
+      taxRate: product.taxRate,
+      reviewStatus: product.rxRequired ? 'pending' : 'not_needed',
+    };
+  });
+};
+
+/** Makes these the order's lines, and keeps its total in step with them. */
+export const saveLines = async ({ id: orderId, currency }, lines) => {
+  await OrderLine.destroy({
+    where: { orderId, id: { [Op.notIn]: lines.flatMap(line => line.id ?? []) } },
+  });
+  await OrderLine.bulkCreate(
+    lines.map(line => ({ ...line, orderId })),
+    { updateOnDuplicate: Object.keys(OrderLine.getAttributes()), returning: false },
+  );
+  await Order.update({ total: totalOf({ lines, currency }) }, { where: { id: orderId } });
+};

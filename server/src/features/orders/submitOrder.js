@@ -1,0 +1,41 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
+import { awaitsReview } from '@ambervial/domain/orders/offer';
+import { Order } from '../../db/models/Order.js';
+import { Prescription } from '../../db/models/Prescription.js';
+import { Profile } from '../../db/models/Profile.js';
+import { nextNumber } from '../../db/nextNumber.js';
+import { publish } from '../../realtime/publish.js';
+import { findListedBranch } from '../pharmacies/listedBranches.js';
+import { withOrder } from './findOrder.js';
+import { priceLines, saveLines } from './saveLines.js';
+import { takeStep } from './takeStep.js';
+
+const adoptPharmacyIfNone = async ({ profileId, branchId }) => {
+  const [adopted] = await Profile.update(
+    { homeBranchId: branchId },
+    { where: { id: profileId, homeBranchId: null } },
+  );
+  if (adopted) {
+    await publish({ type: 'me.updated' }, { profileIds: [profileId] });
+  }
+};
+
+/** Sends a draft to the pharmacy, at today's prices, which then hold. */
+export const submitOrder = ({ person }, id) =>
+  withOrder({ person }, id, 'submit', async order => {
+    checkDelivery(await findListedBranch(order.branchId), order, { needsPoint: true });
+    const lines = await priceLines(order, order.lines);
+    const rxLine = lines.find(awaitsReview);
+    if (rxLine && (await Prescription.count({ where: { orderId: id } })) === 0) {
+      throw new Refusal('orders.refusal.prescriptionNeeded', { name: rxLine.name });
+    }
+
+    await saveLines(order, lines);
+    await adoptPharmacyIfNone(order);
+    const placing = { number: await nextNumber(order.tenantId, 'order'), submittedAt: new Date() };
+    await Order.update(placing, { where: { id } });
+    await takeStep({ ...order, ...placing }, 'submit', {
+      outcome: rxLine ? 'in_review' : 'submitted',
+    });
+  });

@@ -1,0 +1,110 @@
+import { isOpen } from '@ambervial/domain/orders/orderSteps';
+import { api, pagedQuery } from './api';
+
+const tags = ['order'];
+
+const changing = (build, query, alsoChanged = []) =>
+  build.mutation({ query, invalidatesTags: [...tags, ...alsoChanged] });
+
+const step =
+  name =>
+  ({ id, ...body }) => ({ url: `/orders/${id}/${name}`, method: 'POST', body });
+
+const STOCK = ['stock', 'product'];
+
+// Each read of these goes on record, and none should outlast the view that shows it.
+const UNCACHED = { keepUnusedDataFor: 0 };
+
+export const {
+  useOrdersInfiniteQuery,
+  useOrderQuery,
+  useOrderCountsQuery,
+  usePickListQuery,
+  useCreateOrderMutation,
+  useChangeDraftOrderMutation,
+  useDeleteDraftOrderMutation,
+  useSubmitOrderMutation,
+  useAcceptOfferMutation,
+  useCancelOrderMutation,
+  useReviewOrderLineMutation,
+  useConfirmOrderMutation,
+  useRejectOrderMutation,
+  useDispatchOrderMutation,
+  useDeliverOrderMutation,
+  useFailDeliveryMutation,
+  usePrescriptionImageQuery,
+  useUploadPrescriptionMutation,
+  useRemovePrescriptionMutation,
+  useSnapshotPreviewQuery,
+  useSharedSnapshotQuery,
+  useShareSnapshotMutation,
+  useWithdrawSnapshotMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    orders: pagedQuery(build, '/orders', { providesTags: [...tags, 'message'] }),
+    order: build.query({ query: id => `/orders/${id}`, providesTags: [...tags, 'message'] }),
+    orderCounts: build.query({
+      query: params => ({ url: '/orders/counts', params }),
+      providesTags: tags,
+    }),
+    pickList: build.query({
+      query: id => `/orders/${id}/pick-list`,
+      providesTags: [...tags, 'stock', 'sale', 'recall'],
+    }),
+
+    createOrder: changing(build, body => ({ url: '/orders', method: 'POST', body })),
+    changeDraftOrder: changing(build, ({ id, ...body }) => ({
+      url: `/orders/${id}`,
+      method: 'PATCH',
+      body,
+    })),
+    deleteDraftOrder: changing(build, id => ({ url: `/orders/${id}`, method: 'DELETE' })),
+    submitOrder: build.mutation({
+      queryFn: async (id, _api, _options, callServer) => {
+        const reply = await callServer(step('submit')({ id }));
+        // An order that is already open was sent by an earlier try, whose reply was lost.
+        return isOpen({ status: reply.error?.orderStatus }) ? callServer(`/orders/${id}`) : reply;
+      },
+      invalidatesTags: [...tags, 'me'],
+    }),
+    acceptOffer: changing(build, step('accept')),
+    cancelOrder: changing(build, step('cancel'), STOCK),
+
+    reviewOrderLine: changing(
+      build,
+      ({ id, ...body }) => ({ url: `/order-lines/${id}/review`, method: 'POST', body }),
+      STOCK,
+    ),
+    confirmOrder: changing(build, step('confirm'), STOCK),
+    rejectOrder: changing(build, step('reject')),
+    dispatchOrder: changing(build, step('dispatch'), STOCK),
+    deliverOrder: changing(build, step('deliver'), ['sale', 'finance']),
+    failDelivery: changing(build, step('fail-delivery'), STOCK),
+
+    prescriptionImage: build.query({
+      query: id => ({ url: `/prescriptions/${id}`, download: `prescription-${id}.jpg` }),
+      ...UNCACHED,
+    }),
+    uploadPrescription: changing(build, ({ orderId, id, file, onProgress }) => ({
+      url: `/orders/${orderId}/prescriptions`,
+      method: 'POST',
+      upload: { field: 'image', file, fields: { id }, onProgress },
+    })),
+    removePrescription: changing(build, id => ({ url: `/prescriptions/${id}`, method: 'DELETE' })),
+
+    snapshotPreview: build.query({
+      query: () => '/me/snapshot',
+      providesTags: [...tags, 'me', 'medicine', 'measurement'],
+    }),
+    sharedSnapshot: build.query({ query: orderId => `/orders/${orderId}/snapshot`, ...UNCACHED }),
+    shareSnapshot: changing(build, ({ orderId, ...body }) => ({
+      url: `/orders/${orderId}/snapshot`,
+      method: 'PUT',
+      body,
+    })),
+    withdrawSnapshot: changing(build, orderId => ({
+      url: `/orders/${orderId}/snapshot`,
+      method: 'DELETE',
+    })),
+  }),
+});
