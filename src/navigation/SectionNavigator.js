@@ -5,7 +5,7 @@ import ScreenStack from './ScreenStack';
 const Sections = createBottomTabNavigator();
 
 /** One stack per section, each able to show any of `screens`, so that the `Menu` stays in view throughout. */
-const SectionNavigator = ({ sections, screens, Menu, menuPosition }) => {
+const SectionNavigator = ({ sections, first, screens, Menu, menuPosition }) => {
   const renderMenu = ({ state, navigation }) => (
     <Menu
       items={state.routes.map((route, index) => ({
@@ -22,6 +22,7 @@ const SectionNavigator = ({ sections, screens, Menu, menuPosition }) => {
 
   return (
     <Sections.Navigator
+      initialRouteName={first && sectionRouteName(first)}
       tabBar={renderMenu}
       screenOptions={{ headerShown: false, tabBarPosition: menuPosition }}
     >

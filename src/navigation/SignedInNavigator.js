@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useWorkspace } from '../hooks/useWorkspace';
+import IdleLock from '../screens/signedIn/workspaces/IdleLock';
 import workspaceScreens from '../screens/signedIn/workspaces/screens';
 import NavigationRoot from './NavigationRoot';
 import PersonalNavigator from './PersonalNavigator';
@@ -24,13 +25,15 @@ const SignedInNavigator = () => {
   const WorkspaceNavigator = destination === 'personal' ? PersonalNavigator : StaffNavigator;
 
   return (
-    <NavigationRoot key={destination}>
-      {workspaceScreens[destination] ? (
-        <ScreenStack screens={workspaceScreens} first={destination} />
-      ) : (
-        <WorkspaceNavigator />
-      )}
-    </NavigationRoot>
+    <IdleLock covers={!['personal', 'Welcome'].includes(destination)}>
+      <NavigationRoot key={destination}>
+        {workspaceScreens[destination] ? (
+          <ScreenStack screens={workspaceScreens} first={destination} />
+        ) : (
+          <WorkspaceNavigator />
+        )}
+      </NavigationRoot>
+    </IdleLock>
   );
 };
 

@@ -33,10 +33,20 @@ const SCREENS = {
 };
 
 const StaffNavigator = () => {
-  const { can } = useWorkspace();
+  const { can, tenant } = useWorkspace();
   const sections = STAFF_SECTIONS.filter(({ modules }) => !modules || can('read', ...modules));
+  // A new pharmacy's checklist, and where its approval stands, are in Admin.
+  const first = !tenant.approvedAt && can('write', 'admin') ? 'Admin' : undefined;
 
-  return <SectionNavigator sections={sections} screens={SCREENS} Menu={Rail} menuPosition="left" />;
+  return (
+    <SectionNavigator
+      sections={sections}
+      first={first}
+      screens={SCREENS}
+      Menu={Rail}
+      menuPosition="left"
+    />
+  );
 };
 
 export default StaffNavigator;

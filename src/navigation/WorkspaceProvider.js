@@ -8,12 +8,12 @@ import { useQueueSender } from '../hooks/useQueueSender';
 import { WorkspaceContext } from '../hooks/useWorkspace';
 import i18n from '../i18n';
 
-const describeWorkspace = ({ profile, memberships }, { membershipId, branchId }) => {
-  const membership = memberships.find(({ id }) => id === membershipId);
+const describeWorkspace = (me, { membershipId, branchId }) => {
+  const membership = me.memberships.find(({ id }) => id === membershipId);
   const { tenant, branches } = membership ?? {};
   const branch = branches?.find(({ id }) => id === branchId) ?? branches?.[0];
   const can = (action, ...modules) => roleCan(membership?.role, action, ...modules);
-  return { profile, memberships, membership, tenant, branches, branch, can };
+  return { ...me, membership, tenant, branches, branch, can };
 };
 
 const WorkspaceProvider = ({ children }) => {

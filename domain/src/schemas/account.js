@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages.js';
-import { id, optional, phone, plainDate, text, timeZone } from './fields.js';
+import { knownSecret, newPassword } from './auth.js';
+import { because, id, optional, phone, plainDate, text, timeZone } from './fields.js';
 
 export const SEXES = ['female', 'male', 'other'];
 export const GLUCOSE_UNITS = ['mmol/L', 'mg/dL'];
@@ -22,3 +23,15 @@ export const profileChangesSchema = z
     healthConnectOn: z.boolean(),
   })
   .partial();
+
+const pin = z.string().refine(value => /^\d{4,8}$/.test(value), because('account.pinFormat'));
+
+export const passwordCheckSchema = z.object({ password: knownSecret });
+
+export const passwordChangeSchema = passwordCheckSchema.extend({ newPassword });
+
+export const pinChangeSchema = passwordCheckSchema.extend({ pin });
+
+export const unlockSchema = pinChangeSchema
+  .partial()
+  .refine(body => Object.keys(body).length === 1, because('account.pinOrPassword'));

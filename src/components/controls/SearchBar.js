@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
+import { useIdleLock } from '../../hooks/useIdleLock';
 import { colors, radii, space, TOUCH_TARGET, typography } from '../../styles/theme';
 import Icon from '../display/Icon';
 import Row from '../layout/Row';
@@ -9,6 +10,7 @@ import IconButton from './IconButton';
 /** The search row above a list. Children, such as a filter button, sit at its right. */
 const SearchBar = ({ label, value, onChange, children, ...props }) => {
   const { t } = useTranslation();
+  const { noteActivity } = useIdleLock();
   const [hasFocus, setFocus] = useState(false);
 
   return (
@@ -22,6 +24,7 @@ const SearchBar = ({ label, value, onChange, children, ...props }) => {
           placeholderTextColor={colors.muted}
           value={value}
           onChangeText={onChange}
+          onChange={noteActivity}
           onFocus={() => setFocus(true)}
           onBlur={() => setFocus(false)}
           autoCapitalize="none"

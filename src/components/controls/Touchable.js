@@ -1,15 +1,26 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useIdleLock } from '../../hooks/useIdleLock';
 
 /** Whatever can be tapped: it has a role, and shows that it was pressed. */
-const Touchable = ({ role = 'button', label, style, disabled, ...props }) => (
-  <Pressable
-    role={role}
-    aria-label={label}
-    disabled={disabled}
-    style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-    {...props}
-  />
-);
+const Touchable = ({ role = 'button', label, style, disabled, onPress, ...props }) => {
+  const { noteActivity } = useIdleLock();
+  // A screen reader or a keyboard presses without a touch.
+  const press = event => {
+    noteActivity();
+    onPress?.(event);
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      onPress={press}
+      {...props}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },

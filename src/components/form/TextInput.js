@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
+import { useIdleLock } from '../../hooks/useIdleLock';
 import { colors, space, typography } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
 import Icon from '../display/Icon';
@@ -34,6 +35,7 @@ const TextInput = ({
   ...props
 }) => {
   const { t } = useTranslation();
+  const { noteActivity } = useIdleLock();
   const [hasFocus, setFocus] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
 
@@ -45,6 +47,7 @@ const TextInput = ({
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}
         onChangeText={onChange}
+        onChange={noteActivity}
         onFocus={() => setFocus(true)}
         onBlur={() => setFocus(false)}
         placeholderTextColor={colors.muted}

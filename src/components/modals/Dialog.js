@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIdleLock } from '../../hooks/useIdleLock';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
@@ -8,6 +9,7 @@ import Text from '../display/Text';
 import Toasts from '../feedback/Toasts';
 import Card from '../layout/Card';
 import Column from '../layout/Column';
+import LockCover from '../layout/LockCover';
 import Row from '../layout/Row';
 import Scroll from '../layout/Scroll';
 
@@ -15,6 +17,7 @@ import Scroll from '../layout/Scroll';
 const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
+  const { lockScreen } = useIdleLock();
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: space(isPhone ? 4 : 6) };
 
@@ -24,41 +27,47 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
       statusBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={() => !lockScreen && onClose()}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View
-          style={[
-            styles.centre,
-            { padding: space(isPhone ? 2 : 6), marginTop: insets.top, marginBottom: insets.bottom },
-          ]}
-        >
-          <Card
-            padding={0}
-            gap={0}
-            style={[styles.sheet, wide && styles.wide, fixed && styles.tall]}
+      <LockCover>
+        <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <View
+            style={[
+              styles.centre,
+              {
+                padding: space(isPhone ? 2 : 6),
+                marginTop: insets.top,
+                marginBottom: insets.bottom,
+              },
+            ]}
           >
-            <Row style={[sides, styles.head]}>
-              <Text grow variant="title" role="heading" aria-level={2}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </Row>
-            {fixed ? (
-              <Column grow style={[sides, styles.content]}>
-                {children}
-              </Column>
-            ) : (
-              <Scroll contentStyle={[sides, styles.content]}>{children}</Scroll>
-            )}
-            {footer && (
-              <Row wrap justify="flex-end" style={[sides, styles.footer]}>
-                {footer}
+            <Card
+              padding={0}
+              gap={0}
+              style={[styles.sheet, wide && styles.wide, fixed && styles.tall]}
+            >
+              <Row style={[sides, styles.head]}>
+                <Text grow variant="title" role="heading" aria-level={2}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </Row>
-            )}
-          </Card>
-        </View>
-      </KeyboardAvoidingView>
+              {fixed ? (
+                <Column grow style={[sides, styles.content]}>
+                  {children}
+                </Column>
+              ) : (
+                <Scroll contentStyle={[sides, styles.content]}>{children}</Scroll>
+              )}
+              {footer && (
+                <Row wrap justify="flex-end" style={[sides, styles.footer]}>
+                  {footer}
+                </Row>
+              )}
+            </Card>
+          </View>
+        </KeyboardAvoidingView>
+      </LockCover>
       <Toasts />
     </Modal>
   );

@@ -1,8 +1,9 @@
+import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
 import workspaceSlice from './workspaceSlice';
 
 /** Kept on the device for the account, so they outlast a restart. */
-export const savedSlices = [messageDraftsSlice, workspaceSlice];
+export const savedSlices = [idleLockSlice, messageDraftsSlice, workspaceSlice];
 
 export const memorySlices = [queueSlice];

@@ -18,6 +18,7 @@ CREATE TABLE profiles (
   deletion_requested_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now()
 );
+CREATE INDEX ON profiles (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
 
 -- Staff actions point here. The row and its name outlive the person's account.
 CREATE TABLE memberships (
@@ -75,3 +76,8 @@ CREATE TABLE audit_logs (
   at timestamptz NOT NULL DEFAULT clock_timestamp()
 );
 CREATE INDEX ON audit_logs (tenant_id, at, id);
+CREATE INDEX ON audit_logs (tenant_id, entity, at);
+CREATE INDEX ON audit_logs (branch_id, at, id);
+CREATE INDEX ON audit_logs (actor_id, at, id);
+-- Finds an invitee's address when their account is erased.
+CREATE INDEX ON audit_logs ((details->>'email')) WHERE entity = 'invite';

@@ -1,5 +1,6 @@
 import { Profile } from '../../db/models/Profile.js';
 import { queryRows, sql } from '../../db/query.js';
+import { invitesTo } from '../staff/readInvites.js';
 
 const readProfile = async person => {
   const { passwordHash, pinHash, ...profile } = await Profile.findByPk(person.id, { raw: true });
@@ -33,6 +34,10 @@ const readMemberships = async person => {
 };
 
 export const readMe = async person => {
-  const [profile, memberships] = await Promise.all([readProfile(person), readMemberships(person)]);
-  return { profile, memberships };
+  const [profile, memberships, invites] = await Promise.all([
+    readProfile(person),
+    readMemberships(person),
+    invitesTo(person),
+  ]);
+  return { profile, memberships, invites, sessionId: person.sessionId };
 };

@@ -1,12 +1,23 @@
-import { profileChangesSchema } from '@ambervial/domain/schemas/account';
+import {
+  passwordChangeSchema,
+  passwordCheckSchema,
+  pinChangeSchema,
+  profileChangesSchema,
+  unlockSchema,
+} from '@ambervial/domain/schemas/account';
+import { pageQuery } from '@ambervial/domain/schemas/fields';
 import { signedIn } from '../../http/access.js';
+import { changePassword, confirmIdentity, setPin } from './credentials.js';
+import { listDevices, signOutDevice } from './devices.js';
+import { downloadData } from './downloadData.js';
 import { readMe } from './readMe.js';
+import { requestDeletion } from './requestDeletion.js';
 import { updateProfile } from './updateProfile.js';
 
 export default [
   {
     call: 'GET /me',
-    summary: 'The caller’s profile and active memberships',
+    summary: 'The caller’s profile, active memberships and open invites',
     access: signedIn,
     handle: ({ person }) => readMe(person),
   },
@@ -16,5 +27,53 @@ export default [
     access: signedIn,
     body: profileChangesSchema,
     handle: ({ person, body }) => updateProfile(person, body),
+  },
+  {
+    call: 'PUT /me/password',
+    summary: 'Changes the password and ends every other session',
+    access: signedIn,
+    body: passwordChangeSchema,
+    handle: ({ person, body }) => changePassword(person, body),
+  },
+  {
+    call: 'PUT /me/pin',
+    summary: 'Sets the PIN that opens the idle lock and approves at the counter',
+    access: signedIn,
+    body: pinChangeSchema,
+    handle: ({ person, body }) => setPin(person, body),
+  },
+  {
+    call: 'POST /me/unlock',
+    summary: 'Checks the caller’s PIN or password for the idle lock',
+    access: signedIn,
+    body: unlockSchema,
+    handle: ({ person, body }) => confirmIdentity(person, body),
+  },
+  {
+    call: 'GET /me/sessions',
+    summary: 'The devices that the caller is signed in on',
+    access: signedIn,
+    query: pageQuery,
+    handle: ({ person, query }) => listDevices(person, query),
+  },
+  {
+    call: 'DELETE /me/sessions/:id',
+    summary: 'Signs one of the caller’s devices out',
+    access: signedIn,
+    handle: ({ person, params }) => signOutDevice(person, params.id),
+  },
+  {
+    call: 'GET /me/data',
+    summary: 'All of the caller’s data, as a JSON file',
+    access: signedIn,
+    handle: ({ person }) => downloadData(person),
+  },
+  {
+    call: 'POST /me/deletion-request',
+    summary:
+      'Signs the caller out everywhere, cancels undispatched orders and has the account erased',
+    access: signedIn,
+    body: passwordCheckSchema,
+    handle: ({ person, body }) => requestDeletion(person, body),
   },
 ];

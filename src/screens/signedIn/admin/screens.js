@@ -1,1 +1,4 @@
-export default {};
+import AdminScreen from './AdminScreen';
+import BranchFormScreen from './BranchFormScreen';
+
+export default { Admin: AdminScreen, BranchForm: BranchFormScreen };

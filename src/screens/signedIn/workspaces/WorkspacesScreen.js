@@ -4,6 +4,9 @@ import { Card, Icon, IconTile, ListRow, Screen, Text } from '../../../components
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { openWorkspace } from '../../../redux/openWorkspace';
 import SignOutButton from '../account/components/SignOutButton';
+import InviteBanners from './components/InviteBanners';
+import JoinOrCreateCard from './components/JoinOrCreateCard';
+import { describeRole } from './describeRole';
 
 const WorkspacesScreen = () => {
   const { t } = useTranslation();
@@ -23,7 +26,7 @@ const WorkspacesScreen = () => {
       icon: 'storefront',
       tone: 'info',
       title: tenant.name,
-      subtitle: `${branchId ? branches[0].name : t('common.allBranches')} · ${t(`terms.role.${role}`)}`,
+      subtitle: describeRole({ role, branchName: branchId && branches[0].name }, t),
     })),
   ];
 
@@ -32,6 +35,7 @@ const WorkspacesScreen = () => {
       <Text tone="muted">
         {t('workspaces.signedInAs', { name: profile.fullName, email: profile.email })}
       </Text>
+      <InviteBanners />
       <Card divided>
         {workspaces.map(({ id, icon, tone, title, subtitle }) => (
           <ListRow
@@ -44,6 +48,7 @@ const WorkspacesScreen = () => {
           />
         ))}
       </Card>
+      <JoinOrCreateCard />
     </Screen>
   );
 };

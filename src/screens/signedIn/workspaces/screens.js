@@ -1,4 +1,9 @@
+import CreatePharmacyScreen from './CreatePharmacyScreen';
 import WelcomeScreen from './WelcomeScreen';
 import WorkspacesScreen from './WorkspacesScreen';
 
-export default { Welcome: WelcomeScreen, Workspaces: WorkspacesScreen };
+export default {
+  Welcome: WelcomeScreen,
+  Workspaces: WorkspacesScreen,
+  CreatePharmacy: CreatePharmacyScreen,
+};

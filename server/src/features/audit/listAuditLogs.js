@@ -1,0 +1,26 @@
+import { AUDIT_TOPICS } from '@ambervial/domain/admin/auditTopics';
+import { addDays, startOfDate } from '@ambervial/domain/time';
+import { sql, when } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import { branchOf } from '../../http/identify.js';
+import { isWithinReach } from '../staff/reach.js';
+
+export const listAuditLogs = (staff, { branchId, actorId, topic, from, to, timeZone, ...page }) => {
+  const branch = branchId ? branchOf(staff, branchId) : staff.branches[0];
+  const startOf = date => startOfDate(date, timeZone ?? branch.timeZone);
+
+  return queryPage(
+    sql`
+      SELECT a.*,
+        (SELECT staff_name FROM memberships WHERE id = a.actor_id) AS actor_name,
+        (SELECT name FROM branches WHERE id = a.branch_id) AS branch_name
+      FROM audit_logs a WHERE ${isWithinReach(staff, 'a')}
+      ${when(branchId, sql`AND a.branch_id = ${branchId}`)}
+      ${when(actorId, sql`AND a.actor_id = ${actorId}`)}
+      ${when(topic, sql`AND a.entity = ANY(${AUDIT_TOPICS[topic]})`)}
+      ${when(from, sql`AND a.at >= ${from && startOf(from)}`)}
+      ${when(to, sql`AND a.at < ${to && startOf(addDays(to, 1))}`)}`,
+    { by: ['at', 'id'], descending: true },
+    page,
+  );
+};

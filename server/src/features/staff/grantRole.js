@@ -1,0 +1,17 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { Membership } from '../../db/models/Membership.js';
+import { refreshAccounts } from '../account/refreshAccounts.js';
+
+/** Gives a person a role. Someone who held it before gets the same membership back, with its history. */
+export const grantRole = async (person, { tenantId, branchId, role }) => {
+  if (!person.fullName) {
+    throw new Refusal('admin.nameNeeded');
+  }
+  const grant = { profileId: person.id, tenantId, branchId, role };
+  const earlier = await Membership.findOne({ where: grant, order: [['active', 'DESC']] });
+
+  await refreshAccounts([person.id]);
+  return earlier
+    ? earlier.update({ active: true })
+    : Membership.create({ ...grant, staffName: person.fullName });
+};

@@ -1,0 +1,22 @@
+import { Invite } from '../../db/models/Invite.js';
+import { Membership } from '../../db/models/Membership.js';
+import { audit } from '../audit/audit.js';
+import { lockTenant } from '../tenants/lockTenant.js';
+import { keepOneAdmin, refreshStaffLists } from './admins.js';
+
+/** Ends every role that a person holds, in the caller's transaction. It refuses for a pharmacy's last admin. */
+export const leavePharmacies = async profileId => {
+  const memberships = await Membership.findAll({
+    where: { profileId, active: true },
+    order: ['tenantId'],
+  });
+
+  for (const membership of memberships) {
+    const tenant = await lockTenant(membership.tenantId);
+    await membership.update({ active: false });
+    await keepOneAdmin(tenant);
+    await Invite.destroy({ where: { inviterId: membership.id } });
+    await audit(membership, 'membership.left', membership, { role: membership.role });
+    await refreshStaffLists(tenant.id);
+  }
+};

@@ -1,0 +1,23 @@
+import { queryRows, sql } from '../../db/query.js';
+import { invites } from './readInvites.js';
+
+const emailOf = profileId => sql`(SELECT email FROM profiles WHERE id = ${profileId})`;
+
+export default [
+  {
+    name: 'memberships',
+    select: profileId => sql`
+      SELECT m.*, t.name AS tenant_name FROM memberships m JOIN tenants t ON t.id = m.tenant_id
+      WHERE m.profile_id = ${profileId}`,
+  },
+  {
+    name: 'invites',
+    select: profileId => sql`${invites} WHERE i.email = ${emailOf(profileId)}`,
+    erase: async profileId => {
+      await queryRows(sql`DELETE FROM invites WHERE email = ${emailOf(profileId)}`);
+      await queryRows(sql`
+        UPDATE audit_logs SET details = details || '{"email": "…"}'
+        WHERE entity = 'invite' AND details->>'email' = ${emailOf(profileId)}`);
+    },
+  },
+];

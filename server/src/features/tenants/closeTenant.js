@@ -1,0 +1,34 @@
+import { Conflict } from '@ambervial/domain/errors';
+import { inTransaction } from '../../db/connection.js';
+import { Invite } from '../../db/models/Invite.js';
+import { Membership } from '../../db/models/Membership.js';
+import { Order } from '../../db/models/Order.js';
+import { Profile } from '../../db/models/Profile.js';
+import { branchIdsOf } from '../../http/identify.js';
+import { confirmPassword } from '../account/credentials.js';
+import { refreshStaffAccounts } from '../account/refreshAccounts.js';
+import { audit } from '../audit/audit.js';
+import { cancelOpenOrders } from '../orders/cancelOpenOrders.js';
+import { lockWholePharmacy } from './lockTenant.js';
+
+/** Unlists the pharmacy for good and ends every role in it. Its records stay. */
+export const closeTenant = async (person, staff, { password }) => {
+  await confirmPassword(person, password);
+
+  await inTransaction(async () => {
+    const tenant = await lockWholePharmacy(staff);
+    const { tenantId } = staff;
+    const branchIds = branchIdsOf(staff);
+
+    await cancelOpenOrders({ tenantId });
+    if (await Order.findOne({ where: { branchId: branchIds, status: 'out_for_delivery' } })) {
+      throw new Conflict('admin.deliveriesUnderWay');
+    }
+    await tenant.update({ closedAt: new Date() });
+    await audit(staff, 'tenant.closed', tenant, { name: tenant.name });
+    await refreshStaffAccounts(tenantId);
+    await Membership.update({ active: false }, { where: { tenantId } });
+    await Invite.destroy({ where: { tenantId } });
+    await Profile.update({ homeBranchId: null }, { where: { homeBranchId: branchIds } });
+  });
+};

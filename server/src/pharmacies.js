@@ -1,0 +1,41 @@
+import { id } from '@ambervial/domain/schemas/fields';
+import { connectDatabase, sequelize } from './db/connection.js';
+import { listOpenTenants, setListed } from './features/tenants/listing.js';
+
+const USAGE = 'Usage: npm run pharmacies -w server -- list | approve <id> | unlist <id>';
+
+const changeListing = isListed => async tenantId => {
+  const tenant = id.safeParse(tenantId).success && (await setListed(tenantId, isListed));
+  if (!tenant) {
+    throw new Error('No open pharmacy has that id. The list command shows the ids.');
+  }
+  console.log(`${JSON.stringify(tenant.name)} is ${isListed ? 'listed' : 'no longer listed'}.`);
+};
+
+const list = async () => {
+  const tenants = await listOpenTenants();
+  return tenants.length > 0 ? console.table(tenants) : console.log('There are no pharmacies yet.');
+};
+
+const COMMANDS = new Map([
+  ['list', list],
+  ['approve', changeListing(true)],
+  ['unlist', changeListing(false)],
+]);
+
+try {
+  const [name, tenantId] = process.argv.slice(2);
+  if (!COMMANDS.has(name)) {
+    throw new Error(USAGE);
+  }
+  if (!process.env.DATABASE_URL) {
+    throw new Error('DATABASE_URL is not set');
+  }
+  await connectDatabase(process.env.DATABASE_URL);
+  await COMMANDS.get(name)(tenantId);
+} catch (error) {
+  console.error(error.message || error.name);
+  process.exitCode = 1;
+} finally {
+  await sequelize.close();
+}

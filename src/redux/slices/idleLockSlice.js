@@ -1,0 +1,24 @@
+import { hasIdled } from '@ambervial/domain/admin/rules';
+import { createSlice } from '@reduxjs/toolkit';
+
+/** When a session was last used. Once it has idled, only `unlocked` starts the clock again. */
+const idleLockSlice = createSlice({
+  name: 'idleLock',
+  initialState: { sessionId: null, activeAt: null, isLocked: false },
+  reducers: {
+    activityNoted: (state, { payload: { now, minutes } }) =>
+      hasIdled({ activeAt: state.activeAt, now, minutes })
+        ? { ...state, isLocked: true }
+        : { ...state, activeAt: now },
+    locked: state => ({ ...state, isLocked: true }),
+    unlocked: (state, { payload: { sessionId, now } }) => ({
+      sessionId,
+      activeAt: now,
+      isLocked: false,
+    }),
+  },
+});
+
+export const { activityNoted, locked, unlocked } = idleLockSlice.actions;
+
+export default idleLockSlice;

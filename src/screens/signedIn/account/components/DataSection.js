@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useShareFileMutation } from '../../../../api/files';
+import { Card, Section } from '../../../../components';
+import DeleteAccountDialog from './DeleteAccountDialog';
+import MenuRow from './MenuRow';
+
+const DataSection = ({ isPersonal }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [share] = useShareFileMutation();
+
+  return (
+    <Section title={t('account.data')}>
+      <Card divided>
+        <MenuRow
+          icon="privacy-tip"
+          title={t('account.privacy.title')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        {isPersonal && (
+          <MenuRow
+            icon="download"
+            title={t('account.download')}
+            onPress={() => share({ url: '/me/data', name: 'ambervial-data.json' })}
+          />
+        )}
+        <MenuRow
+          icon="delete-forever"
+          tone="danger"
+          title={t('account.deletion.title')}
+          opens={DeleteAccountDialog}
+        />
+      </Card>
+    </Section>
+  );
+};
+
+export default DataSection;

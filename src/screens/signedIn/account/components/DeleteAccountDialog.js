@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { useRequestDeletionMutation } from '../../../../api/account';
+import { useSession } from '../../../../hooks/useSession';
+import PasswordDialog from './PasswordDialog';
+
+const DeleteAccountDialog = ({ onClose }) => {
+  const { t } = useTranslation();
+  const { forget } = useSession();
+  const [requestDeletion] = useRequestDeletionMutation();
+
+  return (
+    <PasswordDialog
+      title={t('account.deletion.question')}
+      message={t('account.deletion.message')}
+      done={t('account.deletion.done')}
+      submitKind="danger"
+      submitLabel={t('account.deletion.confirm')}
+      onSubmit={values => requestDeletion(values).unwrap().then(forget)}
+      onClose={onClose}
+    />
+  );
+};
+
+export default DeleteAccountDialog;

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { Card, Section } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { zoneName } from '../../workspaces/places';
+import LanguageDialog from './LanguageDialog';
+import MenuRow from './MenuRow';
+import MyPharmacyRow from './MyPharmacyRow';
+import TimeZoneDialog from './TimeZoneDialog';
+import UnitsDialog from './UnitsDialog';
+
+const PreferencesSection = ({ isPersonal }) => {
+  const { t } = useTranslation();
+  const { language, timeZone, glucoseUnit, acrUnit } = useWorkspace().profile;
+
+  return (
+    <Section title={t('account.preferences')}>
+      <Card divided>
+        <MenuRow
+          icon="language"
+          title={t('account.language')}
+          subtitle={t('account.languageName')}
+          opens={LanguageDialog}
+        />
+        {isPersonal && (
+          <MenuRow
+            icon="schedule"
+            title={t('account.timeZone')}
+            subtitle={zoneName(timeZone, language)}
+            opens={TimeZoneDialog}
+          />
+        )}
+        {isPersonal && (
+          <MenuRow
+            icon="straighten"
+            title={t('account.units.title')}
+            subtitle={t('account.units.summary', { glucoseUnit, acrUnit })}
+            opens={UnitsDialog}
+          />
+        )}
+        {isPersonal && <MyPharmacyRow />}
+      </Card>
+    </Section>
+  );
+};
+
+export default PreferencesSection;

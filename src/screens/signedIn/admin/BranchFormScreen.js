@@ -1,0 +1,49 @@
+import { BRANCH_DEFAULTS } from '@ambervial/domain/admin/rules';
+import { branchSchema } from '@ambervial/domain/schemas/admin';
+import { useTranslation } from 'react-i18next';
+import { useAddBranchMutation, useChangeBranchMutation } from '../../../api/tenant';
+import { Field, FormScreen, Toggle } from '../../../components';
+import { useNewId } from '../../../hooks/useNewId';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import BranchFields from './components/BranchFields';
+import GeofenceFields from './components/GeofenceFields';
+
+const BLANK = { name: '', address: '', phone: '', hours: '', lat: '', lng: '', ...BRANCH_DEFAULTS };
+
+const BranchFormScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { branch, branches } = useWorkspace();
+  const edited = branches.find(({ id }) => id === route.params?.id);
+  const newId = useNewId();
+  const [add] = useAddBranchMutation();
+  const [change] = useChangeBranchMutation();
+  const form = useSchemaForm({
+    schema: branchSchema,
+    defaultValues: edited ?? { ...BLANK, timeZone: branch.timeZone },
+    onSubmit: async values => {
+      await (edited ? change : add)({ ...values, id: edited?.id ?? newId }).unwrap();
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={t(edited ? 'admin.branch.edit' : 'admin.branch.add')}>
+      <BranchFields />
+      <Field
+        name="hours"
+        label={t('admin.branch.hours')}
+        placeholder={t('admin.branch.hoursExample')}
+      />
+      <Field
+        as={Toggle}
+        name="participating"
+        label={t('admin.branch.participating')}
+        hint={t('admin.branch.participatingHint')}
+      />
+      <GeofenceFields />
+    </FormScreen>
+  );
+};
+
+export default BranchFormScreen;

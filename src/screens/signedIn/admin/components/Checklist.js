@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useTenantQuery } from '../../../../api/tenant';
+import { Badge, Card, ProgressBar, Section, Text } from '../../../../components';
+import { useOpenSection } from '../../../../hooks/useOpenSection';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import MenuRow from '../../account/components/MenuRow';
+import PinDialog from '../../account/components/PinDialog';
+import InviteDialog from './InviteDialog';
+
+/** A new pharmacy's first steps. It goes away once they are all done. */
+const Checklist = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSection = useOpenSection();
+  const { profile } = useWorkspace();
+  const { data: tenant } = useTenantQuery();
+
+  const steps = Object.entries({
+    products: { onPress: () => navigation.navigate('ProductImport') },
+    stock: { onPress: () => openSection('Inventory') },
+    staff: { opens: InviteDialog },
+    pin: { opens: PinDialog },
+  });
+  const isDone = { ...tenant?.checklist, pin: profile.hasPin };
+  const done = steps.filter(([step]) => isDone[step]).length;
+  const progress = t('admin.checklist.progress', { done, total: steps.length });
+
+  return (
+    tenant &&
+    done < steps.length && (
+      <Section
+        title={t('admin.checklist.title')}
+        action={<Text variant="secondary">{progress}</Text>}
+      >
+        <ProgressBar label={progress} share={done / steps.length} />
+        <Card divided>
+          {steps.map(([step, action]) => (
+            <MenuRow
+              key={step}
+              icon="radio-button-unchecked"
+              title={t(`admin.checklist.${step}.title`)}
+              subtitle={t(`admin.checklist.${step}.hint`)}
+              {...action}
+              {...(isDone[step] && {
+                icon: 'check-circle',
+                tone: 'good',
+                trailing: <Badge tone="good" label={t('common.done')} />,
+              })}
+            />
+          ))}
+        </Card>
+      </Section>
+    )
+  );
+};
+
+export default Checklist;

@@ -1,0 +1,23 @@
+import { tenantChangesSchema } from '@ambervial/domain/schemas/admin';
+import { useChangeTenantMutation } from '../../../../api/tenant';
+import { Field, FormDialog } from '../../../../components';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+
+const SettingDialog = ({ onClose, ...field }) => {
+  const { tenant } = useWorkspace();
+  const [change] = useChangeTenantMutation();
+  const form = useSchemaForm({
+    schema: tenantChangesSchema,
+    defaultValues: { [field.name]: String(tenant[field.name]) },
+    onSubmit: values => change(values).unwrap().then(onClose),
+  });
+
+  return (
+    <FormDialog form={form} title={field.label} onClose={onClose}>
+      <Field submits {...field} />
+    </FormDialog>
+  );
+};
+
+export default SettingDialog;

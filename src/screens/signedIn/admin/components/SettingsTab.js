@@ -1,0 +1,77 @@
+import { runsWholePharmacy } from '@ambervial/domain/admin/rules';
+import { useTranslation } from 'react-i18next';
+import { Banner, Card, Column, Panes, Section } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import MenuRow from '../../account/components/MenuRow';
+import { countryName } from '../../workspaces/places';
+import Checklist from './Checklist';
+import ClosePharmacyDialog from './ClosePharmacyDialog';
+import ServiceToggles from './ServiceToggles';
+import SettingRow from './SettingRow';
+
+const SettingsTab = () => {
+  const { t, i18n } = useTranslation();
+  const format = useFormat();
+  const { tenant, membership } = useWorkspace();
+  const mayChange = runsWholePharmacy(membership);
+  const listing = tenant.approvedAt ? 'listed' : 'waiting';
+
+  return (
+    <Panes>
+      <Column gap={6}>
+        {mayChange ? <Checklist /> : <Banner message={t('admin.readOnly')} />}
+        <Section title={t('admin.pharmacy')}>
+          <Banner
+            tone={tenant.approvedAt ? 'good' : 'info'}
+            title={t(`admin.listing.${listing}.title`)}
+            message={t(`admin.listing.${listing}.message`)}
+          />
+          <Card divided>
+            <SettingRow
+              name="name"
+              icon="storefront"
+              title={t('admin.pharmacyName')}
+              summary={[
+                tenant.name,
+                countryName(tenant.country, i18n.resolvedLanguage),
+                tenant.currency,
+              ].join(' · ')}
+            />
+            <SettingRow
+              name="discountLimitPercent"
+              icon="percent"
+              title={t('admin.discount.title')}
+              summary={t('admin.discount.summary', {
+                limit: format.number(tenant.discountLimitPercent),
+              })}
+              kind="decimal"
+              suffix="%"
+              hint={t('admin.discount.hint')}
+            />
+            <SettingRow
+              name="idleLockMinutes"
+              icon="lock-clock"
+              title={t('admin.idle.title')}
+              summary={t('admin.idle.summary', { count: tenant.idleLockMinutes })}
+              kind="whole"
+              suffix={t('admin.idle.unit')}
+              hint={t('admin.idle.hint')}
+            />
+            {mayChange && (
+              <MenuRow
+                icon="domain-disabled"
+                tone="danger"
+                title={t('admin.closure.title')}
+                opens={ClosePharmacyDialog}
+              />
+            )}
+          </Card>
+        </Section>
+      </Column>
+      <ServiceToggles disabled={!mayChange} />
+    </Panes>
+  );
+};
+
+export default SettingsTab;

@@ -1,0 +1,24 @@
+const showDetail = (name, value, t, format) => {
+  if (value === null) {
+    return '–';
+  }
+  if (/(Amount|Price)$/.test(name)) {
+    return format.money(value);
+  }
+  if (name.endsWith('Date')) {
+    return format.date(value);
+  }
+  if (['role', 'program', 'method'].includes(name)) {
+    return t(`terms.${name}.${value}`);
+  }
+  return typeof value === 'number' && name !== 'count' ? format.number(value) : value;
+};
+
+/** An audit entry as a sentence. A detail's name says how it is shown. */
+export const describeAudit = ({ action, actorName, details }, t, format) => {
+  const shown = Object.entries(details).map(([name, value]) => [
+    name,
+    showDetail(name, value, t, format),
+  ]);
+  return t(`audit.${action}`, { ...Object.fromEntries(shown), actor: actorName });
+};

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../../components';
+import MenuRow from '../../account/components/MenuRow';
+import InviteCodeDialog from './InviteCodeDialog';
+
+/** The two ways to a new workspace, under any rows given as children. */
+const JoinOrCreateCard = ({ children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card divided>
+      {children}
+      <MenuRow
+        icon="vpn-key"
+        title={t('workspaces.code.title')}
+        subtitle={t('workspaces.code.hint')}
+        opens={InviteCodeDialog}
+      />
+      <MenuRow
+        icon="add-business"
+        title={t('workspaces.create.title')}
+        subtitle={t('workspaces.create.hint')}
+        onPress={() => navigation.navigate('CreatePharmacy')}
+      />
+    </Card>
+  );
+};
+
+export default JoinOrCreateCard;

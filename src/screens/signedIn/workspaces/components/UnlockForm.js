@@ -1,0 +1,33 @@
+import { unlockSchema } from '@ambervial/domain/schemas/account';
+import { useTranslation } from 'react-i18next';
+import { useUnlockMutation } from '../../../../api/account';
+import { Button, Field, Form } from '../../../../components';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+
+/** `secret` is 'pin' or 'password'. */
+const UnlockForm = ({ secret, onUnlock }) => {
+  const { t } = useTranslation();
+  const [unlock] = useUnlockMutation();
+  const form = useSchemaForm({
+    schema: unlockSchema,
+    defaultValues: { [secret]: '' },
+    onSubmit: values => unlock(values).unwrap().then(onUnlock),
+  });
+
+  return (
+    <>
+      <Form form={form}>
+        <Field
+          submits
+          name={secret}
+          kind={secret}
+          icon="lock"
+          label={t(`account.${secret}.label`)}
+        />
+      </Form>
+      <Button large label={t('workspaces.lock.unlock')} busy={form.isBusy} onPress={form.submit} />
+    </>
+  );
+};
+
+export default UnlockForm;
