@@ -1,9 +1,10 @@
 import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
+import shopSlice from './shopSlice';
 import workspaceSlice from './workspaceSlice';
 
 /** Kept on the device for the account, so they outlast a restart. */
-export const savedSlices = [idleLockSlice, messageDraftsSlice, workspaceSlice];
+export const savedSlices = [idleLockSlice, messageDraftsSlice, shopSlice, workspaceSlice];
 
 export const memorySlices = [queueSlice];

@@ -1,1 +1,5 @@
-export default {};
+import OrderScreen from './OrderScreen';
+import OrdersScreen from './OrdersScreen';
+import SupplyScreen from './SupplyScreen';
+
+export default { Orders: OrdersScreen, Order: OrderScreen, Supply: SupplyScreen };

@@ -1,0 +1,29 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { LIMITS } from '@ambervial/domain/limits';
+import { shopApi } from '../api/shop';
+import { linesSet, selectCart } from './slices/shopSlice';
+
+export const putInCart = (branchId, lines) => (dispatch, getState) => {
+  const together = [...selectCart(getState(), branchId).lines, ...lines];
+  if (new Set(together.map(line => line.product.id)).size > LIMITS.cartLines) {
+    throw new Refusal('shop.cart.full', { limit: LIMITS.cartLines });
+  }
+  dispatch(linesSet({ branchId, lines }));
+};
+
+/** Puts lines of `{productId, qty}` in the cart at today's prices, and gives those that the branch still sells. */
+export const fillCart = (branchId, wanted) => async dispatch => {
+  const ids = wanted.map(line => line.productId);
+  const sold = await dispatch(
+    shopApi.endpoints.shopProductsById.initiate(
+      { branchId, ids },
+      { subscribe: false, forceRefetch: true },
+    ),
+  ).unwrap();
+  const lines = wanted
+    .map(({ productId, qty }) => ({ product: sold[productId], qty }))
+    .filter(line => line.product);
+
+  dispatch(putInCart(branchId, lines));
+  return lines;
+};

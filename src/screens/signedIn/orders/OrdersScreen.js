@@ -1,0 +1,82 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderQuery, useOrdersInfiniteQuery } from '../../../api/orders';
+import {
+  Button,
+  Column,
+  Divider,
+  EmptyState,
+  PagedList,
+  QueryView,
+  Screen,
+  SplitView,
+  Tabs,
+} from '../../../components';
+import { useOpenSection } from '../../../hooks/useOpenSection';
+import OrderActions from './components/OrderActions';
+import OrderContents from './components/OrderContents';
+import OrderProgress from './components/OrderProgress';
+import OrderRow from './components/OrderRow';
+
+const FILTERS = { all: { placed: true }, open: { open: true }, past: { open: false } };
+
+const OrdersScreen = () => {
+  const { t } = useTranslation();
+  const openSection = useOpenSection();
+  const [tab, setTab] = useState('all');
+  const [chosen, setChosen] = useState();
+  const orders = useOrdersInfiniteQuery(FILTERS[tab]);
+  const detail = useOrderQuery(chosen?.id ?? skipToken);
+
+  const renderDetail = order => (
+    <Column key={order.id} gap={4}>
+      <OrderContents order={order} />
+      <Divider />
+      <OrderProgress order={order} />
+    </Column>
+  );
+
+  return (
+    <Screen
+      fixed
+      title={t('orders.title')}
+      tabs={
+        <Tabs
+          options={Object.keys(FILTERS).map(value => ({ value, label: t(`orders.tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+    >
+      <SplitView
+        detailWidth={620}
+        detailTitle={chosen && t('orders.number', { number: chosen.number })}
+        detail={chosen && <QueryView query={detail}>{renderDetail}</QueryView>}
+        detailFooter={detail.currentData && <OrderActions order={detail.currentData} />}
+        placeholder={<EmptyState icon="receipt-long" title={t('orders.choose')} />}
+        onClose={() => setChosen(undefined)}
+      >
+        <PagedList
+          query={orders}
+          empty={
+            <EmptyState
+              icon="shopping-bag"
+              title={t(`orders.empty.${tab}`)}
+              action={<Button label={t('shop.browse')} onPress={() => openSection('Pharmacy')} />}
+            />
+          }
+          renderItem={order => (
+            <OrderRow
+              order={order}
+              selected={order.id === chosen?.id}
+              onPress={() => setChosen(order)}
+            />
+          )}
+        />
+      </SplitView>
+    </Screen>
+  );
+};
+
+export default OrdersScreen;

@@ -1,0 +1,49 @@
+import { canTake } from '@ambervial/domain/orders/orderSteps';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Divider, Row } from '../../../../components';
+import OrderLines from '../../../../components/orders/OrderLines';
+import NextStep from './NextStep';
+import OrderSupplies from './OrderSupplies';
+import PrescriptionDialog from './PrescriptionDialog';
+import SnapshotSharing from './SnapshotSharing';
+import SnapshotViews from './SnapshotViews';
+
+/** What an order holds: its lines, its prescription and what the person shared with it. */
+const OrderContents = ({ order }) => {
+  const { t } = useTranslation();
+  const [isViewing, setViewing] = useState(false);
+
+  return (
+    <Column gap={4}>
+      <NextStep order={order} />
+      <OrderLines order={order} />
+      {order.prescriptions.length > 0 && (
+        <Row>
+          <Button
+            kind="link"
+            icon="description"
+            label={t('orders.viewPrescription', { count: order.prescriptions.length })}
+            onPress={() => setViewing(true)}
+          />
+          {isViewing && (
+            <PrescriptionDialog
+              prescriptions={order.prescriptions}
+              onClose={() => setViewing(false)}
+            />
+          )}
+        </Row>
+      )}
+      {order.status === 'completed' && <OrderSupplies orderId={order.id} />}
+      {canTake(order, 'share') && (
+        <>
+          <Divider />
+          <SnapshotSharing order={order} />
+        </>
+      )}
+      <SnapshotViews order={order} />
+    </Column>
+  );
+};
+
+export default OrderContents;

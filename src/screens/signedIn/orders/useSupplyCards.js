@@ -1,0 +1,59 @@
+import { describeUnits } from '@ambervial/domain/medicines/describe';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { medicineFrom } from '@ambervial/domain/refills/medicineFrom';
+import { supplyState } from '@ambervial/domain/refills/supplies';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  useDismissSupplyMutation,
+  useSuppliesQuery,
+  useUndoSupplyMutation,
+} from '../../../api/refills';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMedicines } from '../medicines/useMedicines';
+
+const LOOKS = {
+  added: { icon: 'check-circle', tone: 'good' },
+  substitute: { icon: 'swap-horiz', tone: 'caution' },
+  known: { icon: 'inventory-2', tone: 'info' },
+  new: { icon: 'medication', tone: 'info' },
+};
+
+/** A card for each thing that an order brought home. Without an order, those that Today tells of. */
+export const useSupplyCards = orderId => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { medicines } = useMedicines();
+  const { currentData: supplies = [], isLoading } = useSuppliesQuery(orderId);
+  const [undo] = useUndoSupplyMutation();
+  const [dismiss] = useDismissSupplyMutation();
+
+  const cardFor = supply => {
+    const { id, medicine } = supply;
+    const state = supplyState(supply);
+    const names = {
+      product: productLabel(supply),
+      medicine: medicine && productLabel(medicine),
+      units: state === 'added' && describeUnits(supply.addedUnits, medicine.unit, t, format),
+    };
+    const ask = () =>
+      medicines.length > 0
+        ? navigation.navigate('Supply', { supply })
+        : navigation.navigate('MedicineForm', { prefill: medicineFrom(supply) });
+
+    return {
+      key: `supply-${id}`,
+      ...LOOKS[state],
+      title: t(`orders.supply.${state}.title`, names),
+      subtitle: t(`orders.supply.${state}.hint`, names),
+      button: {
+        label: t(`orders.supply.${state}.button`),
+        onPress: state === 'added' ? () => undo({ id }) : ask,
+      },
+      onDismiss: () => dismiss({ id }),
+    };
+  };
+
+  return { cards: supplies.map(cardFor), isLoading };
+};
