@@ -6,10 +6,8 @@ const WORDED_UNITS = ['bpm', 'steps'];
 export const readingWords = ({ t, format, profile }) => {
   const number = (amount, places = 0) => format.number(roundHalfUp(amount, places), places);
 
-  const unit = type => {
-    const name = unitFor(type, profile);
-    return WORDED_UNITS.includes(name) ? t(`health.unit.${name}`) : name;
-  };
+  const unitName = name => (WORDED_UNITS.includes(name) ? t(`health.unit.${name}`) : name);
+  const unit = type => unitName(unitFor(type, profile));
 
   const value = reading => {
     const shownUnit = unitFor(reading.type, profile);
@@ -23,6 +21,7 @@ export const readingWords = ({ t, format, profile }) => {
     format,
     number,
     unit,
+    unitName,
     value,
     valueWithUnit: reading => `${value(reading)} ${unit(reading.type)}`,
   };

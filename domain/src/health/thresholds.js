@@ -44,10 +44,13 @@ export const outOfRange = reading => SIDES[reading.type]?.(reading) || null;
 export const needsViewing = (reading, now) =>
   Boolean(outOfRange(reading)) && !reading.viewed && ageOf(reading, now) < FLAGGED_FOR_MS;
 
-/** The newest of these blood pressure readings that calls for the urgent banner. */
+/** The newest of these readings that calls for the urgent banner. */
 export const urgentAmong = (readings, now) =>
   newestFirst(
     readings.filter(
-      reading => reaches(reading, THRESHOLDS.urgentBp) && ageOf(reading, now) < URGENT_FOR_MS,
+      reading =>
+        reading.type === 'bp' &&
+        reaches(reading, THRESHOLDS.urgentBp) &&
+        ageOf(reading, now) < URGENT_FOR_MS,
     ),
   )[0] ?? null;

@@ -63,3 +63,14 @@ export const trendOf = (type, allDays, { unit, ...period }) => {
     highest: asReading(max(column('high'))),
   };
 };
+
+/** A trend's points as the lines of a chart: two for blood pressure, and one for the rest. */
+export const linesOf = (type, points, t) => {
+  const line = (label, field) => ({
+    label,
+    points: points.map(point => ({ ...point, x: point.date, y: point[field] })),
+  });
+  return type === 'bp'
+    ? [line(t('health.systolic'), 'value1'), line(t('health.diastolic'), 'value2')]
+    : [line(t(`health.type.${type}`), 'value1')];
+};

@@ -1,3 +1,4 @@
+import healthSyncSlice from './healthSyncSlice';
 import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
@@ -5,6 +6,12 @@ import shopSlice from './shopSlice';
 import workspaceSlice from './workspaceSlice';
 
 /** Kept on the device for the account, so they outlast a restart. */
-export const savedSlices = [idleLockSlice, messageDraftsSlice, shopSlice, workspaceSlice];
+export const savedSlices = [
+  healthSyncSlice,
+  idleLockSlice,
+  messageDraftsSlice,
+  shopSlice,
+  workspaceSlice,
+];
 
 export const memorySlices = [queueSlice];

@@ -2,7 +2,7 @@ import { found } from '@ambervial/domain/errors';
 import { MEASUREMENT_TYPES } from '@ambervial/domain/health/measurementTypes';
 import { lastDays, TREND_DAYS } from '@ambervial/domain/health/trends';
 import { addDays, dateIn, startOfDate } from '@ambervial/domain/time';
-import { join, queryRow, queryRows, sql, when } from '../../db/query.js';
+import { queryRow, queryRows, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { readDays } from './days.js';
 
@@ -16,15 +16,13 @@ export const findMeasurement = async (person, id) =>
   found(await queryRow(sql`${readingsOf(person.id)} AND id = ${id}`));
 
 export const listMeasurements = ({ id, timeZone }, { type, from, to, ...page }) => {
-  const ofType = name => sql`(
+  const ofType = name => sql`
     ${readingsOf(id)} AND type = ${name}
     ${when(from, sql`AND taken_at >= ${from && startOfDate(from, timeZone)}`)}
-    ${when(to, sql`AND taken_at < ${to && startOfDate(addDays(to, 1), timeZone)}`)}
-    ORDER BY taken_at DESC, id DESC)`;
+    ${when(to, sql`AND taken_at < ${to && startOfDate(addDays(to, 1), timeZone)}`)}`;
 
-  // The index holds each type in time order, so a list of all types merges those runs.
   return queryPage(
-    join((type ? [type] : MEASUREMENT_TYPES).map(ofType), ' UNION ALL '),
+    (type ? [type] : MEASUREMENT_TYPES).map(ofType),
     { by: ['taken_at', 'id'], descending: true },
     page,
   );

@@ -1,1 +1,3 @@
-export default {};
+import ProgramScreen from './ProgramScreen';
+
+export default { Program: ProgramScreen };

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Panes, QueryView, Screen, Tabs, Text } from '../../../components';
+import { useLayout } from '../../../hooks/useLayout';
+import ProgramList from '../programs/components/ProgramList';
+import AddReadingDialog from './components/AddReadingDialog';
+import MeasurementDetail from './components/MeasurementDetail';
+import SummaryDialog from './components/SummaryDialog';
+import SyncDialog from './components/SyncDialog';
+import TypeGrid from './components/TypeGrid';
+import UrgentBanner from './components/UrgentBanner';
+import { useReadings } from './useReadings';
+
+const HealthScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { isPhone } = useLayout();
+  const { query } = useReadings();
+  const [tab, setTab] = useState('readings');
+  const [type, setType] = useState('bp');
+  const [dialog, setDialog] = useState();
+  const close = () => setDialog(undefined);
+
+  return (
+    <Screen
+      title={t('common.section.Health')}
+      action={
+        <>
+          <Button
+            kind="secondary"
+            icon="sync"
+            label={t('health.sync.open')}
+            onPress={() => setDialog('sync')}
+          />
+          <Button
+            kind="secondary"
+            icon="share"
+            label={t('health.share.open')}
+            onPress={() => setDialog('share')}
+          />
+          <Button icon="add" label={t('health.add')} onPress={() => setDialog('add')} />
+        </>
+      }
+      tabs={
+        <Tabs
+          options={['readings', 'programs'].map(value => ({
+            value,
+            label: t(`health.tab.${value}`),
+          }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+    >
+      <UrgentBanner />
+      {tab === 'programs' ? (
+        <ProgramList />
+      ) : (
+        <QueryView query={query}>
+          {() =>
+            isPhone ? (
+              <TypeGrid onChoose={chosen => navigation.navigate('Measurement', { type: chosen })} />
+            ) : (
+              <Panes weights={[1, 2]}>
+                <TypeGrid chosen={type} onChoose={setType} />
+                <MeasurementDetail type={type} />
+              </Panes>
+            )
+          }
+        </QueryView>
+      )}
+      <Text variant="secondary">{t('common.notMedicalAdvice')}</Text>
+      {dialog === 'add' && <AddReadingDialog type={type} onSaved={setType} onClose={close} />}
+      {dialog === 'sync' && <SyncDialog onClose={close} />}
+      {dialog === 'share' && <SummaryDialog onClose={close} />}
+    </Screen>
+  );
+};
+
+export default HealthScreen;

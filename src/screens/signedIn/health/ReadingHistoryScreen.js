@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReadingsInfiniteQuery } from '../../../api/health';
+import { DateInput, EmptyState, PagedList, Screen } from '../../../components';
+import ReadingRow from './components/ReadingRow';
+import { TYPE_ICONS } from './typeIcons';
+
+const ReadingHistoryScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const { type } = route.params;
+  const [to, setTo] = useState(null);
+  const readings = useReadingsInfiniteQuery({ type, to });
+
+  return (
+    <Screen fixed narrow title={t('health.history.title')} subtitle={t(`health.type.${type}`)}>
+      <DateInput clearable label={t('health.history.upTo')} value={to} onChange={setTo} />
+      <PagedList
+        query={readings}
+        empty={
+          <EmptyState
+            icon={TYPE_ICONS[type]}
+            title={t(to ? 'health.history.noneBefore' : 'health.status.no_readings')}
+          />
+        }
+        renderItem={reading => <ReadingRow reading={reading} />}
+      />
+    </Screen>
+  );
+};
+
+export default ReadingHistoryScreen;

@@ -1,0 +1,53 @@
+import { outOfRange } from '@ambervial/domain/health/thresholds';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Card, Column, EmptyState, Section } from '../../../../components';
+import { TYPE_ICONS } from '../typeIcons';
+import { useReadings } from '../useReadings';
+import ReadingRow from './ReadingRow';
+import TrendCard from './TrendCard';
+
+const MeasurementDetail = ({ type }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { latest, recent } = useReadings().byType[type];
+
+  if (recent.length === 0) {
+    return (
+      <Card grow>
+        <EmptyState
+          icon={TYPE_ICONS[type]}
+          title={t('health.empty')}
+          message={t(`health.about.${type}`)}
+        />
+      </Card>
+    );
+  }
+  const side = latest && outOfRange(latest);
+
+  return (
+    <Column>
+      {latest && <TrendCard type={type} />}
+      {side && <Banner tone="caution" message={t(`health.outOfRange.${side}`)} />}
+      <Section
+        gap={1}
+        title={t('health.recent')}
+        action={
+          <Button
+            kind="link"
+            label={t('health.history.title')}
+            onPress={() => navigation.navigate('ReadingHistory', { type })}
+          />
+        }
+      >
+        <Card divided>
+          {recent.map(reading => (
+            <ReadingRow key={reading.id} reading={reading} />
+          ))}
+        </Card>
+      </Section>
+    </Column>
+  );
+};
+
+export default MeasurementDetail;

@@ -1,0 +1,12 @@
+import { outOfRange } from '@ambervial/domain/health/thresholds';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../../components';
+
+const RangeBadge = ({ reading }) => {
+  const { t } = useTranslation();
+  const side = outOfRange(reading);
+
+  return side && <Badge tone="caution" label={t(`health.side.${side}`)} />;
+};
+
+export default RangeBadge;

@@ -1,0 +1,96 @@
+import { checkReading } from '@ambervial/domain/health/checkReading';
+import {
+  MEASUREMENT_TYPES,
+  MEASUREMENTS,
+  unitFor,
+} from '@ambervial/domain/health/measurementTypes';
+import { readingSchema } from '@ambervial/domain/schemas/health';
+import { useState } from 'react';
+import { Banner, ChoiceInput, DateInput, Field, FormDialog, Panes } from '../../../../components';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { TYPE_ICONS } from '../typeIcons';
+import { useReadingWords } from '../useReadingWords';
+
+/** The form for a new `reading` or a saved one, which keeps its type and the unit that it was entered in. */
+const ReadingDialog = ({ title, reading, onSave, onClose }) => {
+  const { t, unitName } = useReadingWords();
+  const { profile } = useWorkspace();
+  const [isTooHigh, setTooHigh] = useState(false);
+  const form = useSchemaForm({
+    schema: readingSchema,
+    defaultValues: reading,
+    onSubmit: async values => {
+      try {
+        await onSave(checkReading({ ...values, unit }, Date.now()));
+        onClose();
+      } catch (error) {
+        setTooHigh(Boolean(error.details?.urgent));
+        throw error;
+      }
+    },
+  });
+  const type = form.watch('type');
+  const unit = reading.unit ?? unitFor(type, profile);
+  const input = {
+    kind: MEASUREMENTS[type].places > 0 ? 'decimal' : 'whole',
+    suffix: unitName(unit),
+  };
+
+  const changeType = next => {
+    form.reset({ ...form.getValues(), type: next, value1: '', value2: '' });
+    setTooHigh(false);
+  };
+
+  return (
+    <FormDialog form={form} title={title} onClose={onClose}>
+      {!reading.id && (
+        <ChoiceInput
+          label={t('health.form.type')}
+          options={MEASUREMENT_TYPES.map(value => ({
+            value,
+            icon: TYPE_ICONS[value],
+            label: t(`health.type.${value}`),
+          }))}
+          value={type}
+          onChange={next => next !== type && changeType(next)}
+        />
+      )}
+      {type === 'bp' ? (
+        <Panes compact>
+          <Field
+            {...input}
+            name="value1"
+            label={t('health.systolic')}
+            hint={t('health.form.upper')}
+          />
+          <Field
+            {...input}
+            submits
+            name="value2"
+            label={t('health.diastolic')}
+            hint={t('health.form.lower')}
+          />
+        </Panes>
+      ) : (
+        <Field
+          {...input}
+          submits
+          name="value1"
+          label={t(`health.type.${type}`)}
+          hint={t(`health.about.${type}`)}
+        />
+      )}
+      {isTooHigh && (
+        <Banner
+          tone="danger"
+          title={t('health.urgent.ifRight')}
+          message={t('health.urgent.advice')}
+        />
+      )}
+      <Field as={DateInput} mode="datetime" name="takenAt" label={t('health.form.takenAt')} />
+    </FormDialog>
+  );
+};
+
+export default ReadingDialog;

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useDeleteReadingMutation } from '../../../../api/health';
+import { Badge, ConfirmDialog, IconButton, ListRow, Text } from '../../../../components';
+import { discardQueued } from '../../../../redux/queueActions';
+import { whenTaken } from '../describeLatest';
+import { useReadingWords } from '../useReadingWords';
+import EditReadingDialog from './EditReadingDialog';
+import RangeBadge from './RangeBadge';
+
+const ReadingRow = ({ reading }) => {
+  const { t, format, valueWithUnit } = useReadingWords();
+  const dispatch = useDispatch();
+  const [deleteReading] = useDeleteReadingMutation();
+  const [dialog, setDialog] = useState();
+  const { queueKey, refusal } = reading;
+  const named = { value: valueWithUnit(reading), when: whenTaken(reading, format) };
+  const close = () => setDialog(undefined);
+
+  return (
+    <>
+      <ListRow
+        title={named.value}
+        subtitle={reading.source === 'device' ? t('health.reading.synced', named) : named.when}
+        trailing={<RangeBadge reading={reading} />}
+        action={
+          <>
+            {!queueKey && (
+              <IconButton
+                icon="edit"
+                tone="muted"
+                label={t('health.reading.editNamed', named)}
+                onPress={() => setDialog('edit')}
+              />
+            )}
+            <IconButton
+              icon="delete-outline"
+              tone="muted"
+              label={t('health.reading.deleteNamed', named)}
+              onPress={() => setDialog('delete')}
+            />
+          </>
+        }
+      >
+        {queueKey && !refusal && <Badge tone="info" label={t('health.reading.waiting')} />}
+        {refusal && (
+          <Text variant="secondary" tone="danger">
+            {t('health.reading.notSaved', { reason: refusal })}
+          </Text>
+        )}
+      </ListRow>
+      {dialog === 'edit' && <EditReadingDialog reading={reading} onClose={close} />}
+      {dialog === 'delete' && (
+        <ConfirmDialog
+          title={t('health.reading.deleteTitle')}
+          message={t('health.reading.deleteMessage', named)}
+          confirmLabel={t('common.delete')}
+          onConfirm={() =>
+            queueKey ? dispatch(discardQueued(queueKey)) : deleteReading(reading.id)
+          }
+          onClose={close}
+        />
+      )}
+    </>
+  );
+};
+
+export default ReadingRow;

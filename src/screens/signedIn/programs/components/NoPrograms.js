@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUpdateProfileMutation } from '../../../../api/me';
+import { Button, EmptyState } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import PharmacyPicker from '../../shop/components/PharmacyPicker';
+
+/** For a person with no pharmacy, or with one that offers no program. */
+const NoPrograms = () => {
+  const { t } = useTranslation();
+  const reason = useWorkspace().profile.homeBranchId ? 'noneOffered' : 'noPharmacy';
+  const [updateProfile] = useUpdateProfileMutation();
+  const [isPicking, setPicking] = useState(false);
+
+  return (
+    <>
+      <EmptyState
+        icon="local-pharmacy"
+        title={t(`programs.${reason}.title`)}
+        message={t(`programs.${reason}.message`)}
+        action={
+          <Button
+            kind="secondary"
+            label={t(`programs.${reason}.action`)}
+            onPress={() => setPicking(true)}
+          />
+        }
+      />
+      {isPicking && (
+        <PharmacyPicker
+          onPick={pharmacy => updateProfile({ homeBranchId: pharmacy.id })}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default NoPrograms;

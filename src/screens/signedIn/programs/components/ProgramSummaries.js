@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Section } from '../../../../components';
+import { useActivePrograms } from '../useActivePrograms';
+import ResultCard from './ResultCard';
+
+const ProgramSummaries = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Section title={t('programs.yours')}>
+      {useActivePrograms().map(result => (
+        <ResultCard
+          key={result.program}
+          result={result}
+          onOpen={() => navigation.navigate('Program', { program: result.program })}
+        />
+      ))}
+    </Section>
+  );
+};
+
+export default ProgramSummaries;

@@ -1,0 +1,49 @@
+import { lastDays, trendOf } from '@ambervial/domain/health/trends';
+import { BP_WINDOW_DAYS } from '@ambervial/domain/programs/bpResult';
+import { targetLines } from '@ambervial/domain/programs/targetLines';
+import { LineChart, ProgressBar } from '../../../../components';
+import TrendChart from '../../health/components/TrendChart';
+import { useReadings } from '../../health/useReadings';
+import { useReadingWords } from '../../health/useReadingWords';
+
+const ResultChart = ({ result, height }) => {
+  const { t, format, number, unit } = useReadingWords();
+  const { today } = useReadings();
+  const linesFor = type => targetLines(type, unit(type), [result]);
+
+  if (result.program === 'workout') {
+    return (
+      <ProgressBar
+        label={t('health.type.active_minutes')}
+        share={result.minutes / result.targets.weeklyMinutes}
+      />
+    );
+  }
+  if (result.program === 'bp') {
+    const period = lastDays(BP_WINDOW_DAYS, today);
+    const trend = trendOf('bp', result.days, { ...period, unit: unit('bp') });
+    return (
+      trend && <TrendChart type="bp" {...{ trend, period, height }} targets={linesFor('bp')} />
+    );
+  }
+  const points = result.points.map(({ takenAt, value1 }) => ({ x: takenAt, y: value1 }));
+  const describePoint = ({ x, y }) =>
+    t('programs.egfrOn', { value: number(y, 1), date: format.date(x) });
+
+  return (
+    <LineChart
+      series={[{ label: t('programs.allYears'), points }]}
+      targets={linesFor('egfr')}
+      height={height}
+      formatX={result.isEarlyEstimate ? format.date : format.monthYear}
+      formatY={y => number(y, 1)}
+      describePoint={describePoint}
+      summary={t('programs.egfrSummary', {
+        first: describePoint(points[0]),
+        last: describePoint(points.at(-1)),
+      })}
+    />
+  );
+};
+
+export default ResultChart;
