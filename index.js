@@ -4,9 +4,12 @@ import App from './App';
 import { name } from './app.json';
 import { createDevice } from './src/device';
 import { readAppConfig } from './src/device/appConfig';
+import { answerReminder } from './src/reminders/answerReminder';
 
 const config = readAppConfig();
 const device = createDevice(config);
+
+device.reminders.onAnswer(answer => answerReminder({ device, config }, answer));
 
 const Ambervial = () => <App device={device} config={config} />;
 

@@ -1,3 +1,30 @@
 import { surroundings } from './surroundings';
 
-export const reminders = { cancelAll: async () => surroundings.set({ reminders: [] }) };
+const scheduled = () => surroundings.get().reminders ?? [];
+
+let answerListener;
+
+/** Presses a button of a reminder, as a person would in the system's tray. */
+export const pressReminder = (reminder, action) => answerListener({ action, ...reminder.data });
+
+export const reminders = {
+  permission: async () => surroundings.get().reminderPermission ?? 'granted',
+  ask: async () =>
+    surroundings.set({
+      reminderPermission: surroundings.get().refusesReminders ? 'denied' : 'granted',
+    }),
+  openSettings: () => document.querySelector('#drawer details').setAttribute('open', ''),
+  prepare: async () => {},
+  schedule: async reminder =>
+    surroundings.set({
+      reminders: [...scheduled(), reminder].sort(
+        (one, other) => Date.parse(one.at) - Date.parse(other.at),
+      ),
+    }),
+  ids: async () => scheduled().map(reminder => reminder.id),
+  cancel: async id =>
+    surroundings.set({ reminders: scheduled().filter(reminder => reminder.id !== id) }),
+  onAnswer: listener => {
+    answerListener = listener;
+  },
+};

@@ -4,21 +4,20 @@ import { newId } from '../utils/newId';
 
 const KIND = 'doseLog';
 
-const entry = (request, label) => ({
+const entry = request => ({
   kind: KIND,
-  label,
   tags: ['medicine'],
   request: { url: '/dose-logs', ...request },
 });
 
-/** `dose` is `{medicineId, scheduledAt}`. `label` names it should it be refused. */
-export const logEntry = (dose, status, label) =>
-  entry(
-    { method: 'POST', body: { id: newId(), ...dose, status, loggedAt: new Date().toISOString() } },
-    label,
-  );
+/** `dose` is `{medicineId, scheduledAt}`. */
+export const logEntry = (dose, status) =>
+  entry({
+    method: 'POST',
+    body: { id: newId(), ...dose, status, loggedAt: new Date().toISOString() },
+  });
 
-export const undoEntry = (dose, label) => entry({ method: 'DELETE', params: dose }, label);
+export const undoEntry = dose => entry({ method: 'DELETE', params: dose });
 
 /** The logs and undos among a queue's items, as `withChanges` takes them. */
 export const queuedChanges = items =>

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useWorkspace } from '../hooks/useWorkspace';
+import ReminderKeeper from '../screens/signedIn/medicines/components/ReminderKeeper';
 import IdleLock from '../screens/signedIn/workspaces/IdleLock';
 import workspaceScreens from '../screens/signedIn/workspaces/screens';
 import NavigationRoot from './NavigationRoot';
@@ -32,6 +33,7 @@ const SignedInNavigator = () => {
         ) : (
           <WorkspaceNavigator />
         )}
+        <ReminderKeeper />
       </NavigationRoot>
     </IdleLock>
   );

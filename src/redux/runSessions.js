@@ -1,4 +1,5 @@
 import { cacheFolder } from '../api/offlineCache';
+import { forgetReminders } from '../reminders/keepReminders';
 import { accountFolder } from '../utils/storageFolder';
 import { readSession, writeSession } from '../utils/storedSession';
 import { openStore } from './store';
@@ -42,7 +43,7 @@ export const runSessions = async ({ device, config, onChange }) => {
       onSignedOut,
       saveNow: () => persistor.flush(),
       begin: next => writeSession(device.keystore, next).then(() => open(next)),
-      forget: () => end(account).then(device.reminders.cancelAll),
+      forget: () => end(account).then(() => forgetReminders(device, session.profileId)),
     });
   };
 

@@ -1,5 +1,5 @@
 /** A view of the device's storage under one prefix, holding JSON values. */
-const storageFolder = (storage, prefix) => {
+export const storageFolder = (storage, prefix) => {
   const storedKeys = async () =>
     (await storage.getAllKeys()).filter(key => key.startsWith(prefix)).sort();
 

@@ -9,10 +9,16 @@ export const weekdayName = (weekday, format) => format.weekday(addDays(A_SUNDAY,
 export const describeUnits = (count, unit, t, format) =>
   t(`medicines.amount.${unit}`, { count, amount: format.number(count, 3) });
 
-/** "1 tablet, with food": the amount, then the label's words unless they begin with it. */
-export const describeDose = ({ unitsPerDose, unit, dose }, t, format) => {
-  const amount = describeUnits(unitsPerDose, unit, t, format);
-  return dose?.toLowerCase().startsWith(amount) ? dose : [amount, dose].filter(Boolean).join(', ');
+/**
+ * "1 tablet, with food": the amount, then the label's words unless they begin with it.
+ * A past dose of other `units` had another label, so it gets none.
+ */
+export const describeDose = ({ unitsPerDose, unit, dose }, t, format, units = unitsPerDose) => {
+  const amount = describeUnits(units, unit, t, format);
+  if (!dose || units !== unitsPerDose) {
+    return amount;
+  }
+  return dose.toLowerCase().startsWith(amount) ? dose : `${amount}, ${dose}`;
 };
 
 /** "Mon, Thu at 08:00, 20:00". */

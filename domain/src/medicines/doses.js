@@ -1,4 +1,8 @@
+import { addDays, dateIn, daysBetween, HOUR_MS, spanOfDates } from '../time.js';
 import { dosesBetween, isoOf, openFrom } from './schedule.js';
+
+// Last night's dose can still be logged from Today in the morning.
+const LOOK_BACK_MS = 12 * HOUR_MS;
 
 const unloggedStatus = (scheduledAt, now) => {
   if (scheduledAt > isoOf(now)) {
@@ -7,15 +11,19 @@ const unloggedStatus = (scheduledAt, now) => {
   return scheduledAt < openFrom(now) ? 'missed' : 'overdue';
 };
 
-const dosesOf = (medicine, { start, end }, now) => {
+const within = (doses, { start, end }) => {
   const [from, until] = [isoOf(start), isoOf(end)];
-  const planned = dosesBetween(medicine, start, end).map(scheduledAt => ({
+  return doses.filter(({ scheduledAt }) => scheduledAt >= from && scheduledAt < until);
+};
+
+const dosesOf = (medicine, span, now) => {
+  const planned = dosesBetween(medicine, span.start, span.end).map(scheduledAt => ({
     scheduledAt,
     status: unloggedStatus(scheduledAt, now),
     units: medicine.unitsPerDose,
     planned: true,
   }));
-  const logged = medicine.logs.filter(log => log.scheduledAt >= from && log.scheduledAt < until);
+  const logged = within(medicine.logs, span);
   const byTime = new Map([...planned, ...logged].map(dose => [dose.scheduledAt, dose]));
 
   return [...byTime.values()].map(dose => ({
@@ -31,8 +39,42 @@ export const dosesIn = (medicines, span, now) =>
     .flatMap(medicine => dosesOf(medicine, span, now))
     .sort(
       (one, other) =>
-        one.scheduledAt.localeCompare(other.scheduledAt) ||
+        Date.parse(one.scheduledAt) - Date.parse(other.scheduledAt) ||
         one.medicine.name.localeCompare(other.medicine.name),
     );
 
 export const isLogged = dose => dose.status === 'taken' || dose.status === 'skipped';
+
+/** Each date from `from` to `to`, as `{date, doses}`. */
+export const dosesByDate = (medicines, { from, to, timeZone }, now) => {
+  const doses = dosesIn(medicines, spanOfDates(from, to, timeZone), now);
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day)).map(
+    date => ({
+      date,
+      doses: within(doses, spanOfDates(date, date, timeZone)),
+    }),
+  );
+};
+
+/** Today's doses: those `unlogged` though due (overdue before missed), those for `later`, and those `logged`. */
+export const agendaOf = (medicines, now, timeZone) => {
+  const today = dateIn(now, timeZone);
+  const { start, end } = spanOfDates(today, today, timeZone);
+  const doses = dosesIn(
+    medicines,
+    { start: Math.min(start, new Date(now) - LOOK_BACK_MS), end },
+    now,
+  );
+  const withStatus = status => doses.filter(dose => dose.status === status);
+
+  return {
+    unlogged: [
+      ...withStatus('overdue'),
+      ...withStatus('missed').filter(dose => dose.medicine.active),
+    ],
+    later: withStatus('upcoming'),
+    logged: doses.filter(
+      dose => isLogged(dose) && [dose.scheduledAt, dose.loggedAt].some(at => new Date(at) >= start),
+    ),
+  };
+};

@@ -48,3 +48,13 @@ export const isRefillDue = (medicine, now, withinDays = medicine.refillThreshold
 
 export const needsRefillCard = (medicine, now) =>
   isRefillDue(medicine, now, Math.max(medicine.refillThreshold, TODAY_CARD_DAYS));
+
+/** How many more doses bring a scheduled medicine down to its threshold. */
+export const dosesUntilRefill = medicine => {
+  const { units, days } = rateOf(medicine);
+  const spare = Big(medicine.stockCount).times(days).minus(units.times(medicine.refillThreshold));
+  return Math.max(
+    spare.div(Big(medicine.unitsPerDose).times(days)).round(0, Big.roundUp).toNumber(),
+    0,
+  );
+};

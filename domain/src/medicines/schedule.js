@@ -50,7 +50,9 @@ export const scheduleOn = (medicine, date) =>
 /** A medicine's doses from an instant on, in order. It has no end unless the course has. */
 export function* dosesFrom(medicine, instant) {
   const from = isoOf(instant);
-  yield* medicine.carriedDoses.filter(dose => dose >= from);
+  yield* [...new Set(Object.values(medicine.carriedDoses).flat())]
+    .filter(dose => dose >= from)
+    .sort();
 
   const start = [from, isoOf(medicine.scheduleFrom)].sort()[1];
   // A change of the clocks can push a late dose past midnight.
@@ -79,3 +81,6 @@ export const dosesBetween = (medicine, start, end) => {
 /** Neither stopped nor past the end of its course. */
 export const isCurrent = ({ active, endDate, timeZone }, now) =>
   active && (!endDate || endDate >= dateIn(now, timeZone));
+
+export const isScheduled = (medicine, now) =>
+  medicine.schedule !== 'as_needed' && isCurrent(medicine, now);

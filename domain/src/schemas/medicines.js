@@ -26,6 +26,7 @@ export const UNITS = [
   'injection',
   'unit',
 ];
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MOST_MEDICINES = 200;
 export const MOST_TIMES = 24;
 
@@ -118,6 +119,22 @@ export const newMedicineSchema = z
       context.addIssue({ code: 'custom', ...because(code, {}, field) }),
     ),
   );
+
+/** The form hides the fields that the chosen schedule does not use, so what was typed there must not count. */
+export const medicineFormSchema = z.preprocess(
+  values => ({
+    ...values,
+    ...(values.schedule === 'as_needed' && { times: [], refillThreshold: undefined }),
+    ...(values.schedule !== 'weekdays' && { weekdays: [] }),
+    ...(values.schedule !== 'interval' && { everyDays: null }),
+  }),
+  newMedicineSchema,
+);
+
+export const earlierDoseSchema = readClock =>
+  z.object({
+    scheduledAt: instant.refine(at => Date.parse(at) <= readClock(), because('medicines.notYet')),
+  });
 
 export const stockAdditionSchema = z.object({ id, units: units(z.number().positive()) });
 

@@ -3,6 +3,7 @@ import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
 import shopSlice from './shopSlice';
+import travelSlice from './travelSlice';
 import workspaceSlice from './workspaceSlice';
 
 /** Kept on the device for the account, so they outlast a restart. */
@@ -11,6 +12,7 @@ export const savedSlices = [
   idleLockSlice,
   messageDraftsSlice,
   shopSlice,
+  travelSlice,
   workspaceSlice,
 ];
 

@@ -19,9 +19,9 @@ CREATE TABLE medicines (
   start_date date NOT NULL,
   end_date date,
   time_zone text NOT NULL,
-  -- The schedule above gives the doses from this instant on. Those of the day it last changed are carried.
+  -- The schedule above gives the doses from this instant on. Those around its last change are carried, by date.
   schedule_from timestamptz NOT NULL,
-  carried_doses jsonb NOT NULL DEFAULT '[]',
+  carried_doses jsonb NOT NULL DEFAULT '{}',
   -- The first dose that has not yet been checked for being missed.
   unchecked_from timestamptz,
   created_at timestamptz NOT NULL DEFAULT now()

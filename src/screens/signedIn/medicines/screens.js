@@ -1,1 +1,4 @@
-export default {};
+import MedicineFormScreen from './MedicineFormScreen';
+import MedicinesScreen from './MedicinesScreen';
+
+export default { Medicines: MedicinesScreen, MedicineForm: MedicineFormScreen };

@@ -1,0 +1,224 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { Settings } from 'luxon';
+import { withChanges } from '../../src/medicines/doseLogs.js';
+import { agendaOf, dosesByDate } from '../../src/medicines/doses.js';
+import { reschedule } from '../../src/medicines/reschedule.js';
+import { dosesBetween, isoOf } from '../../src/medicines/schedule.js';
+import { addDays, dateIn, DAY_MS, spanOfDates } from '../../src/time.js';
+import { checkProperty } from '../support/checkProperty.js';
+import { logOf, medicineWith, utc } from '../support/medicines.js';
+
+const dosesOn = (medicine, from, to = from) => {
+  const { start, end } = spanOfDates(from, to, medicine.timeZone);
+  return dosesBetween(medicine, start, end);
+};
+
+const edit = (before, changes, now, logged = []) => {
+  const after = { ...before, ...changes };
+  return { ...after, ...reschedule(before, after, logged, now) };
+};
+
+const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
+const instants = fc.date({
+  min: new Date('2025-01-01'),
+  max: new Date('2030-01-01'),
+  noInvalidDate: true,
+});
+const hoursBetween = (min, max) =>
+  fc.uniqueArray(
+    fc.integer({ min, max }).map(hour => `${String(hour).padStart(2, '0')}:30`),
+    { minLength: 1, maxLength: 4 },
+  );
+
+test('07:30 in Berlin stays 07:30 when the clocks go forward', () => {
+  const medicine = medicineWith({ times: ['07:30'], timeZone: 'Europe/Berlin' });
+  assert.deepEqual(dosesOn(medicine, '2027-03-27', '2027-03-28'), [
+    utc('03-27 06:30'),
+    utc('03-28 05:30'),
+  ]);
+});
+
+test('02:30 in Berlin is one dose on both days that the clocks change, whenever it is worked out', context => {
+  const medicine = medicineWith({ times: ['02:30'], timeZone: 'Europe/Berlin' });
+  const realClock = Settings.now;
+  context.after(() => (Settings.now = realClock));
+
+  for (const today of ['2027-01-15', '2027-07-15']) {
+    Settings.now = () => Date.parse(today);
+    Settings.resetCaches();
+    assert.deepEqual(dosesOn(medicine, '2027-03-28'), [utc('03-28 01:30')]);
+    assert.deepEqual(dosesOn(medicine, '2027-10-31'), [utc('10-31 00:30')]);
+  }
+});
+
+test('a schedule that starts on 10 May has nothing on 9 May, at UTC−8 and UTC+12', () => {
+  for (const timeZone of ['America/Anchorage', 'Pacific/Auckland']) {
+    const medicine = medicineWith({ times: ['00:00', '23:59'], startDate: '2027-05-10', timeZone });
+    assert.deepEqual(
+      [dosesOn(medicine, '2027-05-09').length, dosesOn(medicine, '2027-05-10').length],
+      [0, 2],
+    );
+  }
+});
+
+test('weekdays, intervals and a last day pick the right dates, and as-needed picks none', () => {
+  const daysOf = details =>
+    dosesOn(medicineWith(details), '2027-05-10', '2027-05-20').map(dose =>
+      new Date(dose).getUTCDate(),
+    );
+
+  assert.deepEqual(daysOf({ schedule: 'weekdays', weekdays: [1, 7] }), [10, 16, 17]);
+  assert.deepEqual(
+    daysOf({ schedule: 'interval', everyDays: 3, startDate: '2027-05-02' }),
+    [11, 14, 17, 20],
+  );
+  assert.deepEqual(daysOf({ endDate: '2027-05-12' }), [10, 11, 12]);
+  assert.deepEqual(daysOf({ schedule: 'as_needed' }), []);
+});
+
+test('Monday’s 23:30 dose taken at 00:20 is Monday’s, and Tuesday’s is still to come', () => {
+  const medicine = medicineWith({ times: ['23:30'] });
+  const now = utc('05-11 00:20');
+  const [overdue] = agendaOf([medicine], now, 'UTC').unlogged;
+  const after = withChanges(medicine, [logOf(overdue.scheduledAt, 'taken', now)], now);
+  const days = dosesByDate([after], { from: '2027-05-10', to: '2027-05-11', timeZone: 'UTC' }, now);
+
+  assert.deepEqual(
+    days.map(({ doses }) => doses.map(dose => dose.status)),
+    [['taken'], ['upcoming']],
+  );
+});
+
+test('a dose is overdue from its time, and missed two hours later', () => {
+  const statusAt = time =>
+    agendaOf([medicineWith()], utc(`05-10 ${time}`), 'UTC').unlogged[0]?.status;
+  assert.deepEqual(['07:59', '08:00', '09:59', '10:00'].map(statusAt), [
+    undefined,
+    'overdue',
+    'overdue',
+    'missed',
+  ]);
+});
+
+for (const [before, after, at, today] of [
+  ['09:00', '11:00', '10:00', '09:00'],
+  ['09:00', '11:00', '07:00', '11:00'],
+  ['11:00', '09:00', '10:00', '11:00'],
+  ['08:00', '08:00 21:00', '12:00', '08:00 21:00'],
+  ['21:00', '08:00 21:00', '12:00', '21:00'],
+  ['08:00 21:00', '21:00', '12:00', '08:00 21:00'],
+  ['08:00 21:00', '08:00', '12:00', '08:00'],
+  ['08:00 20:00', '09:00 21:00', '08:30', '08:00 21:00'],
+  ['08:00 20:00', '07:00 19:00', '07:30', '08:00 19:00'],
+]) {
+  test(`changing ${before} to ${after} at ${at} leaves ${today} for that day`, () => {
+    const medicine = edit(
+      medicineWith({ times: before.split(' ') }),
+      { times: after.split(' ') },
+      utc(`05-10 ${at}`),
+    );
+    const timesOn = date =>
+      dosesOn(medicine, date)
+        .map(dose => dose.slice(11, 16))
+        .join(' ');
+    assert.deepEqual([timesOn('2027-05-10'), timesOn('2027-05-11')], [today, after]);
+  });
+}
+
+test('a dose taken early is not asked for again when its time moves', () => {
+  const taken = [utc('05-10 21:00')];
+  const medicine = edit(
+    medicineWith({ times: ['21:00'] }),
+    { times: ['22:00'] },
+    utc('05-10 20:00'),
+    taken,
+  );
+  assert.deepEqual(dosesOn(medicine, '2027-05-10'), taken);
+});
+
+test('flying west moves the evening dose and does not repeat the morning’s', () => {
+  const home = medicineWith({ times: ['08:00', '20:00'], timeZone: 'Europe/Berlin' });
+  const away = edit(home, { timeZone: 'America/New_York' }, utc('05-10 11:00'));
+  assert.deepEqual(dosesBetween(away, utc('05-10 00:00'), utc('05-11 13:00')), [
+    utc('05-10 06:00'),
+    utc('05-11 00:00'),
+    utc('05-11 12:00'),
+  ]);
+});
+
+test('in any zone, each day has one dose for each time', () => {
+  checkProperty(zones, instants, hoursBetween(5, 20), (timeZone, instant, times) => {
+    const from = dateIn(instant, timeZone);
+    for (const { doses } of dosesByDate(
+      [medicineWith({ times, timeZone })],
+      { from, to: addDays(from, 6), timeZone },
+      instant,
+    )) {
+      assert.equal(doses.length, times.length);
+    }
+  });
+});
+
+test('wherever a span is cut, its two parts hold each dose once', () => {
+  checkProperty(
+    zones,
+    instants,
+    hoursBetween(0, 23),
+    fc.integer({ min: 1, max: 4 }),
+    (timeZone, cut, times, everyDays) => {
+      const medicine = medicineWith({ schedule: 'interval', everyDays, times, timeZone });
+      const [start, end] = [isoOf(cut, -3 * DAY_MS), isoOf(cut, 3 * DAY_MS)];
+      assert.deepEqual(
+        [...dosesBetween(medicine, start, cut), ...dosesBetween(medicine, cut, end)],
+        dosesBetween(medicine, start, end),
+      );
+    },
+  );
+});
+
+test('no run of changes to times and zone alters the last day’s doses or repeats one', () => {
+  const schedules = fc.record({ times: hoursBetween(0, 23), timeZone: zones });
+
+  checkProperty(
+    schedules,
+    fc.array(schedules, { minLength: 1, maxLength: 3 }),
+    instants,
+    (first, changes, now) => {
+      const before = medicineWith(first);
+      const after = changes.reduce((medicine, change) => edit(medicine, change, now), before);
+      const past = medicine => dosesBetween(medicine, isoOf(now, -DAY_MS), isoOf(now, 1));
+      const all = dosesBetween(after, isoOf(now, -DAY_MS), isoOf(now, 4 * DAY_MS));
+
+      assert.deepEqual(past(after), past(before));
+      assert.deepEqual(all, [...new Set(all)].sort());
+    },
+  );
+});
+
+test('however often its times move, a day keeps its number of doses', () => {
+  checkProperty(
+    zones,
+    instants,
+    fc.array(hoursBetween(5, 20), { minLength: 2, maxLength: 4 }),
+    (timeZone, now, lists) => {
+      const count = Math.min(...lists.map(times => times.length));
+      const [first, ...changes] = lists.map(times => ({ times: times.slice(0, count) }));
+      const after = changes.reduce(
+        (medicine, change) => edit(medicine, change, now),
+        medicineWith({ ...first, timeZone }),
+      );
+      assert.equal(dosesOn(after, dateIn(now, timeZone)).length, count);
+    },
+  );
+});
+
+test('switching zone and straight back changes no once-a-day dose', () => {
+  checkProperty(zones, zones, instants, hoursBetween(5, 20), (home, away, now, [time]) => {
+    const before = medicineWith({ times: [time], timeZone: home });
+    const after = edit(edit(before, { timeZone: away }, now), { timeZone: home }, now);
+    const around = medicine => dosesBetween(medicine, isoOf(now, -DAY_MS), isoOf(now, 3 * DAY_MS));
+    assert.deepEqual(around(after), around(before));
+  });
+});

@@ -1,0 +1,59 @@
+import { MOST_PENDING } from '@ambervial/domain/medicines/planReminders';
+import { isoOf } from '@ambervial/domain/medicines/schedule';
+import { storageFolder } from '../utils/storageFolder';
+import { labelsIn, notificationsFor } from './notificationsFor';
+
+// A plain module, since a notification's buttons run it with no store open. Each account that has not signed out
+// keeps a record, `{profileId, language, medicines, knownAt, snoozes}`, and they share what the system allows.
+
+const CAN_REMIND = ['granted', 'inexact'];
+
+let lastTurn = Promise.resolve();
+
+const inTurn = work => (lastTurn = lastTurn.then(work, work));
+
+const recordsIn = storage => storageFolder(storage, 'reminders/');
+
+const setNotifications = async ({ reminders, storage }) => {
+  const records = await recordsIn(storage).readAll();
+  const wanted = records.flatMap(record =>
+    notificationsFor(record, Math.floor(MOST_PENDING / records.length)),
+  );
+  const present = await reminders.ids();
+  const stale = present.filter(id => !wanted.some(notification => notification.id === id));
+  const lacking = wanted.filter(({ id, at }) => !present.includes(id) && at > isoOf(Date.now()));
+
+  await Promise.all(stale.map(reminders.cancel));
+  if (lacking.length > 0 && CAN_REMIND.includes(await reminders.permission())) {
+    await reminders.prepare(labelsIn(records[0].language));
+    await Promise.all(lacking.map(reminders.schedule));
+  }
+};
+
+/** Changes an account's record by what `change(record)` gives, and brings the tablet's notifications in step. */
+export const changeReminders = (device, profileId, change) =>
+  inTurn(async () => {
+    const records = recordsIn(device.storage);
+    const before = (await records.read(profileId)) ?? { profileId, medicines: [], snoozes: {} };
+    const record = { ...before, ...change(before) };
+    // The record outlives a 401, so it keeps nothing that says what a medicine is.
+    const medicines = record.medicines.map(
+      ({ name, strength, dose, productId, ...schedule }) => schedule,
+    );
+
+    await (medicines.length > 0
+      ? records.write(profileId, { ...record, medicines })
+      : records.remove(profileId));
+    await setNotifications(device);
+  });
+
+/** Puts the system's question, unless it has been put before, and sets the reminders that waited for it. */
+export const askToRemind = async device => {
+  if ((await device.reminders.permission()) === 'unasked') {
+    await device.reminders.ask();
+    await inTurn(() => setNotifications(device));
+  }
+};
+
+export const forgetReminders = (device, profileId) =>
+  changeReminders(device, profileId, () => ({ medicines: [] }));

@@ -1,0 +1,67 @@
+import { isCurrent, isScheduled } from '@ambervial/domain/medicines/schedule';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState, QueryView, Screen, Tabs } from '../../../components';
+import { useNow } from '../../../hooks/useNow';
+import DoseHistory from './components/DoseHistory';
+import MedicineList from './components/MedicineList';
+import ReminderNotice from './components/ReminderNotice';
+import { useMedicines } from './useMedicines';
+
+const TABS = ['current', 'past', 'history'];
+
+const MedicinesScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { medicines, query } = useMedicines();
+  const [tab, setTab] = useState('current');
+  const listed = medicines.filter(medicine => isCurrent(medicine, now) === (tab === 'current'));
+
+  const add = () => {
+    setTab('current');
+    navigation.navigate('MedicineForm');
+  };
+  const renderTab = () => {
+    if (tab === 'history') {
+      return <DoseHistory now={now} />;
+    }
+    return listed.length > 0 ? (
+      <MedicineList key={tab} medicines={listed} now={now} />
+    ) : (
+      <EmptyState
+        icon="medication"
+        title={t(`medicines.empty.${tab}.title`)}
+        message={t(`medicines.empty.${tab}.message`)}
+      />
+    );
+  };
+
+  return (
+    <Screen
+      fixed={tab !== 'history'}
+      title={t('common.section.Medicines')}
+      action={
+        <Button
+          icon="add"
+          kind={medicines.length > 0 ? 'secondary' : 'primary'}
+          label={t('medicines.add')}
+          onPress={add}
+        />
+      }
+      tabs={
+        <Tabs
+          options={TABS.map(value => ({ value, label: t(`medicines.tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+    >
+      {medicines.some(medicine => isScheduled(medicine, now)) && <ReminderNotice />}
+      <QueryView query={query} staleMessage={t('medicines.stale')}>
+        {renderTab}
+      </QueryView>
+    </Screen>
+  );
+};
+
+export default MedicinesScreen;

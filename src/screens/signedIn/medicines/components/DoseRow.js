@@ -1,0 +1,69 @@
+import { describeDose } from '@ambervial/domain/medicines/describe';
+import { isLogged } from '@ambervial/domain/medicines/doses';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Badge, Button, Column, Row, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { space, TOUCH_TARGET } from '../../../../styles/theme';
+import { DOSE_LOOKS } from '../doseLooks';
+import { useDoseActions } from '../useDoseActions';
+
+/** One dose and what can be done about it. `brief` leaves the name out, for a pane about one medicine. */
+const DoseRow = ({ dose, brief, readOnly }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { take, skip, undo } = useDoseActions()(dose);
+  const time = format.time(dose.scheduledAt);
+  const name = productLabel(dose.medicine);
+  const amount = describeDose(dose.medicine, t, format, dose.units);
+  const about = `${name}, ${time}`;
+
+  return (
+    <Row
+      wrap
+      role="group"
+      aria-label={about}
+      justify="flex-end"
+      style={[styles.row, !brief && styles.inset]}
+    >
+      <Row style={styles.words}>
+        <Text bold style={styles.time}>
+          {time}
+        </Text>
+        <Column grow gap={0}>
+          {!brief && <Text>{name}</Text>}
+          <Text variant="secondary">{amount}</Text>
+          {dose.waiting && (
+            <Text variant="secondary" tone="info">
+              {t('medicines.waiting')}
+            </Text>
+          )}
+        </Column>
+        {dose.status !== 'upcoming' && (
+          <Badge tone={DOSE_LOOKS[dose.status].tone} label={t(`medicines.status.${dose.status}`)} />
+        )}
+        {isLogged(dose) && <Button kind="link" accessibilityHint={about} {...undo} />}
+      </Row>
+      {!isLogged(dose) && !readOnly && (
+        <Row wrap gap={4}>
+          <Button kind="link" accessibilityHint={about} {...skip} />
+          <Button
+            kind={dose.status === 'overdue' ? 'primary' : 'secondary'}
+            accessibilityHint={about}
+            {...take}
+          />
+        </Row>
+      )}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space(2), rowGap: 0 },
+  inset: { paddingHorizontal: space(4) },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 190, minHeight: TOUCH_TARGET },
+  time: { flexShrink: 0 },
+});
+
+export default DoseRow;

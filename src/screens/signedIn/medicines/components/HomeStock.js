@@ -1,0 +1,58 @@
+import { describeUnits } from '@ambervial/domain/medicines/describe';
+import { daysLeft, isRefillDue, lastsToEnd } from '@ambervial/domain/medicines/refills';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Row, Stat } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import AddStockDialog from './AddStockDialog';
+
+const HomeStock = ({ medicine, now }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [isAdding, setAdding] = useState(false);
+  const days = daysLeft(medicine);
+  const isDue = isRefillDue(medicine, now);
+
+  return (
+    <Column>
+      <Row wrap align="stretch">
+        <Stat
+          label={t('medicines.atHome')}
+          value={describeUnits(medicine.stockCount, medicine.unit, t, format)}
+        />
+        {days !== null && (
+          <Stat
+            label={t('medicines.enoughFor')}
+            tone={isDue ? 'caution' : undefined}
+            value={
+              lastsToEnd(medicine, now)
+                ? t('medicines.wholeCourse')
+                : t('medicines.days', { count: Math.floor(days) })
+            }
+          />
+        )}
+      </Row>
+      <Row wrap>
+        <Button
+          grow
+          kind="secondary"
+          icon="add"
+          label={t('medicines.addStock')}
+          onPress={() => setAdding(true)}
+        />
+        <Button
+          grow
+          kind={isDue ? 'primary' : 'secondary'}
+          icon="autorenew"
+          label={t('medicines.refill')}
+          onPress={() => navigation.navigate('Refill', { medicineId: medicine.id })}
+        />
+      </Row>
+      {isAdding && <AddStockDialog medicine={medicine} onClose={() => setAdding(false)} />}
+    </Column>
+  );
+};
+
+export default HomeStock;

@@ -1,0 +1,123 @@
+import { MEDICINE_DEFAULTS, medicineFormSchema, UNITS } from '@ambervial/domain/schemas/medicines';
+import { dateIn } from '@ambervial/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAddMedicineMutation, useChangeMedicineMutation } from '../../../../api/medicines';
+import { Field, FormScreen, Panes, Section, SelectInput } from '../../../../components';
+import { useDevice } from '../../../../hooks/useDevice';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useNewId } from '../../../../hooks/useNewId';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { askToRemind } from '../../../../reminders/keepReminders';
+import { toast } from '../../../../utils/toast';
+import ScheduleFields from './ScheduleFields';
+
+const BLANK = {
+  ...MEDICINE_DEFAULTS,
+  name: '',
+  strength: '',
+  dose: '',
+  stockCount: '',
+  times: ['08:00'],
+  everyDays: '',
+  endDate: null,
+};
+
+// Sending the rest back would undo a dose or a refill that changed the stock while the form was open.
+const changesFrom = (before, values) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
+    ),
+  );
+
+const MedicineForm = ({ medicine, prefill }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const device = useDevice();
+  const { timeZone } = useFormat();
+  const id = useNewId();
+  const [add] = useAddMedicineMutation();
+  const [change] = useChangeMedicineMutation();
+
+  const form = useSchemaForm({
+    schema: medicineFormSchema,
+    defaultValues: medicine ?? {
+      ...BLANK,
+      startDate: dateIn(Date.now(), timeZone),
+      ...prefill,
+      id,
+    },
+    onSubmit: async values => {
+      await (
+        medicine
+          ? change({ ...changesFrom(form.formState.defaultValues, values), id: medicine.id })
+          : add(values)
+      ).unwrap();
+      // With times just chosen, the system's question explains itself.
+      if (values.times.length > 0) {
+        await askToRemind(device);
+      }
+      toast(t('common.saved'));
+      navigation.goBack();
+    },
+  });
+  const suffix = t(`medicines.unit.${form.watch('unit')}`);
+
+  return (
+    <FormScreen form={form} title={t(medicine ? 'medicines.edit' : 'medicines.add')}>
+      <Panes compact>
+        <Field name="name" label={t('medicines.form.name')} autoCorrect={false} />
+        <Field
+          name="strength"
+          kind="code"
+          label={t('medicines.form.strength')}
+          hint={t('medicines.form.strengthHint')}
+        />
+      </Panes>
+      <Panes compact>
+        <Field
+          as={SelectInput}
+          name="unit"
+          label={t('medicines.form.unit')}
+          options={UNITS.map(value => ({ value, label: t(`medicines.unit.${value}`) }))}
+        />
+        <Field
+          name="unitsPerDose"
+          kind="decimal"
+          suffix={suffix}
+          label={t('medicines.form.unitsPerDose')}
+          hint={t('medicines.form.unitsPerDoseHint')}
+        />
+      </Panes>
+      <Field
+        name="dose"
+        label={t('medicines.form.dose')}
+        hint={t('medicines.form.doseHint')}
+        autoCapitalize="none"
+      />
+      <ScheduleFields />
+      <Section gap={5} title={t('medicines.form.stock')}>
+        <Panes compact>
+          <Field
+            name="stockCount"
+            kind="decimal"
+            suffix={suffix}
+            label={t('medicines.form.stockCount')}
+            hint={t('medicines.form.stockCountHint')}
+          />
+          {form.watch('schedule') !== 'as_needed' && (
+            <Field
+              name="refillThreshold"
+              kind="whole"
+              suffix={t('medicines.form.daysLeft')}
+              label={t('medicines.form.refillThreshold')}
+            />
+          )}
+        </Panes>
+      </Section>
+    </FormScreen>
+  );
+};
+
+export default MedicineForm;

@@ -1,0 +1,37 @@
+import { useCallback, useEffect } from 'react';
+import { useDispatch } from 'react-redux';
+import { useDevice } from '../../../../hooks/useDevice';
+import { useOnForeground } from '../../../../hooks/useOnForeground';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import i18n from '../../../../i18n';
+import { sendQueue } from '../../../../redux/queueActions';
+import { onReminderTaken } from '../../../../reminders/answerReminder';
+import { changeReminders } from '../../../../reminders/keepReminders';
+import { toast } from '../../../../utils/toast';
+import { useMedicines } from '../useMedicines';
+
+const reportFailure = () => toast(i18n.t('medicines.reminder.failed'), { isError: true });
+
+/** Keeps reminders in step in every workspace. As a component of its own, it redraws nothing else when they change. */
+const ReminderKeeper = () => {
+  const dispatch = useDispatch();
+  const device = useDevice();
+  const { id, language } = useWorkspace().profile;
+  const { medicines, query } = useMedicines();
+  const isKnown = Boolean(query.data);
+
+  const sync = useCallback(() => {
+    if (isKnown) {
+      changeReminders(device, id, () => ({ medicines, language, knownAt: Date.now() })).catch(
+        reportFailure,
+      );
+    }
+  }, [device, id, language, medicines, isKnown]);
+
+  useEffect(sync, [sync]);
+  useOnForeground(sync);
+  useEffect(() => onReminderTaken(() => dispatch(sendQueue())), [dispatch]);
+  return null;
+};
+
+export default ReminderKeeper;

@@ -1,0 +1,31 @@
+import { withChanges } from '@ambervial/domain/medicines/doseLogs';
+import { dosesByDate } from '@ambervial/domain/medicines/doses';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { queuedChanges } from '../../../api/doseLogs';
+import { useDoseHistoryQuery } from '../../../api/medicines';
+import { useFormat } from '../../../hooks/useFormat';
+import { useMedicines } from './useMedicines';
+
+/** Gives `{days, query}`: each `{date, doses}` of a month (a luxon DateTime), for one medicine or for all. */
+export const useMonthOfDoses = (month, medicineId, now) => {
+  const { timeZone } = useFormat();
+  const { medicines } = useMedicines();
+  const queue = useSelector(state => state.queue);
+  const [from, to] = [month.toISODate(), month.endOf('month').toISODate()];
+  const query = useDoseHistoryQuery({ medicineId, from, to });
+  const logs = query.currentData;
+
+  const days = useMemo(() => {
+    const withLogs = medicine =>
+      withChanges(
+        { ...medicine, logs: logs.filter(log => log.medicineId === medicine.id) },
+        queuedChanges(queue),
+        now,
+      );
+    const shown = logs ? medicines.filter(({ id }) => !medicineId || id === medicineId) : [];
+    return dosesByDate(shown.map(withLogs), { from, to, timeZone }, now);
+  }, [medicines, medicineId, logs, queue, from, to, timeZone, now]);
+
+  return { days, query };
+};

@@ -1,0 +1,56 @@
+import { inZone, isTimeZone } from '@ambervial/domain/time';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useUpdateProfileMutation } from '../../../../api/me';
+import { Banner, Button, Row } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { zoneDeclined } from '../../../../redux/slices/travelSlice';
+import { deviceTimeZone } from '../../../../utils/deviceTimeZone';
+
+const cityOf = zone => zone.split('/').at(-1).replaceAll('_', ' ');
+
+/** Asks, once a journey, whether doses follow the tablet's clock. Until it is answered nothing moves. */
+const ZoneQuestion = ({ now }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [updateProfile] = useUpdateProfileMutation();
+  const declinedZone = useSelector(state => state.travel.declinedZone);
+  const home = useWorkspace().profile.timeZone;
+  const here = deviceTimeZone();
+  const isAway = isTimeZone(here) && inZone(now, here).offset !== inZone(now, home).offset;
+  const cities = { home: cityOf(home), here: cityOf(here) };
+
+  useEffect(() => {
+    if (!isAway && declinedZone) {
+      dispatch(zoneDeclined(null));
+    }
+  }, [dispatch, isAway, declinedZone]);
+
+  return (
+    isAway &&
+    here !== declinedZone && (
+      <Banner
+        icon="flight"
+        title={t('today.zone.title', cities)}
+        message={t('today.zone.message', cities)}
+        action={
+          <Row wrap>
+            <Button
+              kind="secondary"
+              label={t('today.zone.keep', cities)}
+              onPress={() => dispatch(zoneDeclined(here))}
+            />
+            <Button
+              kind="secondary"
+              label={t('today.zone.switch', cities)}
+              onPress={() => updateProfile({ timeZone: here })}
+            />
+          </Row>
+        }
+      />
+    )
+  );
+};
+
+export default ZoneQuestion;
