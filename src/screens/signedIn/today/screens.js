@@ -1,1 +1,3 @@
-export default {};
+import TodayScreen from './TodayScreen';
+
+export default { Today: TodayScreen };

@@ -1,0 +1,80 @@
+import { agendaOf } from '@ambervial/domain/medicines/doses';
+import { isScheduled } from '@ambervial/domain/medicines/schedule';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Panes, QueryView, Screen } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { useNow } from '../../../hooks/useNow';
+import AddReadingDialog from '../health/components/AddReadingDialog';
+import UrgentBanner from '../health/components/UrgentBanner';
+import { useHealthCards } from '../health/useHealthCards';
+import { useMedicines } from '../medicines/useMedicines';
+import { useNoticeCards } from '../notices/useNoticeCards';
+import { useOrderCards } from '../orders/useOrderCards';
+import ProgramSummaries from '../programs/components/ProgramSummaries';
+import { useActivePrograms } from '../programs/useActivePrograms';
+import Agenda from './components/Agenda';
+import NotSavedNotices from './components/NotSavedNotices';
+import ZoneQuestion from './components/ZoneQuestion';
+import { useMedicineCards } from './useMedicineCards';
+
+const TodayScreen = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const [reading, setReading] = useState();
+  const logReading = type => setReading({ type });
+
+  const { medicines, query } = useMedicines();
+  const { unlogged, later, logged } = useMemo(
+    () => agendaOf(medicines, now, format.timeZone),
+    [medicines, now, format.timeZone],
+  );
+  const hasPrograms = useActivePrograms().length > 0;
+  const notices = useNoticeCards();
+  const health = useHealthCards({ onLog: logReading });
+  const orders = useOrderCards();
+  const { doses, refills } = useMedicineCards({
+    medicines,
+    unlogged,
+    now,
+    orderedProductIds: orders.orderedProductIds,
+  });
+
+  const cards = [
+    notices.recalls,
+    doses,
+    health.readingDue,
+    refills,
+    orders.cards,
+    health.outOfRange,
+    notices.backInStock,
+  ].flat();
+  const isLoading = [notices, health, orders].some(source => source.isLoading);
+
+  return (
+    <Screen
+      narrow={!hasPrograms}
+      title={t('common.section.Today')}
+      subtitle={format.longDay(now)}
+      action={
+        cards.length > 0 && (
+          <Button kind="secondary" icon="add" label={t('today.logReading')} onPress={logReading} />
+        )
+      }
+    >
+      <UrgentBanner />
+      <NotSavedNotices />
+      {medicines.some(medicine => isScheduled(medicine, now)) && <ZoneQuestion now={now} />}
+      <Panes weights={[7, 4]}>
+        <QueryView query={query} staleMessage={t('medicines.stale')}>
+          {() => <Agenda {...{ cards, isLoading, later, logged }} onLogReading={logReading} />}
+        </QueryView>
+        {hasPrograms && <ProgramSummaries />}
+      </Panes>
+      {reading && <AddReadingDialog type={reading.type} onClose={() => setReading(undefined)} />}
+    </Screen>
+  );
+};
+
+export default TodayScreen;
