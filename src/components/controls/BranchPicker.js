@@ -20,7 +20,7 @@ const BranchPicker = () => {
           kind="link"
           icon="place"
           label={branch.name}
-          accessibleName={t('common.changeBranch', branch)}
+          accessibleName={t('common.changeBranch', { name: branch.name })}
           onPress={() => setOpen(true)}
         />
         {isOpen && (
