@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { barcodeIn } from '../products/barcodeIn.js';
 import {
   amount,
   because,
@@ -12,10 +13,10 @@ import {
   text,
 } from './fields.js';
 
-// Packs print their number in groups, which people copy with the spaces.
-const barcode = text(64).overwrite(code =>
-  /^[\d\s]+$/.test(code) ? code.replace(/\s/g, '') : code,
-);
+/** How a spreadsheet shows a long code: 3.40094E+12. */
+export const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+
+const barcode = text().overwrite(barcodeIn).max(64);
 
 export const productSchema = z.object({
   name: text(300),
@@ -28,7 +29,7 @@ export const productSchema = z.object({
   rxRequired: z.boolean(),
   sku: optional(text(64)),
   barcode: optional(
-    barcode.refine(code => !/^\d([.,]\d+)?E\+\d+$/i.test(code), because('products.roundedCode')),
+    barcode.refine(code => !ROUNDED_NUMBER.test(code), because('products.roundedCode')),
   ),
   packSize: quantity,
   orderMultiple: quantity,

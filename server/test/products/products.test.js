@@ -5,6 +5,7 @@ import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
+import { sell } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -48,6 +49,7 @@ describe('search', () => {
     ['a letter with a number', 'd3', ['Vitamin D3']],
     ['sku in any case', 'p-17', ['Paracetamol']],
     ['barcode in another length', '0042100007770', ['Paracetamol']],
+    ['the 2D code on a pack', '01000421000077701728063010K17', ['Paracetamol']],
     ['a wrong first letter', 'toliprane', ['Doliprane']],
     ['a missing letter', 'dliprane', ['Doliprane']],
     ['an extra letter', 'dolipprane', ['Doliprane']],
@@ -117,6 +119,17 @@ test('staff see stock counts and customers only whether there is any', async () 
     'A',
     'C',
   ]);
+});
+
+test('top sellers come first, and other products fill the page', async () => {
+  const pharmacy = await createPharmacy();
+  const [, b, c] = await Promise.all(
+    ['A', 'B', 'C'].map(name => createStockedProduct(pharmacy, { name })),
+  );
+  for (const { id } of [c, b, c]) {
+    await sell(pharmacy.cashier, [{ productId: id, qty: 1 }]);
+  }
+  assert.deepEqual(await namesFor(pharmacy.cashier, { sort: 'top' }), ['C', 'B', 'A']);
 });
 
 test('a pharmacy that is not approved shows customers nothing', async () => {

@@ -1,4 +1,5 @@
 import { toGtin } from '@ambervial/domain/barcodes/gtin';
+import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
 import { closestWords } from '@ambervial/domain/products/closestWords';
 import { queryRows, sql } from '../../db/query.js';
 
@@ -28,7 +29,7 @@ export const searchFor = async (tenantId, q) => {
     return { matches: sql`p.sort_name ^@ ${phrases[0]}` };
   }
 
-  const hasCode = sql`(p.gtin = ${toGtin(q)} OR upper(p.sku) = upper(${q}))`;
+  const hasCode = sql`(p.gtin = ${toGtin(barcodeIn(q))} OR upper(p.sku) = upper(${q}))`;
   // The index is asked for the first real word only, since "mg" or "tablet" would fetch half the catalogue.
   // IS TRUE keeps the planner from asking it for the others.
   const lead = words.find(([typed]) => /^\D{3}/.test(typed));

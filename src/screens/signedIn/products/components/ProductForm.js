@@ -1,23 +1,16 @@
+import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
 import { PRODUCT_DEFAULTS, productSchema } from '@ambervial/domain/schemas/products';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAddProductMutation, useChangeProductMutation } from '../../../../api/products';
-import {
-  Banner,
-  ChoiceInput,
-  Column,
-  Field,
-  FormScreen,
-  Panes,
-  Row,
-  ScanButton,
-} from '../../../../components';
+import { Banner, Column, Field, FormScreen, Panes, Row, ScanButton } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import ArchiveButton from './ArchiveButton';
 import CategoryInput from './CategoryInput';
+import PrescriptionInput from './PrescriptionInput';
 
 const valuesOf = product =>
   Object.fromEntries(Object.keys(productSchema.shape).map(field => [field, product[field] ?? '']));
@@ -61,14 +54,7 @@ const ProductForm = ({ product }) => {
         <Field {...named('genericName')} hint={t('products.hint.genericName')} />
         <Field {...named('form')} hint={t('products.hint.form')} />
       </Panes>
-      <Field
-        {...named('rxRequired')}
-        as={ChoiceInput}
-        options={[
-          { value: true, label: t('products.prescriptionOnly') },
-          { value: false, label: t('products.overTheCounter') },
-        ]}
-      />
+      <Field {...named('rxRequired')} as={PrescriptionInput} />
       <Panes compact>
         <Field
           {...named('price')}
@@ -84,7 +70,9 @@ const ProductForm = ({ product }) => {
           <Column grow>
             <Field {...named('barcode')} kind="code" />
           </Column>
-          <ScanButton onScan={code => form.setValue('barcode', code, { shouldDirty: true })} />
+          <ScanButton
+            onScan={code => form.setValue('barcode', barcodeIn(code), { shouldDirty: true })}
+          />
         </Row>
       </Panes>
       <Panes compact>

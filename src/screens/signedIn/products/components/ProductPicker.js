@@ -1,3 +1,4 @@
+import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +29,7 @@ const ProductPicker = ({ title, params, initialSearch, onPick, onClose }) => {
   return (
     <Dialog fixed title={title ?? t('products.choose')} onClose={onClose}>
       <SearchBar autoFocus label={t('products.search')} {...search}>
-        <ScanButton onScan={search.onChange} />
+        <ScanButton onScan={code => search.onChange(barcodeIn(code))} />
       </SearchBar>
       <PagedList
         query={products}

@@ -1,0 +1,20 @@
+const SHOWN_LENGTH = 100;
+
+/** A cell as one tidy line of text, without the apostrophe that keeps a spreadsheet from running it. */
+export const cellText = cell =>
+  (cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? ''))
+    .normalize('NFC')
+    .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
+    .trim()
+    .replace(/^'(?=[=+\-@])/, '');
+
+/** Enough of a cell to recognise it in a preview or a message. */
+export const cellExcerpt = cell =>
+  [...cellText(cell).slice(0, SHOWN_LENGTH * 2)].slice(0, SHOWN_LENGTH).join('').trim();
+
+/** Letters and digits alone, for comparing words whatever their case, accents and punctuation. */
+export const bareWord = cell =>
+  cellText(cell)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');

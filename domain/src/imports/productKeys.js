@@ -1,0 +1,21 @@
+import { toGtin } from '../barcodes/gtin.js';
+import { cellText } from './cellText.js';
+
+export const folded = text => cellText(text).toUpperCase().replace(/’/g, "'");
+
+export const skuKey = ({ sku }) => sku && `sku ${folded(sku)}`;
+
+export const barcodeKey = ({ barcode }) => barcode && `barcode ${toGtin(barcode)}`;
+
+export const NAME_FIELDS = ['name', 'strength', 'form'];
+
+export const nameKey = (product, fields = NAME_FIELDS) =>
+  ['name', ...fields.map(field => folded(product[field]).replace(/ /g, ''))].join(' ');
+
+/** A row stands for the product with its sku; only without one its barcode; only with neither its name, strength and form. */
+export const productKey = (details, nameFields) =>
+  skuKey(details) ?? barcodeKey(details) ?? nameKey(details, nameFields);
+
+export const isSameLot = (one, other) => folded(one.batchNo) === folded(other.batchNo);
+
+export const isSameBatch = (one, other) => one.expiry === other.expiry && isSameLot(one, other);

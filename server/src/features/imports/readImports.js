@@ -1,0 +1,60 @@
+import { found } from '@ambervial/domain/errors';
+import { queryRow, sql } from '../../db/query.js';
+import { queryPage } from '../../db/queryPage.js';
+import { csvReply } from '../../documents/csvReply.js';
+import { branchIdsOf } from '../../http/identify.js';
+
+const importsOf = staff => sql`
+  SELECT id, branch_id, file_name, status, problem, parts_saved::float / parts AS progress,
+    created, updated, unchanged, refused, lots_added, lots_kept, at
+  FROM product_imports
+  WHERE tenant_id = ${staff.tenantId} AND (branch_id IS NULL OR branch_id = ANY(${branchIdsOf(staff)}::uuid[]))`;
+
+const describe = ({ code, values, field, cell }, t) =>
+  field
+    ? t(cell ? 'imports.atCell' : 'imports.atField', {
+        field: t(`products.field.${field}`),
+        cell,
+        reason: t(code, values),
+      })
+    : t(code, values);
+
+/** Puts the stored `problem` of an import or a row into the reader's language. */
+export const worded = ({ problem, ...row }, t) => ({
+  ...row,
+  ...(problem && { code: problem.code, field: problem.field, message: describe(problem, t) }),
+});
+
+const wordedPage = (page, t) => ({ ...page, items: page.items.map(item => worded(item, t)) });
+
+export const findImport = async (staff, id) =>
+  found(await queryRow(sql`${importsOf(staff)} AND id = ${id}`));
+
+export const listImports = async (staff, page, t) =>
+  wordedPage(await queryPage(importsOf(staff), { by: ['at', 'id'], descending: true }, page), t);
+
+export const listRefusals = async (staff, id, query, { t, language }) => {
+  await findImport(staff, id);
+  const readPage = async page =>
+    wordedPage(
+      await queryPage(
+        sql`SELECT line, name, problem FROM import_refusals WHERE import_id = ${id}`,
+        { by: ['line'] },
+        page,
+      ),
+      t,
+    );
+
+  return query.format === 'csv'
+    ? csvReply({
+        name: 'refused-rows.csv',
+        language,
+        readPage,
+        columns: [
+          { title: t('imports.line'), value: row => row.line },
+          { title: t('products.field.name'), value: row => row.name },
+          { title: t('imports.reason'), value: row => row.message },
+        ],
+      })
+    : readPage(query);
+};

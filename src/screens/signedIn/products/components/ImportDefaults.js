@@ -1,0 +1,45 @@
+import { fieldsToAskFor } from '@ambervial/domain/imports/missingChoices';
+import { useTranslation } from 'react-i18next';
+import { Banner, Field, Section } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import PrescriptionInput from './PrescriptionInput';
+
+/** Asks for what the file has no column for, and says where its stock will go. */
+const ImportDefaults = ({ columns }) => {
+  const { t } = useTranslation();
+  const { tenant, branch } = useWorkspace();
+  const fields = fieldsToAskFor(columns);
+  const inputs = {
+    rxRequired: { as: PrescriptionInput },
+    taxRate: { kind: 'decimal', suffix: '%' },
+    batchNo: { kind: 'code' },
+    expiry: { kind: 'code' },
+    costPrice: { kind: 'decimal', suffix: tenant.currency },
+  };
+
+  return (
+    <>
+      {fields.length > 0 && (
+        <Section gap={5} title={t('imports.defaultsTitle')}>
+          {fields.map(field => (
+            <Field
+              key={field}
+              name={`defaults.${field}`}
+              label={t(`products.field.${field}`)}
+              hint={t(`imports.defaultHint.${field}`)}
+              {...inputs[field]}
+            />
+          ))}
+        </Section>
+      )}
+      <Banner
+        icon="inventory-2"
+        message={t(columns.qty ? 'imports.stockGoesTo' : 'imports.noStock', {
+          branch: branch.name,
+        })}
+      />
+    </>
+  );
+};
+
+export default ImportDefaults;
