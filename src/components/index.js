@@ -25,6 +25,7 @@ export { default as ScanButton } from './camera/ScanButton';
 export { default as LineChart } from './charts/LineChart';
 
 export { default as Banner } from './feedback/Banner';
+export { default as LocationProblem } from './feedback/LocationProblem';
 export { default as ProgressBar } from './feedback/ProgressBar';
 
 export { default as ChoiceInput } from './form/ChoiceInput';

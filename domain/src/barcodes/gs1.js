@@ -1,6 +1,8 @@
 import { DateTime } from 'luxon';
 
 const SEPARATOR = '\x1d';
+// A text field may drop the separator, so scanners are set to type one of these, which no GS1 value holds.
+const TYPED_SEPARATORS = /[~|^]/g;
 const YEARS_AHEAD = 50;
 
 // Elements that need no separator after them, with their whole length. The rest run to the next one.
@@ -18,7 +20,7 @@ export const readElements = code => {
   const separated = code.startsWith('(')
     ? code.replace(/\s*\((\d{2,4})\)\s*/g, `${SEPARATOR}$1`)
     : code;
-  for (let rest of separated.split(SEPARATOR)) {
+  for (let rest of separated.replace(TYPED_SEPARATORS, SEPARATOR).split(SEPARATOR)) {
     while (rest) {
       const length = FIXED_LENGTHS.find(([start]) => start.test(rest))?.[1] ?? rest.length;
       elements.set(rest.slice(0, 2), rest.slice(2, length));

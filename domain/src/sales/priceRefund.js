@@ -3,20 +3,10 @@ import { placesOf, sumOf, toMoney } from '../money.js';
 import { unitsByProduct } from '../stock/allocate.js';
 import { shareOf } from './shareOf.js';
 
-/** Each product of a sale, with what was paid for it and how many units are `left` to return. */
+/** A sale's items, each with how many units are `left` to return. */
 export const returnableOf = ({ items, refunds }) => {
   const returned = unitsByProduct(refunds.flatMap(refund => refund.lines));
-  return [...unitsByProduct(items)].map(([productId, qty]) => {
-    const lines = items.filter(item => item.productId === productId);
-    return {
-      productId,
-      name: lines[0].name,
-      qty,
-      left: qty - (returned.get(productId) ?? 0),
-      tax: sumOf(lines.map(line => line.tax)),
-      total: sumOf(lines.map(line => line.total)),
-    };
-  });
+  return items.map(item => ({ ...item, left: item.qty - (returned.get(item.productId) ?? 0) }));
 };
 
 /** Pays back what was paid for the `{productId, qty}` units, so that returning them all repays the sale exactly. */

@@ -33,8 +33,6 @@ export const approvalSchema = z.object({ membershipId: id, pin: text(32) });
 
 export const prescriptionRef = text(100);
 
-export const receiptNo = wholeNumber(1, LAST_RECEIPT_NO);
-
 export const saleSchema = z
   .object({
     id,
@@ -67,6 +65,8 @@ export const refundSchema = z.object({
 
 export const branchQuerySchema = z.object({ branchId: optional(id) });
 
+export const approvalCheckSchema = branchQuerySchema.extend({ approval: approvalSchema });
+
 export const packQuerySchema = branchQuerySchema.extend({ productId: id, ...pack.shape });
 
 export const salesQuerySchema = pageQuery.extend({
@@ -75,7 +75,7 @@ export const salesQuerySchema = pageQuery.extend({
   to: optional(plainDate),
   productId: optional(id),
   method: optional(method),
-  receiptNo: optional(receiptNo),
+  receiptNo: optional(wholeNumber(1, LAST_RECEIPT_NO)),
 });
 
 export const receiptQuerySchema = z.object({ format: optional(z.enum(['pdf'])) });

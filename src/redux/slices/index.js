@@ -4,6 +4,7 @@ import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
 import shopSlice from './shopSlice';
 import travelSlice from './travelSlice';
+import tillSlice from './tillSlice';
 import workspaceSlice from './workspaceSlice';
 
 /** Kept on the device for the account, so they outlast a restart. */
@@ -13,6 +14,7 @@ export const savedSlices = [
   messageDraftsSlice,
   shopSlice,
   travelSlice,
+  tillSlice,
   workspaceSlice,
 ];
 

@@ -1,4 +1,5 @@
 import { found, Refusal } from '@ambervial/domain/errors';
+import { productLabel } from '@ambervial/domain/products/productLabel';
 import { queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { isRecalled, todayAt } from '../stock/sellable.js';
@@ -8,19 +9,19 @@ const PACK_TYPES = { productId: 'uuid', batchNo: 'text', expiry: 'date' };
 /** Refuses scanned packs that are recalled or expired. One whose code has no date takes its lot's from our stock. */
 export const checkPacks = async (branch, packs) => {
   const checked = await queryRows(sql`
-    SELECT p.id, b.batch_no, ${isRecalled} AS recalled,
+    SELECT p.id, p.name, p.strength, b.batch_no, ${isRecalled} AS recalled,
       coalesce(b.expiry, (
         SELECT max(expiry) FROM stock_batches WHERE product_id = p.id AND upper(batch_no) = upper(b.batch_no)
       )) < ${todayAt(branch)} AS expired
     FROM ${rowsAsTable('b', packs, PACK_TYPES)}
     LEFT JOIN products p ON p.id = b.product_id AND p.tenant_id = ${branch.tenantId}`);
 
-  for (const { id, batchNo, recalled, expired } of checked) {
-    const details = { productId: found(id) };
+  for (const { batchNo, recalled, expired, ...product } of checked) {
+    const details = { productId: found(product.id) };
     if (recalled || expired) {
       throw new Refusal(
         recalled ? 'sales.packRecalled' : 'sales.packExpired',
-        { batchNo },
+        { batchNo, name: productLabel(product) },
         { details },
       );
     }

@@ -4,11 +4,13 @@ import { exactMoney, toMoney } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { mattersToApprove } from '@ambervial/domain/sales/approvals';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { unitsByProduct } from '@ambervial/domain/stock/allocate';
 import Big from 'big.js';
 import { createOnce } from '../../db/createOnce.js';
 import { queryRows, sql } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
+import { handOverOrder } from '../orders/handOverOrder.js';
 import { takeStock } from '../stock/ledger.js';
 import { approverOf, verifyApproval } from './approvers.js';
 import { checkPacks } from './checkPacks.js';
@@ -27,7 +29,10 @@ const readCart = async ({ tenant }, branch, wanted) => {
     SELECT id, name, strength, price, tax_rate, rx_required, archived FROM products
     WHERE id = ANY(${wanted.map(line => line.productId)}) AND tenant_id = ${tenant.id}`);
 
-  const lines = wanted.map(({ productId, qty, scanned }) => {
+  const packs = wanted.flatMap(({ productId, scanned }) =>
+    scanned.map(pack => ({ ...pack, productId })),
+  );
+  const lines = [...unitsByProduct(wanted)].map(([productId, qty]) => {
     const product = found(products.find(({ id }) => id === productId));
     const name = productLabel(product);
     if (product.archived) {
@@ -40,13 +45,12 @@ const readCart = async ({ tenant }, branch, wanted) => {
       unitPrice: toMoney(product.price, tenant.currency),
       taxRate: product.taxRate,
       rxRequired: product.rxRequired,
-      scannedLots: scanned.flatMap(pack => pack.batchNo ?? []),
+      scannedLots: packs
+        .filter(pack => pack.productId === productId)
+        .flatMap(pack => pack.batchNo ?? []),
     };
   });
 
-  const packs = wanted.flatMap(({ productId, scanned }) =>
-    scanned.map(pack => ({ ...pack, productId })),
-  );
   if (packs.length > 0) {
     await checkPacks(branch, packs);
   }
@@ -66,7 +70,9 @@ const sell = async (staff, branch, request, colleague) => {
   const { id, orderId, discountPercent, prescriptionRef } = request;
   const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
 
-  const { order, lines } = await readCart(staff, branch, request.lines);
+  const { order, lines } = orderId
+    ? await handOverOrder(staff, branch, orderId)
+    : await readCart(staff, branch, request.lines);
   checkPosition(staff, branch, request.position);
   const priced = priceSale({ ...request, lines }, currency);
   checkTotals(priced, request, currency);

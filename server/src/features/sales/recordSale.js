@@ -1,8 +1,5 @@
-import { COST_PLACES } from '@ambervial/domain/money';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { settle } from '@ambervial/domain/sales/settle';
-import { shareOf } from '@ambervial/domain/sales/shareOf';
-import { unitsByProduct } from '@ambervial/domain/stock/allocate';
 import { dateIn } from '@ambervial/domain/time';
 import { queryRow, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
@@ -26,18 +23,12 @@ const PAYMENT_TYPES = { position: 'int', method: 'text', amount: 'numeric', paym
 
 const numbered = rows => rows.map((row, position) => ({ ...row, position }));
 
-// A substitute can put one product on two lines of an order, which then share its cost.
-const lineRows = (items, allocations) => {
-  const sold = unitsByProduct(items);
-  const costed = new Map();
-  return numbered(items).map(item => {
-    const { productId, qty, scannedLots } = item;
-    const units = { before: costed.get(productId) ?? 0, size: qty, whole: sold.get(productId) };
-    const cost = costOf(allocations.filter(allocation => allocation.productId === productId));
-    costed.set(productId, units.before + qty);
-    return { ...item, cost: shareOf(cost, units, COST_PLACES), lots: JSON.stringify(scannedLots) };
-  });
-};
+const lineRows = (items, allocations) =>
+  numbered(items).map(item => ({
+    ...item,
+    cost: costOf(allocations, item.productId),
+    lots: JSON.stringify(item.scannedLots),
+  }));
 
 // One statement, because every other sale at the branch waits from here until the commit.
 const insertSale = (sale, allocations) =>

@@ -51,7 +51,7 @@ const insertRefund = (staff, branch, refund, returns) => {
   const businessDate = dateIn(refund.at, branch.timeZone);
   const lines = refund.lines.map(line => ({
     ...line,
-    cost: costOf(returns.filter(({ productId }) => productId === line.productId)),
+    cost: costOf(returns, line.productId),
   }));
 
   return queryRow(sql`

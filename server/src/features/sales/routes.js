@@ -1,4 +1,5 @@
 import {
+  approvalCheckSchema,
   branchQuerySchema,
   packQuerySchema,
   receiptQuerySchema,
@@ -8,7 +9,7 @@ import {
 } from '@ambervial/domain/schemas/sales';
 import { canRead, canWrite } from '../../http/access.js';
 import { branchOf } from '../../http/identify.js';
-import { listApprovers } from './approvers.js';
+import { listApprovers, verifyApproval } from './approvers.js';
 import { checkPacks } from './checkPacks.js';
 import { makeSale } from './makeSale.js';
 import { findSale, listSales } from './readSales.js';
@@ -55,6 +56,15 @@ export default [
     access: canRead('pos'),
     query: branchQuerySchema,
     handle: ({ staff, query }) => listApprovers(branchOf(staff, query.branchId)),
+  },
+  {
+    call: 'POST /approval-checks',
+    summary: 'Refuses an approver’s PIN if it is wrong, before the customer is asked to pay',
+    access: canWrite('pos'),
+    body: approvalCheckSchema,
+    handle: async ({ staff, body }) => {
+      await verifyApproval(branchOf(staff, body.branchId), body.approval);
+    },
   },
   {
     call: 'GET /pack-checks',

@@ -2,8 +2,13 @@ import { sumOf } from '@ambervial/domain/money';
 import Big from 'big.js';
 import { raw, sql } from '../../db/query.js';
 
-export const costOf = allocations =>
-  sumOf(allocations.map(({ costPrice, qty }) => Big(costPrice).times(qty))).toFixed();
+/** What the allocated units cost us: one product's, or all of them. */
+export const costOf = (allocations, productId) =>
+  sumOf(
+    allocations
+      .filter(allocation => !productId || allocation.productId === productId)
+      .map(({ costPrice, qty }) => Big(costPrice).times(qty)),
+  ).toFixed();
 
 /** A statement that locks a branch's till until commit, takes `receipts` numbers, and gives receipt_no and till_date. */
 export const lockTill = (branch, businessDate, receipts = 0) => sql`

@@ -32,7 +32,16 @@ export default {
   },
   'GET /approvers': {
     allow: COUNTER_STAFF,
-    prepare: ({ pharmacy }) => ({ hides: pharmacy.pharmacist.membershipId }),
+    prepare: ({ pharmacy }) => ({
+      path: `/approvers?branchId=${pharmacy.branch.id}`,
+      hides: pharmacy.pharmacist.membershipId,
+    }),
+  },
+  'POST /approval-checks': {
+    allow: COUNTER_STAFF,
+    prepare: ({ pharmacy: { branch, pharmacist } }) => ({
+      body: { branchId: branch.id, approval: approvalBy(pharmacist) },
+    }),
   },
   'GET /pack-checks': {
     allow: COUNTER_STAFF,

@@ -1,1 +1,5 @@
-export default {};
+import PosScreen from './PosScreen';
+import ReceiptScreen from './ReceiptScreen';
+import SalesHistoryScreen from './SalesHistoryScreen';
+
+export default { Pos: PosScreen, SalesHistory: SalesHistoryScreen, Receipt: ReceiptScreen };

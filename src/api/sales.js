@@ -1,0 +1,41 @@
+import { api, pagedQuery } from './api';
+
+const invalidatesTags = ['sale', 'stock', 'finance', 'order'];
+
+export const {
+  useSalesInfiniteQuery,
+  useSaleQuery,
+  useBatchesToSellQuery,
+  useApproversQuery,
+  useCheckApprovalMutation,
+  useCheckPackMutation,
+  useMakeSaleMutation,
+  useRefundSaleMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    sales: pagedQuery(build, '/sales', { providesTags: ['sale'] }),
+    sale: build.query({ query: id => `/sales/${id}`, providesTags: ['sale'] }),
+    batchesToSell: build.query({
+      query: params => ({ url: '/stock-batches', params: { ...params, inStock: true } }),
+      transformResponse: ({ items }) => items,
+      providesTags: ['stock', 'recall'],
+    }),
+    approvers: build.query({
+      query: branchId => ({ url: '/approvers', params: { branchId } }),
+      transformResponse: ({ items }) => items,
+      providesTags: ['staff'],
+    }),
+    checkApproval: build.mutation({
+      query: body => ({ url: '/approval-checks', method: 'POST', body }),
+    }),
+    checkPack: build.mutation({ query: params => ({ url: '/pack-checks', params }) }),
+    makeSale: build.mutation({
+      query: body => ({ url: '/sales', method: 'POST', body }),
+      invalidatesTags,
+    }),
+    refundSale: build.mutation({
+      query: ({ saleId, ...body }) => ({ url: `/sales/${saleId}/refunds`, method: 'POST', body }),
+      invalidatesTags,
+    }),
+  }),
+});

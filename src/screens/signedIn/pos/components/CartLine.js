@@ -1,0 +1,70 @@
+import { batchesToHandOver } from '@ambervial/domain/sales/cart';
+import { grossOf } from '@ambervial/domain/sales/priceSale';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useBatchesToSellQuery } from '../../../../api/sales';
+import { Badge, Column, Row, Stepper, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { colors, space } from '../../../../styles/theme';
+
+const CartLine = ({ line, isFixed, onQty }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { branch, tenant } = useWorkspace();
+  const { currentData: batches = [] } = useBatchesToSellQuery({
+    branchId: branch.id,
+    productId: line.productId,
+  });
+  const { picks, otherLots } = batchesToHandOver(line, batches);
+
+  return (
+    <Column role="listitem" gap={1.5} style={styles.line}>
+      <Row wrap gap={1}>
+        <Column gap={0} style={styles.words}>
+          <Row gap={1.5}>
+            <Text bold>{line.name}</Text>
+            {line.rxRequired && <Badge tone="info" label={t('products.rx')} />}
+          </Row>
+          {picks.map(({ id, batchNo, expiry, qty }) => (
+            <Text key={id} variant="secondary">
+              {t(picks.length > 1 ? 'pos.cart.partLot' : 'pos.cart.lot', {
+                batchNo,
+                qty,
+                expiry: format.monthYear(expiry),
+              })}
+            </Text>
+          ))}
+        </Column>
+        <Row gap={1} justify="space-between" style={styles.figures}>
+          {isFixed ? (
+            <Text tone="muted">× {format.number(line.qty)}</Text>
+          ) : (
+            <Stepper name={line.name} value={line.qty} max={line.sellable} onChange={onQty} />
+          )}
+          <Text bold align="right" style={styles.amount}>
+            {format.money(grossOf(line, tenant.currency))}
+          </Text>
+        </Row>
+      </Row>
+      {otherLots.length > 0 && picks.length > 0 && (
+        <Badge
+          tone="caution"
+          label={t('pos.cart.otherLot', {
+            due: picks.map(pick => pick.batchNo).join(', '),
+            scanned: otherLots.join(', '),
+          })}
+        />
+      )}
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: space(2.5), borderBottomWidth: 1, borderColor: colors.divider },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 140 },
+  figures: { flexGrow: 1 },
+  amount: { minWidth: 58 },
+});
+
+export default CartLine;

@@ -1,0 +1,59 @@
+import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { Badge, Button, Card, Dialog, Icon, ListRow, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { selectCarts } from '../../../../redux/slices/tillSlice';
+import { useTill } from '../useTill';
+
+const HeldSalesButton = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { branch, tenant } = useWorkspace();
+  const { till } = useTill();
+  const held = useSelector(selectCarts).filter(cart => cart.isHeld && cart.branchId === branch.id);
+  const [isOpen, setOpen] = useState(false);
+  const title = t('pos.held.title', { held: held.length });
+
+  const resume = cart => {
+    setOpen(false);
+    till.open(cart);
+  };
+
+  return (
+    held.length > 0 && (
+      <>
+        <Button kind="secondary" label={title} onPress={() => setOpen(true)} />
+        {isOpen && (
+          <Dialog title={title} onClose={() => setOpen(false)}>
+            <Text tone="muted">{t('pos.held.hint')}</Text>
+            <Card divided>
+              {held.map(cart => (
+                <ListRow
+                  key={cart.id}
+                  leading={<Icon name="play-circle" tone="brand" />}
+                  title={
+                    cart.order
+                      ? t('pos.cart.order', { number: cart.order.number })
+                      : cart.lines.map(line => line.name).join(', ')
+                  }
+                  subtitle={format.recent(cart.startedAt)}
+                  trailing={
+                    <Text bold>{format.money(priceSale(cart, tenant.currency).total)}</Text>
+                  }
+                  onPress={() => resume(cart)}
+                >
+                  {cart.sentPayments && <Badge tone="caution" label={t('pos.held.unanswered')} />}
+                </ListRow>
+              ))}
+            </Card>
+          </Dialog>
+        )}
+      </>
+    )
+  );
+};
+
+export default HeldSalesButton;

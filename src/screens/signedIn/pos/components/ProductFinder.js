@@ -1,0 +1,108 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Column, IconButton, ScanButton, SearchBar } from '../../../../components';
+import { useAction } from '../../../../hooks/useAction';
+import { useSearch } from '../../../../hooks/useSearch';
+import { useQuietFocus } from '../useQuietFocus';
+import { useScanner } from '../useScanner';
+import { useTill } from '../useTill';
+import ProductShelf from './ProductShelf';
+
+// No product's name has five digits in a row.
+const LOOKS_SCANNED = /\d{5}/;
+
+/** Finds products by scan, search or tap. Enter in the empty field calls `onFinish`. */
+const ProductFinder = ({ searchRef, lastSaleId, onFinish }) => {
+  const { t } = useTranslation();
+  const { till } = useTill();
+  const [q, { value, onChange: setText }] = useSearch();
+  const quietFocus = useQuietFocus();
+  const read = useScanner();
+  const [finish] = useAction(onFinish);
+  const scansUnderWay = useRef(0);
+
+  // A refusal outlasts the scans that follow it, since a cashier looks at the packs and not at the screen.
+  const [refusal, setRefusal] = useState();
+  useEffect(() => {
+    if (lastSaleId) {
+      setRefusal(undefined);
+    }
+  }, [lastSaleId]);
+
+  const pick = useCallback(
+    product => {
+      try {
+        till.add(product);
+        setText('');
+      } catch (error) {
+        setRefusal(error);
+      }
+      searchRef.current.focus();
+    },
+    [till, setText, searchRef],
+  );
+
+  const scan = async (code, { mayBeName } = {}) => {
+    scansUnderWay.current += 1;
+    try {
+      const { product, pack } = await read(code);
+      if (product) {
+        till.add(product, pack);
+        setText(typed => (mayBeName && typed.trim() === code ? '' : typed));
+      } else if (!mayBeName) {
+        throw new Refusal('sales.unknownBarcode', { code });
+      }
+    } catch (error) {
+      setRefusal(error);
+    }
+    scansUnderWay.current -= 1;
+  };
+
+  const submit = ({ nativeEvent }) => {
+    const text = nativeEvent.text.trim();
+    if (LOOKS_SCANNED.test(text)) {
+      setText('');
+      scan(text);
+    } else if (text) {
+      scan(text, { mayBeName: true });
+    } else if (scansUnderWay.current === 0) {
+      finish();
+    }
+  };
+
+  const refocus = () => searchRef.current?.focus();
+  const dismiss = () => {
+    setRefusal(undefined);
+    refocus();
+  };
+
+  return (
+    <Column grow>
+      <SearchBar
+        ref={searchRef}
+        label={t('pos.search')}
+        value={value}
+        onChange={setText}
+        submitBehavior="submit"
+        onSubmitEditing={submit}
+        {...quietFocus}
+      >
+        <ScanButton onScan={code => scan(code).then(refocus)} />
+      </SearchBar>
+      {refusal && (
+        <Banner
+          tone="danger"
+          title={t('pos.notAdded')}
+          message={refusal instanceof Refusal ? t(refusal.code, refusal.values) : refusal.message}
+          action={
+            <IconButton icon="close" tone="danger" label={t('pos.dismiss')} onPress={dismiss} />
+          }
+        />
+      )}
+      <ProductShelf q={q} onPick={pick} />
+    </Column>
+  );
+};
+
+export default ProductFinder;

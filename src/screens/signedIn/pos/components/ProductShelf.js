@@ -1,0 +1,69 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProductsInfiniteQuery } from '../../../../api/products';
+import { Badge, EmptyState, PagedGrid, ProductTile, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useLayout } from '../../../../hooks/useLayout';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import CategoryChips from '../../products/components/CategoryChips';
+
+const FEW_LEFT = 5;
+
+const StockNote = ({ units }) => {
+  const { t } = useTranslation();
+  if (units === 0) {
+    return <Badge tone="danger" label={t('products.outOfStock')} />;
+  }
+  return units <= FEW_LEFT ? (
+    <Badge tone="caution" label={t('pos.left', { units })} />
+  ) : (
+    <Text variant="secondary">{t('products.inStock', { units })}</Text>
+  );
+};
+
+/** The branch's top sellers, a category, or what a search finds in all of them. */
+const ProductShelf = ({ q, onPick }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isPhone } = useLayout();
+  const branchId = useWorkspace().branch.id;
+  const [category, setCategory] = useState();
+  const products = useProductsInfiniteQuery(
+    q ? { branchId, q } : { branchId, category, sort: 'top' },
+  );
+
+  return (
+    <>
+      {!q && (
+        <CategoryChips
+          branchId={branchId}
+          allLabel={t('pos.topSellers')}
+          value={category}
+          onChange={setCategory}
+        />
+      )}
+      <PagedGrid
+        query={products}
+        minTileWidth={isPhone ? 136 : undefined}
+        empty={
+          <EmptyState
+            icon="search"
+            title={t(q ? 'common.noMatch' : 'products.empty')}
+            message={t(q ? 'products.noMatchHint' : 'products.emptyHint')}
+          />
+        }
+        renderItem={product => (
+          <ProductTile
+            product={product}
+            price={format.money(product.price)}
+            status={<StockNote units={product.sellable} />}
+            onPress={() => onPick(product)}
+          />
+        )}
+      />
+    </>
+  );
+};
+
+// Neither a scanner's keystrokes nor a change to the cart redraws the tiles.
+export default memo(ProductShelf);

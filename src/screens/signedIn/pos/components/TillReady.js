@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, EmptyState, Row, Scroll, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import ShareReceiptButton from './ShareReceiptButton';
+
+/** Fills the cart's place between sales. The last sale's change stays in view until the next scan. */
+const TillReady = ({ lastSale: sale }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  return (
+    <Column grow role="status">
+      <Scroll>
+        {sale ? (
+          <EmptyState
+            icon="check-circle"
+            tone="good"
+            title={t('pos.sold.title')}
+            message={t('pos.sold.summary', {
+              receiptNo: sale.receiptNo,
+              total: format.money(sale.total),
+            })}
+            action={
+              <>
+                {Number(sale.change) > 0 && (
+                  <Text variant="figure" align="center">
+                    {t('pos.payment.changeOf', { change: format.money(sale.change) })}
+                  </Text>
+                )}
+                <Row wrap gap={2} justify="center">
+                  <Button
+                    kind="secondary"
+                    label={t('pos.sold.receipt')}
+                    onPress={() => navigation.navigate('Receipt', { saleId: sale.id })}
+                  />
+                  <ShareReceiptButton sale={sale} />
+                </Row>
+              </>
+            }
+          />
+        ) : (
+          <EmptyState
+            icon="shopping-basket"
+            title={t('pos.cart.empty')}
+            message={t('pos.cart.emptyHint')}
+          />
+        )}
+      </Scroll>
+    </Column>
+  );
+};
+
+export default TillReady;

@@ -1,0 +1,18 @@
+import { PAYMENT_METHODS } from '@ambervial/domain/money';
+import { useTranslation } from 'react-i18next';
+
+const ICONS = {
+  cash: 'payments',
+  mobile_money: 'smartphone',
+  card: 'credit-card',
+  insurance: 'health-and-safety',
+};
+
+export const useMethodOptions = () => {
+  const { t } = useTranslation();
+  return PAYMENT_METHODS.map(value => ({
+    value,
+    label: t(`terms.method.${value}`),
+    icon: ICONS[value],
+  }));
+};

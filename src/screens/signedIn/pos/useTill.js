@@ -1,0 +1,50 @@
+import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
+import { linesWith } from '@ambervial/domain/sales/cart';
+import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { useMemo } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import {
+  cartChanged,
+  cartOpened,
+  selectCarts,
+  selectOpenCart,
+} from '../../../redux/slices/tillSlice';
+import { branchChosen } from '../../../redux/slices/workspaceSlice';
+import { newId } from '../../../utils/newId';
+
+const newCart = branchId => ({ id: newId(), branchId, startedAt: Date.now(), lines: [] });
+
+// These read the store when they run, since the next scan may come before the last one has been drawn.
+const actionsOn = ({ dispatch, getState }, branchId) => ({
+  open: cart => dispatch(cartOpened(cart)),
+  change: ({ id }, changes) => dispatch(cartChanged({ id, ...changes })),
+  close: ({ id }) => dispatch(cartChanged({ id, lines: [] })),
+  add: (product, pack) => {
+    const cart = selectOpenCart(getState(), branchId) ?? newCart(branchId);
+    dispatch(cartOpened({ ...cart, lines: linesWith(cart, product, pack) }));
+  },
+  openOrder: order => {
+    const { id, number } = order;
+    const cart =
+      selectCarts(getState()).find(other => other.order?.id === id) ?? newCart(order.branchId);
+    dispatch(branchChosen(order.branchId));
+    dispatch(cartOpened({ ...cart, order: { id, number }, lines: suppliedLines(order) }));
+  },
+});
+
+/** The branch's open `cart` (undefined between sales), its `totals`, and the `till`'s actions. */
+export const useTill = () => {
+  const store = useStore();
+  const { branch, tenant } = useWorkspace();
+  const cart = useSelector(state => selectOpenCart(state, branch.id));
+
+  return {
+    cart,
+    totals: useMemo(
+      () => priceSale(cart ?? { lines: [] }, tenant.currency),
+      [cart, tenant.currency],
+    ),
+    till: useMemo(() => actionsOn(store, branch.id), [store, branch.id]),
+  };
+};
