@@ -3,7 +3,6 @@ const UNIT_OF_FORM = {
   capsule: /capsule|g[ée]lule/i,
   sachet: /sachet/i,
   patch: /patch|transderm/i,
-  puff: /inhal/i,
   injection: /inject/i,
 };
 

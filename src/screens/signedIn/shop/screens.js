@@ -1,1 +1,5 @@
-export default {};
+import CheckoutScreen from './CheckoutScreen';
+import PharmacyScreen from './PharmacyScreen';
+import RefillScreen from './RefillScreen';
+
+export default { Pharmacy: PharmacyScreen, Checkout: CheckoutScreen, Refill: RefillScreen };

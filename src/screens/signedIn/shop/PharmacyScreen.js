@@ -1,0 +1,69 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { useProductQuery } from '../../../api/products';
+import { Button, Screen } from '../../../components';
+import { useLayout } from '../../../hooks/useLayout';
+import { pharmacyChosen } from '../../../redux/slices/shopSlice';
+import { useOpenOrders } from '../orders/useOpenOrders';
+import AtPharmacy from './components/AtPharmacy';
+import CartBar from './components/CartBar';
+import CartPane from './components/CartPane';
+import Catalogue from './components/Catalogue';
+import ProductDialog from './components/ProductDialog';
+import { useShopPharmacy } from './useShopPharmacy';
+
+const PharmacyScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { isWide } = useLayout();
+  const { pharmacy } = useShopPharmacy();
+  const { orders } = useOpenOrders();
+  const { branchId, productId } = route.params ?? {};
+  const linked = useProductQuery(
+    productId && pharmacy && !branchId ? { id: productId, branchId: pharmacy.id } : skipToken,
+  );
+  const [tapped, setTapped] = useState();
+  const product = tapped ?? linked.currentData;
+
+  useEffect(() => {
+    if (branchId) {
+      dispatch(pharmacyChosen(branchId));
+      navigation.setParams({ branchId: undefined });
+    }
+  }, [branchId, dispatch, navigation]);
+
+  const closeProduct = () => {
+    setTapped(undefined);
+    navigation.setParams({ productId: undefined });
+  };
+
+  return (
+    <Screen
+      fixed
+      title={t('common.section.Pharmacy')}
+      action={
+        <Button
+          kind="secondary"
+          icon="receipt-long"
+          label={
+            orders.length > 0 ? t('shop.openOrders', { open: orders.length }) : t('orders.title')
+          }
+          onPress={() => navigation.navigate('Orders')}
+        />
+      }
+      aside={pharmacy && isWide && <CartPane pharmacy={pharmacy} />}
+      footer={pharmacy && !isWide && <CartBar pharmacy={pharmacy} />}
+    >
+      <AtPharmacy>
+        {() => <Catalogue key={pharmacy.id} pharmacy={pharmacy} onOpen={setTapped} />}
+      </AtPharmacy>
+      {product && pharmacy && (
+        <ProductDialog product={product} pharmacy={pharmacy} onClose={closeProduct} />
+      )}
+    </Screen>
+  );
+};
+
+export default PharmacyScreen;

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShopProductsInfiniteQuery } from '../../../../api/shop';
+import {
+  Badge,
+  Banner,
+  EmptyState,
+  PagedGrid,
+  ProductTile,
+  SearchBar,
+} from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useLayout } from '../../../../hooks/useLayout';
+import { useOnline } from '../../../../hooks/useOnline';
+import { useSearch } from '../../../../hooks/useSearch';
+import CategoryChips from '../../products/components/CategoryChips';
+import { useCart } from '../useCart';
+import AvailabilityBadge from './AvailabilityBadge';
+
+const PHONE_TILE_WIDTH = 160;
+
+/** A pharmacy's products. A search looks through every category. */
+const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isOnline = useOnline();
+  const { isPhone } = useLayout();
+  const cart = useCart(pharmacy);
+  const [q, search] = useSearch(initialSearch);
+  const [category, setCategory] = useState();
+  const products = useShopProductsInfiniteQuery({
+    branchId: pharmacy.id,
+    ...(q ? { q } : { category }),
+  });
+
+  const statusOf = product =>
+    cart.qtyOf(product) > 0 ? (
+      <Badge tone="highlight" label={t('shop.cart.holds', { qty: cart.qtyOf(product) })} />
+    ) : (
+      <AvailabilityBadge product={product} />
+    );
+
+  return (
+    <>
+      <SearchBar label={t('shop.catalogue.search')} {...search} />
+      {!q && <CategoryChips branchId={pharmacy.id} value={category} onChange={setCategory} />}
+      {!isOnline && products.isSuccess && (
+        <Banner tone="caution" icon="cloud-off" message={t('shop.catalogue.stale')} />
+      )}
+      <PagedGrid
+        query={products}
+        staleMessage={t('shop.catalogue.stale')}
+        minTileWidth={isPhone ? PHONE_TILE_WIDTH : undefined}
+        empty={
+          q ? (
+            <EmptyState
+              icon="search-off"
+              title={t('common.noMatch')}
+              message={t('shop.catalogue.noMatchHint')}
+            />
+          ) : (
+            <EmptyState
+              icon="medication"
+              title={t('shop.catalogue.empty')}
+              message={t('shop.catalogue.emptyHint')}
+            />
+          )
+        }
+        renderItem={product => (
+          <ProductTile
+            product={product}
+            price={format.money(product.price, pharmacy.currency)}
+            status={statusOf(product)}
+            onPress={() => onOpen(product)}
+          />
+        )}
+      />
+    </>
+  );
+};
+
+export default Catalogue;

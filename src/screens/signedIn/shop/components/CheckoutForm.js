@@ -1,0 +1,78 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShopProductsByIdQuery } from '../../../../api/shop';
+import { Card, Column, ConfirmDialog, Panes, Screen, Section } from '../../../../components';
+import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
+import SnapshotSharing from '../../orders/components/SnapshotSharing';
+import { useCart } from '../useCart';
+import { useDraft } from '../useDraft';
+import { usePrescriptionPages } from '../usePrescriptionPages';
+import CartLines from './CartLines';
+import FulfilmentCard from './FulfilmentCard';
+import PrescriptionCard from './PrescriptionCard';
+import RematchButton from './RematchButton';
+import RunningLow from './RunningLow';
+import SubmitBar from './SubmitBar';
+
+const CheckoutForm = ({ pharmacy, medicineId }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cart = useCart(pharmacy);
+  const draft = useDraft(pharmacy.id, cart);
+  const prescription = usePrescriptionPages(draft);
+  const [leaving, setLeaving] = useState();
+  const products = cart.lines.map(line => line.product);
+  const showsPrescription =
+    products.some(product => product.rxRequired) || prescription.pages.length > 0;
+
+  // The cart takes today's prices and availability from this answer.
+  useShopProductsByIdQuery({ branchId: pharmacy.id, ids: products.map(product => product.id) });
+  usePreventRemove(prescription.hasFailed, ({ data }) => setLeaving(data.action));
+
+  return (
+    <Screen
+      title={t('shop.checkout.title')}
+      badge={draft.order && <OrderStatusBadge order={draft.order} />}
+      footer={<SubmitBar cart={cart} draft={draft} prescription={prescription} />}
+    >
+      <Panes>
+        <Column gap={6}>
+          <Section title={t('shop.cart.title')}>
+            <CartLines cart={cart} />
+            {medicineId && <RematchButton medicineId={medicineId} cart={cart} />}
+          </Section>
+          <RunningLow pharmacy={pharmacy} cart={cart} />
+        </Column>
+        <Column gap={6}>
+          {showsPrescription && (
+            <Section title={t('shop.prescription.title')}>
+              <PrescriptionCard prescription={prescription} />
+            </Section>
+          )}
+          <Section
+            title={t(
+              pharmacy.deliveryEnabled ? 'shop.checkout.fulfilment' : 'orders.fulfilment.pickup',
+            )}
+          >
+            <FulfilmentCard pharmacy={pharmacy} cart={cart} />
+          </Section>
+          <Card>
+            <SnapshotSharing order={draft.order} orderIdWhenSaved={draft.save} />
+          </Card>
+        </Column>
+      </Panes>
+      {leaving && (
+        <ConfirmDialog
+          title={t('shop.prescription.leaveTitle')}
+          message={t('shop.prescription.leaveMessage')}
+          confirmLabel={t('common.discard.confirm')}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default CheckoutForm;

@@ -1,0 +1,30 @@
+import { distanceM } from '@ambervial/domain/geofence';
+import { useTranslation } from 'react-i18next';
+import { Banner, PlaceMap, TextInput } from '../../../../components';
+
+const DeliveryPoint = ({ pharmacy: { lat, lng, deliveryRadiusM: radiusM }, cart }) => {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <PlaceMap
+        point={cart.point}
+        area={{ lat, lng, radiusM }}
+        onPick={point => cart.change({ point })}
+      />
+      {distanceM({ lat, lng }, cart.point) > radiusM && (
+        <Banner tone="caution" message={t('orders.refusal.tooFar', { km: radiusM / 1000 })} />
+      )}
+      <TextInput
+        label={t('shop.checkout.note')}
+        hint={t('shop.checkout.noteHint')}
+        autoComplete="street-address"
+        maxLength={500}
+        value={cart.note}
+        onChange={note => cart.change({ note })}
+      />
+    </>
+  );
+};
+
+export default DeliveryPoint;

@@ -1,0 +1,47 @@
+import { packLabel } from '@ambervial/domain/products/packLabel';
+import { useTranslation } from 'react-i18next';
+import { Banner, Column, DetailRow, Row, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import BackInStockButton from '../../notices/components/BackInStockButton';
+import AvailabilityBadge from './AvailabilityBadge';
+
+const ProductDetail = ({ product, pharmacy }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const facts = [
+    [t('shop.product.pack'), packLabel(product)],
+    [t('products.field.genericName'), product.genericName],
+    [t('products.field.category'), product.category],
+  ];
+
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Text variant="figure">{format.money(product.price, pharmacy.currency)}</Text>
+        <AvailabilityBadge product={product} />
+      </Row>
+      <Column gap={2}>
+        {facts
+          .filter(([, value]) => value)
+          .map(([label, value]) => (
+            <DetailRow key={label} label={label} value={value} />
+          ))}
+      </Column>
+      {product.rxRequired && (
+        <Banner
+          icon="description"
+          title={t('shop.product.rx')}
+          message={t('shop.product.rxHint')}
+        />
+      )}
+      {product.availability === 'out' && (
+        <>
+          <Text tone="muted">{t('shop.product.outHint')}</Text>
+          <BackInStockButton branchId={pharmacy.id} productId={product.id} />
+        </>
+      )}
+    </>
+  );
+};
+
+export default ProductDetail;

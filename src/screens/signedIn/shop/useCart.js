@@ -1,0 +1,51 @@
+import { totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useFormat } from '../../../hooks/useFormat';
+import { putInCart } from '../../../redux/cartActions';
+import { checkoutChanged, selectCart } from '../../../redux/slices/shopSlice';
+import { toast } from '../../../utils/toast';
+
+/** The cart at a pharmacy. `priceOf` gives the cost of some of its lines, ready to show. */
+export const useCart = ({ id: branchId, currency, deliveryEnabled }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const { lines, ...checkout } = useSelector(state => selectCart(state, branchId));
+
+  const qtyOf = product => lines.find(line => line.product.id === product.id)?.qty ?? 0;
+  const change = changes => dispatch(checkoutChanged({ branchId, ...changes }));
+  const put = (product, qty) => {
+    dispatch(putInCart(branchId, [{ product, qty }]));
+    const putBack = () => {
+      put(product, qtyOf(product));
+      if (lines.length === 1) {
+        change(checkout);
+      }
+    };
+    if (qty === 0) {
+      toast(t('shop.cart.removed', { name: productLabel(product) }), {
+        action: { label: t('common.undo'), onPress: putBack },
+      });
+    }
+  };
+  const priceOf = some =>
+    format.money(
+      totalOf({
+        lines: some.map(({ product, qty }) => ({ qty, unitPrice: product.price })),
+        currency,
+      }),
+      currency,
+    );
+
+  return {
+    ...checkout,
+    fulfilment: deliveryEnabled ? checkout.fulfilment : 'pickup',
+    lines,
+    qtyOf,
+    priceOf,
+    put,
+    change,
+  };
+};

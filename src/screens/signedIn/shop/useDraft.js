@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useStore } from 'react-redux';
+import {
+  useChangeDraftOrderMutation,
+  useCreateOrderMutation,
+  useOrderQuery,
+  useSubmitOrderMutation,
+} from '../../../api/orders';
+import { cartOrdered, selectCart } from '../../../redux/slices/shopSlice';
+import { newId } from '../../../utils/newId';
+
+/**
+ * The cart's draft order on the server, which holds its prescription and what the person shares.
+ * The cart on the device leads: `save` brings the draft up to date with it, and gives its id.
+ */
+export const useDraft = (branchId, cart) => {
+  const navigation = useNavigation();
+  const store = useStore();
+  const [create] = useCreateOrderMutation();
+  const [change] = useChangeDraftOrderMutation();
+  const [send] = useSubmitOrderMutation();
+  const { currentData, error } = useOrderQuery(cart.draftId ?? skipToken);
+  const order = error?.status === 404 ? undefined : currentData;
+  const lastSave = useRef();
+
+  const write = async handover => {
+    const { draftId, lines } = selectCart(store.getState(), branchId);
+    const details = {
+      ...handover,
+      lines: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
+    };
+    const start = () => {
+      const id = newId();
+      cart.change({ draftId: id });
+      return create({ id, branchId, ...details }).unwrap();
+    };
+    const startIfGone = failure => (failure.status === 404 ? start() : Promise.reject(failure));
+
+    const saved = await (draftId
+      ? change({ id: draftId, ...details })
+          .unwrap()
+          .catch(startIfGone)
+      : start());
+    return saved.id;
+  };
+  // One at a time, or two could each start a draft. The person's position waits until they submit.
+  const save = (handover = { fulfilment: 'pickup' }) => {
+    lastSave.current = Promise.allSettled([lastSave.current]).then(() => write(handover));
+    return lastSave.current;
+  };
+
+  const finish = placed => {
+    if (navigation.isFocused()) {
+      navigation.replace('Order', { id: placed.id });
+    }
+    store.dispatch(cartOrdered(placed));
+  };
+  const submit = async () => {
+    const { fulfilment, point, note } = cart;
+    const address = fulfilment === 'delivery' && {
+      deliveryLat: point?.lat,
+      deliveryLng: point?.lng,
+      deliveryNote: note,
+    };
+    finish(await send(await save({ fulfilment, ...address })).unwrap());
+  };
+
+  // If this first save fails, the next thing that the person does saves again and says why.
+  const onOpened = useEffectEvent(() => Promise.allSettled([save()]));
+  const onFoundPlaced = useEffectEvent(finish);
+  useEffect(() => {
+    onOpened();
+  }, []);
+  useEffect(() => {
+    if (order && order.status !== 'draft') {
+      onFoundPlaced(order);
+    }
+  }, [order]);
+
+  return { order, save, submit };
+};
