@@ -40,13 +40,14 @@ export const batchQuerySchema = branchPageSchema.extend({
 
 export const moveQuerySchema = branchPageSchema.extend({ productId: id });
 
-export const productFilterSchema = branchPageSchema.extend({
+export const productFilterSchema = pageQuery.extend({
   q: optional(text()),
   barcode: optional(text()),
   category: optional(text()),
 });
 
 export const levelQuerySchema = productFilterSchema.extend({
+  ...branchSchema.shape,
   show: z.enum(['all', 'low', 'out', 'expiring']).default('all'),
   archived: flag.default(false),
 });

@@ -2,6 +2,12 @@ import { daysBetween } from '../time.js';
 
 export const DEFAULT_REORDER_LEVEL = 5;
 export const EXPIRING_DAYS = 90;
+/** Past this many products, a tab says only that there are more. */
+export const MOST_COUNTED = 99;
+
+/** How long the sellable units last, or null for a product that is not selling. */
+export const daysOfCover = (sellable, unitsPerDay) =>
+  unitsPerDay > 0 ? Math.floor(sellable / unitsPerDay) : null;
 
 /** 'expired' after the date, 'expiring' in the days up to it, and otherwise undefined. */
 export const expiryStatus = (expiry, today) => {

@@ -1,9 +1,51 @@
-import { batchQuerySchema, newBatchSchema } from '@ambervial/domain/schemas/stock';
+import {
+  adjustmentSchema,
+  batchQuerySchema,
+  branchSchema,
+  levelQuerySchema,
+  moveQuerySchema,
+  newBatchSchema,
+  quarantineSchema,
+  reorderLevelSchema,
+} from '@ambervial/domain/schemas/stock';
 import { canRead, canWrite } from '../../http/access.js';
 import { bookOpeningStock } from './bookOpeningStock.js';
+import { adjustBatch, quarantineBatch, releaseBatch } from './changeBatch.js';
+import { changeReorderLevel } from './changeReorderLevel.js';
+import { readExpiredStock, writeOffExpired } from './expiredStock.js';
+import { listMoves } from './listMoves.js';
 import { listBatches } from './readBatches.js';
+import { countLevels, findLevel, listLevels } from './readLevels.js';
 
 export default [
+  {
+    call: 'GET /stock-levels',
+    summary: 'Products with their stock at a branch: all, low, out or expiring',
+    access: canRead('inventory'),
+    query: levelQuerySchema,
+    handle: ({ staff, query }) => listLevels(staff, query),
+  },
+  {
+    call: 'GET /stock-levels/counts',
+    summary: 'How many products are low, and how many expiring',
+    access: canRead('inventory'),
+    query: branchSchema,
+    handle: ({ staff, query }) => countLevels(staff, query),
+  },
+  {
+    call: 'GET /stock-levels/:productId',
+    summary: 'One product’s stock at a branch, with its days of cover',
+    access: canRead('inventory'),
+    query: branchSchema,
+    handle: ({ staff, params, query }) => findLevel(staff, params.productId, query),
+  },
+  {
+    call: 'PATCH /stock-levels/:productId',
+    summary: 'Sets a product’s reorder level at a branch',
+    access: canWrite('inventory'),
+    body: reorderLevelSchema,
+    handle: ({ staff, params, body }) => changeReorderLevel(staff, params.productId, body),
+  },
   {
     call: 'GET /stock-batches',
     summary: 'Each product’s batches, earliest expiry first',
@@ -18,5 +60,50 @@ export default [
     creates: true,
     body: newBatchSchema,
     handle: ({ staff, body }) => bookOpeningStock(staff, body),
+  },
+  {
+    call: 'POST /stock-batches/:id/adjustments',
+    summary: 'Adds or removes units, with a reason',
+    access: canWrite('inventory'),
+    creates: true,
+    body: adjustmentSchema,
+    handle: ({ staff, params, body }) => adjustBatch(staff, params.id, body),
+  },
+  {
+    call: 'POST /stock-batches/:id/quarantines',
+    summary: 'Holds units back from sale',
+    access: canWrite('inventory', 'quarantine'),
+    creates: true,
+    body: quarantineSchema,
+    handle: ({ staff, params, body }) => quarantineBatch(staff, params.id, body),
+  },
+  {
+    call: 'POST /stock-batches/:id/releases',
+    summary: 'Puts quarantined units back on sale',
+    access: canWrite('quarantine'),
+    creates: true,
+    body: quarantineSchema,
+    handle: ({ staff, params, body }) => releaseBatch(staff, params.id, body),
+  },
+  {
+    call: 'GET /stock-moves',
+    summary: 'A product’s moves at a branch, newest first',
+    access: canRead('inventory'),
+    query: moveQuerySchema,
+    handle: ({ staff, query }) => listMoves(staff, query),
+  },
+  {
+    call: 'GET /expired-batches/total',
+    summary: 'The number and value of a branch’s expired units',
+    access: canRead('inventory'),
+    query: branchSchema,
+    handle: ({ staff, query }) => readExpiredStock(staff, query),
+  },
+  {
+    call: 'POST /expired-batches/write-off',
+    summary: 'Writes off a branch’s expired units',
+    access: canWrite('inventory'),
+    body: branchSchema,
+    handle: ({ staff, body }) => writeOffExpired(staff, body),
   },
 ];

@@ -1,0 +1,157 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, DAY_MS } from '@ambervial/domain/time';
+import { queryRows, sql } from '../../../server/src/db/query.js';
+import {
+  adjustBatch,
+  quarantineBatch,
+} from '../../../server/src/features/inventory/changeBatch.js';
+import { markRead } from '../../../server/src/features/notices/markRead.js';
+import { recallLot } from '../../../server/src/features/recalls/recallLot.js';
+import { addStock } from '../../../server/src/features/stock/ledger.js';
+import { lockStock } from '../../../server/src/features/stock/lockStock.js';
+import { setReorderLevels } from '../../../server/src/features/stock/reorderLevels.js';
+import { todayAt } from '../../../server/src/features/stock/sellable.js';
+import { waitForStock } from '../../../server/src/features/stockAlerts/waitForStock.js';
+import { postStocktake } from '../../../server/src/features/stocktakes/closeStocktake.js';
+import { openStocktake } from '../../../server/src/features/stocktakes/openStocktake.js';
+import { recordCount } from '../../../server/src/features/stocktakes/recordCount.js';
+import { receiveTransfer } from '../../../server/src/features/transfers/closeTransfer.js';
+import { sendTransfer } from '../../../server/src/features/transfers/sendTransfer.js';
+
+const RUNNING_LOW = [
+  'Amlodipine',
+  'Cetirizine',
+  'Metformin',
+  'Omeprazole',
+  'Rehydration salts',
+  'Vitamin D3',
+];
+const SHORT_DATED = [
+  ['Aciclovir', 'A0912', -12, 4],
+  ['Chloramphenicol', 'C2207', -3, 7],
+  ['Insulin glargine', 'G7731', 19, 3],
+  ['Amoxicillin', 'A1180', 52, 6],
+];
+const COUNT_DIFFERENCES = {
+  Aspirin: 0,
+  Ibuprofen: -2,
+  Naproxen: 0,
+  Diclofenac: 1,
+  Paracetamol: -1,
+  Tramadol: 0,
+};
+const RECALLED = 'Saline nasal spray';
+
+const ageShelves = async ({ staff, products, productNamed }, market, stock) => {
+  await setReorderLevels(
+    market,
+    products.map(({ id, name }) => ({
+      productId: id,
+      reorderLevel: RUNNING_LOW.includes(name)
+        ? Math.ceil(stock.get(id).sellable / 20 + 1) * 20
+        : 20,
+    })),
+  );
+  await addStock(
+    staff.inventory,
+    market,
+    SHORT_DATED.map(([name, batchNo, daysLeft, qty]) => ({
+      ...stock.get(productNamed(name).id).batches[0],
+      batchNo,
+      qty,
+      expiry: addDays(todayAt(market), daysLeft),
+    })),
+    { reason: 'receive', at: new Date(Date.now() - 70 * DAY_MS) },
+  );
+};
+
+const countPainRelief = async ({ inventory }, batchesOf) => {
+  const { id } = await openStocktake(inventory, { id: randomUUID() });
+  for (const [name, difference] of Object.entries(COUNT_DIFFERENCES)) {
+    const lots = batchesOf(name).map((batch, index) => ({
+      ...batch,
+      countedQty: batch.qty + (index === 0 ? difference : 0),
+    }));
+    await recordCount(inventory, id, { id: randomUUID(), productId: lots[0].productId, lots });
+  }
+  await postStocktake(inventory, id);
+};
+
+const moveBetweenBranches = async ({ staff, harbour, productNamed }) => {
+  const [market, hillside, riverside] = harbour.branches;
+  const send = (from, to, note, units) =>
+    sendTransfer(staff.admin, {
+      id: randomUUID(),
+      fromBranchId: from.id,
+      toBranchId: to.id,
+      note,
+      lines: Object.entries(units).map(([name, qty]) => ({
+        productId: productNamed(name).id,
+        qty,
+      })),
+    });
+
+  const { id } = await send(market, hillside, 'For the cold and flu shelf', {
+    [RECALLED]: 8,
+    Guaifenesin: 6,
+  });
+  await receiveTransfer(staff.admin, id, { lines: [] });
+  await send(riverside, market, 'With the afternoon courier', {
+    Cetirizine: 12,
+    Omeprazole: 10,
+    Metformin: 8,
+  });
+};
+
+const recallSpray = async ({ staff, patient, customers }, { id: batchId, productId, batchNo }) => {
+  const buyers = [patient, ...customers.slice(0, 2)].map(person => person.id);
+  await queryRows(sql`
+    UPDATE sales SET customer_id = (${buyers}::uuid[])[nth] FROM (
+      SELECT id, row_number() OVER (ORDER BY at DESC) AS nth FROM sales JOIN sale_allocations ON sale_id = id
+      WHERE batch_id = ${batchId} AND order_id IS NULL
+    ) bought WHERE sales.id = bought.id`);
+
+  const recall = await recallLot(staff.pharmacist, {
+    id: randomUUID(),
+    productId,
+    batchNo,
+    reason: 'The maker found faulty seals on some bottles.',
+  });
+  const notices = await queryRows(
+    sql`UPDATE notices SET mailed_at = at WHERE recall_id = ${recall.id} RETURNING id, profile_id`,
+  );
+  await markRead(customers[0], notices.find(notice => notice.profileId === customers[0].id).id);
+};
+
+export default async world => {
+  const { staff, harbour, products, productNamed, customers } = world;
+  const [market] = harbour.branches;
+  const stock = await lockStock(
+    market,
+    products.map(product => product.id),
+  );
+  const batchesOf = name => stock.get(productNamed(name).id).batches;
+
+  await ageShelves(world, market, stock);
+  await countPainRelief(staff, batchesOf);
+  await quarantineBatch(staff.inventory, batchesOf('Adrenaline')[0].id, {
+    id: randomUUID(),
+    qty: 5,
+    note: 'Left in the van overnight',
+  });
+  await adjustBatch(staff.inventory, batchesOf('Lactulose')[0].id, {
+    id: randomUUID(),
+    kind: 'damaged',
+    qty: 1,
+    note: 'Bottle cracked',
+  });
+  await moveBetweenBranches(world);
+  await recallSpray(world, batchesOf(RECALLED)[0]);
+
+  for (const [index, customer] of customers.entries()) {
+    await waitForStock(customer, {
+      branchId: market.id,
+      productId: productNamed(index < 3 ? 'Salbutamol' : 'Melatonin').id,
+    });
+  }
+};

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { lotKey } from '../stock/planCounts.js';
+import { because, id, optional } from './fields.js';
+import { batchNo, expiry, productFilterSchema, unitCount } from './stock.js';
+
+export const sheetQuerySchema = productFilterSchema.extend({
+  show: z.enum(['all', 'uncounted', 'counted', 'differences']).default('all'),
+});
+
+/** One product's count. A lot that is left blank keeps the count it had. */
+export const countSchema = z.object({
+  id,
+  productId: id,
+  lots: z
+    .array(z.object({ batchNo, expiry, countedQty: optional(unitCount) }))
+    .max(LIMITS.cartLines)
+    .refine(lots => new Set(lots.map(lotKey)).size === lots.length, because('stock.lotTwice'))
+    .transform(lots => lots.filter(lot => Number.isInteger(lot.countedQty)))
+    .refine(lots => lots.length > 0, because('stock.nothingCounted')),
+});

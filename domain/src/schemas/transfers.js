@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { id, optional, quantity, text } from './fields.js';
+import { unitCount } from './stock.js';
+
+export const transferSchema = z.object({
+  id,
+  fromBranchId: optional(id),
+  toBranchId: id,
+  note: optional(text(300)),
+  lines: z
+    .array(z.object({ productId: id, qty: quantity }))
+    .min(1)
+    .max(LIMITS.cartLines),
+});
+
+/** A line that is left out arrived in full. */
+export const arrivalSchema = z.object({
+  lines: z
+    .array(z.object({ batchId: id, receivedQty: unitCount }))
+    .max(LIMITS.bulkItems)
+    .default([]),
+});

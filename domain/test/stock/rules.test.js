@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { expiry } from '../../src/schemas/stock.js';
+import { planCounts } from '../../src/stock/planCounts.js';
+import { stockStatus } from '../../src/stock/status.js';
+import { checkProperty } from '../support/checkProperty.js';
+
+test('an expiry reads as packs print it, and a month means its last day', () => {
+  for (const typed of [
+    '2028-02-29',
+    '02/2028',
+    '2/28',
+    '2028-02',
+    'FEB 2028',
+    '29.02.2028',
+    '02/29/2028',
+  ]) {
+    assert.equal(expiry.parse(typed), '2028-02-29', typed);
+  }
+});
+
+test('an expiry that could be two dates, or none, is refused with its cause', () => {
+  const causeOf = typed => expiry.safeParse(typed).error.issues[0].params.code;
+
+  assert.equal(causeOf('05/06/2028'), 'stock.expiryAmbiguous');
+  for (const typed of ['2027-02-29', '13/2028', '6/202', 'soon']) {
+    assert.equal(causeOf(typed), 'stock.expiryUnreadable', typed);
+  }
+});
+
+test('a product’s status names a shortage before an expiry', () => {
+  const statusOf = (sellable, firstExpiry) =>
+    stockStatus({ sellable, firstExpiry, reorderLevel: 5 }, '2027-01-01');
+
+  assert.deepEqual(
+    [
+      statusOf(0, null),
+      statusOf(5, '2026-12-31'),
+      statusOf(6, '2026-12-31'),
+      statusOf(6, '2027-01-01'),
+      statusOf(6, '2027-04-01'),
+      statusOf(6, '2027-04-02'),
+    ],
+    ['out', 'low', 'expired', 'expiring', 'expiring', 'in_stock'],
+  );
+});
+
+test('posting a count moves its difference, as far as there is stock, and leaves every batch valid', () => {
+  const lot = { productId: 'p', batchNo: 'A1', expiry: '2028-06-30' };
+  const units = fc.nat(30);
+
+  checkProperty(
+    fc.array(fc.tuple(units, units), { maxLength: 3 }),
+    units,
+    units,
+    (parts, expectedQty, countedQty) => {
+      const batches = parts.map(([open, held], id) => ({
+        ...lot,
+        id,
+        qty: open + held,
+        quarantinedQty: held,
+      }));
+      const onHand = batches.reduce((sum, batch) => sum + batch.qty, 0);
+      const { gains, losses } = planCounts([{ ...lot, expectedQty, countedQty }], () => batches);
+
+      const after = losses.reduce((sum, move) => sum + move.delta, onHand + (gains[0]?.qty ?? 0));
+      assert.equal(after, Math.max(onHand + countedQty - expectedQty, 0));
+      for (const { batchId, delta, quarantineDelta } of losses) {
+        const held = batches[batchId].quarantinedQty + quarantineDelta;
+        assert.ok(held >= 0 && held <= batches[batchId].qty + delta);
+      }
+    },
+  );
+});

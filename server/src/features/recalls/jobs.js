@@ -1,0 +1,3 @@
+import { mailRecall } from './mailRecall.js';
+
+export default [{ name: 'mail-recall', run: mailRecall }];

@@ -1,0 +1,64 @@
+import { Conflict } from '@ambervial/domain/errors';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { createOnce } from '../../db/createOnce.js';
+import { Branch } from '../../db/models/Branch.js';
+import { queryRow, queryRows, sql } from '../../db/query.js';
+import { enqueue } from '../../jobs/queue.js';
+import { audit } from '../audit/audit.js';
+import { ownProduct } from '../inventory/ownProduct.js';
+import { publishStock } from '../inventory/publishStock.js';
+import { publishNotices } from '../notices/publishNotices.js';
+import { reworkOrders } from '../orders/reworkOrders.js';
+import { moveStock } from '../stock/ledger.js';
+import { lockStock } from '../stock/lockStock.js';
+import { findRecall } from './readRecalls.js';
+import { batchesOfLot, holdersOfLot } from './traceLot.js';
+
+const quarantineEverywhere = async (staff, branches, recall) => {
+  for (const branch of branches) {
+    await lockStock(branch, [recall.productId]);
+    await publishStock(branch.id, 'recall');
+  }
+  const moves = (await batchesOfLot(recall))
+    .map(batch => ({ batchId: batch.id, quarantineDelta: batch.qty - batch.quarantinedQty }))
+    .filter(move => move.quarantineDelta > 0);
+  await moveStock(staff, moves, { reason: 'quarantine', refId: recall.id });
+};
+
+const tellCustomers = async recall => {
+  const notices = await queryRows(sql`
+    INSERT INTO notices (kind, recall_id, product_id, profile_id, branch_id)
+    SELECT 'recall', ${recall.id}, ${recall.productId}, * FROM (${holdersOfLot(recall)}) holders RETURNING profile_id`);
+  await publishNotices(notices);
+  await enqueue('mail-recall', { recallId: recall.id });
+};
+
+/** Recalls a lot at every branch, whichever ones the caller reaches. */
+export const recallLot = async (staff, recall) => {
+  const { id, productId, batchNo, reason } = recall;
+  const product = await ownProduct(staff, productId);
+  const branches = await Branch.findAll({ where: { tenantId: staff.tenantId }, order: ['id'] });
+
+  const saved = await createOnce({
+    id,
+    sameAs: [staff.tenantId, recall],
+    find: () => findRecall(staff, id),
+    create: async () => {
+      const isNew = await queryRow(sql`
+        INSERT INTO recalls (id, tenant_id, product_id, batch_no, reason, membership_id)
+        VALUES (${id}, ${staff.tenantId}, ${productId}, ${batchNo}, ${reason}, ${staff.id}) ON CONFLICT DO NOTHING RETURNING id`);
+      if (!isNew) {
+        throw new Conflict('recalls.alreadyRecalled', { batchNo }, { field: 'batchNo' });
+      }
+      // The locks come first, so that a sale under way is among those traced.
+      await quarantineEverywhere(staff, branches, recall);
+      await tellCustomers(recall);
+      await audit(staff, 'recall.started', recall, { name: productLabel(product), batchNo });
+      return findRecall(staff, id);
+    },
+  });
+  for (const branch of branches) {
+    await reworkOrders(branch, [productId]);
+  }
+  return saved;
+};

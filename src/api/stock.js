@@ -1,0 +1,73 @@
+import { LIMITS } from '@ambervial/domain/limits';
+import { api, pagedQuery } from './api';
+
+const providesTags = ['stock', 'product'];
+const invalidatesTags = ['stock'];
+
+const onBatch = path => ({
+  query: ({ batchId, ...body }) => ({
+    url: `/stock-batches/${batchId}/${path}`,
+    method: 'POST',
+    body,
+  }),
+  invalidatesTags,
+});
+
+export const {
+  useStockLevelsInfiniteQuery,
+  useStockLevelQuery,
+  useStockCountsQuery,
+  useBatchesOnHandQuery,
+  useStockMovesInfiniteQuery,
+  useExpiredStockQuery,
+  useChangeReorderLevelMutation,
+  useBookOpeningStockMutation,
+  useAdjustBatchMutation,
+  useQuarantineBatchMutation,
+  useReleaseBatchMutation,
+  useWriteOffExpiredMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    stockLevels: pagedQuery(build, '/stock-levels', { providesTags }),
+    stockLevel: build.query({
+      query: ({ productId, ...params }) => ({ url: `/stock-levels/${productId}`, params }),
+      providesTags,
+    }),
+    stockCounts: build.query({
+      query: params => ({ url: '/stock-levels/counts', params }),
+      providesTags,
+    }),
+    batchesOnHand: build.query({
+      query: params => ({
+        url: '/stock-batches',
+        params: { ...params, inStock: true, limit: LIMITS.pageSize },
+      }),
+      transformResponse: page => page.items,
+      providesTags,
+    }),
+    stockMoves: pagedQuery(build, '/stock-moves', { providesTags }),
+    expiredStock: build.query({
+      query: params => ({ url: '/expired-batches/total', params }),
+      providesTags,
+    }),
+    changeReorderLevel: build.mutation({
+      query: ({ productId, ...body }) => ({
+        url: `/stock-levels/${productId}`,
+        method: 'PATCH',
+        body,
+      }),
+      invalidatesTags,
+    }),
+    bookOpeningStock: build.mutation({
+      query: body => ({ url: '/stock-batches', method: 'POST', body }),
+      invalidatesTags,
+    }),
+    adjustBatch: build.mutation(onBatch('adjustments')),
+    quarantineBatch: build.mutation(onBatch('quarantines')),
+    releaseBatch: build.mutation(onBatch('releases')),
+    writeOffExpired: build.mutation({
+      query: body => ({ url: '/expired-batches/write-off', method: 'POST', body }),
+      invalidatesTags,
+    }),
+  }),
+});

@@ -1,0 +1,46 @@
+import { api, pagedQuery } from './api';
+
+const tags = ['stocktake'];
+
+const sheet = ({ id, ...params }) => ({ url: `/stocktakes/${id}/products`, params });
+
+export const {
+  useStocktakesInfiniteQuery,
+  useStocktakeQuery,
+  useCountSheetInfiniteQuery,
+  useCountSheetByBarcodeMutation,
+  useOpenStocktakeMutation,
+  useRecordCountMutation,
+  usePostStocktakeMutation,
+  useCancelStocktakeMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    stocktakes: pagedQuery(build, '/stocktakes', { providesTags: tags }),
+    stocktake: build.query({ query: id => `/stocktakes/${id}`, providesTags: [...tags, 'stock'] }),
+    countSheet: pagedQuery(build, sheet, { providesTags: [...tags, 'stock'] }),
+    countSheetByBarcode: build.mutation({
+      query: sheet,
+      transformResponse: ({ items }) => items[0] ?? null,
+    }),
+    openStocktake: build.mutation({
+      query: body => ({ url: '/stocktakes', method: 'POST', body }),
+      invalidatesTags: tags,
+    }),
+    recordCount: build.mutation({
+      query: ({ stocktakeId, ...body }) => ({
+        url: `/stocktakes/${stocktakeId}/counts`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: tags,
+    }),
+    postStocktake: build.mutation({
+      query: id => ({ url: `/stocktakes/${id}/post`, method: 'POST' }),
+      invalidatesTags: [...tags, 'stock'],
+    }),
+    cancelStocktake: build.mutation({
+      query: id => ({ url: `/stocktakes/${id}/cancel`, method: 'POST' }),
+      invalidatesTags: tags,
+    }),
+  }),
+});

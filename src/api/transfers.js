@@ -1,0 +1,34 @@
+import { api, pagedQuery } from './api';
+
+const providesTags = ['transfer'];
+const invalidatesTags = ['transfer', 'stock'];
+
+export const {
+  useTransfersInfiniteQuery,
+  useTransferQuery,
+  useTransferDestinationsQuery,
+  useSendTransferMutation,
+  useReceiveTransferMutation,
+  useCancelTransferMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    transfers: pagedQuery(build, '/transfers', { providesTags }),
+    transfer: build.query({ query: id => `/transfers/${id}`, providesTags }),
+    transferDestinations: build.query({
+      query: params => ({ url: '/transfers/destinations', params }),
+      providesTags: ['me'],
+    }),
+    sendTransfer: build.mutation({
+      query: body => ({ url: '/transfers', method: 'POST', body }),
+      invalidatesTags,
+    }),
+    receiveTransfer: build.mutation({
+      query: ({ id, ...body }) => ({ url: `/transfers/${id}/receive`, method: 'POST', body }),
+      invalidatesTags,
+    }),
+    cancelTransfer: build.mutation({
+      query: id => ({ url: `/transfers/${id}/cancel`, method: 'POST' }),
+      invalidatesTags,
+    }),
+  }),
+});

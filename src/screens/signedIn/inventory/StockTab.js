@@ -1,0 +1,101 @@
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProductByBarcodeMutation } from '../../../api/products';
+import { useStockLevelQuery, useStockLevelsInfiniteQuery } from '../../../api/stock';
+import { EmptyState, IconButton, QueryView, SplitView, Toggle } from '../../../components';
+import { useSearch } from '../../../hooks/useSearch';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import CategoryChips from '../products/components/CategoryChips';
+import ExpiredBanner from './components/ExpiredBanner';
+import ScanSearchBar from './components/ScanSearchBar';
+import StockActions from './components/StockActions';
+import StockDetail from './components/StockDetail';
+import StockTable from './components/StockTable';
+
+const StockTab = ({ tab, productId, onOpen }) => {
+  const { t } = useTranslation();
+  const { branch, can } = useWorkspace();
+  const branchId = branch.id;
+  const [q, search] = useSearch();
+  const [filter, setFilter] = useState();
+  const [findByBarcode] = useProductByBarcodeMutation();
+  const levels = useStockLevelsInfiniteQuery({ branchId, show: tab, q, ...filter });
+  const level = useStockLevelQuery({ branchId, productId }, { skip: !productId });
+  const product = level.currentData;
+  const open = ({ id }) => onOpen({ productId: id });
+
+  return (
+    <SplitView
+      detailTitle={product ? productLabel(product) : t('inventory.product')}
+      detail={
+        productId && (
+          <QueryView quiet query={level}>
+            {() => <StockDetail key={productId} product={product} />}
+          </QueryView>
+        )
+      }
+      detailFooter={product && can('write', 'inventory') && <StockActions product={product} />}
+      placeholder={
+        <EmptyState
+          icon="inventory"
+          title={t('inventory.choose')}
+          message={t('inventory.chooseHint')}
+        />
+      }
+      onClose={() => open({})}
+    >
+      <ScanSearchBar
+        {...search}
+        lookUp={barcode => findByBarcode({ barcode, branchId })}
+        onFound={open}
+      >
+        <IconButton
+          raised
+          icon={filter ? 'filter-alt-off' : 'tune'}
+          label={t(filter ? 'inventory.clearFilter' : 'inventory.filter')}
+          onPress={() => setFilter(filter ? undefined : {})}
+        />
+      </ScanSearchBar>
+      {filter && (
+        <>
+          <CategoryChips
+            branchId={branchId}
+            value={filter.category}
+            onChange={category => setFilter({ ...filter, category })}
+          />
+          <Toggle
+            label={t('inventory.archivedOnly')}
+            value={filter.archived}
+            onChange={archived => setFilter({ ...filter, archived })}
+          />
+        </>
+      )}
+      {tab === 'expiring' && <ExpiredBanner />}
+      <StockTable
+        query={levels}
+        byExpiry={tab === 'expiring'}
+        selectedId={productId}
+        onPress={open}
+        empty={
+          q || filter?.category || filter?.archived ? (
+            <EmptyState
+              icon="search-off"
+              title={t('common.noMatch')}
+              message={t('products.noMatchHint')}
+            />
+          ) : (
+            <EmptyState
+              icon={tab === 'all' ? 'inventory' : 'check-circle'}
+              title={t(`inventory.empty.${tab}`)}
+              message={t(`inventory.emptyHint.${tab}`, { days: EXPIRING_DAYS })}
+            />
+          )
+        }
+      />
+    </SplitView>
+  );
+};
+
+export default StockTab;

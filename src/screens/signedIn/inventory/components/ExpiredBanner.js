@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useExpiredStockQuery, useWriteOffExpiredMutation } from '../../../../api/stock';
+import { Banner, ConfirmButton } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+
+const ExpiredBanner = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { branch, can } = useWorkspace();
+  const { currentData: expired } = useExpiredStockQuery({ branchId: branch.id });
+  const [writeOff] = useWriteOffExpiredMutation();
+
+  if (!expired?.qty) {
+    return null;
+  }
+  const values = { count: expired.qty, value: format.money(expired.value), branch: branch.name };
+  return (
+    <Banner
+      tone="caution"
+      message={t('inventory.writeOff.expired', values)}
+      action={
+        can('write', 'inventory') && (
+          <ConfirmButton
+            label={t('inventory.writeOff.all')}
+            title={t('inventory.writeOff.title', values)}
+            message={t('inventory.writeOff.message', values)}
+            confirmLabel={t('inventory.batchAction.writeOff')}
+            onConfirm={() => writeOff({ branchId: branch.id })}
+          />
+        )
+      }
+    />
+  );
+};
+
+export default ExpiredBanner;

@@ -1,0 +1,16 @@
+import { Column, Row, Text } from '../../../../components';
+
+/** FigureRows under a small heading. */
+const FigureGroup = ({ title, action, children }) => (
+  <Column gap={0}>
+    <Row wrap justify="space-between">
+      <Text bold role="heading" aria-level={3}>
+        {title}
+      </Text>
+      {action}
+    </Row>
+    {children}
+  </Column>
+);
+
+export default FigureGroup;

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { Column, Icon, Text, Touchable } from '../../../../components';
+import { colors, space, TOUCH_TARGET } from '../../../../styles/theme';
+
+/** A dense row for a detail pane: words at the left, then badges (the children) and a figure. */
+const FigureRow = ({ title, subtitle, figure, icon, children, ...touchable }) => {
+  const Body = touchable.onPress ? Touchable : View;
+
+  return (
+    <Body {...touchable} style={styles.row}>
+      <Column grow gap={0}>
+        <Text>{title}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </Column>
+      <Column gap={1} align="flex-end">
+        {children}
+      </Column>
+      <Text bold>{figure}</Text>
+      {icon && <Icon name={icon} size={20} tone="muted" />}
+    </Body>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space(2),
+    minHeight: TOUCH_TARGET,
+    paddingVertical: space(2),
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+});
+
+export default FigureRow;

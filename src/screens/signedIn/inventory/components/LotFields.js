@@ -1,0 +1,64 @@
+import { toGtin } from '@ambervial/domain/barcodes/gtin';
+import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
+import { Refusal } from '@ambervial/domain/errors';
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Column, Field, Panes, Row, ScanButton } from '../../../../components';
+import { useAction } from '../../../../hooks/useAction';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { useBranchToday } from '../useBranchToday';
+import ExpiryField from './ExpiryField';
+
+/**
+ * The fields batchNo, expiry, qty and `costName`, each after `prefix`, such as 'lines.0.'.
+ * A scan fills the first two, unless the pack's barcode is not that of `product`.
+ */
+const LotFields = ({ prefix = '', costName = 'costPrice', product }) => {
+  const { t } = useTranslation();
+  const { tenant } = useWorkspace();
+  const { setValue } = useFormContext();
+  const today = useBranchToday();
+
+  const [fillFromPack] = useAction(code => {
+    const { barcode, ...printed } = readBarcode(code, today) ?? {};
+    if (barcode && product?.barcode && toGtin(barcode) !== toGtin(product.barcode)) {
+      throw new Refusal('inventory.field.otherProduct');
+    }
+    if (Object.keys(printed).length === 0) {
+      throw new Refusal('inventory.field.noLotInCode');
+    }
+    for (const [name, value] of Object.entries(printed)) {
+      setValue(prefix + name, value, { shouldDirty: true, shouldValidate: true });
+    }
+  });
+
+  return (
+    <>
+      <Panes compact>
+        <Row align="flex-start" gap={2}>
+          <Column grow>
+            <Field
+              name={`${prefix}batchNo`}
+              kind="code"
+              autoCapitalize="characters"
+              label={t('inventory.field.batchNo')}
+            />
+          </Column>
+          <ScanButton onScan={fillFromPack} />
+        </Row>
+        <ExpiryField name={`${prefix}expiry`} />
+      </Panes>
+      <Panes compact>
+        <Field name={`${prefix}qty`} kind="whole" label={t('inventory.field.qty')} />
+        <Field
+          name={prefix + costName}
+          kind="decimal"
+          label={t('inventory.field.costPrice')}
+          suffix={tenant.currency}
+        />
+      </Panes>
+    </>
+  );
+};
+
+export default LotFields;

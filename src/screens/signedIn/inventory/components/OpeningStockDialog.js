@@ -1,0 +1,42 @@
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { newBatchSchema } from '@ambervial/domain/schemas/stock';
+import { useTranslation } from 'react-i18next';
+import { useBookOpeningStockMutation } from '../../../../api/stock';
+import { FormDialog, Text } from '../../../../components';
+import { useNewId } from '../../../../hooks/useNewId';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import LotFields from './LotFields';
+
+const OpeningStockDialog = ({ product, onClose }) => {
+  const { t } = useTranslation();
+  const { branch } = useWorkspace();
+  const [book] = useBookOpeningStockMutation();
+  const form = useSchemaForm({
+    schema: newBatchSchema,
+    defaultValues: {
+      id: useNewId(),
+      branchId: branch.id,
+      productId: product.id,
+      batchNo: '',
+      expiry: '',
+      qty: '',
+      costPrice: '',
+    },
+    onSubmit: values => book(values).unwrap().then(onClose),
+  });
+
+  return (
+    <FormDialog
+      form={form}
+      title={productLabel(product)}
+      submitLabel={t('inventory.opening.open')}
+      onClose={onClose}
+    >
+      <Text tone="muted">{t('inventory.opening.hint')}</Text>
+      <LotFields product={product} />
+    </FormDialog>
+  );
+};
+
+export default OpeningStockDialog;

@@ -1,0 +1,64 @@
+import { packLabel } from '@ambervial/domain/products/packLabel';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Banner, Column, Row, Stat } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import BatchList from './BatchList';
+import FigureRow from './FigureRow';
+import LatestMoves from './LatestMoves';
+import ReorderLevelDialog from './ReorderLevelDialog';
+
+const StockDetail = ({ product }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { can } = useWorkspace();
+  const [isSettingLevel, setSettingLevel] = useState(false);
+  const editedBy = onPress => can('write', 'inventory') && { icon: 'edit', onPress };
+
+  return (
+    <>
+      <Row wrap gap={2} align="stretch">
+        {['onHand', 'reserved', 'sellable'].map(figure => (
+          <Stat
+            key={figure}
+            label={t(`inventory.${figure}`)}
+            value={format.number(product[figure])}
+          />
+        ))}
+      </Row>
+      {product.waiting > 0 && (
+        <Banner icon="notifications" message={t('inventory.waiting', { count: product.waiting })} />
+      )}
+      <Column gap={0}>
+        <FigureRow
+          title={t('inventory.details')}
+          subtitle={[packLabel(product), product.sku].filter(Boolean).join(' · ')}
+          figure={format.money(product.price)}
+          {...editedBy(() => navigation.navigate('ProductForm', { id: product.id }))}
+        >
+          {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
+        </FigureRow>
+        <FigureRow
+          title={t('inventory.reorderLevel')}
+          subtitle={
+            product.daysOfCover === null
+              ? t('inventory.notSelling')
+              : t('inventory.daysOfCover', { count: product.daysOfCover })
+          }
+          figure={format.number(product.reorderLevel)}
+          {...editedBy(() => setSettingLevel(true))}
+        />
+      </Column>
+      <BatchList product={product} />
+      <LatestMoves product={product} />
+      {isSettingLevel && (
+        <ReorderLevelDialog product={product} onClose={() => setSettingLevel(false)} />
+      )}
+    </>
+  );
+};
+
+export default StockDetail;

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useCountSheetByBarcodeMutation,
+  useCountSheetInfiniteQuery,
+} from '../../../../api/stocktakes';
+import { Card, EmptyState, PagedList, Row, Stat } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useSearch } from '../../../../hooks/useSearch';
+import ScanSearchBar from '../../inventory/components/ScanSearchBar';
+import { signed } from '../../inventory/signed';
+import CategoryChips from '../../products/components/CategoryChips';
+import CountDialog from './CountDialog';
+import SheetRow from './SheetRow';
+
+const CountSheet = ({ stocktake, tab, mayCount }) => {
+  const { id, branchId } = stocktake;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [q, search] = useSearch();
+  const [category, setCategory] = useState();
+  const [counting, setCounting] = useState();
+  const [findByBarcode] = useCountSheetByBarcodeMutation();
+  // A search also finds products that the books have none of.
+  const sheet = useCountSheetInfiniteQuery({
+    id,
+    q,
+    category,
+    show: q && tab === 'uncounted' ? 'all' : tab,
+  });
+
+  return (
+    <>
+      {tab === 'differences' ? (
+        <Card>
+          <Row wrap gap={2} align="stretch">
+            <Stat
+              label={t('inventory.stocktake.short')}
+              value={format.number(stocktake.shortQty)}
+            />
+            <Stat label={t('inventory.stocktake.over')} value={format.number(stocktake.overQty)} />
+            <Stat
+              label={t('inventory.stocktake.value')}
+              value={signed(stocktake.varianceValue, format.money)}
+            />
+          </Row>
+        </Card>
+      ) : (
+        <>
+          <ScanSearchBar
+            {...search}
+            lookUp={barcode => findByBarcode({ id, barcode })}
+            onFound={(product, pack) =>
+              mayCount ? setCounting({ product, pack }) : search.onChange(pack.barcode)
+            }
+          />
+          <CategoryChips branchId={branchId} value={category} onChange={setCategory} />
+        </>
+      )}
+      <PagedList
+        query={sheet}
+        empty={
+          <EmptyState
+            icon={q ? 'search-off' : 'checklist'}
+            title={t(q ? 'common.noMatch' : `inventory.stocktake.none.${tab}`)}
+          />
+        }
+        renderItem={product => (
+          <SheetRow
+            product={product}
+            onPress={mayCount ? () => setCounting({ product }) : undefined}
+          />
+        )}
+      />
+      {counting && (
+        <CountDialog stocktakeId={id} {...counting} onClose={() => setCounting(undefined)} />
+      )}
+    </>
+  );
+};
+
+export default CountSheet;

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+
+const SendStockButton = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { can } = useWorkspace();
+
+  return (
+    can('write', 'inventory') && (
+      <Button
+        icon="north-east"
+        label={t('inventory.transfer.new')}
+        onPress={() => navigation.navigate('TransferForm')}
+      />
+    )
+  );
+};
+
+export default SendStockButton;
