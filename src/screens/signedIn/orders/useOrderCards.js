@@ -21,7 +21,7 @@ export const useOrderCards = () => {
       key: `order-${id}`,
       icon: isOffer ? 'shopping-bag' : 'chat',
       tone: 'info',
-      title: t(isOffer ? 'orders.card.offer' : 'orders.card.message', branch),
+      title: t(isOffer ? 'orders.card.offer' : 'orders.card.message', { replace: branch }),
       subtitle: t(isOffer ? 'orders.card.offerHint' : 'orders.card.messageHint', {
         number,
         count: unread,

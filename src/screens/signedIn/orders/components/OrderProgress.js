@@ -12,7 +12,7 @@ const OrderProgress = ({ order }) => {
       <Section title={t('orders.progress')}>
         <OrderTimeline order={order} />
       </Section>
-      <Section gap={1} title={t('shop.pharmacy.name', branch)}>
+      <Section gap={1} title={t('shop.pharmacy.name', { replace: branch })}>
         <Text selectable tone="muted">
           {[branch.address, branch.hours, branch.phone].filter(Boolean).join('\n')}
         </Text>

@@ -10,7 +10,7 @@ const PharmacyRow = ({ pharmacy, ...row }) => {
   return (
     <ListRow
       leading={!isPhone && <IconTile icon="local-pharmacy" size={44} />}
-      title={t('shop.pharmacy.name', pharmacy)}
+      title={t('shop.pharmacy.name', { replace: pharmacy })}
       subtitle={[pharmacy.address, pharmacy.hours, pharmacy.phone].filter(Boolean).join(' · ')}
       {...row}
     />
