@@ -78,7 +78,11 @@ export const {
     confirmOrder: changing(build, step('confirm'), STOCK),
     rejectOrder: changing(build, step('reject')),
     dispatchOrder: changing(build, step('dispatch'), STOCK),
-    deliverOrder: changing(build, step('deliver'), ['sale', 'finance']),
+    deliverOrder: changing(
+      build,
+      ({ orderId, ...body }) => ({ url: `/orders/${orderId}/deliver`, method: 'POST', body }),
+      ['sale', 'finance'],
+    ),
     failDelivery: changing(build, step('fail-delivery'), STOCK),
 
     prescriptionImage: build.query({

@@ -43,7 +43,7 @@ const PrescriptionViewer = ({ prescriptions }) => {
 };
 
 const styles = StyleSheet.create({
-  viewer: { minHeight: 380 },
+  viewer: { minHeight: 200 },
 });
 
 export default PrescriptionViewer;

@@ -23,6 +23,8 @@ CREATE INDEX ON orders (profile_id, created_at, id);
 CREATE INDEX ON orders (branch_id, submitted_at, id);
 CREATE INDEX ON orders (status, branch_id, submitted_at, id);
 CREATE INDEX ON orders (status_at) WHERE submitted_at IS NULL;
+-- For finding an order by its customer's name.
+CREATE INDEX ON profiles USING gin (array_to_tsvector(search_words(full_name))) WITH (fastupdate = off);
 
 CREATE TABLE order_lines (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

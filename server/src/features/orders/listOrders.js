@@ -6,18 +6,24 @@ import { unreadByCustomer } from '../messaging/unread.js';
 import { ordersWithBranch } from './findOrder.js';
 
 const briefLines = sql`(
-  SELECT json_agg(json_build_object('productId', product_id, 'name', name, 'qty', qty) ORDER BY position)
+  SELECT json_agg(json_build_object(
+    'productId', product_id, 'name', name, 'qty', qty, 'reviewStatus', review_status, 'available', available) ORDER BY position)
   FROM order_lines WHERE order_id = o.id) AS lines`;
 
 const statusFilter = ({ status, open }) => sql`
   ${when(status, sql`AND o.status = ANY(${status})`)}
   ${when(open !== undefined, sql`AND o.status = ANY(${open ? OPEN_STATUSES : CLOSED_STATUSES}) AND o.submitted_at IS NOT NULL`)}`;
 
+/** People who have, for each typed word, a name that starts with it. */
+const peopleNamed = q => sql`
+  SELECT id FROM profiles WHERE array_to_tsvector(search_words(full_name)) @@ (
+    SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery FROM unnest(search_words(${q})) word)`;
+
 const searchFilter = (staff, q) => {
   const number = q.match(/^#?(\d{1,9})$/)?.[1];
   return number
     ? sql`o.tenant_id = ${staff.tenantId} AND o.number = ${number}`
-    : sql`o.profile_id IN (SELECT id FROM profiles WHERE strpos(lower(unaccent(full_name)), lower(unaccent(${q}))) > 0)`;
+    : sql`o.profile_id = ANY(ARRAY(${peopleNamed(q)}))`;
 };
 
 export const listOwnOrders = (person, query) =>

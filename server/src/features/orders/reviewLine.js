@@ -1,5 +1,6 @@
 import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { awaitsReview, outcomeOf } from '@ambervial/domain/orders/offer';
+import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { OrderLine } from '../../db/models/OrderLine.js';
 import { queryRow, sql } from '../../db/query.js';
 import { audit } from '../audit/audit.js';
@@ -15,9 +16,14 @@ const AUDITED_AS = {
   substitute_offered: 'order.substituteOffered',
 };
 
-const substituteFor = async (order, { substituteProductId: productId, substituteQty: qty }) => {
+/** The substitute may be the ordered product itself, in the quantity that was prescribed. */
+const substituteFor = async (
+  order,
+  line,
+  { substituteProductId: productId, substituteQty: qty },
+) => {
   const [{ name, unitPrice, taxRate }] = await priceLines(order, [{ productId, qty }]);
-  if (order.lines.some(line => [line.productId, line.substituteProductId].includes(productId))) {
+  if (order.lines.some(other => other !== line && supplyOf(other).productId === productId)) {
     throw new Refusal('orders.refusal.substituteOnOrder', { name });
   }
   const { sellable } = await queryRow(
@@ -49,7 +55,7 @@ export const reviewLine = async (staff, lineId, review) => {
       throw new Conflict('orders.refusal.alreadyDecided');
     }
     const substitute =
-      reviewStatus === 'substitute_offered' && (await substituteFor(order, review));
+      reviewStatus === 'substitute_offered' && (await substituteFor(order, line, review));
     const decided = { ...line, ...substitute, reviewStatus, reviewNote, reviewerId: staff.id };
     const lines = order.lines.map(other => (other === line ? decided : other));
 

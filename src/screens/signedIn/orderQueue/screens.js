@@ -1,1 +1,3 @@
-export default {};
+import OrderQueueScreen from './OrderQueueScreen';
+
+export default { OrderQueue: OrderQueueScreen };

@@ -1,1 +1,4 @@
-export default {};
+import OrderReviewScreen from './OrderReviewScreen';
+import ReviewScreen from './ReviewScreen';
+
+export default { Review: ReviewScreen, OrderReview: OrderReviewScreen };

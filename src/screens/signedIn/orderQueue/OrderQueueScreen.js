@@ -1,0 +1,110 @@
+import { CLOSED_STATUSES, isOpen } from '@ambervial/domain/orders/orderSteps';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderCountsQuery, useOrderQuery, useOrdersInfiniteQuery } from '../../../api/orders';
+import {
+  BranchPicker,
+  EmptyState,
+  PagedList,
+  QueryView,
+  Screen,
+  SearchBar,
+  SplitView,
+  Tabs,
+} from '../../../components';
+import OrderStatusBadge from '../../../components/orders/OrderStatusBadge';
+import QueueRow from '../../../components/orders/QueueRow';
+import WaitingBadge from '../../../components/orders/WaitingBadge';
+import { useSearch } from '../../../hooks/useSearch';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import OrderActions from './components/OrderActions';
+import OrderDetail from './components/OrderDetail';
+
+const TABS = {
+  new: ['submitted'],
+  waiting: ['in_review', 'partially_available'],
+  ready: ['ready'],
+  out: ['out_for_delivery'],
+  closed: CLOSED_STATUSES,
+};
+
+const OrderQueueScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const branchId = useWorkspace().branch.id;
+  const [tab, setTab] = useState('new');
+  const [q, search] = useSearch();
+  const { currentData: counts } = useOrderCountsQuery({ branchId });
+  // A search covers every tab, since a customer at the counter does not know where their order stands.
+  const orders = useOrdersInfiniteQuery(
+    q ? { branchId, q } : { branchId, status: TABS[tab].join(), oldestFirst: tab !== 'closed' },
+  );
+
+  const openId = route.params?.orderId;
+  const open = orderId => navigation.setParams({ orderId });
+  const chosen = useOrderQuery(openId, { skip: !openId });
+  const order = chosen.currentData;
+  const isShown = Boolean(openId) && (!order || order.branchId === branchId);
+
+  const tabs = Object.entries(TABS).map(([value, statuses]) => ({
+    value,
+    label: t(`orderQueue.tab.${value}`),
+    count: statuses.reduce((sum, status) => sum + (counts?.byStatus[status] ?? 0), 0),
+  }));
+  const openTab = value => {
+    search.onChange('');
+    setTab(value);
+    open(undefined);
+  };
+
+  return (
+    <Screen
+      fixed
+      title={t('orderQueue.title')}
+      badge={<BranchPicker />}
+      tabs={<Tabs options={tabs} value={q ? undefined : tab} onChange={openTab} />}
+    >
+      <SplitView
+        detailWidth={460}
+        detailTitle={order ? t('orderQueue.number', { number: order.number }) : t('common.loading')}
+        detail={
+          isShown && (
+            <QueryView quiet query={chosen}>
+              {shown => <OrderDetail key={shown.id} order={shown} />}
+            </QueryView>
+          )
+        }
+        detailFooter={order && isOpen(order) && <OrderActions key={order.id} order={order} />}
+        placeholder={<EmptyState icon="shopping-bag" title={t('orderQueue.choose')} />}
+        onClose={() => open(undefined)}
+      >
+        <SearchBar label={t('orderQueue.search')} {...search} />
+        <PagedList
+          query={orders}
+          empty={
+            <EmptyState
+              icon={q ? 'search-off' : 'inbox'}
+              title={t(q ? 'common.noMatch' : `orderQueue.empty.${tab}`)}
+              message={t(q ? 'orderQueue.noMatchHint' : `orderQueue.emptyHint.${tab}`)}
+            />
+          }
+          renderItem={item => (
+            <QueueRow
+              order={item}
+              badge={
+                item.status === 'submitted' ? (
+                  <WaitingBadge since={item.submittedAt} />
+                ) : (
+                  <OrderStatusBadge order={item} />
+                )
+              }
+              selected={item.id === openId}
+              onPress={() => open(item.id)}
+            />
+          )}
+        />
+      </SplitView>
+    </Screen>
+  );
+};
+
+export default OrderQueueScreen;

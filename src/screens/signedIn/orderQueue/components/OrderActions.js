@@ -1,0 +1,84 @@
+import { canTake } from '@ambervial/domain/orders/orderSteps';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  useCancelOrderMutation,
+  useConfirmOrderMutation,
+  useDispatchOrderMutation,
+  useFailDeliveryMutation,
+  useRejectOrderMutation,
+} from '../../../../api/orders';
+import { Button, ConfirmButton } from '../../../../components';
+import { useOpenSection } from '../../../../hooks/useOpenSection';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { toast } from '../../../../utils/toast';
+import CloseOrderButton from './CloseOrderButton';
+import DeliveredButton from './DeliveredButton';
+
+/** One way to end the order early, and its next step. */
+const OrderActions = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openSection = useOpenSection();
+  const { can } = useWorkspace();
+  const [confirm] = useConfirmOrderMutation();
+  const [dispatch] = useDispatchOrderMutation();
+  const [reject] = useRejectOrderMutation();
+  const [cancelByPharmacy] = useCancelOrderMutation();
+  const [failDelivery] = useFailDeliveryMutation();
+  const { id, number } = order;
+  const [closingStep, close] = Object.entries({ reject, cancelByPharmacy, failDelivery }).find(
+    ([step]) => canTake(order, step),
+  );
+
+  const confirmOrder = async () => {
+    const { status } = await confirm({ id }).unwrap();
+    if (status === 'partially_available') {
+      toast(t('orderQueue.confirmedShort'));
+    }
+  };
+
+  return (
+    <>
+      <CloseOrderButton
+        key={closingStep}
+        step={closingStep}
+        number={number}
+        onSubmit={reason => close({ id, reason })}
+      />
+      {canTake(order, 'review') && can('read', 'review') && (
+        <Button
+          grow
+          icon="fact-check"
+          label={t('orderQueue.openReview')}
+          onPress={() => navigation.navigate('OrderReview', { id })}
+        />
+      )}
+      {canTake(order, 'confirm') && (
+        <Button grow icon="check" label={t('orderQueue.confirm')} onPress={confirmOrder} />
+      )}
+      {canTake(order, 'handOver') && (
+        <Button
+          grow
+          icon="point-of-sale"
+          label={t('orderQueue.handOver')}
+          onPress={() => openSection('Pos', { orderId: id })}
+        />
+      )}
+      {canTake(order, 'dispatch') && (
+        <ConfirmButton
+          grow
+          kind="primary"
+          icon="local-shipping"
+          label={t('orderQueue.dispatch')}
+          title={t('orderQueue.dispatchTitle', { number })}
+          message={t('orderQueue.dispatchMessage')}
+          onConfirm={() => dispatch({ id })}
+        />
+      )}
+      {canTake(order, 'deliver') && <DeliveredButton order={order} />}
+    </>
+  );
+};
+
+export default OrderActions;

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, Column, Row, Section, Text } from '../../../../components';
+import MessageButton from '../../../../components/orders/MessageButton';
+import OrderLines from '../../../../components/orders/OrderLines';
+import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
+import OrderTimeline from '../../../../components/orders/OrderTimeline';
+import { useFormat } from '../../../../hooks/useFormat';
+import DeliveryPlace from './DeliveryPlace';
+import PickList from './PickList';
+
+const OrderDetail = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { id, status, lapsesAt, saleId } = order;
+
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <Column gap={1} grow>
+          <Text variant="title">{order.customerName ?? t('orderQueue.unnamed')}</Text>
+          <Row wrap gap={2}>
+            <OrderStatusBadge order={order} />
+            <Text selectable variant="secondary">
+              {[t(`orders.fulfilment.${order.fulfilment}`), order.customerPhone]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </Row>
+        </Column>
+        <MessageButton order={order} />
+      </Row>
+      {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
+      {lapsesAt && (
+        <Banner
+          icon="schedule"
+          message={t(status === 'ready' ? 'orderQueue.heldUntil' : 'orderQueue.awaitsCustomer', {
+            when: format.dateTime(lapsesAt),
+          })}
+        />
+      )}
+      {status === 'ready' && <PickList orderId={id} title={t('orderQueue.pickList')} />}
+      {status === 'out_for_delivery' && (
+        <PickList orderId={id} title={t('orderQueue.withCourier')} />
+      )}
+      <Section title={t('orderQueue.items')}>
+        <OrderLines order={order} />
+      </Section>
+      {order.prescriptions.length > 0 && status !== 'in_review' && (
+        <Button
+          kind="secondary"
+          icon="description"
+          label={t('orderQueue.prescription')}
+          onPress={() => navigation.navigate('OrderReview', { id })}
+        />
+      )}
+      {saleId && (
+        <Button
+          kind="secondary"
+          icon="receipt-long"
+          label={t('orderQueue.receipt')}
+          onPress={() => navigation.navigate('Receipt', { saleId })}
+        />
+      )}
+      {order.deliveryLat !== null && <DeliveryPlace order={order} />}
+      <Section title={t('orderQueue.history')}>
+        <OrderTimeline order={order} />
+      </Section>
+    </>
+  );
+};
+
+export default OrderDetail;

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReviewOrderLineMutation } from '../../../../api/orders';
+import { useProductQuery } from '../../../../api/products';
+import { Button, Row } from '../../../../components';
+import ReasonDialog from '../../../../components/orders/ReasonDialog';
+import ProductPicker from '../../products/components/ProductPicker';
+import PackAndStock from './PackAndStock';
+import SubstituteDialog from './SubstituteDialog';
+
+const LineDecision = ({ line, branchId }) => {
+  const { t } = useTranslation();
+  const { data: ordered } = useProductQuery({ id: line.productId, branchId });
+  const [review] = useReviewOrderLineMutation();
+  const [isRejecting, setRejecting] = useState(false);
+  const [isPicking, setPicking] = useState(false);
+  const [substitute, setSubstitute] = useState();
+  const named = { name: line.name };
+  const decide = decision => review({ id: line.id, ...decision });
+
+  return (
+    <>
+      <PackAndStock product={ordered} />
+      <Row wrap gap={2}>
+        <Button
+          kind="danger"
+          label={t('review.reject.button')}
+          accessibleName={t('review.reject.title', named)}
+          onPress={() => setRejecting(true)}
+        />
+        <Button
+          kind="secondary"
+          label={t('review.substitute')}
+          accessibleName={t('review.substituteNamed', named)}
+          disabled={!ordered}
+          onPress={() => setPicking(true)}
+        />
+        <Button
+          grow
+          icon="check"
+          label={t('review.approve')}
+          accessibleName={t('review.approveNamed', named)}
+          onPress={() => decide({ reviewStatus: 'approved' })}
+        />
+      </Row>
+      {isRejecting && (
+        <ReasonDialog
+          texts="review.reject"
+          values={named}
+          onSubmit={reviewNote => decide({ reviewStatus: 'rejected', reviewNote })}
+          onClose={() => setRejecting(false)}
+        />
+      )}
+      {isPicking && (
+        <ProductPicker
+          title={t('review.substituteTitle', named)}
+          params={{ branchId, inStock: true }}
+          initialSearch={ordered.genericName ?? ordered.name}
+          onPick={setSubstitute}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {substitute && (
+        <SubstituteDialog
+          {...{ line, ordered, substitute }}
+          onSubmit={decide}
+          onClose={() => setSubstitute(undefined)}
+        />
+      )}
+    </>
+  );
+};
+
+export default LineDecision;

@@ -1,0 +1,55 @@
+import { substituteCaution } from '@ambervial/domain/orders/substituteCaution';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { lineReviewSchema } from '@ambervial/domain/schemas/orders';
+import { useTranslation } from 'react-i18next';
+import { Banner, Column, Field, FormDialog, Panes, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import PackAndStock from './PackAndStock';
+
+const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const caution = substituteCaution(ordered, substitute);
+  const form = useSchemaForm({
+    schema: lineReviewSchema,
+    defaultValues: {
+      reviewStatus: 'substitute_offered',
+      substituteProductId: substitute.id,
+      substituteQty: line.qty,
+      reviewNote: '',
+    },
+    onSubmit: async review => {
+      await onSubmit(review).unwrap();
+      onClose();
+    },
+  });
+
+  const side = (label, product, price) => (
+    <Column accessible gap={0.5}>
+      <Text variant="secondary">{label}</Text>
+      <Text bold>{productLabel(product)}</Text>
+      <Text>{t('review.each', { price: format.money(price) })}</Text>
+      <PackAndStock product={product} />
+    </Column>
+  );
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('review.substituteTitle', { name: line.name })}
+      submitLabel={t('review.offer')}
+      onClose={onClose}
+    >
+      <Panes compact>
+        {side(t('review.ordered', { qty: line.qty }), ordered, line.unitPrice)}
+        {side(t('review.offered'), substitute, substitute.price)}
+      </Panes>
+      {caution && <Banner tone="caution" message={t(`review.${caution}`)} />}
+      <Field name="substituteQty" kind="whole" label={t('review.quantity')} />
+      <Field name="reviewNote" kind="long" label={t('review.note')} hint={t('review.noteHint')} />
+    </FormDialog>
+  );
+};
+
+export default SubstituteDialog;
