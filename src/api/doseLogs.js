@@ -1,4 +1,6 @@
+import { withChanges } from '@ambervial/domain/medicines/doseLogs';
 import { newId } from '../utils/newId';
+import { changeOfflineCopy } from './offlineCache';
 
 // Dose logs always travel through the offline queue. These make its entries and read them back.
 
@@ -19,8 +21,18 @@ export const logEntry = (dose, status) =>
 
 export const undoEntry = dose => entry({ method: 'DELETE', params: dose });
 
-/** The logs and undos among a queue's items, as `withChanges` takes them. */
-export const queuedChanges = items =>
-  items
+/** Medicines as they stand once the logs and undos among a queue's `items` have arrived. */
+export const withQueued = (medicines, items) => {
+  const changes = items
     .filter(item => item.kind === KIND && !item.refusal)
     .map(({ request, sent }) => ({ ...(request.body ?? request.params), waiting: !sent }));
+  return medicines.map(medicine => withChanges(medicine, changes, Date.now()));
+};
+
+/** A dose that leaves the queue goes into the offline copy, or a start without a network would ask for it again. */
+export const keepSentDose = (account, item) =>
+  item.kind === KIND &&
+  changeOfflineCopy(account, 'medicines', list => ({
+    ...list,
+    items: withQueued(list.items, [{ ...item, sent: true }]),
+  }));

@@ -34,3 +34,12 @@ export const readOfflineCache = async account => {
   const entries = await cacheFolder(account).readAll();
   return api.util.upsertQueryEntries(entries.filter(entry => api.endpoints[entry.endpointName]));
 };
+
+/** Changes the stored answer of an endpoint that takes no argument, if there is one. */
+export const changeOfflineCopy = async (account, endpointName, change) => {
+  const key = defaultSerializeQueryArgs({ endpointName });
+  const stored = await cacheFolder(account).read(key);
+  if (stored) {
+    await cacheFolder(account).write(key, { ...stored, value: change(stored.value) });
+  }
+};

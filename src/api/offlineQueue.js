@@ -12,11 +12,14 @@ const queueOf = account => account.folder('queue');
 let lastTurn = Promise.resolve();
 let lastPosition = 0;
 
+export const isWorthRetrying = error =>
+  error.offline || error.status >= 500 || WORTH_RETRYING.includes(error.status);
+
 export const readQueue = account => queueOf(account).readAll();
 
 export const removeFromQueue = (account, key) => queueOf(account).remove(key);
 
-/** Stores `{kind, request, tags}` behind everything that already waits, even if the clock was set back. */
+/** Stores `{kind, request, tags, label}` behind everything that already waits, even if the clock was set back. */
 export const addToQueue = async (account, entry) => {
   const waiting = await readQueue(account);
   lastPosition = Math.max(lastPosition, waiting.at(-1)?.position ?? 0) + 1;
@@ -31,9 +34,9 @@ const sendWaiting = async (context, onSent) => {
   for (const item of (await readQueue(context.account)).filter(({ refusal }) => !refusal)) {
     const { error } = await callServer(context, item.request);
     if (!error) {
-      onSent?.(item);
+      await onSent?.(item);
       await removeFromQueue(context.account, item.key);
-    } else if (error.offline || error.status >= 500 || WORTH_RETRYING.includes(error.status)) {
+    } else if (isWorthRetrying(error)) {
       return;
     } else {
       await queueOf(context.account).write(item.key, { ...item, refusal: error.message });

@@ -10,7 +10,7 @@ const RETRY_MS = 5000;
 export const useQueueSender = () => {
   const dispatch = useDispatch();
   const isOnline = useOnline();
-  const hasWaiting = useSelector(state => state.queue.some(item => !item.sent && !item.refusal));
+  const hasWaiting = useSelector(state => state.queue.some(item => !item.refusal));
 
   useOnForeground(() => dispatch(sendQueue()));
   useEffect(() => {

@@ -1,5 +1,12 @@
 import { api } from '../api/api';
-import { addToQueue, flushQueue, readQueue, removeFromQueue } from '../api/offlineQueue';
+import { keepSentDose } from '../api/doseLogs';
+import {
+  addToQueue,
+  flushQueue,
+  isWorthRetrying,
+  readQueue,
+  removeFromQueue,
+} from '../api/offlineQueue';
 import { itemSent, itemsSettled, queueRead } from './slices/queueSlice';
 
 const showQueue =
@@ -7,33 +14,38 @@ const showQueue =
   async (dispatch, getState, { account }) =>
     dispatch(queueRead(await readQueue(account))).payload;
 
-const refetchAfter = sent => async dispatch => {
+/** Sent items stay on show until the server's own copy of them has been fetched. */
+const settleSent = () => async (dispatch, getState) => {
+  const sent = getState().queue.filter(item => item.sent);
+  if (sent.length === 0) {
+    return;
+  }
+  const tags = sent.flatMap(item => item.tags);
   const runningQueries = () => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
 
   // RTK Query holds an invalidation back while queries run, so those go first.
   await runningQueries();
-  dispatch(api.util.invalidateTags(sent.flatMap(item => item.tags)));
-  await runningQueries();
-  dispatch(itemsSettled(sent.map(item => item.key)));
+  dispatch(api.util.invalidateTags(tags));
+  const results = await runningQueries();
+  if (!results.some(({ error }) => error && isWorthRetrying(error))) {
+    dispatch(itemsSettled(sent.map(item => item.key)));
+  }
 };
 
 /** Sends what it can, and gives the items that are left. */
 export const sendQueue = () => async (dispatch, getState, context) => {
-  const sent = [];
   await dispatch(showQueue());
   await flushQueue(context, item => {
-    sent.push(item);
     dispatch(itemSent(item.key));
+    return keepSentDose(context.account, item);
   });
-  if (sent.length > 0) {
-    dispatch(refetchAfter(sent));
-  }
+  dispatch(settleSent());
   return dispatch(showQueue());
 };
 
 /**
- * Queues `{kind, request, tags}`: it is stored and shown at once, and sent when it can be.
- * The request must be safe to repeat. `tags` are refreshed once it has arrived.
+ * Queues `{kind, request, tags, label}`: it is stored and shown at once, and sent when it can be.
+ * The request must be safe to repeat. `tags` are refreshed once it has arrived, and `label` names it if it is refused.
  */
 export const queueRequest =
   entry =>

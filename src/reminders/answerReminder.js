@@ -1,8 +1,8 @@
-import { withChanges } from '@ambervial/domain/medicines/doseLogs';
 import { isoOf, openFrom } from '@ambervial/domain/medicines/schedule';
 import { MINUTE_MS } from '@ambervial/domain/time';
 import { callServer } from '../api/client';
-import { logEntry, queuedChanges } from '../api/doseLogs';
+import { keepSentDose, logEntry, withQueued } from '../api/doseLogs';
+import { changeOfflineCopy } from '../api/offlineCache';
 import { addToQueue, flushQueue, readQueue } from '../api/offlineQueue';
 import { accountFolder } from '../utils/storageFolder';
 import { readSession } from '../utils/storedSession';
@@ -25,31 +25,37 @@ const snooze = ({ device }, { profileId, scheduledAt }) =>
     },
   }));
 
+/** Sends the queue, and plans further ahead from what the server then has. */
+const catchUp = async context => {
+  const { device, session, account } = context;
+  await flushQueue(context, item => keepSentDose(account, item));
+  const { data } = await callServer(context, { url: '/medicines' });
+  if (data) {
+    await changeOfflineCopy(account, 'medicines', () => data);
+    const medicines = withQueued(data.items, await readQueue(account));
+    // A record that has gone meanwhile means that the person signed out.
+    await changeReminders(
+      device,
+      session.profileId,
+      ({ knownAt }) => knownAt && { medicines, knownAt: Date.now() },
+    );
+  }
+};
+
 const take = async ({ device, config }, { profileId, scheduledAt, medicineIds }) => {
   const account = accountFolder(device.storage, profileId);
-  const replan = async fetched => {
-    const changes = queuedChanges(await readQueue(account));
-    await changeReminders(device, profileId, record => ({
-      medicines: (fetched ?? record.medicines).map(medicine =>
-        withChanges(medicine, changes, Date.now()),
-      ),
-      knownAt: fetched ? Date.now() : record.knownAt,
-    }));
-  };
+  const entries = medicineIds.map(medicineId => logEntry({ medicineId, scheduledAt }, 'taken'));
 
-  for (const medicineId of medicineIds) {
-    await addToQueue(account, logEntry({ medicineId, scheduledAt }, 'taken'));
-  }
-  await replan();
+  await Promise.all(entries.map(entry => addToQueue(account, entry)));
+  await changeReminders(device, profileId, ({ medicines }) => ({
+    medicines: withQueued(medicines, entries),
+  }));
   await Promise.all([...listeners].map(listener => listener()));
 
   // With someone else signed in, or nobody, the doses wait for their owner.
   const session = await readSession(device.keystore);
   if (session?.profileId === profileId) {
-    const context = { device, config, session, account, onSignedOut: () => {} };
-    await flushQueue(context);
-    const { data } = await callServer(context, { url: '/medicines' });
-    await replan(data?.items);
+    await catchUp({ device, config, session, account, onSignedOut: () => {} });
   }
 };
 

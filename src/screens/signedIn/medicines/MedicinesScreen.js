@@ -1,11 +1,10 @@
-import { isCurrent, isScheduled } from '@ambervial/domain/medicines/schedule';
+import { isCurrent } from '@ambervial/domain/medicines/schedule';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, QueryView, Screen, Tabs } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import DoseHistory from './components/DoseHistory';
 import MedicineList from './components/MedicineList';
-import ReminderNotice from './components/ReminderNotice';
 import { useMedicines } from './useMedicines';
 
 const TABS = ['current', 'past', 'history'];
@@ -56,7 +55,6 @@ const MedicinesScreen = ({ navigation }) => {
         />
       }
     >
-      {medicines.some(medicine => isScheduled(medicine, now)) && <ReminderNotice />}
       <QueryView query={query} staleMessage={t('medicines.stale')}>
         {renderTab}
       </QueryView>

@@ -1,8 +1,7 @@
-import { withChanges } from '@ambervial/domain/medicines/doseLogs';
 import { dosesByDate } from '@ambervial/domain/medicines/doses';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { queuedChanges } from '../../../api/doseLogs';
+import { withQueued } from '../../../api/doseLogs';
 import { useDoseHistoryQuery } from '../../../api/medicines';
 import { useFormat } from '../../../hooks/useFormat';
 import { useMedicines } from './useMedicines';
@@ -17,14 +16,12 @@ export const useMonthOfDoses = (month, medicineId, now) => {
   const logs = query.currentData;
 
   const days = useMemo(() => {
-    const withLogs = medicine =>
-      withChanges(
-        { ...medicine, logs: logs.filter(log => log.medicineId === medicine.id) },
-        queuedChanges(queue),
-        now,
-      );
+    const withLogs = medicine => ({
+      ...medicine,
+      logs: logs.filter(log => log.medicineId === medicine.id),
+    });
     const shown = logs ? medicines.filter(({ id }) => !medicineId || id === medicineId) : [];
-    return dosesByDate(shown.map(withLogs), { from, to, timeZone }, now);
+    return dosesByDate(withQueued(shown.map(withLogs), queue), { from, to, timeZone }, now);
   }, [medicines, medicineId, logs, queue, from, to, timeZone, now]);
 
   return { days, query };

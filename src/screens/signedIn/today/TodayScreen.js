@@ -2,8 +2,9 @@ import { agendaOf } from '@ambervial/domain/medicines/doses';
 import { isScheduled } from '@ambervial/domain/medicines/schedule';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Panes, QueryView, Screen } from '../../../components';
+import { Button, Panes, QueryView, Screen, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
 import AddReadingDialog from '../health/components/AddReadingDialog';
 import UrgentBanner from '../health/components/UrgentBanner';
@@ -22,6 +23,7 @@ const TodayScreen = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const { isPhone } = useLayout();
   const [reading, setReading] = useState();
   const logReading = type => setReading({ type });
 
@@ -54,9 +56,8 @@ const TodayScreen = () => {
 
   return (
     <Screen
-      narrow={!hasPrograms}
       title={t('common.section.Today')}
-      subtitle={format.longDay(now)}
+      subtitle={isPhone ? format.dayMonth(now) : format.longDay(now)}
       action={
         cards.length > 0 && (
           <Button kind="secondary" icon="add" label={t('today.logReading')} onPress={logReading} />
@@ -72,6 +73,9 @@ const TodayScreen = () => {
         </QueryView>
         {hasPrograms && <ProgramSummaries />}
       </Panes>
+      <Text variant="secondary" align="center">
+        {t('common.notMedicalAdvice')}
+      </Text>
       {reading && <AddReadingDialog type={reading.type} onClose={() => setReading(undefined)} />}
     </Screen>
   );

@@ -1,18 +1,17 @@
-import { describeDose, describeSchedule } from '@ambervial/domain/medicines/describe';
+import { isScheduled } from '@ambervial/domain/medicines/schedule';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, IconTile, ListRow, Scroll, SplitView } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
+import { Card, EmptyState, Scroll, SplitView } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 import MedicineActions from './MedicineActions';
 import MedicineDetail from './MedicineDetail';
-import StockBadge from './StockBadge';
+import MedicineRow from './MedicineRow';
+import ReminderNotice from './ReminderNotice';
 
 const MedicineList = ({ medicines, now }) => {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { isWide, isPhone } = useLayout();
+  const { isWide } = useLayout();
   const [openId, setOpenId] = useState(isWide ? medicines[0].id : undefined);
   const open = medicines.find(medicine => medicine.id === openId);
 
@@ -26,14 +25,13 @@ const MedicineList = ({ medicines, now }) => {
       onClose={() => setOpenId(undefined)}
     >
       <Scroll>
+        {medicines.some(medicine => isScheduled(medicine, now)) && <ReminderNotice />}
         <Card divided>
           {medicines.map(medicine => (
-            <ListRow
+            <MedicineRow
               key={medicine.id}
-              leading={!isPhone && <IconTile icon="medication" />}
-              title={productLabel(medicine)}
-              subtitle={`${describeDose(medicine, t, format)}\n${describeSchedule(medicine, t, format)}`}
-              trailing={<StockBadge medicine={medicine} now={now} />}
+              medicine={medicine}
+              now={now}
               selected={medicine === open}
               onPress={() => setOpenId(medicine.id)}
             />

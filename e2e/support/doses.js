@@ -1,0 +1,26 @@
+import { HOUR_MS } from '@ambervial/domain/time';
+import { addMedicine } from '../../server/test/support/medicines.js';
+import { createPerson } from '../../server/test/support/people.js';
+
+/** Someone for whom it is just past noon, whenever the test runs, with medicines added at about 06:00. */
+export const patientAtNoon = async (...medicines) => {
+  const hoursBehindUtc = new Date(Date.now() + HOUR_MS / 12).getUTCHours() - 12;
+  const patient = await createPerson({
+    timeZone: `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`,
+  });
+  const addedAt = Date.now() - 6 * HOUR_MS;
+  // By default the one dose is overdue and not yet missed.
+  const added = medicines.map(details =>
+    addMedicine(patient, { times: ['11:30'], addedAt, ...details }),
+  );
+  return patient.with({ medicines: await Promise.all(added) });
+};
+
+/** A card on Today, by its title, or a dose's row, as "Amlodipine 5 mg, 11:30". */
+export const group = (page, name) => page.getByRole('group', { name, exact: true });
+
+/** The statuses that the server holds, and the stock of each medicine by name. */
+export const savedFor = async patient => ({
+  logs: (await patient.get('/dose-logs')).items.map(log => log.status),
+  stock: (await patient.get('/medicines')).items.map(medicine => medicine.stockCount),
+});
