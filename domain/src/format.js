@@ -32,6 +32,7 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
       ? DateTime.fromISO(value, { zone: 'utc' })
       : inZone(value, timeZone)
     ).toLocaleString(options, { locale });
+  const date = timeAs(DateTime.DATE_MED);
 
   return {
     number: (value, places = 2) => formatNumber(value, { maximumFractionDigits: places }),
@@ -40,7 +41,8 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     money: (value, currency = ownCurrency) =>
       formatMoney(toMoney(value, currency), currency, placesOf(currency)),
     unitCost: (value, currency = ownCurrency) => formatMoney(value, currency, COST_PLACES),
-    date: timeAs(DateTime.DATE_MED),
+    date,
+    period: ({ from, to }) => (from === to ? date(to) : `${date(from)} – ${date(to)}`),
     dayMonth: timeAs({ day: 'numeric', month: 'short' }),
     monthYear: timeAs({ month: 'short', year: 'numeric' }),
     weekday: timeAs({ weekday: 'short' }),

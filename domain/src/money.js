@@ -30,3 +30,9 @@ export const exactMoney = (amount, currency, field) => {
   }
   return money;
 };
+
+/** A cost keeps any places finer than the currency's, so that a column of them adds up to its total. */
+export const toCost = (amount, currency) => {
+  const money = toMoney(amount, currency);
+  return Big(money).eq(amount) ? money : Big(amount).toFixed();
+};

@@ -13,6 +13,7 @@ export { default as BranchPicker } from './controls/BranchPicker';
 export { default as Button } from './controls/Button';
 export { default as Chips } from './controls/Chips';
 export { default as IconButton } from './controls/IconButton';
+export { default as MenuButton } from './controls/MenuButton';
 export { default as SearchBar } from './controls/SearchBar';
 export { default as ShareButton } from './controls/ShareButton';
 export { default as Stepper } from './controls/Stepper';
@@ -23,6 +24,7 @@ export { default as PhotoDialog } from './camera/PhotoDialog';
 export { default as ScanButton } from './camera/ScanButton';
 
 export { default as LineChart } from './charts/LineChart';
+export { default as BarList } from './charts/BarList';
 
 export { default as Banner } from './feedback/Banner';
 export { default as LocationProblem } from './feedback/LocationProblem';
@@ -31,8 +33,11 @@ export { default as ProgressBar } from './feedback/ProgressBar';
 export { default as ChoiceInput } from './form/ChoiceInput';
 export { default as DateInput } from './form/DateInput';
 export { default as Field } from './form/Field';
+export { default as FieldNote } from './form/FieldNote';
 export { default as Form } from './form/Form';
 export { default as FormScreen } from './form/FormScreen';
+export { default as MoneyInput } from './form/MoneyInput';
+export { default as PickerInput } from './form/PickerInput';
 export { default as SelectInput } from './form/SelectInput';
 export { default as TextInput } from './form/TextInput';
 export { default as Toggle } from './form/Toggle';
@@ -60,5 +65,6 @@ export { default as FormDialog } from './modals/FormDialog';
 export { default as OptionsDialog } from './modals/OptionsDialog';
 
 export { default as EmptyState } from './states/EmptyState';
+export { default as LoadedScreen } from './states/LoadedScreen';
 export { default as QueryView } from './states/QueryView';
 export { default as Skeleton } from './states/Skeleton';

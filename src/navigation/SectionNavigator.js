@@ -28,7 +28,7 @@ const SectionNavigator = ({ sections, first, screens, Menu, menuPosition }) => {
     >
       {sections.map(({ name }) => (
         <Sections.Screen key={name} name={sectionRouteName(name)}>
-          {() => (screens[name] ? <ScreenStack screens={screens} first={name} /> : null)}
+          {() => <ScreenStack screens={screens} first={name} />}
         </Sections.Screen>
       ))}
     </Sections.Navigator>

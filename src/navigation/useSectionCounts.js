@@ -1,2 +1,20 @@
+import { useOrderCountsQuery } from '../api/orders';
+import { useUnreadMessagesQuery } from '../api/threads';
+import { useWorkspace } from '../hooks/useWorkspace';
+
 /** How many things wait in each section, by its name. */
-export const useSectionCounts = () => ({});
+export const useSectionCounts = () => {
+  const { branch, can } = useWorkspace();
+  const { data: unread = { customers: 0, staff: 0 } } = useUnreadMessagesQuery();
+  const { data: orders } = useOrderCountsQuery(
+    { branchId: branch?.id },
+    { skip: !can('read', 'orders') },
+  );
+
+  return {
+    Pharmacy: unread.customers,
+    Messaging: unread.customers + unread.staff,
+    Review: orders?.review,
+    OrderQueue: orders?.queue,
+  };
+};

@@ -4,7 +4,7 @@ export const AUDIT_TOPICS = {
   orders: ['order', 'orderLine', 'prescription'],
   stock: ['product', 'productImport', 'stock', 'stocktake', 'transfer', 'recall'],
   purchasing: ['supplier', 'purchaseOrder'],
-  finance: ['expense', 'dayClose'],
+  finance: ['till', 'expense', 'dayClose'],
   staff: ['membership', 'invite'],
   settings: ['tenant', 'branch'],
 };

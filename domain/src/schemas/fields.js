@@ -94,3 +94,7 @@ export const pageQuery = z.object({
   limit: wholeNumber(1, LIMITS.pageSize).default(30),
   cursor: optional(text(2000)),
 });
+
+/** For a route that can also answer with a file: 'csv' or 'pdf'. */
+export const formatQuery = fileType =>
+  z.object({ format: z.enum(['json', fileType]).default('json') });

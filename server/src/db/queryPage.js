@@ -18,7 +18,11 @@ const readCursor = (cursor, length) => {
  * `by` names output columns that are never null and are unique together, such as ['at', 'id'].
  * Several selects, such as one per branch, are merged, each walking its own index.
  */
-export const queryPage = async (select, { by, descending = false }, { limit, cursor }) => {
+export const queryPage = async (
+  select,
+  { by, descending = false, toItem = row => row },
+  { limit, cursor },
+) => {
   const keys = by.map(column => `page.${column}`);
   const after = cursor && join(readCursor(cursor, by.length));
   const firstRowsOf = (source, columns = sql`*`) => sql`(
@@ -39,7 +43,7 @@ export const queryPage = async (select, { by, descending = false }, { limit, cur
   const rows = await queryRows(firstRowsOf(source, sql`*, ${keyColumn}`));
 
   return {
-    items: rows.slice(0, limit).map(({ pageKey, ...item }) => item),
+    items: rows.slice(0, limit).map(({ pageKey, ...row }) => toItem(row)),
     nextCursor:
       rows.length > limit ? Buffer.from(rows[limit - 1].pageKey).toString('base64url') : null,
   };

@@ -26,7 +26,7 @@ const titleOf = column => (
 );
 
 /** A PagedList in columns, each `{title, render, weight, isNumber, isMinor}`. Minor ones hide at phone width. */
-const PagedTable = ({ columns, onPress, selectedId, ...props }) => {
+const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
   const { isPhone } = useLayout();
   const shown = columns.filter(column => !(isPhone && column.isMinor));
   const Line = onPress ? Touchable : View;
@@ -34,9 +34,12 @@ const PagedTable = ({ columns, onPress, selectedId, ...props }) => {
   return (
     <PagedList
       ListHeaderComponent={
-        <View style={[styles.line, styles.head]}>
-          <Cells columns={shown} contentOf={titleOf} />
-        </View>
+        <>
+          {summary}
+          <View style={[styles.line, styles.head]}>
+            <Cells columns={shown} contentOf={titleOf} />
+          </View>
+        </>
       }
       renderItem={item => (
         <Line

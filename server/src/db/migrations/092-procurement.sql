@@ -22,7 +22,7 @@ CREATE TABLE purchase_order_lines (
   position int NOT NULL,
   qty int NOT NULL CHECK (qty > 0),
   received int NOT NULL DEFAULT 0,
-  unit_cost numeric NOT NULL CHECK (unit_cost >= 0),
+  unit_cost numeric(16, 4) NOT NULL CHECK (unit_cost >= 0),
   CHECK (received BETWEEN 0 AND qty),
   PRIMARY KEY (purchase_order_id, product_id)
 );

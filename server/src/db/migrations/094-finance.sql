@@ -32,3 +32,8 @@ CREATE TABLE day_closes (
   at timestamptz NOT NULL DEFAULT clock_timestamp(),
   UNIQUE (branch_id, date)
 );
+
+CREATE VIEW money_flows AS
+  SELECT branch_id, date, till_date, method, taken, refunded, 0::numeric AS spent FROM daily_payments
+  UNION ALL
+  SELECT branch_id, business_date, till_date, method, 0::numeric, 0::numeric, amount FROM expenses;

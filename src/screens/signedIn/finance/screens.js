@@ -1,1 +1,3 @@
-export default {};
+import FinanceScreen from './FinanceScreen';
+
+export default { Finance: FinanceScreen };

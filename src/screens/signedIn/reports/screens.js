@@ -1,1 +1,4 @@
-export default {};
+import ReportsScreen from './ReportsScreen';
+import SalesRowsScreen from './SalesRowsScreen';
+
+export default { Reports: ReportsScreen, SalesRows: SalesRowsScreen };

@@ -37,7 +37,7 @@ const Conversation = ({ thread }) => {
               message={t(membership ? 'messaging.staffHint' : 'messaging.customerHint')}
             />
           }
-          renderItem={message => <MessageBubble message={message} />}
+          renderItem={message => <MessageBubble message={message} thread={thread} />}
         />
       </Column>
       <Composer threadId={thread.id} />

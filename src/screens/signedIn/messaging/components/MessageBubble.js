@@ -5,14 +5,16 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { colors, radii, space } from '../../../../styles/theme';
 
-const MessageBubble = ({ message }) => {
+const MessageBubble = ({ message, thread }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { profile, membership } = useWorkspace();
-  const isMine = message.senderId === profile.id && message.fromStaff === Boolean(membership);
+  const isFromMySide = message.fromStaff === Boolean(membership);
+  const isMine = isFromMySide && message.senderId === profile.id;
+  const isOutgoing = thread.orderId ? isFromMySide : isMine;
 
   return (
-    <Column accessible gap={1} padding={3} style={[styles.bubble, isMine && styles.mine]}>
+    <Column accessible gap={1} padding={3} style={[styles.bubble, isOutgoing && styles.outgoing]}>
       <Text variant="secondary">
         {isMine ? t('messaging.you') : message.senderName} · {format.recent(message.at)}
       </Text>
@@ -29,7 +31,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.page,
   },
-  mine: { alignSelf: 'flex-end', backgroundColor: colors.brandTint },
+  outgoing: { alignSelf: 'flex-end', backgroundColor: colors.brandTint },
 });
 
 export default MessageBubble;

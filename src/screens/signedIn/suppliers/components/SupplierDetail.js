@@ -1,27 +1,31 @@
-import { useState } from 'react';
+import { OPEN_STATUSES } from '@ambervial/domain/procurement/purchaseOrders';
 import { useTranslation } from 'react-i18next';
-import { Button, DetailRow } from '../../../../components';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
-import SupplierDialog from './SupplierDialog';
+import { usePurchaseOrdersInfiniteQuery } from '../../../../api/purchaseOrders';
+import { DetailRow, Divider, PagedList, Section, Text } from '../../../../components';
+import { useOpenSection } from '../../../../hooks/useOpenSection';
+import PurchaseOrderRow from '../../procurement/components/PurchaseOrderRow';
 
 const SupplierDetail = ({ supplier }) => {
   const { t } = useTranslation();
-  const { can } = useWorkspace();
-  const [isEditing, setEditing] = useState(false);
+  const openSection = useOpenSection();
+  const open = order =>
+    openSection('Procurement', {
+      tab: OPEN_STATUSES.includes(order.status) ? 'open' : 'closed',
+      openId: order.id,
+    });
 
   return (
     <>
       <DetailRow label={t('suppliers.contact')} value={supplier.contact} />
       <DetailRow label={t('suppliers.terms')} value={supplier.terms} />
-      {can('write', 'procurement') && (
-        <Button
-          kind="secondary"
-          icon="edit"
-          label={t('common.edit')}
-          onPress={() => setEditing(true)}
+      <Divider />
+      <Section grow title={t('suppliers.history')}>
+        <PagedList
+          query={usePurchaseOrdersInfiniteQuery({ supplierId: supplier.id })}
+          empty={<Text tone="muted">{t('suppliers.noOrders')}</Text>}
+          renderItem={order => <PurchaseOrderRow order={order} onPress={() => open(order)} />}
         />
-      )}
-      {isEditing && <SupplierDialog supplier={supplier} onClose={() => setEditing(false)} />}
+      </Section>
     </>
   );
 };

@@ -5,7 +5,7 @@ import { Field, FormDialog } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
-const SupplierDialog = ({ supplier, onClose }) => {
+const SupplierDialog = ({ supplier, onSaved, onClose }) => {
   const { t } = useTranslation();
   const id = useNewId();
   const [add] = useAddSupplierMutation();
@@ -14,7 +14,8 @@ const SupplierDialog = ({ supplier, onClose }) => {
     schema: supplierSchema,
     defaultValues: supplier ?? { name: '', contact: '', terms: '' },
     onSubmit: async values => {
-      await (supplier ? change({ ...values, id: supplier.id }) : add({ ...values, id })).unwrap();
+      const saving = supplier ? change({ ...values, id: supplier.id }) : add({ ...values, id });
+      onSaved(await saving.unwrap());
       onClose();
     },
   });

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@ambervial/domain/time';
+import { advancePurchaseOrder } from '../../../server/src/features/procurement/advancePurchaseOrder.js';
+import { bookDelivery } from '../../../server/src/features/procurement/bookDelivery.js';
+import { createPurchaseOrder } from '../../../server/src/features/procurement/savePurchaseOrder.js';
+import { todayAt } from '../../../server/src/features/stock/sellable.js';
+
+const ORDERS = [
+  {
+    ordered: { Ramipril: 20, Losartan: 20, Bisoprolol: 10 },
+    delivered: { Ramipril: 20, Losartan: 20, Bisoprolol: 10 },
+  },
+  {
+    ordered: { Omeprazole: 40, Cetirizine: 30, Loratadine: 20 },
+    delivered: { Omeprazole: 24, Cetirizine: 30 },
+  },
+  { ordered: { Permethrin: 12, 'Vitamin D3': 24, Zinc: 20 } },
+  { ordered: { Sertraline: 15, Levothyroxine: 20 }, isDraft: true },
+];
+
+export default async ({ staff: { procurement: officer }, harbour, suppliers, productNamed }) => {
+  const linesOf = units =>
+    Object.entries(units).map(([name, qty]) => ({ productId: productNamed(name).id, qty }));
+  const expiry = addDays(todayAt(harbour.branches[0]), 910);
+
+  for (const [index, { ordered, delivered, isDraft }] of ORDERS.entries()) {
+    const { id } = await createPurchaseOrder(officer, {
+      id: randomUUID(),
+      supplierId: suppliers[index % suppliers.length].id,
+      lines: linesOf(ordered),
+    });
+    if (!isDraft) {
+      await advancePurchaseOrder(officer, id, 'submit');
+    }
+    if (delivered) {
+      const lines = linesOf(delivered).map((line, position) => ({
+        ...line,
+        expiry,
+        batchNo: `N7${index}4${position}`,
+      }));
+      await bookDelivery(officer, id, { id: randomUUID(), lines });
+    }
+  }
+};

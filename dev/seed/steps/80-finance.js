@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, HOUR_MS, startOfDate } from '@ambervial/domain/time';
+import Big from 'big.js';
+import { DayClose } from '../../../server/src/db/models/DayClose.js';
+import { Expense } from '../../../server/src/db/models/Expense.js';
+import { closeDay } from '../../../server/src/features/finance/dayCloses.js';
+import { readOpenTill, setOpeningFloat } from '../../../server/src/features/finance/openTill.js';
+import { todayAt } from '../../../server/src/features/stock/sellable.js';
+
+const CLOSED_DAYS = 10;
+
+const EXPENSES = [
+  [1, 'supplies', '12.50', 'cash', 'Till rolls'],
+  [3, 'transport', '18.00', 'cash', 'Fuel for deliveries'],
+  [6, 'utilities', '142.30', 'bank', 'Electricity'],
+  [8, 'maintenance', '85.00', 'card', 'Fridge service'],
+];
+const MISCOUNTS = {
+  2: { by: '-2', note: 'Probably wrong change at lunchtime.' },
+  7: { by: '0.5' },
+};
+
+const keepBooks = async (staff, { id: branchId, timeZone }) => {
+  const dateOf = daysAgo => addDays(todayAt({ timeZone }), -daysAgo);
+  const hourOf = (date, hour) => Number(startOfDate(date, timeZone)) + hour * HOUR_MS;
+
+  await setOpeningFloat(staff, { branchId, openingFloat: '100' });
+  await Expense.bulkCreate(
+    EXPENSES.map(([daysAgo, category, amount, method, note]) => {
+      const date = dateOf(daysAgo);
+      return {
+        id: randomUUID(),
+        branchId,
+        membershipId: staff.id,
+        category,
+        amount,
+        method,
+        note,
+        businessDate: date,
+        tillDate: date,
+        at: hourOf(date, 11),
+      };
+    }),
+  );
+  for (let daysAgo = CLOSED_DAYS; daysAgo > 0; daysAgo--) {
+    const date = dateOf(daysAgo);
+    const { by = 0, note } = MISCOUNTS[daysAgo] ?? {};
+    const { expectedCash } = await readOpenTill(staff, { branchId, date });
+    const { id } = await closeDay(staff, {
+      id: randomUUID(),
+      branchId,
+      date,
+      countedCash: Big(expectedCash).plus(by),
+      note,
+    });
+    await DayClose.update({ at: hourOf(date, 19.25) }, { where: { id } });
+  }
+};
+
+export default async ({ harbour, staff: { finance, admin } }) => {
+  for (const branch of harbour.branches) {
+    await keepBooks(branch.id === finance.branchId ? finance : admin, branch);
+  }
+};

@@ -1,0 +1,31 @@
+import { PURCHASE_STEPS } from '@ambervial/domain/procurement/purchaseOrders';
+import { inTransaction } from '../../db/connection.js';
+import { PurchaseOrder } from '../../db/models/PurchaseOrder.js';
+import { publish } from '../../realtime/publish.js';
+import { audit } from '../audit/audit.js';
+import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
+
+const AUDIT_ACTIONS = {
+  submit: 'purchaseOrder.submitted',
+  receive: 'purchaseOrder.received',
+  close: 'purchaseOrder.closed',
+  cancel: 'purchaseOrder.cancelled',
+};
+
+/** Stores the outcome of a step on a locked order, and tells the audit log and the branch. */
+export const recordStep = async (staff, order, step, status = PURCHASE_STEPS[step].to) => {
+  const { id, branchId, number, supplierName } = order;
+  await PurchaseOrder.update(
+    { status, ...(step === 'submit' && { submittedAt: new Date() }) },
+    { where: { id } },
+  );
+  await audit(staff, AUDIT_ACTIONS[step], order, { number, supplierName });
+  await publish(
+    { type: 'purchaseOrder.updated', purchaseOrderId: id, status },
+    { branchId, modules: ['procurement'] },
+  );
+  return findPurchaseOrder(staff, id);
+};
+
+export const advancePurchaseOrder = (staff, id, step) =>
+  inTransaction(async () => recordStep(staff, await lockForStep(staff, id, step), step));

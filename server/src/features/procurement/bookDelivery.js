@@ -1,0 +1,30 @@
+import { planDelivery } from '@ambervial/domain/procurement/purchaseOrders';
+import { createOnce } from '../../db/createOnce.js';
+import { queryRows, sql } from '../../db/query.js';
+import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { branchOf } from '../../http/identify.js';
+import { publishStock } from '../inventory/publishStock.js';
+import { addStock } from '../stock/ledger.js';
+import { todayAt } from '../stock/sellable.js';
+import { recordStep } from './advancePurchaseOrder.js';
+import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
+
+export const bookDelivery = (staff, orderId, delivery) =>
+  createOnce({
+    id: delivery.id,
+    sameAs: [staff.tenantId, orderId, delivery.lines],
+    find: () => findPurchaseOrder(staff, orderId),
+    create: async () => {
+      const order = await lockForStep(staff, orderId, 'receive');
+      const branch = branchOf(staff, order.branchId);
+      const { lots, lines, status } = planDelivery(order, delivery.lines, todayAt(branch));
+
+      await addStock(staff, branch, lots, { reason: 'receive', refId: orderId });
+      await queryRows(sql`
+        UPDATE purchase_order_lines l SET received = given.received
+        FROM ${rowsAsTable('given', lines, { productId: 'uuid', received: 'int' })}
+        WHERE l.purchase_order_id = ${orderId} AND l.product_id = given.product_id`);
+      await publishStock(branch.id);
+      return recordStep(staff, order, 'receive', status);
+    },
+  });

@@ -1,0 +1,28 @@
+import { completePeriod } from '@ambervial/domain/finance/periods';
+import { sql } from '../../db/query.js';
+import { branchIdsOf, branchOf } from '../../http/identify.js';
+import { todayAt } from '../stock/sellable.js';
+
+/** The branches that a report covers. `today` is the latest date that any of them has reached. */
+export const branchScope = (staff, branchId) => {
+  const branchIds = branchIdsOf(staff, branchId);
+  const branches = branchIds.map(id => branchOf(staff, id));
+  return {
+    branchIds,
+    branches,
+    today: branches.map(todayAt).sort().at(-1),
+    currency: staff.tenant.currency,
+  };
+};
+
+/** Adds the period, and `inPeriod`, the condition for a table of running totals. */
+export const periodScope = (staff, { branchId, ...asked }) => {
+  const scope = branchScope(staff, branchId);
+  const { from, to } = completePeriod(asked, scope.today);
+  return {
+    ...scope,
+    from,
+    to,
+    inPeriod: sql`branch_id = ANY(${scope.branchIds}) AND date BETWEEN ${from} AND ${to}`,
+  };
+};

@@ -1,0 +1,102 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sumOf } from '@ambervial/domain/money';
+import { addDays, DAY_MS } from '@ambervial/domain/time';
+import { todayAt } from '../../src/features/stock/sellable.js';
+import { assertRefused } from '../support/client.js';
+import { pdfText } from '../support/pdfText.js';
+import { createPharmacy } from '../support/people.js';
+import { createStockedProduct } from '../support/products.js';
+import { refund, sell, units } from '../support/sales.js';
+import { sellAt } from '../support/sellAt.js';
+import { withServer } from '../support/withServer.js';
+
+withServer();
+
+const openShop = async price => {
+  const pharmacy = await createPharmacy();
+  return { ...pharmacy, product: await createStockedProduct(pharmacy, { price }) };
+};
+
+test('with a float of 50, a sale of 64 paid with 40 by card and 30 in cash leaves 74 expected', async () => {
+  const { finance, cashier, product } = await openShop('64.00');
+  await finance.patch('/till', { openingFloat: '50' });
+  await sell(cashier, [units(product)], {
+    payments: [
+      { method: 'card', amount: '40' },
+      { method: 'cash', amount: '30' },
+    ],
+  });
+
+  const { expectedCash, methods } = await finance.get('/till');
+  assert.deepEqual(
+    [expectedCash, methods.find(({ method }) => method === 'card').taken],
+    ['74.00', '40.00'],
+  );
+});
+
+test('a close counts cash refunds and cash expenses, happens once, and never changes', async () => {
+  const { finance, pharmacist, product } = await openShop('10.00');
+  await refund(pharmacist, await sell(pharmacist, [units(product, 3)]), [units(product)]);
+  const expense = await finance.post('/expenses', { category: 'supplies', amount: '4,50' });
+  await finance.post('/expenses', { category: 'rent', amount: '900', method: 'bank' });
+
+  const close = await finance.post('/day-closes', {
+    countedCash: '15',
+    note: 'A coin rolled away',
+  });
+  assert.deepEqual(
+    [close.expectedCash, close.countedCash, close.diff],
+    ['15.50', '15.00', '-0.50'],
+  );
+
+  await sell(pharmacist, [units(product)]);
+  await assertRefused(finance.attempt.post('/day-closes', { countedCash: '25' }), 409);
+  await assertRefused(finance.attempt.delete(`/expenses/${expense.id}`), 409);
+  assert.deepEqual(await finance.get(`/day-closes/${close.id}`), close);
+
+  const next = await finance.get('/till');
+  assert.deepEqual([next.date, next.expectedCash], [addDays(close.date, 1), '10.00']);
+
+  const text = await pdfText(await finance.get(`/day-closes/${close.id}?format=pdf`));
+  assert.match(text, /Expected cash\s\$15\.50.*-\$0\.50.*A coin rolled away.*\$900\.00/s);
+});
+
+test('a day left open can be closed the next morning without today’s cash, but tomorrow cannot', async () => {
+  const shop = await openShop('10.00');
+  const { finance, cashier, product, branch } = shop;
+  await sellAt(shop, new Date(Date.now() - DAY_MS), product, 2);
+  await sell(cashier, [units(product)]);
+  const closeOf = days =>
+    finance.attempt.post('/day-closes', { date: addDays(todayAt(branch), days), countedCash: '0' });
+
+  await assertRefused(closeOf(1), 422, 'finance.futureClose');
+  assert.equal((await closeOf(-1)).body.expectedCash, '20.00');
+  assert.equal((await closeOf(0)).body.expectedCash, '10.00');
+});
+
+test('a count against a figure that has since moved is refused', async () => {
+  const { finance, cashier, product } = await openShop('10.00');
+  const { expectedCash } = await finance.get('/till');
+  await sell(cashier, [units(product)]);
+  await assertRefused(
+    finance.attempt.post('/day-closes', { countedCash: '0', expectedCash }),
+    409,
+    'finance.cashMoved',
+  );
+});
+
+test('each sale that races a close counts in it or in the next, once', async () => {
+  const { finance, cashier, product } = await openShop('1.00');
+  const sellTen = () => Array.from({ length: 10 }, () => sell(cashier, [units(product)]));
+  const [, close] = await Promise.all([
+    Promise.all(sellTen()),
+    finance.post('/day-closes', { countedCash: '0' }),
+    Promise.all(sellTen()),
+  ]);
+
+  assert.equal(
+    sumOf([close.expectedCash, (await finance.get('/till')).expectedCash]).toFixed(2),
+    '20.00',
+  );
+});

@@ -1,0 +1,44 @@
+import { api, pagedQuery } from './api';
+
+const tags = ['purchaseOrder'];
+
+export const {
+  usePurchaseOrdersInfiniteQuery,
+  usePurchaseOrderQuery,
+  useSuggestedOrdersInfiniteQuery,
+  useDraftPurchaseOrderMutation,
+  useChangePurchaseOrderMutation,
+  useAdvancePurchaseOrderMutation,
+  useReceiveDeliveryMutation,
+  useDraftSuggestionsMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    purchaseOrders: pagedQuery(build, '/purchase-orders', { providesTags: tags }),
+    purchaseOrder: build.query({ query: id => `/purchase-orders/${id}`, providesTags: tags }),
+    suggestedOrders: pagedQuery(build, '/suggested-orders', { providesTags: tags }),
+    draftPurchaseOrder: build.mutation({
+      query: body => ({ url: '/purchase-orders', method: 'POST', body }),
+      invalidatesTags: tags,
+    }),
+    changePurchaseOrder: build.mutation({
+      query: ({ id, ...body }) => ({ url: `/purchase-orders/${id}`, method: 'PATCH', body }),
+      invalidatesTags: tags,
+    }),
+    advancePurchaseOrder: build.mutation({
+      query: ({ id, step }) => ({ url: `/purchase-orders/${id}/${step}`, method: 'POST' }),
+      invalidatesTags: tags,
+    }),
+    receiveDelivery: build.mutation({
+      query: ({ orderId, ...body }) => ({
+        url: `/purchase-orders/${orderId}/receipts`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: [...tags, 'stock'],
+    }),
+    draftSuggestions: build.mutation({
+      query: body => ({ url: '/suggested-orders/drafts', method: 'POST', body }),
+      invalidatesTags: tags,
+    }),
+  }),
+});

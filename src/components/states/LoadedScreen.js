@@ -1,0 +1,14 @@
+import Screen from '../layout/Screen';
+import QueryView from './QueryView';
+
+/** For a screen, such as a form, that cannot be drawn before its query has answered. */
+const LoadedScreen = ({ title, query, children }) =>
+  query.currentData ? (
+    children(query.currentData)
+  ) : (
+    <Screen narrow title={title}>
+      <QueryView query={query} />
+    </Screen>
+  );
+
+export default LoadedScreen;

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BranchPicker, Button, Screen, Tabs } from '../../../components';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import DayCloses from './components/DayCloses';
+import ExpenseDialog from './components/ExpenseDialog';
+import Expenses from './components/Expenses';
+import OpenTill from './components/OpenTill';
+import Takings from './components/Takings';
+
+const TABS = {
+  till: { Content: OpenTill },
+  takings: { Content: Takings },
+  expenses: { Content: Expenses, fixed: true },
+  closes: { Content: DayCloses, fixed: true },
+};
+
+const FinanceScreen = () => {
+  const { t } = useTranslation();
+  const { branch } = useWorkspace();
+  const [tab, setTab] = useState('till');
+  const [openClose, setOpenClose] = useState();
+  const [isAddingExpense, setAddingExpense] = useState(false);
+  const { Content, fixed } = TABS[tab];
+
+  const showClose = close => {
+    setOpenClose(close);
+    setTab('closes');
+  };
+
+  return (
+    <Screen
+      fixed={fixed}
+      title={t('common.section.Finance')}
+      badge={<BranchPicker />}
+      tabs={
+        <Tabs
+          options={Object.keys(TABS).map(value => ({ value, label: t(`finance.tab.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+      action={
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t('finance.addExpense')}
+          onPress={() => setAddingExpense(true)}
+        />
+      }
+    >
+      <Content
+        branchId={branch.id}
+        openClose={openClose?.branchId === branch.id ? openClose : undefined}
+        onShowClose={showClose}
+      />
+      {isAddingExpense && <ExpenseDialog onClose={() => setAddingExpense(false)} />}
+    </Screen>
+  );
+};
+
+export default FinanceScreen;

@@ -1,0 +1,24 @@
+import { cashSteps } from '@ambervial/domain/finance/till';
+import { useTranslation } from 'react-i18next';
+import { Column, DetailRow } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+
+const CashSteps = ({ till }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <Column>
+      {cashSteps(till).map(({ name, amount, isResult }) => (
+        <DetailRow
+          key={name}
+          bold={isResult}
+          label={t(`finance.step.${name}`)}
+          value={format.money(amount)}
+        />
+      ))}
+    </Column>
+  );
+};
+
+export default CashSteps;

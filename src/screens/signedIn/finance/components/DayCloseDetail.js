@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Banner, Divider, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import CashSteps from './CashSteps';
+import MethodTotals from './MethodTotals';
+
+const DayCloseDetail = ({ close }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <>
+      <Text variant="secondary">
+        {t('finance.closedBy', { name: close.staffName, time: format.dateTime(close.at) })}
+      </Text>
+      {close.firstDate < close.date && (
+        <Text variant="secondary">
+          {t('finance.covers', { date: format.date(close.firstDate) })}
+        </Text>
+      )}
+      <CashSteps till={close} />
+      {close.note && <Banner icon="notes" message={close.note} />}
+      <Divider />
+      <MethodTotals title={t('finance.byMethod')} methods={close.methods} />
+    </>
+  );
+};
+
+export default DayCloseDetail;

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useDayClosesInfiniteQuery } from '../../../../api/finance';
+import { EmptyState, ListRow, PagedList, ShareButton, SplitView } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import DayCloseDetail from './DayCloseDetail';
+import DifferenceBadge from './DifferenceBadge';
+
+const DayCloses = ({ branchId, openClose: open, onShowClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const file = open && {
+    url: `/day-closes/${open.id}`,
+    params: { format: 'pdf' },
+    name: t('finance.closeFile', { date: open.date }),
+  };
+
+  return (
+    <SplitView
+      detailWidth={440}
+      detailTitle={open && t('finance.closeTitle', { date: format.date(open.date) })}
+      detail={open && <DayCloseDetail close={open} />}
+      detailFooter={<ShareButton label={t('common.sharePdf')} file={file} />}
+      placeholder={<EmptyState icon="lock" title={t('finance.chooseClose')} />}
+      onClose={() => onShowClose(undefined)}
+    >
+      <PagedList
+        query={useDayClosesInfiniteQuery({ branchId })}
+        empty={
+          <EmptyState
+            icon="lock"
+            title={t('finance.noCloses')}
+            message={t('finance.noClosesHint')}
+          />
+        }
+        renderItem={close => (
+          <ListRow
+            title={`${format.weekday(close.date)} ${format.date(close.date)}`}
+            subtitle={t('finance.countedBy', {
+              name: close.staffName,
+              amount: format.money(close.countedCash),
+            })}
+            trailing={<DifferenceBadge diff={close.diff} />}
+            selected={close.id === open?.id}
+            onPress={() => onShowClose(close)}
+          />
+        )}
+      />
+    </SplitView>
+  );
+};
+
+export default DayCloses;

@@ -1,0 +1,20 @@
+import Big from 'big.js';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+
+const BY_SIGN = { '-1': ['short', 'danger'], 0: ['balanced', 'good'], 1: ['over', 'caution'] };
+
+const DifferenceBadge = ({ diff }) => {
+  const { t } = useTranslation();
+  const [outcome, tone] = BY_SIGN[Big(diff).cmp(0)];
+
+  return (
+    <Badge
+      tone={tone}
+      label={t(`finance.outcome.${outcome}`, { amount: useFormat().money(Big(diff).abs()) })}
+    />
+  );
+};
+
+export default DifferenceBadge;

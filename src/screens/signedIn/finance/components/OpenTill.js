@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenTillQuery } from '../../../../api/finance';
+import { Banner, Button, Card, Panes, QueryView, Row, Section, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
+import { useToday } from '../../../../hooks/useToday';
+import CashSteps from './CashSteps';
+import CloseDayDialog from './CloseDayDialog';
+import FloatDialog from './FloatDialog';
+import MethodTotals from './MethodTotals';
+
+// Sales send no event, to keep them light.
+const REFRESH_MS = 15000;
+
+const OpenTill = ({ branchId, onShowClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const query = useFreshOnFocus(
+    useOpenTillQuery({ branchId }, { pollingInterval: useIsFocused() ? REFRESH_MS : 0 }),
+  );
+  const [dialog, setDialog] = useState();
+  const closeDialog = () => setDialog(undefined);
+
+  return (
+    <QueryView query={query}>
+      {till => (
+        <>
+          {till.closedThrough >= today && (
+            <Banner
+              tone="good"
+              title={t('finance.todayClosed')}
+              message={t('finance.countsTomorrow')}
+            />
+          )}
+          {till.firstDate < today && (
+            <Banner
+              tone="caution"
+              message={t('finance.leftOpen', { date: format.date(till.firstDate) })}
+            />
+          )}
+          <Panes>
+            <Section title={t('finance.drawer')}>
+              <Card>
+                <Text variant="figure">{format.money(till.expectedCash)}</Text>
+                <CashSteps till={till} />
+                <Row wrap>
+                  <Button
+                    grow
+                    kind="secondary"
+                    label={t('finance.setFloat')}
+                    onPress={() => setDialog('float')}
+                  />
+                  {till.date <= today && (
+                    <Button
+                      grow
+                      icon="lock"
+                      label={t('finance.closeDay')}
+                      onPress={() => setDialog('close')}
+                    />
+                  )}
+                </Row>
+              </Card>
+            </Section>
+            <MethodTotals title={t('finance.sinceLastClose')} methods={till.methods} />
+          </Panes>
+          {dialog === 'float' && <FloatDialog till={till} onClose={closeDialog} />}
+          {dialog === 'close' && (
+            <CloseDayDialog till={till} onClosed={onShowClose} onClose={closeDialog} />
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+};
+
+export default OpenTill;

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useTakingsQuery } from '../../../../api/finance';
+import {
+  Button,
+  Card,
+  DetailRow,
+  Divider,
+  Panes,
+  QueryView,
+  Row,
+  Section,
+  Text,
+} from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
+import PeriodFilter from '../../reports/components/PeriodFilter';
+import { usePeriod } from '../../reports/usePeriod';
+import MethodTotals from './MethodTotals';
+
+const Takings = ({ branchId }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [period, periodFilter] = usePeriod('thisMonth');
+  const params = { branchId, ...period };
+
+  return (
+    <>
+      <Row wrap>
+        <PeriodFilter {...periodFilter} />
+        <Button
+          kind="secondary"
+          icon="receipt-long"
+          label={t('finance.seeSales')}
+          onPress={() => navigation.navigate('SalesHistory', params)}
+        />
+      </Row>
+      <QueryView query={useFreshOnFocus(useTakingsQuery(params))}>
+        {({ totals, methods }) => (
+          <Panes>
+            <Section title={t('reports.column.revenue')}>
+              <Card>
+                <Text variant="figure">{format.money(totals.revenue)}</Text>
+                <Text variant="secondary">{t('analytics.revenue.definition')}</Text>
+                <DetailRow label={t('reports.column.tax')} value={format.money(totals.tax)} />
+                <DetailRow
+                  bold
+                  label={t('reports.column.total')}
+                  value={format.money(totals.total)}
+                />
+                <Divider />
+                <DetailRow label={t('reports.tab.sales')} value={format.number(totals.saleCount)} />
+                <DetailRow label={t('finance.discounts')} value={format.money(totals.discount)} />
+                <DetailRow
+                  label={t('finance.field.refunded')}
+                  value={format.money(totals.refunded)}
+                />
+                <DetailRow label={t('reports.column.margin')} value={format.money(totals.margin)} />
+              </Card>
+            </Section>
+            <MethodTotals title={t('finance.byMethod')} methods={methods} />
+          </Panes>
+        )}
+      </QueryView>
+    </>
+  );
+};
+
+export default Takings;

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { BranchPicker, Button, Screen, Tabs } from '../../../components';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import PurchaseOrderList from './components/PurchaseOrderList';
+import SuggestedOrders from './components/SuggestedOrders';
+
+const TABS = ['open', 'suggested', 'closed'];
+
+const ProcurementScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { can } = useWorkspace();
+  const { tab = 'open', openId } = route.params ?? {};
+  const show = (nextTab, id) => navigation.setParams({ tab: nextTab, openId: id });
+
+  return (
+    <Screen
+      fixed
+      title={t('common.section.Procurement')}
+      badge={<BranchPicker />}
+      tabs={
+        <Tabs
+          options={TABS.map(value => ({ value, label: t(`procurement.tab.${value}`) }))}
+          value={tab}
+          onChange={show}
+        />
+      }
+      action={
+        can('write', 'procurement') && (
+          <Button
+            icon="add"
+            label={t('procurement.new')}
+            onPress={() => navigation.navigate('PurchaseOrderForm')}
+          />
+        )
+      }
+    >
+      {tab === 'suggested' ? (
+        <SuggestedOrders onDrafted={id => show('open', id)} />
+      ) : (
+        <PurchaseOrderList key={tab} tab={tab} openId={openId} onOpen={id => show(tab, id)} />
+      )}
+    </Screen>
+  );
+};
+
+export default ProcurementScreen;

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { Column, ListRow, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import PurchaseStatusBadge from './PurchaseStatusBadge';
+
+const PurchaseOrderRow = ({ order, ...row }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return (
+    <ListRow
+      {...row}
+      title={order.supplierName}
+      subtitle={t('procurement.summary', {
+        number: order.number,
+        count: order.lines.length,
+        date: format.date(order.createdAt),
+      })}
+      trailing={
+        <Column gap={1} align="flex-end">
+          <Text bold>{format.money(order.total)}</Text>
+          <PurchaseStatusBadge order={order} />
+        </Column>
+      }
+    />
+  );
+};
+
+export default PurchaseOrderRow;

@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { MenuButton } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+
+/** One branch, or with no `value` all that the membership reaches. */
+const BranchFilter = filter => {
+  const { t } = useTranslation();
+  const { branches } = useWorkspace();
+  const options = [
+    { label: t('common.allBranches') },
+    ...branches.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+
+  return (
+    branches.length > 1 && (
+      <MenuButton icon="place" title={t('common.branch')} options={options} {...filter} />
+    )
+  );
+};
+
+export default BranchFilter;

@@ -1,0 +1,31 @@
+import { completePeriod } from '@ambervial/domain/finance/periods';
+import { periodSchema } from '@ambervial/domain/schemas/finance';
+import { useTranslation } from 'react-i18next';
+import { DateInput, Field, FormDialog } from '../../../../components';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+
+const DatesDialog = ({ period, onPick, onClose }) => {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema: periodSchema,
+    defaultValues: period,
+    onSubmit: dates => {
+      onPick(completePeriod(dates));
+      onClose();
+    },
+  });
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('reports.periods.dates')}
+      submitLabel={t('reports.show')}
+      onClose={onClose}
+    >
+      <Field as={DateInput} name="from" label={t('reports.from')} />
+      <Field as={DateInput} name="to" label={t('reports.to')} />
+    </FormDialog>
+  );
+};
+
+export default DatesDialog;

@@ -1,0 +1,60 @@
+import { daysBetween } from '@ambervial/domain/time';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useToday } from '../../../../hooks/useToday';
+import { useStockColumns } from '../useStockColumns';
+import ReportTable from './ReportTable';
+import TwoLines from './TwoLines';
+
+const ExpiringReport = props => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { product, units, value } = useStockColumns();
+
+  const expiry = batch => {
+    const count = daysBetween(today, batch.expiry);
+    return (
+      <TwoLines
+        title={format.date(batch.expiry)}
+        detail={t(count < 0 ? 'reports.expired' : 'reports.daysLeft', { count })}
+        tone={count < 0 ? 'danger' : 'plain'}
+      />
+    );
+  };
+
+  return (
+    <ReportTable
+      {...props}
+      report="expiring-batches"
+      statsOf={totals => [
+        { label: t('reports.atRisk'), value: value.render(totals), tone: 'danger' },
+        { label: t('reports.batches'), value: format.number(totals.batchCount) },
+        { label: units.title, value: units.render(totals) },
+      ]}
+      columns={[
+        product,
+        {
+          title: t('reports.column.batchNo'),
+          weight: 1.4,
+          isMinor: true,
+          render: batch => <TwoLines title={batch.batchNo} detail={batch.branchName} />,
+        },
+        { title: t('reports.column.expiry'), weight: 1.4, render: expiry },
+        units,
+        value,
+      ]}
+      empty={
+        <EmptyState
+          icon="event-available"
+          tone="good"
+          title={t('reports.nothingExpires')}
+          message={t('reports.tryOtherDates')}
+        />
+      }
+    />
+  );
+};
+
+export default ExpiringReport;

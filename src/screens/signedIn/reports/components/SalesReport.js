@@ -1,0 +1,64 @@
+import { shareOf } from '@ambervial/domain/finance/takings';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import ReportTable from './ReportTable';
+import TwoLines from './TwoLines';
+
+const SalesReport = props => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  const statsOf = totals => {
+    const marginShare = shareOf(totals.margin, totals.revenue);
+    return [
+      { label: t('reports.column.revenue'), value: format.money(totals.revenue) },
+      { label: t('reports.column.tax'), value: format.money(totals.tax) },
+      {
+        label:
+          marginShare === null
+            ? t('reports.column.margin')
+            : t('reports.marginOf', { share: format.percent(marginShare) }),
+        value: format.money(totals.margin),
+      },
+      { label: t('reports.tab.sales'), value: format.number(totals.saleCount) },
+    ];
+  };
+  const receipt = entry => (
+    <TwoLines
+      title={`${t(`reports.kind.${entry.kind}`)} ${format.number(entry.receiptNo)}`}
+      detail={`${format.date(entry.date)}, ${entry.time} · ${entry.branchName}`}
+      tone={entry.kind === 'refund' ? 'danger' : 'plain'}
+    />
+  );
+  const amountColumn = name => ({
+    title: t(`reports.column.${name}`),
+    isNumber: true,
+    isMinor: name !== 'revenue',
+    render: entry => format.money(entry[name]),
+  });
+
+  return (
+    <ReportTable
+      {...props}
+      report="sales"
+      statsOf={statsOf}
+      columns={[
+        { title: t('reports.column.receiptNo'), weight: 2, render: receipt },
+        ...['total', 'tax', 'revenue', 'margin'].map(amountColumn),
+      ]}
+      empty={
+        <EmptyState
+          icon="receipt-long"
+          title={t('reports.noSales')}
+          message={t('reports.tryOtherDates')}
+        />
+      }
+      onPress={({ saleId }) => navigation.navigate('Receipt', { saleId })}
+    />
+  );
+};
+
+export default SalesReport;

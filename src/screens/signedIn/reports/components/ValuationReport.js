@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../../components';
+import { useStockColumns } from '../useStockColumns';
+import ReportTable from './ReportTable';
+
+const ValuationReport = props => {
+  const { t } = useTranslation();
+  const { product, units, value } = useStockColumns();
+
+  return (
+    <ReportTable
+      {...props}
+      report="stock-valuation"
+      statsOf={totals =>
+        [value, units].map(column => ({ label: column.title, value: column.render(totals) }))
+      }
+      columns={[product, units, value]}
+      empty={
+        <EmptyState
+          icon="inventory"
+          title={t('reports.noStock')}
+          message={t('reports.tryOtherDates')}
+        />
+      }
+    />
+  );
+};
+
+export default ValuationReport;

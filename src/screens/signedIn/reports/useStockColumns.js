@@ -1,0 +1,30 @@
+import { packLabel } from '@ambervial/domain/products/packLabel';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import TwoLines from './components/TwoLines';
+
+export const useStockColumns = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  return {
+    product: {
+      title: t('reports.column.product'),
+      weight: 2,
+      render: row => <TwoLines title={productLabel(row)} detail={packLabel(row)} />,
+    },
+    units: {
+      title: t('reports.column.qty'),
+      isNumber: true,
+      isMinor: true,
+      render: row => format.number(row.qty),
+    },
+    value: {
+      title: t('reports.column.value'),
+      isNumber: true,
+      weight: 1.4,
+      render: row => format.money(row.value),
+    },
+  };
+};

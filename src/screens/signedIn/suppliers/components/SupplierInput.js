@@ -1,0 +1,30 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { useSupplierQuery } from '../../../../api/suppliers';
+import { PickerInput } from '../../../../components';
+import SupplierPicker from './SupplierPicker';
+
+const SupplierInput = ({ value, onChange, ...input }) => {
+  const [isOpen, setOpen] = useState(false);
+  const { currentData: supplier } = useSupplierQuery(value ?? skipToken);
+
+  return (
+    <>
+      <PickerInput
+        {...input}
+        icon="expand-more"
+        shown={supplier?.name}
+        onOpen={() => setOpen(true)}
+      />
+      {isOpen && (
+        <SupplierPicker
+          title={input.label}
+          onPick={({ id }) => onChange(id)}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default SupplierInput;

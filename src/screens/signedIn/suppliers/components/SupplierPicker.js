@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Dialog } from '../../../../components';
+import { useAction } from '../../../../hooks/useAction';
+import SupplierDialog from './SupplierDialog';
+import SupplierList from './SupplierList';
+
+const SupplierPicker = ({ title, onPick, onClose }) => {
+  const { t } = useTranslation();
+  const [isAdding, setAdding] = useState(false);
+  const [pick] = useAction(async supplier => {
+    await onPick(supplier);
+    onClose();
+  });
+
+  return (
+    <Dialog
+      fixed
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          kind="secondary"
+          icon="add"
+          label={t('suppliers.add')}
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <SupplierList onPress={pick} />
+      {isAdding && <SupplierDialog onSaved={pick} onClose={() => setAdding(false)} />}
+    </Dialog>
+  );
+};
+
+export default SupplierPicker;
