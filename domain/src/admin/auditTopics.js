@@ -1,8 +1,17 @@
 /** The audit log's filter: each topic with the entities whose actions it shows. */
 export const AUDIT_TOPICS = {
-  sales: ['sale', 'refund'],
-  orders: ['order', 'orderLine', 'prescription'],
-  stock: ['product', 'productImport', 'stock', 'stocktake', 'transfer', 'recall'],
+  sales: ['sale'],
+  orders: ['order', 'prescription'],
+  stock: [
+    'product',
+    'productImport',
+    'stockBatch',
+    'stockLevel',
+    'expiredStock',
+    'stocktake',
+    'transfer',
+    'recall',
+  ],
   purchasing: ['supplier', 'purchaseOrder'],
   finance: ['till', 'expense', 'dayClose'],
   staff: ['membership', 'invite'],

@@ -10,7 +10,7 @@ import IconButton from './IconButton';
 /** The search row above a list. Children, such as a filter button, sit at its right. */
 const SearchBar = ({ label, value, onChange, children, ...props }) => {
   const { t } = useTranslation();
-  const { noteActivity } = useIdleLock();
+  const { isLocked, noteActivity } = useIdleLock();
   const [hasFocus, setFocus] = useState(false);
 
   return (
@@ -25,6 +25,7 @@ const SearchBar = ({ label, value, onChange, children, ...props }) => {
           value={value}
           onChangeText={onChange}
           onChange={noteActivity}
+          readOnly={isLocked}
           onFocus={() => setFocus(true)}
           onBlur={() => setFocus(false)}
           autoCapitalize="none"

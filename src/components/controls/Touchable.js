@@ -3,7 +3,7 @@ import { useIdleLock } from '../../hooks/useIdleLock';
 
 /** Whatever can be tapped: it has a role, and shows that it was pressed. */
 const Touchable = ({ role = 'button', label, style, disabled, onPress, ...props }) => {
-  const { noteActivity } = useIdleLock();
+  const { isLocked, noteActivity } = useIdleLock();
   // A screen reader or a keyboard presses without a touch.
   const press = event => {
     noteActivity();
@@ -16,7 +16,7 @@ const Touchable = ({ role = 'button', label, style, disabled, onPress, ...props 
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      onPress={press}
+      onPress={isLocked ? undefined : press}
       {...props}
     />
   );

@@ -35,7 +35,7 @@ const TextInput = ({
   ...props
 }) => {
   const { t } = useTranslation();
-  const { noteActivity } = useIdleLock();
+  const { isLocked, noteActivity } = useIdleLock();
   const [hasFocus, setFocus] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
 
@@ -48,6 +48,7 @@ const TextInput = ({
         value={String(value ?? '')}
         onChangeText={onChange}
         onChange={noteActivity}
+        readOnly={isLocked}
         onFocus={() => setFocus(true)}
         onBlur={() => setFocus(false)}
         placeholderTextColor={colors.muted}

@@ -2,32 +2,34 @@ import { StyleSheet, View } from 'react-native';
 import { useIdleLock } from '../../hooks/useIdleLock';
 
 /**
- * Counts touches as activity, and shows the lock screen in place of its children, which keep their state.
+ * Counts touches as activity, and lays the lock screen over its children, which stay mounted as they were.
  * Each Modal needs its own: it is a window above the app, and iOS will not put an unrelated one over it.
  */
 const LockCover = ({ children }) => {
-  const { lockScreen, noteActivity } = useIdleLock();
+  const { isLocked, lockScreen, noteActivity } = useIdleLock();
   const watchTouch = () => {
     noteActivity();
     return false;
   };
 
   return (
-    <>
+    <View style={styles.fill}>
       <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        inert={isLocked}
         onStartShouldSetResponderCapture={watchTouch}
-        style={lockScreen ? styles.hidden : styles.shown}
+        style={styles.fill}
       >
         {children}
       </View>
-      {lockScreen}
-    </>
+      {isLocked && <View style={StyleSheet.absoluteFill}>{lockScreen}</View>}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  hidden: { display: 'none' },
+  fill: { flex: 1 },
 });
 
 export default LockCover;

@@ -17,7 +17,7 @@ import Scroll from '../layout/Scroll';
 const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
-  const { lockScreen } = useIdleLock();
+  const { isLocked } = useIdleLock();
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: space(isPhone ? 4 : 6) };
 
@@ -27,7 +27,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
       statusBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => !lockScreen && onClose()}
+      onRequestClose={() => !isLocked && onClose()}
     >
       <LockCover>
         <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -3,7 +3,7 @@ import { Op } from 'sequelize';
 import { inTransaction } from '../../db/connection.js';
 import { Profile } from '../../db/models/Profile.js';
 import { Session } from '../../db/models/Session.js';
-import { hashSecret, isPasswordOf, isPinOf } from '../auth/secrets.js';
+import { forgetWrongPins, hashSecret, isPasswordOf, isPinOf } from '../auth/secrets.js';
 import { refreshAccounts } from './refreshAccounts.js';
 
 /** For what an open session alone may not do. Call it before a transaction opens. */
@@ -36,5 +36,6 @@ export const changePassword = async (person, { password, newPassword }) => {
 export const setPin = async (person, { password, pin }) => {
   await confirmPassword(person, password);
   await Profile.update({ pinHash: await hashSecret(pin) }, { where: { id: person.id } });
+  await forgetWrongPins(person.id);
   await refreshAccounts([person.id]);
 };

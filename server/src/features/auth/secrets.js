@@ -36,3 +36,4 @@ export const isPasswordOf = (profile, password) =>
 export const isPinOf = (profile, pin) => matches(`pin:${profile.id}`, profile.pinHash, pin);
 
 export const forgetWrongPasswords = email => wrongTries.forget(`password:${email}`);
+export const forgetWrongPins = profileId => wrongTries.forget(`pin:${profileId}`);

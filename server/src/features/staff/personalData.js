@@ -9,6 +9,9 @@ export default [
     select: profileId => sql`
       SELECT m.*, t.name AS tenant_name FROM memberships m JOIN tenants t ON t.id = m.tenant_id
       WHERE m.profile_id = ${profileId}`,
+    // For a role that was accepted in the very moment of the request.
+    erase: profileId =>
+      queryRows(sql`UPDATE memberships SET active = false WHERE profile_id = ${profileId}`),
   },
   {
     name: 'invites',

@@ -1,3 +1,6 @@
+// A document's number is a name, and `count` picks the plural.
+const KEPT_AS_IS = /^(count|number|receiptNo)$/;
+
 const showDetail = (name, value, t, format) => {
   if (value === null) {
     return '–';
@@ -11,7 +14,7 @@ const showDetail = (name, value, t, format) => {
   if (['role', 'program', 'method'].includes(name)) {
     return t(`terms.${name}.${value}`);
   }
-  return typeof value === 'number' && name !== 'count' ? format.number(value) : value;
+  return typeof value === 'number' && !KEPT_AS_IS.test(name) ? format.number(value) : value;
 };
 
 /** An audit entry as a sentence. A detail's name says how it is shown. */

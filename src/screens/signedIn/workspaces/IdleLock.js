@@ -49,7 +49,8 @@ const IdleLock = ({ covers, children }) => {
   const shared = useMemo(
     () => ({
       noteActivity,
-      lockScreen: covers && isLocked ? <LockScreen onUnlock={unlock} /> : null,
+      isLocked: covers && isLocked,
+      lockScreen: <LockScreen onUnlock={unlock} />,
     }),
     [covers, isLocked, noteActivity, unlock],
   );

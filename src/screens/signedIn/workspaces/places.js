@@ -18,14 +18,15 @@ const sorted = (options, language) => {
 
 const tillCurrencies = () => currencies.data.filter(({ code }) => !NOT_MONEY.test(code));
 
-export const countryName = (code, language) =>
-  countries.getName(code, language, { select: 'alias' });
+export const countryName = (code, language) => countries.getName(code, language);
 
 export const countryOfZone = zone => getCountryForTimezone(zone)?.id;
 
 /** The country's currency, if it has just one. */
 export const currencyOf = country => {
-  const codeOf = name => countries.getSimpleAlpha2Code(name.replace(' (The)', ''), 'en');
+  // The currency list has countries by their long names only.
+  const codeOf = name =>
+    countries.getSimpleAlpha2Code(name.replace(/ \(.*|, .*| of Great Britain.*/, ''), 'en');
   const used = tillCurrencies().filter(currency =>
     currency.countries.some(name => codeOf(name) === country),
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Section } from '../../../../components';
+import { Card, Column, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import ConnectedHealthToggle from '../../health/components/ConnectedHealthToggle';
 import { zoneName } from '../../workspaces/places';
 import LanguageDialog from './LanguageDialog';
 import MenuRow from './MenuRow';
@@ -38,6 +39,11 @@ const PreferencesSection = ({ isPersonal }) => {
           />
         )}
         {isPersonal && <MyPharmacyRow />}
+        {isPersonal && (
+          <Column padding={4}>
+            <ConnectedHealthToggle />
+          </Column>
+        )}
       </Card>
     </Section>
   );

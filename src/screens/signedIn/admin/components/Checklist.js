@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTenantQuery } from '../../../../api/tenant';
-import { Badge, Card, ProgressBar, Section, Text } from '../../../../components';
+import { Badge, Card, Section, Text } from '../../../../components';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import MenuRow from '../../account/components/MenuRow';
@@ -33,7 +33,6 @@ const Checklist = () => {
         title={t('admin.checklist.title')}
         action={<Text variant="secondary">{progress}</Text>}
       >
-        <ProgressBar label={progress} share={done / steps.length} />
         <Card divided>
           {steps.map(([step, action]) => (
             <MenuRow

@@ -6,15 +6,22 @@ import { Field, Panes, PlaceMap, Section, Text } from '../../../../components';
 // About ten centimetres.
 const DEGREE_PLACES = 6;
 
+// Map apps copy a place as both numbers together.
+const PASTED_PAIR = /^[\s(]*(-?\d+\.\d+),\s*(-?\d+\.\d{3,})[\s)]*$/;
+
 const GeofenceFields = () => {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
+  const { setValue, formState } = useFormContext();
   const geofence = geofenceSchema.safeParse(useWatch()).data;
 
+  const set = (name, value) =>
+    setValue(name, value, { shouldDirty: true, shouldValidate: formState.isSubmitted });
   const moveTo = point =>
-    Object.entries(point).forEach(([name, degrees]) =>
-      setValue(name, degrees.toFixed(DEGREE_PLACES), { shouldDirty: true, shouldValidate: true }),
-    );
+    Object.entries(point).forEach(([name, degrees]) => set(name, degrees.toFixed(DEGREE_PLACES)));
+  const enter = (name, typed) => {
+    const pair = typed.match(PASTED_PAIR);
+    return pair ? moveTo({ lat: Number(pair[1]), lng: Number(pair[2]) }) : set(name, typed);
+  };
 
   return (
     <Section gap={5} title={t('admin.branch.position')}>
@@ -26,6 +33,7 @@ const GeofenceFields = () => {
             key={name}
             name={name}
             kind="code"
+            onChange={typed => enter(name, typed)}
             keyboardType="numbers-and-punctuation"
             label={t(`admin.branch.${name}`)}
           />

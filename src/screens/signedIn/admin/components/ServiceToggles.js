@@ -1,7 +1,8 @@
 import { PROGRAM_NAMES } from '@ambervial/domain/programs/programs';
 import { useTranslation } from 'react-i18next';
+import { useMeQuery } from '../../../../api/me';
 import { useChangeTenantMutation } from '../../../../api/tenant';
-import { Card, Column, Section, Text, Toggle } from '../../../../components';
+import { Card, Section, Text, Toggle } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
 const SERVICES = ['deliveryEnabled', 'locationSecurity'];
@@ -9,15 +10,19 @@ const SERVICES = ['deliveryEnabled', 'locationSecurity'];
 const ServiceToggles = ({ disabled }) => {
   const { t } = useTranslation();
   const { tenant } = useWorkspace();
-  const [change] = useChangeTenantMutation();
-  const isOffered = program => tenant.programsEnabled.includes(program);
+  const { isFetching } = useMeQuery();
+  const [change, { isLoading, isSuccess, originalArgs }] = useChangeTenantMutation();
+  // A change shows while it is on its way, so that a quick second tap builds on it.
+  const settings = { ...tenant, ...((isLoading || (isSuccess && isFetching)) && originalArgs) };
+
+  const isOffered = program => settings.programsEnabled.includes(program);
   const offer = (program, isOn) =>
     change({
       programsEnabled: PROGRAM_NAMES.filter(other => (other === program ? isOn : isOffered(other))),
     });
 
   return (
-    <Column gap={6}>
+    <>
       <Section title={t('admin.services')}>
         <Card>
           {SERVICES.map(name => (
@@ -25,7 +30,7 @@ const ServiceToggles = ({ disabled }) => {
               key={name}
               label={t(`admin.${name}.label`)}
               hint={t(`admin.${name}.hint`)}
-              value={tenant[name]}
+              value={settings[name]}
               disabled={disabled}
               onChange={isOn => change({ [name]: isOn })}
             />
@@ -46,7 +51,7 @@ const ServiceToggles = ({ disabled }) => {
           ))}
         </Card>
       </Section>
-    </Column>
+    </>
   );
 };
 

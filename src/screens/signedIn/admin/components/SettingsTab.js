@@ -58,18 +58,22 @@ const SettingsTab = () => {
               suffix={t('admin.idle.unit')}
               hint={t('admin.idle.hint')}
             />
-            {mayChange && (
-              <MenuRow
-                icon="domain-disabled"
-                tone="danger"
-                title={t('admin.closure.title')}
-                opens={ClosePharmacyDialog}
-              />
-            )}
           </Card>
         </Section>
       </Column>
-      <ServiceToggles disabled={!mayChange} />
+      <Column gap={6}>
+        <ServiceToggles disabled={!mayChange} />
+        {mayChange && (
+          <Card divided>
+            <MenuRow
+              icon="domain-disabled"
+              tone="danger"
+              title={t('admin.closure.title')}
+              opens={ClosePharmacyDialog}
+            />
+          </Card>
+        )}
+      </Column>
     </Panes>
   );
 };
