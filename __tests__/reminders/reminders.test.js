@@ -141,6 +141,14 @@ test('after a 401 reminders go on, outlast another account’s visit, and Take w
   expect([pending.size, scheduled()[0].at]).toEqual([50, utc('05-11 08:00')]);
 });
 
+test('an account that never came back leaves all 50 reminders to the next', async () => {
+  await remind('ada');
+  jest.setSystemTime(new Date(utc('09-01 07:00')));
+  await remind('bo');
+
+  expect(scheduled().filter(({ at }) => at > utc('09-01 07:00'))).toHaveLength(50);
+});
+
 test('nothing is asked or set until the person is asked, and then reminders follow at once', async () => {
   allow(0);
   await remind('ada');

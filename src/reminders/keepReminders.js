@@ -14,14 +14,21 @@ const inTurn = work => (lastTurn = lastTurn.then(work, work));
 
 const recordsIn = storage => storageFolder(storage, 'reminders/');
 
+const isToCome = ({ at }) => at > isoOf(Date.now());
+
+// An account that never came back gives up its share once its reminders have run out.
+const shareOf = records => {
+  const sharing = records.filter(record => notificationsFor(record, MOST_PENDING).some(isToCome));
+  return Math.floor(MOST_PENDING / Math.max(sharing.length, 1));
+};
+
 const setNotifications = async ({ reminders, storage }) => {
   const records = await recordsIn(storage).readAll();
-  const wanted = records.flatMap(record =>
-    notificationsFor(record, Math.floor(MOST_PENDING / records.length)),
-  );
+  const share = records.length > 1 ? shareOf(records) : MOST_PENDING;
+  const wanted = records.flatMap(record => notificationsFor(record, share));
   const present = await reminders.ids();
   const stale = present.filter(id => !wanted.some(notification => notification.id === id));
-  const lacking = wanted.filter(({ id, at }) => !present.includes(id) && at > isoOf(Date.now()));
+  const lacking = wanted.filter(isToCome).filter(({ id }) => !present.includes(id));
 
   await Promise.all(stale.map(reminders.cancel));
   if (lacking.length > 0 && CAN_REMIND.includes(await reminders.permission())) {

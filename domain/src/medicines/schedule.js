@@ -15,9 +15,22 @@ export const missedAt = scheduledAt => isoOf(scheduledAt, MISSED_AFTER_MS);
 /** The earliest dose that is not yet missed at `now`. */
 export const openFrom = now => isoOf(now, 1 - MISSED_AFTER_MS);
 
+// Zone arithmetic is slow, and a person's medicines ask for the same few times over and over.
+const knownInstants = new Map();
+const MOST_KNOWN_INSTANTS = 5000;
+
 /** A time that the clocks skip moves forward with them. One that comes twice means the first. */
-export const instantOf = (date, time, zone) =>
-  isoOf(Math.min(...DateTime.fromISO(`${date}T${time}`, { zone }).getPossibleOffsets()));
+export const instantOf = (date, time, zone) => {
+  const key = `${date} ${time} ${zone}`;
+  if (knownInstants.size > MOST_KNOWN_INSTANTS) {
+    knownInstants.clear();
+  }
+  if (!knownInstants.has(key)) {
+    const readings = DateTime.fromISO(`${date}T${time}`, { zone }).getPossibleOffsets();
+    knownInstants.set(key, isoOf(Math.min(...readings)));
+  }
+  return knownInstants.get(key);
+};
 
 function* doseDates({ active, schedule, weekdays, everyDays, startDate, endDate }, from) {
   if (!active || schedule === 'as_needed') {

@@ -41,11 +41,15 @@ test('07:30 in Berlin stays 07:30 when the clocks go forward', () => {
 });
 
 test('02:30 in Berlin is one dose on both days that the clocks change, whenever it is worked out', context => {
-  const medicine = medicineWith({ times: ['02:30'], timeZone: 'Europe/Berlin' });
   const realClock = Settings.now;
   context.after(() => (Settings.now = realClock));
 
-  for (const today of ['2027-01-15', '2027-07-15']) {
+  // Paris keeps Berlin's clock, and is worked out afresh.
+  for (const [today, timeZone] of [
+    ['2027-01-15', 'Europe/Berlin'],
+    ['2027-07-15', 'Europe/Paris'],
+  ]) {
+    const medicine = medicineWith({ times: ['02:30'], timeZone });
     Settings.now = () => Date.parse(today);
     Settings.resetCaches();
     assert.deepEqual(dosesOn(medicine, '2027-03-28'), [utc('03-28 01:30')]);

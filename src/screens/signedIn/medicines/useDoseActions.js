@@ -17,7 +17,13 @@ export const useDoseActions = () => {
     const name = productLabel(medicine);
     const queue = entry =>
       dispatch(queueRequest({ ...entry, label: `${name}, ${format.dateTime(scheduledAt)}` }));
-    const undo = { label: t('common.undo'), onPress: () => queue(undoEntry(dose)) };
+    const undo = {
+      label: t('common.undo'),
+      onPress: async () => {
+        await queue(undoEntry(dose));
+        toast(t('medicines.logged.undone', { name }));
+      },
+    };
     const logAs = outcome => async () => {
       await queue(logEntry(dose, outcome));
       toast(t(`medicines.logged.${outcome}`, { name }), { action: undo });
