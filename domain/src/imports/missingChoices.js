@@ -2,12 +2,12 @@ import { Refusal } from '../errors.js';
 import { LOT_DETAILS } from '../schemas/imports.js';
 import { PRODUCT_DEFAULTS } from '../schemas/products.js';
 
-/** The fields that a file's new products and lots need, and that it has no column for. */
-export const fieldsToAskFor = columns =>
+/** The fields that a file's new products and lots need, and whose column is missing or among `withGaps`. */
+export const fieldsToAskFor = (columns, withGaps = []) =>
   [
     ...(columns.name && columns.price ? ['rxRequired', 'taxRate'] : []),
     ...(columns.qty ? LOT_DETAILS : []),
-  ].filter(field => !columns[field]);
+  ].filter(field => !columns[field] || withGaps.includes(columns[field]));
 
 /** The import assumes none of these, least of all that a medicine needs no prescription. */
 export const refuseMissingChoices = ({ columns, defaults }) => {

@@ -5,7 +5,7 @@ import { PRODUCT_DEFAULTS, productSchema } from '../schemas/products.js';
 import { cellText } from './cellText.js';
 import { problemOf } from './problemOf.js';
 import { productIndex } from './productIndex.js';
-import { isSameBatch, isSameLot } from './productKeys.js';
+import { isSameBatch, mayBeSameBatch } from './productKeys.js';
 
 const asNumber = value => Big(value).toFixed();
 const COMPARED_AS = { price: asNumber, taxRate: asNumber, barcode: toGtin };
@@ -33,15 +33,13 @@ const newProduct = (id, details, defaults) => {
   return { ...product, id, archived: false };
 };
 
-/** The lots that the branch never had. A known lot under another expiry may be a correction, so it is not booked twice. */
+/** The lots that the branch never had. One that may be a known batch under a corrected lot or expiry is refused. */
 const newLots = (lots, batches) => {
   const unknown = lots.filter(lot => !batches.some(batch => isSameBatch(lot, batch)));
-  const rival = batches.find(
-    batch =>
-      unknown.some(lot => isSameLot(lot, batch)) && !lots.some(lot => isSameBatch(lot, batch)),
-  );
-  if (rival) {
-    throw new Refusal('imports.otherExpiry', { batchNo: rival.batchNo });
+  const unlisted = batches.filter(batch => !lots.some(lot => isSameBatch(lot, batch)));
+  const twin = unlisted.find(batch => unknown.some(lot => mayBeSameBatch(lot, batch)));
+  if (twin) {
+    throw new Refusal('imports.mayBeInStock', { batchNo: twin.batchNo });
   }
   return unknown;
 };

@@ -16,6 +16,9 @@ export const nameKey = (product, fields = NAME_FIELDS) =>
 export const productKey = (details, nameFields) =>
   skuKey(details) ?? barcodeKey(details) ?? nameKey(details, nameFields);
 
-export const isSameLot = (one, other) => folded(one.batchNo) === folded(other.batchNo);
+const isSameLot = (one, other) => folded(one.batchNo) === folded(other.batchNo);
 
 export const isSameBatch = (one, other) => one.expiry === other.expiry && isSameLot(one, other);
+
+export const mayBeSameBatch = (one, other) =>
+  one.expiry === other.expiry || isSameLot(one, other) || one.hasMadeUpLot || other.hasMadeUpLot;

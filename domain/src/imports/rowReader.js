@@ -51,7 +51,7 @@ const lotOf = (given, defaults) => {
   if (field) {
     throw new Refusal('imports.neededForStock', {}, { field });
   }
-  return { ...Object.fromEntries(details), qty: given.qty };
+  return { ...Object.fromEntries(details), qty: given.qty, hasMadeUpLot: !given.batchNo };
 };
 
 /** Makes the function that reads a row's cells as `{details, lot}`, or refuses them. Empty cells are left out. */

@@ -2,12 +2,15 @@ const MOST_WORDS = 4;
 
 const isWhole = (typed, word) => typed === word;
 const isStart = (typed, word) => word.startsWith(typed);
+// A missed space joins the next word on.
+const runsOn = (typed, word) => word.length >= 6 && typed.startsWith(word);
 
 // From the likeliest to the least. Short words allow less, since so many lie near them.
 const NEARNESS = [
   { typos: 1, matches: isWhole, fromLength: 0 },
   { typos: 1, matches: isStart, fromLength: 5 },
   { typos: 2, matches: isWhole, fromLength: 8 },
+  { typos: 0, matches: runsOn, fromLength: 8 },
 ];
 
 /** The four ways to mend the first difference: a wrong, missing or extra letter, or two swapped. */

@@ -146,9 +146,20 @@ test('a corrected file imported after a sale doubles neither products nor stock'
   assert.deepEqual(countsOf(again), { unchanged: 1, refused: 1, lotsAdded: 1, lotsKept: 1 });
   assert.match(
     (await refusalsOf(admin, again))[0],
-    /^4 Lot L1 is already in stock with another expiry/,
+    /^4 This may be the stock that you already have as lot L1/,
   );
   assert.deepEqual(await listed(admin, 'name', 'onHand'), ['Iron|7', 'Zinc|5']);
+});
+
+test('stock that came in under a made-up lot is not booked again under its real one', async () => {
+  const { admin } = await createPharmacy();
+  await importFile(admin, `${STOCK_HEADER}\nZ,Zinc,2,no,10,,,1`, {
+    defaults: { batchNo: 'OPENING', expiry: '01/2098' },
+  });
+  const again = await importFile(admin, `${STOCK_HEADER}\nZ,Zinc,2,no,10,L1,06/2098,1`);
+
+  assert.deepEqual(countsOf(again), { refused: 1 });
+  assert.deepEqual(await listed(admin, 'onHand'), ['10']);
 });
 
 test('a file without a prescription column needs a choice, which leaves known medicines as they are', async () => {

@@ -56,6 +56,13 @@ describe('search', () => {
     ['swapped letters', 'dloiprane 1000', ['Doliprane']],
     ['a typo in an unfinished word', 'amoxyc', ['Amoxicillin']],
     ['two typos in a long word', 'amoxycilin', ['Amoxicillin']],
+    ['words that run together', 'amoxicillinsyrup', ['Amoxicillin']],
+    [
+      'a long search with a slip in a short word',
+      'doliprane paracetamol 1000 mz tablets',
+      ['Doliprane'],
+    ],
+    ['nothing for a strength that is not there', 'doliprane 1100', []],
     ['a known name alone, never its look-alike', 'lamisil', ['Lamisil']],
     ['100% taken literally', '100%', ['Aloe 100% gel']],
     ['nothing for wildcards', '%_', []],

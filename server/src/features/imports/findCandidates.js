@@ -31,7 +31,9 @@ export const findCandidates = async ({ tenantId, branch }, entries) => {
 
   const batches = entries.some(entry => entry.lots?.length > 0)
     ? await queryRows(sql`
-        SELECT product_id, batch_no, expiry FROM stock_batches
+        SELECT product_id, batch_no, expiry, has_units AND batch_no IN (
+          SELECT choices #>> '{defaults,batchNo}' FROM product_imports WHERE tenant_id = ${tenantId}) AS has_made_up_lot
+        FROM stock_batches
         WHERE branch_id = ${branch.id} AND product_id = ANY(${products.map(product => product.id)}::uuid[])`)
     : [];
   return { products, batches };

@@ -43,7 +43,7 @@ const saveFile = async run => {
   if (parts.length >= PARTS_OF_LARGE_IMPORT) {
     // Until it has seen the new rows, the planner takes this tenant for an empty one and searches it row by row.
     await queryRow(
-      sql`ANALYZE (SKIP_LOCKED) products (tenant_id, archived), stock_batches (branch_id, product_id)`,
+      sql`ANALYZE (SKIP_LOCKED) products (tenant_id, archived), product_words, stock_batches (branch_id, product_id)`,
     );
   }
 };

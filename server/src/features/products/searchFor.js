@@ -3,10 +3,17 @@ import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
 import { closestWords } from '@ambervial/domain/products/closestWords';
 import { queryRows, sql } from '../../db/query.js';
 
+const WORDS_OF_LONG_SEARCH = 5;
+
 /** Each typed word with what it may stand for. One that starts a word of the catalogue is never corrected. */
 const spellingsOf = async (tenantId, q) => {
   const words = await queryRows(sql`SELECT * FROM typed_words(${tenantId}, ${q})`);
-  return words.map(({ typed, candidates }) => [typed, ...closestWords(typed, candidates)]);
+  // An unknown "mz" is too short to correct, and a long search says enough without it.
+  const isSlip = ({ typed, isKnown }) =>
+    !isKnown && /^\D{1,3}$/.test(typed) && words.length >= WORDS_OF_LONG_SEARCH;
+  return words
+    .filter(word => !isSlip(word))
+    .map(({ typed, candidates }) => [typed, ...closestWords(typed, candidates)]);
 };
 
 /** A tsquery for products that have, for each word, one that starts with any of its spellings. */

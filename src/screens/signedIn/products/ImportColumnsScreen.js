@@ -26,7 +26,7 @@ const ImportColumnsScreen = ({ navigation, route }) => {
     },
     onSubmit: async ({ columns, defaults: typed }) => {
       const defaults = Object.fromEntries(
-        fieldsToAskFor(columns).map(field => [field, typed[field]]),
+        fieldsToAskFor(columns, preview.withGaps).map(field => [field, typed[field]]),
       );
       refuseMissingChoices({ columns, defaults });
       await start({ id, branchId: branch.id, file, columns, defaults }).unwrap();
@@ -43,7 +43,7 @@ const ImportColumnsScreen = ({ navigation, route }) => {
       submitLabel={t('imports.start', { count: preview.rowCount })}
     >
       <Field name="columns" as={ColumnChoices} preview={preview} />
-      <ImportDefaults columns={form.watch('columns')} />
+      <ImportDefaults withGaps={preview.withGaps} columns={form.watch('columns')} />
     </FormScreen>
   );
 };

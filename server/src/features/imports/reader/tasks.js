@@ -1,4 +1,4 @@
-import { cellExcerpt } from '@ambervial/domain/imports/cellText';
+import { cellExcerpt, cellText } from '@ambervial/domain/imports/cellText';
 import { findTable } from '@ambervial/domain/imports/findTable';
 import { readEntries } from '@ambervial/domain/imports/readEntries';
 import { readSheet } from './readSheet.js';
@@ -23,7 +23,10 @@ export const TASKS = {
     const samples = rows
       .slice(0, SAMPLE_ROWS)
       .map(({ cells }) => headers.map((_, index) => cellExcerpt(cells[index])));
-    return { headers, columns, samples, rowCount: rows.length };
+    const withGaps = headers.filter((_, index) =>
+      rows.some(({ cells }) => !cellText(cells[index])),
+    );
+    return { headers, columns, samples, withGaps, rowCount: rows.length };
   },
   entries: async ({ choices: { columns, defaults }, currency, ...file }) => {
     const table = findTable(await readSheet(file, columns), columns);

@@ -4,11 +4,11 @@ import { Banner, Field, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PrescriptionInput from './PrescriptionInput';
 
-/** Asks for what the file has no column for, and says where its stock will go. */
-const ImportDefaults = ({ columns }) => {
+/** Asks for what the file leaves out, and says where its stock will go. */
+const ImportDefaults = ({ columns, withGaps }) => {
   const { t } = useTranslation();
   const { tenant, branch } = useWorkspace();
-  const fields = fieldsToAskFor(columns);
+  const fields = fieldsToAskFor(columns, withGaps);
   const inputs = {
     rxRequired: { as: PrescriptionInput },
     taxRate: { kind: 'decimal', suffix: '%' },
@@ -26,7 +26,9 @@ const ImportDefaults = ({ columns }) => {
               key={field}
               name={`defaults.${field}`}
               label={t(`products.field.${field}`)}
-              hint={t(`imports.defaultHint.${field}`)}
+              hint={t(columns[field] ? 'imports.forEmptyCells' : `imports.defaultHint.${field}`, {
+                header: columns[field],
+              })}
               {...inputs[field]}
             />
           ))}
