@@ -17,7 +17,8 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     if (!numberFormats.has(key)) {
       numberFormats.set(key, new Intl.NumberFormat(locale, options));
     }
-    return numberFormats.get(key).format(Number(value));
+    // French groups digits with a narrow space, which Lato lacks.
+    return numberFormats.get(key).format(Number(value)).replaceAll('\u202f', '\u00a0');
   };
   const formatMoney = (value, currency, maximumFractionDigits) =>
     formatNumber(value, {

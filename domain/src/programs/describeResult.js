@@ -1,5 +1,5 @@
 import { roundHalfUp } from '../health/measurementTypes.js';
-import { THRESHOLDS } from '../health/thresholds.js';
+import { outOfRange, THRESHOLDS } from '../health/thresholds.js';
 
 // Titles stay in the language that they were published in.
 const GUIDELINES = {
@@ -49,10 +49,11 @@ const describeKidney = (result, words) => {
   const { t, number, format } = words;
   const hasSlope = slopePerYear !== null;
   const fall = THRESHOLDS.egfr.fallPerYear;
+  const precise = value => number(value.toPrecision(4), 12);
   const slopeSteps = () => [
     t('health.kidney.step', {
-      covariance: number(covariance, 6),
-      variance: number(variance, 6),
+      covariance: precise(covariance),
+      variance: precise(variance),
       slope: number(slopePerYear, 2),
     }),
     isEarlyEstimate && t('health.kidney.early'),
@@ -71,7 +72,10 @@ const describeKidney = (result, words) => {
     figure: readings[0] && words.value(readings[0]),
     caption: t('health.kidney.caption'),
     headline: hasSlope ? kidneyTrend(result, words) : undefined,
-    note: acr ? acrStep() : undefined,
+    notes: [
+      readings[0] && outOfRange(readings[0]) && t('health.kidney.low', THRESHOLDS.egfr),
+      acr && acrStep(),
+    ].filter(Boolean),
     target: t('health.kidney.target', {
       fall,
       perGram: THRESHOLDS.acr['mg/g'],
@@ -111,7 +115,7 @@ const describeWorkout = ({ minutes, pace, weekday, days, targets }, { t, number 
 const DESCRIBERS = { bp: describeBp, kidney: describeKidney, workout: describeWorkout };
 
 /**
- * A program's result in words: its `name` and `status`; a `figure` with its `caption`, a `headline` and a `note`
+ * A program's result in words: its `name` and `status`; a `figure` with its `caption`, a `headline` and `notes`
  * where it has them; and the evidence, which is the `target`, the `rule`, its `steps` worked out and the `sources`.
  */
 export const describeResult = (result, words) => ({

@@ -24,7 +24,7 @@ const recount = async (profileId, zone, types, dates) => {
     FROM ${rowsAsTable('d', days, DAY_COLUMNS)}, unnest(${types}::text[]) t(type), LATERAL (
       SELECT count(*), sum(value), sum(value2), min(value), max(value)
       FROM (
-        SELECT value1 / coalesce((${JSON.stringify(UNIT_SIZES)}::jsonb ->> unit)::float8, 1) AS value, value2
+        SELECT value1 * coalesce((${JSON.stringify(UNIT_SIZES)}::jsonb ->> unit)::float8, 1) AS value, value2
         FROM measurements
         WHERE profile_id = ${profileId} AND type = t.type AND taken_at >= d.start AND taken_at < d.end) readings
       HAVING count(*) > 0) day`);

@@ -1,6 +1,7 @@
 import { summaryQuerySchema } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../http/access.js';
 import { readSummary } from './readSummary.js';
+import { summaryPdf } from './summaryPdf.js';
 
 export default [
   {
@@ -9,6 +10,7 @@ export default [
       'The latest readings and program results; as a PDF, a period’s summary for a clinician',
     access: signedIn,
     query: summaryQuerySchema,
-    handle: ({ person }) => readSummary(person),
+    handle: ({ person, query, t, language }) =>
+      query.format === 'pdf' ? summaryPdf(person, query, { t, language }) : readSummary(person),
   },
 ];

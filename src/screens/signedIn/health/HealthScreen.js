@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Panes, QueryView, Screen, Tabs, Text } from '../../../components';
+import { Button, IconButton, Panes, QueryView, Screen, Tabs, Text } from '../../../components';
 import { useLayout } from '../../../hooks/useLayout';
 import ProgramList from '../programs/components/ProgramList';
 import AddReadingDialog from './components/AddReadingDialog';
@@ -11,6 +11,8 @@ import TypeGrid from './components/TypeGrid';
 import UrgentBanner from './components/UrgentBanner';
 import { useReadings } from './useReadings';
 
+const SecondaryButton = props => <Button kind="secondary" {...props} />;
+
 const HealthScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
@@ -18,6 +20,7 @@ const HealthScreen = ({ navigation }) => {
   const [tab, setTab] = useState('readings');
   const [type, setType] = useState('bp');
   const [dialog, setDialog] = useState();
+  const SideButton = isPhone ? IconButton : SecondaryButton;
   const close = () => setDialog(undefined);
 
   return (
@@ -25,14 +28,8 @@ const HealthScreen = ({ navigation }) => {
       title={t('common.section.Health')}
       action={
         <>
-          <Button
-            kind="secondary"
-            icon="sync"
-            label={t('health.sync.open')}
-            onPress={() => setDialog('sync')}
-          />
-          <Button
-            kind="secondary"
+          <SideButton icon="sync" label={t('health.sync.open')} onPress={() => setDialog('sync')} />
+          <SideButton
             icon="share"
             label={t('health.share.open')}
             onPress={() => setDialog('share')}

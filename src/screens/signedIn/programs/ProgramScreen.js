@@ -38,7 +38,7 @@ const ProgramScreen = ({ route, navigation }) => {
             )}
             <Panes weights={[2, 1]}>
               <Section title={t('programs.progress')}>
-                <ResultCard result={result} chartHeight={220} />
+                <ResultCard result={result} />
               </Section>
               <Column gap={4}>
                 {isActive(result) && <EnrollmentCard result={result} onLeft={navigation.goBack} />}

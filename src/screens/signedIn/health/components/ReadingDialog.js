@@ -9,7 +9,6 @@ import { useState } from 'react';
 import { Banner, ChoiceInput, DateInput, Field, FormDialog, Panes } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import { TYPE_ICONS } from '../typeIcons';
 import { useReadingWords } from '../useReadingWords';
 
 /** The form for a new `reading` or a saved one, which keeps its type and the unit that it was entered in. */
@@ -49,7 +48,6 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
           label={t('health.form.type')}
           options={MEASUREMENT_TYPES.map(value => ({
             value,
-            icon: TYPE_ICONS[value],
             label: t(`health.type.${value}`),
           }))}
           value={type}

@@ -1,3 +1,4 @@
+import { MEASUREMENTS } from '@ambervial/domain/health/measurementTypes';
 import { datesOf, linesOf } from '@ambervial/domain/health/trends';
 import { LineChart } from '../../../../components';
 import { useReadingWords } from '../useReadingWords';
@@ -13,6 +14,7 @@ const TrendChart = ({ type, trend, period, ...chart }) => {
   return (
     <LineChart
       {...chart}
+      fromZero={MEASUREMENTS[type].addsUp}
       series={linesOf(type, trend.points, t)}
       xTicks={
         isOneWeek ? dates : dates.filter((_, index) => (dates.length - 1 - index) % WEEK === 0)

@@ -30,7 +30,6 @@ const ProgramList = () => {
                 <ResultCard
                   key={result.program}
                   result={result}
-                  chartHeight={200}
                   onOpen={() => open(result.program)}
                 />
               ) : (

@@ -12,6 +12,7 @@ const ProgramSummaries = () => {
     <Section title={t('programs.yours')}>
       {useActivePrograms().map(result => (
         <ResultCard
+          compact
           key={result.program}
           result={result}
           onOpen={() => navigation.navigate('Program', { program: result.program })}

@@ -10,11 +10,11 @@ import ResultChart from './ResultChart';
 import StatusBadge from './StatusBadge';
 
 /** A program's result, with the way to its evidence. `onOpen` adds the way to the program itself. */
-const ResultCard = ({ result, chartHeight = 150, onOpen }) => {
+const ResultCard = ({ result, compact, onOpen }) => {
   const words = useReadingWords();
   const { t } = words;
   const [showsEvidence, setShowsEvidence] = useState(false);
-  const { name, figure, caption, headline, note } = describeResult(result, words);
+  const { name, figure, caption, headline, notes = [] } = describeResult(result, words);
 
   return (
     <Card gap={2} style={styles.card}>
@@ -33,8 +33,12 @@ const ResultCard = ({ result, chartHeight = 150, onOpen }) => {
           {result.isEarlyEstimate && <Badge tone="info" label={t('programs.early')} />}
         </Row>
       )}
-      {figure && <ResultChart result={result} height={chartHeight} />}
-      {note && <Text variant="secondary">{note}</Text>}
+      {figure && <ResultChart result={result} compact={compact} />}
+      {notes.map(note => (
+        <Text key={note} variant="secondary">
+          {note}
+        </Text>
+      ))}
       <Row wrap justify="space-between" style={styles.links}>
         <Button
           kind="link"

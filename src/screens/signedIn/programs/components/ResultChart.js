@@ -1,23 +1,21 @@
 import { lastDays, trendOf } from '@ambervial/domain/health/trends';
 import { BP_WINDOW_DAYS } from '@ambervial/domain/programs/bpResult';
 import { targetLines } from '@ambervial/domain/programs/targetLines';
-import { LineChart, ProgressBar } from '../../../../components';
+import { LineChart } from '../../../../components';
 import TrendChart from '../../health/components/TrendChart';
 import { useReadings } from '../../health/useReadings';
 import { useReadingWords } from '../../health/useReadingWords';
+import WorkoutWeek from './WorkoutWeek';
 
-const ResultChart = ({ result, height }) => {
+/** `compact` suits Today, where the years of kidney results would be the same each day. */
+const ResultChart = ({ result, compact }) => {
   const { t, format, number, unit } = useReadingWords();
   const { today } = useReadings();
+  const height = compact ? 150 : 200;
   const linesFor = type => targetLines(type, unit(type), [result]);
 
   if (result.program === 'workout') {
-    return (
-      <ProgressBar
-        label={t('health.type.active_minutes')}
-        share={result.minutes / result.targets.weeklyMinutes}
-      />
-    );
+    return <WorkoutWeek result={result} compact={compact} />;
   }
   if (result.program === 'bp') {
     const period = lastDays(BP_WINDOW_DAYS, today);
@@ -25,6 +23,9 @@ const ResultChart = ({ result, height }) => {
     return (
       trend && <TrendChart type="bp" {...{ trend, period, height }} targets={linesFor('bp')} />
     );
+  }
+  if (compact) {
+    return null;
   }
   const points = result.points.map(({ takenAt, value1 }) => ({ x: takenAt, y: value1 }));
   const describePoint = ({ x, y }) =>
