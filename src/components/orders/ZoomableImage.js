@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: colors.text,
+    backgroundColor: colors.outline,
   },
   image: { position: 'absolute' },
 });

@@ -42,7 +42,7 @@ const Decisions = ({ order }) => {
           )}
         </Card>
       ))}
-      {!isWaiting && <Banner tone="good" message={t('review.finished')} />}
+      {!isWaiting && <Banner message={t('review.finished')} />}
     </>
   );
 };
