@@ -27,7 +27,8 @@ const readPackCode = (code, today) => {
   const barcode = elements.get(GTIN);
   const batchNo = elements.get(LOT);
   const expiry = elements.has(EXPIRY) ? readGs1Date(elements.get(EXPIRY), today) : undefined;
-  if (barcode?.length !== 14 || !hasCheckDigit(barcode) || expiry === null) {
+  const isCutShort = [...elements.values()].includes('');
+  if (isCutShort || barcode?.length !== 14 || !hasCheckDigit(barcode) || expiry === null) {
     return undefined;
   }
   return { barcode, ...(batchNo && { batchNo }), ...(expiry && { expiry }) };

@@ -16,7 +16,7 @@ import {
   wholeNumber,
 } from './fields.js';
 
-export const MOST_PAYMENTS = 6;
+const MOST_PAYMENTS = 10;
 export const MOST_LOTS_PER_LINE = 20;
 const LAST_RECEIPT_NO = 2 ** 31 - 1;
 

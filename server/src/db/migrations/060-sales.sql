@@ -50,6 +50,7 @@ CREATE TABLE sale_lines (
   scanned_lots text[] NOT NULL DEFAULT '{}',
   PRIMARY KEY (sale_id, position)
 );
+CREATE INDEX ON sale_lines (product_id);
 
 CREATE TABLE sale_allocations (
   sale_id uuid REFERENCES sales,

@@ -17,6 +17,11 @@ import { checkPacks } from './checkPacks.js';
 import { findSale } from './readSales.js';
 import { recordSale } from './recordSale.js';
 
+const AUDIT_ACTIONS = {
+  prescription: 'sale.prescriptionApproved',
+  discount: 'sale.discountApproved',
+};
+
 const checkPosition = ({ tenant }, branch, position) => {
   const problem = tenant.locationSecurity && geofenceProblem(branch, position);
   if (problem) {
@@ -91,7 +96,7 @@ const sell = async (staff, branch, request, colleague) => {
     verifiedLocation: locationSecurity,
   });
   for (const [matter, approver] of approvals) {
-    await audit(approver, `sale.${matter}Approved`, sale, {
+    await audit(approver, AUDIT_ACTIONS[matter], sale, {
       receiptNo: sale.receiptNo,
       discountAmount: sale.discount,
       cashier: staff.name,

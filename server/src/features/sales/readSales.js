@@ -34,6 +34,11 @@ export const findSale = async (staff, id) =>
       FROM sales s WHERE s.id = ${id} AND s.branch_id = ANY(${branchIdsOf(staff)})`),
   );
 
+// The running total spares a walk through every sale for a method that the branch has never taken.
+const paidBy = (branch, method) => sql`
+  AND EXISTS (SELECT FROM daily_payments WHERE branch_id = ${branch.id} AND method = ${method})
+  AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`;
+
 const salesAt = (branch, { from, to, productId, method, receiptNo }) => sql`
   SELECT ${SALE_COLUMNS},
     ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position) AS item_names,
@@ -42,13 +47,8 @@ const salesAt = (branch, { from, to, productId, method, receiptNo }) => sql`
   ${when(from, sql`AND s.at >= ${from && startOfDate(from, branch.timeZone)}`)}
   ${when(to, sql`AND s.at < ${to && startOfDate(addDays(to, 1), branch.timeZone)}`)}
   ${when(receiptNo, sql`AND s.receipt_no = ${receiptNo}`)}
-  ${when(method, sql`AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`)}
-  ${when(
-    productId,
-    sql`AND s.id IN (
-      SELECT a.sale_id FROM stock_batches b JOIN sale_allocations a ON a.batch_id = b.id
-      WHERE b.branch_id = ${branch.id} AND b.product_id = ${productId})`,
-  )}`;
+  ${when(method, paidBy(branch, method))}
+  ${when(productId, sql`AND EXISTS (SELECT FROM sale_lines WHERE sale_id = s.id AND product_id = ${productId})`)}`;
 
 export const listSales = (staff, { branchId, limit, cursor, ...filters }) => {
   const branches = branchId ? [branchOf(staff, branchId)] : staff.branches;

@@ -1,8 +1,10 @@
+import { Refusal } from '@ambervial/domain/errors';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchPicker, Button, IconButton } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useOnline } from '../../../hooks/useOnline';
 import BranchCheckBadge from './components/BranchCheckBadge';
 import BranchCheckBanner from './components/BranchCheckBanner';
 import CartLines from './components/CartLines';
@@ -21,6 +23,7 @@ import { useTill } from './useTill';
 const PosScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const isOnline = useOnline();
   const { cart, totals } = useTill();
   const branchCheck = useBranchCheck(cart?.id);
   const [method, setMethod] = useState('cash');
@@ -37,9 +40,6 @@ const PosScreen = ({ navigation, route }) => {
     },
   });
   const isUnanswered = Boolean(cart?.sentPayments) && !(isSending && dialog);
-  if (isUnanswered && dialog) {
-    closeDialog();
-  }
   if (cart && lastSale && cart.id !== lastSale.id) {
     setLastSale(undefined);
   }
@@ -54,7 +54,12 @@ const PosScreen = ({ navigation, route }) => {
   }, [awaitsScan, cart?.id]);
 
   const canCharge = isUnanswered || (Boolean(cart) && !branchCheck.isBlocked);
-  const charge = () => (isUnanswered ? send(cart.sentPayments) : setDialog('checkout'));
+  const charge = () => {
+    if (!isOnline) {
+      throw new Refusal('common.offline');
+    }
+    return isUnanswered ? send(cart.sentPayments) : setDialog('checkout');
+  };
   const orderId = route.params?.orderId;
 
   return (
@@ -97,17 +102,19 @@ const PosScreen = ({ navigation, route }) => {
         )
       }
       chargeButton={
-        <Button
-          large
-          grow
-          label={
-            isUnanswered
-              ? t('common.retry')
-              : t('pos.charge', { total: format.money(totals.total) })
-          }
-          disabled={!canCharge}
-          onPress={charge}
-        />
+        cart && (
+          <Button
+            large
+            grow
+            label={
+              isUnanswered
+                ? t('common.retry')
+                : t('pos.charge', { total: format.money(totals.total) })
+            }
+            disabled={!canCharge}
+            onPress={charge}
+          />
+        )
       }
     >
       {cart && dialog === 'discount' && <DiscountDialog onClose={closeDialog} />}

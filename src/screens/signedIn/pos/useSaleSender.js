@@ -1,7 +1,5 @@
-import { Refusal } from '@ambervial/domain/errors';
 import { useState } from 'react';
 import { useMakeSaleMutation } from '../../../api/sales';
-import { useDevice } from '../../../hooks/useDevice';
 import { useSession } from '../../../hooks/useSession';
 import { toastError } from '../../../utils/toast';
 import { useTill } from './useTill';
@@ -30,7 +28,6 @@ const repriced = (cart, lines) =>
  * on the device too, so that sending it again finds the first sale rather than making another.
  */
 export const useSaleSender = ({ position, onSold }) => {
-  const { network } = useDevice();
   const { saveNow } = useSession();
   const { cart, totals, till } = useTill();
   const [makeSale] = useMakeSaleMutation();
@@ -44,9 +41,6 @@ export const useSaleSender = ({ position, onSold }) => {
       expectedTotal: totals.total,
       position: await position(),
     };
-    if (!network.isOnline()) {
-      throw new Refusal('common.offline');
-    }
     setSending(true);
     try {
       till.change(cart, { sentPayments: payments });
@@ -55,13 +49,13 @@ export const useSaleSender = ({ position, onSold }) => {
       till.close(cart);
       onSold(sold);
     } catch (error) {
-      if (REFUSALS.includes(error.status)) {
+      if (error.code === 'sales.priceChanged') {
+        till.change(cart, { sentPayments: undefined, lines: repriced(cart, error.lines) });
+      } else if (REFUSALS.includes(error.status)) {
         till.change(cart, { sentPayments: undefined });
-      }
-      if (error.code !== 'sales.priceChanged') {
         throw error;
       }
-      till.change(cart, { lines: repriced(cart, error.lines) });
+      // The payment dialog closes, so that the cart can show its new total or offer another try.
       toastError(error);
     } finally {
       setSending(false);

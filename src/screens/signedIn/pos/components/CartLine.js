@@ -22,10 +22,10 @@ const CartLine = ({ line, isFixed, onQty }) => {
     <Column role="listitem" gap={1.5} style={styles.line}>
       <Row wrap gap={1}>
         <Column gap={0} style={styles.words}>
-          <Row gap={1.5}>
-            <Text bold>{line.name}</Text>
-            {line.rxRequired && <Badge tone="info" label={t('products.rx')} />}
-          </Row>
+          <Text bold>
+            {line.name}
+            {line.rxRequired && <Text variant="badge" tone="info">{`  ${t('products.rx')}`}</Text>}
+          </Text>
           {picks.map(({ id, batchNo, expiry, qty }) => (
             <Text key={id} variant="secondary">
               {t(picks.length > 1 ? 'pos.cart.partLot' : 'pos.cart.lot', {

@@ -46,8 +46,8 @@ const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
         <Banner
           tone="caution"
           icon="cloud-off"
-          title={t('common.offline')}
-          message={t('pos.unanswered')}
+          title={t('pos.unanswered')}
+          message={t('pos.unansweredHint')}
         />
       ) : (
         <Chips

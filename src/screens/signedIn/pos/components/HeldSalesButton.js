@@ -45,7 +45,7 @@ const HeldSalesButton = () => {
                   }
                   onPress={() => resume(cart)}
                 >
-                  {cart.sentPayments && <Badge tone="caution" label={t('pos.held.unanswered')} />}
+                  {cart.sentPayments && <Badge tone="caution" label={t('pos.unanswered')} />}
                 </ListRow>
               ))}
             </Card>

@@ -92,7 +92,7 @@ const PaymentDialog = ({ total, method = 'cash', onPay, onClose }) => {
           />
         </Row>
       ))}
-      <Field fill as={Chips} name="method" label={t('pos.payment.method')} options={methods} />
+      <Field as={Chips} name="method" label={t('pos.payment.method')} options={methods} />
       <Panes compact>
         <Field
           {...quietFocus}

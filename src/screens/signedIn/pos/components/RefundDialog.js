@@ -3,7 +3,7 @@ import { priceRefund } from '@ambervial/domain/sales/priceRefund';
 import { refundFormSchema } from '@ambervial/domain/schemas/till';
 import { useTranslation } from 'react-i18next';
 import { useRefundSaleMutation } from '../../../../api/sales';
-import { ChoiceInput, Field, FormDialog } from '../../../../components';
+import { ChoiceInput, Column, Field, FormDialog, Panes } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
@@ -46,15 +46,25 @@ const RefundDialog = ({ sale, returnable, onClose }) => {
       submitLabel={t('pos.refund.submit', { total: format.money(total) })}
       onClose={onClose}
     >
-      <Field as={ReturnedUnits} name="lines" returnable={returnable} />
-      <Field as={ChoiceInput} name="method" label={t('pos.refund.method')} options={methods} />
-      <Field
-        submits={!needsPin}
-        name="reason"
-        label={t('pos.refund.reason')}
-        hint={t('pos.refund.quarantine')}
-      />
-      {needsPin && <ApproverFields matters={['refund']} />}
+      <Panes gap={8}>
+        <Field as={ReturnedUnits} name="lines" returnable={returnable} />
+        <Column gap={5}>
+          <Field
+            fill
+            as={ChoiceInput}
+            name="method"
+            label={t('pos.refund.method')}
+            options={methods}
+          />
+          <Field
+            submits={!needsPin}
+            name="reason"
+            label={t('pos.refund.reason')}
+            hint={t('pos.refund.quarantine')}
+          />
+          {needsPin && <ApproverFields matters={['refund']} />}
+        </Column>
+      </Panes>
     </FormDialog>
   );
 };

@@ -26,7 +26,7 @@ const TillFrame = ({
     { value: 'products', label: t('pos.products') },
     { value: 'cart', label: t('pos.cart.title'), count: lineCount },
   ];
-  const payment = (
+  const payment = summary && (
     <Column gap={2}>
       {summary}
       {chargeButton}
@@ -60,9 +60,11 @@ const TillFrame = ({
       {!isWide && !isPhone && (
         <Card gap={5} style={styles.below}>
           {lines}
-          <Scroll style={styles.payment} contentStyle={styles.atFoot}>
-            {payment}
-          </Scroll>
+          {payment && (
+            <Scroll style={styles.payment} contentStyle={styles.atFoot}>
+              {payment}
+            </Scroll>
+          )}
         </Card>
       )}
       {children}

@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { batchesToHandOver, linesWith } from '../../src/sales/cart.js';
+
+const zinc = { id: 'zinc', name: 'Zinc', price: '1.80', taxRate: '0', sellable: 2 };
+
+test('a second scan adds to the line, keeps its lot once, and stops at what can be sold', () => {
+  const lines = linesWith({ lines: linesWith({ lines: [] }, zinc, { batchNo: 'K17' }) }, zinc, {
+    batchNo: 'k17',
+  });
+  assert.deepEqual(
+    lines.map(({ qty, scanned }) => [qty, scanned]),
+    [[2, [{ batchNo: 'K17' }]]],
+  );
+  assert.throws(() => linesWith({ lines }, zinc), { code: 'stock.short' });
+});
+
+test('nothing is added to an order, or to a sale that awaits its answer', () => {
+  for (const fixed of [{ order: { number: 4 } }, { sentPayments: [] }]) {
+    assert.throws(() => linesWith({ lines: [], ...fixed }, zinc), { code: 'sales.cartFixed' });
+  }
+});
+
+test('a line names the batches to hand over, and a scanned lot that is not one of them', () => {
+  const batches = ['A', 'B', 'C'].map(batchNo => ({ batchNo, usableQty: 2 }));
+  const { picks, otherLots } = batchesToHandOver(
+    { qty: 3, scanned: [{ batchNo: 'b' }, { batchNo: 'C' }] },
+    batches,
+  );
+  assert.deepEqual(
+    picks.map(({ batchNo, qty }) => [batchNo, qty]),
+    [
+      ['A', 2],
+      ['B', 1],
+    ],
+  );
+  assert.deepEqual(otherLots, ['C']);
+});

@@ -1,0 +1,347 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { inTransaction, sequelize } from '../../src/db/connection.js';
+import { Recall } from '../../src/db/models/Recall.js';
+import { queryRow, queryRows, sql } from '../../src/db/query.js';
+import { recordSale } from '../../src/features/sales/recordSale.js';
+import { takeStock } from '../../src/features/stock/ledger.js';
+import { todayAt } from '../../src/features/stock/sellable.js';
+import { findCaller } from '../../src/http/identify.js';
+import { assertRefused } from '../support/client.js';
+import { readyOrder } from '../support/orders.js';
+import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';
+import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
+import {
+  approvalBy,
+  auditTrailOf,
+  northOf,
+  openCounter,
+  saleOf,
+  sell,
+  units,
+} from '../support/sales.js';
+import { withServer } from '../support/withServer.js';
+
+withServer();
+
+const times = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
+const attemptSale = (client, lines, extra) => client.attempt.post('/sales', saleOf(lines, extra));
+
+test('8.70 less 5% is 8.27 on the line and the total, whatever prices the tablet sends', async () => {
+  const { cashier, product } = await openCounter({ price: '8.70' });
+  const sale = await sell(cashier, [{ ...units(product), unitPrice: '0.01' }], {
+    discountPercent: 5,
+    total: '0.01',
+  });
+  assert.deepEqual([sale.items[0].total, sale.total, sale.discount], ['8.27', '8.27', '0.43']);
+});
+
+test('prices include tax, and 100% off completes with everything at zero', async () => {
+  const { pharmacist, lines } = await openCounter({ price: '17.00', taxRate: '16' });
+  assert.equal((await sell(pharmacist, lines)).tax, '2.34');
+  const free = await sell(pharmacist, lines, { discountPercent: 100, payments: [] });
+  assert.deepEqual(
+    [free.total, free.tax, free.items[0].total, free.change],
+    ['0.00', '0.00', '0.00', '0.00'],
+  );
+});
+
+test('64 paid with 40 by card and 30 in cash gives 6 change, and keeps 24 in cash', async () => {
+  const { cashier, lines } = await openCounter({ price: '64.00' });
+  const card = { method: 'card', amount: '40.00', paymentRef: 'A7' };
+  const sale = await sell(cashier, lines, { payments: [card, { method: 'cash', amount: 30 }] });
+  assert.equal(sale.change, '6.00');
+  assert.deepEqual((await cashier.get(`/sales/${sale.id}`)).payments, [
+    card,
+    { method: 'cash', amount: '24.00', paymentRef: null },
+  ]);
+});
+
+test('a refused sale takes no stock and no receipt number', async () => {
+  const { cashier, product, lines } = await openCounter({ qty: 1 });
+  for (const [code, extra] of Object.entries({
+    'sales.underpaid': { payments: [{ method: 'cash', amount: '2.39' }] },
+    'sales.overpaid': { payments: [{ method: 'card', amount: '2.41' }] },
+    'validation.currencyPlaces': { payments: [{ method: 'cash', amount: '2.405' }] },
+    'sales.discountTooLarge': { discount: '2.41' },
+    'sales.oneDiscount': { discount: '0.10', discountPercent: '1' },
+    'stock.short': { lines: [units(product), units(product)] },
+  })) {
+    await assertRefused(attemptSale(cashier, lines, extra), 422, code);
+  }
+  await assertRefused(
+    attemptSale(cashier, lines, { expectedTotal: '2.00' }),
+    409,
+    'sales.priceChanged',
+  );
+  assert.equal((await sell(cashier, lines)).receiptNo, 1);
+});
+
+test('a sale skips the expired batch and takes the one that expires today first', async () => {
+  const pharmacy = await createPharmacy();
+  const product = await createProduct(pharmacy);
+  const batches = await times(3, index =>
+    createBatch(pharmacy, product, { qty: [9, 2, 5][index], expiresInDays: [-1, 0, 365][index] }),
+  );
+  await sell(pharmacy.cashier, [units(product, 3)]);
+  assert.deepEqual(await times(3, async index => (await batches[index].reload()).qty), [9, 0, 4]);
+});
+
+test('of ten sales at once from a stock of three, three succeed, with receipts 1 to 3', async () => {
+  const { cashier, lines } = await openCounter({ qty: 3 });
+  const replies = await times(10, () => attemptSale(cashier, lines));
+  assert.deepEqual(replies.map(({ body }) => body.receiptNo ?? body.code).sort(), [
+    1,
+    2,
+    3,
+    ...Array(7).fill('stock.short'),
+  ]);
+});
+
+test('carts in opposite orders never deadlock', async () => {
+  const pharmacy = await createPharmacy();
+  const lines = await times(2, async () =>
+    units(await createStockedProduct(pharmacy, { qty: 200 })),
+  );
+  const sales = await times(200, index =>
+    sell(pharmacy.cashier, index % 2 ? lines : lines.toReversed()),
+  );
+  assert.equal(Math.max(...sales.map(sale => sale.receiptNo)), 200);
+});
+
+test('a sale of 30 lines takes no more statements than a sale of one', async context => {
+  const pharmacy = await createPharmacy();
+  const lines = await times(30, async () => units(await createStockedProduct(pharmacy)));
+  const query = context.mock.method(sequelize, 'query');
+  // The least of a few, since a background job may query meanwhile.
+  const statementsFor = async cart => {
+    const counts = [];
+    while (counts.length < 3) {
+      query.mock.resetCalls();
+      await sell(pharmacy.cashier, cart);
+      counts.push(query.mock.callCount());
+    }
+    return Math.min(...counts);
+  };
+  assert.deepEqual([await statementsFor(lines.slice(0, 1)), await statementsFor(lines)], [9, 9]);
+});
+
+test('a sale sent again, at once or from elsewhere, is sold once', async () => {
+  const pharmacy = await openCounter({}, { locationSecurity: true });
+  const { cashier, branch, product } = pharmacy;
+  const lines = [units(product), units(await createStockedProduct(pharmacy))];
+  const body = saleOf(lines, { position: northOf(branch, 0) });
+
+  const [first, second] = await times(2, () => cashier.post('/sales', body));
+  assert.deepEqual(second, first);
+  assert.deepEqual(
+    await cashier.post('/sales', { ...body, position: northOf(branch, 500) }),
+    first,
+  );
+  await assertRefused(cashier.attempt.post('/sales', { ...body, lines: [units(product, 2)] }), 409);
+  assert.equal((await cashier.get('/sales')).items.length, 1);
+});
+
+test('the server alone holds a sale to the branch’s area', async () => {
+  const { cashier, branch, lines } = await openCounter({}, { locationSecurity: true });
+  assert.equal(
+    (await sell(cashier, lines, { position: northOf(branch, 149) })).verifiedLocation,
+    true,
+  );
+  for (const metres of [151, 500]) {
+    const { message, distanceM } = await assertRefused(
+      attemptSale(cashier, lines, { position: northOf(branch, metres) }),
+      422,
+    );
+    assert.deepEqual([message, distanceM], ['Outside branch area', metres]);
+  }
+  const position = northOf(branch, 0);
+  await assertRefused(
+    attemptSale(cashier, lines, { verifiedLocation: true }),
+    422,
+    'sales.noPosition',
+  );
+  await assertRefused(
+    attemptSale(cashier, lines, { position: { ...position, mocked: true } }),
+    422,
+    'sales.mockedPosition',
+  );
+  await branch.update({ lat: null, lng: null });
+  await assertRefused(attemptSale(cashier, lines, { position }), 422, 'sales.branchNotPlaced');
+});
+
+test('a discount above the limit needs the PIN of an approver at that branch, and is audited', async () => {
+  const { cashier, admin, pharmacist, tenant, lines } = await openCounter({ price: '100.00' });
+  const elsewhere = await createStaff({ tenant, branch: await createBranch(tenant) }, 'pharmacist');
+  const approvedBy = approval => attemptSale(cashier, lines, { discount: '10.01', approval });
+
+  assert.deepEqual(await auditTrailOf(await sell(cashier, lines, { discount: '10' })), []);
+  await assertRefused(approvedBy(), 422, 'sales.needsApproval.discount');
+  await assertRefused(approvedBy({ ...approvalBy(admin), pin: '0000' }), 422, 'sales.wrongPin');
+  await assertRefused(approvedBy(approvalBy(cashier)), 422, 'sales.notAnApprover');
+  await assertRefused(approvedBy(approvalBy(elsewhere)), 422, 'sales.notAnApprover');
+  assert.deepEqual(await auditTrailOf((await approvedBy(approvalBy(admin))).body), [
+    ['sale.discountApproved', admin.membershipId],
+  ]);
+  assert.deepEqual(await auditTrailOf(await sell(pharmacist, lines, { discountPercent: 50 })), [
+    ['sale.discountApproved', pharmacist.membershipId],
+  ]);
+});
+
+test('after five wrong PINs, the right one has to wait', async () => {
+  const { cashier, admin, lines } = await openCounter();
+  const approval = approvalBy(admin);
+  await times(5, () =>
+    assertRefused(
+      cashier.attempt.post('/approval-checks', { approval: { ...approval, pin: '0000' } }),
+      422,
+    ),
+  );
+  await assertRefused(attemptSale(cashier, lines, { discountPercent: 50, approval }), 429);
+});
+
+test('an Rx product needs a pharmacist’s sign-off and a prescription reference', async () => {
+  const { cashier, admin, pharmacist, lines } = await openCounter({ rxRequired: true });
+  const signed = { prescriptionRef: 'RX-204', approval: approvalBy(pharmacist) };
+
+  await assertRefused(
+    attemptSale(admin, lines, { ...signed, approval: null }),
+    422,
+    'sales.needsApproval.prescription',
+  );
+  await assertRefused(
+    attemptSale(cashier, lines, { ...signed, approval: approvalBy(admin) }),
+    422,
+    'sales.needsApproval.prescription',
+  );
+  await assertRefused(attemptSale(pharmacist, lines), 422, 'sales.needsReference');
+  const sale = await sell(cashier, lines, signed);
+  assert.equal(sale.prescriptionRef, 'RX-204');
+  assert.deepEqual(await auditTrailOf(sale), [
+    ['sale.prescriptionApproved', pharmacist.membershipId],
+  ]);
+});
+
+test('a scanned pack that is expired or recalled is refused, and any other lot stays on its line', async () => {
+  const pharmacy = await openCounter();
+  const { cashier, admin, tenant, branch, product } = pharmacy;
+  await createBatch(pharmacy, product, { batchNo: 'OLD', expiresInDays: -1 });
+  await Recall.create({
+    tenantId: tenant.id,
+    productId: product.id,
+    batchNo: 'K17',
+    reason: 'Impurity',
+    membershipId: admin.membershipId,
+  });
+  const scanning = pack => [{ ...units(product), scanned: [pack] }];
+
+  for (const [pack, code] of [
+    [{ batchNo: 'k17' }, 'sales.packRecalled'],
+    [{ batchNo: 'OLD' }, 'sales.packExpired'],
+    [{ batchNo: 'A1', expiry: '2020-01-31' }, 'sales.packExpired'],
+  ]) {
+    await assertRefused(
+      cashier.attempt.get(
+        `/pack-checks?${new URLSearchParams({ ...pack, productId: product.id })}`,
+      ),
+      422,
+      code,
+    );
+    await assertRefused(attemptSale(cashier, scanning(pack)), 422, code);
+  }
+  const { id } = await sell(cashier, scanning({ batchNo: 'B"2', expiry: todayAt(branch) }));
+  const { items, allocations } = await cashier.get(`/sales/${id}`);
+  assert.deepEqual([items[0].scannedLots, allocations[0].batchNo], [['B"2'], 'A1']);
+});
+
+test('a reviewed order is handed over once, as it was agreed and with no second sign-off', async () => {
+  const pharmacy = await openCounter({ rxRequired: true, price: '1.00', qty: 28 });
+  const { cashier, product } = pharmacy;
+  const customer = await createPerson();
+  const { id: orderId } = await readyOrder(customer, pharmacy, [units(product, 28)]);
+  await product.update({ price: '2.00' });
+
+  await assertRefused(
+    attemptSale(cashier, [units(product, 29)], { orderId }),
+    422,
+    'sales.linesOrOrder',
+  );
+  const sale = await sell(cashier, undefined, { orderId });
+  assert.deepEqual([sale.total, sale.customerId], ['28.00', customer.profile.id]);
+  assert.equal((await customer.get(`/orders/${orderId}`)).status, 'completed');
+  await assertRefused(attemptSale(cashier, undefined, { orderId }), 409);
+});
+
+test('a Nairobi sale at 22:30 UTC on 10 March counts on 11 March', async () => {
+  const { cashier, product } = await openCounter({}, { branch: { timeZone: 'Africa/Nairobi' } });
+  const { staff } = await findCaller(cashier.token, cashier.membershipId);
+  const [branch] = staff.branches;
+  const lines = [{ ...units(product), name: 'Zinc', unitPrice: '1.00', taxRate: '0' }];
+  await inTransaction(async () =>
+    recordSale(staff, branch, {
+      ...saleOf(lines),
+      allocations: await takeStock(staff, branch, lines, { reason: 'sale' }),
+      verifiedLocation: false,
+      at: '2026-03-10T22:30:00Z',
+    }),
+  );
+
+  const salesOn = async date => (await cashier.get(`/sales?from=${date}&to=${date}`)).items.length;
+  assert.deepEqual([await salesOn('2026-03-10'), await salesOn('2026-03-11')], [0, 1]);
+  assert.deepEqual(
+    await queryRows(sql`SELECT date FROM daily_sales WHERE branch_id = ${branch.id}`),
+    [{ date: '2026-03-11' }],
+  );
+});
+
+test('a sale after the day’s close counts toward the next close', async () => {
+  const { cashier, branch, lines } = await openCounter();
+  await queryRow(
+    sql`INSERT INTO tills (branch_id, closed_through) VALUES (${branch.id}, ${todayAt(branch)})`,
+  );
+  const { id } = await sell(cashier, lines);
+  assert.deepEqual(
+    await queryRow(sql`SELECT till_date - business_date AS days FROM sales WHERE id = ${id}`),
+    { days: 1 },
+  );
+});
+
+test('the history merges branches newest first, filters, and never shows a cost', async () => {
+  const pharmacy = await openCounter();
+  const { admin, cashier, tenant, lines } = pharmacy;
+  const branch = await createBranch(tenant);
+  const zinc = await createStockedProduct({ tenant, branch }, { name: 'Zinc' });
+  const first = await sell(cashier, lines);
+  const second = await sell(admin, [units(zinc)], { branchId: branch.id });
+  const third = await sell(cashier, lines, {
+    payments: [
+      { method: 'card', amount: 1 },
+      { method: 'cash', amount: 2 },
+    ],
+  });
+  const idsFor = async query => (await admin.get(`/sales?${query}`)).items.map(sale => sale.id);
+
+  const page = await admin.get('/sales?limit=1');
+  assert.deepEqual(
+    [page.items[0].id, ...(await idsFor(`cursor=${page.nextCursor}`))],
+    [third.id, second.id, first.id],
+  );
+  assert.deepEqual(await idsFor('method=card'), [third.id]);
+  assert.deepEqual(await idsFor('receiptNo=2'), [third.id]);
+  assert.deepEqual(await idsFor(`productId=${zinc.id}`), [second.id]);
+  assert.deepEqual(await idsFor(`productId=${randomUUID()}`), []);
+  assert.doesNotMatch(
+    JSON.stringify([page, third, await admin.get(`/sales/${third.id}`)]),
+    /cost/i,
+  );
+});
+
+test('a receipt is a PDF, named in the reader’s language', async () => {
+  const { cashier, lines } = await openCounter();
+  const { id } = await sell(cashier, lines);
+  await cashier.patch('/me', { language: 'fr' });
+  const { headers, body } = await cashier.attempt.get(`/sales/${id}?format=pdf`);
+  assert.match(headers.get('content-disposition'), /ticket-1\.pdf/);
+  assert.equal(String(body.subarray(0, 5)), '%PDF-');
+});
