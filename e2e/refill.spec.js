@@ -82,6 +82,7 @@ test('a known refill takes three taps, brings another medicine along and tops bo
   await press(home, 'Back');
   await openAsStaff(till, ['Orders'], orderTitle);
   await press(till, 'Confirm order');
+  await expect(todayCard(home, `${orderTitle} is ready to collect`)).toBeVisible();
   await handOver(till, orderTitle);
   await expect(todayCard(home, 'Cetirizine is topped up')).toContainText('30 tablets added');
   expect(await stockAtHome()).toEqual({ Aspirin: 42, Cetirizine: 33, Zinc: 40 });

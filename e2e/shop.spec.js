@@ -178,7 +178,7 @@ test('health details are shared only after a preview, show who looked, and can b
   await expect(words(desk, 'Latex')).toBeHidden();
 });
 
-test('an offer is answered from Today, and a cancelled order is made again at today’s price', async ({
+test('an offer is answered from Today, and a cancelled order is made again, but never at an unseen price', async ({
   openTablet,
 }) => {
   const { pharmacy, product, customer } = await stockedShop({ qty: 1 });
@@ -196,4 +196,10 @@ test('an offer is answered from Today, and a cancelled order is made again at to
   await press(page, 'Order again');
   await expect(field(page, 'Quantity of Paracetamol 500 mg')).toHaveValue('2');
   await expect(words(page, '$6.00')).toBeVisible();
+
+  await product.update({ price: '3.50' });
+  await press(page, 'Submit order');
+  await expect(words(page, 'A price has just changed')).toBeVisible();
+  await expect(words(page, '$7.00')).toBeVisible();
+  await submitOrder(page);
 });

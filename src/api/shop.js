@@ -19,4 +19,7 @@ export const shopApi = api.injectEndpoints({
   }),
 });
 
+/** Customers get no events about prices, stock or a pharmacy's settings, so the shop asks again when it matters. */
+export const refreshShop = () => api.util.invalidateTags(['product', 'pharmacy']);
+
 export const { useShopProductsInfiniteQuery, useShopProductsByIdQuery } = shopApi;

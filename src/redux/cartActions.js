@@ -5,7 +5,8 @@ import { linesSet, selectCart } from './slices/shopSlice';
 
 export const putInCart = (branchId, lines) => (dispatch, getState) => {
   const together = [...selectCart(getState(), branchId).lines, ...lines];
-  if (new Set(together.map(line => line.product.id)).size > LIMITS.cartLines) {
+  const isOverfull = new Set(together.map(line => line.product.id)).size > LIMITS.cartLines;
+  if (isOverfull && lines.some(line => line.qty > 0)) {
     throw new Refusal('shop.cart.full', { limit: LIMITS.cartLines });
   }
   dispatch(linesSet({ branchId, lines }));

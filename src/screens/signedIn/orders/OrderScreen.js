@@ -5,6 +5,7 @@ import OrderStatusBadge from '../../../components/orders/OrderStatusBadge';
 import OrderActions from './components/OrderActions';
 import OrderContents from './components/OrderContents';
 import OrderProgress from './components/OrderProgress';
+import OrderSharing from './components/OrderSharing';
 
 const OrderScreen = ({ route }) => {
   const { t } = useTranslation();
@@ -20,8 +21,9 @@ const OrderScreen = ({ route }) => {
       <QueryView query={query}>
         {() => (
           <Panes gap={4} weights={[3, 2]}>
-            <Card>
+            <Card gap={4}>
               <OrderContents order={order} />
+              <OrderSharing order={order} />
             </Card>
             <Card>
               <OrderProgress order={order} />

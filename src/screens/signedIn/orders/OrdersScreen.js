@@ -18,6 +18,7 @@ import OrderActions from './components/OrderActions';
 import OrderContents from './components/OrderContents';
 import OrderProgress from './components/OrderProgress';
 import OrderRow from './components/OrderRow';
+import OrderSharing from './components/OrderSharing';
 
 const FILTERS = { all: { placed: true }, open: { open: true }, past: { open: false } };
 
@@ -29,11 +30,16 @@ const OrdersScreen = () => {
   const orders = useOrdersInfiniteQuery(FILTERS[tab]);
   const detail = useOrderQuery(chosen?.id ?? skipToken);
 
+  const openTab = value => {
+    setTab(value);
+    setChosen(undefined);
+  };
   const renderDetail = order => (
     <Column key={order.id} gap={4}>
       <OrderContents order={order} />
       <Divider />
       <OrderProgress order={order} />
+      <OrderSharing order={order} />
     </Column>
   );
 
@@ -45,7 +51,7 @@ const OrdersScreen = () => {
         <Tabs
           options={Object.keys(FILTERS).map(value => ({ value, label: t(`orders.tab.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={openTab}
         />
       }
     >

@@ -6,7 +6,13 @@ import { useOrdersInfiniteQuery } from '../../../api/orders';
 import { useOpenOrders } from './useOpenOrders';
 import { useSupplyCards } from './useSupplyCards';
 
-/** Today's cards for orders that await a reply and for what lately came home, and the products already on order. */
+const LOOKS = {
+  offer: { icon: 'shopping-bag', tone: 'info' },
+  message: { icon: 'chat', tone: 'info' },
+  pickup: { icon: 'shopping-bag', tone: 'good' },
+};
+
+/** Today's cards for orders that wait for the person and for what lately came home, and the products on order. */
 export const useOrderCards = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -14,30 +20,28 @@ export const useOrderCards = () => {
   const open = useOpenOrders();
   const supplies = useSupplyCards();
 
-  const replyCard = order => {
-    const { id, number, unread, branch } = order;
-    const isOffer = canTake(order, 'accept');
-    return {
-      key: `order-${id}`,
-      icon: isOffer ? 'shopping-bag' : 'chat',
-      tone: 'info',
-      title: t(isOffer ? 'orders.card.offer' : 'orders.card.message', { replace: branch }),
-      subtitle: t(isOffer ? 'orders.card.offerHint' : 'orders.card.messageHint', {
-        number,
-        count: unread,
-      }),
-      button: {
-        label: t('common.view'),
-        onPress: () =>
-          isOffer
-            ? navigation.navigate('Order', { id })
-            : navigation.navigate('Thread', { orderId: id }),
-      },
-    };
-  };
+  const cardFor = ({ id, number, unread, branch: { tenantName, name } }, kind) => ({
+    key: `${kind}-${id}`,
+    ...LOOKS[kind],
+    title: t(`orders.card.${kind}`, { tenantName, number }),
+    subtitle: t(`orders.card.${kind}Hint`, { tenantName, name, number, count: unread }),
+    button: {
+      label: t('common.view'),
+      onPress: () =>
+        kind === 'message'
+          ? navigation.navigate('Thread', { orderId: id })
+          : navigation.navigate('Order', { id }),
+    },
+  });
+  const toAnswer = itemsOf(awaiting.data).map(order =>
+    cardFor(order, canTake(order, 'accept') ? 'offer' : 'message'),
+  );
+  const toCollect = open.orders
+    .filter(order => canTake(order, 'handOver'))
+    .map(order => cardFor(order, 'pickup'));
 
   return {
-    cards: [...itemsOf(awaiting.data).map(replyCard), ...supplies.cards],
+    cards: [...toAnswer, ...toCollect, ...supplies.cards],
     orderedProductIds: open.orderedProductIds,
     isLoading: awaiting.isLoading || open.isLoading || supplies.isLoading,
   };

@@ -10,6 +10,7 @@ import {
   useUndoSupplyMutation,
 } from '../../../api/refills';
 import { useFormat } from '../../../hooks/useFormat';
+import { toast } from '../../../utils/toast';
 import { useMedicines } from '../medicines/useMedicines';
 
 const LOOKS = {
@@ -37,6 +38,10 @@ export const useSupplyCards = orderId => {
       medicine: medicine && productLabel(medicine),
       units: state === 'added' && describeUnits(supply.addedUnits, medicine.unit, t, format),
     };
+    const takeBack = async () => {
+      await undo({ id }).unwrap();
+      toast(t('orders.supply.undone', names));
+    };
     const ask = () =>
       medicines.length > 0
         ? navigation.navigate('Supply', { supply })
@@ -49,7 +54,7 @@ export const useSupplyCards = orderId => {
       subtitle: t(`orders.supply.${state}.hint`, names),
       button: {
         label: t(`orders.supply.${state}.button`),
-        onPress: state === 'added' ? () => undo({ id }) : ask,
+        onPress: state === 'added' ? takeBack : ask,
       },
       onDismiss: () => dismiss({ id }),
     };

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useProductQuery } from '../../../api/products';
+import { refreshShop } from '../../../api/shop';
 import { Button, Screen } from '../../../components';
 import { useLayout } from '../../../hooks/useLayout';
 import { pharmacyChosen } from '../../../redux/slices/shopSlice';
@@ -27,6 +28,10 @@ const PharmacyScreen = ({ navigation, route }) => {
   const [tapped, setTapped] = useState();
   const product = tapped ?? linked.currentData;
 
+  useEffect(
+    () => navigation.addListener('focus', () => dispatch(refreshShop())),
+    [dispatch, navigation],
+  );
   useEffect(() => {
     if (branchId) {
       dispatch(pharmacyChosen(branchId));

@@ -30,21 +30,19 @@ export const useCart = ({ id: branchId, currency, deliveryEnabled }) => {
       });
     }
   };
-  const priceOf = some =>
-    format.money(
-      totalOf({
-        lines: some.map(({ product, qty }) => ({ qty, unitPrice: product.price })),
-        currency,
-      }),
+  const costOf = some =>
+    totalOf({
+      lines: some.map(({ product, qty }) => ({ qty, unitPrice: product.price })),
       currency,
-    );
+    });
 
   return {
     ...checkout,
     fulfilment: deliveryEnabled ? checkout.fulfilment : 'pickup',
     lines,
     qtyOf,
-    priceOf,
+    total: costOf(lines),
+    priceOf: some => format.money(costOf(some), currency),
     put,
     change,
   };

@@ -1,3 +1,4 @@
+import { Refusal } from '@ambervial/domain/errors';
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useRef } from 'react';
@@ -13,7 +14,7 @@ import { newId } from '../../../utils/newId';
 
 /**
  * The cart's draft order on the server, which holds its prescription and what the person shares.
- * The cart on the device leads: `save` brings the draft up to date with it, and gives its id.
+ * The cart on the device leads: `save` brings the draft up to date with it, and gives it.
  */
 export const useDraft = (branchId, cart) => {
   const navigation = useNavigation();
@@ -38,12 +39,11 @@ export const useDraft = (branchId, cart) => {
     };
     const startIfGone = failure => (failure.status === 404 ? start() : Promise.reject(failure));
 
-    const saved = await (draftId
+    return draftId
       ? change({ id: draftId, ...details })
           .unwrap()
           .catch(startIfGone)
-      : start());
-    return saved.id;
+      : start();
   };
   // One at a time, or two could each start a draft. The person's position waits until they submit.
   const save = (handover = { fulfilment: 'pickup' }) => {
@@ -64,7 +64,11 @@ export const useDraft = (branchId, cart) => {
       deliveryLng: point?.lng,
       deliveryNote: note,
     };
-    finish(await send(await save({ fulfilment, ...address })).unwrap());
+    const { id, total } = await save({ fulfilment, ...address });
+    if (total !== cart.total) {
+      throw new Refusal('shop.checkout.repriced');
+    }
+    finish(await send(id).unwrap());
   };
 
   // If this first save fails, the next thing that the person does saves again and says why.

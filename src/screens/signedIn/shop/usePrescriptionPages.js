@@ -18,12 +18,8 @@ export const usePrescriptionPages = draft => {
     setPhotos(shown => ({ ...shown, [id]: { id, file, ...progress } }));
   const sendOne = async page => {
     const onProgress = share => show(page, { share });
-    await upload({
-      orderId: await draft.save(),
-      id: page.id,
-      file: page.file,
-      onProgress,
-    }).unwrap();
+    const { id: orderId } = await draft.save();
+    await upload({ orderId, id: page.id, file: page.file, onProgress }).unwrap();
     show(page, { isSent: true });
   };
   /** Sends pages in turn, so that they keep their order, and gives the last failure if there was one. */

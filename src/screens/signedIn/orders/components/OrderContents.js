@@ -1,15 +1,12 @@
-import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Divider, Row } from '../../../../components';
+import { Button, Column, Row } from '../../../../components';
 import OrderLines from '../../../../components/orders/OrderLines';
 import NextStep from './NextStep';
 import OrderSupplies from './OrderSupplies';
 import PrescriptionDialog from './PrescriptionDialog';
-import SnapshotSharing from './SnapshotSharing';
-import SnapshotViews from './SnapshotViews';
 
-/** What an order holds: its lines, its prescription and what the person shared with it. */
+/** What an order holds: its lines, its prescription and what it brought home. */
 const OrderContents = ({ order }) => {
   const { t } = useTranslation();
   const [isViewing, setViewing] = useState(false);
@@ -35,13 +32,6 @@ const OrderContents = ({ order }) => {
         </Row>
       )}
       {order.status === 'completed' && <OrderSupplies orderId={order.id} />}
-      {canTake(order, 'share') && (
-        <>
-          <Divider />
-          <SnapshotSharing order={order} />
-        </>
-      )}
-      <SnapshotViews order={order} />
     </Column>
   );
 };

@@ -3,16 +3,14 @@ import { useShareSnapshotMutation, useSnapshotPreviewQuery } from '../../../../a
 import { Banner, Button, Dialog, QueryView } from '../../../../components';
 import SnapshotView from '../../../../components/orders/SnapshotView';
 
-const SnapshotPreviewDialog = ({ orderIdWhenSaved, onClose }) => {
+const SnapshotPreviewDialog = ({ saveOrder, onClose }) => {
   const { t } = useTranslation();
   const preview = useSnapshotPreviewQuery();
   const [share] = useShareSnapshotMutation();
 
   const consent = async () => {
-    await share({
-      orderId: await orderIdWhenSaved(),
-      fingerprint: preview.data.fingerprint,
-    }).unwrap();
+    const { id: orderId } = await saveOrder();
+    await share({ orderId, fingerprint: preview.data.fingerprint }).unwrap();
     onClose();
   };
 

@@ -7,7 +7,7 @@ import SharedSnapshotDialog from './SharedSnapshotDialog';
 import SnapshotPreviewDialog from './SnapshotPreviewDialog';
 
 /** Shares health details for one order, after a preview, or withdraws them. At checkout the order may not be saved yet. */
-const SnapshotSharing = ({ order, orderIdWhenSaved = () => order.id }) => {
+const SnapshotSharing = ({ order, saveOrder = () => order }) => {
   const { t } = useTranslation();
   const [withdraw] = useWithdrawSnapshotMutation();
   const [dialog, setDialog] = useState();
@@ -36,9 +36,7 @@ const SnapshotSharing = ({ order, orderIdWhenSaved = () => order.id }) => {
           />
         </Row>
       )}
-      {dialog === 'preview' && (
-        <SnapshotPreviewDialog orderIdWhenSaved={orderIdWhenSaved} onClose={close} />
-      )}
+      {dialog === 'preview' && <SnapshotPreviewDialog saveOrder={saveOrder} onClose={close} />}
       {dialog === 'shared' && isShared && (
         <SharedSnapshotDialog orderId={order.id} onClose={close} />
       )}

@@ -2,7 +2,7 @@ import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Column, Row, Stepper, Text } from '../../../../components';
+import { Badge, Button, Card, Column, Row, Stepper, Text } from '../../../../components';
 import { useOpenOrders } from '../../orders/useOpenOrders';
 import AvailabilityBadge from './AvailabilityBadge';
 
@@ -26,11 +26,19 @@ const CartLines = ({ cart }) => {
             </Row>
           </Column>
           <Row justify="space-between" style={styles.amounts}>
-            <Stepper
-              name={productLabel(product)}
-              value={qty}
-              onChange={next => cart.put(product, next)}
-            />
+            {product.availability === 'unsold' ? (
+              <Button
+                kind="danger"
+                label={t('common.remove')}
+                onPress={() => cart.put(product, 0)}
+              />
+            ) : (
+              <Stepper
+                name={productLabel(product)}
+                value={qty}
+                onChange={next => cart.put(product, next)}
+              />
+            )}
             <Text bold align="right" style={styles.price}>
               {cart.priceOf([{ product, qty }])}
             </Text>

@@ -58,7 +58,7 @@ const CheckoutForm = ({ pharmacy, medicineId }) => {
             <FulfilmentCard pharmacy={pharmacy} cart={cart} />
           </Section>
           <Card>
-            <SnapshotSharing order={draft.order} orderIdWhenSaved={draft.save} />
+            <SnapshotSharing order={draft.order} saveOrder={draft.save} />
           </Card>
         </Column>
       </Panes>

@@ -1,12 +1,15 @@
 import { distanceM } from '@ambervial/domain/geofence';
 import { useTranslation } from 'react-i18next';
-import { Banner, PlaceMap, TextInput } from '../../../../components';
+import { Banner, PlaceMap, Text, TextInput } from '../../../../components';
+import { useDevice } from '../../../../hooks/useDevice';
 
 const DeliveryPoint = ({ pharmacy: { lat, lng, deliveryRadiusM: radiusM }, cart }) => {
   const { t } = useTranslation();
+  const { MapView } = useDevice();
 
   return (
     <>
+      {MapView && <Text variant="secondary">{t('shop.checkout.mapHint')}</Text>}
       <PlaceMap
         point={cart.point}
         area={{ lat, lng, radiusM }}

@@ -6,12 +6,13 @@ import { useLayout } from '../../../../hooks/useLayout';
 const PharmacyRow = ({ pharmacy, ...row }) => {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
+  const unbrokenPhone = pharmacy.phone?.replaceAll(' ', '\u00a0');
 
   return (
     <ListRow
       leading={!isPhone && <IconTile icon="local-pharmacy" size={44} />}
       title={t('shop.pharmacy.name', { replace: pharmacy })}
-      subtitle={[pharmacy.address, pharmacy.hours, pharmacy.phone].filter(Boolean).join(' · ')}
+      subtitle={[pharmacy.address, pharmacy.hours, unbrokenPhone].filter(Boolean).join(' · ')}
       {...row}
     />
   );

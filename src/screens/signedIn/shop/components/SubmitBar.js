@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { refreshShop } from '../../../../api/shop';
 import { Banner, Button, Column, Row } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import CartTotal from './CartTotal';
 
 const SubmitBar = ({ cart, draft, prescription }) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const [refusal, setRefusal] = useState();
   // A refusal shows until the person changes something that it may have been about.
   const entered = JSON.stringify([
@@ -21,7 +24,10 @@ const SubmitBar = ({ cart, draft, prescription }) => {
       const failure = await prescription.retry();
       return failure ? Promise.reject(failure) : draft.submit();
     },
-    ({ message }) => setRefusal({ message, entered }),
+    ({ message }) => {
+      setRefusal({ message, entered });
+      dispatch(refreshShop());
+    },
   );
 
   return (
