@@ -22,7 +22,11 @@ const expectRemindersAt = (page, { profile }, times) =>
     })
     .toEqual(times);
 
-const addWeeklyQuarter = async page => {
+test('saving a first medicine asks to remind, and its reminders are then set', async ({
+  openTablet,
+}) => {
+  const patient = await patientAtNoon();
+  const page = await openTablet(patient, { surroundings: { reminderPermission: 'unasked' } });
   await openTab(page, 'Medicines');
   await press(page, 'Add medicine');
   await fillIn(page, { Name: 'Warfarin', Dose: '.25', 'Stock at home': 12 });
@@ -33,24 +37,17 @@ const addWeeklyQuarter = async page => {
 
   await page.getByRole('checkbox', { name: 'Mon' }).click();
   await press(page, 'Save');
-};
-
-test('saving a first medicine asks to remind, and its reminders are then set', async ({
-  openTablet,
-}) => {
-  const patient = await patientAtNoon();
-  const page = await openTablet(patient, { surroundings: { reminderPermission: 'unasked' } });
-  await addWeeklyQuarter(page);
 
   await expect(words(page, '336 days left')).toBeVisible();
   await expectRemindersAt(page, patient, ['08:00']);
 });
 
 test('refusing notifications is explained', async ({ openTablet }) => {
-  const page = await openTablet(await patientAtNoon(), {
+  const page = await openTablet(await patientAtNoon({}), {
     surroundings: { reminderPermission: 'unasked', refusesReminders: true },
   });
-  await addWeeklyQuarter(page);
+  await openTab(page, 'Medicines');
+  await press(page, 'Turn on reminders');
   await expect(words(page, 'Reminders are off')).toBeVisible();
 });
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@ambervial/domain/time';
+import { DAY_MS, MINUTE_MS } from '@ambervial/domain/time';
 import { createPerson } from '../server/test/support/people.js';
 import {
   button,
@@ -34,6 +34,25 @@ test('check 1: a new user signs in and Today says that nothing needs attention',
   await expect(words(page, 'Nothing needs attention')).toBeVisible();
   await press(page, 'Log reading');
   await expect(dialog(page)).toBeVisible();
+});
+
+test('under an urgent banner Today does not say that nothing needs attention', async ({
+  openTablet,
+}) => {
+  const person = await createPerson();
+  const takenAgo = minutes => new Date(Date.now() - minutes * MINUTE_MS);
+  await person.post('/measurements', {
+    type: 'bp',
+    value1: 185,
+    value2: 95,
+    takenAt: takenAgo(60),
+  });
+  await person.post('/measurements', { type: 'bp', value1: 125, value2: 78, takenAt: takenAgo(5) });
+  const page = await openTablet(person);
+
+  await expect(page.getByRole('alert')).toContainText('185/95');
+  await expect(page.getByLabel('Loading')).toBeHidden();
+  await expect(words(page, 'Nothing needs attention')).toBeHidden();
 });
 
 test('check 4: a medicine with 10 tablets, 2 a day and a threshold of 5 puts a refill card on Today', async ({

@@ -9,6 +9,7 @@ import { useNow } from '../../../hooks/useNow';
 import AddReadingDialog from '../health/components/AddReadingDialog';
 import UrgentBanner from '../health/components/UrgentBanner';
 import { useHealthCards } from '../health/useHealthCards';
+import { useUrgentReading } from '../health/useUrgentReading';
 import { useMedicines } from '../medicines/useMedicines';
 import { useNoticeCards } from '../notices/useNoticeCards';
 import { useOrderCards } from '../orders/useOrderCards';
@@ -33,6 +34,7 @@ const TodayScreen = () => {
     [medicines, now, format.timeZone],
   );
   const hasPrograms = useActivePrograms().length > 0;
+  const urgentReading = useUrgentReading();
   const notices = useNoticeCards();
   const health = useHealthCards({ onLog: logReading });
   const orders = useOrderCards();
@@ -53,13 +55,14 @@ const TodayScreen = () => {
     notices.backInStock,
   ].flat();
   const isLoading = [notices, health, orders].some(source => source.isLoading);
+  const isCalm = cards.length === 0 && !isLoading && !urgentReading;
 
   return (
     <Screen
       title={t('common.section.Today')}
       subtitle={isPhone ? format.dayMonth(now) : format.longDay(now)}
       action={
-        cards.length > 0 && (
+        !isCalm && (
           <Button kind="secondary" icon="add" label={t('today.logReading')} onPress={logReading} />
         )
       }
@@ -69,7 +72,9 @@ const TodayScreen = () => {
       {medicines.some(medicine => isScheduled(medicine, now)) && <ZoneQuestion now={now} />}
       <Panes weights={[7, 4]}>
         <QueryView query={query} staleMessage={t('medicines.stale')}>
-          {() => <Agenda {...{ cards, isLoading, later, logged }} onLogReading={logReading} />}
+          {() => (
+            <Agenda {...{ cards, isLoading, isCalm, later, logged }} onLogReading={logReading} />
+          )}
         </QueryView>
         {hasPrograms && <ProgramSummaries />}
       </Panes>

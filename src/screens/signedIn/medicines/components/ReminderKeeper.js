@@ -18,6 +18,7 @@ const ReminderKeeper = () => {
   const device = useDevice();
   const { id, language } = useWorkspace().profile;
   const { medicines, query } = useMedicines();
+  const { refetch } = query;
   const isKnown = Boolean(query.data);
 
   const sync = useCallback(() => {
@@ -28,6 +29,10 @@ const ReminderKeeper = () => {
     }
   }, [device, id, language, medicines, isKnown]);
 
+  // The stored copy passes for fresh at start, and may be days old.
+  useEffect(() => {
+    refetch();
+  }, [refetch]);
   useEffect(sync, [sync]);
   useOnForeground(sync);
   useEffect(() => onReminderTaken(() => dispatch(sendQueue())), [dispatch]);

@@ -1,8 +1,7 @@
 import { MOST_TIMES } from '@ambervial/domain/schemas/medicines';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Column, DateInput, Row } from '../../../../components';
-import FieldNote from '../../../../components/form/FieldNote';
+import { Button, Column, DateInput, FieldNote, Row } from '../../../../components';
 
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '18:00'];
 

@@ -8,7 +8,7 @@ import ActionCard from './ActionCard';
 const DOUBLE_TAP_MS = 400;
 
 /** What needs attention, then the rest of the day's doses. */
-const Agenda = ({ cards, isLoading, later, logged, onLogReading }) => {
+const Agenda = ({ cards, isLoading, isCalm, later, logged, onLogReading }) => {
   const { t } = useTranslation();
   // A logged dose makes way for the next, which the second half of a double tap must not take.
   const [settledCount] = useDebounce(logged.length, DOUBLE_TAP_MS);
@@ -23,7 +23,7 @@ const Agenda = ({ cards, isLoading, later, logged, onLogReading }) => {
         </Section>
       )}
       {cards.length === 0 && isLoading && <Skeleton rows={2} />}
-      {cards.length === 0 && !isLoading && (
+      {isCalm && (
         <Card>
           <EmptyState
             icon="check-circle"
