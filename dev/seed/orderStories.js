@@ -41,4 +41,5 @@ export const STORIES = [
   [25, MEI_LING, { Ibuprofen: 1, 'Vitamin C': 2, Zinc: 1 }, ''],
   [12, MEI_LING, { Levothyroxine: 2 }, ''],
   [6, FATIMA, { Hydrocortisone: 1, Melatonin: 1 }, ''],
+  [2, JOSEPH, { Loperamide: 1 }, '', { isDraft: true }],
 ];

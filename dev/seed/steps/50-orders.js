@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { awaitsReview } from '@ambervial/domain/orders/offer';
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
-import { MINUTE_MS } from '@ambervial/domain/time';
+import { DAY_MS, inZone, MINUTE_MS } from '@ambervial/domain/time';
 import { Profile } from '../../../server/src/db/models/Profile.js';
 import { queryRows, sql } from '../../../server/src/db/query.js';
 import { createMedicine } from '../../../server/src/features/medicines/saveMedicine.js';
@@ -90,7 +90,7 @@ const ACTS = {
 // The same person ordering the same items sends the same photo, which shows the reviewer's warning.
 const photos = new Map();
 
-const send = async (person, branch, items, { sentAt, to }) => {
+const send = async (person, branch, items, { sentAt, to, isDraft }) => {
   const id = randomUUID();
   await createDraft(person, {
     id,
@@ -110,8 +110,16 @@ const send = async (person, branch, items, { sentAt, to }) => {
     );
     await addPrescription(person, id, { id: randomUUID(), bytes: photos.get(key) });
   }
-  await submitOrder({ person }, id);
+  if (!isDraft) {
+    await submitOrder({ person }, id);
+  }
   return id;
+};
+
+/** Orders of earlier days fall in opening hours. */
+const sendingTime = (agoMs, { timeZone }, who) => {
+  const time = inZone(Date.now() - agoMs, timeZone);
+  return (agoMs < DAY_MS ? time : time.set({ hour: 9 + who, minute: time.day })).toJSDate();
 };
 
 const backdate = (id, sentAt) => {
@@ -124,7 +132,8 @@ const backdate = (id, sentAt) => {
       audits AS (UPDATE audit_logs SET at = ${afterSteps(1)} + (at - now()) WHERE entity_id = ${id}),
       shared AS (UPDATE snapshots SET shared_at = ${sentAt} WHERE order_id = ${id}),
       looks AS (UPDATE snapshot_views SET at = ${afterSteps(0.9)} WHERE order_id = ${id})
-    UPDATE orders SET created_at = ${sentAt}, submitted_at = ${sentAt}, status_at = ${atVersion} WHERE id = ${id}`);
+    UPDATE orders SET created_at = ${sentAt}, submitted_at = ${sentAt}, status_at = ${atVersion}
+    WHERE id = ${id} AND status <> 'draft'`);
 };
 
 const giveHealthRecord = async person => {
@@ -149,14 +158,14 @@ export default async ({ harbour, staff, patient, customers, productNamed }) => {
   const orders = [];
   await giveHealthRecord(people[SAMUEL]);
 
-  for (const [minutesAgo, who, units, story, { to } = {}] of STORIES) {
+  for (const [minutesAgo, who, units, story, extras] of STORIES) {
     const person = people[who];
-    const sentAt = new Date(Date.now() - minutesAgo * MINUTE_MS);
+    const sentAt = sendingTime(minutesAgo * MINUTE_MS, person, who);
     const items = Object.entries(units).map(([name, qty]) => ({
       product: productNamed(name),
       qty,
     }));
-    const id = await send(person, harbour.branches[0], items, { sentAt, to });
+    const id = await send(person, harbour.branches[0], items, { sentAt, ...extras });
 
     for (const [index, act] of story.split(' ').filter(Boolean).entries()) {
       const at = new Date(Number(sentAt) + (index + 1) * MINUTES_A_STEP * MINUTE_MS);

@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import { addMedicine } from '../support/medicines.js';
-import { draftOrder, placeOrder, shareSnapshot } from '../support/orders.js';
+import { deliveryNear, draftOrder, placeOrder, shareSnapshot } from '../support/orders.js';
 import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';
 import { units } from '../support/sales.js';
+import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 import { openShop } from './openShop.js';
 
@@ -111,4 +112,40 @@ test('the shared copy is deleted when the order closes', async () => {
     await queryRows(sql`SELECT order_id FROM snapshots WHERE order_id = ${order.id}`),
     [],
   );
+});
+
+test('a person’s download holds their side of an order, and deletion leaves the pharmacy none of it', async () => {
+  const shop = await openShop();
+  const { customer, pharmacist } = shop;
+  const order = await placeOrder(customer, shop, [units(shop.rx)], deliveryNear(shop));
+  const path = `/orders/${order.id}`;
+  await shareSnapshot(customer, order);
+  await pharmacist.get(`${path}/snapshot`);
+  await pharmacist.post(`/order-lines/${order.lines[0].id}/review`, {
+    reviewStatus: 'approved',
+    reviewNote: 'Spoke to Maya',
+  });
+
+  const download = await customer.get('/me/data');
+  const parts = [
+    'orders',
+    'orderLines',
+    'orderEvents',
+    'prescriptions',
+    'snapshots',
+    'snapshotViews',
+  ];
+  assert.deepEqual(
+    parts.map(part => download[part].length),
+    [1, 1, 2, 1, 1, 1],
+  );
+
+  await customer.post('/me/deletion-request', { password: customer.password });
+  await runJob('erase-accounts');
+  const kept = await pharmacist.get(path);
+  assert.deepEqual(
+    [kept.status, kept.profileId, kept.deliveryLat, kept.prescriptions],
+    ['cancelled', null, null, []],
+  );
+  assert.doesNotMatch(JSON.stringify(kept), /Maya|Mill Lane/);
 });

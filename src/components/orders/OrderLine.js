@@ -1,4 +1,5 @@
 import { isSubstituted, supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import { packLabel } from '@ambervial/domain/products/packLabel';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import Badge from '../display/Badge';
@@ -19,6 +20,7 @@ const OrderLine = ({ line, currency }) => {
   const format = useFormat();
   const { name, qty, unitPrice } = supplyOf(line);
   const reviewTone = REVIEW_TONES[line.reviewStatus];
+  const sum = `${format.number(qty || line.qty)} × ${format.money(unitPrice, currency)}`;
   const isShort = line.available !== null;
 
   return (
@@ -32,7 +34,7 @@ const OrderLine = ({ line, currency }) => {
         </Column>
       </Row>
       <Row wrap gap={2}>
-        <Text tone="muted">{`${format.number(qty || line.qty)} × ${format.money(unitPrice, currency)}`}</Text>
+        <Text tone="muted">{[sum, packLabel(line)].filter(Boolean).join(' · ')}</Text>
         {reviewTone && (
           <Badge tone={reviewTone} label={t(`orderQueue.line.${line.reviewStatus}`)} />
         )}

@@ -17,8 +17,12 @@ export const ordersWithBranch = sql`(
     'hours', b.hours, 'timeZone', b.time_zone, 'lat', b.lat, 'lng', b.lng, 'deliveryRadiusM', b.delivery_radius_m) AS branch
   FROM orders JOIN branches b ON b.id = orders.branch_id JOIN tenants t ON t.id = orders.tenant_id)`;
 
+/** `form` and `packSize` are those of the product supplied, since two products may share a name. */
 export const linesOf = orderId =>
-  queryRows(sql`SELECT * FROM order_lines WHERE order_id = ${orderId} ORDER BY position`);
+  queryRows(sql`
+    SELECT l.*, p.form, p.pack_size
+    FROM order_lines l JOIN products p ON p.id = coalesce(l.substitute_product_id, l.product_id)
+    WHERE l.order_id = ${orderId} ORDER BY l.position`);
 
 /** Locks an order until commit and gives it with its lines. The server's own jobs name no `caller`. */
 export const lockOrder = async (id, caller) => {

@@ -1,5 +1,9 @@
 import { found } from '@ambervial/domain/errors';
-import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
+import {
+  suppliedLines,
+  suppliedProductIds,
+  supplyOf,
+} from '@ambervial/domain/orders/suppliedLines';
 import { allocate } from '@ambervial/domain/stock/allocate';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
@@ -42,18 +46,19 @@ export const readPickList = async (staff, id) => {
     ? plannedAllocations(branchOf(staff, order.branchId), order)
     : dispatchedAllocations(order));
 
-  const items = suppliedLines(order).flatMap(({ productId, name }) =>
-    allocations
+  const items = order.lines.flatMap(line => {
+    const { productId, name } = supplyOf(line);
+    const product = { productId, name, form: line.form, packSize: line.packSize };
+    return allocations
       .filter(allocation => allocation.productId === productId)
       .map(({ batchId, batchNo, expiry, qty, recalled }) => ({
-        productId,
-        name,
+        ...product,
         batchId,
         batchNo,
         expiry,
         qty,
         recalled,
-      })),
-  );
+      }));
+  });
   return { items, nextCursor: null };
 };

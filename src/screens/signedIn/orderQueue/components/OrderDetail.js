@@ -6,6 +6,7 @@ import OrderLines from '../../../../components/orders/OrderLines';
 import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
 import OrderTimeline from '../../../../components/orders/OrderTimeline';
 import { useFormat } from '../../../../hooks/useFormat';
+import SharedDetails from '../../review/components/SharedDetails';
 import DeliveryPlace from './DeliveryPlace';
 import PickList from './PickList';
 
@@ -47,6 +48,7 @@ const OrderDetail = ({ order }) => {
       <Section title={t('orderQueue.items')}>
         <OrderLines order={order} />
       </Section>
+      {order.snapshotSharedAt && <SharedDetails key={order.snapshotSharedAt} orderId={id} />}
       {order.prescriptions.length > 0 && status !== 'in_review' && (
         <Button
           kind="secondary"

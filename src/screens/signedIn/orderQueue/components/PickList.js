@@ -1,3 +1,4 @@
+import { packLabel } from '@ambervial/domain/products/packLabel';
 import { useTranslation } from 'react-i18next';
 import { usePickListQuery } from '../../../../api/orders';
 import { Badge, Column, IconTile, QueryView, Row, Section, Text } from '../../../../components';
@@ -12,11 +13,13 @@ const PickList = ({ orderId, title }) => {
     <Section title={title}>
       <QueryView query={picks}>
         {({ items }) =>
-          items.map(({ batchId, name, batchNo, expiry, qty, recalled }) => (
+          items.map(({ batchId, name, batchNo, expiry, qty, recalled, form, packSize }) => (
             <Row key={batchId} accessible>
               <IconTile icon="inventory-2" size={44} />
               <Column grow gap={0.5}>
-                <Text bold>{name}</Text>
+                <Text bold>
+                  {[name, packLabel({ form, packSize })].filter(Boolean).join(' · ')}
+                </Text>
                 <Text variant="secondary">
                   {t('orderQueue.lot', { batchNo, expiry: format.date(expiry) })}
                 </Text>

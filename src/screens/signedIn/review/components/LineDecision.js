@@ -5,7 +5,7 @@ import { useProductQuery } from '../../../../api/products';
 import { Button, Row } from '../../../../components';
 import ReasonDialog from '../../../../components/orders/ReasonDialog';
 import ProductPicker from '../../products/components/ProductPicker';
-import PackAndStock from './PackAndStock';
+import StockNote from './StockNote';
 import SubstituteDialog from './SubstituteDialog';
 
 const LineDecision = ({ line, branchId }) => {
@@ -20,7 +20,7 @@ const LineDecision = ({ line, branchId }) => {
 
   return (
     <>
-      <PackAndStock product={ordered} />
+      <StockNote product={ordered} />
       <Row wrap gap={2}>
         <Button
           kind="danger"

@@ -1,11 +1,12 @@
 import { substituteCaution } from '@ambervial/domain/orders/substituteCaution';
+import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { lineReviewSchema } from '@ambervial/domain/schemas/orders';
 import { useTranslation } from 'react-i18next';
 import { Banner, Column, Field, FormDialog, Panes, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import PackAndStock from './PackAndStock';
+import StockNote from './StockNote';
 
 const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
   const { t } = useTranslation();
@@ -29,8 +30,9 @@ const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
     <Column accessible gap={0.5}>
       <Text variant="secondary">{label}</Text>
       <Text bold>{productLabel(product)}</Text>
+      <Text>{packLabel(product)}</Text>
       <Text>{t('review.each', { price: format.money(price) })}</Text>
-      <PackAndStock product={product} />
+      <StockNote product={product} />
     </Column>
   );
 
