@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { extractText } from 'unpdf';
 import { addPressure, createPatient, daysAgo, valuesOf } from '../server/test/support/health.js';
 import { addMedicine } from '../server/test/support/medicines.js';
+import { pdfText } from '../server/test/support/pdfText.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
 import {
   button,
@@ -223,9 +223,7 @@ test('the summary for a clinician is shared as a PDF of the chosen period', asyn
   await choose(dialog(page), '30 days');
   const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Share PDF')]);
 
-  const { text } = await extractText(new Uint8Array(await readFile(await download.path())), {
-    mergePages: true,
-  });
+  const text = await pdfText(await readFile(await download.path()));
   expect(text).toMatch(/Hélène Müller.*150\/95.*Above target.*Ramipril/s);
   expect(text).not.toContain('172');
 });

@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { connectHealthStore, syncHealthStore } from '../../src/redux/healthSyncActions';
-import healthSyncSlice from '../../src/redux/slices/healthSyncSlice';
+import healthSyncSlice, { storeDisconnected } from '../../src/redux/slices/healthSyncSlice';
 import { answerRequests, createClientContext } from '../support/clientContext';
 
 const accepted = (url, { body }) => [
@@ -30,6 +30,7 @@ const connect = async (types, adapter) => {
   });
   await store.dispatch(connectHealthStore('UTC'));
   return {
+    turnOff: () => store.dispatch(storeDisconnected()),
     sync: () => store.dispatch(syncHealthStore('UTC')),
     state: () => store.getState().healthSync,
   };
@@ -53,6 +54,15 @@ test('a cursor stays where it was when the server does not get every page', asyn
   });
   await sync();
   expect(state().cursors).toEqual({ weight: 'end' });
+});
+
+test('turning connected health off stops a sync that is under way', async () => {
+  const readChanges = jest.fn(async () => page());
+  const { sync, turnOff } = await connect(['bp', 'weight'], { readChanges });
+  answerRequests((...request) => turnOff() && accepted(...request));
+
+  await expect(sync()).rejects.toMatchObject({ code: 'health.sync.denied' });
+  expect(readChanges).toHaveBeenCalledTimes(1);
 });
 
 test('a type that cannot be read is reported and does not stop the rest', async () => {

@@ -71,6 +71,9 @@ const syncType = (type, zone) => async (dispatch, getState, context) => {
   let page = { cursor: cursors[type] };
   try {
     do {
+      if (!getState().healthSync.since) {
+        throw new Refusal('health.sync.denied');
+      }
       page = await readPage(context.device.healthStore, type, { since, zone, cursor: page.cursor });
       await sendPage(context, page, tally);
     } while (page.hasMore);

@@ -19,7 +19,7 @@ const tableRow = ({ type, latest, trend }, words) => {
         { text: `  ${unitBeside(type, words)}`, style: 'muted' },
       ],
     },
-    value(latest),
+    value(MEASUREMENTS[type].addsUp && trend ? trend.points.at(-1) : latest),
     format.date(latest.takenAt),
     ...(trend
       ? [
