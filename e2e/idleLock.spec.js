@@ -12,6 +12,7 @@ import {
   words,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { scan } from './support/till.js';
 
 /** Opens a tablet whose clock the test moves. */
 const openWithClock = async (openTablet, client) => {
@@ -36,7 +37,7 @@ test('a scanner’s typing keeps the till open; left alone it locks, across a re
   const page = await openWithClock(openTablet, pharmacy.cashier);
 
   for (const total of ['2.40', '4.80', '7.20']) {
-    await page.getByRole('searchbox').pressSequentially(`${barcode}\n`);
+    await scan(page, barcode);
     await expect(button(page, `Charge $${total}`)).toBeVisible();
     await wait(page, 7);
   }
@@ -48,7 +49,8 @@ test('a scanner’s typing keeps the till open; left alone it locks, across a re
   await expect(page.getByRole('tab')).toHaveCount(0);
 
   await unlock(page, { PIN: pharmacy.cashier.pin });
-  await expect(button(page, 'Charge $7.20')).toBeVisible();
+  await scan(page, barcode);
+  await expect(button(page, 'Charge $9.60')).toBeVisible();
 });
 
 test('touches in a dialog count, and the lock covers it without losing what was typed', async ({

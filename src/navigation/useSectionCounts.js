@@ -4,7 +4,7 @@ import { useWorkspace } from '../hooks/useWorkspace';
 
 /** How many things wait in each section, by its name. */
 export const useSectionCounts = () => {
-  const { branch, can } = useWorkspace();
+  const { branch, can, invites } = useWorkspace();
   const { data: unread = { customers: 0, staff: 0 } } = useUnreadMessagesQuery();
   const { data: orders } = useOrderCountsQuery(
     { branchId: branch?.id },
@@ -16,5 +16,6 @@ export const useSectionCounts = () => {
     Messaging: unread.customers + unread.staff,
     Review: orders?.review,
     OrderQueue: orders?.queue,
+    Account: invites.length,
   };
 };

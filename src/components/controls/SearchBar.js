@@ -18,6 +18,8 @@ const SearchBar = ({ label, value, onChange, children, ...props }) => {
       <Row grow style={[styles.box, hasFocus && styles.focused]}>
         <Icon name="search" tone="muted" />
         <TextInput
+          // Mounting anew gives an `autoFocus` bar back to the scanner after the lock.
+          key={isLocked}
           role="searchbox"
           aria-label={label}
           placeholder={label}
