@@ -28,7 +28,7 @@ const sendJson = async ({ url, method, headers, body }) => {
 
 const transfer = (files, { upload, download, ...request }) => {
   if (upload) {
-    return files.upload({ ...request, ...upload, idleTimeoutMs: TIMEOUT_MS });
+    return files.upload({ ...request, idleTimeoutMs: TIMEOUT_MS, ...upload });
   }
   return download
     ? files.download({ ...request, name: download, idleTimeoutMs: TIMEOUT_MS })

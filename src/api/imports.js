@@ -1,4 +1,9 @@
+import { MINUTE_MS } from '@ambervial/domain/time';
 import { api, pagedQuery } from './api';
+import { TIMEOUT_MS } from './client';
+
+// The server is silent while it reads a file, which may take it a minute.
+const READING_TIMEOUT_MS = MINUTE_MS + TIMEOUT_MS;
 
 const tags = ['productImport'];
 
@@ -13,7 +18,8 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     previewImport: build.mutation({
-      query: file => sendFile('/product-imports/preview', { file }),
+      query: file =>
+        sendFile('/product-imports/preview', { file, idleTimeoutMs: READING_TIMEOUT_MS }),
     }),
     startImport: build.mutation({
       query: ({ file, columns, defaults, ...ids }) =>

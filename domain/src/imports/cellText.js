@@ -10,7 +10,9 @@ export const cellText = cell =>
 
 /** Enough of a cell to recognise it in a preview or a message. */
 export const cellExcerpt = cell =>
-  [...cellText(cell).slice(0, SHOWN_LENGTH * 2)].slice(0, SHOWN_LENGTH).join('').trim();
+  cellText(cell)
+    .slice(0, SHOWN_LENGTH)
+    .replace(/[ \p{Surrogate}]+$/u, '');
 
 /** Letters and digits alone, for comparing words whatever their case, accents and punctuation. */
 export const bareWord = cell =>
