@@ -56,7 +56,7 @@ const OrdersScreen = () => {
       }
     >
       <SplitView
-        detailWidth={620}
+        detailWidth={700}
         detailTitle={chosen && t('orders.number', { number: chosen.number })}
         detail={chosen && <QueryView query={detail}>{renderDetail}</QueryView>}
         detailFooter={detail.currentData && <OrderActions order={detail.currentData} />}

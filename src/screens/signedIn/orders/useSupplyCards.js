@@ -47,16 +47,24 @@ export const useSupplyCards = orderId => {
         ? navigation.navigate('Supply', { supply })
         : navigation.navigate('MedicineForm', { prefill: medicineFrom(supply) });
 
+    const action = {
+      label: t(`orders.supply.${state}.button`),
+      onPress: state === 'added' ? takeBack : ask,
+    };
+    const onDismiss = () => dismiss({ id });
+    // People tap a card's main button to be done with it, so that must never be Undo.
+    const buttons =
+      state === 'added'
+        ? { button: { label: t('common.done'), onPress: onDismiss }, otherButton: action }
+        : { button: action, onDismiss };
+
     return {
       key: `supply-${id}`,
       ...LOOKS[state],
       title: t(`orders.supply.${state}.title`, names),
       subtitle: t(`orders.supply.${state}.hint`, names),
-      button: {
-        label: t(`orders.supply.${state}.button`),
-        onPress: state === 'added' ? takeBack : ask,
-      },
-      onDismiss: () => dismiss({ id }),
+      action,
+      ...buttons,
     };
   };
 

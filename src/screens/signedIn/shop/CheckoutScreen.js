@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { usePharmacyQuery } from '../../../api/pharmacies';
-import { Button, EmptyState, QueryView, Screen } from '../../../components';
+import { Button, EmptyState, LoadedScreen, Screen } from '../../../components';
 import { useOpenSection } from '../../../hooks/useOpenSection';
 import { selectCart } from '../../../redux/slices/shopSlice';
 import CheckoutForm from './components/CheckoutForm';
@@ -10,7 +10,7 @@ const CheckoutScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const openSection = useOpenSection();
   const { branchId, medicineId } = route.params;
-  const pharmacy = usePharmacyQuery(branchId);
+  const query = usePharmacyQuery(branchId);
   const hasLines = useSelector(state => selectCart(state, branchId).lines.length > 0);
 
   const browse = () => {
@@ -18,19 +18,17 @@ const CheckoutScreen = ({ navigation, route }) => {
     openSection('Pharmacy');
   };
 
-  return hasLines && pharmacy.currentData ? (
-    <CheckoutForm key={branchId} pharmacy={pharmacy.currentData} medicineId={medicineId} />
+  return hasLines ? (
+    <LoadedScreen title={t('shop.checkout.title')} query={query}>
+      {pharmacy => <CheckoutForm key={branchId} pharmacy={pharmacy} medicineId={medicineId} />}
+    </LoadedScreen>
   ) : (
     <Screen title={t('shop.checkout.title')}>
-      <QueryView quiet query={pharmacy}>
-        {() => (
-          <EmptyState
-            icon="shopping-cart"
-            title={t('shop.cart.empty')}
-            action={<Button label={t('shop.browse')} onPress={browse} />}
-          />
-        )}
-      </QueryView>
+      <EmptyState
+        icon="shopping-cart"
+        title={t('shop.cart.empty')}
+        action={<Button label={t('shop.browse')} onPress={browse} />}
+      />
     </Screen>
   );
 };

@@ -26,7 +26,7 @@ const RefillScreen = ({ navigation, route }) => {
     if (refill && product.currentData && navigation.isFocused()) {
       const { branchId, qty } = refill;
       dispatch(linesSet({ branchId, lines: [{ product: product.currentData, qty }] }));
-      navigation.replace('Checkout', { branchId, medicineId });
+      navigation.popTo('Checkout', { branchId, medicineId });
     }
   }, [refill, product.currentData, medicineId, dispatch, navigation]);
 
@@ -35,7 +35,7 @@ const RefillScreen = ({ navigation, route }) => {
       <MedicineMatcher
         medicine={medicine}
         pharmacy={pharmacy}
-        onAdded={() => navigation.replace('Checkout', { branchId: pharmacy.id, medicineId })}
+        onAdded={() => navigation.popTo('Checkout', { branchId: pharmacy.id, medicineId })}
       />
     );
 

@@ -9,13 +9,13 @@ const OrderSupplies = ({ orderId }) => {
   return (
     cards.length > 0 && (
       <Section title={t('orders.supply.atHome')}>
-        {cards.map(({ key, title, subtitle, button }) => (
+        {cards.map(({ key, title, subtitle, action }) => (
           <Row key={key}>
             <Column grow gap={0.5}>
               <Text>{title}</Text>
               <Text variant="secondary">{subtitle}</Text>
             </Column>
-            <Button kind="secondary" {...button} accessibleName={`${button.label}: ${title}`} />
+            <Button kind="secondary" {...action} accessibleName={`${action.label}: ${title}`} />
           </Row>
         ))}
       </Section>

@@ -15,7 +15,15 @@ const RematchButton = ({ medicineId, cart }) => {
     cart.put(line.product, 0);
   };
 
-  return line && <Button kind="link" label={t('shop.refill.rematch')} onPress={rematch} />;
+  return (
+    line && (
+      <Button
+        kind="link"
+        label={t('shop.refill.rematch', { name: medicine.name })}
+        onPress={rematch}
+      />
+    )
+  );
 };
 
 export default RematchButton;

@@ -1,37 +1,35 @@
 import { daysLeft } from '@ambervial/domain/medicines/refills';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { runningLow } from '@ambervial/domain/refills/runningLow';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useRefillsQuery } from '../../../../api/refills';
-import { Button, Card, Dialog, ListRow, Section } from '../../../../components';
+import { Button, Card, ListRow, Section } from '../../../../components';
 import { useNow } from '../../../../hooks/useNow';
 import { fillCart } from '../../../../redux/cartActions';
 import { useMedicines } from '../../medicines/useMedicines';
 import { useOpenOrders } from '../../orders/useOpenOrders';
-import MedicineMatcher from './MedicineMatcher';
 
 /** Offers the other medicines that run out soon, to save a second trip. */
 const RunningLow = ({ pharmacy, cart }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useDispatch();
   const { medicines } = useMedicines();
   const { orderedProductIds } = useOpenOrders();
   const { data: refills = [] } = useRefillsQuery();
-  const [unmatched, setUnmatched] = useState();
   const offered = runningLow(
     medicines,
     [...cart.lines.map(line => line.product.id), ...orderedProductIds],
     useNow(),
   );
-  const closeMatcher = () => setUnmatched(undefined);
 
   const add = async medicine => {
     const refill = refills.find(({ medicineId }) => medicineId === medicine.id);
     const added = refill ? await dispatch(fillCart(pharmacy.id, [refill])) : [];
     if (added.length === 0) {
-      setUnmatched(medicine);
+      navigation.navigate('Refill', { medicineId: medicine.id, rematch: true });
     }
   };
 
@@ -56,11 +54,6 @@ const RunningLow = ({ pharmacy, cart }) => {
             />
           ))}
         </Card>
-        {unmatched && (
-          <Dialog fixed wide title={t('products.choose')} onClose={closeMatcher}>
-            <MedicineMatcher medicine={unmatched} pharmacy={pharmacy} onAdded={closeMatcher} />
-          </Dialog>
-        )}
       </Section>
     )
   );
