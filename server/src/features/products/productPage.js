@@ -1,5 +1,5 @@
 import { toGtin } from '@ambervial/domain/barcodes/gtin';
-import { sql, when } from '../../db/query.js';
+import { raw, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { searchFor } from './searchFor.js';
 
@@ -10,9 +10,10 @@ export const productColumns = sql`
 /**
  * The one product search: a page of a tenant's products, best match first and then by name.
  * `columns`, `joins` and the condition `where` are optional fragments over the alias `p`.
+ * `among`, a SELECT of ids, narrows the products before the joins run.
  */
 export const productPage = async (
-  { tenantId, columns, joins, where },
+  { tenantId, columns, joins, where, among },
   { q, barcode, category, archived, limit, cursor },
 ) => {
   const { matches, rank } = q ? await searchFor(tenantId, q) : {};
@@ -28,7 +29,8 @@ export const productPage = async (
           ${when(barcode, sql`AND p.gtin = ${toGtin(barcode)}`)}
           ${when(category, sql`AND p.category = ${category}`)}
           ${when(matches, sql`AND ${matches}`)}
-        ${when(rank, sql`ORDER BY rank, p.sort_name, p.id`)}
+          ${when(among, sql`AND p.id = ANY(ARRAY(${among}))`)}
+        ${when(rank || among, sql`ORDER BY ${raw(by.join())}`)}
       ) p ${when(joins, joins)}
       ${when(where?.text, sql`WHERE ${where}`)}`,
     { by },

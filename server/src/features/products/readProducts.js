@@ -44,7 +44,8 @@ export const listProducts = async (
     {
       tenantId,
       ...(branch && { columns: sql`stock.*`, joins: joinStock(branch) }),
-      where: sql`true ${when(ids, sql`AND p.id = ANY(${ids}::uuid[])`)} ${when(branch && inStock, sql`AND stock.sellable > 0`)}`,
+      where: branch && inStock && sql`stock.sellable > 0`,
+      among: ids && sql`SELECT unnest(${ids}::uuid[])`,
     },
     { ...query, archived: seesArchived && query.archived },
   );
