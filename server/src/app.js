@@ -5,6 +5,9 @@ import { handleError } from './http/handleError.js';
 import { logRequest } from './http/logRequest.js';
 import { mountRoutes } from './http/mountRoutes.js';
 
+// A load balancer probes each server directly, and the probe and its answer hold nothing private.
+const PROBE_PATH = '/health';
+
 export const createApp = (config, routes) => {
   const app = express();
   app.set('trust proxy', config.trustProxy).set('etag', false);
@@ -12,7 +15,8 @@ export const createApp = (config, routes) => {
   app.use(logRequest, helmet(), (request, response, next) => {
     // Android's HTTP client would otherwise keep health data in its disk cache.
     response.setHeader('Cache-Control', 'no-store');
-    next(config.httpsOnly && !request.secure ? new Refusal('errors.httpsOnly') : undefined);
+    const isRefused = config.httpsOnly && !request.secure && request.path !== PROBE_PATH;
+    next(isRefused ? new Refusal('errors.httpsOnly') : undefined);
   });
   mountRoutes(app, routes, config);
   app.use((request, response, next) => next(new NotFound()), handleError);

@@ -29,7 +29,8 @@ const settingsSchema = z
 
 /** Reads the settings from the environment, or throws one line that names each wrong one. */
 export const readConfig = env => {
-  const { data: settings, error } = settingsSchema.safeParse(env, {
+  const filledIn = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ''));
+  const { data: settings, error } = settingsSchema.safeParse(filledIn, {
     error: issue => (issue.input === undefined ? 'is not set' : 'is not valid'),
   });
   if (error) {

@@ -4,19 +4,29 @@ import { migrate } from './db/migrate.js';
 import { log } from './log.js';
 import { startServer } from './startServer.js';
 
-try {
+// Node would print the whole error, and a failed query's holds its values.
+process.on('uncaughtException', error => {
+  log.fatal({ error }, 'crashed');
+  process.exit(1);
+});
+
+const start = async () => {
   const config = readConfig(process.env);
   await connectDatabase(config.databaseUrl);
   await migrate();
-  const server = await startServer(config);
-  log.info({ port: server.port }, 'listening');
+  return startServer(config);
+};
 
-  const shutDown = async () => {
-    await server.stop();
-    await sequelize.close();
-  };
-  process.once('SIGTERM', shutDown).once('SIGINT', shutDown);
-} catch (error) {
+const server = await start().catch(error => {
   console.error(`Ambervial cannot start: ${error.message || error.name}`);
   process.exit(1);
-}
+});
+
+// The listeners stay, since npm passes on a Ctrl-C that the terminal has already sent.
+const toldToStop = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+log.info({ port: server.port }, 'listening');
+
+await toldToStop;
+log.info('stopping');
+await server.stop();
+await sequelize.close();

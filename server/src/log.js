@@ -5,7 +5,7 @@ const describeError = error => ({
   type: error.name,
   code: error.original?.code ?? error.code,
   constraint: error.original?.constraint,
-  stack: error.stack?.split('\n').filter(line => /^\s+at /.test(line)),
+  stack: error.stack?.split('\n').filter(line => /^ {4}at .*:\d+:\d+\)?$/.test(line)),
 });
 
 export const log = pino({ serializers: { error: describeError } });

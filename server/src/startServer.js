@@ -3,12 +3,15 @@ import http from 'node:http';
 import https from 'node:https';
 import { createApp } from './app.js';
 import { loadFromFeatures } from './features/loadFromFeatures.js';
+import { handleClientError } from './http/handleClientError.js';
 import { startJobs } from './jobs/queue.js';
 import { log } from './log.js';
 import { connectMail } from './mail.js';
 import { startRealtime } from './realtime/startRealtime.js';
 
 const SHUTDOWN_GRACE_MS = 10000;
+// Longer than proxies keep an idle connection, or one would be reused just as it closes.
+const KEEP_ALIVE_MS = 125000;
 
 /** Serves the API, the socket and the jobs from a database that is connected and migrated. */
 export const startServer = async config => {
@@ -17,8 +20,14 @@ export const startServer = async config => {
 
   const app = createApp(config, await loadFromFeatures('routes.js'));
   const server = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  server.on('clientError', handleClientError);
+  // An upgrade bypasses Express, whose request knows which proxy may vouch for HTTPS.
+  const mayUpgrade = request =>
+    !config.httpsOnly || Object.setPrototypeOf(request, app.request).secure;
+
   const jobs = await startJobs(config, await loadFromFeatures('jobs.js'));
-  const realtime = await startRealtime(config, server);
+  const realtime = await startRealtime(config, server, mayUpgrade);
   await once(server.listen(config.port, config.host), 'listening');
 
   const stop = async () => {

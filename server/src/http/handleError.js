@@ -9,7 +9,8 @@ import { log } from '../log.js';
 import { translatorFor } from '../translate.js';
 import { languageOf } from './languageOf.js';
 
-// Classes of PostgreSQL's error codes.
+// PostgreSQL's error codes, and classes of them.
+const NUMBER_OUT_OF_RANGE = '22003';
 const BAD_VALUE = /^22/;
 const WORTH_RETRYING = /^(08|40|53|57)/;
 
@@ -28,6 +29,9 @@ const asRefusal = error => {
     WORTH_RETRYING.test(code)
   ) {
     return new Unavailable();
+  }
+  if (code === NUMBER_OUT_OF_RANGE) {
+    return new Refusal('errors.numberTooLarge');
   }
   return BAD_VALUE.test(code)
     ? new Refusal('errors.unreadable')

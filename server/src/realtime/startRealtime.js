@@ -16,11 +16,12 @@ const sessionsIn = ({ profileIds, membershipIds, branchId, roles }) =>
         tenant_id = (SELECT tenant_id FROM branches WHERE id = ${branchId})
         AND role = ANY(${roles}::text[]) AND (branch_id IS NULL OR branch_id = ${branchId})))))`);
 
-export const startRealtime = async (config, server) => {
+export const startRealtime = async (config, server, mayUpgrade) => {
   const socketsByPerson = new Map();
   const sockets = new WebSocketServer({
     server,
     path: '/ws',
+    verifyClient: ({ req }, decide) => decide(mayUpgrade(req), 422, 'Use wss://'),
     maxPayload: LIMITS.socketFrameBytes,
     closeTimeout: 1000,
   });

@@ -7,6 +7,7 @@ import { createClient } from '../support/client.js';
 import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';
 import { withServer } from '../support/withServer.js';
 import { loadCases } from './loadCases.js';
+import { stageCase } from './stageCase.js';
 
 const UUID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/;
 
@@ -24,17 +25,16 @@ test('every mounted route has an access case', () => {
   assert.deepEqual(routes.map(route => route.call).sort(), Object.keys(cases).sort());
 });
 
-/** Fresh rows for one caller, and the request that should succeed on them. */
-const stage = async (call, { prepare }, who) => {
-  const [method, plainPath] = call.split(' ');
-  const pharmacy = await createPharmacy();
-  const customer = await createPerson({ homeBranchId: pharmacy.branch.id });
-  const caller = { ...pharmacy, customer, anyone: createClient() }[who];
-  const { path = plainPath, body, hides } = (await prepare?.({ pharmacy, customer, caller })) ?? {};
+const stage = async (call, accessCase, who) => {
+  const { pharmacy, customer, caller, method, path, body, hides } = await stageCase(
+    call,
+    accessCase,
+    who,
+  );
   const sent = body instanceof FormData ? [...body] : { ...body, id: undefined };
 
   const sendAs = async client => {
-    const reply = await client.attempt[method.toLowerCase()](path, body);
+    const reply = await client.attempt[method](path, body);
     return {
       status: reply.status,
       text: Buffer.isBuffer(reply.body) ? String(reply.body) : JSON.stringify(reply.body),

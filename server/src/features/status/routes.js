@@ -1,5 +1,9 @@
 import { sequelize } from '../../db/connection.js';
 import { anyone } from '../../http/access.js';
+import { loadFromFeatures } from '../loadFromFeatures.js';
+import { describeApi } from './describeApi.js';
+
+let description;
 
 export default [
   {
@@ -7,5 +11,11 @@ export default [
     summary: 'Answers 200 while the database does',
     access: anyone,
     handle: () => sequelize.authenticate().then(() => ({ status: 'ok' })),
+  },
+  {
+    call: 'GET /openapi.json',
+    summary: 'Describes every call',
+    access: anyone,
+    handle: () => (description ??= loadFromFeatures('routes.js').then(describeApi)),
   },
 ];

@@ -2,6 +2,7 @@ import { codeMailedTo } from '../../support/waiting.js';
 
 export default {
   'GET /health': { allow: ['anyone'] },
+  'GET /openapi.json': { allow: ['anyone'] },
   'POST /auth/codes': {
     allow: ['anyone'],
     prepare: ({ customer }) => ({ body: { email: customer.profile.email } }),

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
+
+const routes = await loadFromFeatures('routes.js');
+const { paths, components } = await routes
+  .find(({ call }) => call === 'GET /openapi.json')
+  .handle();
+
+test('the description covers every route, with its summary, parameters and body', () => {
+  assert.equal(Object.values(paths).flatMap(Object.keys).length, routes.length);
+
+  for (const { call, query, body, upload } of routes) {
+    const [method, path] = call.split(' ');
+    const {
+      summary,
+      parameters = [],
+      requestBody,
+    } = paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()];
+    assert.ok(summary, call);
+    assert.deepEqual(
+      parameters.map(({ name }) => name).sort(),
+      [...(path.match(/(?<=:)\w+/g) ?? []), ...Object.keys(query?.shape ?? {})].sort(),
+      call,
+    );
+    assert.equal(Boolean(requestBody), Boolean(body ?? upload), call);
+  }
+});
+
+test('it says who may call each route', () => {
+  assert.deepEqual(paths['/health'].get.security, []);
+  assert.deepEqual(paths['/orders'].get.security, [{ token: [] }, { token: [], membership: [] }]);
+  assert.equal(paths['/sales'].post.description, 'For staff (pharmacist, cashier, admin).');
+});
+
+test('it gives the limits of a body, the parts of an upload and the shape of an error', () => {
+  const sale = paths['/sales'].post.requestBody.content['application/json'].schema;
+  const upload = paths['/product-imports'].post.requestBody.content['multipart/form-data'].schema;
+
+  assert.match(JSON.stringify(sale.properties.lines), /"maxItems":200\b/);
+  assert.equal(upload.properties.file.format, 'binary');
+  assert.ok(upload.properties.columns);
+  assert.deepEqual(Object.keys(components.schemas.Error.properties), ['code', 'message', 'fields']);
+});
