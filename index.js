@@ -3,8 +3,11 @@ import { AppRegistry } from 'react-native';
 import App from './App';
 import { name } from './app.json';
 import { createDevice } from './src/device';
+import { acceptZoneAliases } from './src/device/acceptZoneAliases';
 import { readAppConfig } from './src/device/appConfig';
 import { answerReminder } from './src/reminders/answerReminder';
+
+acceptZoneAliases();
 
 const config = readAppConfig();
 const device = createDevice(config);

@@ -64,5 +64,5 @@ export const files = {
     (await chooseFiles({ accept: '.csv,.tsv,.txt,.xlsx,.xls' }))[0] ?? null,
   share: async file =>
     Object.assign(document.createElement('a'), { href: file.uri, download: file.name }).click(),
-  clearDownloads: async () => downloads.splice(0).forEach(uri => URL.revokeObjectURL(uri)),
+  clear: async () => downloads.splice(0).forEach(uri => URL.revokeObjectURL(uri)),
 };

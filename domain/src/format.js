@@ -3,7 +3,7 @@ import { COST_PLACES, placesOf, toMoney } from './money.js';
 import { inZone } from './time.js';
 
 // British English puts the day first and uses the 24-hour clock, as medicine labels do.
-const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+export const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 
 const isPlainDate = value => typeof value === 'string' && value.length === 'YYYY-MM-DD'.length;
 

@@ -9,6 +9,7 @@ const DatePicker = ({ mode, value, onPick, onDismiss }) => {
       value: soFar,
       is24Hour: true,
       onDismiss,
+      onError: onDismiss,
       onValueChange: (event, date) => (later.length > 0 ? ask(later, date) : onPick(date)),
     });
   const open = useEffectEvent(() => ask(mode === 'datetime' ? ['date', 'time'] : [mode], value));

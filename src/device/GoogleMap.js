@@ -8,15 +8,17 @@ const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
 const GoogleMap = ({ point, area, color, onPick }) => {
   const span = (area.radiusM * RADII_IN_VIEW) / METRES_PER_DEGREE;
+  const pick = ({ nativeEvent: { coordinate } }) =>
+    onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
 
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
       region={{ ...toCoordinate(area), latitudeDelta: span, longitudeDelta: span }}
       toolbarEnabled={false}
-      onPress={({ nativeEvent: { coordinate } }) =>
-        onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-      }
+      onPress={pick}
+      // A tap on a named place, such as the pharmacy itself, is reported apart.
+      onPoiClick={pick}
       style={StyleSheet.absoluteFill}
     >
       <Circle

@@ -2,13 +2,12 @@ import { Refusal } from '@ambervial/domain/errors';
 import { errorCodes, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
-
-// Android shares files from the cache only.
-const DOWNLOADS = `${BlobUtil.fs.dirs.CacheDir}/downloads`;
+import { adoptFile, clearSessionFolder, pathOf, SESSION_FOLDER, uriOf } from './sessionFolder';
 
 const SPREADSHEET_TYPES = [types.csv, types.xlsx, types.xls, types.plainText].flat();
 
-const pathOf = uri => decodeURIComponent(uri.replace(/^file:\/\//, ''));
+// The library puts a name into a path or a header as it is.
+const safeName = name => name.replace(/[/\\:*?"<>|#%\r\n]+/g, '-');
 
 /** The library's own timeout does not cover a whole transfer, so one that stops moving is cancelled here. */
 const untilStalled = async (task, idleTimeoutMs, onProgress) => {
@@ -37,24 +36,35 @@ const upload = async ({
   idleTimeoutMs,
   onProgress,
 }) => {
-  const task = BlobUtil.fetch(method, url, { ...headers, 'Content-Type': 'multipart/form-data' }, [
-    ...Object.entries(fields).map(([name, data]) => ({ name, data })),
-    { name: field, filename: file.name, type: file.type, data: BlobUtil.wrap(pathOf(file.uri)) },
-  ]);
+  const task = BlobUtil.config({ timeout: idleTimeoutMs }).fetch(
+    method,
+    url,
+    { ...headers, 'Content-Type': 'multipart/form-data' },
+    [
+      ...Object.entries(fields).map(([name, data]) => ({ name, data })),
+      {
+        name: field,
+        filename: safeName(file.name),
+        type: file.type,
+        data: BlobUtil.wrap(pathOf(file.uri)),
+      },
+    ],
+  );
   const response = await untilStalled(task, idleTimeoutMs, onProgress);
   return { status: response.info().status, text: await response.text() };
 };
 
 const download = async ({ url, headers, name, idleTimeoutMs }) => {
-  const path = `${DOWNLOADS}/${name.replace(/[^\w.-]+/g, '-')}`;
+  const path = `${SESSION_FOLDER}/${safeName(name)}`;
   const response = await untilStalled(
     BlobUtil.config({ path }).fetch('GET', url, headers),
     idleTimeoutMs,
   );
   const { status } = response.info();
+  // Read from a file, the response's own text() would garble accents.
   return status < 300
-    ? { status, file: { uri: `file://${path}`, name } }
-    : { status, text: await response.text() };
+    ? { status, file: { uri: uriOf(path), name } }
+    : { status, text: await response.readFile('utf8') };
 };
 
 const pickSpreadsheet = async () => {
@@ -68,13 +78,18 @@ const pickSpreadsheet = async () => {
   }
   const name = picked.name ?? 'spreadsheet';
   const [copy] = await keepLocalCopy({
-    files: [{ uri: picked.uri, fileName: name }],
+    files: [{ uri: picked.uri, fileName: 'spreadsheet' }],
     destination: 'cachesDirectory',
   });
   if (copy.status !== 'success') {
     throw new Refusal('common.fileUnreadable');
   }
-  return { uri: copy.localUri, name, type: picked.type ?? 'text/csv', size: picked.size };
+  return {
+    uri: await adoptFile(copy.localUri, 'upload'),
+    name,
+    type: picked.type ?? 'text/csv',
+    size: picked.size,
+  };
 };
 
 export const files = {
@@ -82,6 +97,5 @@ export const files = {
   download,
   pickSpreadsheet,
   share: file => Share.open({ url: file.uri, failOnCancel: false }),
-  clearDownloads: async () =>
-    (await BlobUtil.fs.exists(DOWNLOADS)) && BlobUtil.fs.unlink(DOWNLOADS),
+  clear: clearSessionFolder,
 };

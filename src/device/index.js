@@ -16,7 +16,7 @@ export const createDevice = config => ({
   name: Platform.constants.Model ?? (Platform.isPad ? 'iPad' : 'iPhone'),
   keystore,
   storage,
-  network: createNetwork(config.apiUrl),
+  network: createNetwork(),
   Socket: WebSocket,
   camera,
   pickPhotos,

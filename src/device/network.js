@@ -1,30 +1,28 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-export const createNetwork = apiUrl => {
-  let isOnline = true;
+/** Only a known lack of any network counts as offline; otherwise the request itself finds out. */
+export const createNetwork = () => {
+  const listeners = new Set();
+  let last = {};
 
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.ok,
-    useNativeReachability: false,
-  });
-  // Only a known lack of any network counts as offline; otherwise the request itself finds out.
-  NetInfo.addEventListener(state => {
-    isOnline = state.isConnected !== false;
+  // Left on, this probe would call Google every minute.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener(({ isConnected, type }) => {
+    // The library also reports each change of signal strength.
+    if (isConnected !== last.isConnected || type !== last.type) {
+      last = { isConnected, type };
+      listeners.forEach(listener => listener());
+    }
   });
   // iOS misses changes that happen in the background.
   AppState.addEventListener('change', state => state === 'active' && NetInfo.refresh());
 
-  const subscribe = listener => {
-    let last;
-    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      const reach = `${isConnected} ${isInternetReachable}`;
-      if (reach !== last) {
-        last = reach;
-        listener();
-      }
-    });
+  return {
+    isOnline: () => last.isConnected !== false,
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
   };
-  return { isOnline: () => isOnline, subscribe };
 };

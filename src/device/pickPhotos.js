@@ -1,5 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { adoptPhoto } from './sessionFolder';
 
 // A quality below 1 makes iOS write real JPEG instead of passing HEIC through.
 const AS_JPEG = {
@@ -18,5 +19,5 @@ export const pickPhotos = async limit => {
   if (errorCode) {
     throw new Refusal('common.fileUnreadable');
   }
-  return assets.map(({ uri, fileName, type }) => ({ uri, name: fileName, type }));
+  return Promise.all(assets.map(({ uri }) => adoptPhoto(uri)));
 };

@@ -17,11 +17,7 @@ export const runSessions = async ({ device, config, onChange }) => {
       isCurrent = false;
       persistor.pause();
       await persistor.flush();
-      await Promise.all([
-        device.keystore.clear(),
-        device.files.clearDownloads(),
-        folderToClear.clear(),
-      ]);
+      await Promise.all([device.keystore.clear(), device.files.clear(), folderToClear.clear()]);
       await open(null);
     };
     // After a 401 the queue, the carts and the reminders wait for the same person to return.

@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -7,6 +7,7 @@ import {
   useCameraPermission,
   usePhotoOutput,
 } from 'react-native-vision-camera';
+import { adoptPhoto, uriOf } from '../sessionFolder';
 import { useCodeOutput } from './useCodeOutput';
 
 // iOS would write HEIC. A constant, since a new object rebuilds the output.
@@ -37,17 +38,23 @@ const usePermission = () => {
 
 const BackCamera = ({ output, onUnavailable }) => {
   const device = useCameraDevice('back');
+  const giveUp = useEffectEvent(onUnavailable);
 
   useEffect(() => {
-    const timer = device ? undefined : setTimeout(onUnavailable, DEVICE_WAIT_MS);
+    const timer = device ? undefined : setTimeout(() => giveUp(), DEVICE_WAIT_MS);
     return () => clearTimeout(timer);
-  }, [device, onUnavailable]);
+  }, [device]);
 
   return device ? (
     <Camera
       isActive
       device={device}
       outputs={[output]}
+      // Held flat over a page, the tablet's sensors cannot tell which way is up.
+      orientationSource="interface"
+      // Android's default preview cannot be layered, as it is in a dialog.
+      implementationMode="compatible"
+      enableNativeTapToFocusGesture
       onError={onUnavailable}
       style={StyleSheet.absoluteFill}
     />
@@ -64,7 +71,7 @@ const Viewfinder = ({ ref, onUnavailable }) => {
   useImperativeHandle(ref, () => ({
     takePhoto: async () => {
       const { filePath } = await output.capturePhotoToFile({}, {});
-      return { uri: `file://${filePath}`, name: 'photo.jpg', type: 'image/jpeg' };
+      return adoptPhoto(uriOf(filePath));
     },
   }));
   return <BackCamera output={output} onUnavailable={onUnavailable} />;
