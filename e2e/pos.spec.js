@@ -176,7 +176,7 @@ test('a cart outlasts a hold, going offline and a change of price, and a double 
   await press(page, 'Hold');
   await product.update({ price: '2.00' });
   await press(page, 'Held sales (1)');
-  await press(dialog(page), /^Paracetamol/);
+  await press(dialog(page), /Paracetamol/);
 
   await setSurroundings(page, { offline: true });
   await charge(page);
@@ -207,6 +207,8 @@ test('POS works from the keyboard alone', async ({ openTablet }) => {
   await keyboard.type('parac');
   await tabTo(button(page, /^Paracetamol/));
   await keyboard.press('Enter');
+  await keyboard.press('ArrowRight');
+  await expect(page.getByRole('list', { name: 'Current sale' })).toBeFocused();
   await tabTo(field(page, /^Quantity of/));
   await keyboard.type('5');
   await tabTo(button(page, 'Add discount'));
@@ -252,6 +254,9 @@ test('handing over an order holds the sale that was under way', async ({ openTab
   await press(page, /Maya Lindgren/);
   await press(page, /^Hand over/);
 
+  await expect(heading(page, 'Order 1')).toBeVisible();
+  await scan(page, packCode('A1', '600100'));
+  await expect(words(page, 'Matches the order')).toBeVisible();
   await press(page, 'Charge $4.80');
   await pay(page, ['Insurance']);
   await expect(button(page, 'Held sales (1)')).toBeVisible();

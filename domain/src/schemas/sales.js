@@ -17,12 +17,13 @@ import {
 } from './fields.js';
 
 const MOST_PAYMENTS = 10;
-export const MOST_LOTS_PER_LINE = 20;
 const LAST_RECEIPT_NO = 2 ** 31 - 1;
 
 const method = z.enum(PAYMENT_METHODS);
-const line = z.object({ productId: id, qty: quantity });
-const linesOf = schema => z.array(schema).min(1).max(LIMITS.cartLines);
+const lines = z
+  .array(z.object({ productId: id, qty: quantity }))
+  .min(1)
+  .max(LIMITS.cartLines);
 const pack = z.object({ batchNo: optional(text(100)), expiry: optional(plainDate) });
 
 export const paymentsSchema = z
@@ -37,9 +38,11 @@ export const saleSchema = z
   .object({
     id,
     branchId: optional(id),
-    lines: optional(
-      linesOf(line.extend({ scanned: z.array(pack).max(MOST_LOTS_PER_LINE).default([]) })),
-    ),
+    lines: optional(lines),
+    scanned: z
+      .array(pack.extend({ productId: id }))
+      .max(LIMITS.bulkItems)
+      .default([]),
     orderId: optional(id),
     discount: optional(amount),
     discountPercent: optional(percent),
@@ -57,7 +60,7 @@ export const saleSchema = z
 
 export const refundSchema = z.object({
   id,
-  lines: linesOf(line),
+  lines,
   method: optional(method),
   reason: text(300),
   approval: optional(approvalSchema),
@@ -67,7 +70,7 @@ export const branchQuerySchema = z.object({ branchId: optional(id) });
 
 export const approvalCheckSchema = branchQuerySchema.extend({ approval: approvalSchema });
 
-export const packQuerySchema = branchQuerySchema.extend({ productId: id, ...pack.shape });
+export const packQuerySchema = branchQuerySchema.extend({ barcode: text(14), ...pack.shape });
 
 export const salesQuerySchema = pageQuery.extend({
   branchId: optional(id),

@@ -15,10 +15,18 @@ test('a second scan adds to the line, keeps its lot once, and stops at what can 
   assert.throws(() => linesWith({ lines }, zinc), { code: 'stock.short' });
 });
 
-test('nothing is added to an order, or to a sale that awaits its answer', () => {
-  for (const fixed of [{ order: { number: 4 } }, { sentPayments: [] }]) {
-    assert.throws(() => linesWith({ lines: [], ...fixed }, zinc), { code: 'sales.cartFixed' });
-  }
+test('nothing is added to a sale that awaits its answer', () => {
+  assert.throws(() => linesWith({ lines: [], sentPayments: [] }, zinc), {
+    code: 'sales.cartFixed',
+  });
+});
+
+test('a scan notes its lot on an order, and never adds to it', () => {
+  const cart = { order: { number: 4 }, lines: [{ productId: 'zinc', qty: 5 }] };
+  assert.deepEqual(linesWith(cart, zinc, { batchNo: 'K17' }), [
+    { productId: 'zinc', qty: 5, scanned: [{ batchNo: 'K17' }] },
+  ]);
+  assert.throws(() => linesWith(cart, { ...zinc, id: 'iron' }), { code: 'sales.notOnOrder' });
 });
 
 test('a line names the batches to hand over, and a scanned lot that is not one of them', () => {

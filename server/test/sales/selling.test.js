@@ -224,8 +224,8 @@ test('an Rx product needs a pharmacist’s sign-off and a prescription reference
 });
 
 test('a scanned pack that is expired or recalled is refused, and any other lot stays on its line', async () => {
-  const pharmacy = await openCounter();
-  const { cashier, admin, tenant, branch, product } = pharmacy;
+  const pharmacy = await openCounter({ barcode: '123' });
+  const { cashier, admin, tenant, branch, product, lines } = pharmacy;
   await createBatch(pharmacy, product, { batchNo: 'OLD', expiresInDays: -1 });
   await Recall.create({
     tenantId: tenant.id,
@@ -234,7 +234,8 @@ test('a scanned pack that is expired or recalled is refused, and any other lot s
     reason: 'Impurity',
     membershipId: admin.membershipId,
   });
-  const scanning = pack => [{ ...units(product), scanned: [pack] }];
+  const scanning = pack => ({ scanned: [{ ...pack, productId: product.id }] });
+  const order = await readyOrder(await createPerson(), pharmacy, lines);
 
   for (const [pack, code] of [
     [{ batchNo: 'k17' }, 'sales.packRecalled'],
@@ -242,15 +243,18 @@ test('a scanned pack that is expired or recalled is refused, and any other lot s
     [{ batchNo: 'A1', expiry: '2020-01-31' }, 'sales.packExpired'],
   ]) {
     await assertRefused(
-      cashier.attempt.get(
-        `/pack-checks?${new URLSearchParams({ ...pack, productId: product.id })}`,
-      ),
+      cashier.attempt.get(`/pack-checks?${new URLSearchParams({ ...pack, barcode: '0123' })}`),
       422,
       code,
     );
-    await assertRefused(attemptSale(cashier, scanning(pack)), 422, code);
+    await assertRefused(attemptSale(cashier, lines, scanning(pack)), 422, code);
+    await assertRefused(
+      attemptSale(cashier, undefined, { ...scanning(pack), orderId: order.id }),
+      422,
+      code,
+    );
   }
-  const { id } = await sell(cashier, scanning({ batchNo: 'B"2', expiry: todayAt(branch) }));
+  const { id } = await sell(cashier, lines, scanning({ batchNo: 'B"2', expiry: todayAt(branch) }));
   const { items, allocations } = await cashier.get(`/sales/${id}`);
   assert.deepEqual([items[0].scannedLots, allocations[0].batchNo], [['B"2'], 'A1']);
 });

@@ -1,6 +1,7 @@
+import { toGtin } from '@ambervial/domain/barcodes/gtin';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { queryRows, sql } from '../../db/query.js';
+import { queryRow, queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { isRecalled, todayAt } from '../stock/sellable.js';
 
@@ -26,4 +27,14 @@ export const checkPacks = async (branch, packs) => {
       );
     }
   }
+};
+
+/** Takes the barcode, so that the till can ask this while it is still looking the product up. */
+export const checkScan = async (branch, { barcode, batchNo, expiry }) => {
+  const product = found(
+    await queryRow(
+      sql`SELECT id FROM products WHERE tenant_id = ${branch.tenantId} AND gtin = ${toGtin(barcode)}`,
+    ),
+  );
+  await checkPacks(branch, [{ productId: product.id, batchNo, expiry }]);
 };

@@ -29,14 +29,11 @@ const checkPosition = ({ tenant }, branch, position) => {
   }
 };
 
-const readCart = async ({ tenant }, branch, wanted) => {
+const readCart = async ({ tenant }, wanted) => {
   const products = await queryRows(sql`
     SELECT id, name, strength, price, tax_rate, rx_required, archived FROM products
     WHERE id = ANY(${wanted.map(line => line.productId)}) AND tenant_id = ${tenant.id}`);
 
-  const packs = wanted.flatMap(({ productId, scanned }) =>
-    scanned.map(pack => ({ ...pack, productId })),
-  );
   const lines = [...unitsByProduct(wanted)].map(([productId, qty]) => {
     const product = found(products.find(({ id }) => id === productId));
     const name = productLabel(product);
@@ -50,15 +47,9 @@ const readCart = async ({ tenant }, branch, wanted) => {
       unitPrice: toMoney(product.price, tenant.currency),
       taxRate: product.taxRate,
       rxRequired: product.rxRequired,
-      scannedLots: packs
-        .filter(pack => pack.productId === productId)
-        .flatMap(pack => pack.batchNo ?? []),
     };
   });
 
-  if (packs.length > 0) {
-    await checkPacks(branch, packs);
-  }
   return { lines };
 };
 
@@ -72,13 +63,16 @@ const checkTotals = ({ lines, subtotal, total }, { discount, expectedTotal }, cu
 };
 
 const sell = async (staff, branch, request, colleague) => {
-  const { id, orderId, discountPercent, prescriptionRef } = request;
+  const { id, orderId, scanned, discountPercent, prescriptionRef } = request;
   const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
 
   const { order, lines } = orderId
     ? await handOverOrder(staff, branch, orderId)
-    : await readCart(staff, branch, request.lines);
+    : await readCart(staff, request.lines);
   checkPosition(staff, branch, request.position);
+  if (scanned.length > 0) {
+    await checkPacks(branch, scanned);
+  }
   const priced = priceSale({ ...request, lines }, currency);
   checkTotals(priced, request, currency);
 

@@ -23,6 +23,9 @@ const PAYMENT_TYPES = { position: 'int', method: 'text', amount: 'numeric', paym
 
 const numbered = rows => rows.map((row, position) => ({ ...row, position }));
 
+const lotsOf = (productId, packs = []) =>
+  packs.filter(pack => pack.productId === productId && pack.batchNo).map(pack => pack.batchNo);
+
 const lineRows = (items, allocations) =>
   numbered(items).map(item => ({
     ...item,
@@ -87,19 +90,17 @@ export const recordSale = async (staff, branch, details) => {
     prescriptionRef: details.prescriptionRef ?? null,
     businessDate: dateIn(at, branch.timeZone),
     at,
-    items: lines.map(
-      ({ productId, name, qty, unitPrice, taxRate, discount, tax, total, scannedLots = [] }) => ({
-        productId,
-        name,
-        qty,
-        unitPrice,
-        taxRate,
-        discount,
-        tax,
-        total,
-        scannedLots,
-      }),
-    ),
+    items: lines.map(({ productId, name, qty, unitPrice, taxRate, discount, tax, total }) => ({
+      productId,
+      name,
+      qty,
+      unitPrice,
+      taxRate,
+      discount,
+      tax,
+      total,
+      scannedLots: lotsOf(productId, details.scanned),
+    })),
     allocations: details.allocations
       .map(({ productId, batchId, batchNo, expiry, qty }) => ({
         productId,

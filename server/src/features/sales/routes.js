@@ -10,7 +10,7 @@ import {
 import { canRead, canWrite } from '../../http/access.js';
 import { branchOf } from '../../http/identify.js';
 import { listApprovers, verifyApproval } from './approvers.js';
-import { checkPacks } from './checkPacks.js';
+import { checkScan } from './checkPacks.js';
 import { makeSale } from './makeSale.js';
 import { findSale, listSales } from './readSales.js';
 import { receiptPdf } from './receiptPdf.js';
@@ -71,6 +71,6 @@ export default [
     summary: 'Refuses a scanned pack that is expired or recalled',
     access: canRead('pos'),
     query: packQuerySchema,
-    handle: ({ staff, query }) => checkPacks(branchOf(staff, query.branchId), [query]),
+    handle: ({ staff, query }) => checkScan(branchOf(staff, query.branchId), query),
   },
 ];

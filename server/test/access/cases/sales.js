@@ -7,7 +7,7 @@ const READERS = [...COUNTER_STAFF, 'finance'];
 const onProduct =
   request =>
   async ({ pharmacy }) =>
-    request(await createStockedProduct(pharmacy), pharmacy);
+    request(await createStockedProduct(pharmacy, { barcode: '123' }), pharmacy);
 
 const onSale = request =>
   onProduct(async (product, pharmacy) =>
@@ -45,7 +45,8 @@ export default {
   },
   'GET /pack-checks': {
     allow: COUNTER_STAFF,
-    tenantWide: true,
-    prepare: onProduct(({ id }) => ({ path: `/pack-checks?productId=${id}&batchNo=A1` })),
+    prepare: onProduct((product, { branch }) => ({
+      path: `/pack-checks?branchId=${branch.id}&barcode=${product.barcode}&batchNo=A1`,
+    })),
   },
 };

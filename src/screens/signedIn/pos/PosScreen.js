@@ -29,6 +29,7 @@ const PosScreen = ({ navigation, route }) => {
   const [method, setMethod] = useState('cash');
   const [dialog, setDialog] = useState();
   const [lastSale, setLastSale] = useState();
+  const cartRef = useRef();
   const closeDialog = () => setDialog(undefined);
 
   const [send, isSending] = useSaleSender({
@@ -87,11 +88,12 @@ const PosScreen = ({ navigation, route }) => {
       finder={
         <ProductFinder
           searchRef={searchRef}
+          onLeave={() => cartRef.current?.focus()}
           lastSaleId={lastSale?.id}
           onFinish={() => canCharge && charge()}
         />
       }
-      lines={cart ? <CartLines /> : <TillReady lastSale={lastSale} />}
+      lines={cart ? <CartLines listRef={cartRef} /> : <TillReady lastSale={lastSale} />}
       summary={
         cart && (
           <CartSummary

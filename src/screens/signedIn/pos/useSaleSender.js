@@ -14,7 +14,10 @@ const saleOf = ({ id, branchId, order, lines, discount, discountPercent }) => ({
   discountPercent,
   ...(order
     ? { orderId: order.id }
-    : { lines: lines.map(({ productId, qty, scanned }) => ({ productId, qty, scanned })) }),
+    : { lines: lines.map(({ productId, qty }) => ({ productId, qty })) }),
+  scanned: lines.flatMap(({ productId, scanned = [] }) =>
+    scanned.map(pack => ({ ...pack, productId })),
+  ),
 });
 
 const repriced = (cart, lines) =>

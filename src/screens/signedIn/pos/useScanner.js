@@ -21,9 +21,10 @@ export const useScanner = () => {
       // A short UPC may have been saved as printed, rather than expanded.
       return { product: (await find(barcode)) ?? (barcode === code ? null : await find(code)) };
     }
+    const check = checkPack({ ...pack, barcode, branchId: branch.id });
     const product = await find(barcode);
     if (product) {
-      await checkPack({ ...pack, productId: product.id, branchId: branch.id }).unwrap();
+      await check.unwrap();
     }
     return { product, pack };
   };

@@ -24,6 +24,11 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
     const cart = selectOpenCart(getState(), branchId) ?? newCart(branchId);
     dispatch(cartOpened({ ...cart, lines: linesWith(cart, product, pack) }));
   },
+  setQty: (productId, qty) => {
+    const { id, lines } = selectOpenCart(getState(), branchId);
+    const changed = lines.map(line => (line.productId === productId ? { ...line, qty } : line));
+    dispatch(cartChanged({ id, lines: changed.filter(line => line.qty > 0) }));
+  },
   openOrder: order => {
     const { id, number } = order;
     const cart =

@@ -1,5 +1,6 @@
 import { batchesToHandOver } from '@ambervial/domain/sales/cart';
 import { grossOf } from '@ambervial/domain/sales/priceSale';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBatchesToSellQuery } from '../../../../api/sales';
@@ -8,7 +9,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { colors, space } from '../../../../styles/theme';
 
-const CartLine = ({ line, isFixed, onQty }) => {
+const CartLine = ({ line, isFixed, isChecked, onQty }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch, tenant } = useWorkspace();
@@ -40,13 +41,19 @@ const CartLine = ({ line, isFixed, onQty }) => {
           {isFixed ? (
             <Text tone="muted">× {format.number(line.qty)}</Text>
           ) : (
-            <Stepper name={line.name} value={line.qty} max={line.sellable} onChange={onQty} />
+            <Stepper
+              name={line.name}
+              value={line.qty}
+              max={line.sellable}
+              onChange={qty => onQty(line.productId, qty)}
+            />
           )}
           <Text bold align="right" style={styles.amount}>
             {format.money(grossOf(line, tenant.currency))}
           </Text>
         </Row>
       </Row>
+      {isChecked && otherLots.length === 0 && <Badge tone="good" label={t('pos.cart.matches')} />}
       {otherLots.length > 0 && picks.length > 0 && (
         <Badge
           tone="caution"
@@ -67,4 +74,4 @@ const styles = StyleSheet.create({
   amount: { minWidth: 58 },
 });
 
-export default CartLine;
+export default memo(CartLine);

@@ -6,26 +6,19 @@ import { toast } from '../../../../utils/toast';
 import { useTill } from '../useTill';
 import CartLine from './CartLine';
 
-const CartLines = () => {
+const CartLines = ({ listRef }) => {
   const { t } = useTranslation();
   const { cart, till } = useTill();
   const { order, lines, sentPayments } = cart;
   const customerName = useOrderQuery(order?.id, { skip: !order }).currentData?.customerName;
-  const list = useRef();
   const linesSeen = useRef(0);
 
   const showNewLine = () => {
     if (lines.length > linesSeen.current) {
-      list.current?.scrollToEnd({ animated: false });
+      listRef.current?.scrollToEnd({ animated: false });
     }
     linesSeen.current = lines.length;
   };
-  const setQty = (changed, qty) =>
-    till.change(cart, {
-      lines: lines
-        .map(line => (line === changed ? { ...line, qty } : line))
-        .filter(line => line.qty > 0),
-    });
   const clear = () => {
     till.close(cart);
     toast(t('pos.cart.cleared'), {
@@ -56,7 +49,7 @@ const CartLines = () => {
       </Row>
       <Divider />
       <Scroll
-        ref={list}
+        ref={listRef}
         gap={0}
         role="list"
         aria-label={t('pos.cart.title')}
@@ -64,10 +57,11 @@ const CartLines = () => {
       >
         {lines.map(line => (
           <CartLine
-            key={line.orderedProductId ?? line.productId}
+            key={line.productId}
             line={line}
             isFixed={Boolean(order || sentPayments)}
-            onQty={qty => setQty(line, qty)}
+            isChecked={Boolean(order && line.scanned)}
+            onQty={till.setQty}
           />
         ))}
       </Scroll>

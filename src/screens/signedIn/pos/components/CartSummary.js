@@ -10,12 +10,14 @@ import {
   Text,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useLayout } from '../../../../hooks/useLayout';
 import { useMethodOptions } from '../useMethodOptions';
 import { useTill } from '../useTill';
 
 const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isPhone } = useLayout();
   const methods = useMethodOptions();
   const { cart, totals } = useTill();
   const hasDiscount = Number(totals.discount) > 0;
@@ -42,14 +44,15 @@ const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
         <Text variant="heading">{t('sales.receipt.total')}</Text>
         <Text variant="figure">{format.money(totals.total)}</Text>
       </Row>
-      {isUnanswered ? (
+      {isUnanswered && (
         <Banner
           tone="caution"
           icon="cloud-off"
           title={t('pos.unanswered')}
           message={t('pos.unansweredHint')}
         />
-      ) : (
+      )}
+      {!isUnanswered && !isPhone && (
         <Chips
           fill
           label={t('pos.payment.method')}

@@ -37,14 +37,16 @@ const HeldSalesButton = () => {
                   title={
                     cart.order
                       ? t('pos.cart.order', { number: cart.order.number })
-                      : cart.lines.map(line => line.name).join(', ')
+                      : format.recent(cart.startedAt)
                   }
-                  subtitle={format.recent(cart.startedAt)}
                   trailing={
                     <Text bold>{format.money(priceSale(cart, tenant.currency).total)}</Text>
                   }
                   onPress={() => resume(cart)}
                 >
+                  <Text variant="secondary" numberOfLines={2}>
+                    {cart.lines.map(line => line.name).join(', ')}
+                  </Text>
                   {cart.sentPayments && <Badge tone="caution" label={t('pos.unanswered')} />}
                 </ListRow>
               ))}

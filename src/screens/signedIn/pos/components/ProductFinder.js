@@ -11,9 +11,11 @@ import ProductShelf from './ProductShelf';
 
 // No product's name has five digits in a row.
 const LOOKS_SCANNED = /\d{5}/;
+// Searching for half a barcode would only make the shelf flicker.
+const SCAN_UNDER_WAY = /^\]|^\d+$|\d{5}/;
 
-/** Finds products by scan, search or tap. Enter in the empty field calls `onFinish`. */
-const ProductFinder = ({ searchRef, lastSaleId, onFinish }) => {
+/** Finds products by scan, search or tap. In the empty field, Enter calls `onFinish` and the right arrow `onLeave`. */
+const ProductFinder = ({ searchRef, lastSaleId, onFinish, onLeave }) => {
   const { t } = useTranslation();
   const { till } = useTill();
   const [q, { value, onChange: setText }] = useSearch();
@@ -86,6 +88,7 @@ const ProductFinder = ({ searchRef, lastSaleId, onFinish }) => {
         onChange={setText}
         submitBehavior="submit"
         onSubmitEditing={submit}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'ArrowRight' && !value && onLeave()}
         {...quietFocus}
       >
         <ScanButton onScan={code => scan(code).then(refocus)} />
@@ -100,7 +103,10 @@ const ProductFinder = ({ searchRef, lastSaleId, onFinish }) => {
           }
         />
       )}
-      <ProductShelf q={q} onPick={pick} />
+      <ProductShelf
+        q={SCAN_UNDER_WAY.test(value) || SCAN_UNDER_WAY.test(q) ? undefined : q}
+        onPick={pick}
+      />
     </Column>
   );
 };

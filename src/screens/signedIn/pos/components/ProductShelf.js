@@ -44,6 +44,8 @@ const ProductShelf = ({ q, onPick }) => {
       )}
       <PagedGrid
         query={products}
+        // More come on request, so that Tab gets past the tiles.
+        onEndReached={undefined}
         minTileWidth={isPhone ? 136 : undefined}
         empty={
           <EmptyState

@@ -9,28 +9,20 @@ import ShareReceiptButton from './ShareReceiptButton';
 const ReceiptActions = ({ sale }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
-  const [isRefunding, setRefunding] = useState(false);
-  const returnable = returnableOf(sale).filter(product => product.left > 0);
+  // The dialog keeps the sale as it was, so that a refund whose reply was lost can be sent again unchanged.
+  const [toRefund, setToRefund] = useState();
 
   return (
     <>
-      {can('write', 'pos') && returnable.length > 0 && (
-        <>
-          <Button
-            kind="secondary"
-            icon="undo"
-            label={t('pos.refund.open')}
-            onPress={() => setRefunding(true)}
-          />
-          {isRefunding && (
-            <RefundDialog
-              key={sale.refunds.length}
-              {...{ sale, returnable }}
-              onClose={() => setRefunding(false)}
-            />
-          )}
-        </>
+      {can('write', 'pos') && returnableOf(sale).some(item => item.left > 0) && (
+        <Button
+          kind="secondary"
+          icon="undo"
+          label={t('pos.refund.open')}
+          onPress={() => setToRefund(sale)}
+        />
       )}
+      {toRefund && <RefundDialog sale={toRefund} onClose={() => setToRefund(undefined)} />}
       <ShareReceiptButton sale={sale} />
     </>
   );

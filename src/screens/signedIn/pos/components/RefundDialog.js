@@ -1,5 +1,5 @@
 import { mayApprove } from '@ambervial/domain/sales/approvals';
-import { priceRefund } from '@ambervial/domain/sales/priceRefund';
+import { priceRefund, returnableOf } from '@ambervial/domain/sales/priceRefund';
 import { refundFormSchema } from '@ambervial/domain/schemas/till';
 import { useTranslation } from 'react-i18next';
 import { useRefundSaleMutation } from '../../../../api/sales';
@@ -13,13 +13,14 @@ import { useMethodOptions } from '../useMethodOptions';
 import ApproverFields, { NO_APPROVAL } from './ApproverFields';
 import ReturnedUnits from './ReturnedUnits';
 
-const RefundDialog = ({ sale, returnable, onClose }) => {
+const RefundDialog = ({ sale, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const methods = useMethodOptions();
   const { tenant, membership } = useWorkspace();
   const id = useNewId();
   const [refundSale] = useRefundSaleMutation();
+  const returnable = returnableOf(sale).filter(item => item.left > 0);
   const needsPin = !mayApprove(membership.role, 'refund');
 
   const form = useSchemaForm({
