@@ -25,6 +25,7 @@ const SUPPLIERS = [
 ];
 
 const OUT_OF_STOCK = ['Salbutamol', 'Melatonin', 'Permethrin'];
+const RUNNING_LOW = ['Azithromycin', 'Insulin glargine', 'Loratadine', 'Omeprazole', 'Zinc'];
 const OPENED_DAYS_AGO = 70;
 
 const random = createRandom(20);
@@ -50,11 +51,14 @@ const addProducts = ({ tenant }, rows) =>
   );
 
 const openingBatches = (product, branch, supplier) =>
-  [random.between(20, 420), random.between(430, 900)].map(daysLeft => ({
+  [random.between(80, 420), random.between(430, 900)].map(daysLeft => ({
     productId: product.id,
     batchNo: `${product.name[0]}${random.between(1000, 9999)}`,
     expiry: addDays(todayAt(branch), daysLeft),
-    qty: random.between(25, 70),
+    qty:
+      RUNNING_LOW.includes(product.name) && branch.name === 'Market Street'
+        ? random.between(5, 8)
+        : random.between(25, 70),
     costPrice: Big(product.price).times(random.between(52, 68)).div(100).toFixed(2),
     supplierId: supplier?.id,
   }));

@@ -18,16 +18,8 @@ import { recordCount } from '../../../server/src/features/stocktakes/recordCount
 import { receiveTransfer } from '../../../server/src/features/transfers/closeTransfer.js';
 import { sendTransfer } from '../../../server/src/features/transfers/sendTransfer.js';
 
-const RUNNING_LOW = [
-  'Amlodipine',
-  'Cetirizine',
-  'Metformin',
-  'Omeprazole',
-  'Rehydration salts',
-  'Vitamin D3',
-];
 const SHORT_DATED = [
-  ['Aciclovir', 'A0912', -12, 4],
+  ['Benzydamine', 'B0912', -12, 4],
   ['Chloramphenicol', 'C2207', -3, 7],
   ['Insulin glargine', 'G7731', 19, 3],
   ['Amoxicillin', 'A1180', 52, 6],
@@ -45,11 +37,9 @@ const RECALLED = 'Saline nasal spray';
 const ageShelves = async ({ staff, products, productNamed }, market, stock) => {
   await setReorderLevels(
     market,
-    products.map(({ id, name }) => ({
+    products.map(({ id }) => ({
       productId: id,
-      reorderLevel: RUNNING_LOW.includes(name)
-        ? Math.ceil(stock.get(id).sellable / 20 + 1) * 20
-        : 20,
+      reorderLevel: 20,
     })),
   );
   await addStock(
@@ -97,9 +87,9 @@ const moveBetweenBranches = async ({ staff, harbour, productNamed }) => {
   });
   await receiveTransfer(staff.admin, id, { lines: [] });
   await send(riverside, market, 'With the afternoon courier', {
-    Cetirizine: 12,
+    Loratadine: 12,
     Omeprazole: 10,
-    Metformin: 8,
+    Zinc: 8,
   });
 };
 

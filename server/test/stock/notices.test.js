@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
@@ -33,7 +34,10 @@ test('a recall reaches exactly the customers who got that lot, and staff see who
   };
   const handOver = order => sell(pharmacist, undefined, { orderId: order.id });
   const handOverScanned = order =>
-    sell(pharmacist, [{ ...units(product), scanned: [{ batchNo: 'a1' }] }], { orderId: order.id });
+    sell(pharmacist, undefined, {
+      orderId: order.id,
+      scanned: [{ productId: product.id, batchNo: 'a1' }],
+    });
   const dispatch = order => pharmacist.post(`/orders/${order.id}/dispatch`);
   const bringBack = order =>
     pharmacist.post(`/orders/${order.id}/fail-delivery`, { reason: 'Nobody home' });
@@ -128,7 +132,7 @@ test('a recalled lot is held in every branch, on arrival and at the scan, and it
   await assertRefused(
     pharmacist.attempt.post(
       '/sales',
-      saleOf([{ ...units(product), scanned: [{ batchNo: 'A1' }] }]),
+      saleOf([units(product)], { scanned: [{ productId: product.id, batchNo: 'A1' }] }),
     ),
     422,
     'sales.packRecalled',
@@ -211,4 +215,27 @@ test('stock that a cancelled order frees is announced too', async () => {
   await runJob('announce-freed-stock');
 
   assert.equal((await noticesOf(waiting)).length, 1);
+});
+
+test('a person’s download holds their notices and waits, and deleting the account removes them', async () => {
+  const pharmacy = await createPharmacy();
+  const person = await createPerson();
+  const products = [await createProduct(pharmacy), await createProduct(pharmacy, { name: 'Zinc' })];
+  for (const { id: productId } of products) {
+    await person.post('/stock-alerts', { branchId: pharmacy.branch.id, productId });
+  }
+  await createBatch(pharmacy, products[0]);
+
+  const { notices, stockAlerts } = await person.get('/me/data');
+  assert.deepEqual(
+    [...notices, ...stockAlerts].map(row => row.name),
+    ['Paracetamol', 'Zinc'],
+  );
+
+  await person.post('/me/deletion-request', { password: person.password });
+  await runJob('erase-accounts');
+  const left = await queryRows(sql`
+    SELECT product_id FROM notices WHERE profile_id = ${person.profileId}
+    UNION SELECT product_id FROM stock_alerts WHERE profile_id = ${person.profileId}`);
+  assert.deepEqual(left, []);
 });

@@ -5,7 +5,7 @@ import {
   MOST_COUNTED,
   stockStatus,
 } from '@ambervial/domain/stock/status';
-import { queryRow, sql } from '../../db/query.js';
+import { queryRow, sql, when } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
 import { dailyUse } from '../procurement/dailyUse.js';
 import { productColumns, productPage } from '../products/productPage.js';
@@ -20,10 +20,12 @@ const levelColumns = branch => sql`
   (SELECT min(expiry) FROM stock_batches WHERE branch_id = ${branch.id} AND product_id = p.id AND qty > 0) AS first_expiry`;
 
 const FILTERS = {
-  low: branch =>
-    sql`p.id IN (${mayBeLow(branch)}) AND stock.sellable BETWEEN 1 AND ${reorderLevel(branch)}`,
-  out: branch => sql`p.id IN (${mayBeOut(branch)}) AND stock.sellable = 0`,
-  expiring: branch => sql`p.id IN (${expiringSoon(branch)})`,
+  low: branch => ({
+    among: mayBeLow(branch),
+    where: sql`stock.sellable BETWEEN 1 AND ${reorderLevel(branch)}`,
+  }),
+  out: branch => ({ among: mayBeOut(branch), where: sql`stock.sellable = 0` }),
+  expiring: branch => ({ among: expiringSoon(branch) }),
 };
 
 const withStatus = (level, today) => ({ ...level, status: stockStatus(level, today) });
@@ -36,7 +38,7 @@ export const listLevels = async (staff, { branchId, show, ...search }) => {
       tenantId: staff.tenantId,
       columns: levelColumns(branch),
       joins: joinStock(branch),
-      where: FILTERS[show]?.(branch),
+      ...FILTERS[show]?.(branch),
     },
     search,
   );
@@ -61,9 +63,12 @@ export const findLevel = async (staff, productId, { branchId }) => {
 /** How many products are low and how many expiring. Counting stops one past MOST_COUNTED. */
 export const countLevels = (staff, { branchId }) => {
   const branch = branchOf(staff, branchId);
-  const count = show => sql`(
+  const count = ({ among, where }) => sql`(
     SELECT count(*)::int FROM (
-      SELECT FROM products p ${joinStock(branch)} WHERE NOT p.archived AND ${FILTERS[show](branch)} LIMIT ${MOST_COUNTED + 1}
+      SELECT FROM products p ${joinStock(branch)}
+      WHERE p.id = ANY(ARRAY(${among})) AND NOT p.archived ${when(where, sql`AND ${where}`)} LIMIT ${MOST_COUNTED + 1}
     ) few)`;
-  return queryRow(sql`SELECT ${count('low')} AS low, ${count('expiring')} AS expiring`);
+  return queryRow(
+    sql`SELECT ${count(FILTERS.low(branch))} AS low, ${count(FILTERS.expiring(branch))} AS expiring`,
+  );
 };

@@ -8,11 +8,10 @@ export const announceStock = async (branch, productIds) =>
     await queryRows(sql`
       WITH ended AS (
         DELETE FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id IN (
-          SELECT product_id FROM (
-            SELECT DISTINCT product_id FROM stock_alerts WHERE branch_id = ${branch.id}
-            ${when(productIds, sql`AND product_id = ANY(${productIds}::uuid[])`)}
-          ) awaited ${joinStock(branch, 'awaited.product_id')}
-          WHERE stock.sellable > 0)
+          SELECT p.id FROM products p ${joinStock(branch)}
+          WHERE NOT p.archived AND stock.sellable > 0 AND p.id = ANY(ARRAY(
+            SELECT product_id FROM stock_alerts WHERE branch_id = ${branch.id}
+            ${when(productIds, sql`AND product_id = ANY(${productIds}::uuid[])`)})))
         RETURNING profile_id, branch_id, product_id
       )
       INSERT INTO notices (kind, profile_id, branch_id, product_id)

@@ -11,10 +11,11 @@ const uncounted = stocktake => sql`
       SELECT FROM ${counts(stocktake)} AND upper(l.batch_no) = upper(b.batch_no) AND l.expiry = b.expiry)`;
 
 const FILTERS = {
-  uncounted: stocktake => sql`EXISTS (SELECT FROM ${uncounted(stocktake)})`,
-  counted: stocktake => sql`EXISTS (SELECT FROM ${counts(stocktake)})`,
-  differences: stocktake =>
-    sql`EXISTS (SELECT FROM ${counts(stocktake)} AND l.counted_qty <> l.expected_qty)`,
+  uncounted: stocktake => ({ where: sql`EXISTS (SELECT FROM ${uncounted(stocktake)})` }),
+  counted: stocktake => ({ where: sql`EXISTS (SELECT FROM ${counts(stocktake)})` }),
+  differences: ({ id }) => ({
+    among: sql`SELECT product_id FROM stocktake_lines WHERE stocktake_id = ${id} AND counted_qty <> expected_qty`,
+  }),
 };
 
 /** Products with their `lots`. One not yet counted shows no quantity, so that the books cannot sway the count. */
@@ -25,8 +26,5 @@ export const readSheet = async (staff, id, { show, ...search }) => {
       SELECT batch_no AS "batchNo", expiry, expected_qty AS "expectedQty", counted_qty AS "countedQty" FROM ${counts(stocktake)}
       UNION ALL SELECT min(batch_no), expiry, NULL, NULL FROM ${uncounted(stocktake)} GROUP BY upper(batch_no), expiry
     ) lot) AS lots`;
-  return productPage(
-    { tenantId: staff.tenantId, columns, where: FILTERS[show]?.(stocktake) },
-    search,
-  );
+  return productPage({ tenantId: staff.tenantId, columns, ...FILTERS[show]?.(stocktake) }, search);
 };

@@ -11,6 +11,7 @@ import StocktakesTab from '../stocktakes/StocktakesTab';
 import SendStockButton from '../transfers/components/SendStockButton';
 import TransfersTab from '../transfers/TransfersTab';
 import StockTab from './StockTab';
+import { useFreshStock } from './useFreshStock';
 
 const STOCK = { Tab: StockTab, Actions: ProductActions };
 const TABS = {
@@ -30,6 +31,7 @@ const InventoryScreen = ({ navigation, route }) => {
   const { currentData: counts = {} } = useStockCountsQuery({ branchId: branch.id });
   const { tab = 'all', ...open } = route.params ?? {};
   const { Tab, Actions } = TABS[tab];
+  useFreshStock();
 
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, DetailRow } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useBranchToday } from '../useBranchToday';
+import { useToday } from '../../../../hooks/useToday';
 import BatchActions from './BatchActions';
 import ExpiryBadge from './ExpiryBadge';
 import FigureRow from './FigureRow';
@@ -10,7 +10,7 @@ import FigureRow from './FigureRow';
 const BatchRow = ({ product, batch }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useBranchToday();
+  const today = useToday();
   const [isOpen, setOpen] = useState(false);
 
   return (

@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useBranchToday } from '../useBranchToday';
+import { useToday } from '../../../../hooks/useToday';
 
 /** An expiry typed as the pack prints it. The hint says which date that was read as. */
 const ExpiryField = ({ name }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useBranchToday();
+  const today = useToday();
   const { data: date } = expiry.safeParse(useWatch({ name }));
   const reading =
     date &&

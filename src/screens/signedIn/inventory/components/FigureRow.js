@@ -8,14 +8,14 @@ const FigureRow = ({ title, subtitle, figure, icon, children, ...touchable }) =>
 
   return (
     <Body {...touchable} style={styles.row}>
-      <Column grow gap={0}>
+      <Column grow gap={0} style={styles.words}>
         <Text>{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
       </Column>
       <Column gap={1} align="flex-end">
         {children}
       </Column>
-      <Text bold>{figure}</Text>
+      {figure ? <Text bold>{figure}</Text> : null}
       {icon && <Icon name={icon} size={20} tone="muted" />}
     </Body>
   );
@@ -24,6 +24,7 @@ const FigureRow = ({ title, subtitle, figure, icon, children, ...touchable }) =>
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space(2),
     minHeight: TOUCH_TARGET,
@@ -31,6 +32,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
+  words: { minWidth: space(22) },
 });
 
 export default FigureRow;

@@ -3,10 +3,9 @@ import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
 import { Refusal } from '@ambervial/domain/errors';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Column, Field, Panes, Row, ScanButton } from '../../../../components';
+import { Column, Field, MoneyInput, Panes, Row, ScanButton } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
-import { useBranchToday } from '../useBranchToday';
+import { useToday } from '../../../../hooks/useToday';
 import ExpiryField from './ExpiryField';
 
 /**
@@ -15,9 +14,8 @@ import ExpiryField from './ExpiryField';
  */
 const LotFields = ({ prefix = '', costName = 'costPrice', product }) => {
   const { t } = useTranslation();
-  const { tenant } = useWorkspace();
   const { setValue } = useFormContext();
-  const today = useBranchToday();
+  const today = useToday();
 
   const [fillFromPack] = useAction(code => {
     const { barcode, ...printed } = readBarcode(code, today) ?? {};
@@ -50,12 +48,7 @@ const LotFields = ({ prefix = '', costName = 'costPrice', product }) => {
       </Panes>
       <Panes compact>
         <Field name={`${prefix}qty`} kind="whole" label={t('inventory.field.qty')} />
-        <Field
-          name={prefix + costName}
-          kind="decimal"
-          label={t('inventory.field.costPrice')}
-          suffix={tenant.currency}
-        />
+        <Field name={prefix + costName} as={MoneyInput} label={t('inventory.field.costPrice')} />
       </Panes>
     </>
   );

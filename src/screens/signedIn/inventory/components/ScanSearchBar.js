@@ -3,12 +3,12 @@ import { Refusal } from '@ambervial/domain/errors';
 import { useTranslation } from 'react-i18next';
 import { ScanButton, SearchBar } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
-import { useBranchToday } from '../useBranchToday';
+import { useToday } from '../../../../hooks/useToday';
 
 /** A product search that also takes scans, from the camera or a scanner that types. `lookUp(barcode)` starts a mutation. */
 const ScanSearchBar = ({ lookUp, onFound, children, ...search }) => {
   const { t } = useTranslation();
-  const today = useBranchToday();
+  const today = useToday();
 
   const [scan] = useAction(async code => {
     const pack = readBarcode(code, today) ?? { barcode: code };

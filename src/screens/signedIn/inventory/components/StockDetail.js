@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Column, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import RecallButton from '../../recalls/components/RecallButton';
 import BatchList from './BatchList';
 import FigureRow from './FigureRow';
 import LatestMoves from './LatestMoves';
@@ -46,13 +47,17 @@ const StockDetail = ({ product }) => {
           subtitle={
             product.daysOfCover === null
               ? t('inventory.notSelling')
-              : t('inventory.daysOfCover', { count: product.daysOfCover })
+              : t(product.daysOfCover > 365 ? 'inventory.yearOfCover' : 'inventory.daysOfCover', {
+                  count: product.daysOfCover,
+                })
           }
           figure={format.number(product.reorderLevel)}
           {...editedBy(() => setSettingLevel(true))}
         />
       </Column>
       <BatchList product={product} />
+      {/* The Recalls tab offers only products in use, and an archived one may still be in people's homes. */}
+      {product.archived && <RecallButton given={product} />}
       <LatestMoves product={product} />
       {isSettingLevel && (
         <ReorderLevelDialog product={product} onClose={() => setSettingLevel(false)} />

@@ -3,7 +3,7 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, PagedTable, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useBranchToday } from '../useBranchToday';
+import { useToday } from '../../../../hooks/useToday';
 import ExpiryBadge from './ExpiryBadge';
 
 const TONES = {
@@ -17,7 +17,7 @@ const TONES = {
 const StockTable = ({ byExpiry, ...table }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useBranchToday();
+  const today = useToday();
 
   const columns = [
     {

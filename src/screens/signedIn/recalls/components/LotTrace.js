@@ -20,7 +20,7 @@ const LotTrace = ({ productId, batchNo, totalsOnly }) => {
           change: signed(branch[figure], format.number),
         }),
       )
-      .join(' · ');
+      .join(', ');
 
   return (
     <QueryView quiet query={trace}>

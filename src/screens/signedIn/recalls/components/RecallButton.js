@@ -5,7 +5,8 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ProductPicker from '../../products/components/ProductPicker';
 import RecallDialog from './RecallDialog';
 
-const RecallButton = () => {
+/** Asks which product, unless it is `given`. */
+const RecallButton = ({ given }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
   const [isPicking, setPicking] = useState(false);
@@ -14,7 +15,11 @@ const RecallButton = () => {
   return (
     can('write', 'quarantine') && (
       <>
-        <Button icon="report" label={t('recalls.new')} onPress={() => setPicking(true)} />
+        <Button
+          icon="report"
+          label={t('recalls.new')}
+          onPress={() => (given ? setProduct(given) : setPicking(true))}
+        />
         {isPicking && (
           <ProductPicker
             title={t('recalls.whichProduct')}

@@ -4,7 +4,7 @@ import { lotKey } from '@ambervial/domain/stock/planCounts';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecordCountMutation } from '../../../../api/stocktakes';
-import { Banner, Button, Field, FormDialog, Panes, Row, Text } from '../../../../components';
+import { Button, Field, FieldNote, FormDialog, Panes, Row, Text } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import ExpiryField from '../../inventory/components/ExpiryField';
@@ -38,7 +38,6 @@ const CountDialog = ({ stocktakeId, product, pack, onClose }) => {
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lots' });
   const { lots: error } = form.formState.errors;
-  const problem = error?.message ?? error?.root?.message;
 
   return (
     <FormDialog
@@ -96,7 +95,7 @@ const CountDialog = ({ stocktakeId, product, pack, onClose }) => {
           />
         )}
       </Row>
-      {problem && <Banner tone="danger" message={problem} />}
+      <FieldNote error={error?.message ?? error?.root?.message} />
     </FormDialog>
   );
 };

@@ -1,7 +1,7 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, IconButton, Row, Stepper, Text } from '../../../../components';
+import { Button, Column, FieldNote, IconButton, Row, Stepper } from '../../../../components';
 import FigureGroup from '../../inventory/components/FigureGroup';
 import FigureRow from '../../inventory/components/FigureRow';
 import ProductPicker from '../../products/components/ProductPicker';
@@ -22,9 +22,7 @@ const TransferLinesInput = ({ value: lines, onChange, error }) => {
   return (
     <Column>
       <FigureGroup title={t('inventory.transfer.contents')}>
-        <Text variant="secondary" tone={error ? 'danger' : 'muted'}>
-          {error ?? t('inventory.transfer.linesHint')}
-        </Text>
+        <FieldNote error={error} hint={t('inventory.transfer.linesHint')} />
         {lines.map(line => (
           <FigureRow
             key={line.productId}
