@@ -70,9 +70,6 @@ const sell = async (staff, branch, request, colleague) => {
     ? await handOverOrder(staff, branch, orderId)
     : await readCart(staff, request.lines);
   checkPosition(staff, branch, request.position);
-  if (scanned.length > 0) {
-    await checkPacks(branch, scanned);
-  }
   const priced = priceSale({ ...request, lines }, currency);
   checkTotals(priced, request, currency);
 
@@ -82,10 +79,16 @@ const sell = async (staff, branch, request, colleague) => {
     throw new Refusal('sales.needsReference', {}, { field: 'prescriptionRef' });
   }
 
+  const allocations = await takeStock(staff, branch, lines, { reason: 'sale', refId: id, orderId });
+  // Checked under the batches' lock, so that a recall made while we waited for it counts.
+  if (scanned.length > 0) {
+    await checkPacks(branch, scanned);
+  }
+
   const sale = await recordSale(staff, branch, {
     ...request,
     lines,
-    allocations: await takeStock(staff, branch, lines, { reason: 'sale', refId: id, orderId }),
+    allocations,
     customerId: order?.profileId,
     verifiedLocation: locationSecurity,
   });
