@@ -5,6 +5,7 @@ import { addDays, HOUR_MS } from '@ambervial/domain/time';
 import { Order } from '../../src/db/models/Order.js';
 import { Sale } from '../../src/db/models/Sale.js';
 import { StockBatch } from '../../src/db/models/StockBatch.js';
+import { queryRows, sql } from '../../src/db/query.js';
 import { cancelOpenOrders } from '../../src/features/orders/cancelOpenOrders.js';
 import { todayAt } from '../../src/features/stock/sellable.js';
 import { assertRefused } from '../support/client.js';
@@ -17,7 +18,7 @@ import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 import { openShop } from './openShop.js';
 
-withServer();
+const server = withServer();
 
 const APPROVAL = { reviewStatus: 'approved' };
 const REJECTION = { reviewStatus: 'rejected', reviewNote: 'The prescription has expired' };
@@ -273,4 +274,24 @@ test('closing a pharmacy cancels its undispatched orders and no others', async (
     'cancelled',
     'out_for_delivery',
   ]);
+});
+
+test('an offer is mailed, naming no product, unless its customer has answered by then', async () => {
+  const shop = await openShop();
+  const scarce = await createStockedProduct(shop, { name: 'Sertraline', qty: 1 });
+  const answered = await readyOrder(shop.customer, shop, [units(scarce, 2)]);
+  const unseen = await readyOrder(shop.customer, shop, [units(scarce)]);
+  await accept(shop.customer, answered);
+
+  const due = await queryRows(
+    sql`SELECT name, data FROM pgboss.job WHERE data->>'orderId' = ANY(${[answered.id, unseen.id]})`,
+  );
+  await Promise.all(due.map(({ name, data }) => runJob(name, data)));
+
+  const mails = server.mailbox.messages.filter(mail => mail.to === shop.customer.profile.email);
+  assert.deepEqual(
+    mails.map(mail => mail.subject),
+    [`Order ${unseen.number} needs your reply`],
+  );
+  assert.doesNotMatch(mails[0].text, /Sertraline/);
 });

@@ -1,8 +1,10 @@
 import { queryRows, sql } from '../../db/query.js';
 import { cancelStaleOrders } from './cancelOpenOrders.js';
+import { mailCustomer } from './mailCustomer.js';
 import { reworkOrders } from './reworkOrders.js';
 
 export default [
+  { name: 'mail-order-news', run: mailCustomer },
   { name: 'cancel-stale-orders', cron: '*/5 * * * *', run: cancelStaleOrders },
   {
     name: 'rework-uncovered-orders',

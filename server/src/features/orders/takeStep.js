@@ -1,9 +1,10 @@
 import { CLOSED_STATUSES, statusAfter } from '@ambervial/domain/orders/orderSteps';
-import { queryRows, sql } from '../../db/query.js';
+import { queryRow, sql } from '../../db/query.js';
 import { publish } from '../../realtime/publish.js';
 import { audit } from '../audit/audit.js';
 import { forgetSnapshot } from '../snapshots/forgetSnapshot.js';
 import { releaseStock } from '../stock/reservations.js';
+import { mailCustomerLater } from './mailCustomer.js';
 
 // A review is audited line by line, and a handover is on record as its sale.
 const AUDITED_AS = {
@@ -28,13 +29,13 @@ export const announceOrder = ({ id, status, profileId, branchId, submittedAt }) 
 export const takeStep = async (order, step, { outcome, staff, reason } = {}) => {
   const status = statusAfter(order, step, outcome);
 
-  await queryRows(sql`
+  const moved = await queryRow(sql`
     WITH moved AS (
       UPDATE orders SET status = ${status}, status_at = clock_timestamp(), version = version + 1
       WHERE id = ${order.id} RETURNING id, version, status, status_at
     )
     INSERT INTO order_events (order_id, version, status, at, step, reason, membership_id)
-    SELECT moved.*, ${step}, ${reason}, ${staff?.id}::uuid FROM moved`);
+    SELECT moved.*, ${step}, ${reason}, ${staff?.id}::uuid FROM moved RETURNING status, version`);
   if (CLOSED_STATUSES.includes(status)) {
     await releaseStock(order.id);
     await forgetSnapshot(order.id);
@@ -43,4 +44,5 @@ export const takeStep = async (order, step, { outcome, staff, reason } = {}) => 
     await audit(staff, AUDITED_AS[step], order, { number: order.number });
   }
   await announceOrder({ ...order, status });
+  await mailCustomerLater(order, step, moved);
 };
