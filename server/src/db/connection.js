@@ -1,6 +1,8 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import pg from 'pg';
 import { parse } from 'pg-connection-string';
 import { Sequelize } from 'sequelize';
+import { PreparingClient } from './PreparingClient.js';
 
 // Sequelize hands the open transaction to every query through this namespace.
 const scope = new AsyncLocalStorage();
@@ -13,16 +15,19 @@ Sequelize.useCLS({
 
 export const sequelize = new Sequelize({
   dialect: 'postgres',
+  dialectModule: { ...pg, Client: PreparingClient },
   logging: false,
-  pool: { max: 16, acquire: 12000 },
+  // A connection is replaced now and then, so that no prepared plan outlives the table sizes it was made for.
+  pool: { max: 16, acquire: 12000, maxUses: 5000 },
   define: { underscored: true, timestamps: false },
 });
 
 /** Gives Sequelize its address, which is not yet known when the models are defined. */
 export const connectDatabase = async url => {
   const { host, port, database, user, password, ssl } = parse(url);
-  // Compiling a plan costs more than any of our queries gains from it.
-  const dialectOptions = { ssl, options: '-c jit=off' };
+  // Compiling a plan costs more than any of our queries gains from it, and the planner's default
+  // price for using an index is that of a spinning disk.
+  const dialectOptions = { ssl, options: '-c jit=off -c random_page_cost=1.1' };
   sequelize.beforeConnect(settings => {
     Object.assign(settings, {
       host,

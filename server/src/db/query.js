@@ -1,6 +1,7 @@
 import { QueryTypes, Utils } from 'sequelize';
-import { empty } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
 import { sequelize } from './connection.js';
+import { PREPARED_MARK } from './PreparingClient.js';
 
 export { default as sql, join, raw } from 'sql-template-tag';
 
@@ -27,6 +28,12 @@ export const queryRows = async statement => {
 };
 
 export const queryRow = async statement => (await queryRows(statement))[0];
+
+/**
+ * Has each connection parse and plan a statement once, which for a small one is most of its cost.
+ * Only for a frequent statement whose best plan is the same for any values, from a kiosk's to a chain's.
+ */
+export const prepared = statement => sql`${raw(PREPARED_MARK)} ${statement}`;
 
 /** A part of a statement that is there only when the condition holds. */
 export const when = (condition, fragment) => (condition ? fragment : empty);

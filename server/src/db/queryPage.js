@@ -1,6 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { z } from 'zod';
-import { join, queryRows, raw, sql, when } from './query.js';
+import { join, prepared, queryRows, raw, sql, when } from './query.js';
 
 const readCursor = (cursor, length) => {
   try {
@@ -20,16 +20,17 @@ const readCursor = (cursor, length) => {
  */
 export const queryPage = async (
   select,
-  { by, descending = false, toItem = row => row },
+  { by, descending = false, toItem = row => row, isPrepared },
   { limit, cursor },
 ) => {
   const keys = by.map(column => `page.${column}`);
   const after = cursor && join(readCursor(cursor, by.length));
+  // The limit is written out, since a prepared plan would have to guess a bound one.
   const firstRowsOf = (source, columns = sql`*`) => sql`(
     SELECT ${columns} FROM (${source}) page
     ${when(cursor, sql`WHERE (${raw(keys.join())}) ${raw(descending ? '<' : '>')} (${after})`)}
     ORDER BY ${raw(keys.map(key => (descending ? `${key} DESC` : key)).join())}
-    LIMIT ${limit + 1})`;
+    LIMIT ${raw(String(Number(limit) + 1))})`;
 
   const selects = [select].flat();
   const source =
@@ -40,7 +41,8 @@ export const queryPage = async (
         )
       : selects[0];
   const keyColumn = raw(`json_build_array(${keys.map(key => `${key}::text`)})::text AS page_key`);
-  const rows = await queryRows(firstRowsOf(source, sql`*, ${keyColumn}`));
+  const statement = firstRowsOf(source, sql`*, ${keyColumn}`);
+  const rows = await queryRows(isPrepared ? prepared(statement) : statement);
 
   return {
     items: rows.slice(0, limit).map(({ pageKey, ...row }) => toItem(row)),
@@ -52,10 +54,9 @@ export const queryPage = async (
 const EXPORT_PAGE_SIZE = 2000;
 
 /** Walks a whole list, one page in memory at a time. `readPage` takes `{limit, cursor}`. */
-export async function* everyPage(readPage) {
-  let cursor;
+export async function* everyPage(readPage, { limit = EXPORT_PAGE_SIZE, cursor } = {}) {
   do {
-    const page = await readPage({ limit: EXPORT_PAGE_SIZE, cursor });
+    const page = await readPage({ limit, cursor });
     yield page.items;
     cursor = page.nextCursor;
   } while (cursor);

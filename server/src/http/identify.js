@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { found, NotAllowed, Refusal, SignedOut } from '@ambervial/domain/errors';
 import { id } from '@ambervial/domain/schemas/fields';
-import { queryRow, sql, when } from '../db/query.js';
+import { prepared, queryRow, sql, when } from '../db/query.js';
 
 export const hashToken = token => hash('sha256', token, 'buffer');
 
@@ -23,14 +23,16 @@ const staffColumn = membershipId => sql`, (
 
 /** The one place that turns a token and a membership id into person, tenant, branches and role. */
 export const findCaller = (token, membershipId) =>
-  queryRow(sql`
+  queryRow(
+    prepared(sql`
     SELECT (
       SELECT json_build_object(
         'id', p.id, 'sessionId', s.id, 'email', p.email, 'fullName', p.full_name,
         'language', p.language, 'timeZone', p.time_zone, 'homeBranchId', p.home_branch_id)
       FROM profiles p WHERE p.id = s.profile_id) AS person
       ${when(membershipId, staffColumn(membershipId))}
-    FROM sessions s WHERE s.token_hash = ${hashToken(token)} AND s.expires_at > now()`);
+    FROM sessions s WHERE s.token_hash = ${hashToken(token)} AND s.expires_at > now()`),
+  );
 
 export const identify = async request => {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
