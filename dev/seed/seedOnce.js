@@ -3,6 +3,7 @@ import { inTransaction, sequelize } from '../../server/src/db/connection.js';
 import { Profile } from '../../server/src/db/models/Profile.js';
 import { loadFromFeatures } from '../../server/src/features/loadFromFeatures.js';
 import { startJobs } from '../../server/src/jobs/queue.js';
+import { recountStockChanges } from './recountStockChanges.js';
 
 const STEPS = new URL('steps/', import.meta.url);
 
@@ -18,6 +19,7 @@ export const seedOnce = async config => {
       const { default: step } = await import(new URL(file, STEPS));
       Object.assign(world, await step(world));
     }
+    await recountStockChanges();
   });
   await jobs.stop();
   await sequelize.query('ANALYZE');

@@ -101,6 +101,33 @@ test('1,000 tablets bought for 4.70 are valued at 4.70, at any date until some a
   ]);
 });
 
+test('a valuation’s total equals its rows on every date, for stock that arrives at once and around each midnight', async () => {
+  const pharmacy = await createPharmacy(NAIROBI);
+  const firstDate = addDays(todayAt(pharmacy.branch), -5);
+  const start = startOfDate(firstDate, pharmacy.branch.timeZone);
+  await Promise.all(
+    Array.from({ length: 24 }, async (_, nth) =>
+      createBatch(pharmacy, await createProduct(pharmacy), {
+        qty: 2,
+        costPrice: '0.25',
+        at: new Date(+start + (nth * DAY_MS) / 8),
+      }),
+    ),
+  );
+
+  for (const [days, value] of [
+    [-1, '0.00'],
+    [0, '4.00'],
+    [1, '8.00'],
+    [2, '12.00'],
+  ]) {
+    const { items, totals } = await pharmacy.finance.get(
+      `/reports/stock-valuation?to=${addDays(firstDate, days)}`,
+    );
+    assert.deepEqual([totals.value, sumColumn(items, 'value')], [value, value]);
+  }
+});
+
 test('expiring batches export with their value at risk, a formula as text, and in French as French Excel reads it', async () => {
   const pharmacy = await createPharmacy();
   const product = await createProduct(pharmacy, { name: '=1+1', strength: null });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { DAY_MS } from '@ambervial/domain/time';
+import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import { pdfText } from '../support/pdfText.js';
 import { createPerson, createPharmacy } from '../support/people.js';
@@ -158,4 +159,22 @@ test('people who wait for a product put it among the suggestions', async () => {
   }
   const [{ waiting, qty }] = (await pharmacy.procurement.get('/suggested-orders')).items;
   assert.deepEqual([waiting, qty], [2, 2]);
+});
+
+test('suggestions that lie far apart in a long catalogue each come once, by name', async () => {
+  const [{ tenant, branch, procurement }, person] = [await createPharmacy(), await createPerson()];
+  await queryRows(sql`
+    WITH added AS (
+      INSERT INTO products (tenant_id, name, price, rx_required)
+      SELECT ${tenant.id}, 'Item ' || n, 1, false FROM generate_series(1000, 2200) n RETURNING id, name)
+    INSERT INTO stock_alerts (profile_id, branch_id, product_id)
+    SELECT ${person.profileId}, ${branch.id}, id FROM added WHERE name ~ '1000|1499|1500|2200'`);
+
+  const first = await procurement.get('/suggested-orders?limit=2');
+  const second = await procurement.get(`/suggested-orders?limit=2&cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [...first.items, ...second.items].map(item => item.name),
+    ['Item 1000', 'Item 1499', 'Item 1500', 'Item 2200'],
+  );
+  assert.equal(second.nextCursor, null);
 });

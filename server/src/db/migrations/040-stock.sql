@@ -36,6 +36,17 @@ CREATE TABLE stock_moves (
   at timestamptz NOT NULL DEFAULT clock_timestamp()
 );
 CREATE INDEX ON stock_moves (branch_id, product_id, at, id);
+CREATE INDEX ON stock_moves (branch_id, at);
+
+-- What the moves of each UTC day add up to, for valuing stock at a past date. A day may have several rows.
+CREATE TABLE daily_stock_changes (
+  id uuid PRIMARY KEY,
+  branch_id uuid NOT NULL,
+  day_start timestamptz NOT NULL,
+  qty bigint NOT NULL,
+  value numeric NOT NULL
+);
+CREATE INDEX ON daily_stock_changes (branch_id, day_start);
 
 CREATE TABLE stock_levels (
   branch_id uuid REFERENCES branches,

@@ -130,6 +130,8 @@ CREATE TABLE daily_product_sales (
 -- The same by month (its first day), so that a year's top products need not read every day.
 CREATE TABLE monthly_product_sales (LIKE daily_product_sales INCLUDING ALL);
 
+CREATE INDEX ON daily_product_sales (product_id, branch_id, date);
+
 -- Payments (net of change) and refunds by method, for finance and the day close.
 CREATE TABLE daily_payments (
   branch_id uuid,

@@ -4,50 +4,62 @@ import { suggestedQty } from '@ambervial/domain/procurement/suggestion';
 import { createOnce } from '../../db/createOnce.js';
 import { PurchaseOrder } from '../../db/models/PurchaseOrder.js';
 import { queryRows, sql } from '../../db/query.js';
-import { queryPage } from '../../db/queryPage.js';
+import { everyPage, queryPage } from '../../db/queryPage.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchOf } from '../../http/identify.js';
 import { joinStock } from '../stock/sellable.js';
-import { recentUse } from './dailyUse.js';
+import { joinRecentUse } from './dailyUse.js';
 import { lastDelivered } from './lastDelivery.js';
 import { insertDraft } from './savePurchaseOrder.js';
 
-// Drafts count as on order, so that nothing is suggested twice.
-const suggestionsFor = async (branch, daysOfCover) => {
-  const wanted = await queryRows(sql`
-    SELECT product_id, coalesce(sold, 0) AS sold, coalesce(in_stock_days, 0) AS in_stock_days,
-      coalesce(waiting, 0) AS waiting, coalesce(on_order, 0) AS on_order, stock.sellable, p.order_multiple
-    FROM (${recentUse(branch)}) used
-    FULL JOIN (
-      SELECT product_id, count(*)::int AS waiting FROM stock_alerts WHERE branch_id = ${branch.id} GROUP BY 1
-    ) awaited USING (product_id)
-    LEFT JOIN (
-      SELECT product_id, sum(qty - received)::int AS on_order
-      FROM purchase_orders JOIN purchase_order_lines ON purchase_order_id = id
-      WHERE branch_id = ${branch.id} AND status = ANY(${OPEN_STATUSES}) GROUP BY 1
-    ) coming USING (product_id)
-    JOIN products p ON p.id = product_id AND NOT p.archived ${joinStock(branch)}`);
+const BY_NAME = ['sort_name', 'id'];
+const PRODUCTS_AT_ONCE = 500;
 
-  return wanted
-    .map(product => ({ ...product, qty: suggestedQty(product, daysOfCover) }))
-    .filter(({ qty }) => qty > 0);
+// Drafts count as on order, so that nothing is suggested twice.
+const demandAt = branch => sql`
+  SELECT p.id, p.sort_name, p.order_multiple, stock.sellable,
+    coalesce(sold, 0) AS sold, coalesce(in_stock_days, 0) AS in_stock_days,
+    (SELECT count(*)::int FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id = p.id) AS waiting,
+    (SELECT coalesce(sum(qty - received), 0)::int FROM purchase_order_lines
+     WHERE product_id = p.id AND purchase_order_id = ANY(ARRAY(
+       SELECT id FROM purchase_orders WHERE branch_id = ${branch.id} AND status = ANY(${OPEN_STATUSES})))) AS on_order
+  FROM products p ${joinStock(branch)} ${joinRecentUse(branch)}
+  WHERE p.tenant_id = ${branch.tenantId} AND NOT p.archived`;
+
+/** Goes through the catalogue by name: from `cursor` until it has more than `limit`, or else all of it. */
+const suggestionsFor = async (branch, daysOfCover, { limit = Infinity, cursor } = {}) => {
+  const toItem = ({ id, sortName, ...demand }) => ({
+    productId: id,
+    ...demand,
+    qty: suggestedQty(demand, daysOfCover),
+  });
+  const readPage = page => queryPage(demandAt(branch), { by: BY_NAME, toItem }, page);
+
+  const suggestions = [];
+  for await (const products of everyPage(readPage, { limit: PRODUCTS_AT_ONCE, cursor })) {
+    suggestions.push(...products.filter(({ qty }) => qty > 0));
+    if (suggestions.length > limit) {
+      break;
+    }
+  }
+  return suggestions;
 };
 
 const withProducts = suggestions => sql`
   ${rowsAsTable('suggested', suggestions, { productId: 'uuid', qty: 'int' })} JOIN products p ON p.id = suggested.product_id`;
 
 export const listSuggestions = async (staff, { branchId, daysOfCover, ...page }) => {
-  const suggestions = await suggestionsFor(branchOf(staff, branchId), daysOfCover);
-  const toItem = product => ({
+  const suggestions = await suggestionsFor(branchOf(staff, branchId), daysOfCover, page);
+  const toItem = ({ sortName, ...product }) => ({
     ...product,
     ...suggestions.find(({ productId }) => productId === product.id),
   });
   return queryPage(
     sql`
-      SELECT p.id, p.name, p.strength, p.form, p.pack_size,
+      SELECT p.id, p.name, p.sort_name, p.strength, p.form, p.pack_size,
         (SELECT name FROM suppliers WHERE id = ${lastDelivered('supplier_id')}) AS supplier_name
       FROM ${withProducts(suggestions)}`,
-    { by: ['name', 'id'], toItem },
+    { by: BY_NAME, toItem },
     page,
   );
 };

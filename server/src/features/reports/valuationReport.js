@@ -1,27 +1,39 @@
 import { toCost } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { spanOfDates } from '@ambervial/domain/time';
+import { dateIn, spanOfDates, startOfDate } from '@ambervial/domain/time';
 import { join, queryRow, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchScope } from './periodScope.js';
 import { reportColumns } from './reportColumns.js';
 
-/** Stock at the end of a day is today's stock less every move since. `condition` may narrow by product_id. */
-const stockAt = (date, { branches, branchIds }, condition) => {
-  const since = branches.map(
-    branch => sql`
-    SELECT batch_id, sum(delta) AS qty FROM stock_moves
-    WHERE branch_id = ${branch.id} AND at >= ${spanOfDates(date, date, branch.timeZone).end} AND ${condition}
-    GROUP BY batch_id`,
-  );
+const movesWhere = (condition, delta = sql`delta`) => sql`
+  SELECT sum(${delta}) AS qty, sum(${delta}) * (SELECT cost_price FROM stock_batches WHERE id = batch_id) AS value
+  FROM stock_moves WHERE ${condition} GROUP BY batch_id`;
 
+/** What a branch held of product `p` is what it holds now, less every move since. */
+const productStock = (branch, end) => {
+  const here = sql`branch_id = ${branch.id} AND product_id = p.id`;
   return sql`
-    SELECT coalesce(sum(qty), 0)::float8 AS qty, coalesce(sum(qty * cost_price), 0) AS value
-    FROM (
-      SELECT qty, cost_price FROM stock_batches WHERE branch_id = ANY(${branchIds}) AND ${condition}
-      UNION ALL
-      SELECT -moved.qty, cost_price FROM (${join(since, ' UNION ALL ')}) moved JOIN stock_batches ON id = batch_id
-    ) parts`;
+    SELECT qty, qty * cost_price AS value FROM stock_batches WHERE ${here}
+    UNION ALL ${movesWhere(sql`${here} AND at >= ${end}`, sql`-delta`)}`;
+};
+
+/** All that a branch held is the sum of its earlier days, and of the last day's moves. */
+const wholeStock = (branch, end) => {
+  const midnight = startOfDate(dateIn(end, 'UTC'), 'UTC');
+  return sql`
+    SELECT qty, value FROM daily_stock_changes WHERE branch_id = ${branch.id} AND day_start < ${midnight}
+    UNION ALL ${movesWhere(sql`branch_id = ${branch.id} AND at >= ${midnight} AND at < ${end}`)}`;
+};
+
+/** Adds up `partsAt` for each branch, as `date` ended there. */
+const stockAt = (date, { branches }, partsAt) => {
+  const parts = branches.map(branch =>
+    partsAt(branch, spanOfDates(date, date, branch.timeZone).end),
+  );
+  return sql`
+    SELECT coalesce(sum(qty), 0)::float8 AS qty, coalesce(sum(value), 0) AS value
+    FROM (${join(parts, ' UNION ALL ')}) parts`;
 };
 
 export const valuationReport = (staff, query, t) => {
@@ -32,12 +44,12 @@ export const valuationReport = (staff, query, t) => {
 
   const products = sql`
     SELECT p.id, p.id AS product_id, p.name, p.sort_name, p.strength, p.form, p.pack_size, p.sku, held.*
-    FROM products p, LATERAL (${stockAt(to, scope, sql`product_id = p.id`)}) held
+    FROM products p, LATERAL (${stockAt(to, scope, productStock)}) held
     WHERE p.tenant_id = ${staff.tenantId} AND held.qty > 0`;
 
   return {
     fileName: t('reports.file.stock-valuation', { to }),
-    readTotals: async () => valued(await queryRow(stockAt(to, scope, sql`true`))),
+    readTotals: async () => valued(await queryRow(stockAt(to, scope, wholeStock))),
     readPage: page => queryPage(products, { by: ['sort_name', 'id'], toItem: valued }, page),
     columns: [words('product', productLabel), words('sku'), ...figures('qty', 'value')],
   };

@@ -5,6 +5,7 @@ import { Product } from '../../db/models/Product.js';
 import { queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
+import { addDailyChanges } from './dailyChanges.js';
 import { lockStock } from './lockStock.js';
 import { releaseStock } from './reservations.js';
 
@@ -20,14 +21,15 @@ export const moveStock = async (staff, moves, { reason, kind, refId, note, at })
     ), moved AS (
       UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
       FROM moves m WHERE b.id = m.batch_id
-      RETURNING b.id, b.branch_id, b.product_id, m.delta, m.quarantine_delta
+      RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
+        coalesce(${at}::timestamptz, clock_timestamp()) AS at
     ), levels AS (
       INSERT INTO stock_levels (branch_id, product_id, open_qty)
       SELECT branch_id, product_id, sum(delta - quarantine_delta) FROM moved GROUP BY 1, 2 ORDER BY 1, 2
       ON CONFLICT (branch_id, product_id) DO UPDATE SET open_qty = stock_levels.open_qty + excluded.open_qty
-    )
+    ), by_day AS (${addDailyChanges(sql`TABLE moved`)})
     INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
-    SELECT moved.*, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, coalesce(${at}::timestamptz, clock_timestamp()) FROM moved`);
+    SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, at FROM moved`);
 };
 
 /**
