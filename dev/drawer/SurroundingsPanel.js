@@ -18,6 +18,10 @@ const SurroundingsPanel = () => {
         <Setting name="offline" label="Offline" />
       </fieldset>
       <fieldset>
+        <legend>Display</legend>
+        <Setting name="largeText" label="200% text" />
+      </fieldset>
+      <fieldset>
         <legend>Position</legend>
         {Object.entries(PLACES).map(([name, place]) => (
           <button key={name} onClick={() => surroundings.set({ position: place })}>

@@ -5,12 +5,14 @@ import { answerReminder } from '../../src/reminders/answerReminder';
 import DevDrawer from '../drawer/DevDrawer';
 import { standIns } from '../standIns';
 import { surroundings } from '../standIns/surroundings';
+import { followTextSize } from './largeText';
 import './preview.css';
 
 const config = { apiUrl: `${window.location.origin}/api` };
 
 // As on a tablet, a screen that is not in view then leaves the layout.
 enableScreens();
+followTextSize();
 
 // Browser tests set the stand-ins through this, as the drawer does.
 window.surroundings = surroundings;

@@ -45,6 +45,9 @@ export const test = base.extend({
     await provide((client, options) =>
       openApp(browser, server.appUrl, client, { ...options, watch }),
     );
+    await Promise.all(
+      pages.map(page => page.isClosed() || page.unrouteAll({ behavior: 'ignoreErrors' })),
+    );
     await Promise.all(pages.map(page => page.context().close()));
     expect(
       problems.filter(problem => !NETWORK_NOISE.test(problem) && !LIBRARY_NOISE.test(problem)),

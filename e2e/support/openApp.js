@@ -10,12 +10,12 @@ const storedFor = ({ token, profileId, membershipId = null }) => ({
   },
 });
 
-/** Opens the app in an API client's workspace, or signed out without one. `surroundings` sets the stand-ins. */
+/** Opens the app in an API client's workspace, or signed out without one. `surroundings` sets the stand-ins, and `prepare` gets the page before it loads. */
 export const openApp = async (
   browser,
   appUrl,
   client,
-  { surroundings = {}, watch, ...options } = {},
+  { surroundings = {}, watch, prepare, ...options } = {},
 ) => {
   const stored = Object.entries({ surroundings, ...(client && storedFor(client)) });
   const localStorage = stored.map(([name, value]) => ({ name, value: JSON.stringify(value) }));
@@ -27,7 +27,8 @@ export const openApp = async (
     ...options,
   });
   const page = await context.newPage();
-  await watch?.(page);
+  watch?.(page);
+  await prepare?.(page);
   await page.goto(appUrl);
   return page;
 };

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import { createPerson } from '../../../server/test/support/people.js';
+import { press, see, type } from '../steps.js';
+
+export default [
+  {
+    name: 'Signing in',
+    stops: {
+      SignIn: [],
+      'SignIn: nothing typed': [press('auth.signIn')],
+      Email: [press('auth.forgotPassword')],
+      Code: [
+        type('auth.email', `${randomUUID().slice(0, 8)}@example.test`),
+        press('auth.sendCode'),
+        see('auth.checkEmail'),
+      ],
+    },
+  },
+  {
+    name: 'Signing up',
+    login: () => createPerson({ passwordHash: null }),
+    stops: { Welcome: [see('auth.finishSignUp')] },
+  },
+  { name: 'Switching', login: 'finance', stops: { Workspaces: [press('workspaces.switch')] } },
+].map(tour => ({ ...tour, largeText: true }));
