@@ -10,6 +10,9 @@ process.on('uncaughtException', error => {
   process.exit(1);
 });
 
+// pg-boss does not wait for a job's outcome to be stored, which fails while the database is away.
+process.on('unhandledRejection', error => log.error({ error }, 'background work failed'));
+
 const start = async () => {
   const config = readConfig(process.env);
   await connectDatabase(config.databaseUrl);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AUDIT_TOPICS } from '../admin/auditTopics.js';
 import { INVITE_CODE_LENGTH } from '../admin/rules.js';
+import { LIMITS } from '../limits.js';
 import { CURRENCIES } from '../money.js';
 import { PROGRAM_NAMES } from '../programs/programs.js';
 import { ROLES } from '../roles.js';
@@ -57,6 +58,7 @@ export const tenantChangesSchema = z
     locationSecurity: z.boolean(),
     programsEnabled: z
       .array(z.enum(PROGRAM_NAMES))
+      .max(LIMITS.bulkItems)
       .transform(chosen => PROGRAM_NAMES.filter(program => chosen.includes(program))),
     discountLimitPercent: percent,
     idleLockMinutes: wholeNumber(1, 240),

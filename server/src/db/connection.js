@@ -4,6 +4,8 @@ import { parse } from 'pg-connection-string';
 import { Sequelize } from 'sequelize';
 import { PreparingClient } from './PreparingClient.js';
 
+const ABANDONED_TRANSACTION_MS = 60000;
+
 // Sequelize hands the open transaction to every query through this namespace.
 const scope = new AsyncLocalStorage();
 Sequelize.useCLS({
@@ -25,9 +27,14 @@ export const sequelize = new Sequelize({
 /** Gives Sequelize its address, which is not yet known when the models are defined. */
 export const connectDatabase = async url => {
   const { host, port, database, user, password, ssl } = parse(url);
-  // Compiling a plan costs more than any of our queries gains from it, and the planner's default
-  // price for using an index is that of a spinning disk.
-  const dialectOptions = { ssl, options: '-c jit=off -c random_page_cost=1.1' };
+  const dialectOptions = {
+    ssl,
+    // Compiling a plan costs more than any of our queries gains from it, and the planner's default
+    // price for using an index is that of a spinning disk.
+    options: '-c jit=off -c random_page_cost=1.1',
+    // A server that freezes or loses power in mid-sale would otherwise keep its branch's till locked for hours.
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
+  };
   sequelize.beforeConnect(settings => {
     Object.assign(settings, {
       host,

@@ -1,9 +1,11 @@
 import PgBoss from 'pg-boss';
 import { QueryTypes } from 'sequelize';
 import { sequelize } from '../db/connection.js';
+import { withSchemaLock } from '../db/migrate.js';
 import { log } from '../log.js';
 
-const RETRIES = { retryLimit: 12, retryDelay: 5, retryBackoff: true };
+// The waits double, and add up to outlast a mail server that is down for a weekend.
+const RETRIES = { retryLimit: 16, retryDelay: 5, retryBackoff: true };
 
 let boss;
 
@@ -37,11 +39,14 @@ const workerFor =
 export const startJobs = async (config, jobs) => {
   const started = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
   started.on('error', error => log.warn({ error }, 'job queue interrupted'));
-  boss = await started.start();
 
-  for (const { name } of jobs) {
-    await started.createQueue(name);
-  }
+  // Each queue is a table, and two servers that create one at once deadlock.
+  await withSchemaLock(async () => {
+    boss = await started.start();
+    for (const { name } of jobs) {
+      await started.createQueue(name);
+    }
+  });
   for (const job of jobs) {
     await started.work(job.name, { pollingIntervalSeconds: job.cron ? 10 : 0.5 }, workerFor(job));
     if (job.cron) {

@@ -3,6 +3,7 @@ import { log } from '../log.js';
 import { CHANNEL } from './publish.js';
 
 const RETRY_MS = 500;
+const CONNECT_TIMEOUT_MS = 10000;
 
 /** Keeps a connection listening for events. `onRestored` says that some may have been missed. */
 export const listen = async (databaseUrl, { onPayload, onRestored }) => {
@@ -10,9 +11,16 @@ export const listen = async (databaseUrl, { onPayload, onRestored }) => {
   let retry;
   let stopped = false;
 
+  // Ending the client sets off the next try.
+  const giveUpTry = error => {
+    log.warn({ error }, 'event listener still away');
+    return client.end();
+  };
+
   const connect = async () => {
     client = new pg.Client({
       connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
       keepAliveInitialDelayMillis: 10000,
     });
@@ -21,7 +29,7 @@ export const listen = async (databaseUrl, { onPayload, onRestored }) => {
     client.once('end', () => {
       retry = stopped
         ? undefined
-        : setTimeout(() => connect().then(onRestored, () => client.end()), RETRY_MS);
+        : setTimeout(() => connect().then(onRestored, giveUpTry), RETRY_MS);
     });
     await client.connect();
     await client.query(`LISTEN ${CHANNEL}`);

@@ -27,6 +27,7 @@ export const attemptCounter = ({ name, limit, minutes, message }) => {
           : refusal;
       });
     },
+    takeBack: subject => limiter.reward(hash('sha256', subject)),
     forget: subject => limiter.delete(hash('sha256', subject)),
   };
 };

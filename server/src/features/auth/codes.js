@@ -22,9 +22,11 @@ const keyedHash = (config, ...parts) =>
 export const sendCode = async (config, { email, language }) => {
   await codesSent.count(email);
   const code = String(randomInt(1000000)).padStart(6, '0');
+  const emailHash = keyedHash(config, email);
+  const codeHash = keyedHash(config, email, code);
   await queryRow(sql`
     INSERT INTO sign_in_codes (email_hash, code_hash, tries_left, expires_at)
-    VALUES (${keyedHash(config, email)}, ${keyedHash(config, email, code)}, ${LIMITS.wrongSecrets}, now() + make_interval(mins => ${CODE_MINUTES}))
+    VALUES (${emailHash}, ${codeHash}, ${LIMITS.wrongSecrets}, now() + make_interval(mins => ${CODE_MINUTES}))
     ON CONFLICT (email_hash) DO UPDATE
     SET code_hash = excluded.code_hash, tries_left = excluded.tries_left, expires_at = excluded.expires_at`);
   await sendMail({
@@ -32,6 +34,14 @@ export const sendCode = async (config, { email, language }) => {
     language,
     template: 'auth.codeMail',
     values: { code, minutes: CODE_MINUTES },
+  }).catch(async error => {
+    // A code that nobody got or guessed at does not count, or an outage would lock the person out for an hour.
+    const withdrawn = await queryRow(sql`
+      DELETE FROM sign_in_codes WHERE email_hash = ${emailHash} AND code_hash = ${codeHash} RETURNING tries_left`);
+    if (withdrawn?.triesLeft === LIMITS.wrongSecrets) {
+      await codesSent.takeBack(email);
+    }
+    throw error;
   });
   return { expiresInMinutes: CODE_MINUTES };
 };
