@@ -47,9 +47,7 @@ test('an admin changes settings and a geofence, and the log tells it in sentence
 
   await openTab(page, 'Audit log');
   await expect(words(page, 'Sam the admin turned the Workout program off')).toBeVisible();
-  await press(page, 'Filter');
   await select(page, 'Branch', 'Quay');
-  await press(page, 'Done');
   await expect(page.getByText(/^Sam the admin /)).toHaveText([
     'Sam the admin added the branch Quay',
   ]);

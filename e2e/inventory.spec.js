@@ -110,7 +110,7 @@ test('a transfer shows live at the other branch, which books in what arrived', a
   await choose(sender, 'Hillside');
   await press(sender, 'Add a product');
   await press(sender, /^Paracetamol/);
-  await fillIn(sender, { 'Quantity of Paracetamol 500 mg': 8 });
+  await fillIn(sender, { Quantity: 8 });
   await press(sender, 'Send');
   await expect(words(sender, 'On its way to Hillside')).toBeVisible();
 

@@ -2,7 +2,7 @@ import { createPharmacy } from '../server/test/support/people.js';
 import { createSupplier, submitPurchaseOrder } from '../server/test/support/procurement.js';
 import { createProduct, createStockedProduct } from '../server/test/support/products.js';
 import { sell, units } from '../server/test/support/sales.js';
-import { field, fillIn, heading, openTab, press, words } from './support/actions.js';
+import { button, field, fillIn, heading, openTab, press, words } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('check 9: receiving 12 of 20 leaves the order partially received and raises stock by 12', async ({
@@ -24,7 +24,6 @@ test('check 9: receiving 12 of 20 leaves the order partially received and raises
   await press(page, 'Submit');
 
   await press(page, 'Receive delivery');
-  await press(page, 'Add lot');
   await fillIn(page, { Lot: 'K17', Expiry: '06/2040', Quantity: 12 });
   await press(page, 'Book into stock');
 
@@ -36,26 +35,45 @@ test('check 9: receiving 12 of 20 leaves the order partially received and raises
   ).toBe(17);
 });
 
-test('a scanned pack fills in its lot and expiry on the right line', async ({ openTablet }) => {
+test('a delivery takes scanned and typed lots, skips a line left blank, and shows a refusal at its row', async ({
+  openTablet,
+}) => {
   const pharmacy = await createPharmacy();
   await submitPurchaseOrder(pharmacy, [
+    units(await createProduct(pharmacy, { name: 'Iron' }), 3),
     units(await createProduct(pharmacy, { barcode: '9506000111117' }), 8),
+    units(await createProduct(pharmacy, { name: 'Zinc' }), 5),
   ]);
   const page = await openTablet(pharmacy.procurement, {
     surroundings: { heldCode: '010950600011111710K17<GS>17400630' },
   });
+  const line = name => page.getByRole('group', { name });
+
   await openTab(page, 'Suppliers');
-  await press(page, 'Northline Wholesale');
   await press(page, /No\. 1/);
   await press(page, 'Receive delivery');
-  await press(page, 'Scan a barcode');
-  await expect(field(page, 'Lot')).toHaveValue('K17');
+  await button(page, 'Scan a barcode').first().click();
+  await expect(field(line('Paracetamol'), 'Lot')).toHaveValue('K17');
+  await fillIn(line('Zinc'), { Lot: 'Z1', Expiry: '06/2020', 'Unit cost': '0,75' });
+  await press(page, 'Book into stock');
+  await expect(line('Zinc')).toContainText('Lot Z1 has already expired');
+  await fillIn(line('Zinc'), { Expiry: '06/2041' });
   await press(page, 'Book into stock');
 
-  await expect(words(page, '8 of 8 received')).toBeVisible();
+  await expect(words(page, '0 of 3 received')).toBeVisible();
   expect((await pharmacy.procurement.get('/stock-batches')).items).toMatchObject([
     { batchNo: 'K17', expiry: '2040-06-30', qty: 8 },
+    { batchNo: 'Z1', qty: 5 },
   ]);
+
+  await test.step('Reorder starts from that delivery’s supplier and cost', async () => {
+    await openTab(page, 'Inventory');
+    await press(page, /^Zinc/);
+    await press(page, 'Reorder');
+    await expect(button(page, 'Supplier: Northline Wholesale')).toBeVisible();
+    await fillIn(page, { Quantity: 10 });
+    await expect(words(page, '$7.50')).toBeVisible();
+  });
 });
 
 test('a suggestion shows its reasoning and becomes a draft', async ({ openTablet }) => {

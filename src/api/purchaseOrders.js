@@ -1,6 +1,7 @@
 import { api, pagedQuery } from './api';
 
 const tags = ['purchaseOrder'];
+const providesTags = [...tags, 'supplier'];
 
 export const {
   usePurchaseOrdersInfiniteQuery,
@@ -13,9 +14,9 @@ export const {
   useDraftSuggestionsMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    purchaseOrders: pagedQuery(build, '/purchase-orders', { providesTags: tags }),
-    purchaseOrder: build.query({ query: id => `/purchase-orders/${id}`, providesTags: tags }),
-    suggestedOrders: pagedQuery(build, '/suggested-orders', { providesTags: tags }),
+    purchaseOrders: pagedQuery(build, '/purchase-orders', { providesTags }),
+    purchaseOrder: build.query({ query: id => `/purchase-orders/${id}`, providesTags }),
+    suggestedOrders: pagedQuery(build, '/suggested-orders', { providesTags }),
     draftPurchaseOrder: build.mutation({
       query: body => ({ url: '/purchase-orders', method: 'POST', body }),
       invalidatesTags: tags,

@@ -16,6 +16,7 @@ const onBatch = path => ({
 export const {
   useStockLevelsInfiniteQuery,
   useStockLevelQuery,
+  useLazyStockLevelQuery,
   useStockCountsQuery,
   useBatchesOnHandQuery,
   useStockMovesInfiniteQuery,

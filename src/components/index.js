@@ -18,6 +18,7 @@ export { default as SearchBar } from './controls/SearchBar';
 export { default as ShareButton } from './controls/ShareButton';
 export { default as Stepper } from './controls/Stepper';
 export { default as Tabs } from './controls/Tabs';
+export { default as ToolButton } from './controls/ToolButton';
 export { default as Touchable } from './controls/Touchable';
 
 export { default as PhotoDialog } from './camera/PhotoDialog';
@@ -29,6 +30,11 @@ export { default as BarList } from './charts/BarList';
 export { default as Banner } from './feedback/Banner';
 export { default as LocationProblem } from './feedback/LocationProblem';
 export { default as ProgressBar } from './feedback/ProgressBar';
+
+export { default as BranchFilter } from './filters/BranchFilter';
+export { default as DateFilter } from './filters/DateFilter';
+export { default as FilterBar } from './filters/FilterBar';
+export { default as PeriodFilter } from './filters/PeriodFilter';
 
 export { default as ChoiceInput } from './form/ChoiceInput';
 export { default as DateInput } from './form/DateInput';

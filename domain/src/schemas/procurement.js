@@ -21,14 +21,17 @@ const linesOf = (line, emptyMessage) =>
     .max(LIMITS.bulkItems)
     .refine(lines => lines.length > 0, because(emptyMessage));
 
+// A line without a cost takes that of the product's last delivery.
+export const orderedLineSchema = z.object({
+  productId: id,
+  qty: quantity,
+  unitCost: optional(amount),
+});
+
 export const purchaseOrderSchema = z.object({
   supplierId: id,
   note: optional(text(500)),
-  // A line without a cost takes that of the product's last delivery.
-  lines: linesOf(
-    z.object({ productId: id, qty: quantity, unitCost: optional(amount) }),
-    'procurement.noLines',
-  ).refine(
+  lines: linesOf(orderedLineSchema, 'procurement.noLines').refine(
     lines => unitsByProduct(lines).size === lines.length,
     because('procurement.productTwice'),
   ),
@@ -41,11 +44,21 @@ export const purchaseOrderQuerySchema = branchPageSchema.extend({
   open: flag.optional(),
 });
 
+const deliveredLotSchema = lotSchema.extend({ productId: id, costPrice: optional(amount) });
+
 export const deliverySchema = z.object({
   id,
-  lines: linesOf(
-    lotSchema.extend({ productId: id, costPrice: optional(amount) }),
-    'procurement.nothingDelivered',
+  lines: linesOf(deliveredLotSchema, 'procurement.nothingDelivered'),
+});
+
+/** The form has a row for each awaited product, with `offeredQty` filled in. One that is left so did not arrive. */
+export const isLotEntered = ({ batchNo, expiry, qty, offeredQty }) =>
+  `${batchNo}${expiry}`.trim() !== '' || ![0, offeredQty].includes(Number(qty));
+
+/** Rows that did not arrive become null, so that the others keep their places. */
+export const deliveryFormSchema = deliverySchema.extend({
+  lines: z.array(
+    z.preprocess(lot => (isLotEntered(lot) ? lot : null), deliveredLotSchema.nullable()),
   ),
 });
 

@@ -1,11 +1,25 @@
+import { useTranslation } from 'react-i18next';
 import { useShareFileMutation } from '../../api/files';
 import Button from './Button';
+import ToolButton from './ToolButton';
 
-/** Shares a PDF or CSV from the server. `file` is `{url, params, name}`. */
-const ShareButton = ({ file, ...button }) => {
-  const [share] = useShareFileMutation();
+/** Fetches `url` as a 'pdf' or 'csv' `format` and hands it to the share sheet as `fileName`. */
+const ShareButton = ({ format, url, params, fileName, ...button }) => {
+  const { t } = useTranslation();
+  const [shareFile] = useShareFileMutation();
+  const share = () => shareFile({ url, params: { ...params, format }, name: fileName });
 
-  return <Button kind="secondary" icon="share" {...button} onPress={() => share(file)} />;
+  return format === 'csv' ? (
+    <ToolButton icon="file-download" label={t('common.exportCsv')} {...button} onPress={share} />
+  ) : (
+    <Button
+      kind="secondary"
+      icon="share"
+      label={t('common.sharePdf')}
+      {...button}
+      onPress={share}
+    />
+  );
 };
 
 export default ShareButton;

@@ -42,7 +42,14 @@ const PickerDialog = ({ title, onDone, onClose, children }) => {
 };
 
 /** The value is YYYY-MM-DD in `date` mode, HH:mm in `time` mode and an ISO instant in `datetime` mode. */
-const DateInput = ({ mode = 'date', value, onChange, clearable, ...input }) => {
+const DateInput = ({
+  mode = 'date',
+  value,
+  onChange,
+  clearable,
+  Opener = PickerInput,
+  ...input
+}) => {
   const { DatePicker } = useDevice();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
@@ -56,7 +63,7 @@ const DateInput = ({ mode = 'date', value, onChange, clearable, ...input }) => {
 
   return (
     <>
-      <PickerInput
+      <Opener
         {...input}
         icon={icon}
         shown={value && show(format, value)}

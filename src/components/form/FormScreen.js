@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../controls/Button';
 import Card from '../layout/Card';
 import Screen from '../layout/Screen';
@@ -8,8 +9,8 @@ import DiscardDialog from '../modals/DiscardDialog';
 import Form from './Form';
 import FormError from './FormError';
 
-/** A long `useSchemaForm` form on a screen of its own. It asks before typed text is lost. */
-const FormScreen = ({ form, submitLabel, children, ...screen }) => {
+/** A long `useSchemaForm` form on a screen of its own. It asks before typed text is lost. `summary` stands beside its buttons. */
+const FormScreen = ({ form, submitLabel, summary, children, ...screen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState();
@@ -27,6 +28,7 @@ const FormScreen = ({ form, submitLabel, children, ...screen }) => {
       footer={
         <>
           <FormError form={form} />
+          {summary && <View style={styles.summary}>{summary}</View>}
           <Button kind="secondary" label={t('common.cancel')} onPress={navigation.goBack} />
           <Button
             label={submitLabel ?? t('common.save')}
@@ -50,5 +52,9 @@ const FormScreen = ({ form, submitLabel, children, ...screen }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+});
 
 export default FormScreen;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
@@ -26,7 +26,8 @@ const useBackButton = onBack =>
 
 /**
  * A list (the children) with the chosen item's `detail`: beside it in landscape, under it in portrait and
- * in its place on a phone. `placeholder` fills the landscape pane while nothing is chosen.
+ * in its place on a phone. In landscape, `onOpen` is given the first row of the paged query `list` whenever
+ * nothing is open. Where opening has an effect, such as marking as read, give a `placeholder` instead.
  * The detail scrolls unless `fixed`.
  */
 const SplitView = ({
@@ -34,14 +35,26 @@ const SplitView = ({
   detailTitle,
   detailFooter,
   detailWidth = 380,
+  list,
   placeholder,
   fixed,
+  onOpen,
   onClose,
   children,
 }) => {
   const { t } = useTranslation();
   const { isWide, isPhone } = useLayout();
   const hasDetail = Boolean(detail);
+  const opensItself = isWide && Boolean(list);
+  const firstRow = list?.currentData?.pages[0].items[0];
+  const awaitsRow = firstRow || (list?.isFetching && !list.currentData);
+
+  const openFirstRow = useEffectEvent(() => onOpen(firstRow));
+  useEffect(() => {
+    if (opensItself && !hasDetail && firstRow) {
+      openFirstRow();
+    }
+  }, [opensItself, hasDetail, firstRow]);
 
   useBackButton(hasDetail && !isWide ? onClose : undefined);
 
@@ -50,7 +63,7 @@ const SplitView = ({
       <Column grow style={isPhone && hasDetail && styles.hidden}>
         {children}
       </Column>
-      {(isWide || hasDetail) && (
+      {(hasDetail || (isWide && (placeholder || awaitsRow))) && (
         <Card
           padding={0}
           gap={0}
@@ -61,12 +74,14 @@ const SplitView = ({
               <Text grow variant="heading" role="heading" aria-level={2}>
                 {detailTitle}
               </Text>
-              <IconButton
-                icon="close"
-                tone="muted"
-                label={t('common.closeDetails')}
-                onPress={onClose}
-              />
+              {!opensItself && (
+                <IconButton
+                  icon="close"
+                  tone="muted"
+                  label={t('common.closeDetails')}
+                  onPress={onClose}
+                />
+              )}
             </Row>
           )}
           {fixed ? (

@@ -7,17 +7,30 @@ import Text from '../display/Text';
 import PagedList from './PagedList';
 
 const Cells = ({ columns, contentOf }) =>
-  columns.map(column => {
-    const content = contentOf(column);
-    return (
-      <View
-        key={column.title}
-        style={[{ flex: column.weight ?? 1 }, column.isNumber && styles.number]}
-      >
-        {isValidElement(content) ? content : <Text>{content ?? '–'}</Text>}
-      </View>
-    );
-  });
+  columns.map(column => (
+    <View
+      key={column.title}
+      style={[{ flex: column.weight ?? 1 }, column.isNumber && styles.number]}
+    >
+      {contentOf(column)}
+    </View>
+  ));
+
+const cellOf = ({ render, detail, tone }, item) => {
+  const content = render(item);
+  const words = detail?.(item);
+
+  return isValidElement(content) ? (
+    content
+  ) : (
+    <>
+      <Text bold={Boolean(detail)} tone={tone?.(item)}>
+        {content ?? '–'}
+      </Text>
+      {words ? <Text variant="secondary">{words}</Text> : null}
+    </>
+  );
+};
 
 const titleOf = column => (
   <Text variant="secondary" bold align={column.isNumber ? 'right' : undefined}>
@@ -25,7 +38,10 @@ const titleOf = column => (
   </Text>
 );
 
-/** A PagedList in columns, each `{title, render, weight, isNumber, isMinor}`. Minor ones hide at phone width. */
+/**
+ * A PagedList in columns, each `{title, render, weight, isNumber, isMinor}`. Minor ones hide at phone width.
+ * A column's `detail(item)` is a second line, and its `tone(item)` colours the first.
+ */
 const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
   const { isPhone } = useLayout();
   const shown = columns.filter(column => !(isPhone && column.isMinor));
@@ -46,7 +62,7 @@ const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
           onPress={onPress && (() => onPress(item))}
           style={[styles.line, selectedId && item.id === selectedId && styles.selected]}
         >
-          <Cells columns={shown} contentOf={column => column.render(item)} />
+          <Cells columns={shown} contentOf={column => cellOf(column, item)} />
         </Line>
       )}
       {...props}

@@ -1,4 +1,5 @@
 import { found } from '@ambervial/domain/errors';
+import { toCost } from '@ambervial/domain/money';
 import {
   daysOfCover,
   DEFAULT_REORDER_LEVEL,
@@ -8,6 +9,7 @@ import {
 import { queryRow, sql, when } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
 import { dailyUse } from '../procurement/dailyUse.js';
+import { lastDelivered } from '../procurement/lastDelivery.js';
 import { productColumns, productPage } from '../products/productPage.js';
 import { joinStock, todayAt } from '../stock/sellable.js';
 import { expiringSoon, mayBeLow, mayBeOut } from '../stock/shortlists.js';
@@ -50,12 +52,14 @@ export const findLevel = async (staff, productId, { branchId }) => {
   const level = found(
     await queryRow(sql`
       SELECT ${productColumns}, ${levelColumns(branch)},
-        (SELECT count(*)::int FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id = p.id) AS waiting
+        (SELECT count(*)::int FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id = p.id) AS waiting,
+        ${lastDelivered('supplier_id')} AS last_supplier_id, ${lastDelivered('cost_price')} AS last_cost
       FROM products p ${joinStock(branch)} WHERE p.id = ${productId} AND p.tenant_id = ${staff.tenantId}`),
   );
   const use = await dailyUse(branch, [productId]);
   return {
     ...withStatus(level, todayAt(branch)),
+    lastCost: level.lastCost && toCost(level.lastCost, staff.tenant.currency),
     daysOfCover: daysOfCover(level.sellable, use.get(productId)),
   };
 };

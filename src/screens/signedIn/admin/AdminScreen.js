@@ -2,6 +2,7 @@ import { runsWholePharmacy } from '@ambervial/domain/admin/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen, Tabs } from '../../../components';
+import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import AuditTab from './components/AuditTab';
 import BranchesTab from './components/BranchesTab';
@@ -21,6 +22,7 @@ const TABS = {
 const AdminScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { membership } = useWorkspace();
+  const tabs = useOptions('admin.tab', Object.keys(TABS));
   const [tab, setTab] = useState('settings');
   const [isInviting, setInviting] = useState(false);
   const OpenTab = TABS[tab];
@@ -29,13 +31,7 @@ const AdminScreen = ({ navigation }) => {
     <Screen
       fixed={tab !== 'settings'}
       title={t('common.section.Admin')}
-      tabs={
-        <Tabs
-          options={Object.keys(TABS).map(value => ({ value, label: t(`admin.tab.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      }
+      tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
       action={
         tab === 'branches' && runsWholePharmacy(membership) ? (
           <Button

@@ -2,12 +2,20 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnalyticsQuery } from '../../../api/reports';
-import { BarList, Column, Panes, QueryView, Screen, Text } from '../../../components';
+import {
+  BarList,
+  BranchFilter,
+  Column,
+  FilterBar,
+  Panes,
+  PeriodFilter,
+  QueryView,
+  Screen,
+  Text,
+} from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useFreshOnFocus } from '../../../hooks/useFreshOnFocus';
-import BranchFilter from '../reports/components/BranchFilter';
-import PeriodFilter from '../reports/components/PeriodFilter';
-import { usePeriod } from '../reports/usePeriod';
+import { usePeriod } from '../../../hooks/usePeriod';
 import FigureCard from './components/FigureCard';
 import FillRateCard from './components/FillRateCard';
 import RevenueCard from './components/RevenueCard';
@@ -28,8 +36,9 @@ const AnalyticsScreen = ({ navigation }) => {
     note: t('analytics.topProducts.sold', { units: product.qty }),
     onPress: () =>
       navigation.navigate('SalesHistory', {
-        ...params,
-        productId: product.id,
+        branchId,
+        period,
+        product,
         allBranches: !branchId,
       }),
   });
@@ -42,15 +51,11 @@ const AnalyticsScreen = ({ navigation }) => {
   });
 
   return (
-    <Screen
-      title={t('common.section.Analytics')}
-      action={
-        <>
-          <PeriodFilter {...periodFilter} />
-          <BranchFilter value={branchId} onChange={setBranchId} />
-        </>
-      }
-    >
+    <Screen title={t('common.section.Analytics')}>
+      <FilterBar>
+        <PeriodFilter {...periodFilter} />
+        <BranchFilter value={branchId} onChange={setBranchId} />
+      </FilterBar>
       <QueryView query={analytics}>
         {({ current, previous, topProducts, stockOuts, fillRate }) => (
           <>

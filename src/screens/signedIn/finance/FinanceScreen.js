@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchPicker, Button, Screen, Tabs } from '../../../components';
+import { useOpenRow } from '../../../hooks/useOpenRow';
+import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import DayCloses from './components/DayCloses';
 import ExpenseDialog from './components/ExpenseDialog';
@@ -18,8 +20,9 @@ const TABS = {
 const FinanceScreen = () => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
+  const tabs = useOptions('finance.tab', Object.keys(TABS));
   const [tab, setTab] = useState('till');
-  const [openClose, setOpenClose] = useState();
+  const [openClose, setOpenClose] = useOpenRow(branch.id);
   const [isAddingExpense, setAddingExpense] = useState(false);
   const { Content, fixed } = TABS[tab];
 
@@ -33,13 +36,7 @@ const FinanceScreen = () => {
       fixed={fixed}
       title={t('common.section.Finance')}
       badge={<BranchPicker />}
-      tabs={
-        <Tabs
-          options={Object.keys(TABS).map(value => ({ value, label: t(`finance.tab.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      }
+      tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
       action={
         <Button
           kind="secondary"
@@ -49,11 +46,7 @@ const FinanceScreen = () => {
         />
       }
     >
-      <Content
-        branchId={branch.id}
-        openClose={openClose?.branchId === branch.id ? openClose : undefined}
-        onShowClose={showClose}
-      />
+      <Content branchId={branch.id} openClose={openClose} onShowClose={showClose} />
       {isAddingExpense && <ExpenseDialog onClose={() => setAddingExpense(false)} />}
     </Screen>
   );

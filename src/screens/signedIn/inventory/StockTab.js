@@ -37,13 +37,8 @@ const StockTab = ({ tab, productId, onOpen }) => {
         )
       }
       detailFooter={product && can('write', 'inventory') && <StockActions product={product} />}
-      placeholder={
-        <EmptyState
-          icon="inventory"
-          title={t('inventory.choose')}
-          message={t('inventory.chooseHint')}
-        />
-      }
+      list={levels}
+      onOpen={open}
       onClose={() => open({})}
     >
       <ScanSearchBar

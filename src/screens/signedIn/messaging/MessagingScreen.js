@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useThreadsInfiniteQuery, useUnreadMessagesQuery } from '../../../api/threads';
 import { Button, EmptyState, PagedList, Screen, SplitView, Tabs } from '../../../components';
+import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import Conversation from './components/Conversation';
 import NewThreadDialog from './components/NewThreadDialog';
@@ -22,11 +23,7 @@ const MessagingScreen = () => {
     setKind(nextKind);
     setOpen(thread);
   };
-  const kinds = THREAD_KINDS.map(value => ({
-    value,
-    label: t(`messaging.kind.${value}`),
-    count: unread?.[value],
-  }));
+  const kinds = useOptions('messaging.kind', THREAD_KINDS, unread);
 
   return (
     <Screen

@@ -15,6 +15,7 @@ import {
 import OrderStatusBadge from '../../../components/orders/OrderStatusBadge';
 import QueueRow from '../../../components/orders/QueueRow';
 import WaitingBadge from '../../../components/orders/WaitingBadge';
+import { useOpenRow } from '../../../hooks/useOpenRow';
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import OrderActions from './components/OrderActions';
@@ -28,22 +29,21 @@ const TABS = {
   closed: CLOSED_STATUSES,
 };
 
-const OrderQueueScreen = ({ navigation, route }) => {
+const OrderQueueScreen = () => {
   const { t } = useTranslation();
   const branchId = useWorkspace().branch.id;
   const [tab, setTab] = useState('new');
   const [q, search] = useSearch();
   const { currentData: counts } = useOrderCountsQuery({ branchId });
   // A search covers every tab, since a customer at the counter does not know where their order stands.
-  const orders = useOrdersInfiniteQuery(
-    q ? { branchId, q } : { branchId, status: TABS[tab].join(), oldestFirst: tab !== 'closed' },
-  );
+  const params = q
+    ? { branchId, q }
+    : { branchId, status: TABS[tab].join(), oldestFirst: tab !== 'closed' };
+  const orders = useOrdersInfiniteQuery(params);
 
-  const openId = route.params?.orderId;
-  const open = orderId => navigation.setParams({ orderId });
-  const chosen = useOrderQuery(openId, { skip: !openId });
+  const [open, setOpen] = useOpenRow(params);
+  const chosen = useOrderQuery(open?.id, { skip: !open });
   const order = chosen.currentData;
-  const isShown = Boolean(openId) && (!order || order.branchId === branchId);
 
   const tabs = Object.entries(TABS).map(([value, statuses]) => ({
     value,
@@ -53,7 +53,6 @@ const OrderQueueScreen = ({ navigation, route }) => {
   const openTab = value => {
     search.onChange('');
     setTab(value);
-    open(undefined);
   };
 
   return (
@@ -65,17 +64,18 @@ const OrderQueueScreen = ({ navigation, route }) => {
     >
       <SplitView
         detailWidth={460}
-        detailTitle={order ? t('orderQueue.number', { number: order.number }) : t('common.loading')}
+        detailTitle={open && t('orderQueue.number', { number: open.number })}
         detail={
-          isShown && (
+          open && (
             <QueryView quiet query={chosen}>
               {shown => <OrderDetail key={shown.id} order={shown} />}
             </QueryView>
           )
         }
         detailFooter={order && isOpen(order) && <OrderActions key={order.id} order={order} />}
-        placeholder={<EmptyState icon="shopping-bag" title={t('orderQueue.choose')} />}
-        onClose={() => open(undefined)}
+        list={orders}
+        onOpen={setOpen}
+        onClose={() => setOpen(undefined)}
       >
         <SearchBar label={t('orderQueue.search')} {...search} />
         <PagedList
@@ -97,8 +97,8 @@ const OrderQueueScreen = ({ navigation, route }) => {
                   <OrderStatusBadge order={item} />
                 )
               }
-              selected={item.id === openId}
-              onPress={() => open(item.id)}
+              selected={item.id === open?.id}
+              onPress={() => setOpen(item)}
             />
           )}
         />

@@ -1,38 +1,46 @@
+import { PAYMENT_METHODS } from '@ambervial/domain/money';
+import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaleQuery, useSalesInfiniteQuery } from '../../../api/sales';
 import {
   BranchPicker,
   EmptyState,
-  IconButton,
+  FilterBar,
+  MenuButton,
   PagedList,
+  PeriodFilter,
   QueryView,
   Screen,
   SearchBar,
   SplitView,
 } from '../../../components';
+import { useOpenRow } from '../../../hooks/useOpenRow';
+import { useOptions } from '../../../hooks/useOptions';
+import { usePeriod } from '../../../hooks/usePeriod';
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import ReceiptActions from './components/ReceiptActions';
 import ReceiptView from './components/ReceiptView';
 import SaleRow from './components/SaleRow';
-import SalesFilters from './components/SalesFilters';
 
 const RECEIPT_NO = /[1-9]\d{0,8}/;
 
+/** Finance and Analytics open it on a `period`, and on one `branchId` or `allBranches`, or one `product`. */
 const SalesHistoryScreen = ({ route }) => {
   const { t } = useTranslation();
   const { branch, branches } = useWorkspace();
-  const { branchId, allBranches, ...asked } = route.params ?? {};
-  const [filters, setFilters] = useState(Object.values(asked).some(Boolean) ? asked : undefined);
+  const { branchId, allBranches, product, period: asked } = route.params ?? {};
+  const methods = useOptions('terms.method', PAYMENT_METHODS);
+  const [period, periodFilter] = usePeriod(asked);
+  const [method, setMethod] = useState();
   const [receiptNo, search] = useSearch();
-  const [chosen, setChosen] = useState();
+  const filters = { ...period, method, receiptNo, productId: product?.id };
+  const isFiltered = Object.values(filters).some(Boolean);
+  const params = { ...filters, branchId: allBranches ? undefined : (branchId ?? branch.id) };
 
-  const sales = useSalesInfiniteQuery({
-    ...filters,
-    receiptNo,
-    branchId: allBranches ? undefined : (branchId ?? branch.id),
-  });
+  const sales = useSalesInfiniteQuery(params);
+  const [chosen, setChosen] = useOpenRow(params);
   const receipt = useSaleQuery(chosen?.id, { skip: !chosen });
   const nameOf = id => branches.find(other => other.id === id)?.name;
   const scope = allBranches ? t('common.allBranches') : nameOf(branchId);
@@ -41,7 +49,7 @@ const SalesHistoryScreen = ({ route }) => {
     <Screen
       fixed
       title={t('pos.history.title')}
-      subtitle={scope}
+      subtitle={product ? `${productLabel(product)} · ${scope}` : scope}
       badge={!scope && <BranchPicker />}
     >
       <SplitView
@@ -50,7 +58,8 @@ const SalesHistoryScreen = ({ route }) => {
           chosen && <QueryView query={receipt}>{sale => <ReceiptView sale={sale} />}</QueryView>
         }
         detailFooter={receipt.currentData && <ReceiptActions sale={receipt.currentData} />}
-        placeholder={<EmptyState icon="receipt-long" title={t('pos.history.choose')} />}
+        list={sales}
+        onOpen={setChosen}
         onClose={() => setChosen(undefined)}
       >
         <SearchBar
@@ -58,24 +67,24 @@ const SalesHistoryScreen = ({ route }) => {
           inputMode="numeric"
           value={search.value}
           onChange={typed => search.onChange(typed.match(RECEIPT_NO)?.[0] ?? '')}
-        >
-          <IconButton
-            raised
-            icon={filters ? 'filter-list-off' : 'filter-list'}
-            label={t(filters ? 'pos.history.clearFilters' : 'pos.history.filter')}
-            onPress={() => setFilters(filters ? undefined : {})}
+        />
+        <FilterBar>
+          <PeriodFilter optional {...periodFilter} />
+          <MenuButton
+            icon="payments"
+            title={t('pos.payment.method')}
+            options={[{ label: t('pos.history.anyMethod') }, ...methods]}
+            value={method}
+            onChange={setMethod}
           />
-        </SearchBar>
-        {filters && <SalesFilters filters={filters} onChange={setFilters} />}
+        </FilterBar>
         <PagedList
           query={sales}
           empty={
             <EmptyState
               icon="receipt-long"
-              title={t(filters || receiptNo ? 'common.noMatch' : 'pos.history.empty')}
-              message={t(
-                filters || receiptNo ? 'pos.history.noMatchHint' : 'pos.history.emptyHint',
-              )}
+              title={t(isFiltered ? 'common.noMatch' : 'pos.history.empty')}
+              message={t(isFiltered ? 'pos.history.noMatchHint' : 'pos.history.emptyHint')}
             />
           }
           renderItem={sale => (

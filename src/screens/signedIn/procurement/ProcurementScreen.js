@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { BranchPicker, Button, Screen, Tabs } from '../../../components';
+import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import PurchaseOrderList from './components/PurchaseOrderList';
 import SuggestedOrders from './components/SuggestedOrders';
@@ -10,6 +11,7 @@ const ProcurementScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
   const { tab = 'open', openId } = route.params ?? {};
+  const tabs = useOptions('procurement.tab', TABS);
   const show = (nextTab, id) => navigation.setParams({ tab: nextTab, openId: id });
 
   return (
@@ -17,13 +19,7 @@ const ProcurementScreen = ({ navigation, route }) => {
       fixed
       title={t('common.section.Procurement')}
       badge={<BranchPicker />}
-      tabs={
-        <Tabs
-          options={TABS.map(value => ({ value, label: t(`procurement.tab.${value}`) }))}
-          value={tab}
-          onChange={show}
-        />
-      }
+      tabs={<Tabs options={tabs} value={tab} onChange={show} />}
       action={
         can('write', 'procurement') && (
           <Button

@@ -1,27 +1,31 @@
-import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProductQuery } from '../../../api/products';
 import { usePurchaseOrderQuery } from '../../../api/purchaseOrders';
+import { useStockLevelQuery } from '../../../api/stock';
 import { LoadedScreen } from '../../../components';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 import PurchaseOrderForm from './components/PurchaseOrderForm';
 
 /** Edits the draft `id`, or starts one, which holds `productId` if given. */
 const PurchaseOrderFormScreen = ({ route }) => {
   const { t } = useTranslation();
   const { id, productId } = route.params ?? {};
-  const order = usePurchaseOrderQuery(id ?? skipToken);
-  const product = useProductQuery(productId ? { id: productId } : skipToken);
+  // Picking another branch must not load the form anew.
+  const [branchId] = useState(useWorkspace().branch.id);
+  const order = usePurchaseOrderQuery(id, { skip: !id });
+  const product = useStockLevelQuery({ branchId, productId }, { skip: !productId });
   const title = t(id ? 'procurement.editDraft' : 'procurement.new');
-  const form = (
-    <PurchaseOrderForm title={title} order={order.currentData} firstProduct={product.currentData} />
-  );
 
-  return id || productId ? (
+  return (
     <LoadedScreen title={title} query={id ? order : product}>
-      {() => form}
+      {() => (
+        <PurchaseOrderForm
+          title={title}
+          order={order.currentData}
+          firstProduct={product.currentData}
+        />
+      )}
     </LoadedScreen>
-  ) : (
-    form
   );
 };
 

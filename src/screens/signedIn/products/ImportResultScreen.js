@@ -32,11 +32,9 @@ const ImportResultScreen = ({ navigation, route }) => {
           {hasRefusals && (
             <ShareButton
               label={t('imports.shareRefusals')}
-              file={{
-                url: `/product-imports/${id}/refusals`,
-                params: { format: 'csv' },
-                name: t('imports.refusalsName'),
-              }}
+              format="csv"
+              url={`/product-imports/${id}/refusals`}
+              fileName={t('imports.refusalsName')}
             />
           )}
           {status === 'failed' ? (

@@ -40,13 +40,8 @@ const RecallsTab = ({ recallId, onOpen }) => {
           </>
         )
       }
-      placeholder={
-        <EmptyState
-          icon="manage-search"
-          title={t('recalls.choose')}
-          message={t('recalls.chooseHint')}
-        />
-      }
+      list={recalls}
+      onOpen={({ id }) => onOpen({ recallId: recallId ?? id })}
       onClose={() => onOpen({ recallId: undefined })}
     >
       <PagedList

@@ -2,16 +2,14 @@ import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays } from '@ambervial/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { DateInput, Screen, Tabs } from '../../../components';
+import { BranchFilter, DateFilter, PeriodFilter, Screen, Tabs } from '../../../components';
+import { useOptions } from '../../../hooks/useOptions';
+import { usePeriod } from '../../../hooks/usePeriod';
 import { useToday } from '../../../hooks/useToday';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import BranchFilter from './components/BranchFilter';
 import ExpiringReport from './components/ExpiringReport';
-import PeriodFilter from './components/PeriodFilter';
 import SalesReport from './components/SalesReport';
 import ValuationReport from './components/ValuationReport';
-import { usePeriod } from './usePeriod';
 
 // A stock report takes one date, at first `daysAhead` of today; the sales report takes a period.
 const REPORTS = {
@@ -25,6 +23,7 @@ const ReportsScreen = () => {
   const { can } = useWorkspace();
   const today = useToday();
   const names = Object.keys(REPORTS).filter(name => can('read', REPORTS[name].module));
+  const tabs = useOptions('reports.tab', names);
   const [tab, setTab] = useState(names[0]);
   const [branchId, setBranchId] = useState();
   const [period, periodFilter] = usePeriod('thirtyDays');
@@ -36,23 +35,15 @@ const ReportsScreen = () => {
     <Screen
       fixed
       title={t('common.section.Reports')}
-      tabs={
-        <Tabs
-          options={names.map(value => ({ value, label: t(`reports.tab.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      }
+      tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
     >
       <Report params={{ branchId, ...(date ? { to: date } : period) }}>
         {date ? (
-          <View style={styles.date}>
-            <DateInput
-              label={t(`reports.dateFor.${tab}`)}
-              value={date}
-              onChange={chosen => setDates({ ...dates, [tab]: chosen })}
-            />
-          </View>
+          <DateFilter
+            label={t(`reports.dateFor.${tab}`)}
+            value={date}
+            onChange={chosen => setDates({ ...dates, [tab]: chosen })}
+          />
         ) : (
           <PeriodFilter {...periodFilter} />
         )}
@@ -61,9 +52,5 @@ const ReportsScreen = () => {
     </Screen>
   );
 };
-
-const styles = StyleSheet.create({
-  date: { minWidth: 220 },
-});
 
 export default ReportsScreen;

@@ -3,7 +3,7 @@ import { Screen } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import SalesReport from './components/SalesReport';
 
-/** The rows behind a figure in Finance or Analytics, for its `{branchId, from, to}`. */
+/** The rows behind a figure in Analytics, for its `{branchId, from, to}`. */
 const SalesRowsScreen = ({ route: { params } }) => {
   const { t } = useTranslation();
 

@@ -2,7 +2,6 @@ import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
-import TwoLines from './components/TwoLines';
 
 export const useStockColumns = () => {
   const { t } = useTranslation();
@@ -12,7 +11,8 @@ export const useStockColumns = () => {
     product: {
       title: t('reports.column.product'),
       weight: 2,
-      render: row => <TwoLines title={productLabel(row)} detail={packLabel(row)} />,
+      render: productLabel,
+      detail: packLabel,
     },
     units: {
       title: t('reports.column.qty'),

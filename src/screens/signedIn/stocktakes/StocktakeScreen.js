@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStocktakeQuery } from '../../../api/stocktakes';
 import { QueryView, Screen, Tabs } from '../../../components';
+import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import CountSheet from './components/CountSheet';
 import StocktakeActions from './components/StocktakeActions';
@@ -17,6 +18,7 @@ const StocktakeScreen = ({ route }) => {
   const mayCount = isOpen && can('write', 'inventory');
   const tabs = isOpen ? ['uncounted', 'counted', 'differences'] : ['differences', 'counted'];
   const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
+  const options = useOptions('inventory.stocktake.tab', tabs, stocktake);
 
   return (
     <Screen
@@ -27,19 +29,7 @@ const StocktakeScreen = ({ route }) => {
           : t('inventory.tab.stocktakes')
       }
       badge={stocktake && <StocktakeBadge status={stocktake.status} />}
-      tabs={
-        stocktake && (
-          <Tabs
-            options={tabs.map(value => ({
-              value,
-              label: t(`inventory.stocktake.tab.${value}`),
-              count: stocktake[value],
-            }))}
-            value={tab}
-            onChange={setTab}
-          />
-        )
-      }
+      tabs={stocktake && <Tabs options={options} value={tab} onChange={setTab} />}
       footer={
         mayCount && (
           <StocktakeActions

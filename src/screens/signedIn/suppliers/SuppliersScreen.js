@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Screen, SplitView } from '../../../components';
+import { Button, Screen, SplitView } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import SupplierDetail from './components/SupplierDetail';
 import SupplierDialog from './components/SupplierDialog';
 import SupplierList from './components/SupplierList';
+import { useSupplierSearch } from './useSupplierSearch';
 
 const SuppliersScreen = () => {
   const { t } = useTranslation();
   const mayEdit = useWorkspace().can('write', 'procurement');
+  const suppliers = useSupplierSearch();
   const [open, setOpen] = useState();
   const [editing, setEditing] = useState();
 
@@ -35,10 +37,11 @@ const SuppliersScreen = () => {
             />
           )
         }
-        placeholder={<EmptyState icon="storefront" title={t('suppliers.choose')} />}
+        list={suppliers.query}
+        onOpen={setOpen}
         onClose={() => setOpen(undefined)}
       >
-        <SupplierList selectedId={open?.id} onPress={setOpen} />
+        <SupplierList {...suppliers} selectedId={open?.id} onPress={setOpen} />
       </SplitView>
       {editing && (
         <SupplierDialog {...editing} onSaved={setOpen} onClose={() => setEditing(undefined)} />

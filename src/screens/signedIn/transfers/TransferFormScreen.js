@@ -5,7 +5,7 @@ import { Banner, ChoiceInput, Field, FormScreen, QueryView } from '../../../comp
 import { useNewId } from '../../../hooks/useNewId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import TransferLinesInput from './components/TransferLinesInput';
+import ProductLines from '../products/components/ProductLines';
 
 const TransferFormScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -41,7 +41,12 @@ const TransferFormScreen = ({ navigation }) => {
           )
         }
       </QueryView>
-      <Field name="lines" as={TransferLinesInput} />
+      <ProductLines
+        among={{ inStock: true }}
+        hint={t('inventory.transfer.linesHint')}
+        lineOf={({ id, ...product }) => ({ ...product, productId: id, qty: 1 })}
+        noteOf={line => t('products.inStock', { units: line.sellable })}
+      />
       <Field name="note" label={t('inventory.note')} />
     </FormScreen>
   );

@@ -23,6 +23,7 @@ const TransfersTab = ({ transferId, onOpen }) => {
   const transfers = useTransfersInfiniteQuery({ branchId: branch.id });
   const detail = useTransferQuery(transferId, { skip: !transferId });
   const open = detail.currentData;
+  const isElsewhere = open && ![open.fromBranchId, open.toBranchId].includes(branch.id);
 
   const renderTransfer = ({ id, number, toBranchId, fromName, toName, sentAt, ...transfer }) => {
     const isIncoming = toBranchId === branch.id;
@@ -54,7 +55,8 @@ const TransfersTab = ({ transferId, onOpen }) => {
         open ? t('inventory.transfer.name', { number: open.number }) : t('inventory.tab.transfers')
       }
       detail={
-        transferId && (
+        transferId &&
+        !isElsewhere && (
           <QueryView quiet query={detail}>
             {() => <TransferDetail transfer={open} />}
           </QueryView>
@@ -63,7 +65,8 @@ const TransfersTab = ({ transferId, onOpen }) => {
       detailFooter={
         open?.status === 'sent' && can('write', 'inventory') && <TransferActions transfer={open} />
       }
-      placeholder={<EmptyState icon="swap-horiz" title={t('inventory.transfer.choose')} />}
+      list={transfers}
+      onOpen={({ id }) => onOpen({ transferId: id })}
       onClose={() => onOpen({ transferId: undefined })}
     >
       <PagedList

@@ -1,21 +1,28 @@
 import { AUDIT_TOPICS, topicOf } from '@ambervial/domain/admin/auditTopics';
+import { LIMITS } from '@ambervial/domain/limits';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { itemsOf } from '../../../../api/api';
+import { useMembershipsInfiniteQuery } from '../../../../api/staff';
 import { useAuditLogsInfiniteQuery } from '../../../../api/tenant';
 import {
-  Button,
-  Chips,
+  BranchFilter,
   Column,
   EmptyState,
+  FilterBar,
   IconTile,
+  MenuButton,
   PagedList,
+  PeriodFilter,
   Row,
   Text,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useOptions } from '../../../../hooks/useOptions';
+import { usePeriod } from '../../../../hooks/usePeriod';
+import { describeRole } from '../../workspaces/describeRole';
 import { describeAudit } from '../describeAudit';
-import AuditFilterDialog from './AuditFilterDialog';
 
 const ICONS = {
   sales: 'point-of-sale',
@@ -30,13 +37,20 @@ const ICONS = {
 const AuditTab = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const [topic, setTopic] = useState();
+  const topics = useOptions('admin.log.topics', Object.keys(AUDIT_TOPICS));
+  const people = itemsOf(useMembershipsInfiniteQuery({ limit: LIMITS.pageSize }).data).map(
+    member => ({ value: member.id, label: member.staffName, hint: describeRole(member, t) }),
+  );
+  const [period, periodFilter] = usePeriod();
   const [filters, setFilters] = useState({});
-  const [isFiltering, setFiltering] = useState(false);
-  const count = Object.values(filters).filter(Boolean).length;
+  const filterBy = name => ({
+    value: filters[name],
+    onChange: value => setFilters({ ...filters, [name]: value }),
+  });
+
   // Work in other sections adds entries without an event, so the log is read again on each return.
   const entries = useAuditLogsInfiniteQuery(
-    { ...filters, topic, timeZone: format.timeZone },
+    { ...filters, ...period, timeZone: format.timeZone },
     { skip: !useIsFocused(), refetchOnMountOrArgChange: true },
   );
 
@@ -54,26 +68,22 @@ const AuditTab = () => {
 
   return (
     <>
-      <Row>
-        <Column grow>
-          <Chips
-            scroll
-            label={t('admin.log.topic')}
-            options={[undefined, ...Object.keys(AUDIT_TOPICS)].map(value => ({
-              value,
-              label: t(`admin.log.topics.${value ?? 'all'}`),
-            }))}
-            value={topic}
-            onChange={setTopic}
-          />
-        </Column>
-        <Button
-          kind="secondary"
+      <FilterBar>
+        <MenuButton
           icon="tune"
-          label={count > 0 ? `${t('admin.log.filter')} (${count})` : t('admin.log.filter')}
-          onPress={() => setFiltering(true)}
+          title={t('admin.log.topic')}
+          options={[{ label: t('admin.log.anyTopic') }, ...topics]}
+          {...filterBy('topic')}
         />
-      </Row>
+        <MenuButton
+          icon="person"
+          title={t('admin.log.person')}
+          options={[{ label: t('admin.log.anyPerson') }, ...people]}
+          {...filterBy('actorId')}
+        />
+        <PeriodFilter optional {...periodFilter} />
+        <BranchFilter {...filterBy('branchId')} />
+      </FilterBar>
       <PagedList
         query={entries}
         empty={
@@ -85,13 +95,6 @@ const AuditTab = () => {
         }
         renderItem={renderEntry}
       />
-      {isFiltering && (
-        <AuditFilterDialog
-          filters={filters}
-          onChange={setFilters}
-          onClose={() => setFiltering(false)}
-        />
-      )}
     </>
   );
 };

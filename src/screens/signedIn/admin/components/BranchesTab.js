@@ -1,16 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Button,
-  Card,
-  EmptyState,
-  ListRow,
-  Row,
-  Scroll,
-  SplitView,
-} from '../../../../components';
+import { Badge, Button, Card, ListRow, Row, Scroll, SplitView } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import BranchDetail from './BranchDetail';
@@ -36,7 +27,6 @@ const BranchesTab = () => {
           onPress={() => navigation.navigate('BranchForm', { id: openId })}
         />
       }
-      placeholder={<EmptyState icon="place" title={t('admin.branch.choose')} />}
       onClose={() => setOpenId(undefined)}
     >
       <Scroll>

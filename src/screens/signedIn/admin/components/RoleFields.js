@@ -3,11 +3,13 @@ import { ROLES } from '@ambervial/domain/roles';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceInput, Field, SelectInput } from '../../../../components';
+import { useOptions } from '../../../../hooks/useOptions';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
 const RoleFields = () => {
   const { t } = useTranslation();
   const { branches, membership } = useWorkspace();
+  const roles = useOptions('terms.role', ROLES);
   const role = useWatch({ name: 'role' });
 
   return (
@@ -17,7 +19,7 @@ const RoleFields = () => {
         name="role"
         label={t('admin.staff.role')}
         hint={t(`admin.roleHint.${role}`)}
-        options={ROLES.map(value => ({ value, label: t(`terms.role.${value}`) }))}
+        options={roles}
       />
       <Field
         as={SelectInput}

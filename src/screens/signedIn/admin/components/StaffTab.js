@@ -25,13 +25,8 @@ const StaffTab = () => {
     <SplitView
       detailTitle={open?.staffName}
       detail={open && <StaffDetail key={open.id} member={open} />}
-      placeholder={
-        <EmptyState
-          icon="badge"
-          title={t('admin.staff.choose')}
-          message={t('admin.staff.chooseHint')}
-        />
-      }
+      list={members}
+      onOpen={({ id }) => setOpenId(id)}
       onClose={() => setOpenId(undefined)}
     >
       <SearchBar label={t('admin.staff.search')} {...search} />

@@ -8,23 +8,28 @@ import DifferenceBadge from './DifferenceBadge';
 const DayCloses = ({ branchId, openClose: open, onShowClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const file = open && {
-    url: `/day-closes/${open.id}`,
-    params: { format: 'pdf' },
-    name: t('finance.closeFile', { date: open.date }),
-  };
+  const closes = useDayClosesInfiniteQuery({ branchId });
 
   return (
     <SplitView
       detailWidth={440}
       detailTitle={open && t('finance.closeTitle', { date: format.date(open.date) })}
       detail={open && <DayCloseDetail close={open} />}
-      detailFooter={<ShareButton label={t('common.sharePdf')} file={file} />}
-      placeholder={<EmptyState icon="lock" title={t('finance.chooseClose')} />}
+      detailFooter={
+        open && (
+          <ShareButton
+            format="pdf"
+            url={`/day-closes/${open.id}`}
+            fileName={t('finance.closeFile', { date: open.date })}
+          />
+        )
+      }
+      list={closes}
+      onOpen={onShowClose}
       onClose={() => onShowClose(undefined)}
     >
       <PagedList
-        query={useDayClosesInfiniteQuery({ branchId })}
+        query={closes}
         empty={
           <EmptyState
             icon="lock"

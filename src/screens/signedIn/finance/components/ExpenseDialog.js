@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useAddExpenseMutation } from '../../../../api/finance';
 import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
+import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 
 const ExpenseDialog = ({ onClose }) => {
   const { t } = useTranslation();
+  const categories = useOptions('finance.category', EXPENSE_CATEGORIES);
+  const methods = useOptions('terms.method', EXPENSE_METHODS);
   const [add] = useAddExpenseMutation();
   const form = useSchemaForm({
     schema: expenseSchema,
@@ -35,17 +38,14 @@ const ExpenseDialog = ({ onClose }) => {
         as={ChoiceInput}
         name="category"
         label={t('finance.field.category')}
-        options={EXPENSE_CATEGORIES.map(value => ({
-          value,
-          label: t(`finance.category.${value}`),
-        }))}
+        options={categories}
       />
       <Field
         as={ChoiceInput}
         name="method"
         label={t('reports.column.methods')}
         hint={t('finance.methodHint')}
-        options={EXPENSE_METHODS.map(value => ({ value, label: t(`terms.method.${value}`) }))}
+        options={methods}
       />
       <Field submits name="note" label={t('finance.field.note')} />
     </FormDialog>

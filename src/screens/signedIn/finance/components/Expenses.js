@@ -1,28 +1,39 @@
 import { useTranslation } from 'react-i18next';
 import { useExpensesInfiniteQuery } from '../../../../api/finance';
-import { Column, EmptyState, PagedList, Row, ShareButton, Stat } from '../../../../components';
+import {
+  Column,
+  EmptyState,
+  FilterBar,
+  PagedList,
+  PeriodFilter,
+  ShareButton,
+  Stat,
+} from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import PeriodFilter from '../../reports/components/PeriodFilter';
-import { usePeriod } from '../../reports/usePeriod';
+import { usePeriod } from '../../../../hooks/usePeriod';
 import ExpenseRow from './ExpenseRow';
 
 const Expenses = ({ branchId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [period, periodFilter] = usePeriod('thirtyDays');
-  const expenses = useExpensesInfiniteQuery({ branchId, ...period });
-  const file = {
-    url: '/expenses',
-    params: { branchId, ...period, format: 'csv' },
-    name: t('finance.expensesFile', period),
-  };
+  const params = { branchId, ...period };
+  const expenses = useExpensesInfiniteQuery(params);
 
   return (
     <>
-      <Row wrap>
+      <FilterBar
+        action={
+          <ShareButton
+            format="csv"
+            url="/expenses"
+            params={params}
+            fileName={t('finance.expensesFile', period)}
+          />
+        }
+      >
         <PeriodFilter {...periodFilter} />
-        <ShareButton icon="file-download" label={t('common.exportCsv')} file={file} />
-      </Row>
+      </FilterBar>
       <PagedList
         query={expenses}
         ListHeaderComponent={

@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTakingsQuery } from '../../../../api/finance';
 import {
-  Button,
   Card,
   DetailRow,
   Divider,
+  FilterBar,
   Panes,
+  PeriodFilter,
   QueryView,
-  Row,
   Section,
   Text,
+  ToolButton,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
-import PeriodFilter from '../../reports/components/PeriodFilter';
-import { usePeriod } from '../../reports/usePeriod';
+import { usePeriod } from '../../../../hooks/usePeriod';
 import MethodTotals from './MethodTotals';
 
 const Takings = ({ branchId }) => {
@@ -23,20 +23,22 @@ const Takings = ({ branchId }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const [period, periodFilter] = usePeriod('thisMonth');
-  const params = { branchId, ...period };
+  const takings = useFreshOnFocus(useTakingsQuery({ branchId, ...period }));
 
   return (
     <>
-      <Row wrap>
+      <FilterBar
+        action={
+          <ToolButton
+            icon="receipt-long"
+            label={t('finance.seeSales')}
+            onPress={() => navigation.navigate('SalesHistory', { branchId, period })}
+          />
+        }
+      >
         <PeriodFilter {...periodFilter} />
-        <Button
-          kind="secondary"
-          icon="receipt-long"
-          label={t('finance.seeSales')}
-          onPress={() => navigation.navigate('SalesHistory', params)}
-        />
-      </Row>
-      <QueryView query={useFreshOnFocus(useTakingsQuery(params))}>
+      </FilterBar>
+      <QueryView query={takings}>
         {({ totals, methods }) => (
           <Panes>
             <Section title={t('reports.column.revenue')}>

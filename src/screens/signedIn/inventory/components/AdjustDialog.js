@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdjustBatchMutation } from '../../../../api/stock';
 import { ChoiceInput, Field, FormDialog, SelectInput, Toggle } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
+import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useLotLabel } from '../useLotLabel';
 
@@ -14,6 +15,7 @@ const schema = adjustmentSchema.extend({ batchId: id });
 const AdjustDialog = ({ product, batches, prefill, onClose }) => {
   const { t } = useTranslation();
   const lotLabel = useLotLabel();
+  const kinds = useOptions('inventory.kind', ADJUSTMENT_KINDS);
   const [adjust] = useAdjustBatchMutation();
   const form = useSchemaForm({
     schema,
@@ -49,12 +51,7 @@ const AdjustDialog = ({ product, batches, prefill, onClose }) => {
           hint: t('inventory.inBatch', option),
         }))}
       />
-      <Field
-        name="kind"
-        as={ChoiceInput}
-        label={t('inventory.reason')}
-        options={ADJUSTMENT_KINDS.map(value => ({ value, label: t(`inventory.kind.${value}`) }))}
-      />
+      <Field name="kind" as={ChoiceInput} label={t('inventory.reason')} options={kinds} />
       <Field
         name="qty"
         kind="whole"

@@ -23,7 +23,8 @@ const ExpiryField = ({ name }) => {
       kind="code"
       keyboardType="numbers-and-punctuation"
       label={t('inventory.field.expiry')}
-      hint={reading ?? t('inventory.field.expiryHint')}
+      placeholder={t('inventory.field.expiryFormat')}
+      hint={reading}
     />
   );
 };

@@ -9,10 +9,10 @@ import { useToday } from '../../../../hooks/useToday';
 import ExpiryField from './ExpiryField';
 
 /**
- * The fields batchNo, expiry, qty and `costName`, each after `prefix`, such as 'lines.0.'.
- * A scan fills the first two, unless the pack's barcode is not that of `product`.
+ * The fields batchNo, expiry, qty and costPrice, each after `prefix`, such as 'lines.0.'.
+ * A scan fills the first two, unless the pack's barcode is not that of `product`. `abreast` puts all four on one line in landscape.
  */
-const LotFields = ({ prefix = '', costName = 'costPrice', product }) => {
+const LotFields = ({ prefix = '', product, abreast }) => {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const today = useToday();
@@ -30,26 +30,43 @@ const LotFields = ({ prefix = '', costName = 'costPrice', product }) => {
     }
   });
 
-  return (
+  const lot = (
+    <Panes compact>
+      <Row align="flex-start" gap={2}>
+        <Column grow>
+          <Field
+            name={`${prefix}batchNo`}
+            kind="code"
+            autoCapitalize="characters"
+            label={t('inventory.field.batchNo')}
+          />
+        </Column>
+        <ScanButton onScan={fillFromPack} />
+      </Row>
+      <ExpiryField name={`${prefix}expiry`} />
+    </Panes>
+  );
+  const amounts = (
+    <Panes compact>
+      <Field
+        selectTextOnFocus
+        name={`${prefix}qty`}
+        kind="whole"
+        label={t('inventory.field.qty')}
+      />
+      <Field name={`${prefix}costPrice`} as={MoneyInput} label={t('inventory.field.costPrice')} />
+    </Panes>
+  );
+
+  return abreast ? (
+    <Panes gap={4} weights={[3, 2]}>
+      {lot}
+      {amounts}
+    </Panes>
+  ) : (
     <>
-      <Panes compact>
-        <Row align="flex-start" gap={2}>
-          <Column grow>
-            <Field
-              name={`${prefix}batchNo`}
-              kind="code"
-              autoCapitalize="characters"
-              label={t('inventory.field.batchNo')}
-            />
-          </Column>
-          <ScanButton onScan={fillFromPack} />
-        </Row>
-        <ExpiryField name={`${prefix}expiry`} />
-      </Panes>
-      <Panes compact>
-        <Field name={`${prefix}qty`} kind="whole" label={t('inventory.field.qty')} />
-        <Field name={prefix + costName} as={MoneyInput} label={t('inventory.field.costPrice')} />
-      </Panes>
+      {lot}
+      {amounts}
     </>
   );
 };

@@ -1,7 +1,7 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, PagedTable, Text } from '../../../../components';
+import { Badge, PagedTable } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useToday';
 import ExpiryBadge from './ExpiryBadge';
@@ -14,6 +14,7 @@ const TONES = {
   out: 'danger',
 };
 
+/** It shows the next expiry of what can be sold, or with `byExpiry` the first of all that is on hand. */
 const StockTable = ({ byExpiry, ...table }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -23,12 +24,8 @@ const StockTable = ({ byExpiry, ...table }) => {
     {
       title: t('inventory.product'),
       weight: 2,
-      render: product => (
-        <Column gap={0.5}>
-          <Text bold>{productLabel(product)}</Text>
-          <Text variant="secondary">{packLabel(product)}</Text>
-        </Column>
-      ),
+      render: productLabel,
+      detail: packLabel,
     },
     {
       title: t('inventory.sellable'),
@@ -39,7 +36,10 @@ const StockTable = ({ byExpiry, ...table }) => {
       title: t('inventory.nextExpiry'),
       weight: 1.1,
       isMinor: true,
-      render: ({ firstExpiry }) => firstExpiry && format.monthYear(firstExpiry),
+      render: ({ firstExpiry, nextExpiry }) => {
+        const expiry = byExpiry ? firstExpiry : nextExpiry;
+        return expiry && format.monthYear(expiry);
+      },
     },
     {
       title: t('inventory.statusTitle'),

@@ -8,17 +8,18 @@ import {
   Field,
   FormDialog,
   IconButton,
+  MoneyInput,
   Panes,
   Row,
   Stat,
   Text,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { settled } from '../../../../utils/settled';
 import { useMethodOptions } from '../useMethodOptions';
-import { useQuietFocus } from '../useQuietFocus';
 import CashShortcuts from './CashShortcuts';
 
 /** Takes payments until `total` is covered: an amount that falls short starts a split. It closes once `onPay` has worked. */
@@ -97,11 +98,9 @@ const PaymentDialog = ({ total, method = 'cash', onPay, onClose }) => {
         <Field
           {...quietFocus}
           submits
-          selectTextOnFocus
+          as={MoneyInput}
           submitBehavior="submit"
           name="amount"
-          kind="decimal"
-          suffix={currency}
           label={t(isCash ? 'pos.payment.received' : 'pos.payment.amount')}
           hint={t('pos.payment.splitHint')}
         />

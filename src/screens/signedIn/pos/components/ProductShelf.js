@@ -1,25 +1,12 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsInfiniteQuery } from '../../../../api/products';
-import { Badge, EmptyState, PagedGrid, ProductTile, Text } from '../../../../components';
+import { EmptyState, PagedGrid, ProductTile } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import CategoryChips from '../../products/components/CategoryChips';
-
-const FEW_LEFT = 5;
-
-const StockNote = ({ units }) => {
-  const { t } = useTranslation();
-  if (units === 0) {
-    return <Badge tone="danger" label={t('products.outOfStock')} />;
-  }
-  return units <= FEW_LEFT ? (
-    <Badge tone="caution" label={t('pos.left', { units })} />
-  ) : (
-    <Text variant="secondary">{t('products.inStock', { units })}</Text>
-  );
-};
+import StockNote from '../../products/components/StockNote';
 
 /** The branch's top sellers, a category, or what a search finds in all of them. */
 const ProductShelf = ({ q, onPick }) => {

@@ -3,14 +3,12 @@ import { ShareButton } from '../../../../components';
 
 const ShareReceiptButton = ({ sale: { id, receiptNo } }) => {
   const { t } = useTranslation();
+
   return (
     <ShareButton
-      label={t('pos.share')}
-      file={{
-        url: `/sales/${id}`,
-        params: { format: 'pdf' },
-        name: t('sales.receipt.fileName', { receiptNo }),
-      }}
+      format="pdf"
+      url={`/sales/${id}`}
+      fileName={t('sales.receipt.fileName', { receiptNo })}
     />
   );
 };

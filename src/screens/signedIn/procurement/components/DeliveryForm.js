@@ -1,51 +1,61 @@
-import { outstandingOf } from '@ambervial/domain/procurement/purchaseOrders';
-import { productLabel } from '@ambervial/domain/products/productLabel';
-import { deliverySchema } from '@ambervial/domain/schemas/procurement';
+import { Refusal } from '@ambervial/domain/errors';
+import { deliveryFormSchema } from '@ambervial/domain/schemas/procurement';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReceiveDeliveryMutation } from '../../../../api/purchaseOrders';
-import {
-  Button,
-  Column,
-  Divider,
-  FieldNote,
-  FormScreen,
-  Row,
-  ScanButton,
-  SearchBar,
-} from '../../../../components';
+import { Button, FieldNote, FormScreen, ScanButton, SearchBar } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
+import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { toast } from '../../../../utils/toast';
-import LotFields from '../../inventory/components/LotFields';
-import { useDeliveredLots } from '../useDeliveredLots';
-import LineHeading from './LineHeading';
+import { nextLots, useDeliveredLots } from '../useDeliveredLots';
+import DeliveredLine from './DeliveredLine';
+import DeliveryCount from './DeliveryCount';
+
+/** The server counts only the lots that were sent, so its field errors are moved to their rows. */
+const atRows = (error, rows) => {
+  const sent = rows.flatMap((lot, index) => (lot ? index : []));
+  const fields = Object.entries(error.fields ?? {}).map(([name, message]) => [
+    name.replace(/\d+/, place => sent[place]),
+    message,
+  ]);
+  return { ...error, fields: Object.fromEntries(fields) };
+};
 
 const DeliveryForm = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [code, setCode] = useState('');
+  const quietFocus = useQuietFocus();
   const [receive] = useReceiveDeliveryMutation();
   const form = useSchemaForm({
-    schema: deliverySchema,
-    defaultValues: { id: useNewId(), lines: [] },
-    onSubmit: async delivery => {
-      await receive({ ...delivery, orderId: order.id }).unwrap();
+    schema: deliveryFormSchema,
+    defaultValues: { id: useNewId(), lines: nextLots(order) },
+    onSubmit: async ({ id, lines: rows }) => {
+      const lines = rows.filter(Boolean);
+      if (lines.length === 0) {
+        throw new Refusal('procurement.nothingDelivered');
+      }
+      const { error } = await receive({ id, lines, orderId: order.id });
+      if (error) {
+        throw atRows(error, rows);
+      }
       toast(t('procurement.booked'));
       navigation.goBack();
     },
   });
   const lots = useDeliveredLots(form, order);
-  const hasLots = line => lots.fields.some(lot => lot.productId === line.productId);
 
-  const enterCode = () => {
+  const enterCode = ({ nativeEvent: { text } }) => {
     setCode('');
-    lots.scan(code.trim());
+    lots.scan(text.trim());
   };
 
   return (
     <FormScreen
+      narrow={false}
+      summary={<DeliveryCount control={form.control} order={order} />}
       form={form}
       title={t('procurement.receive')}
       subtitle={t('procurement.numbered', { number: order.number })}
@@ -54,50 +64,19 @@ const DeliveryForm = ({ order }) => {
       <SearchBar
         label={t('procurement.scan')}
         value={code}
+        submitBehavior="submit"
         blurOnSubmit={false}
         onChange={setCode}
         onSubmitEditing={enterCode}
+        {...quietFocus}
       >
         <ScanButton onScan={lots.scan} />
       </SearchBar>
-      <FieldNote
-        hint={t('procurement.receiveHint')}
-        error={
-          lots.fields.length === 0 && form.formState.errors.lines
-            ? t('procurement.nothingDelivered')
-            : undefined
-        }
-      />
-      {order.lines
-        .filter(line => outstandingOf(line) > 0 || hasLots(line))
-        .map(line => (
-          <Column key={line.productId} gap={4} role="group" aria-label={productLabel(line)}>
-            <Divider />
-            <LineHeading line={line} note={t('procurement.toCome', { units: outstandingOf(line) })}>
-              <Button
-                kind="secondary"
-                icon="add"
-                label={t('procurement.addLot')}
-                onPress={() => lots.add(line)}
-              />
-            </LineHeading>
-            {lots.fields.map(
-              (lot, index) =>
-                lot.productId === line.productId && (
-                  <Column key={lot.id} gap={4}>
-                    <LotFields prefix={`lines.${index}.`} product={line} />
-                    <Row justify="flex-end">
-                      <Button
-                        kind="link"
-                        label={t('procurement.removeLot')}
-                        onPress={() => lots.remove(index)}
-                      />
-                    </Row>
-                  </Column>
-                ),
-            )}
-          </Column>
-        ))}
+      <FieldNote hint={t('procurement.receiveHint')} />
+      {order.lines.map(line => (
+        <DeliveredLine key={line.productId} line={line} lots={lots} />
+      ))}
+      {lots.hasMore && <Button kind="link" label={t('common.loadMore')} onPress={lots.showMore} />}
     </FormScreen>
   );
 };

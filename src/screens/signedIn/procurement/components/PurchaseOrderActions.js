@@ -36,11 +36,9 @@ const PurchaseOrderActions = ({ order }) => {
       <ShareButton
         label={t('common.pdf')}
         accessibleName={t('common.sharePdf')}
-        file={{
-          url: `/purchase-orders/${id}`,
-          params: { format: 'pdf' },
-          name: t('procurement.fileName', { number }),
-        }}
+        format="pdf"
+        url={`/purchase-orders/${id}`}
+        fileName={t('procurement.fileName', { number })}
       />
       {allows('edit') && (
         <Button

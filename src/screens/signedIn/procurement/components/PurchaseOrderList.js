@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 import {
   usePurchaseOrderQuery,
@@ -14,20 +13,23 @@ const PurchaseOrderList = ({ tab, openId, onOpen }) => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
   const orders = usePurchaseOrdersInfiniteQuery({ branchId: branch.id, open: tab === 'open' });
-  const chosen = usePurchaseOrderQuery(openId ?? skipToken);
+  const chosen = usePurchaseOrderQuery(openId, { skip: !openId });
   const open = chosen.currentData;
+  const isElsewhere = open && open.branchId !== branch.id;
 
   return (
     <SplitView
       detailWidth={520}
       detailTitle={open ? t('procurement.numbered', { number: open.number }) : t('common.loading')}
       detail={
-        openId && (
+        openId &&
+        !isElsewhere && (
           <QueryView query={chosen}>{order => <PurchaseOrderDetail order={order} />}</QueryView>
         )
       }
       detailFooter={open && <PurchaseOrderActions order={open} />}
-      placeholder={<EmptyState icon="local-shipping" title={t('procurement.choose')} />}
+      list={orders}
+      onOpen={({ id }) => onOpen(id)}
       onClose={() => onOpen(undefined)}
     >
       <PagedList

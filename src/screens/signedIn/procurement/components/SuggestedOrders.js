@@ -7,6 +7,7 @@ import {
   useSuggestedOrdersInfiniteQuery,
 } from '../../../../api/purchaseOrders';
 import { Button, Chips, EmptyState, PagedList, Row } from '../../../../components';
+import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { newId } from '../../../../utils/newId';
 import { toast } from '../../../../utils/toast';
@@ -21,7 +22,7 @@ const SuggestedOrders = ({ onDrafted }) => {
   const [daysOfCover, setDaysOfCover] = useState(DEFAULT_DAYS_OF_COVER);
   const [needsSupplier, setNeedsSupplier] = useState(false);
   const request = { branchId: branch.id, daysOfCover };
-  const suggestions = useSuggestedOrdersInfiniteQuery(request);
+  const suggestions = useFreshOnFocus(useSuggestedOrdersInfiniteQuery(request));
   const [draftSuggestions] = useDraftSuggestionsMutation();
 
   // Products that nobody has delivered yet are left over, and the next tap asks who should.
@@ -42,6 +43,7 @@ const SuggestedOrders = ({ onDrafted }) => {
     <>
       <Row wrap justify="space-between">
         <Chips
+          scroll
           label={t('procurement.daysOfCover')}
           options={COVERS.map(days => ({ value: days, label: t('procurement.cover', { days }) }))}
           value={daysOfCover}

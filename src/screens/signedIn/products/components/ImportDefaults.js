@@ -1,20 +1,20 @@
 import { fieldsToAskFor } from '@ambervial/domain/imports/missingChoices';
 import { useTranslation } from 'react-i18next';
-import { Banner, Field, Section } from '../../../../components';
+import { Banner, Field, MoneyInput, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PrescriptionInput from './PrescriptionInput';
 
 /** Asks for what the file leaves out, and says where its stock will go. */
 const ImportDefaults = ({ columns, withGaps }) => {
   const { t } = useTranslation();
-  const { tenant, branch } = useWorkspace();
+  const { branch } = useWorkspace();
   const fields = fieldsToAskFor(columns, withGaps);
   const inputs = {
     rxRequired: { as: PrescriptionInput },
     taxRate: { kind: 'decimal', suffix: '%' },
     batchNo: { kind: 'code' },
     expiry: { kind: 'code' },
-    costPrice: { kind: 'decimal', suffix: tenant.currency },
+    costPrice: { as: MoneyInput },
   };
 
   return (

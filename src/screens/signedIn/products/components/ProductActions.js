@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, ShareButton } from '../../../../components';
+import { Button, ShareButton, ToolButton } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
 /** The buttons for Inventory's title bar. */
@@ -13,12 +13,13 @@ const ProductActions = () => {
     <>
       <ShareButton
         label={t('products.export')}
-        file={{ url: '/products/export', name: t('products.exportName') }}
+        format="csv"
+        url="/products/export"
+        fileName={t('products.exportName')}
       />
       {can('write', 'inventory') && (
         <>
-          <Button
-            kind="secondary"
+          <ToolButton
             icon="upload-file"
             label={t('products.import')}
             onPress={() => navigation.navigate('ProductImport')}

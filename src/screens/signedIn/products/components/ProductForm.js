@@ -3,10 +3,18 @@ import { PRODUCT_DEFAULTS, productSchema } from '@ambervial/domain/schemas/produ
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAddProductMutation, useChangeProductMutation } from '../../../../api/products';
-import { Banner, Column, Field, FormScreen, Panes, Row, ScanButton } from '../../../../components';
+import {
+  Banner,
+  Column,
+  Field,
+  FormScreen,
+  MoneyInput,
+  Panes,
+  Row,
+  ScanButton,
+} from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import ArchiveButton from './ArchiveButton';
 import CategoryInput from './CategoryInput';
@@ -18,7 +26,6 @@ const valuesOf = product =>
 const ProductForm = ({ product }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { tenant } = useWorkspace();
   const id = useNewId();
   const [add] = useAddProductMutation();
   const [change] = useChangeProductMutation();
@@ -56,12 +63,7 @@ const ProductForm = ({ product }) => {
       </Panes>
       <Field {...named('rxRequired')} as={PrescriptionInput} />
       <Panes compact>
-        <Field
-          {...named('price')}
-          kind="decimal"
-          suffix={tenant.currency}
-          hint={t('products.hint.price')}
-        />
+        <Field {...named('price')} as={MoneyInput} hint={t('products.hint.price')} />
         <Field {...named('taxRate')} kind="decimal" suffix="%" />
       </Panes>
       <Panes compact>

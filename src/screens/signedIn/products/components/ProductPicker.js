@@ -17,6 +17,7 @@ import {
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSearch } from '../../../../hooks/useSearch';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import StockNote from './StockNote';
 
 /** Lets staff find one product, and closes before it calls `onPick`. `params` narrow the list, as `{inStock: true}` does. */
 const ProductPicker = ({ title, params, initialSearch, onPick, onClose }) => {
@@ -49,11 +50,7 @@ const ProductPicker = ({ title, params, initialSearch, onPick, onClose }) => {
                 {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
                 <Column gap={0.5} align="flex-end">
                   <Text bold>{format.money(product.price)}</Text>
-                  <Text variant="secondary" tone={product.sellable > 0 ? 'muted' : 'danger'}>
-                    {t(product.sellable > 0 ? 'products.inStock' : 'products.outOfStock', {
-                      units: product.sellable,
-                    })}
-                  </Text>
+                  <StockNote units={product.sellable} />
                 </Column>
               </>
             }

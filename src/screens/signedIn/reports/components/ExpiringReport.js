@@ -5,7 +5,6 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useToday';
 import { useStockColumns } from '../useStockColumns';
 import ReportTable from './ReportTable';
-import TwoLines from './TwoLines';
 
 const ExpiringReport = props => {
   const { t } = useTranslation();
@@ -13,15 +12,15 @@ const ExpiringReport = props => {
   const today = useToday();
   const { product, units, value } = useStockColumns();
 
-  const expiry = batch => {
-    const count = daysBetween(today, batch.expiry);
-    return (
-      <TwoLines
-        title={format.date(batch.expiry)}
-        detail={t(count < 0 ? 'reports.expired' : 'reports.daysLeft', { count })}
-        tone={count < 0 ? 'danger' : 'plain'}
-      />
-    );
+  const expiry = {
+    title: t('reports.column.expiry'),
+    weight: 1.4,
+    render: batch => format.date(batch.expiry),
+    detail: batch =>
+      t(batch.expiry < today ? 'reports.expired' : 'inventory.daysLeft', {
+        count: daysBetween(today, batch.expiry),
+      }),
+    tone: batch => (batch.expiry < today ? 'danger' : 'plain'),
   };
 
   return (
@@ -39,9 +38,10 @@ const ExpiringReport = props => {
           title: t('reports.column.batchNo'),
           weight: 1.4,
           isMinor: true,
-          render: batch => <TwoLines title={batch.batchNo} detail={batch.branchName} />,
+          render: batch => batch.batchNo,
+          detail: batch => batch.branchName,
         },
-        { title: t('reports.column.expiry'), weight: 1.4, render: expiry },
+        expiry,
         units,
         value,
       ]}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useReportInfiniteQuery } from '../../../../api/reports';
-import { PagedTable, Row, ShareButton, Stat } from '../../../../components';
+import { FilterBar, PagedTable, Row, ShareButton, Stat } from '../../../../components';
 import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
 
 /** A report's filters (the children), export, totals and rows. `statsOf` turns its totals into Stat props. */
@@ -8,18 +8,21 @@ const ReportTable = ({ report, params, statsOf, children, ...table }) => {
   const { t } = useTranslation();
   const rows = useFreshOnFocus(useReportInfiniteQuery({ report, ...params }));
   const totals = rows.currentData?.pages[0].totals;
-  const file = {
-    url: `/reports/${report}`,
-    params: { ...params, format: 'csv' },
-    name: t(`reports.file.${report}`, params),
-  };
 
   return (
     <>
-      <Row wrap>
+      <FilterBar
+        action={
+          <ShareButton
+            format="csv"
+            url={`/reports/${report}`}
+            params={params}
+            fileName={t(`reports.file.${report}`, params)}
+          />
+        }
+      >
         {children}
-        <ShareButton icon="file-download" label={t('common.exportCsv')} file={file} />
-      </Row>
+      </FilterBar>
       <PagedTable
         {...table}
         query={rows}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import ReportTable from './ReportTable';
-import TwoLines from './TwoLines';
 
 const SalesReport = props => {
   const { t } = useTranslation();
@@ -26,13 +25,13 @@ const SalesReport = props => {
       { label: t('reports.tab.sales'), value: format.number(totals.saleCount) },
     ];
   };
-  const receipt = entry => (
-    <TwoLines
-      title={`${t(`reports.kind.${entry.kind}`)} ${format.number(entry.receiptNo)}`}
-      detail={`${format.date(entry.date)}, ${entry.time} · ${entry.branchName}`}
-      tone={entry.kind === 'refund' ? 'danger' : 'plain'}
-    />
-  );
+  const receipt = {
+    title: t('reports.column.receiptNo'),
+    weight: 2,
+    render: entry => `${t(`reports.kind.${entry.kind}`)} ${entry.receiptNo}`,
+    detail: entry => `${format.date(entry.date)}, ${entry.time} · ${entry.branchName}`,
+    tone: entry => (entry.kind === 'refund' ? 'danger' : 'plain'),
+  };
   const amountColumn = name => ({
     title: t(`reports.column.${name}`),
     isNumber: true,
@@ -45,10 +44,7 @@ const SalesReport = props => {
       {...props}
       report="sales"
       statsOf={statsOf}
-      columns={[
-        { title: t('reports.column.receiptNo'), weight: 2, render: receipt },
-        ...['total', 'tax', 'revenue', 'margin'].map(amountColumn),
-      ]}
+      columns={[receipt, ...['total', 'tax', 'revenue', 'margin'].map(amountColumn)]}
       empty={
         <EmptyState
           icon="receipt-long"

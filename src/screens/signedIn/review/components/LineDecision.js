@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useReviewOrderLineMutation } from '../../../../api/orders';
 import { useProductQuery } from '../../../../api/products';
 import { Button, Row } from '../../../../components';
 import ReasonDialog from '../../../../components/orders/ReasonDialog';
+import { space } from '../../../../styles/theme';
 import ProductPicker from '../../products/components/ProductPicker';
-import StockNote from './StockNote';
+import StockNote from '../../products/components/StockNote';
 import SubstituteDialog from './SubstituteDialog';
 
 const LineDecision = ({ line, branchId }) => {
@@ -20,7 +22,7 @@ const LineDecision = ({ line, branchId }) => {
 
   return (
     <>
-      <StockNote product={ordered} />
+      <Row style={styles.stock}>{ordered && <StockNote units={ordered.sellable} />}</Row>
       <Row wrap gap={2}>
         <Button
           kind="danger"
@@ -70,5 +72,10 @@ const LineDecision = ({ line, branchId }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  // The buttons must not move when the stock has loaded.
+  stock: { minHeight: space(6) },
+});
 
 export default LineDecision;

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Column, Field, FormDialog, Panes, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import StockNote from './StockNote';
+import StockNote from '../../products/components/StockNote';
 
 const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
       <Text bold>{productLabel(product)}</Text>
       <Text>{packLabel(product)}</Text>
       <Text>{t('review.each', { price: format.money(price) })}</Text>
-      <StockNote product={product} />
+      <StockNote units={product.sellable} />
     </Column>
   );
 

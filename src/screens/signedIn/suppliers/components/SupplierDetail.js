@@ -1,18 +1,24 @@
 import { OPEN_STATUSES } from '@ambervial/domain/procurement/purchaseOrders';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { usePurchaseOrdersInfiniteQuery } from '../../../../api/purchaseOrders';
 import { DetailRow, Divider, PagedList, Section, Text } from '../../../../components';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
+import { branchChosen } from '../../../../redux/slices/workspaceSlice';
 import PurchaseOrderRow from '../../procurement/components/PurchaseOrderRow';
 
 const SupplierDetail = ({ supplier }) => {
   const { t } = useTranslation();
   const openSection = useOpenSection();
-  const open = order =>
+  const dispatch = useDispatch();
+
+  const open = ({ id, branchId, status }) => {
+    dispatch(branchChosen(branchId));
     openSection('Procurement', {
-      tab: OPEN_STATUSES.includes(order.status) ? 'open' : 'closed',
-      openId: order.id,
+      tab: OPEN_STATUSES.includes(status) ? 'open' : 'closed',
+      openId: id,
     });
+  };
 
   return (
     <>

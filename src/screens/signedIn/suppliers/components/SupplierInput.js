@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useSupplierQuery } from '../../../../api/suppliers';
 import { PickerInput } from '../../../../components';
@@ -6,7 +5,7 @@ import SupplierPicker from './SupplierPicker';
 
 const SupplierInput = ({ value, onChange, ...input }) => {
   const [isOpen, setOpen] = useState(false);
-  const { currentData: supplier } = useSupplierQuery(value ?? skipToken);
+  const { currentData: supplier } = useSupplierQuery(value, { skip: !value });
 
   return (
     <>

@@ -1,21 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useSuppliersInfiniteQuery } from '../../../../api/suppliers';
 import { EmptyState, ListRow, PagedList, SearchBar } from '../../../../components';
-import { useSearch } from '../../../../hooks/useSearch';
 
-const SupplierList = ({ selectedId, onPress }) => {
+const SupplierList = ({ query, search, selectedId, onPress }) => {
   const { t } = useTranslation();
-  const [q, search] = useSearch();
 
   return (
     <>
       <SearchBar label={t('suppliers.search')} {...search} />
       <PagedList
-        query={useSuppliersInfiniteQuery({ q })}
+        query={query}
         empty={
           <EmptyState
             icon="storefront"
-            title={t(q ? 'common.noMatch' : 'suppliers.empty')}
+            title={t(search.value ? 'common.noMatch' : 'suppliers.empty')}
             message={t('suppliers.emptyHint')}
           />
         }

@@ -2,11 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Dialog } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
+import { useSupplierSearch } from '../useSupplierSearch';
 import SupplierDialog from './SupplierDialog';
 import SupplierList from './SupplierList';
 
 const SupplierPicker = ({ title, onPick, onClose }) => {
   const { t } = useTranslation();
+  const suppliers = useSupplierSearch();
   const [isAdding, setAdding] = useState(false);
   const [pick] = useAction(async supplier => {
     await onPick(supplier);
@@ -27,7 +29,7 @@ const SupplierPicker = ({ title, onPick, onClose }) => {
         />
       }
     >
-      <SupplierList onPress={pick} />
+      <SupplierList {...suppliers} onPress={pick} />
       {isAdding && <SupplierDialog onSaved={pick} onClose={() => setAdding(false)} />}
     </Dialog>
   );

@@ -1,14 +1,18 @@
 import { completePeriod } from '@ambervial/domain/finance/periods';
 import { periodSchema } from '@ambervial/domain/schemas/finance';
 import { useTranslation } from 'react-i18next';
-import { DateInput, Field, FormDialog } from '../../../../components';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useToday } from '../../hooks/useToday';
+import DateInput from '../form/DateInput';
+import Field from '../form/Field';
+import FormDialog from '../modals/FormDialog';
 
 const DatesDialog = ({ period, onPick, onClose }) => {
   const { t } = useTranslation();
+  const today = useToday();
   const form = useSchemaForm({
     schema: periodSchema,
-    defaultValues: period,
+    defaultValues: period ?? { from: today, to: today },
     onSubmit: dates => {
       onPick(completePeriod(dates));
       onClose();

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { MenuButton } from '../../../../components';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import MenuButton from '../controls/MenuButton';
 
 /** One branch, or with no `value` all that the membership reaches. */
 const BranchFilter = filter => {
