@@ -17,7 +17,9 @@ export class PreparingClient extends pg.Client {
 
   query(text, ...rest) {
     return super.query(
-      text.startsWith(PREPARED_MARK) ? { text, name: this.#nameFor(text) } : text,
+      typeof text === 'string' && text.startsWith(PREPARED_MARK)
+        ? { text, name: this.#nameFor(text) }
+        : text,
       ...rest,
     );
   }
