@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
+import { deliveryOf, submitPurchaseOrder } from '../support/procurement.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
 import { refund, sell, units } from '../support/sales.js';
 import { batchesOf, levelOf, recall } from '../support/stock.js';
@@ -185,8 +186,10 @@ test('an order is offered again when its reserved stock goes missing', async () 
 
 test('moves name their document and who made them', async () => {
   const pharmacy = await createPharmacy();
-  const { cashier, pharmacist } = pharmacy;
-  const product = await createStockedProduct(pharmacy);
+  const { cashier, pharmacist, procurement } = pharmacy;
+  const product = await createProduct(pharmacy);
+  const order = await submitPurchaseOrder(pharmacy, [{ ...units(product, 50), unitCost: '1' }]);
+  await procurement.post(`/purchase-orders/${order.id}/receipts`, deliveryOf([units(product, 50)]));
   const sale = await sell(cashier, [units(product, 2)]);
   await refund(pharmacist, sale, [units(product)]);
 
@@ -196,7 +199,7 @@ test('moves name their document and who made them', async () => {
     [
       ['return', 1, { type: 'refund', number: sale.receiptNo }, pharmacist.profileId],
       ['sale', -2, { type: 'sale', number: sale.receiptNo }, cashier.profileId],
-      ['receive', 50, null, null],
+      ['receive', 50, { type: 'purchaseOrder', number: order.number }, procurement.profileId],
     ],
   );
 });
