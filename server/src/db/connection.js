@@ -2,7 +2,7 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import pg from 'pg';
 import { parse } from 'pg-connection-string';
 import { Sequelize } from 'sequelize';
-import { PreparingClient } from './PreparingClient.js';
+import { GuardedClient } from './GuardedClient.js';
 
 const ABANDONED_TRANSACTION_MS = 60000;
 
@@ -17,7 +17,7 @@ Sequelize.useCLS({
 
 export const sequelize = new Sequelize({
   dialect: 'postgres',
-  dialectModule: { ...pg, Client: PreparingClient },
+  dialectModule: { ...pg, Client: GuardedClient },
   logging: false,
   // A connection is replaced now and then, so that no prepared plan outlives the table sizes it was made for.
   pool: { max: 16, acquire: 12000, maxUses: 5000 },

@@ -11,17 +11,21 @@ withServer();
 
 test('a server killed 20 times while tills sell loses no sale and repeats none', async context => {
   const shop = await openBusyShop();
+  let kills = 0;
   let interrupted = 0;
 
-  for (let kill = 0; kill < KILLS; kill += 1) {
-    const server = await startProcess(context);
-    const soldBefore = shop.acknowledged.length;
-    interrupted += await shop.sellDuring(server, async () => {
-      await eventually(() => shop.acknowledged.length > soldBefore + (kill % 5));
-      await server.stop('SIGKILL');
-    });
+  while (kills < KILLS) {
+    // Starting takes most of the time, so two start together.
+    for (const server of await Promise.all([startProcess(context), startProcess(context)])) {
+      const killAfter = shop.acknowledged.length + (kills % 5);
+      interrupted += await shop.sellDuring(server, async () => {
+        await eventually(() => shop.acknowledged.length > killAfter);
+        await server.stop('SIGKILL');
+      });
+      kills += 1;
+    }
   }
 
   assert.ok(interrupted >= KILLS, `only ${interrupted} sales were interrupted`);
-  await shop.checkBooks(await startProcess(context));
+  await shop.checkBooks();
 });

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { CLOSE_CODES } from '@ambervial/domain/socketProtocol';
+import { ConnectionError, Sequelize } from 'sequelize';
+import { sequelize } from '../../src/db/connection.js';
 import { queryRow, queryRows, sql } from '../../src/db/query.js';
 import { inviteCodeMailedTo } from '../support/admin.js';
 import { assertRefused, createClient } from '../support/client.js';
@@ -52,7 +55,20 @@ test('a server whose database connections are cut while tills sell loses no sale
   });
 
   assert.ok(interrupted >= CUTS, `only ${interrupted} sales were interrupted`);
-  await shop.checkBooks(server);
+  await shop.checkBooks();
+});
+
+test('a connection that PostgreSQL ends in the moment it opens fails as a lost connection, without a crash', async context => {
+  const acceptedThenEnded = 'R\0\0\0\x08\0\0\0\0Z\0\0\0\x05IE\0\0\0\x13SFATAL\0C57P01\0\0';
+  const closing = createServer(socket => socket.once('data', () => socket.end(acceptedThenEnded)));
+  await once(closing.listen(0, '127.0.0.1'), 'listening');
+  context.after(() => closing.close());
+  const { dialectModule } = sequelize.options;
+  const database = new Sequelize(`postgres://ada@127.0.0.1:${closing.address().port}/closing`, {
+    dialectModule,
+  });
+
+  await assert.rejects(database.authenticate(), ConnectionError);
 });
 
 test('when the database goes away in mid-job, calls answer 503, and afterwards events and jobs resume by themselves', async context => {

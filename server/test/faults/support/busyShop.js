@@ -20,10 +20,9 @@ export const openBusyShop = async () => {
   const waiting = Array.from({ length: TILLS }, () => saleOf(lines));
   const acknowledged = [];
 
-  const trySale = async (server, till) => {
-    const { status, body } = await server
-      .reach(cashier)
-      .attempt.post('/sales', waiting[till])
+  const trySale = async (client, till) => {
+    const { status, body } = await client.attempt
+      .post('/sales', waiting[till])
       .catch(() => ({ status: UNAVAILABLE }));
     if (status === UNAVAILABLE) {
       return false;
@@ -35,7 +34,6 @@ export const openBusyShop = async () => {
   };
 
   return {
-    pharmacy,
     acknowledged,
 
     /** Keeps every till selling while `trouble` runs. Gives the number of tries that failed. */
@@ -46,7 +44,7 @@ export const openBusyShop = async () => {
         trouble().finally(() => (isOver = true)),
         ...waiting.map(async (sale, till) => {
           while (!isOver) {
-            if (!(await trySale(server, till))) {
+            if (!(await trySale(server.reach(cashier), till))) {
               failures += 1;
             }
           }
@@ -56,9 +54,9 @@ export const openBusyShop = async () => {
     },
 
     /** Sends what is still waiting, then holds the database to what the tills were told. */
-    checkBooks: async server => {
+    checkBooks: async () => {
       for (const till of waiting.keys()) {
-        assert.ok(await trySale(server, till));
+        assert.ok(await trySale(cashier, till));
       }
       const sales = await queryRows(
         sql`SELECT id, receipt_no FROM sales WHERE branch_id = ${branch.id} ORDER BY receipt_no`,
