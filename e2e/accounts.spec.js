@@ -62,6 +62,16 @@ test('sign-in shows a refusal or that it is offline, and keeps what was typed', 
   await expect(field(page, 'Email')).toHaveValue(person.profile.email);
 });
 
+test('someone whose account cannot be loaded can sign out, and choose a language before signing in', async ({
+  openTablet,
+}) => {
+  const page = await openTablet(await createPerson(), { surroundings: { offline: true } });
+  await expect(words(page, 'Offline – try again')).toBeVisible();
+  await press(page, 'Sign out');
+  await press(page, 'Français');
+  await expect(field(page, 'Mot de passe')).toBeVisible();
+});
+
 test('check 11: a cashier’s rail shows neither Finance nor Admin', async ({ openTablet }) => {
   const { cashier } = await createPharmacy();
   const page = await openTablet();

@@ -149,6 +149,7 @@ test('offline from a cold start, Health opens and a new reading counts at once, 
 
   await page.reload();
   await expect(words(page, 'Very high blood pressure: 180/80')).toBeVisible();
+  await expect(words(page, '153/79')).toBeVisible();
   await expect(card(page, 'Blood pressure reading due')).toBeHidden();
   await press(card(page, 'Blood pressure is high'), /^View/);
   await expect(words(page, 'Waiting to send')).toBeVisible();

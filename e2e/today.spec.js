@@ -36,10 +36,24 @@ test('check 1: a new user signs in and Today says that nothing needs attention',
   await expect(dialog(page)).toBeVisible();
 });
 
-test('under an urgent banner Today does not say that nothing needs attention', async ({
+test('Today does not say that nothing needs attention when a call fails, or under an urgent banner', async ({
   openTablet,
 }) => {
   const person = await createPerson();
+  const page = await openTablet(person, {
+    prepare: opening =>
+      opening.route('**/api/notices?*', route => route.fulfill({ status: 500, json: {} })),
+  });
+  const expectNoAllClear = async () => {
+    await expect(page.getByLabel('Loading')).toBeHidden();
+    await expect(words(page, 'Nothing needs attention')).toBeHidden();
+  };
+  await expect(words(page, 'This list may be incomplete')).toBeVisible();
+  await expectNoAllClear();
+  await page.unrouteAll();
+  await page.reload();
+  await expect(words(page, 'Nothing needs attention')).toBeVisible();
+
   const takenAgo = minutes => new Date(Date.now() - minutes * MINUTE_MS);
   await person.post('/measurements', {
     type: 'bp',
@@ -48,11 +62,8 @@ test('under an urgent banner Today does not say that nothing needs attention', a
     takenAt: takenAgo(60),
   });
   await person.post('/measurements', { type: 'bp', value1: 125, value2: 78, takenAt: takenAgo(5) });
-  const page = await openTablet(person);
-
   await expect(page.getByRole('alert')).toContainText('185/95');
-  await expect(page.getByLabel('Loading')).toBeHidden();
-  await expect(words(page, 'Nothing needs attention')).toBeHidden();
+  await expectNoAllClear();
 });
 
 test('check 4: a medicine with 10 tablets, 2 a day and a threshold of 5 puts a refill card on Today', async ({
@@ -136,15 +147,13 @@ test('a dose that arrived just before the connection dropped is not asked for ag
   await expect(group(page, ROW)).toContainText('Taken');
 });
 
-test('of three queued doses, the refused one is shown as not saved and the others arrive', async ({
+test('of three doses taken in one tap offline, the refused one is shown as not saved and the others arrive', async ({
   openTablet,
 }) => {
   const patient = await patientAtNoon({}, { name: 'Bisoprolol' }, { name: 'Candesartan' });
   const page = await openTablet(patient);
   await goOffline(page);
-  for (const { name } of patient.medicines) {
-    await press(group(page, `${name} 5 mg is overdue`), 'Take');
-  }
+  await press(page, 'Take all 3 due at 11:30');
   await patient.delete(`/medicines/${patient.medicines[1].id}`);
   await setSurroundings(page, { offline: false });
 

@@ -1,5 +1,7 @@
+import { LIMITS } from '@ambervial/domain/limits';
 import { isOpen } from '@ambervial/domain/orders/orderSteps';
 import { api, pagedQuery } from './api';
+import { keptOffline } from './offlineCache';
 
 const tags = ['order'];
 
@@ -17,6 +19,7 @@ const UNCACHED = { keepUnusedDataFor: 0 };
 
 export const {
   useOrdersInfiniteQuery,
+  useMyOpenOrdersQuery,
   useOrderQuery,
   useOrderCountsQuery,
   usePickListQuery,
@@ -42,6 +45,16 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     orders: pagedQuery(build, '/orders', { providesTags: [...tags, 'message'] }),
+    /** Personal in any workspace, since reminders follow it. */
+    myOpenOrders: build.query({
+      query: () => ({
+        url: '/orders',
+        params: { open: true, limit: LIMITS.pageSize },
+        membershipId: null,
+      }),
+      providesTags: tags,
+      ...keptOffline(),
+    }),
     order: build.query({ query: id => `/orders/${id}`, providesTags: [...tags, 'message'] }),
     orderCounts: build.query({
       query: params => ({ url: '/orders/counts', params }),

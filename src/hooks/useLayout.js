@@ -1,8 +1,12 @@
 import { useWindowDimensions } from 'react-native';
 
-/** `isWide` has room for two panes and `isPhone` for one narrow column. Large text counts as less room. */
+/**
+ * `isWide` has room for two panes and `isPhone` for one narrow column. Large text counts as less room,
+ * and `scaled` widens with it a measure that is meant to hold words.
+ */
 export const useLayout = () => {
   const { width, fontScale } = useWindowDimensions();
-  const room = width / Math.max(fontScale, 1);
-  return { isWide: room >= 1000, isPhone: room < 600, gutter: room < 600 ? 3 : 6 };
+  const scaled = points => points * Math.max(fontScale, 1);
+  const room = width / scaled(1);
+  return { isWide: room >= 1000, isPhone: room < 600, gutter: room < 600 ? 3 : 6, scaled };
 };

@@ -7,14 +7,19 @@ import { useSectionCounts } from './useSectionCounts';
 
 const TabBar = ({ items }) => {
   const counts = useSectionCounts();
-  const { isPhone } = useLayout();
+  const { isPhone, scaled } = useLayout();
 
   return (
     <View role="tablist" style={styles.bar}>
       {items.map(item => {
         const tone = item.isOpen ? 'brand' : 'muted';
         return (
-          <MenuItem key={item.name} item={item} count={counts[item.name]} style={styles.tab}>
+          <MenuItem
+            key={item.name}
+            item={item}
+            count={counts[item.name]}
+            style={[styles.tab, { maxWidth: scaled(162) }]}
+          >
             {label => (
               <>
                 <View>
@@ -50,7 +55,6 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    maxWidth: 162,
     minHeight: 68,
     alignItems: 'center',
     justifyContent: 'center',

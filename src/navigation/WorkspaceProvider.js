@@ -2,11 +2,12 @@ import { roleCan } from '@ambervial/domain/roles';
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useMeQuery } from '../api/me';
-import { QueryView } from '../components';
+import { Skeleton } from '../components';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useQueueSender } from '../hooks/useQueueSender';
 import { WorkspaceContext } from '../hooks/useWorkspace';
 import i18n from '../i18n';
+import UnreachableScreen from '../screens/signedIn/workspaces/UnreachableScreen';
 
 const describeWorkspace = (me, { membershipId, branchId }) => {
   const membership = me.memberships.find(({ id }) => id === membershipId);
@@ -30,11 +31,10 @@ const WorkspaceProvider = ({ children }) => {
     }
   }, [language]);
 
-  return (
-    <QueryView quiet query={me}>
-      {() => <WorkspaceContext value={workspace}>{children}</WorkspaceContext>}
-    </QueryView>
-  );
+  if (!workspace) {
+    return me.error ? <UnreachableScreen query={me} /> : <Skeleton />;
+  }
+  return <WorkspaceContext value={workspace}>{children}</WorkspaceContext>;
 };
 
 export default WorkspaceProvider;

@@ -44,13 +44,15 @@ export const sendQueue = () => async (dispatch, getState, context) => {
 };
 
 /**
- * Queues `{kind, request, tags, label}`: it is stored and shown at once, and sent when it can be.
+ * Queues each `{kind, request, tags, label}`: it is stored and shown at once, and sent when it can be.
  * The request must be safe to repeat. `tags` are refreshed once it has arrived, and `label` names it if it is refused.
  */
 export const queueRequest =
-  entry =>
+  (...entries) =>
   async (dispatch, getState, { account }) => {
-    await addToQueue(account, entry);
+    for (const entry of entries) {
+      await addToQueue(account, entry);
+    }
     await dispatch(showQueue());
     dispatch(sendQueue());
   };

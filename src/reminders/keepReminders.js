@@ -4,7 +4,7 @@ import { storageFolder } from '../utils/storageFolder';
 import { labelsIn, notificationsFor } from './notificationsFor';
 
 // A plain module, since a notification's buttons run it with no store open. Each account that has not signed out
-// keeps a record, `{profileId, language, medicines, knownAt, snoozes}`, and they share what the system allows.
+// keeps a record, `{profileId, language, medicines, onOrder, knownAt, snoozes}`, and they share what the system allows.
 
 const CAN_REMIND = ['granted', 'inexact'];
 

@@ -20,12 +20,15 @@ export const labelsIn = language => {
  * One account's reminders, in words that never name a medicine. They are planned from when the medicines were
  * last known, so they run out rather than follow for ever a schedule that may have changed elsewhere.
  */
-export const notificationsFor = ({ profileId, language, medicines, knownAt, snoozes }, limit) => {
+export const notificationsFor = (
+  { profileId, language, medicines, knownAt, snoozes, onOrder },
+  limit,
+) => {
   const t = i18n.getFixedT(language);
   const format = createFormat({ language, timeZone: medicines[0].timeZone });
   const { actions } = labelsIn(language);
 
-  return planReminders(medicines, knownAt, { snoozes, limit })
+  return planReminders(medicines, knownAt, { snoozes, onOrder, limit })
     .filter(({ kind, scheduledAt }) => kind !== 'dose' || missedAt(scheduledAt) > isoOf(Date.now()))
     .map(({ kind, at, scheduledAt = at, medicineIds = [] }) => ({
       // Whatever differs makes another id, so an unchanged reminder is left alone.

@@ -49,15 +49,20 @@ const refillTime = (medicine, rounds, now) => {
 /**
  * The soonest reminders as of `now`, each `{kind, at}`, with `scheduledAt` and `medicineIds` for doses.
  * If more would follow, the final one is of the kind `last`. `snoozes` maps a dose's time to a later one.
+ * The medicines whose ids are `onOrder` need no refill reminder.
  */
-export const planReminders = (medicines, now, { snoozes = {}, limit = MOST_PENDING } = {}) => {
+export const planReminders = (
+  medicines,
+  now,
+  { snoozes = {}, onOrder = [], limit = MOST_PENDING } = {},
+) => {
   const rounds = nextRounds(medicines, openFrom(now), limit + 1);
   const doses = rounds.map(round => {
     const at = snoozes[round.scheduledAt] ?? round.scheduledAt;
     return { ...round, at, kind: at < missedAt(round.scheduledAt) ? 'dose' : 'missed' };
   });
   const refillTimes = medicines
-    .filter(medicine => isScheduled(medicine, now))
+    .filter(medicine => isScheduled(medicine, now) && !onOrder.includes(medicine.id))
     .map(medicine => refillTime(medicine, rounds, now));
   const refills = [...new Set(refillTimes.filter(Boolean))].map(at => ({ kind: 'refill', at }));
 

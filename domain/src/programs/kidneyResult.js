@@ -1,6 +1,6 @@
 import { chunk, mean, sampleCovariance, sampleVariance } from 'simple-statistics';
 import { roundHalfUp } from '../health/measurementTypes.js';
-import { outOfRange, THRESHOLDS } from '../health/thresholds.js';
+import { newestFirst, outOfRange, THRESHOLDS } from '../health/thresholds.js';
 import { dateIn, DAY_MS, daysBetween } from '../time.js';
 import { LISTED_READINGS } from './programs.js';
 
@@ -59,4 +59,20 @@ export const kidneyResult = (readings, acr, zone) => {
     readings: readings.slice(0, LISTED_READINGS),
     points: chartPoints(readings),
   };
+};
+
+/** A `saved` result with `added` eGFR and ACR readings. One whose chart has merged readings cannot be fitted again. */
+export const kidneyResultWith = (saved, added, zone) => {
+  if (added.length === 0 || saved.count > MOST_POINTS) {
+    return saved;
+  }
+  const unlisted = saved.points.slice(0, saved.count - saved.readings.length);
+  const all = newestFirst([...added, ...saved.readings, ...unlisted, saved.acr].filter(Boolean));
+  const isAcr = reading => reading.type === 'acr';
+
+  return kidneyResult(
+    all.filter(reading => !isAcr(reading)),
+    all.find(isAcr),
+    zone,
+  );
 };

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { roundHalfUp } from '../../src/health/measurementTypes.js';
-import { bpResult } from '../../src/programs/bpResult.js';
-import { kidneyResult } from '../../src/programs/kidneyResult.js';
+import { bpResult, bpResultWith } from '../../src/programs/bpResult.js';
+import { kidneyResult, kidneyResultWith } from '../../src/programs/kidneyResult.js';
 import { nextTask } from '../../src/programs/programs.js';
 import { workoutResult } from '../../src/programs/workoutResult.js';
 import { DAY_MS } from '../../src/time.js';
@@ -138,4 +138,59 @@ test('each kidney test is due 90 days after its last result', () => {
   };
   assert.deepEqual(taskAfter(89), ['acr', false, 1]);
   assert.deepEqual(taskAfter(90), ['acr', true, 0]);
+});
+
+/** Readings of one type, newest first, each marked as saved or still queued. */
+const partlyQueued = (type, { mostDays, maxLength }) =>
+  fc
+    .uniqueArray(
+      fc.record({
+        hours: fc.nat(mostDays * 24),
+        value1: fc.integer({ min: 90, max: 180 }),
+        isQueued: fc.boolean(),
+      }),
+      { selector: ({ hours }) => hours, maxLength, size: 'max' },
+    )
+    .map(drawn =>
+      drawn
+        .sort((one, other) => one.hours - other.hours)
+        .map(({ hours, ...reading }) => ({
+          ...reading,
+          type,
+          value2: 80,
+          takenAt: daysAgo(hours / 24),
+        })),
+    );
+const isQueued = reading => reading.isQueued;
+const isSaved = reading => !reading.isQueued;
+
+test('days later and with queued readings, a saved pressure result is what the server would give', () => {
+  const targets = { systolic: 135, diastolic: 85 };
+  checkProperty(
+    partlyQueued('bp', { mostDays: 7, maxLength: 100 }),
+    fc.nat(8),
+    (readings, daysLater) => {
+      const saved = { ...bpResult(readings.filter(isSaved), targets), targets };
+      assert.deepEqual(
+        bpResultWith(saved, readings.filter(isQueued), Date.parse(daysAgo(-daysLater))),
+        bpResult(
+          readings.filter(({ takenAt }) => takenAt >= daysAgo(7 - daysLater)),
+          targets,
+        ),
+      );
+    },
+  );
+});
+
+test('with queued readings, a saved kidney result is what the server would give', () => {
+  checkProperty(partlyQueued('egfr', { mostDays: 2000, maxLength: 90 }), readings => {
+    const saved = kidneyResult(readings.filter(isSaved), null, 'UTC');
+    const outline = ({ status, count, slopePerYear }) => ({ status, count, slopePerYear });
+    assert.deepEqual(
+      outline(kidneyResultWith(saved, readings.filter(isQueued), 'UTC')),
+      outline(kidneyResult(readings, null, 'UTC')),
+    );
+  });
+  const acr = { type: 'acr', value1: 30, unit: 'mg/g', takenAt: daysAgo(0) };
+  assert.equal(kidneyResultWith(kidney([[9, 80]]), [acr], 'UTC').status, 'discuss');
 });

@@ -45,6 +45,11 @@ test('a refill reminder comes on the first morning that the stock is at its thre
   assert.deepEqual(refillsFor({ stockCount: 8, endDate: '2027-05-17' }), []);
 });
 
+test('a medicine whose refill is on order gets no refill reminder', () => {
+  const plan = planReminders([medicineWith({ stockCount: 2 })], now, { onOrder: ['m1'] });
+  assert.deepEqual([...new Set(plan.map(({ kind }) => kind))], ['dose', 'last']);
+});
+
 test('a snooze that ends after the dose is missed no longer offers to take it', () => {
   const kindAfter = time =>
     planReminders([medicineWith()], now, {

@@ -1,16 +1,12 @@
-import { line } from 'd3-shape';
-import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import Svg, { G, Line, Text } from 'react-native-svg';
 import { colors, fonts, tones } from '../../styles/theme';
+import ChartSeries from './ChartSeries';
 
 const MOST_DOTS = 45;
 
 /** Draws the axes and lines of a LineChart, and marks the points at `chosenX`. */
 const ChartPlot = ({ series, layout, size: { width, height, fontSize }, chosenX }) => {
   const { xAt, yAt, left, top, bottom, xLabels, yLabels } = layout;
-  const pathOf = line(
-    point => xAt(point.x),
-    point => yAt(point.y),
-  );
   const lettering = { fontSize, fontFamily: fonts.regular, fill: colors.muted };
 
   return (
@@ -51,21 +47,15 @@ const ChartPlot = ({ series, layout, size: { width, height, fontSize }, chosenX 
         />
       )}
       {series.map(({ label, points }, index) => (
-        <G key={label} fill={colors.chart[index]}>
-          <Path
-            d={pathOf(points) ?? ''}
-            fill="none"
-            stroke={colors.chart[index]}
-            strokeWidth={2.5}
-            strokeLinejoin="round"
-          />
-          {points.map(
-            ({ x, y }, place) =>
-              (points.length <= MOST_DOTS || x === chosenX) && (
-                <Circle key={place} cx={xAt(x)} cy={yAt(y)} r={x === chosenX ? 6 : 3.5} />
-              ),
-          )}
-        </G>
+        <ChartSeries
+          key={label}
+          index={index}
+          points={points.map(({ x, y }) => ({
+            x: xAt(x),
+            y: yAt(y),
+            radius: x === chosenX ? 6 : points.length <= MOST_DOTS && 3.5,
+          }))}
+        />
       ))}
     </Svg>
   );

@@ -1,11 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { colors, typography } from '../../styles/theme';
+import Svg from 'react-native-svg';
+import { typography } from '../../styles/theme';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import ChartPlot from './ChartPlot';
+import ChartSeries from './ChartSeries';
 import { layOutChart } from './layOutChart';
+
+const SWATCH = [
+  { x: 2, y: 5 },
+  { x: 16, y: 5, radius: 4 },
+  { x: 30, y: 5 },
+];
 
 /**
  * One or two `series` of `{label, points: [{x, y}]}` in x order, where x is a number, a date or an instant.
@@ -48,7 +56,9 @@ const LineChart = ({
         <Row wrap style={styles.caption}>
           {series.map(({ label }, index) => (
             <Row key={label} gap={1.5}>
-              <View style={[styles.swatch, { backgroundColor: colors.chart[index] }]} />
+              <Svg aria-hidden width={32} height={10}>
+                <ChartSeries index={index} points={SWATCH} />
+              </Svg>
               <Text variant="secondary">{label}</Text>
             </Row>
           ))}
@@ -78,7 +88,6 @@ const LineChart = ({
 
 const styles = StyleSheet.create({
   caption: { rowGap: 0 },
-  swatch: { width: 10, height: 10, borderRadius: 5 },
   plot: { pointerEvents: 'box-only', overflow: 'hidden' },
 });
 

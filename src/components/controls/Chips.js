@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, space, TOUCH_TARGET } from '../../styles/theme';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
@@ -12,6 +13,7 @@ const toggled = (values, value) =>
  * They wrap, or stay on one line with `scroll`. `fill` stretches them across the row, two or more abreast.
  */
 const Chips = ({ label, options, value, onChange, multiple, scroll, fill }) => {
+  const { scaled } = useLayout();
   const chips = (
     <View
       role={multiple ? 'group' : 'radiogroup'}
@@ -28,7 +30,11 @@ const Chips = ({ label, options, value, onChange, multiple, scroll, fill }) => {
             label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
-            style={[styles.chip, fill && styles.fill, isChosen && styles.chosen]}
+            style={[
+              styles.chip,
+              fill && [styles.fill, { flexBasis: scaled(140) }],
+              isChosen && styles.chosen,
+            ]}
           >
             {option.icon && <Icon name={option.icon} size={22} tone={tone} />}
             <Text variant="secondary" tone={tone} bold={isChosen}>
@@ -70,7 +76,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  fill: { flexGrow: 1, flexBasis: 140 },
+  fill: { flexGrow: 1 },
   chosen: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
 });
 

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { radii, space, tones } from '../../styles/theme';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
@@ -7,28 +8,32 @@ import Row from '../layout/Row';
 
 const ICONS = { good: 'check-circle', caution: 'warning', danger: 'error' };
 
-const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'info', title, message, action }) => (
-  <Row
-    wrap
-    role={tone === 'danger' ? 'alert' : 'status'}
-    style={[styles.banner, { backgroundColor: tones[tone].tint }]}
-  >
-    <Icon name={icon} tone={tone} />
-    <Column gap={0.5} style={styles.words}>
-      {title && (
-        <Text bold tone={tone}>
-          {title}
-        </Text>
-      )}
-      {message && <Text tone={tone}>{message}</Text>}
-    </Column>
-    {action}
-  </Row>
-);
+const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'info', title, message, action }) => {
+  const { scaled } = useLayout();
+
+  return (
+    <Row
+      wrap
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+    >
+      <Icon name={icon} tone={tone} />
+      <Column gap={0.5} style={[styles.words, { flexBasis: scaled(220) }]}>
+        {title && (
+          <Text bold tone={tone}>
+            {title}
+          </Text>
+        )}
+        {message && <Text tone={tone}>{message}</Text>}
+      </Column>
+      {action}
+    </Row>
+  );
+};
 
 const styles = StyleSheet.create({
   banner: { padding: space(3), borderRadius: radii.card },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });
 
 export default Banner;

@@ -1,24 +1,34 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, space, tones } from '../../styles/theme';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import FieldNote from './FieldNote';
 
+const LABEL_RISE = 10;
+
 /** The outline of an input, with its label floating on the top edge. It belongs on white. */
 const InputFrame = ({ label, error, hint, hasFocus, children }) => {
-  const { fontScale } = useWindowDimensions();
+  const { scaled } = useLayout();
+  const labelGrowth = scaled(LABEL_RISE) - LABEL_RISE;
   const tone = (error && 'danger') || (hasFocus && 'brand') || undefined;
 
   return (
     <Column gap={1}>
-      <View style={[styles.frame, tone && { borderColor: tones[tone].color }]}>
+      <View
+        style={[
+          styles.frame,
+          { marginTop: labelGrowth, paddingVertical: labelGrowth },
+          tone && { borderColor: tones[tone].color },
+        ]}
+      >
         {children}
         <Text
           aria-hidden
           variant="secondary"
           tone={tone}
           numberOfLines={1}
-          style={[styles.label, { top: -10 * fontScale }]}
+          style={[styles.label, { top: -scaled(LABEL_RISE) }]}
         >
           {label}
         </Text>

@@ -12,9 +12,9 @@ import TitleBar from './TitleBar';
  * which suits a list that scrolls itself. `narrow` centres it at reading width. `aside` is a full-height pane.
  */
 const Screen = ({ tabs, footer, aside, fixed, narrow, children, ...titleBar }) => {
-  const { gutter } = useLayout();
+  const { gutter, scaled } = useLayout();
   const padding = { paddingHorizontal: space(gutter), paddingVertical: space(4) };
-  const content = [padding, narrow && styles.narrow];
+  const content = [padding, narrow && [styles.narrow, { maxWidth: scaled(760) }]];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.card },
   panes: { flex: 1, flexDirection: 'row' },
   page: { flex: 1, backgroundColor: colors.page },
-  narrow: { width: '100%', maxWidth: 760, alignSelf: 'center' },
+  narrow: { width: '100%', alignSelf: 'center' },
 });
 
 export default Screen;

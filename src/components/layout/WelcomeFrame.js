@@ -16,7 +16,7 @@ const PROMISES = { attention: 'today', refill: 'medication', counter: 'storefron
 /** The frame of the screens that come before a workspace: our orange panel beside or above a short form. */
 const WelcomeFrame = ({ title, message, children }) => {
   const { t } = useTranslation();
-  const { isWide, isPhone } = useLayout();
+  const { isWide, isPhone, scaled } = useLayout();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
@@ -49,7 +49,7 @@ const WelcomeFrame = ({ title, message, children }) => {
           padding={6}
           style={[styles.main, isWide && styles.rest]}
         >
-          <Column gap={5} style={styles.form}>
+          <Column gap={5} style={[styles.form, { maxWidth: scaled(420) }]}>
             <Column gap={1}>
               <Text variant="figure" role="heading" aria-level={1}>
                 {title}
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   promise: { fontSize: 18, lineHeight: space(6) },
   main: { flexGrow: 1 },
   rest: { width: '58%' },
-  form: { width: '100%', maxWidth: 420 },
+  form: { width: '100%' },
 });
 
 export default WelcomeFrame;

@@ -16,7 +16,7 @@ import Scroll from '../layout/Scroll';
 /** Open while it is rendered. The content scrolls unless `fixed`, which gives a list the full height. */
 const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone, scaled } = useLayout();
   const { isLocked } = useIdleLock();
   const insets = useSafeAreaInsets();
   const sides = { paddingHorizontal: space(isPhone ? 4 : 6) };
@@ -44,7 +44,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
             <Card
               padding={0}
               gap={0}
-              style={[styles.sheet, wide && styles.wide, fixed && styles.tall]}
+              style={[styles.sheet, { maxWidth: scaled(wide ? 840 : 560) }, fixed && styles.tall]}
             >
               <Row style={[sides, styles.head]}>
                 <Text grow variant="title" role="heading" aria-level={2}>
@@ -76,8 +76,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  sheet: { width: '100%', maxWidth: 560, flexShrink: 1 },
-  wide: { maxWidth: 840 },
+  sheet: { width: '100%', flexShrink: 1 },
   tall: { flexGrow: 1, maxHeight: 860 },
   head: { paddingTop: space(3), paddingRight: space(3) },
   content: { paddingTop: space(3), paddingBottom: space(6) },

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@ambervial/domain/languages';
 import { passwordSignInSchema } from '@ambervial/domain/schemas/auth';
 import { useTranslation } from 'react-i18next';
 import { useSignInMutation } from '../../api/auth';
@@ -6,7 +7,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useBeginSession } from './useBeginSession';
 
 const SignInScreen = ({ navigation }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [signIn] = useSignInMutation();
   const form = useSchemaForm({
     schema: passwordSignInSchema,
@@ -34,6 +35,17 @@ const SignInScreen = ({ navigation }) => {
       <Row wrap justify="space-between">
         <Button kind="link" label={t('auth.forgotPassword')} onPress={askForCode('reset')} />
         <Button kind="link" label={t('auth.purpose.signUp.title')} onPress={askForCode('signUp')} />
+      </Row>
+      <Row wrap justify="center">
+        {LANGUAGES.filter(lng => lng !== i18n.resolvedLanguage).map(lng => (
+          <Button
+            key={lng}
+            kind="link"
+            icon="language"
+            label={t('account.languageName', { lng })}
+            onPress={() => i18n.changeLanguage(lng)}
+          />
+        ))}
       </Row>
     </WelcomeFrame>
   );

@@ -13,7 +13,7 @@ import { readStanding } from '../programs/readEnrollments.js';
 
 const readSeries = (person, type, { since, before }) =>
   queryRows(sql`
-    SELECT type, value1, value2, unit, taken_at FROM measurements
+    SELECT id, type, value1, value2, unit, taken_at FROM measurements
     WHERE profile_id = ${person.id} AND type = ${type} AND taken_at < ${before}
       ${when(since, sql`AND taken_at >= ${since}`)}
     ORDER BY taken_at DESC, id DESC`);

@@ -49,6 +49,6 @@ export const useHealthCards = ({ onLog }) => {
     outOfRange: Object.values(readings.byType)
       .filter(({ latest }) => latest && needsViewing(latest, readings.now))
       .map(({ latest }) => outOfRangeCard(latest)),
-    isLoading: readings.query.isLoading || programs.query.isLoading,
+    queries: [readings.query, programs.query],
   };
 };

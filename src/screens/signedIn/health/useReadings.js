@@ -27,6 +27,7 @@ const withQueue = weakMapMemoize((trends, queue, zone) => {
     const [latest] = newestFirst([...counted.toReversed(), ...recent]);
     return {
       days: addToDays(days, counted, zone),
+      queued: allQueued.filter(reading => reading.type === type && !reading.refusal),
       recent: newestFirst([...queued.toReversed(), ...recent]),
       latest: latest && { ...latest, viewed: latest.viewed || viewedIds.includes(latest.id) },
     };
@@ -34,7 +35,7 @@ const withQueue = weakMapMemoize((trends, queue, zone) => {
   return Object.fromEntries(MEASUREMENT_TYPES.map(type => [type, describe(type)]));
 });
 
-/** Each type's `days`, `recent` readings and `latest` one, counting those that are still queued on this tablet. */
+/** Each type's `days`, `recent` readings and `latest` one, counting those that are still `queued` on this tablet. */
 export const useReadings = () => {
   const zone = useWorkspace().profile.timeZone;
   const query = useReadingTrendsQuery();

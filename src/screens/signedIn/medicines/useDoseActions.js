@@ -6,37 +6,37 @@ import { useFormat } from '../../../hooks/useFormat';
 import { queueRequest } from '../../../redux/queueActions';
 import { toast } from '../../../utils/toast';
 
-/** Gives a function from a dose to its buttons, `{take, skip, undo}`. A missed dose's only record what happened. */
+/**
+ * Gives a function from a dose, or several due together, to the buttons `{take, skip, undo}`.
+ * A missed dose's only record what happened.
+ */
 export const useDoseActions = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useDispatch();
 
-  return ({ medicine, scheduledAt, status }) => {
-    const dose = { medicineId: medicine.id, scheduledAt };
-    const name = productLabel(medicine);
-    const queue = entry =>
-      dispatch(queueRequest({ ...entry, label: `${name}, ${format.dateTime(scheduledAt)}` }));
-    const undo = {
-      label: t('common.undo'),
-      onPress: async () => {
-        await queue(undoEntry(dose));
-        toast(t('medicines.logged.undone', { name }));
-      },
+  return (...doses) => {
+    const queue = async (outcome, entryFor, action) => {
+      const entries = doses.map(({ medicine, scheduledAt }) => ({
+        ...entryFor({ medicineId: medicine.id, scheduledAt }, outcome),
+        label: `${productLabel(medicine)}, ${format.dateTime(scheduledAt)}`,
+      }));
+      await dispatch(queueRequest(...entries));
+      const name = productLabel(doses[0].medicine);
+      toast(t(`medicines.logged.${outcome}`, { name, count: doses.length }), { action });
     };
-    const logAs = outcome => async () => {
-      await queue(logEntry(dose, outcome));
-      toast(t(`medicines.logged.${outcome}`, { name }), { action: undo });
-    };
+
+    const isMissed = doses[0].status === 'missed';
+    const undo = { label: t('common.undo'), onPress: () => queue('undone', undoEntry) };
 
     return {
       take: {
-        label: t(status === 'missed' ? 'medicines.tookIt' : 'medicines.take'),
-        onPress: logAs('taken'),
+        label: t(isMissed ? 'medicines.tookIt' : 'medicines.take'),
+        onPress: () => queue('taken', logEntry, undo),
       },
       skip: {
-        label: t(status === 'missed' ? 'medicines.skippedIt' : 'medicines.skip'),
-        onPress: logAs('skipped'),
+        label: t(isMissed ? 'medicines.skippedIt' : 'medicines.skip'),
+        onPress: () => queue('skipped', logEntry, undo),
       },
       undo,
     };

@@ -8,11 +8,11 @@ export const useNoticeCards = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSection = useOpenSection();
-  const { data, isLoading } = useOpenNoticesQuery();
+  const query = useOpenNoticesQuery();
   const [dismiss] = useDismissNoticeMutation();
 
   const cardsOf = (kind, { onView, ...look }) =>
-    (data?.items ?? [])
+    (query.data?.items ?? [])
       .filter(notice => notice.kind === kind)
       .map(notice => ({
         ...look,
@@ -24,7 +24,7 @@ export const useNoticeCards = () => {
       }));
 
   return {
-    isLoading,
+    queries: [query],
     recalls: cardsOf('recall', {
       icon: 'report',
       tone: 'danger',

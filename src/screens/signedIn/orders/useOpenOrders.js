@@ -1,14 +1,16 @@
-import { LIMITS } from '@ambervial/domain/limits';
-import { itemsOf } from '../../../api/api';
-import { useOrdersInfiniteQuery } from '../../../api/orders';
+import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import { useMemo } from 'react';
+import { useMyOpenOrdersQuery } from '../../../api/orders';
 
 /** The person's orders that are under way, and the products that those will bring. */
-export const useOpenOrders = () => {
-  const { data, isLoading } = useOrdersInfiniteQuery({ open: true, limit: LIMITS.pageSize });
-  const orders = itemsOf(data);
-  const comingLines = orders
-    .flatMap(order => order.lines)
-    .filter(line => line.reviewStatus !== 'rejected' && line.available !== 0);
+export const useOpenOrders = options => {
+  const query = useMyOpenOrdersQuery(undefined, options);
 
-  return { orders, orderedProductIds: comingLines.map(line => line.productId), isLoading };
+  const open = useMemo(() => {
+    const orders = query.data?.items ?? [];
+    const coming = orders.flatMap(order => order.lines).filter(line => supplyOf(line).qty !== 0);
+    return { orders, orderedProductIds: coming.map(line => line.productId) };
+  }, [query.data]);
+
+  return { ...open, query };
 };

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../api/api';
 import { useOrdersInfiniteQuery } from '../../../api/orders';
+import { describeOffer } from './describeOffer';
 import { useOpenOrders } from './useOpenOrders';
 import { useSupplyCards } from './useSupplyCards';
 
@@ -20,11 +21,17 @@ export const useOrderCards = () => {
   const open = useOpenOrders();
   const supplies = useSupplyCards();
 
-  const cardFor = ({ id, number, unread, branch: { tenantName, name } }, kind) => ({
+  const cardFor = ({ id, number, unread, lines, branch: { tenantName, name } }, kind) => ({
     key: `${kind}-${id}`,
     ...LOOKS[kind],
     title: t(`orders.card.${kind}`, { tenantName, number }),
-    subtitle: t(`orders.card.${kind}Hint`, { tenantName, name, number, count: unread }),
+    subtitle: t(`orders.card.${kind}Hint`, {
+      tenantName,
+      name,
+      number,
+      count: unread,
+      change: describeOffer({ lines }, t),
+    }),
     button: {
       label: t('common.view'),
       onPress: () =>
@@ -43,6 +50,6 @@ export const useOrderCards = () => {
   return {
     cards: [...toAnswer, ...toCollect, ...supplies.cards],
     orderedProductIds: open.orderedProductIds,
-    isLoading: awaiting.isLoading || open.isLoading || supplies.isLoading,
+    queries: [awaiting, open.query, supplies.query],
   };
 };

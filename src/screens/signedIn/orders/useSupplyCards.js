@@ -26,7 +26,7 @@ export const useSupplyCards = orderId => {
   const navigation = useNavigation();
   const format = useFormat();
   const { medicines } = useMedicines();
-  const { currentData: supplies = [], isLoading } = useSuppliesQuery(orderId);
+  const query = useSuppliesQuery(orderId);
   const [undo] = useUndoSupplyMutation();
   const [dismiss] = useDismissSupplyMutation();
 
@@ -68,5 +68,5 @@ export const useSupplyCards = orderId => {
     };
   };
 
-  return { cards: supplies.map(cardFor), isLoading };
+  return { cards: (query.currentData ?? []).map(cardFor), query };
 };

@@ -1,4 +1,6 @@
-import { isActive, nextTask } from '@ambervial/domain/programs/programs';
+import { bpResultWith } from '@ambervial/domain/programs/bpResult';
+import { kidneyResultWith } from '@ambervial/domain/programs/kidneyResult';
+import { isActive, nextTask, PROGRAMS } from '@ambervial/domain/programs/programs';
 import { workoutResult } from '@ambervial/domain/programs/workoutResult';
 import { MINUTE_MS } from '@ambervial/domain/time';
 import { useHealthSummaryQuery } from '../../../api/health';
@@ -7,10 +9,10 @@ import { useReadings } from '../health/useReadings';
 // Readings leave the 7-day average as time passes, with no event to say so.
 const REFRESH = { pollingInterval: 10 * MINUTE_MS };
 
-/** Every program's result with its next `task`. Tasks and the week's minutes count the readings still queued. */
+/** Every program's result with its next `task`, counting the readings that are still queued. */
 export const usePrograms = () => {
   const query = useHealthSummaryQuery(undefined, REFRESH);
-  const { byType, today, zone, query: trends } = useReadings();
+  const { byType, now, today, zone, query: trends } = useReadings();
   const latest = Object.fromEntries(
     Object.entries(byType).map(([type, readings]) => [
       type,
@@ -18,12 +20,23 @@ export const usePrograms = () => {
     ]),
   );
 
+  const queuedFor = ({ program, readings, acr }) =>
+    PROGRAMS[program].types
+      .flatMap(type => byType[type].queued)
+      .filter(({ id }) => ![...readings, acr].some(counted => counted?.id === id));
+
+  const bringUpToDate = {
+    bp: saved => ({
+      ...bpResultWith(saved, queuedFor(saved), now),
+      days: trends.data ? byType.bp.days : saved.days,
+    }),
+    kidney: saved => kidneyResultWith(saved, queuedFor(saved), zone),
+    workout: saved =>
+      trends.data && workoutResult(byType.active_minutes.days, saved.targets, today),
+  };
+
   const all = Object.values(query.data?.programs ?? {}).map(saved => {
-    const week =
-      saved.program === 'workout' &&
-      trends.data &&
-      workoutResult(byType.active_minutes.days, saved.targets, today);
-    const result = { ...saved, ...week };
+    const result = { ...saved, ...bringUpToDate[saved.program](saved) };
     return { ...result, task: nextTask(result, latest, { today, zone }) };
   });
 

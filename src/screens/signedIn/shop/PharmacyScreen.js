@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useProductQuery } from '../../../api/products';
 import { refreshShop } from '../../../api/shop';
 import { Button, Screen } from '../../../components';
 import { useLayout } from '../../../hooks/useLayout';
-import { pharmacyChosen } from '../../../redux/slices/shopSlice';
+import { pharmacyChosen, selectCart } from '../../../redux/slices/shopSlice';
 import { useOpenOrders } from '../orders/useOpenOrders';
 import AtPharmacy from './components/AtPharmacy';
 import CartBar from './components/CartBar';
@@ -21,6 +21,7 @@ const PharmacyScreen = ({ navigation, route }) => {
   const { isWide } = useLayout();
   const { pharmacy } = useShopPharmacy();
   const { orders } = useOpenOrders();
+  const hasLines = useSelector(state => selectCart(state, pharmacy?.id).lines.length > 0);
   const { branchId, productId } = route.params ?? {};
   const linked = useProductQuery(
     productId && pharmacy && !branchId ? { id: productId, branchId: pharmacy.id } : skipToken,
@@ -59,7 +60,7 @@ const PharmacyScreen = ({ navigation, route }) => {
         />
       }
       aside={pharmacy && isWide && <CartPane pharmacy={pharmacy} />}
-      footer={pharmacy && !isWide && <CartBar pharmacy={pharmacy} />}
+      footer={hasLines && !isWide && <CartBar pharmacy={pharmacy} />}
     >
       <AtPharmacy>
         {() => <Catalogue key={pharmacy.id} pharmacy={pharmacy} onOpen={setTapped} />}

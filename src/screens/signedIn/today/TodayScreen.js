@@ -2,7 +2,7 @@ import { agendaOf } from '@ambervial/domain/medicines/doses';
 import { isScheduled } from '@ambervial/domain/medicines/schedule';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Panes, QueryView, Screen, Text } from '../../../components';
+import { Button, Panes, Screen, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
@@ -14,8 +14,9 @@ import { useMedicines } from '../medicines/useMedicines';
 import { useNoticeCards } from '../notices/useNoticeCards';
 import { useOrderCards } from '../orders/useOrderCards';
 import ProgramSummaries from '../programs/components/ProgramSummaries';
-import { useActivePrograms } from '../programs/useActivePrograms';
+import { usePrograms } from '../programs/usePrograms';
 import Agenda from './components/Agenda';
+import IncompleteNotice from './components/IncompleteNotice';
 import NotSavedNotices from './components/NotSavedNotices';
 import ZoneQuestion from './components/ZoneQuestion';
 import { useMedicineCards } from './useMedicineCards';
@@ -33,7 +34,7 @@ const TodayScreen = () => {
     () => agendaOf(medicines, now, format.timeZone),
     [medicines, now, format.timeZone],
   );
-  const hasPrograms = useActivePrograms().length > 0;
+  const programs = usePrograms().active;
   const urgentReading = useUrgentReading();
   const notices = useNoticeCards();
   const health = useHealthCards({ onLog: logReading });
@@ -54,8 +55,10 @@ const TodayScreen = () => {
     health.outOfRange,
     notices.backInStock,
   ].flat();
-  const isLoading = [notices, health, orders].some(source => source.isLoading);
-  const isCalm = cards.length === 0 && !isLoading && !urgentReading;
+  const queries = [query, ...[notices, health, orders].flatMap(source => source.queries)];
+  const failed = queries.filter(source => source.error);
+  const isLoading = queries.some(source => source.isLoading);
+  const isCalm = cards.length === 0 && failed.length === 0 && !isLoading && !urgentReading;
 
   return (
     <Screen
@@ -69,14 +72,14 @@ const TodayScreen = () => {
     >
       <UrgentBanner />
       <NotSavedNotices />
+      {failed.length > 0 && <IncompleteNotice failed={failed} />}
       {medicines.some(medicine => isScheduled(medicine, now)) && <ZoneQuestion now={now} />}
       <Panes weights={[7, 4]}>
-        <QueryView query={query} staleMessage={t('medicines.stale')}>
-          {() => (
-            <Agenda {...{ cards, isLoading, isCalm, later, logged }} onLogReading={logReading} />
-          )}
-        </QueryView>
-        {hasPrograms && <ProgramSummaries />}
+        <Agenda
+          {...{ cards, isLoading, isCalm, unlogged, later, logged }}
+          onLogReading={logReading}
+        />
+        {programs.length > 0 && <ProgramSummaries results={programs} />}
       </Panes>
       <Text variant="secondary" align="center">
         {t('common.notMedicalAdvice')}

@@ -33,8 +33,10 @@ export const currencyOf = country => {
   return used.length === 1 ? used[0].code : undefined;
 };
 
+export const cityOf = zone => zone.split('/').at(-1).replaceAll('_', ' ');
+
 export const zoneName = (zone, language) => {
-  const city = zone.split('/').at(-1).replaceAll('_', ' ');
+  const city = cityOf(zone);
   const country = countryOfZone(zone);
   return country ? `${city}, ${countryName(country, language)}` : city;
 };

@@ -22,7 +22,7 @@ const MyPharmacyRow = () => {
         subtitle={
           hasNone
             ? t('account.noPharmacy')
-            : pharmacy && `${pharmacy.tenantName} · ${pharmacy.name}`
+            : pharmacy && t('shop.pharmacy.name', { replace: pharmacy })
         }
         onPress={() => setPicking(true)}
       />

@@ -58,6 +58,7 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
         <Panes compact>
           <Field
             {...input}
+            autoFocus={!reading.id}
             name="value1"
             label={t('health.systolic')}
             hint={t('health.form.upper')}

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Column, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useLayout } from '../../../../hooks/useLayout';
 import { space, TOUCH_TARGET } from '../../../../styles/theme';
 import { DOSE_LOOKS } from '../doseLooks';
 import { useDoseActions } from '../useDoseActions';
 
 /** One dose and what can be done about it. `brief` leaves the name out, for a pane about one medicine. */
 const DoseRow = ({ dose, brief, readOnly }) => {
+  const { scaled } = useLayout();
   const { t } = useTranslation();
   const format = useFormat();
   const { take, skip, undo } = useDoseActions()(dose);
@@ -27,7 +29,7 @@ const DoseRow = ({ dose, brief, readOnly }) => {
       justify="flex-end"
       style={[styles.row, !brief && styles.inset]}
     >
-      <Row style={styles.words}>
+      <Row style={[styles.words, { flexBasis: scaled(190) }]}>
         <Text bold style={styles.time}>
           {time}
         </Text>
@@ -62,7 +64,7 @@ const DoseRow = ({ dose, brief, readOnly }) => {
 const styles = StyleSheet.create({
   row: { paddingVertical: space(2), rowGap: 0 },
   inset: { paddingHorizontal: space(4) },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 190, minHeight: TOUCH_TARGET },
+  words: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET },
   time: { flexShrink: 0 },
 });
 

@@ -22,7 +22,7 @@ const MedicineDetail = ({ medicine, now }) => {
       {isCurrent(medicine, now) && (
         <>
           <HomeStock medicine={medicine} now={now} />
-          <Section title={t('medicines.today')} gap={2}>
+          <Section title={t(doses.length > 0 ? 'medicines.today' : 'medicines.noneToday')} gap={2}>
             {doses.length > 0 && <DoseList brief doses={doses} />}
             {medicine.schedule === 'as_needed' && <AsNeededButtons medicine={medicine} />}
             {next && (

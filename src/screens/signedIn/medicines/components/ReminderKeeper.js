@@ -8,6 +8,7 @@ import { sendQueue } from '../../../../redux/queueActions';
 import { onReminderTaken } from '../../../../reminders/answerReminder';
 import { changeReminders } from '../../../../reminders/keepReminders';
 import { toast } from '../../../../utils/toast';
+import { useOpenOrders } from '../../orders/useOpenOrders';
 import { useMedicines } from '../useMedicines';
 
 const reportFailure = () => toast(i18n.t('medicines.reminder.failed'), { isError: true });
@@ -18,16 +19,25 @@ const ReminderKeeper = () => {
   const device = useDevice();
   const { id, language } = useWorkspace().profile;
   const { medicines, query } = useMedicines();
+  const { orderedProductIds } = useOpenOrders({
+    skip: !medicines.some(medicine => medicine.productId),
+  });
   const { refetch } = query;
   const isKnown = Boolean(query.data);
 
   const sync = useCallback(() => {
     if (isKnown) {
-      changeReminders(device, id, () => ({ medicines, language, knownAt: Date.now() })).catch(
-        reportFailure,
-      );
+      const onOrder = medicines
+        .filter(medicine => orderedProductIds.includes(medicine.productId))
+        .map(medicine => medicine.id);
+      changeReminders(device, id, () => ({
+        medicines,
+        onOrder,
+        language,
+        knownAt: Date.now(),
+      })).catch(reportFailure);
     }
-  }, [device, id, language, medicines, isKnown]);
+  }, [device, id, language, medicines, orderedProductIds, isKnown]);
 
   // The stored copy passes for fresh at start, and may be days old.
   useEffect(() => {

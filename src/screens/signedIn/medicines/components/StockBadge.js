@@ -4,14 +4,19 @@ import { isCurrent } from '@ambervial/domain/medicines/schedule';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useOpenOrders } from '../../orders/useOpenOrders';
 
 const StockBadge = ({ medicine, now }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { orderedProductIds } = useOpenOrders();
   const days = daysLeft(medicine);
 
   if (!isCurrent(medicine, now)) {
     return <Badge label={t(medicine.active ? 'medicines.finished' : 'medicines.stopped')} />;
+  }
+  if (orderedProductIds.includes(medicine.productId)) {
+    return <Badge tone="info" label={t('medicines.onOrder')} />;
   }
   if (medicine.stockCount === 0) {
     return <Badge tone="danger" label={t('medicines.noneLeft')} />;

@@ -1,11 +1,13 @@
 import { MOST_TIMES } from '@ambervial/domain/schemas/medicines';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Column, DateInput, FieldNote, Row } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
 
 const USUAL_TIMES = ['08:00', '20:00', '13:00', '22:00', '18:00'];
 
 const TimesInput = ({ value: times, onChange, error }) => {
+  const { scaled } = useLayout();
   const { t } = useTranslation();
   const suggested = USUAL_TIMES.find(time => !times.includes(time)) ?? '12:00';
 
@@ -13,7 +15,7 @@ const TimesInput = ({ value: times, onChange, error }) => {
     <Column gap={1}>
       <Row wrap gap={4}>
         {times.map((time, index) => (
-          <View key={index} style={styles.time}>
+          <View key={index} style={{ minWidth: scaled(208) }}>
             <DateInput
               clearable
               mode="time"
@@ -36,9 +38,5 @@ const TimesInput = ({ value: times, onChange, error }) => {
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  time: { minWidth: 208 },
-});
 
 export default TimesInput;

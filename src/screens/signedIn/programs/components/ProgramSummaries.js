@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../../components';
-import { useActivePrograms } from '../useActivePrograms';
 import ResultCard from './ResultCard';
 
-const ProgramSummaries = () => {
+const ProgramSummaries = ({ results }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     <Section title={t('programs.yours')}>
-      {useActivePrograms().map(result => (
+      {results.map(result => (
         <ResultCard
           compact
           key={result.program}

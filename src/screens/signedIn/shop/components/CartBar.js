@@ -17,7 +17,7 @@ const CartBar = ({ pharmacy }) => {
         large
         icon="shopping-cart"
         label={t('shop.checkout.title')}
-        disabled={cart.lines.length === 0}
+
         onPress={() => navigation.navigate('Checkout', { branchId: pharmacy.id })}
       />
     </>

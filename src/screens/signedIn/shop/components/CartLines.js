@@ -3,10 +3,12 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, Row, Stepper, Text } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
 import { useOpenOrders } from '../../orders/useOpenOrders';
 import AvailabilityBadge from './AvailabilityBadge';
 
 const CartLines = ({ cart }) => {
+  const { scaled } = useLayout();
   const { t } = useTranslation();
   const { orderedProductIds } = useOpenOrders();
 
@@ -14,7 +16,7 @@ const CartLines = ({ cart }) => {
     <Card divided>
       {cart.lines.map(({ product, qty }) => (
         <Row key={product.id} wrap gap={2} padding={4}>
-          <Column gap={1} style={styles.words}>
+          <Column gap={1} style={[styles.words, { flexBasis: scaled(140) }]}>
             <Text bold>{productLabel(product)}</Text>
             <Row wrap gap={2}>
               <Text variant="secondary">{packLabel(product)}</Text>
@@ -50,7 +52,7 @@ const CartLines = ({ cart }) => {
 };
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 100, flexShrink: 1 },
   amounts: { flexGrow: 1, maxWidth: '100%' },
   price: { minWidth: 56 },
 });

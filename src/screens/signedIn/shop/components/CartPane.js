@@ -29,10 +29,14 @@ const CartPane = ({ pharmacy }) => {
           />
         )}
       </Scroll>
-      <Divider />
-      <Row wrap padding={4}>
-        <CartBar pharmacy={pharmacy} />
-      </Row>
+      {cart.lines.length > 0 && (
+        <>
+          <Divider />
+          <Row wrap padding={4}>
+            <CartBar pharmacy={pharmacy} />
+          </Row>
+        </>
+      )}
     </Column>
   );
 };

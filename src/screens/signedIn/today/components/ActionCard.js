@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, IconButton, IconTile, Row, Text } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
 
 const ActionCard = ({ card: { icon, tone, title, subtitle, button, otherButton, onDismiss } }) => {
+  const { scaled } = useLayout();
   const { t } = useTranslation();
 
   return (
     <Card role="group" aria-label={title} padding={4.5}>
       <Row wrap justify="flex-end">
-        <Row gap={4} style={styles.words}>
+        <Row gap={4} style={[styles.words, { flexBasis: scaled(280) }]}>
           <IconTile icon={icon} tone={tone} />
           <Column grow gap={0.5}>
             <Text variant="heading">{title}</Text>
@@ -34,7 +36,7 @@ const ActionCard = ({ card: { icon, tone, title, subtitle, button, otherButton, 
 };
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  words: { flexGrow: 1, flexShrink: 1 },
   button: { minWidth: 108 },
 });
 

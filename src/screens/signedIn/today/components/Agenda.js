@@ -4,11 +4,12 @@ import { useDebounce } from 'use-debounce';
 import { Button, Card, Column, EmptyState, Section, Skeleton } from '../../../../components';
 import DoseList from '../../medicines/components/DoseList';
 import ActionCard from './ActionCard';
+import TakeAllButton from './TakeAllButton';
 
 const DOUBLE_TAP_MS = 400;
 
 /** What needs attention, then the rest of the day's doses. */
-const Agenda = ({ cards, isLoading, isCalm, later, logged, onLogReading }) => {
+const Agenda = ({ cards, isLoading, isCalm, unlogged, later, logged, onLogReading }) => {
   const { t } = useTranslation();
   // A logged dose makes way for the next, which the second half of a double tap must not take.
   const [settledCount] = useDebounce(logged.length, DOUBLE_TAP_MS);
@@ -16,7 +17,7 @@ const Agenda = ({ cards, isLoading, isCalm, later, logged, onLogReading }) => {
   return (
     <Column gap={4} style={settledCount !== logged.length && styles.settling}>
       {cards.length > 0 && (
-        <Section title={t('today.attention')}>
+        <Section title={t('today.attention')} action={<TakeAllButton unlogged={unlogged} />}>
           {cards.map(card => (
             <ActionCard key={card.key} card={card} />
           ))}

@@ -7,8 +7,7 @@ import { Banner, Button, Row } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { zoneDeclined } from '../../../../redux/slices/travelSlice';
 import { deviceTimeZone } from '../../../../utils/deviceTimeZone';
-
-const cityOf = zone => zone.split('/').at(-1).replaceAll('_', ' ');
+import { cityOf } from '../../workspaces/places';
 
 /** Asks, once a journey, whether doses follow the tablet's clock. Until it is answered nothing moves. */
 const ZoneQuestion = ({ now }) => {

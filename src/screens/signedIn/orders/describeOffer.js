@@ -1,0 +1,19 @@
+import { isSubstituted, supplyOf } from '@ambervial/domain/orders/suppliedLines';
+
+const changeTo = line => {
+  const { qty } = supplyOf(line);
+  if (qty === 0) {
+    return 'none';
+  }
+  return isSubstituted(line) ? 'substitute' : qty < line.qty && 'short';
+};
+
+/** How the pharmacy's offer differs from what was asked for, in one line. */
+export const describeOffer = ({ lines }, t) => {
+  const changed = lines.filter(changeTo);
+  const [line] = changed;
+
+  return changed.length === 1
+    ? t(`orders.card.change.${changeTo(line)}`, { ...line, count: line.available ?? 0 })
+    : t('orders.card.change.several');
+};
