@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { roundHalfUp } from '../../src/health/measurementTypes.js';
 import { bpResult, bpResultWith } from '../../src/programs/bpResult.js';
 import { kidneyResult, kidneyResultWith } from '../../src/programs/kidneyResult.js';
-import { nextTask } from '../../src/programs/programs.js';
+import { LISTED_READINGS, nextTask } from '../../src/programs/programs.js';
 import { workoutResult } from '../../src/programs/workoutResult.js';
 import { DAY_MS } from '../../src/time.js';
 import { checkProperty } from '../support/checkProperty.js';
@@ -169,8 +169,10 @@ test('days later and with queued readings, a saved pressure result is what the s
   checkProperty(
     partlyQueued('bp', { mostDays: 7, maxLength: 100 }),
     fc.nat(8),
-    (readings, daysLater) => {
+    (readings, days) => {
       const saved = { ...bpResult(readings.filter(isSaved), targets), targets };
+      // The times of unlisted readings are not known, so only a result that lists all can age exactly.
+      const daysLater = saved.count > LISTED_READINGS ? 0 : days;
       assert.deepEqual(
         bpResultWith(saved, readings.filter(isQueued), Date.parse(daysAgo(-daysLater))),
         bpResult(

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReadingsInfiniteQuery } from '../../../api/health';
-import { DateInput, EmptyState, PagedList, Screen } from '../../../components';
+import { Card, DateInput, EmptyState, PagedList, Screen } from '../../../components';
 import ReadingRow from './components/ReadingRow';
 import { TYPE_ICONS } from './typeIcons';
 
@@ -13,7 +13,9 @@ const ReadingHistoryScreen = ({ route }) => {
 
   return (
     <Screen fixed narrow title={t('health.history.title')} subtitle={t(`health.type.${type}`)}>
-      <DateInput clearable label={t('health.history.upTo')} value={to} onChange={setTo} />
+      <Card>
+        <DateInput clearable label={t('health.history.upTo')} value={to} onChange={setTo} />
+      </Card>
       <PagedList
         query={readings}
         empty={

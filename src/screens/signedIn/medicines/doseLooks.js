@@ -4,5 +4,5 @@ export const DOSE_LOOKS = {
   skipped: { tone: 'caution', icon: 'remove' },
   missed: { tone: 'danger', icon: 'close' },
   overdue: { tone: 'brand', icon: 'schedule' },
-  upcoming: { tone: 'plain', icon: 'more-horiz' },
+  upcoming: { tone: 'plain' },
 };

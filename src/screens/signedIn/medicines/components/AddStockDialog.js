@@ -1,3 +1,4 @@
+import { productLabel } from '@ambervial/domain/products/productLabel';
 import { stockAdditionSchema } from '@ambervial/domain/schemas/medicines';
 import { useTranslation } from 'react-i18next';
 import { useAddHomeStockMutation } from '../../../../api/medicines';
@@ -20,7 +21,7 @@ const AddStockDialog = ({ medicine, onClose }) => {
   return (
     <FormDialog
       form={form}
-      title={t('medicines.addStock')}
+      title={productLabel(medicine)}
       submitLabel={t('common.add')}
       onClose={onClose}
     >

@@ -67,7 +67,12 @@ const MedicineForm = ({ medicine, prefill }) => {
   return (
     <FormScreen form={form} title={t(medicine ? 'medicines.edit' : 'medicines.add')}>
       <Panes compact>
-        <Field name="name" label={t('medicines.form.name')} autoCorrect={false} />
+        <Field
+          name="name"
+          autoFocus={!medicine && !prefill}
+          label={t('medicines.form.name')}
+          autoCorrect={false}
+        />
         <Field
           name="strength"
           kind="code"

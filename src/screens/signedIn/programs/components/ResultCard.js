@@ -60,8 +60,8 @@ const ResultCard = ({ result, compact, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: space(1) },
-  links: { rowGap: 0 },
+  card: { flexGrow: 1, paddingBottom: space(1) },
+  links: { marginTop: 'auto', rowGap: 0 },
 });
 
 export default ResultCard;

@@ -9,6 +9,14 @@ const DeliveryPoint = ({ pharmacy: { lat, lng, deliveryRadiusM: radiusM }, cart 
 
   return (
     <>
+      <TextInput
+        label={t('shop.checkout.note')}
+        hint={t('shop.checkout.noteHint')}
+        autoComplete="street-address"
+        maxLength={500}
+        value={cart.note}
+        onChange={note => cart.change({ note })}
+      />
       {MapView && <Text variant="secondary">{t('shop.checkout.mapHint')}</Text>}
       <PlaceMap
         point={cart.point}
@@ -18,14 +26,6 @@ const DeliveryPoint = ({ pharmacy: { lat, lng, deliveryRadiusM: radiusM }, cart 
       {distanceM({ lat, lng }, cart.point) > radiusM && (
         <Banner tone="caution" message={t('orders.refusal.tooFar', { km: radiusM / 1000 })} />
       )}
-      <TextInput
-        label={t('shop.checkout.note')}
-        hint={t('shop.checkout.noteHint')}
-        autoComplete="street-address"
-        maxLength={500}
-        value={cart.note}
-        onChange={note => cart.change({ note })}
-      />
     </>
   );
 };
