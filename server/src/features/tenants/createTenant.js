@@ -4,6 +4,7 @@ import { Membership } from '../../db/models/Membership.js';
 import { Tenant } from '../../db/models/Tenant.js';
 import { audit } from '../audit/audit.js';
 import { grantRole } from '../staff/grantRole.js';
+import { checkTimeZone } from './checkTimeZone.js';
 
 const withFounder = async (tenantId, person) => {
   const founder = await Membership.findOne({
@@ -20,6 +21,7 @@ export const createTenant = (person, { branch, ...details }) =>
     sameAs: [person.id, details, branch],
     find: () => withFounder(details.id, person),
     create: async () => {
+      await checkTimeZone(branch, 'branch.timeZone');
       const tenant = await Tenant.create(details);
       await Branch.create({ ...branch, tenantId: tenant.id });
       const admin = await grantRole(person, { tenantId: tenant.id, branchId: null, role: 'admin' });

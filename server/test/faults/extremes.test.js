@@ -111,3 +111,15 @@ test('stock that would pass the largest number the database holds is refused in 
 
   await assertRefused(attempt, 422, 'errors.numberTooLarge');
 });
+
+test('a branch takes the farthest time zones, but no name that the database would read another way', async () => {
+  const { admin, branch } = await createPharmacy();
+  const moveTo = timeZone => admin.attempt.patch(`/branches/${branch.id}`, { timeZone });
+
+  for (const zone of ['Pacific/Kiritimati', 'Etc/GMT+12', 'UTC']) {
+    assert.equal((await moveTo(zone)).body.timeZone, zone);
+  }
+  for (const zone of ['IST', 'CET', 'US/Pacific-New']) {
+    await assertRefused(moveTo(zone), 422, 'validation.timeZone');
+  }
+});
