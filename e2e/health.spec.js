@@ -8,14 +8,15 @@ import {
   choose,
   dialog,
   fillIn,
+  heading,
   openTab,
   press,
   setSurroundings,
   words,
 } from './support/actions.js';
+import { zoneAtNoon } from './support/doses.js';
 import { expect, test } from './support/fixtures.js';
-
-const card = (page, title) => page.getByRole('group', { name: title });
+import { todayCard } from './support/shopping.js';
 
 const save = async (page, values) => {
   for (const [name, value] of Object.entries(values)) {
@@ -27,12 +28,12 @@ const save = async (page, values) => {
 test('check 2: 150/95 and 148/92 are above target, and the evidence shows an average of 149/94', async ({
   openTablet,
 }) => {
-  const patient = await createPatient(['bp']);
+  const patient = await createPatient(['bp'], { timeZone: zoneAtNoon() });
   await addPressure(patient, 150, 95, 2);
   const page = await openTablet(patient);
-  await press(card(page, 'Blood pressure reading due'), /^Log/);
+  await press(todayCard(page, 'Blood pressure reading due'), /^Log/);
   await save(page, { Systolic: 148, Diastolic: 92 });
-  await expect(card(page, 'Blood pressure reading due')).toBeHidden();
+  await expect(todayCard(page, 'Blood pressure reading due')).toBeHidden();
 
   await press(page, 'Open Blood pressure');
   await expect(words(page, 'Today’s reading is done')).toBeVisible();
@@ -132,11 +133,12 @@ test('connected health asks for consent on each tablet, and can be turned off in
 test('offline from a cold start, Health opens and a new reading counts at once, then arrives once', async ({
   openTablet,
 }) => {
-  const patient = await createPatient(['bp']);
+  const patient = await createPatient(['bp'], { timeZone: zoneAtNoon() });
   await addPressure(patient, 126, 78, 2);
   const page = await openTablet(patient);
-  await expect(card(page, 'Blood pressure reading due')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(todayCard(page, 'Blood pressure reading due')).toBeVisible();
+  await openTab(page, 'Health');
+  await expect(heading(page, 'Recent readings')).toBeVisible();
   await setSurroundings(page, { offline: true });
   await page.reload();
 
@@ -150,8 +152,8 @@ test('offline from a cold start, Health opens and a new reading counts at once, 
   await page.reload();
   await expect(words(page, 'Very high blood pressure: 180/80')).toBeVisible();
   await expect(words(page, '153/79')).toBeVisible();
-  await expect(card(page, 'Blood pressure reading due')).toBeHidden();
-  await press(card(page, 'Blood pressure is high'), /^View/);
+  await expect(todayCard(page, 'Blood pressure reading due')).toBeHidden();
+  await press(todayCard(page, 'Blood pressure is high'), /^View/);
   await expect(words(page, 'Waiting to send')).toBeVisible();
 
   await setSurroundings(page, { offline: false });
@@ -159,7 +161,7 @@ test('offline from a cold start, Health opens and a new reading counts at once, 
   expect(await valuesOf(patient, 'bp')).toEqual([180, 126]);
   await press(page, 'Back');
   await expect(words(page, '153/79')).toBeVisible();
-  await expect(card(page, 'Blood pressure is high')).toBeHidden();
+  await expect(todayCard(page, 'Blood pressure is high')).toBeHidden();
 });
 
 test('a reading is typed with a comma, read off the chart, corrected and deleted', async ({

@@ -42,7 +42,7 @@ const atCheckout = async (openTablet, details) => {
   return { ...shop, page, orders: async () => (await shop.customer.get('/orders')).items };
 };
 
-test('check 5: an Rx product cannot be submitted without a prescription', async ({
+test('check 5: an Rx product cannot be submitted without a prescription, whose failed pages can be sent again or removed', async ({
   openTablet,
 }) => {
   const { page, orders } = await atCheckout(openTablet, AMOXICILLIN);
@@ -52,12 +52,7 @@ test('check 5: an Rx product cannot be submitted without a prescription', async 
     'Add a photo of your prescription for Amoxicillin 500 mg.',
   );
   expect(await orders()).toMatchObject([{ status: 'draft' }]);
-});
 
-test('prescription pages that fail are kept, and can be sent again or removed', async ({
-  openTablet,
-}) => {
-  const { page } = await atCheckout(openTablet, AMOXICILLIN);
   const [library] = await Promise.all([
     page.waitForEvent('filechooser'),
     press(page, 'Choose photos'),
@@ -119,7 +114,7 @@ test('a delivery asks for location only when chosen, and is followed live to the
   await expect(words(page, 'Delivered and paid')).toBeVisible();
 });
 
-test('after a restart without a connection, the catalogue opens and the cart is as it was left', async ({
+test('the catalogue and the cart outlast a restart offline, and an order whose reply is lost is placed once', async ({
   openTablet,
 }) => {
   const { page, orders } = await atCheckout(openTablet);
@@ -138,22 +133,13 @@ test('after a restart without a connection, the catalogue opens and the cart is 
   await expect(item(page, 'Paracetamol')).toContainText('3 in cart');
   await press(page, 'Checkout');
   await setSurroundings(page, { offline: false });
-  await submitOrder(page);
-  expect(await orders()).toMatchObject([
-    { status: 'submitted', total: '7.20', deliveryNote: '4 Mill Lane' },
-  ]);
-});
-
-test('an order whose reply is lost is placed once, and leaves the cart empty', async ({
-  openTablet,
-}) => {
-  const { page, orders } = await atCheckout(openTablet);
   await page.route('**/submit', route => route.fetch().then(() => route.abort()));
   await submitOrder(page);
   await press(page, 'Back');
-
   await expect(words(page, 'Your cart is empty')).toBeVisible();
-  expect(await orders()).toMatchObject([{ status: 'submitted' }]);
+  expect(await orders()).toMatchObject([
+    { status: 'submitted', total: '7.20', deliveryNote: '4 Mill Lane' },
+  ]);
 });
 
 test('health details are shared only after a preview, show who looked, and can be withdrawn', async ({
@@ -186,6 +172,9 @@ test('an offer is answered from Today, and a cancelled order is made again, but 
   await expect(words(page, 'Nothing needs attention')).toBeVisible();
   await readyOrder(customer, pharmacy, [{ productId: product.id, qty: 2 }]);
 
+  await expect(todayCard(page, 'needs your reply')).toContainText(
+    '1 of 2 packs of Paracetamol 500 mg is available',
+  );
   await press(todayCard(page, 'needs your reply'), 'View');
   await press(page, 'Accept for $2.40');
   await expect(words(page, 'Ready for pickup')).toBeVisible();

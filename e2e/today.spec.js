@@ -140,7 +140,7 @@ test('a dose that arrived just before the connection dropped is not asked for ag
   await page.route('**/api/medicines', route => route.abort());
   await press(page, 'Take');
   await expect(group(page, ROW)).not.toContainText('Waiting to send');
-  await expect(words(page, 'This may be out of date')).toBeVisible();
+  await expect(words(page, 'This list may be incomplete')).toBeVisible();
   await expect(group(page, ROW)).toContainText('Taken');
 
   await page.reload();

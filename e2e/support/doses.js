@@ -2,12 +2,15 @@ import { HOUR_MS } from '@ambervial/domain/time';
 import { addMedicine } from '../../server/test/support/medicines.js';
 import { createPerson } from '../../server/test/support/people.js';
 
-/** Someone for whom it is just past noon, whenever the test runs, with medicines added at about 06:00. */
-export const patientAtNoon = async (...medicines) => {
+/** A zone in which it is about noon whenever the test runs, so that no day ends during it. */
+export const zoneAtNoon = () => {
   const hoursBehindUtc = new Date(Date.now() + HOUR_MS / 12).getUTCHours() - 12;
-  const patient = await createPerson({
-    timeZone: `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`,
-  });
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+};
+
+/** Someone in that zone, with medicines added at about 06:00. */
+export const patientAtNoon = async (...medicines) => {
+  const patient = await createPerson({ timeZone: zoneAtNoon() });
   const addedAt = Date.now() - 6 * HOUR_MS;
   // By default the one dose is overdue and not yet missed.
   const added = medicines.map(details =>

@@ -8,7 +8,6 @@ export const TAGS = [
   'measurement',
   'enrollment',
   'medicine',
-  'doseLog',
   'pharmacy',
   'product',
   'productImport',

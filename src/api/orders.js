@@ -25,7 +25,6 @@ export const {
   usePickListQuery,
   useCreateOrderMutation,
   useChangeDraftOrderMutation,
-  useDeleteDraftOrderMutation,
   useSubmitOrderMutation,
   useAcceptOfferMutation,
   useCancelOrderMutation,
@@ -71,7 +70,6 @@ export const {
       method: 'PATCH',
       body,
     })),
-    deleteDraftOrder: changing(build, id => ({ url: `/orders/${id}`, method: 'DELETE' })),
     submitOrder: build.mutation({
       queryFn: async (id, _api, _options, callServer) => {
         const reply = await callServer(step('submit')({ id }));

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Panes, QueryView, Screen, Tabs, Text } from '../../../components';
+import { Button, Panes, QueryView, Screen, Tabs, Text, ToolButton } from '../../../components';
 import { useLayout } from '../../../hooks/useLayout';
+import { useOptions } from '../../../hooks/useOptions';
 import ProgramList from '../programs/components/ProgramList';
 import AddReadingDialog from './components/AddReadingDialog';
 import MeasurementDetail from './components/MeasurementDetail';
@@ -11,16 +12,14 @@ import TypeGrid from './components/TypeGrid';
 import UrgentBanner from './components/UrgentBanner';
 import { useReadings } from './useReadings';
 
-const SecondaryButton = props => <Button kind="secondary" {...props} />;
-
 const HealthScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const tabs = useOptions('health.tab', ['readings', 'programs']);
   const { isPhone } = useLayout();
   const { query } = useReadings();
   const [tab, setTab] = useState('readings');
   const [type, setType] = useState('bp');
   const [dialog, setDialog] = useState();
-  const SideButton = isPhone ? IconButton : SecondaryButton;
   const close = () => setDialog(undefined);
 
   return (
@@ -28,8 +27,8 @@ const HealthScreen = ({ navigation }) => {
       title={t('common.section.Health')}
       action={
         <>
-          <SideButton icon="sync" label={t('health.sync.open')} onPress={() => setDialog('sync')} />
-          <SideButton
+          <ToolButton icon="sync" label={t('health.sync.open')} onPress={() => setDialog('sync')} />
+          <ToolButton
             icon="share"
             label={t('health.share.open')}
             onPress={() => setDialog('share')}
@@ -37,16 +36,7 @@ const HealthScreen = ({ navigation }) => {
           <Button icon="add" label={t('health.add')} onPress={() => setDialog('add')} />
         </>
       }
-      tabs={
-        <Tabs
-          options={['readings', 'programs'].map(value => ({
-            value,
-            label: t(`health.tab.${value}`),
-          }))}
-          value={tab}
-          onChange={setTab}
-        />
-      }
+      tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
     >
       <UrgentBanner />
       {tab === 'programs' ? (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, QueryView, Screen, Tabs } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
+import { useOptions } from '../../../hooks/useOptions';
 import DoseHistory from './components/DoseHistory';
 import MedicineList from './components/MedicineList';
 import { useMedicines } from './useMedicines';
@@ -11,6 +12,7 @@ const TABS = ['current', 'past', 'history'];
 
 const MedicinesScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const tabs = useOptions('medicines.tab', TABS);
   const now = useNow();
   const { medicines, query } = useMedicines();
   const [tab, setTab] = useState('current');
@@ -20,6 +22,16 @@ const MedicinesScreen = ({ navigation }) => {
     setTab('current');
     navigation.navigate('MedicineForm');
   };
+  const isBare = query.isSuccess && tab === 'current' && listed.length === 0;
+  const addButton = (
+    <Button
+      icon="add"
+      kind={isBare ? 'primary' : 'secondary'}
+      label={t('medicines.add')}
+      onPress={add}
+    />
+  );
+
   const renderTab = () => {
     if (tab === 'history') {
       return <DoseHistory now={now} />;
@@ -31,6 +43,7 @@ const MedicinesScreen = ({ navigation }) => {
         icon="medication"
         title={t(`medicines.empty.${tab}.title`)}
         message={t(`medicines.empty.${tab}.message`)}
+        action={isBare && addButton}
       />
     );
   };
@@ -39,21 +52,8 @@ const MedicinesScreen = ({ navigation }) => {
     <Screen
       fixed={tab !== 'history'}
       title={t('common.section.Medicines')}
-      action={
-        <Button
-          icon="add"
-          kind={medicines.length > 0 ? 'secondary' : 'primary'}
-          label={t('medicines.add')}
-          onPress={add}
-        />
-      }
-      tabs={
-        <Tabs
-          options={TABS.map(value => ({ value, label: t(`medicines.tab.${value}`) }))}
-          value={tab}
-          onChange={setTab}
-        />
-      }
+      action={!isBare && addButton}
+      tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
     >
       <QueryView query={query} staleMessage={t('medicines.stale')}>
         {renderTab}

@@ -14,6 +14,7 @@ import {
   Tabs,
 } from '../../../components';
 import { useOpenSection } from '../../../hooks/useOpenSection';
+import { useOptions } from '../../../hooks/useOptions';
 import OrderActions from './components/OrderActions';
 import OrderContents from './components/OrderContents';
 import OrderProgress from './components/OrderProgress';
@@ -24,6 +25,7 @@ const FILTERS = { all: { placed: true }, open: { open: true }, past: { open: fal
 
 const OrdersScreen = () => {
   const { t } = useTranslation();
+  const tabs = useOptions('orders.tab', Object.keys(FILTERS));
   const openSection = useOpenSection();
   const [tab, setTab] = useState('all');
   const [chosen, setChosen] = useState();
@@ -47,20 +49,15 @@ const OrdersScreen = () => {
     <Screen
       fixed
       title={t('orders.title')}
-      tabs={
-        <Tabs
-          options={Object.keys(FILTERS).map(value => ({ value, label: t(`orders.tab.${value}`) }))}
-          value={tab}
-          onChange={openTab}
-        />
-      }
+      tabs={<Tabs options={tabs} value={tab} onChange={openTab} />}
     >
       <SplitView
         detailWidth={700}
         detailTitle={chosen && t('orders.number', { number: chosen.number })}
         detail={chosen && <QueryView query={detail}>{renderDetail}</QueryView>}
         detailFooter={detail.currentData && <OrderActions order={detail.currentData} />}
-        placeholder={<EmptyState icon="receipt-long" title={t('orders.choose')} />}
+        list={orders}
+        onOpen={setChosen}
         onClose={() => setChosen(undefined)}
       >
         <PagedList

@@ -7,6 +7,7 @@ import {
 import { readingSchema } from '@ambervial/domain/schemas/health';
 import { useState } from 'react';
 import { Banner, ChoiceInput, DateInput, Field, FormDialog, Panes } from '../../../../components';
+import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useReadingWords } from '../useReadingWords';
@@ -15,6 +16,7 @@ import { useReadingWords } from '../useReadingWords';
 const ReadingDialog = ({ title, reading, onSave, onClose }) => {
   const { t, unitName } = useReadingWords();
   const { profile } = useWorkspace();
+  const types = useOptions('health.type', MEASUREMENT_TYPES);
   const [isTooHigh, setTooHigh] = useState(false);
   const form = useSchemaForm({
     schema: readingSchema,
@@ -46,10 +48,7 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
       {!reading.id && (
         <ChoiceInput
           label={t('health.form.type')}
-          options={MEASUREMENT_TYPES.map(value => ({
-            value,
-            label: t(`health.type.${value}`),
-          }))}
+          options={types}
           value={type}
           onChange={next => next !== type && changeType(next)}
         />

@@ -7,6 +7,7 @@ import { Field, FormScreen, Panes, Section, SelectInput } from '../../../../comp
 import { useDevice } from '../../../../hooks/useDevice';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useNewId } from '../../../../hooks/useNewId';
+import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { askToRemind } from '../../../../reminders/keepReminders';
 import { toast } from '../../../../utils/toast';
@@ -33,6 +34,7 @@ const changesFrom = (before, values) =>
 
 const MedicineForm = ({ medicine, prefill }) => {
   const { t } = useTranslation();
+  const units = useOptions('medicines.unit', UNITS);
   const navigation = useNavigation();
   const device = useDevice();
   const { timeZone } = useFormat();
@@ -81,12 +83,7 @@ const MedicineForm = ({ medicine, prefill }) => {
         />
       </Panes>
       <Panes compact>
-        <Field
-          as={SelectInput}
-          name="unit"
-          label={t('medicines.form.unit')}
-          options={UNITS.map(value => ({ value, label: t(`medicines.unit.${value}`) }))}
-        />
+        <Field as={SelectInput} name="unit" label={t('medicines.form.unit')} options={units} />
         <Field
           name="unitsPerDose"
           kind="decimal"

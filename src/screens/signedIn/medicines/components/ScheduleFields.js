@@ -4,10 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceInput, DateInput, Field, Panes, Section } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useOptions } from '../../../../hooks/useOptions';
 import TimesInput from './TimesInput';
 
 const ScheduleFields = () => {
   const { t } = useTranslation();
+  const schedules = useOptions('medicines.schedule', SCHEDULES);
   const format = useFormat();
   const schedule = useWatch({ name: 'schedule' });
 
@@ -17,7 +19,7 @@ const ScheduleFields = () => {
         as={ChoiceInput}
         name="schedule"
         label={t('medicines.form.schedule')}
-        options={SCHEDULES.map(value => ({ value, label: t(`medicines.schedule.${value}`) }))}
+        options={schedules}
       />
       {schedule === 'weekdays' && (
         <Field

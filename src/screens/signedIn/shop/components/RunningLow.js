@@ -41,7 +41,7 @@ const RunningLow = ({ pharmacy, cart }) => {
             <ListRow
               key={medicine.id}
               title={productLabel(medicine)}
-              subtitle={t('shop.refill.daysLeft', { count: Math.floor(daysLeft(medicine)) })}
+              subtitle={t('medicines.daysLeft', { count: Math.floor(daysLeft(medicine)) })}
               action={
                 <Button
                   kind="secondary"
