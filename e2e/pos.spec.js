@@ -232,7 +232,7 @@ test('a receipt is found by its number in the history and shared as a PDF', asyn
   await sell(cashier, [units(product, 3)]);
   await sell(cashier, lines);
   const page = await openTablet(cashier);
-  await press(page, 'Sales history');
+  await press(page, 'Receipts');
   await fillIn(page, { 'Find a receipt by its number': 1 });
   await press(page, /^Receipt 1 /);
   await expect(button(page, /^Receipt 2 /)).toHaveCount(0);

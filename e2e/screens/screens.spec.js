@@ -13,23 +13,29 @@ const TOURS = new URL('tours/', import.meta.url);
 const SCREENS = new URL('../../src/screens/', import.meta.url);
 
 /**
- * Each file lists tours: `{name, login, largeText, surroundings, stops}`. `login` names a demo login or makes a client.
+ * Each file lists tours: `{name, login, sizes, largeText, surroundings, stops}`. `login` names a demo login or makes a client.
  * `stops` maps "Screen" or "Screen: what is open" to the steps that lead there from the stop before.
  */
 const tours = (
   await Promise.all(readdirSync(TOURS).map(file => import(new URL(file, TOURS))))
 ).flatMap(file => file.default);
 
-const SIZES = Object.keys(VIEWPORTS).map(size => ({ size, largeText: false }));
+const sizesOf = ({ sizes = Object.keys(VIEWPORTS) }) =>
+  sizes.map(size => ({ size, largeText: false }));
 const LARGE_TEXT = ['portrait', 'landscape'].map(size => ({ size, largeText: true }));
 
 const PASSES = [
-  { claim: 'meets WCAG 2.2 AA', language: 'en', axe: true, viewsOf: () => [SIZES[0]] },
+  {
+    claim: 'meets WCAG 2.2 AA',
+    language: 'en',
+    axe: true,
+    viewsOf: tour => sizesOf(tour).slice(0, 1),
+  },
   {
     claim: 'fits every size in French, with long names and large amounts',
     language: 'fr',
     stretch: true,
-    viewsOf: tour => [...SIZES, ...(tour.largeText ? LARGE_TEXT : [])],
+    viewsOf: tour => [...sizesOf(tour), ...(tour.largeText ? LARGE_TEXT : [])],
   },
 ];
 
@@ -58,6 +64,7 @@ for (const tour of tours) {
       const client = await (typeof login === 'string' ? demoLogin(login) : login?.());
       const page = await openTablet(client, {
         locale: language,
+        viewport: VIEWPORTS[sizesOf(tour)[0].size],
         surroundings,
         prepare: opening => changeAnswers(opening, { language, stretch, trouble }),
       });
@@ -79,7 +86,7 @@ for (const tour of tours) {
             await saveScreenshot(page, stop, language, view);
           }
         }
-        await show(guide, SIZES[0]);
+        await show(guide, sizesOf(tour)[0]);
       }
     });
   }

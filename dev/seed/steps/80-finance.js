@@ -3,6 +3,7 @@ import { addDays, HOUR_MS, startOfDate } from '@ambervial/domain/time';
 import Big from 'big.js';
 import { DayClose } from '../../../server/src/db/models/DayClose.js';
 import { Expense } from '../../../server/src/db/models/Expense.js';
+import { queryRows, sql } from '../../../server/src/db/query.js';
 import { closeDay } from '../../../server/src/features/finance/dayCloses.js';
 import { readOpenTill, setOpeningFloat } from '../../../server/src/features/finance/openTill.js';
 import { todayAt } from '../../../server/src/features/stock/sellable.js';
@@ -53,7 +54,9 @@ const keepBooks = async (staff, { id: branchId, timeZone }) => {
       countedCash: Big(expectedCash).plus(by),
       note,
     });
-    await DayClose.update({ at: hourOf(date, 19.25) }, { where: { id } });
+    const at = hourOf(date, 19.25);
+    await DayClose.update({ at }, { where: { id } });
+    await queryRows(sql`UPDATE audit_logs SET at = ${new Date(at)} WHERE entity_id = ${id}`);
   }
 };
 

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { colors, space } from '../../styles/theme';
+import { colors, space, TOUCH_TARGET } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
 import Text from '../display/Text';
 import Card from './Card';
@@ -33,6 +33,7 @@ const useBackButton = onBack =>
 const SplitView = ({
   detail,
   detailTitle,
+  detailAction,
   detailFooter,
   detailWidth = 380,
   list,
@@ -74,6 +75,7 @@ const SplitView = ({
               <Text grow variant="heading" role="heading" aria-level={2}>
                 {detailTitle}
               </Text>
+              {detailAction}
               {!opensItself && (
                 <IconButton
                   icon="close"
@@ -107,7 +109,12 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   beside: { maxWidth: '70%' },
   below: { flex: 2 },
-  head: { paddingTop: space(1), paddingLeft: space(4), paddingRight: space(1) },
+  head: {
+    minHeight: TOUCH_TARGET + space(1),
+    paddingTop: space(1),
+    paddingLeft: space(4),
+    paddingRight: space(1),
+  },
   content: { paddingHorizontal: space(4), paddingTop: space(2), paddingBottom: space(4) },
   footer: { borderTopWidth: 1, borderColor: colors.divider },
 });

@@ -1,7 +1,7 @@
 import { runsWholePharmacy } from '@ambervial/domain/admin/rules';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, Tabs } from '../../../components';
+import { Screen, Tabs, ToolButton } from '../../../components';
 import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import AuditTab from './components/AuditTab';
@@ -34,13 +34,15 @@ const AdminScreen = ({ navigation }) => {
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
       action={
         tab === 'branches' && runsWholePharmacy(membership) ? (
-          <Button
+          <ToolButton
+            kind="primary"
             icon="add"
             label={t('admin.branch.add')}
             onPress={() => navigation.navigate('BranchForm')}
           />
         ) : (
-          <Button
+          <ToolButton
+            kind="primary"
             icon="person-add"
             label={t('admin.invite.title')}
             onPress={() => setInviting(true)}

@@ -62,7 +62,7 @@ const AnalyticsScreen = ({ navigation }) => {
             <RevenueCard
               current={current}
               previous={previous}
-              onOpen={() => navigation.navigate('SalesRows', params)}
+              onOpen={() => navigation.navigate('SalesRows', { branchId, period })}
             />
             <Panes gap={4}>
               <FigureCard name="topProducts">

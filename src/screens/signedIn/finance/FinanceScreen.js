@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BranchPicker, Button, Screen, Tabs } from '../../../components';
+import { BranchPicker, Screen, Tabs, ToolButton } from '../../../components';
 import { useOpenRow } from '../../../hooks/useOpenRow';
 import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -38,8 +38,7 @@ const FinanceScreen = () => {
       badge={<BranchPicker />}
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
       action={
-        <Button
-          kind="secondary"
+        <ToolButton
           icon="add"
           label={t('finance.addExpense')}
           onPress={() => setAddingExpense(true)}

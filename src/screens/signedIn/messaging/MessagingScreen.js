@@ -2,7 +2,7 @@ import { THREAD_KINDS } from '@ambervial/domain/schemas/messaging';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useThreadsInfiniteQuery, useUnreadMessagesQuery } from '../../../api/threads';
-import { Button, EmptyState, PagedList, Screen, SplitView, Tabs } from '../../../components';
+import { EmptyState, PagedList, Screen, SplitView, Tabs, ToolButton } from '../../../components';
 import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import Conversation from './components/Conversation';
@@ -10,7 +10,7 @@ import NewThreadDialog from './components/NewThreadDialog';
 import ThreadRow from './components/ThreadRow';
 import { threadTitle } from './threadTitle';
 
-const MessagingScreen = () => {
+const MessagingScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const writesToCustomers = useWorkspace().can('write', 'customerThreads');
   const [kind, setKind] = useState(writesToCustomers ? 'customers' : 'staff');
@@ -31,18 +31,22 @@ const MessagingScreen = () => {
       title={t('common.section.Messaging')}
       tabs={writesToCustomers && <Tabs options={kinds} value={kind} onChange={show} />}
       action={
-        <Button
-          kind="secondary"
-          icon="add"
-          label={t('messaging.start')}
-          onPress={() => setStarting(true)}
-        />
+        <ToolButton icon="add" label={t('messaging.start')} onPress={() => setStarting(true)} />
       }
     >
       <SplitView
         fixed
         detailWidth={600}
         detailTitle={open && threadTitle(t, open)}
+        detailAction={
+          open?.orderId && (
+            <ToolButton
+              icon="shopping-bag"
+              label={t('messaging.viewOrder')}
+              onPress={() => navigation.navigate('QueuedOrder', { id: open.orderId })}
+            />
+          )
+        }
         detail={open && <Conversation key={open.id} thread={open} />}
         placeholder={<EmptyState icon="forum" title={t('messaging.choose')} />}
         onClose={() => setOpen(undefined)}

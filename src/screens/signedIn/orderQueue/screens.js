@@ -1,3 +1,4 @@
 import OrderQueueScreen from './OrderQueueScreen';
+import QueuedOrderScreen from './QueuedOrderScreen';
 
-export default { OrderQueue: OrderQueueScreen };
+export default { OrderQueue: OrderQueueScreen, QueuedOrder: QueuedOrderScreen };

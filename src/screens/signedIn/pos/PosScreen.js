@@ -2,7 +2,7 @@ import { Refusal } from '@ambervial/domain/errors';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BranchPicker, Button, IconButton } from '../../../components';
+import { BranchPicker, Button, ToolButton } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOnline } from '../../../hooks/useOnline';
 import BranchCheckBadge from './components/BranchCheckBadge';
@@ -75,9 +75,9 @@ const PosScreen = ({ navigation, route }) => {
       action={
         <>
           <HeldSalesButton />
-          <IconButton
+          <ToolButton
             icon="receipt-long"
-            label={t('pos.history.title')}
+            label={t('pos.history.open')}
             onPress={() => navigation.navigate('SalesHistory')}
           />
         </>

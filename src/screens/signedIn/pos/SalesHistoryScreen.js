@@ -53,6 +53,7 @@ const SalesHistoryScreen = ({ route }) => {
       badge={!scope && <BranchPicker />}
     >
       <SplitView
+        detailWidth={420}
         detailTitle={chosen && t('sales.receipt.title', { receiptNo: chosen.receiptNo })}
         detail={
           chosen && <QueryView query={receipt}>{sale => <ReceiptView sale={sale} />}</QueryView>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { BranchPicker, Button, Screen, Tabs } from '../../../components';
+import { BranchPicker, Screen, Tabs, ToolButton } from '../../../components';
 import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import PurchaseOrderList from './components/PurchaseOrderList';
@@ -22,7 +22,7 @@ const ProcurementScreen = ({ navigation, route }) => {
       tabs={<Tabs options={tabs} value={tab} onChange={show} />}
       action={
         can('write', 'procurement') && (
-          <Button
+          <ToolButton
             icon="add"
             label={t('procurement.new')}
             onPress={() => navigation.navigate('PurchaseOrderForm')}

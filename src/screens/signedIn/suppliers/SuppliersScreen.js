@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, SplitView } from '../../../components';
+import { Button, Screen, SplitView, ToolButton } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import SupplierDetail from './components/SupplierDetail';
 import SupplierDialog from './components/SupplierDialog';
@@ -19,7 +19,14 @@ const SuppliersScreen = () => {
       fixed
       title={t('suppliers.title')}
       action={
-        mayEdit && <Button icon="add" label={t('suppliers.add')} onPress={() => setEditing({})} />
+        mayEdit && (
+          <ToolButton
+            kind="primary"
+            icon="add"
+            label={t('suppliers.add')}
+            onPress={() => setEditing({})}
+          />
+        )
       }
     >
       <SplitView

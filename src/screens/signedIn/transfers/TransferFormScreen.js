@@ -1,54 +1,29 @@
-import { transferSchema } from '@ambervial/domain/schemas/transfers';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSendTransferMutation, useTransferDestinationsQuery } from '../../../api/transfers';
-import { Banner, ChoiceInput, Field, FormScreen, QueryView } from '../../../components';
-import { useNewId } from '../../../hooks/useNewId';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useTransferDestinationsQuery } from '../../../api/transfers';
+import { EmptyState, LoadedScreen, Screen } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import ProductLines from '../products/components/ProductLines';
+import TransferForm from './components/TransferForm';
 
-const TransferFormScreen = ({ navigation }) => {
+const TransferFormScreen = () => {
   const { t } = useTranslation();
-  const { branch } = useWorkspace();
+  // The form stays with the branch that it was opened at.
+  const [branch] = useState(useWorkspace().branch);
   const destinations = useTransferDestinationsQuery({ branchId: branch.id });
-  const [send] = useSendTransferMutation();
-  const form = useSchemaForm({
-    schema: transferSchema,
-    defaultValues: { id: useNewId(), toBranchId: null, note: '', lines: [] },
-    onSubmit: async values => {
-      await send({ ...values, fromBranchId: branch.id }).unwrap();
-      navigation.popTo('Inventory', { tab: 'transfers', transferId: values.id });
-    },
-  });
+  const title = t('inventory.transfer.formTitle', { branch: branch.name });
 
   return (
-    <FormScreen
-      form={form}
-      title={t('inventory.transfer.formTitle', { branch: branch.name })}
-      submitLabel={t('inventory.transfer.send')}
-    >
-      <QueryView query={destinations}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <Banner message={t('inventory.transfer.oneBranch')} />
-          ) : (
-            <Field
-              name="toBranchId"
-              as={ChoiceInput}
-              label={t('inventory.transfer.destination')}
-              options={items.map(({ id, name }) => ({ value: id, label: name }))}
-            />
-          )
-        }
-      </QueryView>
-      <ProductLines
-        among={{ inStock: true }}
-        hint={t('inventory.transfer.linesHint')}
-        lineOf={({ id, ...product }) => ({ ...product, productId: id, qty: 1 })}
-        noteOf={line => t('products.inStock', { units: line.sellable })}
-      />
-      <Field name="note" label={t('inventory.note')} />
-    </FormScreen>
+    <LoadedScreen title={title} query={destinations}>
+      {({ items }) =>
+        items.length > 0 ? (
+          <TransferForm title={title} branch={branch} destinations={items} />
+        ) : (
+          <Screen title={title}>
+            <EmptyState icon="place" title={t('inventory.transfer.oneBranch')} />
+          </Screen>
+        )
+      }
+    </LoadedScreen>
   );
 };
 

@@ -1,3 +1,4 @@
+import { mayApprove } from '@ambervial/domain/sales/approvals';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
@@ -39,7 +40,10 @@ const StaffTab = () => {
             subtitle={describeRole(member, t)}
             trailing={
               member.active ? (
-                !member.hasPin && <Badge tone="caution" label={t('admin.staff.noPin')} />
+                !member.hasPin &&
+                mayApprove(member.role, 'refund') && (
+                  <Badge tone="caution" label={t('admin.staff.noPin')} />
+                )
               ) : (
                 <Badge label={t('admin.staff.deactivated')} />
               )

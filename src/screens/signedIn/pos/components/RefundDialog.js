@@ -21,12 +21,13 @@ const RefundDialog = ({ sale, onClose }) => {
   const id = useNewId();
   const [refundSale] = useRefundSaleMutation();
   const returnable = returnableOf(sale).filter(item => item.left > 0);
+  const isOneUnit = returnable.length === 1 && returnable[0].left === 1;
   const needsPin = !mayApprove(membership.role, 'refund');
 
   const form = useSchemaForm({
     schema: refundFormSchema,
     defaultValues: {
-      lines: [],
+      lines: isOneUnit ? [{ productId: returnable[0].productId, qty: 1 }] : [],
       method: sale.method,
       reason: '',
       approval: needsPin ? NO_APPROVAL : null,

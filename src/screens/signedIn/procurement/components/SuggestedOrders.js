@@ -6,7 +6,7 @@ import {
   useDraftSuggestionsMutation,
   useSuggestedOrdersInfiniteQuery,
 } from '../../../../api/purchaseOrders';
-import { Button, Chips, EmptyState, PagedList, Row } from '../../../../components';
+import { EmptyState, FilterBar, MenuButton, PagedList, ToolButton } from '../../../../components';
 import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { newId } from '../../../../utils/newId';
@@ -41,18 +41,27 @@ const SuggestedOrders = ({ onDrafted }) => {
 
   return (
     <>
-      <Row wrap justify="space-between">
-        <Chips
-          scroll
-          label={t('procurement.daysOfCover')}
+      <FilterBar
+        action={
+          can('write', 'procurement') &&
+          itemsOf(suggestions.data).length > 0 && (
+            <ToolButton
+              kind="primary"
+              icon="playlist-add"
+              label={t('procurement.makeDrafts')}
+              onPress={draft}
+            />
+          )
+        }
+      >
+        <MenuButton
+          icon="date-range"
+          title={t('procurement.daysOfCover')}
           options={COVERS.map(days => ({ value: days, label: t('procurement.cover', { days }) }))}
           value={daysOfCover}
           onChange={setDaysOfCover}
         />
-        {can('write', 'procurement') && itemsOf(suggestions.data).length > 0 && (
-          <Button icon="playlist-add" label={t('procurement.makeDrafts')} onPress={draft} />
-        )}
-      </Row>
+      </FilterBar>
       <PagedList
         query={suggestions}
         empty={

@@ -1,8 +1,8 @@
 import { dailyUseOf } from '@ambervial/domain/procurement/suggestion';
-import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
-import { Badge, ListRow, Text } from '../../../../components';
+import { Badge, Column, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import LineHeading from '../../products/components/LineHeading';
 
 const SuggestionRow = ({ suggestion, daysOfCover }) => {
   const { t } = useTranslation();
@@ -22,18 +22,17 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
   ];
 
   return (
-    <ListRow
-      title={productLabel(suggestion)}
-      subtitle={suggestion.supplierName ?? t('procurement.noSupplier')}
-      trailing={<Text variant="heading">{t('procurement.orderQty', suggestion)}</Text>}
-    >
+    <Column accessible gap={1} padding={4}>
+      <LineHeading line={suggestion} note={suggestion.supplierName ?? t('procurement.noSupplier')}>
+        <Text variant="heading">{t('procurement.orderQty', suggestion)}</Text>
+      </LineHeading>
       <Text variant="secondary" tone="plain">
         {reasons.filter(Boolean).join(' ')}
       </Text>
       {suggestion.waiting > 0 && (
         <Badge tone="caution" label={t('procurement.waiting', { count: suggestion.waiting })} />
       )}
-    </ListRow>
+    </Column>
   );
 };
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, ShareButton, ToolButton } from '../../../../components';
+import { ShareButton, ToolButton } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
 /** The buttons for Inventory's title bar. */
@@ -24,7 +24,8 @@ const ProductActions = () => {
             label={t('products.import')}
             onPress={() => navigation.navigate('ProductImport')}
           />
-          <Button
+          <ToolButton
+            kind="primary"
             icon="add"
             label={t('products.add')}
             onPress={() => navigation.navigate('ProductForm')}

@@ -1,4 +1,3 @@
-import { Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
@@ -27,12 +26,7 @@ const ProductLines = ({ lineOf, noteOf, among, hint, children }) => {
   const { errors } = useFormState({ name: 'lines' });
   const listError = errors.lines?.message ?? errors.lines?.root?.message;
 
-  const [add, isAdding] = useAction(async product => {
-    if (fields.some(line => line.productId === product.id)) {
-      throw new Refusal('products.lines.twice', { name: productLabel(product) });
-    }
-    append(await lineOf(product));
-  });
+  const [add, isAdding] = useAction(async product => append(await lineOf(product)));
 
   return (
     <>
@@ -71,7 +65,14 @@ const ProductLines = ({ lineOf, noteOf, among, hint, children }) => {
           error={errors.lines && fields.length === 0 ? t('products.lines.none') : listError}
         />
       </Column>
-      {isPicking && <ProductPicker params={among} onPick={add} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <ProductPicker
+          params={among}
+          lines={fields}
+          onPick={add}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 };

@@ -19,13 +19,44 @@ import { useSearch } from '../../../../hooks/useSearch';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import StockNote from './StockNote';
 
-/** Lets staff find one product, and closes before it calls `onPick`. `params` narrow the list, as `{inStock: true}` does. */
-const ProductPicker = ({ title, params, initialSearch, onPick, onClose }) => {
+/**
+ * Lets staff find one product, and closes before it calls `onPick`. `params` narrow the list, as `{inStock: true}`
+ * does. Products that are among `lines` already cannot be picked.
+ */
+const ProductPicker = ({ title, params, lines = [], initialSearch, onPick, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch } = useWorkspace();
   const [q, search] = useSearch(initialSearch ?? '');
   const products = useProductsInfiniteQuery({ branchId: branch.id, ...params, q });
+
+  const renderProduct = product => {
+    const isListed = lines.some(line =>
+      [line.productId, line.substituteProductId].includes(product.id),
+    );
+    const pick = () => {
+      onClose();
+      onPick(product);
+    };
+    return (
+      <ListRow
+        title={productLabel(product)}
+        subtitle={[packLabel(product), product.sku].filter(Boolean).join(' · ')}
+        trailing={
+          <>
+            {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
+            <Column gap={0.5} align="flex-end">
+              <Text bold>{format.money(product.price)}</Text>
+              <StockNote units={product.sellable} />
+            </Column>
+          </>
+        }
+        onPress={isListed ? undefined : pick}
+      >
+        {isListed && <Badge label={t('products.lines.listed')} />}
+      </ListRow>
+    );
+  };
 
   return (
     <Dialog fixed title={title ?? t('products.choose')} onClose={onClose}>
@@ -41,25 +72,7 @@ const ProductPicker = ({ title, params, initialSearch, onPick, onClose }) => {
             message={t(q ? 'products.noMatchHint' : 'products.emptyHint')}
           />
         }
-        renderItem={product => (
-          <ListRow
-            title={productLabel(product)}
-            subtitle={[packLabel(product), product.sku].filter(Boolean).join(' · ')}
-            trailing={
-              <>
-                {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
-                <Column gap={0.5} align="flex-end">
-                  <Text bold>{format.money(product.price)}</Text>
-                  <StockNote units={product.sellable} />
-                </Column>
-              </>
-            }
-            onPress={() => {
-              onClose();
-              onPick(product);
-            }}
-          />
-        )}
+        renderItem={renderProduct}
       />
     </Dialog>
   );

@@ -43,7 +43,7 @@ const ExpiringReport = props => {
         },
         expiry,
         units,
-        value,
+        { ...value, isMinor: true },
       ]}
       empty={
         <EmptyState

@@ -38,7 +38,7 @@ const Decisions = ({ order }) => {
         <Card key={line.id}>
           <OrderLine line={line} currency={order.currency} />
           {isWaiting && mayDecide && awaitsReview(line) && (
-            <LineDecision line={line} branchId={order.branchId} />
+            <LineDecision line={line} order={order} />
           )}
         </Card>
       ))}

@@ -10,7 +10,7 @@ import ProductPicker from '../../products/components/ProductPicker';
 import StockNote from '../../products/components/StockNote';
 import SubstituteDialog from './SubstituteDialog';
 
-const LineDecision = ({ line, branchId }) => {
+const LineDecision = ({ line, order: { branchId, lines } }) => {
   const { t } = useTranslation();
   const { data: ordered } = useProductQuery({ id: line.productId, branchId });
   const [review] = useReviewOrderLineMutation();
@@ -57,6 +57,7 @@ const LineDecision = ({ line, branchId }) => {
         <ProductPicker
           title={t('review.substituteTitle', named)}
           params={{ branchId, inStock: true }}
+          lines={lines}
           initialSearch={ordered.genericName ?? ordered.name}
           onPick={setSubstitute}
           onClose={() => setPicking(false)}

@@ -1,0 +1,75 @@
+import { createPharmacy } from '../../../server/test/support/people.js';
+import { createStockedProduct } from '../../../server/test/support/products.js';
+import { stateTours } from '../stateTours.js';
+import { back, item, press, section, see, tab, type } from '../steps.js';
+
+const PRICE_LIST = 'Name,Price,Prescription,Shelf\nZinc,9000,no,A\nIron,free,no,B';
+
+// These stops change data, so they have a pharmacy of their own, whose shillings make amounts large.
+const newOwner = async () => {
+  const pharmacy = await createPharmacy({ currency: 'UGX', approvedAt: null });
+  await createStockedProduct(pharmacy, { name: 'Amlodipine', price: '1250000' });
+  return pharmacy.admin;
+};
+
+const chooseFile = async guide => {
+  const chooser = guide.page.waitForEvent('filechooser');
+  await press('imports.chooseFile')(guide);
+  await (
+    await chooser
+  ).setFiles({ name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(PRICE_LIST) });
+};
+
+export default [
+  {
+    name: 'New owner',
+    login: newOwner,
+    stops: {
+      'Admin: not listed yet': [see('admin.listing.waiting.title')],
+      'Pos: cash': [
+        section('Pos'),
+        item('Amlodipine'),
+        press('pos.charge'),
+        type('pos.payment.received', '2000000'),
+      ],
+      'Pos: sold': [press('pos.payment.complete'), see('pos.sold.title')],
+      'Stocktake: to count': [
+        section('Inventory'),
+        tab('inventory.tab.stocktakes'),
+        press('inventory.stocktake.start'),
+        see('inventory.stocktake.review'),
+      ],
+      'Stocktake: a count': [
+        item('Amlodipine'),
+        type('inventory.lotLabel', '40'),
+        press('inventory.stocktake.addLot'),
+      ],
+      'Stocktake: differences': [
+        press('inventory.stocktake.removeLot'),
+        press('inventory.stocktake.saveCount'),
+        see('inventory.stocktake.none.uncounted'),
+        press('inventory.stocktake.review'),
+      ],
+      ProductImport: [back, tab('inventory.tab.all'), press('products.import')],
+      ImportColumns: [chooseFile, see('imports.columnsTitle')],
+      ImportResult: [press('imports.start'), see('imports.atLine')],
+    },
+  },
+  ...stateTours({
+    name: 'Staff',
+    sections: [
+      'Pos',
+      'Review',
+      'OrderQueue',
+      'Inventory',
+      'Procurement',
+      'Suppliers',
+      'Finance',
+      'Reports',
+      'Messaging',
+      'Analytics',
+    ],
+    login: 'admin',
+    emptyLogin: async () => (await createPharmacy()).admin,
+  }),
+];

@@ -1,0 +1,61 @@
+import { back, choose, close, item, open, press, section, tab } from '../steps.js';
+
+export default [
+  {
+    name: 'Accountant',
+    login: 'finance',
+    stops: {
+      'Procurement: read only': [section('Procurement'), tab('procurement.tab.closed')],
+      Finance: [section('Finance')],
+      'Finance: float': [press('finance.setFloat')],
+      'Finance: close the day': [close, press('finance.closeDay')],
+      'Finance: add an expense': [close, press('finance.addExpense')],
+      'Finance: takings': [close, tab('finance.tab.takings')],
+      'Finance: expenses': [tab('finance.tab.expenses')],
+      'Finance: closes': [tab('finance.tab.closes')],
+      Reports: [section('Reports')],
+      'Reports: periods': [open('reports.period')],
+      'Reports: dates': [choose('reports.periods.dates')],
+      Analytics: [close, section('Analytics')],
+      SalesRows: [press('analytics.revenue.rows')],
+      OrderFills: [back, press('analytics.fillRate.rows')],
+      StockOuts: [back, item(/^Market Street/)],
+    },
+  },
+  {
+    name: 'Admin',
+    login: 'admin',
+    stops: {
+      'OrderReview: read only': [section('Review'), item('Joseph Mwangi')],
+      Admin: [section('Admin')],
+      'Admin: a setting': [open('admin.discount.title')],
+      'Admin: closure': [close, press('admin.closure.title')],
+      'Admin: invite': [close, press('admin.invite.title')],
+      'Admin: branches': [close, tab('admin.tab.branches')],
+      BranchForm: [press('admin.branch.edit')],
+      'Admin: staff': [back, tab('admin.tab.staff')],
+      'Admin: role': [press('admin.staff.changeRole')],
+      'Admin: invites': [close, tab('admin.tab.invites')],
+      'Admin: log': [tab('admin.tab.log')],
+    },
+  },
+  {
+    // In the other tours a row has opened itself in landscape, and covers its list at phone width.
+    name: 'Admin on a phone',
+    login: 'admin',
+    sizes: ['phone'],
+    stops: {
+      'Pos: the cart tab': [item('Amlodipine'), tab('pos.cart.title')],
+      'SalesHistory: list': [press('pos.history.open')],
+      'OrderQueue: list': [section('OrderQueue'), tab('orderQueue.tab.waiting')],
+      'Inventory: list': [section('Inventory')],
+      'Inventory: list of transfers': [tab('inventory.tab.transfers')],
+      'Inventory: list of recalls': [tab('inventory.tab.recalls')],
+      'Procurement: list': [section('Procurement')],
+      'Finance: list of closes': [section('Finance'), tab('finance.tab.closes')],
+      'Reports: every branch': [section('Reports')],
+      'Messaging: list': [section('Messaging')],
+      'Admin: list of staff': [section('Admin'), tab('admin.tab.staff')],
+    },
+  },
+];

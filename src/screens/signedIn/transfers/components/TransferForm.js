@@ -1,0 +1,47 @@
+import { transferSchema } from '@ambervial/domain/schemas/transfers';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSendTransferMutation } from '../../../../api/transfers';
+import { ChoiceInput, Field, FormScreen } from '../../../../components';
+import { useNewId } from '../../../../hooks/useNewId';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import ProductLines from '../../products/components/ProductLines';
+
+const TransferForm = ({ title, branch, destinations }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [send] = useSendTransferMutation();
+  const form = useSchemaForm({
+    schema: transferSchema,
+    defaultValues: {
+      id: useNewId(),
+      toBranchId: destinations.length === 1 ? destinations[0].id : null,
+      note: '',
+      lines: [],
+    },
+    onSubmit: async values => {
+      await send({ ...values, fromBranchId: branch.id }).unwrap();
+      navigation.popTo('Inventory', { tab: 'transfers', transferId: values.id });
+    },
+  });
+
+  return (
+    <FormScreen form={form} title={title} submitLabel={t('inventory.transfer.send')}>
+      <Field
+        name="toBranchId"
+        as={ChoiceInput}
+        label={t('inventory.transfer.destination')}
+        options={destinations.map(({ id, name }) => ({ value: id, label: name }))}
+      />
+      <ProductLines
+        among={{ inStock: true }}
+        hint={t('inventory.transfer.linesHint')}
+        lineOf={({ id, ...product }) => ({ ...product, productId: id, qty: 1 })}
+        noteOf={line => t('products.inStock', { units: line.sellable })}
+      />
+      <Field name="note" label={t('inventory.note')} />
+    </FormScreen>
+  );
+};
+
+export default TransferForm;
