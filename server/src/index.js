@@ -33,3 +33,5 @@ await toldToStop;
 log.info('stopping');
 await server.stop();
 await sequelize.close();
+// A job that outlasted its grace has been handed back to the queue.
+process.exit(0);

@@ -35,10 +35,20 @@ const workerFor =
     }
   };
 
+const logInterruption = error => log.warn({ error }, 'job queue interrupted');
+
+// A worker that is waiting for a connection when pg-boss closes its pool waits forever, and keeps the
+// process alive. So the workers stop first, and a query queues up behind their last ones.
+const stopJobs = async (started, jobs) => {
+  await Promise.all(jobs.map(({ name }) => started.offWork(name)));
+  await started.getQueues().catch(logInterruption);
+  await started.stop();
+};
+
 /** Runs jobs of the form `{name, cron, run}`. Each goes to one server, and again if it fails. */
 export const startJobs = async (config, jobs) => {
   const started = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
-  started.on('error', error => log.warn({ error }, 'job queue interrupted'));
+  started.on('error', logInterruption);
 
   // Each queue is a table, and two servers that create one at once deadlock.
   await withSchemaLock(async () => {
@@ -53,5 +63,5 @@ export const startJobs = async (config, jobs) => {
       await started.schedule(job.name, job.cron);
     }
   }
-  return { stop: () => started.stop() };
+  return { stop: () => stopJobs(started, jobs) };
 };
