@@ -1,12 +1,18 @@
 import { useWindowDimensions } from 'react-native';
 
 /**
- * `isWide` has room for two panes and `isPhone` for one narrow column. Large text counts as less room,
- * and `scaled` widens with it a measure that is meant to hold words.
+ * `isWide` has room for two panes, `isPhone` for one narrow column, and `isShort` for no pane under another.
+ * Large text counts as less room, and `scaled` widens with it a measure that is meant to hold words.
  */
 export const useLayout = () => {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const scaled = points => points * Math.max(fontScale, 1);
   const room = width / scaled(1);
-  return { isWide: room >= 1000, isPhone: room < 600, gutter: room < 600 ? 3 : 6, scaled };
+  return {
+    isWide: room >= 1000,
+    isPhone: room < 600,
+    isShort: height < scaled(600),
+    gutter: room < 600 ? 3 : 6,
+    scaled,
+  };
 };

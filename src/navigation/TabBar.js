@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     minHeight: 68,
+    paddingVertical: space(2),
     alignItems: 'center',
     justifyContent: 'center',
     gap: space(0.5),

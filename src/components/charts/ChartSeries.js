@@ -2,8 +2,8 @@ import { line } from 'd3-shape';
 import { G, Path, Rect } from 'react-native-svg';
 import { colors } from '../../styles/theme';
 
-// The second line is dotted and marked with squares, so that colour does not tell the two apart alone.
-const LOOKS = [{ rounding: 1 }, { rounding: 0, dashes: '1 5' }];
+// The second line is dashed and marked with squares, so that colour does not tell the two apart alone.
+const LOOKS = [{ rounding: 1 }, { rounding: 0, dashes: '6 6' }];
 
 /** The chart's `index`th line through `points`, each `{x, y}` in pixels with the `radius` of its mark, if any. */
 const ChartSeries = ({ index, points }) => (

@@ -24,7 +24,7 @@ const LineChart = ({
   series,
   targets = [],
   summary,
-  height = 220,
+  height: plainHeight = 220,
   describePoint,
   onPressPoint,
   ...axes
@@ -33,6 +33,7 @@ const LineChart = ({
   const [width, setWidth] = useState(0);
   const [chosenX, setChosenX] = useState();
   const { points } = series[0];
+  const height = plainHeight * Math.sqrt(fontScale);
   const size = { width, height, fontSize: typography.badge.fontSize * fontScale };
   const layout = width > 0 && points.length > 0 && layOutChart({ series, targets, ...axes }, size);
   const chosen = series.flatMap(line => line.points.find(point => point.x === chosenX) ?? []);

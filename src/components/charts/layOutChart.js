@@ -30,10 +30,11 @@ export const layOutChart = (
   const heights = [...points.map(point => point.y), ...targets, ...(fromZero ? [0] : [])];
   const [least, most] = [Math.min(...heights), Math.max(...heights)];
   const margin = (most - least) * 0.05 || 2;
+  const top = fontSize;
   const bottom = height - fontSize * 2;
   const yAt = scaleLinear(
     [least >= 0 ? Math.max(least - margin, 0) : least - margin, most + margin],
-    [bottom, EDGE],
+    [bottom, top],
   ).nice(Y_TICKS * 2);
   const isClearOfTargets = y =>
     targets.every(target => Math.abs(yAt(target) - yAt(y)) > fontSize * 1.2);
@@ -59,5 +60,5 @@ export const layOutChart = (
     ticks.map(({ x, text }) => ({ at: xAt(x), text, width: widthOf(text) })),
   );
 
-  return { xAt, yAt, left, top: EDGE, bottom, xLabels, yLabels };
+  return { xAt, yAt, left, top, bottom, xLabels, yLabels };
 };

@@ -26,7 +26,7 @@ const useBackButton = onBack =>
 
 /**
  * A list (the children) with the chosen item's `detail`: beside it in landscape, under it in portrait and
- * in its place on a phone. In landscape, `onOpen` is given the first row of the paged query `list` whenever
+ * in its place where room is short. In landscape, `onOpen` is given the first row of the paged query `list` whenever
  * nothing is open. Where opening has an effect, such as marking as read, give a `placeholder` instead.
  * The detail scrolls unless `fixed`.
  */
@@ -44,7 +44,7 @@ const SplitView = ({
   children,
 }) => {
   const { t } = useTranslation();
-  const { isWide, isPhone } = useLayout();
+  const { isWide, isPhone, isShort } = useLayout();
   const hasDetail = Boolean(detail);
   const opensItself = isWide && Boolean(list);
   const firstRow = list?.currentData?.pages[0].items[0];
@@ -61,7 +61,7 @@ const SplitView = ({
 
   return (
     <Column grow gap={4} style={isWide && styles.abreast}>
-      <Column grow style={isPhone && hasDetail && styles.hidden}>
+      <Column grow style={(isPhone || isShort) && !isWide && hasDetail && styles.hidden}>
         {children}
       </Column>
       {(hasDetail || (isWide && (placeholder || awaitsRow))) && (

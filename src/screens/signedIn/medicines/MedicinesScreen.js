@@ -1,7 +1,7 @@
 import { isCurrent } from '@ambervial/domain/medicines/schedule';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryView, Screen, Tabs } from '../../../components';
+import { Button, EmptyState, QueryView, Screen, Tabs, ToolButton } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { useOptions } from '../../../hooks/useOptions';
 import DoseHistory from './components/DoseHistory';
@@ -23,14 +23,7 @@ const MedicinesScreen = ({ navigation }) => {
     navigation.navigate('MedicineForm');
   };
   const isBare = query.isSuccess && tab === 'current' && listed.length === 0;
-  const addButton = (
-    <Button
-      icon="add"
-      kind={isBare ? 'primary' : 'secondary'}
-      label={t('medicines.add')}
-      onPress={add}
-    />
-  );
+  const addButton = { icon: 'add', label: t('medicines.add'), onPress: add };
 
   const renderTab = () => {
     if (tab === 'history') {
@@ -43,7 +36,7 @@ const MedicinesScreen = ({ navigation }) => {
         icon="medication"
         title={t(`medicines.empty.${tab}.title`)}
         message={t(`medicines.empty.${tab}.message`)}
-        action={isBare && addButton}
+        action={isBare && <Button {...addButton} />}
       />
     );
   };
@@ -52,7 +45,7 @@ const MedicinesScreen = ({ navigation }) => {
     <Screen
       fixed={tab !== 'history'}
       title={t('common.section.Medicines')}
-      action={!isBare && addButton}
+      action={!isBare && <ToolButton {...addButton} />}
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
     >
       <QueryView query={query} staleMessage={t('medicines.stale')}>

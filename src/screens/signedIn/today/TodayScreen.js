@@ -2,7 +2,7 @@ import { agendaOf } from '@ambervial/domain/medicines/doses';
 import { isScheduled } from '@ambervial/domain/medicines/schedule';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Panes, Screen, Text } from '../../../components';
+import { Panes, Screen, Text, ToolButton } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
@@ -65,9 +65,7 @@ const TodayScreen = () => {
       title={t('common.section.Today')}
       subtitle={isPhone ? format.dayMonth(now) : format.longDay(now)}
       action={
-        !isCalm && (
-          <Button kind="secondary" icon="add" label={t('today.logReading')} onPress={logReading} />
-        )
+        !isCalm && <ToolButton icon="add" label={t('today.logReading')} onPress={logReading} />
       }
     >
       <UrgentBanner />

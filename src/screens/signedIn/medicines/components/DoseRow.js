@@ -29,7 +29,7 @@ const DoseRow = ({ dose, brief, readOnly }) => {
       justify="flex-end"
       style={[styles.row, !brief && styles.inset]}
     >
-      <Row style={[styles.words, { flexBasis: scaled(190) }]}>
+      <Row style={[styles.words, { flexBasis: scaled(brief ? 190 : 250) }]}>
         <Text bold style={styles.time}>
           {time}
         </Text>

@@ -11,9 +11,10 @@ import PharmacyRow from './PharmacyRow';
 /** Names the pharmacy at hand and calls its child with it, or asks for one first. */
 const AtPharmacy = ({ children }) => {
   const { t } = useTranslation();
-  const { isPhone } = useLayout();
+  const { isPhone, isShort } = useLayout();
   const { query, mustChoose, choose } = useShopPharmacy();
   const [isChanging, setChanging] = useState(false);
+  const isCramped = isPhone || isShort;
 
   if (mustChoose) {
     return (
@@ -29,7 +30,8 @@ const AtPharmacy = ({ children }) => {
           <Card padding={0}>
             <PharmacyRow
               pharmacy={pharmacy}
-              trailing={!isPhone && <DeliveryBadge pharmacy={pharmacy} />}
+              brief={isCramped}
+              trailing={!isCramped && <DeliveryBadge pharmacy={pharmacy} />}
               action={
                 <Button
                   kind="link"
