@@ -35,3 +35,13 @@ test('every key that the code names has a text', () => {
   expect(used.length).toBeGreaterThan(50);
   expect(used.filter(key => !known.has(key))).toEqual([]);
 });
+
+test.each([
+  ['fr-CA', 'fr'],
+  ['de-DE', 'en'],
+])('a tablet set to %s starts in, and asks the server for, %s', (locale, language) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'resolvedOptions').mockReturnValueOnce({ locale });
+  jest.isolateModules(() => {
+    expect(require('../../src/i18n').default.resolvedLanguage).toBe(language);
+  });
+});

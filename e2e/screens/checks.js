@@ -11,7 +11,11 @@ const RAW_VALUES = [
 
 export const accessProblems = async page => {
   // The app has no frames, so axe needs no second page to merge results in.
-  const axe = new AxeBuilder({ page }).setLegacyMode().exclude('#drawer').withTags(WCAG_22_AA);
+  const axe = new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude('#drawer')
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_22_AA);
   const { violations } = await axe.analyze();
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 };

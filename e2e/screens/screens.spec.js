@@ -13,7 +13,8 @@ const TOURS = new URL('tours/', import.meta.url);
 const SCREENS = new URL('../../src/screens/', import.meta.url);
 
 /**
- * Each file lists tours: `{name, login, sizes, largeText, surroundings, stops}`. `login` names a demo login or makes a client.
+ * Each file lists tours: `{name, login, sizes, largeText, once, surroundings, stops}`.
+ * `login` names a demo login or makes a client. A tour made `once` has all its checks in French.
  * `stops` maps "Screen" or "Screen: what is open" to the steps that lead there from the stop before.
  */
 const tours = (
@@ -24,24 +25,22 @@ const sizesOf = ({ sizes = Object.keys(VIEWPORTS) }) =>
   sizes.map(size => ({ size, largeText: false }));
 const LARGE_TEXT = ['portrait', 'landscape'].map(size => ({ size, largeText: true }));
 
-const PASSES = [
-  {
-    claim: 'meets WCAG 2.2 AA',
-    language: 'en',
-    axe: true,
-    viewsOf: tour => sizesOf(tour).slice(0, 1),
-  },
-  {
-    claim: 'fits every size in French, with long names and large amounts',
-    language: 'fr',
-    stretch: true,
-    viewsOf: tour => [...sizesOf(tour), ...(tour.largeText ? LARGE_TEXT : [])],
-  },
-];
+const ENGLISH = {
+  claim: 'meets WCAG 2.2 AA',
+  language: 'en',
+  axe: true,
+  viewsOf: tour => sizesOf(tour).slice(0, 1),
+};
+const FRENCH = {
+  claim: 'fits every size in French, with long names and large amounts',
+  language: 'fr',
+  stretch: true,
+  viewsOf: tour => [...sizesOf(tour), ...(tour.largeText ? LARGE_TEXT : [])],
+};
+const passesOf = ({ once }) => (once ? [{ ...FRENCH, axe: true }] : [ENGLISH, FRENCH]);
 
 const show = async ({ page, settle }, { size, largeText }) => {
-  await page.setViewportSize(VIEWPORTS[size]);
-  await setSurroundings(page, { largeText });
+  await Promise.all([page.setViewportSize(VIEWPORTS[size]), setSurroundings(page, { largeText })]);
   await settle();
 };
 
@@ -56,15 +55,17 @@ const saveScreenshot = (page, stop, language, { size, largeText }) => {
 test.use({ seeded: true });
 
 for (const tour of tours) {
-  for (const { claim, language, axe, stretch, viewsOf } of PASSES) {
+  for (const { claim, language, axe, stretch, viewsOf } of passesOf(tour)) {
     test(`${tour.name}: ${claim}`, async ({ openTablet }) => {
       test.slow();
       const { login, trouble, surroundings } = tour;
+      const views = viewsOf(tour);
+      const [home] = views;
       const texts = textsIn(language);
       const client = await (typeof login === 'string' ? demoLogin(login) : login?.());
       const page = await openTablet(client, {
         locale: language,
-        viewport: VIEWPORTS[sizesOf(tour)[0].size],
+        viewport: VIEWPORTS[home.size],
         surroundings,
         prepare: opening => changeAnswers(opening, { language, stretch, trouble }),
       });
@@ -75,18 +76,20 @@ for (const tour of tours) {
         for (const step of steps) {
           await test.step(stop, () => step(guide));
         }
-        for (const view of viewsOf(tour)) {
-          await show(guide, view);
+        for (const view of views) {
+          await (view === home ? guide.settle() : show(guide, view));
           const problems = [
             ...(await textProblems(page, texts)),
-            ...(axe ? await accessProblems(page) : []),
+            ...(axe && view === home ? await accessProblems(page) : []),
           ];
           expect.soft(problems, `${stop} ${JSON.stringify(view)}`).toEqual([]);
           if (process.env.SCREENSHOTS_DIR) {
             await saveScreenshot(page, stop, language, view);
           }
         }
-        await show(guide, sizesOf(tour)[0]);
+        if (views.length > 1) {
+          await show(guide, home);
+        }
       }
     });
   }

@@ -16,6 +16,7 @@ const SIGNS = {
 export const stateTours = ({ name, sections, login, emptyLogin, ...tour }) =>
   Object.entries(SIGNS).map(([state, expectSign]) => ({
     ...tour,
+    once: true,
     name: `${name}, ${state}`,
     ...(state === 'empty' ? { login: emptyLogin } : { login, trouble: state }),
     stops: Object.fromEntries(

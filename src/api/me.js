@@ -6,8 +6,8 @@ export const { useMeQuery, useUpdateProfileMutation } = api.injectEndpoints({
     me: build.query({ query: () => '/me', providesTags: ['me'], ...keptOffline() }),
     updateProfile: build.mutation({
       query: body => ({ url: '/me', method: 'PATCH', body }),
-      // The zone and the pharmacy decide what a day holds and which programs show, and the language words notices.
-      invalidatesTags: ['me', 'medicine', 'measurement', 'enrollment', 'notice'],
+      // The zone and the pharmacy decide what a day holds and which programs show.
+      invalidatesTags: ['me', 'medicine', 'measurement', 'enrollment'],
     }),
   }),
 });

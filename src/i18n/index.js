@@ -6,11 +6,7 @@ import fr from './fr';
 
 const i18n = createInstance();
 
-i18n.init({
-  ...TRANSLATION_OPTIONS,
-  lng: new Intl.DateTimeFormat().resolvedOptions().locale,
-  resources: {},
-});
+i18n.init({ ...TRANSLATION_OPTIONS, resources: {} });
 
 // A feature's screen texts and the messages that it shares with the server sit under one key.
 for (const [language, bundles] of Object.entries({ en, fr })) {
@@ -20,5 +16,8 @@ for (const [language, bundles] of Object.entries({ en, fr })) {
     i18n.addResourceBundle(language, 'translation', bundle, true);
   }
 }
+
+// A language resolves only once it has texts.
+i18n.changeLanguage(new Intl.DateTimeFormat().resolvedOptions().locale);
 
 export default i18n;

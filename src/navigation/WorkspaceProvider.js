@@ -1,6 +1,7 @@
 import { roleCan } from '@ambervial/domain/roles';
-import { useEffect, useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { useLayoutEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../api/api';
 import { useMeQuery } from '../api/me';
 import { Skeleton } from '../components';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
@@ -18,6 +19,7 @@ const describeWorkspace = (me, { membershipId, branchId }) => {
 };
 
 const WorkspaceProvider = ({ children }) => {
+  const dispatch = useDispatch();
   const me = useMeQuery();
   const choice = useSelector(state => state.workspace);
   const workspace = useMemo(() => me.data && describeWorkspace(me.data, choice), [me.data, choice]);
@@ -25,11 +27,13 @@ const WorkspaceProvider = ({ children }) => {
 
   useLiveUpdates();
   useQueueSender();
-  useEffect(() => {
-    if (language) {
+  // Before any screen asks the server, which words notices in the language of the request.
+  useLayoutEffect(() => {
+    if (language && language !== i18n.resolvedLanguage) {
       i18n.changeLanguage(language);
+      dispatch(api.util.invalidateTags(['notice']));
     }
-  }, [language]);
+  }, [dispatch, language]);
 
   if (!workspace) {
     return me.error ? <UnreachableScreen query={me} /> : <Skeleton />;

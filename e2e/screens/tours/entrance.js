@@ -21,5 +21,12 @@ export default [
     login: () => createPerson({ passwordHash: null }),
     stops: { Welcome: [see('auth.finishSignUp')] },
   },
+  {
+    name: 'Starting offline',
+    login: 'newcomer',
+    once: true,
+    surroundings: { offline: true },
+    stops: { Unreachable: [see('workspaces.unreachable')] },
+  },
   { name: 'Switching', login: 'finance', stops: { Workspaces: [press('workspaces.switch')] } },
 ].map(tour => ({ ...tour, largeText: true }));

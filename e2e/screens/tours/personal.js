@@ -1,3 +1,5 @@
+import { addPressure } from '../../../server/test/support/health.js';
+import { patientAtNoon } from '../../support/doses.js';
 import { stateTours } from '../stateTours.js';
 import {
   back,
@@ -14,7 +16,37 @@ import {
   type,
 } from '../steps.js';
 
+const unwellAbroad = async () => {
+  const patient = await patientAtNoon(
+    {},
+    { name: 'Bisoprolol', unitsPerDose: 0.5 },
+    { name: 'Warfarin', times: ['07:30'] },
+  );
+  await addPressure(patient, 186, 104, 0);
+  return patient.with({ profile: { timeZone: 'Australia/Darwin' } });
+};
+
 const tours = [
+  {
+    name: 'A bad day',
+    login: unwellAbroad,
+    once: true,
+    surroundings: { reminderPermission: 'denied' },
+    stops: {
+      'Today: warnings': [
+        see('today.takeAll.overdue'),
+        see('today.zone.title'),
+        see('health.urgent.advice'),
+      ],
+      'Medicines: reminders off': [section('Medicines'), see('medicines.permission.denied.title')],
+      'Health: no pharmacy': [section('Health'), tab('health.tab.programs')],
+      'Health: sync report': [
+        press('health.sync.open'),
+        press('health.sync.consent.agree'),
+        see('health.sync.last'),
+      ],
+    },
+  },
   {
     name: 'Today',
     stops: {
@@ -44,6 +76,13 @@ const tours = [
       'ReadingHistory: edit': [press('health.reading.editNamed')],
       'ReadingHistory: delete': [close, press('health.reading.deleteNamed')],
       'Health: programs': [close, back, tab('health.tab.programs')],
+      'Health: kidney evidence': [
+        ({ page, pattern }) =>
+          page
+            .getByRole('button', { name: pattern('programs.evidence.open') })
+            .nth(1)
+            .click(),
+      ],
     },
   },
   {
@@ -70,6 +109,7 @@ const tours = [
       Refill: [press('medicines.refill')],
       Pharmacy: [section('Pharmacy')],
       'Pharmacy: choose another': [press('shop.pharmacy.changeName')],
+      'Pharmacy: out of stock': [close, type('shop.catalogue.search', 'melat'), item('Melatonin')],
       'Pharmacy: product': [close, type('shop.catalogue.search', 'amlo'), item('Amlodipine')],
       'Pharmacy: cart': [press('shop.cart.add')],
       Checkout: [press('shop.checkout.title')],
@@ -104,7 +144,8 @@ const tours = [
       'Account: details': [item('Hélène')],
       'Account: language': [close, open('account.language')],
       'Account: time zone': [close, open('account.timeZone')],
-      'Account: units': [close, open('account.units.title')],
+      'Account: list of zones': [open('account.timeZone')],
+      'Account: units': [close, close, open('account.units.title')],
       'Account: password': [close, open('account.password.change')],
       'Account: invite code': [close, open('workspaces.code.title')],
       'Account: deletion': [close, open('account.deletion.title')],
@@ -116,7 +157,7 @@ const tours = [
 ];
 
 export default [
-  ...tours.map(tour => ({ ...tour, login: 'patient', largeText: true })),
+  ...tours.map(tour => ({ login: 'patient', largeText: true, ...tour })),
   ...stateTours({
     name: 'Personal sections',
     sections: ['Today', 'Health', 'Medicines', 'Pharmacy'],

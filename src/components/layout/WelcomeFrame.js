@@ -16,25 +16,26 @@ const PROMISES = { attention: 'today', refill: 'medication', counter: 'storefron
 /** The frame of the screens that come before a workspace: our orange panel beside or above a short form. */
 const WelcomeFrame = ({ title, message, children }) => {
   const { t } = useTranslation();
-  const { isWide, isPhone, scaled } = useLayout();
+  const { isWide, isPhone, isShort, scaled } = useLayout();
+  const hasRoom = isWide || !(isPhone || isShort);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <Scroll gap={0} contentStyle={isWide && styles.abreast}>
         <SafeAreaView edges={['top']} style={[styles.panel, isWide ? styles.side : styles.top]}>
-          <Column gap={6} padding={isPhone ? 6 : 14}>
+          <Column gap={6} padding={hasRoom ? 14 : 6}>
             <Row>
               <Card padding={2}>
                 <Logo size={48} />
               </Card>
               <Text variant="figure">{t('common.appName')}</Text>
             </Row>
-            {!isPhone && (
+            {hasRoom && (
               <Text variant="title" bold>
                 {t('auth.tagline')}
               </Text>
             )}
-            {!isPhone &&
+            {hasRoom &&
               Object.entries(PROMISES).map(([promise, icon]) => (
                 <Row key={promise}>
                   <IconTile icon={icon} tone="highlight" size={44} />
