@@ -34,7 +34,7 @@ const openInventory = async (openTablet, staff, tab) => {
   return page;
 };
 
-test('expired stock is written off, a scanned lot is booked in, and damage leaves the product low', async ({
+test('expired stock is written off, a scanned lot is booked in, damage leaves it low, and some is quarantined', async ({
   openTablet,
 }) => {
   const pharmacy = await createPharmacy();
@@ -69,6 +69,12 @@ test('expired stock is written off, a scanned lot is booked in, and damage leave
 
   await expect(words(page, '−2')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Low stock (1)' })).toBeVisible();
+
+  await press(page, /^K17/);
+  await press(page, 'Quarantine');
+  await fillIn(page, { Quantity: 4, Reason: 'Wet box' });
+  await press(dialog(page), 'Quarantine');
+  await expect(words(page, '4 in quarantine')).toBeVisible();
 });
 
 test('a shelf is counted by scan while the till sells, and the difference is reviewed before posting', async ({

@@ -3,6 +3,7 @@ import { createSupplier, submitPurchaseOrder } from '../server/test/support/proc
 import { createProduct, createStockedProduct } from '../server/test/support/products.js';
 import { sell, units } from '../server/test/support/sales.js';
 import { button, field, fillIn, heading, openTab, press, words } from './support/actions.js';
+import { zoneAtNoon } from './support/doses.js';
 import { expect, test } from './support/fixtures.js';
 
 test('check 9: receiving 12 of 20 leaves the order partially received and raises stock by 12', async ({
@@ -77,7 +78,7 @@ test('a delivery takes scanned and typed lots, skips a line left blank, and show
 });
 
 test('a suggestion shows its reasoning and becomes a draft', async ({ openTablet }) => {
-  const pharmacy = await createPharmacy();
+  const pharmacy = await createPharmacy({ branch: { timeZone: zoneAtNoon() } });
   await createSupplier(pharmacy);
   await sell(pharmacy.cashier, [units(await createStockedProduct(pharmacy, { qty: 10 }), 2)]);
   const page = await openTablet(pharmacy.procurement);

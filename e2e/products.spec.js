@@ -69,6 +69,13 @@ test('a product is added, archived, restored and repriced', async ({ openTablet 
   await expect(field(page, 'Price')).toHaveValue('1.80');
   await press(page, 'Archive');
   await press(dialog(page), 'Archive');
+  await expect(button(page, 'Restore')).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, /^Zinc/)).toHaveCount(0);
+  await press(page, 'Filter');
+  await page.getByRole('switch', { name: 'Archived products only' }).click();
+  await press(page, /^Zinc/);
+  await press(page, /^Product details/);
   await press(page, 'Restore');
   await expect(button(page, 'Archive')).toBeVisible();
   await fillIn(page, { Price: '2' });

@@ -1,11 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 
-/** Fetches a query again each time its screen comes back into view, for data that no event refreshes. */
-export const useFreshOnFocus = query => {
-  const navigation = useNavigation();
+/** For data that no event refreshes: fetches a query again as its screen comes back, and `everyMs` while it stays. */
+export const useFreshOnFocus = (query, everyMs) => {
   const { refetch } = query;
+  const isReturn = useRef(false);
 
-  useEffect(() => navigation.addListener('focus', () => refetch()), [navigation, refetch]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isReturn.current) {
+        refetch();
+      }
+      isReturn.current = true;
+      const timer = everyMs && setInterval(() => refetch(), everyMs);
+      return () => clearInterval(timer);
+    }, [refetch, everyMs]),
+  );
   return query;
 };

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { CountBadge, Icon, Logo, Row, Text } from '../components';
+import { Logo, Row, Text } from '../components';
 import { useLayout } from '../hooks/useLayout';
-import { colors, fonts, radii, space, TOUCH_TARGET } from '../styles/theme';
-import MenuItem from './MenuItem';
+import { colors, fonts, space } from '../styles/theme';
+import RailItem from './RailItem';
 import { useSectionCounts } from './useSectionCounts';
 import WorkspaceButton from './WorkspaceButton';
 
@@ -27,24 +27,7 @@ const Rail = ({ items }) => {
         <WorkspaceButton showsName={isWide} />
         <View role="tablist" aria-orientation="vertical" style={styles.items}>
           {items.map(item => (
-            <MenuItem
-              key={item.name}
-              item={item}
-              count={counts[item.name]}
-              style={[styles.item, item.isOpen && styles.open]}
-            >
-              {label => (
-                <>
-                  <Icon name={item.icon} />
-                  {isWide && (
-                    <Text grow bold={item.isOpen}>
-                      {label}
-                    </Text>
-                  )}
-                  <CountBadge count={counts[item.name]} style={!isWide && styles.cornerCount} />
-                </>
-              )}
-            </MenuItem>
+            <RailItem key={item.name} item={item} count={counts[item.name]} isWide={isWide} />
           ))}
         </View>
       </ScrollView>
@@ -60,16 +43,6 @@ const styles = StyleSheet.create({
   brand: { minHeight: 44, paddingLeft: space(2) },
   name: { fontFamily: fonts.black, fontSize: 20, lineHeight: 26 },
   items: { gap: space(0.5) },
-  item: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space(3),
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space(3),
-    borderRadius: radii.chip,
-  },
-  open: { backgroundColor: colors.brandHighlight },
-  cornerCount: { position: 'absolute', top: 0, right: 0 },
 });
 
 export default Rail;

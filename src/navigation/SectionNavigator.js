@@ -1,23 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { sectionRouteName } from '../hooks/useOpenSection';
 import ScreenStack from './ScreenStack';
+import SectionMenu from './SectionMenu';
 
 const Sections = createBottomTabNavigator();
 
 /** One stack per section, each able to show any of `screens`, so that the `Menu` stays in view throughout. */
 const SectionNavigator = ({ sections, first, screens, Menu, menuPosition }) => {
   const renderMenu = ({ state, navigation }) => (
-    <Menu
-      items={state.routes.map((route, index) => ({
-        ...sections.find(section => sectionRouteName(section.name) === route.name),
-        isOpen: index === state.index,
-        open: () => {
-          // On the open section, the stack answers this by going back to its first screen.
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(route.name);
-        },
-      }))}
-    />
+    <SectionMenu {...{ Menu, sections, navigation }} openIndex={state.index} />
   );
 
   return (

@@ -1,4 +1,4 @@
-import { back, choose, close, item, open, press, section, tab } from '../steps.js';
+import { back, choose, close, item, open, press, section, see, tab } from '../steps.js';
 
 export default [
   {
@@ -19,6 +19,7 @@ export default [
       Analytics: [close, section('Analytics')],
       SalesRows: [press('analytics.revenue.rows')],
       OrderFills: [back, press('analytics.fillRate.rows')],
+      'SalesHistory: one product': [back, item('Metformin'), see('pos.history.title')],
       StockOuts: [back, item(/^Market Street/)],
     },
   },

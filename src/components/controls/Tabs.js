@@ -1,31 +1,54 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space, TOUCH_TARGET } from '../../styles/theme';
 import Text from '../display/Text';
 import Touchable from './Touchable';
 
 /** Underlined tabs for a Screen's `tabs`. Each option is `{value, label, count}`. */
-const Tabs = ({ options, value, onChange }) => (
-  <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bar}>
-    <View role="tablist" style={styles.list}>
-      {options.map(option => {
-        const isOpen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isOpen}
-            onPress={() => onChange(option.value)}
-            style={[styles.tab, isOpen && styles.open]}
-          >
-            <Text tone={isOpen ? 'brand' : 'muted'} bold={isOpen}>
-              {option.count ? `${option.label} (${option.count})` : option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
-  </ScrollView>
-);
+const Tabs = ({ options, value, onChange }) => {
+  const bar = useRef();
+  const [barWidth, setBarWidth] = useState(0);
+  const centres = useRef({});
+
+  useEffect(() => {
+    bar.current.scrollTo({
+      x: Math.max((centres.current[value] ?? 0) - barWidth / 2, 0),
+      animated: false,
+    });
+  }, [value, barWidth]);
+
+  return (
+    <ScrollView
+      ref={bar}
+      onLayout={event => setBarWidth(event.nativeEvent.layout.width)}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+    >
+      <View role="tablist" style={styles.list}>
+        {options.map(option => {
+          const isOpen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isOpen}
+              onLayout={({ nativeEvent: { layout } }) => {
+                centres.current[option.value] = layout.x + layout.width / 2;
+              }}
+              onPress={() => onChange(option.value)}
+              style={[styles.tab, isOpen && styles.open]}
+            >
+              <Text tone={isOpen ? 'brand' : 'muted'} bold={isOpen}>
+                {option.count ? `${option.label} (${option.count})` : option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderColor: colors.outline },

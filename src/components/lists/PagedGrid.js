@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../styles/theme';
 import Column from '../layout/Column';
@@ -11,7 +11,11 @@ const PagedGrid = ({ minTileWidth = 190, renderItem, ...props }) => {
   const [width, setWidth] = useState(0);
   const { fontScale } = useWindowDimensions();
   const columns = Math.max(Math.floor((width + GAP) / (minTileWidth * fontScale + GAP)), 1);
-  const tileSize = { width: Math.floor((width + GAP) / columns) - GAP };
+  const tileWidth = Math.floor((width + GAP) / columns) - GAP;
+  const renderTile = useCallback(
+    item => <View style={{ width: tileWidth }}>{renderItem(item)}</View>,
+    [tileWidth, renderItem],
+  );
 
   return (
     // A hidden screen measures zero, which must not reset the grid.
@@ -27,7 +31,7 @@ const PagedGrid = ({ minTileWidth = 190, renderItem, ...props }) => {
           columnWrapperStyle={columns > 1 ? styles.spaced : undefined}
           contentContainerStyle={styles.spaced}
           ItemSeparatorComponent={null}
-          renderItem={item => <View style={tileSize}>{renderItem(item)}</View>}
+          renderItem={renderTile}
           {...props}
         />
       )}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { itemsOf } from '../../api/api';
@@ -7,7 +8,12 @@ import Divider from '../layout/Divider';
 import Scroll from '../layout/Scroll';
 import QueryView from '../states/QueryView';
 
-/** The rows of a `pagedQuery`, loading more as they scroll. It belongs in a `fixed` Screen or Dialog. */
+const Item = memo(({ item, render }) => render(item));
+
+/**
+ * The rows of a `pagedQuery`, loading more as they scroll. It belongs in a `fixed` Screen or Dialog.
+ * While `renderItem` stays the same function, only rows that changed are drawn again.
+ */
 const PagedList = ({
   query,
   renderItem,
@@ -33,7 +39,7 @@ const PagedList = ({
             tabIndex={0}
             data={itemsOf(data)}
             keyExtractor={keyOf}
-            renderItem={({ item }) => renderItem(item)}
+            renderItem={({ item }) => <Item item={item} render={renderItem} />}
             initialNumToRender={14}
             windowSize={7}
             onEndReached={query.isError ? undefined : loadMore}

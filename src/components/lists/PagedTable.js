@@ -1,4 +1,4 @@
-import { isValidElement } from 'react';
+import { isValidElement, memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles/theme';
@@ -38,14 +38,29 @@ const titleOf = column => (
   </Text>
 );
 
+const TableRow = memo(({ item, columns, isSelected, onPress }) => {
+  const Line = onPress ? Touchable : View;
+
+  return (
+    <Line
+      onPress={onPress && (() => onPress(item))}
+      style={[styles.line, isSelected && styles.selected]}
+    >
+      <Cells columns={columns} contentOf={column => cellOf(column, item)} />
+    </Line>
+  );
+});
+
 /**
  * A PagedList in columns, each `{title, render, weight, isNumber, isMinor}`. Minor ones hide at phone width.
  * A column's `detail(item)` is a second line, and its `tone(item)` colours the first.
  */
 const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
   const { isPhone } = useLayout();
-  const shown = columns.filter(column => !(isPhone && column.isMinor));
-  const Line = onPress ? Touchable : View;
+  const shown = useMemo(
+    () => columns.filter(column => !(isPhone && column.isMinor)),
+    [columns, isPhone],
+  );
 
   return (
     <PagedList
@@ -58,12 +73,12 @@ const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
         </>
       }
       renderItem={item => (
-        <Line
-          onPress={onPress && (() => onPress(item))}
-          style={[styles.line, selectedId && item.id === selectedId && styles.selected]}
-        >
-          <Cells columns={shown} contentOf={column => cellOf(column, item)} />
-        </Line>
+        <TableRow
+          item={item}
+          columns={shown}
+          isSelected={Boolean(selectedId) && item.id === selectedId}
+          onPress={onPress}
+        />
       )}
       {...props}
     />

@@ -7,7 +7,9 @@ const queueSlice = createSlice({
   reducers: {
     queueRead: (items, { payload: stored }) => {
       const sent = items.filter(item => item.sent);
-      return [...sent, ...stored.filter(({ key }) => !sent.some(item => item.key === key))];
+      const read = [...sent, ...stored.filter(({ key }) => !sent.some(item => item.key === key))];
+      // The queue is read often, and screens need not be drawn again when it is as it was.
+      return JSON.stringify(read) === JSON.stringify(items) ? items : read;
     },
     itemSent: (items, { payload: key }) =>
       items.map(item => (item.key === key ? { ...item, sent: true } : item)),

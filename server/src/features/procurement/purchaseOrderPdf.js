@@ -43,7 +43,12 @@ export const purchaseOrderPdf = async (staff, order, { t, language }) => {
       {
         columnGap: 24,
         columns: [
-          party(t('procurement.supplier'), supplier.name, supplier.contact, supplier.terms),
+          party(
+            t('procurement.supplier'),
+            supplier.name,
+            supplier.contact,
+            supplier.terms && t('procurement.terms', { terms: supplier.terms }),
+          ),
           party(
             t('procurement.deliverTo'),
             `${staff.tenant.name}, ${branch.name}`,

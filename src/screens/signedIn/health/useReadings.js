@@ -3,7 +3,7 @@ import { newestFirst } from '@ambervial/domain/health/thresholds';
 import { addToDays } from '@ambervial/domain/health/trends';
 import { dateIn } from '@ambervial/domain/time';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { useReadingTrendsQuery } from '../../../api/health';
 import { useNow } from '../../../hooks/useNow';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -39,7 +39,10 @@ const withQueue = weakMapMemoize((trends, queue, zone) => {
 export const useReadings = () => {
   const zone = useWorkspace().profile.timeZone;
   const query = useReadingTrendsQuery();
-  const queue = useSelector(state => state.queue);
+  const queue = useSelector(
+    state => state.queue.filter(item => item.kind.startsWith('reading')),
+    shallowEqual,
+  );
   const now = useNow();
 
   return { query, byType: withQueue(query.data, queue, zone), now, zone, today: dateIn(now, zone) };

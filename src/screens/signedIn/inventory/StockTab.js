@@ -1,6 +1,6 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductByBarcodeMutation } from '../../../api/products';
 import { useStockLevelQuery, useStockLevelsInfiniteQuery } from '../../../api/stock';
@@ -24,7 +24,7 @@ const StockTab = ({ tab, productId, onOpen }) => {
   const levels = useStockLevelsInfiniteQuery({ branchId, show: tab, q, ...filter });
   const level = useStockLevelQuery({ branchId, productId }, { skip: !productId });
   const product = level.currentData;
-  const open = ({ id }) => onOpen({ productId: id });
+  const open = useCallback(({ id }) => onOpen({ productId: id }), [onOpen]);
 
   return (
     <SplitView

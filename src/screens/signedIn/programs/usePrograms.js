@@ -3,20 +3,18 @@ import { kidneyResultWith } from '@ambervial/domain/programs/kidneyResult';
 import { isActive, nextTask, PROGRAMS } from '@ambervial/domain/programs/programs';
 import { workoutResult } from '@ambervial/domain/programs/workoutResult';
 import { MINUTE_MS } from '@ambervial/domain/time';
+import { useMemo } from 'react';
 import { useHealthSummaryQuery } from '../../../api/health';
 import { useReadings } from '../health/useReadings';
 
 // Readings leave the 7-day average as time passes, with no event to say so.
 const REFRESH = { pollingInterval: 10 * MINUTE_MS };
 
-/** Every program's result with its next `task`, counting the readings that are still queued. */
-export const usePrograms = () => {
-  const query = useHealthSummaryQuery(undefined, REFRESH);
-  const { byType, now, today, zone, query: trends } = useReadings();
+const resultsOf = (summary, hasTrends, { byType, now, today, zone }) => {
   const latest = Object.fromEntries(
     Object.entries(byType).map(([type, readings]) => [
       type,
-      readings.latest ?? query.data?.latest[type],
+      readings.latest ?? summary?.latest[type],
     ]),
   );
 
@@ -28,17 +26,29 @@ export const usePrograms = () => {
   const bringUpToDate = {
     bp: saved => ({
       ...bpResultWith(saved, queuedFor(saved), now),
-      days: trends.data ? byType.bp.days : saved.days,
+      days: hasTrends ? byType.bp.days : saved.days,
     }),
     kidney: saved => kidneyResultWith(saved, queuedFor(saved), zone),
-    workout: saved =>
-      trends.data && workoutResult(byType.active_minutes.days, saved.targets, today),
+    workout: saved => hasTrends && workoutResult(byType.active_minutes.days, saved.targets, today),
   };
 
-  const all = Object.values(query.data?.programs ?? {}).map(saved => {
+  const all = Object.values(summary?.programs ?? {}).map(saved => {
     const result = { ...saved, ...bringUpToDate[saved.program](saved) };
     return { ...result, task: nextTask(result, latest, { today, zone }) };
   });
 
-  return { query, all, active: all.filter(isActive) };
+  return { all, active: all.filter(isActive) };
+};
+
+/** Every program's result with its next `task`, counting the readings that are still queued. */
+export const usePrograms = () => {
+  const query = useHealthSummaryQuery(undefined, REFRESH);
+  const { byType, now, today, zone, query: trends } = useReadings();
+  const hasTrends = Boolean(trends.data);
+  const results = useMemo(
+    () => resultsOf(query.data, hasTrends, { byType, now, today, zone }),
+    [query.data, hasTrends, byType, now, today, zone],
+  );
+
+  return { query, ...results };
 };

@@ -1,5 +1,6 @@
 import { totalOf } from '@ambervial/domain/orders/suppliedLines';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormat } from '../../../hooks/useFormat';
@@ -14,7 +15,10 @@ export const useCart = ({ id: branchId, currency, deliveryEnabled }) => {
   const format = useFormat();
   const { lines, ...checkout } = useSelector(state => selectCart(state, branchId));
 
-  const qtyOf = product => lines.find(line => line.product.id === product.id)?.qty ?? 0;
+  const qtyOf = useCallback(
+    product => lines.find(line => line.product.id === product.id)?.qty ?? 0,
+    [lines],
+  );
   const change = changes => dispatch(checkoutChanged({ branchId, ...changes }));
   const put = (product, qty) => {
     dispatch(putInCart(branchId, [{ product, qty }]));

@@ -1,6 +1,5 @@
 import { AUDIT_TOPICS, topicOf } from '@ambervial/domain/admin/auditTopics';
 import { LIMITS } from '@ambervial/domain/limits';
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
@@ -19,6 +18,7 @@ import {
   Text,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
 import { useOptions } from '../../../../hooks/useOptions';
 import { usePeriod } from '../../../../hooks/usePeriod';
 import { describeRole } from '../../workspaces/describeRole';
@@ -49,9 +49,11 @@ const AuditTab = () => {
   });
 
   // Work in other sections adds entries without an event, so the log is read again on each return.
-  const entries = useAuditLogsInfiniteQuery(
-    { ...filters, ...period, timeZone: format.timeZone },
-    { skip: !useIsFocused(), refetchOnMountOrArgChange: true },
+  const entries = useFreshOnFocus(
+    useAuditLogsInfiniteQuery(
+      { ...filters, ...period, timeZone: format.timeZone },
+      { refetchOnMountOrArgChange: true },
+    ),
   );
 
   const renderEntry = entry => (

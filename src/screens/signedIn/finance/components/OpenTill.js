@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenTillQuery } from '../../../../api/finance';
@@ -18,9 +17,7 @@ const OpenTill = ({ branchId, onShowClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const query = useFreshOnFocus(
-    useOpenTillQuery({ branchId }, { pollingInterval: useIsFocused() ? REFRESH_MS : 0 }),
-  );
+  const query = useFreshOnFocus(useOpenTillQuery({ branchId }), REFRESH_MS);
   const [dialog, setDialog] = useState();
   const closeDialog = () => setDialog(undefined);
 

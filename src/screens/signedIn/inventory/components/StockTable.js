@@ -1,5 +1,6 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, PagedTable } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -20,38 +21,42 @@ const StockTable = ({ byExpiry, ...table }) => {
   const format = useFormat();
   const today = useToday();
 
-  const columns = [
-    {
-      title: t('inventory.product'),
-      weight: 2,
-      render: productLabel,
-      detail: packLabel,
-    },
-    {
-      title: t('inventory.sellable'),
-      isNumber: true,
-      render: product => format.number(product.sellable),
-    },
-    {
-      title: t('inventory.nextExpiry'),
-      weight: 1.1,
-      isMinor: true,
-      render: ({ firstExpiry, nextExpiry }) => {
-        const expiry = byExpiry ? firstExpiry : nextExpiry;
-        return expiry && format.monthYear(expiry);
+  const columns = useMemo(
+    () => [
+      {
+        title: t('inventory.product'),
+        weight: 2,
+        render: productLabel,
+        detail: packLabel,
       },
-    },
-    {
-      title: t('inventory.statusTitle'),
-      weight: 1.3,
-      render: ({ status, firstExpiry }) =>
-        byExpiry && firstExpiry ? (
-          <ExpiryBadge expiry={firstExpiry} today={today} />
-        ) : (
-          <Badge tone={TONES[status]} label={t(`inventory.status.${status}`)} />
-        ),
-    },
-  ];
+      {
+        title: t('inventory.sellable'),
+        isNumber: true,
+        render: product => format.number(product.sellable),
+      },
+      {
+        title: t('inventory.nextExpiry'),
+        weight: 1.1,
+        isMinor: true,
+        render: ({ firstExpiry, nextExpiry }) => {
+          const expiry = byExpiry ? firstExpiry : nextExpiry;
+          return expiry && format.monthYear(expiry);
+        },
+      },
+      {
+        title: t('inventory.statusTitle'),
+        weight: 1.3,
+        render: ({ status, firstExpiry }) =>
+          byExpiry && firstExpiry ? (
+            <ExpiryBadge expiry={firstExpiry} today={today} />
+          ) : (
+            <Badge tone={TONES[status]} label={t(`inventory.status.${status}`)} />
+          ),
+      },
+    ],
+    [t, format, today, byExpiry],
+  );
+
   return <PagedTable {...table} columns={columns} />;
 };
 

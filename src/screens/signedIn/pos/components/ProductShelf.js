@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProductsInfiniteQuery } from '../../../../api/products';
 import { EmptyState, PagedGrid, ProductTile } from '../../../../components';
@@ -17,6 +17,17 @@ const ProductShelf = ({ q, onPick }) => {
   const [category, setCategory] = useState();
   const products = useProductsInfiniteQuery(
     q ? { branchId, q } : { branchId, category, sort: 'top' },
+  );
+  const renderTile = useCallback(
+    product => (
+      <ProductTile
+        product={product}
+        price={format.money(product.price)}
+        status={<StockNote units={product.sellable} />}
+        onPress={() => onPick(product)}
+      />
+    ),
+    [format, onPick],
   );
 
   return (
@@ -41,14 +52,7 @@ const ProductShelf = ({ q, onPick }) => {
             message={t(q ? 'products.noMatchHint' : 'products.emptyHint')}
           />
         }
-        renderItem={product => (
-          <ProductTile
-            product={product}
-            price={format.money(product.price)}
-            status={<StockNote units={product.sellable} />}
-            onPress={() => onPick(product)}
-          />
-        )}
+        renderItem={renderTile}
       />
     </>
   );

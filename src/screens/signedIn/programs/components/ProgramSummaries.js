@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../../../components';
 import ResultCard from './ResultCard';
@@ -21,4 +22,4 @@ const ProgramSummaries = ({ results }) => {
   );
 };
 
-export default ProgramSummaries;
+export default memo(ProgramSummaries);

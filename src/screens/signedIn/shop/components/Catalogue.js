@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopProductsInfiniteQuery } from '../../../../api/shop';
 import {
@@ -25,7 +25,7 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
   const format = useFormat();
   const isOnline = useOnline();
   const { isPhone } = useLayout();
-  const cart = useCart(pharmacy);
+  const { qtyOf } = useCart(pharmacy);
   const [q, search] = useSearch(initialSearch);
   const [category, setCategory] = useState();
   const products = useShopProductsInfiniteQuery({
@@ -33,12 +33,26 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
     ...(q ? { q } : { category }),
   });
 
-  const statusOf = product =>
-    cart.qtyOf(product) > 0 ? (
-      <Badge tone="highlight" label={t('shop.cart.holds', { qty: cart.qtyOf(product) })} />
-    ) : (
-      <AvailabilityBadge product={product} />
-    );
+  const renderTile = useCallback(
+    product => {
+      const qty = qtyOf(product);
+      return (
+        <ProductTile
+          product={product}
+          price={format.money(product.price, pharmacy.currency)}
+          status={
+            qty > 0 ? (
+              <Badge tone="highlight" label={t('shop.cart.holds', { qty })} />
+            ) : (
+              <AvailabilityBadge product={product} />
+            )
+          }
+          onPress={() => onOpen(product)}
+        />
+      );
+    },
+    [t, format, pharmacy.currency, qtyOf, onOpen],
+  );
 
   return (
     <>
@@ -66,14 +80,7 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
             />
           )
         }
-        renderItem={product => (
-          <ProductTile
-            product={product}
-            price={format.money(product.price, pharmacy.currency)}
-            status={statusOf(product)}
-            onPress={() => onOpen(product)}
-          />
-        )}
+        renderItem={renderTile}
       />
     </>
   );
