@@ -19,8 +19,8 @@ export const sequelize = new Sequelize({
   dialect: 'postgres',
   dialectModule: { ...pg, Client: GuardedClient },
   logging: false,
-  // A connection is replaced now and then, so that no prepared plan outlives the table sizes it was made for.
-  pool: { max: 16, acquire: 12000, maxUses: 5000 },
+  // A connection keeps its prepared plans from one customer to the next, but not for so long that the tables outgrow them.
+  pool: { max: 16, acquire: 12000, idle: 120000, maxUses: 5000 },
   define: { underscored: true, timestamps: false },
 });
 

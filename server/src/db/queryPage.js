@@ -44,10 +44,11 @@ export const queryPage = async (
   const statement = firstRowsOf(source, sql`*, ${keyColumn}`);
   const rows = await queryRows(isPrepared ? prepared(statement) : statement);
 
+  const lastKey = rows.length > limit && rows[limit - 1].pageKey;
+  rows.forEach(row => delete row.pageKey);
   return {
-    items: rows.slice(0, limit).map(({ pageKey, ...row }) => toItem(row)),
-    nextCursor:
-      rows.length > limit ? Buffer.from(rows[limit - 1].pageKey).toString('base64url') : null,
+    items: rows.slice(0, limit).map(row => toItem(row)),
+    nextCursor: lastKey ? Buffer.from(lastKey).toString('base64url') : null,
   };
 };
 

@@ -64,15 +64,18 @@ export const findLevel = async (staff, productId, { branchId }) => {
   };
 };
 
+/** A SELECT with a row for each product that one of the filters shows. */
+export const productsThatAre = (show, branch) => {
+  const { among, where } = FILTERS[show](branch);
+  return sql`
+    SELECT FROM products p ${joinStock(branch)}
+    WHERE p.id = ANY(ARRAY(${among})) AND NOT p.archived ${when(where, sql`AND ${where}`)}`;
+};
+
 /** How many products are low and how many expiring. Counting stops one past MOST_COUNTED. */
 export const countLevels = (staff, { branchId }) => {
   const branch = branchOf(staff, branchId);
-  const count = ({ among, where }) => sql`(
-    SELECT count(*)::int FROM (
-      SELECT FROM products p ${joinStock(branch)}
-      WHERE p.id = ANY(ARRAY(${among})) AND NOT p.archived ${when(where, sql`AND ${where}`)} LIMIT ${MOST_COUNTED + 1}
-    ) few)`;
-  return queryRow(
-    sql`SELECT ${count(FILTERS.low(branch))} AS low, ${count(FILTERS.expiring(branch))} AS expiring`,
-  );
+  const count = show => sql`(
+    SELECT count(*)::int FROM (${productsThatAre(show, branch)} LIMIT ${MOST_COUNTED + 1}) few)`;
+  return queryRow(sql`SELECT ${count('low')} AS low, ${count('expiring')} AS expiring`);
 };

@@ -45,9 +45,8 @@ export const listProducts = async (
       tenantId,
       ...(branch && { columns: sql`stock.*`, joins: joinStock(branch) }),
       where: branch && inStock && sql`stock.sellable > 0`,
-      among: ids && sql`SELECT unnest(${ids}::uuid[])`,
     },
-    { ...query, archived: seesArchived && query.archived },
+    { ...query, ids, archived: seesArchived && query.archived },
   );
   if (topIds) {
     items.sort((one, other) => topIds.indexOf(one.id) - topIds.indexOf(other.id));

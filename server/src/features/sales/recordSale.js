@@ -1,7 +1,7 @@
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { settle } from '@ambervial/domain/sales/settle';
 import { dateIn } from '@ambervial/domain/time';
-import { queryRow, sql } from '../../db/query.js';
+import { prepared, queryRow, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { addTakings, costOf, lockTill } from './till.js';
 
@@ -35,7 +35,8 @@ const lineRows = (items, allocations) =>
 
 // One statement, because every other sale at the branch waits from here until the commit.
 const insertSale = (sale, allocations) =>
-  queryRow(sql`
+  queryRow(
+    prepared(sql`
     WITH till AS (${lockTill({ id: sale.branchId }, sale.businessDate, 1)}),
     entry AS (
       INSERT INTO sales (id, branch_id, receipt_no, cashier_id, customer_id, order_id, subtotal, discount, tax, total,
@@ -63,7 +64,8 @@ const insertSale = (sale, allocations) =>
       RETURNING method, amount AS taken, 0 AS refunded
     ),
     ${addTakings}
-    SELECT receipt_no FROM till`);
+    SELECT receipt_no FROM till`),
+  );
 
 /**
  * Prices and writes a sale whose stock has already left, in the caller's transaction.

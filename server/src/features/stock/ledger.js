@@ -2,7 +2,7 @@ import { found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { allocate, unitsByProduct } from '@ambervial/domain/stock/allocate';
 import { Product } from '../../db/models/Product.js';
-import { queryRows, sql } from '../../db/query.js';
+import { prepared, queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
 import { addDailyChanges } from './dailyChanges.js';
@@ -14,7 +14,8 @@ import { releaseStock } from './reservations.js';
 
 /** Applies `{batchId, delta, quarantineDelta}` moves to batches that `lockStock` has locked. */
 export const moveStock = async (staff, moves, { reason, kind, refId, note, at }) => {
-  await queryRows(sql`
+  await queryRows(
+    prepared(sql`
     WITH moves AS (
       SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
       FROM ${rowsAsTable('given', moves, { batchId: 'uuid', delta: 'int', quarantineDelta: 'int' })} GROUP BY batch_id
@@ -29,7 +30,8 @@ export const moveStock = async (staff, moves, { reason, kind, refId, note, at })
       ON CONFLICT (branch_id, product_id) DO UPDATE SET open_qty = stock_levels.open_qty + excluded.open_qty
     ), by_day AS (${addDailyChanges(sql`TABLE moved`)})
     INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
-    SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, at FROM moved`);
+    SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, at FROM moved`),
+  );
 };
 
 /**
