@@ -16,6 +16,9 @@ CREATE TABLE purchase_orders (
 CREATE INDEX ON purchase_orders (branch_id, status);
 CREATE INDEX ON purchase_orders (supplier_id, number);
 
+-- Suggested orders go through the catalogue in this order.
+CREATE INDEX ON products (tenant_id, name, id);
+
 CREATE TABLE purchase_order_lines (
   purchase_order_id uuid REFERENCES purchase_orders,
   product_id uuid REFERENCES products,

@@ -7,4 +7,16 @@ export const countStockOuts = async branch => ({
   ...(await queryRow(sql`SELECT count(*)::int FROM (${productsThatAre('out', branch)}) missing`)),
 });
 
-export const listStockOuts = (staff, query) => listLevels(staff, { ...query, show: 'out' });
+const briefly = ({ id, name, strength, form, packSize, onHand }) => ({
+  id,
+  name,
+  strength,
+  form,
+  packSize,
+  onHand,
+});
+
+export const listStockOuts = async (staff, query) => {
+  const { items, nextCursor } = await listLevels(staff, { ...query, show: 'out' });
+  return { items: items.map(briefly), nextCursor };
+};

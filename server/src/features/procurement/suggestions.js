@@ -12,12 +12,12 @@ import { joinRecentUse } from './dailyUse.js';
 import { lastDelivered } from './lastDelivery.js';
 import { insertDraft } from './savePurchaseOrder.js';
 
-const BY_NAME = ['sort_name', 'id'];
+const BY_NAME = ['name', 'id'];
 const PRODUCTS_AT_ONCE = 500;
 
 // Drafts count as on order, so that nothing is suggested twice.
 const demandAt = branch => sql`
-  SELECT p.id, p.sort_name, p.order_multiple, stock.sellable,
+  SELECT p.id, p.name, p.order_multiple, stock.sellable,
     coalesce(sold, 0) AS sold, coalesce(in_stock_days, 0) AS in_stock_days,
     (SELECT count(*)::int FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id = p.id) AS waiting,
     (SELECT coalesce(sum(qty - received), 0)::int FROM purchase_order_lines
@@ -28,7 +28,7 @@ const demandAt = branch => sql`
 
 /** Goes through the catalogue by name: from `cursor` until it has more than `limit`, or else all of it. */
 const suggestionsFor = async (branch, daysOfCover, { limit = Infinity, cursor } = {}) => {
-  const toItem = ({ id, sortName, ...demand }) => ({
+  const toItem = ({ id, name, ...demand }) => ({
     productId: id,
     ...demand,
     qty: suggestedQty(demand, daysOfCover),
@@ -50,13 +50,13 @@ const withProducts = suggestions => sql`
 
 export const listSuggestions = async (staff, { branchId, daysOfCover, ...page }) => {
   const suggestions = await suggestionsFor(branchOf(staff, branchId), daysOfCover, page);
-  const toItem = ({ sortName, ...product }) => ({
+  const toItem = product => ({
     ...product,
     ...suggestions.find(({ productId }) => productId === product.id),
   });
   return queryPage(
     sql`
-      SELECT p.id, p.name, p.sort_name, p.strength, p.form, p.pack_size,
+      SELECT p.id, p.name, p.strength, p.form, p.pack_size,
         (SELECT name FROM suppliers WHERE id = ${lastDelivered('supplier_id')}) AS supplier_name
       FROM ${withProducts(suggestions)}`,
     { by: BY_NAME, toItem },
