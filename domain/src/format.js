@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { signOf } from './currencySigns.js';
 import { COST_PLACES, placesOf, toMoney } from './money.js';
 import { inZone } from './time.js';
 
@@ -20,14 +21,16 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     // French groups digits with a narrow space, which Lato lacks.
     return numberFormats.get(key).format(Number(value)).replaceAll('\u202f', '\u00a0');
   };
+  // Every platform writes euros alike, so the euro shows where a language puts its sign.
   const formatMoney = (value, currency, maximumFractionDigits) =>
     formatNumber(value, {
       style: 'currency',
-      currency,
-      currencyDisplay: 'narrowSymbol',
+      currency: 'EUR',
       minimumFractionDigits: placesOf(currency),
       maximumFractionDigits,
-    });
+    })
+      .replace('€', () => signOf(currency))
+      .replace(/(\p{L})(\d)/u, '$1\u00a0$2');
   const timeAs = options => value =>
     (isPlainDate(value)
       ? DateTime.fromISO(value, { zone: 'utc' })
