@@ -40,7 +40,10 @@ const HERMES_LACKS = {
     'toBase64',
     'union',
     'intersection',
+    'difference',
     'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
   ],
   statics: {
     AbortSignal: ['any', 'timeout'],

@@ -1,7 +1,7 @@
-// Builds both release bundles as the native builds would, and compiles each with Hermes.
+// Runs the steps of a native build that need no SDK: autolinking, codegen, Metro and the Hermes compiler.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve, sep } from 'node:path';
 
 const HERMES_FOLDERS = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
@@ -12,6 +12,23 @@ const hermesc = join(
 );
 
 const run = (command, ...args) => execFileSync(command, args, { stdio: 'inherit' });
+
+const autolinking = execFileSync('react-native', ['config']);
+const { dependencies: linked } = JSON.parse(autolinking);
+const unlinked = Object.keys(JSON.parse(readFileSync('package.json')).dependencies).filter(
+  name =>
+    name !== 'react-native' &&
+    !linked[name] &&
+    readdirSync(join('node_modules', name)).some(entry => /^android$|\.podspec$/.test(entry)),
+);
+assert.deepEqual(unlinked, [], `Autolinking missed ${unlinked}`);
+
+// Codegen takes its list of libraries from here, as it does under CocoaPods.
+const codegen = join('build', 'codegen');
+const listFolder = join(codegen, 'build/generated/autolinking');
+mkdirSync(listFolder, { recursive: true });
+writeFileSync(join(listFolder, 'autolinking.json'), autolinking);
+run('react-native', 'codegen', '--platform=all', `--outputPath=${codegen}`);
 
 for (const platform of ['android', 'ios']) {
   const folder = join('build', platform);
