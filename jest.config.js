@@ -15,6 +15,7 @@ module.exports = {
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUp.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULES.join('|')})`],
   fakeTimers: { enableGlobally: true },
   testTimeout: 60000,

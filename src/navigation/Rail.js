@@ -17,6 +17,7 @@ const Rail = ({ items }) => {
   return (
     <SafeAreaView edges={['top']} style={[styles.rail, isWide && styles.wide]}>
       <ScrollView
+        keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         contentContainerStyle={[styles.content, isPhone && styles.tight]}
       >

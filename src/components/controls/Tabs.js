@@ -19,6 +19,7 @@ const Tabs = ({ options, value, onChange }) => {
 
   return (
     <ScrollView
+      keyboardShouldPersistTaps="handled"
       ref={bar}
       onLayout={event => setBarWidth(event.nativeEvent.layout.width)}
       horizontal

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLayout } from '../../hooks/useLayout';
 import { radii, space, tones } from '../../styles/theme';
 import Icon from '../display/Icon';
@@ -10,6 +11,7 @@ const ICONS = { good: 'check-circle', caution: 'warning', danger: 'error' };
 
 const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'info', title, message, action }) => {
   const { scaled } = useLayout();
+  useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join('. '));
 
   return (
     <Row

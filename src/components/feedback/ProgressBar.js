@@ -7,6 +7,7 @@ const ProgressBar = ({ label, share }) => {
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

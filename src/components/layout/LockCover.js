@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useIdleLock } from '../../hooks/useIdleLock';
 
 /**
@@ -7,6 +8,8 @@ import { useIdleLock } from '../../hooks/useIdleLock';
  */
 const LockCover = ({ children }) => {
   const { isLocked, lockScreen, noteActivity } = useIdleLock();
+  // Going back would move about under the lock.
+  useBackButton(isLocked, BackHandler.exitApp);
   const watchTouch = () => {
     noteActivity();
     return false;

@@ -1,7 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space, TOUCH_TARGET } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
@@ -10,19 +11,6 @@ import Card from './Card';
 import Column from './Column';
 import Row from './Row';
 import Scroll from './Scroll';
-
-const useBackButton = onBack =>
-  useFocusEffect(
-    useCallback(() => {
-      const handle = () => {
-        onBack();
-        return true;
-      };
-      return onBack && Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', handle).remove
-        : undefined;
-    }, [onBack]),
-  );
 
 /**
  * A list (the children) with the chosen item's `detail`: beside it in landscape, under it in portrait and
@@ -57,7 +45,7 @@ const SplitView = ({
     }
   }, [opensItself, hasDetail, firstRow]);
 
-  useBackButton(hasDetail && !isWide ? onClose : undefined);
+  useBackButton(useIsFocused() && hasDetail && !isWide, onClose);
 
   return (
     <Column grow gap={4} style={isWide && styles.abreast}>

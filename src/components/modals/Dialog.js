@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIdleLock } from '../../hooks/useIdleLock';
+import { useKeyboardLeftUp } from '../../hooks/useKeyboardLeftUp';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
@@ -12,6 +13,7 @@ import Column from '../layout/Column';
 import LockCover from '../layout/LockCover';
 import Row from '../layout/Row';
 import Scroll from '../layout/Scroll';
+import DialogWindow from './DialogWindow';
 
 /** Open while it is rendered. The content scrolls unless `fixed`, which gives a list the full height. */
 const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
@@ -19,10 +21,11 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
   const { isPhone, scaled } = useLayout();
   const { isLocked } = useIdleLock();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardLeftUp();
   const sides = { paddingHorizontal: space(isPhone ? 4 : 6) };
 
   return (
-    <Modal
+    <DialogWindow
       transparent
       statusBarTranslucent
       aria-label={title}
@@ -37,7 +40,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
               {
                 padding: space(isPhone ? 2 : 6),
                 marginTop: insets.top,
-                marginBottom: insets.bottom,
+                marginBottom: insets.bottom + keyboardHeight,
               },
             ]}
           >
@@ -69,7 +72,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
         </KeyboardAvoidingView>
       </LockCover>
       <Toasts />
-    </Modal>
+    </DialogWindow>
   );
 };
 

@@ -15,7 +15,9 @@ const Skeleton = ({ rows = 4 }) => {
           <View style={[styles.bar, styles.short]} />
         </Column>
       ))}
-      <ActivityIndicator aria-label={t('common.loading')} color={colors.brandText} />
+      <View accessible role="progressbar" aria-label={t('common.loading')}>
+        <ActivityIndicator aria-hidden color={colors.brandText} />
+      </View>
     </Card>
   );
 };
