@@ -28,7 +28,8 @@ export const sendMail = async ({ to, language, template, values }) => {
   const t = translatorFor(language);
   try {
     await transport.sendMail({
-      to,
+      // As text, it would be read as a list of addresses.
+      to: { address: to },
       subject: t(`${template}.subject`, values),
       text: t(`${template}.body`, values),
     });

@@ -23,9 +23,11 @@ const throughSequelize = {
 export const enqueue = (name, data, options) =>
   boss.send(name, data, { ...RETRIES, ...options, db: throughSequelize });
 
-const workerFor =
-  job =>
-  async ([{ data }]) => {
+const startWorker = async (started, job) => {
+  const polling = { pollingIntervalSeconds: job.cron ? 10 : 0.5 };
+  const workerId = await started.work(job.name, polling, async ([{ data }]) => {
+    // After a job the worker looks for the next at once, so a backlog does not wait for polls.
+    started.notifyWorker(workerId);
     try {
       await job.run(data ?? {});
     } catch (error) {
@@ -33,7 +35,8 @@ const workerFor =
       // pg-boss stores what is thrown, and the original may quote personal data.
       throw new Error(error.name);
     }
-  };
+  });
+};
 
 const logInterruption = error => log.warn({ error }, 'job queue interrupted');
 
@@ -58,7 +61,7 @@ export const startJobs = async (config, jobs) => {
     }
   });
   for (const job of jobs) {
-    await started.work(job.name, { pollingIntervalSeconds: job.cron ? 10 : 0.5 }, workerFor(job));
+    await startWorker(started, job);
     if (job.cron) {
       await started.schedule(job.name, job.cron);
     }
