@@ -35,5 +35,8 @@ export const queryRow = async statement => (await queryRows(statement))[0];
  */
 export const prepared = statement => sql`${raw(PREPARED_MARK)} ${statement}`;
 
+/** An id that the planner cannot see. It plans a prepared statement anew for as long as the values seem to help. */
+export const unseenId = id => sql`(SELECT ${id}::uuid)`;
+
 /** A part of a statement that is there only when the condition holds. */
 export const when = (condition, fragment) => (condition ? fragment : empty);

@@ -30,7 +30,6 @@ CREATE TABLE sales (
   UNIQUE (branch_id, receipt_no)
 );
 CREATE INDEX ON sales (branch_id, at, id);
-CREATE INDEX ON sales (branch_id, till_date);
 CREATE INDEX ON sales (customer_id) WHERE customer_id IS NOT NULL;
 CREATE UNIQUE INDEX ON sales (order_id) WHERE order_id IS NOT NULL;
 
@@ -90,7 +89,6 @@ CREATE TABLE refunds (
 );
 CREATE INDEX ON refunds (sale_id);
 CREATE INDEX ON refunds (branch_id, at, id);
-CREATE INDEX ON refunds (branch_id, till_date);
 
 CREATE TABLE refund_lines (
   refund_id uuid REFERENCES refunds,

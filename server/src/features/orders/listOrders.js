@@ -1,5 +1,5 @@
 import { CLOSED_STATUSES, OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
-import { queryRows, sql, when } from '../../db/query.js';
+import { queryRows, sql, unseenId, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
 import { unreadByCustomer } from '../messaging/unread.js';
@@ -37,19 +37,21 @@ export const listOwnOrders = (person, query) =>
     query,
   );
 
-export const listBranchOrders = (staff, query) =>
-  queryPage(
+export const listBranchOrders = (staff, query) => {
+  const isPrepared = !query.q && !query.status && query.open === undefined;
+  return queryPage(
     branchIdsOf(staff, query.branchId).map(
       branchId => sql`
       SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, ${briefLines},
         (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name
       FROM orders o
-      WHERE o.branch_id = ${branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}
+      WHERE o.branch_id = ${isPrepared ? unseenId(branchId) : branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}
         AND ${query.q ? searchFilter(staff, query.q) : sql`true`}`,
     ),
-    { by: ['submitted_at', 'id'], descending: !query.oldestFirst },
+    { by: ['submitted_at', 'id'], descending: !query.oldestFirst, isPrepared },
     query,
   );
+};
 
 /** Open orders by status. `review` and `queue` are those that wait for a pharmacist and for the counter. */
 export const countOpenOrders = async (staff, { branchId }) => {

@@ -1,6 +1,6 @@
 import { found } from '@ambervial/domain/errors';
 import { addDays, startOfDate } from '@ambervial/domain/time';
-import { queryRow, sql, when } from '../../db/query.js';
+import { queryRow, sql, unseenId, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 
@@ -39,11 +39,11 @@ const paidBy = (branch, method) => sql`
   AND EXISTS (SELECT FROM daily_payments WHERE branch_id = ${branch.id} AND method = ${method})
   AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`;
 
-const salesAt = (branch, { from, to, productId, method, receiptNo }) => sql`
+const salesAt = (branch, { from, to, productId, method, receiptNo }, isPrepared) => sql`
   SELECT ${SALE_COLUMNS},
     ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position) AS item_names,
     (SELECT sum(total) FROM refunds WHERE sale_id = s.id) AS refunded
-  FROM sales s WHERE s.branch_id = ${branch.id}
+  FROM sales s WHERE s.branch_id = ${isPrepared ? unseenId(branch.id) : branch.id}
   ${when(from, sql`AND s.at >= ${from && startOfDate(from, branch.timeZone)}`)}
   ${when(to, sql`AND s.at < ${to && startOfDate(addDays(to, 1), branch.timeZone)}`)}
   ${when(receiptNo, sql`AND s.receipt_no = ${receiptNo}`)}
@@ -52,9 +52,10 @@ const salesAt = (branch, { from, to, productId, method, receiptNo }) => sql`
 
 export const listSales = (staff, { branchId, limit, cursor, ...filters }) => {
   const branches = branchId ? [branchOf(staff, branchId)] : staff.branches;
+  const isPrepared = !Object.values(filters).some(Boolean);
   return queryPage(
-    branches.map(branch => salesAt(branch, filters)),
-    { by: ['at', 'id'], descending: true },
+    branches.map(branch => salesAt(branch, filters, isPrepared)),
+    { by: ['at', 'id'], descending: true, isPrepared },
     { limit, cursor },
   );
 };
