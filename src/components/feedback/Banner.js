@@ -35,7 +35,7 @@ const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'info', title, message, a
 
 const styles = StyleSheet.create({
   banner: { padding: space(3), borderRadius: radii.card },
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default Banner;

@@ -54,7 +54,7 @@ const FormScreen = ({ form, submitLabel, summary, children, ...screen }) => {
 };
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  summary: { flexGrow: 1, maxWidth: '100%', flexBasis: 240 },
 });
 
 export default FormScreen;

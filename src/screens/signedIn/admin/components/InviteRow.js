@@ -46,7 +46,7 @@ const InviteRow = ({ invite }) => {
 };
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  words: { flexGrow: 1, maxWidth: '100%', flexBasis: 260 },
 });
 
 export default InviteRow;

@@ -64,7 +64,7 @@ const DoseRow = ({ dose, brief, readOnly }) => {
 const styles = StyleSheet.create({
   row: { paddingVertical: space(2), rowGap: 0 },
   inset: { paddingHorizontal: space(4) },
-  words: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET },
+  words: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET },
   time: { flexShrink: 0 },
 });
 

@@ -69,7 +69,7 @@ const CartLine = ({ line, isFixed, isChecked, onQty }) => {
 
 const styles = StyleSheet.create({
   line: { paddingVertical: space(2.5), borderBottomWidth: 1, borderColor: colors.divider },
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 140 },
+  words: { flexGrow: 100, maxWidth: '100%', flexBasis: 140 },
   figures: { flexGrow: 1 },
   amount: { minWidth: 58 },
 });

@@ -52,7 +52,7 @@ const CartLines = ({ cart }) => {
 };
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 100, flexShrink: 1 },
+  words: { flexGrow: 100, maxWidth: '100%' },
   amounts: { flexGrow: 1, maxWidth: '100%' },
   price: { minWidth: 56 },
 });

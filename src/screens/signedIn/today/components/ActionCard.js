@@ -36,7 +36,7 @@ const ActionCard = ({ card: { icon, tone, title, subtitle, button, otherButton, 
 };
 
 const styles = StyleSheet.create({
-  words: { flexGrow: 1, flexShrink: 1 },
+  words: { flexGrow: 1, maxWidth: '100%' },
   button: { minWidth: 108 },
 });
 
