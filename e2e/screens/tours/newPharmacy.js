@@ -69,6 +69,7 @@ export default [
       'Messaging',
       'Analytics',
     ],
+    sizes: ['landscape', 'phone'],
     login: 'admin',
     emptyLogin: async () => (await createPharmacy()).admin,
   }),

@@ -16,6 +16,7 @@ import {
 import { useFormat } from '../../../hooks/useFormat';
 import { useFreshOnFocus } from '../../../hooks/useFreshOnFocus';
 import { usePeriod } from '../../../hooks/usePeriod';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 import FigureCard from './components/FigureCard';
 import FillRateCard from './components/FillRateCard';
 import RevenueCard from './components/RevenueCard';
@@ -23,6 +24,7 @@ import RevenueCard from './components/RevenueCard';
 const AnalyticsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { branches } = useWorkspace();
   const [period, periodFilter] = usePeriod('thirtyDays');
   const [branchId, setBranchId] = useState();
   const params = { ...period, branchId };
@@ -39,7 +41,7 @@ const AnalyticsScreen = ({ navigation }) => {
         branchId,
         period,
         product,
-        allBranches: !branchId,
+        allBranches: !branchId && branches.length > 1,
       }),
   });
   const branchBar = ({ count, ...branch }) => ({

@@ -1,6 +1,7 @@
 import { THREAD_KINDS } from '@ambervial/domain/schemas/messaging';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { itemsOf } from '../../../api/api';
 import { useThreadsInfiniteQuery, useUnreadMessagesQuery } from '../../../api/threads';
 import { EmptyState, PagedList, Screen, SplitView, Tabs, ToolButton } from '../../../components';
 import { useOptions } from '../../../hooks/useOptions';
@@ -48,7 +49,11 @@ const MessagingScreen = ({ navigation }) => {
           )
         }
         detail={open && <Conversation key={open.id} thread={open} />}
-        placeholder={<EmptyState icon="forum" title={t('messaging.choose')} />}
+        placeholder={
+          itemsOf(threads.data).length > 0 && (
+            <EmptyState icon="forum" title={t('messaging.choose')} />
+          )
+        }
         onClose={() => setOpen(undefined)}
       >
         <PagedList

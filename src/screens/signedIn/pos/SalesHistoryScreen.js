@@ -49,7 +49,7 @@ const SalesHistoryScreen = ({ route }) => {
     <Screen
       fixed
       title={t('pos.history.title')}
-      subtitle={product ? `${productLabel(product)} · ${scope}` : scope}
+      subtitle={product ? [productLabel(product), scope].filter(Boolean).join(' · ') : scope}
       badge={!scope && <BranchPicker />}
     >
       <SplitView

@@ -13,6 +13,7 @@ const RevenueCard = ({ current, previous, onOpen }) => {
     before: format.money(previous.revenue),
   };
   const periods = [current, previous];
+  const hasSales = periods.some(({ days }) => days.some(day => Number(day.revenue) !== 0));
 
   // Both periods are drawn against the day's place in its period.
   const toSeries = period => ({
@@ -38,15 +39,19 @@ const RevenueCard = ({ current, previous, onOpen }) => {
         )}
         <Text tone="muted">{t('analytics.revenue.before', amounts)}</Text>
       </Row>
-      <LineChart
-        fromZero
-        series={periods.map(toSeries)}
-        xTicks={current.days.map((day, x) => x)}
-        formatX={x => format.dayMonth(current.days[x].date)}
-        formatY={format.number}
-        describePoint={describePoint}
-        summary={t('analytics.revenue.summary', amounts)}
-      />
+      {hasSales ? (
+        <LineChart
+          fromZero
+          series={periods.map(toSeries)}
+          xTicks={current.days.map((day, x) => x)}
+          formatX={x => format.dayMonth(current.days[x].date)}
+          formatY={format.number}
+          describePoint={describePoint}
+          summary={t('analytics.revenue.summary', amounts)}
+        />
+      ) : (
+        <Text>{t('reports.noSales')}</Text>
+      )}
     </FigureCard>
   );
 };

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { useOpenStocktakeMutation, useStocktakesInfiniteQuery } from '../../../../api/stocktakes';
-import { Button } from '../../../../components';
+import { ToolButton } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { newId } from '../../../../utils/newId';
 
@@ -21,7 +21,8 @@ const StartStocktakeButton = () => {
 
   return (
     can('write', 'inventory') && (
-      <Button
+      <ToolButton
+        kind="primary"
         icon="checklist"
         label={t(open ? 'inventory.stocktake.resume' : 'inventory.stocktake.start')}
         onPress={count}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components';
+import { ToolButton } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
 const SendStockButton = () => {
@@ -10,7 +10,8 @@ const SendStockButton = () => {
 
   return (
     can('write', 'inventory') && (
-      <Button
+      <ToolButton
+        kind="primary"
         icon="north-east"
         label={t('inventory.transfer.new')}
         onPress={() => navigation.navigate('TransferForm')}
