@@ -1,6 +1,17 @@
+import { Refusal } from '../errors.js';
 import { isSubstituted, supplyOf } from './suppliedLines.js';
 
 export const awaitsReview = line => line.reviewStatus === 'pending';
+
+/** Refuses an order that holds a product which became prescription-only after it was sent. */
+export const checkReviewed = ({ lines }) => {
+  const unreviewed = lines.find(
+    line => line.rxRequired && line.reviewStatus === 'not_needed' && supplyOf(line).qty > 0,
+  );
+  if (unreviewed) {
+    throw new Refusal('orders.refusal.unreviewed', { name: unreviewed.name });
+  }
+};
 
 /** Sets `available` on the lines that `held`, the units reserved by product id, does not cover. */
 export const withShortfalls = (lines, held) =>

@@ -60,7 +60,11 @@ export const reasonSchema = z.object({ reason: note });
 
 export const cancellationSchema = z.object({ reason: optional(note) });
 
-export const deliverySchema = z.object({ id, payments: paymentsSchema });
+export const deliverySchema = z.object({
+  id,
+  payments: paymentsSchema,
+  despiteRecall: z.boolean().default(false),
+});
 
 export const lineReviewSchema = z
   .object({

@@ -1,4 +1,6 @@
+import Big from 'big.js';
 import { found, Refusal } from '../errors.js';
+import { sumOf } from '../money.js';
 
 /** A transfer's lines, each with the `receivedQty` that was reported for it, or else all that was sent. */
 export const planArrival = (lines, reported) => {
@@ -13,3 +15,10 @@ export const planArrival = (lines, reported) => {
   );
   return lines.map(line => ({ ...line, receivedQty: received.get(line.batchId) ?? line.qty }));
 };
+
+export const missingCostOf = lines =>
+  sumOf(
+    lines.map(({ costPrice, qty, receivedQty }) =>
+      Big(costPrice).times(qty - (receivedQty ?? qty)),
+    ),
+  );

@@ -25,3 +25,6 @@ export const createOnce = ({ id, sameAs, create, find }) =>
     }
     return found(await find());
   });
+
+export const isRepeat = async id =>
+  Boolean(await queryRow(sql`SELECT id FROM used_ids WHERE id = ${id}`));

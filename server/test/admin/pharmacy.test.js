@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { queryRows, sql } from '../../src/db/query.js';
+import { setListed } from '../../src/features/tenants/listing.js';
 import { runOperatorCommand } from '../support/admin.js';
 import { assertRefused } from '../support/client.js';
+import { openOrderThread } from '../support/messaging.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
 import { createBranch, createPerson, createPharmacy } from '../support/people.js';
 import { createStockedProduct } from '../support/products.js';
@@ -67,6 +69,27 @@ test('individuals see a pharmacy only while the operator lists it', async () => 
   await runOperatorCommand('unlist', tenant.id);
   assert.equal(await look(), 404);
   await assert.rejects(runOperatorCommand('approve', 'Lakeside'), /No open pharmacy has that id/);
+});
+
+test('individuals see a listed pharmacy’s new name only once the operator has approved it', async () => {
+  const pharmacy = await createPharmacy({ name: 'Harbour' });
+  const { admin, branch, tenant } = pharmacy;
+  const customer = await createPerson();
+  const thread = await openOrderThread(customer, pharmacy);
+  const namesSeen = async () => [
+    (await customer.get(`/pharmacies/${branch.id}`)).tenantName,
+    (await customer.get(`/orders/${thread.orderId}`)).branch.tenantName,
+    ...(await customer.get(`/threads/${thread.id}`)).otherNames,
+  ];
+
+  for (const name of ['Quayside', 'City Hospital']) {
+    assert.equal((await admin.patch('/tenant', { name })).name, name);
+  }
+  assert.deepEqual(await namesSeen(), Array(3).fill('Harbour'));
+  assert.deepEqual((await customer.get('/pharmacies?q=Hospital')).items, []);
+
+  await setListed(tenant.id, true);
+  assert.deepEqual(await namesSeen(), Array(3).fill('City Hospital'));
 });
 
 test('location security and delivery need every branch to have a position', async () => {

@@ -4,22 +4,17 @@ import { sumOf } from '@ambervial/domain/money';
 import { addDays, DAY_MS } from '@ambervial/domain/time';
 import { todayAt } from '../../src/features/stock/sellable.js';
 import { assertRefused } from '../support/client.js';
+import { readyOrder } from '../support/orders.js';
 import { pdfText } from '../support/pdfText.js';
-import { createPharmacy } from '../support/people.js';
-import { createStockedProduct } from '../support/products.js';
-import { refund, sell, units } from '../support/sales.js';
+import { createPerson } from '../support/people.js';
+import { openCounter, refund, sell, units } from '../support/sales.js';
 import { sellAt } from '../support/sellAt.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
 
-const openShop = async price => {
-  const pharmacy = await createPharmacy();
-  return { ...pharmacy, product: await createStockedProduct(pharmacy, { price }) };
-};
-
 test('with a float of 50, a sale of 64 paid with 40 by card and 30 in cash leaves 74 expected', async () => {
-  const { finance, cashier, product } = await openShop('64.00');
+  const { finance, cashier, product } = await openCounter({ price: '64.00' });
   await finance.patch('/till', { openingFloat: '50' });
   await sell(cashier, [units(product)], {
     payments: [
@@ -36,7 +31,7 @@ test('with a float of 50, a sale of 64 paid with 40 by card and 30 in cash leave
 });
 
 test('a close counts cash refunds and cash expenses, happens once, and never changes', async () => {
-  const { finance, pharmacist, product } = await openShop('10.00');
+  const { finance, pharmacist, product } = await openCounter({ price: '10.00' });
   await refund(pharmacist, await sell(pharmacist, [units(product, 3)]), [units(product)]);
   const expense = await finance.post('/expenses', { category: 'supplies', amount: '4,50' });
   await finance.post('/expenses', { category: 'rent', amount: '900', method: 'bank' });
@@ -63,7 +58,7 @@ test('a close counts cash refunds and cash expenses, happens once, and never cha
 });
 
 test('a day left open can be closed the next morning without today’s cash, but tomorrow cannot', async () => {
-  const shop = await openShop('10.00');
+  const shop = await openCounter({ price: '10.00' });
   const { finance, cashier, product, branch } = shop;
   await sellAt(shop, new Date(Date.now() - DAY_MS), product, 2);
   await sell(cashier, [units(product)]);
@@ -76,7 +71,7 @@ test('a day left open can be closed the next morning without today’s cash, but
 });
 
 test('a count against a figure that has since moved is refused', async () => {
-  const { finance, cashier, product } = await openShop('10.00');
+  const { finance, cashier, product } = await openCounter({ price: '10.00' });
   const { expectedCash } = await finance.get('/till');
   await sell(cashier, [units(product)]);
   await assertRefused(
@@ -87,7 +82,7 @@ test('a count against a figure that has since moved is refused', async () => {
 });
 
 test('each sale that races a close counts in it or in the next, once', async () => {
-  const { finance, cashier, product } = await openShop('1.00');
+  const { finance, cashier, product } = await openCounter({ price: '1.00' });
   const sellTen = () => Array.from({ length: 10 }, () => sell(cashier, [units(product)]));
   const [, close] = await Promise.all([
     Promise.all(sellTen()),
@@ -100,3 +95,30 @@ test('each sale that races a close counts in it or in the next, once', async () 
     '20.00',
   );
 });
+
+for (const [currency, price, { total, tax, refunded, kept, zero }] of [
+  ['UGX', '1255', { total: '3577', tax: '546', refunded: '1192', kept: '2385', zero: '0' }],
+  [
+    'KWD',
+    '1.255',
+    { total: '3.577', tax: '0.546', refunded: '1.192', kept: '2.385', zero: '0.000' },
+  ],
+]) {
+  test(`an order in ${currency} keeps that currency’s places through its sale, a refund and the close`, async () => {
+    const shop = await openCounter({ price, taxRate: '18' }, { currency });
+    const { admin, product, lines } = shop;
+    const order = await readyOrder(await createPerson(), shop, [units(product, 3)]);
+    const sale = await sell(admin, undefined, { orderId: order.id, discountPercent: 5 });
+    assert.deepEqual([order.lines[0].unitPrice, sale.total, sale.tax], [price, total, tax]);
+    assert.equal((await refund(admin, sale, lines)).total, refunded);
+
+    await assertRefused(
+      admin.attempt.post('/day-closes', { countedCash: '1.0005' }),
+      422,
+      'validation.currencyPlaces',
+    );
+    const close = await admin.post('/day-closes', { countedCash: kept });
+    const { totals } = await admin.get('/reports/sales');
+    assert.deepEqual([close.expectedCash, close.diff, totals.total], [kept, zero, kept]);
+  });
+}

@@ -5,6 +5,7 @@ import { assertRefused } from '../support/client.js';
 import { openOrderThread, say } from '../support/messaging.js';
 import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';
 import { listenAs } from '../support/sockets.js';
+import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -81,4 +82,17 @@ test('a team thread is for its members while they work there, and for the pharma
     [200, 200, 404, 404],
   );
   await assertRefused(cashier.attempt.post('/threads', { members: [customer.profileId] }), 404);
+});
+
+test('a message that is erased with its sender’s account no longer counts as unread', async () => {
+  const { customer, pharmacist, admin, thread } = await converse();
+  await say(customer, thread, 'Is it ready?');
+  await say(pharmacist, thread, 'Tomorrow.');
+  await pharmacist.post('/me/deletion-request', { password: pharmacist.password });
+  await runJob('erase-accounts');
+
+  const { unread, preview } = await customer.get(`/threads/${thread.id}`);
+  assert.deepEqual([unread, preview], [0, 'Is it ready?']);
+  await say(customer, thread, 'Hello?');
+  assert.deepEqual(await unreadOf(customer, admin), [0, 1]);
 });

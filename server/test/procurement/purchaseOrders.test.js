@@ -161,6 +161,20 @@ test('people who wait for a product put it among the suggestions', async () => {
   assert.deepEqual([waiting, qty], [2, 2]);
 });
 
+test('officers who make drafts at the same moment order each product once', async () => {
+  const pharmacy = await createPharmacy();
+  const wanted = { branchId: pharmacy.branch.id, productId: (await createProduct(pharmacy)).id };
+  const { id: supplierId } = await createSupplier(pharmacy);
+  await (await createPerson()).post('/stock-alerts', wanted);
+
+  const replies = await Promise.all(
+    [pharmacy.procurement, pharmacy.inventory, pharmacy.admin].map(officer =>
+      officer.post('/suggested-orders/drafts', { supplierId }),
+    ),
+  );
+  assert.equal(replies.flatMap(({ drafts }) => drafts).length, 1);
+});
+
 test('suggestions that lie far apart in a long catalogue each come once, by name', async () => {
   const [{ tenant, branch, procurement }, person] = [await createPharmacy(), await createPerson()];
   await queryRows(sql`

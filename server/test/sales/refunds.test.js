@@ -92,6 +92,18 @@ test('a cashier’s refund needs an approver’s PIN, and is audited in their na
   assert.deepEqual(await auditTrailOf(sale), [['sale.refunded', pharmacist.membershipId]]);
 });
 
+test('an approved sale or refund that is sent again is found, even after its approver has left', async () => {
+  const { cashier, pharmacist, lines } = await openCounter();
+  const approval = approvalBy(pharmacist);
+  const request = saleOf(lines, { discountPercent: 50, approval });
+  const sale = await cashier.post('/sales', request);
+  const made = await refund(cashier, sale, lines, { approval });
+  await pharmacist.membership.update({ active: false });
+
+  assert.equal((await cashier.post('/sales', request)).receiptNo, sale.receiptNo);
+  assert.deepEqual(await refund(cashier, sale, lines, { id: made.id, approval }), made);
+});
+
 test('the running totals are net of refunds, at each batch’s own cost', async () => {
   const pharmacy = await openCounter({ price: '11.00', taxRate: '10', qty: 1 });
   const { admin, branch, product, lines } = pharmacy;

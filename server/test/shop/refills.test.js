@@ -9,6 +9,7 @@ import { deliveryNear, placeOrder, readyOrder } from '../support/orders.js';
 import { createBranch, createPerson, createPharmacy } from '../support/people.js';
 import { createProduct, createStockedProduct } from '../support/products.js';
 import { supplyProduct } from '../support/refills.js';
+import { sell } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -73,6 +74,29 @@ test('a completed order raises the stock at home by what was supplied, once', as
   assert.equal(await stock(), 60);
   await supplyMedicines(order, [{ productId: product.id, orderedProductId: product.id, qty: 2 }]);
   assert.equal(await stock(), 60);
+});
+
+test('a handover and a change of zone never deadlock over the same medicines', async () => {
+  const [pharmacy, patient] = [await createPharmacy(), await createPerson()];
+  const lines = await Promise.all(
+    Array.from({ length: 12 }, async () => {
+      const { id: productId } = await createStockedProduct(pharmacy);
+      await addMedicine(patient, { productId });
+      return { productId, qty: 1 };
+    }),
+  );
+  const order = await readyOrder(patient, pharmacy, lines);
+
+  await Promise.all([
+    sell(pharmacy.cashier, undefined, { orderId: order.id }),
+    patient.patch('/me', { timeZone: 'Asia/Tokyo' }),
+  ]);
+
+  const { items } = await patient.get('/medicines');
+  assert.deepEqual(
+    items.map(({ stockCount, timeZone }) => [stockCount, timeZone]),
+    Array(12).fill([40, 'Asia/Tokyo']),
+  );
 });
 
 test('undo takes back what was added, once, and clears the card', async () => {

@@ -217,6 +217,20 @@ test('stock that a cancelled order frees is announced too', async () => {
   assert.equal((await noticesOf(waiting)).length, 1);
 });
 
+test('nobody is called back to a branch while it takes no orders', async () => {
+  const [pharmacy, waiting] = [await createPharmacy(), await createPerson()];
+  const product = await createProduct(pharmacy);
+  await waiting.post('/stock-alerts', { branchId: pharmacy.branch.id, productId: product.id });
+
+  await pharmacy.branch.update({ participating: false });
+  await createBatch(pharmacy, product);
+  assert.deepEqual(await noticesOf(waiting), []);
+
+  await pharmacy.branch.update({ participating: true });
+  await runJob('announce-freed-stock');
+  assert.equal((await noticesOf(waiting)).length, 1);
+});
+
 test('a person’s download holds their notices and waits, and deleting the account removes them', async () => {
   const pharmacy = await createPharmacy();
   const person = await createPerson();

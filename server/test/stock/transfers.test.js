@@ -57,6 +57,48 @@ test('a short box books in only what arrived, and never more than was sent', asy
   assert.deepEqual(await onHand(), [8, 2]);
 });
 
+test('units that never arrived are booked as missing, against the transfer', async () => {
+  const { from, to, product, early, path } = await sendFive();
+  await to.inventory.post(`${path}/receive`, { lines: [{ batchId: early.id, receivedQty: 1 }] });
+
+  const [{ kind, delta, document }] = (
+    await to.inventory.get(`/stock-moves?productId=${product.id}`)
+  ).items;
+  const [{ details }] = (await from.admin.get('/audit-logs')).items;
+  assert.deepEqual([kind, delta, document], ['missing', -2, { type: 'transfer', number: 1 }]);
+  assert.equal(details.missingAmount, '0.86');
+});
+
+test('the sender’s valuation gives what was on its way at the end of the day', async () => {
+  const { from, to, path } = await sendFive();
+  const valuations = () =>
+    Promise.all(
+      [from.inventory, to.inventory, from.admin].map(async client => {
+        const { totals } = await client.get('/reports/stock-valuation');
+        return `${totals.value} + ${totals.inTransit}`;
+      }),
+    );
+
+  assert.deepEqual(await valuations(), ['8.00 + 3.2963', '0.00 + 0.00', '8.00 + 3.2963']);
+  await to.inventory.post(`${path}/receive`);
+  assert.deepEqual(await valuations(), ['8.00 + 0.00', '3.2963 + 0.00', '11.2963 + 0.00']);
+});
+
+test('an older lot does not become the last delivery by being transferred', async () => {
+  const from = await createPharmacy();
+  const to = await secondBranch(from);
+  const product = await createProduct(from);
+  await createBatch(from, product, { expiresInDays: 30, costPrice: '0.50' });
+  await createBatch(from, product, { batchNo: 'B2', costPrice: '0.80' });
+  const { id } = await from.inventory.post('/transfers', {
+    toBranchId: to.branch.id,
+    lines: [units(product)],
+  });
+  await to.inventory.post(`/transfers/${id}/receive`);
+
+  assert.equal((await levelOf(from.inventory, product)).lastCost, '0.80');
+});
+
 test('of a cancel and two receipts at once, one wins', async () => {
   const { from, to, onHand, path } = await sendFive();
 

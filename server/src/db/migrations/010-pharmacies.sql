@@ -11,6 +11,9 @@ CREATE TABLE tenants (
   discount_limit_percent numeric NOT NULL DEFAULT 10 CHECK (discount_limit_percent BETWEEN 0 AND 100),
   idle_lock_minutes int NOT NULL DEFAULT 10,
   approved_at timestamptz,
+  -- Set while a listed pharmacy's new name waits for the operator, so that it cannot pose as another.
+  approved_name text,
+  public_name text GENERATED ALWAYS AS (coalesce(approved_name, name)) STORED,
   closed_at timestamptz,
   created_at timestamptz NOT NULL DEFAULT now()
 );

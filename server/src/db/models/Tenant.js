@@ -12,6 +12,7 @@ export const Tenant = sequelize.define('Tenant', {
   discountLimitPercent: DataTypes.DECIMAL,
   idleLockMinutes: DataTypes.INTEGER,
   approvedAt: DataTypes.DATE,
+  approvedName: DataTypes.TEXT,
   closedAt: DataTypes.DATE,
   createdAt: DataTypes.DATE,
 });

@@ -11,7 +11,7 @@ const selectThreads = (caller, condition, kind) => {
     ? sql`ARRAY(
         SELECT p.full_name FROM thread_members m JOIN profiles p ON p.id = m.profile_id
         WHERE m.thread_id = t.id AND (t.order_id IS NOT NULL OR p.id <> ${caller.person.id}) ORDER BY 1)`
-    : sql`ARRAY(SELECT name FROM tenants WHERE id = t.tenant_id)`;
+    : sql`ARRAY(SELECT public_name FROM tenants WHERE id = t.tenant_id)`;
   const scopes = threadScopes(caller);
 
   return (kind ? [found(scopes[kind])] : Object.values(scopes)).map(

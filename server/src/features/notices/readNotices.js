@@ -6,7 +6,7 @@ import { queryPage } from '../../db/queryPage.js';
 export const noticeRows = sql`
   SELECT n.id, n.profile_id, n.kind, n.at, n.read_at, n.dismissed_at, n.product_id, p.name, p.strength,
     n.recall_id, r.batch_no, r.reason,
-    n.branch_id, t.name AS pharmacy_name, b.name AS branch_name, b.address, b.phone, b.hours
+    n.branch_id, t.public_name AS pharmacy_name, b.name AS branch_name, b.address, b.phone, b.hours
   FROM notices n JOIN products p ON p.id = n.product_id
     JOIN branches b ON b.id = n.branch_id JOIN tenants t ON t.id = b.tenant_id
     LEFT JOIN recalls r ON r.id = n.recall_id`;

@@ -1,6 +1,9 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
 import { createOnce } from '../../db/createOnce.js';
 import { Sale } from '../../db/models/Sale.js';
+import { audit } from '../audit/audit.js';
 import { recordSale } from '../sales/recordSale.js';
 import { moveStock, takeStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
@@ -11,6 +14,7 @@ import { takeStep } from './takeStep.js';
 
 export const dispatchOrder = ({ staff }, id) =>
   withOrder({ staff }, id, 'dispatch', async order => {
+    checkReviewed(order);
     await takeStock(staff, order.branch, suppliedLines(order), {
       reason: 'sale',
       refId: id,
@@ -19,24 +23,40 @@ export const dispatchOrder = ({ staff }, id) =>
     await takeStep(order, 'dispatch', { staff });
   });
 
+/** A recalled lot must come back. Where it reached the customer first, the books have to say so. */
+const checkRecalls = async (staff, order, allocations, despiteRecall) => {
+  const batchNo = [
+    ...new Set(allocations.filter(lot => lot.recalled).map(lot => lot.batchNo)),
+  ].join(', ');
+  if (!batchNo) {
+    return;
+  }
+  if (!despiteRecall) {
+    throw new Refusal('orders.refusal.lotRecalled', { batchNo });
+  }
+  await audit(staff, 'order.recalledLotDelivered', order, { number: order.number, batchNo });
+};
+
 /** Makes the sale from what was paid at the door, where no branch check applies. */
-export const deliverOrder = ({ staff }, orderId, { id, payments }) =>
+export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }) =>
   createOnce({
     id,
     sameAs: [staff.tenantId, orderId, payments],
     find: () => Sale.findByPk(id),
     create: () =>
-      withOrder({ staff }, orderId, 'deliver', async order =>
-        recordSale(staff, order.branch, {
+      withOrder({ staff }, orderId, 'deliver', async order => {
+        const allocations = await dispatchedAllocations(order);
+        await checkRecalls(staff, order, allocations, despiteRecall);
+        return recordSale(staff, order.branch, {
           id,
           orderId,
           payments,
           lines: await completeOrder(staff, order, 'deliver'),
-          allocations: await dispatchedAllocations(order),
+          allocations,
           customerId: order.profileId,
           verifiedLocation: false,
-        }),
-      ),
+        });
+      }),
   });
 
 /** Puts every unit back into the batch that it came from. */

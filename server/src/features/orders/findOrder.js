@@ -13,14 +13,14 @@ export const visibleTo = ({ person, staff }) =>
 /** Orders with their `currency` and `branch`, for a FROM clause. */
 export const ordersWithBranch = sql`(
   SELECT orders.*, t.currency, json_build_object(
-    'id', b.id, 'tenantId', t.id, 'tenantName', t.name, 'name', b.name, 'address', b.address, 'phone', b.phone,
+    'id', b.id, 'tenantId', t.id, 'tenantName', t.public_name, 'name', b.name, 'address', b.address, 'phone', b.phone,
     'hours', b.hours, 'timeZone', b.time_zone, 'lat', b.lat, 'lng', b.lng, 'deliveryRadiusM', b.delivery_radius_m) AS branch
   FROM orders JOIN branches b ON b.id = orders.branch_id JOIN tenants t ON t.id = orders.tenant_id)`;
 
-/** `form` and `packSize` are those of the product supplied, since two products may share a name. */
+/** `form`, `packSize` and `rxRequired` are today's, of the product supplied. */
 export const linesOf = orderId =>
   queryRows(sql`
-    SELECT l.*, p.form, p.pack_size
+    SELECT l.*, p.form, p.pack_size, p.rx_required
     FROM order_lines l JOIN products p ON p.id = coalesce(l.substitute_product_id, l.product_id)
     WHERE l.order_id = ${orderId} ORDER BY l.position`);
 

@@ -1,9 +1,10 @@
+import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { completeOrder } from './completeOrder.js';
 import { withOrder } from './findOrder.js';
 
 /** Completes a ready pickup of this branch, inside the transaction of the sale that pays for it. */
 export const handOverOrder = (staff, branch, orderId) =>
-  withOrder({ staff: { ...staff, branches: [branch] } }, orderId, 'handOver', async order => ({
-    order,
-    lines: await completeOrder(staff, order, 'handOver'),
-  }));
+  withOrder({ staff: { ...staff, branches: [branch] } }, orderId, 'handOver', async order => {
+    checkReviewed(order);
+    return { order, lines: await completeOrder(staff, order, 'handOver') };
+  });

@@ -15,7 +15,7 @@ export const mailCustomerLater = async (order, step, { status, version }) => {
 /** Says where an order stands, unless it has moved on since. The mail names no product and no reason. */
 export const mailCustomer = async ({ orderId, version }) => {
   const news = await queryRow(sql`
-    SELECT p.email, p.language, o.status, o.number, t.name AS pharmacy
+    SELECT p.email, p.language, o.status, o.number, t.public_name AS pharmacy
     FROM orders o JOIN profiles p ON p.id = o.profile_id JOIN tenants t ON t.id = o.tenant_id
     WHERE o.id = ${orderId} AND o.version = ${version} AND p.deletion_requested_at IS NULL`);
   if (news) {

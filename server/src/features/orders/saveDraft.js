@@ -2,6 +2,7 @@ import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
 import { createOnce } from '../../db/createOnce.js';
 import { Order } from '../../db/models/Order.js';
 import { findListedBranch } from '../pharmacies/listedBranches.js';
+import { branchOfDraft } from './branchOfDraft.js';
 import { withOrder } from './findOrder.js';
 import { priceLines, saveLines } from './saveLines.js';
 
@@ -38,7 +39,7 @@ export const createDraft = (person, draft) =>
 
 export const changeDraft = ({ person }, id, changes) =>
   withOrder({ person }, id, 'edit', async order => {
-    const branch = await findListedBranch(order.branchId);
+    const branch = await branchOfDraft(order);
     await Order.update(
       { ...fulfilmentAt(branch, { ...order, ...changes }), statusAt: new Date() },
       { where: { id } },

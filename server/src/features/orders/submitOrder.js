@@ -6,7 +6,7 @@ import { Prescription } from '../../db/models/Prescription.js';
 import { Profile } from '../../db/models/Profile.js';
 import { nextNumber } from '../../db/nextNumber.js';
 import { publish } from '../../realtime/publish.js';
-import { findListedBranch } from '../pharmacies/listedBranches.js';
+import { branchOfDraft } from './branchOfDraft.js';
 import { withOrder } from './findOrder.js';
 import { priceLines, saveLines } from './saveLines.js';
 import { takeStep } from './takeStep.js';
@@ -24,7 +24,7 @@ const adoptPharmacyIfNone = async ({ profileId, branchId }) => {
 /** Sends a draft to the pharmacy, at today's prices, which then hold. */
 export const submitOrder = ({ person }, id) =>
   withOrder({ person }, id, 'submit', async order => {
-    checkDelivery(await findListedBranch(order.branchId), order, { needsPoint: true });
+    checkDelivery(await branchOfDraft(order), order, { needsPoint: true });
     const lines = await priceLines(order, order.lines);
     const rxLine = lines.find(awaitsReview);
     if (rxLine && (await Prescription.count({ where: { orderId: id } })) === 0) {

@@ -5,7 +5,7 @@ import { listedBranches } from './listedBranches.js';
 export const listPharmacies = ({ q, ...page }) =>
   queryPage(
     sql`${listedBranches}
-      ${when(q, sql`AND strpos(lower(unaccent(concat_ws(' ', t.name, b.name, b.address))), lower(unaccent(${q}))) > 0`)}`,
+      ${when(q, sql`AND strpos(lower(unaccent(concat_ws(' ', t.public_name, b.name, b.address))), lower(unaccent(${q}))) > 0`)}`,
     { by: ['tenant_name', 'name', 'id'] },
     page,
   );

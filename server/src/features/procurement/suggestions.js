@@ -2,6 +2,7 @@ import { LIMITS } from '@ambervial/domain/limits';
 import { OPEN_STATUSES } from '@ambervial/domain/procurement/purchaseOrders';
 import { suggestedQty } from '@ambervial/domain/procurement/suggestion';
 import { createOnce } from '../../db/createOnce.js';
+import { Branch } from '../../db/models/Branch.js';
 import { PurchaseOrder } from '../../db/models/PurchaseOrder.js';
 import { queryRows, sql } from '../../db/query.js';
 import { everyPage, queryPage } from '../../db/queryPage.js';
@@ -72,6 +73,8 @@ export const draftSuggestions = (staff, request) => {
   });
 
   const create = async () => {
+    // Officers take turns, so that the second sees the first one's drafts as on order.
+    await Branch.findByPk(branch.id, { lock: 'NO KEY UPDATE' });
     const bySupplier = await queryRows(sql`
       SELECT coalesce(${lastDelivered('supplier_id')}, ${request.supplierId}) AS supplier_id,
         json_agg(json_build_object('productId', p.id, 'qty', qty) ORDER BY p.name) AS lines

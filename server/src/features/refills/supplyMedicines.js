@@ -11,7 +11,6 @@ const recordOnce = (order, lines) =>
     SELECT ${order.profileId}, ${order.id}, line.ordered_product_id, p.id, line.qty * p.pack_size
     FROM ${rowsAsTable('line', lines, { productId: 'uuid', orderedProductId: 'uuid', qty: 'numeric' })}
     JOIN products p ON p.id = line.product_id
-    ORDER BY p.id -- so that two orders lock the same medicines in the same order
     ON CONFLICT DO NOTHING
     RETURNING *, (SELECT pack_size FROM products WHERE id = product_id)`);
 
@@ -21,12 +20,14 @@ export const supplyMedicines = async (order, lines) => {
     return;
   }
   const medicines = await currentMedicines(order.profileId);
+  const matches = (await recordOnce(order, lines))
+    .map(supply => ({ supply, ...matchSupply(supply, medicines) }))
+    .filter(match => match.medicine)
+    // Medicines are always locked in the order of their ids.
+    .sort((one, other) => one.medicine.id.localeCompare(other.medicine.id));
 
-  for (const supply of await recordOnce(order, lines)) {
-    const { medicine, isCertain } = matchSupply(supply, medicines);
-    if (medicine) {
-      const addedUnits = isCertain ? await changeHomeStock(medicine.id, supply.units) : null;
-      await Supply.update({ medicineId: medicine.id, addedUnits }, { where: { id: supply.id } });
-    }
+  for (const { supply, medicine, isCertain } of matches) {
+    const addedUnits = isCertain ? await changeHomeStock(medicine.id, supply.units) : null;
+    await Supply.update({ medicineId: medicine.id, addedUnits }, { where: { id: supply.id } });
   }
 };

@@ -3,6 +3,7 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { dateIn, spanOfDates, startOfDate } from '@ambervial/domain/time';
 import { join, queryRow, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
+import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchScope } from './periodScope.js';
 import { reportColumns } from './reportColumns.js';
 
@@ -36,6 +37,19 @@ const stockAt = (date, { branches }, partsAt) => {
     FROM (${join(parts, ' UNION ALL ')}) parts`;
 };
 
+/** The cost of what these branches had sent, and nobody had booked in, as `date` ended. */
+const inTransitAt = (date, { branches }) => {
+  const ends = branches.map(({ id, timeZone }) => ({
+    fromBranchId: id,
+    dayEnd: spanOfDates(date, date, timeZone).end,
+  }));
+  return sql`
+    SELECT coalesce(sum(l.qty * (SELECT cost_price FROM stock_batches WHERE id = l.batch_id)), 0)
+    FROM transfers t JOIN ${rowsAsTable('sender', ends, { fromBranchId: 'uuid', dayEnd: 'timestamptz' })} USING (from_branch_id)
+    JOIN transfer_lines l ON l.transfer_id = t.id
+    WHERE t.tenant_id = ${branches[0].tenantId} AND t.sent_at < day_end AND coalesce(t.closed_at, 'infinity') >= day_end`;
+};
+
 export const valuationReport = (staff, query, t) => {
   const scope = branchScope(staff, query.branchId);
   const to = query.to ?? scope.today;
@@ -49,7 +63,11 @@ export const valuationReport = (staff, query, t) => {
 
   return {
     fileName: t('reports.file.stock-valuation', { to }),
-    readTotals: async () => valued(await queryRow(stockAt(to, scope, wholeStock))),
+    readTotals: async () => {
+      const totals = await queryRow(sql`
+        SELECT *, (${inTransitAt(to, scope)}) AS in_transit FROM (${stockAt(to, scope, wholeStock)}) held`);
+      return { ...valued(totals), inTransit: toCost(totals.inTransit, scope.currency) };
+    },
     readPage: page => queryPage(products, { by: ['sort_name', 'id'], toItem: valued }, page),
     columns: [words('product', productLabel), words('sku'), ...figures('qty', 'value')],
   };

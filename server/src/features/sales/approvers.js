@@ -1,5 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { APPROVER_ROLES, mayApprove } from '@ambervial/domain/sales/approvals';
+import { isRepeat } from '../../db/createOnce.js';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { isPinOf } from '../auth/secrets.js';
 
@@ -27,6 +28,10 @@ export const verifyApproval = async (branch, { membershipId, pin }) => {
   }
   return colleague;
 };
+
+/** A request that is sent again needs no approval: its approver may since have left or changed their PIN. */
+export const colleagueFor = async (branch, { id, approval }) =>
+  approval && !(await isRepeat(id)) ? verifyApproval(branch, approval) : undefined;
 
 /** Who answers for a matter: the person at the till if their own role may, or else the colleague. */
 export const approverOf = (matter, staff, colleague) => {

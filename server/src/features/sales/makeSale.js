@@ -12,7 +12,7 @@ import { branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
 import { handOverOrder } from '../orders/handOverOrder.js';
 import { takeStock } from '../stock/ledger.js';
-import { approverOf, verifyApproval } from './approvers.js';
+import { approverOf, colleagueFor } from './approvers.js';
 import { checkPacks } from './checkPacks.js';
 import { findSale } from './readSales.js';
 import { recordSale } from './recordSale.js';
@@ -104,9 +104,9 @@ const sell = async (staff, branch, request, colleague) => {
 
 /** Sells a cart, or hands over a ready order. A repeat gives the first sale, wherever the tablet now is. */
 export const makeSale = async (staff, request) => {
-  const { id, lines, orderId, discount, discountPercent, payments, approval } = request;
+  const { id, lines, orderId, discount, discountPercent, payments } = request;
   const branch = branchOf(staff, request.branchId);
-  const colleague = approval && (await verifyApproval(branch, approval));
+  const colleague = await colleagueFor(branch, request);
 
   return createOnce({
     id,

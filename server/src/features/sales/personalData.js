@@ -4,7 +4,7 @@ export default [
   {
     name: 'purchases',
     select: profileId => sql`
-      SELECT s.at, t.name AS pharmacy, b.name AS branch, s.receipt_no, s.order_id, t.currency, s.discount, s.tax, s.total,
+      SELECT s.at, t.public_name AS pharmacy, b.name AS branch, s.receipt_no, s.order_id, t.currency, s.discount, s.tax, s.total,
         (SELECT json_agg(json_build_object('name', name, 'qty', qty, 'total', total::text) ORDER BY position)
           FROM sale_lines WHERE sale_id = s.id) AS items,
         (SELECT json_agg(json_build_object('method', method, 'amount', amount::text, 'paymentRef', payment_ref) ORDER BY position)

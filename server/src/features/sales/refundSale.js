@@ -8,7 +8,7 @@ import { branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
 import { moveStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
-import { approverOf, verifyApproval } from './approvers.js';
+import { approverOf, colleagueFor } from './approvers.js';
 import { findSale } from './readSales.js';
 import { addTakings, costOf, lockTill } from './till.js';
 
@@ -80,7 +80,7 @@ export const refundSale = async (
   { id, lines, method, reason, approval, at = new Date() },
 ) => {
   const branch = branchOf(staff, (await findSale(staff, saleId)).branchId);
-  const colleague = approval && (await verifyApproval(branch, approval));
+  const colleague = await colleagueFor(branch, { id, approval });
   const find = async () => (await findSale(staff, saleId)).refunds.find(refund => refund.id === id);
 
   const create = async () => {

@@ -80,11 +80,13 @@ const ARRIVAL_TYPES = {
   expiry: 'date',
   costPrice: 'numeric(16,4)',
   supplierId: 'uuid',
+  receivedAt: 'timestamptz',
 };
 
 /**
- * Books `{productId, batchNo, expiry, qty, costPrice, supplierId, newBatchId}` lines in, and gives them back
+ * Books `{productId, batchNo, expiry, qty, costPrice, supplierId, receivedAt, newBatchId}` lines in, and gives them back
  * with their `batchId`. Units join a batch only at the same lot, expiry and cost, so that valuations stay exact.
+ * A line's `missingQty` never arrived, and is written off at once.
  */
 export const addStock = async (staff, branch, lines, cause) => {
   const arrivals = rowsAsTable(
@@ -98,7 +100,7 @@ export const addStock = async (staff, branch, lines, cause) => {
   await queryRows(sql`
     INSERT INTO stock_batches (id, tenant_id, branch_id, product_id, batch_no, expiry, cost_price, supplier_id, received_at)
     SELECT coalesce(new_batch_id, gen_random_uuid()), p.tenant_id, ${branch.id}, p.id, batch_no, expiry, arrival.cost_price,
-      arrival.supplier_id, coalesce(${cause.at}::timestamptz, now())
+      arrival.supplier_id, coalesce(arrival.received_at, ${cause.at}::timestamptz, now())
     FROM ${arrivals} JOIN products p ON p.id = arrival.product_id AND p.tenant_id = ${branch.tenantId}
     ORDER BY p.id, expiry, batch_no
     ON CONFLICT (branch_id, product_id, expiry, batch_no, cost_price) DO NOTHING`);
@@ -113,6 +115,12 @@ export const addStock = async (staff, branch, lines, cause) => {
     booked.map(({ batchId, qty }) => ({ batchId, delta: qty })),
     cause,
   );
+  const losses = booked
+    .filter(line => line.missingQty > 0)
+    .map(({ batchId, missingQty }) => ({ batchId, delta: -missingQty }));
+  if (losses.length > 0) {
+    await moveStock(staff, losses, { ...cause, reason: 'adjust', kind: 'missing' });
+  }
   await announceStock(branch, productIds);
   return booked;
 };

@@ -1,5 +1,6 @@
 import { queryRows, sql, when } from '../../db/query.js';
 import { publishNotices } from '../notices/publishNotices.js';
+import { listedBranches } from '../pharmacies/listedBranches.js';
 import { joinStock } from '../stock/sellable.js';
 
 /** Tells the people who wait for products that can be sold again. Ending the wait in the same statement makes it once. */
@@ -7,7 +8,8 @@ export const announceStock = async (branch, productIds) =>
   publishNotices(
     await queryRows(sql`
       WITH ended AS (
-        DELETE FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id IN (
+        DELETE FROM stock_alerts
+        WHERE branch_id = ${branch.id} AND EXISTS (${listedBranches} AND b.id = ${branch.id}) AND product_id IN (
           SELECT p.id FROM products p ${joinStock(branch)}
           WHERE NOT p.archived AND stock.sellable > 0 AND p.id = ANY(ARRAY(
             SELECT product_id FROM stock_alerts WHERE branch_id = ${branch.id}

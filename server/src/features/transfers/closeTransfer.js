@@ -41,8 +41,6 @@ export const receiveTransfer = (staff, id, arrival) =>
         UPDATE transfer_lines l SET received_qty = arrived.received_qty
         FROM ${rowsAsTable('arrived', lines, { batchId: 'uuid', receivedQty: 'int' })}
         WHERE l.transfer_id = ${id} AND l.batch_id = arrived.batch_id`);
-      return lines
-        .filter(line => line.receivedQty > 0)
-        .map(line => ({ ...line, qty: line.receivedQty }));
+      return lines.map(line => ({ ...line, missingQty: line.qty - line.receivedQty }));
     },
   });

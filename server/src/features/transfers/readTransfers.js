@@ -15,7 +15,7 @@ const transfersOf = (staff, branchId) => sql`
 
 export const linesOfTransfer = id =>
   queryRows(sql`
-    SELECT l.batch_id, l.qty, l.received_qty, b.product_id, p.name, p.strength, b.batch_no, b.expiry, b.cost_price, b.supplier_id
+    SELECT l.batch_id, l.qty, l.received_qty, b.product_id, p.name, p.strength, b.batch_no, b.expiry, b.cost_price, b.supplier_id, b.received_at
     FROM transfer_lines l JOIN stock_batches b ON b.id = l.batch_id JOIN products p ON p.id = b.product_id
     WHERE l.transfer_id = ${id} ORDER BY p.sort_name, p.id, b.expiry, b.id`);
 

@@ -1,3 +1,5 @@
+import { toMoney } from '@ambervial/domain/money';
+import { missingCostOf } from '@ambervial/domain/stock/planArrival';
 import { audit } from '../audit/audit.js';
 import { publishStock } from '../inventory/publishStock.js';
 import { findTransfer } from './readTransfers.js';
@@ -12,12 +14,13 @@ const AUDITED_AS = {
 export const recordTransferStep = async (staff, branch, id) => {
   const transfer = await findTransfer(staff, id);
   const { status, number, fromName, toName, missingQty } = transfer;
+  const missingAmount = toMoney(missingCostOf(transfer.lines), staff.tenant.currency);
 
   await audit(
     staff,
     missingQty > 0 ? 'transfer.receivedShort' : AUDITED_AS[status],
     { id, branchId: branch.id },
-    { number, fromName, toName, missingQty },
+    { number, fromName, toName, missingQty, missingAmount },
   );
   await publishStock(transfer.fromBranchId, 'transfer');
   await publishStock(transfer.toBranchId, 'transfer');

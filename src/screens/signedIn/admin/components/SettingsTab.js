@@ -27,6 +27,9 @@ const SettingsTab = () => {
             title={t(`admin.listing.${listing}.title`)}
             message={t(`admin.listing.${listing}.message`)}
           />
+          {tenant.approvedName ? (
+            <Banner message={t('admin.listing.renamed', { name: tenant.approvedName })} />
+          ) : null}
           <Card divided>
             <SettingRow
               name="name"

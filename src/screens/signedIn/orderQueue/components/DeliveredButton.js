@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDeliverOrderMutation } from '../../../../api/orders';
-import { Button } from '../../../../components';
+import { useDeliverOrderMutation, usePickListQuery } from '../../../../api/orders';
+import { Button, ConfirmDialog } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
 import PaymentDialog from '../../pos/components/PaymentDialog';
 
@@ -9,16 +9,43 @@ const DeliveredButton = ({ order }) => {
   const { t } = useTranslation();
   const saleId = useNewId();
   const [deliver] = useDeliverOrderMutation();
-  const [isPaying, setPaying] = useState(false);
+  const [step, setStep] = useState();
+  const despiteRecall = usePickListQuery(order.id).currentData?.items.some(lot => lot.recalled);
+  const leave = left => () => setStep(current => (current === left ? undefined : current));
 
   return (
     <>
-      <Button grow icon="check" label={t('orderQueue.delivered')} onPress={() => setPaying(true)} />
-      {isPaying && (
+      {despiteRecall ? (
+        <Button
+          grow
+          kind="danger"
+          label={t('orderQueue.alreadyDelivered.button')}
+          onPress={() => setStep('warning')}
+        />
+      ) : (
+        <Button
+          grow
+          icon="check"
+          label={t('orderQueue.delivered')}
+          onPress={() => setStep('payment')}
+        />
+      )}
+      {step === 'warning' && (
+        <ConfirmDialog
+          title={t('orderQueue.alreadyDelivered.title')}
+          message={t('orderQueue.alreadyDelivered.message')}
+          confirmLabel={t('orderQueue.alreadyDelivered.confirm')}
+          onConfirm={() => setStep('payment')}
+          onClose={leave('warning')}
+        />
+      )}
+      {step === 'payment' && (
         <PaymentDialog
           total={order.total}
-          onPay={payments => deliver({ orderId: order.id, id: saleId, payments }).unwrap()}
-          onClose={() => setPaying(false)}
+          onPay={payments =>
+            deliver({ orderId: order.id, id: saleId, payments, despiteRecall }).unwrap()
+          }
+          onClose={leave('payment')}
         />
       )}
     </>

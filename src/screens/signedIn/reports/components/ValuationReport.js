@@ -6,13 +6,20 @@ import ReportTable from './ReportTable';
 const ValuationReport = props => {
   const { t } = useTranslation();
   const { product, units, value } = useStockColumns();
+  const inTransit = {
+    title: t('reports.inTransit'),
+    render: totals => value.render({ value: totals.inTransit }),
+  };
 
   return (
     <ReportTable
       {...props}
       report="stock-valuation"
       statsOf={totals =>
-        [value, units].map(column => ({ label: column.title, value: column.render(totals) }))
+        [value, units, ...(Number(totals.inTransit) > 0 ? [inTransit] : [])].map(column => ({
+          label: column.title,
+          value: column.render(totals),
+        }))
       }
       columns={[product, units, value]}
       empty={
