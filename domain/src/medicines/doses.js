@@ -2,7 +2,7 @@ import { addDays, dateIn, daysBetween, HOUR_MS, spanOfDates } from '../time.js';
 import { dosesBetween, isoOf, openFrom } from './schedule.js';
 
 // Last night's dose can still be logged from Today in the morning.
-const LOOK_BACK_MS = 12 * HOUR_MS;
+const LOOK_BACK_MS = 16 * HOUR_MS;
 
 const unloggedStatus = (scheduledAt, now) => {
   if (scheduledAt > isoOf(now)) {

@@ -226,3 +226,18 @@ test('switching zone and straight back changes no once-a-day dose', () => {
     assert.deepEqual(around(after), around(before));
   });
 });
+
+test('an evening dose that was missed is still on Today when the morning one is due', () => {
+  const { unlogged } = agendaOf(
+    [medicineWith({ times: ['08:00', '19:00'] })],
+    utc('05-12 09:30'),
+    'UTC',
+  );
+  assert.deepEqual(
+    unlogged.map(dose => [dose.scheduledAt, dose.status]),
+    [
+      [utc('05-12 08:00'), 'overdue'],
+      [utc('05-11 19:00'), 'missed'],
+    ],
+  );
+});

@@ -23,8 +23,9 @@ const DoseHistory = ({ medicineId, now }) => {
   const format = useFormat();
   const today = dateIn(now, format.timeZone);
   const isOne = Boolean(medicineId);
-  const [month, setMonth] = useState(DateTime.fromISO(today, { zone: 'utc' }).startOf('month'));
-  const [date, setDate] = useState(isOne ? undefined : today);
+  // Until the person picks others, these follow the clock: the screen may stay open for weeks.
+  const [month = DateTime.fromISO(today, { zone: 'utc' }).startOf('month'), setMonth] = useState();
+  const [date = isOne ? undefined : today, setDate] = useState();
   const { days, query } = useMonthOfDoses(month, medicineId, now);
   const chosen = query.currentData && days.find(day => day.date === date);
   const Frame = isOne ? Column : Panes;

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useOpenOrders } from '../../orders/useOpenOrders';
 import AddStockDialog from './AddStockDialog';
 
 const HomeStock = ({ medicine, now }) => {
@@ -12,6 +13,7 @@ const HomeStock = ({ medicine, now }) => {
   const format = useFormat();
   const navigation = useNavigation();
   const [isAdding, setAdding] = useState(false);
+  const isOnOrder = useOpenOrders().orderedProductIds.includes(medicine.productId);
   const days = daysLeft(medicine);
   const isDue = isRefillDue(medicine, now);
 
@@ -44,7 +46,7 @@ const HomeStock = ({ medicine, now }) => {
         />
         <Button
           grow
-          kind={isDue ? 'primary' : 'secondary'}
+          kind={isDue && !isOnOrder ? 'primary' : 'secondary'}
           icon="autorenew"
           label={t('medicines.refill')}
           onPress={() => navigation.navigate('Refill', { medicineId: medicine.id })}
