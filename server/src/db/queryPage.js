@@ -52,7 +52,8 @@ export const queryPage = async (
   };
 };
 
-const EXPORT_PAGE_SIZE = 2000;
+// Small enough to be garbage before V8 moves it to the old heap, where a long export would pile up.
+const EXPORT_PAGE_SIZE = 250;
 
 /** Walks a whole list, one page in memory at a time. `readPage` takes `{limit, cursor}`. */
 export async function* everyPage(readPage, { limit = EXPORT_PAGE_SIZE, cursor } = {}) {

@@ -12,13 +12,15 @@ import { reportColumns } from './reportColumns.js';
 export const expiringReport = (staff, query, t) => {
   const { branchIds, today, currency } = branchScope(staff, query.branchId);
   const to = query.to ?? addDays(today, EXPIRING_DAYS);
-  const isAtRisk = sql`b.branch_id = ANY(${branchIds}) AND b.has_units AND b.expiry <= ${to} ${when(query.from, sql`AND b.expiry >= ${query.from}`)}`;
+  const isAtRisk = sql`b.has_units AND b.expiry <= ${to} ${when(query.from, sql`AND b.expiry >= ${query.from}`)}`;
   const { words, figures } = reportColumns(t);
 
-  const batches = sql`
+  const batches = branchIds.map(
+    branchId => sql`
     SELECT b.id, b.branch_id, b.product_id, p.name, p.strength, p.form, p.pack_size, p.sku,
       b.batch_no, b.expiry, b.qty, b.cost_price, b.qty * b.cost_price AS value
-    FROM stock_batches b JOIN products p ON p.id = b.product_id WHERE ${isAtRisk}`;
+    FROM stock_batches b JOIN products p ON p.id = b.product_id WHERE b.branch_id = ${branchId} AND ${isAtRisk}`,
+  );
   const toItem = batch => ({
     ...batch,
     branchName: branchOf(staff, batch.branchId).name,
@@ -31,7 +33,7 @@ export const expiringReport = (staff, query, t) => {
     readTotals: async () => {
       const totals = await queryRow(sql`
         SELECT count(*)::int AS batch_count, coalesce(sum(qty), 0)::float8 AS qty, coalesce(sum(qty * cost_price), 0) AS value
-        FROM stock_batches b WHERE ${isAtRisk}`);
+        FROM stock_batches b WHERE b.branch_id = ANY(${branchIds}) AND ${isAtRisk}`);
       return { ...totals, value: toCost(totals.value, currency) };
     },
     columns: [

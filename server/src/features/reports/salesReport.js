@@ -29,7 +29,8 @@ const entriesAt = (branch, { from, to }) => {
 export const salesReport = (staff, query, t) => {
   const scope = periodScope(staff, query);
   const entries = scope.branches.flatMap(branch => entriesAt(branch, scope));
-  const toItem = entry => ({ ...entry, ...splitTakings(entry, scope.currency) });
+  // In place, since spreading a million rows leaves a gigabyte of garbage in the old heap.
+  const toItem = entry => Object.assign(entry, splitTakings(entry, scope.currency));
   const { words, figures } = reportColumns(t);
   // Looked up once, since an export may have a million rows.
   const [kinds, methods] = ['reports.kind', 'terms.method'].map(key =>
