@@ -18,6 +18,11 @@ export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODat
 
 export const daysBetween = (from, to) => calendarDay(to).diff(calendarDay(from), 'days').days;
 
+export const lastDays = (count, today) => ({ from: addDays(today, 1 - count), to: today });
+
+export const datesOf = ({ from, to }) =>
+  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
 export const startOfDate = (date, zone) => DateTime.fromISO(date, { zone }).toJSDate();
 
 /** The instants that bound whole days: `start` is included and `end` is not. */

@@ -5,9 +5,8 @@ import {
   firstDayToRead,
   SYNCED_BY_DAY,
 } from '@ambervial/domain/health/deviceRecords';
-import { lastDays } from '@ambervial/domain/health/trends';
 import { LIMITS } from '@ambervial/domain/limits';
-import { dateIn } from '@ambervial/domain/time';
+import { dateIn, lastDays } from '@ambervial/domain/time';
 import { api } from '../api/api';
 import { callServer } from '../api/client';
 import {

@@ -1,7 +1,6 @@
 import { dayReadings } from '@ambervial/domain/health/deviceRecords';
-import { datesOf, lastDays } from '@ambervial/domain/health/trends';
 import { PROGRAMS } from '@ambervial/domain/programs/programs';
-import { addDays, dateIn, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
+import { addDays, dateIn, datesOf, lastDays, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
 import { Enrollment } from '../../../server/src/db/models/Enrollment.js';
 import { syncMeasurements } from '../../../server/src/features/measurements/syncMeasurements.js';
 import { translatorFor } from '../../../server/src/translate.js';

@@ -14,7 +14,7 @@ export const EXPENSE_CATEGORIES = [
 ];
 export const EXPENSE_METHODS = ['cash', 'mobile_money', 'card', 'bank'];
 
-export const cashOf = ({ methods }) => methods.find(({ method }) => method === 'cash');
+const cashOf = ({ methods }) => methods.find(({ method }) => method === 'cash');
 
 export const expectedCashOf = (till, currency) => {
   const { taken, refunded, spent } = cashOf(till);

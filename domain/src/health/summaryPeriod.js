@@ -1,6 +1,5 @@
 import { Refusal } from '../errors.js';
-import { daysBetween } from '../time.js';
-import { lastDays } from './trends.js';
+import { daysBetween, lastDays } from '../time.js';
 
 const USUAL_DAYS = 90;
 const MOST_DAYS = 366;

@@ -1,15 +1,10 @@
 import { max, min, sum } from 'simple-statistics';
-import { addDays, dateIn, daysBetween } from '../time.js';
+import { dateIn } from '../time.js';
 import { convert, MEASUREMENTS } from './measurementTypes.js';
 
 // A day is `{date, count, sum1, sum2, low, high}`: one type's readings on one of the person's dates, in the base unit.
 
 export const TREND_DAYS = [7, 30, 90];
-
-export const lastDays = (count, today) => ({ from: addDays(today, 1 - count), to: today });
-
-export const datesOf = ({ from, to }) =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
 
 export const daysWithin = (days, { from, to }) =>
   days.filter(({ date }) => date >= from && date <= to);

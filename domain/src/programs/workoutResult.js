@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { sum } from 'simple-statistics';
-import { daysWithin, lastDays } from '../health/trends.js';
+import { daysWithin } from '../health/trends.js';
+import { lastDays } from '../time.js';
 
 /** This week's active minutes, from Monday, against an even pace toward the target. */
 export const workoutResult = (allDays, { weeklyMinutes }, today) => {

@@ -1,7 +1,7 @@
 import { Refusal } from '../errors.js';
 import { placesOf, sumOf, toMoney } from '../money.js';
 import { unitsByProduct } from '../stock/allocate.js';
-import { shareOf } from './shareOf.js';
+import { partOf } from './partOf.js';
 
 /** A sale's items, each with how many units are `left` to return. */
 export const returnableOf = ({ items, refunds }) => {
@@ -21,7 +21,7 @@ export const priceRefund = (sale, wanted, currency) => {
       throw new Refusal('sales.tooManyReturned', { name: sold.name, left: sold.left });
     }
     const units = { before: sold.qty - sold.left, size: qty, whole: sold.qty };
-    const part = amount => shareOf(amount, units, placesOf(currency));
+    const part = amount => partOf(amount, units, placesOf(currency));
     return { productId, qty, tax: part(sold.tax), total: part(sold.total) };
   });
   const sum = field => toMoney(sumOf(lines.map(line => line[field])), currency);

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { placesOf, sumOf, toMoney } from '../money.js';
-import { shareOf } from './shareOf.js';
+import { partOf } from './partOf.js';
 
 export const grossOf = ({ unitPrice, qty }, currency) =>
   toMoney(Big(unitPrice).times(qty), currency);
@@ -19,7 +19,7 @@ export const priceSale = ({ lines, ...reduction }, currency) => {
   let before = Big(0);
   const priced = lines.map(line => {
     const size = grossOf(line, currency);
-    const off = shareOf(discount, { before, size, whole: subtotal }, placesOf(currency));
+    const off = partOf(discount, { before, size, whole: subtotal }, placesOf(currency));
     const paid = Big(size).minus(off);
     const tax = paid.times(line.taxRate).div(Big(line.taxRate).plus(100));
     before = before.plus(size);

@@ -7,15 +7,15 @@ import { PROGRAM_NAMES } from '../programs/programs.js';
 import { ROLES } from '../roles.js';
 import {
   because,
+  branchPageQuery,
+  dateRange,
   email,
   id,
   latitude,
   longitude,
   optional,
-  pageQuery,
   percent,
   phone,
-  plainDate,
   text,
   timeZone,
   wholeNumber,
@@ -69,8 +69,6 @@ const grantSchema = z.object({ role: z.enum(ROLES), branchId: optional(id) });
 
 export const membershipChangesSchema = grantSchema.extend({ active: z.boolean() }).partial();
 
-export const membershipQuerySchema = pageQuery.extend({ q: optional(text()) });
-
 export const inviteSchema = grantSchema.extend({ email });
 
 export const newInviteSchema = inviteSchema.extend({ id });
@@ -84,11 +82,9 @@ export const inviteCodeSchema = z.object({
     ),
 });
 
-export const auditQuerySchema = pageQuery.extend({
-  branchId: optional(id),
+export const auditQuerySchema = branchPageQuery.extend({
   actorId: optional(id),
   topic: optional(z.enum(Object.keys(AUDIT_TOPICS))),
-  from: optional(plainDate),
-  to: optional(plainDate),
+  ...dateRange.shape,
   timeZone: optional(timeZone),
 });

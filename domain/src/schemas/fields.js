@@ -44,6 +44,11 @@ export const wholeNumber = (min, max) => typedNumber(z.number().int().min(min).m
 
 export const quantity = wholeNumber(1, LIMITS.quantity);
 
+export const productLines = z
+  .array(z.object({ productId: id, qty: quantity }))
+  .min(1)
+  .max(LIMITS.cartLines);
+
 /** An exact decimal of zero or more, as text. `exactMoney` then holds it to a currency's places. */
 export const amount = z.preprocess(
   value => (isTypedDecimal(value) ? readDecimal(value).toFixed() : value),
@@ -94,6 +99,15 @@ export const pageQuery = z.object({
   limit: wholeNumber(1, LIMITS.pageSize).default(30),
   cursor: optional(text(2000)),
 });
+
+export const searchQuery = pageQuery.extend({ q: optional(text()) });
+
+/** Staff who reach only one branch may leave it out. */
+export const branchChoice = z.object({ branchId: optional(id) });
+
+export const branchPageQuery = pageQuery.extend(branchChoice.shape);
+
+export const dateRange = z.object({ from: optional(plainDate), to: optional(plainDate) });
 
 /** For a route that can also answer with a file: 'csv' or 'pdf'. */
 export const formatQuery = fileType =>

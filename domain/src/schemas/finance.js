@@ -4,6 +4,8 @@ import { EXPENSE_CATEGORIES, EXPENSE_METHODS } from '../finance/till.js';
 import {
   amount,
   because,
+  branchChoice,
+  dateRange,
   formatQuery,
   id,
   optional,
@@ -11,22 +13,18 @@ import {
   plainDate,
   text,
 } from './fields.js';
-import { branchSchema } from './stock.js';
 
-export const periodSchema = branchSchema.extend({
-  from: optional(plainDate),
-  to: optional(plainDate),
-});
+export const periodSchema = branchChoice.extend(dateRange.shape);
 
 export const periodPageSchema = periodSchema.extend(pageQuery.shape);
 
 export const reportQuerySchema = periodPageSchema.extend(formatQuery('csv').shape);
 
-export const tillQuerySchema = branchSchema.extend({ date: optional(plainDate) });
+export const tillQuerySchema = branchChoice.extend({ date: optional(plainDate) });
 
-export const openingFloatSchema = branchSchema.extend({ openingFloat: amount });
+export const openingFloatSchema = branchChoice.extend({ openingFloat: amount });
 
-export const expenseSchema = branchSchema.extend({
+export const expenseSchema = branchChoice.extend({
   id,
   category: z.enum(EXPENSE_CATEGORIES),
   amount: amount.refine(value => Big(value).gt(0), because('validation.moreThan', { minimum: 0 })),

@@ -4,11 +4,12 @@ import { LIMITS } from '../limits.js';
 import { PROGRAM_NAMES, PROGRAMS } from '../programs/programs.js';
 import {
   because,
+  dateRange,
+  formatQuery,
   id,
   instant,
   optional,
   pageQuery,
-  plainDate,
   text,
   typedNumber,
   wholeNumber,
@@ -63,7 +64,6 @@ export const bulkReadingsSchema = z.object({
   deletedExternalIds: z.array(externalId).max(LIMITS.bulkItems).default([]),
 });
 
-const period = { from: optional(plainDate), to: optional(plainDate) };
 const inOrder = schema =>
   schema.refine(
     ({ from, to }) => !from || !to || from <= to,
@@ -71,12 +71,10 @@ const inOrder = schema =>
   );
 
 export const readingQuerySchema = inOrder(
-  pageQuery.extend({ ...period, type: optional(z.enum(MEASUREMENT_TYPES)) }),
+  pageQuery.extend({ ...dateRange.shape, type: optional(z.enum(MEASUREMENT_TYPES)) }),
 );
 
-export const summaryQuerySchema = inOrder(
-  z.object({ ...period, format: z.enum(['json', 'pdf']).default('json') }),
-);
+export const summaryQuerySchema = inOrder(dateRange.extend(formatQuery('pdf').shape));
 
 const { bp, workout } = PROGRAMS;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { flag, id, optional, pageQuery, text } from './fields.js';
+import { flag, formatQuery, id, optional, pageQuery, text } from './fields.js';
 import { productSchema } from './products.js';
 import { lotSchema, unitCount } from './stock.js';
 
@@ -46,4 +46,4 @@ export const newImportSchema = z.object({
   defaults: inJson(importChoicesSchema.shape.defaults),
 });
 
-export const refusalQuerySchema = pageQuery.extend({ format: optional(z.enum(['csv'])) });
+export const refusalQuerySchema = pageQuery.extend(formatQuery('csv').shape);

@@ -4,6 +4,7 @@ import { LIMITS } from '../limits.js';
 import {
   because,
   clockTime,
+  dateRange,
   id,
   instant,
   optional,
@@ -148,6 +149,5 @@ export const doseLogSchema = doseSchema.extend({
 
 export const doseLogQuerySchema = pageQuery.extend({
   medicineId: optional(id),
-  from: optional(plainDate),
-  to: optional(plainDate),
+  ...dateRange.shape,
 });

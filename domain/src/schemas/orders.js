@@ -1,15 +1,15 @@
 import { z } from 'zod';
-import { LIMITS } from '../limits.js';
 import { FULFILMENTS, ORDER_STATUSES } from '../orders/orderSteps.js';
 import { unitsByProduct } from '../stock/allocate.js';
 import {
   because,
+  branchPageQuery,
   flag,
   id,
   latitude,
   longitude,
   optional,
-  pageQuery,
+  productLines,
   quantity,
   text,
 } from './fields.js';
@@ -17,14 +17,9 @@ import { paymentsSchema } from './sales.js';
 
 const note = text(500);
 
-const lineList = z
-  .array(z.object({ productId: id, qty: quantity }))
-  .min(1)
-  .max(LIMITS.cartLines);
-
-const lines = lineList
+const lines = productLines
   .transform(given => [...unitsByProduct(given)].map(([productId, qty]) => ({ productId, qty })))
-  .pipe(lineList);
+  .pipe(productLines);
 
 const draftSchema = z.object({
   fulfilment: z.enum(FULFILMENTS),
@@ -38,10 +33,7 @@ export const newOrderSchema = draftSchema.extend({ id, branchId: id });
 
 export const draftChangesSchema = draftSchema.partial();
 
-export const orderCountsQuerySchema = z.object({ branchId: optional(id) });
-
-export const orderQuerySchema = pageQuery.extend({
-  branchId: optional(id),
+export const orderQuerySchema = branchPageQuery.extend({
   status: optional(
     text()
       .transform(list => list.split(','))

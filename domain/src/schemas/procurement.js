@@ -5,6 +5,8 @@ import { unitsByProduct } from '../stock/allocate.js';
 import {
   amount,
   because,
+  branchChoice,
+  branchPageQuery,
   flag,
   id,
   optional,
@@ -13,7 +15,7 @@ import {
   text,
   wholeNumber,
 } from './fields.js';
-import { branchPageSchema, branchSchema, lotSchema } from './stock.js';
+import { lotSchema } from './stock.js';
 
 const linesOf = (line, emptyMessage) =>
   z
@@ -37,9 +39,9 @@ export const purchaseOrderSchema = z.object({
   ),
 });
 
-export const newPurchaseOrderSchema = purchaseOrderSchema.extend({ ...branchSchema.shape, id });
+export const newPurchaseOrderSchema = purchaseOrderSchema.extend({ ...branchChoice.shape, id });
 
-export const purchaseOrderQuerySchema = branchPageSchema.extend({
+export const purchaseOrderQuerySchema = branchPageQuery.extend({
   supplierId: optional(id),
   open: flag.optional(),
 });
@@ -62,7 +64,7 @@ export const deliveryFormSchema = deliverySchema.extend({
   ),
 });
 
-const suggestionSchema = branchSchema.extend({
+const suggestionSchema = branchChoice.extend({
   daysOfCover: wholeNumber(1, 365).default(DEFAULT_DAYS_OF_COVER),
 });
 

@@ -4,10 +4,10 @@ import { barcodeIn } from '../products/barcodeIn.js';
 import {
   amount,
   because,
+  branchPageQuery,
   flag,
   id,
   optional,
-  pageQuery,
   percent,
   quantity,
   text,
@@ -43,10 +43,7 @@ export const newProductSchema = productSchema
 
 export const productChangesSchema = productSchema.extend({ archived: z.boolean() }).partial();
 
-export const catalogueQuerySchema = z.object({ branchId: optional(id) });
-
-export const productQuerySchema = pageQuery.extend({
-  ...catalogueQuerySchema.shape,
+export const productQuerySchema = branchPageQuery.extend({
   q: optional(text(300)),
   barcode: optional(barcode),
   category: optional(text()),

@@ -4,14 +4,16 @@ import { PAYMENT_METHODS } from '../money.js';
 import {
   amount,
   because,
+  branchChoice,
+  branchPageQuery,
+  dateRange,
   id,
   latitude,
   longitude,
   optional,
-  pageQuery,
   percent,
   plainDate,
-  quantity,
+  productLines,
   text,
   wholeNumber,
 } from './fields.js';
@@ -20,10 +22,7 @@ const MOST_PAYMENTS = 10;
 const LAST_RECEIPT_NO = 2 ** 31 - 1;
 
 const method = z.enum(PAYMENT_METHODS);
-const lines = z
-  .array(z.object({ productId: id, qty: quantity }))
-  .min(1)
-  .max(LIMITS.cartLines);
+
 const pack = z.object({ batchNo: optional(text(100)), expiry: optional(plainDate) });
 
 export const paymentsSchema = z
@@ -38,7 +37,7 @@ export const saleSchema = z
   .object({
     id,
     branchId: optional(id),
-    lines: optional(lines),
+    lines: optional(productLines),
     scanned: z
       .array(pack.extend({ productId: id }))
       .max(LIMITS.bulkItems)
@@ -60,25 +59,19 @@ export const saleSchema = z
 
 export const refundSchema = z.object({
   id,
-  lines,
+  lines: productLines,
   method: optional(method),
   reason: text(300),
   approval: optional(approvalSchema),
 });
 
-export const branchQuerySchema = z.object({ branchId: optional(id) });
+export const approvalCheckSchema = branchChoice.extend({ approval: approvalSchema });
 
-export const approvalCheckSchema = branchQuerySchema.extend({ approval: approvalSchema });
+export const packQuerySchema = branchChoice.extend({ barcode: text(14), ...pack.shape });
 
-export const packQuerySchema = branchQuerySchema.extend({ barcode: text(14), ...pack.shape });
-
-export const salesQuerySchema = pageQuery.extend({
-  branchId: optional(id),
-  from: optional(plainDate),
-  to: optional(plainDate),
+export const salesQuerySchema = branchPageQuery.extend({
+  ...dateRange.shape,
   productId: optional(id),
   method: optional(method),
   receiptNo: optional(wholeNumber(1, LAST_RECEIPT_NO)),
 });
-
-export const receiptQuerySchema = z.object({ format: optional(z.enum(['pdf'])) });

@@ -5,11 +5,13 @@ import { readExpiry } from '../stock/readExpiry.js';
 import {
   amount,
   because,
+  branchChoice,
+  branchPageQuery,
   flag,
   id,
   optional,
-  pageQuery,
   quantity,
+  searchQuery,
   text,
   wholeNumber,
 } from './fields.js';
@@ -25,34 +27,29 @@ export const expiry = text(20)
 
 export const unitCount = wholeNumber(0, LIMITS.quantity);
 
-export const branchSchema = z.object({ branchId: optional(id) });
-
-export const branchPageSchema = pageQuery.extend(branchSchema.shape);
-
 export const lotSchema = z.object({ batchNo, expiry, qty: quantity, costPrice: amount });
 
-export const newBatchSchema = lotSchema.extend({ ...branchSchema.shape, id, productId: id });
+export const newBatchSchema = lotSchema.extend({ ...branchChoice.shape, id, productId: id });
 
-export const batchQuerySchema = branchPageSchema.extend({
+export const batchQuerySchema = branchPageQuery.extend({
   productId: optional(id),
   inStock: optional(flag),
 });
 
-export const moveQuerySchema = branchPageSchema.extend({ productId: id });
+export const moveQuerySchema = branchPageQuery.extend({ productId: id });
 
-export const productFilterSchema = pageQuery.extend({
-  q: optional(text()),
+export const productFilterSchema = searchQuery.extend({
   barcode: optional(text()),
   category: optional(text()),
 });
 
 export const levelQuerySchema = productFilterSchema.extend({
-  ...branchSchema.shape,
+  ...branchChoice.shape,
   show: z.enum(['all', 'low', 'out', 'expiring']).default('all'),
   archived: flag.default(false),
 });
 
-export const reorderLevelSchema = branchSchema.extend({ reorderLevel: unitCount });
+export const reorderLevelSchema = branchChoice.extend({ reorderLevel: unitCount });
 
 export const quarantineSchema = z.object({ id, qty: quantity, note: text(300) });
 

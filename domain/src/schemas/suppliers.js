@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, optional, pageQuery, text } from './fields.js';
+import { id, optional, text } from './fields.js';
 
 export const supplierSchema = z.object({
   name: text(120),
@@ -8,5 +8,3 @@ export const supplierSchema = z.object({
 });
 
 export const newSupplierSchema = supplierSchema.extend({ id });
-
-export const supplierQuerySchema = pageQuery.extend({ q: optional(text()) });

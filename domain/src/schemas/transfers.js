@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { id, optional, quantity, text } from './fields.js';
+import { id, optional, productLines, text } from './fields.js';
 import { unitCount } from './stock.js';
 
 export const transferSchema = z.object({
@@ -8,10 +8,7 @@ export const transferSchema = z.object({
   fromBranchId: optional(id),
   toBranchId: id,
   note: optional(text(300)),
-  lines: z
-    .array(z.object({ productId: id, qty: quantity }))
-    .min(1)
-    .max(LIMITS.cartLines),
+  lines: productLines,
 });
 
 /** A line that is left out arrived in full. */

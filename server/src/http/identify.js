@@ -63,6 +63,9 @@ export const branchOf = (staff, branchId) => {
   return found(staff.branches.find(branch => !branchId || branch.id === branchId));
 };
 
-/** The branch ids to scope a query by: the one asked for, or all that the membership reaches. */
+/** The branches to scope a query by: the one asked for, or all that the membership reaches. */
+export const branchesOf = (staff, branchId) =>
+  branchId ? [branchOf(staff, branchId)] : staff.branches;
+
 export const branchIdsOf = (staff, branchId) =>
-  (branchId ? [branchOf(staff, branchId)] : staff.branches).map(branch => branch.id);
+  branchesOf(staff, branchId).map(branch => branch.id);

@@ -3,6 +3,9 @@ import { queryRow, sql } from '../db/query.js';
 
 export const CHANNEL = 'ambervial_events';
 
+// An event with its audience must fit PostgreSQL's 8,000 bytes.
+const PEOPLE_PER_EVENT = 150;
+
 /**
  * Sends an event (ids and status only) to the people in `profileIds`, to the active `membershipIds`, and to
  * the staff of `branchId` who may read one of `modules`. PostgreSQL holds it back until the transaction commits.
@@ -13,4 +16,11 @@ export const publish = async (
 ) => {
   const audience = { profileIds, membershipIds, branchId, roles: rolesThatCan('read', ...modules) };
   await queryRow(sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify({ event, audience })})`);
+};
+
+export const publishToPeople = async (event, profileIds) => {
+  const people = [...new Set(profileIds)];
+  while (people.length > 0) {
+    await publish(event, { profileIds: people.splice(0, PEOPLE_PER_EVENT) });
+  }
 };

@@ -1,5 +1,5 @@
+import { branchPageQuery } from '@ambervial/domain/schemas/fields';
 import { periodPageSchema, periodSchema } from '@ambervial/domain/schemas/finance';
-import { branchPageSchema } from '@ambervial/domain/schemas/stock';
 import { canRead } from '../../http/access.js';
 import { listOrderFills } from './fillRate.js';
 import { readAnalytics } from './readAnalytics.js';
@@ -18,7 +18,7 @@ export default [
     call: 'GET /analytics/stock-outs',
     summary: 'The products of which a branch can sell none',
     access: canRead('analytics'),
-    query: branchPageSchema,
+    query: branchPageQuery,
     handle: ({ staff, query }) => listStockOuts(staff, query),
   },
   {

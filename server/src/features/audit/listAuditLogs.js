@@ -1,5 +1,5 @@
 import { AUDIT_TOPICS } from '@ambervial/domain/admin/auditTopics';
-import { addDays, startOfDate } from '@ambervial/domain/time';
+import { betweenDates } from '../../db/betweenDates.js';
 import { sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchOf } from '../../http/identify.js';
@@ -7,7 +7,6 @@ import { isWithinReach } from '../staff/reach.js';
 
 export const listAuditLogs = (staff, { branchId, actorId, topic, from, to, timeZone, ...page }) => {
   const branch = branchId ? branchOf(staff, branchId) : staff.branches[0];
-  const startOf = date => startOfDate(date, timeZone ?? branch.timeZone);
 
   return queryPage(
     sql`
@@ -18,8 +17,7 @@ export const listAuditLogs = (staff, { branchId, actorId, topic, from, to, timeZ
       ${when(branchId, sql`AND a.branch_id = ${branchId}`)}
       ${when(actorId, sql`AND a.actor_id = ${actorId}`)}
       ${when(topic, sql`AND a.entity = ANY(${AUDIT_TOPICS[topic]})`)}
-      ${when(from, sql`AND a.at >= ${from && startOf(from)}`)}
-      ${when(to, sql`AND a.at < ${to && startOf(addDays(to, 1))}`)}`,
+      ${betweenDates('a.at', { from, to }, timeZone ?? branch.timeZone)}`,
     { by: ['at', 'id'], descending: true },
     page,
   );

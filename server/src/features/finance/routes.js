@@ -1,4 +1,4 @@
-import { formatQuery } from '@ambervial/domain/schemas/fields';
+import { branchPageQuery, formatQuery } from '@ambervial/domain/schemas/fields';
 import {
   dayCloseSchema,
   expenseSchema,
@@ -7,7 +7,6 @@ import {
   reportQuerySchema,
   tillQuerySchema,
 } from '@ambervial/domain/schemas/finance';
-import { branchPageSchema } from '@ambervial/domain/schemas/stock';
 import { canRead, canWrite } from '../../http/access.js';
 import { serveReport } from '../reports/serveReport.js';
 import { dayClosePdf } from './dayClosePdf.js';
@@ -63,7 +62,7 @@ export default [
     call: 'GET /day-closes',
     summary: 'Past closes, the latest first',
     access: canRead('finance'),
-    query: branchPageSchema,
+    query: branchPageQuery,
     handle: ({ staff, query }) => listDayCloses(staff, query),
   },
   {

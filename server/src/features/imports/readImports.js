@@ -25,24 +25,23 @@ export const worded = ({ problem, ...row }, t) => ({
   ...(problem && { code: problem.code, field: problem.field, message: describe(problem, t) }),
 });
 
-const wordedPage = (page, t) => ({ ...page, items: page.items.map(item => worded(item, t)) });
-
 export const findImport = async (staff, id) =>
   found(await queryRow(sql`${importsOf(staff)} AND id = ${id}`));
 
-export const listImports = async (staff, page, t) =>
-  wordedPage(await queryPage(importsOf(staff), { by: ['at', 'id'], descending: true }, page), t);
+export const listImports = (staff, page, t) =>
+  queryPage(
+    importsOf(staff),
+    { by: ['at', 'id'], descending: true, toItem: run => worded(run, t) },
+    page,
+  );
 
 export const listRefusals = async (staff, id, query, { t, language }) => {
   await findImport(staff, id);
-  const readPage = async page =>
-    wordedPage(
-      await queryPage(
-        sql`SELECT line, name, problem FROM import_refusals WHERE import_id = ${id}`,
-        { by: ['line'] },
-        page,
-      ),
-      t,
+  const readPage = page =>
+    queryPage(
+      sql`SELECT line, name, problem FROM import_refusals WHERE import_id = ${id}`,
+      { by: ['line'], toItem: row => worded(row, t) },
+      page,
     );
 
   return query.format === 'csv'

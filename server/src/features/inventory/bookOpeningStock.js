@@ -3,15 +3,15 @@ import { createOnce } from '../../db/createOnce.js';
 import { queryRow, sql } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
+import { findOwnProduct } from '../products/findOwnProduct.js';
 import { addStock } from '../stock/ledger.js';
-import { ownProduct } from './ownProduct.js';
 import { publishStock } from './publishStock.js';
 import { findBatch } from './readBatches.js';
 
 /** Books in stock that no purchase order brought. */
 export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
   const branch = branchOf(staff, branchId);
-  const product = await ownProduct(staff, lot.productId);
+  const product = await findOwnProduct(staff, lot.productId);
 
   // The units may have joined an older batch, so the move says where they went.
   const find = async () => {

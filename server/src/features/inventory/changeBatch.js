@@ -9,11 +9,11 @@ import { createOnce } from '../../db/createOnce.js';
 import { branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
 import { reworkOrders } from '../orders/reworkOrders.js';
+import { findOwnProduct } from '../products/findOwnProduct.js';
 import { moveStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
 import { allowForCorrection } from '../stocktakes/recordCount.js';
-import { ownProduct } from './ownProduct.js';
 import { publishStock } from './publishStock.js';
 import { findBatch } from './readBatches.js';
 
@@ -48,7 +48,7 @@ const changeBatch = async (staff, batchId, change, { plan, reason, action }) => 
       }
       await announceStock(branch, [productId]);
       await audit(staff, action, batch, {
-        name: productLabel(await ownProduct(staff, productId)),
+        name: productLabel(await findOwnProduct(staff, productId)),
         batchNo,
         qty,
       });

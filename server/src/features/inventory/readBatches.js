@@ -3,7 +3,7 @@ import { roleCan } from '@ambervial/domain/roles';
 import { queryRow, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
-import { branchOf } from '../../http/identify.js';
+import { branchesOf } from '../../http/identify.js';
 import { isRecalled, todayAt, usableQty } from '../stock/sellable.js';
 
 // The counter sees only what it may sell, and no costs.
@@ -26,7 +26,7 @@ export const findBatch = async (staff, id) =>
 export const listBatches = (staff, { branchId, productId, inStock, ...page }) =>
   queryPage(
     sql`
-      ${batchesAt(staff, branchId ? [branchOf(staff, branchId)] : staff.branches)}
+      ${batchesAt(staff, branchesOf(staff, branchId))}
       ${when(productId, sql`AND b.product_id = ${productId}`)} ${when(inStock, sql`AND b.has_units`)}`,
     { by: ['product_id', 'expiry', 'id'] },
     page,

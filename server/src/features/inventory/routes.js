@@ -1,7 +1,7 @@
+import { branchChoice } from '@ambervial/domain/schemas/fields';
 import {
   adjustmentSchema,
   batchQuerySchema,
-  branchSchema,
   levelQuerySchema,
   moveQuerySchema,
   newBatchSchema,
@@ -29,14 +29,14 @@ export default [
     call: 'GET /stock-levels/counts',
     summary: 'How many products are low, and how many expiring',
     access: canRead('inventory'),
-    query: branchSchema,
+    query: branchChoice,
     handle: ({ staff, query }) => countLevels(staff, query),
   },
   {
     call: 'GET /stock-levels/:productId',
     summary: 'One product’s stock at a branch, with its days of cover',
     access: canRead('inventory'),
-    query: branchSchema,
+    query: branchChoice,
     handle: ({ staff, params, query }) => findLevel(staff, params.productId, query),
   },
   {
@@ -96,14 +96,14 @@ export default [
     call: 'GET /expired-batches/total',
     summary: 'The number and value of a branch’s expired units',
     access: canRead('inventory'),
-    query: branchSchema,
+    query: branchChoice,
     handle: ({ staff, query }) => readExpiredStock(staff, query),
   },
   {
     call: 'POST /expired-batches/write-off',
     summary: 'Writes off a branch’s expired units',
     access: canWrite('inventory'),
-    body: branchSchema,
+    body: branchChoice,
     handle: ({ staff, body }) => writeOffExpired(staff, body),
   },
 ];

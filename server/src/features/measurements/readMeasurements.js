@@ -1,7 +1,8 @@
 import { found } from '@ambervial/domain/errors';
 import { MEASUREMENT_TYPES } from '@ambervial/domain/health/measurementTypes';
-import { lastDays, TREND_DAYS } from '@ambervial/domain/health/trends';
-import { addDays, dateIn, startOfDate } from '@ambervial/domain/time';
+import { TREND_DAYS } from '@ambervial/domain/health/trends';
+import { dateIn, lastDays } from '@ambervial/domain/time';
+import { betweenDates } from '../../db/betweenDates.js';
 import { queryRow, queryRows, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { readDays } from './days.js';
@@ -18,8 +19,7 @@ export const findMeasurement = async (person, id) =>
 export const listMeasurements = ({ id, timeZone }, { type, from, to, ...page }) => {
   const ofType = name => sql`
     ${readingsOf(id)} AND type = ${name}
-    ${when(from, sql`AND taken_at >= ${from && startOfDate(from, timeZone)}`)}
-    ${when(to, sql`AND taken_at < ${to && startOfDate(addDays(to, 1), timeZone)}`)}`;
+    ${betweenDates('taken_at', { from, to }, timeZone)}`;
 
   return queryPage(
     (type ? [type] : MEASUREMENT_TYPES).map(ofType),

@@ -1,5 +1,5 @@
-import { addDays, startOfDate } from '@ambervial/domain/time';
-import { queryRow, sql, when } from '../../db/query.js';
+import { betweenDates } from '../../db/betweenDates.js';
+import { queryRow, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { findMedicine } from './readMedicines.js';
 
@@ -14,14 +14,12 @@ export const listDoseLogs = async (person, { medicineId, from, to, ...page }) =>
   if (medicineId) {
     await findMedicine(person, medicineId);
   }
-  const start = from && startOfDate(from, person.timeZone);
-  const end = to && startOfDate(addDays(to, 1), person.timeZone);
 
   return queryPage(
     sql`
       SELECT ${LOG_COLUMNS} FROM dose_logs
       WHERE ${medicineId ? sql`medicine_id = ${medicineId}` : sql`profile_id = ${person.id}`}
-      ${when(start, sql`AND scheduled_at >= ${start}`)} ${when(end, sql`AND scheduled_at < ${end}`)}`,
+      ${betweenDates('scheduled_at', { from, to }, person.timeZone)}`,
     { by: ['scheduled_at', 'id'], descending: true },
     page,
   );

@@ -3,6 +3,7 @@ import { withShare } from '@ambervial/domain/medicines/adherence';
 import { isCurrent, isoOf } from '@ambervial/domain/medicines/schedule';
 import { DAY_MS, spanOfDates } from '@ambervial/domain/time';
 import { queryRow, queryRows, sql } from '../../db/query.js';
+import { wholeList } from '../../db/wholeList.js';
 
 const RECENT_MS = 2 * DAY_MS;
 
@@ -21,10 +22,8 @@ const withRecentLogs = where =>
       FROM dose_logs WHERE medicine_id = medicines.id AND scheduled_at >= ${isoOf(Date.now(), -RECENT_MS)}) AS logs
     FROM medicines WHERE ${where} ORDER BY lower(name), id`);
 
-export const listMedicines = async person => ({
-  items: await withRecentLogs(sql`profile_id = ${person.id}`),
-  nextCursor: null,
-});
+export const listMedicines = async person =>
+  wholeList(await withRecentLogs(sql`profile_id = ${person.id}`));
 
 export const findMedicine = async (person, id) =>
   found((await withRecentLogs(sql`id = ${id} AND profile_id = ${person.id}`))[0]);

@@ -20,11 +20,9 @@ export const describeNotice = ({ name, strength, ...row }, t) => {
   };
 };
 
-export const listNotices = async (person, { open, ...page }, t) => {
-  const { items, nextCursor } = await queryPage(
+export const listNotices = (person, { open, ...page }, t) =>
+  queryPage(
     sql`${noticeRows} WHERE n.profile_id = ${person.id} ${when(open, sql`AND n.dismissed_at IS NULL`)}`,
-    { by: ['at', 'id'], descending: true },
+    { by: ['at', 'id'], descending: true, toItem: row => describeNotice(row, t) },
     page,
   );
-  return { items: items.map(row => describeNotice(row, t)), nextCursor };
-};

@@ -6,6 +6,7 @@ import {
 } from '@ambervial/domain/orders/suppliedLines';
 import { allocate } from '@ambervial/domain/stock/allocate';
 import { queryRow, queryRows, sql } from '../../db/query.js';
+import { wholeList } from '../../db/wholeList.js';
 import { branchOf } from '../../http/identify.js';
 import { isRecalled, todayAt, usableQty } from '../stock/sellable.js';
 import { linesOf, visibleTo } from './findOrder.js';
@@ -60,5 +61,5 @@ export const readPickList = async (staff, id) => {
         recalled,
       }));
   });
-  return { items, nextCursor: null };
+  return wholeList(items);
 };

@@ -1,3 +1,4 @@
+import { branchChoice } from '@ambervial/domain/schemas/fields';
 import {
   acceptanceSchema,
   cancellationSchema,
@@ -5,7 +6,6 @@ import {
   draftChangesSchema,
   lineReviewSchema,
   newOrderSchema,
-  orderCountsQuerySchema,
   orderQuerySchema,
   reasonSchema,
 } from '@ambervial/domain/schemas/orders';
@@ -42,7 +42,7 @@ export default [
     call: 'GET /orders/counts',
     summary: 'How many orders are open, by status',
     access: canRead('orders'),
-    query: orderCountsQuerySchema,
+    query: branchChoice,
     handle: ({ staff, query }) => countOpenOrders(staff, query),
   },
   {

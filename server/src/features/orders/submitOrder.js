@@ -5,7 +5,7 @@ import { Order } from '../../db/models/Order.js';
 import { Prescription } from '../../db/models/Prescription.js';
 import { Profile } from '../../db/models/Profile.js';
 import { nextNumber } from '../../db/nextNumber.js';
-import { publish } from '../../realtime/publish.js';
+import { refreshAccounts } from '../account/refreshAccounts.js';
 import { branchOfDraft } from './branchOfDraft.js';
 import { withOrder } from './findOrder.js';
 import { priceLines, saveLines } from './saveLines.js';
@@ -17,7 +17,7 @@ const adoptPharmacyIfNone = async ({ profileId, branchId }) => {
     { where: { id: profileId, homeBranchId: null } },
   );
   if (adopted) {
-    await publish({ type: 'me.updated' }, { profileIds: [profileId] });
+    await refreshAccounts([profileId]);
   }
 };
 

@@ -1,4 +1,4 @@
-import { pharmacyQuerySchema } from '@ambervial/domain/schemas/pharmacies';
+import { searchQuery } from '@ambervial/domain/schemas/fields';
 import { signedIn } from '../../http/access.js';
 import { findListedBranch } from './listedBranches.js';
 import { listPharmacies } from './listPharmacies.js';
@@ -8,7 +8,7 @@ export default [
     call: 'GET /pharmacies',
     summary: 'The branches that take orders, by name',
     access: signedIn,
-    query: pharmacyQuerySchema,
+    query: searchQuery,
     handle: ({ query }) => listPharmacies(query),
   },
   {

@@ -5,7 +5,7 @@ import { publish } from '../../realtime/publish.js';
 import { audit } from '../audit/audit.js';
 import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
 
-const AUDIT_ACTIONS = {
+const AUDITED_AS = {
   submit: 'purchaseOrder.submitted',
   receive: 'purchaseOrder.received',
   close: 'purchaseOrder.closed',
@@ -19,7 +19,7 @@ export const recordStep = async (staff, order, step, status = PURCHASE_STEPS[ste
     { status, ...(step === 'submit' && { submittedAt: new Date() }) },
     { where: { id } },
   );
-  await audit(staff, AUDIT_ACTIONS[step], order, { number, supplierName });
+  await audit(staff, AUDITED_AS[step], order, { number, supplierName });
   await publish(
     { type: 'purchaseOrder.updated', purchaseOrderId: id, status },
     { branchId, modules: ['procurement'] },

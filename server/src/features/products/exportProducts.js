@@ -3,7 +3,7 @@ import { csvReply } from '../../documents/csvReply.js';
 import { productPage } from './productPage.js';
 
 /** The products on sale, under headers that the import knows. */
-export const exportProducts = ({ tenantId }, language, t) =>
+export const exportProducts = ({ tenantId }, { t, language }) =>
   csvReply({
     name: 'products.csv',
     language,

@@ -1,6 +1,7 @@
 import { found } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { queryRow, queryRows, sql, when } from '../../db/query.js';
+import { wholeList } from '../../db/wholeList.js';
 import { joinStock } from '../stock/sellable.js';
 import { productColumns, productPage } from './productPage.js';
 
@@ -55,13 +56,13 @@ export const listProducts = async (
 };
 
 /** Hops through the index from one category to the next, so it reads one product of each. */
-export const listCategories = async ({ tenantId }) => ({
-  items: await queryRows(sql`
+export const listCategories = async ({ tenantId }) =>
+  wholeList(
+    await queryRows(sql`
     WITH RECURSIVE categories(name) AS (
       SELECT ''
       UNION ALL
       SELECT (SELECT min(category) FROM products WHERE tenant_id = ${tenantId} AND NOT archived AND category > c.name)
       FROM categories c WHERE c.name IS NOT NULL)
     SELECT name FROM categories WHERE name <> '' LIMIT ${LIMITS.pageSize}`),
-  nextCursor: null,
-});
+  );

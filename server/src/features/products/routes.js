@@ -1,5 +1,5 @@
+import { branchChoice } from '@ambervial/domain/schemas/fields';
 import {
-  catalogueQuerySchema,
   newProductSchema,
   productChangesSchema,
   productQuerySchema,
@@ -25,7 +25,7 @@ export default [
     call: 'GET /products/:id',
     summary: 'One product, with its stock at a branch',
     access: catalogueReaders,
-    query: catalogueQuerySchema,
+    query: branchChoice,
     handle: async ({ query, params, ...caller }) =>
       findProduct(await catalogueFor(caller, query.branchId), params.id),
   },
@@ -33,7 +33,7 @@ export default [
     call: 'GET /product-categories',
     summary: 'The categories of a pharmacy’s products',
     access: catalogueReaders,
-    query: catalogueQuerySchema,
+    query: branchChoice,
     handle: async ({ query, ...caller }) =>
       listCategories(await catalogueFor(caller, query.branchId)),
   },
@@ -41,7 +41,7 @@ export default [
     call: 'GET /products/export',
     summary: 'The products as a CSV file that can be edited and imported again',
     access: canRead('inventory'),
-    handle: ({ staff, language, t }) => exportProducts(staff, language, t),
+    handle: ({ staff, ...reader }) => exportProducts(staff, reader),
   },
   {
     call: 'POST /products',

@@ -5,10 +5,10 @@ import { Branch } from '../../db/models/Branch.js';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { enqueue } from '../../jobs/queue.js';
 import { audit } from '../audit/audit.js';
-import { ownProduct } from '../inventory/ownProduct.js';
 import { publishStock } from '../inventory/publishStock.js';
 import { publishNotices } from '../notices/publishNotices.js';
 import { reworkOrders } from '../orders/reworkOrders.js';
+import { findOwnProduct } from '../products/findOwnProduct.js';
 import { moveStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
 import { findRecall } from './readRecalls.js';
@@ -36,7 +36,7 @@ const tellCustomers = async recall => {
 /** Recalls a lot at every branch, whichever ones the caller reaches. */
 export const recallLot = async (staff, recall) => {
   const { id, productId, batchNo, reason } = recall;
-  const product = await ownProduct(staff, productId);
+  const product = await findOwnProduct(staff, productId);
   const branches = await Branch.findAll({ where: { tenantId: staff.tenantId }, order: ['id'] });
 
   const saved = await createOnce({

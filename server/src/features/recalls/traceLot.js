@@ -1,6 +1,6 @@
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { branchIdsOf } from '../../http/identify.js';
-import { ownProduct } from '../inventory/ownProduct.js';
+import { findOwnProduct } from '../products/findOwnProduct.js';
 
 const isOfLot = ({ productId, batchNo }) =>
   sql`b.product_id = ${productId} AND upper(b.batch_no) = upper(${batchNo})`;
@@ -26,7 +26,7 @@ export const holdersOfLot = lot => sql`
 
 /** Where a lot came from and where it went, at the branches that the caller reaches. `customers` counts those of all. */
 export const traceLot = async (staff, lot) => {
-  await ownProduct(staff, lot.productId);
+  await findOwnProduct(staff, lot.productId);
   const inReach = sql`${isOfLot(lot)} AND b.branch_id = ANY(${branchIdsOf(staff)}::uuid[])`;
 
   const branches = await queryRows(sql`

@@ -1,12 +1,14 @@
 import { queryRows, sql } from '../../db/query.js';
+import { wholeList } from '../../db/wholeList.js';
 import { listedBranches } from '../pharmacies/listedBranches.js';
 
 /**
  * How to order each medicine again whose confirmed product is still sold: as many packs as last time, from
  * the person's own pharmacy if that sells it, or else from the branch that they last asked.
  */
-export const listRefills = async person => ({
-  items: await queryRows(sql`
+export const listRefills = async person =>
+  wholeList(
+    await queryRows(sql`
     WITH last_lines AS MATERIALIZED (
       SELECT DISTINCT ON (l.product_id) l.product_id, l.qty, o.branch_id
       FROM orders o JOIN order_lines l ON l.order_id = o.id
@@ -18,5 +20,4 @@ export const listRefills = async person => ({
     LEFT JOIN last_lines last ON last.product_id = p.id
     WHERE m.profile_id = ${person.id} AND listed.id IN (${person.homeBranchId}::uuid, last.branch_id)
     ORDER BY m.id, listed.id = ${person.homeBranchId} DESC`),
-  nextCursor: null,
-});
+  );

@@ -1,4 +1,5 @@
 import { queryRow, queryRows, sql } from '../../db/query.js';
+import { wholeList } from '../../db/wholeList.js';
 
 const suppliesOf = person => sql`
   SELECT s.id, s.order_id, s.product_id, s.ordered_product_id, s.medicine_id, s.dismissed, s.at,
@@ -17,9 +18,9 @@ const becameMedicine = sql`s.medicine_id IS NULL AND EXISTS (
 const isNews = sql`NOT s.dismissed AND s.at > now() - interval '7 days' AND (s.medicine_id IS NOT NULL OR p.rx_required)`;
 
 /** The supplies of one order or, without one, those that Today tells of. */
-export const listSupplies = async (person, { orderId }) => ({
-  items: await queryRows(sql`
+export const listSupplies = async (person, { orderId }) =>
+  wholeList(
+    await queryRows(sql`
     ${suppliesOf(person)} AND NOT (${becameMedicine}) AND ${orderId ? sql`s.order_id = ${orderId}` : isNews}
     ORDER BY s.at DESC, p.name, s.id`),
-  nextCursor: null,
-});
+  );

@@ -1,14 +1,13 @@
 import { completePeriod } from '@ambervial/domain/finance/periods';
 import { sql } from '../../db/query.js';
-import { branchIdsOf, branchOf } from '../../http/identify.js';
+import { branchesOf } from '../../http/identify.js';
 import { todayAt } from '../stock/sellable.js';
 
 /** The branches that a report covers. `today` is the latest date that any of them has reached. */
 export const branchScope = (staff, branchId) => {
-  const branchIds = branchIdsOf(staff, branchId);
-  const branches = branchIds.map(id => branchOf(staff, id));
+  const branches = branchesOf(staff, branchId);
   return {
-    branchIds,
+    branchIds: branches.map(branch => branch.id),
     branches,
     today: branches.map(todayAt).sort().at(-1),
     currency: staff.tenant.currency,

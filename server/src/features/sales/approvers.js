@@ -2,6 +2,7 @@ import { Refusal } from '@ambervial/domain/errors';
 import { APPROVER_ROLES, mayApprove } from '@ambervial/domain/sales/approvals';
 import { isRepeat } from '../../db/createOnce.js';
 import { queryRow, queryRows, sql } from '../../db/query.js';
+import { wholeList } from '../../db/wholeList.js';
 import { isPinOf } from '../auth/secrets.js';
 
 const approversAt = branch => sql`
@@ -9,12 +10,12 @@ const approversAt = branch => sql`
   WHERE m.tenant_id = ${branch.tenantId} AND (m.branch_id IS NULL OR m.branch_id = ${branch.id})
     AND m.active AND m.role = ANY(${APPROVER_ROLES})`;
 
-export const listApprovers = async branch => ({
-  items: await queryRows(sql`
+export const listApprovers = async branch =>
+  wholeList(
+    await queryRows(sql`
     SELECT m.id, m.staff_name AS name, m.role, p.pin_hash IS NOT NULL AS has_pin
     FROM ${approversAt(branch)} ORDER BY m.role DESC, m.staff_name`),
-  nextCursor: null,
-});
+  );
 
 /** The colleague whose PIN came with a request. Wrong tries are counted, so call it before a transaction opens. */
 export const verifyApproval = async (branch, { membershipId, pin }) => {

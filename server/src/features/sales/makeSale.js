@@ -17,7 +17,7 @@ import { checkPacks } from './checkPacks.js';
 import { findSale } from './readSales.js';
 import { recordSale } from './recordSale.js';
 
-const AUDIT_ACTIONS = {
+const AUDITED_AS = {
   prescription: 'sale.prescriptionApproved',
   discount: 'sale.discountApproved',
 };
@@ -93,7 +93,7 @@ const sell = async (staff, branch, request, colleague) => {
     verifiedLocation: locationSecurity,
   });
   for (const [matter, approver] of approvals) {
-    await audit(approver, AUDIT_ACTIONS[matter], sale, {
+    await audit(approver, AUDITED_AS[matter], sale, {
       receiptNo: sale.receiptNo,
       discountAmount: sale.discount,
       cashier: staff.name,

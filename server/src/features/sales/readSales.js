@@ -1,8 +1,8 @@
 import { found } from '@ambervial/domain/errors';
-import { addDays, startOfDate } from '@ambervial/domain/time';
+import { betweenDates } from '../../db/betweenDates.js';
 import { queryRow, sql, unseenId, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
-import { branchIdsOf, branchOf } from '../../http/identify.js';
+import { branchesOf, branchIdsOf } from '../../http/identify.js';
 
 // Costs stay out, since cashiers read these.
 const SALE_COLUMNS = sql`
@@ -44,14 +44,13 @@ const salesAt = (branch, { from, to, productId, method, receiptNo }, isPrepared)
     ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position) AS item_names,
     (SELECT sum(total) FROM refunds WHERE sale_id = s.id) AS refunded
   FROM sales s WHERE s.branch_id = ${isPrepared ? unseenId(branch.id) : branch.id}
-  ${when(from, sql`AND s.at >= ${from && startOfDate(from, branch.timeZone)}`)}
-  ${when(to, sql`AND s.at < ${to && startOfDate(addDays(to, 1), branch.timeZone)}`)}
+  ${betweenDates('s.at', { from, to }, branch.timeZone)}
   ${when(receiptNo, sql`AND s.receipt_no = ${receiptNo}`)}
   ${when(method, paidBy(branch, method))}
   ${when(productId, sql`AND EXISTS (SELECT FROM sale_lines WHERE sale_id = s.id AND product_id = ${productId})`)}`;
 
 export const listSales = (staff, { branchId, limit, cursor, ...filters }) => {
-  const branches = branchId ? [branchOf(staff, branchId)] : staff.branches;
+  const branches = branchesOf(staff, branchId);
   const isPrepared = !Object.values(filters).some(Boolean);
   return queryPage(
     branches.map(branch => salesAt(branch, filters, isPrepared)),

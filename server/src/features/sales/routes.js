@@ -1,8 +1,7 @@
+import { branchChoice, formatQuery } from '@ambervial/domain/schemas/fields';
 import {
   approvalCheckSchema,
-  branchQuerySchema,
   packQuerySchema,
-  receiptQuerySchema,
   refundSchema,
   saleSchema,
   salesQuerySchema,
@@ -36,10 +35,10 @@ export default [
     call: 'GET /sales/:id',
     summary: 'A sale with its items, batches, payments and refunds, or its receipt as a PDF',
     access: canRead('pos', 'finance'),
-    query: receiptQuerySchema,
-    handle: async ({ staff, params, query, t, language }) => {
+    query: formatQuery('pdf'),
+    handle: async ({ staff, params, query, ...reader }) => {
       const sale = await findSale(staff, params.id);
-      return query.format ? receiptPdf(staff, sale, { t, language }) : sale;
+      return query.format === 'pdf' ? receiptPdf(staff, sale, reader) : sale;
     },
   },
   {
@@ -54,7 +53,7 @@ export default [
     call: 'GET /approvers',
     summary: 'The pharmacists and admins who can approve at a branch',
     access: canRead('pos'),
-    query: branchQuerySchema,
+    query: branchChoice,
     handle: ({ staff, query }) => listApprovers(branchOf(staff, query.branchId)),
   },
   {

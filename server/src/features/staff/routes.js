@@ -1,10 +1,9 @@
 import {
   inviteCodeSchema,
   membershipChangesSchema,
-  membershipQuerySchema,
   newInviteSchema,
 } from '@ambervial/domain/schemas/admin';
-import { pageQuery } from '@ambervial/domain/schemas/fields';
+import { pageQuery, searchQuery } from '@ambervial/domain/schemas/fields';
 import { canRead, canWrite, signedIn } from '../../http/access.js';
 import { acceptInvite, acceptInviteCode, declineInvite } from './answerInvite.js';
 import { inviteStaff, withdrawInvite } from './inviteStaff.js';
@@ -17,7 +16,7 @@ export default [
     call: 'GET /memberships',
     summary: 'The staff within the admin’s reach, active ones first',
     access: canRead('admin'),
-    query: membershipQuerySchema,
+    query: searchQuery,
     handle: ({ staff, query }) => listMemberships(staff, query),
   },
   {

@@ -1,9 +1,9 @@
 import { found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { allocate, unitsByProduct } from '@ambervial/domain/stock/allocate';
-import { Product } from '../../db/models/Product.js';
 import { prepared, queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { findOwnProduct } from '../products/findOwnProduct.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
 import { addDailyChanges } from './dailyChanges.js';
 import { lockStock } from './lockStock.js';
@@ -46,9 +46,7 @@ export const takeStock = async (staff, branch, lines, { orderId, ...cause }) => 
   for (const [productId, units] of wanted) {
     const { batches, sellable } = stock.get(productId);
     if (units > sellable) {
-      const product = found(
-        await Product.findOne({ where: { id: productId, tenantId: branch.tenantId } }),
-      );
+      const product = await findOwnProduct(branch, productId);
       throw new Refusal(
         'stock.short',
         { name: productLabel(product), sellable },

@@ -1,5 +1,5 @@
 import { dateIn } from '@ambervial/domain/time';
-import { raw, sql } from '../../db/query.js';
+import { sql } from '../../db/query.js';
 
 // What may be sold, as SQL fragments, so that lists, reports and the till share one definition.
 
@@ -13,21 +13,18 @@ export const isRecalled = sql`EXISTS (
 export const usableQty = today =>
   sql`CASE WHEN b.expiry >= ${today} AND NOT ${isRecalled} THEN b.qty - b.quarantined_qty ELSE 0 END`;
 
-/**
- * A lateral join, aliased `stock`, with on_hand, reserved, sellable and next_expiry of a product at a branch.
- * `productColumn` names the outer query's product id.
- */
-export const joinStock = (branch, productColumn = 'p.id') => sql`
+/** A lateral join, aliased `stock`, with on_hand, reserved, sellable and next_expiry of product `p` at a branch. */
+export const joinStock = branch => sql`
   CROSS JOIN LATERAL (
     SELECT on_hand, reserved, greatest(usable - reserved, 0) AS sellable, next_expiry
     FROM (
       SELECT coalesce(sum(qty), 0)::int AS on_hand, coalesce(sum(usable), 0)::int AS usable,
         min(expiry) FILTER (WHERE usable > 0) AS next_expiry,
         (SELECT coalesce(sum(held.qty), 0)::int FROM reservations held
-         WHERE held.branch_id = ${branch.id} AND held.product_id = ${raw(productColumn)}) AS reserved
+         WHERE held.branch_id = ${branch.id} AND held.product_id = p.id) AS reserved
       FROM (
         SELECT b.qty, b.expiry, ${usableQty(todayAt(branch))} AS usable FROM stock_batches b
-        WHERE b.branch_id = ${branch.id} AND b.product_id = ${raw(productColumn)} AND b.qty > 0
+        WHERE b.branch_id = ${branch.id} AND b.product_id = p.id AND b.qty > 0
         OFFSET 0 -- keeps the planner from working out "usable" once per aggregate
       ) batches
     ) totals

@@ -2,7 +2,7 @@ import { createOnce } from '../../db/createOnce.js';
 import { queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchOf } from '../../http/identify.js';
-import { ownProduct } from '../inventory/ownProduct.js';
+import { findOwnProduct } from '../products/findOwnProduct.js';
 import { lockStock } from '../stock/lockStock.js';
 import { lockOpenStocktake, publishStocktake } from './openStocktake.js';
 import { findStocktake } from './readStocktakes.js';
@@ -11,7 +11,7 @@ import { findStocktake } from './readStocktakes.js';
 export const recordCount = async (staff, stocktakeId, count) => {
   const { id, productId, lots } = count;
   const branch = branchOf(staff, (await findStocktake(staff, stocktakeId)).branchId);
-  await ownProduct(staff, productId);
+  await findOwnProduct(staff, productId);
 
   return createOnce({
     id,

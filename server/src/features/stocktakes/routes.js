@@ -1,5 +1,4 @@
-import { id } from '@ambervial/domain/schemas/fields';
-import { branchPageSchema, branchSchema } from '@ambervial/domain/schemas/stock';
+import { branchChoice, branchPageQuery, id } from '@ambervial/domain/schemas/fields';
 import { countSchema, sheetQuerySchema } from '@ambervial/domain/schemas/stocktakes';
 import { canRead, canWrite } from '../../http/access.js';
 import { cancelStocktake, postStocktake } from './closeStocktake.js';
@@ -13,7 +12,7 @@ export default [
     call: 'GET /stocktakes',
     summary: 'Stocktakes, newest first',
     access: canRead('inventory'),
-    query: branchPageSchema,
+    query: branchPageQuery,
     handle: ({ staff, query }) => listStocktakes(staff, query),
   },
   {
@@ -21,7 +20,7 @@ export default [
     summary: 'Opens a stocktake at a branch',
     access: canWrite('inventory'),
     creates: true,
-    body: branchSchema.extend({ id }),
+    body: branchChoice.extend({ id }),
     handle: ({ staff, body }) => openStocktake(staff, body),
   },
   {

@@ -1,11 +1,10 @@
 import { CLOCK_SLACK_MS } from '@ambervial/domain/health/checkReading';
 import { MEASUREMENT_TYPES } from '@ambervial/domain/health/measurementTypes';
 import { urgentAmong } from '@ambervial/domain/health/thresholds';
-import { lastDays } from '@ambervial/domain/health/trends';
 import { BP_WINDOW_DAYS, bpResult, bpWindowStart } from '@ambervial/domain/programs/bpResult';
 import { kidneyResult } from '@ambervial/domain/programs/kidneyResult';
 import { workoutResult } from '@ambervial/domain/programs/workoutResult';
-import { dateIn } from '@ambervial/domain/time';
+import { dateIn, lastDays } from '@ambervial/domain/time';
 import { queryRows, sql, when } from '../../db/query.js';
 import { readDays } from '../measurements/days.js';
 import { readLatest } from '../measurements/readMeasurements.js';

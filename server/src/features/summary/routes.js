@@ -10,7 +10,7 @@ export default [
       'The latest readings and program results; as a PDF, a period’s summary for a clinician',
     access: signedIn,
     query: summaryQuerySchema,
-    handle: ({ person, query, t, language }) =>
-      query.format === 'pdf' ? summaryPdf(person, query, { t, language }) : readSummary(person),
+    handle: ({ person, query, ...reader }) =>
+      query.format === 'pdf' ? summaryPdf(person, query, reader) : readSummary(person),
   },
 ];

@@ -1,8 +1,5 @@
-import {
-  newSupplierSchema,
-  supplierQuerySchema,
-  supplierSchema,
-} from '@ambervial/domain/schemas/suppliers';
+import { searchQuery } from '@ambervial/domain/schemas/fields';
+import { newSupplierSchema, supplierSchema } from '@ambervial/domain/schemas/suppliers';
 import { canRead, canWrite } from '../../http/access.js';
 import { findSupplier, listSuppliers } from './readSuppliers.js';
 import { createSupplier, updateSupplier } from './saveSupplier.js';
@@ -12,7 +9,7 @@ export default [
     call: 'GET /suppliers',
     summary: 'The pharmacy’s suppliers, by name',
     access: canRead('procurement'),
-    query: supplierQuerySchema,
+    query: searchQuery,
     handle: ({ staff, query }) => listSuppliers(staff, query),
   },
   {

@@ -2,6 +2,7 @@ import { found, Refusal } from '@ambervial/domain/errors';
 import { inTransaction } from '../../db/connection.js';
 import { createOnce } from '../../db/createOnce.js';
 import { Branch } from '../../db/models/Branch.js';
+import { wholeList } from '../../db/wholeList.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 import { refreshStaffAccounts } from '../account/refreshAccounts.js';
 import { audit } from '../audit/audit.js';
@@ -10,14 +11,14 @@ import { lockAsAdmin, lockWholePharmacy } from './lockTenant.js';
 
 const GEOFENCE_FIELDS = ['lat', 'lng', 'radiusM'];
 
-export const listBranches = async staff => ({
-  items: await Branch.findAll({
-    where: { id: branchIdsOf(staff) },
-    order: ['createdAt', 'name'],
-    raw: true,
-  }),
-  nextCursor: null,
-});
+export const listBranches = async staff =>
+  wholeList(
+    await Branch.findAll({
+      where: { id: branchIdsOf(staff) },
+      order: ['createdAt', 'name'],
+      raw: true,
+    }),
+  );
 
 export const findBranch = async (staff, id) => found(await Branch.findByPk(branchOf(staff, id).id));
 

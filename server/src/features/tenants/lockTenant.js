@@ -1,12 +1,10 @@
 import { runsWholePharmacy } from '@ambervial/domain/admin/rules';
 import { found, NotAllowed } from '@ambervial/domain/errors';
-import { Transaction } from 'sequelize';
 import { Membership } from '../../db/models/Membership.js';
 import { Tenant } from '../../db/models/Tenant.js';
 
 /** Makes changes to a pharmacy's staff, branches and settings take turns. Sales and orders do not wait for it. */
-export const lockTenant = async id =>
-  found(await Tenant.findByPk(id, { lock: Transaction.LOCK.NO_KEY_UPDATE }));
+export const lockTenant = async id => found(await Tenant.findByPk(id, { lock: 'NO KEY UPDATE' }));
 
 /** The same for an admin, who may have lost that role while waiting for the turn. */
 export const lockAsAdmin = async ({ id, tenantId, role, branchId }) => {

@@ -1,6 +1,7 @@
 import { found } from '@ambervial/domain/errors';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
+import { wholeList } from '../../db/wholeList.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 
 const transfersOf = (staff, branchId) => sql`
@@ -28,8 +29,8 @@ export const findTransfer = async (staff, id) => ({
 });
 
 /** Staff may send to any of the pharmacy's branches, also those that they cannot look into. */
-export const listDestinations = async (staff, { branchId }) => ({
-  items: await queryRows(sql`
+export const listDestinations = async (staff, { branchId }) =>
+  wholeList(
+    await queryRows(sql`
     SELECT id, name FROM branches WHERE tenant_id = ${staff.tenantId} AND id <> ${branchOf(staff, branchId).id} ORDER BY name`),
-  nextCursor: null,
-});
+  );

@@ -1,4 +1,4 @@
-import { branchPageSchema, branchSchema } from '@ambervial/domain/schemas/stock';
+import { branchChoice, branchPageQuery } from '@ambervial/domain/schemas/fields';
 import { arrivalSchema, transferSchema } from '@ambervial/domain/schemas/transfers';
 import { canRead, canWrite } from '../../http/access.js';
 import { cancelTransfer, receiveTransfer } from './closeTransfer.js';
@@ -10,14 +10,14 @@ export default [
     call: 'GET /transfers',
     summary: 'Transfers from and to a branch, newest first',
     access: canRead('inventory'),
-    query: branchPageSchema,
+    query: branchPageQuery,
     handle: ({ staff, query }) => listTransfers(staff, query),
   },
   {
     call: 'GET /transfers/destinations',
     summary: 'The branches that stock can be sent to',
     access: canWrite('inventory'),
-    query: branchSchema,
+    query: branchChoice,
     handle: ({ staff, query }) => listDestinations(staff, query),
   },
   {

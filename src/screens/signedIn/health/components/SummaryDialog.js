@@ -1,7 +1,6 @@
 import { summaryPeriod } from '@ambervial/domain/health/summaryPeriod';
-import { lastDays } from '@ambervial/domain/health/trends';
 import { summaryQuerySchema } from '@ambervial/domain/schemas/health';
-import { daysBetween } from '@ambervial/domain/time';
+import { daysBetween, lastDays } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useShareFileMutation } from '../../../../api/files';
 import { Chips, DateInput, Field, FormDialog, Panes, Text } from '../../../../components';

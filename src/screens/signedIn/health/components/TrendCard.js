@@ -1,6 +1,7 @@
 import { MEASUREMENTS, unitFor } from '@ambervial/domain/health/measurementTypes';
-import { lastDays, TREND_DAYS, trendOf } from '@ambervial/domain/health/trends';
+import { TREND_DAYS, trendOf } from '@ambervial/domain/health/trends';
 import { targetLines } from '@ambervial/domain/programs/targetLines';
+import { lastDays } from '@ambervial/domain/time';
 import { useState } from 'react';
 import { Card, Chips, Column, EmptyState, Row, Stat, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';

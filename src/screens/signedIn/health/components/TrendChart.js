@@ -1,5 +1,6 @@
 import { MEASUREMENTS } from '@ambervial/domain/health/measurementTypes';
-import { datesOf, linesOf } from '@ambervial/domain/health/trends';
+import { linesOf } from '@ambervial/domain/health/trends';
+import { datesOf } from '@ambervial/domain/time';
 import { LineChart } from '../../../../components';
 import { useReadingWords } from '../useReadingWords';
 

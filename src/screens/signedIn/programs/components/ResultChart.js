@@ -1,6 +1,7 @@
-import { lastDays, trendOf } from '@ambervial/domain/health/trends';
+import { trendOf } from '@ambervial/domain/health/trends';
 import { BP_WINDOW_DAYS } from '@ambervial/domain/programs/bpResult';
 import { targetLines } from '@ambervial/domain/programs/targetLines';
+import { lastDays } from '@ambervial/domain/time';
 import { LineChart } from '../../../../components';
 import TrendChart from '../../health/components/TrendChart';
 import { useReadings } from '../../health/useReadings';

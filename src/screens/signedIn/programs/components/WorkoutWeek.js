@@ -1,4 +1,4 @@
-import { datesOf } from '@ambervial/domain/health/trends';
+import { datesOf } from '@ambervial/domain/time';
 import { Column, DetailRow, ProgressBar } from '../../../../components';
 import { useReadingWords } from '../../health/useReadingWords';
 
