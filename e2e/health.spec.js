@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { addPressure, createPatient, daysAgo, valuesOf } from '../server/test/support/health.js';
+import { addPressure, createPatient, valuesOf } from '../server/test/support/health.js';
 import { addMedicine } from '../server/test/support/medicines.js';
 import { pdfText } from '../server/test/support/pdfText.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
+import { daysAgo } from '../server/test/support/time.js';
 import {
   button,
   choose,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumOf } from '@ambervial/domain/money';
-import { addDays, DAY_MS } from '@ambervial/domain/time';
+import { addDays } from '@ambervial/domain/time';
 import { todayAt } from '../../src/features/stock/sellable.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
@@ -9,6 +9,7 @@ import { pdfText } from '../support/pdfText.js';
 import { createPerson } from '../support/people.js';
 import { openCounter, refund, sell, units } from '../support/sales.js';
 import { sellAt } from '../support/sellAt.js';
+import { daysAgo } from '../support/time.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -60,7 +61,7 @@ test('a close counts cash refunds and cash expenses, happens once, and never cha
 test('a day left open can be closed the next morning without today’s cash, but tomorrow cannot', async () => {
   const shop = await openCounter({ price: '10.00' });
   const { finance, cashier, product, branch } = shop;
-  await sellAt(shop, new Date(Date.now() - DAY_MS), product, 2);
+  await sellAt(shop, daysAgo(1), product, 2);
   await sell(cashier, [units(product)]);
   const closeOf = days =>
     finance.attempt.post('/day-closes', { date: addDays(todayAt(branch), days), countedCash: '0' });

@@ -9,6 +9,7 @@ import { createBranch, createPerson, createPharmacy, createStaff } from '../supp
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
 import { refund, sell, units } from '../support/sales.js';
 import { sellAt } from '../support/sellAt.js';
+import { daysAgo } from '../support/time.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -33,7 +34,7 @@ test('Finance, Reports, the CSV and Analytics agree for a period with discounts,
 
   await sellAt(pharmacy, new Date(midnight - 1), taxed, 5);
   await sellAt(pharmacy, midnight, taxed, 1);
-  await sellAt(pharmacy, new Date(Date.now() - 35 * DAY_MS), taxed, 1);
+  await sellAt(pharmacy, daysAgo(35), taxed, 1);
   await sell(await createStaff(second, 'cashier'), [units(plain)], { discountPercent: '5' });
   await refund(pharmacist, await sell(pharmacist, [units(taxed, 3)], { discountPercent: '10' }), [
     units(taxed),
@@ -84,7 +85,7 @@ test('1,000 tablets bought for 4.70 are valued at 4.70, at any date until some a
   await createBatch(pharmacy, product, {
     qty: 1000,
     costPrice: '0.0047',
-    at: new Date(Date.now() - 5 * DAY_MS),
+    at: daysAgo(5),
   });
   await sell(pharmacy.cashier, [units(product, 100)]);
   const valuesAt = async days => {

@@ -4,8 +4,9 @@ import { test } from 'node:test';
 import { addToDays } from '@ambervial/domain/health/trends';
 import { createRandom } from '../../../dev/seed/random.js';
 import { assertRefused } from '../support/client.js';
-import { addPressure, daysAgo, valuesOf } from '../support/health.js';
+import { addPressure, valuesOf } from '../support/health.js';
 import { createPerson } from '../support/people.js';
+import { daysAgo, MIDDAY_ZONE } from '../support/time.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -185,7 +186,7 @@ test('the days of a chart match the readings after any mix of writes and changes
 });
 
 test('trends hold at most 90 days and five readings of a type, however many there are', async () => {
-  const person = await createPerson();
+  const person = await createPerson({ timeZone: MIDDAY_ZONE });
   await sync(
     person,
     Array.from({ length: 1000 }, (_, index) => ({

@@ -2,9 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { extractText } from 'unpdf';
 import { assertRefused } from '../support/client.js';
-import { addPressure, createPatient, daysAgo } from '../support/health.js';
+import { addPressure, createPatient } from '../support/health.js';
 import { addMedicine } from '../support/medicines.js';
 import { createPerson } from '../support/people.js';
+import { daysAgo, MIDDAY_ZONE } from '../support/time.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -47,7 +48,7 @@ test('the pressure status holds the last seven days against the enrolment’s ow
 });
 
 test('a program that is left or turned off keeps its results, and can be joined again', async () => {
-  const patient = await createPatient(['workout']);
+  const patient = await createPatient(['workout'], { timeZone: MIDDAY_ZONE });
   await patient.post('/measurements', { type: 'active_minutes', value1: 160 });
   const left = await patient.delete(
     `/enrollments/${(await programsOf(patient)).workout.enrollment.id}`,

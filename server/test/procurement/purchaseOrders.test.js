@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { DAY_MS } from '@ambervial/domain/time';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import { pdfText } from '../support/pdfText.js';
@@ -15,11 +14,10 @@ import {
 import { createBatch, createProduct } from '../support/products.js';
 import { units } from '../support/sales.js';
 import { sellAt } from '../support/sellAt.js';
+import { daysAgo } from '../support/time.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
-
-const daysAgo = days => new Date(Date.now() - days * DAY_MS);
 
 const orderTwenty = async () => {
   const pharmacy = await createPharmacy();

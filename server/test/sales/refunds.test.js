@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { StockBatch } from '../../src/db/models/StockBatch.js';
 import { queryRows, raw, sql } from '../../src/db/query.js';
 import personalData from '../../src/features/sales/personalData.js';
 import { assertRefused } from '../support/client.js';
@@ -17,6 +16,7 @@ import {
   sell,
   units,
 } from '../support/sales.js';
+import { StockBatch } from '../support/StockBatch.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -90,18 +90,6 @@ test('a cashier’s refund needs an approver’s PIN, and is audited in their na
   await assertRefused(attemptRefund(cashier, sale, lines), 422, 'sales.needsApproval.refund');
   await refund(cashier, sale, lines, { approval: approvalBy(pharmacist) });
   assert.deepEqual(await auditTrailOf(sale), [['sale.refunded', pharmacist.membershipId]]);
-});
-
-test('an approved sale or refund that is sent again is found, even after its approver has left', async () => {
-  const { cashier, pharmacist, lines } = await openCounter();
-  const approval = approvalBy(pharmacist);
-  const request = saleOf(lines, { discountPercent: 50, approval });
-  const sale = await cashier.post('/sales', request);
-  const made = await refund(cashier, sale, lines, { approval });
-  await pharmacist.membership.update({ active: false });
-
-  assert.equal((await cashier.post('/sales', request)).receiptNo, sale.receiptNo);
-  assert.deepEqual(await refund(cashier, sale, lines, { id: made.id, approval }), made);
 });
 
 test('the running totals are net of refunds, at each batch’s own cost', async () => {

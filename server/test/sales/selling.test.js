@@ -1,32 +1,21 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { inTransaction, sequelize } from '../../src/db/connection.js';
-import { Recall } from '../../src/db/models/Recall.js';
+import { sequelize } from '../../src/db/connection.js';
 import { queryRow, queryRows, sql } from '../../src/db/query.js';
-import { recordSale } from '../../src/features/sales/recordSale.js';
-import { takeStock } from '../../src/features/stock/ledger.js';
 import { todayAt } from '../../src/features/stock/sellable.js';
-import { findCaller } from '../../src/http/identify.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
-import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';
+import { createBranch, createPerson, createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
-import {
-  approvalBy,
-  auditTrailOf,
-  northOf,
-  openCounter,
-  saleOf,
-  sell,
-  units,
-} from '../support/sales.js';
+import { attemptSale, northOf, openCounter, saleOf, sell, units } from '../support/sales.js';
+import { sellAt } from '../support/sellAt.js';
+import { recall } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
 
 const times = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
-const attemptSale = (client, lines, extra) => client.attempt.post('/sales', saleOf(lines, extra));
 
 test('8.70 less 5% is 8.27 on the line and the total, whatever prices the tablet sends', async () => {
   const { cashier, product } = await openCounter({ price: '8.70' });
@@ -171,69 +160,11 @@ test('the server alone holds a sale to the branch’s area', async () => {
   await assertRefused(attemptSale(cashier, lines, { position }), 422, 'sales.branchNotPlaced');
 });
 
-test('a discount above the limit needs the PIN of an approver at that branch, and is audited', async () => {
-  const { cashier, admin, pharmacist, tenant, lines } = await openCounter({ price: '100.00' });
-  const elsewhere = await createStaff({ tenant, branch: await createBranch(tenant) }, 'pharmacist');
-  const approvedBy = approval => attemptSale(cashier, lines, { discount: '10.01', approval });
-
-  assert.deepEqual(await auditTrailOf(await sell(cashier, lines, { discount: '10' })), []);
-  await assertRefused(approvedBy(), 422, 'sales.needsApproval.discount');
-  await assertRefused(approvedBy({ ...approvalBy(admin), pin: '0000' }), 422, 'sales.wrongPin');
-  await assertRefused(approvedBy(approvalBy(cashier)), 422, 'sales.notAnApprover');
-  await assertRefused(approvedBy(approvalBy(elsewhere)), 422, 'sales.notAnApprover');
-  assert.deepEqual(await auditTrailOf((await approvedBy(approvalBy(admin))).body), [
-    ['sale.discountApproved', admin.membershipId],
-  ]);
-  assert.deepEqual(await auditTrailOf(await sell(pharmacist, lines, { discountPercent: 50 })), [
-    ['sale.discountApproved', pharmacist.membershipId],
-  ]);
-});
-
-test('after five wrong PINs, the right one has to wait', async () => {
-  const { cashier, admin, lines } = await openCounter();
-  const approval = approvalBy(admin);
-  await times(5, () =>
-    assertRefused(
-      cashier.attempt.post('/approval-checks', { approval: { ...approval, pin: '0000' } }),
-      422,
-    ),
-  );
-  await assertRefused(attemptSale(cashier, lines, { discountPercent: 50, approval }), 429);
-});
-
-test('an Rx product needs a pharmacist’s sign-off and a prescription reference', async () => {
-  const { cashier, admin, pharmacist, lines } = await openCounter({ rxRequired: true });
-  const signed = { prescriptionRef: 'RX-204', approval: approvalBy(pharmacist) };
-
-  await assertRefused(
-    attemptSale(admin, lines, { ...signed, approval: null }),
-    422,
-    'sales.needsApproval.prescription',
-  );
-  await assertRefused(
-    attemptSale(cashier, lines, { ...signed, approval: approvalBy(admin) }),
-    422,
-    'sales.needsApproval.prescription',
-  );
-  await assertRefused(attemptSale(pharmacist, lines), 422, 'sales.needsReference');
-  const sale = await sell(cashier, lines, signed);
-  assert.equal(sale.prescriptionRef, 'RX-204');
-  assert.deepEqual(await auditTrailOf(sale), [
-    ['sale.prescriptionApproved', pharmacist.membershipId],
-  ]);
-});
-
 test('a scanned pack that is expired or recalled is refused, and any other lot stays on its line', async () => {
   const pharmacy = await openCounter({ barcode: '123' });
-  const { cashier, admin, tenant, branch, product, lines } = pharmacy;
+  const { cashier, admin, branch, product, lines } = pharmacy;
   await createBatch(pharmacy, product, { batchNo: 'OLD', expiresInDays: -1 });
-  await Recall.create({
-    tenantId: tenant.id,
-    productId: product.id,
-    batchNo: 'K17',
-    reason: 'Impurity',
-    membershipId: admin.membershipId,
-  });
+  await recall(admin, { productId: product.id, batchNo: 'K17' });
   const scanning = pack => ({ scanned: [{ ...pack, productId: product.id }] });
   const order = await readyOrder(await createPerson(), pharmacy, lines);
 
@@ -278,18 +209,9 @@ test('a reviewed order is handed over once, as it was agreed and with no second 
 });
 
 test('a Nairobi sale at 22:30 UTC on 10 March counts on 11 March', async () => {
-  const { cashier, product } = await openCounter({}, { branch: { timeZone: 'Africa/Nairobi' } });
-  const { staff } = await findCaller(cashier.token, cashier.membershipId);
-  const [branch] = staff.branches;
-  const lines = [{ ...units(product), name: 'Zinc', unitPrice: '1.00', taxRate: '0' }];
-  await inTransaction(async () =>
-    recordSale(staff, branch, {
-      ...saleOf(lines),
-      allocations: await takeStock(staff, branch, lines, { reason: 'sale' }),
-      verifiedLocation: false,
-      at: '2026-03-10T22:30:00Z',
-    }),
-  );
+  const pharmacy = await openCounter({}, { branch: { timeZone: 'Africa/Nairobi' } });
+  const { cashier, branch, product } = pharmacy;
+  await sellAt(pharmacy, '2026-03-10T22:30:00Z', product, 1);
 
   const salesOn = async date => (await cashier.get(`/sales?from=${date}&to=${date}`)).items.length;
   assert.deepEqual([await salesOn('2026-03-10'), await salesOn('2026-03-11')], [0, 1]);

@@ -1,7 +1,5 @@
-import { DAY_MS } from '@ambervial/domain/time';
 import { createPerson, createPharmacy } from './people.js';
-
-export const daysAgo = days => new Date(Date.now() - days * DAY_MS).toISOString();
+import { daysAgo } from './time.js';
 
 export const addPressure = (client, value1, value2, days = 0) =>
   client.post('/measurements', { type: 'bp', value1, value2, takenAt: daysAgo(days) });

@@ -7,6 +7,7 @@ import { Tenant } from '../../src/db/models/Tenant.js';
 import { hashSecret } from '../../src/features/auth/secrets.js';
 import { startSession } from '../../src/features/auth/sessions.js';
 import { createClient } from './client.js';
+import { testServer } from './testServer.js';
 
 // Made up for each run, and hashed once since Argon2 is slow on purpose.
 const password = randomBytes(12).toString('hex');
@@ -30,7 +31,7 @@ export const createBranch = (tenant, details) =>
     tenantId: tenant.id,
     name: 'High Street',
     address: '1 High Street',
-    timeZone: 'UTC',
+    timeZone: testServer.branchZone ?? 'UTC',
     lat: 51.5,
     lng: -0.12,
     ...details,

@@ -1,9 +1,9 @@
 import { addDays } from '@ambervial/domain/time';
 import { inTransaction } from '../../src/db/connection.js';
 import { Product } from '../../src/db/models/Product.js';
-import { StockBatch } from '../../src/db/models/StockBatch.js';
 import { addStock } from '../../src/features/stock/ledger.js';
 import { todayAt } from '../../src/features/stock/sellable.js';
+import { StockBatch } from './StockBatch.js';
 
 export const createProduct = ({ tenant }, details) =>
   Product.create({

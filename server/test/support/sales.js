@@ -16,6 +16,8 @@ export const saleOf = (lines, extra) => ({
 /** A client that reaches several branches names one in `extra`. */
 export const sell = (client, lines, extra) => client.post('/sales', saleOf(lines, extra));
 
+export const attemptSale = (client, ...sale) => sell(client.attempt, ...sale);
+
 export const refundOf = (lines, extra) => ({
   id: randomUUID(),
   lines,

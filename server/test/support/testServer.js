@@ -8,8 +8,8 @@ import { startServer } from '../../src/startServer.js';
 /** This process's server, once started: its `url`, `mailbox`, `settings` and `config`. */
 export const testServer = {};
 
-/** Starts the real server on a scratch database. `prepare(config)` runs before it listens. */
-export const startTestServer = async ({ settings: overrides, prepare } = {}) => {
+/** Starts the real server on a scratch database. `prepare(config)` runs before it listens, and new branches are in `branchZone`. */
+export const startTestServer = async ({ settings: overrides, prepare, branchZone } = {}) => {
   const [database, mailbox] = await Promise.all([createScratchDatabase(), startMailbox()]);
   const settings = {
     ...localSettings(database.url, mailbox),
@@ -30,6 +30,7 @@ export const startTestServer = async ({ settings: overrides, prepare } = {}) => 
     mailbox,
     settings,
     config,
+    branchZone,
     /** Stops the server, runs `whileDown`, and starts it again at the same address. */
     restart: async whileDown => {
       await server.stop();

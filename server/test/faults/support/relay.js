@@ -8,11 +8,9 @@ export const startRelay = async (context, serviceUrl, defaultPort) => {
   const service = { host: address.hostname, port: address.port || defaultPort };
   const sockets = new Set();
   let isCut = false;
-  let turnedAway = 0;
 
   const relay = createServer({ noDelay: true }, socket => {
     if (isCut) {
-      turnedAway += 1;
       socket.resetAndDestroy();
     } else {
       sockets.add(socket);
@@ -27,7 +25,6 @@ export const startRelay = async (context, serviceUrl, defaultPort) => {
   address.host = `127.0.0.1:${relay.address().port}`;
   return {
     url: address.href,
-    turnedAway: () => turnedAway,
     cut: () => {
       isCut = true;
       sockets.forEach(socket => socket.destroy());

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
-import { sequelize } from '../connection.js';
+import { sequelize } from '../../src/db/connection.js';
 
+/** For tests only: the server changes batches through its ledger alone. */
 export const StockBatch = sequelize.define('StockBatch', {
   id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
   tenantId: DataTypes.UUID,
