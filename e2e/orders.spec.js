@@ -2,6 +2,7 @@ import { openShop } from '../server/test/orders/openShop.js';
 import { deliveryNear, placeOrder, readyOrder } from '../server/test/support/orders.js';
 import { createStockedProduct } from '../server/test/support/products.js';
 import { units } from '../server/test/support/sales.js';
+import { recall } from '../server/test/support/stock.js';
 import {
   button,
   choose,
@@ -152,6 +153,25 @@ test('both sides carry on after the server restarts in the middle of an order', 
   await press(customer, 'Cancel order');
   await press(dialog(customer), 'Cancel order');
   await expect(words(cashier, 'At the customer’s request')).toBeVisible();
+});
+
+test('a delivery whose lot is recalled on the way completes only once staff say that it had arrived', async ({
+  openTablet,
+}) => {
+  const shop = await openShop();
+  const { id } = await readyOrder(shop.customer, shop, [units(shop.plain)], deliveryNear(shop));
+  await shop.cashier.post(`/orders/${id}/dispatch`);
+  const page = await openTablet(shop.cashier);
+  await openTab(page, 'Orders');
+  await fillIn(page, { 'Search name or order number': 'lind' });
+  await press(page, /^Maya Lindgren/);
+  await expect(button(page, 'Delivered')).toBeVisible();
+
+  await recall(shop.pharmacist, { productId: shop.plain.id, batchNo: 'A1' });
+  await press(page, 'Already delivered');
+  await press(page, 'The customer has it');
+  await press(page, 'Complete sale');
+  await expect(button(page, /^Maya Lindgren/)).toContainText('Completed');
 });
 
 test('a delivery is found by name, dispatched, and closed when it comes back', async ({

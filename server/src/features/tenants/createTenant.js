@@ -21,7 +21,7 @@ export const createTenant = (person, { branch, ...details }) =>
     sameAs: [person.id, details, branch],
     find: () => withFounder(details.id, person),
     create: async () => {
-      await checkTimeZone(branch, 'branch.timeZone');
+      await checkTimeZone(branch, 'branch.');
       const tenant = await Tenant.create(details);
       await Branch.create({ ...branch, tenantId: tenant.id });
       const admin = await grantRole(person, { tenantId: tenant.id, branchId: null, role: 'admin' });
