@@ -15,8 +15,7 @@ import { expect, test } from './support/fixtures.js';
 const OVERDUE = 'Amlodipine 5 mg is overdue';
 const ROW = 'Amlodipine 5 mg, 11:30';
 
-const expectSaved = (patient, saved) =>
-  expect.poll(() => savedFor(patient), { timeout: 15000 }).toEqual(saved);
+const expectSaved = (patient, saved) => expect.poll(() => savedFor(patient)).toEqual(saved);
 
 const goOffline = async page => {
   await expect(group(page, OVERDUE)).toBeVisible();
