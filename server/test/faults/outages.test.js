@@ -8,6 +8,7 @@ import { sequelize } from '../../src/db/connection.js';
 import { queryRow, queryRows, sql } from '../../src/db/query.js';
 import { inviteCodeMailedTo } from '../support/admin.js';
 import { assertRefused, createClient } from '../support/client.js';
+import { interruptAt } from '../support/interruptAt.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson } from '../support/people.js';
 import { openCounter, sell } from '../support/sales.js';
@@ -16,7 +17,6 @@ import { recall } from '../support/stock.js';
 import { eventually, mailTo } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 import { openBusyShop } from './support/busyShop.js';
-import { interruptAt } from './support/interruptAt.js';
 import { startProcess } from './support/processes.js';
 import { startRelay } from './support/relay.js';
 

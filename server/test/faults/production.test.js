@@ -13,12 +13,12 @@ import { createScratchDatabase } from '../../../dev/database.js';
 import { readConfig } from '../../src/config.js';
 import { queryRow, sql } from '../../src/db/query.js';
 import { assertRefused, createClient } from '../support/client.js';
+import { interruptAt } from '../support/interruptAt.js';
 import { createPerson } from '../support/people.js';
 import { openCounter, sell } from '../support/sales.js';
 import { connectSocket, listenAs } from '../support/sockets.js';
 import { eventually } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
-import { interruptAt } from './support/interruptAt.js';
 import { startProcess } from './support/processes.js';
 
 const testServer = withServer();

@@ -4,7 +4,8 @@ import { sumOf } from '@ambervial/domain/money';
 import { addDays, DAY_MS, startOfDate } from '@ambervial/domain/time';
 import Papa from 'papaparse';
 import { todayAt } from '../../src/features/stock/sellable.js';
-import { readyOrder } from '../support/orders.js';
+import { openShop } from '../orders/openShop.js';
+import { placeOrder, readyOrder } from '../support/orders.js';
 import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
 import { refund, sell, units } from '../support/sales.js';
@@ -68,7 +69,7 @@ test('Finance, Reports, the CSV and Analytics agree for a period with discounts,
   assert.equal(previous.revenue, '50.00');
 });
 
-test('a Nairobi sale at 22:30Z on 10 March counts on 11 March', async () => {
+test('a Nairobi sale at 22:30Z on 10 March counts on 11 March, also after the branch changes zone', async () => {
   const pharmacy = await createPharmacy(NAIROBI);
   await sellAt(pharmacy, new Date('2026-03-10T22:30:00Z'), await createStockedProduct(pharmacy), 1);
   const timesOn = async date =>
@@ -77,6 +78,8 @@ test('a Nairobi sale at 22:30Z on 10 March counts on 11 March', async () => {
     );
 
   assert.deepEqual([await timesOn('2026-03-10'), await timesOn('2026-03-11')], [[], ['01:30']]);
+  await pharmacy.branch.update({ timeZone: 'UTC' });
+  assert.deepEqual([await timesOn('2026-03-10'), await timesOn('2026-03-11')], [[], ['22:30']]);
 });
 
 test('1,000 tablets bought for 4.70 are valued at 4.70, at any date until some are sold', async () => {
@@ -174,4 +177,23 @@ test('expired stock is a stock-out, and a shortfall lowers the fill rate whether
     (await pharmacy.finance.get('/analytics/order-fills')).items.map(line => line.short),
     [4, 2],
   );
+});
+
+test('a rejected line counts neither for nor against the fill rate', async () => {
+  const shop = await openShop();
+  const { id, lines } = await placeOrder(shop.customer, shop, [
+    units(shop.rx, 5),
+    units(shop.plain, 2),
+  ]);
+  await shop.pharmacist.post(`/order-lines/${lines[0].id}/review`, {
+    reviewStatus: 'rejected',
+    reviewNote: 'Expired',
+  });
+  await sell(shop.cashier, undefined, { orderId: id });
+
+  assert.deepEqual((await shop.finance.get('/analytics')).fillRate, {
+    requested: 2,
+    supplied: 2,
+    share: 1,
+  });
 });

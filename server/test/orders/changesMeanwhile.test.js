@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { queryRow, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
+import { interruptAt } from '../support/interruptAt.js';
 import { deliveryNear, draftOrder, placeOrder, readyOrder } from '../support/orders.js';
 import { saleOf, sell, units } from '../support/sales.js';
 import { levelOf, recall } from '../support/stock.js';
+import { eventually } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 import { openShop } from './openShop.js';
 
@@ -93,3 +96,25 @@ for (const [change, make, refusal] of [
     await assertRefused(customer.attempt.post(`/orders/${draft.id}/submit`), 422, refusal);
   });
 }
+
+test('an order sent while its pharmacy is closing is refused, not left open for good', async () => {
+  const shop = await openShop();
+  const { admin, customer } = shop;
+  const { id } = await draftOrder(customer, shop, [units(shop.plain)]);
+  const waitsForRow = () =>
+    queryRow(sql`
+      SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'`);
+  let submitting;
+  let isAnswered;
+
+  await interruptAt(
+    'invites',
+    () => admin.post('/tenant/closure', { password: admin.password }),
+    () => {
+      submitting = customer.attempt.post(`/orders/${id}/submit`).finally(() => (isAnswered = true));
+      return eventually(() => isAnswered || waitsForRow());
+    },
+  );
+
+  await assertRefused(submitting, 422, 'orders.refusal.noOrders');
+});

@@ -3,7 +3,7 @@ import { found, NotAllowed } from '@ambervial/domain/errors';
 import { Membership } from '../../db/models/Membership.js';
 import { Tenant } from '../../db/models/Tenant.js';
 
-/** Makes changes to a pharmacy's staff, branches and settings take turns. Sales and orders do not wait for it. */
+/** Makes changes to a pharmacy's staff, branches and settings take turns. Sales do not wait for it. */
 export const lockTenant = async id => found(await Tenant.findByPk(id, { lock: 'NO KEY UPDATE' }));
 
 /** The same for an admin, who may have lost that role while waiting for the turn. */

@@ -1,6 +1,6 @@
-import { sequelize } from '../../../src/db/connection.js';
-import { queryRow, sql } from '../../../src/db/query.js';
-import { eventually } from '../../support/waiting.js';
+import { sequelize } from '../../src/db/connection.js';
+import { queryRow, sql } from '../../src/db/query.js';
+import { eventually } from './waiting.js';
 
 /** Stops a request at its first write to `table`, runs `meanwhile`, lets it go on, and gives its reply. */
 export const interruptAt = async (table, request, meanwhile) => {
