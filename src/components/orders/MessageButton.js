@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import Button from '../controls/Button';
+import ToolButton from '../controls/ToolButton';
 
 /** Opens the order's conversation, for staff who may write to customers. */
 const MessageButton = ({ order }) => {
@@ -12,8 +12,7 @@ const MessageButton = ({ order }) => {
   return (
     can('write', 'customerThreads') &&
     order.profileId && (
-      <Button
-        kind="secondary"
+      <ToolButton
         icon="chat"
         label={t('orderQueue.message')}
         onPress={() => navigation.navigate('Thread', { orderId: order.id })}

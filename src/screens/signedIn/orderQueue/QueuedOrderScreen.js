@@ -18,7 +18,7 @@ const QueuedOrderScreen = ({ route }) => {
           subtitle={order.branch.name}
           footer={isOpen(order) && <OrderActions order={order} />}
         >
-          <Card gap={4} padding={5}>
+          <Card gap={4}>
             <OrderDetail order={order} />
           </Card>
         </Screen>
