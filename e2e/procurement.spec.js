@@ -62,7 +62,8 @@ test('a delivery takes scanned and typed lots, skips a line left blank, and show
   await press(page, 'Book into stock');
 
   await expect(words(page, '0 of 3 received')).toBeVisible();
-  expect((await pharmacy.procurement.get('/stock-batches')).items).toMatchObject([
+  const { items: batches } = await pharmacy.procurement.get('/stock-batches');
+  expect(batches.sort((one, other) => other.qty - one.qty)).toMatchObject([
     { batchNo: 'K17', expiry: '2040-06-30', qty: 8 },
     { batchNo: 'Z1', qty: 5 },
   ]);

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { readPage } from './readPage.js';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -10,13 +10,13 @@ const RAW_VALUES = [
 ];
 
 export const accessProblems = async page => {
-  // The app has no frames, so axe needs no second page to merge results in.
-  const axe = new AxeBuilder({ page })
-    .setLegacyMode()
-    .exclude('#drawer')
-    .options({ resultTypes: ['violations'] })
-    .withTags(WCAG_22_AA);
-  const { violations } = await axe.analyze();
+  if (await page.evaluate(() => !window.axe)) {
+    await page.evaluate(axe.source);
+  }
+  const violations = await page.evaluate(
+    async options => (await window.axe.run({ exclude: '#drawer' }, options)).violations,
+    { runOnly: WCAG_22_AA, resultTypes: ['violations'] },
+  );
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 };
 

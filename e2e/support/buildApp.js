@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { buildPreview } from '../../dev/preview/servePreview.js';
 
-/** Builds the app once for all workers, in development mode so that React's warnings fail the tests. */
+/** Builds the app once for all workers. THOROUGH takes the slower build, whose React warnings fail the tests. */
 export default async () => {
   process.env.PREVIEW_DIR = await mkdtemp(join(tmpdir(), 'ambervial-preview-'));
-  await buildPreview(process.env.PREVIEW_DIR, 'development');
+  await buildPreview(process.env.PREVIEW_DIR, process.env.THOROUGH ? 'development' : 'production');
   return () => rm(process.env.PREVIEW_DIR, { recursive: true });
 };

@@ -1,6 +1,7 @@
 import which from 'which';
 
-const onPath = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell comes first, since it opens a page much faster.
+const onPath = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
   .map(name => which.sync(name, { nothrow: true }))
   .find(Boolean);
 

@@ -1,4 +1,3 @@
-import { Utils } from 'sequelize';
 import { join, raw, sql } from './query.js';
 
 /**
@@ -9,6 +8,8 @@ export const rowsAsTable = (alias, rows, types) => {
   const arrays = Object.entries(types).map(
     ([field, type]) => sql`${rows.map(row => row[field] ?? null)}::${raw(type)}[]`,
   );
-  const columns = Object.keys(types).map(field => `"${Utils.underscore(field)}"`);
+  const columns = Object.keys(types).map(
+    field => `"${field.replace(/[A-Z]/g, '_$&').toLowerCase()}"`,
+  );
   return sql`unnest(${join(arrays)}) AS ${raw(`${alias}(${columns})`)}`;
 };

@@ -7,7 +7,7 @@ import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { unitsByProduct } from '@ambervial/domain/stock/allocate';
 import Big from 'big.js';
 import { createOnce } from '../../db/createOnce.js';
-import { queryRows, sql } from '../../db/query.js';
+import { prepared, queryRows, sql } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
 import { handOverOrder } from '../orders/handOverOrder.js';
@@ -30,9 +30,12 @@ const checkPosition = ({ tenant }, branch, position) => {
 };
 
 const readCart = async ({ tenant }, wanted) => {
-  const products = await queryRows(sql`
+  // IS TRUE keeps the plan on the ids, whatever the size of the tenant that it was first made for.
+  const products = await queryRows(
+    prepared(sql`
     SELECT id, name, strength, price, tax_rate, rx_required, archived FROM products
-    WHERE id = ANY(${wanted.map(line => line.productId)}) AND tenant_id = ${tenant.id}`);
+    WHERE id = ANY(${wanted.map(line => line.productId)}) AND (tenant_id = ${tenant.id}) IS TRUE`),
+  );
 
   const lines = [...unitsByProduct(wanted)].map(([productId, qty]) => {
     const product = found(products.find(({ id }) => id === productId));
