@@ -7,7 +7,7 @@ import { addToQueue, flushQueue, readQueue } from '../api/offlineQueue';
 import { accountFolder } from '../utils/storageFolder';
 import { readSession } from '../utils/storedSession';
 import { changeReminders } from './keepReminders';
-import { SNOOZE_MINUTES } from './notificationsFor';
+import { SNOOZE_MINUTES } from './notificationFor';
 
 const listeners = new Set();
 

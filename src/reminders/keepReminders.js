@@ -1,7 +1,8 @@
 import { MOST_PENDING } from '@ambervial/domain/medicines/planReminders';
 import { isoOf } from '@ambervial/domain/medicines/schedule';
 import { storageFolder } from '../utils/storageFolder';
-import { labelsIn, notificationsFor } from './notificationsFor';
+import { labelsIn, notificationFor } from './notificationFor';
+import { remindersOf } from './remindersOf';
 
 // A plain module, since a notification's buttons run it with no store open. Each account that has not signed out
 // keeps a record, `{profileId, language, medicines, onOrder, knownAt, snoozes}`, and they share what the system allows.
@@ -18,22 +19,22 @@ const isToCome = ({ at }) => at > isoOf(Date.now());
 
 // An account that never came back gives up its share once its reminders have run out.
 const shareOf = records => {
-  const sharing = records.filter(record => notificationsFor(record, MOST_PENDING).some(isToCome));
+  const sharing = records.filter(record => remindersOf(record, MOST_PENDING).some(isToCome));
   return Math.floor(MOST_PENDING / Math.max(sharing.length, 1));
 };
 
 const setNotifications = async ({ reminders, storage }) => {
   const records = await recordsIn(storage).readAll();
   const share = records.length > 1 ? shareOf(records) : MOST_PENDING;
-  const wanted = records.flatMap(record => notificationsFor(record, share));
+  const wanted = records.flatMap(record => remindersOf(record, share));
   const present = await reminders.ids();
-  const stale = present.filter(id => !wanted.some(notification => notification.id === id));
+  const stale = present.filter(id => !wanted.some(reminder => reminder.id === id));
   const lacking = wanted.filter(isToCome).filter(({ id }) => !present.includes(id));
 
   await Promise.all(stale.map(reminders.cancel));
   if (lacking.length > 0 && CAN_REMIND.includes(await reminders.permission())) {
     await reminders.prepare(labelsIn(records[0].language));
-    await Promise.all(lacking.map(reminders.schedule));
+    await Promise.all(lacking.map(notificationFor).map(reminders.schedule));
   }
 };
 
