@@ -4,8 +4,6 @@ export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const calendarDay = date => DateTime.fromISO(date, { zone: 'utc' });
-
 export const isTimeZone = zone => IANAZone.isValidZone(zone);
 
 /** An instant (Date, ISO text or milliseconds) as a luxon DateTime in the zone. */
@@ -14,9 +12,10 @@ export const inZone = (instant, zone) => DateTime.fromJSDate(new Date(instant), 
 /** The plain date, YYYY-MM-DD, that the zone's calendar shows at an instant. */
 export const dateIn = (instant, zone) => inZone(instant, zone).toISODate();
 
-export const addDays = (date, days) => calendarDay(date).plus({ days }).toISODate();
+// A plain date parses as midnight in UTC, where all days are equally long.
+export const addDays = (date, days) => dateIn(Date.parse(date) + days * DAY_MS, 'utc');
 
-export const daysBetween = (from, to) => calendarDay(to).diff(calendarDay(from), 'days').days;
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 export const lastDays = (count, today) => ({ from: addDays(today, 1 - count), to: today });
 

@@ -1,6 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import i18n from '../i18n';
 import { settled } from '../utils/settled';
 import { toastError } from '../utils/toast';
 
@@ -9,7 +9,6 @@ import { toastError } from '../utils/toast';
  * Gives `[run, isBusy]`.
  */
 export const useAction = (work, onError = toastError) => {
-  const { t } = useTranslation();
   const [isBusy, setBusy] = useState(false);
   const isRunning = useRef(false);
 
@@ -25,7 +24,7 @@ export const useAction = (work, onError = toastError) => {
         await settled(result);
       }
     } catch (error) {
-      const message = error instanceof Refusal ? t(error.code, error.values) : error.message;
+      const message = error instanceof Refusal ? i18n.t(error.code, error.values) : error.message;
       onError({ ...error, message, ...(error.field && { fields: { [error.field]: message } }) });
     } finally {
       isRunning.current = false;

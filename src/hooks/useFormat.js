@@ -2,13 +2,14 @@ import { createFormat } from '@ambervial/domain/format';
 import { dateIn, daysBetween } from '@ambervial/domain/time';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
+import i18n from '../i18n';
 import { deviceTimeZone } from '../utils/deviceTimeZone';
 import { useWorkspace } from './useWorkspace';
 
 const RECENT_DAYS = ['common.todayAt', 'common.yesterdayAt'];
 
 // Shared by every row and tile, since Intl formatters are slow to make.
-const formatFor = weakMapMemoize((i18n, language, timeZone, currency) => {
+const formatFor = weakMapMemoize((language, timeZone, currency) => {
   const format = createFormat({ language, timeZone, currency });
   const recent = instant => {
     const key = RECENT_DAYS[daysBetween(dateIn(instant, timeZone), dateIn(Date.now(), timeZone))];
@@ -19,12 +20,7 @@ const formatFor = weakMapMemoize((i18n, language, timeZone, currency) => {
 
 /** Formats in the reader's language, and in the zone and currency of the open workspace. */
 export const useFormat = () => {
-  const { i18n } = useTranslation();
+  const language = useTranslation().i18n.resolvedLanguage;
   const { profile, tenant, branch } = useWorkspace();
-  return formatFor(
-    i18n,
-    i18n.resolvedLanguage,
-    (branch ?? profile)?.timeZone ?? deviceTimeZone(),
-    tenant?.currency,
-  );
+  return formatFor(language, (branch ?? profile)?.timeZone ?? deviceTimeZone(), tenant?.currency);
 };
