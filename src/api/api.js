@@ -1,5 +1,5 @@
-import { createApi } from '@reduxjs/toolkit/query/react';
 import { callServer } from './client';
+import { createApi } from './createApi';
 
 /** A server event named 'order.updated' refreshes whatever provides the tag 'order'. */
 export const TAGS = [
@@ -38,6 +38,17 @@ export const api = createApi({
   refetchOnReconnect: true,
   endpoints: () => ({}),
 });
+
+/** Hook options for a query that many views share, so that a refresh redraws them only if it changes something. */
+export const ANSWER_ONLY = {
+  selectFromResult: ({ data, currentData, error, isSuccess, isLoading, isUninitialized }) => ({
+    data,
+    currentData,
+    error,
+    isSuccess,
+    isLoading: isLoading || (isUninitialized && !data),
+  }),
+};
 
 /** An endpoint for a list that the server gives in pages. Its argument becomes the query string. */
 export const pagedQuery = (build, request, options) =>

@@ -2,11 +2,18 @@ import { MEASUREMENT_TYPES } from '@ambervial/domain/health/measurementTypes';
 import { newestFirst } from '@ambervial/domain/health/thresholds';
 import { addToDays } from '@ambervial/domain/health/trends';
 import { dateIn } from '@ambervial/domain/time';
-import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual, useSelector } from 'react-redux';
+import { ANSWER_ONLY } from '../../../api/api';
 import { useReadingTrendsQuery } from '../../../api/health';
 import { useNow } from '../../../hooks/useNow';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+
+const selectQueued = createSelector(
+  state => state.queue,
+  queue => queue.filter(item => item.kind.startsWith('reading')),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
 
 const withQueue = weakMapMemoize((trends, queue, zone) => {
   const viewedIds = queue.map(item => item.readingId);
@@ -38,11 +45,8 @@ const withQueue = weakMapMemoize((trends, queue, zone) => {
 /** Each type's `days`, `recent` readings and `latest` one, counting those that are still `queued` on this tablet. */
 export const useReadings = () => {
   const zone = useWorkspace().profile.timeZone;
-  const query = useReadingTrendsQuery();
-  const queue = useSelector(
-    state => state.queue.filter(item => item.kind.startsWith('reading')),
-    shallowEqual,
-  );
+  const query = useReadingTrendsQuery(undefined, ANSWER_ONLY);
+  const queue = useSelector(selectQueued);
   const now = useNow();
 
   return { query, byType: withQueue(query.data, queue, zone), now, zone, today: dateIn(now, zone) };

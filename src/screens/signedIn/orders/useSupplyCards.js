@@ -4,6 +4,7 @@ import { medicineFrom } from '@ambervial/domain/refills/medicineFrom';
 import { supplyState } from '@ambervial/domain/refills/supplies';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ANSWER_ONLY } from '../../../api/api';
 import {
   useDismissSupplyMutation,
   useSuppliesQuery,
@@ -26,7 +27,7 @@ export const useSupplyCards = orderId => {
   const navigation = useNavigation();
   const format = useFormat();
   const { medicines } = useMedicines();
-  const query = useSuppliesQuery(orderId);
+  const query = useSuppliesQuery(orderId, ANSWER_ONLY);
   const [undo] = useUndoSupplyMutation();
   const [dismiss] = useDismissSupplyMutation();
 

@@ -1,6 +1,7 @@
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { linesWith } from '@ambervial/domain/sales/cart';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -14,6 +15,9 @@ import { branchChosen } from '../../../redux/slices/workspaceSlice';
 import { newId } from '../../../utils/newId';
 
 const newCart = branchId => ({ id: newId(), branchId, startedAt: Date.now(), lines: [] });
+
+// Every part of the till asks for the same cart's totals.
+const totalsOf = weakMapMemoize((cart, currency) => priceSale(cart ?? { lines: [] }, currency));
 
 // These read the store when they run, since the next scan may come before the last one has been drawn.
 const actionsOn = ({ dispatch, getState }, branchId) => ({
@@ -46,10 +50,7 @@ export const useTill = () => {
 
   return {
     cart,
-    totals: useMemo(
-      () => priceSale(cart ?? { lines: [] }, tenant.currency),
-      [cart, tenant.currency],
-    ),
+    totals: totalsOf(cart, tenant.currency),
     till: useMemo(() => actionsOn(store, branch.id), [store, branch.id]),
   };
 };

@@ -4,11 +4,12 @@ import { isActive, nextTask, PROGRAMS } from '@ambervial/domain/programs/program
 import { workoutResult } from '@ambervial/domain/programs/workoutResult';
 import { MINUTE_MS } from '@ambervial/domain/time';
 import { useMemo } from 'react';
+import { ANSWER_ONLY } from '../../../api/api';
 import { useHealthSummaryQuery } from '../../../api/health';
 import { useReadings } from '../health/useReadings';
 
 // Readings leave the 7-day average as time passes, with no event to say so.
-const REFRESH = { pollingInterval: 10 * MINUTE_MS };
+const REFRESH = { ...ANSWER_ONLY, pollingInterval: 10 * MINUTE_MS };
 
 const resultsOf = (summary, hasTrends, { byType, now, today, zone }) => {
   const latest = Object.fromEntries(

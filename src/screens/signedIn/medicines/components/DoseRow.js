@@ -1,8 +1,10 @@
 import { describeDose } from '@ambervial/domain/medicines/describe';
 import { isLogged } from '@ambervial/domain/medicines/doses';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Badge, Button, Column, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -68,4 +70,8 @@ const styles = StyleSheet.create({
   time: { flexShrink: 0 },
 });
 
-export default DoseRow;
+// Every dose is worked out anew when one is logged.
+const isSameRow = ({ dose, ...row }, { dose: nextDose, ...nextRow }) =>
+  shallowEqual(dose, nextDose) && shallowEqual(row, nextRow);
+
+export default memo(DoseRow, isSameRow);

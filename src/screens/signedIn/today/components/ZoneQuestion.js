@@ -1,5 +1,5 @@
 import { inZone, isTimeZone } from '@ambervial/domain/time';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useUpdateProfileMutation } from '../../../../api/me';
@@ -52,4 +52,5 @@ const ZoneQuestion = ({ now }) => {
   );
 };
 
-export default ZoneQuestion;
+// Asking for the tablet's zone is slow, so it is done only as `now` moves on.
+export default memo(ZoneQuestion);
