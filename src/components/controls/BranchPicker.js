@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useWorkspace } from '../../hooks/useWorkspace';
@@ -29,4 +30,4 @@ const BranchPicker = () => {
   );
 };
 
-export default BranchPicker;
+export default memo(BranchPicker);

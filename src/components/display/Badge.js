@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, space, tones } from '../../styles/theme';
 import Text from './Text';
@@ -22,4 +23,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default Badge;
+export default memo(Badge);

@@ -1,8 +1,9 @@
 import { MaterialIcons } from '@react-native-vector-icons/material-icons/static';
+import { memo } from 'react';
 import { tones } from '../../styles/theme';
 
 const Icon = ({ name, size = 24, tone = 'plain' }) => (
   <MaterialIcons aria-hidden name={name} size={size} color={tones[tone].color} />
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, tones } from '../../styles/theme';
 import Icon from './Icon';
@@ -12,4 +13,4 @@ const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.card },
 });
 
-export default IconTile;
+export default memo(IconTile);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { fonts, tones, typography } from '../../styles/theme';
 
@@ -40,4 +41,4 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
 });
 
-export default Text;
+export default memo(Text);

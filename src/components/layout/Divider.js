@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../styles/theme';
 
@@ -7,4 +8,4 @@ const styles = StyleSheet.create({
   line: { height: 1, backgroundColor: colors.divider },
 });
 
-export default Divider;
+export default memo(Divider);

@@ -5,6 +5,7 @@ import Column from '../layout/Column';
 import PagedList from './PagedList';
 
 const GAP = space(3);
+const FIRST_TILES = 12;
 
 /** A PagedList of tiles, in as many columns as fit. */
 const PagedGrid = ({ minTileWidth = 190, renderItem, ...props }) => {
@@ -23,11 +24,11 @@ const PagedGrid = ({ minTileWidth = 190, renderItem, ...props }) => {
       grow
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
-      {width > 0 && (
+      {(width > 0 || !props.query.data) && (
         <PagedList
           key={columns}
           numColumns={columns}
-          initialNumToRender={5}
+          initialNumToRender={Math.ceil(FIRST_TILES / columns)}
           columnWrapperStyle={columns > 1 ? styles.spaced : undefined}
           contentContainerStyle={styles.spaced}
           ItemSeparatorComponent={null}

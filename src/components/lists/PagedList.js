@@ -1,12 +1,15 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { itemsOf } from '../../api/api';
 import { colors, radii } from '../../styles/theme';
 import Button from '../controls/Button';
 import Divider from '../layout/Divider';
 import Scroll from '../layout/Scroll';
 import QueryView from '../states/QueryView';
+
+// With the bars above a list, about one row shows for this much of the window's height.
+const HEIGHT_PER_ROW = 80;
 
 const Item = memo(({ item, render }) => render(item));
 
@@ -23,6 +26,7 @@ const PagedList = ({
   ...props
 }) => {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const loadMore = () => {
     if (query.hasNextPage && !query.isFetching) {
       query.fetchNextPage();
@@ -40,7 +44,7 @@ const PagedList = ({
             data={itemsOf(data)}
             keyExtractor={keyOf}
             renderItem={({ item }) => <Item item={item} render={renderItem} />}
-            initialNumToRender={14}
+            initialNumToRender={Math.ceil(height / HEIGHT_PER_ROW)}
             windowSize={7}
             onEndReached={query.isError ? undefined : loadMore}
             onEndReachedThreshold={0.5}
