@@ -74,7 +74,7 @@ const MAY_NOT_IMPORT = {
   './src/!(device)/**': ['./src/device'],
   './src/!(navigation)/**': ['./src/navigation'],
   './src/!(navigation|screens)/**': ['./src/screens'],
-  './src/@(api|redux|utils|device)/**': ['./src/components', './src/hooks'],
+  './src/@(api|redux|reminders|utils|device)/**': ['./src/components', './src/hooks'],
 };
 
 module.exports = {

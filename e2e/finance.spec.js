@@ -1,7 +1,7 @@
 import { createPharmacy } from '../server/test/support/people.js';
 import { createStockedProduct } from '../server/test/support/products.js';
+import { zoneAtNoon } from '../server/test/support/time.js';
 import { button, choose, fillIn, openTab, press } from './support/actions.js';
-import { zoneAtNoon } from './support/doses.js';
 import { expect, test } from './support/fixtures.js';
 import {
   addToCart,

@@ -3,7 +3,7 @@ import { addPressure, createPatient, valuesOf } from '../server/test/support/hea
 import { addMedicine } from '../server/test/support/medicines.js';
 import { pdfText } from '../server/test/support/pdfText.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
-import { daysAgo } from '../server/test/support/time.js';
+import { daysAgo, zoneAtNoon } from '../server/test/support/time.js';
 import {
   button,
   choose,
@@ -15,7 +15,6 @@ import {
   setSurroundings,
   words,
 } from './support/actions.js';
-import { zoneAtNoon } from './support/doses.js';
 import { expect, test } from './support/fixtures.js';
 import { todayCard } from './support/shopping.js';
 

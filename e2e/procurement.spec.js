@@ -2,8 +2,8 @@ import { createPharmacy } from '../server/test/support/people.js';
 import { createSupplier, submitPurchaseOrder } from '../server/test/support/procurement.js';
 import { createProduct, createStockedProduct } from '../server/test/support/products.js';
 import { sell, units } from '../server/test/support/sales.js';
+import { zoneAtNoon } from '../server/test/support/time.js';
 import { button, field, fillIn, heading, openTab, press, words } from './support/actions.js';
-import { zoneAtNoon } from './support/doses.js';
 import { expect, test } from './support/fixtures.js';
 
 test('check 9: receiving 12 of 20 leaves the order partially received and raises stock by 12', async ({

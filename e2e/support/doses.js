@@ -1,14 +1,9 @@
 import { HOUR_MS } from '@ambervial/domain/time';
 import { addMedicine } from '../../server/test/support/medicines.js';
 import { createPerson } from '../../server/test/support/people.js';
+import { zoneAtNoon } from '../../server/test/support/time.js';
 
-/** A zone in which it is about noon whenever the test runs, so that no day ends during it. */
-export const zoneAtNoon = () => {
-  const hoursBehindUtc = new Date(Date.now() + HOUR_MS / 12).getUTCHours() - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
-};
-
-/** Someone in that zone, with medicines added at about 06:00. */
+/** Someone for whom it is about noon, with medicines added at about 06:00. */
 export const patientAtNoon = async (...medicines) => {
   const patient = await createPerson({ timeZone: zoneAtNoon() });
   const addedAt = Date.now() - 6 * HOUR_MS;

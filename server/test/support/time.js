@@ -1,8 +1,11 @@
-import { DAY_MS } from '@ambervial/domain/time';
+import { DAY_MS, MINUTE_MS } from '@ambervial/domain/time';
 
-const hoursPastNoon = new Date().getUTCHours() - 12;
+/** A zone where it is between 11:55 and 12:55, so that no day ends while a test runs. */
+export const zoneAtNoon = () => {
+  const hoursPastNoon = new Date(Date.now() + 5 * MINUTE_MS).getUTCHours() - 12;
+  return `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+};
 
-/** A zone where it is about noon, so that its date cannot change while the tests run. */
-export const MIDDAY_ZONE = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+export const MIDDAY_ZONE = zoneAtNoon();
 
 export const daysAgo = days => new Date(Date.now() - days * DAY_MS).toISOString();
