@@ -202,23 +202,28 @@ test('POS works from the keyboard alone', async ({ openTablet }) => {
       await keyboard.press('Tab');
     }
   };
+  // A field selects its text one tick after taking the focus, which only a script can outrun.
+  const type = async text => {
+    await page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+    await keyboard.type(text);
+  };
 
   await expect(tillSearch(page)).toBeFocused();
-  await keyboard.type('parac');
+  await type('parac');
   await tabTo(button(page, /^Paracetamol/));
   await keyboard.press('Enter');
   await keyboard.press('ArrowRight');
   await expect(page.getByRole('list', { name: 'Current sale' })).toBeFocused();
   await tabTo(field(page, /^Quantity of/));
-  await keyboard.type('5');
+  await type('5');
   await tabTo(button(page, 'Add discount'));
   await keyboard.press('Enter');
   await expect(field(page, 'Take off')).toBeFocused();
-  await keyboard.type('10\n');
+  await type('10\n');
   await expect(tillSearch(page)).toBeFocused();
   await keyboard.press('Enter');
   await expect(field(page, 'Cash received')).toBeFocused();
-  await keyboard.type('20\n');
+  await type('20\n');
 
   await expect(words(page, 'Sale complete')).toBeVisible();
   await expect(words(page, 'Change $9.20')).toBeVisible();
