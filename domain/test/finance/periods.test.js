@@ -7,12 +7,10 @@ import { suggestedQty } from '../../src/procurement/suggestion.js';
 import { addDays } from '../../src/time.js';
 import { checkProperty } from '../support/checkProperty.js';
 
-const periods = fc
-  .tuple(fc.nat(1500), fc.nat(100))
-  .map(([start, days]) => ({
-    from: addDays('2026-01-01', start),
-    to: addDays('2026-01-01', start + days),
-  }));
+const periods = fc.tuple(fc.nat(1500), fc.nat(100)).map(([start, days]) => ({
+  from: addDays('2026-01-01', start),
+  to: addDays('2026-01-01', start + days),
+}));
 
 test('last month is the whole of it, in a leap year too', () => {
   assert.deepEqual(NAMED_PERIODS.lastMonth('2028-03-31'), { from: '2028-02-01', to: '2028-02-29' });

@@ -3,8 +3,8 @@ import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
 import shopSlice from './shopSlice';
-import travelSlice from './travelSlice';
 import tillSlice from './tillSlice';
+import travelSlice from './travelSlice';
 import workspaceSlice from './workspaceSlice';
 
 /** Kept on the device for the account, so they outlast a restart. */
