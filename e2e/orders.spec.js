@@ -127,6 +127,7 @@ test('the image rotates, zooms and drags, and one of two lines is rejected', asy
   await expect.poll(async () => (await box()).x).toBeCloseTo(turned.x, 0);
 
   await press(pharmacist, 'Approve Amlodipine 5 mg');
+  await expect(words(pharmacist, 'Rx approved')).toBeVisible();
   await press(pharmacist, 'Reject Metformin 500 mg');
   await choose(pharmacist, 'This is not on the prescription');
   await press(pharmacist, 'Reject this item');
