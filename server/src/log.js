@@ -8,4 +8,7 @@ const describeError = error => ({
   stack: error.stack?.split('\n').filter(line => /^ {4}at .*:\d+:\d+\)?$/.test(line)),
 });
 
-export const log = pino({ serializers: { error: describeError } });
+// Lines go out together, since a write for each would cost a twentieth of a look-up.
+const output = pino.destination({ sync: false, minLength: 8192, periodicFlush: 200 });
+
+export const log = pino({ serializers: { error: describeError } }, output);

@@ -1,4 +1,5 @@
 import { TooMany } from '@ambervial/domain/errors';
+import { Router } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { translatorFor } from '../translate.js';
 import { AccessRule } from './access.js';
@@ -24,12 +25,20 @@ const reply = (response, route, result) => {
 // A fixed path such as /orders/counts must be tried before /orders/:id.
 const byFewestParams = (one, other) => one.call.split(':').length - other.call.split(':').length;
 
+const resourceOf = path => path.split('/', 2)[1];
+
 /**
  * Mounts routes of the form `{call: 'POST /sales', summary, access, query, body, upload, creates, handle}`.
  * The caller is admitted before any body is read.
  */
 export const mountRoutes = (app, routes, config) => {
   const countRequest = requestCounter(config.requestsPerMinute);
+  // Express tries a router's paths one by one, so each resource has a router of its own.
+  const routers = new Map();
+  app.use((request, response, next) => {
+    const router = routers.get(resourceOf(request.path));
+    return router ? router(request, response, next) : next();
+  });
 
   for (const route of routes.toSorted(byFewestParams)) {
     if (!(route.access instanceof AccessRule)) {
@@ -37,8 +46,10 @@ export const mountRoutes = (app, routes, config) => {
     }
     const [method, path] = route.call.split(' ');
     const readInput = inputReader(route);
+    const router = routers.get(resourceOf(path)) ?? Router();
+    routers.set(resourceOf(path), router);
 
-    app[method.toLowerCase()](path, async (request, response) => {
+    router[method.toLowerCase()](path, async (request, response) => {
       request.caller = route.access.isPublic ? undefined : await identify(request);
       await countRequest(request.caller?.person.id ?? request.ip);
       const caller = request.caller && admit(request.caller, route.access);
