@@ -14,6 +14,9 @@ const FIXED_LENGTHS = [
   [/^3[1-6]/, 10],
 ];
 
+export const lacksSeparators = code =>
+  !code.replace(TYPED_SEPARATORS, SEPARATOR).includes(SEPARATOR);
+
 /** A GS1 code's values by the first two digits of their identifiers. It also reads the printed form, "(01)…(10)…". */
 export const readElements = code => {
   const elements = new Map();

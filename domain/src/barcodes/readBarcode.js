@@ -3,6 +3,7 @@ import { hasCheckDigit } from './gtin.js';
 
 const SYMBOLOGY_ID = /^\][A-Za-z]\d/;
 const [GTIN, LOT, EXPIRY] = ['01', '10', '17'];
+const LONGEST_LOT = 20;
 
 // UPC-E leaves out a run of zeros, and its seventh digit says where.
 const UPC_E_FORMS = [
@@ -31,7 +32,9 @@ const readPackCode = (code, today) => {
   if (isCutShort || barcode?.length !== 14 || !hasCheckDigit(barcode) || expiry === null) {
     return undefined;
   }
-  return { barcode, ...(batchNo && { batchNo }), ...(expiry && { expiry }) };
+  // A longer one has run on into the next element, for want of a separator.
+  const isLot = batchNo?.length <= LONGEST_LOT;
+  return { barcode, ...(isLot && { batchNo }), ...(expiry && { expiry }) };
 };
 
 /** Reads an EAN, UPC or GS1 code as `{barcode, batchNo?, expiry?}`. Anything else, or a misread, gives undefined. */

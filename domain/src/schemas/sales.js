@@ -67,7 +67,11 @@ export const refundSchema = z.object({
 
 export const approvalCheckSchema = branchChoice.extend({ approval: approvalSchema });
 
-export const packQuerySchema = branchChoice.extend({ barcode: text(14), ...pack.shape });
+export const packQuerySchema = branchChoice.extend({
+  barcode: text(14),
+  ...pack.shape,
+  code: optional(text(200)),
+});
 
 export const salesQuerySchema = branchPageQuery.extend({
   ...dateRange.shape,

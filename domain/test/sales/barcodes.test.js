@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { hasCheckDigit, toGtin } from '../../src/barcodes/gtin.js';
+import { knownLotIn } from '../../src/barcodes/knownLotIn.js';
 import { readBarcode } from '../../src/barcodes/readBarcode.js';
 import { checkProperty } from '../support/checkProperty.js';
 
@@ -63,5 +64,34 @@ test('the reader never throws, and what it gives has a right check digit', () =>
   checkProperty(fc.constantFrom('', `01${GTIN}`), fc.array(piece), (start, pieces) => {
     const result = read(start + pieces.join(''));
     assert.ok(result === undefined || hasCheckDigit(result.barcode));
+  });
+});
+
+test('without separators a known lot is found, in any order of lot, expiry and serial number', () => {
+  const value = fc.stringMatching(/^[A-Z0-9]{3,14}$/);
+  checkProperty(
+    value,
+    value,
+    fc.shuffledSubarray([0, 1, 2], { minLength: 3 }),
+    (lot, serial, order) => {
+      const elements = [`10${lot}`, '17280630', `21${serial}`];
+      const code = `]d201${GTIN}${order.map(place => elements[place]).join('')}`;
+      assert.equal(
+        knownLotIn(code, ['other', lot.slice(0, -1), lot.toLowerCase()]),
+        lot.toLowerCase(),
+      );
+    },
+  );
+});
+
+test('a known lot is not read into a longer one, nor into a code that has its separators', () => {
+  assert.equal(knownLotIn(`01${GTIN}1728063010K175`, ['K17']), undefined);
+  assert.equal(knownLotIn(`01${GTIN}10K2199~17280630`, ['K']), undefined);
+});
+
+test('a lot longer than GS1 allows is left out, since it has run into what follows', () => {
+  assert.deepEqual(read(`01${GTIN}1728063010AB1234521SN12345678901234`), {
+    barcode: GTIN,
+    expiry: '2028-06-30',
   });
 });

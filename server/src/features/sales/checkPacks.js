@@ -1,4 +1,5 @@
 import { toGtin } from '@ambervial/domain/barcodes/gtin';
+import { knownLotIn } from '@ambervial/domain/barcodes/knownLotIn';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { queryRow, queryRows, sql } from '../../db/query.js';
@@ -29,12 +30,18 @@ export const checkPacks = async (branch, packs) => {
   }
 };
 
-/** Takes the barcode, so that the till can ask this while it is still looking the product up. */
-export const checkScan = async (branch, { barcode, batchNo, expiry }) => {
+/**
+ * Takes the barcode, so that the till can ask this while it is still looking the product up.
+ * Gives the pack, with its lot read anew where the whole `code` names one that the pharmacy knows.
+ */
+export const checkScan = async (branch, { barcode, batchNo, expiry, code }) => {
   const product = found(
-    await queryRow(
-      sql`SELECT id FROM products WHERE tenant_id = ${branch.tenantId} AND gtin = ${toGtin(barcode)}`,
-    ),
+    await queryRow(sql`
+      SELECT id, ARRAY(
+        SELECT batch_no FROM stock_batches WHERE product_id = p.id UNION SELECT batch_no FROM recalls WHERE product_id = p.id) AS lots
+      FROM products p WHERE tenant_id = ${branch.tenantId} AND gtin = ${toGtin(barcode)}`),
   );
-  await checkPacks(branch, [{ productId: product.id, batchNo, expiry }]);
+  const pack = { batchNo: (code && knownLotIn(code, product.lots)) || batchNo, expiry };
+  await checkPacks(branch, [{ productId: product.id, ...pack }]);
+  return pack;
 };

@@ -67,7 +67,7 @@ export default [
   },
   {
     call: 'GET /pack-checks',
-    summary: 'Refuses a scanned pack that is expired or recalled',
+    summary: 'Gives a scanned pack’s lot and expiry, or refuses one that is expired or recalled',
     access: canRead('pos'),
     query: packQuerySchema,
     handle: ({ staff, query }) => checkScan(branchOf(staff, query.branchId), query),
