@@ -10,13 +10,16 @@ import { queryRow, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
 
-const purchaseOrdersOf = (staff, branchId) => sql`
+const productFields = sql`
+  'name', p.name, 'strength', p.strength, 'form', p.form, 'packSize', p.pack_size, 'barcode', p.barcode,`;
+
+const purchaseOrdersOf = (staff, { branchId, withProducts }) => sql`
   SELECT o.id, o.number, o.branch_id, o.supplier_id, o.status, o.note, o.created_at, o.submitted_at,
     (SELECT name FROM suppliers WHERE id = o.supplier_id) AS supplier_name,
-    (SELECT json_agg(json_build_object(
-        'productId', p.id, 'name', p.name, 'strength', p.strength, 'form', p.form, 'packSize', p.pack_size,
-        'barcode', p.barcode, 'qty', l.qty, 'received', l.received, 'unitCost', l.unit_cost::text) ORDER BY l.position)
-     FROM purchase_order_lines l JOIN products p ON p.id = l.product_id WHERE l.purchase_order_id = o.id) AS lines
+    (SELECT json_agg(json_build_object('productId', l.product_id, ${when(withProducts, productFields)}
+        'qty', l.qty, 'received', l.received, 'unitCost', l.unit_cost::text) ORDER BY l.position)
+     FROM purchase_order_lines l ${when(withProducts, sql`JOIN products p ON p.id = l.product_id`)}
+     WHERE l.purchase_order_id = o.id) AS lines
   FROM purchase_orders o
   WHERE o.tenant_id = ${staff.tenantId} AND o.branch_id = ANY(${branchIdsOf(staff, branchId)})`;
 
@@ -27,7 +30,10 @@ const withTotal = (staff, order) => {
 };
 
 export const findPurchaseOrder = async (staff, id) =>
-  withTotal(staff, found(await queryRow(sql`${purchaseOrdersOf(staff)} AND o.id = ${id}`)));
+  withTotal(
+    staff,
+    found(await queryRow(sql`${purchaseOrdersOf(staff, { withProducts: true })} AND o.id = ${id}`)),
+  );
 
 /** Locks an order until commit, and refuses if its status does not allow the step. */
 export const lockForStep = async (staff, id, step) => {
@@ -39,7 +45,7 @@ export const lockForStep = async (staff, id, step) => {
 
 export const listPurchaseOrders = (staff, { branchId, supplierId, open, ...page }) =>
   queryPage(
-    sql`${purchaseOrdersOf(staff, branchId)}
+    sql`${purchaseOrdersOf(staff, { branchId })}
       ${when(supplierId, sql`AND o.supplier_id = ${supplierId}`)}
       ${when(open !== undefined, sql`AND (o.status = ANY(${OPEN_STATUSES})) = ${open}`)}`,
     { by: ['number'], descending: true, toItem: order => withTotal(staff, order) },
