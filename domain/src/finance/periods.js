@@ -30,8 +30,17 @@ export const lengthOf = ({ from, to }) => daysBetween(from, to) + 1;
 
 export const periodBefore = period => lastDays(lengthOf(period), addDays(period.from, -1));
 
-/** The whole months inside a period: `start` is included and `end` is not. With none, no date lies between them. */
-export const wholeMonthsOf = ({ from, to }) => ({
-  start: firstOfMonth(addDays(firstOfMonth(addDays(from, -1)), LONGEST_MONTH)),
-  end: firstOfMonth(addDays(to, 1)),
-});
+const monthAfter = date => firstOfMonth(addDays(firstOfMonth(date), LONGEST_MONTH));
+
+/**
+ * The first day of each of the whole `months` inside a period. They run from `start`, which is included,
+ * to `end`, which is not. With none, no date lies between the two.
+ */
+export const wholeMonthsOf = ({ from, to }) => {
+  const [start, end] = [monthAfter(addDays(from, -1)), firstOfMonth(addDays(to, 1))];
+  const months = [];
+  for (let month = start; month < end; month = monthAfter(month)) {
+    months.push(month);
+  }
+  return { months, start, end };
+};

@@ -1,4 +1,5 @@
 const MOST_WORDS = 4;
+const FAR_COMMONER = 10;
 
 const isWhole = (typed, word) => typed === word;
 const isStart = (typed, word) => word.startsWith(typed);
@@ -42,3 +43,15 @@ export const closestWords = (typed, words) => {
   }
   return [];
 };
+
+/**
+ * Those of the `{word, products}` that a word which `reach` products have may be a slip for. They must be far
+ * commoner than it, so that one medicine's name never stands in for another that looks like it.
+ */
+export const commonerWords = (typed, reach, words) =>
+  /\d/.test(typed)
+    ? []
+    : words.filter(
+        ({ word, products }) =>
+          products > reach * FAR_COMMONER && isWithin(1, isWhole, typed, word),
+      );

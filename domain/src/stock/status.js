@@ -1,6 +1,5 @@
 import { daysBetween } from '../time.js';
 
-export const DEFAULT_REORDER_LEVEL = 5;
 export const EXPIRING_DAYS = 90;
 /** Past this many products, a tab says only that there are more. */
 export const MOST_COUNTED = 99;

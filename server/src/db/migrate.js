@@ -20,5 +20,5 @@ export const withSchemaLock = work =>
     await work();
   });
 
-/** Applies all pending migrations or none. */
-export const migrate = () => withSchemaLock(() => umzug.up());
+/** Applies all pending migrations, as far as the one named `to`, or none. */
+export const migrate = to => withSchemaLock(() => umzug.up({ to }));

@@ -1,6 +1,9 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { z } from 'zod';
-import { join, prepared, queryRows, raw, sql, when } from './query.js';
+import { join, prepared, raw, run, sql, when, withFieldNames } from './query.js';
+
+/** The cursor of the page that follows the row with these keys, each as text. */
+export const cursorAfter = keys => Buffer.from(JSON.stringify(keys)).toString('base64url');
 
 const readCursor = (cursor, length) => {
   try {
@@ -17,10 +20,11 @@ const readCursor = (cursor, length) => {
  * One page of a SELECT, as `{items, nextCursor}`. It seeks by key, so a deep page costs what the first does.
  * `by` names output columns that are never null and are unique together, such as ['at', 'id'].
  * Several selects, such as one per branch, are merged, each walking its own index.
+ * `hidden` names columns that are there only to sort by.
  */
 export const queryPage = async (
   select,
-  { by, descending = false, toItem = row => row, isPrepared },
+  { by, descending = false, hidden = [], toItem = row => row, isPrepared },
   { limit, cursor },
 ) => {
   const keys = by.map(column => `page.${column}`);
@@ -42,13 +46,11 @@ export const queryPage = async (
       : selects[0];
   const keyColumn = raw(`json_build_array(${keys.map(key => `${key}::text`)})::text AS page_key`);
   const statement = firstRowsOf(source, sql`*, ${keyColumn}`);
-  const rows = await queryRows(isPrepared ? prepared(statement) : statement);
+  const rows = await run(isPrepared ? prepared(statement) : statement);
 
-  const lastKey = rows.length > limit && rows[limit - 1].pageKey;
-  rows.forEach(row => delete row.pageKey);
   return {
-    items: rows.slice(0, limit).map(row => toItem(row)),
-    nextCursor: lastKey ? Buffer.from(lastKey).toString('base64url') : null,
+    items: withFieldNames(rows.slice(0, limit), ['page_key', ...hidden]).map(row => toItem(row)),
+    nextCursor: rows.length > limit ? cursorAfter(JSON.parse(rows[limit - 1].page_key)) : null,
   };
 };
 

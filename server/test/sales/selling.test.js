@@ -8,7 +8,15 @@ import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { createBranch, createPerson, createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
-import { attemptSale, northOf, openCounter, saleOf, sell, units } from '../support/sales.js';
+import {
+  attemptSale,
+  northOf,
+  openCounter,
+  refund,
+  saleOf,
+  sell,
+  units,
+} from '../support/sales.js';
 import { sellAt } from '../support/sellAt.js';
 import { recall } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
@@ -113,7 +121,7 @@ test('a sale of 30 lines takes no more statements than a sale of one', async con
     }
     return Math.min(...counts);
   };
-  assert.deepEqual([await statementsFor(lines.slice(0, 1)), await statementsFor(lines)], [9, 9]);
+  assert.deepEqual([await statementsFor(lines.slice(0, 1)), await statementsFor(lines)], [7, 7]);
 });
 
 test('a sale sent again, at once or from elsewhere, is sold once', async () => {
@@ -188,6 +196,34 @@ test('a scanned pack that is expired or recalled is refused, and any other lot s
   const { id } = await sell(cashier, lines, scanning({ batchNo: 'B"2', expiry: todayAt(branch) }));
   const { items, allocations } = await cashier.get(`/sales/${id}`);
   assert.deepEqual([items[0].scannedLots, allocations[0].batchNo], [['B"2'], 'A1']);
+});
+
+test('a code without separators is read against the lots that the pharmacy knows', async () => {
+  const pharmacy = await openCounter({ barcode: '9506000111117' });
+  const { cashier, admin, product } = pharmacy;
+  await createBatch(pharmacy, product, { batchNo: 'OLD', expiresInDays: -1 });
+  await recall(admin, { productId: product.id, batchNo: 'K17' });
+  const check = rest =>
+    cashier.attempt.get(`/pack-checks?barcode=9506000111117&code=0109506000111117${rest}`);
+
+  await assertRefused(check('21SN99310K1717600630'), 422, 'sales.packRecalled');
+  await assertRefused(check('10OLD17200131'), 422, 'sales.packExpired');
+  assert.deepEqual((await check('10A121SN993')).body, { batchNo: 'A1' });
+});
+
+test('the list of sales names their items, and adds up their refunds', async () => {
+  const pharmacy = await openCounter();
+  const zinc = await createStockedProduct(pharmacy, { name: 'Zinc "forte"' });
+  const sale = await sell(pharmacy.cashier, [units(zinc), units(pharmacy.product, 3)]);
+  const listed = async () => {
+    const [{ itemNames, refunded }] = (await pharmacy.cashier.get('/sales')).items;
+    return [...itemNames, refunded];
+  };
+  assert.deepEqual(await listed(), ['Zinc "forte" 500 mg', 'Paracetamol 500 mg', null]);
+
+  await refund(pharmacy.pharmacist, sale, pharmacy.lines);
+  await refund(pharmacy.pharmacist, sale, pharmacy.lines);
+  assert.equal((await listed()).at(-1), '4.80');
 });
 
 test('a reviewed order is handed over once, as it was agreed and with no second sign-off', async () => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { assertRefused } from '../support/client.js';
+import { interruptAt } from '../support/interruptAt.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { deliveryOf, submitPurchaseOrder } from '../support/procurement.js';
@@ -202,4 +204,22 @@ test('moves name their document and who made them', async () => {
       ['receive', 50, { type: 'purchaseOrder', number: order.number }, procurement.profileId],
     ],
   );
+});
+
+test('a product is out at a new branch, even one that was opened while the product was being added', async () => {
+  const pharmacy = await createPharmacy();
+  const { admin } = pharmacy;
+  await createStockedProduct(pharmacy, { name: 'Iron' });
+
+  let adding;
+  const branch = await interruptAt(
+    'audit_logs',
+    () => admin.post('/branches', { name: 'Hillside', address: '2 Hill Road' }),
+    () => {
+      adding = admin.post('/products', { name: 'Zinc', price: '1', rxRequired: false });
+      return Promise.race([adding, sleep(300)]);
+    },
+  );
+  await adding;
+  assert.deepEqual(await namesIn(admin, `out&branchId=${branch.id}`), ['Iron', 'Zinc']);
 });

@@ -9,7 +9,12 @@ import { startServer } from '../../src/startServer.js';
 export const testServer = {};
 
 /** Starts the real server on a scratch database. `prepare(config)` runs before it listens, and new branches are in `branchZone`. */
-export const startTestServer = async ({ settings: overrides, prepare, branchZone } = {}) => {
+export const startTestServer = async ({
+  settings: overrides,
+  prepare,
+  branchZone,
+  lastMigration,
+} = {}) => {
   const [database, mailbox] = await Promise.all([createScratchDatabase(), startMailbox()]);
   const settings = {
     ...localSettings(database.url, mailbox),
@@ -19,7 +24,7 @@ export const startTestServer = async ({ settings: overrides, prepare, branchZone
   };
   const config = localConfig(settings);
   await connectDatabase(database.url);
-  await migrate();
+  await migrate(lastMigration);
   await prepare?.(config);
 
   let server = await startServer(config);

@@ -3,8 +3,9 @@ import { lengthOf, periodBefore } from '@ambervial/domain/finance/periods';
 import { LIMITS } from '@ambervial/domain/limits';
 import { periodScope } from '../reports/periodScope.js';
 import { readFillRate } from './fillRate.js';
-import { readRevenue, readTopProducts } from './revenue.js';
+import { readRevenue } from './revenue.js';
 import { countStockOuts } from './stockOuts.js';
+import { readTopProducts } from './topProducts.js';
 
 export const readAnalytics = async (staff, query) => {
   const scope = periodScope(staff, query);

@@ -4,7 +4,7 @@ import { Utils } from 'sequelize';
 import { inTransaction } from '../../db/connection.js';
 import { queryRow, queryRows, raw, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
-import { auditMany } from '../audit/auditMany.js';
+import { insertAudit } from '../audit/audit.js';
 import { auditedChanges, lockCatalogue } from '../products/catalogueChanges.js';
 import { addStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
@@ -38,12 +38,10 @@ const saveProducts = async (staff, { created, updated }) => {
         .map(column => `${column} = excluded.${column}`)
         .join(),
     )}`);
-  await auditMany(
-    staff,
-    updated.flatMap(({ before, after }) =>
-      auditedChanges(before, after).map(change => ({ ...change, id: after.id })),
-    ),
+  const changes = updated.flatMap(({ before, after }) =>
+    auditedChanges(before, after).map(change => ({ ...change, id: after.id })),
   );
+  await queryRows(insertAudit(staff, changes));
 };
 
 const saveStock = async ({ id, staff, branch }, { lots, reorderLevels }) => {

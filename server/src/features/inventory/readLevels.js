@@ -1,11 +1,6 @@
 import { found } from '@ambervial/domain/errors';
 import { toCost } from '@ambervial/domain/money';
-import {
-  daysOfCover,
-  DEFAULT_REORDER_LEVEL,
-  MOST_COUNTED,
-  stockStatus,
-} from '@ambervial/domain/stock/status';
+import { daysOfCover, MOST_COUNTED, stockStatus } from '@ambervial/domain/stock/status';
 import { queryRow, sql, when } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
 import { dailyUse } from '../procurement/dailyUse.js';
@@ -14,12 +9,12 @@ import { productColumns, productPage } from '../products/productPage.js';
 import { joinStock, todayAt } from '../stock/sellable.js';
 import { expiringSoon, mayBeLow, mayBeOut } from '../stock/shortlists.js';
 
-const reorderLevel = branch => sql`coalesce(
-  (SELECT reorder_level FROM stock_levels WHERE branch_id = ${branch.id} AND product_id = p.id), ${DEFAULT_REORDER_LEVEL})`;
+const reorderLevel = branch => sql`
+  (SELECT reorder_level FROM stock_levels WHERE branch_id = ${branch.id} AND product_id = p.id)`;
 
 const levelColumns = branch => sql`
   stock.*, ${reorderLevel(branch)} AS reorder_level,
-  (SELECT min(expiry) FROM stock_batches WHERE branch_id = ${branch.id} AND product_id = p.id AND qty > 0) AS first_expiry`;
+  (SELECT min(expiry) FROM stock_batches WHERE branch_id = ${branch.id} AND product_id = p.id AND has_units) AS first_expiry`;
 
 const FILTERS = {
   low: branch => ({

@@ -4,6 +4,7 @@ import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/supp
 import { createOnce } from '../../db/createOnce.js';
 import { Sale } from '../../db/models/Sale.js';
 import { audit } from '../audit/audit.js';
+import { liftUseCeilings } from '../procurement/useCeilings.js';
 import { recordSale } from '../sales/recordSale.js';
 import { moveStock, takeStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
@@ -47,11 +48,13 @@ export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }
       withOrder({ staff }, orderId, 'deliver', async order => {
         const allocations = await dispatchedAllocations(order);
         await checkRecalls(staff, order, allocations, despiteRecall);
+        const lines = await completeOrder(staff, order, 'deliver');
+        await liftUseCeilings(order.branch, suppliedProductIds(order));
         return recordSale(staff, order.branch, {
           id,
           orderId,
           payments,
-          lines: await completeOrder(staff, order, 'deliver'),
+          lines,
           allocations,
           customerId: order.profileId,
           verifiedLocation: false,

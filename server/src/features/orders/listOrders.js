@@ -1,14 +1,9 @@
 import { CLOSED_STATUSES, OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
-import { queryRows, sql, unseenId, when } from '../../db/query.js';
+import { queryRows, sql, unseen, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
 import { unreadByCustomer } from '../messaging/unread.js';
 import { ordersWithBranch } from './findOrder.js';
-
-const briefLines = sql`(
-  SELECT json_agg(json_build_object(
-    'productId', product_id, 'name', name, 'qty', qty, 'reviewStatus', review_status, 'available', available) ORDER BY position)
-  FROM order_lines WHERE order_id = o.id) AS lines`;
 
 const statusFilter = ({ status, open }) => sql`
   ${when(status, sql`AND o.status = ANY(${status})`)}
@@ -29,7 +24,7 @@ const searchFilter = (staff, q) => {
 export const listOwnOrders = (person, query) =>
   queryPage(
     sql`
-      SELECT o.*, ${briefLines}, ${unreadByCustomer} AS unread FROM ${ordersWithBranch} o
+      SELECT o.*, ${unreadByCustomer} AS unread FROM ${ordersWithBranch} o
       WHERE o.profile_id = ${person.id} ${statusFilter(query)}
         ${when(query.placed, sql`AND o.submitted_at IS NOT NULL`)}
         ${when(query.awaitingReply, sql`AND (o.status = 'partially_available' OR ${unreadByCustomer} > 0)`)}`,
@@ -42,10 +37,10 @@ export const listBranchOrders = (staff, query) => {
   return queryPage(
     branchIdsOf(staff, query.branchId).map(
       branchId => sql`
-      SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, ${briefLines},
+      SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, o.lines,
         (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name
       FROM orders o
-      WHERE o.branch_id = ${isPrepared ? unseenId(branchId) : branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}
+      WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}
         AND ${query.q ? searchFilter(staff, query.q) : sql`true`}`,
     ),
     { by: ['submitted_at', 'id'], descending: !query.oldestFirst, isPrepared },

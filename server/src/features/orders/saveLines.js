@@ -3,9 +3,9 @@ import { toMoney } from '@ambervial/domain/money';
 import { totalOf } from '@ambervial/domain/orders/suppliedLines';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { Op } from 'sequelize';
-import { Order } from '../../db/models/Order.js';
 import { OrderLine } from '../../db/models/OrderLine.js';
 import { Product } from '../../db/models/Product.js';
+import { queryRow, sql } from '../../db/query.js';
 
 /** Gives `{productId, qty}` lines today's name, price, tax and need for a prescription. */
 export const priceLines = async ({ tenantId, currency }, wanted) => {
@@ -33,7 +33,13 @@ export const priceLines = async ({ tenantId, currency }, wanted) => {
   });
 };
 
-/** Makes these the order's lines, and keeps its total in step with them. */
+/** What lists show of the lines of the order aliased `o`. */
+export const briefLines = sql`(
+  SELECT json_agg(json_build_object(
+    'productId', product_id, 'name', name, 'qty', qty, 'reviewStatus', review_status, 'available', available) ORDER BY position)
+  FROM order_lines WHERE order_id = o.id)`;
+
+/** The only code that changes an order's lines. It keeps the order's total and brief lines in step with them. */
 export const saveLines = async ({ id: orderId, currency }, lines) => {
   await OrderLine.destroy({
     where: { orderId, id: { [Op.notIn]: lines.flatMap(line => line.id ?? []) } },
@@ -42,5 +48,6 @@ export const saveLines = async ({ id: orderId, currency }, lines) => {
     lines.map(line => ({ ...line, orderId })),
     { updateOnDuplicate: Object.keys(OrderLine.getAttributes()), returning: false },
   );
-  await Order.update({ total: totalOf({ lines, currency }) }, { where: { id: orderId } });
+  await queryRow(sql`
+    UPDATE orders o SET total = ${totalOf({ lines, currency })}, lines = ${briefLines} WHERE id = ${orderId}`);
 };

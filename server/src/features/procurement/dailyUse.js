@@ -6,7 +6,8 @@ import { todayAt } from '../stock/sellable.js';
 /**
  * A lateral join, aliased `used`, with what a branch lately `sold` of product `p`, and on how many in_stock_days.
  * A day is in stock when some batch was in date and above zero, which is worked out backwards from today's
- * quantities through the moves. Both are null if it sold none.
+ * quantities through the moves. most_sold leaves out the days on which more came back than was sold.
+ * All are null if it sold none.
  */
 export const joinRecentUse = branch => {
   const today = todayAt(branch);
@@ -16,7 +17,7 @@ export const joinRecentUse = branch => {
   const inStockDays = sql`
     WITH batches AS (
       SELECT id, qty, expiry FROM stock_batches WHERE ${here} AND expiry >= ${from}
-    ), changes AS (
+    ), changes AS MATERIALIZED (
       SELECT batch_id, (at AT TIME ZONE ${branch.timeZone})::date AS day, delta
       FROM stock_moves WHERE ${here} AND at >= ${startOfDate(from, branch.timeZone)}
       UNION ALL SELECT id, ${today}::date, 0 FROM batches WHERE qty > 0
@@ -32,14 +33,16 @@ export const joinRecentUse = branch => {
 
   return sql`
     LEFT JOIN LATERAL (
-      SELECT sum(qty)::int AS sold, (${inStockDays}) AS in_stock_days
-      FROM daily_product_sales WHERE ${here} AND date >= ${from} HAVING sum(qty) > 0
+      SELECT sum(qty)::int AS sold, sum(greatest(qty, 0))::int AS most_sold, (${inStockDays}) AS in_stock_days
+      FROM daily_product_sales WHERE ${here} AND date >= ${from} HAVING max(qty) > 0
     ) used ON true`;
 };
 
+export const recentUseOf = (branch, productIds) =>
+  queryRows(sql`SELECT * FROM unnest(${productIds}::uuid[]) p(id) ${joinRecentUse(branch)}`);
+
 /** A Map from product id to the units sold on an average day in stock. */
 export const dailyUse = async (branch, productIds) => {
-  const uses = await queryRows(sql`
-    SELECT * FROM unnest(${productIds}::uuid[]) p(id) ${joinRecentUse(branch)} WHERE sold > 0`);
-  return new Map(uses.map(use => [use.id, dailyUseOf(use)]));
+  const uses = await recentUseOf(branch, productIds);
+  return new Map(uses.filter(use => use.sold > 0).map(use => [use.id, dailyUseOf(use)]));
 };

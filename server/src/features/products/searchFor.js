@@ -1,52 +1,69 @@
 import { toGtin } from '@ambervial/domain/barcodes/gtin';
 import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
-import { closestWords } from '@ambervial/domain/products/closestWords';
-import { queryRows, sql } from '../../db/query.js';
+import { join, sql, unseen } from '../../db/query.js';
+import { isSubstantial } from './typedWords.js';
 
-const WORDS_OF_LONG_SEARCH = 5;
-
-/** Each typed word with what it may stand for. One that starts a word of the catalogue is never corrected. */
-const spellingsOf = async (tenantId, q) => {
-  const words = await queryRows(sql`SELECT * FROM typed_words(${tenantId}, ${q})`);
-  // An unknown "mz" is too short to correct, and a long search says enough without it.
-  const isSlip = ({ typed, isKnown }) =>
-    !isKnown && /^\D{1,3}$/.test(typed) && words.length >= WORDS_OF_LONG_SEARCH;
-  return words
-    .filter(word => !isSlip(word))
-    .map(({ typed, candidates }) => [typed, ...closestWords(typed, candidates)]);
-};
+// With more matches than this, going through the names fills a page sooner than ranking them all.
+const MOST_RANKED = 400;
+const LAST_LETTER = '\u{10FFFF}';
 
 /** A tsquery for products that have, for each word, one that starts with any of its spellings. */
 const startsOf = (tenantId, words) =>
   words
-    .map(spellings => `(${spellings.map(word => `'${tenantId.slice(0, 8)}${word}':*`).join('|')})`)
+    .map(({ spellings, mended = [] }) =>
+      spellings.map(word => `'${tenantId.slice(0, 8)}${word}'${mended.includes(word) ? '' : ':*'}`),
+    )
+    .map(entries => `(${entries.join('|')})`)
     .join('&');
 
 const phrasesOf = words =>
-  Array.from({ length: Math.max(0, ...words.map(spellings => spellings.length)) }, (_, nth) =>
-    words.map(spellings => spellings[nth] ?? spellings.at(-1)).join(' '),
+  Array.from({ length: Math.max(0, ...words.map(word => word.spellings.length)) }, (_, nth) =>
+    words.map(({ spellings }) => spellings[nth] ?? spellings.at(-1)).join(' '),
   );
 
-/** Turns typed text into a condition on the products aliased `p`, and a `rank` that puts the best first. */
-export const searchFor = async (tenantId, q) => {
-  const words = await spellingsOf(tenantId, q);
+// A range, since a prepared plan cannot take ^@ to an index.
+const nameStartsWith = start =>
+  sql`p.sort_name BETWEEN ${unseen(start, 'text')} AND ${unseen(start + LAST_LETTER, 'text')}`;
+
+const rarestOf = words =>
+  words.filter(isSubstantial).sort((one, other) => one.reach - other.reach)[0];
+
+/**
+ * Turns `typedWords` into ways to find products aliased `p`, no two of which find the same one. Each has a condition,
+ * `matches`, and a `rank` that puts the best first. One that `hasIndex` is better off without the index of names.
+ */
+export const searchFor = (tenantId, q, words) => {
   const phrases = phrasesOf(words);
   // One or two letters start some word of nearly every product.
   if (/^[a-z]{1,2}$/.test(phrases[0])) {
-    return { matches: sql`p.sort_name ^@ ${phrases[0]}` };
+    return [{ matches: nameStartsWith(phrases[0]), rank: sql`1` }];
   }
 
   const hasCode = sql`(p.gtin = ${toGtin(barcodeIn(q))} OR upper(p.sku) = upper(${q}))`;
-  // The index is asked for the first real word only, since "mg" or "tablet" would fetch half the catalogue.
-  // IS TRUE keeps the planner from asking it for the others.
-  const lead = words.find(([typed]) => /^\D{3}/.test(typed));
-  return {
-    matches: sql`(${hasCode} OR p.search @@ ${startsOf(tenantId, lead ? [lead] : words)}::tsquery
-      AND (p.search @@ ${startsOf(tenantId, words)}::tsquery) IS TRUE)`,
-    rank: sql`CASE
-      WHEN ${hasCode} THEN 0
-      WHEN p.sort_name ^@ ANY(${phrases}::text[]) THEN 1
-      WHEN p.sort_name ^@ ANY(${words[0]}::text[]) THEN 2
-      ELSE 3 END`,
-  };
+  const has = some => sql`p.search @@ ${unseen(startsOf(tenantId, some), 'tsquery')}`;
+  // IS TRUE keeps the planner from asking the index for every word, since "mg" would fetch half the catalogue.
+  const hasAllWords = sql`(${has(words)}) IS TRUE`;
+  const firstWord = words[0]?.spellings ?? [];
+  const rank = sql`CASE
+    WHEN ${hasCode} THEN 0
+    WHEN p.sort_name ^@ ANY(${phrases}::text[]) THEN 1
+    WHEN p.sort_name ^@ ANY(${firstWord}::text[]) THEN 2
+    ELSE 3 END`;
+  const ranked = candidates => ({
+    matches: sql`(${hasCode} OR ${candidates} AND ${hasAllWords})`,
+    rank,
+    hasIndex: true,
+  });
+
+  const rarest = rarestOf(words);
+  if (rarest?.reach > MOST_RANKED) {
+    const named = firstWord.map(
+      start => sql`p.tenant_id = ${unseen(tenantId)} AND ${nameStartsWith(start)}`,
+    );
+    return [
+      ranked(sql`(${join(named, ' OR ')})`),
+      { matches: sql`${hasAllWords} AND ${rank} = 3`, rank: sql`3` },
+    ];
+  }
+  return [ranked(has(rarest ? [rarest] : words))];
 };

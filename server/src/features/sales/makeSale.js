@@ -7,11 +7,10 @@ import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { unitsByProduct } from '@ambervial/domain/stock/allocate';
 import Big from 'big.js';
 import { createOnce } from '../../db/createOnce.js';
-import { prepared, queryRows, sql } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
-import { audit } from '../audit/audit.js';
 import { handOverOrder } from '../orders/handOverOrder.js';
-import { takeStock } from '../stock/ledger.js';
+import { planTaking } from '../stock/ledger.js';
+import { lockStock } from '../stock/lockStock.js';
 import { approverOf, colleagueFor } from './approvers.js';
 import { checkPacks } from './checkPacks.js';
 import { findSale } from './readSales.js';
@@ -29,16 +28,9 @@ const checkPosition = ({ tenant }, branch, position) => {
   }
 };
 
-const readCart = async ({ tenant }, wanted) => {
-  // IS TRUE keeps the plan on the ids, whatever the size of the tenant that it was first made for.
-  const products = await queryRows(
-    prepared(sql`
-    SELECT id, name, strength, price, tax_rate, rx_required, archived FROM products
-    WHERE id = ANY(${wanted.map(line => line.productId)}) AND (tenant_id = ${tenant.id}) IS TRUE`),
-  );
-
-  const lines = [...unitsByProduct(wanted)].map(([productId, qty]) => {
-    const product = found(products.find(({ id }) => id === productId));
+const cartLines = (wanted, stock, currency) =>
+  [...wanted].map(([productId, qty]) => {
+    const product = found(stock.get(productId).product);
     const name = productLabel(product);
     if (product.archived) {
       throw new Refusal('sales.archived', { name });
@@ -47,14 +39,11 @@ const readCart = async ({ tenant }, wanted) => {
       productId,
       name,
       qty,
-      unitPrice: toMoney(product.price, tenant.currency),
+      unitPrice: toMoney(product.price, currency),
       taxRate: product.taxRate,
       rxRequired: product.rxRequired,
     };
   });
-
-  return { lines };
-};
 
 const checkTotals = ({ lines, subtotal, total }, { discount, expectedTotal }, currency) => {
   if (expectedTotal && !Big(expectedTotal).eq(total)) {
@@ -69,40 +58,37 @@ const sell = async (staff, branch, request, colleague) => {
   const { id, orderId, scanned, discountPercent, prescriptionRef } = request;
   const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
 
-  const { order, lines } = orderId
-    ? await handOverOrder(staff, branch, orderId)
-    : await readCart(staff, request.lines);
+  const handedOver = orderId && (await handOverOrder(staff, branch, orderId));
+  const wanted = unitsByProduct(handedOver?.lines ?? request.lines);
+  const stock = await lockStock(branch, [...wanted.keys()], { orderId });
+  const lines = handedOver?.lines ?? cartLines(wanted, stock, currency);
   checkPosition(staff, branch, request.position);
   const priced = priceSale({ ...request, lines }, currency);
   checkTotals(priced, request, currency);
 
   const matters = mattersToApprove({ ...priced, discountPercent }, discountLimitPercent);
-  const approvals = matters.map(matter => [matter, approverOf(matter, staff, colleague)]);
+  const approvals = matters.map(matter => ({
+    action: AUDITED_AS[matter],
+    actorId: approverOf(matter, staff, colleague).id,
+  }));
   if (matters.includes('prescription') && !prescriptionRef) {
     throw new Refusal('sales.needsReference', {}, { field: 'prescriptionRef' });
   }
 
-  const allocations = await takeStock(staff, branch, lines, { reason: 'sale', refId: id, orderId });
+  const taking = planTaking(staff, stock, lines, { reason: 'sale', refId: id, orderId });
   // Checked under the batches' lock, so that a recall made while we waited for it counts.
   if (scanned.length > 0) {
     await checkPacks(branch, scanned);
   }
 
-  const sale = await recordSale(staff, branch, {
+  return recordSale(staff, branch, {
     ...request,
-    lines,
-    allocations,
-    customerId: order?.profileId,
+    ...taking,
+    priced,
+    approvals,
+    customerId: handedOver?.order.profileId,
     verifiedLocation: locationSecurity,
   });
-  for (const [matter, approver] of approvals) {
-    await audit(approver, AUDITED_AS[matter], sale, {
-      receiptNo: sale.receiptNo,
-      discountAmount: sale.discount,
-      cashier: staff.name,
-    });
-  }
-  return sale;
 };
 
 /** Sells a cart, or hands over a ready order. A repeat gives the first sale, wherever the tablet now is. */

@@ -1,6 +1,6 @@
 import { found } from '@ambervial/domain/errors';
 import { betweenDates } from '../../db/betweenDates.js';
-import { queryRow, sql, unseenId, when } from '../../db/query.js';
+import { queryRow, sql, unseen, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchesOf, branchIdsOf } from '../../http/identify.js';
 
@@ -40,10 +40,8 @@ const paidBy = (branch, method) => sql`
   AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`;
 
 const salesAt = (branch, { from, to, productId, method, receiptNo }, isPrepared) => sql`
-  SELECT ${SALE_COLUMNS},
-    ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position) AS item_names,
-    (SELECT sum(total) FROM refunds WHERE sale_id = s.id) AS refunded
-  FROM sales s WHERE s.branch_id = ${isPrepared ? unseenId(branch.id) : branch.id}
+  SELECT ${SALE_COLUMNS}, s.item_names, s.refunded
+  FROM sales s WHERE s.branch_id = ${isPrepared ? unseen(branch.id) : branch.id}
   ${betweenDates('s.at', { from, to }, branch.timeZone)}
   ${when(receiptNo, sql`AND s.receipt_no = ${receiptNo}`)}
   ${when(method, paidBy(branch, method))}

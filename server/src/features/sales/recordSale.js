@@ -1,8 +1,9 @@
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { settle } from '@ambervial/domain/sales/settle';
 import { dateIn } from '@ambervial/domain/time';
-import { prepared, queryRow, sql } from '../../db/query.js';
+import { prepared, queryRow, sql, when } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { insertAudit } from '../audit/audit.js';
 import { addTakings, costOf, lockTill } from './till.js';
 
 const LINE_TYPES = {
@@ -33,18 +34,31 @@ const lineRows = (items, allocations) =>
     lots: JSON.stringify(item.scannedLots),
   }));
 
+const auditApprovals = (staff, { id, branchId, discount }, approvals) =>
+  insertAudit(
+    staff,
+    approvals.map(approval => ({
+      ...approval,
+      id,
+      branchId,
+      details: { discountAmount: discount, cashier: staff.name },
+    })),
+    sql`(SELECT jsonb_build_object('receiptNo', receipt_no) FROM till)`,
+  );
+
 // One statement, because every other sale at the branch waits from here until the commit.
-const insertSale = (sale, allocations) =>
+const insertSale = (staff, sale, { allocations, writes, approvals = [] }) =>
   queryRow(
     prepared(sql`
-    WITH till AS (${lockTill({ id: sale.branchId }, sale.businessDate, 1)}),
+    WITH ${when(writes, sql`${writes},`)}
+    till AS (${lockTill({ id: sale.branchId }, sale.businessDate, 1)}),
     entry AS (
       INSERT INTO sales (id, branch_id, receipt_no, cashier_id, customer_id, order_id, subtotal, discount, tax, total,
-        cost, change, method, payment_ref, verified_location, prescription_ref, business_date, till_date, at)
+        cost, change, method, payment_ref, verified_location, prescription_ref, business_date, till_date, at, item_names)
       SELECT ${sale.id}, ${sale.branchId}, receipt_no, ${sale.cashierId}, ${sale.customerId}, ${sale.orderId},
         ${sale.subtotal}, ${sale.discount}, ${sale.tax}, ${sale.total}, ${costOf(allocations)}, ${sale.change},
         ${sale.method}, ${sale.paymentRef}, ${sale.verifiedLocation}, ${sale.prescriptionRef},
-        ${sale.businessDate}, till_date, ${sale.at}
+        ${sale.businessDate}, till_date, ${sale.at}, ${JSON.stringify(sale.items.map(item => item.name))}
       FROM till RETURNING id, branch_id, business_date, till_date
     ),
     lines AS (
@@ -63,17 +77,19 @@ const insertSale = (sale, allocations) =>
       SELECT id, payment.* FROM entry, ${rowsAsTable('payment', numbered(sale.payments), PAYMENT_TYPES)}
       RETURNING method, amount AS taken, 0 AS refunded
     ),
+    ${when(approvals.length > 0, sql`audited AS (${auditApprovals(staff, sale, approvals)}),`)}
     ${addTakings}
     SELECT receipt_no FROM till`),
   );
 
 /**
- * Prices and writes a sale whose stock has already left, in the caller's transaction.
- * It locks the till, so call it last. Gives the sale as `findSale` would.
+ * Writes a sale of `lines`, or of what is `priced` already, in the caller's transaction, and gives it as `findSale` would.
+ * Its `allocations` have left the shelf, or leave by the ledger's `writes`. Each of its `approvals`, `{action, actorId}`,
+ * is audited. It locks the till, so call it last.
  */
 export const recordSale = async (staff, branch, details) => {
   const { currency } = staff.tenant;
-  const { lines, ...totals } = priceSale(details, currency);
+  const { lines, ...totals } = details.priced ?? priceSale(details, currency);
   const { payments, change } = settle(totals.total, details.payments, currency);
   const at = new Date(details.at ?? Date.now());
 
@@ -115,5 +131,5 @@ export const recordSale = async (staff, branch, details) => {
     payments,
     refunds: [],
   };
-  return { ...sale, ...(await insertSale(sale, details.allocations)) };
+  return { ...sale, ...(await insertSale(staff, sale, details)) };
 };

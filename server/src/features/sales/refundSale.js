@@ -68,6 +68,7 @@ const insertRefund = (staff, branch, refund, returns) => {
       RETURNING product_id, -qty AS qty, 0 AS discount, -total AS total, -tax AS tax, -cost AS cost
     ),
     paid AS (SELECT ${refund.method}::text AS method, 0 AS taken, ${refund.total}::numeric AS refunded),
+    noted AS (UPDATE sales SET refunded = coalesce(refunded, 0) + ${refund.total} WHERE id = ${refund.saleId}),
     ${addTakings}
     UPDATE sale_allocations a SET returned_qty = a.returned_qty + back.qty
     FROM ${rowsAsTable('back', returns, { batchId: 'uuid', qty: 'int' })}

@@ -1,72 +1,75 @@
 import { found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { allocate, unitsByProduct } from '@ambervial/domain/stock/allocate';
-import { prepared, queryRows, sql } from '../../db/query.js';
+import { prepared, queryRows, sql, when } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
-import { findOwnProduct } from '../products/findOwnProduct.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
 import { addDailyChanges } from './dailyChanges.js';
 import { lockStock } from './lockStock.js';
-import { releaseStock } from './reservations.js';
+import { release } from './reservations.js';
 
 // The only module that changes a batch's quantity. Each function runs in the caller's transaction,
 // and `cause` is the moves' `{reason, kind, refId, note, at}`.
 
-/** Applies `{batchId, delta, quarantineDelta}` moves to batches that `lockStock` has locked. */
-export const moveStock = async (staff, moves, { reason, kind, refId, note, at }) => {
-  await queryRows(
-    prepared(sql`
-    WITH moves AS (
-      SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
-      FROM ${rowsAsTable('given', moves, { batchId: 'uuid', delta: 'int', quarantineDelta: 'int' })} GROUP BY batch_id
-    ), moved AS (
-      UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
-      FROM moves m WHERE b.id = m.batch_id
-      RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
-        coalesce(${at}::timestamptz, clock_timestamp()) AS at
-    ), levels AS (
-      INSERT INTO stock_levels (branch_id, product_id, open_qty)
-      SELECT branch_id, product_id, sum(delta - quarantine_delta) FROM moved GROUP BY 1, 2 ORDER BY 1, 2
-      ON CONFLICT (branch_id, product_id) DO UPDATE SET open_qty = stock_levels.open_qty + excluded.open_qty
-    ), by_day AS (${addDailyChanges(sql`TABLE moved`)})
+const writesFor = (staff, moves, { reason, kind, refId, note, at }) => sql`
+  moves AS (
+    SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
+    FROM ${rowsAsTable('given', moves, { batchId: 'uuid', delta: 'int', quarantineDelta: 'int' })} GROUP BY batch_id
+  ), moved AS (
+    UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
+    FROM moves m WHERE b.id = m.batch_id
+    RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
+      coalesce(${at}::timestamptz, clock_timestamp()) AS at
+  ), levels AS (
+    INSERT INTO stock_levels (branch_id, product_id, open_qty, use_ceiling)
+    SELECT branch_id, product_id, sum(delta - quarantine_delta), sum(CASE WHEN delta > 0 THEN 'Infinity' ELSE -delta::float8 END)
+    FROM moved GROUP BY 1, 2 ORDER BY 1, 2
+    ON CONFLICT (branch_id, product_id) DO UPDATE SET open_qty = stock_levels.open_qty + excluded.open_qty,
+      use_ceiling = stock_levels.use_ceiling + excluded.use_ceiling / stock_levels.use_days
+  ), changes_by_day AS (${addDailyChanges(sql`TABLE moved`)}),
+  logged AS (
     INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
-    SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, at FROM moved`),
-  );
+    SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${staff?.id}::uuid, at FROM moved
+  )`;
+
+const write = async writes => {
+  await queryRows(prepared(sql`WITH ${writes} SELECT`));
 };
 
-/**
- * Takes `{productId, qty}` lines from the batches that expire first, and says which gave what.
- * With `cause.orderId`, it draws on that order's reservation and ends it.
- */
-export const takeStock = async (staff, branch, lines, { orderId, ...cause }) => {
-  const wanted = unitsByProduct(lines);
-  const stock = await lockStock(branch, [...wanted.keys()], { orderId });
+/** Applies `{batchId, delta, quarantineDelta}` moves to batches that `lockStock` has locked. */
+export const moveStock = (staff, moves, cause) => write(writesFor(staff, moves, cause));
 
-  const allocations = [];
-  for (const [productId, units] of wanted) {
-    const { batches, sellable } = stock.get(productId);
+/**
+ * Plans to take `{productId, qty}` lines from the batches of locked `stock` that expire first. Gives the `allocations`,
+ * and `writes`: WITH items that the caller must run. With `cause.orderId`, they also end that order's reservation.
+ */
+export const planTaking = (staff, stock, lines, { orderId, ...cause }) => {
+  const allocations = [...unitsByProduct(lines)].flatMap(([productId, units]) => {
+    const { product, batches, sellable } = stock.get(productId);
     if (units > sellable) {
-      const product = await findOwnProduct(branch, productId);
       throw new Refusal(
         'stock.short',
-        { name: productLabel(product), sellable },
+        { name: productLabel(found(product)), sellable },
         { details: { productId, sellable } },
       );
     }
-    for (const { batch, qty } of allocate(batches, units)) {
+    return allocate(batches, units).map(({ batch, qty }) => {
       const { id: batchId, batchNo, expiry, costPrice, supplierId } = batch;
-      allocations.push({ productId, batchId, batchNo, expiry, costPrice, supplierId, qty });
-    }
-  }
+      return { productId, batchId, batchNo, expiry, costPrice, supplierId, qty };
+    });
+  });
+  const moves = allocations.map(({ batchId, qty }) => ({ batchId, delta: -qty }));
+  return {
+    allocations,
+    writes: sql`${writesFor(staff, moves, cause)} ${when(orderId, sql`, released AS (${release(orderId)})`)}`,
+  };
+};
 
-  await moveStock(
-    staff,
-    allocations.map(({ batchId, qty }) => ({ batchId, delta: -qty })),
-    cause,
-  );
-  if (orderId) {
-    await releaseStock(orderId);
-  }
+/** Locks, plans and writes in one go, and gives the allocations. */
+export const takeStock = async (staff, branch, lines, cause) => {
+  const stock = await lockStock(branch, [...unitsByProduct(lines).keys()], cause);
+  const { allocations, writes } = planTaking(staff, stock, lines, cause);
+  await write(writes);
   return allocations;
 };
 

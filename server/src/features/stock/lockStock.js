@@ -3,7 +3,8 @@ import { isRecalled, todayAt, usableQty } from './sellable.js';
 
 /**
  * Locks the products' batches at a branch until commit, always in one order so that two carts cannot deadlock.
- * Gives a Map from product id to `{batches, sellable}`. What `orderId` has reserved counts as sellable.
+ * Gives a Map from product id to `{product, batches, sellable}`, where another tenant's product is missing.
+ * What `orderId` has reserved counts as sellable.
  */
 export const lockStock = async (branch, productIds, { orderId } = {}) => {
   const batches = await queryRows(
@@ -14,21 +15,24 @@ export const lockStock = async (branch, productIds, { orderId } = {}) => {
     ORDER BY b.product_id, b.expiry, b.id FOR NO KEY UPDATE`),
   );
   // A statement of its own: only one that starts after the wait sees what the last lock holder reserved.
-  const reservations = await queryRows(
+  const products = await queryRows(
     prepared(sql`
-    SELECT product_id, qty FROM reservations
-    WHERE branch_id = ${branch.id} AND product_id = ANY(${productIds}::uuid[]) AND order_id IS DISTINCT FROM ${orderId}`),
+    SELECT id, tenant_id, name, strength, price, tax_rate, rx_required, archived,
+      (SELECT coalesce(sum(qty), 0)::int FROM reservations
+       WHERE branch_id = ${branch.id} AND product_id = p.id AND order_id IS DISTINCT FROM ${orderId}) AS reserved
+    FROM products p WHERE id = ANY(${productIds}::uuid[])`),
   );
 
   const stock = new Map(productIds.map(productId => [productId, { batches: [], sellable: 0 }]));
   for (const batch of batches) {
-    const product = stock.get(batch.productId);
-    product.batches.push(batch);
-    product.sellable += batch.usableQty;
+    const shelf = stock.get(batch.productId);
+    shelf.batches.push(batch);
+    shelf.sellable += batch.usableQty;
   }
-  for (const { productId, qty } of reservations) {
-    const product = stock.get(productId);
-    product.sellable = Math.max(product.sellable - qty, 0);
+  for (const product of products) {
+    const shelf = stock.get(product.id);
+    shelf.sellable = Math.max(shelf.sellable - product.reserved, 0);
+    shelf.product = product.tenantId === branch.tenantId ? product : undefined;
   }
   return stock;
 };

@@ -3,8 +3,9 @@ import { queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { lockStock } from './lockStock.js';
 
-export const releaseStock = orderId =>
-  queryRows(sql`DELETE FROM reservations WHERE order_id = ${orderId}`);
+export const release = orderId => sql`DELETE FROM reservations WHERE order_id = ${orderId}`;
+
+export const releaseStock = orderId => queryRows(release(orderId));
 
 /** Replaces an order's reservation with as much of its lines as is sellable. Gives the units held, by product id. */
 export const reserveStock = async (branch, orderId, lines) => {

@@ -24,7 +24,7 @@ export const joinStock = branch => sql`
          WHERE held.branch_id = ${branch.id} AND held.product_id = p.id) AS reserved
       FROM (
         SELECT b.qty, b.expiry, ${usableQty(todayAt(branch))} AS usable FROM stock_batches b
-        WHERE b.branch_id = ${branch.id} AND b.product_id = p.id AND b.qty > 0
+        WHERE b.branch_id = ${branch.id} AND b.product_id = p.id AND b.has_units
         OFFSET 0 -- keeps the planner from working out "usable" once per aggregate
       ) batches
     ) totals

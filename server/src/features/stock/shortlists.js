@@ -12,14 +12,21 @@ const onHandUntil = (branch, days) => sql`
 /** Products with units that have expired or soon will. */
 export const expiringSoon = branch => onHandUntil(branch, EXPIRING_DAYS);
 
-/** Products whose units are few, or may not all be sellable. */
-export const mayBeLow = branch => sql`
-  SELECT product_id FROM stock_levels WHERE branch_id = ${branch.id} AND is_low
-  UNION ALL SELECT product_id FROM reservations WHERE branch_id = ${branch.id}
+/** Products whose open units may not all be sellable. */
+const partlyHeld = branch => sql`
+  SELECT product_id FROM reservations WHERE branch_id = ${branch.id}
   UNION ALL SELECT product_id FROM recalls WHERE tenant_id = ${branch.tenantId}
   UNION ALL ${onHandUntil(branch, -1)}`;
 
-export const mayBeOut = branch => sql`
-  ${mayBeLow(branch)}
-  UNION ALL SELECT id FROM products WHERE tenant_id = ${branch.tenantId}
-    AND NOT EXISTS (SELECT FROM stock_levels WHERE branch_id = ${branch.id} AND product_id = products.id)`;
+const levelsOrHeld = (branch, condition) => sql`
+  SELECT product_id FROM stock_levels WHERE branch_id = ${branch.id} AND ${condition}
+  UNION ALL ${partlyHeld(branch)}`;
+
+export const mayBeLow = branch => levelsOrHeld(branch, sql`is_low AND NOT is_out`);
+
+export const mayBeOut = branch => levelsOrHeld(branch, sql`is_low AND is_out`);
+
+/** Products that may not last for `days`, or that someone waits for. */
+export const mayRunShort = (branch, days) => sql`
+  ${levelsOrHeld(branch, sql`lasts_days <= ${days}`)}
+  UNION ALL SELECT product_id FROM stock_alerts WHERE branch_id = ${branch.id}`;

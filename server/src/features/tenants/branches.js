@@ -6,6 +6,8 @@ import { wholeList } from '../../db/wholeList.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 import { refreshStaffAccounts } from '../account/refreshAccounts.js';
 import { audit } from '../audit/audit.js';
+import { liftUseCeilings } from '../procurement/useCeilings.js';
+import { lockCatalogue } from '../products/catalogueChanges.js';
 import { checkTimeZone } from './checkTimeZone.js';
 import { lockAsAdmin, lockWholePharmacy } from './lockTenant.js';
 
@@ -40,6 +42,8 @@ export const createBranch = (staff, details) =>
     create: async () => {
       const tenant = await lockWholePharmacy(staff);
       await checkTimeZone(details);
+      // The branch gets a stock level for every product, and would miss one that is being added.
+      await lockCatalogue(tenant.id);
       const branch = await Branch.create({
         timeZone: staff.branches[0].timeZone,
         ...details,
@@ -67,7 +71,11 @@ export const updateBranch = (staff, id, changes) =>
 
     if (branch.changed()) {
       const isMoved = GEOFENCE_FIELDS.some(field => branch.changed(field));
+      const hasNewZone = branch.changed('timeZone');
       await branch.save();
+      if (hasNewZone) {
+        await liftUseCeilings(branch);
+      }
       await audit(
         staff,
         isMoved ? 'branch.geofenceChanged' : 'branch.changed',

@@ -1,0 +1,45 @@
+import { closestWords, commonerWords } from '@ambervial/domain/products/closestWords';
+import { prepared, queryRows, sql } from '../../db/query.js';
+
+const COMMON_WORDS = 500;
+
+/**
+ * The words of a search. Each has its `spellings`, the typed one first, and the `reach` of those in products.
+ * One that starts a word of the catalogue is not corrected.
+ */
+export const typedWords = async (tenantId, q) => {
+  const words = await queryRows(prepared(sql`SELECT * FROM typed_words(${tenantId}, ${q})`));
+  return words.map(({ typed, reach, candidates }) => {
+    const corrections = candidates ? closestWords(typed, Object.keys(candidates)) : [];
+    return {
+      spellings: [typed, ...corrections],
+      reach: corrections.reduce((sum, word) => sum + candidates[word], reach),
+    };
+  });
+};
+
+/** Numbers are not counted, and one or two letters start too many words to count. */
+export const isSubstantial = ({ spellings: [typed] }) => /^\D{3}/.test(typed);
+
+/**
+ * A second reading of words that found nothing together, in which "20 gm" may be "20 mg", or undefined if there is none.
+ * The spellings that it adds, `mended`, stand for whole words only.
+ */
+export const withSlipsMended = async (tenantId, words) => {
+  if (words.length < 2 || !words.some(word => isSubstantial(word) && word.reach > 0)) {
+    return undefined;
+  }
+  const common = await queryRows(sql`
+    SELECT word, products FROM product_words WHERE tenant_id = ${tenantId}
+    ORDER BY products DESC, word DESC LIMIT ${COMMON_WORDS}`);
+  const reading = words.map(({ spellings, reach }) => {
+    const mends = commonerWords(spellings[0], reach, common);
+    const mended = mends.map(({ word }) => word);
+    return {
+      spellings: [...spellings, ...mended],
+      mended,
+      reach: mends.reduce((sum, { products }) => sum + products, reach),
+    };
+  });
+  return reading.some(({ mended }) => mended.length > 0) ? reading : undefined;
+};
