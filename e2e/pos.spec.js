@@ -115,6 +115,9 @@ test('expired, recalled and unknown packs are refused at the scan, and a later l
   await expect(words(page, 'is recalled')).toBeVisible();
   await scan(page, '042100007770');
   await expect(words(page, 'No product has the barcode')).toBeVisible();
+  // From a scanner that drops the separator after the serial number.
+  await scan(page, `010${BARCODE}21SN441760010010BAD`);
+  await expect(words(page, 'is recalled')).toBeVisible();
   await expect(cartLine(page, 'Paracetamol')).toHaveCount(0);
 
   await press(page, 'Scan a barcode');

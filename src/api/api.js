@@ -27,12 +27,20 @@ export const TAGS = [
   'audit',
 ];
 
+const baseQuery = (request, { extra, getState }) =>
+  callServer(extra, {
+    membershipId: getState().workspace.membershipId,
+    ...(typeof request === 'string' ? { url: request } : request),
+  });
+
+/** A thunk for an answer that is neither kept nor watched, such as a scan's. It gives the data, or throws the error. */
+export const ask = request => async (dispatch, getState, extra) => {
+  const { data, error } = await baseQuery(request, { extra, getState });
+  return error ? Promise.reject(error) : data;
+};
+
 export const api = createApi({
-  baseQuery: (request, { extra, getState }) =>
-    callServer(extra, {
-      membershipId: getState().workspace.membershipId,
-      ...(typeof request === 'string' ? { url: request } : request),
-    }),
+  baseQuery,
   tagTypes: TAGS,
   refetchOnMountOrArgChange: 5,
   refetchOnReconnect: true,

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { newId } from '../utils/newId';
 import { callServer } from './client';
 
@@ -9,7 +10,7 @@ const WORTH_RETRYING = [401, 408, 429];
 
 const queueOf = account => account.folder('queue');
 
-let lastTurn = Promise.resolve();
+const sending = new Mutex();
 let lastPosition = 0;
 
 export const isWorthRetrying = error =>
@@ -45,8 +46,5 @@ const sendWaiting = async (context, onSent) => {
 };
 
 /** Sends the waiting items in order. A refused one stays, marked with its `refusal`, and holds nothing up. */
-export const flushQueue = (context, onSent) => {
-  const send = () => sendWaiting(context, onSent);
-  lastTurn = lastTurn.then(send, send);
-  return lastTurn;
-};
+export const flushQueue = (context, onSent) =>
+  sending.runExclusive(() => sendWaiting(context, onSent));

@@ -1,13 +1,16 @@
-import { api, pagedQuery } from './api';
+import { api, ask, pagedQuery } from './api';
 import { keptOffline } from './offlineCache';
 
 const withStock = { providesTags: ['product', 'stock'] };
+
+/** A thunk that gives the product with `{barcode, branchId}`, if there is one. */
+export const findByBarcode = params => async dispatch =>
+  (await dispatch(ask({ url: '/products', params }))).items[0];
 
 export const {
   useProductsInfiniteQuery,
   useProductQuery,
   useProductCategoriesQuery,
-  useProductByBarcodeMutation,
   useAddProductMutation,
   useChangeProductMutation,
 } = api.injectEndpoints({
@@ -22,11 +25,6 @@ export const {
       transformResponse: ({ items }) => items.map(category => category.name),
       providesTags: ['product'],
       ...keptOffline(Boolean),
-    }),
-    /** Gives the product with `{barcode, branchId}`, or null. A mutation, so that no scan is answered from the cache. */
-    productByBarcode: build.mutation({
-      query: params => ({ url: '/products', params }),
-      transformResponse: ({ items }) => items[0] ?? null,
     }),
     addProduct: build.mutation({
       query: body => ({ url: '/products', method: 'POST', body }),

@@ -1,6 +1,8 @@
-import { api, pagedQuery } from './api';
+import { api, ask, pagedQuery } from './api';
 
 const invalidatesTags = ['sale', 'stock', 'finance', 'order'];
+
+export const checkPack = params => ask({ url: '/pack-checks', params });
 
 export const {
   useSalesInfiniteQuery,
@@ -8,7 +10,6 @@ export const {
   useBatchesToSellQuery,
   useApproversQuery,
   useCheckApprovalMutation,
-  useCheckPackMutation,
   useMakeSaleMutation,
   useRefundSaleMutation,
 } = api.injectEndpoints({
@@ -28,7 +29,6 @@ export const {
     checkApproval: build.mutation({
       query: body => ({ url: '/approval-checks', method: 'POST', body }),
     }),
-    checkPack: build.mutation({ query: params => ({ url: '/pack-checks', params }) }),
     makeSale: build.mutation({
       query: body => ({ url: '/sales', method: 'POST', body }),
       invalidatesTags,

@@ -22,4 +22,10 @@ export const shopApi = api.injectEndpoints({
 /** Customers get no events about prices, stock or a pharmacy's settings, so the shop asks again when it matters. */
 export const refreshShop = () => api.util.invalidateTags(['product', 'pharmacy']);
 
+/** A thunk that asks for a pharmacy's first products, so that they need not wait until the pharmacy itself has arrived. */
+export const prefetchShop = branchId => dispatch => {
+  dispatch(api.endpoints.shopProducts.initiate({ branchId }, { subscribe: false }));
+  dispatch(api.endpoints.productCategories.initiate(branchId, { subscribe: false }));
+};
+
 export const { useShopProductsInfiniteQuery, useShopProductsByIdQuery } = shopApi;

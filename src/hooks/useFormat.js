@@ -1,7 +1,6 @@
 import { createFormat } from '@ambervial/domain/format';
 import { dateIn, daysBetween } from '@ambervial/domain/time';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useTranslation } from 'react-i18next';
 import i18n from '../i18n';
 import { deviceTimeZone } from '../utils/deviceTimeZone';
 import { useWorkspace } from './useWorkspace';
@@ -20,7 +19,7 @@ const formatFor = weakMapMemoize((language, timeZone, currency) => {
 
 /** Formats in the reader's language, and in the zone and currency of the open workspace. */
 export const useFormat = () => {
-  const language = useTranslation().i18n.resolvedLanguage;
   const { profile, tenant, branch } = useWorkspace();
+  const language = profile?.language ?? i18n.resolvedLanguage;
   return formatFor(language, (branch ?? profile)?.timeZone ?? deviceTimeZone(), tenant?.currency);
 };

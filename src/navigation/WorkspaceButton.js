@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -45,4 +46,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default WorkspaceButton;
+export default memo(WorkspaceButton);

@@ -1,5 +1,6 @@
 import { MOST_PENDING } from '@ambervial/domain/medicines/planReminders';
 import { isoOf } from '@ambervial/domain/medicines/schedule';
+import { Mutex } from 'async-mutex';
 import { storageFolder } from '../utils/storageFolder';
 import { labelsIn, notificationFor } from './notificationFor';
 import { remindersOf } from './remindersOf';
@@ -9,9 +10,9 @@ import { remindersOf } from './remindersOf';
 
 const CAN_REMIND = ['granted', 'inexact'];
 
-let lastTurn = Promise.resolve();
+const turns = new Mutex();
 
-const inTurn = work => (lastTurn = lastTurn.then(work, work));
+const inTurn = work => turns.runExclusive(work);
 
 const recordsIn = storage => storageFolder(storage, 'reminders/');
 

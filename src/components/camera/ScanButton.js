@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../hooks/useDevice';
 import IconButton from '../controls/IconButton';
@@ -52,4 +52,4 @@ const ScanButton = ({ onScan }) => {
   );
 };
 
-export default ScanButton;
+export default memo(ScanButton);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
+import { useWidth } from '../../hooks/useWidth';
 import { typography } from '../../styles/theme';
 import Text from '../display/Text';
 import Column from '../layout/Column';
@@ -30,7 +31,7 @@ const LineChart = ({
   ...axes
 }) => {
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
+  const [width, measure] = useWidth();
   const [chosenX, setChosenX] = useState();
   const { points } = series[0];
   const height = plainHeight * Math.sqrt(fontScale);
@@ -76,7 +77,7 @@ const LineChart = ({
         role="img"
         aria-label={summary}
         style={[styles.plot, { height }]}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onLayout={measure}
         onStartShouldSetResponder={() => Boolean(layout)}
         onResponderMove={chooseNearest}
         onResponderRelease={press}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, space, TOUCH_TARGET } from '../../styles/theme';
@@ -80,4 +81,4 @@ const styles = StyleSheet.create({
   chosen: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
 });
 
-export default Chips;
+export default memo(Chips);

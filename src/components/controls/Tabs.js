@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space, TOUCH_TARGET } from '../../styles/theme';
 import Text from '../display/Text';
@@ -7,21 +7,36 @@ import Touchable from './Touchable';
 /** Underlined tabs for a Screen's `tabs`. Each option is `{value, label, count}`. */
 const Tabs = ({ options, value, onChange }) => {
   const bar = useRef();
-  const [barWidth, setBarWidth] = useState(0);
+  const barWidth = useRef(0);
   const centres = useRef({});
 
-  useEffect(() => {
-    bar.current.scrollTo({
-      x: Math.max((centres.current[value] ?? 0) - barWidth / 2, 0),
+  const centreOn = useCallback(tab => {
+    bar.current?.scrollTo({
+      x: Math.max((centres.current[tab] ?? 0) - barWidth.current / 2, 0),
       animated: false,
     });
-  }, [value, barWidth]);
+  }, []);
+  const noteWidth = ({ nativeEvent: { layout } }) => {
+    barWidth.current = layout.width;
+    centreOn(value);
+  };
+  const noteCentre = (tab, { x, width }) => {
+    centres.current[tab] = x + width / 2;
+    if (tab === value) {
+      centreOn(tab);
+    }
+  };
+  useEffect(() => {
+    if (barWidth.current > 0) {
+      centreOn(value);
+    }
+  }, [centreOn, value]);
 
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       ref={bar}
-      onLayout={event => setBarWidth(event.nativeEvent.layout.width)}
+      onLayout={noteWidth}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.bar}
@@ -34,9 +49,7 @@ const Tabs = ({ options, value, onChange }) => {
               key={option.value}
               role="tab"
               aria-selected={isOpen}
-              onLayout={({ nativeEvent: { layout } }) => {
-                centres.current[option.value] = layout.x + layout.width / 2;
-              }}
+              onLayout={event => noteCentre(option.value, event.nativeEvent.layout)}
               onPress={() => onChange(option.value)}
               style={[styles.tab, isOpen && styles.open]}
             >

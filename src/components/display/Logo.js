@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { colors } from '../../styles/theme';
 
@@ -9,4 +10,4 @@ const Logo = ({ size = 32 }) => (
   </Svg>
 );
 
-export default Logo;
+export default memo(Logo);

@@ -1,25 +1,25 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme';
 
-/** Stacks its children. `gap` and `padding` count steps of spacing, and `grow` takes the spare room. */
-const Column = ({ gap = 3, padding, align, justify, grow, style, ...props }) => (
-  <View
-    style={[
-      {
-        gap: space(gap),
+// Most views are Columns, and a few dozen styles serve them all.
+const styleFor = weakMapMemoize(
+  (gap, padding, alignItems, justifyContent, grow) =>
+    StyleSheet.create({
+      column: {
+        rowGap: space(gap),
+        columnGap: space(gap),
         padding: padding ? space(padding) : undefined,
-        alignItems: align,
-        justifyContent: justify,
+        alignItems,
+        justifyContent,
+        flex: grow ? 1 : undefined,
       },
-      grow && styles.grow,
-      style,
-    ]}
-    {...props}
-  />
+    }).column,
 );
 
-const styles = StyleSheet.create({
-  grow: { flex: 1 },
-});
+/** Stacks its children. `gap` and `padding` count steps of spacing, and `grow` takes the spare room. */
+const Column = ({ gap = 3, padding, align, justify, grow, style, ...props }) => (
+  <View style={[styleFor(gap, padding, align, justify, grow), style]} {...props} />
+);
 
 export default Column;

@@ -1,5 +1,6 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWidth } from '../../hooks/useWidth';
 import { space } from '../../styles/theme';
 import Column from '../layout/Column';
 import PagedList from './PagedList';
@@ -9,7 +10,7 @@ const FIRST_TILES = 12;
 
 /** A PagedList of tiles, in as many columns as fit. */
 const PagedGrid = ({ minTileWidth = 190, renderItem, ...props }) => {
-  const [width, setWidth] = useState(0);
+  const [width, measure] = useWidth();
   const { fontScale } = useWindowDimensions();
   const columns = Math.max(Math.floor((width + GAP) / (minTileWidth * fontScale + GAP)), 1);
   const tileWidth = Math.floor((width + GAP) / columns) - GAP;
@@ -19,16 +20,13 @@ const PagedGrid = ({ minTileWidth = 190, renderItem, ...props }) => {
   );
 
   return (
-    // A hidden screen measures zero, which must not reset the grid.
-    <Column
-      grow
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <Column grow onLayout={measure}>
       {(width > 0 || !props.query.data) && (
         <PagedList
           key={columns}
           numColumns={columns}
           initialNumToRender={Math.ceil(FIRST_TILES / columns)}
+          maxToRenderPerBatch={2}
           columnWrapperStyle={columns > 1 ? styles.spaced : undefined}
           contentContainerStyle={styles.spaced}
           ItemSeparatorComponent={null}

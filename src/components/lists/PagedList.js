@@ -45,7 +45,8 @@ const PagedList = ({
             keyExtractor={keyOf}
             renderItem={({ item }) => <Item item={item} render={renderItem} />}
             initialNumToRender={Math.ceil(height / HEIGHT_PER_ROW)}
-            windowSize={7}
+            maxToRenderPerBatch={5}
+            windowSize={5}
             onEndReached={query.isError ? undefined : loadMore}
             onEndReachedThreshold={0.5}
             keyboardShouldPersistTaps="handled"

@@ -2,7 +2,8 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProductByBarcodeMutation } from '../../../api/products';
+import { useDispatch } from 'react-redux';
+import { findByBarcode } from '../../../api/products';
 import { useStockLevelQuery, useStockLevelsInfiniteQuery } from '../../../api/stock';
 import { EmptyState, IconButton, QueryView, SplitView, Toggle } from '../../../components';
 import { useSearch } from '../../../hooks/useSearch';
@@ -20,7 +21,7 @@ const StockTab = ({ tab, productId, onOpen }) => {
   const branchId = branch.id;
   const [q, search] = useSearch();
   const [filter, setFilter] = useState();
-  const [findByBarcode] = useProductByBarcodeMutation();
+  const dispatch = useDispatch();
   const levels = useStockLevelsInfiniteQuery({ branchId, show: tab, q, ...filter });
   const level = useStockLevelQuery({ branchId, productId }, { skip: !productId });
   const product = level.currentData;
@@ -43,7 +44,7 @@ const StockTab = ({ tab, productId, onOpen }) => {
     >
       <ScanSearchBar
         {...search}
-        lookUp={barcode => findByBarcode({ barcode, branchId })}
+        lookUp={barcode => dispatch(findByBarcode({ barcode, branchId }))}
         onFound={open}
       >
         <IconButton

@@ -1,14 +1,14 @@
 import { Refusal } from '@ambervial/domain/errors';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BranchPicker, Button, ToolButton } from '../../../components';
-import { useFormat } from '../../../hooks/useFormat';
+import { BranchPicker, ToolButton } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
 import BranchCheckBadge from './components/BranchCheckBadge';
 import BranchCheckBanner from './components/BranchCheckBanner';
 import CartLines from './components/CartLines';
 import CartSummary from './components/CartSummary';
+import ChargeButton from './components/ChargeButton';
 import Checkout from './components/Checkout';
 import DiscountDialog from './components/DiscountDialog';
 import HeldSalesButton from './components/HeldSalesButton';
@@ -17,15 +17,16 @@ import ProductFinder from './components/ProductFinder';
 import TillFrame from './components/TillFrame';
 import TillReady from './components/TillReady';
 import { useBranchCheck } from './useBranchCheck';
+import { useCartFact } from './useOpenCart';
 import { useSaleSender } from './useSaleSender';
-import { useTill } from './useTill';
 
 const PosScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const isOnline = useOnline();
-  const { cart, totals } = useTill();
-  const branchCheck = useBranchCheck(cart?.id);
+  const cartId = useCartFact(cart => cart?.id);
+  const sentPayments = useCartFact(cart => cart?.sentPayments);
+  const hasCart = Boolean(cartId);
+  const branchCheck = useBranchCheck(cartId);
   const [method, setMethod] = useState('cash');
   const [dialog, setDialog] = useState();
   const [lastSale, setLastSale] = useState();
@@ -40,26 +41,27 @@ const PosScreen = ({ navigation, route }) => {
       closeDialog();
     },
   });
-  const isUnanswered = Boolean(cart?.sentPayments) && !(isSending && dialog);
-  if (cart && lastSale && cart.id !== lastSale.id) {
+  const isUnanswered = Boolean(sentPayments) && !(isSending && dialog);
+  if (hasCart && lastSale && cartId !== lastSale.id) {
     setLastSale(undefined);
   }
 
   // A keyboard-style scanner types wherever the focus is.
   const searchRef = useRef();
-  const awaitsScan = useIsFocused() && !dialog;
-  useEffect(() => {
-    if (awaitsScan) {
+  const awaitScan = useCallback(() => {
+    if (!dialog && navigation.isFocused()) {
       searchRef.current?.focus();
     }
-  }, [awaitsScan, cart?.id]);
+  }, [dialog, navigation]);
+  useFocusEffect(awaitScan);
+  useEffect(awaitScan, [awaitScan, cartId]);
 
-  const canCharge = isUnanswered || (Boolean(cart) && !branchCheck.isBlocked);
+  const canCharge = isUnanswered || (hasCart && !branchCheck.isBlocked);
   const charge = () => {
     if (!isOnline) {
       throw new Refusal('common.offline');
     }
-    return isUnanswered ? send(cart.sentPayments) : setDialog('checkout');
+    return isUnanswered ? send(sentPayments) : setDialog('checkout');
   };
   const orderId = route.params?.orderId;
 
@@ -82,7 +84,6 @@ const PosScreen = ({ navigation, route }) => {
           />
         </>
       }
-      lineCount={totals.lines.length}
       lastSaleId={lastSale?.id}
       notice={<BranchCheckBanner {...branchCheck} />}
       finder={
@@ -93,9 +94,9 @@ const PosScreen = ({ navigation, route }) => {
           onFinish={() => canCharge && charge()}
         />
       }
-      lines={cart ? <CartLines listRef={cartRef} /> : <TillReady lastSale={lastSale} />}
+      lines={hasCart ? <CartLines listRef={cartRef} /> : <TillReady lastSale={lastSale} />}
       summary={
-        cart && (
+        hasCart && (
           <CartSummary
             {...{ method, isUnanswered }}
             onMethod={setMethod}
@@ -104,25 +105,13 @@ const PosScreen = ({ navigation, route }) => {
         )
       }
       chargeButton={
-        cart && (
-          <Button
-            large
-            grow
-            label={
-              isUnanswered
-                ? t('common.retry')
-                : t('pos.charge', { total: format.money(totals.total) })
-            }
-            disabled={!canCharge}
-            onPress={charge}
-          />
+        hasCart && (
+          <ChargeButton isUnanswered={isUnanswered} disabled={!canCharge} onPress={charge} />
         )
       }
     >
-      {cart && dialog === 'discount' && <DiscountDialog onClose={closeDialog} />}
-      {cart && dialog === 'checkout' && (
-        <Checkout key={totals.subtotal} {...{ method, send }} onClose={closeDialog} />
-      )}
+      {hasCart && dialog === 'discount' && <DiscountDialog onClose={closeDialog} />}
+      {hasCart && dialog === 'checkout' && <Checkout {...{ method, send }} onClose={closeDialog} />}
       {orderId && (
         <OrderLoader
           orderId={orderId}

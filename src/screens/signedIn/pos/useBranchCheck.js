@@ -1,6 +1,6 @@
 import { geofenceProblem } from '@ambervial/domain/geofence';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDevice } from '../../../hooks/useDevice';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
@@ -9,18 +9,22 @@ export const useBranchCheck = cartId => {
   const { location } = useDevice();
   const { branch, tenant } = useWorkspace();
   const isOn = tenant.locationSecurity;
-  const isWanted = useIsFocused() && isOn;
+  const navigation = useNavigation();
   const [fix, setFix] = useState();
   const latest = useRef();
 
-  const check = () => {
+  const check = useCallback(() => {
     latest.current = location.locate();
     return latest.current.then(setFix);
-  };
-  const checkIf = useEffectEvent(isDue => isDue && isWanted && check());
-  useEffect(() => {
-    checkIf(isWanted);
-  }, [isWanted]);
+  }, [location]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isOn) {
+        check();
+      }
+    }, [isOn, check]),
+  );
+  const checkIf = useEffectEvent(isDue => isDue && isOn && navigation.isFocused() && check());
   useEffect(() => {
     checkIf(cartId);
   }, [cartId]);

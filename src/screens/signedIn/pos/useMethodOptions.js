@@ -1,4 +1,5 @@
 import { PAYMENT_METHODS } from '@ambervial/domain/money';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const ICONS = {
@@ -10,9 +11,13 @@ const ICONS = {
 
 export const useMethodOptions = () => {
   const { t } = useTranslation();
-  return PAYMENT_METHODS.map(value => ({
-    value,
-    label: t(`terms.method.${value}`),
-    icon: ICONS[value],
-  }));
+  return useMemo(
+    () =>
+      PAYMENT_METHODS.map(value => ({
+        value,
+        label: t(`terms.method.${value}`),
+        icon: ICONS[value],
+      })),
+    [t],
+  );
 };

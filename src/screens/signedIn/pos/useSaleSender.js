@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useMakeSaleMutation } from '../../../api/sales';
 import { useSession } from '../../../hooks/useSession';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 import { toastError } from '../../../utils/toast';
+import { totalsOf } from './useOpenCart';
 import { useTill } from './useTill';
 
 // The server looks the id up before it gives these, so they prove that nothing was sold.
@@ -32,16 +34,18 @@ const repriced = (cart, lines) =>
  */
 export const useSaleSender = ({ position, onSold }) => {
   const { saveNow } = useSession();
-  const { cart, totals, till } = useTill();
+  const { currency } = useWorkspace().tenant;
+  const till = useTill();
   const [makeSale] = useMakeSaleMutation();
   const [isSending, setSending] = useState(false);
 
   const send = async (payments, signOff) => {
+    const cart = till.openCart();
     const sale = {
       ...saleOf(cart),
       ...signOff,
       payments,
-      expectedTotal: totals.total,
+      expectedTotal: totalsOf(cart, currency).total,
       position: await position(),
     };
     setSending(true);

@@ -1,30 +1,35 @@
+import { lacksSeparators } from '@ambervial/domain/barcodes/gs1';
 import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
 import { dateIn } from '@ambervial/domain/time';
-import { useProductByBarcodeMutation } from '../../../api/products';
-import { useCheckPackMutation } from '../../../api/sales';
+import { useDispatch } from 'react-redux';
+import { findByBarcode } from '../../../api/products';
+import { checkPack } from '../../../api/sales';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
-// A look-up's progress is not shown, so it need not redraw the screen.
-const UNWATCHED = { selectFromResult: () => ({}) };
+const MORE_THAN_A_GTIN = /01\d{16}/;
 
 /** Gives a function from a scanned or typed code to `{product, pack}`. It rejects a pack that may not be sold. */
 export const useScanner = () => {
-  const { branch } = useWorkspace();
-  const [lookUp] = useProductByBarcodeMutation(UNWATCHED);
-  const [checkPack] = useCheckPackMutation(UNWATCHED);
-  const find = barcode => lookUp({ barcode, branchId: branch.id }).unwrap();
+  const dispatch = useDispatch();
+  const { id: branchId, timeZone } = useWorkspace().branch;
+  const find = barcode => dispatch(findByBarcode({ barcode, branchId }));
 
   return async code => {
-    const { barcode = code, ...pack } =
-      readBarcode(code, dateIn(Date.now(), branch.timeZone)) ?? {};
-    if (!pack.batchNo && !pack.expiry) {
+    const { barcode = code, ...printed } = readBarcode(code, dateIn(Date.now(), timeZone)) ?? {};
+    const mayHideLot = barcode !== code && MORE_THAN_A_GTIN.test(code) && lacksSeparators(code);
+    if (!printed.batchNo && !printed.expiry && !mayHideLot) {
       // A short UPC may have been saved as printed, rather than expanded.
       return { product: (await find(barcode)) ?? (barcode === code ? null : await find(code)) };
     }
-    const check = checkPack({ ...pack, barcode, branchId: branch.id });
-    const product = await find(barcode);
-    if (product) {
-      await check.unwrap();
+    const [product, { pack, error }] = await Promise.all([
+      find(barcode),
+      dispatch(checkPack({ ...printed, barcode, branchId, ...(mayHideLot && { code }) })).then(
+        checked => ({ pack: checked }),
+        refusal => ({ error: refusal }),
+      ),
+    ]);
+    if (product && error) {
+      throw error;
     }
     return { product, pack };
   };

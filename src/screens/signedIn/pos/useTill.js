@@ -1,9 +1,7 @@
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { linesWith } from '@ambervial/domain/sales/cart';
-import { priceSale } from '@ambervial/domain/sales/priceSale';
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import {
   cartChanged,
@@ -16,11 +14,9 @@ import { newId } from '../../../utils/newId';
 
 const newCart = branchId => ({ id: newId(), branchId, startedAt: Date.now(), lines: [] });
 
-// Every part of the till asks for the same cart's totals.
-const totalsOf = weakMapMemoize((cart, currency) => priceSale(cart ?? { lines: [] }, currency));
-
 // These read the store when they run, since the next scan may come before the last one has been drawn.
 const actionsOn = ({ dispatch, getState }, branchId) => ({
+  openCart: () => selectOpenCart(getState(), branchId),
   open: cart => dispatch(cartOpened(cart)),
   change: ({ id }, changes) => dispatch(cartChanged({ id, ...changes })),
   close: ({ id }) => dispatch(cartChanged({ id, lines: [] })),
@@ -42,15 +38,9 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
   },
 });
 
-/** The branch's open `cart` (undefined between sales), its `totals`, and the `till`'s actions. */
+/** What can be done at the branch's till. */
 export const useTill = () => {
   const store = useStore();
-  const { branch, tenant } = useWorkspace();
-  const cart = useSelector(state => selectOpenCart(state, branch.id));
-
-  return {
-    cart,
-    totals: totalsOf(cart, tenant.currency),
-    till: useMemo(() => actionsOn(store, branch.id), [store, branch.id]),
-  };
+  const { branch } = useWorkspace();
+  return useMemo(() => actionsOn(store, branch.id), [store, branch.id]);
 };

@@ -1,10 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useProductQuery } from '../../../api/products';
-import { refreshShop } from '../../../api/shop';
+import { prefetchShop, refreshShop } from '../../../api/shop';
 import { Button, Screen } from '../../../components';
+import { useFreshOnFocus } from '../../../hooks/useFreshOnFocus';
 import { useLayout } from '../../../hooks/useLayout';
 import { pharmacyChosen, selectCart } from '../../../redux/slices/shopSlice';
 import { useOpenOrders } from '../orders/useOpenOrders';
@@ -19,7 +20,7 @@ const PharmacyScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { isWide } = useLayout();
-  const { pharmacy } = useShopPharmacy();
+  const { pharmacy, branchId: shopId } = useShopPharmacy();
   const { orders } = useOpenOrders();
   const hasLines = useSelector(state => selectCart(state, pharmacy?.id).lines.length > 0);
   const { branchId, productId } = route.params ?? {};
@@ -29,10 +30,12 @@ const PharmacyScreen = ({ navigation, route }) => {
   const [tapped, setTapped] = useState();
   const product = tapped ?? linked.currentData;
 
-  useEffect(
-    () => navigation.addListener('focus', () => dispatch(refreshShop())),
-    [dispatch, navigation],
-  );
+  useFreshOnFocus({ refetch: useCallback(() => dispatch(refreshShop()), [dispatch]) });
+  useEffect(() => {
+    if (shopId) {
+      dispatch(prefetchShop(shopId));
+    }
+  }, [dispatch, shopId]);
   useEffect(() => {
     if (branchId) {
       dispatch(pharmacyChosen(branchId));

@@ -13,6 +13,7 @@ export const useShopPharmacy = () => {
   const mustChoose = !branchId || query.error?.status === 404;
 
   return {
+    branchId,
     query,
     mustChoose,
     pharmacy: mustChoose ? undefined : query.currentData,

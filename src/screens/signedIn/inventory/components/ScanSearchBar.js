@@ -5,7 +5,7 @@ import { ScanButton, SearchBar } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useToday } from '../../../../hooks/useToday';
 
-/** A product search that also takes scans, from the camera or a scanner that types. `lookUp(barcode)` starts a mutation. */
+/** A product search that also takes scans, from the camera or a scanner that types. `lookUp(barcode)` promises the product. */
 const ScanSearchBar = ({ lookUp, onFound, children, ...search }) => {
   const { t } = useTranslation();
   const today = useToday();
@@ -13,7 +13,7 @@ const ScanSearchBar = ({ lookUp, onFound, children, ...search }) => {
   const [scan] = useAction(async code => {
     const pack = readBarcode(code, today) ?? { barcode: code };
     search.onChange('');
-    const product = await lookUp(pack.barcode).unwrap();
+    const product = await lookUp(pack.barcode);
     if (!product) {
       throw new Refusal('inventory.unknownBarcode', pack);
     }

@@ -11,6 +11,9 @@ import { toast } from '../../../../utils/toast';
 import { useOpenOrders } from '../../orders/useOpenOrders';
 import { useMedicines } from '../useMedicines';
 
+// Planning takes a few frames, and a logged dose should show first.
+const PLANNING_DELAY_MS = 250;
+
 const reportFailure = () => toast(i18n.t('medicines.reminder.failed'), { isError: true });
 
 /** Keeps reminders in step in every workspace. As a component of its own, it redraws nothing else when they change. */
@@ -43,7 +46,10 @@ const ReminderKeeper = () => {
   useEffect(() => {
     refetch();
   }, [refetch]);
-  useEffect(sync, [sync]);
+  useEffect(() => {
+    const timer = setTimeout(sync, PLANNING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [sync]);
   useOnForeground(sync);
   useEffect(() => onReminderTaken(() => dispatch(sendQueue())), [dispatch]);
   return null;

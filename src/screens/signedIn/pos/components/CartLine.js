@@ -1,6 +1,6 @@
 import { batchesToHandOver } from '@ambervial/domain/sales/cart';
 import { grossOf } from '@ambervial/domain/sales/priceSale';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBatchesToSellQuery } from '../../../../api/sales';
@@ -13,10 +13,12 @@ const CartLine = ({ line, isFixed, isChecked, onQty }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch, tenant } = useWorkspace();
-  const { currentData: batches = [] } = useBatchesToSellQuery({
-    branchId: branch.id,
-    productId: line.productId,
-  });
+  // The line shows first, and then asks which batch to hand over.
+  const isShown = useDeferredValue(true, false);
+  const { currentData: batches = [] } = useBatchesToSellQuery(
+    { branchId: branch.id, productId: line.productId },
+    { skip: !isShown },
+  );
   const { picks, otherLots } = batchesToHandOver(line, batches);
 
   return (

@@ -12,14 +12,14 @@ import {
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useMethodOptions } from '../useMethodOptions';
-import { useTill } from '../useTill';
+import { useOpenCart } from '../useOpenCart';
 
 const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
   const methods = useMethodOptions();
-  const { cart, totals } = useTill();
+  const { cart, totals } = useOpenCart();
   const hasDiscount = Number(totals.discount) > 0;
   const discountLabel = cart.discountPercent
     ? t('pos.discount.ofPercent', { percent: format.percent(cart.discountPercent / 100, 4) })

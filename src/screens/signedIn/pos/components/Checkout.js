@@ -1,14 +1,12 @@
 import { mattersToApprove, mayApprove } from '@ambervial/domain/sales/approvals';
 import { useState } from 'react';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import { useTill } from '../useTill';
+import { useOpenCart } from '../useOpenCart';
 import PaymentDialog from './PaymentDialog';
 import SignOffDialog from './SignOffDialog';
 
-/** Any sign-off, then the payment. The sign-off lives only here, so it cannot carry over to a changed cart. */
-const Checkout = ({ method, send, onClose }) => {
+const Steps = ({ cart, totals, method, send, onClose }) => {
   const { tenant, membership } = useWorkspace();
-  const { cart, totals } = useTill();
   const [signOff, setSignOff] = useState();
 
   const matters = mattersToApprove(
@@ -28,6 +26,12 @@ const Checkout = ({ method, send, onClose }) => {
       onClose={onClose}
     />
   );
+};
+
+/** Any sign-off, then the payment. The sign-off lives only here, so it cannot carry over to a changed cart. */
+const Checkout = props => {
+  const { cart, totals } = useOpenCart();
+  return <Steps key={totals.subtotal} {...{ cart, totals }} {...props} />;
 };
 
 export default Checkout;

@@ -4,13 +4,15 @@ import { Button, Chips, Field, FormDialog } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
 
 const DiscountDialog = ({ onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { currency, discountLimitPercent } = useWorkspace().tenant;
-  const { cart, totals, till } = useTill();
+  const { cart, totals } = useOpenCart();
+  const till = useTill();
   const given = cart.discount ?? cart.discountPercent;
 
   const apply = ({ discount, discountPercent }) => {

@@ -1,7 +1,7 @@
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { Badge, Button, Card, Dialog, Icon, ListRow, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
@@ -12,8 +12,11 @@ const HeldSalesButton = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch, tenant } = useWorkspace();
-  const { till } = useTill();
-  const held = useSelector(selectCarts).filter(cart => cart.isHeld && cart.branchId === branch.id);
+  const till = useTill();
+  const held = useSelector(
+    state => selectCarts(state).filter(cart => cart.isHeld && cart.branchId === branch.id),
+    shallowEqual,
+  );
   const [isOpen, setOpen] = useState(false);
   const title = t('pos.held.title', { held: held.length });
 

@@ -8,7 +8,7 @@ import { useTill } from '../useTill';
 /** Brings a ready order to the till. A sale that was under way is held. */
 const OrderLoader = ({ orderId, onDone }) => {
   const { t } = useTranslation();
-  const { till } = useTill();
+  const till = useTill();
   const { currentData: order, error, isFetching } = useOrderQuery(orderId);
 
   const finish = useEffectEvent(() => {

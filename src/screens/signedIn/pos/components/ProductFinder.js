@@ -1,6 +1,7 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { Banner, Column, IconButton, ScanButton, SearchBar } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useQuietFocus } from '../../../../hooks/useQuietFocus';
@@ -17,7 +18,7 @@ const SCAN_UNDER_WAY = /^\]|^\d+$|\d{5}/;
 /** Finds products by scan, search or tap. In the empty field, Enter calls `onFinish` and the right arrow `onLeave`. */
 const ProductFinder = ({ searchRef, lastSaleId, onFinish, onLeave }) => {
   const { t } = useTranslation();
-  const { till } = useTill();
+  const till = useTill();
   const [q, { value, onChange: setText }] = useSearch();
   const quietFocus = useQuietFocus();
   const read = useScanner();
@@ -51,7 +52,9 @@ const ProductFinder = ({ searchRef, lastSaleId, onFinish, onLeave }) => {
       const { product, pack } = await read(code);
       if (product) {
         till.add(product, pack);
-        setText(typed => (mayBeName && typed.trim() === code ? '' : typed));
+        if (mayBeName) {
+          setText(typed => (typed.trim() === code ? '' : typed));
+        }
       } else if (!mayBeName) {
         throw new Refusal('sales.unknownBarcode', { code });
       }
@@ -74,6 +77,7 @@ const ProductFinder = ({ searchRef, lastSaleId, onFinish, onLeave }) => {
   };
 
   const refocus = () => searchRef.current?.focus();
+  const scanByCamera = useLatestCallback(code => scan(code).then(refocus));
   const dismiss = () => {
     setRefusal(undefined);
     refocus();
@@ -91,7 +95,7 @@ const ProductFinder = ({ searchRef, lastSaleId, onFinish, onLeave }) => {
         onKeyPress={({ nativeEvent }) => nativeEvent.key === 'ArrowRight' && !value && onLeave()}
         {...quietFocus}
       >
-        <ScanButton onScan={code => scan(code).then(refocus)} />
+        <ScanButton onScan={scanByCamera} />
       </SearchBar>
       {refusal && (
         <Banner

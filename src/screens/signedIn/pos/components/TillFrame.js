@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Screen, Scroll, Tabs } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 import { colors, space } from '../../../../styles/theme';
+import { useCartFact } from '../useOpenCart';
 
 /** Lays the till out: the cart is beside the products in landscape, under them in portrait, and a tab on a phone. */
 const TillFrame = ({
@@ -12,13 +13,13 @@ const TillFrame = ({
   lines,
   summary,
   chargeButton,
-  lineCount,
   lastSaleId,
   children,
   ...titleBar
 }) => {
   const { t } = useTranslation();
   const { isWide, isPhone } = useLayout();
+  const lineCount = useCartFact(cart => isPhone && cart?.lines.length);
   const [tab, setTab] = useState('products');
   useEffect(() => setTab(lastSaleId ? 'cart' : 'products'), [lastSaleId]);
 

@@ -49,7 +49,7 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
         <>
           <ScanSearchBar
             {...search}
-            lookUp={barcode => findByBarcode({ id, barcode })}
+            lookUp={barcode => findByBarcode({ id, barcode }).unwrap()}
             onFound={(product, pack) =>
               mayCount ? setCounting({ product, pack }) : search.onChange(pack.barcode)
             }

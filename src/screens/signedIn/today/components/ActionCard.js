@@ -1,37 +1,59 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button, Card, Column, IconButton, IconTile, Row, Text } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 
+const Face = memo(
+  ({ icon, tone, title, subtitle, label, otherLabel, onPress, onOther, onDismiss }) => {
+    const { scaled } = useLayout();
+    const { t } = useTranslation();
+
+    return (
+      <Card role="group" aria-label={title} padding={4.5}>
+        <Row wrap justify="flex-end">
+          <Row gap={4} style={[styles.words, { flexBasis: scaled(280) }]}>
+            <IconTile icon={icon} tone={tone} />
+            <Column grow gap={0.5}>
+              <Text variant="heading">{title}</Text>
+              {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+            </Column>
+          </Row>
+          <Row wrap gap={4} justify="flex-end">
+            {onDismiss && (
+              <IconButton
+                icon="close"
+                tone="muted"
+                label={t('today.dismiss')}
+                accessibilityHint={title}
+                onPress={onDismiss}
+              />
+            )}
+            {otherLabel && (
+              <Button kind="link" accessibilityHint={title} label={otherLabel} onPress={onOther} />
+            )}
+            <Button accessibilityHint={title} style={styles.button} {...{ label, onPress }} />
+          </Row>
+        </Row>
+      </Card>
+    );
+  },
+);
+
+// Today works all its cards out anew when one changes, so each is drawn again only if it reads differently.
 const ActionCard = ({ card: { icon, tone, title, subtitle, button, otherButton, onDismiss } }) => {
-  const { scaled } = useLayout();
-  const { t } = useTranslation();
+  const dismiss = useLatestCallback(onDismiss);
 
   return (
-    <Card role="group" aria-label={title} padding={4.5}>
-      <Row wrap justify="flex-end">
-        <Row gap={4} style={[styles.words, { flexBasis: scaled(280) }]}>
-          <IconTile icon={icon} tone={tone} />
-          <Column grow gap={0.5}>
-            <Text variant="heading">{title}</Text>
-            {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-          </Column>
-        </Row>
-        <Row wrap gap={4} justify="flex-end">
-          {onDismiss && (
-            <IconButton
-              icon="close"
-              tone="muted"
-              label={t('today.dismiss')}
-              accessibilityHint={title}
-              onPress={onDismiss}
-            />
-          )}
-          {otherButton && <Button kind="link" accessibilityHint={title} {...otherButton} />}
-          <Button accessibilityHint={title} style={styles.button} {...button} />
-        </Row>
-      </Row>
-    </Card>
+    <Face
+      {...{ icon, tone, title, subtitle }}
+      label={button.label}
+      otherLabel={otherButton?.label}
+      onPress={useLatestCallback(button.onPress)}
+      onOther={useLatestCallback(otherButton?.onPress)}
+      onDismiss={onDismiss && dismiss}
+    />
   );
 };
 
