@@ -40,7 +40,7 @@ test('in any period, the top products are those that adding up every day gives',
     SELECT branch_id, date_trunc('month', date::timestamp), product_id, sum(qty), sum(total), 0, 0 FROM days GROUP BY 1, 2, 3`);
 
   for (let round = 0; round < 40; round++) {
-    const [from, to] = [between(0, DAYS), between(0, DAYS + 10)].map(dayNumbered).sort();
+    const [from, to] = [between(0, 70), between(110, DAYS + 10)].map(dayNumbered);
     const branchId = pick([undefined, branches[1].id]);
     const totals = {};
     for (const { name, total, date, ...taken } of takings) {

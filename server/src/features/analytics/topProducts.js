@@ -4,6 +4,7 @@ import { daysBetween, lastDays } from '@ambervial/domain/time';
 import { queryRows, raw, sql, when } from '../../db/query.js';
 
 const TOP_PRODUCTS = 8;
+const MONTHS_WORTH_A_SHORTLIST = 3;
 const SAMPLE_DAYS = 5;
 const SAMPLE_PRODUCTS = 3 * TOP_PRODUCTS;
 
@@ -46,10 +47,11 @@ const contendersFor = (scope, revenue) => {
 
 /** The best sellers of a few days set a bar, and only the products that could pass it are added up. */
 const shortlistFor = async scope => {
-  const sample = await bestSellers(
-    { ...scope, ...lastDays(SAMPLE_DAYS, scope.to) },
-    SAMPLE_PRODUCTS,
-  );
+  if (partsOf(scope).monthCount < MONTHS_WORTH_A_SHORTLIST) {
+    return undefined;
+  }
+  const lastFewDays = lastDays(SAMPLE_DAYS, [scope.to, scope.today].sort()[0]);
+  const sample = await bestSellers({ ...scope, ...lastFewDays }, SAMPLE_PRODUCTS);
   const bar = (await bestSellers(scope, TOP_PRODUCTS, sample))[TOP_PRODUCTS - 1];
   return bar && contendersFor(scope, bar.revenue);
 };

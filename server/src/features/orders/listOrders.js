@@ -5,6 +5,8 @@ import { branchIdsOf } from '../../http/identify.js';
 import { unreadByCustomer } from '../messaging/unread.js';
 import { ordersWithBranch } from './findOrder.js';
 
+const FEW_PEOPLE = 30;
+
 const statusFilter = ({ status, open }) => sql`
   ${when(status, sql`AND o.status = ANY(${status})`)}
   ${when(open !== undefined, sql`AND o.status = ANY(${open ? OPEN_STATUSES : CLOSED_STATUSES}) AND o.submitted_at IS NOT NULL`)}`;
@@ -14,11 +16,18 @@ const peopleNamed = q => sql`
   SELECT id FROM profiles WHERE array_to_tsvector(search_words(full_name)) @@ (
     SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery FROM unnest(search_words(${q})) word)`;
 
-const searchFilter = (staff, q) => {
+const searchFilter = async (staff, q) => {
   const number = q.match(/^#?(\d{1,9})$/)?.[1];
-  return number
-    ? sql`o.tenant_id = ${staff.tenantId} AND o.number = ${number}`
-    : sql`o.profile_id = ANY(ARRAY(${peopleNamed(q)}))`;
+  if (number) {
+    return sql`o.tenant_id = ${staff.tenantId} AND o.number = ${number}`;
+  }
+  const people = await queryRows(
+    sql`WITH named AS MATERIALIZED (${peopleNamed(q)}) TABLE named LIMIT ${FEW_PEOPLE + 1}`,
+  );
+  // The orders of many people soon fill a page in order of time, and IS TRUE keeps the planner from fetching them all.
+  return people.length > FEW_PEOPLE
+    ? sql`(o.profile_id IN (${peopleNamed(q)})) IS TRUE`
+    : sql`o.profile_id = ANY(${people.map(({ id }) => id)}::uuid[])`;
 };
 
 export const listOwnOrders = (person, query) =>
@@ -32,7 +41,8 @@ export const listOwnOrders = (person, query) =>
     query,
   );
 
-export const listBranchOrders = (staff, query) => {
+export const listBranchOrders = async (staff, query) => {
+  const matches = query.q ? await searchFilter(staff, query.q) : sql`true`;
   const isPrepared = !query.q && !query.status && query.open === undefined;
   return queryPage(
     branchIdsOf(staff, query.branchId).map(
@@ -41,7 +51,7 @@ export const listBranchOrders = (staff, query) => {
         (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name
       FROM orders o
       WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}
-        AND ${query.q ? searchFilter(staff, query.q) : sql`true`}`,
+        AND ${matches}`,
     ),
     { by: ['submitted_at', 'id'], descending: !query.oldestFirst, isPrepared },
     query,

@@ -22,7 +22,7 @@ const PRODUCTS_AT_ONCE = 500;
 const onOrderAt = branch => sql`(
   SELECT coalesce(sum(qty - received), 0)::int FROM purchase_order_lines
   WHERE product_id = p.id AND purchase_order_id = ANY(ARRAY(
-    SELECT id FROM purchase_orders WHERE branch_id = ${branch.id} AND status = ANY(${OPEN_STATUSES}))))`;
+    SELECT id FROM purchase_orders WHERE branch_id = ${branch.id} AND status = ANY(${unseen(OPEN_STATUSES, 'text[]')}::text[]))))`;
 
 // Walks the index of names, and works out the true use only of what would be short at its ceiling.
 // A ceiling does not hold for what is out of stock.

@@ -10,7 +10,7 @@ export const productColumns = sql`
 
 // Walks the index of names alone, and stops at a full page. IS TRUE keeps the planner from fetching all of `ids` to sort them.
 const productsAmong = (tenantId, ids) => sql`(
-  SELECT ${productColumns}, p.gtin, p.search, named.sort_name FROM products named JOIN products p USING (id)
+  SELECT ${productColumns}, p.gtin, named.sort_name FROM products named JOIN products p USING (id)
   WHERE named.tenant_id = ${tenantId} AND (named.id IN (${ids})) IS TRUE)`;
 
 const pageFoundBy = (ways, source, { q, barcode, ids, category, archived, limit, cursor }) => {
@@ -24,11 +24,12 @@ const pageFoundBy = (ways, source, { q, barcode, ids, category, archived, limit,
   const select = ({ matches, rank, hasIndex }) => sql`
     SELECT ${productColumns}, p.sort_name ${when(q, sql`, p.rank`)} ${when(columns, sql`, ${columns}`)}
     FROM (
-      SELECT p.* ${when(q, sql`, ${rank} AS rank`)} FROM ${among ? productsAmong(tenantId, among) : sql`products`} p
-      WHERE ${isOwn} ${when(isPrepared && (hasIndex || barcode), sql`IS TRUE`)} AND p.archived = ${Boolean(archived)}
+      SELECT p.* ${when(q, sql`, ${rank} AS rank`)} FROM ${among && !q ? productsAmong(tenantId, among) : sql`products`} p
+      WHERE ${isOwn} ${when(hasIndex || (isPrepared && barcode), sql`IS TRUE`)} AND p.archived = ${Boolean(archived)}
         ${when(barcode, sql`AND p.gtin = ${toGtin(barcode)}`)}
         ${when(ids, sql`AND p.id = ANY(${ids}::uuid[])`)}
         ${when(category, sql`AND p.category = ${category}`)}
+        ${when(q && among, sql`AND (p.id IN (${among})) IS TRUE`)}
         ${when(q, sql`AND ${matches}`)}
       ${when(hasIndex, sql`ORDER BY ${raw(by.join())}`)}
     ) p ${when(joins, joins)}

@@ -1,7 +1,6 @@
 import { toGtin } from '@ambervial/domain/barcodes/gtin';
 import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
 import { join, sql, unseen } from '../../db/query.js';
-import { isSubstantial } from './typedWords.js';
 
 // With more matches than this, going through the names fills a page sooner than ranking them all.
 const MOST_RANKED = 400;
@@ -25,8 +24,7 @@ const phrasesOf = words =>
 const nameStartsWith = start =>
   sql`p.sort_name BETWEEN ${unseen(start, 'text')} AND ${unseen(start + LAST_LETTER, 'text')}`;
 
-const rarestOf = words =>
-  words.filter(isSubstantial).sort((one, other) => one.reach - other.reach)[0];
+const rarestOf = words => words.toSorted((one, other) => one.reach - other.reach)[0];
 
 /**
  * Turns `typedWords` into ways to find products aliased `p`, no two of which find the same one. Each has a condition,
@@ -55,8 +53,8 @@ export const searchFor = (tenantId, q, words) => {
     hasIndex: true,
   });
 
-  const rarest = rarestOf(words);
-  if (rarest?.reach > MOST_RANKED) {
+  const lead = rarestOf(words.filter(word => word.mayLead));
+  if ((lead ?? rarestOf(words))?.reach > MOST_RANKED) {
     const named = firstWord.map(
       start => sql`p.tenant_id = ${unseen(tenantId)} AND ${nameStartsWith(start)}`,
     );
@@ -65,5 +63,5 @@ export const searchFor = (tenantId, q, words) => {
       { matches: sql`${hasAllWords} AND ${rank} = 3`, rank: sql`3` },
     ];
   }
-  return [ranked(has(rarest ? [rarest] : words))];
+  return [ranked(has(lead ? [lead] : words))];
 };

@@ -1,13 +1,13 @@
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays } from '@ambervial/domain/time';
-import { sql } from '../../db/query.js';
+import { sql, unseen } from '../../db/query.js';
 import { todayAt } from './sellable.js';
 
 // Each selects product ids from indexes, so that `joinStock` need not visit the whole catalogue.
 
 const onHandUntil = (branch, days) => sql`
   SELECT product_id FROM stock_batches
-  WHERE branch_id = ${branch.id} AND has_units AND expiry <= ${addDays(todayAt(branch), days)}`;
+  WHERE branch_id = ${branch.id} AND has_units AND expiry <= ${unseen(addDays(todayAt(branch), days), 'date')}`;
 
 /** Products with units that have expired or soon will. */
 export const expiringSoon = branch => onHandUntil(branch, EXPIRING_DAYS);
