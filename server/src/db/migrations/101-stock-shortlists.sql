@@ -4,10 +4,11 @@ ALTER TABLE stock_levels
   ADD use_ceiling float8 NOT NULL DEFAULT 'Infinity',
   ADD use_days int NOT NULL DEFAULT 1,
   -- So the open units last at least this many days. Null for what does not sell.
-  ADD lasts_days float8 GENERATED ALWAYS AS (floor(open_qty / nullif(use_ceiling, 0))) STORED;
+  -- It stops just past a year, so that selling from ample stock leaves the indexes alone.
+  ADD lasts_days float8 GENERATED ALWAYS AS (CASE WHEN use_ceiling > 0 THEN least(floor(open_qty / use_ceiling), 366) END) STORED;
 ALTER TABLE stock_levels ALTER use_ceiling SET DEFAULT 0;
 
--- Every product has a level at every branch, so that an index also finds what was never stocked.
+-- Every product has a level at every branch, so that it has a row to lock and an index finds what was never stocked.
 INSERT INTO stock_levels (branch_id, product_id)
 SELECT b.id, p.id FROM branches b JOIN products p USING (tenant_id) ON CONFLICT DO NOTHING;
 

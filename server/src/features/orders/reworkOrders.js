@@ -8,7 +8,7 @@ import { takeStep } from './takeStep.js';
 
 /**
  * Makes a new offer on orders whose reservation the branch's stock no longer covers; the newest give way first.
- * Call it after the stock change has committed, since an order is locked before its batches.
+ * Call it after the stock change has committed, since an order is locked before its products.
  */
 export const reworkOrders = async (branch, productIds) => {
   const exposed = await queryRows(sql`

@@ -60,7 +60,7 @@ const sell = async (staff, branch, request, colleague) => {
 
   const handedOver = orderId && (await handOverOrder(staff, branch, orderId));
   const wanted = unitsByProduct(handedOver?.lines ?? request.lines);
-  const stock = await lockStock(branch, [...wanted.keys()], { orderId });
+  const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
   const lines = handedOver?.lines ?? cartLines(wanted, stock, currency);
   checkPosition(staff, branch, request.position);
   const priced = priceSale({ ...request, lines }, currency);
@@ -76,7 +76,7 @@ const sell = async (staff, branch, request, colleague) => {
   }
 
   const taking = planTaking(staff, stock, lines, { reason: 'sale', refId: id, orderId });
-  // Checked under the batches' lock, so that a recall made while we waited for it counts.
+  // Checked under the products' lock, so that a recall made while we waited for it counts.
   if (scanned.length > 0) {
     await checkPacks(branch, scanned);
   }

@@ -21,11 +21,12 @@ const writesFor = (staff, moves, { reason, kind, refId, note, at }) => sql`
     RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
       coalesce(${at}::timestamptz, clock_timestamp()) AS at
   ), levels AS (
-    INSERT INTO stock_levels (branch_id, product_id, open_qty, use_ceiling)
-    SELECT branch_id, product_id, sum(delta - quarantine_delta), sum(CASE WHEN delta > 0 THEN 'Infinity' ELSE -delta::float8 END)
-    FROM moved GROUP BY 1, 2 ORDER BY 1, 2
-    ON CONFLICT (branch_id, product_id) DO UPDATE SET open_qty = stock_levels.open_qty + excluded.open_qty,
-      use_ceiling = stock_levels.use_ceiling + excluded.use_ceiling / stock_levels.use_days
+    UPDATE stock_levels l SET open_qty = open_qty + opened, use_ceiling = use_ceiling + used / use_days
+    FROM (
+      SELECT branch_id, product_id, sum(delta - quarantine_delta) AS opened,
+        sum(CASE WHEN delta > 0 THEN 'Infinity' ELSE -delta::float8 END) AS used
+      FROM moved GROUP BY 1, 2
+    ) change WHERE (l.branch_id, l.product_id) = (change.branch_id, change.product_id)
   ), changes_by_day AS (${addDailyChanges(sql`TABLE moved`)}),
   logged AS (
     INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
@@ -36,7 +37,7 @@ const write = async writes => {
   await queryRows(prepared(sql`WITH ${writes} SELECT`));
 };
 
-/** Applies `{batchId, delta, quarantineDelta}` moves to batches that `lockStock` has locked. */
+/** Applies `{batchId, delta, quarantineDelta}` moves to the batches of products that `lockStock` has locked. */
 export const moveStock = (staff, moves, cause) => write(writesFor(staff, moves, cause));
 
 /**
@@ -67,7 +68,10 @@ export const planTaking = (staff, stock, lines, { orderId, ...cause }) => {
 
 /** Locks, plans and writes in one go, and gives the allocations. */
 export const takeStock = async (staff, branch, lines, cause) => {
-  const stock = await lockStock(branch, [...unitsByProduct(lines).keys()], cause);
+  const stock = await lockStock(branch, [...unitsByProduct(lines).keys()], {
+    ...cause,
+    onHand: true,
+  });
   const { allocations, writes } = planTaking(staff, stock, lines, cause);
   await write(writes);
   return allocations;

@@ -10,7 +10,7 @@ export const releaseStock = orderId => queryRows(release(orderId));
 /** Replaces an order's reservation with as much of its lines as is sellable. Gives the units held, by product id. */
 export const reserveStock = async (branch, orderId, lines) => {
   const wanted = unitsByProduct(lines);
-  const stock = await lockStock(branch, [...wanted.keys()], { orderId });
+  const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
   const held = [...wanted].map(([productId, qty]) => ({
     productId,
     qty: Math.min(qty, stock.get(productId).sellable),
