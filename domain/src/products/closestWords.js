@@ -44,10 +44,7 @@ export const closestWords = (typed, words) => {
   return [];
 };
 
-/**
- * Those of the `{word, products}` that a word which `reach` products have may be a slip for. They must be far
- * commoner than it, so that one medicine's name never stands in for another that looks like it.
- */
+/** Those of the `{word, products}` that are one slip from a word which `reach` products have, and far commoner than it. */
 export const commonerWords = (typed, reach, words) =>
   /\d/.test(typed)
     ? []

@@ -25,7 +25,7 @@ const reply = (response, route, result) => {
 // A fixed path such as /orders/counts must be tried before /orders/:id.
 const byFewestParams = (one, other) => one.call.split(':').length - other.call.split(':').length;
 
-const resourceOf = path => path.split('/', 2)[1];
+const resourceOf = path => path.toLowerCase().split('/', 2)[1];
 
 /**
  * Mounts routes of the form `{call: 'POST /sales', summary, access, query, body, upload, creates, handle}`.

@@ -231,6 +231,10 @@ test('lists filter by status, name, number and need of a reply, and page oldest 
     [2],
   );
   assert.deepEqual(await numbers(cashier, 'q=helene'), [2]);
+  await queryRows(sql`
+    INSERT INTO profiles (email, full_name)
+    SELECT n || '@example.test', 'Helen ' || n FROM generate_series(1, 40) n`);
+  assert.deepEqual(await numbers(cashier, 'q=h'), [2]);
   assert.deepEqual(await numbers(cashier, 'q=3'), [3]);
   assert.deepEqual(await numbers(customer, 'awaitingReply=true'), [3]);
   assert.deepEqual(await numbers(customer, 'open=true'), [4, 3, 1]);

@@ -12,6 +12,7 @@ import {
 import { refundSale } from '../../src/features/sales/refundSale.js';
 import { mayRunShort } from '../../src/features/stock/shortlists.js';
 import { findCaller } from '../../src/http/identify.js';
+import { interruptAt } from '../support/interruptAt.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { submitPurchaseOrder } from '../support/procurement.js';
@@ -37,6 +38,16 @@ test('a product with ample stock leaves the shortlist, and returns when enough o
   assert.equal(await isShortlisted(), false);
 
   await sell(counter.cashier, [units(counter.product, 8)]);
+  assert.deepEqual(await suggestionsAt(counter, 10), { Paracetamol: 10 });
+});
+
+test('the job neither waits for a sale under way nor overlooks it', async () => {
+  const counter = await openCounter({ qty: 100 });
+  await interruptAt(
+    'payments',
+    () => sell(counter.cashier, [units(counter.product, 10)]),
+    lowerAllCeilings,
+  );
   assert.deepEqual(await suggestionsAt(counter, 10), { Paracetamol: 10 });
 });
 

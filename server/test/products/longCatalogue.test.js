@@ -36,6 +36,7 @@ describe('search in a long catalogue', () => {
       { name: 'Metformin' },
       { name: 'Lamisil', strength: '15 gm', form: 'Gel' },
       { name: 'Lamisol' },
+      { name: 'Idem', strength: '5 ml', form: 'Drops' },
     ]) {
       await createProduct(pharmacy, details);
     }
@@ -59,6 +60,7 @@ describe('search in a long catalogue', () => {
     ['a slip in a short word is mended', 'aspirin 500 gm', ['Aspirin']],
     ['what is found as typed is not mended', 'lamisil 15 gm', ['Lamisil']],
     ['a slip is never mended into a name that looks alike', 'lamisil 500 mg', []],
+    ['nor into a name that is far commoner', 'idem 20 mg', []],
     ['a release form is never dropped', 'metformin xr 500 mg tablets', []],
     ['a strength is never mended', 'aspirin 50 0mg', []],
   ]) {
@@ -79,6 +81,7 @@ test('words are counted through changes, and one that no product has any more is
   assert.deepEqual(Object.fromEntries(words.map(Object.values)), {
     aspirin: 1,
     zinc: 1,
+    500: 2,
     mg: 2,
     tablets: 2,
   });

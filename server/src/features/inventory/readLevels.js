@@ -68,9 +68,14 @@ export const productsThatAre = (show, branch) => {
 };
 
 /** How many products are low and how many expiring. Counting stops one past MOST_COUNTED. */
-export const countLevels = (staff, { branchId }) => {
+export const countLevels = async (staff, { branchId }) => {
   const branch = branchOf(staff, branchId);
-  const count = show => sql`(
-    SELECT count(*)::int FROM (${productsThatAre(show, branch)} LIMIT ${MOST_COUNTED + 1}) few)`;
-  return queryRow(sql`SELECT ${count('low')} AS low, ${count('expiring')} AS expiring`);
+  const [low, expiring] = await Promise.all(
+    ['low', 'expiring'].map(show =>
+      queryRow(
+        sql`SELECT count(*)::int FROM (${productsThatAre(show, branch)} LIMIT ${MOST_COUNTED + 1}) few`,
+      ),
+    ),
+  );
+  return { low: low.count, expiring: expiring.count };
 };

@@ -7,7 +7,6 @@ import { todayAt } from '../stock/sellable.js';
  * A lateral join, aliased `used`, with what a branch lately `sold` of product `p`, and on how many in_stock_days.
  * A day is in stock when some batch was in date and above zero, which is worked out backwards from today's
  * quantities through the moves. most_sold leaves out the days on which more came back than was sold.
- * All are null if it sold none.
  */
 export const joinRecentUse = branch => {
   const today = todayAt(branch);
@@ -32,10 +31,11 @@ export const joinRecentUse = branch => {
     FROM unnest((SELECT range_agg(daterange(first_day, last_day, '[]')) FROM spans WHERE first_day <= last_day)) span`;
 
   return sql`
-    LEFT JOIN LATERAL (
-      SELECT sum(qty)::int AS sold, sum(greatest(qty, 0))::int AS most_sold, (${inStockDays}) AS in_stock_days
-      FROM daily_product_sales WHERE ${here} AND date >= ${from} HAVING max(qty) > 0
-    ) used ON true`;
+    CROSS JOIN LATERAL (
+      SELECT greatest(sum(qty), 0)::int AS sold, coalesce(sum(greatest(qty, 0)), 0)::int AS most_sold,
+        (${inStockDays}) AS in_stock_days
+      FROM daily_product_sales WHERE ${here} AND date >= ${from}
+    ) used`;
 };
 
 export const recentUseOf = (branch, productIds) =>

@@ -24,8 +24,7 @@ const productsWhere = async (branch, condition) =>
 /** For what changes daily use without moving stock, in the caller's transaction. Without ids, it lifts the whole branch's. */
 export const liftUseCeilings = async (branch, productIds) => {
   const ids = productIds ?? (await productsWhere(branch, sells));
-  // The ledger writes the same rows, and takes this lock first.
-  await lockStock(branch, ids);
+  await lockStock(branch, ids, { onHand: true });
   await queryRows(sql`
     UPDATE stock_levels SET use_ceiling = 'Infinity' WHERE branch_id = ${branch.id} AND product_id = ANY(${ids}::uuid[])`);
 };
@@ -39,8 +38,8 @@ const lowerCeilings = (branch, productIds) =>
     );
     const ceilings = (await recentUseOf(branch, locked)).map(({ id, mostSold, inStockDays }) => ({
       id,
-      ceiling: mostSold ? dailyUseOf({ sold: mostSold, inStockDays }) : 0,
-      days: inStockDays || 1,
+      ceiling: dailyUseOf({ sold: mostSold, inStockDays }),
+      days: Math.max(inStockDays, 1),
     }));
     await queryRows(sql`
       UPDATE stock_levels SET use_ceiling = ceiling, use_days = days

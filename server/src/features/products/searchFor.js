@@ -1,6 +1,6 @@
 import { toGtin } from '@ambervial/domain/barcodes/gtin';
 import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
-import { join, sql, unseen } from '../../db/query.js';
+import { join, sql, unseen, when } from '../../db/query.js';
 
 // With more matches than this, going through the names fills a page sooner than ranking them all.
 const MOST_RANKED = 400;
@@ -24,6 +24,10 @@ const phrasesOf = words =>
 const nameStartsWith = start =>
   sql`p.sort_name BETWEEN ${unseen(start, 'text')} AND ${unseen(start + LAST_LETTER, 'text')}`;
 
+// A mended word may be a unit or a form, but never what the medicine is called.
+const isNotCalled = words =>
+  sql`NOT search_words(split_part(p.name, ' ', 1) || ' ' || coalesce(p.generic_name, '')) && ${words}::text[]`;
+
 const rarestOf = words => words.toSorted((one, other) => one.reach - other.reach)[0];
 
 /**
@@ -39,8 +43,9 @@ export const searchFor = (tenantId, q, words) => {
 
   const hasCode = sql`(p.gtin = ${toGtin(barcodeIn(q))} OR upper(p.sku) = upper(${q}))`;
   const has = some => sql`p.search @@ ${unseen(startsOf(tenantId, some), 'tsquery')}`;
+  const mended = words.flatMap(word => word.mended ?? []);
   // IS TRUE keeps the planner from asking the index for every word, since "mg" would fetch half the catalogue.
-  const hasAllWords = sql`(${has(words)}) IS TRUE`;
+  const hasAllWords = sql`(${has(words)}) IS TRUE ${when(mended.length > 0, sql`AND ${isNotCalled(mended)}`)}`;
   const firstWord = words[0]?.spellings ?? [];
   const rank = sql`CASE
     WHEN ${hasCode} THEN 0
@@ -60,7 +65,8 @@ export const searchFor = (tenantId, q, words) => {
     );
     return [
       ranked(sql`(${join(named, ' OR ')})`),
-      { matches: sql`${hasAllWords} AND ${rank} = 3`, rank: sql`3` },
+      // Every name is in this range, which holds the planner to the index that has them in order.
+      { matches: sql`${nameStartsWith('')} AND ${hasAllWords} AND ${rank} = 3`, rank: sql`3` },
     ];
   }
   return [ranked(has(lead ? [lead] : words))];

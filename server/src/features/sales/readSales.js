@@ -1,6 +1,6 @@
 import { found } from '@ambervial/domain/errors';
 import { betweenDates } from '../../db/betweenDates.js';
-import { queryRow, sql, unseen, when } from '../../db/query.js';
+import { queryRow, queryRows, sql, unseen, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchesOf, branchIdsOf } from '../../http/identify.js';
 
@@ -39,19 +39,28 @@ const paidBy = (branch, method) => sql`
   AND EXISTS (SELECT FROM daily_payments WHERE branch_id = ${branch.id} AND method = ${method})
   AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`;
 
-const salesAt = (branch, { from, to, productId, method, receiptNo }, isPrepared) => sql`
+// By the branch's own batches, whose ids also tell the planner whether the product sells often.
+const holding = async (branch, productId) => {
+  const batches = await queryRows(
+    sql`SELECT id FROM stock_batches WHERE branch_id = ${branch.id} AND product_id = ${productId}`,
+  );
+  return sql`AND EXISTS (
+    SELECT FROM sale_allocations WHERE sale_id = s.id AND batch_id = ANY(${batches.map(({ id }) => id)}::uuid[]))`;
+};
+
+const salesAt = async (branch, { from, to, productId, method, receiptNo }, isPrepared) => sql`
   SELECT ${SALE_COLUMNS}, s.item_names, s.refunded
   FROM sales s WHERE s.branch_id = ${isPrepared ? unseen(branch.id) : branch.id}
   ${betweenDates('s.at', { from, to }, branch.timeZone)}
   ${when(receiptNo, sql`AND s.receipt_no = ${receiptNo}`)}
   ${when(method, paidBy(branch, method))}
-  ${when(productId, sql`AND EXISTS (SELECT FROM sale_lines WHERE sale_id = s.id AND product_id = ${productId})`)}`;
+  ${when(productId, productId && (await holding(branch, productId)))}`;
 
-export const listSales = (staff, { branchId, limit, cursor, ...filters }) => {
+export const listSales = async (staff, { branchId, limit, cursor, ...filters }) => {
   const branches = branchesOf(staff, branchId);
   const isPrepared = !Object.values(filters).some(Boolean);
   return queryPage(
-    branches.map(branch => salesAt(branch, filters, isPrepared)),
+    await Promise.all(branches.map(branch => salesAt(branch, filters, isPrepared))),
     { by: ['at', 'id'], descending: true, isPrepared },
     { limit, cursor },
   );

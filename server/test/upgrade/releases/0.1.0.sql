@@ -1,4 +1,4 @@
--- What version 0.1.0 stored for a small pharmacy and a customer who has used every feature, from pg_dump --data-only.
+-- What version 0.1.0 stored for a small pharmacy and a customer of long standing, from pg_dump --data-only.
 INSERT INTO public.attempts (key, points, expire) VALUES
 	('invite:e659a5c1e8fc8750f3aa4a74934fc667d8ebc2e5fb0fbcb34a353d20f68883e2', 1, 1799456928038),
 	('code:af86dddefd0af8e32bde33e70e76917a4314f619d8c4f937143386f1977b1212', 1, 1799374128054);
