@@ -146,6 +146,17 @@ test('a dose that arrived just before the connection dropped is not asked for ag
   await expect(group(page, ROW)).toContainText('Taken');
 });
 
+test('a double tap on Take does not take the dose that moves into its place', async ({
+  openTablet,
+}) => {
+  const patient = await patientAtNoon({}, { name: 'Bisoprolol' }, { name: 'Candesartan' });
+  const page = await openTablet(patient);
+  await button(group(page, OVERDUE), 'Take').dblclick();
+
+  await expectSaved(patient, { logs: ['taken'], stock: [19, 20, 20] });
+  await expect(group(page, 'Bisoprolol 5 mg is overdue')).toBeVisible();
+});
+
 test('of three doses taken in one tap offline, the refused one is shown as not saved and the others arrive', async ({
   openTablet,
 }) => {

@@ -22,10 +22,12 @@ export const shopApi = api.injectEndpoints({
 /** Customers get no events about prices, stock or a pharmacy's settings, so the shop asks again when it matters. */
 export const refreshShop = () => api.util.invalidateTags(['product', 'pharmacy']);
 
-/** A thunk that asks for a pharmacy's first products, so that they need not wait until the pharmacy itself has arrived. */
+/** A thunk that asks at once for all that a shop first shows. It passes over stored copies, which may be days old. */
 export const prefetchShop = branchId => dispatch => {
-  dispatch(api.endpoints.shopProducts.initiate({ branchId }, { subscribe: false }));
-  dispatch(api.endpoints.productCategories.initiate(branchId, { subscribe: false }));
+  const options = { subscribe: false, forceRefetch: true };
+  dispatch(api.endpoints.pharmacy.initiate(branchId, options));
+  dispatch(api.endpoints.shopProducts.initiate({ branchId }, options));
+  dispatch(api.endpoints.productCategories.initiate(branchId, options));
 };
 
 export const { useShopProductsInfiniteQuery, useShopProductsByIdQuery } = shopApi;

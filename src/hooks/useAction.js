@@ -1,5 +1,5 @@
 import { Refusal } from '@ambervial/domain/errors';
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import i18n from '../i18n';
 import { settled } from '../utils/settled';
 import { toastError } from '../utils/toast';
@@ -20,7 +20,8 @@ export const useAction = (work, onError = toastError) => {
       const result = work(...args);
       if (result?.then) {
         isRunning.current = true;
-        setBusy(true);
+        // Work that ends at once is then never drawn as busy.
+        startTransition(() => setBusy(true));
         await settled(result);
       }
     } catch (error) {

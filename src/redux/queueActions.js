@@ -54,7 +54,8 @@ export const queueRequest =
       await addToQueue(account, entry);
     }
     await dispatch(showQueue());
-    dispatch(sendQueue());
+    // After the frame that shows it.
+    setTimeout(() => dispatch(sendQueue()));
   };
 
 export const discardQueued =

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useDeferredValue, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../../../../hooks/useDevice';
 import { useOnForeground } from '../../../../hooks/useOnForeground';
@@ -10,9 +10,6 @@ import { changeReminders } from '../../../../reminders/keepReminders';
 import { toast } from '../../../../utils/toast';
 import { useOpenOrders } from '../../orders/useOpenOrders';
 import { useMedicines } from '../useMedicines';
-
-// Planning takes a few frames, and a logged dose should show first.
-const PLANNING_DELAY_MS = 250;
 
 const reportFailure = () => toast(i18n.t('medicines.reminder.failed'), { isError: true });
 
@@ -46,10 +43,9 @@ const ReminderKeeper = () => {
   useEffect(() => {
     refetch();
   }, [refetch]);
-  useEffect(() => {
-    const timer = setTimeout(sync, PLANNING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [sync]);
+  // Planning takes a few frames, and a logged dose should show first.
+  const deferredSync = useDeferredValue(sync);
+  useEffect(deferredSync, [deferredSync]);
   useOnForeground(sync);
   useEffect(() => onReminderTaken(() => dispatch(sendQueue())), [dispatch]);
   return null;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { Button, Card, Column, EmptyState, Section, Skeleton } from '../../../../components';
 import DoseList from '../../medicines/components/DoseList';
@@ -11,11 +11,11 @@ const DOUBLE_TAP_MS = 400;
 /** What needs attention, then the rest of the day's doses. */
 const Agenda = ({ cards, isLoading, isCalm, unlogged, later, logged, onLogReading }) => {
   const { t } = useTranslation();
-  // A logged dose makes way for the next, which the second half of a double tap must not take.
+  // A logged dose makes way for the next, which the second half of a double tap must not take: a cover catches it.
   const [settledCount] = useDebounce(logged.length, DOUBLE_TAP_MS);
 
   return (
-    <Column gap={4} style={settledCount !== logged.length && styles.settling}>
+    <Column gap={4}>
       {cards.length > 0 && (
         <Section title={t('today.attention')} action={<TakeAllButton unlogged={unlogged} />}>
           {cards.map(card => (
@@ -45,12 +45,11 @@ const Agenda = ({ cards, isLoading, isCalm, unlogged, later, logged, onLogReadin
           <DoseList doses={logged} />
         </Section>
       )}
+      {settledCount !== logged.length && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  settling: { pointerEvents: 'none' },
-});
 
 export default Agenda;
