@@ -20,4 +20,8 @@ ALTER TABLE orders ALTER lines TYPE json USING brief_lines_of(id);
 
 DROP FUNCTION item_names_of, brief_lines_of;
 
+-- Sales are listed by product through their batches, so only recalls look for a product's lines.
+DROP INDEX sale_lines_product_id_idx;
+CREATE INDEX ON sale_lines (product_id) WHERE scanned_lots <> '{}';
+
 ANALYZE sales, orders;
