@@ -31,6 +31,11 @@ test('a discount above the limit needs the PIN of an approver at that branch, an
   assert.deepEqual(await auditTrailOf(await sell(pharmacist, lines, { discountPercent: 50 })), [
     ['sale.discountApproved', pharmacist.membershipId],
   ]);
+  assert.deepEqual((await admin.get('/audit-logs')).items[0].details, {
+    receiptNo: 3,
+    discountAmount: '50.00',
+    cashier: 'Sam the pharmacist',
+  });
 });
 
 test('after five wrong PINs, the right one has to wait', async () => {
