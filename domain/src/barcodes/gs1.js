@@ -14,16 +14,17 @@ const FIXED_LENGTHS = [
   [/^3[1-6]/, 10],
 ];
 
-export const lacksSeparators = code =>
-  !code.replace(TYPED_SEPARATORS, SEPARATOR).includes(SEPARATOR);
+const partsOf = code =>
+  (code.startsWith('(') ? code.replace(/\s*\((\d{2,4})\)\s*/g, `${SEPARATOR}$1`) : code)
+    .replace(TYPED_SEPARATORS, SEPARATOR)
+    .split(SEPARATOR);
+
+export const lacksSeparators = code => partsOf(code).length === 1;
 
 /** A GS1 code's values by the first two digits of their identifiers. It also reads the printed form, "(01)…(10)…". */
 export const readElements = code => {
   const elements = new Map();
-  const separated = code.startsWith('(')
-    ? code.replace(/\s*\((\d{2,4})\)\s*/g, `${SEPARATOR}$1`)
-    : code;
-  for (let rest of separated.replace(TYPED_SEPARATORS, SEPARATOR).split(SEPARATOR)) {
+  for (let rest of partsOf(code)) {
     while (rest) {
       const length = FIXED_LENGTHS.find(([start]) => start.test(rest))?.[1] ?? rest.length;
       elements.set(rest.slice(0, 2), rest.slice(2, length));

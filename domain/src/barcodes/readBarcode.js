@@ -1,4 +1,4 @@
-import { readElements, readGs1Date } from './gs1.js';
+import { lacksSeparators, readElements, readGs1Date } from './gs1.js';
 import { hasCheckDigit } from './gtin.js';
 
 const SYMBOLOGY_ID = /^\][A-Za-z]\d/;
@@ -32,9 +32,8 @@ const readPackCode = (code, today) => {
   if (isCutShort || barcode?.length !== 14 || !hasCheckDigit(barcode) || expiry === null) {
     return undefined;
   }
-  // A longer one has run on into the next element, for want of a separator.
-  const isLot = batchNo?.length <= LONGEST_LOT;
-  return { barcode, ...(isLot && { batchNo }), ...(expiry && { expiry }) };
+  const hasRunOn = batchNo?.length > LONGEST_LOT && lacksSeparators(code);
+  return { barcode, ...(batchNo && !hasRunOn && { batchNo }), ...(expiry && { expiry }) };
 };
 
 /** Reads an EAN, UPC or GS1 code as `{barcode, batchNo?, expiry?}`. Anything else, or a misread, gives undefined. */

@@ -95,3 +95,10 @@ test('a lot longer than GS1 allows is left out, since it has run into what follo
     expiry: '2028-06-30',
   });
 });
+
+test('an overlong lot is kept where a separator or a bracket says that it ends there', () => {
+  const lot = 'L'.repeat(21);
+  for (const code of [`01${GTIN}10${lot}~17280630`, `(01)${GTIN}(10)${lot}`]) {
+    assert.equal(read(code).batchNo, lot);
+  }
+});
