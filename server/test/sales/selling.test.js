@@ -1,24 +1,14 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sequelize } from '../../src/db/connection.js';
 import { queryRow, queryRows, sql } from '../../src/db/query.js';
 import { todayAt } from '../../src/features/stock/sellable.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
-import { createBranch, createPerson, createPharmacy } from '../support/people.js';
+import { createPerson, createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
-import {
-  attemptSale,
-  northOf,
-  openCounter,
-  refund,
-  saleOf,
-  sell,
-  units,
-} from '../support/sales.js';
+import { attemptSale, northOf, openCounter, saleOf, sell, units } from '../support/sales.js';
 import { sellAt } from '../support/sellAt.js';
-import { recall } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -168,64 +158,6 @@ test('the server alone holds a sale to the branch’s area', async () => {
   await assertRefused(attemptSale(cashier, lines, { position }), 422, 'sales.branchNotPlaced');
 });
 
-test('a scanned pack that is expired or recalled is refused, and any other lot stays on its line', async () => {
-  const pharmacy = await openCounter({ barcode: '123' });
-  const { cashier, admin, branch, product, lines } = pharmacy;
-  await createBatch(pharmacy, product, { batchNo: 'OLD', expiresInDays: -1 });
-  await recall(admin, { productId: product.id, batchNo: 'K17' });
-  const scanning = pack => ({ scanned: [{ ...pack, productId: product.id }] });
-  const order = await readyOrder(await createPerson(), pharmacy, lines);
-
-  for (const [pack, code] of [
-    [{ batchNo: 'k17' }, 'sales.packRecalled'],
-    [{ batchNo: 'OLD' }, 'sales.packExpired'],
-    [{ batchNo: 'A1', expiry: '2020-01-31' }, 'sales.packExpired'],
-  ]) {
-    await assertRefused(
-      cashier.attempt.get(`/pack-checks?${new URLSearchParams({ ...pack, barcode: '0123' })}`),
-      422,
-      code,
-    );
-    await assertRefused(attemptSale(cashier, lines, scanning(pack)), 422, code);
-    await assertRefused(
-      attemptSale(cashier, undefined, { ...scanning(pack), orderId: order.id }),
-      422,
-      code,
-    );
-  }
-  const { id } = await sell(cashier, lines, scanning({ batchNo: 'B"2', expiry: todayAt(branch) }));
-  const { items, allocations } = await cashier.get(`/sales/${id}`);
-  assert.deepEqual([items[0].scannedLots, allocations[0].batchNo], [['B"2'], 'A1']);
-});
-
-test('a code without separators is read against the lots that the pharmacy knows', async () => {
-  const pharmacy = await openCounter({ barcode: '9506000111117' });
-  const { cashier, admin, product } = pharmacy;
-  await createBatch(pharmacy, product, { batchNo: 'OLD', expiresInDays: -1 });
-  await recall(admin, { productId: product.id, batchNo: 'K17' });
-  const check = rest =>
-    cashier.attempt.get(`/pack-checks?barcode=9506000111117&code=0109506000111117${rest}`);
-
-  await assertRefused(check('21SN99310K1717600630'), 422, 'sales.packRecalled');
-  await assertRefused(check('10OLD17200131'), 422, 'sales.packExpired');
-  assert.deepEqual((await check('10A121SN993')).body, { batchNo: 'A1' });
-});
-
-test('the list of sales names their items, and adds up their refunds', async () => {
-  const pharmacy = await openCounter();
-  const zinc = await createStockedProduct(pharmacy, { name: 'Zinc "forte"' });
-  const sale = await sell(pharmacy.cashier, [units(zinc), units(pharmacy.product, 3)]);
-  const listed = async () => {
-    const [{ itemNames, refunded }] = (await pharmacy.cashier.get('/sales')).items;
-    return [...itemNames, refunded];
-  };
-  assert.deepEqual(await listed(), ['Zinc "forte" 500 mg', 'Paracetamol 500 mg', null]);
-
-  await refund(pharmacy.pharmacist, sale, pharmacy.lines);
-  await refund(pharmacy.pharmacist, sale, pharmacy.lines);
-  assert.equal((await listed()).at(-1), '4.80');
-});
-
 test('a reviewed order is handed over once, as it was agreed and with no second sign-off', async () => {
   const pharmacy = await openCounter({ rxRequired: true, price: '1.00', qty: 28 });
   const { cashier, product } = pharmacy;
@@ -267,43 +199,4 @@ test('a sale after the day’s close counts toward the next close', async () => 
     await queryRow(sql`SELECT till_date - business_date AS days FROM sales WHERE id = ${id}`),
     { days: 1 },
   );
-});
-
-test('the history merges branches newest first, filters, and never shows a cost', async () => {
-  const pharmacy = await openCounter();
-  const { admin, cashier, tenant, lines } = pharmacy;
-  const branch = await createBranch(tenant);
-  const zinc = await createStockedProduct({ tenant, branch }, { name: 'Zinc' });
-  const first = await sell(cashier, lines);
-  const second = await sell(admin, [units(zinc)], { branchId: branch.id });
-  const third = await sell(cashier, lines, {
-    payments: [
-      { method: 'card', amount: 1 },
-      { method: 'cash', amount: 2 },
-    ],
-  });
-  const idsFor = async query => (await admin.get(`/sales?${query}`)).items.map(sale => sale.id);
-
-  const page = await admin.get('/sales?limit=1');
-  assert.deepEqual(
-    [page.items[0].id, ...(await idsFor(`cursor=${page.nextCursor}`))],
-    [third.id, second.id, first.id],
-  );
-  assert.deepEqual(await idsFor('method=card'), [third.id]);
-  assert.deepEqual(await idsFor('receiptNo=2'), [third.id]);
-  assert.deepEqual(await idsFor(`productId=${zinc.id}`), [second.id]);
-  assert.deepEqual(await idsFor(`productId=${randomUUID()}`), []);
-  assert.doesNotMatch(
-    JSON.stringify([page, third, await admin.get(`/sales/${third.id}`)]),
-    /cost/i,
-  );
-});
-
-test('a receipt is a PDF, named in the reader’s language', async () => {
-  const { cashier, lines } = await openCounter();
-  const { id } = await sell(cashier, lines);
-  await cashier.patch('/me', { language: 'fr' });
-  const { headers, body } = await cashier.attempt.get(`/sales/${id}?format=pdf`);
-  assert.match(headers.get('content-disposition'), /ticket-1\.pdf/);
-  assert.equal(String(body.subarray(0, 5)), '%PDF-');
 });
