@@ -58,9 +58,10 @@ export const queryPage = async (
 const EXPORT_PAGE_SIZE = 250;
 
 /** Walks a whole list, one page in memory at a time. `readPage` takes `{limit, cursor}`. */
-export async function* everyPage(readPage, { limit = EXPORT_PAGE_SIZE, cursor } = {}) {
+export async function* everyPage(readPage) {
+  let cursor;
   do {
-    const page = await readPage({ limit, cursor });
+    const page = await readPage({ limit: EXPORT_PAGE_SIZE, cursor });
     yield page.items;
     cursor = page.nextCursor;
   } while (cursor);

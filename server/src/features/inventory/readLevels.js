@@ -1,9 +1,10 @@
 import { found } from '@ambervial/domain/errors';
 import { toCost } from '@ambervial/domain/money';
+import { dailyUseOf } from '@ambervial/domain/procurement/suggestion';
 import { daysOfCover, MOST_COUNTED, stockStatus } from '@ambervial/domain/stock/status';
 import { queryRow, sql, when } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
-import { dailyUse } from '../procurement/dailyUse.js';
+import { recentUseOf } from '../procurement/dailyUse.js';
 import { lastDelivered } from '../procurement/lastDelivery.js';
 import { productColumns, productPage } from '../products/productPage.js';
 import { joinStock, todayAt } from '../stock/sellable.js';
@@ -51,11 +52,11 @@ export const findLevel = async (staff, productId, { branchId }) => {
         ${lastDelivered('supplier_id')} AS last_supplier_id, ${lastDelivered('cost_price')} AS last_cost
       FROM products p ${joinStock(branch)} WHERE p.id = ${productId} AND p.tenant_id = ${staff.tenantId}`),
   );
-  const use = await dailyUse(branch, [productId]);
+  const [use] = await recentUseOf(branch, [productId]);
   return {
     ...withStatus(level, todayAt(branch)),
     lastCost: level.lastCost && toCost(level.lastCost, staff.tenant.currency),
-    daysOfCover: daysOfCover(level.sellable, use.get(productId)),
+    daysOfCover: daysOfCover(level.sellable, dailyUseOf(use)),
   };
 };
 

@@ -1,4 +1,4 @@
-import { dailyUseOf, USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
+import { USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
 import { addDays, startOfDate } from '@ambervial/domain/time';
 import { queryRows, sql } from '../../db/query.js';
 import { todayAt } from '../stock/sellable.js';
@@ -40,9 +40,3 @@ export const joinRecentUse = branch => {
 
 export const recentUseOf = (branch, productIds) =>
   queryRows(sql`SELECT * FROM unnest(${productIds}::uuid[]) p(id) ${joinRecentUse(branch)}`);
-
-/** A Map from product id to the units sold on an average day in stock. */
-export const dailyUse = async (branch, productIds) => {
-  const uses = await recentUseOf(branch, productIds);
-  return new Map(uses.filter(use => use.sold > 0).map(use => [use.id, dailyUseOf(use)]));
-};
