@@ -39,6 +39,9 @@ export const ask = request => async (dispatch, getState, extra) => {
   return error ? Promise.reject(error) : data;
 };
 
+/** `ask` for the first item of a list, if it has one. */
+export const askForFirst = request => async dispatch => (await dispatch(ask(request))).items[0];
+
 export const api = createApi({
   baseQuery,
   tagTypes: TAGS,

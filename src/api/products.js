@@ -1,11 +1,10 @@
-import { api, ask, pagedQuery } from './api';
+import { api, askForFirst, pagedQuery } from './api';
 import { keptOffline } from './offlineCache';
 
 const withStock = { providesTags: ['product', 'stock'] };
 
 /** A thunk that gives the product with `{barcode, branchId}`, if there is one. */
-export const findByBarcode = params => async dispatch =>
-  (await dispatch(ask({ url: '/products', params }))).items[0];
+export const findByBarcode = params => askForFirst({ url: '/products', params });
 
 export const {
   useProductsInfiniteQuery,

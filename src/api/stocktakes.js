@@ -1,14 +1,15 @@
-import { api, pagedQuery } from './api';
+import { api, askForFirst, pagedQuery } from './api';
 
 const tags = ['stocktake'];
 
 const sheet = ({ id, ...params }) => ({ url: `/stocktakes/${id}/products`, params });
 
+export const findOnSheet = params => askForFirst(sheet(params));
+
 export const {
   useStocktakesInfiniteQuery,
   useStocktakeQuery,
   useCountSheetInfiniteQuery,
-  useCountSheetByBarcodeMutation,
   useOpenStocktakeMutation,
   useRecordCountMutation,
   usePostStocktakeMutation,
@@ -18,10 +19,6 @@ export const {
     stocktakes: pagedQuery(build, '/stocktakes', { providesTags: tags }),
     stocktake: build.query({ query: id => `/stocktakes/${id}`, providesTags: [...tags, 'stock'] }),
     countSheet: pagedQuery(build, sheet, { providesTags: [...tags, 'stock'] }),
-    countSheetByBarcode: build.mutation({
-      query: sheet,
-      transformResponse: ({ items }) => items[0] ?? null,
-    }),
     openStocktake: build.mutation({
       query: body => ({ url: '/stocktakes', method: 'POST', body }),
       invalidatesTags: tags,

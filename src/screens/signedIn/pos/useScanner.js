@@ -21,16 +21,11 @@ export const useScanner = () => {
       // A short UPC may have been saved as printed, rather than expanded.
       return { product: (await find(barcode)) ?? (barcode === code ? null : await find(code)) };
     }
-    const [product, { pack, error }] = await Promise.all([
-      find(barcode),
-      dispatch(checkPack({ ...printed, barcode, branchId, ...(mayHideLot && { code }) })).then(
-        checked => ({ pack: checked }),
-        refusal => ({ error: refusal }),
-      ),
-    ]);
-    if (product && error) {
-      throw error;
-    }
-    return { product, pack };
+    const check = dispatch(
+      checkPack({ ...printed, barcode, branchId, ...(mayHideLot && { code }) }),
+    );
+    // Its refusal matters only for a product that we know.
+    const [product] = await Promise.all([find(barcode), Promise.allSettled([check])]);
+    return { product, pack: product && (await check) };
   };
 };

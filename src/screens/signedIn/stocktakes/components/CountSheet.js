@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useCountSheetByBarcodeMutation,
-  useCountSheetInfiniteQuery,
-} from '../../../../api/stocktakes';
+import { useDispatch } from 'react-redux';
+import { findOnSheet, useCountSheetInfiniteQuery } from '../../../../api/stocktakes';
 import { Card, EmptyState, PagedList, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSearch } from '../../../../hooks/useSearch';
@@ -20,7 +18,7 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
   const [q, search] = useSearch();
   const [category, setCategory] = useState();
   const [counting, setCounting] = useState();
-  const [findByBarcode] = useCountSheetByBarcodeMutation();
+  const dispatch = useDispatch();
   // A search also finds products that the books have none of.
   const sheet = useCountSheetInfiniteQuery({
     id,
@@ -49,7 +47,7 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
         <>
           <ScanSearchBar
             {...search}
-            lookUp={barcode => findByBarcode({ id, barcode }).unwrap()}
+            lookUp={barcode => dispatch(findOnSheet({ id, barcode }))}
             onFound={(product, pack) =>
               mayCount ? setCounting({ product, pack }) : search.onChange(pack.barcode)
             }
