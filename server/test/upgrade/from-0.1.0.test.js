@@ -1,48 +1,15 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { sequelize } from '../../src/db/connection.js';
-import { migrate } from '../../src/db/migrate.js';
-import { Membership } from '../../src/db/models/Membership.js';
-import { queryRow, queryRows, raw, sql } from '../../src/db/query.js';
-import { startSession } from '../../src/features/auth/sessions.js';
-import { createClient } from '../support/client.js';
 import { sell, units } from '../support/sales.js';
-import { withServer } from '../support/withServer.js';
+import { staffAs, withRelease } from './support/withRelease.js';
 
-const rowsOf = table => sql`(SELECT jsonb_agg(stored) FROM ${raw(table)} stored)`;
+const tables = withRelease('0.1.0');
 
-const isKeptWhole = {};
-
-const upgrade = async () => {
-  await sequelize.query(await readFile(new URL('releases/0.1.0.sql', import.meta.url), 'utf8'));
-  const tables = await queryRows(
-    sql`SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`,
-  );
-  for (const table of tables) {
-    Object.assign(table, await queryRow(sql`SELECT ${rowsOf(table.name)}::text AS rows`));
-  }
-  await migrate();
-  for (const { name, rows } of tables.filter(table => table.rows)) {
-    const { kept } = await queryRow(sql`SELECT ${rowsOf(name)} @> ${rows}::jsonb AS kept`);
-    isKeptWhole[name] = kept;
-  }
-};
-
-withServer({ lastMigration: '094-finance.sql', prepare: upgrade });
-
-const clientAs = async role => {
-  const { id, profileId } = await Membership.findOne({ where: { role } });
-  return createClient({ ...(await startSession(profileId)), membershipId: id });
-};
-const itemsOf = async path => (await (await clientAs('pharmacist')).get(path)).items;
+const itemsOf = async path => (await (await staffAs('pharmacist')).get(path)).items;
 
 test('every row keeps every value', () => {
-  assert.equal(Object.keys(isKeptWhole).length, 47);
-  assert.deepEqual(
-    Object.keys(isKeptWhole).filter(table => !isKeptWhole[table]),
-    [],
-  );
+  assert.equal(tables.kept.length, 47);
+  assert.deepEqual(tables.changed, []);
 });
 
 test('sales are listed with their items and refunds, and orders with their lines', async () => {
@@ -59,7 +26,7 @@ test('sales are listed with their items and refunds, and orders with their lines
 });
 
 test('what was never stocked is out, and what sells is suggested', async context => {
-  const officer = await clientAs('procurement');
+  const officer = await staffAs('procurement');
   assert.ok((await itemsOf('/stock-levels?show=out')).some(({ name }) => name === 'Zinc'));
 
   context.mock.method(Date, 'now', () => Date.parse('2027-01-08T12:00Z'));
@@ -70,7 +37,7 @@ test('what was never stocked is out, and what sells is suggested', async context
 test('a product is found despite a typo, and sells under the next receipt number', async () => {
   const [product] = await itemsOf('/products?q=amoxiciline 500 gm');
   assert.equal(product.name, 'Amoxicilline');
-  const sale = await sell(await clientAs('pharmacist'), [units(product)], {
+  const sale = await sell(await staffAs('pharmacist'), [units(product)], {
     prescriptionRef: 'RX-2',
   });
   assert.equal(sale.receiptNo, 3);
