@@ -2,7 +2,7 @@ import { CLOSED_STATUSES, OPEN_STATUSES } from '@ambervial/domain/orders/orderSt
 import { queryRows, sql, unseen, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
-import { unreadByCustomer } from '../messaging/unread.js';
+import { unreadByCustomer, unreadColumnFor } from '../messaging/unread.js';
 import { ordersWithBranch } from './findOrder.js';
 
 const FEW_PEOPLE = 30;
@@ -48,7 +48,7 @@ export const listBranchOrders = async (staff, query) => {
     branchIdsOf(staff, query.branchId).map(
       branchId => sql`
       SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, o.lines,
-        (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name
+        (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name ${unreadColumnFor(staff)}
       FROM orders o
       WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}
         AND ${matches}`,

@@ -4,7 +4,7 @@ import { supplyOf, totalOf } from '@ambervial/domain/orders/suppliedLines';
 import { roleCan } from '@ambervial/domain/roles';
 import { inTransaction } from '../../db/connection.js';
 import { queryRow, queryRows, sql, when } from '../../db/query.js';
-import { unreadByCustomer } from '../messaging/unread.js';
+import { unreadByCustomer, unreadColumnFor } from '../messaging/unread.js';
 import { prescriptionsOf } from '../prescriptions/readPrescriptions.js';
 import { linesOf, ordersWithBranch, visibleTo } from './findOrder.js';
 
@@ -20,10 +20,10 @@ const customerColumns = sql`
 const customerAge = sql`
   extract(year FROM age((now() AT TIME ZONE (o.branch->>'timeZone'))::date, p.dob))::int AS customer_age`;
 
-const staffColumns = ({ role }) => sql`
-  p.full_name AS customer_name, p.phone AS customer_phone
-  ${when(roleCan(role, 'read', 'review'), sql`, ${customerAge}`)}
-  ${when(roleCan(role, 'write', 'review'), sql`, ${snapshotSharedAt}`)}`;
+const staffColumns = staff => sql`
+  p.full_name AS customer_name, p.phone AS customer_phone ${unreadColumnFor(staff)}
+  ${when(roleCan(staff.role, 'read', 'review'), sql`, ${customerAge}`)}
+  ${when(roleCan(staff.role, 'write', 'review'), sql`, ${snapshotSharedAt}`)}`;
 
 const timelineOf = (orderId, staff) =>
   queryRows(sql`

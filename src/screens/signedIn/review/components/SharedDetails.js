@@ -10,7 +10,7 @@ const SharedDetails = ({ orderId }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setOpen] = useState(false);
-  const snapshot = useSharedSnapshotQuery(orderId, { skip: !isOpen });
+  const snapshot = useSharedSnapshotQuery(orderId, { skip: !isOpen, refetchOnReconnect: false });
 
   return (
     <>
