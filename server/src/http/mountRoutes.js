@@ -1,6 +1,7 @@
 import { TooMany } from '@ambervial/domain/errors';
 import { Router } from 'express';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { handleAndRecord } from '../features/writes/recordWrite.js';
 import { translatorFor } from '../translate.js';
 import { AccessRule } from './access.js';
 import { FileReply } from './FileReply.js';
@@ -60,7 +61,7 @@ export const mountRoutes = (app, routes, config) => {
       await reply(
         response,
         route,
-        await route.handle({ ...caller, ...input, language, t, config }),
+        await handleAndRecord(route, request, { ...caller, ...input, language, t, config }),
       );
     });
   }
