@@ -1,10 +1,7 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import https from 'node:https';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { CLOSE_CODES } from '@ambervial/domain/socketProtocol';
@@ -12,6 +9,7 @@ import WebSocket from 'ws';
 import { createScratchDatabase } from '../../../dev/database.js';
 import { readConfig } from '../../src/config.js';
 import { queryRow, sql } from '../../src/db/query.js';
+import { makeCertificate } from '../support/certificate.js';
 import { assertRefused, createClient } from '../support/client.js';
 import { interruptAt } from '../support/interruptAt.js';
 import { createPerson } from '../support/people.js';
@@ -26,15 +24,6 @@ const testServer = withServer();
 const assertRefusedAsPlain = async client => {
   await assertRefused(client.attempt.get('/me'), 422, 'errors.httpsOnly');
   await assert.rejects(connectSocket(client), /Unexpected server response: 422/);
-};
-
-const makeCertificate = async context => {
-  const folder = await mkdtemp(join(tmpdir(), 'ambervial-'));
-  context.after(() => rm(folder, { recursive: true }));
-  const request = `req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 1
-    -subj /CN=ambervial.test -addext subjectAltName=IP:127.0.0.1 -keyout key.pem -out cert.pem`;
-  execFileSync('openssl', request.split(/\s+/), { cwd: folder, stdio: 'pipe' });
-  return { TLS_CERT_FILE: join(folder, 'cert.pem'), TLS_KEY_FILE: join(folder, 'key.pem') };
 };
 
 test('the server refuses to start without its secrets, and names each', async context => {
