@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIdleLock } from '../../hooks/useIdleLock';
 import { colors, radii, space, TOUCH_TARGET, typography } from '../../styles/theme';
 import Icon from '../display/Icon';
 import Row from '../layout/Row';
+import BareInput from './BareInput';
 import IconButton from './IconButton';
 
 /** The search row above a list. Children, such as a filter button, sit at its right. */
 const SearchBar = ({ label, value, onChange, children, ...props }) => {
   const { t } = useTranslation();
-  const { isLocked, noteActivity } = useIdleLock();
+  const { isLocked } = useIdleLock();
   const [hasFocus, setFocus] = useState(false);
 
   return (
     <Row>
       <Row grow style={[styles.box, hasFocus && styles.focused]}>
         <Icon name="search" tone="muted" />
-        <TextInput
+        <BareInput
           // Mounting anew gives an `autoFocus` bar back to the scanner after the lock.
           key={isLocked}
           role="searchbox"
@@ -26,8 +27,6 @@ const SearchBar = ({ label, value, onChange, children, ...props }) => {
           placeholderTextColor={colors.muted}
           value={value}
           onChangeText={onChange}
-          onChange={noteActivity}
-          readOnly={isLocked}
           onFocus={() => setFocus(true)}
           onBlur={() => setFocus(false)}
           autoCapitalize="none"

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
-import { useIdleLock } from '../../hooks/useIdleLock';
+import { StyleSheet } from 'react-native';
 import { colors, space, typography } from '../../styles/theme';
+import BareInput from '../controls/BareInput';
 import IconButton from '../controls/IconButton';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
@@ -32,25 +32,28 @@ const TextInput = ({
   kind = 'text',
   icon,
   suffix,
+  onBlur,
   ...props
 }) => {
   const { t } = useTranslation();
-  const { isLocked, noteActivity } = useIdleLock();
   const [hasFocus, setFocus] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
+
+  const leave = () => {
+    setFocus(false);
+    onBlur?.();
+  };
 
   return (
     <InputFrame {...{ label, error, hint, hasFocus }}>
       {icon && <Icon name={icon} tone="muted" />}
-      <NativeTextInput
+      <BareInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}
         onChangeText={onChange}
-        onChange={noteActivity}
-        readOnly={isLocked}
         onFocus={() => setFocus(true)}
-        onBlur={() => setFocus(false)}
+        onBlur={leave}
         placeholderTextColor={colors.muted}
         style={[styles.input, kind === 'long' && styles.long]}
         {...KINDS[kind]}
