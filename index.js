@@ -5,14 +5,14 @@ import { name } from './app.json';
 import { createDevice } from './src/device';
 import { acceptZoneAliases } from './src/device/acceptZoneAliases';
 import { readAppConfig } from './src/device/appConfig';
-import { answerReminder } from './src/reminders/answerReminder';
+import { startReminders } from './src/reminders/startReminders';
 
 acceptZoneAliases();
 
 const config = readAppConfig();
 const device = createDevice(config);
 
-device.reminders.onAnswer(answer => answerReminder({ device, config }, answer));
+startReminders({ device, config });
 
 const Ambervial = () => <App device={device} config={config} />;
 

@@ -90,6 +90,15 @@ test('50 reminders are set, none names the medicine, and the last says to open t
   ).not.toMatch('Amlodipine');
 });
 
+test('the stored record does not say what a logged dose was', async () => {
+  const log = { scheduledAt: utc('05-09 08:00'), status: 'taken', name: 'Warfarin' };
+  await remind('ada', { logs: [log] });
+  const stored = JSON.stringify(await storage.getMany(await storage.getAllKeys()));
+
+  expect(stored).toMatch(log.scheduledAt);
+  expect(stored).not.toMatch(log.name);
+});
+
 test('an edit replaces the reminders, and stopping the medicine ends them', async () => {
   await remind('ada');
   await remind('ada', { times: ['11:00'] });

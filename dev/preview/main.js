@@ -1,7 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import App from '../../App';
-import { answerReminder } from '../../src/reminders/answerReminder';
+import { startReminders } from '../../src/reminders/startReminders';
 import DevDrawer from '../drawer/DevDrawer';
 import { standIns } from '../standIns';
 import { surroundings } from '../standIns/surroundings';
@@ -17,7 +17,7 @@ followTextSize();
 // Browser tests set the stand-ins through this, as the drawer does.
 window.surroundings = surroundings;
 
-standIns.reminders.onAnswer(answer => answerReminder({ device: standIns, config }, answer));
+startReminders({ device: standIns, config });
 
 createRoot(document.getElementById('app')).render(<App device={standIns} config={config} />);
 createRoot(document.getElementById('drawer')).render(<DevDrawer config={config} />);

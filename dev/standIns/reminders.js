@@ -2,6 +2,8 @@ import { surroundings } from './surroundings';
 
 const scheduled = () => surroundings.get().reminders ?? [];
 
+const allBut = id => scheduled().filter(reminder => reminder.id !== id);
+
 let answerListener;
 
 /** Presses a button of a reminder, as a person would in the system's tray. */
@@ -17,13 +19,12 @@ export const reminders = {
   prepare: async () => {},
   schedule: async reminder =>
     surroundings.set({
-      reminders: [...scheduled(), reminder].sort(
+      reminders: [...allBut(reminder.id), reminder].sort(
         (one, other) => Date.parse(one.at) - Date.parse(other.at),
       ),
     }),
-  ids: async () => scheduled().map(reminder => reminder.id),
-  cancel: async id =>
-    surroundings.set({ reminders: scheduled().filter(reminder => reminder.id !== id) }),
+  ids: async () => ({ waiting: scheduled().map(reminder => reminder.id), shown: [] }),
+  cancel: async id => surroundings.set({ reminders: allBut(id) }),
   onAnswer: listener => {
     answerListener = listener;
   },

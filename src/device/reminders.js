@@ -79,12 +79,12 @@ export const reminders = {
       }),
       notifee.setNotificationCategories([{ id: DOSE_CATEGORY, actions }]),
     ]),
+  /** Replaces any reminder that waits under the same id. One whose time has passed rings at once. */
   schedule,
-  /** The ids of those that wait and those on show. */
-  ids: async () => [
-    ...(await notifee.getTriggerNotificationIds()),
-    ...(await notifee.getDisplayedNotifications()).map(shown => shown.id),
-  ],
+  ids: async () => ({
+    waiting: await notifee.getTriggerNotificationIds(),
+    shown: (await notifee.getDisplayedNotifications()).map(({ id }) => id),
+  }),
   cancel: id => notifee.cancelNotification(id),
 
   /** Call it once, outside React: the system starts a closed app just to run `listener`. */

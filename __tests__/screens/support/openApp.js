@@ -51,7 +51,7 @@ const createDevice = (session, Socket) => ({
     prepare: async () => {},
     schedule: async () => {},
     cancel: async () => {},
-    ids: async () => [],
+    ids: async () => ({ waiting: [], shown: [] }),
   },
 });
 
