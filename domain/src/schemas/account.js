@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isEasyToGuess } from '../easySecrets.js';
 import { LANGUAGES } from '../languages.js';
 import { knownSecret, newPassword } from './auth.js';
 import { because, id, optional, phone, plainDate, text, timeZone } from './fields.js';
@@ -24,14 +25,19 @@ export const profileChangesSchema = z
   })
   .partial();
 
-const pin = z.string().refine(value => /^\d{4,8}$/.test(value), because('account.pinFormat'));
+const knownPin = z
+  .string()
+  .refine(value => /^\d{4,8}$/.test(value), { ...because('account.pinFormat'), abort: true });
+
+const newPin = knownPin.refine(value => !isEasyToGuess(value), because('auth.easyPin'));
 
 export const passwordCheckSchema = z.object({ password: knownSecret });
 
 export const passwordChangeSchema = passwordCheckSchema.extend({ newPassword });
 
-export const pinChangeSchema = passwordCheckSchema.extend({ pin });
+export const pinChangeSchema = passwordCheckSchema.extend({ pin: newPin });
 
-export const unlockSchema = pinChangeSchema
+export const unlockSchema = passwordCheckSchema
+  .extend({ pin: knownPin })
   .partial()
   .refine(body => Object.keys(body).length === 1, because('account.pinOrPassword'));

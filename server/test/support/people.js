@@ -11,7 +11,8 @@ import { testServer } from './testServer.js';
 
 // Made up for each run, and hashed once since Argon2 is slow on purpose.
 const password = randomBytes(12).toString('hex');
-const pin = String(randomInt(100000, 1000000));
+// No PIN that starts so is too easy to be set.
+const pin = `4071${randomInt(10, 100)}`;
 const [passwordHash, pinHash] = await Promise.all([hashSecret(password), hashSecret(pin)]);
 
 /** A signed-in person: an API client that also holds their `profile`, `password` and `pin`. */
