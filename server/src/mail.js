@@ -6,6 +6,11 @@ import { translatorFor } from './translate.js';
 // Shorter than the app's own timeout, so that the person hears the real cause.
 const SMTP_TIMEOUT_MS = 6000;
 
+const NO_SUCH_MAILBOX = [501, 550, 551, 553, 556];
+
+// Mail servers give the same replies when they turn us down, which the operator can mend.
+const BLAMES_THE_SENDER = /\b5\.7\.\d|\b5\.4\.5\b|sender|authenticat|relay(?! recipient)/i;
+
 let transport;
 
 export const connectMail = ({ url, from }) => {
@@ -23,7 +28,15 @@ export const connectMail = ({ url, from }) => {
   transport = createTransport(address.href, { from });
 };
 
-/** Sends plain text. `template` is a key in domain/messages that has a `subject` and a `body`. */
+const refusesRecipient = ({ command, responseCode, response }, recipient) =>
+  command === 'RCPT TO' &&
+  NO_SUCH_MAILBOX.includes(responseCode) &&
+  !BLAMES_THE_SENDER.test(response.replaceAll(recipient, ''));
+
+/**
+ * Sends plain text. `template` is a key in domain/messages that has a `subject` and a `body`.
+ * It throws only what is worth trying again: an address that is turned down for good gives `isRefused`.
+ */
 export const sendMail = async ({ to, language, template, values }) => {
   const t = translatorFor(language);
   try {
@@ -33,8 +46,13 @@ export const sendMail = async ({ to, language, template, values }) => {
       subject: t(`${template}.subject`, values),
       text: t(`${template}.body`, values),
     });
+    return { isRefused: false };
   } catch (error) {
-    log.warn({ error }, 'mail not sent');
+    const isRefused = refusesRecipient(error, to);
+    log.warn({ error, smtpReply: error.responseCode, isRefused }, 'mail not sent');
+    if (isRefused) {
+      return { isRefused };
+    }
     throw new Unavailable('errors.mailDown');
   }
 };

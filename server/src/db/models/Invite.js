@@ -8,6 +8,7 @@ export const Invite = sequelize.define('Invite', {
   role: DataTypes.TEXT,
   email: DataTypes.TEXT,
   codeHash: DataTypes.BLOB,
+  mailRefused: DataTypes.BOOLEAN,
   inviterId: DataTypes.UUID,
   expiresAt: DataTypes.DATE,
 });

@@ -9,14 +9,21 @@ const mailNotice = async ({ email, language, ...row }) => {
     .filter(Boolean)
     .join('\n');
 
-  await sendMail({ to: email, language, template: 'recalls.mail', values: { ...notice, contact } });
-  await queryRows(sql`UPDATE notices SET mailed_at = now() WHERE id = ${row.id}`);
+  const { isRefused } = await sendMail({
+    to: email,
+    language,
+    template: 'recalls.mail',
+    values: { ...notice, contact },
+  });
+  const outcome = isRefused ? sql`mail_refused = true` : sql`mailed_at = now()`;
+  await queryRows(sql`UPDATE notices SET ${outcome} WHERE id = ${row.id}`);
 };
 
-/** Emails whoever has not had the notice yet. One address that fails holds up nobody else, and is tried again. */
+/** Emails whoever has not had the notice yet. One address that fails holds up nobody else, and is tried again unless it was refused. */
 export const mailRecall = async ({ recallId }) => {
   const waiting = await queryRows(sql`
-    SELECT notice.*, email, language FROM (${noticeRows} WHERE n.recall_id = ${recallId} AND n.mailed_at IS NULL) notice
+    SELECT notice.*, email, language
+    FROM (${noticeRows} WHERE n.recall_id = ${recallId} AND n.mailed_at IS NULL AND NOT n.mail_refused) notice
     JOIN profiles ON profiles.id = notice.profile_id`);
 
   const failures = [];

@@ -21,7 +21,8 @@ export const listRecallCustomers = async (staff, id, page) => {
   await findRecall(staff, id);
   return queryPage(
     sql`
-      SELECT n.id, coalesce(p.full_name, p.email) AS name, p.phone, p.email, n.mailed_at, n.read_at, n.read_at IS NOT NULL AS has_read
+      SELECT n.id, coalesce(p.full_name, p.email) AS name, p.phone, p.email,
+        n.mailed_at, n.mail_refused, n.read_at, n.read_at IS NOT NULL AS has_read
       FROM notices n JOIN profiles p ON p.id = n.profile_id
       WHERE n.recall_id = ${id} AND n.branch_id = ANY(${branchIdsOf(staff)}::uuid[])`,
     { by: ['has_read', 'name', 'id'] },

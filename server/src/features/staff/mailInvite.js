@@ -1,14 +1,12 @@
-import { randomInt } from 'node:crypto';
 import { INVITE_CODE_LENGTH, INVITE_DAYS } from '@ambervial/domain/admin/rules';
 import { Invite } from '../../db/models/Invite.js';
 import { Profile } from '../../db/models/Profile.js';
 import { hashToken } from '../../http/identify.js';
 import { sendMail } from '../../mail.js';
 import { translatorFor } from '../../translate.js';
+import { randomLetters } from '../auth/randomLetters.js';
+import { refreshStaffLists } from './admins.js';
 import { readInvite } from './readInvites.js';
-
-// Consonants spell no words, and cannot be taken for the digits of a sign-in code.
-const LETTERS = 'BCDFGHJKMNPQRSTVWXZ';
 
 /** Mails a new code, in the invitee's language if they have an account and else in the inviter's. */
 export const mailInvite = async ({ inviteId, language: inviterLanguage }) => {
@@ -16,15 +14,12 @@ export const mailInvite = async ({ inviteId, language: inviterLanguage }) => {
   if (!invite) {
     return;
   }
-  const code = Array.from(
-    { length: INVITE_CODE_LENGTH },
-    () => LETTERS[randomInt(LETTERS.length)],
-  ).join('');
+  const code = randomLetters(INVITE_CODE_LENGTH);
   await Invite.update({ codeHash: hashToken(code) }, { where: { id: inviteId } });
 
   const language =
     (await Profile.findOne({ where: { email: invite.email } }))?.language ?? inviterLanguage;
-  await sendMail({
+  const { isRefused } = await sendMail({
     to: invite.email,
     language,
     template: 'admin.inviteMail',
@@ -35,4 +30,8 @@ export const mailInvite = async ({ inviteId, language: inviterLanguage }) => {
       days: INVITE_DAYS,
     },
   });
+  if (isRefused) {
+    await Invite.update({ mailRefused: true }, { where: { id: inviteId } });
+    await refreshStaffLists(invite.tenantId);
+  }
 };

@@ -4,7 +4,7 @@ import { isWithinReach } from './reach.js';
 
 export const invites = sql`
   SELECT i.id, i.tenant_id, i.branch_id, i.role, i.email, i.expires_at, i.expires_at <= now() AS expired,
-    t.name AS tenant_name, b.name AS branch_name, m.staff_name AS inviter_name
+    i.mail_refused, t.name AS tenant_name, b.name AS branch_name, m.staff_name AS inviter_name
   FROM invites i
   JOIN tenants t ON t.id = i.tenant_id
   JOIN memberships m ON m.id = i.inviter_id

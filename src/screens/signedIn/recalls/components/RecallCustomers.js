@@ -15,12 +15,15 @@ const RecallCustomers = ({ recallId }) => {
     <FigureGroup title={t('recalls.told')}>
       <QueryView quiet query={customers}>
         {data =>
-          itemsOf(data).map(({ id, name, phone, email, readAt }) => (
+          itemsOf(data).map(({ id, name, phone, email, readAt, mailRefused }) => (
             <FigureRow key={id} title={name} subtitle={phone ?? email}>
               {readAt ? (
                 <Badge tone="good" label={t('recalls.readOn', { date: format.dayMonth(readAt) })} />
               ) : (
-                <Badge tone="caution" label={t('recalls.unread')} />
+                <Badge
+                  tone={mailRefused ? 'danger' : 'caution'}
+                  label={t(mailRefused ? 'recalls.mailRefused' : 'recalls.unread')}
+                />
               )}
             </FigureRow>
           ))
