@@ -3,7 +3,12 @@ export const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   requestsPerMinute: 1200,
   wrongSecrets: 5,
+  wrongSecretsPerDay: 15,
+  groupWrongSecretsPerDay: 40,
   codesPerHour: 5,
+  groupCodesPerHour: 15,
+  codeGuessesPerDay: 50,
+  groupCodeGuessesPerDay: 100,
   jsonMegabytes: 1,
   bulkItems: 1000,
   pageSize: 200,

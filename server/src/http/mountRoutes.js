@@ -53,7 +53,7 @@ export const mountRoutes = (app, routes, config) => {
     router[method.toLowerCase()](path, async (request, response) => {
       request.caller = route.access.isPublic ? undefined : await identify(request);
       await countRequest(request.caller?.person.id ?? request.ip);
-      const caller = request.caller && admit(request.caller, route.access);
+      const caller = request.caller ? admit(request.caller, route.access) : { address: request.ip };
 
       const language = languageOf(request);
       const t = translatorFor(language);

@@ -82,6 +82,7 @@ export const createLongtimeCustomer = async pharmacy => {
     productId: (await createProduct(pharmacy)).id,
   });
   await admin.post('/invites', { email, role: 'cashier' });
+  await customer.post('/auth/sign-in', { email, password: customer.password });
   await customer.post('/auth/codes', { email });
   return customer;
 };

@@ -22,6 +22,9 @@ export const mailTo = email =>
 
 export const codeMailedTo = async email => (await mailTo(email)).text.match(/\d{6}/)[0];
 
+export const longCodeMailedTo = async email =>
+  (await mailTo(email)).text.match(/[A-Z]{4}(-[A-Z]{4}){3}/)[0];
+
 /** Runs a job now, without waiting for its schedule. */
 export const runJob = async (name, data = {}) =>
   (await loadFromFeatures('jobs.js')).find(job => job.name === name).run(data);

@@ -3,18 +3,21 @@ import { Op } from 'sequelize';
 import { inTransaction } from '../../db/connection.js';
 import { Profile } from '../../db/models/Profile.js';
 import { Session } from '../../db/models/Session.js';
-import { forgetWrongPins, hashSecret, isPasswordOf, isPinOf } from '../auth/secrets.js';
+import { hashSecret, isPasswordOf, isPinOf } from '../auth/secrets.js';
+import { sessionSource } from '../auth/sources.js';
+import { auditWrongPin } from './auditWrongPin.js';
 import { refreshAccounts } from './refreshAccounts.js';
 
 /** For what an open session alone may not do. Call it before a transaction opens. */
 export const confirmPassword = async (person, password) => {
-  if (!(await isPasswordOf(await Profile.findByPk(person.id), password))) {
+  if (!(await isPasswordOf(await Profile.findByPk(person.id), password, sessionSource(person)))) {
     throw new Refusal('account.wrongPassword', {}, { field: 'password' });
   }
 };
 
 const confirmPin = async (person, pin) => {
-  if (!(await isPinOf(await Profile.findByPk(person.id), pin))) {
+  if (!(await isPinOf(await Profile.findByPk(person.id), pin, sessionSource(person)))) {
+    await auditWrongPin(person.id);
     throw new Refusal('account.wrongPin', {}, { field: 'pin' });
   }
 };
@@ -36,6 +39,5 @@ export const changePassword = async (person, { password, newPassword }) => {
 export const setPin = async (person, { password, pin }) => {
   await confirmPassword(person, password);
   await Profile.update({ pinHash: await hashSecret(pin) }, { where: { id: person.id } });
-  await forgetWrongPins(person.id);
   await refreshAccounts([person.id]);
 };

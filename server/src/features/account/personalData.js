@@ -13,4 +13,9 @@ export default [
     select: profileId =>
       sql`SELECT device_name, created_at, expires_at FROM sessions WHERE profile_id = ${profileId}`,
   },
+  {
+    name: 'signInSources',
+    select: profileId =>
+      sql`SELECT kind, signed_in_at FROM known_sources WHERE profile_id = ${profileId}`,
+  },
 ];

@@ -1,8 +1,10 @@
 import { hash } from 'node:crypto';
 import { TooMany } from '@ambervial/domain/errors';
 import { MINUTE_MS } from '@ambervial/domain/time';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { Op } from 'sequelize';
 import { isInTransaction, sequelize } from '../../db/connection.js';
+import { Attempt } from '../../db/models/Attempt.js';
 
 /** Counts attempts in PostgreSQL, so that a limit holds across servers. Emails and ids are stored hashed. */
 export const attemptCounter = ({ name, limit, minutes, message }) => {
@@ -16,18 +18,48 @@ export const attemptCounter = ({ name, limit, minutes, message }) => {
     duration: minutes * 60,
   });
 
-  return {
-    count: async subject => {
-      if (isInTransaction()) {
-        throw new Error('Count attempts outside the transaction, or its rollback forgets them');
-      }
-      await limiter.consume(hash('sha256', subject)).catch(refusal => {
-        throw refusal instanceof RateLimiterRes
-          ? new TooMany(message, { limit, minutes: Math.ceil(refusal.msBeforeNext / MINUTE_MS) })
-          : refusal;
-      });
-    },
-    takeBack: subject => limiter.reward(hash('sha256', subject)),
-    forget: subject => limiter.delete(hash('sha256', subject)),
+  /** Counts an attempt or refuses it, in the wording for `context`. Gives a function that takes it back. */
+  const count = async (subject, { points = 1, context } = {}) => {
+    if (isInTransaction()) {
+      throw new Error('Count attempts outside the transaction, or its rollback forgets them');
+    }
+    const key = hash('sha256', subject);
+    const { consumedPoints, msBeforeNext } = await limiter.penalty(key, points);
+    // The limiter's own `reward` would credit the next period if this one had ended meanwhile.
+    const where = { key: limiter.getKey(key), expire: { [Op.lte]: Date.now() + msBeforeNext } };
+    const takeBack = () => Attempt.decrement({ points }, { where });
+
+    if (consumedPoints > limit) {
+      await takeBack();
+      const wait = Math.ceil(msBeforeNext / MINUTE_MS);
+      throw new TooMany(message, { limit, context, minutes: wait, hours: Math.ceil(wait / 60) });
+    }
+    return takeBack;
   };
+  return { count };
+};
+
+/**
+ * Counts attempts on a subject by where they come from, so that nobody uses up another's. A source is
+ * `{group, id}`. Limits with `wholeGroup` bound those who have many sources, and come last, so that they
+ * never see an attempt that its source's own limit refuses.
+ */
+export const sourceCounter = limits => {
+  const counters = limits.map(limit => ({ ...limit, ...attemptCounter(limit) }));
+
+  const count = async (subject, { group, id }, options) => {
+    const counted = [];
+    const takeAllBack = () => Promise.all(counted.map(takeBack => takeBack()));
+    try {
+      for (const counter of counters) {
+        const key = counter.wholeGroup ? [subject, group] : [subject, group, id];
+        counted.push(await counter.count(JSON.stringify(key), options));
+      }
+    } catch (error) {
+      await takeAllBack();
+      throw error;
+    }
+    return takeAllBack;
+  };
+  return { count };
 };

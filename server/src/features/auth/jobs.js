@@ -1,12 +1,15 @@
-import { queryRows, sql } from '../../db/query.js';
+import { SignInCode } from '../../db/models/SignInCode.js';
+import { forgetExpiredSessions } from './sessions.js';
+import { forgetOldSources } from './sources.js';
 
 export default [
   {
     name: 'forget-expired-sign-ins',
     cron: '17 * * * *',
     run: async () => {
-      await queryRows(sql`DELETE FROM sessions WHERE expires_at < now()`);
-      await queryRows(sql`DELETE FROM sign_in_codes WHERE expires_at < now()`);
+      await forgetExpiredSessions();
+      await SignInCode.scope('expired').destroy();
+      await forgetOldSources();
     },
   },
 ];

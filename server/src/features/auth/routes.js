@@ -5,10 +5,15 @@ import {
   signUpSchema,
 } from '@ambervial/domain/schemas/auth';
 import { anyone, signedIn } from '../../http/access.js';
-import { sendCode } from './codes.js';
 import { finishSignUp } from './finishSignUp.js';
+import { sendCode } from './sendCode.js';
 import { endSession } from './sessions.js';
 import { resetPassword, signIn } from './signIn.js';
+
+const forVisitor =
+  handle =>
+  ({ config, body, language, address }) =>
+    handle(config, { ...body, language, address });
 
 export default [
   {
@@ -16,7 +21,7 @@ export default [
     summary: 'Emails a sign-in code',
     access: anyone,
     body: codeRequestSchema,
-    handle: ({ config, body, language }) => sendCode(config, { ...body, language }),
+    handle: forVisitor(sendCode),
   },
   {
     call: 'POST /auth/sign-in',
@@ -24,14 +29,14 @@ export default [
       'Starts a session from a password or a code; a code for a new email creates the profile',
     access: anyone,
     body: signInSchema,
-    handle: ({ config, body, language }) => signIn(config, { ...body, language }),
+    handle: forVisitor(signIn),
   },
   {
     call: 'POST /auth/password-resets',
     summary: 'Sets a new password from a code, ends every session and starts a new one',
     access: anyone,
     body: passwordResetSchema,
-    handle: ({ config, body, language }) => resetPassword(config, { ...body, language }),
+    handle: forVisitor(resetPassword),
   },
   {
     call: 'POST /auth/sign-up',

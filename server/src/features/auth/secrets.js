@@ -2,16 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@ambervial/domain/limits';
 import { hash, verify } from '@node-rs/argon2';
 import AsyncLock from 'async-lock';
-import { attemptCounter } from './attempts.js';
+import { sourceCounter } from './attempts.js';
 
-const wrongTries = attemptCounter({
-  name: 'secret',
-  limit: LIMITS.wrongSecrets,
-  minutes: 15,
-  message: 'auth.tooManyTries',
-});
+const DAILY = { minutes: 24 * 60, message: 'auth.tooManyTriesToday' };
 
-// A try is counted before it is checked, so tries take turns, or several right ones at once would hit the limit.
+const wrongTries = sourceCounter([
+  { name: 'secret-day', limit: LIMITS.wrongSecretsPerDay, ...DAILY },
+  { name: 'secret', limit: LIMITS.wrongSecrets, minutes: 15, message: 'auth.tooManyTries' },
+  { name: 'secret-group', limit: LIMITS.groupWrongSecretsPerDay, wholeGroup: true, ...DAILY },
+]);
+
+// A try is counted before it is checked, so a source's tries take turns, or several right ones at once would hit the limit.
 const turns = new AsyncLock();
 
 /** Argon2id, the library's default. Keyboards encode accents differently, hence the normal form. */
@@ -20,20 +21,20 @@ export const hashSecret = secret => hash(secret.normalize());
 // Checked where there is no account, so that the time taken tells nothing.
 const decoyHash = hashSecret(randomUUID());
 
-const matches = (subject, storedHash, secret) =>
-  turns.acquire(subject, async () => {
-    await wrongTries.count(subject);
+const matches = ({ name, storedHash }, secret, source, options) =>
+  turns.acquire(JSON.stringify([name, source]), async () => {
+    // The hash is part of the subject, so a new password or PIN starts with no wrong tries.
+    const takeBack = await wrongTries.count(`${name} ${storedHash ?? ''}`, source, options);
     const isRight = await verify(storedHash ?? (await decoyHash), secret.normalize());
     if (isRight) {
-      await wrongTries.forget(subject);
+      await takeBack();
     }
     return isRight;
   });
 
-// These two back off after too many wrong tries. Call them before a transaction opens.
-export const isPasswordOf = (profile, password) =>
-  matches(`password:${profile.email}`, profile.passwordHash, password);
-export const isPinOf = (profile, pin) => matches(`pin:${profile.id}`, profile.pinHash, pin);
+// These two hold a source back after too many wrong tries. Call them before a transaction opens.
+export const isPasswordOf = ({ email, passwordHash }, password, source, options) =>
+  matches({ name: `password of ${email}`, storedHash: passwordHash }, password, source, options);
 
-export const forgetWrongPasswords = email => wrongTries.forget(`password:${email}`);
-export const forgetWrongPins = profileId => wrongTries.forget(`pin:${profileId}`);
+export const isPinOf = ({ id, pinHash }, pin, source) =>
+  matches({ name: `PIN of ${id}`, storedHash: pinHash }, pin, source);

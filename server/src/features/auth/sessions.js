@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@ambervial/domain/time';
+import { Op } from 'sequelize';
 import { Session } from '../../db/models/Session.js';
 import { hashToken } from '../../http/identify.js';
 
@@ -21,3 +22,6 @@ export const endSession = async person => {
 };
 
 export const endAllSessions = profileId => Session.destroy({ where: { profileId } });
+
+export const forgetExpiredSessions = () =>
+  Session.destroy({ where: { expiresAt: { [Op.lt]: new Date() } } });

@@ -3,7 +3,9 @@ import { APPROVER_ROLES, mayApprove } from '@ambervial/domain/sales/approvals';
 import { isRepeat } from '../../db/createOnce.js';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { wholeList } from '../../db/wholeList.js';
+import { audit } from '../audit/audit.js';
 import { isPinOf } from '../auth/secrets.js';
+import { colleagueSource } from '../auth/sources.js';
 
 const approversAt = branch => sql`
   memberships m JOIN profiles p ON p.id = m.profile_id
@@ -17,22 +19,25 @@ export const listApprovers = async branch =>
     FROM ${approversAt(branch)} ORDER BY m.role DESC, m.staff_name`),
   );
 
-/** The colleague whose PIN came with a request. Wrong tries are counted, so call it before a transaction opens. */
-export const verifyApproval = async (branch, { membershipId, pin }) => {
+/** The colleague whose PIN came with a request. Wrong tries are counted and audited, so call it before a transaction opens. */
+export const verifyApproval = async (staff, branch, { membershipId, pin }) => {
   const colleague = await queryRow(sql`
-    SELECT m.id, m.tenant_id, m.role, m.profile_id, p.pin_hash FROM ${approversAt(branch)} AND m.id = ${membershipId}`);
+    SELECT m.id, m.tenant_id, m.role, m.profile_id, m.staff_name, p.pin_hash
+    FROM ${approversAt(branch)} AND m.id = ${membershipId}`);
   if (!colleague) {
     throw new Refusal('sales.notAnApprover', {}, { field: 'approval.membershipId' });
   }
-  if (!(await isPinOf({ id: colleague.profileId, pinHash: colleague.pinHash }, pin))) {
+  const { id, profileId, pinHash, staffName: name } = colleague;
+  if (!(await isPinOf({ id: profileId, pinHash }, pin, colleagueSource(staff)))) {
+    await audit(staff, 'membership.wrongApprovalPin', { id, branchId: branch.id }, { name });
     throw new Refusal('sales.wrongPin', {}, { field: 'approval.pin' });
   }
   return colleague;
 };
 
 /** A request that is sent again needs no approval: its approver may since have left or changed their PIN. */
-export const colleagueFor = async (branch, { id, approval }) =>
-  approval && !(await isRepeat(id)) ? verifyApproval(branch, approval) : undefined;
+export const colleagueFor = async (staff, branch, { id, approval }) =>
+  approval && !(await isRepeat(id)) ? verifyApproval(staff, branch, approval) : undefined;
 
 /** Who answers for a matter: the person at the till if their own role may, or else the colleague. */
 export const approverOf = (matter, staff, colleague) => {

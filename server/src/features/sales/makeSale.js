@@ -95,7 +95,7 @@ const sell = async (staff, branch, request, colleague) => {
 export const makeSale = async (staff, request) => {
   const { id, lines, orderId, discount, discountPercent, payments } = request;
   const branch = branchOf(staff, request.branchId);
-  const colleague = await colleagueFor(branch, request);
+  const colleague = await colleagueFor(staff, branch, request);
 
   return createOnce({
     id,

@@ -81,7 +81,7 @@ export const refundSale = async (
   { id, lines, method, reason, approval, at = new Date() },
 ) => {
   const branch = branchOf(staff, (await findSale(staff, saleId)).branchId);
-  const colleague = await colleagueFor(branch, { id, approval });
+  const colleague = await colleagueFor(staff, branch, { id, approval });
   const find = async () => (await findSale(staff, saleId)).refunds.find(refund => refund.id === id);
 
   const create = async () => {

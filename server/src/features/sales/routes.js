@@ -62,7 +62,7 @@ export default [
     access: canWrite('pos'),
     body: approvalCheckSchema,
     handle: async ({ staff, body }) => {
-      await verifyApproval(branchOf(staff, body.branchId), body.approval);
+      await verifyApproval(staff, branchOf(staff, body.branchId), body.approval);
     },
   },
   {

@@ -1,0 +1,17 @@
+import { APPROVER_ROLES } from '@ambervial/domain/sales/approvals';
+import { Membership } from '../../db/models/Membership.js';
+import { audit } from '../audit/audit.js';
+
+/** A PIN that is guessed at the idle lock also approves, so each pharmacy where it does hears of the try. */
+export const auditWrongPin = async profileId => {
+  const roles = await Membership.findAll({
+    where: { profileId, active: true, role: APPROVER_ROLES },
+    order: ['createdAt'],
+  });
+  const isFirstInItsPharmacy = role =>
+    role === roles.find(({ tenantId }) => tenantId === role.tenantId);
+
+  for (const role of roles.filter(isFirstInItsPharmacy)) {
+    await audit(role, 'membership.wrongUnlockPin', role);
+  }
+};
