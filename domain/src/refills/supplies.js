@@ -18,12 +18,14 @@ export const matchSupply = (supply, medicines) => {
   return { medicine, isCertain };
 };
 
+export const isAdded = supply => Boolean(supply.medicineId) && supply.addedUnits !== null;
+
 /** Where a supply stands: `added` to a home stock, or waiting as a `substitute`, a `known` medicine or a `new` one. */
 export const supplyState = supply => {
   if (!supply.medicineId) {
     return 'new';
   }
-  if (supply.addedUnits !== null) {
+  if (isAdded(supply)) {
     return 'added';
   }
   return isSubstitute(supply) ? 'substitute' : 'known';

@@ -8,6 +8,8 @@ export const Supply = sequelize.define('Supply', {
   orderedProductId: DataTypes.UUID,
   productId: DataTypes.UUID,
   units: DataTypes.DECIMAL,
+  hasPackSize: DataTypes.BOOLEAN,
+  becameMedicineId: DataTypes.UUID,
   medicineId: DataTypes.UUID,
   addedUnits: DataTypes.DECIMAL,
   dismissed: DataTypes.BOOLEAN,
