@@ -3,9 +3,9 @@ import { Op } from 'sequelize';
 import { inTransaction } from '../../db/connection.js';
 import { Profile } from '../../db/models/Profile.js';
 import { Session } from '../../db/models/Session.js';
+import { auditWrongUnlockPin } from '../auth/auditWrongPins.js';
 import { hashSecret, isPasswordOf, isPinOf } from '../auth/secrets.js';
 import { sessionSource } from '../auth/sources.js';
-import { auditWrongPin } from './auditWrongPin.js';
 import { refreshAccounts } from './refreshAccounts.js';
 
 /** For what an open session alone may not do. Call it before a transaction opens. */
@@ -17,7 +17,7 @@ export const confirmPassword = async (person, password) => {
 
 const confirmPin = async (person, pin) => {
   if (!(await isPinOf(await Profile.findByPk(person.id), pin, sessionSource(person)))) {
-    await auditWrongPin(person.id);
+    await auditWrongUnlockPin(person.id);
     throw new Refusal('account.wrongPin', {}, { field: 'pin' });
   }
 };

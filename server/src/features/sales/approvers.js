@@ -3,7 +3,7 @@ import { APPROVER_ROLES, mayApprove } from '@ambervial/domain/sales/approvals';
 import { isRepeat } from '../../db/createOnce.js';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { wholeList } from '../../db/wholeList.js';
-import { audit } from '../audit/audit.js';
+import { auditWrongApprovalPin } from '../auth/auditWrongPins.js';
 import { isPinOf } from '../auth/secrets.js';
 import { colleagueSource } from '../auth/sources.js';
 
@@ -27,9 +27,9 @@ export const verifyApproval = async (staff, branch, { membershipId, pin }) => {
   if (!colleague) {
     throw new Refusal('sales.notAnApprover', {}, { field: 'approval.membershipId' });
   }
-  const { id, profileId, pinHash, staffName: name } = colleague;
+  const { profileId, pinHash } = colleague;
   if (!(await isPinOf({ id: profileId, pinHash }, pin, colleagueSource(staff)))) {
-    await audit(staff, 'membership.wrongApprovalPin', { id, branchId: branch.id }, { name });
+    await auditWrongApprovalPin(staff, branch, colleague);
     throw new Refusal('sales.wrongPin', {}, { field: 'approval.pin' });
   }
   return colleague;
