@@ -2,10 +2,10 @@ import Big from 'big.js';
 import { hasCheckDigit } from '../barcodes/gtin.js';
 import { Refusal } from '../errors.js';
 import { COST_PLACES, placesOf } from '../money.js';
+import { numberReadings } from '../numbers/numberReadings.js';
 import { ROUNDED_NUMBER } from '../schemas/products.js';
 import { bareWord, cellText } from './cellText.js';
 import { dateReadings } from './dateReadings.js';
-import { numberReadings } from './numberReadings.js';
 
 // A cell is text, or from a workbook also a number, a date or a boolean.
 

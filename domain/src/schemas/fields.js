@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { COST_PLACES } from '../money.js';
+import { twoReadingsOf } from '../numbers/typedNumbers.js';
 import { isTimeZone } from '../time.js';
 
 // Each field reads what a person types as well as what JSON carries, so a form and its route share one schema.
@@ -18,7 +19,19 @@ const UNSTORABLE = /[\0\p{Surrogate}]/u;
 const isBlank = value => typeof value === 'string' && value.trim() === '';
 const isTypedDecimal = value =>
   ['string', 'number'].includes(typeof value) && TYPED_DECIMAL.test(String(value).trim());
-const readDecimal = value => Big(String(value).trim().replace(',', '.'));
+
+/** Reads "38,5" and ".25", and hands them to `convert` as a Big. "1,200" could be either, so it is refused. */
+const readDecimal = convert => (input, context) => {
+  if (!isTypedDecimal(input)) {
+    return input;
+  }
+  const typed = String(input).trim();
+  const readings = typed.includes(',') && twoReadingsOf(typed);
+  if (readings) {
+    context.issues.push({ code: 'custom', input, ...because('validation.twoReadings', readings) });
+  }
+  return convert(Big(typed.replace(',', '.')));
+};
 
 /** A field that may be left out. Cleared or null, it gives null. */
 export const optional = schema =>
@@ -34,9 +47,12 @@ export const text = (maxLength = 200) =>
     .max(maxLength)
     .refine(value => !UNSTORABLE.test(value), because('validation.text'));
 
-/** Wraps a number schema so that it also reads "38,5" and ".25". */
+/** Wraps a number schema so that it also reads text. */
 export const typedNumber = schema =>
-  z.preprocess(value => (isTypedDecimal(value) ? readDecimal(value).toNumber() : value), schema);
+  z.preprocess(
+    readDecimal(value => value.toNumber()),
+    schema,
+  );
 
 export const number = (min, max) => typedNumber(z.number().min(min).max(max));
 
@@ -51,7 +67,7 @@ export const productLines = z
 
 /** An exact decimal of zero or more, as text. `exactMoney` then holds it to a currency's places. */
 export const amount = z.preprocess(
-  value => (isTypedDecimal(value) ? readDecimal(value).toFixed() : value),
+  readDecimal(value => value.toFixed()),
   z
     .string()
     .refine(value => /^\d{1,12}(\.\d+)?$/.test(value), {

@@ -1,13 +1,17 @@
 import { useContext } from 'react';
 import { useController } from 'react-hook-form';
+import NumberInput from './NumberInput';
 import { SubmitContext } from './SubmitContext';
 import TextInput from './TextInput';
+
+const INPUT_OF_KIND = { whole: NumberInput, decimal: NumberInput };
 
 /**
  * Ties an input to the Form around it. `as` is any component that takes `value`, `onChange` and `error`.
  * With `submits`, the keyboard's return key sends the form.
  */
-const Field = ({ as: Input = TextInput, name, submits, ...props }) => {
+const Field = ({ as, name, submits, ...props }) => {
+  const Input = as ?? INPUT_OF_KIND[props.kind] ?? TextInput;
   const submit = useContext(SubmitContext);
   const { field, fieldState } = useController({ name });
 

@@ -1,9 +1,12 @@
+import { placesOf } from '@ambervial/domain/money';
 import { useWorkspace } from '../../hooks/useWorkspace';
-import TextInput from './TextInput';
+import NumberInput from './NumberInput';
 
 /** An amount in the pharmacy's currency. */
-const MoneyInput = props => (
-  <TextInput selectTextOnFocus kind="decimal" suffix={useWorkspace().tenant.currency} {...props} />
-);
+const MoneyInput = props => {
+  const { currency } = useWorkspace().tenant;
+
+  return <NumberInput selectTextOnFocus places={placesOf(currency)} suffix={currency} {...props} />;
+};
 
 export default MoneyInput;

@@ -34,7 +34,8 @@ const CodeScreen = ({ navigation, route }) => {
         <Field
           submits
           name="code"
-          kind="whole"
+          kind="code"
+          inputMode="numeric"
           icon="pin"
           autoComplete="one-time-code"
           label={t('auth.code')}
