@@ -2,6 +2,7 @@ import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import TapShield from './src/components/controls/TapShield';
 import Toasts from './src/components/feedback/Toasts';
 import CrashBoundary from './src/components/states/CrashBoundary';
 import { DeviceContext } from './src/hooks/useDevice';
@@ -21,6 +22,7 @@ const App = ({ device, config }) => (
             </SessionProvider>
           </CrashBoundary>
           <Toasts />
+          <TapShield />
         </DeviceContext>
       </I18nextProvider>
     </SafeAreaProvider>

@@ -15,6 +15,17 @@ export const dialog = page => page.getByRole('dialog').last();
 export const press = (scope, name) => button(scope, name).click();
 export const choose = (scope, name) => named(scope, 'radio', name).click();
 
+const QUICK_TAP_MS = 200;
+
+/** Taps one spot again and again as a finger does, whatever comes to be there. */
+export const tapQuickly = async (control, times = 2) => {
+  const page = control.page();
+  await control.hover();
+  for (let tap = 0; tap < times; tap += 1) {
+    await Promise.all([page.mouse.down(), page.mouse.up(), page.waitForTimeout(QUICK_TAP_MS)]);
+  }
+};
+
 /** Opens a tab or rail item, whatever count follows its name. */
 export const openTab = (page, name) =>
   page

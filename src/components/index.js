@@ -13,6 +13,7 @@ export { default as BranchPicker } from './controls/BranchPicker';
 export { default as Button } from './controls/Button';
 export { default as Chips } from './controls/Chips';
 export { default as IconButton } from './controls/IconButton';
+export { SECOND_TAP_MS } from './controls/lastTap';
 export { default as MenuButton } from './controls/MenuButton';
 export { default as SearchBar } from './controls/SearchBar';
 export { default as ShareButton } from './controls/ShareButton';

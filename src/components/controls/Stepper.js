@@ -1,4 +1,5 @@
 import { LIMITS } from '@ambervial/domain/limits';
+import { toPlainNumber } from '@ambervial/domain/numbers/typedNumbers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
@@ -8,24 +9,28 @@ import IconButton from './IconButton';
 
 const DIGIT_WIDTH = 11;
 
-/** A whole number to step or type. `name` says what is counted. A typed number below one waits for the field to be left. */
+/** A whole number to step or type. `name` says what is counted. A typed number below one waits for the field to be left, and a fraction is dropped. */
 const Stepper = ({ name, value, onChange, min = 0, max = LIMITS.quantity }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [unfinished, setUnfinished] = useState(null);
   const shown = unfinished ?? String(value);
 
+  const least = Math.max(min, 1);
+  const read = typed => Number(toPlainNumber(typed, { language: i18n.resolvedLanguage }));
+
   const type = typed => {
-    const digits = typed.replace(/\D/g, '');
-    const isUsable = Number(digits) >= Math.max(min, 1);
-    setUnfinished(isUsable ? null : digits);
+    const count = read(typed);
+    const isUsable = Number.isInteger(count) && count >= least;
+    // A mark stays in the field, or "1.5" would become 15.
+    setUnfinished(isUsable && /^\d+$/.test(typed) ? null : typed);
     if (isUsable) {
-      onChange(Math.min(Number(digits), max));
+      onChange(Math.min(count, max));
     }
   };
   const leave = () => {
     setUnfinished(null);
-    if (unfinished) {
+    if (unfinished && read(unfinished) < least) {
       onChange(min);
     }
   };
@@ -33,6 +38,7 @@ const Stepper = ({ name, value, onChange, min = 0, max = LIMITS.quantity }) => {
   return (
     <Row gap={0} style={styles.frame}>
       <IconButton
+        repeats={value > 1}
         icon="remove"
         label={t('common.fewer', { name })}
         disabled={value <= min}
@@ -48,6 +54,7 @@ const Stepper = ({ name, value, onChange, min = 0, max = LIMITS.quantity }) => {
         style={[styles.input, { width: Math.max(shown.length, 2.5) * DIGIT_WIDTH * fontScale }]}
       />
       <IconButton
+        repeats
         icon="add"
         label={t('common.more', { name })}
         disabled={value >= max}

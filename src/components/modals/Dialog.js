@@ -6,6 +6,7 @@ import { useKeyboardLeftUp } from '../../hooks/useKeyboardLeftUp';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
+import TapShield from '../controls/TapShield';
 import Text from '../display/Text';
 import Toasts from '../feedback/Toasts';
 import Card from '../layout/Card';
@@ -72,6 +73,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
         </KeyboardAvoidingView>
       </LockCover>
       <Toasts />
+      <TapShield />
     </DialogWindow>
   );
 };

@@ -53,6 +53,7 @@ const ZoomableImage = ({ uri, size, label }) => {
       </GestureDetector>
       <Row wrap gap={1} justify="center">
         <IconButton
+          repeats
           icon="zoom-out"
           label={t('review.viewer.zoomOut')}
           disabled={zoom === 1}
@@ -60,12 +61,14 @@ const ZoomableImage = ({ uri, size, label }) => {
         />
         <Text variant="secondary">{format.percent(zoom)}</Text>
         <IconButton
+          repeats
           icon="zoom-in"
           label={t('review.viewer.zoomIn')}
           disabled={zoom === MOST_ZOOM}
           onPress={() => zoomBy(ZOOM_STEP)}
         />
         <IconButton
+          repeats
           icon="rotate-right"
           label={t('review.viewer.rotate')}
           onPress={() => setView({ ...WHOLE_IMAGE, turns: turns + 1 })}

@@ -1,7 +1,9 @@
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedCallback } from 'use-debounce';
+import useLatestCallback from 'use-latest-callback';
 import { useProductsInfiniteQuery } from '../../../../api/products';
-import { EmptyState, PagedGrid, ProductTile } from '../../../../components';
+import { EmptyState, PagedGrid, ProductTile, SECOND_TAP_MS } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
@@ -9,25 +11,35 @@ import CategoryChips from '../../products/components/CategoryChips';
 import StockNote from '../../products/components/StockNote';
 
 /** The branch's top sellers, a category, or what a search finds in all of them. */
-const ProductShelf = ({ q, onPick }) => {
+const ProductShelf = ({ q: searched, onPick }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
   const branchId = useWorkspace().branch.id;
   const [category, setCategory] = useState();
+  // Picking clears the search, but its results stay under the finger until the taps have stopped.
+  const [held, hold] = useState();
+  const release = useDebouncedCallback(() => hold(undefined), SECOND_TAP_MS);
+  const q = searched ?? held;
+  const pick = useLatestCallback(product => {
+    hold(q);
+    release();
+    onPick(product);
+  });
   const products = useProductsInfiniteQuery(
     q ? { branchId, q } : { branchId, category, sort: 'top' },
   );
   const renderTile = useCallback(
     product => (
       <ProductTile
+        repeats
         product={product}
         price={format.money(product.price)}
         status={<StockNote units={product.sellable} />}
-        onPress={() => onPick(product)}
+        onPress={() => pick(product)}
       />
     ),
-    [format, onPick],
+    [format, pick],
   );
 
   return (
