@@ -57,7 +57,7 @@ test('a product is added, archived, restored and repriced', async ({ openTablet 
   const page = await openTablet(inventory);
   await openTab(page, 'Inventory');
   await press(page, 'Add product');
-  await fillIn(page, { Name: 'Zinc', Price: '1,805' });
+  await fillIn(page, { Name: 'Zinc', Price: '1.805' });
   await choose(page, 'Over the counter');
   await press(page, 'Save');
   await expect(words(page, 'USD amounts have 2 decimal places.')).toBeVisible();

@@ -2,15 +2,16 @@ import { LIMITS } from '@ambervial/domain/limits';
 import { toPlainNumber } from '@ambervial/domain/numbers/typedNumbers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { colors, radii, TOUCH_TARGET, typography } from '../../styles/theme';
 import Row from '../layout/Row';
+import BareInput from './BareInput';
 import IconButton from './IconButton';
 
 const DIGIT_WIDTH = 11;
 
 /** A whole number to step or type. `name` says what is counted. A typed number below one waits for the field to be left, and a fraction is dropped. */
-const Stepper = ({ name, value, onChange, min = 0, max = LIMITS.quantity }) => {
+const Stepper = ({ ref, name, value, onChange, min = 0, max = LIMITS.quantity }) => {
   const { t, i18n } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [unfinished, setUnfinished] = useState(null);
@@ -44,7 +45,8 @@ const Stepper = ({ name, value, onChange, min = 0, max = LIMITS.quantity }) => {
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <TextInput
+      <BareInput
+        ref={ref}
         aria-label={t('common.quantityOf', { name })}
         inputMode="numeric"
         selectTextOnFocus
