@@ -8,6 +8,7 @@ import { createOnce } from '../../db/createOnce.js';
 import { Medicine } from '../../db/models/Medicine.js';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { listedBranches } from '../pharmacies/listedBranches.js';
+import { settleSupplies } from '../refills/settleSupplies.js';
 import { announceChange } from './announceChange.js';
 import { markMissed } from './markMissed.js';
 import { findMedicine, lockMedicine } from './readMedicines.js';
@@ -40,6 +41,7 @@ export const createMedicine = (person, details, now = new Date()) =>
       }
 
       await Medicine.create({ ...medicine, createdAt: now, scheduleFrom: now, uncheckedFrom: now });
+      await settleSupplies(medicine);
       await announceChange(medicine);
       return findMedicine(person, medicine.id);
     },
