@@ -22,6 +22,12 @@ export const newThreadSchema = staffThreadSchema
     because('messaging.orderOrMembers'),
   );
 
-export const messageSchema = z.object({ id, body: text(LIMITS.messageLength) });
+const messageNumber = wholeNumber(0, 1e9);
 
-export const readMarkSchema = z.object({ number: wholeNumber(0, 1e9) });
+export const messageSchema = z.object({
+  id,
+  body: text(LIMITS.messageLength),
+  readNumber: optional(messageNumber),
+});
+
+export const readMarkSchema = z.object({ number: messageNumber });

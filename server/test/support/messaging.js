@@ -1,4 +1,5 @@
 import { placeOrder } from './orders.js';
+import { createPerson, createPharmacy } from './people.js';
 import { createProduct } from './products.js';
 import { units } from './sales.js';
 
@@ -8,4 +9,10 @@ export const say = (client, thread, body) =>
 export const openOrderThread = async (customer, pharmacy) => {
   const order = await placeOrder(customer, pharmacy, [units(await createProduct(pharmacy))]);
   return customer.post('/threads', { orderId: order.id });
+};
+
+/** A pharmacy as `createPharmacy` gives it, with a `customer` and the `thread` of their order. */
+export const converse = async () => {
+  const [pharmacy, customer] = [await createPharmacy(), await createPerson()];
+  return { ...pharmacy, customer, thread: await openOrderThread(customer, pharmacy) };
 };

@@ -6,7 +6,8 @@ import { publish } from '../../realtime/publish.js';
 import { findThread } from './readThreads.js';
 
 const messagesOf = thread => sql`
-  SELECT m.*, (SELECT full_name FROM profiles WHERE id = m.sender_id) AS sender_name
+  SELECT m.id, m.thread_id, m.number, m.sender_id, m.from_staff, m.body, m.at,
+    coalesce(m.staff_name, (SELECT full_name FROM profiles WHERE id = m.sender_id)) AS sender_name
   FROM messages m WHERE m.thread_id = ${thread.id}`;
 
 const audienceOf = async ({ orderId, members, branchId, tenantId }) => {
@@ -21,16 +22,17 @@ const audienceOf = async ({ orderId, members, branchId, tenantId }) => {
   };
 };
 
-const moveReadMark = ({ person, staff }, thread, number) =>
-  queryRow(
+/** Counts as read the messages up to `number`, and the `written` ones that the caller has just added. */
+const moveReadMark = ({ person, staff }, thread, number, { written = 0 } = {}) => {
+  const moved = mark => sql`least(greatest(${mark}, ${number}) + ${written}, last_number)`;
+  return queryRow(
     staff && thread.orderId
-      ? sql`
-          UPDATE threads SET staff_read_number = greatest(staff_read_number, least(${number}, last_number))
-          WHERE id = ${thread.id}`
+      ? sql`UPDATE threads SET staff_read_number = ${moved(sql`staff_read_number`)} WHERE id = ${thread.id}`
       : sql`
-          UPDATE thread_members SET read_number = greatest(read_number, least(${number}, last_number))
+          UPDATE thread_members SET read_number = ${moved(sql`read_number`)}
           FROM threads WHERE id = thread_id AND id = ${thread.id} AND profile_id = ${person.id}`,
   );
+};
 
 export const listMessages = async (caller, threadId, page) =>
   queryPage(
@@ -45,7 +47,8 @@ export const markRead = async (caller, threadId, number) => {
   await publish({ type: 'message.read', threadId }, await audienceOf(thread));
 };
 
-export const postMessage = async (caller, threadId, { id, body }) => {
+/** `readNumber` is the last message that the writer has seen. Any that came after it stay unread. */
+export const postMessage = async (caller, threadId, { id, body, readNumber }) => {
   const { person, staff } = caller;
   const thread = await findThread(caller, threadId);
   const find = () => queryRow(sql`${messagesOf(thread)} AND m.id = ${id}`);
@@ -64,9 +67,10 @@ export const postMessage = async (caller, threadId, { id, body }) => {
           INSERT INTO thread_members (thread_id, profile_id)
           SELECT id, ${person.id} FROM thread WHERE order_id IS NULL ON CONFLICT DO NOTHING
         )
-        INSERT INTO messages (id, thread_id, number, sender_id, from_staff, body)
-        SELECT ${id}, id, last_number, ${person.id}, ${Boolean(staff)}, ${body} FROM thread RETURNING number`);
-      await moveReadMark(caller, thread, number);
+        INSERT INTO messages (id, thread_id, number, sender_id, from_staff, staff_name, body)
+        SELECT ${id}, id, last_number, ${person.id}, ${Boolean(staff)}, ${staff?.name}, ${body}
+        FROM thread RETURNING number`);
+      await moveReadMark(caller, thread, readNumber ?? number - 1, { written: 1 });
       await publish(
         { type: 'message.created', threadId, messageId: id, orderId: thread.orderId },
         await audienceOf(thread),

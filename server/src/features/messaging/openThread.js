@@ -2,7 +2,9 @@ import { Conflict, found, NotAllowed } from '@ambervial/domain/errors';
 import { createOnce } from '../../db/createOnce.js';
 import { Order } from '../../db/models/Order.js';
 import { queryRow, sql } from '../../db/query.js';
+import { lockTenant } from '../tenants/lockTenant.js';
 import { listColleagues } from './colleagues.js';
+import { findTeamThreadId } from './queries.js';
 import { findThread } from './readThreads.js';
 import { customerBranchesOf } from './threadScope.js';
 
@@ -37,27 +39,29 @@ export const openOrderThread = async (caller, orderId) => {
   return findThread(caller, id);
 };
 
+/** Starts a conversation among colleagues, unless the same people already have one on that subject. */
 export const startStaffThread = (caller, { id, members, subject }) => {
   const { person, staff } = caller;
   if (!staff) {
     throw new NotAllowed();
   }
-  const find = () => findThread(caller, id);
+  const thread = { id, tenantId: staff.tenantId, subject, members: [person.id, ...members] };
+  const findId = () => findTeamThreadId(person, thread);
+  const find = async () => findThread(caller, await findId());
 
   return createOnce({
     id,
     sameAs: [staff.id, members, subject],
     find,
     create: async () => {
+      // Two colleagues may write to each other at the same moment.
+      await lockTenant(staff.tenantId);
       const { items: colleagues } = await listColleagues(staff);
       const known = new Set([person.id, ...colleagues.map(colleague => colleague.id)]);
       found(members.every(member => known.has(member)));
-      await insertThread({
-        id,
-        tenantId: staff.tenantId,
-        subject,
-        members: [person.id, ...members],
-      });
+      if (!(await findId())) {
+        await insertThread(thread);
+      }
       return find();
     },
   });

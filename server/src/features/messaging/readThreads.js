@@ -10,7 +10,7 @@ const selectThreads = (caller, condition, kind) => {
   const otherNames = caller.staff
     ? sql`ARRAY(
         SELECT p.full_name FROM thread_members m JOIN profiles p ON p.id = m.profile_id
-        WHERE m.thread_id = t.id AND (t.order_id IS NOT NULL OR p.id <> ${caller.person.id}) ORDER BY 1)`
+        WHERE m.thread_id = t.id AND (t.order_id IS NOT NULL OR p.id <> ${caller.person.id}) ORDER BY 1) || t.former_names`
     : sql`ARRAY(SELECT public_name FROM tenants WHERE id = t.tenant_id)`;
   const scopes = threadScopes(caller);
 

@@ -36,7 +36,7 @@ export default [
   },
   {
     call: 'POST /threads',
-    summary: 'Opens an order’s one conversation, or starts one among staff',
+    summary: 'Opens the one conversation about an order, or of some colleagues on a subject',
     access,
     creates: true,
     body: newThreadSchema,
