@@ -48,7 +48,7 @@ const MessagingScreen = ({ navigation }) => {
             />
           )
         }
-        detail={open && <Conversation key={open.id} thread={open} />}
+        detail={open && <Conversation key={open.id} thread={open} isCovered={isStarting} />}
         placeholder={
           itemsOf(threads.data).length > 0 && (
             <EmptyState icon="forum" title={t('messaging.choose')} />

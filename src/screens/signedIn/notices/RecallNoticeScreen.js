@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDismissNoticeMutation, useReadNoticeMutation } from '../../../api/notices';
 import { Banner, Button, Card, DetailRow, Screen, Section, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useIsVisible } from '../../../hooks/useIsVisible';
 import { useOnline } from '../../../hooks/useOnline';
 
 /** Takes the whole notice from Today, so that it can be read without a connection. */
@@ -10,15 +11,16 @@ const RecallNoticeScreen = ({ navigation, route }) => {
   const { notice } = route.params;
   const { t } = useTranslation();
   const format = useFormat();
+  const isVisible = useIsVisible();
   const isOnline = useOnline();
   const [markRead] = useReadNoticeMutation();
   const [dismiss] = useDismissNoticeMutation();
 
   useEffect(() => {
-    if (isOnline && !notice.readAt) {
+    if (isVisible && isOnline && !notice.readAt) {
       markRead(notice.id);
     }
-  }, [isOnline, notice, markRead]);
+  }, [isVisible, isOnline, notice, markRead]);
 
   return (
     <Screen

@@ -5,7 +5,9 @@ import { usePostMessageMutation } from '../../../../api/threads';
 import { Button, Column, Row, TextInput } from '../../../../components';
 import { draftSent, draftTyped } from '../../../../redux/slices/messageDraftsSlice';
 
-const Composer = ({ threadId }) => {
+const MOST_LINES_SHOWN = 4;
+
+const Composer = ({ threadId, readNumber, onSent }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const draft = useSelector(state => state.messageDrafts.byThread[threadId]);
@@ -13,8 +15,9 @@ const Composer = ({ threadId }) => {
   const hasText = Boolean(draft?.body.trim());
 
   const send = async () => {
-    if (hasText && (await post(draft)).data) {
+    if ((await post({ ...draft, readNumber })).data) {
       dispatch(draftSent(draft));
+      onSent();
     }
   };
 
@@ -22,14 +25,13 @@ const Composer = ({ threadId }) => {
     <Row align="flex-start">
       <Column grow>
         <TextInput
+          kind="long"
           label={t('messaging.message')}
           value={draft?.body}
           error={error?.message}
           maxLength={LIMITS.messageLength}
-          enterKeyHint="send"
-          blurOnSubmit={false}
+          numberOfLines={MOST_LINES_SHOWN}
           onChange={body => dispatch(draftTyped(threadId, body))}
-          onSubmitEditing={send}
         />
       </Column>
       <Button large label={t('messaging.send')} disabled={!hasText} onPress={send} />

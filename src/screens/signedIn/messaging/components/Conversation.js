@@ -1,35 +1,36 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
-import { useMarkThreadReadMutation, useMessagesInfiniteQuery } from '../../../../api/threads';
+import { useMessagesInfiniteQuery } from '../../../../api/threads';
 import { Column, EmptyState, PagedList } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { useReadMark } from '../useReadMark';
 import Composer from './Composer';
 import MessageBubble from './MessageBubble';
 
-const Conversation = ({ thread }) => {
+// Scrolled back by less than this, the latest message is still in view.
+const SCROLL_SLACK = 24;
+
+/** `isCovered` says that a dialog lies over it. */
+const Conversation = ({ thread, isCovered }) => {
   const { t } = useTranslation();
   const { membership } = useWorkspace();
   const messages = useMessagesInfiniteQuery(thread.id);
-  const [markRead] = useMarkThreadReadMutation();
+  const list = useRef();
+  const [isScrolledBack, setScrolledBack] = useState(false);
   const latest = itemsOf(messages.data)[0]?.number;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (latest) {
-        markRead({ threadId: thread.id, number: latest });
-      }
-    }, [markRead, thread.id, latest]),
-  );
+  const readNumber = useReadMark(thread.id, isCovered || isScrolledBack ? undefined : latest);
+  const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
 
   return (
     <>
       <Column grow>
         <PagedList
           inverted
+          ref={list}
           query={messages}
           ItemSeparatorComponent={null}
+          onScroll={event => setScrolledBack(event.nativeEvent.contentOffset.y > SCROLL_SLACK)}
           empty={
             <EmptyState
               icon="chat"
@@ -40,7 +41,7 @@ const Conversation = ({ thread }) => {
           renderItem={message => <MessageBubble message={message} thread={thread} />}
         />
       </Column>
-      <Composer threadId={thread.id} />
+      <Composer threadId={thread.id} readNumber={readNumber} onSent={showLatest} />
     </>
   );
 };

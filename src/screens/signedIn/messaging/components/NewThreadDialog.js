@@ -42,7 +42,7 @@ const NewThreadDialog = ({ onStarted, onClose }) => {
           />
         )}
       </QueryView>
-      <Field name="subject" label={t('messaging.subject')} />
+      <Field name="subject" label={t('messaging.subject')} hint={t('messaging.subjectHint')} />
     </FormDialog>
   );
 };
