@@ -1,11 +1,20 @@
 import { openOrderThread, say } from '../server/test/support/messaging.js';
+import { placeOrder } from '../server/test/support/orders.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
-import { field, fillIn, openTab, press, words } from './support/actions.js';
+import { createStockedProduct } from '../server/test/support/products.js';
+import { units } from '../server/test/support/sales.js';
+import { button, field, fillIn, openTab, press, words } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const send = async (page, text) => {
   await fillIn(page, { Message: text });
   await press(page, 'Send');
+};
+const writeTo = async (page, name) => {
+  await press(page, 'Write to colleagues');
+  await page.getByRole('checkbox', { name }).click();
+  await press(page, 'Continue');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 };
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
@@ -36,9 +45,7 @@ test('a message whose reply is lost keeps its text, and posts once when sent aga
   const { cashier, finance } = await createPharmacy();
   const page = await openTablet(cashier);
   await openTab(page, 'Messaging');
-  await press(page, 'Write to colleagues');
-  await page.getByRole('checkbox', { name: 'Sam the finance' }).click();
-  await press(page, 'Continue');
+  await writeTo(page, 'Sam the finance');
   await expect(words(page, 'No messages yet')).toBeVisible();
 
   await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 });
@@ -50,4 +57,48 @@ test('a message whose reply is lost keeps its text, and posts once when sent aga
   expect((await finance.get('/threads')).items).toMatchObject([
     { preview: 'We need coins.', unread: 1 },
   ]);
+});
+
+test('a message has several lines, and writing to a colleague again opens the same conversation', async ({
+  openTablet,
+}) => {
+  const { cashier, finance } = await createPharmacy();
+  const page = await openTablet(cashier);
+  await openTab(page, 'Messaging');
+  await writeTo(page, 'Sam the finance');
+
+  const box = field(page, 'Message');
+  await box.pressSequentially('We need:\ncoins\ntill rolls');
+  await expect(box).toHaveValue('We need:\ncoins\ntill rolls');
+  expect(await box.evaluate(input => input.scrollHeight - input.clientHeight)).toBe(0);
+  await press(page, 'Send');
+  await expect(box).toHaveValue('');
+  await press(page, /^Close/);
+
+  await writeTo(page, 'Sam the finance');
+  await expect(words(page, /^You · /)).toBeVisible();
+  expect((await finance.get('/threads')).items).toMatchObject([
+    { preview: 'We need:\ncoins\ntill rolls' },
+  ]);
+});
+
+test('Rx review shows a customer’s unread message, in the queue and above the decisions', async ({
+  openTablet,
+}) => {
+  const [pharmacy, customer] = [await createPharmacy(), await createPerson()];
+  const product = await createStockedProduct(pharmacy, { rxRequired: true });
+  const order = await placeOrder(customer, pharmacy, [units(product)]);
+  const thread = await customer.post('/threads', { orderId: order.id });
+  const page = await openTablet(pharmacy.pharmacist);
+  await openTab(page, 'Rx review');
+  await expect(button(page, /Maya Lindgren/)).toBeVisible();
+
+  await say(customer, thread, 'I am allergic to penicillin.');
+  await press(page, /Maya Lindgren.*1 new message/);
+  await expect(words(page, 'Read it before you decide.')).toBeVisible();
+  await press(page, 'Read');
+  await expect(words(page, 'I am allergic to penicillin.')).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, 'Message')).toBeVisible();
+  await expect(words(page, '1 new message')).toBeHidden();
 });

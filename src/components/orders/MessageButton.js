@@ -8,13 +8,16 @@ const MessageButton = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { can } = useWorkspace();
+  const hasUnread = order.unread > 0;
 
   return (
     can('write', 'customerThreads') &&
     order.profileId && (
       <ToolButton
-        icon="chat"
-        label={t('orderQueue.message')}
+        icon={hasUnread ? 'mark-chat-unread' : 'chat'}
+        label={
+          hasUnread ? t('orders.newMessages', { count: order.unread }) : t('orderQueue.message')
+        }
         onPress={() => navigation.navigate('Thread', { orderId: order.id })}
       />
     )

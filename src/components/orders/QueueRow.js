@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import Badge from '../display/Badge';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import ListRow from '../lists/ListRow';
@@ -24,6 +25,9 @@ const QueueRow = ({ order, badge, ...row }) => {
       <Text variant="secondary" tone="plain" numberOfLines={1}>
         {order.lines.map(line => line.name).join(', ')}
       </Text>
+      {order.unread > 0 && (
+        <Badge tone="inverse" label={t('orders.newMessages', { count: order.unread })} />
+      )}
     </ListRow>
   );
 };

@@ -4,6 +4,7 @@ import { useOrderQuery } from '../../../api/orders';
 import { Column, EmptyState, QueryView, Screen, Scroll } from '../../../components';
 import MessageButton from '../../../components/orders/MessageButton';
 import PrescriptionViewer from '../../../components/orders/PrescriptionViewer';
+import UnreadBanner from '../../../components/orders/UnreadBanner';
 import Decisions from './components/Decisions';
 import NextReviewButton from './components/NextReviewButton';
 
@@ -37,6 +38,7 @@ const OrderReviewScreen = ({ route }) => {
               )}
             </Column>
             <Column grow>
+              <UnreadBanner order={order} />
               <Scroll gap={3}>
                 <Decisions order={order} />
               </Scroll>

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Button from '../controls/Button';
+import Banner from '../feedback/Banner';
+
+/** Tells staff who are about to decide on an order that its customer has written. */
+const UnreadBanner = ({ order: { id, unread: count } }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    count > 0 && (
+      <Banner
+        tone="caution"
+        icon="mark-chat-unread"
+        title={t('orders.newMessages', { count })}
+        message={t('messaging.readFirst', { count })}
+        action={
+          <Button
+            kind="secondary"
+            label={t('messaging.read')}
+            onPress={() => navigation.navigate('Thread', { orderId: id })}
+          />
+        }
+      />
+    )
+  );
+};
+
+export default UnreadBanner;
