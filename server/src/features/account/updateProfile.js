@@ -5,6 +5,7 @@ import { Profile } from '../../db/models/Profile.js';
 import { recountDays } from '../measurements/days.js';
 import { moveMedicines } from '../medicines/saveMedicine.js';
 import { findListedBranch } from '../pharmacies/listedBranches.js';
+import { renameStaff } from '../staff/renameStaff.js';
 import { readMe } from './readMe.js';
 import { refreshAccounts } from './refreshAccounts.js';
 
@@ -15,6 +16,9 @@ export const updateProfile = async (person, changes) => {
   await inTransaction(async () => {
     if (changes.homeBranchId && changes.homeBranchId !== person.homeBranchId) {
       await findListedBranch(changes.homeBranchId);
+    }
+    if (changes.fullName) {
+      await renameStaff(person.id, changes.fullName);
     }
     await Profile.update(changes, { where: { id: person.id } });
     if (changes.timeZone && changes.timeZone !== person.timeZone) {

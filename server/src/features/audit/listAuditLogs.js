@@ -3,6 +3,7 @@ import { betweenDates } from '../../db/betweenDates.js';
 import { sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchOf } from '../../http/identify.js';
+import { staffNameAt } from '../staff/queries.js';
 import { isWithinReach } from '../staff/reach.js';
 
 export const listAuditLogs = (staff, { branchId, actorId, topic, from, to, timeZone, ...page }) => {
@@ -11,7 +12,7 @@ export const listAuditLogs = (staff, { branchId, actorId, topic, from, to, timeZ
   return queryPage(
     sql`
       SELECT a.*,
-        (SELECT staff_name FROM memberships WHERE id = a.actor_id) AS actor_name,
+        ${staffNameAt('a.actor_id', 'a.at')} AS actor_name,
         (SELECT name FROM branches WHERE id = a.branch_id) AS branch_name
       FROM audit_logs a WHERE ${isWithinReach(staff, 'a')}
       ${when(branchId, sql`AND a.branch_id = ${branchId}`)}

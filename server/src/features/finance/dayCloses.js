@@ -7,10 +7,11 @@ import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
 import { todayAt } from '../stock/sellable.js';
+import { staffNameAt } from '../staff/queries.js';
 import { holdTill, readOpenTill } from './openTill.js';
 
 const closesOf = (staff, branchId) => sql`
-  SELECT c.*, (SELECT staff_name FROM memberships WHERE id = c.membership_id) AS staff_name
+  SELECT c.*, ${staffNameAt('c.membership_id', 'c.at')} AS staff_name
   FROM day_closes c WHERE c.branch_id = ANY(${branchIdsOf(staff, branchId)})`;
 
 export const findDayClose = async (staff, id) =>

@@ -3,6 +3,7 @@ import { betweenDates } from '../../db/betweenDates.js';
 import { queryRow, queryRows, sql, unseen, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchesOf, branchIdsOf } from '../../http/identify.js';
+import { staffNameAt } from '../staff/queries.js';
 
 // Costs stay out, since cashiers read these.
 const SALE_COLUMNS = sql`
@@ -13,7 +14,7 @@ export const findSale = async (staff, id) =>
   found(
     await queryRow(sql`
       SELECT ${SALE_COLUMNS},
-        (SELECT staff_name FROM memberships WHERE id = s.cashier_id) AS cashier_name,
+        ${staffNameAt('s.cashier_id', 's.at')} AS cashier_name,
         (SELECT json_agg(json_build_object(
             'productId', product_id, 'name', name, 'qty', qty, 'unitPrice', unit_price::text, 'taxRate', tax_rate::text,
             'discount', discount::text, 'tax', tax::text, 'total', total::text, 'scannedLots', scanned_lots) ORDER BY position)

@@ -1,6 +1,7 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { Membership } from '../../db/models/Membership.js';
 import { refreshAccounts } from '../account/refreshAccounts.js';
+import { renameMembership } from './renameStaff.js';
 
 /** Gives a person a role. Someone who held it before gets the same membership back, with its history. */
 export const grantRole = async (person, { tenantId, branchId, role }) => {
@@ -11,7 +12,9 @@ export const grantRole = async (person, { tenantId, branchId, role }) => {
   const earlier = await Membership.findOne({ where: grant, order: [['active', 'DESC']] });
 
   await refreshAccounts([person.id]);
-  return earlier
-    ? earlier.update({ active: true })
-    : Membership.create({ ...grant, staffName: person.fullName });
+  if (!earlier) {
+    return Membership.create({ ...grant, staffName: person.fullName });
+  }
+  await renameMembership(earlier, person.fullName);
+  return earlier.update({ active: true });
 };

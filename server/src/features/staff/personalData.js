@@ -7,7 +7,9 @@ export default [
   {
     name: 'memberships',
     select: profileId => sql`
-      SELECT m.*, t.name AS tenant_name FROM memberships m JOIN tenants t ON t.id = m.tenant_id
+      SELECT m.*, t.name AS tenant_name,
+        ARRAY(SELECT name FROM former_staff_names WHERE membership_id = m.id ORDER BY used_until) AS former_names
+      FROM memberships m JOIN tenants t ON t.id = m.tenant_id
       WHERE m.profile_id = ${profileId}`,
     // For a role that was accepted in the very moment of the request.
     erase: profileId =>

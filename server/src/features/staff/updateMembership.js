@@ -9,6 +9,7 @@ import { audit } from '../audit/audit.js';
 import { lockAsAdmin } from '../tenants/lockTenant.js';
 import { keepOneAdmin, refreshStaffLists } from './admins.js';
 import { grantableBranchId, withinReach } from './reach.js';
+import { renameMembership } from './renameStaff.js';
 
 const ACTION_FOR = {
   role: () => 'membership.roleChanged',
@@ -16,8 +17,10 @@ const ACTION_FOR = {
   active: active => (active ? 'membership.reactivated' : 'membership.deactivated'),
 };
 
-const checkHolder = async ({ profileId, tenantId, branchId, role, staffName: name }) => {
-  if (!(await Profile.count({ where: { id: profileId, deletionRequestedAt: null } }))) {
+/** The profile behind an active membership. It refuses one who has gone, or would hold the role twice. */
+const findHolder = async ({ profileId, tenantId, branchId, role, staffName: name }) => {
+  const holder = await Profile.findOne({ where: { id: profileId, deletionRequestedAt: null } });
+  if (!holder) {
     throw new Conflict('admin.accountGone', { name });
   }
   if (
@@ -25,6 +28,7 @@ const checkHolder = async ({ profileId, tenantId, branchId, role, staffName: nam
   ) {
     throw new Conflict('admin.holdsRole', { name });
   }
+  return holder;
 };
 
 /** Changes a role, its branch or whether it is active. The next call in that role already feels it. */
@@ -41,7 +45,8 @@ export const updateMembership = (staff, id, changes) =>
     await membership.save();
     await keepOneAdmin(tenant);
     if (membership.active) {
-      await checkHolder(membership);
+      const holder = await findHolder(membership);
+      await renameMembership(membership, holder.fullName);
     }
     // Otherwise an admin could get a lost role back through an invite sent beforehand.
     await Invite.destroy({ where: { inviterId: id } });
