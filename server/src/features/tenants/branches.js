@@ -1,17 +1,19 @@
-import { found, Refusal } from '@ambervial/domain/errors';
+import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { inTransaction } from '../../db/connection.js';
 import { createOnce } from '../../db/createOnce.js';
 import { Branch } from '../../db/models/Branch.js';
 import { wholeList } from '../../db/wholeList.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
-import { refreshStaffAccounts } from '../account/refreshAccounts.js';
 import { audit } from '../audit/audit.js';
 import { liftUseCeilings } from '../procurement/useCeilings.js';
 import { lockCatalogue } from '../products/catalogueChanges.js';
+import { announcePharmacy } from './announcePharmacy.js';
 import { checkTimeZone } from './checkTimeZone.js';
 import { lockAsAdmin, lockWholePharmacy } from './lockTenant.js';
 
 const GEOFENCE_FIELDS = ['lat', 'lng', 'radiusM'];
+
+const names = new Intl.Collator('en', { sensitivity: 'accent', ignorePunctuation: true });
 
 export const listBranches = async staff =>
   wholeList(
@@ -34,6 +36,15 @@ const checkPosition = (tenant, branch) => {
   }
 };
 
+/** Call it under the pharmacy's lock. An index cannot do this, since stored branches may share a name. */
+const checkName = async ({ id, tenantId, name }) => {
+  const branches = await Branch.findAll({ where: { tenantId } });
+  const namesake = branches.find(other => other.id !== id && names.compare(other.name, name) === 0);
+  if (namesake) {
+    throw new Conflict('admin.branchNameTaken', { name: namesake.name }, { field: 'name' });
+  }
+};
+
 export const createBranch = (staff, details) =>
   createOnce({
     id: details.id,
@@ -50,6 +61,7 @@ export const createBranch = (staff, details) =>
         tenantId: tenant.id,
       });
       checkPosition(tenant, branch);
+      await checkName(branch);
 
       await audit(
         staff,
@@ -57,7 +69,7 @@ export const createBranch = (staff, details) =>
         { id: branch.id, branchId: branch.id },
         { name: branch.name },
       );
-      await refreshStaffAccounts(tenant.id);
+      await announcePharmacy(tenant.id);
       return branch;
     },
   });
@@ -68,6 +80,9 @@ export const updateBranch = (staff, id, changes) =>
     const branch = (await findBranch(staff, id)).set(changes);
     await checkTimeZone(changes);
     checkPosition(tenant, branch);
+    if (branch.changed('name')) {
+      await checkName(branch);
+    }
 
     if (branch.changed()) {
       const isMoved = GEOFENCE_FIELDS.some(field => branch.changed(field));
@@ -82,7 +97,7 @@ export const updateBranch = (staff, id, changes) =>
         { id, branchId: id },
         { name: branch.name },
       );
-      await refreshStaffAccounts(tenant.id);
+      await announcePharmacy(tenant.id);
     }
     return branch;
   });

@@ -6,9 +6,9 @@ import { Order } from '../../db/models/Order.js';
 import { Profile } from '../../db/models/Profile.js';
 import { branchIdsOf } from '../../http/identify.js';
 import { confirmPassword } from '../account/credentials.js';
-import { refreshStaffAccounts } from '../account/refreshAccounts.js';
 import { audit } from '../audit/audit.js';
 import { cancelOpenOrders } from '../orders/cancelOpenOrders.js';
+import { announcePharmacy } from './announcePharmacy.js';
 import { lockWholePharmacy } from './lockTenant.js';
 
 /** Unlists the pharmacy for good and ends every role in it. Its records stay. */
@@ -26,7 +26,7 @@ export const closeTenant = async (person, staff, { password }) => {
     }
     await tenant.update({ closedAt: new Date() });
     await audit(staff, 'tenant.closed', tenant, { name: tenant.name });
-    await refreshStaffAccounts(tenantId);
+    await announcePharmacy(tenantId);
     await Membership.update({ active: false }, { where: { tenantId } });
     await Invite.destroy({ where: { tenantId } });
     await Profile.update({ homeBranchId: null }, { where: { homeBranchId: branchIds } });

@@ -1,7 +1,7 @@
 import { inTransaction } from '../../db/connection.js';
 import { Tenant } from '../../db/models/Tenant.js';
 import { queryRows, sql } from '../../db/query.js';
-import { refreshStaffAccounts } from '../account/refreshAccounts.js';
+import { announcePharmacy } from './announcePharmacy.js';
 
 /** Every open pharmacy, with what an operator needs to check that it is real. Unlisted and renamed ones come first. */
 export const listOpenTenants = () =>
@@ -23,7 +23,7 @@ export const setListed = (id, isListed) =>
         approvedAt: isListed ? (tenant.approvedAt ?? new Date()) : null,
         approvedName: null,
       });
-      await refreshStaffAccounts(id);
+      await announcePharmacy(id);
     }
     return tenant;
   });

@@ -2,8 +2,8 @@ import { Refusal } from '@ambervial/domain/errors';
 import { PROGRAM_NAMES } from '@ambervial/domain/programs/programs';
 import { inTransaction } from '../../db/connection.js';
 import { Branch } from '../../db/models/Branch.js';
-import { refreshStaffAccounts } from '../account/refreshAccounts.js';
 import { audit } from '../audit/audit.js';
+import { announcePharmacy } from './announcePharmacy.js';
 import { lockWholePharmacy } from './lockTenant.js';
 import { readTenant } from './readTenant.js';
 
@@ -56,6 +56,6 @@ export const updateTenant = (staff, changes) =>
     for (const { action, details } of entries) {
       await audit(staff, action, tenant, details);
     }
-    await refreshStaffAccounts(tenant.id);
+    await announcePharmacy(tenant.id);
     return readTenant(staff);
   });
