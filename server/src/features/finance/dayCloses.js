@@ -6,8 +6,8 @@ import { queryRow, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
-import { todayAt } from '../stock/sellable.js';
 import { staffNameAt } from '../staff/queries.js';
+import { todayAt } from '../stock/sellable.js';
 import { holdTill, readOpenTill } from './openTill.js';
 
 const closesOf = (staff, branchId) => sql`
