@@ -46,6 +46,7 @@ test('iOS explains each request in both languages, and asks for no background wo
     'HealthUpdate',
     'LocationAlwaysAndWhenInUse',
     'LocationWhenInUse',
+    'Microphone',
     'PhotoLibrary',
   ];
   const french = read('ios/Ambervial/fr.lproj/InfoPlist.strings');
