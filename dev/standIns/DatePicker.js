@@ -6,16 +6,17 @@ const INPUTS = {
   time: { type: 'time', pattern: 'HH:mm' },
   datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm" },
 };
+const IN_UTC = { zone: 'utc' };
 const STYLE = { padding: 14, font: '20px Lato-Regular' };
 
 const DatePicker = ({ label, mode, value, Frame, onPick, onDismiss }) => {
   const { type, pattern } = INPUTS[mode];
-  const [typed, setTyped] = useState(DateTime.fromJSDate(value).toFormat(pattern));
+  const [typed, setTyped] = useState(DateTime.fromJSDate(value, IN_UTC).toFormat(pattern));
 
   return (
     <Frame
       title={label}
-      onDone={() => (typed ? onPick(DateTime.fromISO(typed).toJSDate()) : onDismiss())}
+      onDone={() => (typed ? onPick(DateTime.fromISO(typed, IN_UTC).toJSDate()) : onDismiss())}
       onClose={onDismiss}
     >
       <input

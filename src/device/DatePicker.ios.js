@@ -12,6 +12,7 @@ const DatePicker = ({ label, mode, value, Frame, onPick, onDismiss }) => {
     <Frame title={label} onDone={() => onPick(picked)} onClose={onDismiss}>
       <DateTimePicker
         mode={mode}
+        timeZoneName="UTC"
         display="spinner"
         themeVariant="light"
         locale={LOCALES[i18n.resolvedLanguage]}

@@ -22,9 +22,11 @@ const MODES = {
   },
 };
 
-// Pickers work in the device's zone, so the wall-clock time is carried across from the workspace's and back.
-const toPicker = time => time.setZone('system', { keepLocalTime: true }).toJSDate();
-const fromPicker = (date, zone) => DateTime.fromJSDate(date).setZone(zone, { keepLocalTime: true });
+// Pickers show a Date's time in UTC, so the wall-clock time is carried across from the workspace's zone and back.
+// The device's zone would not do: when it changes, a picker follows and Hermes's Date does not.
+const toPicker = time => time.setZone('utc', { keepLocalTime: true }).toJSDate();
+const fromPicker = (date, zone) =>
+  DateTime.fromJSDate(date, { zone: 'utc' }).setZone(zone, { keepLocalTime: true });
 
 /** For platforms whose picker has no dialog of its own. */
 const PickerDialog = ({ title, onDone, onClose, children }) => {
