@@ -1,4 +1,4 @@
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, SAVES_NOTHING } from './api';
 
 const send = (method, url) => body => ({ url, method, body });
 
@@ -19,7 +19,7 @@ export const {
       invalidatesTags: ['session'],
     }),
     setPin: build.mutation({ query: send('PUT', '/me/pin'), invalidatesTags: ['me', 'staff'] }),
-    unlock: build.mutation({ query: send('POST', '/me/unlock') }),
+    unlock: build.mutation({ query: send('POST', '/me/unlock'), ...SAVES_NOTHING }),
     myDevices: pagedQuery(build, '/me/sessions', { providesTags: ['session'] }),
     signOutDevice: build.mutation({
       query: id => ({ url: `/me/sessions/${id}`, method: 'DELETE' }),

@@ -1,5 +1,6 @@
 import { callServer } from './client';
 import { createApi } from './createApi';
+import { sendWrite } from './sendWrite';
 
 /** A server event named 'order.updated' refreshes whatever provides the tag 'order'. */
 export const TAGS = [
@@ -27,15 +28,26 @@ export const TAGS = [
   'audit',
 ];
 
-const baseQuery = (request, { extra, getState }) =>
-  callServer(extra, {
+/** Endpoint options for a POST that only checks something, so that a lost reply leaves nothing in doubt. */
+export const SAVES_NOTHING = { extraOptions: { savesNothing: true } };
+
+const baseQuery = async (given, { extra, getState, dispatch }, { savesNothing } = {}) => {
+  const request = {
+    method: 'GET',
     membershipId: getState().workspace.membershipId,
-    ...(typeof request === 'string' ? { url: request } : request),
-  });
+    ...(typeof given === 'string' ? { url: given } : given),
+  };
+  if (request.method === 'GET' || request.download || savesNothing || !extra.session) {
+    return callServer(extra, request);
+  }
+  const result = await sendWrite(extra, request);
+  result.error?.unconfirmed?.known.then(() => dispatch(api.util.invalidateTags(TAGS)));
+  return result;
+};
 
 /** A thunk for an answer that is neither kept nor watched, such as a scan's. It gives the data, or throws the error. */
 export const ask = request => async (dispatch, getState, extra) => {
-  const { data, error } = await baseQuery(request, { extra, getState });
+  const { data, error } = await baseQuery(request, { extra, getState, dispatch });
   return error ? Promise.reject(error) : data;
 };
 

@@ -51,12 +51,12 @@ const readReply = ({ status, text, file }) => {
 
 /**
  * Makes one call and gives `{data}` or `{error}`, whose `message` is fit to show.
- * A request is `{url, method, params, body, membershipId}`, with `upload: {field, file, fields, onProgress}`
+ * A request is `{url, method, params, body, membershipId, writeId}`, with `upload: {field, file, fields, onProgress}`
  * to send a file or `download: 'name.pdf'` to fetch one.
  */
 export const callServer = async (
   { device, config, session, onSignedOut },
-  { url, method = 'GET', params, membershipId, ...request },
+  { url, method = 'GET', params, membershipId, writeId, ...request },
 ) => {
   if (!device.network.isOnline()) {
     return { error: offlineError() };
@@ -65,6 +65,7 @@ export const callServer = async (
     'Accept-Language': i18n.resolvedLanguage,
     ...(session && { Authorization: `Bearer ${session.token}` }),
     ...(membershipId && { 'X-Membership-Id': membershipId }),
+    ...(writeId && { 'X-Write-Id': writeId }),
   };
   // An answer that is not our JSON came from a proxy or a Wi-Fi portal, so the server was not reached.
   const result = await transfer(device.files, {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@ambervial/domain/time';
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, SAVES_NOTHING } from './api';
 import { TIMEOUT_MS } from './client';
 
 // The server is silent while it reads a file, which may take it a minute.
@@ -20,6 +20,7 @@ export const {
     previewImport: build.mutation({
       query: file =>
         sendFile('/product-imports/preview', { file, idleTimeoutMs: READING_TIMEOUT_MS }),
+      ...SAVES_NOTHING,
     }),
     startImport: build.mutation({
       query: ({ file, columns, defaults, ...ids }) =>

@@ -1,4 +1,4 @@
-import { api, ask, pagedQuery } from './api';
+import { api, ask, pagedQuery, SAVES_NOTHING } from './api';
 
 const invalidatesTags = ['sale', 'stock', 'finance', 'order'];
 
@@ -28,6 +28,7 @@ export const {
     }),
     checkApproval: build.mutation({
       query: body => ({ url: '/approval-checks', method: 'POST', body }),
+      ...SAVES_NOTHING,
     }),
     makeSale: build.mutation({
       query: body => ({ url: '/sales', method: 'POST', body }),

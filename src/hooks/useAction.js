@@ -3,12 +3,18 @@ import { startTransition, useRef, useState } from 'react';
 import i18n from '../i18n';
 import { settled } from '../utils/settled';
 import { toastError } from '../utils/toast';
+import { toastOutcome } from '../utils/toastOutcome';
+
+const toastFailure = error => {
+  toastError(error);
+  error.unconfirmed && toastOutcome(error.unconfirmed);
+};
 
 /**
  * Wraps work that a tap starts: it cannot run twice at once, `isBusy` says that it runs, and a failure is shown.
  * Gives `[run, isBusy]`.
  */
-export const useAction = (work, onError = toastError) => {
+export const useAction = (work, onError = toastFailure) => {
   const [isBusy, setBusy] = useState(false);
   const isRunning = useRef(false);
 

@@ -1,15 +1,18 @@
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../feedback/Banner';
+import WriteNews from '../feedback/WriteNews';
 
-const FormError = ({ form }) => {
+/** Why a form is not saved yet: a write without a reply, the form's own `notice`, or a refusal. */
+const FormError = ({ form, notice }) => {
   const { errors } = useFormState({ control: form.control });
+  const { news } = form.writes;
+  const banner =
+    (news && <WriteNews news={news} />) ||
+    notice ||
+    (errors.root && <Banner tone="danger" message={errors.root.message} />);
 
-  return errors.root ? (
-    <View style={styles.line}>
-      <Banner tone="danger" message={errors.root.message} />
-    </View>
-  ) : null;
+  return banner ? <View style={styles.line}>{banner}</View> : null;
 };
 
 const styles = StyleSheet.create({

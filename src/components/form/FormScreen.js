@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../controls/Button';
@@ -8,17 +8,31 @@ import Screen from '../layout/Screen';
 import DiscardDialog from '../modals/DiscardDialog';
 import Form from './Form';
 import FormError from './FormError';
+import { useFormFrame } from './useFormFrame';
 
-/** A long `useSchemaForm` form on a screen of its own. It asks before typed text is lost. `summary` stands beside its buttons. */
-const FormScreen = ({ form, submitLabel, summary, children, ...screen }) => {
+/**
+ * A long `useSchemaForm` form on a screen of its own. It asks before typed text is lost.
+ * `summary` stands beside its buttons, and `notice` above them.
+ */
+const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState();
-  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
+  const isSaved = useRef(false);
+  const frame = useFormFrame(form, {
+    title: screen.title,
+    submitLabel,
+    close: () => {
+      isSaved.current = true;
+      navigation.goBack();
+    },
+  });
 
   // Leaving from within `onSubmit` means that the form was saved.
-  usePreventRemove(isEdited, ({ data }) =>
-    form.isSending() ? navigation.dispatch(data.action) : setLeaving(data.action),
+  usePreventRemove(frame.asksFirst, ({ data }) =>
+    isSaved.current || form.isSending()
+      ? navigation.dispatch(data.action)
+      : setLeaving(data.action),
   );
 
   return (
@@ -27,14 +41,15 @@ const FormScreen = ({ form, submitLabel, summary, children, ...screen }) => {
       {...screen}
       footer={
         <>
-          <FormError form={form} />
+          <FormError form={form} notice={notice} />
           {summary && <View style={styles.summary}>{summary}</View>}
-          <Button kind="secondary" label={t('common.cancel')} onPress={navigation.goBack} />
           <Button
-            label={submitLabel ?? t('common.save')}
-            busy={form.isBusy}
-            onPress={form.submit}
+            kind="secondary"
+            label={t('common.cancel')}
+            disabled={form.isBusy}
+            onPress={navigation.goBack}
           />
+          <Button label={frame.submitLabel} busy={form.isBusy} onPress={form.submit} />
         </>
       }
     >
@@ -45,6 +60,7 @@ const FormScreen = ({ form, submitLabel, summary, children, ...screen }) => {
       </Card>
       {leaving && (
         <DiscardDialog
+          outcome={frame.outcome}
           onConfirm={() => navigation.dispatch(leaving)}
           onClose={() => setLeaving(undefined)}
         />

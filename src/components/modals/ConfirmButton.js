@@ -2,7 +2,10 @@ import { useState } from 'react';
 import Button from '../controls/Button';
 import ConfirmDialog from './ConfirmDialog';
 
-/** A button for what cannot be undone: it asks `title` and `message` first. */
+/**
+ * A button for what cannot be undone: it asks `title` and `message` first. The question and `onConfirm` stay as they
+ * were at the tap, so that the answer is about what was seen, whatever changes behind the dialog.
+ */
 const ConfirmButton = ({
   title,
   message,
@@ -12,17 +15,18 @@ const ConfirmButton = ({
   kind = 'danger',
   ...button
 }) => {
-  const [isAsking, setAsking] = useState(false);
+  const [question, setQuestion] = useState();
 
   return (
     <>
-      <Button kind={kind} {...button} onPress={() => setAsking(true)} />
-      {isAsking && (
+      <Button kind={kind} {...button} onPress={() => setQuestion({ title, message, onConfirm })} />
+      {question && (
         <ConfirmDialog
-          {...{ title, message, cancelLabel, onConfirm }}
+          {...question}
+          cancelLabel={cancelLabel}
           kind={kind === 'danger' ? 'danger' : 'primary'}
           confirmLabel={confirmLabel ?? button.label}
-          onClose={() => setAsking(false)}
+          onClose={() => setQuestion(undefined)}
         />
       )}
     </>

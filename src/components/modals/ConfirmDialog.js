@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
+import { useWriteWatch } from '../../hooks/useWriteWatch';
 import { settled } from '../../utils/settled';
 import Button from '../controls/Button';
 import Text from '../display/Text';
 import Banner from '../feedback/Banner';
+import WriteNews from '../feedback/WriteNews';
 import Dialog from './Dialog';
 
 /** Asks before `onConfirm` runs, and closes once that has worked. */
@@ -19,7 +21,18 @@ const ConfirmDialog = ({
 }) => {
   const { t } = useTranslation();
   const [error, setError] = useState();
-  const [confirm, isBusy] = useAction(() => settled(onConfirm()).then(() => onClose()), setError);
+  const writes = useWriteWatch(useRef({ name: confirmLabel, close: onClose }));
+  const [confirm, isBusy] = useAction(
+    async () => {
+      if (await writes.maySend()) {
+        writes.clearNews();
+        setError(undefined);
+        await settled(onConfirm());
+        onClose();
+      }
+    },
+    failure => writes.handles(failure) || setError(failure),
+  );
 
   return (
     <Dialog
@@ -33,6 +46,7 @@ const ConfirmDialog = ({
       }
     >
       <Text>{message}</Text>
+      {writes.news && <WriteNews news={writes.news} />}
       {error && <Banner tone="danger" message={error.message} />}
     </Dialog>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../controls/Button';
 import Form from '../form/Form';
 import FormError from '../form/FormError';
+import { useFormFrame } from '../form/useFormFrame';
 import Dialog from './Dialog';
 import DiscardDialog from './DiscardDialog';
 
@@ -10,8 +11,8 @@ import DiscardDialog from './DiscardDialog';
 const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialog }) => {
   const { t } = useTranslation();
   const [isDiscarding, setDiscarding] = useState(false);
-  const { dirtyFields } = form.formState;
-  const close = () => (Object.keys(dirtyFields).length > 0 ? setDiscarding(true) : onClose());
+  const frame = useFormFrame(form, { title: dialog.title, submitLabel, close: onClose });
+  const close = () => !form.isSending() && (frame.asksFirst ? setDiscarding(true) : onClose());
 
   return (
     <Dialog
@@ -20,10 +21,15 @@ const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialo
       footer={
         <>
           <FormError form={form} />
-          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
+          <Button
+            kind="secondary"
+            label={t('common.cancel')}
+            disabled={form.isBusy}
+            onPress={close}
+          />
           <Button
             kind={submitKind}
-            label={submitLabel ?? t('common.save')}
+            label={frame.submitLabel}
             busy={form.isBusy}
             onPress={form.submit}
           />
@@ -33,7 +39,13 @@ const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialo
       <Form form={form} hidesError>
         {children}
       </Form>
-      {isDiscarding && <DiscardDialog onConfirm={onClose} onClose={() => setDiscarding(false)} />}
+      {isDiscarding && (
+        <DiscardDialog
+          outcome={frame.outcome}
+          onConfirm={onClose}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
     </Dialog>
   );
 };

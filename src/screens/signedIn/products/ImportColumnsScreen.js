@@ -3,7 +3,6 @@ import { IMPORT_FIELDS, importChoicesSchema } from '@ambervial/domain/schemas/im
 import { useTranslation } from 'react-i18next';
 import { useStartImportMutation } from '../../../api/imports';
 import { BranchPicker, Field, FormScreen } from '../../../components';
-import { useNewId } from '../../../hooks/useNewId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import ColumnChoices from './components/ColumnChoices';
@@ -16,7 +15,6 @@ const ImportColumnsScreen = ({ navigation, route }) => {
   const { file, preview } = route.params;
   const { t } = useTranslation();
   const { branch } = useWorkspace();
-  const id = useNewId();
   const [start] = useStartImportMutation();
   const form = useSchemaForm({
     schema: importChoicesSchema,
@@ -24,7 +22,7 @@ const ImportColumnsScreen = ({ navigation, route }) => {
       columns: { ...NO_COLUMNS, ...preview.columns },
       defaults: { rxRequired: null, taxRate: '0', batchNo: '', expiry: '', costPrice: '' },
     },
-    onSubmit: async ({ columns, defaults: typed }) => {
+    onSubmit: async ({ columns, defaults: typed }, { id }) => {
       const defaults = Object.fromEntries(
         fieldsToAskFor(columns, preview.withGaps).map(field => [field, typed[field]]),
       );

@@ -3,7 +3,6 @@ import { inviteSchema } from '@ambervial/domain/schemas/admin';
 import { useTranslation } from 'react-i18next';
 import { useSendInviteMutation } from '../../../../api/staff';
 import { Field, FormDialog } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
@@ -12,12 +11,11 @@ import RoleFields from './RoleFields';
 const InviteDialog = ({ email = '', onClose }) => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
-  const id = useNewId();
   const [send] = useSendInviteMutation();
   const form = useSchemaForm({
     schema: inviteSchema,
     defaultValues: { email, role: 'cashier', branchId: branch.id },
-    onSubmit: async values => {
+    onSubmit: async (values, { id }) => {
       await send({ ...values, id }).unwrap();
       onClose();
       toast(t('admin.invite.sent', { email: values.email }));

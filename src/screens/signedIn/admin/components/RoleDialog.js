@@ -9,8 +9,8 @@ const RoleDialog = ({ member: { id, staffName, role, branchId }, onClose }) => {
   const form = useSchemaForm({
     schema: membershipChangesSchema,
     defaultValues: { role, branchId },
-    onSubmit: values =>
-      change({ ...values, id })
+    onSubmit: (values, { changes }) =>
+      change({ ...changes, id })
         .unwrap()
         .then(onClose),
   });

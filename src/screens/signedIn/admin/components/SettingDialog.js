@@ -10,7 +10,7 @@ const SettingDialog = ({ onClose, ...field }) => {
   const form = useSchemaForm({
     schema: tenantChangesSchema,
     defaultValues: { [field.name]: String(tenant[field.name]) },
-    onSubmit: values => change(values).unwrap().then(onClose),
+    onSubmit: (values, { changes }) => change(changes).unwrap().then(onClose),
   });
 
   return (

@@ -13,7 +13,6 @@ import {
   Text,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import DifferenceBadge from './DifferenceBadge';
@@ -25,7 +24,7 @@ const CloseDayDialog = ({ till: { branchId, date, firstDate }, onClosed, onClose
   const [closeDay] = useCloseDayMutation();
   const form = useSchemaForm({
     schema: dayCloseSchema,
-    defaultValues: { id: useNewId(), branchId, date, countedCash: '', note: '' },
+    defaultValues: { branchId, date, countedCash: '', note: '' },
     onSubmit: count =>
       closeDay({ ...count, expectedCash: query.currentData?.expectedCash })
         .unwrap()

@@ -3,7 +3,6 @@ import { expenseSchema } from '@ambervial/domain/schemas/finance';
 import { useTranslation } from 'react-i18next';
 import { useAddExpenseMutation } from '../../../../api/finance';
 import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
@@ -17,7 +16,6 @@ const ExpenseDialog = ({ onClose }) => {
   const form = useSchemaForm({
     schema: expenseSchema,
     defaultValues: {
-      id: useNewId(),
       branchId: useWorkspace().branch.id,
       amount: '',
       category: null,

@@ -5,7 +5,6 @@ import { ADJUSTMENT_KINDS } from '@ambervial/domain/stock/adjustments';
 import { useTranslation } from 'react-i18next';
 import { useAdjustBatchMutation } from '../../../../api/stock';
 import { ChoiceInput, Field, FormDialog, SelectInput, Toggle } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useLotLabel } from '../useLotLabel';
@@ -20,7 +19,6 @@ const AdjustDialog = ({ product, batches, prefill, onClose }) => {
   const form = useSchemaForm({
     schema,
     defaultValues: {
-      id: useNewId(),
       batchId: batches[0].id,
       kind: null,
       qty: '',

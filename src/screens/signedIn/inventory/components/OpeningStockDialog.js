@@ -3,7 +3,6 @@ import { newBatchSchema } from '@ambervial/domain/schemas/stock';
 import { useTranslation } from 'react-i18next';
 import { useBookOpeningStockMutation } from '../../../../api/stock';
 import { FormDialog, Text } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import LotFields from './LotFields';
@@ -15,7 +14,6 @@ const OpeningStockDialog = ({ product, onClose }) => {
   const form = useSchemaForm({
     schema: newBatchSchema,
     defaultValues: {
-      id: useNewId(),
       branchId: branch.id,
       productId: product.id,
       batchNo: '',

@@ -3,7 +3,6 @@ import { quarantineSchema } from '@ambervial/domain/schemas/stock';
 import { useTranslation } from 'react-i18next';
 import { useQuarantineBatchMutation, useReleaseBatchMutation } from '../../../../api/stock';
 import { Field, FormDialog, Text } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 /** Puts units of a batch into quarantine, or with `releases` takes them out. */
@@ -16,7 +15,7 @@ const QuarantineDialog = ({ product, batch, releases, onClose }) => {
     : ['quarantine', quarantine, batch.usableQty];
   const form = useSchemaForm({
     schema: quarantineSchema,
-    defaultValues: { id: useNewId(), qty, note: '' },
+    defaultValues: { qty, note: '' },
     onSubmit: values =>
       save({ ...values, batchId: batch.id })
         .unwrap()

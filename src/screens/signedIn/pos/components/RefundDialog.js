@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useRefundSaleMutation } from '../../../../api/sales';
 import { ChoiceInput, Column, Field, FormDialog, Panes } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
@@ -18,7 +17,6 @@ const RefundDialog = ({ sale, onClose }) => {
   const format = useFormat();
   const methods = useMethodOptions();
   const { tenant, membership } = useWorkspace();
-  const id = useNewId();
   const [refundSale] = useRefundSaleMutation();
   const returnable = returnableOf(sale).filter(item => item.left > 0);
   const isOneUnit = returnable.length === 1 && returnable[0].left === 1;
@@ -32,7 +30,7 @@ const RefundDialog = ({ sale, onClose }) => {
       reason: '',
       approval: needsPin ? NO_APPROVAL : null,
     },
-    onSubmit: async values => {
+    onSubmit: async (values, { id }) => {
       const refund = await refundSale({ ...values, id, saleId: sale.id }).unwrap();
       onClose();
       toast(t('pos.refund.done', { total: format.money(refund.total) }));

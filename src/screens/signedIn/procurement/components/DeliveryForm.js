@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReceiveDeliveryMutation } from '../../../../api/purchaseOrders';
 import { Button, FieldNote, FormScreen, ScanButton, SearchBar } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { toast } from '../../../../utils/toast';
@@ -31,7 +30,7 @@ const DeliveryForm = ({ order }) => {
   const [receive] = useReceiveDeliveryMutation();
   const form = useSchemaForm({
     schema: deliveryFormSchema,
-    defaultValues: { id: useNewId(), lines: nextLots(order) },
+    defaultValues: { lines: nextLots(order) },
     onSubmit: async ({ id, lines: rows }) => {
       const lines = rows.filter(Boolean);
       if (lines.length === 0) {

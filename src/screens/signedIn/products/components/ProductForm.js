@@ -13,7 +13,6 @@ import {
   Row,
   ScanButton,
 } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { toast } from '../../../../utils/toast';
 import ArchiveButton from './ArchiveButton';
@@ -26,18 +25,13 @@ const valuesOf = product =>
 const ProductForm = ({ product }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const id = useNewId();
   const [add] = useAddProductMutation();
   const [change] = useChangeProductMutation();
   const form = useSchemaForm({
     schema: productSchema,
     defaultValues: valuesOf(product ?? PRODUCT_DEFAULTS),
-    onSubmit: async values => {
-      // Only what was edited is sent, so that a colleague's change to another field stays.
-      const edits = Object.entries(values).filter(([field]) => form.getFieldState(field).isDirty);
-      await (
-        product ? change({ ...Object.fromEntries(edits), id: product.id }) : add({ ...values, id })
-      ).unwrap();
+    onSubmit: async (values, { id, changes }) => {
+      await (product ? change({ ...changes, id: product.id }) : add({ ...values, id })).unwrap();
       toast(t('common.saved'));
       navigation.goBack();
     },

@@ -3,7 +3,6 @@ import { isActive } from '@ambervial/domain/programs/programs';
 import { TARGET_SCHEMAS } from '@ambervial/domain/schemas/health';
 import { useChangeEnrollmentMutation, useJoinProgramMutation } from '../../../../api/health';
 import { Banner, Field, FormDialog, Panes, Text } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useReadingWords } from '../../health/useReadingWords';
 
@@ -11,7 +10,6 @@ import { useReadingWords } from '../../health/useReadingWords';
 const TargetsDialog = ({ result, onSaved, onClose }) => {
   const words = useReadingWords();
   const { t } = words;
-  const id = useNewId();
   const [join] = useJoinProgramMutation();
   const [change] = useChangeEnrollmentMutation();
   const { program, enrollment, task } = result;
@@ -21,9 +19,9 @@ const TargetsDialog = ({ result, onSaved, onClose }) => {
   const form = useSchemaForm({
     schema: TARGET_SCHEMAS[program],
     defaultValues: result.targets,
-    onSubmit: async targets => {
+    onSubmit: async (targets, { id, changes }) => {
       await (
-        isJoining ? join({ id, program, targets }) : change({ id: enrollment.id, targets })
+        isJoining ? join({ id, program, targets }) : change({ id: enrollment.id, targets: changes })
       ).unwrap();
       onClose();
       onSaved?.();

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useDebounce } from 'use-debounce';
 import { useRecallLotMutation } from '../../../../api/recalls';
 import { Field, FormDialog, Text } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import LotTrace from './LotTrace';
 
@@ -18,7 +17,7 @@ const RecallDialog = ({ product, batchNo = '', onClose }) => {
   const [recall] = useRecallLotMutation();
   const form = useSchemaForm({
     schema: recallSchema,
-    defaultValues: { id: useNewId(), productId: product.id, batchNo, reason: '' },
+    defaultValues: { productId: product.id, batchNo, reason: '' },
     onSubmit: async values => {
       await recall(values).unwrap();
       onClose();

@@ -5,7 +5,6 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecordCountMutation } from '../../../../api/stocktakes';
 import { Button, Field, FieldNote, FormDialog, Panes, Row, Text } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import ExpiryField from '../../inventory/components/ExpiryField';
 import { useLotLabel } from '../../inventory/useLotLabel';
@@ -27,7 +26,6 @@ const CountDialog = ({ stocktakeId, product, pack, onClose }) => {
     schema: countSchema,
     // An earlier count is never filled in: saved again after a sale, it would be wrong.
     defaultValues: {
-      id: useNewId(),
       productId: product.id,
       lots: known.map(({ batchNo, expiry }) => ({ batchNo, expiry, countedQty: '' })),
     },

@@ -2,19 +2,17 @@ import { supplierSchema } from '@ambervial/domain/schemas/suppliers';
 import { useTranslation } from 'react-i18next';
 import { useAddSupplierMutation, useChangeSupplierMutation } from '../../../../api/suppliers';
 import { Field, FormDialog } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 const SupplierDialog = ({ supplier, onSaved, onClose }) => {
   const { t } = useTranslation();
-  const id = useNewId();
   const [add] = useAddSupplierMutation();
   const [change] = useChangeSupplierMutation();
   const form = useSchemaForm({
     schema: supplierSchema,
     defaultValues: supplier ?? { name: '', contact: '', terms: '' },
-    onSubmit: async values => {
-      const saving = supplier ? change({ ...values, id: supplier.id }) : add({ ...values, id });
+    onSubmit: async (values, { id, changes }) => {
+      const saving = supplier ? change({ ...changes, id }) : add({ ...values, id });
       onSaved(await saving.unwrap());
       onClose();
     },

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSendTransferMutation } from '../../../../api/transfers';
 import { ChoiceInput, Field, FormScreen } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import ProductLines from '../../products/components/ProductLines';
 
@@ -14,7 +13,6 @@ const TransferForm = ({ title, branch, destinations }) => {
   const form = useSchemaForm({
     schema: transferSchema,
     defaultValues: {
-      id: useNewId(),
       toBranchId: destinations.length === 1 ? destinations[0].id : null,
       note: '',
       lines: [],
