@@ -8,7 +8,7 @@ import { expect, test } from './support/fixtures.js';
 
 const expectUnconfirmed = page => expect(words(page, 'Not confirmed yet')).toBeVisible();
 
-const openRefund = async openTablet => {
+const refundWithoutReply = async openTablet => {
   const { pharmacist, product } = await openCounter();
   const sale = await sell(pharmacist, [units(product, 3)]);
   const page = await openTablet(pharmacist);
@@ -16,7 +16,10 @@ const openRefund = async openTablet => {
   await press(page, 'Refund');
   await press(page, /^One more/);
   await fillIn(page, { Reason: 'Bought by mistake' });
-  return { page, refunds: async () => (await pharmacist.get(`/sales/${sale.id}`)).refunds };
+  const mend = await loseReply(page, /refunds$/);
+  await press(dialog(page), /^Refund /);
+  await expectUnconfirmed(page);
+  return { page, mend, refunds: async () => (await pharmacist.get(`/sales/${sale.id}`)).refunds };
 };
 
 const openInvite = async openTablet => {
@@ -33,10 +36,7 @@ const openInvite = async openTablet => {
 test('a refund whose reply is lost is not confirmed, and then ends as any refund does', async ({
   openTablet,
 }) => {
-  const { page, refunds } = await openRefund(openTablet);
-  const mend = await loseReply(page, /refunds$/);
-  await press(dialog(page), /^Refund /);
-  await expectUnconfirmed(page);
+  const { page, mend, refunds } = await refundWithoutReply(openTablet);
 
   await mend();
   await expect(words(page, 'Refund recorded')).toBeVisible();
@@ -46,10 +46,7 @@ test('a refund whose reply is lost is not confirmed, and then ends as any refund
 test('a refund that is closed before it is confirmed is never called unsaved, and its outcome follows', async ({
   openTablet,
 }) => {
-  const { page, refunds } = await openRefund(openTablet);
-  const mend = await loseReply(page, /refunds$/);
-  await press(dialog(page), /^Refund /);
-  await expectUnconfirmed(page);
+  const { page, mend, refunds } = await refundWithoutReply(openTablet);
   await press(page, 'Cancel');
   await expect(dialog(page)).toContainText('may have been saved');
   await press(page, 'Close anyway');

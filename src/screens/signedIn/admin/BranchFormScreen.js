@@ -3,7 +3,6 @@ import { branchSchema } from '@ambervial/domain/schemas/admin';
 import { useTranslation } from 'react-i18next';
 import { useAddBranchMutation, useChangeBranchMutation } from '../../../api/tenant';
 import { Field, FormScreen, Toggle } from '../../../components';
-import { useNewId } from '../../../hooks/useNewId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import BranchFields from './components/BranchFields';
@@ -15,14 +14,13 @@ const BranchFormScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { branch, branches } = useWorkspace();
   const edited = branches.find(({ id }) => id === route.params?.id);
-  const newId = useNewId();
   const [add] = useAddBranchMutation();
   const [change] = useChangeBranchMutation();
   const form = useSchemaForm({
     schema: branchSchema,
     defaultValues: edited ?? { ...BLANK, timeZone: branch.timeZone },
-    onSubmit: async values => {
-      await (edited ? change : add)({ ...values, id: edited?.id ?? newId }).unwrap();
+    onSubmit: async (values, { id, changes }) => {
+      await (edited ? change({ ...changes, id }) : add({ ...values, id })).unwrap();
       navigation.goBack();
     },
   });
