@@ -30,7 +30,7 @@ const TodayScreen = () => {
   const logReading = type => setReading({ type });
 
   const { medicines, query } = useMedicines();
-  const { unlogged, later, logged } = useMemo(
+  const { unlogged, ...restOfDay } = useMemo(
     () => agendaOf(medicines, now, format.timeZone),
     [medicines, now, format.timeZone],
   );
@@ -74,7 +74,8 @@ const TodayScreen = () => {
       {medicines.some(medicine => isScheduled(medicine, now)) && <ZoneQuestion now={now} />}
       <Panes weights={[7, 4]}>
         <Agenda
-          {...{ cards, isLoading, isCalm, unlogged, later, logged }}
+          {...{ cards, isLoading, isCalm, unlogged }}
+          {...restOfDay}
           onLogReading={logReading}
         />
         {programs.length > 0 && <ProgramSummaries results={programs} />}
