@@ -1,14 +1,14 @@
 @font-face {
   font-family: Lato-Regular;
-  src: url('../../assets/fonts/Lato-Regular.ttf');
+  src: url('lato-webfont/fonts/Lato-Regular.ttf');
 }
 @font-face {
   font-family: Lato-Bold;
-  src: url('../../assets/fonts/Lato-Bold.ttf');
+  src: url('lato-webfont/fonts/Lato-Bold.ttf');
 }
 @font-face {
   font-family: Lato-Black;
-  src: url('../../assets/fonts/Lato-Black.ttf');
+  src: url('lato-webfont/fonts/Lato-Black.ttf');
 }
 @font-face {
   font-family: MaterialIcons-Regular;

@@ -1,10 +1,25 @@
 // Not left to Intl: Hermes has no narrow signs, so a tablet would say US$ where its receipt says $.
-// Signs that Lato lacks, such as the naira's and the rupee's, are left out: a PDF would print a box.
+// Signs that Lato lacks, such as the rouble's, are left out.
 const CURRENCIES_BY_SIGN = {
   $: 'ARS AUD BBD BMD BND BSD BZD CAD CLP COP CUP DOP FJD GYD HKD JMD KYD LRD MXN NAD NZD SBD SGD SRD TTD TWD USD UYU XCD',
   '€': 'EUR',
   '£': 'FKP GBP GIP SHP',
   '¥': 'CNY JPY',
+  'GH₵': 'GHS',
+  '₦': 'NGN',
+  '₹': 'INR',
+  '₺': 'TRY',
+  '₫': 'VND',
+  '₱': 'PHP',
+  '₩': 'KRW',
+  '₪': 'ILS',
+  '₴': 'UAH',
+  '₸': 'KZT',
+  '฿': 'THB',
+  '₡': 'CRC',
+  '₲': 'PYG',
+  '₭': 'LAK',
+  '₮': 'MNT',
   'F\u00a0CFA': 'XOF',
   FCFA: 'XAF',
   kr: 'DKK ISK NOK SEK',
@@ -12,7 +27,7 @@ const CURRENCIES_BY_SIGN = {
   R$: 'BRL',
   RM: 'MYR',
   Rp: 'IDR',
-  Rs: 'INR LKR MUR NPR PKR',
+  Rs: 'LKR MUR NPR PKR',
   zł: 'PLN',
 };
 

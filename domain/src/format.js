@@ -18,7 +18,7 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     if (!numberFormats.has(key)) {
       numberFormats.set(key, new Intl.NumberFormat(locale, options));
     }
-    // French groups digits with a narrow space, which Lato lacks.
+    // French groups digits with a narrow space, which is easily missed in small type.
     return numberFormats.get(key).format(Number(value)).replaceAll('\u202f', '\u00a0');
   };
   // Every platform writes euros alike, so the euro shows where a language puts its sign.

@@ -7,6 +7,7 @@ import { targetLines } from '@ambervial/domain/programs/targetLines';
 import { dateIn, spanOfDates } from '@ambervial/domain/time';
 import { Profile } from '../../db/models/Profile.js';
 import { pdfReply } from '../../documents/pdfReply.js';
+import { inOwnDirection } from '../../documents/typeset/rightToLeft.js';
 import { readDays } from '../measurements/days.js';
 import { adherenceOf, currentMedicines } from '../medicines/readMedicines.js';
 import { readSummary } from './readSummary.js';
@@ -21,7 +22,10 @@ const letterhead = ({ fullName, dob, allergies }, { from, to }, { t, format }) =
     [
       { text: fullName ?? '', style: 'title' },
       dob && t('summary.born', { date: format.date(dob) }),
-      allergies && { text: t('summary.allergies', { allergies }), bold: true },
+      allergies && {
+        text: t('summary.allergies', { allergies: inOwnDirection(allergies) }),
+        bold: true,
+      },
     ].filter(Boolean),
     {
       width: 'auto',
