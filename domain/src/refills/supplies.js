@@ -1,6 +1,3 @@
-// A bottle or an inhaler sold as a pack of one does not say how many of these it holds.
-const MEASURED_UNITS = ['ml', 'puff', 'drop', 'unit'];
-
 const isSubstitute = supply => supply.productId !== supply.orderedProductId;
 
 /**
@@ -11,10 +8,7 @@ export const matchSupply = (supply, medicines) => {
   const linkedTo = productId => medicines.filter(medicine => medicine.productId === productId);
   const exact = linkedTo(supply.productId);
   const [medicine] = [...exact, ...linkedTo(supply.orderedProductId)];
-  const isCertain =
-    exact.length === 1 &&
-    !isSubstitute(supply) &&
-    (supply.packSize > 1 || !MEASURED_UNITS.includes(medicine.unit));
+  const isCertain = exact.length === 1 && !isSubstitute(supply) && supply.hasPackSize;
   return { medicine, isCertain };
 };
 
@@ -28,5 +22,15 @@ export const supplyState = supply => {
   if (isAdded(supply)) {
     return 'added';
   }
-  return isSubstitute(supply) ? 'substitute' : 'known';
+  const isThatMedicine = supply.medicine.productId === supply.productId;
+  return isSubstitute(supply) && !isThatMedicine ? 'substitute' : 'known';
 };
+
+/** The medicines that the person may count a supply as. A product that matched none may be any of them. */
+export const medicinesFor = ({ medicineId, productId, orderedProductId }, medicines) =>
+  medicines.filter(
+    medicine =>
+      medicine.id === medicineId ||
+      (medicine.active &&
+        (!medicineId || [productId, orderedProductId].includes(medicine.productId))),
+  );

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { medicineFrom } from '../../src/refills/medicineFrom.js';
 import { runningLow } from '../../src/refills/runningLow.js';
 import { matchSupply } from '../../src/refills/supplies.js';
-import { MEDICINE_DEFAULTS } from '../../src/schemas/medicines.js';
+import { MEDICINE_DEFAULTS, UNITS } from '../../src/schemas/medicines.js';
 import { checkProperty } from '../support/checkProperty.js';
 
 const onceADay = (productId, details) => ({
@@ -22,7 +22,7 @@ test('stock rises unasked only for the one medicine confirmed as the very produc
     fc.array(fc.option(product), { maxLength: 4 }),
     (productId, orderedProductId, links) => {
       const { medicine, isCertain } = matchSupply(
-        { productId, orderedProductId, packSize: 28 },
+        { productId, orderedProductId, hasPackSize: true },
         links.map(link => onceADay(link)),
       );
       const isOnlyMatch = links.filter(link => link === productId).length === 1;
@@ -33,12 +33,11 @@ test('stock rises unasked only for the one medicine confirmed as the very produc
   );
 });
 
-test('a bottle of unknown size is not counted as one millilitre', () => {
-  const bottle = packSize =>
-    matchSupply({ productId: 'a', orderedProductId: 'a', packSize }, [
-      onceADay('a', { unit: 'ml' }),
-    ]);
-  assert.deepEqual([bottle(1).isCertain, bottle(150).isCertain], [false, true]);
+test('a pack of unknown size is never counted unasked, whatever the medicine is counted in', () => {
+  checkProperty(fc.constantFrom(...UNITS), fc.boolean(), (unit, hasPackSize) => {
+    const supply = { productId: 'a', orderedProductId: 'a', hasPackSize };
+    assert.equal(matchSupply(supply, [onceADay('a', { unit })]).isCertain, hasPackSize);
+  });
 });
 
 test('the medicines that run out within 14 days are offered, soonest first, unless they are coming already', () => {

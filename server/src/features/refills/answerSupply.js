@@ -1,5 +1,5 @@
 import { found } from '@ambervial/domain/errors';
-import { supplyState } from '@ambervial/domain/refills/supplies';
+import { isAdded } from '@ambervial/domain/refills/supplies';
 import { inTransaction } from '../../db/connection.js';
 import { Medicine } from '../../db/models/Medicine.js';
 import { Supply } from '../../db/models/Supply.js';
@@ -17,7 +17,7 @@ const answer = (person, id, change) =>
 export const addSupply = (person, id, { medicineId, units }) =>
   answer(person, id, async supply => {
     await lockMedicine(person, medicineId);
-    if (supplyState(supply) === 'added') {
+    if (isAdded(supply) || supply.becameMedicineId) {
       return;
     }
     if (supply.productId === supply.orderedProductId) {
@@ -28,7 +28,7 @@ export const addSupply = (person, id, { medicineId, units }) =>
 
 export const undoSupply = (person, id) =>
   answer(person, id, async supply => {
-    if (supplyState(supply) === 'added') {
+    if (isAdded(supply)) {
       await changeHomeStock(supply.medicineId, -supply.addedUnits);
       await supply.update({ addedUnits: null, dismissed: true });
     }

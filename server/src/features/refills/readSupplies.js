@@ -3,16 +3,13 @@ import { wholeList } from '../../db/wholeList.js';
 
 const suppliesOf = person => sql`
   SELECT s.id, s.order_id, s.product_id, s.ordered_product_id, s.medicine_id, s.dismissed, s.at,
-    s.units::float8, s.added_units::float8, p.name, p.strength, p.form,
-    (SELECT json_build_object('name', m.name, 'strength', m.strength, 'unit', m.unit)
+    s.units::float8, s.added_units::float8, s.has_pack_size, p.name, p.strength, p.form,
+    (SELECT json_build_object('name', m.name, 'strength', m.strength, 'unit', m.unit, 'productId', m.product_id)
      FROM medicines m WHERE m.id = s.medicine_id) AS medicine
   FROM supplies s JOIN products p ON p.id = s.product_id
   WHERE s.profile_id = ${person.id}`;
 
 export const readSupply = (person, id) => queryRow(sql`${suppliesOf(person)} AND s.id = ${id}`);
-
-const becameMedicine = sql`s.medicine_id IS NULL AND EXISTS (
-  SELECT FROM medicines m WHERE m.profile_id = s.profile_id AND m.product_id = s.product_id AND m.created_at > s.at)`;
 
 // Plasters and sun cream are not worth a card, so of the new products only those on prescription get one.
 const isNews = sql`NOT s.dismissed AND s.at > now() - interval '7 days' AND (s.medicine_id IS NOT NULL OR p.rx_required)`;
@@ -21,6 +18,6 @@ const isNews = sql`NOT s.dismissed AND s.at > now() - interval '7 days' AND (s.m
 export const listSupplies = async (person, { orderId }) =>
   wholeList(
     await queryRows(sql`
-    ${suppliesOf(person)} AND NOT (${becameMedicine}) AND ${orderId ? sql`s.order_id = ${orderId}` : isNews}
+    ${suppliesOf(person)} AND s.became_medicine_id IS NULL AND ${orderId ? sql`s.order_id = ${orderId}` : isNews}
     ORDER BY s.at DESC, p.name, s.id`),
   );

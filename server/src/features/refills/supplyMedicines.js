@@ -5,14 +5,15 @@ import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { changeHomeStock } from '../medicines/homeStock.js';
 import { currentMedicines } from '../medicines/readMedicines.js';
 
+// A product that was given no pack size has one of 1, so that says nothing of what a box holds.
 const recordOnce = (order, lines) =>
   queryRows(sql`
-    INSERT INTO supplies (profile_id, order_id, ordered_product_id, product_id, units)
-    SELECT ${order.profileId}, ${order.id}, line.ordered_product_id, p.id, line.qty * p.pack_size
+    INSERT INTO supplies (profile_id, order_id, ordered_product_id, product_id, units, has_pack_size)
+    SELECT ${order.profileId}, ${order.id}, line.ordered_product_id, p.id, line.qty * p.pack_size, p.pack_size > 1
     FROM ${rowsAsTable('line', lines, { productId: 'uuid', orderedProductId: 'uuid', qty: 'numeric' })}
     JOIN products p ON p.id = line.product_id
     ON CONFLICT DO NOTHING
-    RETURNING *, (SELECT pack_size FROM products WHERE id = product_id)`);
+    RETURNING *`);
 
 /** Records what a completed order brought home, in its transaction, and raises the stocks that are beyond doubt. */
 export const supplyMedicines = async (order, lines) => {

@@ -1,6 +1,6 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { medicineFrom } from '@ambervial/domain/refills/medicineFrom';
-import { supplyState } from '@ambervial/domain/refills/supplies';
+import { medicinesFor, supplyState } from '@ambervial/domain/refills/supplies';
 import { text } from '@ambervial/domain/schemas/fields';
 import { addSupplySchema } from '@ambervial/domain/schemas/refills';
 import { useTranslation } from 'react-i18next';
@@ -18,15 +18,13 @@ const SupplyScreen = ({ navigation, route }) => {
   const { supply } = route.params;
   const state = supplyState(supply);
   const [addSupply] = useAddSupplyMutation();
-  const candidates = useMedicines().medicines.filter(({ id, active }) =>
-    state === 'new' ? active : id === supply.medicineId,
-  );
+  const candidates = medicinesFor(supply, useMedicines().medicines);
 
   const form = useSchemaForm({
     schema,
     defaultValues: {
       medicineId: { new: NEW, known: supply.medicineId }[state] ?? '',
-      units: supply.units,
+      units: supply.hasPackSize ? supply.units : '',
     },
     onSubmit: async ({ medicineId, units }) => {
       if (medicineId === NEW) {
@@ -70,7 +68,7 @@ const SupplyScreen = ({ navigation, route }) => {
         name="units"
         kind="decimal"
         label={t('orders.supply.units')}
-        hint={t('orders.supply.unitsHint')}
+        hint={t(supply.hasPackSize ? 'orders.supply.unitsHint' : 'orders.supply.noPackSize')}
         suffix={chosen && t(`medicines.unit.${chosen.unit}`)}
       />
     </FormScreen>

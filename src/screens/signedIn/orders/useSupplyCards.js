@@ -44,7 +44,7 @@ export const useSupplyCards = orderId => {
       toast(t('orders.supply.undone', names));
     };
     const ask = () =>
-      medicines.length > 0
+      medicines.length > 0 || !supply.hasPackSize
         ? navigation.navigate('Supply', { supply })
         : navigation.navigate('MedicineForm', { prefill: medicineFrom(supply) });
 
