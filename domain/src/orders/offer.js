@@ -1,15 +1,28 @@
 import { Refusal } from '../errors.js';
-import { isSubstituted, supplyOf } from './suppliedLines.js';
+import { canTake } from './orderSteps.js';
+import { isRejected, isSubstituted, supplyOf } from './suppliedLines.js';
 
 export const awaitsReview = line => line.reviewStatus === 'pending';
 
-/** Refuses an order that holds a product which became prescription-only after it was sent. */
-export const checkReviewed = ({ lines }) => {
-  const unreviewed = lines.find(
-    line => line.rxRequired && line.reviewStatus === 'not_needed' && supplyOf(line).qty > 0,
-  );
-  if (unreviewed) {
-    throw new Refusal('orders.refusal.unreviewed', { name: unreviewed.name });
+const becamePrescriptionOnly = line =>
+  line.rxRequired && line.reviewStatus === 'not_needed' && supplyOf(line).qty > 0;
+
+/** Puts the lines that became prescription-only after they were sent up for review too. */
+export const withReviewsDue = lines =>
+  lines.map(line => (becamePrescriptionOnly(line) ? { ...line, reviewStatus: 'pending' } : line));
+
+const STEPS_TOWARDS_SUPPLY = ['confirm', 'accept', 'handOver', 'dispatch'];
+
+/** A line that stops its order, because it became prescription-only and no review is to come. */
+export const blockingLine = order =>
+  STEPS_TOWARDS_SUPPLY.some(step => canTake(order, step))
+    ? order.lines.find(becamePrescriptionOnly)
+    : undefined;
+
+export const checkReviewed = (order, refusal = 'orders.refusal.unreviewed') => {
+  const line = blockingLine(order);
+  if (line) {
+    throw new Refusal(refusal, { name: line.name });
   }
 };
 
@@ -23,7 +36,7 @@ export const withShortfalls = (lines, held) =>
 
 /** The status of an order whose lines are all decided and reserved. */
 export const outcomeOf = lines => {
-  const kept = lines.filter(line => line.reviewStatus !== 'rejected');
+  const kept = lines.filter(line => !isRejected(line));
   if (kept.length === 0) {
     return 'rejected';
   }

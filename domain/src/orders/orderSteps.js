@@ -64,9 +64,3 @@ export const lapsesAt = order => {
   const step = TIMED_STEPS.find(timed => canTake(order, timed));
   return step ? new Date(new Date(order.statusAt).getTime() + ORDER_STEPS[step].afterMs) : null;
 };
-
-/** Whether a customer with the app closed should hear of a step: not of their own, nor of a delivery that is only packed. */
-export const isNewsToCustomer = ({ fulfilment }, step, status) =>
-  !['submit', 'accept', 'cancel'].includes(step) &&
-  status !== 'completed' &&
-  !(status === 'ready' && fulfilment === 'delivery');

@@ -3,6 +3,14 @@ import { sumOf, toMoney } from '../money.js';
 
 export const isSubstituted = line => line.reviewStatus === 'substitute_offered';
 
+/** A pharmacist changes a quantity by offering the ordered product as its own substitute. */
+export const isQuantityChanged = line =>
+  isSubstituted(line) && line.substituteProductId === line.productId;
+
+export const isRejected = line => line.reviewStatus === 'rejected';
+
+export const rejectedLines = ({ lines }) => lines.filter(isRejected);
+
 const offeredFor = line =>
   isSubstituted(line)
     ? {
@@ -20,7 +28,7 @@ export const supplyOf = line => {
   return {
     productId,
     name,
-    qty: line.reviewStatus === 'rejected' ? 0 : (line.available ?? qty),
+    qty: isRejected(line) ? 0 : (line.available ?? qty),
     unitPrice,
     taxRate,
     orderedProductId: line.productId,

@@ -42,15 +42,21 @@ export const orderQuerySchema = branchPageQuery.extend({
   open: flag.optional(),
   placed: flag.optional(),
   awaitingReply: flag.optional(),
+  needsAttention: flag.optional(),
   oldestFirst: flag.optional(),
   q: optional(text()),
 });
 
-export const acceptanceSchema = z.object({ version: z.number().int() });
+/** The version of an order that the caller has seen. */
+export const seenVersionSchema = z.object({ version: z.number().int() });
+
+export const decisionSchema = seenVersionSchema.partial();
 
 export const reasonSchema = z.object({ reason: note });
 
-export const cancellationSchema = z.object({ reason: optional(note) });
+export const rejectionSchema = decisionSchema.extend(reasonSchema.shape);
+
+export const cancellationSchema = decisionSchema.extend({ reason: optional(note) });
 
 export const deliverySchema = z.object({
   id,
@@ -58,8 +64,8 @@ export const deliverySchema = z.object({
   despiteRecall: z.boolean().default(false),
 });
 
-export const lineReviewSchema = z
-  .object({
+export const lineReviewSchema = decisionSchema
+  .extend({
     reviewStatus: z.enum(['approved', 'rejected', 'substitute_offered']),
     reviewNote: optional(note),
     substituteProductId: optional(id),

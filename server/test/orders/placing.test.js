@@ -130,6 +130,19 @@ test('a delivery needs a point within the radius of a pharmacy that delivers, an
   assert.deepEqual([body.deliveryLat, body.deliveryLng, body.deliveryNote], [null, null, null]);
 });
 
+test('a delivery is not sent without an address', async () => {
+  const shop = await openShop();
+  const { id } = await draftOrder(shop.customer, shop, [units(shop.plain)], {
+    ...deliveryNear(shop),
+    deliveryNote: '  ',
+  });
+
+  const { fields } = await assertRefused(shop.customer.attempt.post(`/orders/${id}/submit`), 422);
+  assert.deepEqual(fields, { deliveryNote: 'Enter the address to deliver to.' });
+  await shop.customer.patch(`/orders/${id}`, { deliveryNote: '4 Mill Lane' });
+  assert.equal((await shop.customer.post(`/orders/${id}/submit`)).status, 'submitted');
+});
+
 test('a text file named .jpg, a drawing, a cut-off photo and an empty file are refused', async () => {
   const { upload } = await rxDraft();
   const photo = await blank(600, 600).jpeg().toBuffer();

@@ -9,6 +9,7 @@ export const Order = sequelize.define('Order', {
   number: DataTypes.INTEGER,
   status: DataTypes.TEXT,
   version: DataTypes.INTEGER,
+  unseenBadNews: DataTypes.BOOLEAN,
   fulfilment: DataTypes.TEXT,
   deliveryLat: DataTypes.DOUBLE,
   deliveryLng: DataTypes.DOUBLE,

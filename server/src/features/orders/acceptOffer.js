@@ -1,4 +1,5 @@
 import { Conflict } from '@ambervial/domain/errors';
+import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
 import { withOrder } from './findOrder.js';
 import { readOrder } from './readOrder.js';
@@ -19,6 +20,7 @@ export const acceptOffer = async ({ person }, id, { version }) => {
     if (suppliedLines(order).length === 0) {
       throw new Conflict('orders.refusal.nothingAvailable');
     }
+    checkReviewed(order, 'orders.refusal.orderAgain');
     await takeStep(order, 'accept');
   });
 };

@@ -1,14 +1,16 @@
 import { checkReviewed, outcomeOf } from '@ambervial/domain/orders/offer';
-import { withOrder } from './findOrder.js';
+import { withSeenOrder } from './findOrder.js';
 import { reserveOrder } from './reserveOrder.js';
 import { takeStep } from './takeStep.js';
 
-export const confirmOrder = ({ staff }, id) =>
-  withOrder({ staff }, id, 'confirm', async order => {
+export const confirmOrder = ({ staff }, id, { version } = {}) =>
+  withSeenOrder({ staff }, { id, version }, 'confirm', async order => {
     checkReviewed(order);
     const { lines } = await reserveOrder(order);
     await takeStep(order, 'confirm', { staff, outcome: outcomeOf(lines) });
   });
 
-export const rejectOrder = ({ staff }, id, { reason }) =>
-  withOrder({ staff }, id, 'reject', order => takeStep(order, 'reject', { staff, reason }));
+export const rejectOrder = ({ staff }, id, { version, reason }) =>
+  withSeenOrder({ staff }, { id, version }, 'reject', order =>
+    takeStep(order, 'reject', { staff, reason }),
+  );

@@ -1,7 +1,9 @@
-import { withOrder } from './findOrder.js';
+import { withSeenOrder } from './findOrder.js';
 import { takeStep } from './takeStep.js';
 
-export const cancelOrder = ({ person, staff }, id, { reason }) => {
+export const cancelOrder = ({ person, staff }, id, { version, reason }) => {
   const step = staff ? 'cancelByPharmacy' : 'cancel';
-  return withOrder({ person, staff }, id, step, order => takeStep(order, step, { staff, reason }));
+  return withSeenOrder({ person, staff }, { id, version }, step, order =>
+    takeStep(order, step, { staff, reason }),
+  );
 };

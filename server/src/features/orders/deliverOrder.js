@@ -9,12 +9,12 @@ import { recordSale } from '../sales/recordSale.js';
 import { moveStock, takeStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
 import { completeOrder } from './completeOrder.js';
-import { withOrder } from './findOrder.js';
+import { withOrder, withSeenOrder } from './findOrder.js';
 import { dispatchedAllocations } from './pickList.js';
 import { takeStep } from './takeStep.js';
 
-export const dispatchOrder = ({ staff }, id) =>
-  withOrder({ staff }, id, 'dispatch', async order => {
+export const dispatchOrder = ({ staff }, id, { version } = {}) =>
+  withSeenOrder({ staff }, { id, version }, 'dispatch', async order => {
     checkReviewed(order);
     await takeStock(staff, order.branch, suppliedLines(order), {
       reason: 'sale',

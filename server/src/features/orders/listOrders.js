@@ -30,13 +30,16 @@ const searchFilter = async (staff, q) => {
     : sql`o.profile_id = ANY(${people.map(({ id }) => id)}::uuid[])`;
 };
 
+const awaitsReply = sql`(o.status = 'partially_available' OR ${unreadByCustomer} > 0)`;
+
 export const listOwnOrders = (person, query) =>
   queryPage(
     sql`
       SELECT o.*, ${unreadByCustomer} AS unread FROM ${ordersWithBranch} o
       WHERE o.profile_id = ${person.id} ${statusFilter(query)}
         ${when(query.placed, sql`AND o.submitted_at IS NOT NULL`)}
-        ${when(query.awaitingReply, sql`AND (o.status = 'partially_available' OR ${unreadByCustomer} > 0)`)}`,
+        ${when(query.awaitingReply, sql`AND ${awaitsReply}`)}
+        ${when(query.needsAttention, sql`AND (o.unseen_bad_news OR ${awaitsReply})`)}`,
     { by: ['created_at', 'id'], descending: !query.oldestFirst },
     query,
   );

@@ -1,4 +1,5 @@
-import { isNewsToCustomer } from '@ambervial/domain/orders/orderSteps';
+import { isNewsToCustomer } from '@ambervial/domain/orders/news';
+import { rejectedLines } from '@ambervial/domain/orders/suppliedLines';
 import { queryRow, sql } from '../../db/query.js';
 import { enqueue } from '../../jobs/queue.js';
 import { sendMail } from '../../mail.js';
@@ -12,14 +13,19 @@ export const mailCustomerLater = async (order, step, { status, version }) => {
   }
 };
 
+const templateFor = order =>
+  ['ready', 'out_for_delivery'].includes(order.status) && rejectedLines(order).length > 0
+    ? `orders.mail.inPart.${order.status}`
+    : `orders.mail.${order.status}`;
+
 /** Says where an order stands, unless it has moved on since. The mail names no product and no reason. */
 export const mailCustomer = async ({ orderId, version }) => {
   const news = await queryRow(sql`
-    SELECT p.email, p.language, o.status, o.number, t.public_name AS pharmacy
+    SELECT p.email, p.language, o.status, o.number, o.lines, t.public_name AS pharmacy
     FROM orders o JOIN profiles p ON p.id = o.profile_id JOIN tenants t ON t.id = o.tenant_id
     WHERE o.id = ${orderId} AND o.version = ${version} AND p.deletion_requested_at IS NULL`);
   if (news) {
-    const { email: to, language, status, ...values } = news;
-    await sendMail({ to, language, template: `orders.mail.${status}`, values });
+    const { email: to, language, number, pharmacy } = news;
+    await sendMail({ to, language, template: templateFor(news), values: { number, pharmacy } });
   }
 };

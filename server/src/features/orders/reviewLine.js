@@ -1,11 +1,11 @@
 import { Conflict, found, Refusal } from '@ambervial/domain/errors';
-import { awaitsReview, outcomeOf } from '@ambervial/domain/orders/offer';
+import { awaitsReview, outcomeOf, withReviewsDue } from '@ambervial/domain/orders/offer';
 import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { OrderLine } from '../../db/models/OrderLine.js';
 import { queryRow, sql } from '../../db/query.js';
 import { audit } from '../audit/audit.js';
 import { joinStock } from '../stock/sellable.js';
-import { withOrder } from './findOrder.js';
+import { withSeenOrder } from './findOrder.js';
 import { reserveOrder } from './reserveOrder.js';
 import { priceLines, saveLines } from './saveLines.js';
 import { announceOrder, takeStep } from './takeStep.js';
@@ -16,13 +16,14 @@ const AUDITED_AS = {
   substitute_offered: 'order.substituteOffered',
 };
 
-/** The substitute may be the ordered product itself, in the quantity that was prescribed. */
+/** The substitute may be the ordered product itself, in the quantity that was prescribed. Its price then holds. */
 const substituteFor = async (
   order,
   line,
   { substituteProductId: productId, substituteQty: qty },
 ) => {
-  const [{ name, unitPrice, taxRate }] = await priceLines(order, [{ productId, qty }]);
+  const [{ name, unitPrice, taxRate }] =
+    productId === line.productId ? [line] : await priceLines(order, [{ productId, qty }]);
   if (order.lines.some(other => other !== line && supplyOf(other).productId === productId)) {
     throw new Refusal('orders.refusal.substituteOnOrder', { name });
   }
@@ -43,10 +44,10 @@ const substituteFor = async (
 
 /** Records a pharmacist's decision on one line; the last one settles the order. Gives the order's id. */
 export const reviewLine = async (staff, lineId, review) => {
-  const { reviewStatus, reviewNote } = review;
+  const { version, reviewStatus, reviewNote } = review;
   const { orderId } = found(await OrderLine.findByPk(lineId, { raw: true }));
 
-  await withOrder({ staff }, orderId, 'review', async order => {
+  await withSeenOrder({ staff }, { id: orderId, version }, 'review', async order => {
     const line = found(order.lines.find(({ id }) => id === lineId));
     if (order.profileId === staff.profileId) {
       throw new Refusal('orders.refusal.ownOrder');
@@ -57,15 +58,16 @@ export const reviewLine = async (staff, lineId, review) => {
     const substitute =
       reviewStatus === 'substitute_offered' && (await substituteFor(order, line, review));
     const decided = { ...line, ...substitute, reviewStatus, reviewNote, reviewerId: staff.id };
-    const lines = order.lines.map(other => (other === line ? decided : other));
+    const lines = withReviewsDue(order.lines.map(other => (other === line ? decided : other)));
 
     await saveLines(order, lines);
     await audit(staff, AUDITED_AS[reviewStatus], order, { number: order.number, name: line.name });
     if (lines.some(awaitsReview)) {
       await announceOrder(order);
     } else {
-      const reserved = await reserveOrder({ ...order, lines });
-      await takeStep(order, 'review', { staff, outcome: outcomeOf(reserved.lines) });
+      const reviewed = { ...order, lines };
+      const reserved = await reserveOrder(reviewed);
+      await takeStep(reviewed, 'review', { staff, outcome: outcomeOf(reserved.lines) });
     }
   });
   return orderId;

@@ -1,13 +1,15 @@
 import { branchChoice } from '@ambervial/domain/schemas/fields';
 import {
-  acceptanceSchema,
   cancellationSchema,
+  decisionSchema,
   deliverySchema,
   draftChangesSchema,
   lineReviewSchema,
   newOrderSchema,
   orderQuerySchema,
   reasonSchema,
+  rejectionSchema,
+  seenVersionSchema,
 } from '@ambervial/domain/schemas/orders';
 import { canRead, canWrite, customerOr, signedIn } from '../../http/access.js';
 import { acceptOffer } from './acceptOffer.js';
@@ -15,6 +17,7 @@ import { confirmOrder, rejectOrder } from './answerOrder.js';
 import { cancelOrder } from './cancelOrder.js';
 import { deliverOrder, dispatchOrder, failDelivery } from './deliverOrder.js';
 import { countOpenOrders, listBranchOrders, listOwnOrders } from './listOrders.js';
+import { markOrderSeen } from './markOrderSeen.js';
 import { readPickList } from './pickList.js';
 import { readOrder } from './readOrder.js';
 import { reviewLine } from './reviewLine.js';
@@ -99,20 +102,21 @@ export default [
     call: 'POST /orders/:id/confirm',
     summary: 'Reserves stock for a submitted order',
     access: canWrite('orders'),
+    body: decisionSchema,
     handle: onOrder(confirmOrder),
   },
   {
     call: 'POST /orders/:id/reject',
     summary: 'Turns a submitted order down',
     access: canWrite('orders'),
-    body: reasonSchema,
+    body: rejectionSchema,
     handle: onOrder(rejectOrder),
   },
   {
     call: 'POST /orders/:id/accept',
     summary: 'Accepts a shortfall or substitute, at the version that the customer saw',
     access: signedIn,
-    body: acceptanceSchema,
+    body: seenVersionSchema,
     handle: onOrder(acceptOffer),
   },
   {
@@ -123,9 +127,17 @@ export default [
     handle: onOrder(cancelOrder),
   },
   {
+    call: 'POST /orders/:id/seen',
+    summary: 'Records that the customer has seen an order’s bad news, at this version',
+    access: signedIn,
+    body: seenVersionSchema,
+    handle: ({ person, params, body }) => markOrderSeen(person, params.id, body),
+  },
+  {
     call: 'POST /orders/:id/dispatch',
     summary: 'Sends a ready delivery out, which takes its stock',
     access: canWrite('orders'),
+    body: decisionSchema,
     handle: onOrder(dispatchOrder),
   },
   {

@@ -8,7 +8,7 @@ import { priceLines, saveLines } from './saveLines.js';
 
 /** A pickup keeps no trace of where the customer is. */
 const fulfilmentAt = (branch, draft) => {
-  checkDelivery(branch, draft, { needsPoint: false });
+  checkDelivery(branch, draft, { isBeingSent: false });
   const {
     deliveryLat = null,
     deliveryLng = null,

@@ -36,7 +36,8 @@ export const priceLines = async ({ tenantId, currency }, wanted) => {
 /** What lists show of the lines of the order aliased `o`. */
 export const briefLines = sql`(
   SELECT json_agg(json_build_object(
-    'productId', product_id, 'name', name, 'qty', qty, 'reviewStatus', review_status, 'available', available) ORDER BY position)
+    'productId', product_id, 'name', name, 'qty', qty, 'reviewStatus', review_status, 'available', available,
+    'substituteProductId', substitute_product_id, 'substituteQty', substitute_qty) ORDER BY position)
   FROM order_lines WHERE order_id = o.id)`;
 
 /** The only code that changes an order's lines. It keeps the order's total and brief lines in step with them. */

@@ -25,7 +25,7 @@ const adoptPharmacyIfNone = async ({ profileId, branchId }) => {
 
 const send = (person, id) =>
   withOrder({ person }, id, 'submit', async order => {
-    checkDelivery(await branchOfDraft(order), order, { needsPoint: true });
+    checkDelivery(await branchOfDraft(order), order, { isBeingSent: true });
     const lines = await priceLines(order, order.lines);
     const rxLine = lines.find(awaitsReview);
     if (rxLine && (await Prescription.count({ where: { orderId: id } })) === 0) {

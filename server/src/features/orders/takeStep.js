@@ -1,3 +1,4 @@
+import { leavesUnseenBadNews } from '@ambervial/domain/orders/news';
 import { CLOSED_STATUSES, statusAfter } from '@ambervial/domain/orders/orderSteps';
 import { queryRow, sql } from '../../db/query.js';
 import { publish } from '../../realtime/publish.js';
@@ -31,7 +32,8 @@ export const takeStep = async (order, step, { outcome, staff, reason } = {}) => 
 
   const moved = await queryRow(sql`
     WITH moved AS (
-      UPDATE orders SET status = ${status}, status_at = clock_timestamp(), version = version + 1
+      UPDATE orders SET status = ${status}, status_at = clock_timestamp(), version = version + 1,
+        unseen_bad_news = ${leavesUnseenBadNews(order, step, status)}
       WHERE id = ${order.id} RETURNING id, version, status, status_at
     )
     INSERT INTO order_events (order_id, version, status, at, step, reason, membership_id)

@@ -88,6 +88,10 @@ export default {
     ),
   },
   'POST /orders/:id/cancel': { allow: BOTH_SIDES, prepare: on(placeOrder, at('/cancel')) },
+  'POST /orders/:id/seen': {
+    allow: CUSTOMER,
+    prepare: on(placeOrder, at('/seen', { version: 2 })),
+  },
   'POST /orders/:id/dispatch': {
     allow: COUNTER_STAFF,
     prepare: on(readyDelivery, at('/dispatch')),
