@@ -17,6 +17,11 @@ const STOCK = ['stock', 'product'];
 // Each read of these goes on record, and none should outlast the view that shows it.
 const UNCACHED = { keepUnusedDataFor: 0 };
 
+const replaceCachedOrder = order =>
+  api.util.upsertQueryEntries([{ endpointName: 'order', arg: order.id, value: order }], {
+    ignoreEarlierFetches: true,
+  });
+
 export const {
   useOrdersInfiniteQuery,
   useMyOpenOrdersQuery,
@@ -28,6 +33,7 @@ export const {
   useSubmitOrderMutation,
   useAcceptOfferMutation,
   useCancelOrderMutation,
+  useMarkOrderSeenMutation,
   useReviewOrderLineMutation,
   useConfirmOrderMutation,
   useRejectOrderMutation,
@@ -54,7 +60,10 @@ export const {
       providesTags: tags,
       ...keptOffline(),
     }),
-    order: build.query({ query: id => `/orders/${id}`, providesTags: [...tags, 'message'] }),
+    order: build.query({
+      query: id => `/orders/${id}`,
+      providesTags: [...tags, 'message', 'product'],
+    }),
     orderCounts: build.query({
       query: params => ({ url: '/orders/counts', params }),
       providesTags: tags,
@@ -71,15 +80,21 @@ export const {
       body,
     })),
     submitOrder: build.mutation({
-      queryFn: async (id, _api, _options, callServer) => {
+      queryFn: async (id, { dispatch }, _options, callServer) => {
         const reply = await callServer(step('submit')({ id }));
         // An order that is already open was sent by an earlier try, whose reply was lost.
-        return isOpen({ status: reply.error?.orderStatus }) ? callServer(`/orders/${id}`) : reply;
+        const wasSent = isOpen({ status: reply.error?.orderStatus });
+        const outcome = wasSent ? await callServer(`/orders/${id}`) : reply;
+        if (outcome.data) {
+          dispatch(replaceCachedOrder(outcome.data));
+        }
+        return outcome;
       },
       invalidatesTags: [...tags, 'me'],
     }),
     acceptOffer: changing(build, step('accept')),
     cancelOrder: changing(build, step('cancel'), STOCK),
+    markOrderSeen: changing(build, step('seen')),
 
     reviewOrderLine: changing(
       build,

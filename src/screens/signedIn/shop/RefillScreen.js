@@ -5,16 +5,19 @@ import { useDispatch } from 'react-redux';
 import { useProductQuery } from '../../../api/products';
 import { useRefillsQuery } from '../../../api/refills';
 import { QueryView, Screen, Skeleton } from '../../../components';
-import { linesSet } from '../../../redux/slices/shopSlice';
+import { linesSet, pharmacyChosen } from '../../../redux/slices/shopSlice';
 import { useMedicines } from '../medicines/useMedicines';
 import AtPharmacy from './components/AtPharmacy';
 import MedicineMatcher from './components/MedicineMatcher';
 
-/** Goes straight to the checkout with a medicine's product, or asks for that first. `rematch` asks again. */
+/**
+ * Goes straight to the checkout with a medicine's product, or asks for that first. `rematch` asks again, and
+ * `replaces` is the product in a cart that gives way to the answer.
+ */
 const RefillScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { medicineId, rematch } = route.params;
+  const { medicineId, rematch, replaces } = route.params;
   const medicine = useMedicines().medicines.find(({ id }) => id === medicineId);
   const refills = useRefillsQuery();
   const refill = !rematch && refills.currentData?.find(known => known.medicineId === medicineId);
@@ -30,12 +33,21 @@ const RefillScreen = ({ navigation, route }) => {
     }
   }, [refill, product.currentData, medicineId, dispatch, navigation]);
 
+  const finishMatching = (branchId, matched) => {
+    if (replaces && replaces.product.id !== matched.id) {
+      dispatch(
+        linesSet({ branchId: replaces.branchId, lines: [{ product: replaces.product, qty: 0 }] }),
+      );
+      dispatch(pharmacyChosen(branchId));
+    }
+    navigation.popTo('Checkout', { branchId, medicineId });
+  };
   const renderMatcher = pharmacy =>
     medicine && (
       <MedicineMatcher
         medicine={medicine}
         pharmacy={pharmacy}
-        onAdded={() => navigation.popTo('Checkout', { branchId: pharmacy.id, medicineId })}
+        onAdded={matched => finishMatching(pharmacy.id, matched)}
       />
     );
 

@@ -9,7 +9,7 @@ import { checkoutChanged, selectCart } from '../../../redux/slices/shopSlice';
 import { toast } from '../../../utils/toast';
 
 /** The cart at a pharmacy. `priceOf` gives the cost of some of its lines, ready to show. */
-export const useCart = ({ id: branchId, currency, deliveryEnabled }) => {
+export const useCart = ({ id: branchId, currency }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
@@ -42,7 +42,6 @@ export const useCart = ({ id: branchId, currency, deliveryEnabled }) => {
 
   return {
     ...checkout,
-    fulfilment: deliveryEnabled ? checkout.fulfilment : 'pickup',
     lines,
     qtyOf,
     total: costOf(lines),

@@ -24,7 +24,7 @@ export const useDraft = (branchId, cart) => {
   const [send] = useSubmitOrderMutation();
   const { currentData, error } = useOrderQuery(cart.draftId ?? skipToken);
   const order = error?.status === 404 ? undefined : currentData;
-  const lastSave = useRef();
+  const lastCall = useRef();
 
   const write = async handover => {
     const { draftId, lines } = selectCart(store.getState(), branchId);
@@ -45,11 +45,13 @@ export const useDraft = (branchId, cart) => {
           .catch(startIfGone)
       : start();
   };
-  // One at a time, or two could each start a draft. The person's position waits until they submit.
-  const save = (handover = { fulfilment: 'pickup' }) => {
-    lastSave.current = Promise.allSettled([lastSave.current]).then(() => write(handover));
-    return lastSave.current;
+  // Otherwise two saves could each start a draft, or one could change it just before it is sent.
+  const inTurn = call => {
+    lastCall.current = Promise.allSettled([lastCall.current]).then(call);
+    return lastCall.current;
   };
+  // The person's position waits until they submit.
+  const save = () => inTurn(() => write({ fulfilment: 'pickup' }));
 
   const finish = placed => {
     if (navigation.isFocused()) {
@@ -64,7 +66,7 @@ export const useDraft = (branchId, cart) => {
       deliveryLng: point?.lng,
       deliveryNote: note,
     };
-    const { id, total } = await save({ fulfilment, ...address });
+    const { id, total } = await write({ fulfilment, ...address });
     if (total !== cart.total) {
       throw new Refusal('shop.checkout.repriced');
     }
@@ -83,5 +85,5 @@ export const useDraft = (branchId, cart) => {
     }
   }, [order]);
 
-  return { order, save, submit };
+  return { order, save, submit: () => inTurn(submit) };
 };

@@ -8,6 +8,7 @@ import SnapshotSharing from '../../orders/components/SnapshotSharing';
 import { useCart } from '../useCart';
 import { useDraft } from '../useDraft';
 import { usePrescriptionPages } from '../usePrescriptionPages';
+import { useSubmission } from '../useSubmission';
 import CartLines from './CartLines';
 import FulfilmentCard from './FulfilmentCard';
 import PrescriptionCard from './PrescriptionCard';
@@ -21,6 +22,7 @@ const CheckoutForm = ({ pharmacy, medicineId }) => {
   const cart = useCart(pharmacy);
   const draft = useDraft(pharmacy.id, cart);
   const prescription = usePrescriptionPages(draft);
+  const submission = useSubmission(cart, draft, prescription);
   const [leaving, setLeaving] = useState();
   const products = cart.lines.map(line => line.product);
   const showsPrescription =
@@ -34,13 +36,13 @@ const CheckoutForm = ({ pharmacy, medicineId }) => {
     <Screen
       title={t('shop.checkout.title')}
       badge={draft.order && <OrderStatusBadge order={draft.order} />}
-      footer={<SubmitBar cart={cart} draft={draft} prescription={prescription} />}
+      footer={<SubmitBar {...{ pharmacy, cart, prescription, submission }} />}
     >
       <Panes>
         <Column gap={6}>
           <Section title={t('shop.cart.title')}>
             <CartLines cart={cart} />
-            {medicineId && <RematchButton medicineId={medicineId} cart={cart} />}
+            {medicineId && <RematchButton {...{ medicineId, pharmacy, cart }} />}
           </Section>
           <RunningLow pharmacy={pharmacy} cart={cart} />
         </Column>
@@ -50,13 +52,11 @@ const CheckoutForm = ({ pharmacy, medicineId }) => {
               <PrescriptionCard prescription={prescription} />
             </Section>
           )}
-          <Section
-            title={t(
-              pharmacy.deliveryEnabled ? 'shop.checkout.fulfilment' : 'orders.fulfilment.pickup',
-            )}
-          >
-            <FulfilmentCard pharmacy={pharmacy} cart={cart} />
-          </Section>
+          <FulfilmentCard
+            pharmacy={pharmacy}
+            cart={cart}
+            addressError={submission.refusal?.fields?.deliveryNote}
+          />
           <Card>
             <SnapshotSharing order={draft.order} saveOrder={draft.save} />
           </Card>

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Banner, PlaceMap, Text, TextInput } from '../../../../components';
 import { useDevice } from '../../../../hooks/useDevice';
 
-const DeliveryPoint = ({ pharmacy: { lat, lng, deliveryRadiusM: radiusM }, cart }) => {
+const DeliveryPoint = ({
+  pharmacy: { lat, lng, deliveryRadiusM: radiusM },
+  cart,
+  addressError,
+}) => {
   const { t } = useTranslation();
   const { MapView } = useDevice();
 
@@ -12,6 +16,7 @@ const DeliveryPoint = ({ pharmacy: { lat, lng, deliveryRadiusM: radiusM }, cart 
       <TextInput
         label={t('shop.checkout.note')}
         hint={t('shop.checkout.noteHint')}
+        error={addressError}
         autoComplete="street-address"
         maxLength={500}
         value={cart.note}

@@ -1,6 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Chips, Column, LocationProblem, Text } from '../../../../components';
+import {
+  Button,
+  Card,
+  Chips,
+  Column,
+  LocationProblem,
+  Section,
+  Text,
+} from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useDevice } from '../../../../hooks/useDevice';
 import DeliveryPoint from './DeliveryPoint';
@@ -9,10 +17,12 @@ import PharmacyRow from './PharmacyRow';
 const ICONS = { pickup: 'storefront', delivery: 'local-shipping' };
 
 /** Pickup or delivery. Choosing delivery is the only thing in the shop that asks for the device's position. */
-const FulfilmentCard = ({ pharmacy, cart }) => {
+const FulfilmentCard = ({ pharmacy, cart, addressError }) => {
   const { t } = useTranslation();
   const { location } = useDevice();
   const [problem, setProblem] = useState();
+  const wantsDelivery = cart.fulfilment === 'delivery';
+  const hasChoice = pharmacy.deliveryEnabled || wantsDelivery;
 
   const [locate, isLocating] = useAction(async () => {
     const fix = await location.locate();
@@ -29,43 +39,45 @@ const FulfilmentCard = ({ pharmacy, cart }) => {
   };
 
   return (
-    <Card divided>
-      <PharmacyRow pharmacy={pharmacy} />
-      {pharmacy.deliveryEnabled && (
-        <Column padding={4} gap={4}>
-          <Chips
-            fill
-            label={t('shop.checkout.fulfilment')}
-            options={Object.entries(ICONS).map(([value, icon]) => ({
-              value,
-              icon,
-              label: t(`orders.fulfilment.${value}`),
-            }))}
-            value={cart.fulfilment}
-            onChange={choose}
-          />
-          {cart.fulfilment === 'delivery' && (
-            <>
-              {cart.point && <DeliveryPoint pharmacy={pharmacy} cart={cart} />}
-              {problem ? (
-                <>
-                  <LocationProblem problem={problem} onRetry={locate} />
-                  <Text tone="muted">{t('shop.checkout.whyLocation')}</Text>
-                </>
-              ) : (
-                <Button
-                  kind="link"
-                  icon="my-location"
-                  label={t(isLocating ? 'shop.checkout.locating' : 'shop.checkout.locate')}
-                  busy={isLocating}
-                  onPress={locate}
-                />
-              )}
-            </>
-          )}
-        </Column>
-      )}
-    </Card>
+    <Section title={t(hasChoice ? 'shop.checkout.fulfilment' : 'orders.fulfilment.pickup')}>
+      <Card divided>
+        <PharmacyRow pharmacy={pharmacy} />
+        {hasChoice && (
+          <Column padding={4} gap={4}>
+            <Chips
+              fill
+              label={t('shop.checkout.fulfilment')}
+              options={Object.entries(ICONS).map(([value, icon]) => ({
+                value,
+                icon,
+                label: t(`orders.fulfilment.${value}`),
+              }))}
+              value={cart.fulfilment}
+              onChange={choose}
+            />
+            {wantsDelivery && pharmacy.deliveryEnabled && (
+              <>
+                {cart.point && <DeliveryPoint {...{ pharmacy, cart, addressError }} />}
+                {problem ? (
+                  <>
+                    <LocationProblem problem={problem} onRetry={locate} />
+                    <Text tone="muted">{t('shop.checkout.whyLocation')}</Text>
+                  </>
+                ) : (
+                  <Button
+                    kind="link"
+                    icon="my-location"
+                    label={t(isLocating ? 'shop.checkout.locating' : 'shop.checkout.locate')}
+                    busy={isLocating}
+                    onPress={locate}
+                  />
+                )}
+              </>
+            )}
+          </Column>
+        )}
+      </Card>
+    </Section>
   );
 };
 

@@ -31,7 +31,7 @@ const MedicineMatcher = ({ medicine, pharmacy, onAdded }) => {
           pharmacy={pharmacy}
           addLabel={t('shop.refill.confirm')}
           beforeAdding={() => changeMedicine({ id: medicine.id, productId: product.id })}
-          onAdded={onAdded}
+          onAdded={() => onAdded(product)}
           onClose={() => setProduct(undefined)}
         />
       )}

@@ -3,17 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import { useMedicines } from '../../medicines/useMedicines';
 
-/** Takes a refill's product out of the cart, and asks again which product the medicine is. */
-const RematchButton = ({ medicineId, cart }) => {
+/** Asks again which product a medicine is. The checkout stays as it is until there is an answer. */
+const RematchButton = ({ medicineId, pharmacy, cart }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const medicine = useMedicines().medicines.find(({ id }) => id === medicineId);
   const line = cart.lines.find(({ product }) => product.id === medicine?.productId);
 
-  const rematch = () => {
-    navigation.replace('Refill', { medicineId, rematch: true });
-    cart.put(line.product, 0);
-  };
+  const rematch = () =>
+    navigation.navigate('Refill', {
+      medicineId,
+      rematch: true,
+      replaces: { branchId: pharmacy.id, product: line.product },
+    });
 
   return (
     line && (

@@ -1,38 +1,28 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { refreshShop } from '../../../../api/shop';
 import { Banner, Button, Column, Row } from '../../../../components';
-import { useAction } from '../../../../hooks/useAction';
 import CartTotal from './CartTotal';
 
-const SubmitBar = ({ cart, draft, prescription }) => {
+const SubmitBar = ({ pharmacy, cart, prescription, submission: { submit, isBusy, refusal } }) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const [refusal, setRefusal] = useState();
-  // A refusal shows until the person changes something that it may have been about.
-  const entered = JSON.stringify([
-    cart.lines.length,
-    cart.fulfilment,
-    cart.point,
-    prescription.pages.length,
-  ]);
-
-  const [submit, isBusy] = useAction(
-    async () => {
-      setRefusal(undefined);
-      const failure = await prescription.retry();
-      return failure ? Promise.reject(failure) : draft.submit();
-    },
-    ({ message }) => {
-      setRefusal({ message, entered });
-      dispatch(refreshShop());
-    },
-  );
+  const hasLostDelivery = cart.fulfilment === 'delivery' && !pharmacy.deliveryEnabled;
 
   return (
     <Column grow>
-      {refusal?.entered === entered && <Banner tone="danger" message={refusal.message} />}
+      {hasLostDelivery ? (
+        <Banner
+          tone="danger"
+          message={t('shop.checkout.noDelivery')}
+          action={
+            <Button
+              kind="secondary"
+              label={t('shop.checkout.choosePickup')}
+              onPress={() => cart.change({ fulfilment: 'pickup' })}
+            />
+          }
+        />
+      ) : (
+        refusal && <Banner tone="danger" message={refusal.message} />
+      )}
       <Row wrap>
         <CartTotal cart={cart} label={t(`shop.checkout.pay.${cart.fulfilment}`)} />
         <Button
@@ -40,7 +30,7 @@ const SubmitBar = ({ cart, draft, prescription }) => {
           icon="send"
           label={t('shop.checkout.submit')}
           busy={isBusy}
-          disabled={prescription.isSending}
+          disabled={prescription.isSending || hasLostDelivery}
           onPress={submit}
         />
       </Row>
