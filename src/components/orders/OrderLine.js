@@ -1,4 +1,4 @@
-import { isSubstituted, supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import { isQuantityChanged, isSubstituted, supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -20,6 +20,9 @@ const OrderLine = ({ line, currency }) => {
   const format = useFormat();
   const { name, qty, unitPrice } = supplyOf(line);
   const reviewTone = REVIEW_TONES[line.reviewStatus];
+  const reviewLabel = isQuantityChanged(line)
+    ? t('orderQueue.line.quantityChanged', { qty: line.qty })
+    : reviewTone && t(`orderQueue.line.${line.reviewStatus}`);
   const sum = `${format.number(qty || line.qty)} × ${format.money(unitPrice, currency)}`;
   const isShort = line.available !== null;
 
@@ -35,9 +38,7 @@ const OrderLine = ({ line, currency }) => {
       </Row>
       <Row wrap gap={2}>
         <Text tone="muted">{[sum, packLabel(line)].filter(Boolean).join(' · ')}</Text>
-        {reviewTone && (
-          <Badge tone={reviewTone} label={t(`orderQueue.line.${line.reviewStatus}`)} />
-        )}
+        {reviewTone && <Badge tone={reviewTone} label={reviewLabel} />}
         {isShort && (
           <Badge
             tone={qty > 0 ? 'caution' : 'danger'}
@@ -49,7 +50,7 @@ const OrderLine = ({ line, currency }) => {
           />
         )}
       </Row>
-      {isSubstituted(line) && (
+      {isSubstituted(line) && !isQuantityChanged(line) && (
         <Text variant="secondary">
           {t('orderQueue.line.insteadOf', { qty: line.qty, name: line.name })}
         </Text>

@@ -1,9 +1,12 @@
-import { isSubstituted, supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import { isQuantityChanged, isSubstituted, supplyOf } from '@ambervial/domain/orders/suppliedLines';
 
 const changeTo = line => {
   const { qty } = supplyOf(line);
   if (qty === 0) {
     return 'none';
+  }
+  if (isQuantityChanged(line)) {
+    return 'quantity';
   }
   return isSubstituted(line) ? 'substitute' : qty < line.qty && 'short';
 };
@@ -14,6 +17,6 @@ export const describeOffer = ({ lines }, t) => {
   const [line] = changed;
 
   return changed.length === 1
-    ? t(`orders.card.change.${changeTo(line)}`, { ...line, count: line.available ?? 0 })
+    ? t(`orders.card.change.${changeTo(line)}`, { ...line, count: supplyOf(line).qty })
     : t('orders.card.change.several');
 };

@@ -1,55 +1,79 @@
 import { canTake } from '@ambervial/domain/orders/orderSteps';
+import { rejectedLines } from '@ambervial/domain/orders/suppliedLines';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../api/api';
 import { useOrdersInfiniteQuery } from '../../../api/orders';
 import { describeOffer } from './describeOffer';
+import { namesOf } from './namesOf';
 import { useOpenOrders } from './useOpenOrders';
 import { useSupplyCards } from './useSupplyCards';
 
 const LOOKS = {
-  offer: { icon: 'shopping-bag', tone: 'info' },
+  rejected: { icon: 'block', tone: 'danger' },
+  rejectedInPart: { icon: 'block', tone: 'danger' },
+  cancelled: { icon: 'remove-shopping-cart', tone: 'danger' },
   message: { icon: 'chat', tone: 'info' },
+  offer: { icon: 'shopping-bag', tone: 'info' },
   pickup: { icon: 'shopping-bag', tone: 'good' },
+  pickupInPart: { icon: 'shopping-bag', tone: 'caution' },
 };
 
-/** Today's cards for orders that wait for the person and for what lately came home, and the products on order. */
+const badNewsKind = ({ status }) =>
+  ['rejected', 'cancelled'].includes(status) ? status : 'rejectedInPart';
+
+const pickupKind = order => (rejectedLines(order).length > 0 ? 'pickupInPart' : 'pickup');
+
+/** Today's cards for orders that need the person and for what lately came home, and the products on order. */
 export const useOrderCards = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const awaiting = useOrdersInfiniteQuery({ awaitingReply: true });
+  const attention = useOrdersInfiniteQuery({ needsAttention: true });
   const open = useOpenOrders();
   const supplies = useSupplyCards();
 
-  const cardFor = ({ id, number, unread, lines, branch: { tenantName, name } }, kind) => ({
-    key: `${kind}-${id}`,
-    ...LOOKS[kind],
-    title: t(`orders.card.${kind}`, { tenantName, number }),
-    subtitle: t(`orders.card.${kind}Hint`, {
-      tenantName,
-      name,
+  const cardFor = (order, kind) => {
+    const { id, number, unread, branch } = order;
+    const values = {
       number,
+      tenantName: branch.tenantName,
+      name: branch.name,
       count: unread,
-      change: describeOffer({ lines }, t),
-    }),
-    button: {
-      label: t('common.view'),
-      onPress: () =>
-        kind === 'message'
-          ? navigation.navigate('Thread', { orderId: id })
-          : navigation.navigate('Order', { id }),
-    },
-  });
-  const toAnswer = itemsOf(awaiting.data).map(order =>
-    cardFor(order, canTake(order, 'accept') ? 'offer' : 'message'),
+      change: describeOffer(order, t),
+      products: namesOf(order.lines),
+      rejected: namesOf(rejectedLines(order)),
+    };
+    return {
+      key: `${kind}-${id}`,
+      ...LOOKS[kind],
+      title: t(`orders.card.${kind}`, values),
+      subtitle: t(`orders.card.${kind}Hint`, values),
+      button: {
+        label: t('common.view'),
+        onPress: () =>
+          kind === 'message'
+            ? navigation.navigate('Thread', { orderId: id })
+            : navigation.navigate('Order', { id }),
+      },
+    };
+  };
+  const orders = itemsOf(attention.data);
+  const withBadNews = orders.filter(order => order.unseenBadNews);
+  const withMessages = orders.filter(order => order.unread > 0);
+  const offers = orders.filter(order => canTake(order, 'accept'));
+  const toCollect = open.orders.filter(
+    order => canTake(order, 'handOver') && !withBadNews.some(({ id }) => id === order.id),
   );
-  const toCollect = open.orders
-    .filter(order => canTake(order, 'handOver'))
-    .map(order => cardFor(order, 'pickup'));
 
   return {
-    cards: [...toAnswer, ...toCollect, ...supplies.cards],
+    cards: [
+      ...withBadNews.map(order => cardFor(order, badNewsKind(order))),
+      ...withMessages.map(order => cardFor(order, 'message')),
+      ...offers.map(order => cardFor(order, 'offer')),
+      ...toCollect.map(order => cardFor(order, pickupKind(order))),
+      ...supplies.cards,
+    ],
     orderedProductIds: open.orderedProductIds,
-    queries: [awaiting, open.query, supplies.query],
+    queries: [attention, open.query, supplies.query],
   };
 };

@@ -3,23 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import ReasonDialog from '../../../../components/orders/ReasonDialog';
 
-const CloseOrderButton = ({ step, number, onSubmit }) => {
+/** Asks for a reason, and ends the order as it stood when the button was pressed. */
+const CloseOrderButton = ({ step, order: { id, number, version }, onSubmit }) => {
   const { t } = useTranslation();
-  const [isAsking, setAsking] = useState(false);
+  const [seenVersion, setSeenVersion] = useState();
 
   return (
     <>
       <Button
         kind="danger"
         label={t(`orderQueue.${step}.button`)}
-        onPress={() => setAsking(true)}
+        onPress={() => setSeenVersion(version)}
       />
-      {isAsking && (
+      {seenVersion && (
         <ReasonDialog
           texts={`orderQueue.${step}`}
           values={{ number }}
-          onSubmit={onSubmit}
-          onClose={() => setAsking(false)}
+          onSubmit={reason => onSubmit({ id, version: seenVersion, reason })}
+          onClose={() => setSeenVersion(undefined)}
         />
       )}
     </>

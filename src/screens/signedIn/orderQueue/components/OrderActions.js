@@ -1,3 +1,4 @@
+import { blockingLine } from '@ambervial/domain/orders/offer';
 import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -26,13 +27,14 @@ const OrderActions = ({ order }) => {
   const [reject] = useRejectOrderMutation();
   const [cancelByPharmacy] = useCancelOrderMutation();
   const [failDelivery] = useFailDeliveryMutation();
-  const { id, number } = order;
+  const { id, number, version } = order;
+  const isNext = step => canTake(order, step) && !blockingLine(order);
   const [closingStep, close] = Object.entries({ reject, cancelByPharmacy, failDelivery }).find(
     ([step]) => canTake(order, step),
   );
 
   const confirmOrder = async () => {
-    const { status } = await confirm({ id }).unwrap();
+    const { status } = await confirm({ id, version }).unwrap();
     if (status === 'partially_available') {
       toast(t('orderQueue.confirmedShort'));
     }
@@ -40,12 +42,7 @@ const OrderActions = ({ order }) => {
 
   return (
     <>
-      <CloseOrderButton
-        key={closingStep}
-        step={closingStep}
-        number={number}
-        onSubmit={reason => close({ id, reason })}
-      />
+      <CloseOrderButton key={closingStep} step={closingStep} order={order} onSubmit={close} />
       {canTake(order, 'review') && can('read', 'review') && (
         <Button
           grow
@@ -54,10 +51,10 @@ const OrderActions = ({ order }) => {
           onPress={() => navigation.navigate('OrderReview', { id })}
         />
       )}
-      {canTake(order, 'confirm') && (
+      {isNext('confirm') && (
         <Button grow icon="check" label={t('orderQueue.confirm')} onPress={confirmOrder} />
       )}
-      {canTake(order, 'handOver') && (
+      {isNext('handOver') && (
         <Button
           grow
           icon="point-of-sale"
@@ -65,15 +62,16 @@ const OrderActions = ({ order }) => {
           onPress={() => openSection('Pos', { orderId: id })}
         />
       )}
-      {canTake(order, 'dispatch') && (
+      {isNext('dispatch') && (
         <ConfirmButton
+          key={version}
           grow
           kind="primary"
           icon="local-shipping"
           label={t('orderQueue.dispatch')}
           title={t('orderQueue.dispatchTitle', { number })}
           message={t('orderQueue.dispatchMessage')}
-          onConfirm={() => dispatch({ id })}
+          onConfirm={() => dispatch({ id, version })}
         />
       )}
       {canTake(order, 'deliver') && <DeliveredButton order={order} />}

@@ -1,3 +1,4 @@
+import { blockingLine } from '@ambervial/domain/orders/offer';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, Row, Section, Text } from '../../../../components';
@@ -15,6 +16,7 @@ const OrderDetail = ({ order }) => {
   const navigation = useNavigation();
   const format = useFormat();
   const { id, status, lapsesAt, saleId } = order;
+  const blocking = blockingLine(order);
 
   return (
     <>
@@ -32,6 +34,9 @@ const OrderDetail = ({ order }) => {
         </Column>
         <MessageButton order={order} />
       </Row>
+      {blocking && (
+        <Banner tone="danger" message={t('orders.refusal.unreviewed', { name: blocking.name })} />
+      )}
       {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
       {lapsesAt && (
         <Banner

@@ -1,3 +1,4 @@
+import { blockingLine } from '@ambervial/domain/orders/offer';
 import { canTake, isOpen } from '@ambervial/domain/orders/orderSteps';
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { useNavigation } from '@react-navigation/native';
@@ -36,8 +37,9 @@ const OrderActions = ({ order }) => {
           onConfirm={() => cancel({ id })}
         />
       )}
-      {canTake(order, 'accept') && suppliedLines(order).length > 0 && (
+      {canTake(order, 'accept') && suppliedLines(order).length > 0 && !blockingLine(order) && (
         <Button
+          key={version}
           grow={isPhone}
           icon="check"
           label={t('orders.accept', { total: format.money(order.total, order.currency) })}

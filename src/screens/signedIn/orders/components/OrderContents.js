@@ -2,17 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row } from '../../../../components';
 import OrderLines from '../../../../components/orders/OrderLines';
+import { useMarkSeen } from '../useMarkSeen';
 import NextStep from './NextStep';
 import OrderSupplies from './OrderSupplies';
 import PrescriptionDialog from './PrescriptionDialog';
+import UnreadMessages from './UnreadMessages';
 
 /** What an order holds: its lines, its prescription and what it brought home. */
 const OrderContents = ({ order }) => {
   const { t } = useTranslation();
   const [isViewing, setViewing] = useState(false);
+  useMarkSeen(order);
 
   return (
     <Column gap={4}>
+      {order.unread > 0 && <UnreadMessages order={order} />}
       <NextStep order={order} />
       <OrderLines order={order} />
       {order.prescriptions.length > 0 && (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Column, ListRow, Text } from '../../../../components';
 import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
 import { useFormat } from '../../../../hooks/useFormat';
+import { namesOf } from '../namesOf';
 
 const OrderRow = ({ order, ...row }) => {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ const OrderRow = ({ order, ...row }) => {
       }
       {...row}
     >
-      <Text numberOfLines={2}>{order.lines.map(line => line.name).join(', ')}</Text>
+      <Text numberOfLines={2}>{namesOf(order.lines)}</Text>
       <Text variant="secondary">
         {[
           format.recent(order.submittedAt),

@@ -1,3 +1,4 @@
+import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,7 @@ import ProductPicker from '../../products/components/ProductPicker';
 import StockNote from '../../products/components/StockNote';
 import SubstituteDialog from './SubstituteDialog';
 
-const LineDecision = ({ line, order: { branchId, lines } }) => {
+const LineDecision = ({ line, order: { branchId, lines, version } }) => {
   const { t } = useTranslation();
   const { data: ordered } = useProductQuery({ id: line.productId, branchId });
   const [review] = useReviewOrderLineMutation();
@@ -18,7 +19,7 @@ const LineDecision = ({ line, order: { branchId, lines } }) => {
   const [isPicking, setPicking] = useState(false);
   const [substitute, setSubstitute] = useState();
   const named = { name: line.name };
-  const decide = decision => review({ id: line.id, ...decision });
+  const decide = decision => review({ id: line.id, version, ...decision });
 
   return (
     <>
@@ -57,7 +58,7 @@ const LineDecision = ({ line, order: { branchId, lines } }) => {
         <ProductPicker
           title={t('review.substituteTitle', named)}
           params={{ branchId, inStock: true }}
-          lines={lines}
+          lines={lines.filter(({ id }) => id !== line.id).map(supplyOf)}
           initialSearch={ordered.genericName ?? ordered.name}
           onPick={setSubstitute}
           onClose={() => setPicking(false)}

@@ -1,6 +1,7 @@
 import { substituteCaution } from '@ambervial/domain/orders/substituteCaution';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { because } from '@ambervial/domain/schemas/fields';
 import { lineReviewSchema } from '@ambervial/domain/schemas/orders';
 import { useTranslation } from 'react-i18next';
 import { Banner, Column, Field, FormDialog, Panes, Text } from '../../../../components';
@@ -8,12 +9,20 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import StockNote from '../../products/components/StockNote';
 
+const quantityChangeSchema = line =>
+  lineReviewSchema.refine(
+    review => review.substituteQty !== line.qty,
+    because('review.sameQuantity', {}, 'substituteQty'),
+  );
+
+/** Offers another product for a line or, where `substitute` is the one ordered, another quantity. */
 const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const isSameProduct = substitute.id === ordered.id;
   const caution = substituteCaution(ordered, substitute);
   const form = useSchemaForm({
-    schema: lineReviewSchema,
+    schema: isSameProduct ? quantityChangeSchema(line) : lineReviewSchema,
     defaultValues: {
       reviewStatus: 'substitute_offered',
       substituteProductId: substitute.id,
@@ -39,13 +48,15 @@ const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
   return (
     <FormDialog
       form={form}
-      title={t('review.substituteTitle', { name: line.name })}
-      submitLabel={t('review.offer')}
+      title={t(isSameProduct ? 'review.quantityTitle' : 'review.substituteTitle', {
+        name: line.name,
+      })}
+      submitLabel={t(isSameProduct ? 'review.offerQuantity' : 'review.offer')}
       onClose={onClose}
     >
       <Panes compact>
         {side(t('review.ordered', { qty: line.qty }), ordered, line.unitPrice)}
-        {side(t('review.offered'), substitute, substitute.price)}
+        {!isSameProduct && side(t('review.offered'), substitute, substitute.price)}
       </Panes>
       {caution && <Banner tone="caution" message={t(`review.${caution}`)} />}
       <Field name="substituteQty" kind="whole" label={t('review.quantity')} />

@@ -1,0 +1,1 @@
+export const namesOf = lines => lines.map(line => line.name).join(', ');
