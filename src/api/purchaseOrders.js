@@ -26,7 +26,11 @@ export const {
       invalidatesTags: tags,
     }),
     advancePurchaseOrder: build.mutation({
-      query: ({ id, step }) => ({ url: `/purchase-orders/${id}/${step}`, method: 'POST' }),
+      query: ({ id, step, ...body }) => ({
+        url: `/purchase-orders/${id}/${step}`,
+        method: 'POST',
+        body,
+      }),
       invalidatesTags: tags,
     }),
     receiveDelivery: build.mutation({

@@ -32,7 +32,7 @@ export const {
       invalidatesTags: tags,
     }),
     postStocktake: build.mutation({
-      query: id => ({ url: `/stocktakes/${id}/post`, method: 'POST' }),
+      query: ({ id, ...body }) => ({ url: `/stocktakes/${id}/post`, method: 'POST', body }),
       invalidatesTags: [...tags, 'stock'],
     }),
     cancelStocktake: build.mutation({

@@ -16,6 +16,7 @@ import {
   wholeNumber,
 } from './fields.js';
 import { lotSchema } from './stock.js';
+import { seenVersionSchema } from './versions.js';
 
 const linesOf = (line, emptyMessage) =>
   z
@@ -41,6 +42,10 @@ export const purchaseOrderSchema = z.object({
 
 export const newPurchaseOrderSchema = purchaseOrderSchema.extend({ ...branchChoice.shape, id });
 
+export const purchaseOrderChangesSchema = purchaseOrderSchema
+  .partial()
+  .extend(seenVersionSchema.shape);
+
 export const purchaseOrderQuerySchema = branchPageQuery.extend({
   supplierId: optional(id),
   open: flag.optional(),
@@ -48,7 +53,7 @@ export const purchaseOrderQuerySchema = branchPageQuery.extend({
 
 const deliveredLotSchema = lotSchema.extend({ productId: id, costPrice: optional(amount) });
 
-export const deliverySchema = z.object({
+export const deliverySchema = seenVersionSchema.extend({
   id,
   lines: linesOf(deliveredLotSchema, 'procurement.nothingDelivered'),
 });

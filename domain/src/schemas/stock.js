@@ -60,3 +60,7 @@ export const adjustmentSchema = z.object({
   fromQuarantine: flag.default(false),
   note: optional(text(300)),
 });
+
+export const expiredWriteOffSchema = branchChoice.extend({
+  expectedQty: optional(z.number().int()),
+});

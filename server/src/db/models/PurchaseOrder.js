@@ -8,6 +8,7 @@ export const PurchaseOrder = sequelize.define('PurchaseOrder', {
   supplierId: DataTypes.UUID,
   number: DataTypes.INTEGER,
   status: DataTypes.TEXT,
+  version: DataTypes.INTEGER,
   note: DataTypes.TEXT,
   suggestionId: DataTypes.UUID,
   createdAt: DataTypes.DATE,

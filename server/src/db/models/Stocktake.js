@@ -6,6 +6,7 @@ export const Stocktake = sequelize.define('Stocktake', {
   branchId: DataTypes.UUID,
   number: DataTypes.INTEGER,
   status: DataTypes.TEXT,
+  version: DataTypes.INTEGER,
   openedBy: DataTypes.UUID,
   openedAt: DataTypes.DATE,
   closedBy: DataTypes.UUID,

@@ -4,6 +4,7 @@ import {
   batchQuerySchema,
   levelQuerySchema,
   moveQuerySchema,
+  expiredWriteOffSchema,
   newBatchSchema,
   quarantineSchema,
   reorderLevelSchema,
@@ -103,7 +104,7 @@ export default [
     call: 'POST /expired-batches/write-off',
     summary: 'Writes off a branch’s expired units',
     access: canWrite('inventory'),
-    body: branchChoice,
+    body: expiredWriteOffSchema,
     handle: ({ staff, body }) => writeOffExpired(staff, body),
   },
 ];

@@ -1,8 +1,8 @@
 import { PURCHASE_STEPS } from '@ambervial/domain/procurement/purchaseOrders';
 import { inTransaction } from '../../db/connection.js';
 import { PurchaseOrder } from '../../db/models/PurchaseOrder.js';
-import { publish } from '../../realtime/publish.js';
 import { audit } from '../audit/audit.js';
+import { publishPurchaseOrder } from './publishPurchaseOrder.js';
 import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
 
 const AUDITED_AS = {
@@ -14,18 +14,15 @@ const AUDITED_AS = {
 
 /** Stores the outcome of a step on a locked order, and tells the audit log and the branch. */
 export const recordStep = async (staff, order, step, status = PURCHASE_STEPS[step].to) => {
-  const { id, branchId, number, supplierName } = order;
+  const { id, version, number, supplierName } = order;
   await PurchaseOrder.update(
-    { status, ...(step === 'submit' && { submittedAt: new Date() }) },
+    { status, version: version + 1, ...(step === 'submit' && { submittedAt: new Date() }) },
     { where: { id } },
   );
   await audit(staff, AUDITED_AS[step], order, { number, supplierName });
-  await publish(
-    { type: 'purchaseOrder.updated', purchaseOrderId: id, status },
-    { branchId, modules: ['procurement'] },
-  );
+  await publishPurchaseOrder({ ...order, status });
   return findPurchaseOrder(staff, id);
 };
 
-export const advancePurchaseOrder = (staff, id, step) =>
-  inTransaction(async () => recordStep(staff, await lockForStep(staff, id, step), step));
+export const advancePurchaseOrder = (staff, id, step, version) =>
+  inTransaction(async () => recordStep(staff, await lockForStep(staff, id, step, version), step));

@@ -15,7 +15,7 @@ export const bookDelivery = (staff, orderId, delivery) =>
     sameAs: [staff.tenantId, orderId, delivery.lines],
     find: () => findPurchaseOrder(staff, orderId),
     create: async () => {
-      const order = await lockForStep(staff, orderId, 'receive');
+      const order = await lockForStep(staff, orderId, 'receive', delivery.version);
       const branch = branchOf(staff, order.branchId);
       const { lots, lines, status } = planDelivery(order, delivery.lines, todayAt(branch));
 

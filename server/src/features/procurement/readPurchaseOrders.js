@@ -1,3 +1,4 @@
+import { checkVersion } from '@ambervial/domain/checkVersion';
 import { found } from '@ambervial/domain/errors';
 import { toCost, toMoney } from '@ambervial/domain/money';
 import {
@@ -14,7 +15,7 @@ const productFields = sql`
   'name', p.name, 'strength', p.strength, 'form', p.form, 'packSize', p.pack_size, 'barcode', p.barcode,`;
 
 const purchaseOrdersOf = (staff, { branchId, withProducts }) => sql`
-  SELECT o.id, o.number, o.branch_id, o.supplier_id, o.status, o.note, o.created_at, o.submitted_at,
+  SELECT o.id, o.number, o.branch_id, o.supplier_id, o.status, o.version, o.note, o.created_at, o.submitted_at,
     (SELECT name FROM suppliers WHERE id = o.supplier_id) AS supplier_name,
     (SELECT json_agg(json_build_object('productId', l.product_id, ${when(withProducts, productFields)}
         'qty', l.qty, 'received', l.received, 'unitCost', l.unit_cost::text) ORDER BY l.position)
@@ -35,10 +36,11 @@ export const findPurchaseOrder = async (staff, id) =>
     found(await queryRow(sql`${purchaseOrdersOf(staff, { withProducts: true })} AND o.id = ${id}`)),
   );
 
-/** Locks an order until commit, and refuses if its status does not allow the step. */
-export const lockForStep = async (staff, id, step) => {
+/** Locks an order until commit, and refuses if it has changed since `version` or its status does not allow the step. */
+export const lockForStep = async (staff, id, step, version) => {
   found(await PurchaseOrder.findOne({ where: { id, branchId: branchIdsOf(staff) }, lock: true }));
   const order = await findPurchaseOrder(staff, id);
+  checkVersion(order, version, 'procurement.changed');
   checkStep(order, step);
   return order;
 };

@@ -2,11 +2,12 @@ import { formatQuery } from '@ambervial/domain/schemas/fields';
 import {
   deliverySchema,
   newPurchaseOrderSchema,
+  purchaseOrderChangesSchema,
   purchaseOrderQuerySchema,
-  purchaseOrderSchema,
   suggestedDraftsSchema,
   suggestionQuerySchema,
 } from '@ambervial/domain/schemas/procurement';
+import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canRead, canWrite } from '../../http/access.js';
 import { advancePurchaseOrder } from './advancePurchaseOrder.js';
 import { bookDelivery } from './bookDelivery.js';
@@ -51,14 +52,15 @@ export default [
     call: 'PATCH /purchase-orders/:id',
     summary: 'Changes a draft',
     access: canWrite('procurement'),
-    body: purchaseOrderSchema.partial(),
+    body: purchaseOrderChangesSchema,
     handle: ({ staff, params, body }) => updatePurchaseOrder(staff, params.id, body),
   },
   ...Object.entries(STEP_SUMMARIES).map(([step, summary]) => ({
     call: `POST /purchase-orders/:id/${step}`,
     summary,
     access: canWrite('procurement'),
-    handle: ({ staff, params }) => advancePurchaseOrder(staff, params.id, step),
+    body: seenVersionSchema,
+    handle: ({ staff, params, body }) => advancePurchaseOrder(staff, params.id, step, body.version),
   })),
   {
     call: 'POST /purchase-orders/:id/receipts',

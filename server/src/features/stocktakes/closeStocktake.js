@@ -1,3 +1,4 @@
+import { checkVersion } from '@ambervial/domain/checkVersion';
 import { planCounts } from '@ambervial/domain/stock/planCounts';
 import { inTransaction } from '../../db/connection.js';
 import { queryRows, sql } from '../../db/query.js';
@@ -44,9 +45,10 @@ const bookDifferences = async (staff, branch, id) => {
 };
 
 /** Books every difference as an adjustment. Lots that nobody counted stay as they are. */
-export const postStocktake = async (staff, id) => {
+export const postStocktake = async (staff, id, version) => {
   const { posted, productIds } = await inTransaction(async () => {
     const stocktake = await lockOpenStocktake(staff, id);
+    checkVersion(stocktake, version, 'stock.countsChanged');
     return {
       productIds: await bookDifferences(staff, branchOf(staff, stocktake.branchId), id),
       posted: await close(staff, stocktake, 'posted'),

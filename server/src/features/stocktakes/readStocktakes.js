@@ -5,7 +5,7 @@ import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
 
 const stocktakesAt = branchIds => sql`
-  SELECT s.id, s.branch_id, s.number, s.status, s.opened_at, s.closed_at,
+  SELECT s.id, s.branch_id, s.number, s.status, s.version, s.opened_at, s.closed_at,
     (SELECT staff_name FROM memberships WHERE id = coalesce(s.closed_by, s.opened_by)) AS by_name
   FROM stocktakes s WHERE s.branch_id = ANY(${branchIds}::uuid[])`;
 

@@ -33,6 +33,7 @@ export const recordCount = async (staff, stocktakeId, count) => {
         FROM ${rowsAsTable('lot', lots, { batchNo: 'text', expiry: 'date', countedQty: 'int' })}
         ON CONFLICT (stocktake_id, product_id, upper(batch_no), expiry)
         DO UPDATE SET counted_qty = excluded.counted_qty, expected_qty = excluded.expected_qty`);
+      await stocktake.increment('version');
       await publishStocktake(stocktake);
       return count;
     },

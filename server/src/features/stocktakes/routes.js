@@ -1,5 +1,6 @@
 import { branchChoice, branchPageQuery, id } from '@ambervial/domain/schemas/fields';
 import { countSchema, sheetQuerySchema } from '@ambervial/domain/schemas/stocktakes';
+import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canRead, canWrite } from '../../http/access.js';
 import { cancelStocktake, postStocktake } from './closeStocktake.js';
 import { openStocktake } from './openStocktake.js';
@@ -48,7 +49,8 @@ export default [
     call: 'POST /stocktakes/:id/post',
     summary: 'Books the differences and closes the stocktake',
     access: canWrite('inventory'),
-    handle: ({ staff, params }) => postStocktake(staff, params.id),
+    body: seenVersionSchema,
+    handle: ({ staff, params, body }) => postStocktake(staff, params.id, body.version),
   },
   {
     call: 'POST /stocktakes/:id/cancel',

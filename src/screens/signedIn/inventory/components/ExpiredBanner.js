@@ -26,7 +26,7 @@ const ExpiredBanner = () => {
             title={t('inventory.writeOff.title', values)}
             message={t('inventory.writeOff.message', values)}
             confirmLabel={t('inventory.batchAction.writeOff')}
-            onConfirm={() => writeOff({ branchId: branch.id })}
+            onConfirm={() => writeOff({ branchId: branch.id, expectedQty: expired.qty })}
           />
         )
       }

@@ -1,4 +1,5 @@
 import { Refusal } from '@ambervial/domain/errors';
+import { productLabel } from '@ambervial/domain/products/productLabel';
 import { deliveryFormSchema } from '@ambervial/domain/schemas/procurement';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -11,6 +12,9 @@ import { toast } from '../../../../utils/toast';
 import { nextLots, useDeliveredLots } from '../useDeliveredLots';
 import DeliveredLine from './DeliveredLine';
 import DeliveryCount from './DeliveryCount';
+import OrderChangedNotice from './OrderChangedNotice';
+
+const MOST_ARRIVALS_NAMED = 3;
 
 /** The server counts only the lots that were sent, so its field errors are moved to their rows. */
 const atRows = (error, rows) => {
@@ -22,10 +26,24 @@ const atRows = (error, rows) => {
   return { ...error, fields: Object.fromEntries(fields) };
 };
 
+const describeArrivals = (seen, order, t) => {
+  const arrivals = order.lines
+    .map((line, index) => ({
+      name: productLabel(line),
+      units: line.received - seen.lines[index].received,
+    }))
+    .filter(({ units }) => units > 0);
+  const named = arrivals
+    .slice(0, MOST_ARRIVALS_NAMED)
+    .map(arrival => t('procurement.meanwhile.arrival', arrival));
+  return [...named, ...(arrivals.length > named.length ? ['…'] : [])].join(', ');
+};
+
 const DeliveryForm = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [code, setCode] = useState('');
+  const [seen, setSeen] = useState(order);
   const quietFocus = useQuietFocus();
   const [receive] = useReceiveDeliveryMutation();
   const form = useSchemaForm({
@@ -36,7 +54,7 @@ const DeliveryForm = ({ order }) => {
       if (lines.length === 0) {
         throw new Refusal('procurement.nothingDelivered');
       }
-      const { error } = await receive({ id, lines, orderId: order.id });
+      const { error } = await receive({ id, lines, orderId: order.id, version: seen.version });
       if (error) {
         throw atRows(error, rows);
       }
@@ -46,6 +64,10 @@ const DeliveryForm = ({ order }) => {
   });
   const lots = useDeliveredLots(form, order);
 
+  const goOn = () => {
+    form.clearErrors('root');
+    setSeen(order);
+  };
   const enterCode = ({ nativeEvent: { text } }) => {
     setCode('');
     lots.scan(text.trim());
@@ -55,6 +77,20 @@ const DeliveryForm = ({ order }) => {
     <FormScreen
       narrow={false}
       summary={<DeliveryCount control={form.control} order={order} />}
+      notice={
+        order.version !== seen.version &&
+        !form.isBusy && (
+          <OrderChangedNotice
+            order={order}
+            step="receive"
+            message={t('procurement.meanwhile.received', {
+              arrivals: describeArrivals(seen, order, t),
+            })}
+            actionLabel={t('procurement.meanwhile.another')}
+            onPress={goOn}
+          />
+        )
+      }
       form={form}
       title={t('procurement.receive')}
       subtitle={t('procurement.numbered', { number: order.number })}

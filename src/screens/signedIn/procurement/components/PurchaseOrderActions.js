@@ -13,11 +13,11 @@ const PurchaseOrderActions = ({ order }) => {
   const navigation = useNavigation();
   const { can } = useWorkspace();
   const [advance] = useAdvancePurchaseOrderMutation();
-  const { id, number } = order;
+  const { id, number, version } = order;
   const allows = step => can('write', 'procurement') && allowsStep(order, step);
 
   const submit = async () => {
-    await advance({ id, step: 'submit' }).unwrap();
+    await advance({ id, version, step: 'submit' }).unwrap();
     toast(t('procurement.submitted', { supplier: order.supplierName }));
   };
 
@@ -30,7 +30,7 @@ const PurchaseOrderActions = ({ order }) => {
           label={t(`procurement.${step}.label`)}
           title={t(`procurement.${step}.title`)}
           message={t(`procurement.${step}.message`)}
-          onConfirm={() => advance({ id, step })}
+          onConfirm={() => advance({ id, version, step })}
         />
       ))}
       <ShareButton

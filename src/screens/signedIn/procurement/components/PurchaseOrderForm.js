@@ -1,5 +1,7 @@
+import { mergeDraft } from '@ambervial/domain/procurement/mergeDraft';
 import { purchaseOrderSchema } from '@ambervial/domain/schemas/procurement';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   useChangePurchaseOrderMutation,
@@ -7,13 +9,13 @@ import {
 } from '../../../../api/purchaseOrders';
 import { useLazyStockLevelQuery } from '../../../../api/stock';
 import { BranchPicker, Field, FormScreen, MoneyInput } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ProductLines from '../../products/components/ProductLines';
 import SupplierInput from '../../suppliers/components/SupplierInput';
 import DraftTotal from './DraftTotal';
+import OrderChangedNotice from './OrderChangedNotice';
 
 const lineFor = ({ id, name, strength, form, packSize, orderMultiple, lastCost }) => ({
   productId: id,
@@ -30,7 +32,7 @@ const PurchaseOrderForm = ({ title, order, firstProduct }) => {
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const { branch } = useWorkspace();
-  const newOrderId = useNewId();
+  const [seen, setSeen] = useState(order);
   const [readLevel] = useLazyStockLevelQuery();
   const [draft] = useDraftPurchaseOrderMutation();
   const [change] = useChangePurchaseOrderMutation();
@@ -41,16 +43,23 @@ const PurchaseOrderForm = ({ title, order, firstProduct }) => {
       note: '',
       lines: firstProduct ? [lineFor(firstProduct)] : [],
     },
-    onSubmit: async values => {
+    onSubmit: async (values, { id, changes }) => {
       const saved = await (
         order
-          ? change({ ...values, id: order.id })
-          : draft({ ...values, id: newOrderId, branchId: branch.id })
+          ? change({ ...changes, id, version: seen.version })
+          : draft({ ...values, id, branchId: branch.id })
       ).unwrap();
       navigation.goBack();
       openSection('Procurement', { openId: saved.id });
     },
   });
+
+  const showChanges = () => {
+    const merged = mergeDraft({ seen, stored: order, typed: form.getValues() });
+    form.reset(order);
+    form.reset(merged, { keepDefaultValues: true });
+    setSeen(order);
+  };
 
   const lineOf = async ({ id: productId }) => {
     const product = await readLevel({ branchId: branch.id, productId }).unwrap();
@@ -66,6 +75,18 @@ const PurchaseOrderForm = ({ title, order, firstProduct }) => {
       title={title}
       badge={!order && <BranchPicker />}
       summary={<DraftTotal control={form.control} />}
+      notice={
+        order?.version !== seen?.version &&
+        !form.isBusy && (
+          <OrderChangedNotice
+            order={order}
+            step="edit"
+            message={t('procurement.meanwhile.edited')}
+            actionLabel={t('procurement.meanwhile.show')}
+            onPress={showChanges}
+          />
+        )
+      }
       submitLabel={t('procurement.saveDraft')}
     >
       <Field as={SupplierInput} name="supplierId" label={t('procurement.supplier')} />

@@ -7,7 +7,7 @@ const StocktakeActions = ({ stocktake, isReviewing, onReview }) => {
   const { t } = useTranslation();
   const [post] = usePostStocktakeMutation();
   const [cancel] = useCancelStocktakeMutation();
-  const { id, counted, shortQty, overQty } = stocktake;
+  const { id, version, counted, shortQty, overQty } = stocktake;
 
   return (
     <>
@@ -24,7 +24,7 @@ const StocktakeActions = ({ stocktake, isReviewing, onReview }) => {
           label={t('inventory.stocktake.post')}
           title={t('inventory.stocktake.postTitle')}
           message={t('inventory.stocktake.postMessage', { shortQty, overQty })}
-          onConfirm={() => post(id)}
+          onConfirm={() => post({ id, version })}
         />
       ) : (
         <Button
