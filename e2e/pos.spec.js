@@ -215,9 +215,8 @@ test('POS works from the keyboard alone', async ({ openTablet }) => {
   await type('parac');
   await tabTo(button(page, /^Paracetamol/));
   await keyboard.press('Enter');
-  await keyboard.press('ArrowRight');
-  await expect(page.getByRole('list', { name: 'Current sale' })).toBeFocused();
-  await tabTo(field(page, /^Quantity of/));
+  await type('/');
+  await expect(field(page, /^Quantity of/)).toBeFocused();
   await type('5');
   await tabTo(button(page, 'Add discount'));
   await keyboard.press('Enter');
@@ -231,6 +230,19 @@ test('POS works from the keyboard alone', async ({ openTablet }) => {
   await expect(words(page, 'Sale complete')).toBeVisible();
   await expect(words(page, 'Change $9.20')).toBeVisible();
   await expect(tillSearch(page)).toBeFocused();
+});
+
+test('after a part is paid, typing replaces the rest that the till offers', async ({
+  openTablet,
+}) => {
+  const page = await openTablet((await openShop()).cashier);
+  await scan(page, BARCODE);
+  await charge(page);
+  await fillIn(page, { 'Cash received': 1 });
+  await page.keyboard.press('Enter');
+
+  await expect(field(page, 'Amount')).toBeFocused();
+  await expect.poll(() => page.evaluate(() => String(window.getSelection()))).toBe('1.40');
 });
 
 test('a receipt is found by its number in the history and shared as a PDF', async ({

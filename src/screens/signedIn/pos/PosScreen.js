@@ -30,7 +30,7 @@ const PosScreen = ({ navigation, route }) => {
   const [method, setMethod] = useState('cash');
   const [dialog, setDialog] = useState();
   const [lastSale, setLastSale] = useState();
-  const cartRef = useRef();
+  const lastQtyRef = useRef();
   const closeDialog = () => setDialog(undefined);
 
   const [send, isSending] = useSaleSender({
@@ -89,12 +89,12 @@ const PosScreen = ({ navigation, route }) => {
       finder={
         <ProductFinder
           searchRef={searchRef}
-          onLeave={() => cartRef.current?.focus()}
+          onLeave={() => lastQtyRef.current?.focus()}
           lastSaleId={lastSale?.id}
           onFinish={() => canCharge && charge()}
         />
       }
-      lines={hasCart ? <CartLines listRef={cartRef} /> : <TillReady lastSale={lastSale} />}
+      lines={hasCart ? <CartLines lastQtyRef={lastQtyRef} /> : <TillReady lastSale={lastSale} />}
       summary={
         hasCart && (
           <CartSummary

@@ -9,7 +9,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { colors, space } from '../../../../styles/theme';
 
-const CartLine = ({ line, isFixed, isChecked, onQty }) => {
+const CartLine = ({ line, qtyRef, isFixed, isChecked, onQty }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch, tenant } = useWorkspace();
@@ -44,6 +44,7 @@ const CartLine = ({ line, isFixed, isChecked, onQty }) => {
             <Text tone="muted">× {format.number(line.qty)}</Text>
           ) : (
             <Stepper
+              ref={qtyRef}
               name={line.name}
               value={line.qty}
               max={line.sellable}

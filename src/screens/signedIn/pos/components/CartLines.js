@@ -6,10 +6,11 @@ import { useTill } from '../useTill';
 import CartHeading from './CartHeading';
 import CartLine from './CartLine';
 
-const CartLines = ({ listRef }) => {
+const CartLines = ({ lastQtyRef }) => {
   const { t } = useTranslation();
   const till = useTill();
   const { order, lines, sentPayments } = useOpenCart().cart;
+  const listRef = useRef();
   const linesSeen = useRef(0);
 
   const showNewLine = () => {
@@ -34,6 +35,7 @@ const CartLines = ({ listRef }) => {
           <CartLine
             key={line.productId}
             line={line}
+            qtyRef={line === lines.at(-1) ? lastQtyRef : undefined}
             isFixed={Boolean(order || sentPayments)}
             isChecked={Boolean(order && line.scanned)}
             onQty={till.setQty}

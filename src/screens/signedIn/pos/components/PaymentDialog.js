@@ -96,6 +96,8 @@ const PaymentDialog = ({ total, method = 'cash', onPay, onClose }) => {
       <Field as={Chips} name="method" label={t('pos.payment.method')} options={methods} />
       <Panes compact>
         <Field
+          // Mounting anew selects what is left to pay, so that typing replaces it.
+          key={taken.length}
           {...quietFocus}
           submits
           as={MoneyInput}

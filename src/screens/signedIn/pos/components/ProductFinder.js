@@ -14,8 +14,10 @@ import ProductShelf from './ProductShelf';
 const LOOKS_SCANNED = /\d{5}/;
 // Searching for half a barcode would only make the shelf flicker.
 const SCAN_UNDER_WAY = /^\]|^\d+$|\d{5}/;
+// A tablet's text field reports no arrow keys. This one is on the keypad too, and begins no name or barcode.
+const LEAVE_KEY = '/';
 
-/** Finds products by scan, search or tap. In the empty field, Enter calls `onFinish` and the right arrow `onLeave`. */
+/** Finds products by scan, search or tap. In the empty field, Enter calls `onFinish` and a slash `onLeave`. */
 const ProductFinder = ({ searchRef, lastSaleId, onFinish, onLeave }) => {
   const { t } = useTranslation();
   const till = useTill();
@@ -89,10 +91,9 @@ const ProductFinder = ({ searchRef, lastSaleId, onFinish, onLeave }) => {
         ref={searchRef}
         label={t('pos.search')}
         value={value}
-        onChange={setText}
+        onChange={text => (text === LEAVE_KEY && !value ? onLeave() : setText(text))}
         submitBehavior="submit"
         onSubmitEditing={submit}
-        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'ArrowRight' && !value && onLeave()}
         {...quietFocus}
       >
         <ScanButton onScan={scanByCamera} />
