@@ -111,6 +111,10 @@ test('an expense that is typed again while the first is not confirmed is not boo
 
   await mend();
   await expect(button(page, 'Add as a second one')).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+  await field(page, 'Note').press('Enter');
+  await press(page, 'Cancel');
+  await expect(dialog(page)).toContainText('What you sent first was saved');
   expect((await finance.get('/expenses')).items).toMatchObject([{ amount: '40.00' }]);
 });
 
@@ -158,4 +162,23 @@ test('a decision whose reply is lost is not confirmed, and then is told to be sa
   await mendCancel();
   await expect(words(page, 'Cancel order: saved.')).toBeVisible();
   await expect(dialog(page)).toBeHidden();
+});
+
+test('a form on a screen of its own leaves, without a question, once its edit is found saved', async ({
+  openTablet,
+}) => {
+  const pharmacy = await createPharmacy();
+  await draftPurchaseOrder(pharmacy, [units(await createProduct(pharmacy), 10)]);
+  const page = await openTablet(pharmacy.procurement);
+  await openTab(page, 'Procurement');
+  await press(page, 'Edit');
+  await fillIn(page, { Quantity: 12 });
+  const mend = await loseReply(page, /purchase-orders/);
+  await press(page, 'Save draft');
+  await expectUnconfirmed(page);
+
+  await mend();
+  await expect(words(page, 'Edit draft: saved.')).toBeVisible();
+  await expect(words(page, /^12 × /)).toBeVisible();
+  await expect(button(page, 'Save draft')).toBeHidden();
 });

@@ -7,7 +7,9 @@ import { toastOutcome } from '../utils/toastOutcome';
 
 const toastFailure = error => {
   toastError(error);
-  error.unconfirmed && toastOutcome(error.unconfirmed);
+  if (error.unconfirmed) {
+    toastOutcome(error.unconfirmed);
+  }
 };
 
 /**

@@ -5,8 +5,10 @@ import { toastOutcome } from '../utils/toastOutcome';
 const leftByName = new Map();
 
 const leave = (write, name) => {
-  leftByName.set(name, write);
-  toastOutcome(write, name);
+  if (write) {
+    leftByName.set(name, write);
+    toastOutcome(write, name);
+  }
 };
 
 /**
@@ -19,7 +21,7 @@ export const useWriteWatch = frame => {
   const isOpen = useRef(true);
 
   useEffect(() => {
-    const leaveAwaited = () => awaited.current && leave(awaited.current, frame.current.name);
+    const leaveAwaited = () => leave(awaited.current, frame.current.name);
     isOpen.current = true;
     return () => {
       isOpen.current = false;
@@ -36,7 +38,7 @@ export const useWriteWatch = frame => {
     awaited.current = write;
     setNews({ outcome: 'pending', message: write.message });
     const answer = await write.known;
-    awaited.current = undefined;
+    awaited.current = answer.createdId ? write : undefined;
     setNews(answer);
     if (answer.outcome === 'saved' && isOpen.current) {
       onSaved?.(write, answer);
@@ -54,28 +56,31 @@ export const useWriteWatch = frame => {
   /** Takes a failed write's error, and gives false if it is a refusal that is left for the caller to show. */
   const handles = (error, onSaved = closeAsSaved) => {
     const { unconfirmed } = error;
-    if (isOpen.current) {
-      unconfirmed && follow(unconfirmed, onSaved);
-      return Boolean(unconfirmed);
+    if (!isOpen.current) {
+      toastError(error);
+      leave(unconfirmed, frame.current.name);
+      return true;
     }
-    toastError(error);
-    unconfirmed && leave(unconfirmed, frame.current.name);
-    return true;
+    if (unconfirmed) {
+      follow(unconfirmed, onSaved);
+    }
+    return Boolean(unconfirmed);
   };
 
-  /** Nothing more is sent while a write is unconfirmed, nor by the tap that finds it saved. */
+  /**
+   * Nothing is sent while a write is unconfirmed, nor by the tap that finds it saved. A create that was saved
+   * holds the next back until `clearNews`, so that someone who keeps tapping Save does not make a second.
+   */
   const maySend = async () => {
     followEarlier();
     const answer = await awaited.current?.askNow();
     return !['pending', 'saved'].includes(answer?.outcome);
   };
 
-  return {
-    news,
-    clearNews: () => setNews(undefined),
-    followEarlier,
-    handles,
-    maySend,
-    closeAsSaved,
+  const clearNews = () => {
+    awaited.current = undefined;
+    setNews(undefined);
   };
+
+  return { news, clearNews, followEarlier, handles, maySend, closeAsSaved };
 };

@@ -21,7 +21,6 @@ const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen })
   const isSaved = useRef(false);
   const frame = useFormFrame(form, {
     title: screen.title,
-    submitLabel,
     close: () => {
       isSaved.current = true;
       navigation.goBack();
@@ -49,7 +48,12 @@ const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen })
             disabled={form.isBusy}
             onPress={navigation.goBack}
           />
-          <Button label={frame.submitLabel} busy={form.isBusy} onPress={form.submit} />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            disabled={frame.isCreated}
+            busy={form.isBusy}
+            onPress={form.submit}
+          />
         </>
       }
     >

@@ -1,9 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 /** What a form's dialog or screen knows of it. It tells the form its name, and how to close once it is saved. */
-export const useFormFrame = (form, { title, submitLabel, close }) => {
-  const { t } = useTranslation();
+export const useFormFrame = (form, { title, close }) => {
   const { outcome, createdId } = form.writes.news ?? {};
 
   useEffect(() => {
@@ -15,6 +13,6 @@ export const useFormFrame = (form, { title, submitLabel, close }) => {
   return {
     outcome,
     asksFirst: Object.keys(form.formState.dirtyFields).length > 0 || outcome === 'pending',
-    submitLabel: createdId ? t('common.write.addSecond') : (submitLabel ?? t('common.save')),
+    isCreated: Boolean(createdId),
   };
 };

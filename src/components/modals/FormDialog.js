@@ -11,7 +11,7 @@ import DiscardDialog from './DiscardDialog';
 const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialog }) => {
   const { t } = useTranslation();
   const [isDiscarding, setDiscarding] = useState(false);
-  const frame = useFormFrame(form, { title: dialog.title, submitLabel, close: onClose });
+  const frame = useFormFrame(form, { title: dialog.title, close: onClose });
   const close = () => !form.isSending() && (frame.asksFirst ? setDiscarding(true) : onClose());
 
   return (
@@ -29,7 +29,8 @@ const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialo
           />
           <Button
             kind={submitKind}
-            label={frame.submitLabel}
+            label={submitLabel ?? t('common.save')}
+            disabled={frame.isCreated}
             busy={form.isBusy}
             onPress={form.submit}
           />
