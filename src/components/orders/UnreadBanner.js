@@ -9,21 +9,19 @@ const UnreadBanner = ({ order: { id, unread: count } }) => {
   const navigation = useNavigation();
 
   return (
-    count > 0 && (
-      <Banner
-        tone="caution"
-        icon="mark-chat-unread"
-        title={t('orders.newMessages', { count })}
-        message={t('messaging.readFirst', { count })}
-        action={
-          <Button
-            kind="secondary"
-            label={t('messaging.read')}
-            onPress={() => navigation.navigate('Thread', { orderId: id })}
-          />
-        }
-      />
-    )
+    <Banner
+      tone="caution"
+      icon="mark-chat-unread"
+      title={t('orders.newMessages', { count })}
+      message={t('messaging.readFirst', { count })}
+      action={
+        <Button
+          kind="secondary"
+          label={t('messaging.read')}
+          onPress={() => navigation.navigate('Thread', { orderId: id })}
+        />
+      }
+    />
   );
 };
 

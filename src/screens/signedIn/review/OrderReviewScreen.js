@@ -14,6 +14,7 @@ const OrderReviewScreen = ({ route }) => {
   const { width, height } = useWindowDimensions();
   const query = useOrderQuery(route.params.id);
   const order = query.currentData;
+  const mustReadFirst = order?.status === 'in_review' && order.unread > 0;
 
   const frame = order && {
     title: order.customerName ?? t('orderQueue.unnamed'),
@@ -21,7 +22,7 @@ const OrderReviewScreen = ({ route }) => {
       order.customerAge === null
         ? t('review.noAge')
         : t('review.age', { count: order.customerAge }),
-    action: <MessageButton order={order} />,
+    action: !mustReadFirst && <MessageButton order={order} />,
     footer: order.status !== 'in_review' && <NextReviewButton after={order} />,
   };
 
@@ -38,7 +39,7 @@ const OrderReviewScreen = ({ route }) => {
               )}
             </Column>
             <Column grow>
-              <UnreadBanner order={order} />
+              {mustReadFirst && <UnreadBanner order={order} />}
               <Scroll gap={3}>
                 <Decisions order={order} />
               </Scroll>

@@ -2,7 +2,7 @@ import { LIMITS } from '@ambervial/domain/limits';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { usePostMessageMutation } from '../../../../api/threads';
-import { Button, Column, Row, TextInput } from '../../../../components';
+import { Column, Row, TextInput, ToolButton } from '../../../../components';
 import { draftSent, draftTyped } from '../../../../redux/slices/messageDraftsSlice';
 
 const MOST_LINES_SHOWN = 4;
@@ -34,7 +34,13 @@ const Composer = ({ threadId, readNumber, onSent }) => {
           onChange={body => dispatch(draftTyped(threadId, body))}
         />
       </Column>
-      <Button large label={t('messaging.send')} disabled={!hasText} onPress={send} />
+      <ToolButton
+        kind="primary"
+        icon="send"
+        label={t('messaging.send')}
+        disabled={!hasText}
+        onPress={send}
+      />
     </Row>
   );
 };
