@@ -1,5 +1,6 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { dependencies } from '../../package.json';
+import * as theme from '../../src/styles/theme';
 
 const read = path => readFileSync(path, 'utf8');
 const capturesIn = (text, pattern) => [...text.matchAll(pattern)].map(match => match[1]).sort();
@@ -56,10 +57,15 @@ test('iOS explains each request in both languages, and asks for no background wo
   expect(infoPlist).not.toContain('UIBackgroundModes');
 });
 
-test('iOS bundles and registers every font', () => {
-  const fonts = readdirSync('assets/fonts').filter(name => name.endsWith('.ttf'));
+test('both platforms bundle every font, and iOS registers it', () => {
+  const fonts = Object.values(theme.fonts)
+    .map(name => `${name}.ttf`)
+    .sort();
   const project = read('ios/Ambervial.xcodeproj/project.pbxproj');
+  const paths = fonts.map(name => `node_modules/lato-webfont/fonts/${name}`);
 
+  expect(capturesIn(read('android/app/build.gradle'), /"(\S+\.ttf)"/g)).toEqual(fonts);
+  expect(capturesIn(project, /path = "\.\.\/(\S+\.ttf)"/g).filter(existsSync)).toEqual(paths);
   expect(capturesIn(project, /(\S+\.ttf) in Resources \*\/,/g)).toEqual(fonts);
   expect(capturesIn(infoPlist, />(\S+\.ttf)</g)).toEqual([...fonts, 'MaterialIcons.ttf'].sort());
 });
