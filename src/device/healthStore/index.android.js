@@ -11,6 +11,7 @@ import {
   requestPermission,
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
+import { deviceTimeZone } from '../../utils/deviceTimeZone';
 
 // `read` takes the values from a record, or from a day's aggregate.
 const SOURCES = {
@@ -66,14 +67,14 @@ const explain = error => {
 
 const rangeFrom = date => ({
   operator: 'between',
-  startTime: startOfDate(date, 'system').toISOString(),
+  startTime: startOfDate(date, deviceTimeZone()).toISOString(),
   endTime: new Date().toISOString(),
 });
 
 // The library never says whether older history was granted, so we try the long range and fall back.
 const asFarBackAsAllowed = (since, read) =>
   read(rangeFrom(since)).catch(error => {
-    const recent = addDays(dateIn(Date.now(), 'system'), -DAYS_WITHOUT_HISTORY_ACCESS);
+    const recent = addDays(dateIn(Date.now(), deviceTimeZone()), -DAYS_WITHOUT_HISTORY_ACCESS);
     return error.code === 'PERMISSION_ERROR' && since < recent
       ? read(rangeFrom(recent))
       : Promise.reject(error);

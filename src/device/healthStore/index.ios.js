@@ -10,6 +10,7 @@ import {
   requestAuthorization,
 } from '@kingstinct/react-native-healthkit';
 import { Linking } from 'react-native';
+import { deviceTimeZone } from '../../utils/deviceTimeZone';
 
 const PAGE_SIZE = 1000;
 const NO_LIMIT = 0;
@@ -50,7 +51,7 @@ const open = () => {
   }
 };
 
-const filterFrom = date => ({ date: { startDate: startOfDate(date, 'system') } });
+const filterFrom = date => ({ date: { startDate: startOfDate(date, deviceTimeZone()) } });
 
 const identityOf = sample => ({ externalId: sample.uuid, takenAt: sample.startDate.toISOString() });
 
@@ -113,11 +114,12 @@ const readWorkoutDays = async since => {
     proxy.dispose();
     return { start: startDate.getTime(), end: endDate.getTime(), minutes: duration.quantity / 60 };
   });
-  return minutesByDay(spans, 'system');
+  return minutesByDay(spans, deviceTimeZone());
 };
 
 // Statistics count a phone and a watch once, where their samples would count twice.
 const readStatisticDays = async ({ identifier, unit, statistic }, since) => {
+  const zone = deviceTimeZone();
   const filter = filterFrom(since);
   const days = await queryStatisticsCollectionForQuantity(
     identifier,
@@ -127,7 +129,7 @@ const readStatisticDays = async ({ identifier, unit, statistic }, since) => {
     { unit, filter },
   );
   return days.map(day => ({
-    date: dateIn(day.startDate, 'system'),
+    date: dateIn(day.startDate, zone),
     value1: (day.sumQuantity ?? day.averageQuantity)?.quantity ?? 0,
   }));
 };
