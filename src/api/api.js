@@ -29,15 +29,18 @@ export const TAGS = [
 ];
 
 /** Endpoint options for a POST that only checks something, so that a lost reply leaves nothing in doubt. */
-export const SAVES_NOTHING = { extraOptions: { savesNothing: true } };
+export const SAVES_NOTHING = { extraOptions: { asksOutcome: false } };
 
-const baseQuery = async (given, { extra, getState, dispatch }, { savesNothing } = {}) => {
+/** Endpoint options for a write whose screen sends it again until it is answered. */
+export const CONFIRMS_ITSELF = SAVES_NOTHING;
+
+const baseQuery = async (given, { extra, getState, dispatch }, { asksOutcome = true } = {}) => {
   const request = {
     method: 'GET',
     membershipId: getState().workspace.membershipId,
     ...(typeof given === 'string' ? { url: given } : given),
   };
-  if (request.method === 'GET' || request.download || savesNothing || !extra.session) {
+  if (request.method === 'GET' || request.download || !asksOutcome || !extra.session) {
     return callServer(extra, request);
   }
   const result = await sendWrite(extra, request);

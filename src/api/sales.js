@@ -1,4 +1,4 @@
-import { api, ask, pagedQuery, SAVES_NOTHING } from './api';
+import { api, ask, CONFIRMS_ITSELF, pagedQuery, SAVES_NOTHING } from './api';
 
 const invalidatesTags = ['sale', 'stock', 'finance', 'order'];
 
@@ -33,6 +33,7 @@ export const {
     makeSale: build.mutation({
       query: body => ({ url: '/sales', method: 'POST', body }),
       invalidatesTags,
+      ...CONFIRMS_ITSELF,
     }),
     refundSale: build.mutation({
       query: ({ saleId, ...body }) => ({ url: `/sales/${saleId}/refunds`, method: 'POST', body }),
