@@ -59,7 +59,7 @@ test('a message that comes with an offer has its own card, and leads the order',
 
   await expect(todayCard(page, 'wrote to you')).toContainText('1 new message');
   await press(todayCard(page, 'needs your reply'), 'View');
-  await press(page, 'Read 1 new message from the pharmacy');
+  await press(page, 'Read');
   await expect(words(page, 'More arrive on Monday')).toBeVisible();
 });
 

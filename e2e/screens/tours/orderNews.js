@@ -53,7 +53,7 @@ export default [
       'Today: ready in part': [back, see('orders.card.pickupInPart')],
       'Order: an offer with a message': [
         openCard('orders.card.offer'),
-        see('orders.unread.button'),
+        see('messaging.read'),
       ],
       'Supply: no pack size': [back, openCard('orders.supply.new.title')],
     },

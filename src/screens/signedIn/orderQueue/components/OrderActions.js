@@ -64,7 +64,6 @@ const OrderActions = ({ order }) => {
       )}
       {isNext('dispatch') && (
         <ConfirmButton
-          key={version}
           grow
           kind="primary"
           icon="local-shipping"

@@ -39,7 +39,6 @@ const OrderActions = ({ order }) => {
       )}
       {canTake(order, 'accept') && suppliedLines(order).length > 0 && !blockingLine(order) && (
         <Button
-          key={version}
           grow={isPhone}
           icon="check"
           label={t('orders.accept', { total: format.money(order.total, order.currency) })}

@@ -1,12 +1,13 @@
+import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row } from '../../../../components';
 import OrderLines from '../../../../components/orders/OrderLines';
+import UnreadBanner from '../../../../components/orders/UnreadBanner';
 import { useMarkSeen } from '../useMarkSeen';
 import NextStep from './NextStep';
 import OrderSupplies from './OrderSupplies';
 import PrescriptionDialog from './PrescriptionDialog';
-import UnreadMessages from './UnreadMessages';
 
 /** What an order holds: its lines, its prescription and what it brought home. */
 const OrderContents = ({ order }) => {
@@ -16,7 +17,7 @@ const OrderContents = ({ order }) => {
 
   return (
     <Column gap={4}>
-      {order.unread > 0 && <UnreadMessages order={order} />}
+      {canTake(order, 'accept') && <UnreadBanner order={order} />}
       <NextStep order={order} />
       <OrderLines order={order} />
       {order.prescriptions.length > 0 && (
