@@ -2,10 +2,12 @@ import { addMedicine } from '../server/test/support/medicines.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
 import { createStockedProduct } from '../server/test/support/products.js';
 import { button, choose, field, fillIn, press, words } from './support/actions.js';
+import { loseReply, loseRequest } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
 import { item, photographPrescription, submitOrder } from './support/shopping.js';
 
 const ADDRESS = 'Address and directions';
+const ORDER_URL = /\/orders\/[\w-]+$/;
 
 const refillAtCheckout = async (openTablet, details) => {
   const pharmacy = await createPharmacy({ deliveryEnabled: true });
@@ -77,12 +79,26 @@ test('an order never shows as a draft once it is submitted, however slowly it lo
   openTablet,
 }) => {
   const { page } = await refillAtCheckout(openTablet);
-  await page.route(
-    /\/orders\/[\w-]+$/,
-    route => route.request().method() === 'GET' || route.fallback(),
-  );
+  await page.route(ORDER_URL, route => route.request().method() === 'GET' || route.fallback());
 
   await press(page, 'Submit order');
   await expect(words(page, 'The pharmacy has your order')).toBeVisible();
   await expect(words(page, 'Draft')).toBeHidden();
 });
+
+for (const [fault, spoil, url] of [
+  ['the reply to its last save is lost', loseReply, ORDER_URL],
+  ['Submit never reaches the server', loseRequest, /submit$/],
+]) {
+  test(`the checkout says that the order was not sent when ${fault}`, async ({ openTablet }) => {
+    const { page, placed } = await refillAtCheckout(openTablet);
+    const mend = await spoil(page, url);
+    await press(page, 'Submit order');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await mend();
+
+    await expect(words(page, 'Your order was not sent')).toBeVisible();
+    await submitOrder(page);
+    expect(await placed()).toHaveLength(1);
+  });
+}

@@ -66,7 +66,10 @@ export const useDraft = (branchId, cart) => {
       deliveryLng: point?.lng,
       deliveryNote: note,
     };
-    const { id, total } = await write({ fulfilment, ...address });
+    const { id, total } = await write({ fulfilment, ...address }).catch(failure => {
+      // Whether or not the draft was saved, the order has not gone.
+      throw failure.unconfirmed ? new Refusal('shop.checkout.notSent') : failure;
+    });
     if (total !== cart.total) {
       throw new Refusal('shop.checkout.repriced');
     }
