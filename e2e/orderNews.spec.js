@@ -1,7 +1,9 @@
 import { openShop } from '../server/test/orders/openShop.js';
-import { placeOrder, readyOrder } from '../server/test/support/orders.js';
+import { deliveryNear, placeOrder, readyOrder } from '../server/test/support/orders.js';
+import { createBatch } from '../server/test/support/products.js';
 import { units } from '../server/test/support/sales.js';
-import { button, dialog, fillIn, press, words } from './support/actions.js';
+import { recall } from '../server/test/support/stock.js';
+import { button, dialog, fillIn, press, setSurroundings, words } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import { openAsStaff, todayCard } from './support/shopping.js';
 
@@ -95,10 +97,32 @@ test('both sides are told when a product of a ready order has become prescriptio
   await shop.admin.patch(`/products/${shop.plain.id}`, { rxRequired: true });
   const [home, till] = await Promise.all([openTablet(shop.customer), openTablet(shop.cashier)]);
 
+  await expect(todayCard(home, /^Order 1/)).toContainText('Order 1 needs a prescription');
   await press(todayCard(home, /^Order 1/), 'View');
   await expect(words(home, 'Paracetamol 500 mg now needs a prescription')).toBeVisible();
   await expect(words(home, 'Ready for pickup')).toBeHidden();
   await openAsStaff(till, ['Orders', 'Ready'], 'Order 1');
   await expect(words(till, 'Paracetamol 500 mg now needs a prescription')).toBeVisible();
   await expect(button(till, 'Hand over')).toBeHidden();
+});
+
+test('a delivery that shrinks behind the Dispatch question is not sent out', async ({
+  openTablet,
+}) => {
+  const shop = await openShop();
+  const { customer, plain } = shop;
+  await createBatch(shop, plain, { batchNo: 'B2', qty: 2 });
+  const { id } = await readyOrder(customer, shop, [units(plain, 5)], deliveryNear(shop));
+  const till = await openTablet(shop.cashier);
+  await openAsStaff(till, ['Orders', 'Ready'], 'Order 1');
+  await press(till, 'Dispatch');
+
+  await setSurroundings(till, { offline: true });
+  await recall(shop.pharmacist, { productId: plain.id, batchNo: 'A1' });
+  await customer.post(`/orders/${id}/accept`, await customer.get(`/orders/${id}`));
+  await setSurroundings(till, { offline: false });
+  await expect(words(till, 'Only 2 of 5 available')).toBeVisible();
+
+  await press(dialog(till), 'Dispatch');
+  await expect(words(till, 'This order has changed since you looked')).toBeVisible();
 });

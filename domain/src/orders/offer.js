@@ -19,6 +19,9 @@ export const blockingLine = order =>
     ? order.lines.find(becamePrescriptionOnly)
     : undefined;
 
+/** Whether the order's status allows a step towards supply, and no line stops it. */
+export const canGoOn = (order, step) => canTake(order, step) && !blockingLine(order);
+
 export const checkReviewed = (order, refusal = 'orders.refusal.unreviewed') => {
   const line = blockingLine(order);
   if (line) {

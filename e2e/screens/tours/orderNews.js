@@ -51,10 +51,7 @@ export default [
       'Today: bad news': [see('orders.card.rejected'), see('orders.card.cancelled')],
       'Order: ready in part': [openCard('orders.card.rejectedInPart'), see('orders.reasonBelow')],
       'Today: ready in part': [back, see('orders.card.pickupInPart')],
-      'Order: an offer with a message': [
-        openCard('orders.card.offer'),
-        see('messaging.read'),
-      ],
+      'Order: an offer with a message': [openCard('orders.card.offer'), see('messaging.read')],
       'Supply: no pack size': [back, openCard('orders.supply.new.title')],
     },
   },

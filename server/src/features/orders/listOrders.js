@@ -1,4 +1,5 @@
-import { CLOSED_STATUSES, OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
+import { CLOSED_STATUSES, isOpen, OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
+import { Product } from '../../db/models/Product.js';
 import { queryRows, sql, unseen, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
@@ -32,8 +33,26 @@ const searchFilter = async (staff, q) => {
 
 const awaitsReply = sql`(o.status = 'partially_available' OR ${unreadByCustomer} > 0)`;
 
-export const listOwnOrders = (person, query) =>
-  queryPage(
+/** Says of each line of an open order whether its product needs a prescription today. */
+const withRxRequired = async orders => {
+  const id = orders.filter(isOpen).flatMap(order => order.lines.map(line => line.productId));
+  if (id.length === 0) {
+    return orders;
+  }
+  const products = await Product.findAll({
+    attributes: ['id'],
+    where: { id, rxRequired: true },
+    raw: true,
+  });
+  const rxIds = new Set(products.map(product => product.id));
+  const marked = line => ({ ...line, rxRequired: rxIds.has(line.productId) });
+  return orders.map(order =>
+    isOpen(order) ? { ...order, lines: order.lines.map(marked) } : order,
+  );
+};
+
+export const listOwnOrders = async (person, query) => {
+  const page = await queryPage(
     sql`
       SELECT o.*, ${unreadByCustomer} AS unread FROM ${ordersWithBranch} o
       WHERE o.profile_id = ${person.id} ${statusFilter(query)}
@@ -43,6 +62,8 @@ export const listOwnOrders = (person, query) =>
     { by: ['created_at', 'id'], descending: !query.oldestFirst },
     query,
   );
+  return { ...page, items: await withRxRequired(page.items) };
+};
 
 export const listBranchOrders = async (staff, query) => {
   const matches = query.q ? await searchFilter(staff, query.q) : sql`true`;

@@ -1,4 +1,4 @@
-import { canTake } from '@ambervial/domain/orders/orderSteps';
+import { blockingLine, canGoOn } from '@ambervial/domain/orders/offer';
 import { rejectedLines } from '@ambervial/domain/orders/suppliedLines';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ const LOOKS = {
   rejected: { icon: 'block', tone: 'danger' },
   rejectedInPart: { icon: 'block', tone: 'danger' },
   cancelled: { icon: 'remove-shopping-cart', tone: 'danger' },
+  blocked: { icon: 'description', tone: 'danger' },
   message: { icon: 'chat', tone: 'info' },
   offer: { icon: 'shopping-bag', tone: 'info' },
   pickup: { icon: 'shopping-bag', tone: 'good' },
@@ -41,6 +42,7 @@ export const useOrderCards = () => {
       count: unread,
       change: describeOffer(order, t),
       products: namesOf(order.lines),
+      blocking: blockingLine(order)?.name,
       rejected: namesOf(rejectedLines(order)),
     };
     return {
@@ -60,14 +62,15 @@ export const useOrderCards = () => {
   const orders = itemsOf(attention.data);
   const withBadNews = orders.filter(order => order.unseenBadNews);
   const withMessages = orders.filter(order => order.unread > 0);
-  const offers = orders.filter(order => canTake(order, 'accept'));
+  const offers = orders.filter(order => canGoOn(order, 'accept'));
   const toCollect = open.orders.filter(
-    order => canTake(order, 'handOver') && !withBadNews.some(({ id }) => id === order.id),
+    order => canGoOn(order, 'handOver') && !withBadNews.some(({ id }) => id === order.id),
   );
 
   return {
     cards: [
       ...withBadNews.map(order => cardFor(order, badNewsKind(order))),
+      ...open.orders.filter(blockingLine).map(order => cardFor(order, 'blocked')),
       ...withMessages.map(order => cardFor(order, 'message')),
       ...offers.map(order => cardFor(order, 'offer')),
       ...toCollect.map(order => cardFor(order, pickupKind(order))),

@@ -1,4 +1,4 @@
-import { blockingLine } from '@ambervial/domain/orders/offer';
+import { canGoOn } from '@ambervial/domain/orders/offer';
 import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -28,7 +28,6 @@ const OrderActions = ({ order }) => {
   const [cancelByPharmacy] = useCancelOrderMutation();
   const [failDelivery] = useFailDeliveryMutation();
   const { id, number, version } = order;
-  const isNext = step => canTake(order, step) && !blockingLine(order);
   const [closingStep, close] = Object.entries({ reject, cancelByPharmacy, failDelivery }).find(
     ([step]) => canTake(order, step),
   );
@@ -51,10 +50,10 @@ const OrderActions = ({ order }) => {
           onPress={() => navigation.navigate('OrderReview', { id })}
         />
       )}
-      {isNext('confirm') && (
+      {canGoOn(order, 'confirm') && (
         <Button grow icon="check" label={t('orderQueue.confirm')} onPress={confirmOrder} />
       )}
-      {isNext('handOver') && (
+      {canGoOn(order, 'handOver') && (
         <Button
           grow
           icon="point-of-sale"
@@ -62,7 +61,7 @@ const OrderActions = ({ order }) => {
           onPress={() => openSection('Pos', { orderId: id })}
         />
       )}
-      {isNext('dispatch') && (
+      {canGoOn(order, 'dispatch') && (
         <ConfirmButton
           grow
           kind="primary"

@@ -38,7 +38,7 @@ const OrderDetail = ({ order }) => {
         <Banner tone="danger" message={t('orders.refusal.unreviewed', { name: blocking.name })} />
       )}
       {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
-      {lapsesAt && (
+      {lapsesAt && !blocking && (
         <Banner
           icon="schedule"
           message={t(status === 'ready' ? 'orderQueue.heldUntil' : 'orderQueue.awaitsCustomer', {

@@ -1,4 +1,4 @@
-import { blockingLine } from '@ambervial/domain/orders/offer';
+import { canGoOn } from '@ambervial/domain/orders/offer';
 import { canTake, isOpen } from '@ambervial/domain/orders/orderSteps';
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { useNavigation } from '@react-navigation/native';
@@ -37,7 +37,7 @@ const OrderActions = ({ order }) => {
           onConfirm={() => cancel({ id })}
         />
       )}
-      {canTake(order, 'accept') && suppliedLines(order).length > 0 && !blockingLine(order) && (
+      {canGoOn(order, 'accept') && suppliedLines(order).length > 0 && (
         <Button
           grow={isPhone}
           icon="check"
