@@ -47,15 +47,26 @@ test('a stranger’s requests for codes leave her own', async () => {
   assert.equal(await untilHeldBack(visitorAs(email).askForCode), 5);
 });
 
-test('a tablet where she has signed in gets a code whatever strangers have asked for', async () => {
+test('a code that her tablet asked for outlives a colleague’s wrong codes at her address', async () => {
+  const email = newEmail();
+  const colleague = visitorAs(email);
+  const tablet = visitorAs(email, { address: colleague.address, deviceKey: randomUUID() });
+  await tablet.askForCode();
+  await repeat(12, colleague.tryWrongCode);
+
+  await assertAccepted(tablet.signIn({ code: await codeMailedTo(email) }));
+});
+
+test('with the address held back, a known tablet takes her six digits, and a wrong try tells nothing', async () => {
   const { email, owner, code } = await ownerWithCode();
   const { deviceKey } = (await owner.signIn({ code })).body;
-  await untilHeldBack(owner.askForCode);
-  await untilHeldBack(() => visitorAs(email).askForCode());
-  await repeat(12, owner.tryWrongCode);
-
   const tablet = visitorAs(email, { address: owner.address, deviceKey });
-  await assertAccepted(tablet.askForCode());
+  await untilHeldBack(() => owner.askForCode().then(owner.tryWrongCode));
+  await letMinutesPass(10);
+  await tablet.askForCode();
+
+  await repeat(6, () => assertRefused(tablet.tryWrongCode(), 429, 'auth.tooManyWrongCodes'));
+  await assertRefused(tablet.askForCode(), 429, 'auth.tooManyCodes');
   await assertAccepted(tablet.signIn({ code: await codeMailedTo(email) }));
 });
 
@@ -111,7 +122,7 @@ test('signing in voids the codes of the other mails', async () => {
   await assertRefused(owner.signIn({ code }), 422, 'auth.wrongCode');
 });
 
-test('unknown addresses get 100 guesses a day, where a try at five codes is five guesses', async () => {
+test('all addresses together get 100 guesses a day, where a try at five codes is five guesses', async () => {
   const email = newEmail();
   const rounds = await repeat(5, async () => {
     await letMinutesPass(60);

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { KnownSource } from '../../src/db/models/KnownSource.js';
 import { assertRefused, createClient } from '../support/client.js';
 import { createPerson } from '../support/people.js';
 import { letMinutesPass, repeat, untilHeldBack, visitorAs } from '../support/signingIn.js';
-import { codeMailedTo } from '../support/waiting.js';
+import { daysAgo } from '../support/time.js';
+import { codeMailedTo, runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -101,7 +103,7 @@ test('one address gets 15 guesses a day, whatever keys it makes up', async () =>
   assert.equal(await untilHeldBack(guess), 5);
 });
 
-test('all unknown addresses together get 40 guesses a day, with or without an account', async () => {
+test('all addresses together get 40 guesses a day, with or without an account', async () => {
   const answersFor = async email => {
     const replies = await Promise.all(
       Array.from({ length: 45 }, () => visitorAs(email).tryWrongPassword()),
@@ -122,4 +124,54 @@ test('her right password gives a guesser beside her no new tries', async () => {
   await assertSignsIn(shared, { password });
 
   assert.equal(await untilHeldBack(shared.tryWrongPassword), 1);
+});
+
+test('a tablet and its address are strangers again after a reset elsewhere, or after a year', async () => {
+  const resetElsewhere = async ({ email, password }) => {
+    const visitor = visitorAs(email);
+    await visitor.askForCode();
+    await visitor.resetPassword({ code: await codeMailedTo(email), password });
+  };
+  const waitAYear = async ({ owner: { profileId } }) => {
+    await KnownSource.update({ signedInAt: daysAgo(366) }, { where: { profileId } });
+    await runJob('forget-expired-sign-ins');
+  };
+
+  for (const forget of [resetElsewhere, waitAYear]) {
+    const account = await createOwner();
+    const { email, password } = account;
+    const { address, signIn } = visitorAs(email);
+    const { deviceKey } = (await signIn({ password })).body;
+    await forget(account);
+    await guessFromEverywhere(email);
+
+    await assertRefused(visitorAs(email, { address, deviceKey }).signIn({ password }), 429);
+  }
+});
+
+test('wrong passwords do not tell whether an email has signed in on this tablet or network', async () => {
+  const { email, password } = await createOwner();
+  const { address, signIn } = visitorAs(email);
+  const { deviceKey } = (await signIn({ password })).body;
+  const answersFor = async typed => {
+    await guessFromEverywhere(typed);
+    return [
+      (await visitorAs(typed, { address }).tryWrongPassword()).body,
+      (await visitorAs(typed, { deviceKey }).tryWrongPassword()).body,
+    ];
+  };
+
+  assert.deepEqual(await answersFor(email), await answersFor(`${randomUUID()}@example.test`));
+});
+
+test('a known tablet gets five tries of its own, and no more', async () => {
+  const { email, password } = await createOwner();
+  const { deviceKey } = (await visitorAs(email).signIn({ password })).body;
+  await guessFromEverywhere(email);
+  const tablet = visitorAs(email, { deviceKey });
+
+  await repeat(4, tablet.tryWrongPassword);
+  await assertSignsIn(tablet, { password });
+  await tablet.tryWrongPassword();
+  await assertRefused(tablet.signIn({ password }), 429);
 });

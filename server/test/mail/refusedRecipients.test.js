@@ -7,7 +7,7 @@ import { createPerson, createPharmacy } from '../support/people.js';
 import { openCounter, sell } from '../support/sales.js';
 import { repeat, visitorAs } from '../support/signingIn.js';
 import { listenAs } from '../support/sockets.js';
-import { mailTo, runJob } from '../support/waiting.js';
+import { eventually, mailTo, runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 const testServer = withServer();
@@ -82,10 +82,12 @@ test('a recall mails the others, shows staff whose address was refused, and leav
   const lot = { productId: counter.product.id, batchNo: 'A1' };
   const { id } = await counter.admin.post('/recalls', { ...lot, reason: 'Wrong label' });
 
-  await runJob('mail-recall', { recallId: id });
-  const { items } = await counter.admin.get(`/recalls/${id}/customers`);
+  const customers = await eventually(async () => {
+    const { items } = await counter.admin.get(`/recalls/${id}/customers`);
+    return items.every(({ mailedAt, mailRefused }) => mailedAt || mailRefused) && items;
+  });
   assert.deepEqual(
-    items.map(({ name, mailedAt, mailRefused }) => [name, Boolean(mailedAt), mailRefused]),
+    customers.map(({ name, mailedAt, mailRefused }) => [name, Boolean(mailedAt), mailRefused]),
     [
       ['Ada', false, true],
       ['Ben', true, false],

@@ -38,28 +38,3 @@ export const attemptCounter = ({ name, limit, minutes, message }) => {
   };
   return { count };
 };
-
-/**
- * Counts attempts on a subject by where they come from, so that nobody uses up another's. A source is
- * `{group, id}`. Limits with `wholeGroup` bound those who have many sources, and come last, so that they
- * never see an attempt that its source's own limit refuses.
- */
-export const sourceCounter = limits => {
-  const counters = limits.map(limit => ({ ...limit, ...attemptCounter(limit) }));
-
-  const count = async (subject, { group, id }, options) => {
-    const counted = [];
-    const takeAllBack = () => Promise.all(counted.map(takeBack => takeBack()));
-    try {
-      for (const counter of counters) {
-        const key = counter.wholeGroup ? [subject, group] : [subject, group, id];
-        counted.push(await counter.count(JSON.stringify(key), options));
-      }
-    } catch (error) {
-      await takeAllBack();
-      throw error;
-    }
-    return takeAllBack;
-  };
-  return { count };
-};

@@ -11,14 +11,14 @@ import { randomLetters } from './randomLetters.js';
 export const CODE_MINUTES = 10;
 
 /** Stores a six-digit code and its long twin. Gives both, and their `row`. */
-export const createCode = async (config, email, source) => {
+export const createCode = async (config, email, sourceHash) => {
   const code = String(randomInt(1000000)).padStart(6, '0');
   const longCode = randomLetters(LONG_CODE_LENGTH);
   const row = await SignInCode.create({
     emailHash: keyedHash(config, email),
     codeHash: keyedHash(config, email, code),
     longCodeHash: keyedHash(config, email, longCode),
-    sourceHash: source.id,
+    sourceHash,
     triesLeft: LIMITS.wrongSecrets,
     otherTriesLeft: LIMITS.wrongSecrets,
     expiresAt: Date.now() + CODE_MINUTES * MINUTE_MS,
@@ -37,7 +37,7 @@ export const withLiveCodes = (config, email, work) =>
   });
 
 /** Whoever asked for a code has tries of their own, and everyone else shares the others. */
-export const triesFieldFor = (source, row) =>
-  row.sourceHash?.equals(source.id) ? 'triesLeft' : 'otherTriesLeft';
+export const triesFieldFor = (sourceHash, row) =>
+  row.sourceHash?.equals(sourceHash) ? 'triesLeft' : 'otherTriesLeft';
 
-export const isOpenTo = source => row => row[triesFieldFor(source, row)] > 0;
+export const isOpenTo = sourceHash => row => row[triesFieldFor(sourceHash, row)] > 0;

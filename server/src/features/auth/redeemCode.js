@@ -2,14 +2,14 @@ import { Refusal } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { LONG_CODE_LENGTH } from '@ambervial/domain/schemas/auth';
 import { SignInCode } from '../../db/models/SignInCode.js';
-import { sourceCounter } from './attempts.js';
 import { isOpenTo, liveCodesOf, triesFieldFor, withLiveCodes } from './codes.js';
 import { keyedHash } from './keyedHash.js';
-import { visitorSource } from './sources.js';
+import { sourceCounter } from './sourceCounter.js';
+import { sourceHashOf, visitorSource } from './sources.js';
 
 const DAILY = { minutes: 24 * 60, message: 'auth.tooManyWrongCodes' };
 
-const guesses = sourceCounter([
+const wrongCodes = sourceCounter([
   { name: 'guess', limit: LIMITS.codeGuessesPerDay, ...DAILY },
   { name: 'guess-group', limit: LIMITS.groupCodeGuessesPerDay, wholeGroup: true, ...DAILY },
 ]);
@@ -28,27 +28,27 @@ const redeemLongCode = (config, { email, code }) =>
 
 const redeemSixDigits = async (config, request) => {
   const { email, code } = request;
-  const source = await visitorSource(config, request);
+  const sourceHash = sourceHashOf(config, request);
   // One try is a guess at every code that it is compared with.
-  const counted = (await liveCodesOf(config, email)).filter(isOpenTo(source));
-  const takeBack = await guesses.count(email, source, { points: counted.length });
+  const counted = (await liveCodesOf(config, email)).filter(isOpenTo(sourceHash));
   const isCounted = row => counted.some(({ id }) => id === row.id);
 
-  const isRight = await withLiveCodes(config, email, async rows => {
-    const tried = rows.filter(isOpenTo(source)).filter(isCounted);
-    if (tried.some(row => row.codeHash.equals(keyedHash(config, email, code)))) {
-      await voidCodes(rows);
-      return true;
-    }
-    for (const row of tried) {
-      await row.decrement(triesFieldFor(source, row));
-    }
-    return false;
+  const check = ({ isAllowed, isHeldBack }) =>
+    withLiveCodes(config, email, async rows => {
+      const tried = rows.filter(isOpenTo(sourceHash)).filter(isCounted);
+      if (isAllowed && tried.some(row => row.codeHash.equals(keyedHash(config, email, code)))) {
+        await voidCodes(rows);
+        return true;
+      }
+      // A code that wore out while its caller was held back would show that they have a reserve.
+      for (const row of isHeldBack ? [] : tried) {
+        await row.decrement(triesFieldFor(sourceHash, row));
+      }
+      return false;
+    });
+  return wrongCodes.guess(email, await visitorSource(config, request), check, {
+    points: counted.length,
   });
-  if (isRight) {
-    await takeBack();
-  }
-  return isRight;
 };
 
 /** Uses up a code, and the email's others with it, or refuses. */

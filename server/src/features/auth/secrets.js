@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@ambervial/domain/limits';
 import { hash, verify } from '@node-rs/argon2';
 import AsyncLock from 'async-lock';
-import { sourceCounter } from './attempts.js';
+import { sourceCounter } from './sourceCounter.js';
 
 const DAILY = { minutes: 24 * 60, message: 'auth.tooManyTriesToday' };
 
@@ -18,19 +18,19 @@ const turns = new AsyncLock();
 /** Argon2id, the library's default. Keyboards encode accents differently, hence the normal form. */
 export const hashSecret = secret => hash(secret.normalize());
 
-// Checked where there is no account, so that the time taken tells nothing.
+// Checked where there is no account or no try left, so that the time taken tells nothing.
 const decoyHash = hashSecret(randomUUID());
 
-const matches = ({ name, storedHash }, secret, source, options) =>
-  turns.acquire(JSON.stringify([name, source]), async () => {
-    // The hash is part of the subject, so a new password or PIN starts with no wrong tries.
-    const takeBack = await wrongTries.count(`${name} ${storedHash ?? ''}`, source, options);
-    const isRight = await verify(storedHash ?? (await decoyHash), secret.normalize());
-    if (isRight) {
-      await takeBack();
-    }
-    return isRight;
-  });
+const matches = ({ name, storedHash }, secret, source, options) => {
+  // The hash is part of the subject, so a new password or PIN starts with no wrong tries.
+  const subject = `${name} ${storedHash ?? ''}`;
+  const check = async ({ isAllowed }) =>
+    verify(isAllowed && storedHash ? storedHash : await decoyHash, secret.normalize());
+
+  return turns.acquire(JSON.stringify([name, source.id]), () =>
+    wrongTries.guess(subject, source, check, options),
+  );
+};
 
 // These two hold a source back after too many wrong tries. Call them before a transaction opens.
 export const isPasswordOf = ({ email, passwordHash }, password, source, options) =>

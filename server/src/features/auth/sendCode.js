@@ -1,9 +1,9 @@
 import { Refusal, TooMany } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { sendMail } from '../../mail.js';
-import { sourceCounter } from './attempts.js';
 import { CODE_MINUTES, createCode, isOpenTo, withLiveCodes } from './codes.js';
-import { visitorSource } from './sources.js';
+import { sourceCounter } from './sourceCounter.js';
+import { addressSource, sourceHashOf } from './sources.js';
 
 const HOURLY = { minutes: 60, message: 'auth.tooManyCodes' };
 
@@ -13,16 +13,20 @@ const codesSent = sourceCounter([
 ]);
 
 // The limit holds only while the mailbox has a code that the caller can use, so nobody can leave its owner without one.
-const createCodeWithinLimit = async (config, email, source) => {
+const createCodeWithinLimit = async (config, request) => {
+  const { email } = request;
+  const sourceHash = sourceHashOf(config, request);
   try {
-    const takeBack = await codesSent.count(email, source);
-    return { ...(await createCode(config, email, source)), takeBack };
+    const takeBack = await codesSent.count(email, addressSource(config, request));
+    return { ...(await createCode(config, email, sourceHash)), takeBack };
   } catch (error) {
     if (!(error instanceof TooMany)) {
       throw error;
     }
     return withLiveCodes(config, email, codes =>
-      codes.some(isOpenTo(source)) ? Promise.reject(error) : createCode(config, email, source),
+      codes.some(isOpenTo(sourceHash))
+        ? Promise.reject(error)
+        : createCode(config, email, sourceHash),
     );
   }
 };
@@ -41,8 +45,7 @@ const mailCode = async ({ email, language }, { code, longCode }) => {
 
 /** Mails a new code, and leaves earlier ones working. It never looks at whether the email has an account. */
 export const sendCode = async (config, request) => {
-  const source = await visitorSource(config, request);
-  const { row, takeBack, ...codes } = await createCodeWithinLimit(config, request.email, source);
+  const { row, takeBack, ...codes } = await createCodeWithinLimit(config, request);
   try {
     await mailCode(request, codes);
   } catch (error) {

@@ -11,16 +11,26 @@ const hashesOf = (config, { email, deviceKey, address }) => ({
   address: keyedHash(config, email, 'address', address),
 });
 
-/** Where a call without a session comes from: a tablet that has signed in with this email, or else its address. */
-export const visitorSource = async (config, request) => {
-  const { device, address } = hashesOf(config, request);
-  const known = await KnownSource.findAll({ where: { sourceHash: [device, address] } });
+export const addressSource = (config, request) => ({
+  group: 'addresses',
+  id: hashesOf(config, request).address,
+});
 
-  if (known.some(({ kind }) => kind === 'device')) {
-    return { group: 'known devices', id: device };
-  }
-  return { group: known.length > 0 ? 'known addresses' : 'other addresses', id: address };
+/** A caller's address, with a reserve if this email has signed in on their tablet or from that address. */
+export const visitorSource = async (config, request) => {
+  const sourceHash = Object.values(hashesOf(config, request));
+  const rows = await KnownSource.findAll({ where: { sourceHash } });
+  const known = rows.find(({ kind }) => kind === 'device') ?? rows[0];
+
+  return {
+    ...addressSource(config, request),
+    reserve: known && { group: `known by ${known.kind}`, id: known.sourceHash },
+  };
 };
+
+/** Tells whoever asked for a code from everyone else. */
+export const sourceHashOf = (config, request) =>
+  hashesOf(config, request)[request.deviceKey ? 'device' : 'address'];
 
 export const sessionSource = person => ({ group: 'sessions', id: person.sessionId });
 
