@@ -1,20 +1,19 @@
 import { codeSignInSchema, passwordResetSchema } from '@ambervial/domain/schemas/auth';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useRequestCodeMutation,
-  useResetPasswordMutation,
-  useSignInMutation,
-} from '../../api/auth';
-import { Button, Field, Form, Row, WelcomeFrame } from '../../components';
+import { useResetPasswordMutation, useSignInMutation } from '../../api/auth';
+import { Banner, Button, Field, Form, Row, WelcomeFrame } from '../../components';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { toast } from '../../utils/toast';
 import { useBeginSession } from './useBeginSession';
+import { useRequestCode } from './useRequestCode';
 
 const CodeScreen = ({ navigation, route }) => {
-  const { email, purpose } = route.params;
+  const { email, purpose, notice } = route.params;
   const isReset = purpose === 'reset';
   const { t } = useTranslation();
-  const [requestCode] = useRequestCodeMutation();
+  const [isLong, setLong] = useState(false);
+  const requestCode = useRequestCode();
   const [signIn] = useSignInMutation();
   const [resetPassword] = useResetPasswordMutation();
   const form = useSchemaForm({
@@ -24,21 +23,29 @@ const CodeScreen = ({ navigation, route }) => {
   });
 
   const sendAgain = async () => {
-    await requestCode({ email }).unwrap();
-    toast(t('auth.codeSentAgain'));
+    const outcome = await requestCode(email);
+    navigation.setParams(outcome);
+    toast(outcome.notice ?? t('auth.codeSentAgain'));
+  };
+  const switchCode = () => {
+    form.resetField('code');
+    form.clearErrors('root');
+    setLong(!isLong);
   };
 
   return (
     <WelcomeFrame title={t('auth.checkEmail')} message={t('auth.codeSent', { email })}>
+      {notice && <Banner message={notice} />}
       <Form form={form}>
         <Field
           submits
           name="code"
           kind="code"
-          inputMode="numeric"
-          icon="pin"
+          inputMode={isLong ? 'text' : 'numeric'}
+          icon={isLong ? 'abc' : 'pin'}
           autoComplete="one-time-code"
-          label={t('auth.code')}
+          label={t(isLong ? 'auth.longCode' : 'auth.code')}
+          hint={isLong ? t('auth.longCodeHint') : undefined}
         />
         {isReset && (
           <Field
@@ -58,6 +65,14 @@ const CodeScreen = ({ navigation, route }) => {
         busy={form.isBusy}
         onPress={form.submit}
       />
+      {form.formState.isSubmitted && (
+        <Button
+          large
+          kind="secondary"
+          label={t(isLong ? 'auth.useSixDigits' : 'auth.useLongCode')}
+          onPress={switchCode}
+        />
+      )}
       <Row wrap justify="space-between">
         <Button kind="link" label={t('auth.changeEmail')} onPress={navigation.goBack} />
         <Button kind="link" label={t('auth.sendAgain')} onPress={sendAgain} />

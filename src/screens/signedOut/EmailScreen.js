@@ -1,18 +1,18 @@
 import { codeRequestSchema } from '@ambervial/domain/schemas/auth';
 import { useTranslation } from 'react-i18next';
-import { useRequestCodeMutation } from '../../api/auth';
 import { Button, Field, Form, WelcomeFrame } from '../../components';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useRequestCode } from './useRequestCode';
 
 const EmailScreen = ({ navigation, route: { params } }) => {
   const { t } = useTranslation();
-  const [requestCode] = useRequestCodeMutation();
+  const requestCode = useRequestCode();
   const form = useSchemaForm({
     schema: codeRequestSchema,
     defaultValues: { email: params.email },
     onSubmit: async ({ email }) => {
-      await requestCode({ email }).unwrap();
-      navigation.navigate('Code', { ...params, email });
+      const { notice } = await requestCode(email);
+      navigation.navigate('Code', { ...params, email, notice });
     },
   });
 
