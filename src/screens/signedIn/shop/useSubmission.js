@@ -21,7 +21,7 @@ export const useSubmission = (cart, draft, prescription) => {
     setRefusal({ message, fields, entered });
     dispatch(refreshShop());
     // An order that turns out to have been sent opens by itself.
-    if (unconfirmed && (await unconfirmed.known).outcome === 'not_saved') {
+    if (unconfirmed && (await unconfirmed.known).outcome !== 'saved') {
       setRefusal({ message: t('shop.checkout.notSent'), entered });
     }
   };
