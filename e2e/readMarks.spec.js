@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@ambervial/domain/time';
+import { openShop } from '../server/test/orders/openShop.js';
 import { converse, say } from '../server/test/support/messaging.js';
 import { readyOrder } from '../server/test/support/orders.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
@@ -32,7 +33,7 @@ const setAppState = (page, state) =>
 const watchReadMarks = page => {
   let count = 0;
   page.on('request', request => {
-    count += Number(request.url().endsWith('/read'));
+    count += Number(/\/(read|seen)$/.test(request.url()));
   });
   return async () => {
     await page.evaluate(
@@ -165,4 +166,23 @@ test('a recall notice is not marked as read from the background', async ({ openT
 
   await setAppState(page, 'active');
   await expect.poll(async () => (await customer.get('/notices')).items[0].readAt).not.toBeNull();
+});
+
+test('an order that is cancelled while the app is in the background is seen only on return', async ({
+  openTablet,
+}) => {
+  const shop = await openShop();
+  const { id } = await readyOrder(shop.customer, shop, [units(shop.plain)]);
+  const isUnseen = async () => (await shop.customer.get(`/orders/${id}`)).unseenBadNews;
+  const page = await openTablet(shop.customer);
+  await press(todayCard(page, 'ready to collect'), 'View');
+  const countReadMarks = watchReadMarks(page);
+
+  await setAppState(page, 'background');
+  await shop.cashier.post(`/orders/${id}/cancel`);
+  await expect(words(page, 'This order was cancelled')).toBeVisible();
+  expect([await countReadMarks(), await isUnseen()]).toEqual([0, true]);
+
+  await setAppState(page, 'active');
+  await expect.poll(isUnseen).toBe(false);
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../controls/Button';
 import Banner from '../feedback/Banner';
 
-/** Tells staff who are about to decide on an order that its customer has written. */
+/** Tells whoever is about to decide on an order that the other side has written. */
 const UnreadBanner = ({ order: { id, unread: count } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
