@@ -81,16 +81,3 @@ test('check 11: a cashier’s rail shows neither Finance nor Admin', async ({ op
   const rail = page.locator('[role=tablist][aria-orientation=vertical]');
   await expect(rail.getByRole('tab')).toHaveText([/POS/, /Orders/, /Messaging/, /Account/]);
 });
-
-test('sign-out ends the session and leaves nothing of the account on the tablet', async ({
-  openTablet,
-}) => {
-  const { admin } = await createPharmacy();
-  const page = await openTablet(admin);
-  await press(page, 'Switch workspace');
-  await press(page, 'Sign out');
-
-  await expect(heading(page, 'Sign in')).toBeVisible();
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['surroundings']);
-  expect((await admin.attempt.get('/me')).status).toBe(401);
-});

@@ -7,13 +7,11 @@ export const {
   useSignInMutation,
   useResetPasswordMutation,
   useFinishSignUpMutation,
-  useEndSessionMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     requestCode: build.mutation({ query: post('/auth/codes') }),
     signIn: build.mutation({ query: post('/auth/sign-in') }),
     resetPassword: build.mutation({ query: post('/auth/password-resets') }),
     finishSignUp: build.mutation({ query: post('/auth/sign-up'), invalidatesTags: ['me'] }),
-    endSession: build.mutation({ query: post('/auth/sign-out') }),
   }),
 });

@@ -1,7 +1,7 @@
 import { cacheFolder } from '../api/offlineCache';
 import { forgetReminders } from '../reminders/keepReminders';
 import { accountFolder } from '../utils/storageFolder';
-import { readSession, writeSession } from '../utils/storedSession';
+import { clearSession, markSignedOut, readSession, writeSession } from '../utils/storedSession';
 import { openStore } from './store';
 
 /** Opens the stored session, and tells `onChange` of it and of each one after it. */
@@ -10,18 +10,22 @@ export const runSessions = async ({ device, config, onChange }) => {
     const account = session && accountFolder(device.storage, session.profileId);
     let isCurrent = true;
 
-    const end = async folderToClear => {
+    const end = async (folderToClear, dropToken) => {
       if (!isCurrent) {
         return;
       }
       isCurrent = false;
       persistor.pause();
       await persistor.flush();
-      await Promise.all([device.keystore.clear(), device.files.clear(), folderToClear.clear()]);
+      await Promise.all([
+        dropToken(device.keystore, session),
+        device.files.clear(),
+        folderToClear.clear(),
+      ]);
       await open(null);
     };
     // After a 401 the queue, the carts and the reminders wait for the same person to return.
-    const onSignedOut = () => end(cacheFolder(account));
+    const onSignedOut = () => end(cacheFolder(account), clearSession);
 
     const { store, persistor } = await openStore({
       device,
@@ -39,7 +43,8 @@ export const runSessions = async ({ device, config, onChange }) => {
       onSignedOut,
       saveNow: () => persistor.flush(),
       begin: next => writeSession(device.keystore, next).then(() => open(next)),
-      forget: () => end(account).then(() => forgetReminders(device, session.profileId)),
+      signOut: () =>
+        end(account, markSignedOut).then(() => forgetReminders(device, session.profileId)),
     });
   };
 

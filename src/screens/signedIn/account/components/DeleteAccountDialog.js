@@ -5,7 +5,7 @@ import PasswordDialog from './PasswordDialog';
 
 const DeleteAccountDialog = ({ onClose }) => {
   const { t } = useTranslation();
-  const { forget } = useSession();
+  const { signOut } = useSession();
   const [requestDeletion] = useRequestDeletionMutation();
 
   return (
@@ -15,7 +15,7 @@ const DeleteAccountDialog = ({ onClose }) => {
       done={t('account.deletion.done')}
       submitKind="danger"
       submitLabel={t('account.deletion.confirm')}
-      onSubmit={values => requestDeletion(values).unwrap().then(forget)}
+      onSubmit={values => requestDeletion(values).unwrap().then(signOut)}
       onClose={onClose}
     />
   );

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { useEndSessionMutation } from '../../../../api/auth';
 import { Button, ConfirmDialog } from '../../../../components';
 import { useSession } from '../../../../hooks/useSession';
 import { sendQueue } from '../../../../redux/queueActions';
@@ -10,12 +9,9 @@ import { sendQueue } from '../../../../redux/queueActions';
 const SignOutButton = ({ kind = 'secondary' }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { forget } = useSession();
-  const [endSession] = useEndSessionMutation();
+  const { signOut } = useSession();
   const [unsent, setUnsent] = useState(0);
 
-  // Without a connection the server cannot be told, but the tablet still forgets the token.
-  const signOut = () => endSession().then(forget);
   const trySignOut = async () => {
     const left = await dispatch(sendQueue());
     return left.length > 0 ? setUnsent(left.length) : signOut();
