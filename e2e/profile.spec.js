@@ -48,16 +48,18 @@ test('a person edits their details, units, zone, pharmacy and language', async (
   });
 });
 
-test('a person downloads their data, then deletes the account, which leaves nothing on the tablet', async ({
+test('a person downloads their data with the password, then deletes the account, which leaves nothing on the tablet', async ({
   openTablet,
 }) => {
   const person = await createPerson();
   const page = await openTablet(person);
   await openTab(page, 'Account');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    press(page, 'Download my data'),
-  ]);
+  await press(page, 'Download my data');
+  await fillIn(page, { 'Your password': person.pin });
+  await press(page, 'Download');
+  await expect(words(page, 'That is not your password.')).toBeVisible();
+  await fillIn(page, { 'Your password': person.password });
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download')]);
   expect(JSON.parse(await readFile(await download.path())).profile[0].id).toBe(person.profileId);
 
   await press(page, 'Delete my account and data');

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useShareFileMutation } from '../../../../api/files';
 import { Card, Section } from '../../../../components';
 import DeleteAccountDialog from './DeleteAccountDialog';
+import DownloadDialog from './DownloadDialog';
 import MenuRow from './MenuRow';
 
 const DataSection = ({ isPersonal }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [share] = useShareFileMutation();
 
   return (
     <Section title={t('account.data')}>
@@ -19,11 +18,7 @@ const DataSection = ({ isPersonal }) => {
           onPress={() => navigation.navigate('Privacy')}
         />
         {isPersonal && (
-          <MenuRow
-            icon="download"
-            title={t('account.download')}
-            onPress={() => share({ url: '/me/data', name: 'ambervial-data.json' })}
-          />
+          <MenuRow icon="download" title={t('account.download.title')} opens={DownloadDialog} />
         )}
         <MenuRow
           icon="delete-forever"

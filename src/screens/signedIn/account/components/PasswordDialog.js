@@ -5,7 +5,7 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { settled } from '../../../../utils/settled';
 import { toast } from '../../../../utils/toast';
 
-/** A form for what needs the person's password. The children are the `schema`'s other fields, and `done` is said at the end. */
+/** A form for what needs the person's password. The children are the `schema`'s other fields, and any `done` is said at the end. */
 const PasswordDialog = ({
   schema = passwordCheckSchema,
   message,
@@ -21,7 +21,9 @@ const PasswordDialog = ({
     onSubmit: async values => {
       await settled(onSubmit(values));
       dialog.onClose();
-      toast(done);
+      if (done) {
+        toast(done);
+      }
     },
   });
 
