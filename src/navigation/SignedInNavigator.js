@@ -1,12 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useWorkspace } from '../hooks/useWorkspace';
-import ReminderKeeper from '../screens/signedIn/medicines/components/ReminderKeeper';
 import IdleLock from '../screens/signedIn/workspaces/IdleLock';
-import workspaceScreens from '../screens/signedIn/workspaces/screens';
-import NavigationRoot from './NavigationRoot';
-import PersonalNavigator from './PersonalNavigator';
-import ScreenStack from './ScreenStack';
-import StaffNavigator from './StaffNavigator';
+import WorkspaceRoot from './WorkspaceRoot';
 
 const useDestination = () => {
   const { profile, memberships, membership } = useWorkspace();
@@ -23,18 +18,10 @@ const useDestination = () => {
 
 const SignedInNavigator = () => {
   const destination = useDestination();
-  const WorkspaceNavigator = destination === 'personal' ? PersonalNavigator : StaffNavigator;
 
   return (
-    <IdleLock covers={!['personal', 'Welcome'].includes(destination)}>
-      <NavigationRoot key={destination}>
-        {workspaceScreens[destination] ? (
-          <ScreenStack screens={workspaceScreens} first={destination} />
-        ) : (
-          <WorkspaceNavigator />
-        )}
-        <ReminderKeeper />
-      </NavigationRoot>
+    <IdleLock isPersonal={['personal', 'Welcome'].includes(destination)}>
+      <WorkspaceRoot key={destination} destination={destination} />
     </IdleLock>
   );
 };

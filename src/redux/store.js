@@ -2,7 +2,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api } from '../api/api';
 import { readOfflineCache } from '../api/offlineCache';
-import { memorySlices, savedSlices } from './slices';
+import { deviceSlices, memorySlices, savedSlices } from './slices';
 
 /**
  * Opens the store of one session, or of none. No store outlives its session, so one account's data
@@ -10,23 +10,19 @@ import { memorySlices, savedSlices } from './slices';
  */
 export const openStore = async context => {
   const { device, account } = context;
-  const saved = ({ name, reducer }) =>
-    account
-      ? persistReducer(
-          {
-            key: name,
-            keyPrefix: account.folder('state').prefix,
-            storage: device.storage,
-            timeout: 0,
-          },
-          reducer,
-        )
-      : reducer;
+  const savedUnder = (keyPrefix, slices) =>
+    slices.map(({ name, reducer }) => [
+      name,
+      account
+        ? persistReducer({ key: name, keyPrefix, storage: device.storage, timeout: 0 }, reducer)
+        : reducer,
+    ]);
 
   const store = configureStore({
     reducer: Object.fromEntries([
       [api.reducerPath, api.reducer],
-      ...savedSlices.map(slice => [slice.name, saved(slice)]),
+      ...savedUnder(account?.folder('state').prefix, savedSlices),
+      ...savedUnder('device/', deviceSlices),
       ...memorySlices.map(slice => [slice.name, slice.reducer]),
     ]),
     middleware: defaults =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createPerson } from '../../../server/test/support/people.js';
-import { press, see, type } from '../steps.js';
+import { open, press, section, see, type } from '../steps.js';
 
 export default [
   {
@@ -28,5 +28,20 @@ export default [
     surroundings: { offline: true },
     stops: { Unreachable: [see('workspaces.unreachable')] },
   },
-  { name: 'Switching', login: 'finance', stops: { Workspaces: [press('workspaces.switch')] } },
+  {
+    name: 'Switching',
+    login: 'finance',
+    stops: {
+      Workspaces: [press('workspaces.switch')],
+      'Workspaces: to the personal space': [
+        open('workspaces.personal'),
+        see('workspaces.private.title'),
+      ],
+    },
+  },
+  {
+    name: 'Downloading',
+    login: 'patient',
+    stops: { 'Account: download': [section('Account'), open('account.download.title')] },
+  },
 ].map(tour => ({ ...tour, largeText: true }));

@@ -3,6 +3,7 @@ import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
 import shopSlice from './shopSlice';
+import tabletSlice from './tabletSlice';
 import tillSlice from './tillSlice';
 import travelSlice from './travelSlice';
 import workspaceSlice from './workspaceSlice';
@@ -17,5 +18,8 @@ export const savedSlices = [
   tillSlice,
   workspaceSlice,
 ];
+
+/** Kept on the device for whoever signs in, so they hold nothing about a person. */
+export const deviceSlices = [tabletSlice];
 
 export const memorySlices = [queueSlice];

@@ -13,8 +13,13 @@ const workspaceSlice = createSlice({
     workspaceLeft: state => ({ ...state, chosen: false }),
     branchChosen: (state, { payload: branchId }) => ({ ...state, branchId }),
   },
+  selectors: {
+    /** In a staff workspace, or in the switcher after one, where anyone may be holding the tablet. */
+    selectIsAtWork: state => Boolean(state.membershipId),
+  },
 });
 
 export const { workspaceChosen, workspaceLeft, branchChosen } = workspaceSlice.actions;
+export const { selectIsAtWork } = workspaceSlice.selectors;
 
 export default workspaceSlice;

@@ -9,7 +9,7 @@ import SecuritySection from './components/SecuritySection';
 import SignOutButton from './components/SignOutButton';
 import WorkspacesSection from './components/WorkspacesSection';
 
-/** A staff workspace is in view of colleagues and customers, so there its sections leave out all that is about health. */
+/** A staff workspace is in view of colleagues and customers, so there its sections leave out all that is private. */
 const AccountScreen = () => {
   const { t } = useTranslation();
   const isPersonal = !useWorkspace().membership;

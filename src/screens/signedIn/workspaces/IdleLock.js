@@ -9,18 +9,20 @@ import { useNow } from '../../../hooks/useNow';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { activityNoted, locked, unlocked } from '../../../redux/slices/idleLockSlice';
 import LockScreen from './LockScreen';
+import { useLocksPersonalSpace } from './useLocksPersonalSpace';
 
 const TICK_MS = 2000;
 
 /**
- * Locks what it `covers` once the tablet has been left alone. A member of staff's personal space is not
- * covered, but its idle time counts, so that it is no way round the lock.
+ * Locks its children once the tablet has been left alone. Where a member of staff's personal space does not lock,
+ * its idle time still counts, so that it is no way round the lock.
  */
-const IdleLock = ({ covers, children }) => {
+const IdleLock = ({ isPersonal, children }) => {
   const dispatch = useDispatch();
   const { memberships, sessionId } = useWorkspace();
   const lock = useSelector(state => state.idleLock);
   const now = useNow(TICK_MS);
+  const covers = useLocksPersonalSpace() || !isPersonal;
 
   const minutes = covers || memberships.length > 0 ? idleMinutesFor(memberships) : Infinity;
   const isNewSession = lock.sessionId !== sessionId;

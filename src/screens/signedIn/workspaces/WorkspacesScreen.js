@@ -1,50 +1,48 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { Card, Icon, IconTile, ListRow, Screen, Text } from '../../../components';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner, Card, IconTile, Screen, Text } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { openWorkspace } from '../../../redux/openWorkspace';
+import { selectIsAtWork } from '../../../redux/slices/workspaceSlice';
+import MenuRow from '../account/components/MenuRow';
 import SignOutButton from '../account/components/SignOutButton';
 import InviteBanners from './components/InviteBanners';
 import JoinOrCreateCard from './components/JoinOrCreateCard';
-import { describeRole } from './describeRole';
+import { describeMembership } from './describeRole';
 
 const WorkspacesScreen = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { profile, memberships } = useWorkspace();
-
-  const workspaces = [
-    {
-      id: null,
-      icon: 'favorite',
-      tone: 'brand',
-      title: t('workspaces.personal'),
-      subtitle: t('workspaces.personalHint'),
-    },
-    ...memberships.map(({ id, tenant, branchId, branches, role }) => ({
-      id,
-      icon: 'storefront',
-      tone: 'info',
-      title: tenant.name,
-      subtitle: describeRole({ role, branchName: branchId && branches[0].name }, t),
-    })),
-  ];
+  const { profile, membership, memberships } = useWorkspace();
+  const hasLostRole = useSelector(selectIsAtWork) && !membership;
 
   return (
     <Screen narrow title={t('workspaces.title')} action={<SignOutButton />}>
       <Text tone="muted">
         {t('workspaces.signedInAs', { name: profile.fullName, email: profile.email })}
       </Text>
+      {hasLostRole && (
+        <Banner
+          title={t('workspaces.roleEnded.title')}
+          message={t('workspaces.roleEnded.message')}
+        />
+      )}
       <InviteBanners />
       <Card divided>
-        {workspaces.map(({ id, icon, tone, title, subtitle }) => (
-          <ListRow
-            key={id}
-            title={title}
-            subtitle={subtitle}
-            leading={<IconTile icon={icon} tone={tone} />}
-            trailing={<Icon name="chevron-right" tone="muted" />}
-            onPress={() => dispatch(openWorkspace(id))}
+        <MenuRow
+          isPrivate
+          title={t('workspaces.personal')}
+          subtitle={t('workspaces.personalHint')}
+          leading={<IconTile icon="favorite" tone="brand" />}
+          onPress={() => dispatch(openWorkspace(null))}
+        />
+        {memberships.map(held => (
+          <MenuRow
+            key={held.id}
+            title={held.tenant.name}
+            subtitle={describeMembership(held, t)}
+            leading={<IconTile icon="storefront" tone="info" />}
+            onPress={() => dispatch(openWorkspace(held.id))}
           />
         ))}
       </Card>

@@ -14,6 +14,7 @@ const DetailsSection = ({ isPersonal }) => {
     <Section title={t('account.details')}>
       <Card divided>
         <MenuRow
+          isPrivate
           leading={<IconTile icon="person" />}
           title={fullName}
           subtitle={email}
@@ -24,16 +25,14 @@ const DetailsSection = ({ isPersonal }) => {
           }
           opens={DetailsDialog}
         />
-        <Column padding={4}>
-          <DetailRow label={t('account.phone')} value={phone} />
-          {isPersonal && (
-            <>
-              <DetailRow label={t('account.dob')} value={dob && format.date(dob)} />
-              <DetailRow label={t('account.sex')} value={sex && t(`account.sexes.${sex}`)} />
-              <DetailRow label={t('account.allergies')} value={allergies} />
-            </>
-          )}
-        </Column>
+        {isPersonal && (
+          <Column padding={4}>
+            <DetailRow label={t('account.phone')} value={phone} />
+            <DetailRow label={t('account.dob')} value={dob && format.date(dob)} />
+            <DetailRow label={t('account.sex')} value={sex && t(`account.sexes.${sex}`)} />
+            <DetailRow label={t('account.allergies')} value={allergies} />
+          </Column>
+        )}
       </Card>
     </Section>
   );

@@ -24,6 +24,7 @@ const SecuritySection = () => {
           />
         )}
         <MenuRow
+          isPrivate
           icon="devices"
           title={t('account.devices.title')}
           onPress={() => navigation.navigate('Devices')}

@@ -1,31 +1,29 @@
-import { unlockSchema } from '@ambervial/domain/schemas/account';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUnlockMutation } from '../../../../api/account';
-import { Button, Field, Form } from '../../../../components';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { Button, Row } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import SecretForm from './SecretForm';
 
-/** `secret` is 'pin' or 'password'. */
-const UnlockForm = ({ secret, onUnlock }) => {
+/** Takes the PIN, where the person has one, or the password. The children are further links. */
+const UnlockForm = ({ children, ...form }) => {
   const { t } = useTranslation();
-  const [unlock] = useUnlockMutation();
-  const form = useSchemaForm({
-    schema: unlockSchema,
-    defaultValues: { [secret]: '' },
-    onSubmit: values => unlock(values).unwrap().then(onUnlock),
-  });
+  const { hasPin } = useWorkspace().profile;
+  const [secret, setSecret] = useState(hasPin ? 'pin' : 'password');
+  const other = secret === 'pin' ? 'password' : 'pin';
 
   return (
     <>
-      <Form form={form}>
-        <Field
-          submits
-          name={secret}
-          kind={secret}
-          icon="lock"
-          label={t(`account.${secret}.label`)}
-        />
-      </Form>
-      <Button large label={t('workspaces.lock.unlock')} busy={form.isBusy} onPress={form.submit} />
+      <SecretForm key={secret} secret={secret} {...form} />
+      <Row wrap justify="space-between">
+        {hasPin && (
+          <Button
+            kind="link"
+            label={t(`workspaces.lock.use.${other}`)}
+            onPress={() => setSecret(other)}
+          />
+        )}
+        {children}
+      </Row>
     </>
   );
 };
