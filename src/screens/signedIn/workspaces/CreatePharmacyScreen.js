@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateTenantMutation } from '../../../api/tenant';
 import { Banner, Field, FormScreen, Panes, Section, SelectInput } from '../../../components';
-import { useNewId } from '../../../hooks/useNewId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import BranchFields from '../admin/components/BranchFields';
@@ -13,7 +12,6 @@ import { useOpenNewWorkspace } from './useOpenNewWorkspace';
 const CreatePharmacyScreen = () => {
   const { t, i18n } = useTranslation();
   const { timeZone } = useWorkspace().profile;
-  const id = useNewId();
   const [create] = useCreateTenantMutation();
   const open = useOpenNewWorkspace();
   const form = useSchemaForm({
@@ -24,7 +22,8 @@ const CreatePharmacyScreen = () => {
       currency: '',
       branch: { name: '', address: '', phone: '', timeZone },
     },
-    onSubmit: async values => open((await create({ ...values, id }).unwrap()).membershipId),
+    onSubmit: async (values, { id }) =>
+      open((await create({ ...values, id }).unwrap()).membershipId),
   });
 
   const { resetField, watch } = form;

@@ -4,14 +4,14 @@ import { FormDialog } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
-/** Edits the named `fields` of the profile, and sends no others. */
+/** Edits the named `fields` of the profile. */
 const ProfileDialog = ({ fields, ...dialog }) => {
   const { profile } = useWorkspace();
   const [update] = useUpdateProfileMutation();
   const form = useSchemaForm({
     schema: profileChangesSchema,
     defaultValues: Object.fromEntries(fields.map(name => [name, profile[name] ?? ''])),
-    onSubmit: values => update(values).unwrap().then(dialog.onClose),
+    onSubmit: (values, { changes }) => update(changes).unwrap().then(dialog.onClose),
   });
 
   return <FormDialog form={form} {...dialog} />;
