@@ -1,6 +1,7 @@
 import { openOrderThread, say } from '../server/test/support/messaging.js';
 import { createBranch, createPerson, createPharmacy } from '../server/test/support/people.js';
 import { button, openTab, press, words } from './support/actions.js';
+import { muteLiveUpdates } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
 
 const QUESTION = 'Can I take this with warfarin?';
@@ -48,4 +49,21 @@ test('a program that is turned off leaves a patient’s open app', async ({ open
 
   await admin.patch('/tenant', { programsEnabled: ['bp'] });
   await expect(button(page, /^Join /)).toHaveCount(1);
+});
+
+test('turning one program off leaves alone another that a colleague has just turned off', async ({
+  openTablet,
+}) => {
+  const { admin, tenant } = await createPharmacy();
+  const page = await openTablet(admin);
+  await muteLiveUpdates(page);
+  await openTab(page, 'Admin');
+  const toggle = name => page.getByRole('switch', { name });
+  await expect(toggle('Kidney protection')).toBeChecked();
+  await page.waitForLoadState('networkidle');
+
+  await admin.patch('/tenant', { programsEnabled: ['bp', 'workout'] });
+  await toggle('Workout').click();
+  await expect.poll(async () => (await tenant.reload()).programsEnabled).toEqual(['bp']);
+  await expect(toggle('Kidney protection')).not.toBeChecked();
 });

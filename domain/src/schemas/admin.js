@@ -60,6 +60,8 @@ export const tenantChangesSchema = z
       .array(z.enum(PROGRAM_NAMES))
       .max(LIMITS.bulkItems)
       .transform(chosen => PROGRAM_NAMES.filter(program => chosen.includes(program))),
+    // Turns single programs on or off, and leaves the others as they are.
+    programs: z.partialRecord(z.enum(PROGRAM_NAMES), z.boolean()),
     discountLimitPercent: percent,
     idleLockMinutes: wholeNumber(1, 240),
   })

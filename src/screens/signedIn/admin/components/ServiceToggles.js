@@ -1,38 +1,27 @@
 import { PROGRAM_NAMES } from '@ambervial/domain/programs/programs';
 import { useTranslation } from 'react-i18next';
-import { useMeQuery } from '../../../../api/me';
-import { useChangeTenantMutation } from '../../../../api/tenant';
-import { Card, Section, Text, Toggle } from '../../../../components';
+import { Card, Section, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import SettingToggle from './SettingToggle';
 
 const SERVICES = ['deliveryEnabled', 'locationSecurity'];
 
 const ServiceToggles = ({ disabled }) => {
   const { t } = useTranslation();
   const { tenant } = useWorkspace();
-  const { isFetching } = useMeQuery();
-  const [change, { isLoading, isSuccess, originalArgs }] = useChangeTenantMutation();
-  // A change shows while it is on its way, so that a quick second tap builds on it.
-  const settings = { ...tenant, ...((isLoading || (isSuccess && isFetching)) && originalArgs) };
-
-  const isOffered = program => settings.programsEnabled.includes(program);
-  const offer = (program, isOn) =>
-    change({
-      programsEnabled: PROGRAM_NAMES.filter(other => (other === program ? isOn : isOffered(other))),
-    });
 
   return (
     <>
       <Section title={t('admin.services')}>
         <Card>
           {SERVICES.map(name => (
-            <Toggle
+            <SettingToggle
               key={name}
               label={t(`admin.${name}.label`)}
               hint={t(`admin.${name}.hint`)}
-              value={settings[name]}
+              value={tenant[name]}
               disabled={disabled}
-              onChange={isOn => change({ [name]: isOn })}
+              changesFor={isOn => ({ [name]: isOn })}
             />
           ))}
         </Card>
@@ -41,12 +30,12 @@ const ServiceToggles = ({ disabled }) => {
         <Card gap={1}>
           <Text variant="secondary">{t('admin.programsHint')}</Text>
           {PROGRAM_NAMES.map(program => (
-            <Toggle
+            <SettingToggle
               key={program}
               label={t(`terms.program.${program}`)}
-              value={isOffered(program)}
+              value={tenant.programsEnabled.includes(program)}
               disabled={disabled}
-              onChange={isOn => offer(program, isOn)}
+              changesFor={isOn => ({ programs: { [program]: isOn } })}
             />
           ))}
         </Card>
