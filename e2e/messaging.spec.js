@@ -4,6 +4,7 @@ import { createPerson, createPharmacy } from '../server/test/support/people.js';
 import { createStockedProduct } from '../server/test/support/products.js';
 import { units } from '../server/test/support/sales.js';
 import { button, field, fillIn, openTab, press, words } from './support/actions.js';
+import { loseReply, loseRequest } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
 
 const send = async (page, text) => {
@@ -15,6 +16,14 @@ const writeTo = async (page, name) => {
   await page.getByRole('checkbox', { name }).click();
   await press(page, 'Continue');
   await expect(page.getByRole('dialog')).toHaveCount(0);
+};
+const openWithColleague = async openTablet => {
+  const { cashier, finance } = await createPharmacy();
+  const page = await openTablet(cashier);
+  await openTab(page, 'Messaging');
+  await writeTo(page, 'Sam the finance');
+  await expect(words(page, 'No messages yet')).toBeVisible();
+  return { page, received: async () => (await finance.get('/threads')).items };
 };
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
@@ -39,34 +48,39 @@ test('a customer and a pharmacist talk live, with unread counts on the tab and t
   await expect(words(counter, 'Ten, please.')).toBeVisible();
 });
 
-test('a message whose reply is lost keeps its text, and posts once when sent again', async ({
+test('a message whose reply is lost is not confirmed at first, and leaves the box once it is', async ({
   openTablet,
 }) => {
-  const { cashier, finance } = await createPharmacy();
-  const page = await openTablet(cashier);
-  await openTab(page, 'Messaging');
-  await writeTo(page, 'Sam the finance');
-  await expect(words(page, 'No messages yet')).toBeVisible();
-
-  await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 });
+  const { page, received } = await openWithColleague(openTablet);
+  const mend = await loseReply(page, /messages$/);
   await send(page, 'We need coins.');
-  await expect(words(page, 'Offline – try again')).toBeVisible();
+  await expect(words(page, 'Not confirmed yet')).toBeVisible();
+  await mend();
+
+  await expect(field(page, 'Message')).toHaveValue('');
+  await expect(words(page, 'Not confirmed yet')).toBeHidden();
+  expect(await received()).toMatchObject([{ preview: 'We need coins.', unread: 1 }]);
+});
+
+test('a message that never arrived says so, keeps its text, and posts once when sent again', async ({
+  openTablet,
+}) => {
+  const { page, received } = await openWithColleague(openTablet);
+  const mend = await loseRequest(page, /messages$/);
+  await send(page, 'We need coins.');
+  await expect(words(page, 'Not confirmed yet')).toBeVisible();
+  await mend();
+  await expect(words(page, 'Not sent. Send it again.')).toBeVisible();
   await press(page, 'Send');
 
   await expect(field(page, 'Message')).toHaveValue('');
-  expect((await finance.get('/threads')).items).toMatchObject([
-    { preview: 'We need coins.', unread: 1 },
-  ]);
+  expect(await received()).toMatchObject([{ preview: 'We need coins.', unread: 1 }]);
 });
 
 test('a message has several lines, and writing to a colleague again opens the same conversation', async ({
   openTablet,
 }) => {
-  const { cashier, finance } = await createPharmacy();
-  const page = await openTablet(cashier);
-  await openTab(page, 'Messaging');
-  await writeTo(page, 'Sam the finance');
-
+  const { page, received } = await openWithColleague(openTablet);
   const box = field(page, 'Message');
   await box.pressSequentially('We need:\ncoins\ntill rolls');
   await expect(box).toHaveValue('We need:\ncoins\ntill rolls');
@@ -77,9 +91,7 @@ test('a message has several lines, and writing to a colleague again opens the sa
 
   await writeTo(page, 'Sam the finance');
   await expect(words(page, /^You · /)).toBeVisible();
-  expect((await finance.get('/threads')).items).toMatchObject([
-    { preview: 'We need:\ncoins\ntill rolls' },
-  ]);
+  expect(await received()).toMatchObject([{ preview: 'We need:\ncoins\ntill rolls' }]);
 });
 
 test('Rx review shows a customer’s unread message, in the queue and above the decisions', async ({

@@ -1,4 +1,4 @@
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, SAVES_NOTHING } from './api';
 
 const tags = ['message'];
 
@@ -17,6 +17,7 @@ export const {
     // An order has one thread, which the first call makes and every later one finds.
     orderThread: build.query({
       query: orderId => ({ url: '/threads', method: 'POST', body: { orderId } }),
+      ...SAVES_NOTHING,
     }),
     unreadMessages: build.query({ query: () => '/threads/unread', providesTags: tags }),
     messages: pagedQuery(build, threadId => ({ url: `/threads/${threadId}/messages` }), {

@@ -2,18 +2,16 @@ import { staffThreadSchema } from '@ambervial/domain/schemas/messaging';
 import { useTranslation } from 'react-i18next';
 import { useColleaguesQuery, useStartThreadMutation } from '../../../../api/threads';
 import { ChoiceInput, Field, FormDialog, QueryView } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 const NewThreadDialog = ({ onStarted, onClose }) => {
   const { t } = useTranslation();
-  const id = useNewId();
   const colleagues = useColleaguesQuery();
   const [start] = useStartThreadMutation();
   const form = useSchemaForm({
     schema: staffThreadSchema,
     defaultValues: { members: [], subject: '' },
-    onSubmit: async values => {
+    onSubmit: async (values, { id }) => {
       onStarted(await start({ ...values, id }).unwrap());
       onClose();
     },
