@@ -18,6 +18,6 @@ export const tallyDoses = doses => {
 
 /** One word for a day's doses, in which the one that most needs a look wins. */
 export const statusOfDay = doses =>
-  ['missed', 'overdue', 'upcoming', 'skipped', 'taken'].find(status =>
+  ['missed', 'overdue', 'upcoming', 'skipped', 'taken', 'unasked'].find(status =>
     doses.some(dose => dose.status === status),
   );

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { firstDoseFrom, isoOf, openFrom } from './schedule.js';
+import { firstDoseFrom, isoOf, openFrom, unaskedOf } from './schedule.js';
 
 // The server and the offline view share these. Each takes the dose's `existing` log, if it has one,
 // and gives its `log` and the medicine's `stockCount` afterwards.
@@ -16,7 +16,9 @@ export const applyLog = (medicine, existing, sent) => {
   const dose = existing ?? {
     ...sent,
     units: medicine.unitsPerDose,
-    planned: firstDoseFrom(medicine, sent.scheduledAt) === sent.scheduledAt,
+    planned: [firstDoseFrom(medicine, sent.scheduledAt), ...unaskedOf(medicine)].includes(
+      sent.scheduledAt,
+    ),
   };
   const stock = Big(medicine.stockCount).plus(dose.deducted ?? 0);
   const deducted = sent.status === 'taken' ? Math.min(dose.units, stock.toNumber()) : 0;
@@ -28,7 +30,10 @@ export const applyLog = (medicine, existing, sent) => {
 };
 
 export const applyUndo = (medicine, existing, now) => {
-  const isMissed = existing?.planned && isoOf(existing.scheduledAt) < openFrom(now);
+  const isMissed =
+    existing?.planned &&
+    isoOf(existing.scheduledAt) < openFrom(now) &&
+    !unaskedOf(medicine).includes(isoOf(existing.scheduledAt));
   return {
     log: isMissed ? { ...existing, status: 'missed', deducted: 0 } : undefined,
     stockCount: Big(medicine.stockCount)

@@ -1,5 +1,5 @@
 import { addDays, dateIn, daysBetween, HOUR_MS, spanOfDates } from '../time.js';
-import { dosesBetween, isoOf, openFrom } from './schedule.js';
+import { dosesBetween, isoOf, isScheduled, openFrom, unaskedOf } from './schedule.js';
 
 // Last night's dose can still be logged from Today in the morning.
 const LOOK_BACK_MS = 16 * HOUR_MS;
@@ -17,9 +17,15 @@ const within = (doses, { start, end }) => {
 };
 
 const dosesOf = (medicine, span, now) => {
-  const planned = dosesBetween(medicine, span.start, span.end).map(scheduledAt => ({
+  const unasked = unaskedOf(medicine)
+    .filter(scheduledAt => isScheduled(medicine, now) && scheduledAt <= isoOf(now))
+    .map(scheduledAt => ({ scheduledAt, status: 'unasked' }));
+  const asked = dosesBetween(medicine, span.start, span.end).map(scheduledAt => ({
     scheduledAt,
     status: unloggedStatus(scheduledAt, now),
+  }));
+  const planned = [...within(unasked, span), ...asked].map(dose => ({
+    ...dose,
     units: medicine.unitsPerDose,
     planned: true,
   }));
@@ -33,7 +39,7 @@ const dosesOf = (medicine, span, now) => {
   }));
 };
 
-/** Every dose in a span, by time: as its log says, or else upcoming, overdue or missed. */
+/** Every dose in a span, by time: as its log says, or else upcoming, overdue, missed or unasked. */
 export const dosesIn = (medicines, span, now) =>
   medicines
     .flatMap(medicine => dosesOf(medicine, span, now))
@@ -56,7 +62,10 @@ export const dosesByDate = (medicines, { from, to, timeZone }, now) => {
   );
 };
 
-/** Today's doses: those `unlogged` though due (overdue before missed), those for `later`, and those `logged`. */
+/**
+ * Today's doses: those `unlogged` though due (overdue before missed), those for `later`, `earlier` ones that were
+ * never asked for, and those `logged`.
+ */
 export const agendaOf = (medicines, now, timeZone) => {
   const today = dateIn(now, timeZone);
   const { start, end } = spanOfDates(today, today, timeZone);
@@ -73,6 +82,7 @@ export const agendaOf = (medicines, now, timeZone) => {
       ...withStatus('missed').filter(dose => dose.medicine.active),
     ],
     later: withStatus('upcoming'),
+    earlier: within(withStatus('unasked'), { start, end }),
     logged: doses.filter(
       dose => isLogged(dose) && [dose.scheduledAt, dose.loggedAt].some(at => new Date(at) >= start),
     ),

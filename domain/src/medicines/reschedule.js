@@ -1,5 +1,7 @@
-import { addDays, dateIn, startOfDate } from '../time.js';
-import { isoOf, scheduleOn } from './schedule.js';
+import { addDays, dateIn, datesOf, startOfDate } from '../time.js';
+import { mergeDay } from './mergeDay.js';
+import { askedOn, isoOf, openFrom, running, scheduleOn } from './schedule.js';
+import { shortGap } from './shortGap.js';
 
 const SCHEDULE_FIELDS = [
   'active',
@@ -15,44 +17,64 @@ const SCHEDULE_FIELDS = [
 // Enough to hold every dose that is not yet missed, between any two zones.
 const DAYS_CARRIED_BACK = 2;
 
-/** One date's doses, from those it `had` and those now `wanted`. What is not to come stays, and counts toward the day. */
-const mergeDay = (had, wanted, isToCome) => {
-  const past = had.filter(dose => !isToCome(dose));
-  const unmoved = had.filter(dose => isToCome(dose) && wanted.includes(dose));
-  // Where a dose's new time has already passed, it keeps its old one.
-  const candidates = new Set([...unmoved, ...wanted.toReversed(), ...had].filter(isToCome));
+/** A date's doses before the change. Those that ran out during a stop were never asked for. */
+const dayBefore = (before, date, logged, now) => {
+  const asked = askedOn(running(before), date);
+  const doses = [...asked, ...(before.unaskedDoses[date] ?? [])];
+  const isAsked = dose =>
+    logged.includes(dose)
+      ? asked.includes(dose) || dose > now
+      : asked.includes(dose) && (before.active || dose >= openFrom(now));
+  return { asked: doses.filter(isAsked), unasked: doses.filter(dose => !isAsked(dose)) };
+};
 
-  return [
-    ...past,
-    ...[...candidates].slice(0, Math.max(wanted.length - past.length, unmoved.length)),
-  ];
+/** The fields that start a new medicine's schedule. */
+export const startSchedule = (medicine, now) => {
+  const today = dateIn(now, medicine.timeZone);
+  const passed = scheduleOn(running(medicine), today).filter(dose => dose < isoOf(now));
+  return { scheduleFrom: isoOf(now), unaskedDoses: { [today]: passed } };
 };
 
 /**
- * The fields that take a medicine from one schedule or zone to the next, so that moving a time neither repeats a dose
- * nor drops one. The days around the change are written out by date, and the new schedule runs alone after them.
+ * The fields that take a medicine, with its `logs`, from one schedule or zone to the next, so that moving a time
+ * neither repeats a dose nor drops one. The days around the change are written out by date, and the new schedule runs
+ * alone after them. A new day that would leave a `shortGap` is passed over, unless `after` says to `allowShortGap`.
  */
-export const reschedule = (before, after, logged, now) => {
-  if (SCHEDULE_FIELDS.every(field => String(before[field]) === String(after[field]))) {
+export const reschedule = (before, after, instant) => {
+  const isSame = field => String(before[field]) === String(after[field]);
+  if (SCHEDULE_FIELDS.every(isSame) && !after.allowShortGap) {
     return {};
   }
-  const today = dateIn(now, before.timeZone);
-  const lastDate = [today, dateIn(now, after.timeZone), ...Object.keys(before.carriedDoses)]
-    .sort()
-    .at(-1);
-  const isToCome = dose => dose > isoOf(now) && !logged.includes(dose);
+  const now = isoOf(instant);
+  const logged = before.logs.map(log => log.scheduledAt);
+  const todays = [before, after].map(({ timeZone }) => dateIn(now, timeZone));
+  const lastDate = [...todays, ...Object.keys(before.carriedDoses)].sort().at(-1);
+  const wait = after.allowShortGap ? undefined : shortGap(before, after, now);
+  const wantedOn = date =>
+    wait && date > wait.last && date < wait.later ? [] : scheduleOn(running(after), date);
 
   const carriedDoses = {};
-  for (let date = addDays(today, -DAYS_CARRIED_BACK); date <= lastDate; date = addDays(date, 1)) {
-    const had =
-      before.carriedDoses[date] ??
-      scheduleOn(before, date).filter(dose => dose >= isoOf(before.scheduleFrom));
-    // Nobody is asked to take what they have just stopped.
-    const kept = had.filter(dose => after.active || logged.includes(dose));
-    carriedDoses[date] = mergeDay(kept, scheduleOn(after, date), isToCome);
+  const unaskedDoses = { ...before.unaskedDoses };
+  for (const date of datesOf({ from: addDays(todays[0], -DAYS_CARRIED_BACK), to: lastDate })) {
+    const [wanted, following] = [date, addDays(date, 1)].map(wantedOn);
+    const day = mergeDay(dayBefore(before, date, logged, now), { wanted, following }, logged, now);
+    // Undoing a dose that was logged early must not bring it back where no dose is wanted any more.
+    const isDropped = dose =>
+      dose > now && logged.includes(dose) && (!after.active || wanted.length === 0);
+
+    carriedDoses[date] = day.asked.filter(dose => !isDropped(dose));
+    if (todays.some(today => date >= today)) {
+      unaskedDoses[date] = [...day.unasked, ...day.asked.filter(isDropped)];
+    }
   }
 
-  const latest = [...Object.values(carriedDoses).flat(), isoOf(now)].sort().at(-1);
-  const nextDay = isoOf(startOfDate(addDays(lastDate, 1), after.timeZone));
-  return { carriedDoses, scheduleFrom: latest < nextDay ? nextDay : isoOf(latest, 1) };
+  const afterCarried = [...Object.values(carriedDoses).flat(), now].map(dose => isoOf(dose, 1));
+  const firstDays = [addDays(lastDate, 1), wait?.later]
+    .filter(Boolean)
+    .map(date => isoOf(startOfDate(date, after.timeZone)));
+  return {
+    carriedDoses,
+    unaskedDoses,
+    scheduleFrom: [...afterCarried, ...firstDays].sort().at(-1),
+  };
 };

@@ -56,12 +56,29 @@ function* doseDates({ active, schedule, weekdays, everyDays, startDate, endDate 
 const timesOn = ({ times, timeZone }, date) =>
   [...new Set(times.map(time => instantOf(date, time, timeZone)))].sort();
 
+/** The first date from `from` on for which the schedule has doses. */
+export const nextDoseDate = (medicine, from) => doseDates(medicine, from).next().value;
+
 /** What the schedule alone asks for on a date, whenever it came into force. */
 export const scheduleOn = (medicine, date) =>
-  doseDates(medicine, date).next().value === date ? timesOn(medicine, date) : [];
+  nextDoseDate(medicine, date) === date ? timesOn(medicine, date) : [];
 
-/** A medicine's doses from an instant on, in order. It has no end unless the course has. */
+/** The doses that belong to a date, even those that a change of zone has put on the day beside it. */
+export const askedOn = (medicine, date) =>
+  medicine.carriedDoses[date] ??
+  scheduleOn(medicine, date).filter(dose => dose >= isoOf(medicine.scheduleFrom));
+
+/** The doses that can be logged but are never due or missed, such as the morning's of a medicine added at noon. */
+export const unaskedOf = ({ unaskedDoses = {} }) => Object.values(unaskedDoses).flat();
+
+/**
+ * A medicine's doses from an instant on, in order: the one source for Today, the calendar, reminders, refills and
+ * missed doses. It has no end unless the course has.
+ */
 export function* dosesFrom(medicine, instant) {
+  if (!medicine.active) {
+    return;
+  }
   const from = isoOf(instant);
   yield* [...new Set(Object.values(medicine.carriedDoses).flat())]
     .filter(dose => dose >= from)
@@ -90,6 +107,9 @@ export const dosesBetween = (medicine, start, end) => {
   }
   return doses;
 };
+
+/** A stop only hides a medicine's doses, so that a resume finds them as they were. This shows them. */
+export const running = medicine => ({ ...medicine, active: true });
 
 /** Neither stopped nor past the end of its course. */
 export const isCurrent = ({ active, endDate, timeZone }, now) =>

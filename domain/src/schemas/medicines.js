@@ -105,7 +105,7 @@ const SCHEDULE_RULES = [
 /** What keeps a medicine's fields from making a schedule together, each as `{field, code}`. */
 export const scheduleProblems = medicine => SCHEDULE_RULES.filter(rule => !rule.holds(medicine));
 
-export const medicineChangesSchema = z.object(fields).partial();
+export const medicineChangesSchema = z.object({ ...fields, allowShortGap: z.boolean() }).partial();
 
 export const newMedicineSchema = z
   .object({

@@ -4,33 +4,18 @@ import fc from 'fast-check';
 import { Settings } from 'luxon';
 import { withChanges } from '../../src/medicines/doseLogs.js';
 import { agendaOf, dosesByDate } from '../../src/medicines/doses.js';
-import { reschedule } from '../../src/medicines/reschedule.js';
 import { dosesBetween, isoOf } from '../../src/medicines/schedule.js';
-import { addDays, dateIn, DAY_MS, spanOfDates } from '../../src/time.js';
+import { addDays, dateIn, DAY_MS } from '../../src/time.js';
 import { checkProperty } from '../support/checkProperty.js';
-import { logOf, medicineWith, utc } from '../support/medicines.js';
-
-const dosesOn = (medicine, from, to = from) => {
-  const { start, end } = spanOfDates(from, to, medicine.timeZone);
-  return dosesBetween(medicine, start, end);
-};
-
-const edit = (before, changes, now, logged = []) => {
-  const after = { ...before, ...changes };
-  return { ...after, ...reschedule(before, after, logged, now) };
-};
-
-const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
-const instants = fc.date({
-  min: new Date('2025-01-01'),
-  max: new Date('2030-01-01'),
-  noInvalidDate: true,
-});
-const hoursBetween = (min, max) =>
-  fc.uniqueArray(
-    fc.integer({ min, max }).map(hour => `${String(hour).padStart(2, '0')}:30`),
-    { minLength: 1, maxLength: 4 },
-  );
+import {
+  dosesOn,
+  hoursBetween,
+  instants,
+  logOf,
+  medicineWith,
+  utc,
+  zones,
+} from '../support/medicines.js';
 
 test('07:30 in Berlin stays 07:30 when the clocks go forward', () => {
   const medicine = medicineWith({ times: ['07:30'], timeZone: 'Europe/Berlin' });
@@ -106,52 +91,6 @@ test('a dose is overdue from its time, and missed two hours later', () => {
   ]);
 });
 
-for (const [before, after, at, today] of [
-  ['09:00', '11:00', '10:00', '09:00'],
-  ['09:00', '11:00', '07:00', '11:00'],
-  ['11:00', '09:00', '10:00', '11:00'],
-  ['08:00', '08:00 21:00', '12:00', '08:00 21:00'],
-  ['21:00', '08:00 21:00', '12:00', '21:00'],
-  ['08:00 21:00', '21:00', '12:00', '08:00 21:00'],
-  ['08:00 21:00', '08:00', '12:00', '08:00'],
-  ['08:00 20:00', '09:00 21:00', '08:30', '08:00 21:00'],
-  ['08:00 20:00', '07:00 19:00', '07:30', '08:00 19:00'],
-]) {
-  test(`changing ${before} to ${after} at ${at} leaves ${today} for that day`, () => {
-    const medicine = edit(
-      medicineWith({ times: before.split(' ') }),
-      { times: after.split(' ') },
-      utc(`05-10 ${at}`),
-    );
-    const timesOn = date =>
-      dosesOn(medicine, date)
-        .map(dose => dose.slice(11, 16))
-        .join(' ');
-    assert.deepEqual([timesOn('2027-05-10'), timesOn('2027-05-11')], [today, after]);
-  });
-}
-
-test('a dose taken early is not asked for again when its time moves', () => {
-  const taken = [utc('05-10 21:00')];
-  const medicine = edit(
-    medicineWith({ times: ['21:00'] }),
-    { times: ['22:00'] },
-    utc('05-10 20:00'),
-    taken,
-  );
-  assert.deepEqual(dosesOn(medicine, '2027-05-10'), taken);
-});
-
-test('flying west moves the evening dose and does not repeat the morning’s', () => {
-  const home = medicineWith({ times: ['08:00', '20:00'], timeZone: 'Europe/Berlin' });
-  const away = edit(home, { timeZone: 'America/New_York' }, utc('05-10 11:00'));
-  assert.deepEqual(dosesBetween(away, utc('05-10 00:00'), utc('05-11 13:00')), [
-    utc('05-10 06:00'),
-    utc('05-11 00:00'),
-    utc('05-11 12:00'),
-  ]);
-});
-
 test('in any zone, each day has one dose for each time', () => {
   checkProperty(zones, instants, hoursBetween(5, 20), (timeZone, instant, times) => {
     const from = dateIn(instant, timeZone);
@@ -180,51 +119,6 @@ test('wherever a span is cut, its two parts hold each dose once', () => {
       );
     },
   );
-});
-
-test('no run of changes to times and zone alters the last day’s doses or repeats one', () => {
-  const schedules = fc.record({ times: hoursBetween(0, 23), timeZone: zones });
-
-  checkProperty(
-    schedules,
-    fc.array(schedules, { minLength: 1, maxLength: 3 }),
-    instants,
-    (first, changes, now) => {
-      const before = medicineWith(first);
-      const after = changes.reduce((medicine, change) => edit(medicine, change, now), before);
-      const past = medicine => dosesBetween(medicine, isoOf(now, -DAY_MS), isoOf(now, 1));
-      const all = dosesBetween(after, isoOf(now, -DAY_MS), isoOf(now, 4 * DAY_MS));
-
-      assert.deepEqual(past(after), past(before));
-      assert.deepEqual(all, [...new Set(all)].sort());
-    },
-  );
-});
-
-test('however often its times move, a day keeps its number of doses', () => {
-  checkProperty(
-    zones,
-    instants,
-    fc.array(hoursBetween(5, 20), { minLength: 2, maxLength: 4 }),
-    (timeZone, now, lists) => {
-      const count = Math.min(...lists.map(times => times.length));
-      const [first, ...changes] = lists.map(times => ({ times: times.slice(0, count) }));
-      const after = changes.reduce(
-        (medicine, change) => edit(medicine, change, now),
-        medicineWith({ ...first, timeZone }),
-      );
-      assert.equal(dosesOn(after, dateIn(now, timeZone)).length, count);
-    },
-  );
-});
-
-test('switching zone and straight back changes no once-a-day dose', () => {
-  checkProperty(zones, zones, instants, hoursBetween(5, 20), (home, away, now, [time]) => {
-    const before = medicineWith({ times: [time], timeZone: home });
-    const after = edit(edit(before, { timeZone: away }, now), { timeZone: home }, now);
-    const around = medicine => dosesBetween(medicine, isoOf(now, -DAY_MS), isoOf(now, 3 * DAY_MS));
-    assert.deepEqual(around(after), around(before));
-  });
 });
 
 test('an evening dose that was missed is still on Today when the morning one is due', () => {

@@ -1,4 +1,8 @@
+import fc from 'fast-check';
+import { reschedule, startSchedule } from '../../src/medicines/reschedule.js';
+import { dosesBetween } from '../../src/medicines/schedule.js';
 import { MEDICINE_DEFAULTS } from '../../src/schemas/medicines.js';
+import { spanOfDates } from '../../src/time.js';
 
 /** A medicine as the API gives it, added long ago. */
 export const medicineWith = details => ({
@@ -12,6 +16,7 @@ export const medicineWith = details => ({
   timeZone: 'UTC',
   scheduleFrom: '2019-01-01T00:00:00.000Z',
   carriedDoses: {},
+  unaskedDoses: {},
   logs: [],
   ...details,
 });
@@ -20,8 +25,34 @@ export const medicineWith = details => ({
 export const utc = dayAndTime => `2027-${dayAndTime.replace(' ', 'T')}:00.000Z`;
 
 export const logOf = (scheduledAt, status = 'taken', loggedAt = scheduledAt) => ({
+  id: `${status} ${scheduledAt} ${loggedAt}`,
   medicineId: 'm1',
   scheduledAt,
   status,
   loggedAt,
 });
+
+export const addedAt = (now, details) =>
+  medicineWith({ ...details, ...startSchedule(medicineWith(details), now) });
+
+export const dosesOn = (medicine, from, to = from) => {
+  const { start, end } = spanOfDates(from, to, medicine.timeZone);
+  return dosesBetween(medicine, start, end);
+};
+
+export const edit = (before, changes, now) => {
+  const after = { ...before, ...changes };
+  return { ...after, ...reschedule(before, after, now) };
+};
+
+export const zones = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
+export const instants = fc.date({
+  min: new Date('2025-01-01'),
+  max: new Date('2030-01-01'),
+  noInvalidDate: true,
+});
+export const hoursBetween = (min, max) =>
+  fc.uniqueArray(
+    fc.integer({ min, max }).map(hour => `${String(hour).padStart(2, '0')}:30`),
+    { minLength: 1, maxLength: 4 },
+  );

@@ -3,39 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { planReminders } from '@ambervial/domain/medicines/planReminders';
 import { dosesBetween } from '@ambervial/domain/medicines/schedule';
-import { addDays, dateIn } from '@ambervial/domain/time';
+import { addDays } from '@ambervial/domain/time';
 import { changeHomeStock } from '../../src/features/medicines/homeStock.js';
 import { markAllMissed } from '../../src/features/medicines/markMissed.js';
 import { adherenceOf } from '../../src/features/medicines/readMedicines.js';
-import { updateMedicine } from '../../src/features/medicines/saveMedicine.js';
 import { assertRefused } from '../support/client.js';
-import { addMedicine } from '../support/medicines.js';
+import { at, patientOn, today } from '../support/medicines.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { createProduct } from '../support/products.js';
 import { eventually, runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
-
-// Tests that hand in the time use days to come, where the server's own job cannot get ahead of them.
-const today = dateIn(Date.now(), 'UTC');
-const at = (days, time) => `${addDays(today, days)}T${time}:00.000Z`;
-
-const patientOn = async details => {
-  const person = await createPerson();
-  const { id } = await addMedicine(person, details);
-  return {
-    person,
-    id,
-    log: (scheduledAt, status = 'taken', more = {}) =>
-      person.post('/dose-logs', { medicineId: id, scheduledAt, status, ...more }),
-    undo: scheduledAt => person.delete(`/dose-logs?medicineId=${id}&scheduledAt=${scheduledAt}`),
-    editAt: (now, changes) => updateMedicine(person.profile, id, changes, now),
-    stock: async () => (await person.get(`/medicines/${id}`)).stockCount,
-    statuses: async () =>
-      (await person.get(`/dose-logs?medicineId=${id}`)).items.map(log => log.status).reverse(),
-  };
-};
 
 test('a medicine needs only the fields of the data model, and is created once', async () => {
   const person = await createPerson();

@@ -22,6 +22,7 @@ export const Medicine = sequelize.define('Medicine', {
   timeZone: DataTypes.TEXT,
   scheduleFrom: DataTypes.DATE,
   carriedDoses: DataTypes.JSONB,
+  unaskedDoses: DataTypes.JSONB,
   uncheckedFrom: DataTypes.DATE,
   createdAt: DataTypes.DATE,
 });

@@ -10,7 +10,7 @@ const RECENT_MS = 2 * DAY_MS;
 export const MEDICINE_COLUMNS = sql`
   id, profile_id, product_id, name, strength, dose, unit, units_per_dose::float8, stock_count::float8,
   refill_threshold, active, schedule, times, weekdays, every_days, start_date, end_date, time_zone,
-  schedule_from, carried_doses, unchecked_from, created_at`;
+  schedule_from, carried_doses, unasked_doses, unchecked_from, created_at`;
 
 // One statement, so that the stock and the logs agree. With these the app works out any day to come.
 const withRecentLogs = where =>
@@ -19,7 +19,8 @@ const withRecentLogs = where =>
       SELECT coalesce(json_agg(json_build_object(
         'scheduledAt', to_char(scheduled_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
         'status', status, 'loggedAt', logged_at, 'planned', planned, 'units', units, 'deducted', deducted)), '[]')
-      FROM dose_logs WHERE medicine_id = medicines.id AND scheduled_at >= ${isoOf(Date.now(), -RECENT_MS)}) AS logs
+      FROM dose_logs WHERE medicine_id = medicines.id AND scheduled_at >= ${isoOf(Date.now(), -RECENT_MS)}) AS logs, (
+      SELECT max(scheduled_at) FROM dose_logs WHERE medicine_id = medicines.id AND status <> 'skipped') AS last_dose_at
     FROM medicines WHERE ${where} ORDER BY lower(name), id`);
 
 export const listMedicines = async person =>

@@ -1,5 +1,5 @@
 import { found, Refusal } from '@ambervial/domain/errors';
-import { reschedule } from '@ambervial/domain/medicines/reschedule';
+import { reschedule, startSchedule } from '@ambervial/domain/medicines/reschedule';
 import { firstDoseFrom, openFrom } from '@ambervial/domain/medicines/schedule';
 import { MOST_MEDICINES, scheduleProblems } from '@ambervial/domain/schemas/medicines';
 import { dateIn } from '@ambervial/domain/time';
@@ -40,7 +40,12 @@ export const createMedicine = (person, details, now = new Date()) =>
         throw new Refusal('medicines.tooMany', { limit: MOST_MEDICINES });
       }
 
-      await Medicine.create({ ...medicine, createdAt: now, scheduleFrom: now, uncheckedFrom: now });
+      await Medicine.create({
+        ...medicine,
+        ...startSchedule(medicine, now),
+        createdAt: now,
+        uncheckedFrom: now,
+      });
       await settleSupplies(medicine);
       await announceChange(medicine);
       return findMedicine(person, medicine.id);
@@ -55,13 +60,7 @@ export const updateMedicine = (person, id, changes, now = new Date()) =>
 
     // The past is written down under the old schedule before that is gone.
     await markMissed([before], now);
-    const { logs } = await findMedicine(person, id);
-    const handover = reschedule(
-      before,
-      after,
-      logs.map(log => log.scheduledAt),
-      now,
-    );
+    const handover = reschedule(await findMedicine(person, id), after, now);
     const uncheckedFrom = firstDoseFrom({ ...after, ...handover }, openFrom(now));
 
     await Medicine.update({ ...changes, ...handover, uncheckedFrom }, { where: { id } });

@@ -5,4 +5,5 @@ export const DOSE_LOOKS = {
   missed: { tone: 'danger', icon: 'close' },
   overdue: { tone: 'brand', icon: 'schedule' },
   upcoming: { tone: 'plain' },
+  unasked: { tone: 'plain' },
 };

@@ -39,11 +39,13 @@ const DoseHistory = ({ medicineId, now }) => {
           action={
             <Row gap={0}>
               <IconButton
+                repeats
                 icon="chevron-left"
                 label={t('medicines.history.previous')}
                 onPress={() => setMonth(month.minus({ months: 1 }))}
               />
               <IconButton
+                repeats
                 icon="chevron-right"
                 label={t('medicines.history.next')}
                 onPress={() => setMonth(month.plus({ months: 1 }))}

@@ -1,4 +1,4 @@
-import { isCurrent } from '@ambervial/domain/medicines/schedule';
+import { isCurrent, running } from '@ambervial/domain/medicines/schedule';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ const MedicineActions = ({ medicine, now }) => {
         label={t('common.edit')}
         onPress={() => navigation.navigate('MedicineForm', { id })}
       />
-      {!medicine.active && isCurrent({ ...medicine, active: true }, now) && (
+      {!medicine.active && isCurrent(running(medicine), now) && (
         <Button label={t('medicines.resume')} onPress={() => setActive(true)} />
       )}
     </>

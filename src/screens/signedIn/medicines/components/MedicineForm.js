@@ -1,6 +1,8 @@
+import { shortGap } from '@ambervial/domain/medicines/shortGap';
 import { MEDICINE_DEFAULTS, medicineFormSchema, UNITS } from '@ambervial/domain/schemas/medicines';
 import { dateIn } from '@ambervial/domain/time';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddMedicineMutation, useChangeMedicineMutation } from '../../../../api/medicines';
 import { Field, FormScreen, Panes, Section, SelectInput } from '../../../../components';
@@ -12,6 +14,7 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { askToRemind } from '../../../../reminders/keepReminders';
 import { toast } from '../../../../utils/toast';
 import ScheduleFields from './ScheduleFields';
+import ShortGapDialog from './ShortGapDialog';
 
 const BLANK = {
   ...MEDICINE_DEFAULTS,
@@ -41,6 +44,17 @@ const MedicineForm = ({ medicine, prefill }) => {
   const id = useNewId();
   const [add] = useAddMedicineMutation();
   const [change] = useChangeMedicineMutation();
+  const [question, setQuestion] = useState();
+
+  const askAboutGap = changes => {
+    const edited = { ...medicine, ...changes };
+    const gap = medicine && shortGap(medicine, edited, Date.now());
+    return gap
+      ? new Promise(onAnswer => setQuestion({ gap, endDate: edited.endDate, onAnswer })).finally(
+          () => setQuestion(undefined),
+        )
+      : {};
+  };
 
   const form = useSchemaForm({
     schema: medicineFormSchema,
@@ -51,11 +65,12 @@ const MedicineForm = ({ medicine, prefill }) => {
       id,
     },
     onSubmit: async values => {
-      await (
-        medicine
-          ? change({ ...changesFrom(form.formState.defaultValues, values), id: medicine.id })
-          : add(values)
-      ).unwrap();
+      const changes = changesFrom(form.formState.defaultValues, values);
+      const answer = await askAboutGap(changes);
+      if (!answer) {
+        return;
+      }
+      await (medicine ? change({ ...changes, ...answer, id: medicine.id }) : add(values)).unwrap();
       // With times just chosen, the system's question explains itself.
       if (values.times.length > 0) {
         await askToRemind(device);
@@ -118,6 +133,7 @@ const MedicineForm = ({ medicine, prefill }) => {
           )}
         </Panes>
       </Section>
+      {question && <ShortGapDialog {...question} />}
     </FormScreen>
   );
 };

@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 import { Button, Card, Column, EmptyState, Section, Skeleton } from '../../../../components';
 import DoseList from '../../medicines/components/DoseList';
 import ActionCard from './ActionCard';
 import TakeAllButton from './TakeAllButton';
 
-const DOUBLE_TAP_MS = 400;
+const LISTS = ['earlier', 'later', 'logged'];
 
 /** What needs attention, then the rest of the day's doses. */
-const Agenda = ({ cards, isLoading, isCalm, unlogged, later, logged, onLogReading }) => {
+const Agenda = ({ cards, isLoading, isCalm, unlogged, onLogReading, ...doses }) => {
   const { t } = useTranslation();
-  // A logged dose makes way for the next, which the second half of a double tap must not take: a cover catches it.
-  const [settledCount] = useDebounce(logged.length, DOUBLE_TAP_MS);
 
   return (
     <Column gap={4}>
@@ -35,19 +31,11 @@ const Agenda = ({ cards, isLoading, isCalm, unlogged, later, logged, onLogReadin
           />
         </Card>
       )}
-      {later.length > 0 && (
-        <Section title={t('today.later')}>
-          <DoseList doses={later} />
+      {LISTS.filter(list => doses[list].length > 0).map(list => (
+        <Section key={list} title={t(`today.${list}`)}>
+          <DoseList doses={doses[list]} />
         </Section>
-      )}
-      {logged.length > 0 && (
-        <Section title={t('today.logged')}>
-          <DoseList doses={logged} />
-        </Section>
-      )}
-      {settledCount !== logged.length && (
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      )}
+      ))}
     </Column>
   );
 };

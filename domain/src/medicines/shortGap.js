@@ -1,0 +1,60 @@
+import { addDays, dateIn, datesOf } from '../time.js';
+import {
+  askedOn,
+  dosesBetween,
+  isoOf,
+  nextDoseDate,
+  openFrom,
+  running,
+  scheduleOn,
+} from './schedule.js';
+
+// A weekly dose may move up by two days unquestioned, since waiting instead would leave nearly two weeks.
+const SHARE_OF_USUAL_GAP = 2 / 3;
+
+/** The fewest days that a schedule leaves from one day's doses to the next. */
+const usualGap = ({ schedule, weekdays, everyDays }) => {
+  if (schedule === 'weekdays') {
+    return Math.min(
+      ...weekdays.map((day, index) => (weekdays[index + 1] ?? weekdays[0] + 7) - day),
+    );
+  }
+  return schedule === 'interval' ? everyDays : 1;
+};
+
+/** The latest dose that may have been taken, as one that is overdue or missed may have. */
+const lastDose = (medicine, now) => {
+  const { logs, lastDoseAt } = medicine;
+  const skipped = logs.filter(log => log.status === 'skipped').map(log => log.scheduledAt);
+  return [
+    lastDoseAt,
+    ...logs.map(log => log.scheduledAt),
+    ...dosesBetween(medicine, openFrom(now), now),
+  ]
+    .filter(Boolean)
+    .map(dose => isoOf(dose))
+    .filter(dose => !skipped.includes(dose))
+    .sort()
+    .at(-1);
+};
+
+/**
+ * If a change of days brings a dose much closer to the last than either schedule would, gives the dates
+ * `{last, soon, later}`: of the last dose, of that new one, and of the first that leaves time enough.
+ */
+export const shortGap = (before, after, now) => {
+  const [was, next] = [before, after].map(running);
+  const lastAt = lastDose(was, now);
+  if (!lastAt) {
+    return undefined;
+  }
+  const last = dateIn(lastAt, before.timeZone);
+  const leastGap = Math.ceil(Math.min(usualGap(was), usualGap(next)) * SHARE_OF_USUAL_GAP);
+  const soon = datesOf({ from: addDays(last, 1), to: addDays(last, leastGap - 1) }).find(date =>
+    scheduleOn(next, date).some(dose => dose > isoOf(now)),
+  );
+
+  return soon && askedOn(was, soon).length === 0
+    ? { last, soon, later: nextDoseDate({ ...next, endDate: null }, addDays(last, leastGap)) }
+    : undefined;
+};
