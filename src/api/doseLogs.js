@@ -12,13 +12,14 @@ const entry = request => ({
   request: { url: '/dose-logs', ...request },
 });
 
-/** `dose` is `{medicineId, scheduledAt}`. */
+/** `dose` is `{medicineId, scheduledAt}`, with its dosage if that was on show. */
 export const logEntry = (dose, status) =>
   entry({
     method: 'POST',
     body: { id: newId(), ...dose, status, loggedAt: new Date().toISOString() },
   });
 
+/** `dose` is `{medicineId, scheduledAt, entryIds}`. */
 export const undoEntry = dose => entry({ method: 'DELETE', params: dose });
 
 /** Medicines as they stand once the logs and undos among a queue's `items` have arrived. */

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { applyLog } from '@ambervial/domain/medicines/doseLogs';
 import { dosesBetween, isoOf } from '@ambervial/domain/medicines/schedule';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
 import { addDays, dateIn, DAY_MS, inZone, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
-import { queryRows, sql } from '../../../server/src/db/query.js';
-import { rowsAsTable } from '../../../server/src/db/rowsAsTable.js';
+import { DoseLog } from '../../../server/src/db/models/DoseLog.js';
 import { createMedicine } from '../../../server/src/features/medicines/saveMedicine.js';
 import { createRandom } from '../random.js';
 
@@ -46,12 +46,17 @@ const historyOf = (medicine, now) => {
     ? dosesBetween(medicine, medicine.createdAt, now)
     : HEADACHE_DAYS_AGO.map(days => isoOf(afternoon.minus({ days })));
 
-  return times.map(scheduledAt => ({
-    medicineId: medicine.id,
-    scheduledAt,
-    planned,
-    status: planned ? outcomeOf(scheduledAt, now) : 'taken',
-  }));
+  return times.map(scheduledAt => {
+    const status = planned ? outcomeOf(scheduledAt, now) : 'taken';
+    const sent = {
+      id: randomUUID(),
+      medicineId: medicine.id,
+      scheduledAt,
+      loggedAt: scheduledAt,
+      status,
+    };
+    return { ...applyLog(medicine, undefined, sent).log, profileId: medicine.profileId };
+  });
 };
 
 export default async ({ patient, productNamed }) => {
@@ -78,11 +83,6 @@ export default async ({ patient, productNamed }) => {
   const logs = medicines.flatMap((medicine, index) =>
     historyOf(medicine, index === 0 ? overdue.toMillis() : now),
   );
-  await queryRows(sql`
-    INSERT INTO dose_logs (profile_id, medicine_id, scheduled_at, logged_at, planned, status, units, deducted)
-    SELECT m.profile_id, m.id, l.scheduled_at, l.scheduled_at, l.planned, l.status, m.units_per_dose,
-      CASE l.status WHEN 'taken' THEN m.units_per_dose ELSE 0 END
-    FROM ${rowsAsTable('l', logs, { medicineId: 'uuid', scheduledAt: 'timestamptz', planned: 'boolean', status: 'text' })}
-    JOIN medicines m ON m.id = l.medicine_id`);
+  await DoseLog.bulkCreate(logs);
   return { medicines };
 };

@@ -1,4 +1,5 @@
 import { addDays } from '../time.js';
+import { dosageOf } from './dosage.js';
 
 const A_SUNDAY = '2023-12-31';
 const FRACTIONS = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
@@ -21,13 +22,11 @@ export const describeUnits = (count, unit, t, format) => {
   return t(`medicines.amount.${unit}`, amount);
 };
 
-/**
- * "1 tablet, with food": the amount, then the label's words unless they begin with it.
- * A past dose of other `units` had another label, so it gets none.
- */
-export const describeDose = ({ unitsPerDose, unit, dose }, t, format, units = unitsPerDose) => {
+/** "1 tablet, with food", for a medicine or a dose: the amount, then the label's words unless they begin with it. */
+export const describeDose = (medicineOrDose, t, format) => {
+  const { units, unit, dose } = dosageOf(medicineOrDose);
   const amount = describeUnits(units, unit, t, format);
-  if (!dose || units !== unitsPerDose) {
+  if (!dose) {
     return amount;
   }
   return dose.toLowerCase().startsWith(amount) ? dose : `${amount}, ${dose}`;
@@ -40,3 +39,17 @@ export const describeSchedule = ({ schedule, times, weekdays, everyDays }, t, fo
     days: weekdays.map(weekday => weekdayName(weekday, format)).join(', '),
     count: everyDays ?? 1,
   });
+
+/** "2 tablets · Every day at 08:00 · Until 5 Mar 2027", with those of the course's dates that matter on `today`. */
+export const describeUse = (medicine, today, t, format) => {
+  const { startDate: from, endDate: to } = medicine;
+  const words = [describeDose(medicine, t, format), describeSchedule(medicine, t, format)];
+  if (from > today) {
+    words.push(
+      to ? format.period({ from, to }) : t('medicines.course.from', { date: format.date(from) }),
+    );
+  } else if (to) {
+    words.push(t('medicines.course.until', { date: format.date(to) }));
+  }
+  return words.join(' · ');
+};

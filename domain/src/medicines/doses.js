@@ -1,4 +1,5 @@
 import { addDays, dateIn, daysBetween, HOUR_MS, spanOfDates } from '../time.js';
+import { dosageOf } from './dosage.js';
 import { dosesBetween, isoOf, isScheduled, openFrom, unaskedOf } from './schedule.js';
 
 // Last night's dose can still be logged from Today in the morning.
@@ -24,15 +25,13 @@ const dosesOf = (medicine, span, now) => {
     scheduledAt,
     status: unloggedStatus(scheduledAt, now),
   }));
-  const planned = [...within(unasked, span), ...asked].map(dose => ({
-    ...dose,
-    units: medicine.unitsPerDose,
-    planned: true,
-  }));
+  const planned = [...within(unasked, span), ...asked];
   const logged = within(medicine.logs, span);
   const byTime = new Map([...planned, ...logged].map(dose => [dose.scheduledAt, dose]));
 
   return [...byTime.values()].map(dose => ({
+    ...dosageOf(medicine),
+    planned: true,
     ...dose,
     medicine,
     key: `${medicine.id} ${dose.scheduledAt}`,

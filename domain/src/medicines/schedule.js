@@ -111,7 +111,9 @@ export const dosesBetween = (medicine, start, end) => {
 /** A stop only hides a medicine's doses, so that a resume finds them as they were. This shows them. */
 export const running = medicine => ({ ...medicine, active: true });
 
-/** Neither stopped nor past the end of its course. */
+export const startsLater = ({ startDate, timeZone }, now) => startDate > dateIn(now, timeZone);
+
+/** Neither stopped nor past the end of its course, though its first day may be still to come. */
 export const isCurrent = ({ active, endDate, timeZone }, now) =>
   active && (!endDate || endDate >= dateIn(now, timeZone));
 

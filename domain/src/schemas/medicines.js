@@ -30,6 +30,7 @@ export const UNITS = [
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const MOST_MEDICINES = 200;
 export const MOST_TIMES = 24;
+export const MOST_ENTRIES = 20;
 
 const UNIT_PLACES = 3;
 
@@ -139,12 +140,26 @@ export const earlierDoseSchema = readClock =>
 
 export const stockAdditionSchema = z.object({ id, units: units(z.number().positive()) });
 
-export const doseSchema = z.object({ medicineId: id, scheduledAt: instant });
+const doseSchema = z.object({ medicineId: id, scheduledAt: instant });
 
 export const doseLogSchema = doseSchema.extend({
   id,
   status: z.enum(['taken', 'skipped', 'missed']),
   loggedAt: optional(instant),
+  name: fields.name.optional(),
+  strength: fields.strength,
+  dose: fields.dose,
+  unit: fields.unit.optional(),
+  units: fields.unitsPerDose.optional(),
+});
+
+export const doseUndoSchema = doseSchema.extend({
+  entryIds: optional(
+    z
+      .string()
+      .transform(ids => ids.split(','))
+      .pipe(z.array(id).max(MOST_ENTRIES)),
+  ),
 });
 
 export const doseLogQuerySchema = pageQuery.extend({

@@ -1,6 +1,7 @@
 import { readingWords } from '@ambervial/domain/health/readingWords';
-import { describeDose, describeSchedule } from '@ambervial/domain/medicines/describe';
+import { describeUse } from '@ambervial/domain/medicines/describe';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { dateIn } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import Text from '../display/Text';
@@ -11,6 +12,7 @@ import Section from '../layout/Section';
 const SnapshotView = ({ content: { allergies, medicines, results } }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = dateIn(Date.now(), format.timeZone);
   const words = readingWords({ t, format, profile: { acrUnit: results.acr?.unit } });
   const readings = Object.entries(results).flatMap(([type, result]) =>
     result ? [{ ...result, type }] : [],
@@ -32,7 +34,7 @@ const SnapshotView = ({ content: { allergies, medicines, results } }) => {
         {medicines.map((medicine, index) => (
           <Column key={index} accessible gap={0.5}>
             <Text>{productLabel(medicine)}</Text>
-            <Text variant="secondary">{`${describeDose(medicine, t, format)} · ${describeSchedule(medicine, t, format)}`}</Text>
+            <Text variant="secondary">{describeUse(medicine, today, t, format)}</Text>
           </Column>
         ))}
         {medicines.length === 0 && none}

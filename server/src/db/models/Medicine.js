@@ -23,6 +23,7 @@ export const Medicine = sequelize.define('Medicine', {
   scheduleFrom: DataTypes.DATE,
   carriedDoses: DataTypes.JSONB,
   unaskedDoses: DataTypes.JSONB,
+  earlierDosages: DataTypes.JSONB,
   uncheckedFrom: DataTypes.DATE,
   createdAt: DataTypes.DATE,
 });

@@ -28,8 +28,9 @@ export const markMissed = async (medicines, now) => {
 
   await queryRows(sql`
     WITH logged AS (
-      INSERT INTO dose_logs (profile_id, medicine_id, scheduled_at, logged_at, status, units)
-      SELECT m.profile_id, m.id, d.scheduled_at, d.logged_at, 'missed', m.units_per_dose
+      INSERT INTO dose_logs (profile_id, medicine_id, scheduled_at, logged_at, status, name, strength, dose, unit, units)
+      SELECT m.profile_id, m.id, d.scheduled_at, d.logged_at, 'missed',
+        m.name, m.strength, m.dose, m.unit, m.units_per_dose
       FROM ${rowsAsTable('d', missed, { medicineId: 'uuid', scheduledAt: 'timestamptz', loggedAt: 'timestamptz' })}
       JOIN medicines m ON m.id = d.medicine_id
       ON CONFLICT (medicine_id, scheduled_at) DO NOTHING)

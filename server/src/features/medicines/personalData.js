@@ -6,7 +6,7 @@ export default [
   {
     name: 'medicines',
     select: profileId =>
-      sql`SELECT ${MEDICINE_COLUMNS} FROM medicines WHERE profile_id = ${profileId}`,
+      sql`SELECT ${MEDICINE_COLUMNS}, earlier_dosages FROM medicines WHERE profile_id = ${profileId}`,
   },
   {
     name: 'doseLogs',

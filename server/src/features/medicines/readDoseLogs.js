@@ -3,7 +3,9 @@ import { queryRow, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { findMedicine } from './readMedicines.js';
 
-export const LOG_COLUMNS = sql`id, medicine_id, scheduled_at, status, logged_at, planned, units::float8, deducted::float8`;
+export const LOG_COLUMNS = sql`
+  id, medicine_id, scheduled_at, status, logged_at, planned, name, strength, dose, unit, units::float8,
+  deducted::float8, entries`;
 
 export const logOf = ({ medicineId, scheduledAt }) =>
   queryRow(

@@ -1,7 +1,7 @@
 import {
   doseLogQuerySchema,
   doseLogSchema,
-  doseSchema,
+  doseUndoSchema,
   medicineChangesSchema,
   newMedicineSchema,
   stockAdditionSchema,
@@ -72,9 +72,10 @@ export default [
   },
   {
     call: 'DELETE /dose-logs',
-    summary: 'Undoes a dose’s log, and returns what it deducted',
+    summary:
+      'Undoes a dose’s log, or those of its entries that are named, and returns what it deducted',
     access: signedIn,
-    query: doseSchema,
+    query: doseUndoSchema,
     handle: ({ person, query }) => undoDose(person, query),
   },
 ];

@@ -1,4 +1,5 @@
 import { found, Refusal } from '@ambervial/domain/errors';
+import { earlierDosagesAfter } from '@ambervial/domain/medicines/dosage';
 import { reschedule, startSchedule } from '@ambervial/domain/medicines/reschedule';
 import { firstDoseFrom, openFrom } from '@ambervial/domain/medicines/schedule';
 import { MOST_MEDICINES, scheduleProblems } from '@ambervial/domain/schemas/medicines';
@@ -62,8 +63,12 @@ export const updateMedicine = (person, id, changes, now = new Date()) =>
     await markMissed([before], now);
     const handover = reschedule(await findMedicine(person, id), after, now);
     const uncheckedFrom = firstDoseFrom({ ...after, ...handover }, openFrom(now));
+    const earlierDosages = earlierDosagesAfter(before, after, now);
 
-    await Medicine.update({ ...changes, ...handover, uncheckedFrom }, { where: { id } });
+    await Medicine.update(
+      { ...changes, ...handover, uncheckedFrom, earlierDosages },
+      { where: { id } },
+    );
     await announceChange(before);
     return findMedicine(person, id);
   });

@@ -9,17 +9,22 @@ import { announceOrder } from '../orders/takeStep.js';
 import { latestResults } from '../programs/latestResults.js';
 import { forgetSnapshot } from './forgetSnapshot.js';
 
-const howItIsTaken = ({
-  name,
-  strength,
-  dose,
-  unit,
-  unitsPerDose,
-  schedule,
-  times,
-  weekdays,
-  everyDays,
-}) => ({ name, strength, dose, unit, unitsPerDose, schedule, times, weekdays, everyDays });
+const SHARED_FIELDS = [
+  'name',
+  'strength',
+  'dose',
+  'unit',
+  'unitsPerDose',
+  'schedule',
+  'times',
+  'weekdays',
+  'everyDays',
+  'startDate',
+  'endDate',
+];
+
+const howItIsTaken = medicine =>
+  Object.fromEntries(SHARED_FIELDS.map(field => [field, medicine[field]]));
 
 /** What sharing now would show, with a fingerprint that ties the person's consent to exactly this. */
 export const previewSnapshot = async person => {

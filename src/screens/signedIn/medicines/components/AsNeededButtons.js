@@ -1,4 +1,6 @@
+import { dosageOf } from '@ambervial/domain/medicines/dosage';
 import { isoOf } from '@ambervial/domain/medicines/schedule';
+import { MINUTE_MS } from '@ambervial/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DetailRow, Row } from '../../../../components';
@@ -6,15 +8,16 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useDoseActions } from '../useDoseActions';
 import EarlierDoseDialog from './EarlierDoseDialog';
 
-// To the minute, so that a double tap is one dose.
-const thisMinute = () => isoOf(new Date().setUTCSeconds(0, 0));
+// A dose is known by its instant, so the clock's own seconds keep two in one minute apart.
+const momentIn = minute => isoOf(new Date(minute).setUTCSeconds(0, Date.now() % MINUTE_MS));
 
 const AsNeededButtons = ({ medicine }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const actionsFor = useDoseActions();
   const [isPicking, setPicking] = useState(false);
-  const logAt = scheduledAt => actionsFor({ medicine, scheduledAt }).take.onPress();
+  const logAt = scheduledAt =>
+    actionsFor({ ...dosageOf(medicine), medicine, scheduledAt }).take.onPress();
   const last = medicine.logs
     .filter(log => log.status === 'taken')
     .map(log => log.scheduledAt)
@@ -31,9 +34,14 @@ const AsNeededButtons = ({ medicine }) => {
           label={t('medicines.logEarlier')}
           onPress={() => setPicking(true)}
         />
-        <Button grow label={t('medicines.logNow')} onPress={() => logAt(thisMinute())} />
+        <Button grow label={t('medicines.logNow')} onPress={() => logAt(isoOf(Date.now()))} />
       </Row>
-      {isPicking && <EarlierDoseDialog onLog={logAt} onClose={() => setPicking(false)} />}
+      {isPicking && (
+        <EarlierDoseDialog
+          onLog={minute => logAt(momentIn(minute))}
+          onClose={() => setPicking(false)}
+        />
+      )}
     </>
   );
 };

@@ -1,6 +1,7 @@
 import { describeDose } from '@ambervial/domain/medicines/describe';
 import { isLogged } from '@ambervial/domain/medicines/doses';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { dateIn } from '@ambervial/domain/time';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,15 +13,19 @@ import { space, TOUCH_TARGET } from '../../../../styles/theme';
 import { DOSE_LOOKS } from '../doseLooks';
 import { useDoseActions } from '../useDoseActions';
 
-/** One dose and what can be done about it. `brief` leaves the name out, for a pane about one medicine. */
-const DoseRow = ({ dose, brief, readOnly }) => {
+/**
+ * One dose and what can be done about it. `brief` leaves the name out, for a pane about one medicine, unless the dose
+ * had another. In a list about `today`, a dose of an earlier day says so.
+ */
+const DoseRow = ({ dose, today, brief, readOnly }) => {
   const { scaled } = useLayout();
   const { t } = useTranslation();
   const format = useFormat();
   const { take, skip, undo } = useDoseActions()(dose);
-  const time = format.time(dose.scheduledAt);
-  const name = productLabel(dose.medicine);
-  const amount = describeDose(dose.medicine, t, format, dose.units);
+  const isEarlierDay = today && dateIn(dose.scheduledAt, format.timeZone) < today;
+  const time = (isEarlierDay ? format.recent : format.time)(dose.scheduledAt);
+  const name = productLabel(dose);
+  const amount = describeDose(dose, t, format);
   const about = `${name}, ${time}`;
 
   return (
@@ -32,11 +37,14 @@ const DoseRow = ({ dose, brief, readOnly }) => {
       style={[styles.row, !brief && styles.inset]}
     >
       <Row style={[styles.words, { flexBasis: scaled(brief ? 190 : 250) }]}>
-        <Text bold style={styles.time}>
-          {time}
-        </Text>
+        {!isEarlierDay && (
+          <Text bold style={styles.time}>
+            {time}
+          </Text>
+        )}
         <Column grow gap={0}>
-          {!brief && <Text>{name}</Text>}
+          {isEarlierDay && <Text bold>{time}</Text>}
+          {(!brief || name !== productLabel(dose.medicine)) && <Text>{name}</Text>}
           <Text variant="secondary">{amount}</Text>
           {dose.waiting && (
             <Text variant="secondary" tone="info">

@@ -1,5 +1,7 @@
+import { dateIn } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, EmptyState, Section, Skeleton } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
 import DoseList from '../../medicines/components/DoseList';
 import ActionCard from './ActionCard';
 import TakeAllButton from './TakeAllButton';
@@ -9,6 +11,7 @@ const LISTS = ['earlier', 'later', 'logged'];
 /** What needs attention, then the rest of the day's doses. */
 const Agenda = ({ cards, isLoading, isCalm, unlogged, onLogReading, ...doses }) => {
   const { t } = useTranslation();
+  const today = dateIn(Date.now(), useFormat().timeZone);
 
   return (
     <Column gap={4}>
@@ -33,7 +36,7 @@ const Agenda = ({ cards, isLoading, isCalm, unlogged, onLogReading, ...doses }) 
       )}
       {LISTS.filter(list => doses[list].length > 0).map(list => (
         <Section key={list} title={t(`today.${list}`)}>
-          <DoseList doses={doses[list]} />
+          <DoseList doses={doses[list]} today={today} />
         </Section>
       ))}
     </Column>
