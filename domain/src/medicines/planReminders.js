@@ -1,5 +1,5 @@
-import { addDays, dateIn } from '../time.js';
-import { dosesUntilRefill, lastsToEnd } from './refills.js';
+import { addDays, dateIn, daysBetween, startOfDate } from '../time.js';
+import { daysLeft, dosesUntilRefill, isSteady, lastsToEnd } from './refills.js';
 import { dosesFrom, instantOf, isoOf, isScheduled, missedAt, openFrom } from './schedule.js';
 
 /** Within what both iOS and Android keep for one app. */
@@ -31,12 +31,28 @@ const nextRounds = (medicines, from, count) => {
   return rounds;
 };
 
-/** The first morning on which a refill is due, if every dose until then is taken. */
+/** When a refill becomes due, if that is within the `rounds` and every dose until then is taken. */
+const refillDueAt = (medicine, rounds, now) => {
+  if (isSteady(medicine, now)) {
+    const doses = rounds
+      .filter(round => round.medicineIds.includes(medicine.id))
+      .map(round => round.scheduledAt);
+    return [isoOf(now), ...doses][dosesUntilRefill(medicine)];
+  }
+  const { refillThreshold, timeZone } = medicine;
+  const days = daysLeft(medicine, now) - refillThreshold;
+  if (days <= 0) {
+    return isoOf(now);
+  }
+  const [today, lastDate] = [now, rounds.at(-1)?.scheduledAt ?? now].map(at =>
+    dateIn(at, timeZone),
+  );
+  return days <= daysBetween(today, lastDate) && isoOf(startOfDate(addDays(today, days), timeZone));
+};
+
+/** The first morning on which a refill is due. */
 const refillTime = (medicine, rounds, now) => {
-  const doses = rounds
-    .filter(round => round.medicineIds.includes(medicine.id))
-    .map(round => round.scheduledAt);
-  const dueAt = [isoOf(now), ...doses][dosesUntilRefill(medicine)];
+  const dueAt = refillDueAt(medicine, rounds, now);
   if (!dueAt || lastsToEnd(medicine, now)) {
     return undefined;
   }

@@ -9,4 +9,4 @@ export const runningLow = (medicines, comingProductIds, now) =>
       medicine =>
         isRefillDue(medicine, now, OFFER_DAYS) && !comingProductIds.includes(medicine.productId),
     )
-    .sort((one, other) => daysLeft(one) - daysLeft(other));
+    .sort((one, other) => daysLeft(one, now) - daysLeft(other, now));

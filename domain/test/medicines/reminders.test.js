@@ -43,6 +43,12 @@ test('a refill reminder comes on the first morning that the stock is at its thre
   assert.deepEqual(refillsFor({ stockCount: 8 }), [utc('05-13 10:00')]);
   assert.deepEqual(refillsFor({ stockCount: 2 }), [utc('05-10 10:00')]);
   assert.deepEqual(refillsFor({ stockCount: 8, endDate: '2027-05-17' }), []);
+  assert.deepEqual(refillsFor({ stockCount: 0, startDate: '2027-07-10' }), [utc('07-05 10:00')]);
+
+  const tuesdays = { schedule: 'weekdays', weekdays: [2], unitsPerDose: 6 };
+  assert.deepEqual(refillsFor({ ...tuesdays, stockCount: 5 }), [utc('05-10 10:00')]);
+  assert.deepEqual(refillsFor({ ...tuesdays, stockCount: 11 }), [utc('05-13 10:00')]);
+  assert.deepEqual(refillsFor({ ...tuesdays, unitsPerDose: 0.001, stockCount: 99999 }), []);
 });
 
 test('a medicine whose refill is on order gets no refill reminder', () => {

@@ -1,7 +1,13 @@
 import { describeDose, describeUnits } from '@ambervial/domain/medicines/describe';
-import { daysLeft, needsRefillCard, unitsPerDay } from '@ambervial/domain/medicines/refills';
+import {
+  daysLeft,
+  isSteady,
+  needsRefillCard,
+  unitsPerDay,
+} from '@ambervial/domain/medicines/refills';
+import { startsLater } from '@ambervial/domain/medicines/schedule';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { dateIn } from '@ambervial/domain/time';
+import { addDays, dateIn } from '@ambervial/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
@@ -21,9 +27,9 @@ export const useMedicineCards = ({ medicines, unlogged, orderedProductIds, now }
       key: dose.key,
       icon: dose.status === 'missed' ? 'history' : 'medication',
       tone: dose.status === 'missed' ? 'caution' : 'danger',
-      title: t(`today.dose.${dose.status}`, { name: productLabel(dose.medicine) }),
+      title: t(`today.dose.${dose.status}`, { name: productLabel(dose) }),
       subtitle: t(isToday ? 'today.dose.dueAt' : 'today.dose.dueYesterday', {
-        dose: describeDose(dose.medicine, t, format, dose.units),
+        dose: describeDose(dose, t, format),
         time: format.time(dose.scheduledAt),
       }),
       button: take,
@@ -31,18 +37,28 @@ export const useMedicineCards = ({ medicines, unlogged, orderedProductIds, now }
     };
   };
 
-  const refillCard = medicine => {
-    const { id, stockCount, unit, schedule, productId } = medicine;
-    const days = Math.floor(daysLeft(medicine));
+  const refillWords = medicine => {
+    const { stockCount, unit, startDate, timeZone } = medicine;
+    const days = Math.floor(daysLeft(medicine, now));
     const urgency = days > 0 ? 'today.refill.inDays' : 'today.refill.almostOut';
-    const card = {
-      key: `refill ${id}`,
-      icon: 'autorenew',
-      title: t(stockCount > 0 ? urgency : 'today.refill.out', {
+    const none = startsLater(medicine, now) ? 'today.refill.starts' : 'today.refill.out';
+    return {
+      title: t(stockCount > 0 ? urgency : none, {
         name: productLabel(medicine),
         count: days,
+        date: format.dayMonth(startDate),
+      }),
+      subtitle: t(isSteady(medicine, now) ? 'today.refill.leftDaily' : 'today.refill.left', {
+        stock: describeUnits(stockCount, unit, t, format),
+        daily: format.number(unitsPerDay(medicine), 3),
+        date: format.longDay(addDays(dateIn(now, timeZone), days)),
       }),
     };
+  };
+
+  const refillCard = medicine => {
+    const { id, productId } = medicine;
+    const card = { key: `refill ${id}`, icon: 'autorenew', ...refillWords(medicine) };
 
     return orderedProductIds.includes(productId)
       ? {
@@ -54,10 +70,6 @@ export const useMedicineCards = ({ medicines, unlogged, orderedProductIds, now }
       : {
           ...card,
           tone: 'caution',
-          subtitle: t(schedule === 'daily' ? 'today.refill.leftDaily' : 'today.refill.left', {
-            stock: describeUnits(stockCount, unit, t, format),
-            daily: format.number(unitsPerDay(medicine), 3),
-          }),
           button: {
             label: t('medicines.refill'),
             onPress: () => navigation.navigate('Refill', { medicineId: id }),
@@ -69,7 +81,7 @@ export const useMedicineCards = ({ medicines, unlogged, orderedProductIds, now }
     doses: unlogged.map(doseCard),
     refills: medicines
       .filter(medicine => needsRefillCard(medicine, now))
-      .sort((one, other) => daysLeft(one) - daysLeft(other))
+      .sort((one, other) => daysLeft(one, now) - daysLeft(other, now))
       .map(refillCard),
   };
 };

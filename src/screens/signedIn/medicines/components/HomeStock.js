@@ -1,5 +1,5 @@
 import { describeUnits } from '@ambervial/domain/medicines/describe';
-import { daysLeft, isRefillDue, lastsToEnd } from '@ambervial/domain/medicines/refills';
+import { daysLeft, isRefillDue, isSteady, lastsToEnd } from '@ambervial/domain/medicines/refills';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +14,17 @@ const HomeStock = ({ medicine, now }) => {
   const navigation = useNavigation();
   const [isAdding, setAdding] = useState(false);
   const isOnOrder = useOpenOrders().orderedProductIds.includes(medicine.productId);
-  const days = daysLeft(medicine);
+  const days = daysLeft(medicine, now);
   const isDue = isRefillDue(medicine, now);
+
+  const outlook = () => {
+    if (lastsToEnd(medicine, now)) {
+      return { label: t('medicines.enoughFor'), value: t('medicines.wholeCourse') };
+    }
+    return isSteady(medicine, now)
+      ? { label: t('medicines.enoughFor'), value: t('medicines.days', { count: Math.floor(days) }) }
+      : { label: t('medicines.moreNeeded'), value: t('medicines.inDays', { count: days }) };
+  };
 
   return (
     <Column>
@@ -24,17 +33,7 @@ const HomeStock = ({ medicine, now }) => {
           label={t('medicines.atHome')}
           value={describeUnits(medicine.stockCount, medicine.unit, t, format)}
         />
-        {days !== null && (
-          <Stat
-            label={t('medicines.enoughFor')}
-            tone={isDue ? 'caution' : undefined}
-            value={
-              lastsToEnd(medicine, now)
-                ? t('medicines.wholeCourse')
-                : t('medicines.days', { count: Math.floor(days) })
-            }
-          />
-        )}
+        {days !== null && <Stat tone={isDue ? 'caution' : undefined} {...outlook()} />}
       </Row>
       <Row wrap>
         <Button

@@ -1,6 +1,6 @@
 import { describeUnits } from '@ambervial/domain/medicines/describe';
-import { daysLeft, isRefillDue } from '@ambervial/domain/medicines/refills';
-import { isCurrent } from '@ambervial/domain/medicines/schedule';
+import { daysLeft, isRefillDue, lastsToEnd } from '@ambervial/domain/medicines/refills';
+import { isCurrent, startsLater } from '@ambervial/domain/medicines/schedule';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -10,7 +10,6 @@ const StockBadge = ({ medicine, now }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { orderedProductIds } = useOpenOrders();
-  const days = daysLeft(medicine);
 
   if (!isCurrent(medicine, now)) {
     return <Badge label={t(medicine.active ? 'medicines.finished' : 'medicines.stopped')} />;
@@ -18,21 +17,19 @@ const StockBadge = ({ medicine, now }) => {
   if (orderedProductIds.includes(medicine.productId)) {
     return <Badge tone="info" label={t('medicines.onOrder')} />;
   }
+  if (startsLater(medicine, now) && !isRefillDue(medicine, now)) {
+    return <Badge label={t('medicines.starts', { date: format.dayMonth(medicine.startDate) })} />;
+  }
   if (medicine.stockCount === 0) {
     return <Badge tone="danger" label={t('medicines.noneLeft')} />;
   }
   if (isRefillDue(medicine, now)) {
     return <Badge tone="caution" label={t('medicines.refillDue')} />;
   }
-  return (
-    <Badge
-      label={
-        days === null
-          ? describeUnits(medicine.stockCount, medicine.unit, t, format)
-          : t('medicines.daysLeft', { count: Math.floor(days) })
-      }
-    />
-  );
+  if (medicine.schedule === 'as_needed' || lastsToEnd(medicine, now)) {
+    return <Badge label={describeUnits(medicine.stockCount, medicine.unit, t, format)} />;
+  }
+  return <Badge label={t('medicines.daysLeft', { count: Math.floor(daysLeft(medicine, now)) })} />;
 };
 
 export default StockBadge;

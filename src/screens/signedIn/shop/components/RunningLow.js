@@ -19,10 +19,11 @@ const RunningLow = ({ pharmacy, cart }) => {
   const { medicines } = useMedicines();
   const { orderedProductIds } = useOpenOrders();
   const { data: refills = [] } = useRefillsQuery();
+  const now = useNow();
   const offered = runningLow(
     medicines,
     [...cart.lines.map(line => line.product.id), ...orderedProductIds],
-    useNow(),
+    now,
   );
 
   const add = async medicine => {
@@ -41,7 +42,7 @@ const RunningLow = ({ pharmacy, cart }) => {
             <ListRow
               key={medicine.id}
               title={productLabel(medicine)}
-              subtitle={t('medicines.daysLeft', { count: Math.floor(daysLeft(medicine)) })}
+              subtitle={t('medicines.daysLeft', { count: Math.floor(daysLeft(medicine, now)) })}
               action={
                 <Button
                   kind="secondary"
