@@ -38,7 +38,8 @@ test('saving a first medicine asks to remind, and its reminders are then set', a
   await page.getByRole('checkbox', { name: 'Mon' }).click();
   await press(page, 'Save');
 
-  await expect(words(page, '336 days left')).toBeVisible();
+  const daysToMonday = 8 - inZone(Date.now(), patient.profile.timeZone).weekday;
+  await expect(words(page, `${daysToMonday + 48 * 7} days left`)).toBeVisible();
   await expectRemindersAt(page, patient, ['08:00']);
 });
 

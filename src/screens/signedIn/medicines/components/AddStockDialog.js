@@ -3,7 +3,6 @@ import { stockAdditionSchema } from '@ambervial/domain/schemas/medicines';
 import { useTranslation } from 'react-i18next';
 import { useAddHomeStockMutation } from '../../../../api/medicines';
 import { Field, FormDialog } from '../../../../components';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 const AddStockDialog = ({ medicine, onClose }) => {
@@ -11,7 +10,7 @@ const AddStockDialog = ({ medicine, onClose }) => {
   const [addStock] = useAddHomeStockMutation();
   const form = useSchemaForm({
     schema: stockAdditionSchema,
-    defaultValues: { id: useNewId(), units: '' },
+    defaultValues: { units: '' },
     onSubmit: values =>
       addStock({ ...values, medicineId: medicine.id })
         .unwrap()

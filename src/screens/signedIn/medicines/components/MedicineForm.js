@@ -8,7 +8,6 @@ import { useAddMedicineMutation, useChangeMedicineMutation } from '../../../../a
 import { Field, FormScreen, Panes, Section, SelectInput } from '../../../../components';
 import { useDevice } from '../../../../hooks/useDevice';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useNewId } from '../../../../hooks/useNewId';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { askToRemind } from '../../../../reminders/keepReminders';
@@ -27,21 +26,12 @@ const BLANK = {
   endDate: null,
 };
 
-// Sending the rest back would undo a dose or a refill that changed the stock while the form was open.
-const changesFrom = (before, values) =>
-  Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
-    ),
-  );
-
 const MedicineForm = ({ medicine, prefill }) => {
   const { t } = useTranslation();
   const units = useOptions('medicines.unit', UNITS);
   const navigation = useNavigation();
   const device = useDevice();
   const { timeZone } = useFormat();
-  const id = useNewId();
   const [add] = useAddMedicineMutation();
   const [change] = useChangeMedicineMutation();
   const [question, setQuestion] = useState();
@@ -62,15 +52,13 @@ const MedicineForm = ({ medicine, prefill }) => {
       ...BLANK,
       startDate: dateIn(Date.now(), timeZone),
       ...prefill,
-      id,
     },
-    onSubmit: async values => {
-      const changes = changesFrom(form.formState.defaultValues, values);
+    onSubmit: async (values, { id, changes }) => {
       const answer = await askAboutGap(changes);
       if (!answer) {
         return;
       }
-      await (medicine ? change({ ...changes, ...answer, id: medicine.id }) : add(values)).unwrap();
+      await (medicine ? change({ ...changes, ...answer, id }) : add(values)).unwrap();
       // With times just chosen, the system's question explains itself.
       if (values.times.length > 0) {
         await askToRemind(device);
