@@ -24,13 +24,10 @@ const usualGap = ({ schedule, weekdays, everyDays }) => {
 
 /** The latest dose that may have been taken, as one that is overdue or missed may have. */
 const lastDose = (medicine, now) => {
-  const { logs, lastDoseAt } = medicine;
+  const { logs, lastDoseAt, uncheckedFrom } = medicine;
   const skipped = logs.filter(log => log.status === 'skipped').map(log => log.scheduledAt);
-  return [
-    lastDoseAt,
-    ...logs.map(log => log.scheduledAt),
-    ...dosesBetween(medicine, openFrom(now), now),
-  ]
+  const unmarked = dosesBetween(medicine, uncheckedFrom ?? openFrom(now), now);
+  return [lastDoseAt, ...logs.map(log => log.scheduledAt), ...unmarked]
     .filter(Boolean)
     .map(dose => isoOf(dose))
     .filter(dose => !skipped.includes(dose))

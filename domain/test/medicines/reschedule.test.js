@@ -147,6 +147,12 @@ test('a weekly dose that was skipped does not hold the new day back', () => {
   assert.equal(firstDoseFrom(moved, FRIDAY_MORNING), utc('05-14 08:00'));
 });
 
+test('a weekly dose that is missed, though not yet marked so, may have been taken and holds it back', () => {
+  const unmarked = medicineWith({ ...THURSDAYS, uncheckedFrom: utc('05-13 08:00') });
+  const moved = edit(unmarked, { weekdays: [5] }, FRIDAY_MORNING);
+  assert.equal(firstDoseFrom(moved, FRIDAY_MORNING), utc('05-21 08:00'));
+});
+
 test('a new weekday that waits for next week goes on waiting through other edits', () => {
   const edited = [
     { weekdays: [5] },
