@@ -82,10 +82,9 @@ test('two as-needed doses in one minute are both logged, and a double tap is one
 });
 
 test('yesterday’s dose, logged today, says that it was yesterday’s', async ({ openTablet }) => {
-  const page = await openTablet(
-    await patientAtNoon({ times: ['22:00'], addedAt: Date.now() - DAY_MS }),
-  );
-  await press(page, 'I took it');
+  const atNight = { times: ['22:00'], addedAt: Date.now() - DAY_MS };
+  const page = await openTablet(await patientAtNoon(atNight, { ...atNight, name: 'Bisoprolol' }));
+  await press(page, 'I took all 2 due yesterday at 22:00');
 
   await expect(group(page, 'Amlodipine 5 mg, Yesterday, 22:00')).toContainText(/Yesterday.*Taken/);
   await expect(group(page, 'Amlodipine 5 mg, 22:00')).not.toContainText('Taken');
@@ -168,5 +167,6 @@ test('Today warns of a weekly dose that the stock cannot cover, and not of a cou
   await expect(group(page, 'Methotrexate runs out in 1 day')).toContainText('5 tablets left');
   await expect(words(page, 'Prednisolone')).toBeHidden();
   await openTab(page, 'Medicines');
-  await expect(words(page, `Starts ${dayOf(patient, 60).day} `)).toBeVisible();
+  await expect(words(page, `From ${dayOf(patient, 60).day} `)).toBeVisible();
+  await expect(words(page, 'Starts later')).toBeVisible();
 });

@@ -32,24 +32,27 @@ export const describeDose = (medicineOrDose, t, format) => {
   return dose.toLowerCase().startsWith(amount) ? dose : `${amount}, ${dose}`;
 };
 
-/** "Mon, Thu at 08:00, 20:00". */
-export const describeSchedule = ({ schedule, times, weekdays, everyDays }, t, format) =>
-  t(`medicines.described.${schedule}`, {
+/** Those of a course's dates that matter on `today`. */
+const describeCourse = ({ startDate: from, endDate: to }, today, t, format) => {
+  if (from > today) {
+    return to
+      ? format.period({ from, to })
+      : t('medicines.course.from', { date: format.date(from) });
+  }
+  return to && t('medicines.course.until', { date: format.date(to) });
+};
+
+/** "Mon, Thu at 08:00, 20:00 · Until 5 Mar 2027". */
+export const describeSchedule = (medicine, today, t, format) => {
+  const { schedule, times, weekdays, everyDays } = medicine;
+  const pattern = t(`medicines.described.${schedule}`, {
     times: times.join(', '),
     days: weekdays.map(weekday => weekdayName(weekday, format)).join(', '),
     count: everyDays ?? 1,
   });
-
-/** "2 tablets · Every day at 08:00 · Until 5 Mar 2027", with those of the course's dates that matter on `today`. */
-export const describeUse = (medicine, today, t, format) => {
-  const { startDate: from, endDate: to } = medicine;
-  const words = [describeDose(medicine, t, format), describeSchedule(medicine, t, format)];
-  if (from > today) {
-    words.push(
-      to ? format.period({ from, to }) : t('medicines.course.from', { date: format.date(from) }),
-    );
-  } else if (to) {
-    words.push(t('medicines.course.until', { date: format.date(to) }));
-  }
-  return words.join(' · ');
+  return [pattern, describeCourse(medicine, today, t, format)].filter(Boolean).join(' · ');
 };
+
+/** "2 tablets · Every day at 08:00". */
+export const describeUse = (medicine, today, t, format) =>
+  `${describeDose(medicine, t, format)} · ${describeSchedule(medicine, today, t, format)}`;

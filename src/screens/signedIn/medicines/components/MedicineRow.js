@@ -1,6 +1,7 @@
 import { describeDose, describeSchedule } from '@ambervial/domain/medicines/describe';
 import { agendaOf } from '@ambervial/domain/medicines/doses';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { dateIn } from '@ambervial/domain/time';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconTile, ListRow, Text } from '../../../../components';
@@ -33,7 +34,7 @@ const MedicineRow = ({ medicine, now, ...row }) => {
       <Text variant="secondary" tone={overdue ? 'danger' : 'muted'}>
         {overdue
           ? t('medicines.overdueSince', { time: format.time(overdue.scheduledAt) })
-          : describeSchedule(medicine, t, format)}
+          : describeSchedule(medicine, dateIn(now, medicine.timeZone), t, format)}
       </Text>
     </ListRow>
   );

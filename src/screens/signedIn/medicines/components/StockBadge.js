@@ -18,7 +18,7 @@ const StockBadge = ({ medicine, now }) => {
     return <Badge tone="info" label={t('medicines.onOrder')} />;
   }
   if (startsLater(medicine, now) && !isRefillDue(medicine, now)) {
-    return <Badge label={t('medicines.starts', { date: format.dayMonth(medicine.startDate) })} />;
+    return <Badge label={t('medicines.startsLater')} />;
   }
   if (medicine.stockCount === 0) {
     return <Badge tone="danger" label={t('medicines.noneLeft')} />;

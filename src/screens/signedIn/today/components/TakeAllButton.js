@@ -1,3 +1,4 @@
+import { dateIn } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -10,6 +11,7 @@ const TakeAllButton = ({ unlogged }) => {
   const actionsFor = useDoseActions();
   const [first] = unlogged;
   const round = unlogged.filter(dose => dose.scheduledAt === first.scheduledAt);
+  const isToday = at => dateIn(at, format.timeZone) === dateIn(Date.now(), format.timeZone);
 
   return (
     round.length > 1 && (
@@ -17,6 +19,7 @@ const TakeAllButton = ({ unlogged }) => {
         kind="secondary"
         icon="done-all"
         label={t(`today.takeAll.${first.status}`, {
+          context: isToday(first.scheduledAt) ? undefined : 'yesterday',
           doses: round.length,
           time: format.time(first.scheduledAt),
         })}
