@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { Session } from '../../src/db/models/Session.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused, createClient } from '../support/client.js';
-import { createPerson } from '../support/people.js';
+import { createPerson, createPharmacy } from '../support/people.js';
 import { codeMailedTo } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
@@ -40,6 +40,17 @@ test('a code for a new email creates the profile, which then takes a name and pa
     person.attempt.post('/auth/sign-up', { fullName: 'Eve', password: randomUUID() }),
     409,
   );
+});
+
+test('the name given at sign-up reaches a role taken before it, and a refused one does not', async () => {
+  const { cashier } = await createPharmacy();
+  const signUpAs = fullName =>
+    cashier.attempt.post('/auth/sign-up', { fullName, password: cashier.password });
+  await cashier.profile.update({ passwordHash: null });
+
+  await signUpAs('Ada Obi');
+  await assertRefused(signUpAs('Eve'), 409);
+  assert.equal((await cashier.membership.reload()).staffName, 'Ada Obi');
 });
 
 test('a code works once', async () => {
