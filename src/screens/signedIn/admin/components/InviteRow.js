@@ -8,7 +8,7 @@ import { toast } from '../../../../utils/toast';
 import { describeRole } from '../../workspaces/describeRole';
 
 const InviteRow = ({ invite }) => {
-  const { id, email, role, branchId, expired } = invite;
+  const { id, email, role, branchId, expired, mailRefused } = invite;
   const { t } = useTranslation();
   const format = useFormat();
   const nextId = useNewId();
@@ -26,12 +26,16 @@ const InviteRow = ({ invite }) => {
         <Text bold>{email}</Text>
         <Row wrap gap={2}>
           <Text variant="secondary">{describeRole(invite, t)}</Text>
-          <Badge
-            tone={expired ? 'caution' : 'info'}
-            label={t(expired ? 'admin.invite.expired' : 'admin.invite.until', {
-              date: format.date(invite.expiresAt),
-            })}
-          />
+          {mailRefused ? (
+            <Badge tone="danger" label={t('admin.invite.refused')} />
+          ) : (
+            <Badge
+              tone={expired ? 'caution' : 'info'}
+              label={t(expired ? 'admin.invite.expired' : 'admin.invite.until', {
+                date: format.date(invite.expiresAt),
+              })}
+            />
+          )}
         </Row>
       </Column>
       <Button kind="secondary" label={t('admin.invite.again')} onPress={sendAgain} />
