@@ -69,7 +69,7 @@ export const summaryPdf = async (person, asked, { t, language }) => {
     language,
     pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 56],
     footer: (page, pages) => ({
-      margin: [PAGE_MARGIN, 12],
+      margin: [PAGE_MARGIN, 6, PAGE_MARGIN, 0],
       columnGap: 24,
       columns: [
         note(t('summary.footer')),
