@@ -48,6 +48,7 @@ export const {
 export const newReadingEntry = (reading, label) => ({
   kind: 'reading',
   label,
+  recordedAt: new Date().toISOString(),
   request: { url: '/measurements', method: 'POST', body: reading },
   tags,
 });

@@ -14,8 +14,9 @@ const checkRange = (reading, field, range) => {
     throw new Refusal('validation.required', {}, { field });
   }
   if (value < least || value > most) {
-    // A pressure too high to save may still be real, so it earns the urgent advice.
-    const details = reading.type === 'bp' && value > most ? { urgent: true } : undefined;
+    // A pressure too high or a glucose too low to save may still be real, so it earns the urgent advice.
+    const urgent = reading.type === (value > most ? 'bp' : 'glucose');
+    const details = urgent ? { urgent } : undefined;
     const shown = { least: Math.ceil(least * 10) / 10, most: Math.floor(most * 10) / 10 };
     throw new Refusal('health.refused.range', shown, { field, details });
   }

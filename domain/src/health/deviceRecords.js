@@ -8,7 +8,27 @@ export const SYNCED_BY_DAY = ['heart_rate', 'steps', 'active_minutes'];
 // A watch may hand over its records days late.
 const REREAD_DAYS = 14;
 
-export const isWholeDay = reading => reading.externalId?.startsWith(`${reading.type}:`) ?? false;
+const dateOfDay = ({ type, externalId }) =>
+  SYNCED_BY_DAY.includes(type)
+    ? externalId?.match(`^${type}:(\\d{4}-\\d\\d-\\d\\d)$`)?.[1]
+    : undefined;
+
+export const isWholeDay = reading => Boolean(dateOfDay(reading));
+
+/** Whether a reading is the figure so far of a day that is not over. */
+export const isRunningDay = (reading, today) => isWholeDay(reading) && dateOfDay(reading) >= today;
+
+/** What a store sent for a record. It is kept, so that the same again undoes no correction or deletion. */
+export const toSyncedAs = ({ type, takenAt, value1, value2, unit }) =>
+  [type, takenAt, value1, value2, unit].join();
+
+export const syncedTime = syncedAs => syncedAs.split(',')[1];
+
+/** Whether a record says what was `syncedAs` before. A day's time is ours, and moves with the clock and the zone. */
+export const isUnchanged = (record, syncedAs) =>
+  Boolean(syncedAs) &&
+  syncedAs ===
+    toSyncedAs(isWholeDay(record) ? { ...record, takenAt: syncedTime(syncedAs) } : record);
 
 export const firstDayToRead = (since, lastRead) =>
   lastRead ? [since, addDays(lastRead, -REREAD_DAYS)].sort()[1] : since;

@@ -15,8 +15,8 @@ import {
   wholeNumber,
 } from './fields.js';
 
-// "8,000" steps would otherwise be read as 8, and an ACR of "1.200" as 1.2.
-const MAY_BE_THOUSANDS = /^\s*[1-9]\d{0,2}[.,]\d{3}\s*$/;
+// No reading has three decimals, so "8.000" steps are not taken for 8.
+const MAY_BE_THOUSANDS = /^\s*[1-9]\d{0,2}\.\d{3}\s*$/;
 
 const value = z
   .unknown()

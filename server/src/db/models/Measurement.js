@@ -9,6 +9,7 @@ export const Measurement = sequelize.define('Measurement', {
   value2: DataTypes.DOUBLE,
   unit: DataTypes.TEXT,
   takenAt: DataTypes.DATE,
+  recordedAt: DataTypes.DATE,
   source: DataTypes.TEXT,
   externalId: DataTypes.TEXT,
   syncedAs: DataTypes.TEXT,

@@ -10,7 +10,7 @@ import { readDays } from './days.js';
 const RECENT_READINGS = 5;
 
 const readingsOf = profileId => sql`
-  SELECT id, profile_id, type, value1, value2, unit, taken_at, source, external_id, viewed
+  SELECT id, profile_id, type, value1, value2, unit, taken_at, recorded_at, source, external_id, viewed
   FROM measurements WHERE profile_id = ${profileId}`;
 
 export const findMeasurement = async (person, id) =>

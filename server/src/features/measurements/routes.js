@@ -6,7 +6,12 @@ import {
 } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../http/access.js';
 import { findMeasurement, listMeasurements, readTrends } from './readMeasurements.js';
-import { createMeasurement, deleteMeasurement, updateMeasurement } from './saveMeasurement.js';
+import {
+  createMeasurement,
+  deleteMeasurement,
+  markViewed,
+  updateMeasurement,
+} from './saveMeasurement.js';
 import { syncMeasurements } from './syncMeasurements.js';
 
 export default [
@@ -55,11 +60,12 @@ export default [
     call: 'POST /measurements/:id/view',
     summary: 'Notes that an out-of-range reading was seen, which takes its card off Today',
     access: signedIn,
-    handle: ({ person, params }) => updateMeasurement(person, params.id, { viewed: true }),
+    handle: ({ person, params }) => markViewed(person, params.id),
   },
   {
     call: 'DELETE /measurements/:id',
-    summary: 'Deletes a reading, which no sync brings back',
+    summary:
+      'Deletes a reading. No sync brings it back, though today’s total returns with a new figure',
     access: signedIn,
     handle: ({ person, params }) => deleteMeasurement(person, params.id),
   },

@@ -1,9 +1,14 @@
+import { found } from '@ambervial/domain/errors';
 import { checkReading } from '@ambervial/domain/health/checkReading';
+import { isRunningDay } from '@ambervial/domain/health/deviceRecords';
+import { dateIn } from '@ambervial/domain/time';
 import { createOnce } from '../../db/createOnce.js';
+import { DiscardedRecord } from '../../db/models/DiscardedRecord.js';
 import { Measurement } from '../../db/models/Measurement.js';
-import { queryRows, sql } from '../../db/query.js';
 import { changeReadings } from './days.js';
 import { findMeasurement } from './readMeasurements.js';
+
+const enteredNow = reading => ({ ...checkReading(reading, Date.now()), recordedAt: new Date() });
 
 export const createMeasurement = (person, details) => {
   const find = () => findMeasurement(person, details.id);
@@ -14,9 +19,7 @@ export const createMeasurement = (person, details) => {
     find,
     create: () =>
       changeReadings(person, async touch => {
-        touch(
-          await Measurement.create({ ...checkReading(details, Date.now()), profileId: person.id }),
-        );
+        touch(await Measurement.create({ ...enteredNow(details), profileId: person.id }));
         return find();
       }),
   });
@@ -25,20 +28,31 @@ export const createMeasurement = (person, details) => {
 export const updateMeasurement = (person, id, changes) =>
   changeReadings(person, async touch => {
     const before = await findMeasurement(person, id);
-    const after = checkReading({ ...before, viewed: false, ...changes }, Date.now());
+    const after = enteredNow({ ...before, ...changes, viewed: false });
     await Measurement.update(after, { where: { id } });
     [before, after].forEach(touch);
     return after;
   });
 
-export const deleteMeasurement = (person, id) =>
+export const markViewed = (person, id) =>
   changeReadings(person, async touch => {
     const reading = await findMeasurement(person, id);
-    await Measurement.destroy({ where: { id } });
+    await Measurement.update({ viewed: true }, { where: { id } });
+    touch(reading);
+    return { ...reading, viewed: true };
+  });
+
+export const deleteMeasurement = (person, id) =>
+  changeReadings(person, async touch => {
+    const reading = found(await Measurement.findOne({ where: { id, profileId: person.id } }));
+    await reading.destroy();
     touch(reading);
     if (reading.externalId) {
-      await queryRows(sql`
-        INSERT INTO discarded_records (profile_id, external_id) VALUES (${person.id}, ${reading.externalId})
-        ON CONFLICT DO NOTHING`);
+      const isRunning = isRunningDay(reading, dateIn(Date.now(), person.timeZone));
+      await DiscardedRecord.upsert({
+        profileId: person.id,
+        externalId: reading.externalId,
+        syncedAs: isRunning ? reading.syncedAs : null,
+      });
     }
   });

@@ -1,6 +1,5 @@
 import { CLOCK_SLACK_MS } from '@ambervial/domain/health/checkReading';
 import { MEASUREMENT_TYPES } from '@ambervial/domain/health/measurementTypes';
-import { urgentAmong } from '@ambervial/domain/health/thresholds';
 import { BP_WINDOW_DAYS, bpResult, bpWindowStart } from '@ambervial/domain/programs/bpResult';
 import { kidneyResult } from '@ambervial/domain/programs/kidneyResult';
 import { workoutResult } from '@ambervial/domain/programs/workoutResult';
@@ -33,7 +32,6 @@ export const readSummary = async (person, end = Infinity) => {
 
   return {
     latest,
-    urgentReading: urgentAmong(pressures, now),
     programs: {
       bp: { ...bp, ...bpResult(pressures, bp.targets), days: days.bp },
       kidney: { ...kidney, ...kidneyResult(egfrs, latest.acr, person.timeZone) },

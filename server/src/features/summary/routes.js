@@ -1,7 +1,16 @@
 import { summaryQuerySchema } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../http/access.js';
+import { readUrgent } from '../measurements/readUrgent.js';
 import { readSummary } from './readSummary.js';
 import { summaryPdf } from './summaryPdf.js';
+
+const summaryForApp = async person => {
+  const [summary, urgentReadings] = await Promise.all([
+    readSummary(person),
+    readUrgent(person, Date.now()),
+  ]);
+  return { ...summary, urgentReadings, urgentReading: urgentReadings[0] ?? null };
+};
 
 export default [
   {
@@ -11,6 +20,6 @@ export default [
     access: signedIn,
     query: summaryQuerySchema,
     handle: ({ person, query, ...reader }) =>
-      query.format === 'pdf' ? summaryPdf(person, query, reader) : readSummary(person),
+      query.format === 'pdf' ? summaryPdf(person, query, reader) : summaryForApp(person),
   },
 ];

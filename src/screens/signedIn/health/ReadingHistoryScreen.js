@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useReadingsInfiniteQuery } from '../../../api/health';
 import { Card, DateInput, EmptyState, PagedList, Screen } from '../../../components';
 import ReadingRow from './components/ReadingRow';
+import UrgentBanner from './components/UrgentBanner';
 import { TYPE_ICONS } from './typeIcons';
 
 const ReadingHistoryScreen = ({ route }) => {
@@ -13,6 +14,7 @@ const ReadingHistoryScreen = ({ route }) => {
 
   return (
     <Screen fixed narrow title={t('health.history.title')} subtitle={t(`health.type.${type}`)}>
+      <UrgentBanner type={type} />
       <Card>
         <DateInput clearable label={t('health.history.upTo')} value={to} onChange={setTo} />
       </Card>

@@ -1,4 +1,5 @@
 import { needsViewing, outOfRange } from '@ambervial/domain/health/thresholds';
+import { comesFirst } from '@ambervial/domain/health/urgency';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { viewedReadingEntry } from '../../../api/health';
@@ -9,7 +10,7 @@ import { TYPE_ICONS } from './typeIcons';
 import { useReadings } from './useReadings';
 import { useReadingWords } from './useReadingWords';
 
-/** Today's cards for readings that are due and readings that are out of range. */
+/** Today's cards for readings that are due, out of range, or so far out that they are `pressing`. */
 export const useHealthCards = ({ onLog }) => {
   const words = useReadingWords();
   const { t, format } = words;
@@ -37,18 +38,21 @@ export const useHealthCards = ({ onLog }) => {
     return {
       key: `outOfRange-${reading.type}`,
       icon: TYPE_ICONS[reading.type],
-      tone: 'caution',
+      tone: comesFirst(reading) ? 'danger' : 'caution',
       title,
       subtitle: `${words.valueWithUnit(reading)} · ${format.recent(reading.takenAt)}`,
       button: { label: t('common.view'), onPress: view },
     };
   };
 
+  const unseen = Object.values(readings.byType)
+    .map(({ latest }) => latest)
+    .filter(latest => latest && needsViewing(latest, readings.now));
+
   return {
+    pressing: unseen.filter(comesFirst).map(outOfRangeCard),
     readingDue: programs.active.filter(result => result.task.isDue).map(dueCard),
-    outOfRange: Object.values(readings.byType)
-      .filter(({ latest }) => latest && needsViewing(latest, readings.now))
-      .map(({ latest }) => outOfRangeCard(latest)),
+    outOfRange: unseen.filter(reading => !comesFirst(reading)).map(outOfRangeCard),
     queries: [readings.query, programs.query],
   };
 };

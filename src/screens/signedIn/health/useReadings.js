@@ -19,8 +19,9 @@ const withQueue = weakMapMemoize((trends, queue, zone) => {
   const viewedIds = queue.map(item => item.readingId);
   const allQueued = queue
     .filter(item => item.kind === 'reading')
-    .map(({ request, key, sent, refusal }) => ({
+    .map(({ request, recordedAt, key, sent, refusal }) => ({
       ...request.body,
+      recordedAt,
       queueKey: sent ? undefined : key,
       refusal,
     }));

@@ -9,7 +9,7 @@ import { useNow } from '../../../hooks/useNow';
 import AddReadingDialog from '../health/components/AddReadingDialog';
 import UrgentBanner from '../health/components/UrgentBanner';
 import { useHealthCards } from '../health/useHealthCards';
-import { useUrgentReading } from '../health/useUrgentReading';
+import { useUrgentReadings } from '../health/useUrgentReadings';
 import { useMedicines } from '../medicines/useMedicines';
 import { useNoticeCards } from '../notices/useNoticeCards';
 import { useOrderCards } from '../orders/useOrderCards';
@@ -35,7 +35,7 @@ const TodayScreen = () => {
     [medicines, now, format.timeZone],
   );
   const programs = usePrograms().active;
-  const urgentReading = useUrgentReading();
+  const isUrgent = useUrgentReadings().length > 0;
   const notices = useNoticeCards();
   const health = useHealthCards({ onLog: logReading });
   const orders = useOrderCards();
@@ -47,6 +47,7 @@ const TodayScreen = () => {
   });
 
   const cards = [
+    health.pressing,
     notices.recalls,
     doses,
     health.readingDue,
@@ -58,7 +59,7 @@ const TodayScreen = () => {
   const queries = [query, ...[notices, health, orders].flatMap(source => source.queries)];
   const failed = queries.filter(source => source.error);
   const isLoading = queries.some(source => source.isLoading);
-  const isCalm = cards.length === 0 && failed.length === 0 && !isLoading && !urgentReading;
+  const isCalm = cards.length === 0 && failed.length === 0 && !isLoading && !isUrgent;
 
   return (
     <Screen

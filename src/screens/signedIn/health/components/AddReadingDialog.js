@@ -1,4 +1,4 @@
-import { urgentAmong } from '@ambervial/domain/health/thresholds';
+import { isUrgent } from '@ambervial/domain/health/urgency';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { newReadingEntry } from '../../../../api/health';
@@ -27,7 +27,7 @@ const AddReadingDialog = ({ type, onSaved, onClose }) => {
     onSaved?.(reading.type);
 
     // The banner may have scrolled out of view.
-    if (urgentAmong([reading], Date.now())) {
+    if (isUrgent(reading)) {
       toast(t('health.urgent.saved'), { isError: true });
     } else {
       toast(t(isOnline ? 'health.form.saved' : 'health.form.queued'));

@@ -28,7 +28,9 @@ const MeasurementDetail = ({ type }) => {
   return (
     <Column>
       {latest && <TrendCard type={type} />}
-      {side && <Banner tone="caution" message={t(`health.outOfRange.${side}`)} />}
+      {side && (
+        <Banner tone="caution" message={t(`health.outOfRange.${side}`, { context: type })} />
+      )}
       <Section
         gap={1}
         title={t('health.recent')}

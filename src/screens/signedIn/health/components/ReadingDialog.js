@@ -1,4 +1,5 @@
 import { checkReading } from '@ambervial/domain/health/checkReading';
+import { isRunningDay } from '@ambervial/domain/health/deviceRecords';
 import {
   MEASUREMENT_TYPES,
   MEASUREMENTS,
@@ -6,9 +7,18 @@ import {
 } from '@ambervial/domain/health/measurementTypes';
 import { readingSchema } from '@ambervial/domain/schemas/health';
 import { useState } from 'react';
-import { Banner, ChoiceInput, DateInput, Field, FormDialog, Panes } from '../../../../components';
+import {
+  Banner,
+  ChoiceInput,
+  DateInput,
+  Field,
+  FormDialog,
+  Panes,
+  Text,
+} from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useToday } from '../../../../hooks/useToday';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useReadingWords } from '../useReadingWords';
 
@@ -16,17 +26,18 @@ import { useReadingWords } from '../useReadingWords';
 const ReadingDialog = ({ title, reading, onSave, onClose }) => {
   const { t, unitName } = useReadingWords();
   const { profile } = useWorkspace();
+  const today = useToday();
   const types = useOptions('health.type', MEASUREMENT_TYPES);
-  const [isTooHigh, setTooHigh] = useState(false);
+  const [isExtreme, setExtreme] = useState(false);
   const form = useSchemaForm({
     schema: readingSchema,
     defaultValues: reading,
-    onSubmit: async values => {
+    onSubmit: async (values, { changes }) => {
       try {
-        await onSave(checkReading({ ...values, unit }, Date.now()));
+        await onSave(checkReading({ ...values, unit }, Date.now()), changes);
         onClose();
       } catch (error) {
-        setTooHigh(Boolean(error.details?.urgent));
+        setExtreme(Boolean(error.details?.urgent));
         throw error;
       }
     },
@@ -40,7 +51,7 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
 
   const changeType = next => {
     form.reset({ ...form.getValues(), type: next, value1: '', value2: '' });
-    setTooHigh(false);
+    setExtreme(false);
   };
 
   return (
@@ -79,12 +90,15 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
           hint={t(`health.about.${type}`)}
         />
       )}
-      {isTooHigh && (
+      {isExtreme && (
         <Banner
           tone="danger"
-          title={t('health.urgent.ifRight')}
-          message={t('health.urgent.advice')}
+          title={t('health.urgent.ifRight', { context: type })}
+          message={t('health.urgent.advice', { context: type })}
         />
+      )}
+      {isRunningDay(reading, today) && (
+        <Text variant="secondary">{t('health.reading.editRunning')}</Text>
       )}
       <Field as={DateInput} mode="datetime" name="takenAt" label={t('health.form.takenAt')} />
     </FormDialog>

@@ -1,3 +1,5 @@
+import { isRunningDay } from '@ambervial/domain/health/deviceRecords';
+import { dateIn } from '@ambervial/domain/time';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDeleteReadingMutation } from '../../../../api/health';
@@ -53,7 +55,12 @@ const ReadingRow = ({ reading }) => {
       {dialog === 'delete' && (
         <ConfirmDialog
           title={t('health.reading.deleteTitle')}
-          message={t('health.reading.deleteMessage', named)}
+          message={t(
+            isRunningDay(reading, dateIn(Date.now(), format.timeZone))
+              ? 'health.reading.deleteRunning'
+              : 'health.reading.deleteMessage',
+            named,
+          )}
           confirmLabel={t('common.delete')}
           onConfirm={() =>
             queueKey ? dispatch(discardQueued(queueKey)) : deleteReading(reading.id)

@@ -1,23 +1,26 @@
 import { Banner } from '../../../../components';
 import { useReadingWords } from '../useReadingWords';
-import { useUrgentReading } from '../useUrgentReading';
+import { useUrgentReadings } from '../useUrgentReadings';
 
-const UrgentBanner = () => {
+/** The advice for each urgent reading, or only for that of one `type`. */
+const UrgentBanner = ({ type }) => {
   const { t, format, valueWithUnit } = useReadingWords();
-  const reading = useUrgentReading();
+  const readings = useUrgentReadings().filter(reading => !type || reading.type === type);
 
-  return (
-    reading && (
-      <Banner
-        tone="danger"
-        title={t('health.urgent.title', {
-          value: valueWithUnit(reading),
-          when: format.recent(reading.takenAt),
-        })}
-        message={t('health.urgent.advice')}
-      />
-    )
-  );
+  return readings.map(reading => (
+    <Banner
+      key={reading.type}
+      tone="danger"
+      title={t('health.urgent.title', {
+        context: reading.type,
+        value: valueWithUnit(reading),
+        when: format.recent(reading.takenAt),
+      })}
+      message={t(reading.hasPassed ? 'health.urgent.followUp' : 'health.urgent.advice', {
+        context: reading.type,
+      })}
+    />
+  ));
 };
 
 export default UrgentBanner;
