@@ -28,10 +28,11 @@ export const addToDays = (days, readings, zone) => {
   return [...byDate.keys()].sort().map(date => byDate.get(date));
 };
 
-/** One point a day over a period, with the period's average, lowest and highest, in `unit`. Null without readings. */
+/** One point a day over a period, with its `count` of readings, average, lowest and highest, in `unit`. Null without any. */
 export const trendOf = (type, allDays, { unit, ...period }) => {
   const { addsUp, unit: baseUnit } = MEASUREMENTS[type];
-  const days = daysWithin(allDays, period).map(day =>
+  const counted = daysWithin(allDays, period);
+  const days = counted.map(day =>
     addsUp ? { ...day, count: 1, low: day.sum1, high: day.sum1 } : day,
   );
   if (days.length === 0) {
@@ -44,16 +45,16 @@ export const trendOf = (type, allDays, { unit, ...period }) => {
     value1: convert(value1, baseUnit, unit),
     value2: value2 || null,
   });
-  const count = sum(column('count'));
+  const averageOf = name => sum(column(name)) / sum(column('count'));
 
   return {
-    count,
+    count: sum(counted.map(day => day.count)),
     points: days.map(day => ({
       date: day.date,
       count: day.count,
       ...asReading(day.sum1 / day.count, day.sum2 / day.count),
     })),
-    average: asReading(sum(column('sum1')) / count, sum(column('sum2')) / count),
+    average: asReading(averageOf('sum1'), averageOf('sum2')),
     lowest: asReading(min(column('low'))),
     highest: asReading(max(column('high'))),
   };

@@ -9,19 +9,21 @@ const GUIDELINES = {
   workout: 'WHO guidelines on physical activity and sedentary behaviour (2020)',
 };
 
-const describeBp = ({ average, total, count, targets, status }, { t, number }) => {
+const describeBp = ({ average, total, count, targets, status }, { t, number, judgedNumber }) => {
   const target = t('health.bp.target', targets);
   const rule = t('health.bp.rule');
   if (!average) {
     return { target, rule, steps: [], sources: [GUIDELINES.bp] };
   }
-  const figure = `${number(average.systolic)}/${number(average.diastolic)}`;
+  const shown = (side, places) =>
+    judgedNumber(average[side], places, value => status === 'at_target' && value < targets[side]);
+  const figure = `${shown('systolic', 0)}/${shown('diastolic', 0)}`;
   const step = side =>
     t('health.bp.step', {
       side: t(`health.${side}`),
       total: number(total[side], 2),
       readings: count,
-      average: number(average[side], 2),
+      average: shown(side, 2),
     });
 
   return {
@@ -34,19 +36,23 @@ const describeBp = ({ average, total, count, targets, status }, { t, number }) =
   };
 };
 
-const directionOf = amount => ['down', 'level', 'up'][Math.sign(roundHalfUp(amount, 1)) + 1];
+const isSteepFall = fallPerYear => fallPerYear > THRESHOLDS.egfr.fallPerYear;
 
-const kidneyTrend = ({ slopePerYear, isEarlyEstimate, change }, { t, number }) => {
+const kidneyTrend = ({ slopePerYear, isEarlyEstimate, change, flags }, { t, judgedNumber }) => {
   const amount = isEarlyEstimate ? change.amount : slopePerYear;
-  return t(`health.kidney.${isEarlyEstimate ? 'change' : 'slope'}.${directionOf(amount)}`, {
-    amount: number(Math.abs(amount), 1),
+  const sign = Math.sign(flags.fall ? amount : roundHalfUp(amount, 1));
+  const explainsFlag = size => flags.fall && (isEarlyEstimate ? size > 0 : isSteepFall(size));
+  const direction = ['down', 'level', 'up'][sign + 1];
+
+  return t(`health.kidney.${isEarlyEstimate ? 'change' : 'slope'}.${direction}`, {
+    amount: judgedNumber(Math.abs(amount), 1, explainsFlag),
     days: t('health.days', { count: change.days }),
   });
 };
 
 const describeKidney = (result, words) => {
   const { slopePerYear, covariance, variance, isEarlyEstimate, flags, acr, readings } = result;
-  const { t, number, format } = words;
+  const { t, number, judgedNumber, format } = words;
   const hasSlope = slopePerYear !== null;
   const fall = THRESHOLDS.egfr.fallPerYear;
   const precise = value => number(value.toPrecision(4), 12);
@@ -54,7 +60,7 @@ const describeKidney = (result, words) => {
     t('health.kidney.step', {
       covariance: precise(covariance),
       variance: precise(variance),
-      slope: number(slopePerYear, 2),
+      slope: judgedNumber(slopePerYear, 2, slope => isSteepFall(-slope), flags.fall),
     }),
     isEarlyEstimate && t('health.kidney.early'),
     t(flags.fall ? 'health.kidney.fallFlagged' : 'health.kidney.fallCalm', { fall }),
@@ -62,7 +68,7 @@ const describeKidney = (result, words) => {
   // The ACR is judged in the unit that it was entered in, so it is shown in that unit here.
   const acrStep = () =>
     t(flags.acr ? 'health.kidney.acrFlagged' : 'health.kidney.acrCalm', {
-      value: number(acr.value1, 2),
+      value: judgedNumber(acr.value1, 2, value1 => outOfRange({ ...acr, value1 })),
       limit: THRESHOLDS.acr[acr.unit],
       unit: acr.unit,
       date: format.date(acr.takenAt),
@@ -93,8 +99,9 @@ const describeKidney = (result, words) => {
   };
 };
 
-const describeWorkout = ({ minutes, pace, weekday, days, targets }, { t, number }) => {
-  const figure = number(minutes);
+const describeWorkout = ({ minutes, pace, weekday, days, targets }, words) => {
+  const { t, number, judgedNumber } = words;
+  const figure = judgedNumber(minutes, 0, value => value >= targets.weeklyMinutes);
   const terms = days.map(day => number(day.sum1, 1));
 
   return {

@@ -1,13 +1,12 @@
+import { describeResult } from '@ambervial/domain/programs/describeResult';
+
 /** A program's next task, as a `title` and a `subtitle`. */
-export const describeTask = (
-  { program, task, status, minutes, targets },
-  { t, format, number },
-) => {
+export const describeTask = (result, words) => {
+  const { program, task, status } = result;
+  const { t, format } = words;
   if (program === 'workout') {
-    return {
-      title: t(`programs.task.${status}`),
-      subtitle: `${number(minutes)} ${t('health.workout.caption', targets)}`,
-    };
+    const { figure, caption } = describeResult(result, words);
+    return { title: t(`programs.task.${status}`), subtitle: `${figure} ${caption}` };
   }
   return {
     title: task.isDue
