@@ -32,8 +32,8 @@ export const describeDose = (medicineOrDose, t, format) => {
   return dose.toLowerCase().startsWith(amount) ? dose : `${amount}, ${dose}`;
 };
 
-/** Those of a course's dates that matter on `today`. */
-const describeCourse = ({ startDate: from, endDate: to }, today, t, format) => {
+/** "Until 5 Mar 2027": those of a course's dates that matter on `today`, if any do. */
+export const describeCourse = ({ startDate: from, endDate: to }, today, t, format) => {
   if (from > today) {
     return to
       ? format.period({ from, to })
@@ -42,17 +42,14 @@ const describeCourse = ({ startDate: from, endDate: to }, today, t, format) => {
   return to && t('medicines.course.until', { date: format.date(to) });
 };
 
-/** "Mon, Thu at 08:00, 20:00 · Until 5 Mar 2027". */
-export const describeSchedule = (medicine, today, t, format) => {
-  const { schedule, times, weekdays, everyDays } = medicine;
-  const pattern = t(`medicines.described.${schedule}`, {
+/** "Mon, Thu at 08:00, 20:00". */
+export const describeSchedule = ({ schedule, times, weekdays, everyDays }, t, format) =>
+  t(`medicines.described.${schedule}`, {
     times: times.join(', '),
     days: weekdays.map(weekday => weekdayName(weekday, format)).join(', '),
     count: everyDays ?? 1,
   });
-  return [pattern, describeCourse(medicine, today, t, format)].filter(Boolean).join(' · ');
-};
 
 /** "2 tablets · Every day at 08:00". */
-export const describeUse = (medicine, today, t, format) =>
-  `${describeDose(medicine, t, format)} · ${describeSchedule(medicine, today, t, format)}`;
+export const describeUse = (medicine, t, format) =>
+  `${describeDose(medicine, t, format)} · ${describeSchedule(medicine, t, format)}`;

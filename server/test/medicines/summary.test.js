@@ -34,14 +34,14 @@ test('the clinician’s PDF counts past doses under the strength that was taken'
 
   const text = await summaryOf(person);
   assert.match(text, /Warfarin 1 mg 3 tablets · As needed 1 0 0/);
-  assert.match(text, /Stopped or changed .* Warfarin 5 mg 1 tablet · [^·]+ – [^·]+ 2 0 0/);
+  assert.match(text, /Stopped or changed .* Warfarin 5 mg 1 tablet [^·]+ – [^·]+ 2 0 0/);
 });
 
 test('of four dated courses, the PDF puts one under today and the rest under later, in order', async () => {
   const [taken, later = ''] = (await summaryOf(await patientOnTaper())).split('Starts later');
 
   assert.deepEqual(taken.match(/\d tablets?/g), ['4 tablets']);
-  assert.match(taken, /Every day at 08:00 · Until \d+ \w+ \d{4}/);
+  assert.match(taken, /Every day at 08:00 Until \d+ \w+ \d{4}/);
   assert.deepEqual(later.match(/\d tablets?/g), ['3 tablets', '2 tablets', '1 tablet']);
 });
 

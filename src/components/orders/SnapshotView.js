@@ -1,5 +1,5 @@
 import { readingWords } from '@ambervial/domain/health/readingWords';
-import { describeUse } from '@ambervial/domain/medicines/describe';
+import { describeCourse, describeUse } from '@ambervial/domain/medicines/describe';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { dateIn } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +34,11 @@ const SnapshotView = ({ content: { allergies, medicines, results } }) => {
         {medicines.map((medicine, index) => (
           <Column key={index} accessible gap={0.5}>
             <Text>{productLabel(medicine)}</Text>
-            <Text variant="secondary">{describeUse(medicine, today, t, format)}</Text>
+            <Text variant="secondary">
+              {[describeUse(medicine, t, format), describeCourse(medicine, today, t, format)]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
           </Column>
         ))}
         {medicines.length === 0 && none}

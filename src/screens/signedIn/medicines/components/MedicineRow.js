@@ -1,4 +1,8 @@
-import { describeDose, describeSchedule } from '@ambervial/domain/medicines/describe';
+import {
+  describeCourse,
+  describeDose,
+  describeSchedule,
+} from '@ambervial/domain/medicines/describe';
 import { agendaOf } from '@ambervial/domain/medicines/doses';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { dateIn } from '@ambervial/domain/time';
@@ -16,6 +20,7 @@ const MedicineRow = ({ medicine, now, ...row }) => {
   const { isPhone } = useLayout();
   const actionsFor = useDoseActions();
   const name = productLabel(medicine);
+  const course = describeCourse(medicine, dateIn(now, medicine.timeZone), t, format);
   const overdue = useMemo(
     () =>
       agendaOf([medicine], now, medicine.timeZone).unlogged.find(dose => dose.status === 'overdue'),
@@ -34,7 +39,7 @@ const MedicineRow = ({ medicine, now, ...row }) => {
       <Text variant="secondary" tone={overdue ? 'danger' : 'muted'}>
         {overdue
           ? t('medicines.overdueSince', { time: format.time(overdue.scheduledAt) })
-          : describeSchedule(medicine, dateIn(now, medicine.timeZone), t, format)}
+          : [describeSchedule(medicine, t, format), course].filter(Boolean).join(' · ')}
       </Text>
     </ListRow>
   );
