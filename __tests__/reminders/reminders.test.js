@@ -1,3 +1,4 @@
+import { withChanges } from '@ambervial/domain/medicines/doseLogs';
 import { HOUR_MS } from '@ambervial/domain/time';
 import notifee, { EventType } from 'react-native-notify-kit';
 import validateAndroidChannel from 'react-native-notify-kit/dist/validators/validateAndroidChannel';
@@ -11,7 +12,7 @@ import { reminders } from '../../src/device/reminders';
 import { storage } from '../../src/device/storage';
 import { answerReminder } from '../../src/reminders/answerReminder';
 import { askToRemind, changeReminders, forgetReminders } from '../../src/reminders/keepReminders';
-import { accountFolder } from '../../src/utils/storageFolder';
+import { accountFolder, storageFolder } from '../../src/utils/storageFolder';
 import { answerRequests } from '../support/clientContext';
 
 // The real adapter runs on the library's own mock, and what it sends must pass the library's own validators.
@@ -121,6 +122,22 @@ test('Take with the app closed sends the dose and tops the reminders up from the
     { medicineId: 'm1', scheduledAt: utc('05-10 08:00'), status: 'taken' },
   ]);
   expect([pending.size, scheduled()[0].at]).toEqual([50, utc('05-11 08:00')]);
+});
+
+test('Take on a reminder whose time was moved on another tablet leaves no second one that day', async () => {
+  await remind('ada');
+  jest.setSystemTime(new Date(utc('05-10 08:05')));
+  const sent = [];
+  const moved = () => withChanges(medicineWith({ times: ['09:00'] }), sent, Date.now());
+  answerRequests((url, { body }) =>
+    body ? [201, sent.push(JSON.parse(body))] : [200, { items: [moved()] }],
+  );
+  await pressWhileClosed('take', scheduled()[0]);
+
+  expect(scheduled()[0].at).toBe(utc('05-11 09:00'));
+  expect(JSON.stringify(await storageFolder(storage, 'reminders/').readAll())).not.toMatch(
+    'Amlodipine',
+  );
 });
 
 test('Snooze brings the reminder back in ten minutes, even if the app opens meanwhile', async () => {

@@ -12,7 +12,7 @@ const entry = request => ({
   request: { url: '/dose-logs', ...request },
 });
 
-/** `dose` is `{medicineId, scheduledAt}`, with its dosage if that was on show. */
+/** `dose` is `{medicineId, scheduledAt, planned}`, with its dosage if that was on show. */
 export const logEntry = (dose, status) =>
   entry({
     method: 'POST',

@@ -44,7 +44,9 @@ const catchUp = async context => {
 
 const take = async ({ device, config }, { profileId, scheduledAt, medicineIds }) => {
   const account = accountFolder(device.storage, profileId);
-  const entries = medicineIds.map(medicineId => logEntry({ medicineId, scheduledAt }, 'taken'));
+  const entries = medicineIds.map(medicineId =>
+    logEntry({ medicineId, scheduledAt, planned: true }, 'taken'),
+  );
 
   await Promise.all(entries.map(entry => addToQueue(account, entry)));
   await changeReminders(device, profileId, ({ medicines }) => ({

@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import { MOST_ENTRIES } from '../schemas/medicines.js';
 import { dosageAt, dosageOf } from './dosage.js';
-import { firstDoseFrom, isoOf, missedAt, openFrom, unaskedOf } from './schedule.js';
+import { doseMeant } from './doseMeant.js';
+import { isoOf, isPlanned, missedAt, openFrom, unaskedOf } from './schedule.js';
 
 // The server and the offline view share these. Each takes the dose's `existing` log, if it has one,
 // and gives its `log` and the medicine's `stockCount` afterwards.
@@ -29,7 +30,7 @@ const blankLog = (medicine, { id, medicineId, scheduledAt }) => ({
   id,
   medicineId,
   scheduledAt,
-  planned: [firstDoseFrom(medicine, scheduledAt), ...unaskedOf(medicine)].includes(scheduledAt),
+  planned: isPlanned(medicine, scheduledAt),
   deducted: 0,
 });
 
@@ -92,9 +93,9 @@ export const withChanges = (medicine, changes, now) =>
   changes
     .filter(change => change.medicineId === medicine.id)
     .reduce((current, change) => {
-      const existing = current.logs.find(log => log.scheduledAt === change.scheduledAt);
+      const { scheduledAt, existing } = doseMeant(current, current.logs, change);
       const { log, stockCount } = change.status
-        ? applyLog(current, existing, change)
+        ? applyLog(current, existing, { ...change, scheduledAt })
         : applyUndo(current, existing, change, now);
       const others = current.logs.filter(other => other !== existing);
       return {

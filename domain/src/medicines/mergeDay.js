@@ -1,5 +1,6 @@
-const gapTo = (doses, dose) =>
-  Math.min(...doses.map(other => Math.abs(Date.parse(other) - Date.parse(dose))));
+import { msBetween } from './schedule.js';
+
+const gapTo = (doses, dose) => Math.min(...doses.map(other => msBetween(other, dose)));
 
 const furthestFrom = (doses, candidates) =>
   candidates.reduce((best, dose) => (gapTo(doses, dose) > gapTo(doses, best) ? dose : best));

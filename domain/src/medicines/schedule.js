@@ -9,6 +9,8 @@ const LONGEST_CLOCK_CHANGE_MS = 2 * HOUR_MS;
 export const isoOf = (instant, shiftMs = 0) =>
   new Date(new Date(instant).getTime() + shiftMs).toISOString();
 
+export const msBetween = (one, other) => Math.abs(Date.parse(one) - Date.parse(other));
+
 /** When a dose that is still not logged becomes missed. */
 export const missedAt = scheduledAt => isoOf(scheduledAt, MISSED_AFTER_MS);
 
@@ -94,6 +96,9 @@ export function* dosesFrom(medicine, instant) {
 
 export const firstDoseFrom = (medicine, instant) =>
   dosesFrom(medicine, instant).next().value ?? null;
+
+export const isPlanned = (medicine, dose) =>
+  [firstDoseFrom(medicine, dose), ...unaskedOf(medicine)].includes(dose);
 
 /** The doses from `start` up to, but not including, `end`. */
 export const dosesBetween = (medicine, start, end) => {

@@ -7,6 +7,7 @@ import {
   openFrom,
   running,
   scheduleOn,
+  unaskedOf,
 } from './schedule.js';
 
 // A weekly dose may move up by two days unquestioned, since waiting instead would leave nearly two weeks.
@@ -22,17 +23,20 @@ const usualGap = ({ schedule, weekdays, everyDays }) => {
   return schedule === 'interval' ? everyDays : 1;
 };
 
-/** The latest dose that may have been taken, as one that is overdue or missed may have. */
+/** A gap of fewer days than this between two days of doses is a short one. */
+export const leastGap = medicine => Math.ceil(usualGap(medicine) * SHARE_OF_USUAL_GAP);
+
+/** The latest dose that may have been taken, as any that was not skipped may have. */
 const lastDose = (medicine, now) => {
   const { logs, lastDoseAt, uncheckedFrom } = medicine;
   const skipped = logs.filter(log => log.status === 'skipped').map(log => log.scheduledAt);
   const unmarked = dosesBetween(medicine, uncheckedFrom ?? openFrom(now), now);
-  return [lastDoseAt, ...logs.map(log => log.scheduledAt), ...unmarked]
+  const doses = [lastDoseAt, ...logs.map(log => log.scheduledAt), ...unmarked]
     .filter(Boolean)
     .map(dose => isoOf(dose))
     .filter(dose => !skipped.includes(dose))
-    .sort()
-    .at(-1);
+    .sort();
+  return doses.at(-1) ?? unaskedOf(medicine).find(dose => !skipped.includes(dose));
 };
 
 /**
@@ -46,12 +50,12 @@ export const shortGap = (before, after, now) => {
     return undefined;
   }
   const last = dateIn(lastAt, before.timeZone);
-  const leastGap = Math.ceil(Math.min(usualGap(was), usualGap(next)) * SHARE_OF_USUAL_GAP);
-  const soon = datesOf({ from: addDays(last, 1), to: addDays(last, leastGap - 1) }).find(date =>
+  const days = Math.min(leastGap(was), leastGap(next));
+  const soon = datesOf({ from: addDays(last, 1), to: addDays(last, days - 1) }).find(date =>
     scheduleOn(next, date).some(dose => dose > isoOf(now)),
   );
 
   return soon && askedOn(was, soon).length === 0
-    ? { last, soon, later: nextDoseDate({ ...next, endDate: null }, addDays(last, leastGap)) }
+    ? { last, soon, later: nextDoseDate({ ...next, endDate: null }, addDays(last, days)) }
     : undefined;
 };

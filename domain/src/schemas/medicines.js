@@ -146,6 +146,7 @@ export const doseLogSchema = doseSchema.extend({
   id,
   status: z.enum(['taken', 'skipped', 'missed']),
   loggedAt: optional(instant),
+  planned: z.boolean().optional(),
   name: fields.name.optional(),
   strength: fields.strength,
   dose: fields.dose,

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { withChanges } from '../../src/medicines/doseLogs.js';
 import { agendaOf } from '../../src/medicines/doses.js';
+import { planReminders } from '../../src/medicines/planReminders.js';
 import { checkProperty } from '../support/checkProperty.js';
 import { logOf, medicineWith, utc } from '../support/medicines.js';
 
@@ -43,4 +44,14 @@ test('a medicine and a queue stored by 0.2.0 read as they did', () => {
   assert.deepEqual(shownAfter(), ['taken', '5 mg', 1, 19]);
   assert.deepEqual(shownAfter(undoOf()), ['overdue', '5 mg', 1, 20]);
   assert.deepEqual(shownAfter(undoOf(), logOf(DOSE)), ['taken', '5 mg', 1, 19]);
+});
+
+test('Thursday’s Take, on a tablet that has not heard of the move to Friday, leaves no reminder for Friday', () => {
+  const fridays = medicineWith({ schedule: 'weekdays', weekdays: [5], stockCount: 20 });
+  const take = { ...logOf(utc('05-13 08:00')), planned: true };
+  // An item that was sent is applied once more, to the copy fetched after it.
+  const taken = withChanges(fridays, [take, take], take.loggedAt);
+
+  assert.equal(planReminders([taken], take.loggedAt)[0].at, utc('05-21 08:00'));
+  assert.equal(taken.stockCount, 19);
 });

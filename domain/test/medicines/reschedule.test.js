@@ -147,10 +147,14 @@ test('a weekly dose that was skipped does not hold the new day back', () => {
   assert.equal(firstDoseFrom(moved, FRIDAY_MORNING), utc('05-14 08:00'));
 });
 
-test('a weekly dose that is missed, though not yet marked so, may have been taken and holds it back', () => {
-  const unmarked = medicineWith({ ...THURSDAYS, uncheckedFrom: utc('05-13 08:00') });
-  const moved = edit(unmarked, { weekdays: [5] }, FRIDAY_MORNING);
-  assert.equal(firstDoseFrom(moved, FRIDAY_MORNING), utc('05-21 08:00'));
+test('a weekly dose with no log, missed or from before it was added, may have been taken and holds it back', () => {
+  for (const medicine of [
+    medicineWith({ ...THURSDAYS, uncheckedFrom: utc('05-13 08:00') }),
+    addedAt(utc('05-13 12:00'), THURSDAYS),
+  ]) {
+    const moved = edit(medicine, { weekdays: [5] }, FRIDAY_MORNING);
+    assert.equal(firstDoseFrom(moved, FRIDAY_MORNING), utc('05-21 08:00'));
+  }
 });
 
 test('a new weekday that waits for next week goes on waiting through other edits', () => {
@@ -161,4 +165,10 @@ test('a new weekday that waits for next week goes on waiting through other edits
     { active: true },
   ].reduce((before, changes) => edit(before, changes, FRIDAY_MORNING), afterThursday());
   assert.equal(firstDoseFrom(edited, FRIDAY_MORNING), utc('05-21 20:00'));
+});
+
+test('a weekday moved after its time has passed, and then moved to the evening, still waits', () => {
+  const now = utc('05-14 12:00');
+  const edited = edit(edit(afterThursday(), { weekdays: [5] }, now), { times: ['20:00'] }, now);
+  assert.equal(firstDoseFrom(edited, now), utc('05-21 20:00'));
 });

@@ -127,3 +127,22 @@ test('an undo that has seen both tablets’ takes removes the log', async () => 
   await patient.undo(DOSE, { entryIds });
   assert.deepEqual(await savedFor(patient), [20, []]);
 });
+
+test('a planned dose taken at a time since moved elsewhere logs the moved dose, and can be undone', async () => {
+  const patient = await patientOn({ times: ['08:00', '20:00'] });
+  await patient.edit({ times: ['08:00', '21:00'] });
+  const { id, scheduledAt } = await patient.log(at(2, '20:00'), 'taken', { planned: true });
+  assert.equal(scheduledAt, at(2, '21:00'));
+
+  await patient.undo(at(2, '20:00'), { entryIds: id });
+  assert.deepEqual(await savedFor(patient), [20, []]);
+});
+
+test('a dose off the schedule keeps its own time unless it was planned and the moved one is still open', async () => {
+  const patient = await patientOn({ times: ['21:00'] });
+  assert.equal((await patient.log(at(2, '19:00'))).scheduledAt, at(2, '19:00'));
+
+  await patient.log(at(2, '21:00'));
+  await patient.log(at(2, '20:00'), 'taken', { planned: true });
+  assert.deepEqual(await savedFor(patient), [17, ['taken', 'taken', 'taken']]);
+});

@@ -1,5 +1,5 @@
 import { betweenDates } from '../../db/betweenDates.js';
-import { queryRow, sql } from '../../db/query.js';
+import { queryRows, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { findMedicine } from './readMedicines.js';
 
@@ -7,10 +7,10 @@ export const LOG_COLUMNS = sql`
   id, medicine_id, scheduled_at, status, logged_at, planned, name, strength, dose, unit, units::float8,
   deducted::float8, entries`;
 
-export const logOf = ({ medicineId, scheduledAt }) =>
-  queryRow(
-    sql`SELECT ${LOG_COLUMNS} FROM dose_logs WHERE medicine_id = ${medicineId} AND scheduled_at = ${scheduledAt}`,
-  );
+export const logsAt = (medicineId, times) =>
+  queryRows(sql`
+    SELECT ${LOG_COLUMNS} FROM dose_logs
+    WHERE medicine_id = ${medicineId} AND scheduled_at = ANY(${times}::timestamptz[])`);
 
 export const listDoseLogs = async (person, { medicineId, from, to, ...page }) => {
   if (medicineId) {

@@ -36,7 +36,9 @@ export const useDoseActions = () => {
   });
 
   const log = (doses, status) => {
-    const items = doses.map(dose => logEntry({ ...keyOf(dose), ...dosageOf(dose) }, status));
+    const items = doses.map(dose =>
+      logEntry({ ...keyOf(dose), ...dosageOf(dose), planned: dose.planned }, status),
+    );
     const logged = doses.map((dose, index) => ({ ...dose, entries: [items[index].request.body] }));
     return queue(doses, items, status, undoFor(logged));
   };
