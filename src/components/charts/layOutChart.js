@@ -50,10 +50,10 @@ export const layOutChart = (
   }));
   const positions = [...ticks, ...points].map(({ x }) => positionOf(x));
   const left = Math.max(...yLabels.map(label => widthOf(label.text))) + EDGE;
-  const inset = Math.max(widthOf(ticks.at(-1).text) / 2, EDGE);
+  const overhangOf = tick => widthOf(tick.text) / 2;
   const scale = scaleLinear(
     [Math.min(...positions), Math.max(...positions)],
-    [left + EDGE, width - inset],
+    [Math.max(overhangOf(ticks[0]), left + EDGE), width - Math.max(overhangOf(ticks.at(-1)), EDGE)],
   );
   const xAt = x => scale(positionOf(x));
   const xLabels = spacedOut(
