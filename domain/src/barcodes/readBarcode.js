@@ -1,9 +1,9 @@
 import { lacksSeparators, readElements, readGs1Date } from './gs1.js';
 import { hasCheckDigit } from './gtin.js';
+import { mayHaveRunOn } from './runOn.js';
 
 const SYMBOLOGY_ID = /^\][A-Za-z]\d/;
 const [GTIN, LOT, EXPIRY] = ['01', '10', '17'];
-const LONGEST_LOT = 20;
 
 // UPC-E leaves out a run of zeros, and its seventh digit says where.
 const UPC_E_FORMS = [
@@ -32,11 +32,14 @@ const readPackCode = (code, today) => {
   if (isCutShort || barcode?.length !== 14 || !hasCheckDigit(barcode) || expiry === null) {
     return undefined;
   }
-  const hasRunOn = batchNo?.length > LONGEST_LOT && lacksSeparators(code);
+  const hasRunOn = batchNo && lacksSeparators(code) && mayHaveRunOn(batchNo);
   return { barcode, ...(batchNo && !hasRunOn && { batchNo }), ...(expiry && { expiry }) };
 };
 
-/** Reads an EAN, UPC or GS1 code as `{barcode, batchNo?, expiry?}`. Anything else, or a misread, gives undefined. */
+/**
+ * Reads an EAN, UPC or GS1 code as `{barcode, batchNo?, expiry?}`. Anything else, or a misread, gives undefined.
+ * The lot is left out where the code does not show where it ends.
+ */
 export const readBarcode = (text, today) => {
   const code = text.trim().replace(SYMBOLOGY_ID, '');
   return /^(\d{8}|\d{12,14})$/.test(code) ? readRetailCode(code) : readPackCode(code, today);

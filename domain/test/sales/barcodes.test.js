@@ -96,6 +96,19 @@ test('a lot longer than GS1 allows is left out, since it has run into what follo
   });
 });
 
+test('without separators a lot is never read with its serial number or expiry attached', () => {
+  const value = fc.stringMatching(/^[A-Z0-9]{1,9}$/);
+  checkProperty(value, value, fc.shuffledSubarray([0, 1, 2]), (lot, serial, order) => {
+    const elements = [`10${lot}`, '17280630', `21${serial}`];
+    const code = `01${GTIN}${order.map(place => elements[place]).join('')}`;
+    assert.ok([lot, undefined].includes(read(code)?.batchNo), code);
+  });
+});
+
+test('a lot that holds 21 is read whole where the code has its separators', () => {
+  assert.equal(read(`01${GTIN}21SN993~10K2105`).batchNo, 'K2105');
+});
+
 test('an overlong lot is kept where a separator or a bracket says that it ends there', () => {
   const lot = 'L'.repeat(21);
   for (const code of [`01${GTIN}10${lot}~17280630`, `(01)${GTIN}(10)${lot}`]) {
