@@ -12,7 +12,7 @@ const mailNotice = async ({ email, language, ...row }) => {
   const { isRefused } = await sendMail({
     to: email,
     language,
-    template: 'recalls.mail',
+    template: `recalls.mail.${row.kind}`,
     values: { ...notice, contact },
   });
   const outcome = isRefused ? sql`mail_refused = true` : sql`mailed_at = now()`;
@@ -23,7 +23,7 @@ const mailNotice = async ({ email, language, ...row }) => {
 export const mailRecall = async ({ recallId }) => {
   const waiting = await queryRows(sql`
     SELECT notice.*, email, language
-    FROM (${noticeRows} WHERE n.recall_id = ${recallId} AND n.mailed_at IS NULL AND NOT n.mail_refused) notice
+    FROM (${noticeRows} WHERE n.recall_id = ${recallId} AND n.mailed_at IS NULL AND NOT n.mail_refused AND NOT n.outdated) notice
     JOIN profiles ON profiles.id = notice.profile_id`);
 
   const failures = [];

@@ -1,43 +1,29 @@
 import { Conflict } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { createOnce } from '../../db/createOnce.js';
-import { Branch } from '../../db/models/Branch.js';
-import { queryRow, queryRows, sql } from '../../db/query.js';
-import { enqueue } from '../../jobs/queue.js';
+import { queryRow, sql } from '../../db/query.js';
 import { audit } from '../audit/audit.js';
-import { publishStock } from '../inventory/publishStock.js';
-import { publishNotices } from '../notices/publishNotices.js';
 import { reworkOrders } from '../orders/reworkOrders.js';
 import { findOwnProduct } from '../products/findOwnProduct.js';
 import { moveStock } from '../stock/ledger.js';
-import { lockStock } from '../stock/lockStock.js';
+import { allBranchesOf, lockEverywhere } from './lockEverywhere.js';
 import { findRecall } from './readRecalls.js';
+import { tellCustomers } from './tellCustomers.js';
 import { batchesOfLot, holdersOfLot } from './traceLot.js';
 
 const quarantineEverywhere = async (staff, branches, recall) => {
-  for (const branch of branches) {
-    await lockStock(branch, [recall.productId]);
-    await publishStock(branch.id, 'recall');
-  }
+  await lockEverywhere(branches, recall.productId);
   const moves = (await batchesOfLot(recall))
     .map(batch => ({ batchId: batch.id, quarantineDelta: batch.qty - batch.quarantinedQty }))
     .filter(move => move.quarantineDelta > 0);
   await moveStock(staff, moves, { reason: 'quarantine', refId: recall.id });
 };
 
-const tellCustomers = async recall => {
-  const notices = await queryRows(sql`
-    INSERT INTO notices (kind, recall_id, product_id, profile_id, branch_id)
-    SELECT 'recall', ${recall.id}, ${recall.productId}, * FROM (${holdersOfLot(recall)}) holders RETURNING profile_id`);
-  await publishNotices(notices);
-  await enqueue('mail-recall', { recallId: recall.id });
-};
-
 /** Recalls a lot at every branch, whichever ones the caller reaches. */
 export const recallLot = async (staff, recall) => {
   const { id, productId, batchNo, reason } = recall;
   const product = await findOwnProduct(staff, productId);
-  const branches = await Branch.findAll({ where: { tenantId: staff.tenantId }, order: ['id'] });
+  const branches = await allBranchesOf(staff);
 
   const saved = await createOnce({
     id,
@@ -52,7 +38,7 @@ export const recallLot = async (staff, recall) => {
       }
       // The locks come first, so that a sale under way is among those traced.
       await quarantineEverywhere(staff, branches, recall);
-      await tellCustomers(recall);
+      await tellCustomers(recall, 'recall', holdersOfLot(recall));
       await audit(staff, 'recall.started', recall, { name: productLabel(product), batchNo });
       return findRecall(staff, id);
     },

@@ -1,6 +1,12 @@
 import { pageQuery } from '@ambervial/domain/schemas/fields';
-import { lotQuerySchema, recallSchema } from '@ambervial/domain/schemas/recalls';
+import {
+  liftSchema,
+  lotQuerySchema,
+  recallQuerySchema,
+  recallSchema,
+} from '@ambervial/domain/schemas/recalls';
 import { canRead, canWrite } from '../../http/access.js';
+import { liftRecall } from './liftRecall.js';
 import { listRecallCustomers, listRecalls } from './readRecalls.js';
 import { recallLot } from './recallLot.js';
 import { traceLot } from './traceLot.js';
@@ -10,7 +16,7 @@ export default [
     call: 'GET /recalls',
     summary: 'The pharmacy’s recalls, newest first',
     access: canRead('inventory'),
-    query: pageQuery,
+    query: recallQuerySchema,
     handle: ({ staff, query }) => listRecalls(staff, query),
   },
   {
@@ -20,6 +26,13 @@ export default [
     creates: true,
     body: recallSchema,
     handle: ({ staff, body }) => recallLot(staff, body),
+  },
+  {
+    call: 'POST /recalls/:id/lift',
+    summary: 'Puts a recalled lot back on sale and tells the customers who were told',
+    access: canWrite('quarantine'),
+    body: liftSchema,
+    handle: ({ staff, params, body }) => liftRecall(staff, params.id, body),
   },
   {
     call: 'GET /recalls/:id/customers',

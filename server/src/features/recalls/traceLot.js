@@ -1,8 +1,10 @@
+import { isRunOnOf } from '@ambervial/domain/barcodes/runOn';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { branchIdsOf } from '../../http/identify.js';
 import { findOwnProduct } from '../products/findOwnProduct.js';
+import { isRecalled } from '../stock/sellable.js';
 
-const isOfLot = ({ productId, batchNo }) =>
+export const isOfLot = ({ productId, batchNo }) =>
   sql`b.product_id = ${productId} AND upper(b.batch_no) = upper(${batchNo})`;
 
 export const batchesOfLot = lot =>
@@ -24,7 +26,10 @@ export const holdersOfLot = lot => sql`
     WHERE ${isOfLot(lot)}
   ) supplies WHERE profile_id IS NOT NULL ORDER BY profile_id, at DESC`;
 
-/** Where a lot came from and where it went, at the branches that the caller reaches. `customers` counts those of all. */
+/**
+ * Where a lot came from and where it went, at the branches that the caller reaches. `customers` counts those of all.
+ * `lookalikes` are lots that are not recalled, and may be this one booked with more of its barcode attached.
+ */
 export const traceLot = async (staff, lot) => {
   await findOwnProduct(staff, lot.productId);
   const inReach = sql`${isOfLot(lot)} AND b.branch_id = ANY(${branchIdsOf(staff)}::uuid[])`;
@@ -39,12 +44,13 @@ export const traceLot = async (staff, lot) => {
         coalesce(sum(delta) FILTER (WHERE reason IN ('adjust', 'expire')), 0) AS adjusted
       FROM stock_moves WHERE branch_id = b.branch_id AND product_id = b.product_id AND batch_id = b.id) moved
     WHERE ${inReach} GROUP BY br.id ORDER BY br.name`);
-  const totals = await queryRow(sql`
+  const { lots, ...totals } = await queryRow(sql`
     SELECT
       ARRAY(SELECT DISTINCT s.name FROM stock_batches b JOIN suppliers s ON s.id = b.supplier_id WHERE ${inReach} ORDER BY 1) AS suppliers,
       (SELECT coalesce(sum(l.qty), 0)::int FROM stock_batches b JOIN transfer_lines l ON l.batch_id = b.id JOIN transfers t ON t.id = l.transfer_id
        WHERE ${isOfLot(lot)} AND t.status = 'sent' AND ARRAY[t.from_branch_id, t.to_branch_id] && ${branchIdsOf(staff)}::uuid[]) AS in_transit,
       (SELECT count(*)::int FROM (${holdersOfLot(lot)}) holders) AS customers,
-      EXISTS (SELECT FROM stock_batches b WHERE ${isOfLot(lot)}) AS ever_stocked`);
-  return { ...totals, branches };
+      EXISTS (SELECT FROM stock_batches b WHERE ${isOfLot(lot)}) AS ever_stocked,
+      ARRAY(SELECT DISTINCT batch_no FROM stock_batches b WHERE product_id = ${lot.productId} AND NOT ${isRecalled} ORDER BY 1) AS lots`);
+  return { ...totals, branches, lookalikes: lots.filter(other => isRunOnOf(other, lot.batchNo)) };
 };

@@ -7,7 +7,11 @@ export const todayAt = branch => dateIn(Date.now(), branch.timeZone);
 
 /** Whether the lot of the stock_batches row aliased `b` is recalled. */
 export const isRecalled = sql`EXISTS (
-  SELECT FROM recalls r WHERE r.product_id = b.product_id AND upper(r.batch_no) = upper(b.batch_no))`;
+  SELECT FROM recalls r WHERE r.product_id = b.product_id AND upper(r.batch_no) = upper(b.batch_no) AND r.lifted_at IS NULL)`;
+
+/** The units of batch `b` that orders hold, apart from the order `orderId`. */
+export const heldQty = orderId => sql`(
+  SELECT coalesce(sum(qty), 0)::int FROM held_lots WHERE batch_id = b.id AND order_id IS DISTINCT FROM ${orderId})`;
 
 /** The units of batch `b` that are in date, not quarantined and not recalled. `today` is a date or a fragment. */
 export const usableQty = today =>

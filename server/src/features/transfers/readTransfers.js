@@ -3,6 +3,7 @@ import { queryRow, queryRows, sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { wholeList } from '../../db/wholeList.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
+import { isRecalled } from '../stock/sellable.js';
 
 const transfersOf = (staff, branchId) => sql`
   SELECT t.id, t.number, t.status, t.note, t.from_branch_id, t.to_branch_id, t.sent_at, t.closed_at,
@@ -16,7 +17,8 @@ const transfersOf = (staff, branchId) => sql`
 
 export const linesOfTransfer = id =>
   queryRows(sql`
-    SELECT l.batch_id, l.qty, l.received_qty, b.product_id, p.name, p.strength, b.batch_no, b.expiry, b.cost_price, b.supplier_id, b.received_at
+    SELECT l.batch_id, l.qty, l.received_qty, b.product_id, p.name, p.strength, b.batch_no, b.expiry, b.cost_price, b.supplier_id, b.received_at,
+      ${isRecalled} AS recalled
     FROM transfer_lines l JOIN stock_batches b ON b.id = l.batch_id JOIN products p ON p.id = b.product_id
     WHERE l.transfer_id = ${id} ORDER BY p.sort_name, p.id, b.expiry, b.id`);
 

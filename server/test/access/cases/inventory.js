@@ -119,6 +119,10 @@ export default {
   'POST /recalls': onRecall(RECALLERS, ({ productId }) => ({
     body: { productId, batchNo: 'B2', reason: 'Impurity' },
   })),
+  'POST /recalls/:id/lift': onRecall(RECALLERS, ({ id }) => ({
+    path: `/recalls/${id}/lift`,
+    body: { reason: 'The wrong lot was typed' },
+  })),
   'GET /recalls/:id/customers': onRecall(RECALLERS, ({ id }) => ({
     path: `/recalls/${id}/customers`,
   })),
