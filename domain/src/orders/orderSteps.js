@@ -23,6 +23,7 @@ export const ORDER_STEPS = {
   reject: { from: ['submitted'], to: ['rejected'] },
   accept: { from: ['partially_available'], to: ['ready'] },
   rework: { from: RESERVED, to: ['partially_available'] },
+  repack: { from: ['ready'] },
   handOver: { from: ['ready'], only: 'pickup', to: ['completed'] },
   dispatch: { from: ['ready'], only: 'delivery', to: ['out_for_delivery'] },
   deliver: { from: ['out_for_delivery'], to: ['completed'] },

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LIMITS } from '../limits.js';
 import { FULFILMENTS, ORDER_STATUSES } from '../orders/orderSteps.js';
 import { unitsByProduct } from '../stock/allocate.js';
 import {
@@ -57,6 +58,10 @@ export const reasonSchema = z.object({ reason: note });
 export const rejectionSchema = decisionSchema.extend(reasonSchema.shape);
 
 export const cancellationSchema = decisionSchema.extend({ reason: optional(note) });
+
+export const repackSchema = decisionSchema.extend({
+  picks: optional(z.array(z.object({ batchId: id, qty: quantity })).max(LIMITS.bulkItems)),
+});
 
 export const deliverySchema = z.object({
   id,

@@ -14,6 +14,7 @@ import {
   percent,
   plainDate,
   productLines,
+  quantity,
   text,
   wholeNumber,
 } from './fields.js';
@@ -39,7 +40,7 @@ export const saleSchema = z
     branchId: optional(id),
     lines: optional(productLines),
     scanned: z
-      .array(pack.extend({ productId: id }))
+      .array(pack.extend({ productId: id, qty: optional(quantity) }))
       .max(LIMITS.bulkItems)
       .default([]),
     orderId: optional(id),
@@ -61,6 +62,7 @@ export const refundSchema = z.object({
   id,
   lines: productLines,
   method: optional(method),
+  inCash: optional(z.boolean()),
   reason: text(300),
   approval: optional(approvalSchema),
 });

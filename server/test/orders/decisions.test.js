@@ -92,6 +92,7 @@ test('a delivery that has shrunk since staff looked is neither dispatched nor ca
     const attempt = cashier.attempt.post(`/orders/${id}/${step}`, { version });
     await assertRefused(attempt, 409, 'orders.refusal.changed');
   }
+  await cashier.post(`/orders/${id}/repack`);
   const { status } = await cashier.post(`/orders/${id}/dispatch`, { version: smaller.version });
   assert.equal(status, 'out_for_delivery');
 });

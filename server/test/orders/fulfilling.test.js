@@ -120,7 +120,7 @@ test('accepting an offer of 6 that has since become 4 gives 409 and the new offe
   assert.equal((await accept(shop.customer, order)).body.status, 'ready');
 });
 
-test('when reserved stock expires the newest orders give way, and one with nothing left can only be cancelled', async () => {
+test('when reserved stock expires the orders that held it are offered less, and one with nothing left can only be cancelled', async () => {
   const shop = await openShop();
   const ageing = await createBatch(shop, shop.plain, { qty: 8, expiresInDays: 0 });
   const orderSix = () => readyOrder(shop.customer, shop, [units(shop.plain, 6)]);
@@ -131,10 +131,10 @@ test('when reserved stock expires the newest orders give way, and one with nothi
   const orders = await reread(shop.customer, placed);
   assert.deepEqual(
     orders.map(order => order.lines[0].suppliedQty),
-    [6, 4, 0],
+    [0, 4, 6],
   );
-  assert.deepEqual(statusesOf(orders), ['ready', 'partially_available', 'partially_available']);
-  await assertRefused(accept(shop.customer, orders[2]), 409, 'orders.refusal.nothingAvailable');
+  assert.deepEqual(statusesOf(orders), ['partially_available', 'partially_available', 'ready']);
+  await assertRefused(accept(shop.customer, orders[0]), 409, 'orders.refusal.nothingAvailable');
 });
 
 test('orders confirmed at once never reserve more than there is', async () => {

@@ -5,7 +5,7 @@ import { Order } from '../../src/db/models/Order.js';
 import { queryRow, sql } from '../../src/db/query.js';
 import { queryPage } from '../../src/db/queryPage.js';
 import { moveStock, takeStock } from '../../src/features/stock/ledger.js';
-import { reserveStock } from '../../src/features/stock/reservations.js';
+import { releaseStock, reserveStock } from '../../src/features/stock/reservations.js';
 import { joinStock } from '../../src/features/stock/sellable.js';
 import { createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
@@ -37,6 +37,7 @@ test('a reservation holds stock for its own order only', async () => {
   await assert.rejects(take(2), { code: 'stock.short' });
 
   await take(4, { orderId });
+  await releaseStock(orderId);
   assert.deepEqual(await levels(), { onHand: 1, reserved: 0, sellable: 1 });
 });
 

@@ -1,134 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays } from '@ambervial/domain/time';
 import fc from 'fast-check';
 import { queryRow, sql } from '../../src/db/query.js';
-import { todayAt } from '../../src/features/stock/sellable.js';
-import { deliveryNear, readyOrder } from '../support/orders.js';
+import { isRecalled } from '../../src/features/stock/sellable.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { createProduct } from '../support/products.js';
-import { refundOf, saleOf, units } from '../support/sales.js';
-import { batchesOf, countOf, secondBranch } from '../support/stock.js';
+import { secondBranch } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
+import { ACTIONS } from './tradingActions.js';
 
 withServer();
-
-/** Gives the reply, or undefined where a rule refused the call. Any other answer fails the test. */
-const tryTo = async (client, path, body) => {
-  const reply = await client.attempt.post(path, body);
-  assert.ok([200, 201, 409, 422].includes(reply.status), `${path} answered ${reply.status}`);
-  assert.notEqual(reply.body.code, 'errors.invalid', reply.body.message);
-  return reply.status < 300 ? reply.body : undefined;
-};
-
-const someBatch = async ({ shop, product, dice }) => {
-  const batches = await batchesOf(shop.inventory, product);
-  const batch = batches[dice % batches.length];
-  const sameLot = batches.filter(other => other.batchNo === batch.batchNo);
-  return batch && { ...batch, lotQty: sameLot.reduce((sum, { qty }) => sum + qty, 0) };
-};
-
-// Each action gives the units that it should add to the pharmacy's stock, or nothing if it was refused.
-// What it passes to `later` runs as a step of its own, with other steps in between.
-const ACTIONS = {
-  receipt: async ({ shop: { inventory, branch }, supplier, product, qty, dice }) => {
-    const line = units(product, qty * 3);
-    const { id } = await inventory.post('/purchase-orders', {
-      supplierId: supplier.id,
-      branchId: branch.id,
-      lines: [{ ...line, unitCost: `1.${dice % 2}` }],
-    });
-    await inventory.post(`/purchase-orders/${id}/submit`);
-    await inventory.post(`/purchase-orders/${id}/receipts`, {
-      lines: [
-        { ...line, batchNo: `L${dice % 3}`, expiry: addDays(todayAt(branch), 100 + (dice % 3)) },
-      ],
-    });
-    return line.qty;
-  },
-
-  sale: async ({ shop: { pharmacist }, product, qty, dice, later }) => {
-    const sale = await tryTo(pharmacist, '/sales', saleOf([units(product, qty)]));
-    const back = 1 + (dice % 4);
-    if (sale) {
-      later(
-        'refund',
-        async () =>
-          (await tryTo(
-            pharmacist,
-            `/sales/${sale.id}/refunds`,
-            refundOf([units(product, back)]),
-          )) && back,
-      );
-    }
-    return sale && -qty;
-  },
-
-  pickup: async ({ shop, customer, product, qty, later }) => {
-    const { id } = await readyOrder(customer, shop, [units(product, qty)]);
-    later('handover', async () => {
-      const sale = await tryTo(shop.pharmacist, '/sales', saleOf(undefined, { orderId: id }));
-      await tryTo(customer, `/orders/${id}/cancel`);
-      return sale && -qty;
-    });
-    return 0;
-  },
-
-  delivery: async ({ shop, customer, product, qty, later }) => {
-    const { id } = await readyOrder(customer, shop, [units(product, qty)], deliveryNear(shop));
-    const dispatched = await tryTo(shop.pharmacist, `/orders/${id}/dispatch`);
-    await tryTo(customer, `/orders/${id}/cancel`);
-    later(
-      'failed delivery',
-      async () =>
-        (await tryTo(shop.pharmacist, `/orders/${id}/fail-delivery`, { reason: 'Nobody home' })) &&
-        dispatched &&
-        qty,
-    );
-    return dispatched && -qty;
-  },
-
-  transfer: async ({ shop, otherShop, product, qty, dice, later }) => {
-    const transfer = await tryTo(shop.inventory, '/transfers', {
-      toBranchId: otherShop.branch.id,
-      lines: [units(product, qty)],
-    });
-    const [side, step] = dice % 3 ? [otherShop, 'receive'] : [shop, 'cancel'];
-    if (transfer) {
-      later(
-        `transfer ${step}`,
-        async () => (await side.inventory.post(`/transfers/${transfer.id}/${step}`)) && qty,
-      );
-    }
-    return transfer && -qty;
-  },
-
-  count: async step => {
-    const { inventory } = step.shop;
-    const batch = await someBatch(step);
-    if (!batch) {
-      return undefined;
-    }
-    const { id } = await inventory.post('/stocktakes');
-    await inventory.post(`/stocktakes/${id}/counts`, countOf(batch, step.qty));
-    await inventory.post(`/stocktakes/${id}/post`);
-    return step.qty - batch.lotQty;
-  },
-
-  damage: async step => {
-    const { shop, qty, dice } = step;
-    const batch = await someBatch(step);
-    return (
-      batch &&
-      (await tryTo(shop.inventory, `/stock-batches/${batch.id}/adjustments`, {
-        kind: 'damaged',
-        qty,
-        fromQuarantine: dice % 2 === 0,
-      })) &&
-      -qty
-    );
-  },
-};
 
 const readBooks = () =>
   queryRow(sql`
@@ -140,9 +21,18 @@ const readBooks = () =>
       ARRAY(
         SELECT product_id FROM stock_batches LEFT JOIN stock_levels USING (branch_id, product_id)
         GROUP BY branch_id, product_id, open_qty HAVING open_qty IS DISTINCT FROM sum(qty - quarantined_qty)
-      ) AS wrong_levels`);
+      ) AS wrong_levels,
+      ARRAY(
+        SELECT id FROM stock_batches b
+        WHERE (SELECT sum(qty) FROM held_lots WHERE batch_id = b.id) > CASE WHEN ${isRecalled} THEN 0 ELSE qty - quarantined_qty END
+      ) AS overheld_batches,
+      ARRAY(
+        SELECT order_id FROM reservations r FULL JOIN (
+          SELECT order_id, product_id, sum(h.qty) AS qty FROM held_lots h JOIN stock_batches b ON b.id = batch_id GROUP BY 1, 2
+        ) held USING (order_id, product_id) WHERE coalesce(r.qty, 0) <> coalesce(held.qty, 0)
+      ) AS uncovered_orders`);
 
-test('through random trading, every batch equals the sum of its moves, none is negative and no unit is lost', async () => {
+test('through random trading, every batch equals the sum of its moves, no unit is lost and every order leaves with the lots in its bag', async () => {
   const pharmacy = await createPharmacy({ deliveryEnabled: true });
   const shops = [pharmacy, await secondBranch(pharmacy)];
   const products = [await createProduct(pharmacy), await createProduct(pharmacy, { name: 'Zinc' })];
@@ -150,13 +40,13 @@ test('through random trading, every batch equals the sum of its moves, none is n
   const customer = await createPerson();
   const steps = fc.sample(
     fc.record({
-      action: fc.constantFrom(...Object.keys(ACTIONS)),
+      action: fc.constantFrom('receipt', 'pickup', ...Object.keys(ACTIONS)),
       at: fc.nat(1),
       item: fc.nat(1),
       qty: fc.integer({ min: 1, max: 9 }),
       dice: fc.nat(999),
     }),
-    { seed: 20270107, numRuns: 80, unbiased: true },
+    { seed: 20270107, numRuns: 140, unbiased: true },
   );
 
   const waiting = [];
@@ -170,7 +60,14 @@ test('through random trading, every batch equals the sum of its moves, none is n
     }
     assert.deepEqual(
       { name, ...(await readBooks()) },
-      { name, units: expected, wrongBatches: [], wrongLevels: [] },
+      {
+        name,
+        units: expected,
+        wrongBatches: [],
+        wrongLevels: [],
+        overheldBatches: [],
+        uncoveredOrders: [],
+      },
     );
   };
 
@@ -187,7 +84,7 @@ test('through random trading, every batch equals the sum of its moves, none is n
         later,
       }),
     );
-    if (waiting.length > 3) {
+    if (waiting.length > 6) {
       await run(...waiting.splice(step.dice % waiting.length, 1)[0]);
     }
   }
@@ -200,6 +97,8 @@ test('through random trading, every batch equals the sum of its moves, none is n
       'failed delivery',
       'transfer receive',
       'transfer cancel',
+      'lift',
     ]),
   );
+  assert.ok(await queryRow(sql`SELECT id FROM audit_logs WHERE action = 'order.repacked'`));
 });

@@ -23,3 +23,6 @@ export const countOf = ({ productId, batchNo, expiry }, countedQty) => ({
   productId,
   lots: [{ batchNo, expiry, countedQty }],
 });
+
+/** Allocations, picks or a transfer's lines, each as "2 of A1". */
+export const lotsIn = rows => rows.map(({ qty, batchNo }) => `${qty} of ${batchNo}`);

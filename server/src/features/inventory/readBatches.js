@@ -4,7 +4,7 @@ import { queryRow, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchesOf } from '../../http/identify.js';
-import { isRecalled, todayAt, usableQty } from '../stock/sellable.js';
+import { heldQty, isRecalled, todayAt, usableQty } from '../stock/sellable.js';
 
 // The counter sees only what it may sell, and no costs.
 const batchesAt = (staff, branches) => {
@@ -14,7 +14,7 @@ const batchesAt = (staff, branches) => {
 
   return sql`
     SELECT b.id, b.product_id, b.branch_id, b.batch_no, b.expiry, b.qty, b.quarantined_qty,
-      ${isRecalled} AS recalled, ${usable} AS usable_qty
+      ${isRecalled} AS recalled, ${usable} AS usable_qty, ${heldQty()} AS held_qty
       ${when(seesAll, sql`, b.cost_price, b.received_at, (SELECT name FROM suppliers WHERE id = b.supplier_id) AS supplier_name`)}
     FROM stock_batches b JOIN ${rowsAsTable('here', days, { branchId: 'uuid', today: 'date' })} USING (branch_id)
     WHERE b.tenant_id = ${staff.tenantId} ${when(!seesAll, sql`AND ${usable} > 0`)}`;

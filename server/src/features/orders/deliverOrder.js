@@ -8,21 +8,28 @@ import { liftUseCeilings } from '../procurement/useCeilings.js';
 import { recordSale } from '../sales/recordSale.js';
 import { moveStock, takeStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
+import { releaseStock } from '../stock/reservations.js';
+import { packedLotsOf } from './bag.js';
 import { completeOrder } from './completeOrder.js';
 import { withOrder, withSeenOrder } from './findOrder.js';
 import { dispatchedAllocations } from './pickList.js';
+import { reworkOrder } from './reworkOrders.js';
 import { takeStep } from './takeStep.js';
 
-export const dispatchOrder = ({ staff }, id, { version } = {}) =>
-  withSeenOrder({ staff }, { id, version }, 'dispatch', async order => {
+export const dispatchOrder = async ({ staff }, id, { version } = {}) => {
+  await reworkOrder(staff, id);
+  await withSeenOrder({ staff }, { id, version }, 'dispatch', async order => {
     checkReviewed(order);
     await takeStock(staff, order.branch, suppliedLines(order), {
       reason: 'sale',
       refId: id,
       orderId: id,
+      held: await packedLotsOf(id),
     });
+    await releaseStock(id);
     await takeStep(order, 'dispatch', { staff });
   });
+};
 
 /** A recalled lot must come back. Where it reached the customer first, the books have to say so. */
 const checkRecalls = async (staff, order, allocations, despiteRecall) => {

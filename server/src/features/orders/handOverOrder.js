@@ -1,4 +1,5 @@
 import { checkReviewed } from '@ambervial/domain/orders/offer';
+import { packedLotsOf } from './bag.js';
 import { completeOrder } from './completeOrder.js';
 import { withOrder } from './findOrder.js';
 
@@ -6,5 +7,6 @@ import { withOrder } from './findOrder.js';
 export const handOverOrder = (staff, branch, orderId) =>
   withOrder({ staff: { ...staff, branches: [branch] } }, orderId, 'handOver', async order => {
     checkReviewed(order);
-    return { order, lines: await completeOrder(staff, order, 'handOver') };
+    const held = await packedLotsOf(orderId);
+    return { order, held, lines: await completeOrder(staff, order, 'handOver') };
   });

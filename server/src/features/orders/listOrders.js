@@ -5,6 +5,7 @@ import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
 import { unreadByCustomer, unreadColumnFor } from '../messaging/unread.js';
 import { ordersWithBranch } from './findOrder.js';
+import { needsRepackColumn } from './queries.js';
 
 const FEW_PEOPLE = 30;
 
@@ -71,7 +72,7 @@ export const listBranchOrders = async (staff, query) => {
   return queryPage(
     branchIdsOf(staff, query.branchId).map(
       branchId => sql`
-      SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, o.lines,
+      SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, o.lines, ${needsRepackColumn},
         (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name ${unreadColumnFor(staff)}
       FROM orders o
       WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}

@@ -1,15 +1,11 @@
 import { found } from '@ambervial/domain/errors';
-import {
-  suppliedLines,
-  suppliedProductIds,
-  supplyOf,
-} from '@ambervial/domain/orders/suppliedLines';
-import { allocate } from '@ambervial/domain/stock/allocate';
+import { suppliedProductIds, supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { wholeList } from '../../db/wholeList.js';
-import { branchOf } from '../../http/identify.js';
-import { isRecalled, todayAt, usableQty } from '../stock/sellable.js';
+import { isRecalled } from '../stock/sellable.js';
 import { linesOf, visibleTo } from './findOrder.js';
+import { heldBatches } from './queries.js';
+import { reworkOrder } from './reworkOrders.js';
 
 /** What left with a delivery, as `takeStock` gave it. */
 export const dispatchedAllocations = order =>
@@ -20,46 +16,39 @@ export const dispatchedAllocations = order =>
       AND m.at >= ${order.createdAt} AND m.ref_id = ${order.id} AND m.reason = 'sale'
     ORDER BY b.expiry, b.id`);
 
-const plannedAllocations = async (branch, order) => {
-  const batches = await queryRows(sql`
-    SELECT b.product_id, b.id AS batch_id, b.batch_no, b.expiry, ${usableQty(todayAt(branch))} AS usable_qty
-    FROM stock_batches b
-    WHERE b.branch_id = ${branch.id} AND b.product_id = ANY(${suppliedProductIds(order)}::uuid[]) AND b.qty > 0
-    ORDER BY b.expiry, b.id`);
-
-  return suppliedLines(order)
-    .flatMap(line =>
-      allocate(
-        batches.filter(batch => batch.productId === line.productId),
-        line.qty,
-      ),
-    )
-    .map(({ batch, qty }) => ({ ...batch, qty, recalled: false }));
-};
-
-/** The batches to pick now for a ready order, or those that a delivery took, in the order of its lines. */
-export const readPickList = async (staff, id) => {
-  const head = found(
-    await queryRow(sql`SELECT * FROM orders o WHERE id = ${id} AND ${visibleTo({ staff })}`),
-  );
-  const order = { ...head, lines: await linesOf(id) };
-  const allocations = await (order.status === 'ready'
-    ? plannedAllocations(branchOf(staff, order.branchId), order)
-    : dispatchedAllocations(order));
-
-  const items = order.lines.flatMap(line => {
+const inOrderOfLines = ({ lines }, lots) =>
+  lines.flatMap(line => {
     const { productId, name } = supplyOf(line);
     const product = { productId, name, form: line.form, packSize: line.packSize };
-    return allocations
-      .filter(allocation => allocation.productId === productId)
-      .map(({ batchId, batchNo, expiry, qty, recalled }) => ({
+    return lots
+      .filter(lot => lot.productId === productId && lot.qty > 0)
+      .map(({ batchId, batchNo, expiry, qty, recalled, toAdd }) => ({
         ...product,
         batchId,
         batchNo,
         expiry,
         qty,
         recalled,
+        ...(toAdd > 0 && { toAdd }),
       }));
   });
-  return wholeList(items);
+
+/**
+ * The batches that a ready order holds, or that a delivery took. Where the bag must be repacked,
+ * `takeOut` lists what has to leave it, and an item's `toAdd` says how many have to go in.
+ */
+export const readPickList = async (staff, id) => {
+  await reworkOrder(staff, id);
+  const head = found(
+    await queryRow(sql`SELECT * FROM orders o WHERE id = ${id} AND ${visibleTo({ staff })}`),
+  );
+  const order = { ...head, lines: await linesOf(id) };
+  const held = await heldBatches(id);
+  const picks =
+    order.status === 'ready'
+      ? held.map(lot => ({ ...lot, toAdd: lot.qty - lot.packedQty }))
+      : await dispatchedAllocations(order);
+  const surplus = held.map(lot => ({ ...lot, qty: lot.packedQty - lot.qty }));
+
+  return { ...wholeList(inOrderOfLines(order, picks)), takeOut: inOrderOfLines(order, surplus) };
 };

@@ -7,6 +7,7 @@ import { queryRow, queryRows, sql, when } from '../../db/query.js';
 import { unreadByCustomer, unreadColumnFor } from '../messaging/unread.js';
 import { prescriptionsOf } from '../prescriptions/readPrescriptions.js';
 import { linesOf, ordersWithBranch, visibleTo } from './findOrder.js';
+import { needsRepackColumn } from './queries.js';
 
 const snapshotSharedAt = sql`(SELECT shared_at FROM snapshots WHERE order_id = o.id) AS snapshot_shared_at`;
 
@@ -21,7 +22,7 @@ const customerAge = sql`
   extract(year FROM age((now() AT TIME ZONE (o.branch->>'timeZone'))::date, p.dob))::int AS customer_age`;
 
 const staffColumns = staff => sql`
-  p.full_name AS customer_name, p.phone AS customer_phone ${unreadColumnFor(staff)}
+  p.full_name AS customer_name, p.phone AS customer_phone, ${needsRepackColumn} ${unreadColumnFor(staff)}
   ${when(roleCan(staff.role, 'read', 'review'), sql`, ${customerAge}`)}
   ${when(roleCan(staff.role, 'write', 'review'), sql`, ${snapshotSharedAt}`)}`;
 

@@ -1,33 +1,48 @@
+import { areSamePicks } from '@ambervial/domain/orders/heldLots';
 import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { inTransaction } from '../../db/connection.js';
-import { queryRows, sql, when } from '../../db/query.js';
-import { todayAt, usableQty } from '../stock/sellable.js';
+import { Reservation } from '../../db/models/Reservation.js';
+import { branchIdsOf, branchOf } from '../../http/identify.js';
+import { heldLotsOf } from '../stock/reservations.js';
 import { lockOrder } from './findOrder.js';
+import { exposedOrders } from './queries.js';
 import { reserveOrder } from './reserveOrder.js';
-import { takeStep } from './takeStep.js';
+import { announceOrder, takeStep } from './takeStep.js';
+
+const rework = async order => {
+  const before = await heldLotsOf(order.id);
+  if ((await reserveOrder(order)).fellShort) {
+    await takeStep(order, 'rework');
+  } else if (!areSamePicks(before, await heldLotsOf(order.id))) {
+    await announceOrder(order);
+  }
+};
 
 /**
- * Makes a new offer on orders whose reservation the branch's stock no longer covers; the newest give way first.
+ * Finds other lots for the orders that have lost theirs, and makes a new offer where there are too few.
  * Call it after the stock change has committed, since an order is locked before its products.
  */
 export const reworkOrders = async (branch, productIds) => {
-  const exposed = await queryRows(sql`
-    WITH short AS (
-      SELECT array_agg(order_id) AS order_ids FROM reservations held
-      WHERE branch_id = ${branch.id} ${when(productIds, sql`AND product_id = ANY(${productIds}::uuid[])`)}
-      GROUP BY product_id
-      HAVING sum(qty) > (
-        SELECT coalesce(sum(${usableQty(todayAt(branch))}), 0) FROM stock_batches b
-        WHERE b.branch_id = ${branch.id} AND b.product_id = held.product_id)
-    )
-    SELECT id FROM orders WHERE id IN (SELECT unnest(order_ids) FROM short) ORDER BY number DESC`);
-
-  for (const { id } of exposed) {
+  for (const { id } of await exposedOrders(branch, productIds)) {
     await inTransaction(async () => {
       const order = await lockOrder(id);
-      if (canTake(order, 'rework') && (await reserveOrder(order)).fellShort) {
-        await takeStep(order, 'rework');
+      if (canTake(order, 'rework')) {
+        await rework(order);
       }
     });
+  }
+};
+
+/** Brings one order up to date before staff rely on its lots, since these expire with nobody's doing. */
+export const reworkOrder = async (staff, orderId) => {
+  const reservations = await Reservation.findAll({
+    where: { orderId, branchId: branchIdsOf(staff) },
+    raw: true,
+  });
+  if (reservations.length > 0) {
+    await reworkOrders(
+      branchOf(staff, reservations[0].branchId),
+      reservations.map(({ productId }) => productId),
+    );
   }
 };

@@ -9,6 +9,7 @@ import {
   orderQuerySchema,
   reasonSchema,
   rejectionSchema,
+  repackSchema,
   seenVersionSchema,
 } from '@ambervial/domain/schemas/orders';
 import { canRead, canWrite, customerOr, signedIn } from '../../http/access.js';
@@ -20,6 +21,7 @@ import { countOpenOrders, listBranchOrders, listOwnOrders } from './listOrders.j
 import { markOrderSeen } from './markOrderSeen.js';
 import { readPickList } from './pickList.js';
 import { readOrder } from './readOrder.js';
+import { repackOrder } from './repackOrder.js';
 import { reviewLine } from './reviewLine.js';
 import { changeDraft, createDraft, deleteDraft } from './saveDraft.js';
 import { submitOrder } from './submitOrder.js';
@@ -56,7 +58,7 @@ export default [
   },
   {
     call: 'GET /orders/:id/pick-list',
-    summary: 'The batches to pick for a ready order, or those that left with a delivery',
+    summary: 'The batches that a ready order holds, or those that left with a delivery',
     access: canRead('orders'),
     handle: ({ staff, params }) => readPickList(staff, params.id),
   },
@@ -132,6 +134,13 @@ export default [
     access: signedIn,
     body: seenVersionSchema,
     handle: ({ person, params, body }) => markOrderSeen(person, params.id, body),
+  },
+  {
+    call: 'POST /orders/:id/repack',
+    summary: 'Confirms that a ready order’s bag holds the lots now on its pick list',
+    access: canWrite('orders'),
+    body: repackSchema,
+    handle: onOrder(repackOrder),
   },
   {
     call: 'POST /orders/:id/dispatch',

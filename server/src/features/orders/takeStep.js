@@ -5,6 +5,7 @@ import { publish } from '../../realtime/publish.js';
 import { audit } from '../audit/audit.js';
 import { forgetSnapshot } from '../snapshots/forgetSnapshot.js';
 import { releaseStock } from '../stock/reservations.js';
+import { startBag } from './bag.js';
 import { mailCustomerLater } from './mailCustomer.js';
 
 // A review is audited line by line, and a handover is on record as its sale.
@@ -38,6 +39,9 @@ export const takeStep = async (order, step, { outcome, staff, reason } = {}) => 
     )
     INSERT INTO order_events (order_id, version, status, at, step, reason, membership_id)
     SELECT moved.*, ${step}, ${reason}, ${staff?.id}::uuid FROM moved RETURNING status, version`);
+  if (status === 'ready') {
+    await startBag(order.id);
+  }
   if (CLOSED_STATUSES.includes(status)) {
     await releaseStock(order.id);
     await forgetSnapshot(order.id);

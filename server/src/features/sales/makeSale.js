@@ -9,6 +9,7 @@ import Big from 'big.js';
 import { createOnce } from '../../db/createOnce.js';
 import { branchOf } from '../../http/identify.js';
 import { handOverOrder } from '../orders/handOverOrder.js';
+import { reworkOrder } from '../orders/reworkOrders.js';
 import { planTaking } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
 import { approverOf, colleagueFor } from './approvers.js';
@@ -75,11 +76,16 @@ const sell = async (staff, branch, request, colleague) => {
     throw new Refusal('sales.needsReference', {}, { field: 'prescriptionRef' });
   }
 
-  const taking = planTaking(staff, stock, lines, { reason: 'sale', refId: id, orderId });
   // Checked under the products' lock, so that a recall made while we waited for it counts.
   if (scanned.length > 0) {
     await checkPacks(branch, scanned);
   }
+  const taking = planTaking(staff, stock, lines, {
+    reason: 'sale',
+    refId: id,
+    scanned,
+    held: handedOver?.held,
+  });
 
   return recordSale(staff, branch, {
     ...request,
@@ -96,6 +102,9 @@ export const makeSale = async (staff, request) => {
   const { id, lines, orderId, discount, discountPercent, payments } = request;
   const branch = branchOf(staff, request.branchId);
   const colleague = await colleagueFor(staff, branch, request);
+  if (orderId) {
+    await reworkOrder(staff, orderId);
+  }
 
   return createOnce({
     id,

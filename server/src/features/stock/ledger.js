@@ -1,12 +1,12 @@
-import { found, Refusal } from '@ambervial/domain/errors';
+import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { allocate, unitsByProduct } from '@ambervial/domain/stock/allocate';
-import { prepared, queryRows, sql, when } from '../../db/query.js';
+import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { chooseBatches, findSetAsidePack, freeQtyOf } from '@ambervial/domain/stock/chooseBatches';
+import { prepared, queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
 import { addDailyChanges } from './dailyChanges.js';
 import { lockStock } from './lockStock.js';
-import { release } from './reservations.js';
 
 // The only module that changes a batch's quantity. Each function runs in the caller's transaction,
 // and `cause` is the moves' `{reason, kind, refId, note, at}`.
@@ -40,30 +40,55 @@ const write = async writes => {
 /** Applies `{batchId, delta, quarantineDelta}` moves to the batches of products that `lockStock` has locked. */
 export const moveStock = (staff, moves, cause) => write(writesFor(staff, moves, cause));
 
+const checkHeldLots = (stock, held) => {
+  const batches = [...stock.values()].flatMap(shelf => shelf.batches);
+  const isThere = lot =>
+    batches.some(batch => batch.id === lot.batchId && freeQtyOf(batch) >= lot.qty);
+  if (!held.every(isThere)) {
+    throw new Conflict('orders.refusal.repackFirst');
+  }
+};
+
+const checkSupply = ({ product, batches, sellable }, line) => {
+  const name = productLabel(found(product));
+  if (line.qty > sellable) {
+    throw new Refusal(
+      'stock.short',
+      { name, sellable },
+      { details: { productId: product.id, sellable } },
+    );
+  }
+  const pack = findSetAsidePack(batches, line);
+  if (pack) {
+    throw new Refusal(
+      pack.code,
+      { name, batchNo: pack.batchNo },
+      { details: { productId: product.id } },
+    );
+  }
+};
+
 /**
- * Plans to take `{productId, qty}` lines from the batches of locked `stock` that expire first. Gives the `allocations`,
- * and `writes`: WITH items that the caller must run. With `cause.orderId`, they also end that order's reservation.
+ * Plans to take `{productId, qty}` lines from locked `stock`: the `scanned` packs, then the lots `held` for the
+ * order that is leaving, then what expires first. Gives the `allocations`, and `writes`: WITH items that the caller must run.
  */
-export const planTaking = (staff, stock, lines, { orderId, ...cause }) => {
+export const planTaking = (staff, stock, lines, { scanned = [], held = [], ...cause }) => {
+  checkHeldLots(stock, held);
   const allocations = [...unitsByProduct(lines)].flatMap(([productId, units]) => {
-    const { product, batches, sellable } = stock.get(productId);
-    if (units > sellable) {
-      throw new Refusal(
-        'stock.short',
-        { name: productLabel(found(product)), sellable },
-        { details: { productId, sellable } },
-      );
-    }
-    return allocate(batches, units).map(({ batch, qty }) => {
+    const shelf = stock.get(productId);
+    const line = {
+      qty: units,
+      held,
+      scanned: scanned.filter(pack => pack.productId === productId),
+    };
+    checkSupply(shelf, line);
+    return chooseBatches(shelf.batches, line).map(({ batch, qty }) => {
       const { id: batchId, batchNo, expiry, costPrice, supplierId } = batch;
       return { productId, batchId, batchNo, expiry, costPrice, supplierId, qty };
     });
   });
   const moves = allocations.map(({ batchId, qty }) => ({ batchId, delta: -qty }));
-  return {
-    allocations,
-    writes: sql`${writesFor(staff, moves, cause)} ${when(orderId, sql`, released AS (${release(orderId)})`)}`,
-  };
+  return { allocations, writes: writesFor(staff, moves, cause) };
 };
 
 /** Locks, plans and writes in one go, and gives the allocations. */

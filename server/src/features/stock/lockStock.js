@@ -1,10 +1,10 @@
 import { prepared, queryRows, sql, when } from '../../db/query.js';
-import { isRecalled, todayAt, usableQty } from './sellable.js';
+import { heldQty, isRecalled, todayAt, usableQty } from './sellable.js';
 
 /**
  * Locks products at a branch until commit, always in one order so that two carts cannot deadlock. Gives a Map from
  * product id to `{product, batches, sellable}`, in which another tenant's `product` is missing.
- * What `orderId` has reserved counts as sellable, and `onHand` leaves out the batches that are used up.
+ * What `orderId` has reserved counts as sellable and not as held. `onHand` leaves out the batches that are used up.
  */
 export const lockStock = async (branch, productIds, { orderId, onHand } = {}) => {
   const products = await queryRows(
@@ -19,7 +19,7 @@ export const lockStock = async (branch, productIds, { orderId, onHand } = {}) =>
   const batches = await queryRows(
     prepared(sql`
     SELECT b.id, b.product_id, b.batch_no, b.expiry, b.qty, b.quarantined_qty, b.cost_price, b.supplier_id,
-      ${isRecalled} AS recalled, ${usableQty(todayAt(branch))} AS usable_qty,
+      ${isRecalled} AS recalled, ${usableQty(todayAt(branch))} AS usable_qty, ${heldQty(orderId)} AS held_qty,
       (SELECT coalesce(sum(qty), 0)::int FROM reservations
        WHERE branch_id = b.branch_id AND product_id = b.product_id AND order_id IS DISTINCT FROM ${orderId}) AS reserved
     FROM stock_batches b

@@ -1,25 +1,62 @@
+import { shareBatches, withShare } from '@ambervial/domain/orders/heldLots';
 import { unitsByProduct } from '@ambervial/domain/stock/allocate';
-import { queryRows, sql } from '../../db/query.js';
-import { rowsAsTable } from '../../db/rowsAsTable.js';
+import { sumQty } from '@ambervial/domain/stock/picking';
+import { HeldLot } from '../../db/models/HeldLot.js';
+import { Order } from '../../db/models/Order.js';
+import { Reservation } from '../../db/models/Reservation.js';
 import { lockStock } from './lockStock.js';
 
-export const release = orderId => sql`DELETE FROM reservations WHERE order_id = ${orderId}`;
+// A reservation is the quantity that a customer was promised, and its held lots are the packs that supply it.
+// When one of those is lost, the reservation keeps its replacement from being sold.
 
-export const releaseStock = orderId => queryRows(release(orderId));
+export const heldLotsOf = orderId => HeldLot.findAll({ where: { orderId }, raw: true });
 
-/** Replaces an order's reservation with as much of its lines as is sellable. Gives the units held, by product id. */
+export const releaseStock = async orderId => {
+  await Reservation.destroy({ where: { orderId } });
+  await HeldLot.destroy({ where: { orderId } });
+};
+
+/** The products' reservations, oldest order first, each with all the `lots` that its order holds. */
+const readClaims = async (branch, productIds) => {
+  const reservations = await Reservation.findAll({
+    where: { branchId: branch.id, productId: productIds },
+    include: { model: Order, attributes: [] },
+    order: [[Order, 'number']],
+    raw: true,
+  });
+  const lots = await heldLotsOf(reservations.map(({ orderId }) => orderId));
+  return reservations.map(claim => ({
+    ...claim,
+    lots: lots.filter(lot => lot.orderId === claim.orderId),
+  }));
+};
+
+/** An order that has not reserved the product before comes after all that have. */
+const shareFor = (own, batches, claims) => {
+  const queue = new Map(claims.map(claim => [claim.orderId, claim])).set(own.orderId, own);
+  return shareBatches(batches, [...queue.values()])[[...queue.keys()].indexOf(own.orderId)];
+};
+
+/** Reserves as much of an order's lines as it can have, keeping the lots that it holds. Gives the units by product id. */
 export const reserveStock = async (branch, orderId, lines) => {
   const wanted = unitsByProduct(lines);
-  const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
-  const held = [...wanted].map(([productId, qty]) => ({
-    productId,
-    qty: Math.min(qty, stock.get(productId).sellable),
-  }));
+  const stock = await lockStock(branch, [...wanted.keys()]);
+  const claims = await readClaims(branch, [...wanted.keys()]);
+  const lots = await heldLotsOf(orderId);
 
-  await releaseStock(orderId);
-  await queryRows(sql`
-    INSERT INTO reservations (order_id, branch_id, product_id, qty)
-    SELECT ${orderId}, ${branch.id}, product_id, qty FROM ${rowsAsTable('held', held, { productId: 'uuid', qty: 'int' })}
-    WHERE qty > 0`);
-  return unitsByProduct(held);
+  const reserved = [...wanted].map(([productId, qty]) => {
+    const { batches } = stock.get(productId);
+    const rivals = claims.filter(claim => claim.productId === productId);
+    const share = shareFor({ orderId, qty, lots }, batches, rivals);
+    const held = withShare(lots, batches, share);
+    return { orderId, branchId: branch.id, productId, qty: sumQty(held), held };
+  });
+
+  // The lots of a product that has dropped off the order stay, until they are taken out of the bag.
+  const batchId = [...stock.values()].flatMap(({ batches }) => batches.map(batch => batch.id));
+  await HeldLot.destroy({ where: { orderId, batchId } });
+  await HeldLot.bulkCreate(reserved.flatMap(({ held }) => held.map(lot => ({ ...lot, orderId }))));
+  await Reservation.destroy({ where: { orderId } });
+  await Reservation.bulkCreate(reserved.filter(({ qty }) => qty > 0));
+  return unitsByProduct(reserved);
 };

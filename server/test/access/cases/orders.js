@@ -92,6 +92,7 @@ export default {
     allow: CUSTOMER,
     prepare: on(placeOrder, at('/seen', { version: 2 })),
   },
+  'POST /orders/:id/repack': { allow: COUNTER_STAFF, prepare: on(readyDelivery, at('/repack')) },
   'POST /orders/:id/dispatch': {
     allow: COUNTER_STAFF,
     prepare: on(readyDelivery, at('/dispatch')),
