@@ -2,7 +2,7 @@ import { toGtin } from '@ambervial/domain/barcodes/gtin';
 import { raw, sql, unseen, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { searchFor } from './searchFor.js';
-import { typedWords, withSlipsMended } from './typedWords.js';
+import { readingsOf, withSlipsMended } from './typedWords.js';
 
 export const productColumns = sql`
   p.id, p.tenant_id, p.name, p.generic_name, p.form, p.strength, p.category, p.price, p.tax_rate,
@@ -52,10 +52,10 @@ export const productPage = async (source, query) => {
     return pageFoundBy([{}], source, query);
   }
   const { tenantId } = source;
-  const pageFor = words => pageFoundBy(searchFor(tenantId, query.q, words), source, query);
+  const pageFor = readings => pageFoundBy(searchFor(tenantId, query.q, readings), source, query);
 
-  const words = await typedWords(tenantId, query.q);
-  const page = await pageFor(words);
-  const mended = page.items.length === 0 && (await withSlipsMended(tenantId, words));
+  const readings = await readingsOf(tenantId, query.q);
+  const page = await pageFor(readings);
+  const mended = page.items.length === 0 && (await withSlipsMended(tenantId, readings));
   return mended ? pageFor(mended) : page;
 };

@@ -9,8 +9,8 @@ const LAST_LETTER = '\u{10FFFF}';
 /** A tsquery for products that have, for each word, one that starts with any of its spellings. */
 const startsOf = (tenantId, words) =>
   words
-    .map(({ spellings, mended = [] }) =>
-      spellings.map(word => `'${tenantId.slice(0, 8)}${word}'${mended.includes(word) ? '' : ':*'}`),
+    .map(({ spellings, whole }) =>
+      spellings.map(word => `'${tenantId.slice(0, 8)}${word}'${whole.includes(word) ? '' : ':*'}`),
     )
     .map(entries => `(${entries.join('|')})`)
     .join('&');
@@ -30,23 +30,30 @@ const isNotCalled = words =>
 
 const rarestOf = words => words.toSorted((one, other) => one.reach - other.reach)[0];
 
+/** The words to ask the index for: the rarest that may lead, or else all. */
+const leadsOf = words => {
+  const lead = rarestOf(words.filter(word => word.mayLead));
+  return lead ? [lead] : words;
+};
+
 /**
- * Turns `typedWords` into ways to find products aliased `p`, no two of which find the same one. Each has a condition,
+ * Turns `readingsOf` into ways to find products aliased `p`, no two of which find the same one. Each has a condition,
  * `matches`, and a `rank` that puts the best first. One that `hasIndex` is better off without the index of names.
  */
-export const searchFor = (tenantId, q, words) => {
-  const phrases = phrasesOf(words);
+export const searchFor = (tenantId, q, readings) => {
+  const phrases = readings.flatMap(phrasesOf);
   // One or two letters start some word of nearly every product.
   if (/^[a-z]{1,2}$/.test(phrases[0])) {
     return [{ matches: nameStartsWith(phrases[0]), rank: sql`1` }];
   }
 
   const hasCode = sql`(p.gtin = ${toGtin(barcodeIn(q))} OR upper(p.sku) = upper(${q}))`;
-  const has = some => sql`p.search @@ ${unseen(startsOf(tenantId, some), 'tsquery')}`;
-  const mended = words.flatMap(word => word.mended ?? []);
+  const hasAny = lists =>
+    sql`p.search @@ ${unseen(lists.map(words => startsOf(tenantId, words)).join('|'), 'tsquery')}`;
+  const mended = readings.flat().flatMap(word => word.mended ?? []);
   // IS TRUE keeps the planner from asking the index for every word, since "mg" would fetch half the catalogue.
-  const hasAllWords = sql`(${has(words)}) IS TRUE ${when(mended.length > 0, sql`AND ${isNotCalled(mended)}`)}`;
-  const firstWord = words[0]?.spellings ?? [];
+  const hasAllWords = sql`(${hasAny(readings)}) IS TRUE ${when(mended.length > 0, sql`AND ${isNotCalled(mended)}`)}`;
+  const firstWord = [...new Set(readings.flatMap(words => words[0]?.spellings ?? []))];
   const rank = sql`CASE
     WHEN ${hasCode} THEN 0
     WHEN p.sort_name ^@ ANY(${phrases}::text[]) THEN 1
@@ -58,8 +65,8 @@ export const searchFor = (tenantId, q, words) => {
     hasIndex: true,
   });
 
-  const lead = rarestOf(words.filter(word => word.mayLead));
-  if ((lead ?? rarestOf(words))?.reach > MOST_RANKED) {
+  const leads = readings.map(leadsOf);
+  if (leads.some(words => rarestOf(words)?.reach > MOST_RANKED)) {
     const named = firstWord.map(
       start => sql`p.tenant_id = ${unseen(tenantId)} AND ${nameStartsWith(start)}`,
     );
@@ -69,5 +76,5 @@ export const searchFor = (tenantId, q, words) => {
       { matches: sql`${nameStartsWith('')} AND ${hasAllWords} AND ${rank} = 3`, rank: sql`3` },
     ];
   }
-  return [ranked(has(lead ? [lead] : words))];
+  return [ranked(hasAny(leads))];
 };

@@ -10,7 +10,7 @@ export const listSuppliers = (staff, { q, ...page }) =>
   queryPage(
     sql`
       SELECT * FROM suppliers WHERE tenant_id = ${staff.tenantId}
-      ${when(q, sql`AND strpos(lower(name), lower(${q})) > 0`)}`,
+      ${when(q, sql`AND strpos(name_key(name), nullif(name_key(${q}), '')) > 0`)}`,
     { by: ['name', 'id'] },
     page,
   );
