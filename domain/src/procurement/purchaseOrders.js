@@ -28,7 +28,14 @@ export const outstandingOf = line => line.qty - line.received;
 export const isClosedShort = ({ status, lines }) =>
   status === 'received' && lines.some(outstandingOf);
 
-export const costOfLines = lines => sumOf(lines.map(line => Big(line.unitCost).times(line.qty)));
+/** A line that was left blank, for a product that was never paid for, has no cost until it is delivered. */
+export const hasCost = line => Boolean(line.unitCost);
+
+export const costOfLines = lines =>
+  sumOf(lines.filter(hasCost).map(line => Big(line.unitCost).times(line.qty)));
+
+const firstCostPaid = (lots, { productId }) =>
+  lots.find(lot => lot.productId === productId && Big(lot.costPrice).gt(0))?.costPrice ?? null;
 
 /** Checks delivered lots against an order. Gives its new `lines` and `status`, and the `lots` with their costs. */
 export const planDelivery = (order, lots, today) => {
@@ -51,12 +58,17 @@ export const planDelivery = (order, lots, today) => {
     if (lot.expiry < today) {
       throw new Refusal('procurement.alreadyExpired', { batchNo: lot.batchNo }, at('expiry'));
     }
-    return { ...lot, costPrice: lot.costPrice ?? line.unitCost, supplierId: order.supplierId };
+    const costPrice = lot.costPrice ?? line.unitCost;
+    if (!costPrice) {
+      throw new Refusal('procurement.costNeeded', { name: productLabel(line) }, at('costPrice'));
+    }
+    return { ...lot, costPrice, supplierId: order.supplierId };
   });
 
   const lines = order.lines.map(line => ({
     ...line,
     received: line.received + (delivered.get(line.productId) ?? 0),
+    unitCost: line.unitCost ?? firstCostPaid(costedLots, line),
   }));
   return {
     lots: costedLots,

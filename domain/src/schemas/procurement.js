@@ -24,7 +24,7 @@ const linesOf = (line, emptyMessage) =>
     .max(LIMITS.bulkItems)
     .refine(lines => lines.length > 0, because(emptyMessage));
 
-// A line without a cost takes that of the product's last delivery.
+// A line without a cost takes what was last paid for the product, if anything was.
 export const orderedLineSchema = z.object({
   productId: id,
   qty: quantity,
@@ -51,11 +51,15 @@ export const purchaseOrderQuerySchema = branchPageQuery.extend({
   open: flag.optional(),
 });
 
-const deliveredLotSchema = lotSchema.extend({ productId: id, costPrice: optional(amount) });
+const deliveredLotSchema = lotSchema.extend({ productId: id });
 
+// A lot without a cost takes that of its line.
 export const deliverySchema = seenVersionSchema.extend({
   id,
-  lines: linesOf(deliveredLotSchema, 'procurement.nothingDelivered'),
+  lines: linesOf(
+    deliveredLotSchema.extend({ costPrice: optional(amount) }),
+    'procurement.nothingDelivered',
+  ),
 });
 
 /** The form has a row for each awaited product, with `offeredQty` filled in. One that is left so did not arrive. */

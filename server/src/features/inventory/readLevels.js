@@ -5,7 +5,7 @@ import { daysOfCover, MOST_COUNTED, stockStatus } from '@ambervial/domain/stock/
 import { queryRow, sql, when } from '../../db/query.js';
 import { branchOf } from '../../http/identify.js';
 import { recentUseOf } from '../procurement/dailyUse.js';
-import { lastDelivered } from '../procurement/lastDelivery.js';
+import { lastCost, lastSupplierId } from '../procurement/lastDelivery.js';
 import { productColumns, productPage } from '../products/productPage.js';
 import { joinStock, todayAt } from '../stock/sellable.js';
 import { expiringSoon, mayBeLow, mayBeOut } from '../stock/shortlists.js';
@@ -49,7 +49,7 @@ export const findLevel = async (staff, productId, { branchId }) => {
     await queryRow(sql`
       SELECT ${productColumns}, ${levelColumns(branch)},
         (SELECT count(*)::int FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id = p.id) AS waiting,
-        ${lastDelivered('supplier_id')} AS last_supplier_id, ${lastDelivered('cost_price')} AS last_cost
+        ${lastSupplierId} AS last_supplier_id, ${lastCost} AS last_cost
       FROM products p ${joinStock(branch)} WHERE p.id = ${productId} AND p.tenant_id = ${staff.tenantId}`),
   );
   const [use] = await recentUseOf(branch, [productId]);

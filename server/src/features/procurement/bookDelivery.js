@@ -21,8 +21,9 @@ export const bookDelivery = (staff, orderId, delivery) =>
 
       await addStock(staff, branch, lots, { reason: 'receive', refId: orderId });
       await queryRows(sql`
-        UPDATE purchase_order_lines l SET received = given.received
-        FROM ${rowsAsTable('given', lines, { productId: 'uuid', received: 'int' })}
+        UPDATE purchase_order_lines l
+        SET received = given.received, unit_cost = coalesce(given.unit_cost, 0), has_cost = given.unit_cost IS NOT NULL
+        FROM ${rowsAsTable('given', lines, { productId: 'uuid', received: 'int', unitCost: 'numeric' })}
         WHERE l.purchase_order_id = ${orderId} AND l.product_id = given.product_id`);
       await publishStock(branch.id);
       return recordStep(staff, order, 'receive', status);

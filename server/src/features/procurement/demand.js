@@ -4,7 +4,7 @@ import { queryPage } from '../../db/queryPage.js';
 import { joinStock } from '../stock/sellable.js';
 import { mayRunShort } from '../stock/shortlists.js';
 import { joinRecentUse } from './dailyUse.js';
-import { lastDelivered } from './lastDelivery.js';
+import { lastSupplierId } from './lastDelivery.js';
 
 // Drafts count as on order, so that nothing is suggested twice.
 const onOrderAt = branch => sql`(
@@ -16,7 +16,7 @@ const onOrderAt = branch => sql`(
 // A ceiling does not hold for what is out of stock.
 const selectDemand = (branch, daysOfCover) => sql`
   SELECT p.*, sold, in_stock_days,
-    (SELECT name FROM suppliers WHERE id = ${lastDelivered('supplier_id')}) AS supplier_name
+    (SELECT name FROM suppliers WHERE id = ${lastSupplierId}) AS supplier_name
   FROM (
     SELECT named.id, named.name, need.* FROM products named, LATERAL (
       SELECT p.strength, p.form, p.pack_size, p.order_multiple, stock.sellable, ${onOrderAt(branch)} AS on_order,

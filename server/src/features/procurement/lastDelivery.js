@@ -1,6 +1,11 @@
-import { raw, sql } from '../../db/query.js';
+import { sql } from '../../db/query.js';
 
-/** The cost_price or supplier_id of the latest batch of product `p` that has one, at any branch. */
-export const lastDelivered = column => sql`(
-  SELECT latest.${raw(column)} FROM stock_batches latest
-  WHERE latest.product_id = p.id AND latest.${raw(column)} IS NOT NULL ORDER BY latest.received_at DESC LIMIT 1)`;
+const ofLatestBatch = (column, condition) => sql`(
+  SELECT ${column} FROM stock_batches latest
+  WHERE latest.product_id = p.id AND ${column} ${condition} ORDER BY latest.received_at DESC LIMIT 1)`;
+
+/** Who last delivered product `p`, to any branch. */
+export const lastSupplierId = ofLatestBatch(sql`latest.supplier_id`, sql`IS NOT NULL`);
+
+/** What was last paid for product `p`, at any branch. Free goods do not count. */
+export const lastCost = ofLatestBatch(sql`latest.cost_price`, sql`> 0`);

@@ -1,5 +1,5 @@
 import { createFormat } from '@ambervial/domain/format';
-import { costOfLines } from '@ambervial/domain/procurement/purchaseOrders';
+import { costOfLines, hasCost } from '@ambervial/domain/procurement/purchaseOrders';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { Branch } from '../../db/models/Branch.js';
@@ -28,9 +28,10 @@ export const purchaseOrderPdf = async (staff, order, { t, language }) => {
     [productLabel(line), { text: `  ${packLabel(line)}`, style: 'muted' }],
     line.barcode ?? '',
     format.number(line.qty),
-    format.unitCost(line.unitCost),
-    format.unitCost(costOfLines([line])),
+    hasCost(line) ? format.unitCost(line.unitCost) : '',
+    hasCost(line) ? format.unitCost(costOfLines([line])) : t('procurement.notKnown'),
   ]);
+  const total = order.lines.every(hasCost) ? format.money(order.total) : t('procurement.notKnown');
 
   return pdfReply(t('procurement.fileName', numbered), {
     language,
@@ -61,7 +62,7 @@ export const purchaseOrderPdf = async (staff, order, { t, language }) => {
         ['product', 'barcode', 'quantity', 'unitCost', 'total'].map(title =>
           t(`procurement.${title}`),
         ),
-        [...rows, [t('procurement.total'), '', '', '', format.money(order.total)]],
+        [...rows, [t('procurement.total'), '', '', '', total]],
         { hasTotal: true },
       ),
       order.note ?? '',

@@ -18,7 +18,7 @@ const purchaseOrdersOf = (staff, { branchId, withProducts }) => sql`
   SELECT o.id, o.number, o.branch_id, o.supplier_id, o.status, o.version, o.note, o.created_at, o.submitted_at,
     (SELECT name FROM suppliers WHERE id = o.supplier_id) AS supplier_name,
     (SELECT json_agg(json_build_object('productId', l.product_id, ${when(withProducts, productFields)}
-        'qty', l.qty, 'received', l.received, 'unitCost', l.unit_cost::text) ORDER BY l.position)
+        'qty', l.qty, 'received', l.received, 'unitCost', CASE WHEN l.has_cost THEN l.unit_cost::text END) ORDER BY l.position)
      FROM purchase_order_lines l ${when(withProducts, sql`JOIN products p ON p.id = l.product_id`)}
      WHERE l.purchase_order_id = o.id) AS lines
   FROM purchase_orders o
@@ -26,7 +26,10 @@ const purchaseOrdersOf = (staff, { branchId, withProducts }) => sql`
 
 const withTotal = (staff, order) => {
   const { currency } = staff.tenant;
-  const lines = order.lines.map(line => ({ ...line, unitCost: toCost(line.unitCost, currency) }));
+  const lines = order.lines.map(line => ({
+    ...line,
+    unitCost: line.unitCost && toCost(line.unitCost, currency),
+  }));
   return { ...order, lines, total: toMoney(costOfLines(lines), currency) };
 };
 

@@ -7,7 +7,7 @@ import { queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchOf } from '../../http/identify.js';
 import { findSupplier } from '../suppliers/readSuppliers.js';
-import { lastDelivered } from './lastDelivery.js';
+import { lastCost } from './lastDelivery.js';
 import { publishPurchaseOrder } from './publishPurchaseOrder.js';
 import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
 
@@ -20,9 +20,10 @@ const insertLines = async (staff, orderId, lines) => {
     LINE_TYPES,
   );
   const saved = await queryRows(sql`
-    INSERT INTO purchase_order_lines (purchase_order_id, product_id, position, qty, unit_cost)
-    SELECT ${orderId}, p.id, line.position, qty, coalesce(unit_cost, ${lastDelivered('cost_price')}, 0)
-    FROM ${given} JOIN products p ON p.id = line.product_id AND p.tenant_id = ${staff.tenantId}
+    INSERT INTO purchase_order_lines (purchase_order_id, product_id, position, qty, unit_cost, has_cost)
+    SELECT ${orderId}, p.id, line.position, qty, coalesce(cost, 0), cost IS NOT NULL
+    FROM ${given} JOIN products p ON p.id = line.product_id AND p.tenant_id = ${staff.tenantId},
+      LATERAL (SELECT coalesce(unit_cost, ${lastCost}) AS cost) known
     RETURNING product_id`);
   found(saved.length === lines.length);
 };

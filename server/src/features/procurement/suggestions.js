@@ -8,7 +8,7 @@ import { cursorAfter } from '../../db/queryPage.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchOf } from '../../http/identify.js';
 import { readDemand } from './demand.js';
-import { lastDelivered } from './lastDelivery.js';
+import { lastSupplierId } from './lastDelivery.js';
 import { insertDraft } from './savePurchaseOrder.js';
 
 // Few of the products that may be short turn out not to be.
@@ -58,7 +58,7 @@ export const draftSuggestions = (staff, request) => {
     // Officers take turns, so that the second sees the first one's drafts as on order.
     await Branch.findByPk(branch.id, { lock: 'NO KEY UPDATE' });
     const bySupplier = await queryRows(sql`
-      SELECT coalesce(${lastDelivered('supplier_id')}, ${request.supplierId}) AS supplier_id,
+      SELECT coalesce(${lastSupplierId}, ${request.supplierId}) AS supplier_id,
         json_agg(json_build_object('productId', p.id, 'qty', qty) ORDER BY p.name) AS lines
       FROM ${withProducts(await suggestionsFor(branch, request.daysOfCover))} GROUP BY 1`);
 

@@ -18,7 +18,7 @@ const lotFor = (line, units = outstandingOf(line)) => ({
   expiry: '',
   qty: units > 0 ? units : '',
   offeredQty: units,
-  costPrice: line.unitCost,
+  costPrice: line.unitCost ?? '',
 });
 
 const unlisted = (order, lots) =>

@@ -1,4 +1,4 @@
-import { costOfLines, outstandingOf } from '@ambervial/domain/procurement/purchaseOrders';
+import { costOfLines, hasCost, outstandingOf } from '@ambervial/domain/procurement/purchaseOrders';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { Column, DetailRow, Divider, Row, Text } from '../../../../components';
@@ -29,11 +29,12 @@ const PurchaseOrderDetail = ({ order }) => {
           <Column grow gap={0.5}>
             <Text bold>{productLabel(line)}</Text>
             <Text variant="secondary">
-              {format.number(line.qty)} × {format.unitCost(line.unitCost)}
+              {format.number(line.qty)} ×{' '}
+              {hasCost(line) ? format.unitCost(line.unitCost) : t('procurement.costOnDelivery')}
             </Text>
           </Column>
           <Column gap={0.5} align="flex-end">
-            <Text>{format.unitCost(costOfLines([line]))}</Text>
+            {hasCost(line) && <Text>{format.unitCost(costOfLines([line]))}</Text>}
             {hasArrivals && (
               <Text variant="secondary" tone={outstandingOf(line) > 0 ? 'caution' : 'good'}>
                 {t('procurement.receivedOf', line)}
@@ -43,7 +44,11 @@ const PurchaseOrderDetail = ({ order }) => {
         </Row>
       ))}
       <Divider />
-      <DetailRow bold label={t('procurement.total')} value={format.money(order.total)} />
+      <DetailRow
+        bold
+        label={t(order.lines.every(hasCost) ? 'procurement.total' : 'procurement.knownTotal')}
+        value={format.money(order.total)}
+      />
     </>
   );
 };
