@@ -6,11 +6,15 @@ const usedIn = (days, { sold, inStockDays }) => (sold * days) / Math.max(inStock
 
 export const dailyUseOf = use => usedIn(1, use);
 
-/** The units to order so that stock lasts `daysOfCover` and serves everyone who is `waiting`. */
+/** The fewest units that do not count as low. A level of 0 asks for none. */
+export const unitsAboveLevel = ({ reorderLevel }) => (reorderLevel > 0 ? reorderLevel + 1 : 0);
+
+/** The units to order so that stock lasts `daysOfCover`, is above its reorder level and serves everyone who is `waiting`. */
 export const suggestedQty = (
-  { sellable, onOrder, orderMultiple, waiting = 0, ...use },
+  { sellable, onOrder, orderMultiple, waiting = 0, ...product },
   daysOfCover,
 ) => {
-  const short = Math.max(usedIn(daysOfCover, use), waiting) - sellable - onOrder;
+  const wanted = Math.max(usedIn(daysOfCover, product), unitsAboveLevel(product), waiting);
+  const short = wanted - sellable - onOrder;
   return short > 0 ? Math.ceil(short / orderMultiple) * orderMultiple : 0;
 };

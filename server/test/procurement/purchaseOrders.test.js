@@ -9,6 +9,7 @@ import {
   createSupplier,
   deliveryOf,
   draftPurchaseOrder,
+  setReorderLevel,
   submitPurchaseOrder,
 } from '../support/procurement.js';
 import { createBatch, createProduct } from '../support/products.js';
@@ -148,6 +149,7 @@ test('180 sold in 60 in-stock days, with 20 sellable and 30 on order, suggests 4
 test('people who wait for a product put it among the suggestions', async () => {
   const pharmacy = await createPharmacy();
   const product = await createProduct(pharmacy);
+  await setReorderLevel(pharmacy, product, 0);
   for (const person of [await createPerson(), await createPerson()]) {
     await person.post('/stock-alerts', {
       id: randomUUID(),
@@ -181,6 +183,7 @@ test('suggestions that lie far apart in a long catalogue each come once, by name
       SELECT ${tenant.id}, 'Item ' || n, 1, false FROM generate_series(1000, 2200) n RETURNING id, name)
     INSERT INTO stock_alerts (profile_id, branch_id, product_id)
     SELECT ${person.profileId}, ${branch.id}, id FROM added WHERE name ~ '1000|1499|1500|2200'`);
+  await queryRows(sql`UPDATE stock_levels SET reorder_level = 0 WHERE branch_id = ${branch.id}`);
 
   const first = await procurement.get('/suggested-orders?limit=2');
   const second = await procurement.get(`/suggested-orders?limit=2&cursor=${first.nextCursor}`);

@@ -12,6 +12,9 @@ const onOrderAt = branch => sql`(
   WHERE product_id = p.id AND purchase_order_id = ANY(ARRAY(
     SELECT id FROM purchase_orders WHERE branch_id = ${branch.id} AND status = ANY(${unseen(OPEN_STATUSES, 'text[]')}::text[]))))`;
 
+const downToLevel = branch => sql`
+  SELECT product_id FROM stock_levels WHERE branch_id = ${branch.id} AND is_low AND reorder_level > 0`;
+
 // Walks the index of names, and works out the true use only of what would be short at its ceiling.
 // A ceiling does not hold for what is out of stock.
 const selectDemand = (branch, daysOfCover) => sql`
@@ -21,15 +24,18 @@ const selectDemand = (branch, daysOfCover) => sql`
     SELECT named.id, named.name, need.* FROM products named, LATERAL (
       SELECT p.strength, p.form, p.pack_size, p.order_multiple, stock.sellable, ${onOrderAt(branch)} AS on_order,
         (SELECT count(*)::int FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id = p.id) AS waiting,
-        (SELECT use_ceiling FROM stock_levels WHERE branch_id = ${branch.id} AND product_id = p.id)
-      FROM products p ${joinStock(branch)} WHERE p.id = named.id AND NOT p.archived
+        level.use_ceiling, level.reorder_level
+      FROM products p JOIN stock_levels level ON level.branch_id = ${branch.id} AND level.product_id = p.id
+      ${joinStock(branch)} WHERE p.id = named.id AND NOT p.archived
       OFFSET 0 -- keeps the planner from running each subquery twice
     ) need
-    WHERE named.tenant_id = ${branch.tenantId} AND (named.id IN (${mayRunShort(branch, daysOfCover)})) IS TRUE
-      AND (waiting > 0 OR use_ceiling * ${daysOfCover} > sellable + on_order OR use_ceiling > 0 AND sellable = 0)
+    WHERE named.tenant_id = ${branch.tenantId}
+      AND (named.id IN (${mayRunShort(branch, daysOfCover)} UNION ALL ${downToLevel(branch)})) IS TRUE
+      AND (waiting > 0 OR reorder_level > 0 AND reorder_level >= sellable + on_order
+        OR use_ceiling * ${daysOfCover} > sellable + on_order OR use_ceiling > 0 AND sellable = 0)
   ) p ${joinRecentUse(branch)}`;
 
-/** A page, by name, of the products that may not last for `daysOfCover`, with what a suggestion is worked out from. */
+/** A page, by name, of the products that are low or may not last for `daysOfCover`, with what a suggestion is worked out from. */
 export const readDemand = (branch, daysOfCover, page) =>
   queryPage(
     selectDemand(

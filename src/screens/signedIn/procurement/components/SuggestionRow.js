@@ -1,4 +1,4 @@
-import { dailyUseOf } from '@ambervial/domain/procurement/suggestion';
+import { dailyUseOf, unitsAboveLevel } from '@ambervial/domain/procurement/suggestion';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -17,6 +17,7 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
   const reasons = [
     suggestion.sold > 0 &&
       t('procurement.reason.use', { ...figures, count: suggestion.inStockDays }),
+    unitsAboveLevel(suggestion) > perDay * daysOfCover && t('procurement.reason.level', figures),
     t('procurement.reason.stock', figures),
     suggestion.orderMultiple > 1 && t('procurement.reason.multiple', figures),
   ];
