@@ -23,7 +23,8 @@ const FILTERS = {
     where: sql`stock.sellable BETWEEN 1 AND ${reorderLevel(branch)}`,
   }),
   out: branch => ({ among: mayBeOut(branch), where: sql`stock.sellable = 0` }),
-  expiring: branch => ({ among: expiringSoon(branch) }),
+  // An archived product's units still stand on the shelf, and have to be written off.
+  expiring: branch => ({ among: expiringSoon(branch), withArchived: true }),
 };
 
 const withStatus = (level, today) => ({ ...level, status: stockStatus(level, today) });
@@ -62,10 +63,10 @@ export const findLevel = async (staff, productId, { branchId }) => {
 
 /** A SELECT with a row for each product that one of the filters shows. */
 export const productsThatAre = (show, branch) => {
-  const { among, where } = FILTERS[show](branch);
+  const { among, where, withArchived } = FILTERS[show](branch);
   return sql`
     SELECT FROM products p ${joinStock(branch)}
-    WHERE p.id = ANY(ARRAY(${among})) AND NOT p.archived ${when(where, sql`AND ${where}`)}`;
+    WHERE p.id = ANY(ARRAY(${among})) ${when(!withArchived, sql`AND NOT p.archived`)} ${when(where, sql`AND ${where}`)}`;
 };
 
 /** How many products are low and how many expiring. Counting stops one past MOST_COUNTED. */

@@ -14,7 +14,7 @@ const productsAmong = (tenantId, ids) => sql`(
   WHERE named.tenant_id = ${tenantId} AND (named.id IN (${ids})) IS TRUE)`;
 
 const pageFoundBy = (ways, source, { q, barcode, ids, category, archived, limit, cursor }) => {
-  const { tenantId, columns, joins, where, among } = source;
+  const { tenantId, columns, joins, where, among, withArchived } = source;
   const by = [...(q ? ['rank'] : []), 'sort_name', 'id'];
   const isPrepared = Boolean(q || barcode) && !among && !ids;
   const isOwn = sql`(p.tenant_id = ${isPrepared ? unseen(tenantId) : tenantId})`;
@@ -25,7 +25,8 @@ const pageFoundBy = (ways, source, { q, barcode, ids, category, archived, limit,
     SELECT ${productColumns}, p.sort_name ${when(q, sql`, p.rank`)} ${when(columns, sql`, ${columns}`)}
     FROM (
       SELECT p.* ${when(q, sql`, ${rank} AS rank`)} FROM ${among && !q ? productsAmong(tenantId, among) : sql`products`} p
-      WHERE ${isOwn} ${when(hasIndex || (isPrepared && barcode), sql`IS TRUE`)} AND p.archived = ${Boolean(archived)}
+      WHERE ${isOwn} ${when(hasIndex || (isPrepared && barcode), sql`IS TRUE`)}
+        ${when(archived || !withArchived, sql`AND p.archived = ${Boolean(archived)}`)}
         ${when(barcode, sql`AND p.gtin = ${toGtin(barcode)}`)}
         ${when(ids, sql`AND p.id = ANY(${ids}::uuid[])`)}
         ${when(category, sql`AND p.category = ${category}`)}
@@ -45,7 +46,7 @@ const pageFoundBy = (ways, source, { q, barcode, ids, category, archived, limit,
 /**
  * The one product search: a page of a tenant's products, best match first and then by name.
  * In `source`, `columns`, `joins` and the condition `where` are optional fragments over the alias `p`.
- * `among`, a SELECT of ids, narrows the products before the joins run.
+ * `among`, a SELECT of ids, narrows the products before the joins run. `withArchived` lists archived ones too.
  */
 export const productPage = async (source, query) => {
   if (!query.q) {

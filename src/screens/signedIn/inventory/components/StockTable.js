@@ -1,10 +1,10 @@
-import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, PagedTable } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useToday';
+import { describePack } from '../../products/describePack';
 import ExpiryBadge from './ExpiryBadge';
 
 const TONES = {
@@ -27,7 +27,7 @@ const StockTable = ({ byExpiry, ...table }) => {
         title: t('inventory.product'),
         weight: 2,
         render: productLabel,
-        detail: packLabel,
+        detail: product => describePack(product, t),
       },
       {
         title: t('inventory.sellable'),
