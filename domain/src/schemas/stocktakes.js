@@ -3,9 +3,10 @@ import { LIMITS } from '../limits.js';
 import { lotKey } from '../stock/planCounts.js';
 import { because, id, optional } from './fields.js';
 import { batchNo, expiry, productFilterSchema, unitCount } from './stock.js';
+import { seenVersionSchema } from './versions.js';
 
 export const sheetQuerySchema = productFilterSchema.extend({
-  show: z.enum(['all', 'uncounted', 'counted', 'differences']).default('all'),
+  show: z.enum(['all', 'uncounted', 'counted', 'questions', 'differences']).default('all'),
 });
 
 /** One product's count. A lot that is left blank keeps the count it had. */
@@ -19,3 +20,8 @@ export const countSchema = z.object({
     .transform(lots => lots.filter(lot => Number.isInteger(lot.countedQty)))
     .refine(lots => lots.length > 0, because('stock.nothingCounted')),
 });
+
+export const answerSchema = z.object({ moveId: z.number().int(), allowedQty: z.number().int() });
+
+/** `questions` is how many the review showed. */
+export const postingSchema = seenVersionSchema.extend({ questions: optional(z.number().int()) });

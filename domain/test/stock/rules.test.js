@@ -62,7 +62,10 @@ test('posting a count moves its difference, as far as there is stock, and leaves
         quarantinedQty: held,
       }));
       const onHand = batches.reduce((sum, batch) => sum + batch.qty, 0);
-      const { gains, losses } = planCounts([{ ...lot, expectedQty, countedQty }], () => batches);
+      const { gains, losses } = planCounts(
+        [{ ...lot, changeQty: countedQty - expectedQty }],
+        () => batches,
+      );
 
       const after = losses.reduce((sum, move) => sum + move.delta, onHand + (gains[0]?.qty ?? 0));
       assert.equal(after, Math.max(onHand + countedQty - expectedQty, 0));

@@ -1,10 +1,5 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import {
-  correctsBooks,
-  planAdjustment,
-  planQuarantine,
-  planRelease,
-} from '@ambervial/domain/stock/adjustments';
+import { planAdjustment, planQuarantine, planRelease } from '@ambervial/domain/stock/adjustments';
 import { createOnce } from '../../db/createOnce.js';
 import { branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
@@ -13,7 +8,6 @@ import { findOwnProduct } from '../products/findOwnProduct.js';
 import { moveStock } from '../stock/ledger.js';
 import { lockStock } from '../stock/lockStock.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
-import { allowForCorrection } from '../stocktakes/recordCount.js';
 import { publishStock } from './publishStock.js';
 import { findBatch } from './readBatches.js';
 
@@ -43,9 +37,6 @@ const changeBatch = async (staff, batchId, change, { plan, reason, action }) => 
       );
 
       await moveStock(staff, [move], { reason, kind, note, refId: id });
-      if (correctsBooks(kind)) {
-        await allowForCorrection(batch, move.delta);
-      }
       await announceStock(branch, [productId]);
       await audit(staff, action, batch, {
         name: productLabel(await findOwnProduct(staff, productId)),

@@ -1,5 +1,8 @@
+import { lotKey } from '@ambervial/domain/stock/planCounts';
 import { sql } from '../../db/query.js';
 import { productPage } from '../products/productPage.js';
+import { followCounts } from './followCounts.js';
+import { currentLines } from './queries.js';
 import { findStocktake } from './readStocktakes.js';
 
 const counts = ({ id }) =>
@@ -13,18 +16,37 @@ const uncounted = stocktake => sql`
 const FILTERS = {
   uncounted: stocktake => ({ where: sql`EXISTS (SELECT FROM ${uncounted(stocktake)})` }),
   counted: stocktake => ({ where: sql`EXISTS (SELECT FROM ${counts(stocktake)})` }),
-  differences: ({ id }) => ({
-    among: sql`SELECT product_id FROM stocktake_lines WHERE stocktake_id = ${id} AND counted_qty <> expected_qty`,
+  questions: ({ followed }) => {
+    const asked = followed.filter(lot => lot.questions.length > 0);
+    return { among: sql`SELECT unnest(${asked.map(lot => lot.productId)}::uuid[])` };
+  },
+  differences: stocktake => ({
+    among: sql`SELECT product_id FROM ${currentLines(stocktake)} WHERE change_qty <> 0`,
   }),
+};
+
+const withFollowedLots = (product, { followed }) => {
+  const own = followed.filter(lot => lot.productId === product.id);
+  const lots = product.lots.map(stored => {
+    const current = own.find(lot => lotKey(lot) === lotKey(stored)) ?? stored;
+    const { expectedQty, changeQty, shelfQty, questions = [] } = current;
+    return { ...stored, expectedQty, changeQty, shelfQty, questions };
+  });
+  return { ...product, lots };
 };
 
 /** Products with their `lots`. One not yet counted shows no quantity, so that the books cannot sway the count. */
 export const readSheet = async (staff, id, { show, ...search }) => {
-  const stocktake = await findStocktake(staff, id);
+  const stocktake = await followCounts(staff, await findStocktake(staff, id));
   const columns = sql`(
     SELECT coalesce(json_agg(lot ORDER BY expiry, "batchNo"), '[]') FROM (
-      SELECT batch_no AS "batchNo", expiry, expected_qty AS "expectedQty", counted_qty AS "countedQty" FROM ${counts(stocktake)}
-      UNION ALL SELECT min(batch_no), expiry, NULL, NULL FROM ${uncounted(stocktake)} GROUP BY upper(batch_no), expiry
+      SELECT batch_no AS "batchNo", expiry, expected_qty AS "expectedQty", counted_qty AS "countedQty", change_qty AS "changeQty"
+      FROM ${counts(stocktake)}
+      UNION ALL SELECT min(batch_no), expiry, NULL, NULL, 0 FROM ${uncounted(stocktake)} GROUP BY upper(batch_no), expiry
     ) lot) AS lots`;
-  return productPage({ tenantId: staff.tenantId, columns, ...FILTERS[show]?.(stocktake) }, search);
+  const page = await productPage(
+    { tenantId: staff.tenantId, columns, ...FILTERS[show]?.(stocktake) },
+    search,
+  );
+  return { ...page, items: page.items.map(product => withFollowedLots(product, stocktake)) };
 };

@@ -1,7 +1,12 @@
 import { branchChoice, branchPageQuery, id } from '@ambervial/domain/schemas/fields';
-import { countSchema, sheetQuerySchema } from '@ambervial/domain/schemas/stocktakes';
-import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
+import {
+  answerSchema,
+  countSchema,
+  postingSchema,
+  sheetQuerySchema,
+} from '@ambervial/domain/schemas/stocktakes';
 import { canRead, canWrite } from '../../http/access.js';
+import { answerQuestion } from './answerQuestion.js';
 import { cancelStocktake, postStocktake } from './closeStocktake.js';
 import { openStocktake } from './openStocktake.js';
 import { readSheet } from './readSheet.js';
@@ -46,11 +51,18 @@ export default [
     handle: ({ staff, params, body }) => recordCount(staff, params.id, body),
   },
   {
+    call: 'POST /stocktakes/:id/answers',
+    summary: 'Says how much of a later move a count already allows for',
+    access: canWrite('inventory'),
+    body: answerSchema,
+    handle: ({ staff, params, body }) => answerQuestion(staff, params.id, body),
+  },
+  {
     call: 'POST /stocktakes/:id/post',
     summary: 'Books the differences and closes the stocktake',
     access: canWrite('inventory'),
-    body: seenVersionSchema,
-    handle: ({ staff, params, body }) => postStocktake(staff, params.id, body.version),
+    body: postingSchema,
+    handle: ({ staff, params, body }) => postStocktake(staff, params.id, body),
   },
   {
     call: 'POST /stocktakes/:id/cancel',
