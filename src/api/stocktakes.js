@@ -12,6 +12,7 @@ export const {
   useCountSheetInfiniteQuery,
   useOpenStocktakeMutation,
   useRecordCountMutation,
+  useAnswerCountQuestionMutation,
   usePostStocktakeMutation,
   useCancelStocktakeMutation,
 } = api.injectEndpoints({
@@ -26,6 +27,14 @@ export const {
     recordCount: build.mutation({
       query: ({ stocktakeId, ...body }) => ({
         url: `/stocktakes/${stocktakeId}/counts`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: tags,
+    }),
+    answerCountQuestion: build.mutation({
+      query: ({ stocktakeId, ...body }) => ({
+        url: `/stocktakes/${stocktakeId}/answers`,
         method: 'POST',
         body,
       }),

@@ -103,7 +103,12 @@ const EVENTS = {
 };
 
 // With the others, only a person can know.
-const GUESSED_RIGHTLY = ['transfer', 'breakage', 'late booking of a delivery', 'correction from a look at the shelf'];
+const GUESSED_RIGHTLY = [
+  'transfer',
+  'breakage',
+  'late booking of a delivery',
+  'correction from a look at the shelf',
+];
 
 const quantities = fc.record(eachLot(() => fc.nat(8)));
 const stories = fc.sample(

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStocktakeQuery } from '../../../api/stocktakes';
 import { QueryView, Screen, Tabs } from '../../../components';
@@ -7,17 +6,15 @@ import { useWorkspace } from '../../../hooks/useWorkspace';
 import CountSheet from './components/CountSheet';
 import StocktakeActions from './components/StocktakeActions';
 import StocktakeBadge from './components/StocktakeBadge';
+import { useSheetTabs } from './useSheetTabs';
 
 const StocktakeScreen = ({ route }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
   const query = useStocktakeQuery(route.params.id);
-  const [chosenTab, setTab] = useState();
   const stocktake = query.currentData;
-  const isOpen = stocktake?.status === 'open';
-  const mayCount = isOpen && can('write', 'inventory');
-  const tabs = isOpen ? ['uncounted', 'counted', 'differences'] : ['differences', 'counted'];
-  const tab = tabs.includes(chosenTab) ? chosenTab : tabs[0];
+  const mayCount = stocktake?.status === 'open' && can('write', 'inventory');
+  const { tabs, tab, setTab, reviewTab } = useSheetTabs(stocktake, mayCount);
   const options = useOptions('inventory.stocktake.tab', tabs, stocktake);
 
   return (
@@ -34,8 +31,9 @@ const StocktakeScreen = ({ route }) => {
         mayCount && (
           <StocktakeActions
             stocktake={stocktake}
-            isReviewing={tab === 'differences'}
-            onReview={() => setTab('differences')}
+            tab={tab}
+            reviewTab={reviewTab}
+            onReview={() => setTab(reviewTab)}
           />
         )
       }

@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../../hooks/useFormat';
+import { moveTitle } from '../moveTitle';
 import { signed } from '../signed';
 import FigureRow from './FigureRow';
 
 const MoveRow = ({ move, inFull }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { document, kind, reason, delta, quarantineDelta } = move;
-  const title = t(kind ? `inventory.kind.${kind}` : `inventory.move.${document?.type ?? reason}`, {
-    number: document?.number,
-    context: (delta || quarantineDelta) > 0 ? 'in' : undefined,
-  });
+  const { delta, quarantineDelta } = move;
   const facts = [
     format.recent(move.at),
     ...(inFull ? [t('inventory.lot', { batchNo: move.batchNo }), move.byName] : []),
@@ -19,7 +16,7 @@ const MoveRow = ({ move, inFull }) => {
 
   return (
     <FigureRow
-      title={title}
+      title={moveTitle(t, move)}
       subtitle={facts.filter(Boolean).join(' · ')}
       // Quarantine leaves the quantity on hand as it is.
       figure={delta === 0 ? format.number(Math.abs(quarantineDelta)) : signed(delta, format.number)}

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { findOnSheet, useCountSheetInfiniteQuery } from '../../../../api/stocktakes';
-import { Card, EmptyState, PagedList, Row, Stat } from '../../../../components';
+import { Banner, Card, EmptyState, PagedList, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSearch } from '../../../../hooks/useSearch';
 import ScanSearchBar from '../../inventory/components/ScanSearchBar';
 import { signed } from '../../inventory/signed';
 import CategoryChips from '../../products/components/CategoryChips';
 import CountDialog from './CountDialog';
+import QuestionRow from './QuestionRow';
 import SheetRow from './SheetRow';
 
 const CountSheet = ({ stocktake, tab, mayCount }) => {
@@ -29,7 +30,8 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
 
   return (
     <>
-      {tab === 'differences' ? (
+      {tab === 'questions' && <Banner message={t('inventory.stocktake.questionsHint')} />}
+      {tab === 'differences' && (
         <Card>
           <Row wrap gap={2} align="stretch">
             <Stat
@@ -43,7 +45,8 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
             />
           </Row>
         </Card>
-      ) : (
+      )}
+      {['uncounted', 'counted'].includes(tab) && (
         <>
           <ScanSearchBar
             {...search}
@@ -63,12 +66,20 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
             title={t(q ? 'common.noMatch' : `inventory.stocktake.none.${tab}`)}
           />
         }
-        renderItem={product => (
-          <SheetRow
-            product={product}
-            onPress={mayCount ? () => setCounting({ product }) : undefined}
-          />
-        )}
+        renderItem={product =>
+          tab === 'questions' ? (
+            <QuestionRow
+              stocktakeId={id}
+              product={product}
+              onRecount={() => setCounting({ product })}
+            />
+          ) : (
+            <SheetRow
+              product={product}
+              onPress={mayCount ? () => setCounting({ product }) : undefined}
+            />
+          )
+        }
       />
       {counting && (
         <CountDialog stocktakeId={id} {...counting} onClose={() => setCounting(undefined)} />

@@ -7,40 +7,52 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { signed } from '../../inventory/signed';
 import { useLotLabel } from '../../inventory/useLotLabel';
 
-const SheetRow = ({ product, onPress }) => {
+const LotResult = ({ lot }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const lotLabel = useLotLabel();
-
-  const verdictOn = ({ countedQty, expectedQty }) =>
-    countedQty === expectedQty
+  const { countedQty, expectedQty, changeQty } = lot;
+  const isCounted = countedQty !== null;
+  const shifted = changeQty - (isCounted ? countedQty - expectedQty : 0);
+  const verdict =
+    changeQty === 0
       ? { tone: 'good', label: t('inventory.stocktake.matches') }
-      : {
-          tone: countedQty < expectedQty ? 'danger' : 'info',
-          label: signed(countedQty - expectedQty, format.number),
-        };
+      : { tone: changeQty < 0 ? 'danger' : 'info', label: signed(changeQty, format.number) };
 
   return (
-    <ListRow
-      title={[productLabel(product), packLabel(product)].filter(Boolean).join(' · ')}
-      trailing={onPress && <Icon name="chevron-right" tone="muted" />}
-      onPress={onPress}
-    >
-      {product.lots.map(lot => (
-        <Row key={lotKey(lot)} wrap gap={1} justify="space-between">
-          <Text variant="secondary">{lotLabel(lot)}</Text>
-          {lot.countedQty !== null && (
-            <Row>
-              <Text variant="secondary" tone="plain">
-                {t('inventory.stocktake.result', lot)}
-              </Text>
-              <Badge {...verdictOn(lot)} />
-            </Row>
-          )}
-        </Row>
-      ))}
-    </ListRow>
+    <>
+      <Row wrap gap={1} justify="space-between">
+        <Text variant="secondary">{lotLabel(lot)}</Text>
+        {(isCounted || changeQty !== 0) && (
+          <Row>
+            <Text variant="secondary" tone="plain">
+              {t(isCounted ? 'inventory.stocktake.result' : 'inventory.stocktake.notCounted', lot)}
+            </Text>
+            <Badge {...verdict} />
+          </Row>
+        )}
+      </Row>
+      {shifted !== 0 && (
+        <Text variant="secondary" tone="info">
+          {t(shifted > 0 ? 'inventory.stocktake.borrowed' : 'inventory.stocktake.lent', {
+            count: Math.abs(shifted),
+          })}
+        </Text>
+      )}
+    </>
   );
 };
+
+const SheetRow = ({ product, onPress }) => (
+  <ListRow
+    title={[productLabel(product), packLabel(product)].filter(Boolean).join(' · ')}
+    trailing={onPress && <Icon name="chevron-right" tone="muted" />}
+    onPress={onPress}
+  >
+    {product.lots.map(lot => (
+      <LotResult key={lotKey(lot)} lot={lot} />
+    ))}
+  </ListRow>
+);
 
 export default SheetRow;

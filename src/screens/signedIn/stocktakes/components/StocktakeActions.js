@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { useCancelStocktakeMutation, usePostStocktakeMutation } from '../../../../api/stocktakes';
 import { Button, ConfirmButton } from '../../../../components';
 
-/** Posting is offered only while the differences are in view. */
-const StocktakeActions = ({ stocktake, isReviewing, onReview }) => {
+/** Posting is offered only while the differences are in view, after any questions. */
+const StocktakeActions = ({ stocktake, tab, reviewTab, onReview }) => {
   const { t } = useTranslation();
   const [post] = usePostStocktakeMutation();
   const [cancel] = useCancelStocktakeMutation();
-  const { id, version, counted, shortQty, overQty } = stocktake;
+  const { id, version, questions, counted, shortQty, overQty } = stocktake;
+  const asks = reviewTab === 'questions';
 
   return (
     <>
@@ -17,19 +18,19 @@ const StocktakeActions = ({ stocktake, isReviewing, onReview }) => {
         message={t('inventory.stocktake.cancelMessage')}
         onConfirm={() => cancel(id)}
       />
-      {isReviewing ? (
+      {tab === 'differences' && !asks ? (
         <ConfirmButton
           kind="primary"
           disabled={counted === 0}
           label={t('inventory.stocktake.post')}
           title={t('inventory.stocktake.postTitle')}
           message={t('inventory.stocktake.postMessage', { shortQty, overQty })}
-          onConfirm={() => post({ id, version })}
+          onConfirm={() => post({ id, version, questions })}
         />
       ) : (
         <Button
           disabled={counted === 0}
-          label={t('inventory.stocktake.review')}
+          label={t(asks ? 'inventory.stocktake.checkQuestions' : 'inventory.stocktake.review')}
           onPress={onReview}
         />
       )}

@@ -1,0 +1,36 @@
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { lotKey } from '@ambervial/domain/stock/planCounts';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, ListRow, Row, Text } from '../../../../components';
+import CountQuestion from './CountQuestion';
+
+const QuestionRow = ({ stocktakeId, product, onRecount }) => {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow title={productLabel(product)}>
+      {product.lots
+        .filter(lot => lot.questions.length > 0)
+        .map(lot => (
+          <Column key={lotKey(lot)} gap={2}>
+            {lot.questions.map(question => (
+              <CountQuestion
+                key={question.moveId}
+                stocktakeId={stocktakeId}
+                lot={lot}
+                question={question}
+              />
+            ))}
+            <Row wrap justify="space-between">
+              <Text variant="secondary" tone="plain">
+                {t('inventory.stocktake.onShelf', lot)}
+              </Text>
+              <Button kind="link" label={t('inventory.stocktake.recount')} onPress={onRecount} />
+            </Row>
+          </Column>
+        ))}
+    </ListRow>
+  );
+};
+
+export default QuestionRow;
