@@ -1,15 +1,29 @@
 import { csvReply } from '../../documents/csvReply.js';
 
+/** Reads several lists as one, each to its end. */
+const inTurn =
+  lists =>
+  async ({ limit, cursor: [index, cursor] = [0] }) => {
+    const { items, nextCursor } = await lists[index]({ limit, cursor });
+    const nextIndex = nextCursor ? index : index + 1;
+    return { items, nextCursor: nextIndex < lists.length ? [nextIndex, nextCursor] : null };
+  };
+
 /**
  * Makes a route's handler from a report, which gives `{readPage, readTotals, columns, fileName}`.
- * The screen and the CSV read the same pages, and the first page brings the `totals`.
+ * The first page brings the `totals`. The CSV reads the screen's pages, unless the report has `exported` lists for it.
  */
 export const serveReport =
   report =>
   async ({ staff, query, t, language }) => {
-    const { readPage, readTotals, columns, fileName } = report(staff, query, t);
+    const { readPage, readTotals, exported, columns, fileName } = await report(staff, query, t);
     if (query.format === 'csv') {
-      return csvReply({ name: fileName, language, columns, readPage });
+      return csvReply({
+        name: fileName,
+        language,
+        columns,
+        readPage: inTurn(exported ?? [readPage]),
+      });
     }
     const [page, totals] = await Promise.all([
       readPage(query),

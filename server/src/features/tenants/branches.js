@@ -2,6 +2,7 @@ import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { inTransaction } from '../../db/connection.js';
 import { createOnce } from '../../db/createOnce.js';
 import { Branch } from '../../db/models/Branch.js';
+import { FormerTimeZone } from '../../db/models/FormerTimeZone.js';
 import { wholeList } from '../../db/wholeList.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
@@ -86,9 +87,10 @@ export const updateBranch = (staff, id, changes) =>
 
     if (branch.changed()) {
       const isMoved = GEOFENCE_FIELDS.some(field => branch.changed(field));
-      const hasNewZone = branch.changed('timeZone');
+      const formerZone = branch.previous('timeZone');
       await branch.save();
-      if (hasNewZone) {
+      if (branch.timeZone !== formerZone) {
+        await FormerTimeZone.create({ branchId: id, timeZone: formerZone });
         await liftUseCeilings(branch);
       }
       await audit(
