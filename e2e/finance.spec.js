@@ -1,7 +1,17 @@
+import { openBooks } from '../server/test/support/finance.js';
 import { createPharmacy } from '../server/test/support/people.js';
 import { createStockedProduct } from '../server/test/support/products.js';
 import { zoneAtNoon } from '../server/test/support/time.js';
-import { button, choose, fillIn, openTab, press } from './support/actions.js';
+import {
+  button,
+  choose,
+  dialog,
+  fillIn,
+  openTab,
+  pickDate,
+  press,
+  words,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 import {
   addToCart,
@@ -63,4 +73,47 @@ test('a day of every kind of sale, a refund and an expense closes with no differ
     '10.00',
     '0.00',
   ]);
+});
+
+test('yesterday takes its own float and a late expense, and cash beyond the drawer is questioned', async ({
+  openTablet,
+}) => {
+  const { finance, day } = await openBooks({ takenYesterday: 20 });
+  const page = await openTablet(finance);
+  const save = async () => {
+    await press(page, 'Save');
+    await expect(dialog(page)).toBeHidden();
+  };
+  const startExpense = async amount => {
+    await press(page, 'Add expense');
+    await fillIn(page, { Amount: amount });
+    await choose(page, 'Supplies');
+  };
+  await openTab(page, 'Finance');
+  for (const [date, amount] of [
+    [day(0), 100],
+    [day(-1), 50],
+  ]) {
+    await press(page, 'Set float');
+    await pickDate(page, 'From', date);
+    await fillIn(page, { 'Opening float': amount });
+    await save();
+  }
+
+  await startExpense(5);
+  await pickDate(page, 'Paid on', day(-1));
+  await save();
+  await startExpense(1150);
+  await press(page, 'Save');
+  await expect(words(page, 'The drawer should hold only 115 USD')).toBeInViewport();
+  await page.getByRole('switch', { name: 'Taken from this branch’s drawer' }).click();
+  await save();
+
+  await press(page, 'Close the day');
+  await pickDate(page, 'Day to close', day(-1));
+  await expect(dialog(page)).toContainText('$65.00');
+  await fillIn(page, { 'Counted cash': 65 });
+  await press(page, 'Close with this count');
+  await expect(button(page, /counted \$65\.00.*No difference/)).toBeVisible();
+  expect((await finance.get('/till')).expectedCash).toBe('100.00');
 });

@@ -94,6 +94,7 @@ test('an expense that is typed again while the first is not confirmed is not boo
   openTablet,
 }) => {
   const { finance } = await createPharmacy();
+  await finance.patch('/till', { openingFloat: '100' });
   const page = await openTablet(finance);
   const addExpense = async () => {
     await press(page, 'Add expense');

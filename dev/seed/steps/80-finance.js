@@ -25,7 +25,7 @@ const keepBooks = async (staff, { id: branchId, timeZone }) => {
   const dateOf = daysAgo => addDays(todayAt({ timeZone }), -daysAgo);
   const hourOf = (date, hour) => Number(startOfDate(date, timeZone)) + hour * HOUR_MS;
 
-  await setOpeningFloat(staff, { branchId, openingFloat: '100' });
+  await setOpeningFloat(staff, { branchId, openingFloat: '100', date: dateOf(CLOSED_DAYS) });
   await Expense.bulkCreate(
     EXPENSES.map(([daysAgo, category, amount, method, note]) => {
       const date = dateOf(daysAgo);

@@ -24,14 +24,53 @@ export const expectedCashOf = (till, currency) => {
 export const cashDifference = (countedCash, expectedCash, currency) =>
   toMoney(Big(countedCash).minus(expectedCash), currency);
 
-/** The figures of a close. `seenCash`, if given, is the expected cash that the person counted against. */
-export const planClose = (till, { countedCash, expectedCash: seenCash }, { today, currency }) => {
-  if (till.date > today) {
-    throw new Refusal('finance.futureClose', {}, { field: 'date' });
-  }
-  if (till.date <= till.closedThrough) {
+const checkOpen = (date, { openedOn, closedThrough }) => {
+  if (date <= closedThrough) {
     throw new Conflict('finance.alreadyClosed');
   }
+  if (date < openedOn) {
+    throw new Refusal('finance.beforeOpening', {}, { field: 'date' });
+  }
+};
+
+const checkNotAfter = (date, lastDate) => {
+  if (date > lastDate) {
+    throw new Refusal('finance.futureDate', {}, { field: 'date' });
+  }
+};
+
+export const checkFloatDate = (date, days) => {
+  checkNotAfter(date, days.openDate);
+  checkOpen(date, days);
+};
+
+/**
+ * The day whose close counts an expense, or null for none. Cash that left on a closed day was already missing from
+ * that day's count, so it must not lower a later one.
+ */
+export const tillDateOf = ({ date, method, fromDrawer }, days, today) => {
+  checkNotAfter(date, today);
+  if (method === 'cash' && fromDrawer === false) {
+    return null;
+  }
+  if (date === today) {
+    return days.openDate;
+  }
+  return date <= days.closedThrough || date < days.openedOn ? null : date;
+};
+
+export const checkDrawerHolds = (amount, { expectedCash }, currency) => {
+  if (Big(amount).gt(expectedCash)) {
+    throw new Refusal('finance.beyondDrawer', { expectedCash, currency }, { field: 'amount' });
+  }
+};
+
+/** The figures of a close. `seenCash`, if given, is the expected cash that the person counted against. */
+export const planClose = (till, { countedCash, expectedCash: seenCash }, { days, currency }) => {
+  if (till.date > days.lastDay) {
+    throw new Refusal('finance.futureClose', {}, { field: 'date' });
+  }
+  checkOpen(till.date, days);
   if (seenCash && !Big(seenCash).eq(till.expectedCash)) {
     throw new Conflict('finance.cashMoved');
   }

@@ -22,13 +22,14 @@ export const reportQuerySchema = periodPageSchema.extend(formatQuery('csv').shap
 
 export const tillQuerySchema = branchChoice.extend({ date: optional(plainDate) });
 
-export const openingFloatSchema = branchChoice.extend({ openingFloat: amount });
+export const openingFloatSchema = tillQuerySchema.extend({ openingFloat: amount });
 
-export const expenseSchema = branchChoice.extend({
+export const expenseSchema = tillQuerySchema.extend({
   id,
   category: z.enum(EXPENSE_CATEGORIES),
   amount: amount.refine(value => Big(value).gt(0), because('validation.moreThan', { minimum: 0 })),
   method: z.enum(EXPENSE_METHODS).default('cash'),
+  fromDrawer: optional(z.boolean()),
   note: optional(text(300)),
 });
 

@@ -7,7 +7,6 @@ import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf, branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
 import { staffNameAt } from '../staff/queries.js';
-import { todayAt } from '../stock/sellable.js';
 import { holdTill, readOpenTill } from './openTill.js';
 
 const closesOf = (staff, branchId) => sql`
@@ -26,10 +25,9 @@ export const closeDay = (staff, count) => {
 
   const create = async () => {
     const branch = branchOf(staff, branchId);
-    const today = todayAt(branch);
-    await holdTill(branch);
-    const till = await readOpenTill(staff, { branchId, date: date ?? today });
-    const result = planClose(till, count, { today, currency: staff.tenant.currency });
+    const days = await holdTill(branch);
+    const till = await readOpenTill(staff, { branchId, date: date ?? days.lastDay });
+    const result = planClose(till, count, { days, currency: staff.tenant.currency });
 
     const close = await DayClose.create({ ...till, ...result, id, note, membershipId: staff.id });
     await queryRow(

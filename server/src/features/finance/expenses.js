@@ -1,4 +1,5 @@
 import { Conflict, found } from '@ambervial/domain/errors';
+import { checkDrawerHolds, tillDateOf } from '@ambervial/domain/finance/till';
 import { exactMoney, toMoney } from '@ambervial/domain/money';
 import { inTransaction } from '../../db/connection.js';
 import { createOnce } from '../../db/createOnce.js';
@@ -9,11 +10,13 @@ import { branchIdsOf, branchOf } from '../../http/identify.js';
 import { audit } from '../audit/audit.js';
 import { periodScope } from '../reports/periodScope.js';
 import { todayAt } from '../stock/sellable.js';
-import { holdTill } from './openTill.js';
+import { holdTill, readOpenTill } from './openTill.js';
 
+// An expense that no close counts is final once a close has followed it.
 const expensesAt = branchIds => sql`
-  SELECT e.*, m.staff_name, coalesce(e.till_date <= t.closed_through, false) AS closed
+  SELECT e.*, m.staff_name, coalesce(e.till_date <= last_close.date, e.at < last_close.at, false) AS closed
   FROM expenses e JOIN memberships m ON m.id = e.membership_id JOIN tills t ON t.branch_id = e.branch_id
+  LEFT JOIN day_closes last_close ON last_close.branch_id = t.branch_id AND last_close.date = t.closed_through
   WHERE e.branch_id = ANY(${branchIds})`;
 
 const findExpense = async (staff, id) =>
@@ -23,13 +26,30 @@ export const addExpense = (staff, details) => {
   const find = () => findExpense(staff, details.id);
   const create = async () => {
     const branch = branchOf(staff, details.branchId);
+    const { currency } = staff.tenant;
+    const amount = exactMoney(details.amount, currency, 'amount');
+    const today = todayAt(branch);
+    const businessDate = details.date ?? today;
+    const days = await holdTill(branch);
+    const tillDate = tillDateOf({ ...details, date: businessDate }, days, today);
+
+    if (tillDate && details.method === 'cash') {
+      // An earlier day's cash may have been spent since.
+      for (const date of new Set([tillDate, days.openDate])) {
+        checkDrawerHolds(
+          amount,
+          await readOpenTill(staff, { branchId: branch.id, date }),
+          currency,
+        );
+      }
+    }
     const expense = await Expense.create({
       ...details,
-      amount: exactMoney(details.amount, staff.tenant.currency, 'amount'),
+      amount,
+      businessDate,
+      tillDate,
       branchId: branch.id,
       membershipId: staff.id,
-      businessDate: todayAt(branch),
-      tillDate: await holdTill(branch),
     });
     await audit(staff, 'expense.added', expense, { expenseAmount: expense.amount });
     return find();

@@ -25,7 +25,7 @@ export default [
   },
   {
     call: 'PATCH /till',
-    summary: 'Sets the opening float',
+    summary: 'Sets the opening float from today on, or from an earlier open day',
     access: canWrite('finance'),
     body: openingFloatSchema,
     handle: ({ staff, body }) => setOpeningFloat(staff, body),
@@ -46,7 +46,7 @@ export default [
   },
   {
     call: 'POST /expenses',
-    summary: 'Records an expense',
+    summary: 'Records an expense, of today or an earlier day',
     access: canWrite('finance'),
     creates: true,
     body: expenseSchema,

@@ -2,7 +2,7 @@ import { createStockedProduct } from '../../support/products.js';
 import { sell, units } from '../../support/sales.js';
 import { BOOKKEEPERS, PROCUREMENT_READERS } from '../who.js';
 
-const EXPENSE = { category: 'supplies', amount: '5' };
+const EXPENSE = { category: 'supplies', amount: '5', method: 'card' };
 const COUNT = { countedCash: '0' };
 
 const readsBranch = path => ({

@@ -49,8 +49,14 @@ const CloseDayDialog = ({ till: { branchId, date, firstDate }, onClosed, onClose
         hint={t('finance.countHint')}
       />
       <QueryView query={query}>
-        {({ expectedCash }) => (
+        {({ openingFloat, expectedCash }) => (
           <>
+            {firstDate < date && (
+              <DetailRow
+                label={t('finance.step.openingFloat')}
+                value={format.money(openingFloat)}
+              />
+            )}
             <DetailRow
               bold
               label={t('finance.step.expectedCash')}

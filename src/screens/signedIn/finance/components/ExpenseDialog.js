@@ -2,9 +2,17 @@ import { EXPENSE_CATEGORIES, EXPENSE_METHODS } from '@ambervial/domain/finance/t
 import { expenseSchema } from '@ambervial/domain/schemas/finance';
 import { useTranslation } from 'react-i18next';
 import { useAddExpenseMutation } from '../../../../api/finance';
-import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
+import {
+  ChoiceInput,
+  DateInput,
+  Field,
+  FormDialog,
+  MoneyInput,
+  Toggle,
+} from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useToday } from '../../../../hooks/useToday';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 
@@ -12,6 +20,7 @@ const ExpenseDialog = ({ onClose }) => {
   const { t } = useTranslation();
   const categories = useOptions('finance.category', EXPENSE_CATEGORIES);
   const methods = useOptions('terms.method', EXPENSE_METHODS);
+  const today = useToday();
   const [add] = useAddExpenseMutation();
   const form = useSchemaForm({
     schema: expenseSchema,
@@ -20,6 +29,8 @@ const ExpenseDialog = ({ onClose }) => {
       amount: '',
       category: null,
       method: 'cash',
+      fromDrawer: true,
+      date: today,
       note: '',
     },
     onSubmit: async expense => {
@@ -38,12 +49,15 @@ const ExpenseDialog = ({ onClose }) => {
         label={t('finance.field.category')}
         options={categories}
       />
+      <Field as={ChoiceInput} name="method" label={t('reports.column.methods')} options={methods} />
+      {form.watch('method') === 'cash' && (
+        <Field as={Toggle} name="fromDrawer" label={t('finance.fromDrawer')} />
+      )}
       <Field
-        as={ChoiceInput}
-        name="method"
-        label={t('reports.column.methods')}
-        hint={t('finance.methodHint')}
-        options={methods}
+        as={DateInput}
+        name="date"
+        label={t('finance.paidOn')}
+        hint={form.watch('date') < today && t('finance.paidEarlierHint')}
       />
       <Field submits name="note" label={t('finance.field.note')} />
     </FormDialog>

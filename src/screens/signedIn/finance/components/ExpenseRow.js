@@ -13,8 +13,9 @@ const ExpenseRow = ({ expense }) => {
     <ListRow
       title={[t(`finance.category.${expense.category}`), expense.note].filter(Boolean).join(' · ')}
       subtitle={[
-        format.recent(expense.at),
+        format.date(expense.businessDate),
         t(`terms.method.${expense.method}`),
+        ...(expense.method === 'cash' && !expense.tillDate ? [t('finance.inNoClose')] : []),
         expense.staffName,
       ].join(' · ')}
       trailing={

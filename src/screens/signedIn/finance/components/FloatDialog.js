@@ -1,20 +1,29 @@
 import { openingFloatSchema } from '@ambervial/domain/schemas/finance';
 import { useTranslation } from 'react-i18next';
 import { useSetOpeningFloatMutation } from '../../../../api/finance';
-import { Field, FormDialog, MoneyInput } from '../../../../components';
+import { DateInput, Field, FormDialog, MoneyInput } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
-const FloatDialog = ({ till, onClose }) => {
+const FloatDialog = ({ till: { branchId, date, firstDate, openingFloat }, onClose }) => {
   const { t } = useTranslation();
   const [setFloat] = useSetOpeningFloatMutation();
+  const hasEarlierDays = firstDate < date;
   const form = useSchemaForm({
     schema: openingFloatSchema,
-    defaultValues: till,
+    defaultValues: { branchId, openingFloat, date: hasEarlierDays ? date : null },
     onSubmit: values => setFloat(values).unwrap().then(onClose),
   });
 
   return (
     <FormDialog form={form} title={t('finance.setFloat')} onClose={onClose}>
+      {hasEarlierDays && (
+        <Field
+          as={DateInput}
+          name="date"
+          label={t('finance.floatFrom')}
+          hint={t('finance.floatFromHint')}
+        />
+      )}
       <Field
         submits
         autoFocus

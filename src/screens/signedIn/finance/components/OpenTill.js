@@ -50,7 +50,7 @@ const OpenTill = ({ branchId, onShowClose }) => {
                     label={t('finance.setFloat')}
                     onPress={() => setDialog('float')}
                   />
-                  {till.date <= today && (
+                  {till.date <= till.lastDay && (
                     <Button
                       grow
                       icon="lock"
