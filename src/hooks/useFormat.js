@@ -10,11 +10,12 @@ const RECENT_DAYS = ['common.todayAt', 'common.yesterdayAt'];
 // Shared by every row and tile, since Intl formatters are slow to make.
 const formatFor = weakMapMemoize((language, timeZone, currency) => {
   const format = createFormat({ language, timeZone, currency });
-  const recent = instant => {
-    const key = RECENT_DAYS[daysBetween(dateIn(instant, timeZone), dateIn(Date.now(), timeZone))];
-    return key ? i18n.t(key, { time: format.time(instant) }) : format.dateTime(instant);
+  const recentOn = (date, time) => {
+    const key = RECENT_DAYS[daysBetween(date, dateIn(Date.now(), timeZone))];
+    return key ? i18n.t(key, { time }) : `${format.date(date)}, ${time}`;
   };
-  return { ...format, recent, timeZone };
+  const recent = instant => recentOn(dateIn(instant, timeZone), format.time(instant));
+  return { ...format, recent, recentOn, timeZone };
 });
 
 /** Formats in the reader's language, and in the zone and currency of the open workspace. */

@@ -9,6 +9,7 @@ export const describeReceipt = (sale, { t, format, currency }) => {
   const { money } = format;
   const less = amount => `−${money(amount)}`;
   const methodOf = ({ method }) => t(`terms.method.${method}`);
+  const whenOf = ({ businessDate, time }) => `${format.date(businessDate)}, ${time}`;
   const nameOf = productId => sale.items.find(item => item.productId === productId).name;
   const taxRates = [...new Set(sale.items.map(item => Number(item.taxRate)))].filter(isAboveZero);
 
@@ -56,19 +57,26 @@ export const describeReceipt = (sale, { t, format, currency }) => {
       : []),
   ];
 
+  const shareOf = share =>
+    [methodOf(share), sale.payments[share.paymentIndex]?.paymentRef, money(share.amount)]
+      .filter(Boolean)
+      .join(' ');
   const refunds = sale.refunds.map(refund => ({
-    label: t('sales.receipt.refund', { method: methodOf(refund) }),
+    label: [t('sales.receipt.refund'), refund.payments.length === 1 && methodOf(refund)]
+      .filter(Boolean)
+      .join(' · '),
     value: less(refund.total),
     notes: [
       ...refund.lines.map(({ productId, qty }) => `${format.number(qty)} × ${nameOf(productId)}`),
-      [format.dateTime(refund.at), refund.reason].filter(Boolean).join(' · '),
+      ...(refund.payments.length > 1 ? refund.payments.map(shareOf) : []),
+      [whenOf(refund), refund.reason].filter(Boolean).join(' · '),
     ],
   }));
 
   return {
     title: t('sales.receipt.title', { receiptNo: sale.receiptNo }),
     facts: [
-      format.dateTime(sale.at),
+      whenOf(sale),
       t('sales.receipt.servedBy', { name: sale.cashierName }),
       ...(sale.prescriptionRef
         ? [t('sales.receipt.prescription', { reference: sale.prescriptionRef })]

@@ -69,19 +69,6 @@ test('Finance, Reports, the CSV and Analytics agree for a period with discounts,
   assert.equal(previous.revenue, '50.00');
 });
 
-test('a Nairobi sale at 22:30Z on 10 March counts on 11 March, also after the branch changes zone', async () => {
-  const pharmacy = await createPharmacy(NAIROBI);
-  await sellAt(pharmacy, new Date('2026-03-10T22:30:00Z'), await createStockedProduct(pharmacy), 1);
-  const timesOn = async date =>
-    (await pharmacy.finance.get(`/reports/sales?from=${date}&to=${date}`)).items.map(
-      ({ time }) => time,
-    );
-
-  assert.deepEqual([await timesOn('2026-03-10'), await timesOn('2026-03-11')], [[], ['01:30']]);
-  await pharmacy.branch.update({ timeZone: 'UTC' });
-  assert.deepEqual([await timesOn('2026-03-10'), await timesOn('2026-03-11')], [[], ['22:30']]);
-});
-
 test('1,000 tablets bought for 4.70 are valued at 4.70, at any date until some are sold', async () => {
   const pharmacy = await createPharmacy();
   const product = await createProduct(pharmacy);

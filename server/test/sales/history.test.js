@@ -61,3 +61,20 @@ test('a receipt is a PDF, named in the reader’s language', async () => {
   assert.match(headers.get('content-disposition'), /ticket-1\.pdf/);
   assert.equal(String(body.subarray(0, 5)), '%PDF-');
 });
+
+test('the list names each way that a sale was paid, once', async () => {
+  const { cashier, lines } = await openCounter();
+  const card = { method: 'card', amount: '1' };
+  await sell(cashier, lines, { payments: [{ method: 'cash', amount: '5' }, card, card] });
+  assert.deepEqual((await cashier.get('/sales')).items[0].methods, ['card', 'cash']);
+});
+
+test('a free sale is all returned only when its last unit is', async () => {
+  const { admin, product, lines } = await openCounter();
+  const sale = await sell(admin, [units(product, 2)], { discountPercent: 100, payments: [] });
+  const returnOne = async () => {
+    assert.deepEqual((await refund(admin, sale, lines)).payments, []);
+    return (await admin.get('/sales')).items[0].allReturned;
+  };
+  assert.deepEqual([await returnOne(), await returnOne()], [false, true]);
+});

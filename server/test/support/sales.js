@@ -21,7 +21,6 @@ export const attemptSale = (client, ...sale) => sell(client.attempt, ...sale);
 export const refundOf = (lines, extra) => ({
   id: randomUUID(),
   lines,
-  method: 'cash',
   reason: 'Bought by mistake',
   ...extra,
 });

@@ -12,6 +12,7 @@ import ordersMessages from '@ambervial/domain/messages/en/orders.json';
 import procurementMessages from '@ambervial/domain/messages/en/procurement.json';
 import productsMessages from '@ambervial/domain/messages/en/products.json';
 import recallsMessages from '@ambervial/domain/messages/en/recalls.json';
+import refundsMessages from '@ambervial/domain/messages/en/refunds.json';
 import reportsMessages from '@ambervial/domain/messages/en/reports.json';
 import salesMessages from '@ambervial/domain/messages/en/sales.json';
 import shopMessages from '@ambervial/domain/messages/en/shop.json';
@@ -37,6 +38,7 @@ import procurement from './procurement.json';
 import products from './products.json';
 import programs from './programs.json';
 import recalls from './recalls.json';
+import refunds from './refunds.json';
 import reports from './reports.json';
 import review from './review.json';
 import shop from './shop.json';
@@ -60,6 +62,7 @@ export default [
     procurement: procurementMessages,
     products: productsMessages,
     recalls: recallsMessages,
+    refunds: refundsMessages,
     reports: reportsMessages,
     sales: salesMessages,
     shop: shopMessages,
@@ -87,6 +90,7 @@ export default [
     products,
     programs,
     recalls,
+    refunds,
     reports,
     review,
     shop,

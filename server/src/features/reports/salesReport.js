@@ -1,27 +1,26 @@
 import { splitTakings } from '@ambervial/domain/finance/takings';
-import { addDays, spanOfDates } from '@ambervial/domain/time';
 import { sql } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { sumSales } from '../finance/takings.js';
+import { onBusinessDates, timeOf } from '../sales/queries.js';
 import { periodScope } from './periodScope.js';
 import { reportColumns } from './reportColumns.js';
 
-const entriesAt = (branch, { from, to }) => {
-  // The business date decides, as it does in the totals. The wider span of instants only guides the index.
-  const { start, end } = spanOfDates(addDays(from, -1), addDays(to, 1), 'UTC');
-  const inPeriod = sql`e.branch_id = ${branch.id} AND e.at BETWEEN ${start} AND ${end} AND e.business_date BETWEEN ${from} AND ${to}`;
+const entriesAt = (branch, period) => {
+  const inPeriod = sql`e.branch_id = ${branch.id} ${onBusinessDates('e', period)}`;
   const common = sql`
-    e.id, e.at, e.business_date AS date, to_char(e.at AT TIME ZONE ${branch.timeZone}, 'HH24:MI') AS time,
+    e.id, e.at, e.business_date AS date, ${timeOf('e', branch)} AS time,
     e.branch_id, ${branch.name}::text AS branch_name`;
 
   return [
     sql`
       SELECT ${common}, 'sale' AS kind, e.id AS sale_id, receipt_no, discount, total, tax, cost,
-        ARRAY(SELECT method FROM payments WHERE sale_id = e.id) AS methods
+        ARRAY(SELECT method FROM payments WHERE sale_id = e.id ORDER BY position) AS methods
       FROM sales e WHERE ${inPeriod}`,
     sql`
       SELECT ${common}, 'refund' AS kind, sale_id, (SELECT receipt_no FROM sales WHERE id = sale_id),
-        0 * total AS discount, -total AS total, -tax AS tax, -cost AS cost, ARRAY[method] AS methods
+        0 * total AS discount, -total AS total, -tax AS tax, -cost AS cost,
+        ARRAY(SELECT method FROM refund_payments WHERE refund_id = e.id ORDER BY position) AS methods
       FROM refunds e WHERE ${inPeriod}`,
   ];
 };

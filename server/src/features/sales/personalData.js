@@ -9,8 +9,9 @@ export default [
           FROM sale_lines WHERE sale_id = s.id) AS items,
         (SELECT json_agg(json_build_object('method', method, 'amount', amount::text, 'paymentRef', payment_ref) ORDER BY position)
           FROM payments WHERE sale_id = s.id) AS payments,
-        (SELECT json_agg(json_build_object('at', at, 'reason', reason, 'total', total::text) ORDER BY at)
-          FROM refunds WHERE sale_id = s.id) AS refunds
+        (SELECT json_agg(json_build_object('at', at, 'reason', reason, 'total', total::text, 'payments', ARRAY(
+            SELECT json_build_object('method', method, 'amount', amount::text) FROM refund_payments WHERE refund_id = r.id ORDER BY position)) ORDER BY at)
+          FROM refunds r WHERE sale_id = s.id) AS refunds
       FROM sales s JOIN branches b ON b.id = s.branch_id JOIN tenants t ON t.id = b.tenant_id
       WHERE s.customer_id = ${profileId} ORDER BY s.at`,
     // The sales stay, without the typed text: a policy number or a phone number names the customer too.

@@ -30,9 +30,9 @@ const row = ({ label, value, notes = [], strong }) => ({
 });
 
 export const receiptPdf = async ({ tenant }, sale, { t, language }) => {
-  const { name, address, phone, timeZone } = await Branch.findByPk(sale.branchId);
+  const { name, address, phone } = await Branch.findByPk(sale.branchId);
   const { currency } = tenant;
-  const format = createFormat({ language, timeZone, currency });
+  const format = createFormat({ language, currency });
   const { title, facts, sections } = describeReceipt(sale, { t, format, currency });
 
   return pdfReply(t('sales.receipt.fileName', { receiptNo: sale.receiptNo }), {

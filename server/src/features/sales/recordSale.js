@@ -1,6 +1,6 @@
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { settle } from '@ambervial/domain/sales/settle';
-import { dateIn } from '@ambervial/domain/time';
+import { dateIn, inZone } from '@ambervial/domain/time';
 import { prepared, queryRow, sql, when } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { insertAudit } from '../audit/audit.js';
@@ -107,6 +107,7 @@ export const recordSale = async (staff, branch, details) => {
     verifiedLocation: details.verifiedLocation,
     prescriptionRef: details.prescriptionRef ?? null,
     businessDate: dateIn(at, branch.timeZone),
+    time: inZone(at, branch.timeZone).toFormat('HH:mm'),
     at,
     items: lines.map(({ productId, name, qty, unitPrice, taxRate, discount, tax, total }) => ({
       productId,

@@ -1,7 +1,9 @@
 import { priceRefund } from '@ambervial/domain/sales/priceRefund';
+import { shareRefund } from '@ambervial/domain/sales/shareRefund';
 import { allocate } from '@ambervial/domain/stock/allocate';
 import { dateIn } from '@ambervial/domain/time';
 import { createOnce } from '../../db/createOnce.js';
+import { RefundPayment } from '../../db/models/RefundPayment.js';
 import { queryRow, queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchOf } from '../../http/identify.js';
@@ -19,6 +21,7 @@ const LINE_TYPES = {
   total: 'numeric',
   cost: 'numeric',
 };
+const PAYMENT_TYPES = { method: 'text', amount: 'numeric' };
 
 /** Puts the units back, quarantined, in the batches that they left. Says which took what. */
 const takeBack = async (staff, branch, { id, saleId, lines, at }) => {
@@ -47,14 +50,14 @@ const takeBack = async (staff, branch, { id, saleId, lines, at }) => {
   return returns;
 };
 
-const insertRefund = (staff, branch, refund, returns) => {
+const insertRefund = async (staff, branch, refund, returns) => {
   const businessDate = dateIn(refund.at, branch.timeZone);
   const lines = refund.lines.map(line => ({
     ...line,
     cost: costOf(returns, line.productId),
   }));
 
-  return queryRow(sql`
+  await queryRow(sql`
     WITH till AS (${lockTill(branch, businessDate)}),
     entry AS (
       INSERT INTO refunds (id, sale_id, branch_id, cashier_id, method, reason, tax, total, cost, business_date, till_date, at)
@@ -67,18 +70,21 @@ const insertRefund = (staff, branch, refund, returns) => {
       SELECT id, line.* FROM entry, ${rowsAsTable('line', lines, LINE_TYPES)}
       RETURNING product_id, -qty AS qty, 0 AS discount, -total AS total, -tax AS tax, -cost AS cost
     ),
-    paid AS (SELECT ${refund.method}::text AS method, 0 AS taken, ${refund.total}::numeric AS refunded),
+    paid AS (SELECT method, 0 AS taken, amount AS refunded FROM ${rowsAsTable('payment', refund.payments, PAYMENT_TYPES)}),
     noted AS (UPDATE sales SET refunded = coalesce(refunded, 0) + ${refund.total} WHERE id = ${refund.saleId}),
     ${addTakings}
     UPDATE sale_allocations a SET returned_qty = a.returned_qty + back.qty
     FROM ${rowsAsTable('back', returns, { batchId: 'uuid', qty: 'int' })}
     WHERE a.sale_id = ${refund.saleId} AND a.batch_id = back.batch_id`);
+  await RefundPayment.bulkCreate(
+    refund.payments.map((payment, position) => ({ ...payment, refundId: refund.id, position })),
+  );
 };
 
 export const refundSale = async (
   staff,
   saleId,
-  { id, lines, method, reason, approval, at = new Date() },
+  { id, lines, method, inCash, reason, approval, at = new Date() },
 ) => {
   const branch = branchOf(staff, (await findSale(staff, saleId)).branchId);
   const colleague = await colleagueFor(staff, branch, { id, approval });
@@ -89,22 +95,26 @@ export const refundSale = async (
     await queryRow(sql`SELECT FROM sales WHERE id = ${saleId} FOR NO KEY UPDATE`);
     // Read again under the lock, to see a refund that was being made meanwhile.
     const sale = await findSale(staff, saleId);
+    const { currency } = staff.tenant;
+    const priced = priceRefund(sale, lines, currency);
+    const { payments, cashInstead } = shareRefund(sale, { ...priced, method, inCash }, currency);
     const refund = {
       id,
       saleId,
-      method: method ?? sale.method,
       reason,
       at,
-      ...priceRefund(sale, lines, staff.tenant.currency),
+      ...priced,
+      payments,
+      method: (payments[0] ?? sale).method,
     };
 
     await insertRefund(staff, branch, refund, await takeBack(staff, branch, refund));
-    await audit(approver, 'sale.refunded', sale, {
-      receiptNo: sale.receiptNo,
-      refundAmount: refund.total,
-      cashier: staff.name,
-    });
+    const details = { receiptNo: sale.receiptNo, cashier: staff.name };
+    await audit(approver, 'sale.refunded', sale, { ...details, refundAmount: refund.total });
+    if (Number(cashInstead) > 0) {
+      await audit(approver, 'sale.refundedInCash', sale, { ...details, cashAmount: cashInstead });
+    }
     return find();
   };
-  return createOnce({ id, sameAs: [saleId, lines, method], find, create });
+  return createOnce({ id, sameAs: [saleId, lines, method ?? inCash], find, create });
 };

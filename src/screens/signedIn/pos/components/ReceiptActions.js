@@ -18,7 +18,7 @@ const ReceiptActions = ({ sale }) => {
         <Button
           kind="secondary"
           icon="undo"
-          label={t('pos.refund.open')}
+          label={t('refunds.open')}
           onPress={() => setToRefund(sale)}
         />
       )}

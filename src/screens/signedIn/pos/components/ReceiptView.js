@@ -1,31 +1,17 @@
-import { createFormat } from '@ambervial/domain/format';
 import { describeReceipt } from '@ambervial/domain/sales/describeReceipt';
-import { Fragment, useMemo } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Divider, Row, Text } from '../../../../components';
+import { Column, Divider, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-
-const ReceiptRow = ({ label, value, notes = [], strong }) => (
-  <Row accessible align={strong ? 'center' : 'flex-start'}>
-    <Column grow gap={0}>
-      <Text variant={strong ? 'heading' : 'body'}>{label}</Text>
-      {notes.length > 0 && <Text variant="secondary">{notes.join('\n')}</Text>}
-    </Column>
-    <Text variant={strong ? 'title' : 'body'}>{value}</Text>
-  </Row>
-);
+import ReceiptRow from './ReceiptRow';
 
 const ReceiptView = ({ sale }) => {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const format = useFormat();
   const { tenant, branches } = useWorkspace();
   const { currency } = tenant;
-  const language = i18n.resolvedLanguage;
-  // The sale's branch may keep another time than the one at hand.
-  const { name, timeZone } = branches.find(branch => branch.id === sale.branchId);
-  const format = useMemo(
-    () => createFormat({ language, timeZone, currency }),
-    [language, timeZone, currency],
-  );
+  const { name } = branches.find(branch => branch.id === sale.branchId);
   const { facts, sections } = describeReceipt(sale, { t, format, currency });
 
   return (

@@ -1,24 +1,28 @@
 import { mayApprove } from '@ambervial/domain/sales/approvals';
 import { priceRefund, returnableOf } from '@ambervial/domain/sales/priceRefund';
+import { isCardOrWallet, refundableOf, shareRefund } from '@ambervial/domain/sales/shareRefund';
 import { refundFormSchema } from '@ambervial/domain/schemas/till';
 import { useTranslation } from 'react-i18next';
 import { useRefundSaleMutation } from '../../../../api/sales';
-import { ChoiceInput, Column, Field, FormDialog, Panes } from '../../../../components';
+import { Column, Field, FormDialog, Panes, Toggle } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
-import { useMethodOptions } from '../useMethodOptions';
 import ApproverFields, { NO_APPROVAL } from './ApproverFields';
+import RefundShares from './RefundShares';
 import ReturnedUnits from './ReturnedUnits';
 
 const RefundDialog = ({ sale, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const methods = useMethodOptions();
   const { tenant, membership } = useWorkspace();
   const [refundSale] = useRefundSaleMutation();
   const returnable = returnableOf(sale).filter(item => item.left > 0);
+  const refundable = refundableOf(sale, tenant.currency);
+  const offersCash = refundable.some(
+    payment => isCardOrWallet(payment) && Number(payment.left) > 0,
+  );
   const isOneUnit = returnable.length === 1 && returnable[0].left === 1;
   const needsPin = !mayApprove(membership.role, 'refund');
 
@@ -26,42 +30,50 @@ const RefundDialog = ({ sale, onClose }) => {
     schema: refundFormSchema,
     defaultValues: {
       lines: isOneUnit ? [{ productId: returnable[0].productId, qty: 1 }] : [],
-      method: sale.method,
+      inCash: false,
       reason: '',
       approval: needsPin ? NO_APPROVAL : null,
     },
     onSubmit: async (values, { id }) => {
       const refund = await refundSale({ ...values, id, saleId: sale.id }).unwrap();
       onClose();
-      toast(t('pos.refund.done', { total: format.money(refund.total) }));
+      const toDo = refund.payments.map(({ method, amount }) =>
+        t(`refunds.toDo.${method}`, { amount: format.money(amount) }),
+      );
+      toast([t('refunds.done'), ...toDo].join(' '));
     },
   });
   const { total } = priceRefund(sale, form.watch('lines'), tenant.currency);
+  const { payments } = shareRefund(sale, { total, inCash: form.watch('inCash') }, tenant.currency);
 
   return (
     <FormDialog
       wide
       form={form}
-      title={t('pos.refund.title', { receiptNo: sale.receiptNo })}
-      submitLabel={t('pos.refund.submit', { total: format.money(total) })}
+      title={t('refunds.title', { receiptNo: sale.receiptNo })}
+      submitLabel={t('refunds.submit', { total: format.money(total) })}
       onClose={onClose}
     >
       <Panes gap={8}>
-        <Field as={ReturnedUnits} name="lines" returnable={returnable} />
         <Column gap={5}>
-          <Field
-            fill
-            as={ChoiceInput}
-            name="method"
-            label={t('pos.refund.method')}
-            options={methods}
-          />
+          <Field as={ReturnedUnits} name="lines" returnable={returnable} />
           <Field
             submits={!needsPin}
             name="reason"
-            label={t('pos.refund.reason')}
-            hint={t('pos.refund.quarantine')}
+            label={t('refunds.reason')}
+            hint={t('refunds.quarantine')}
           />
+        </Column>
+        <Column gap={5}>
+          <RefundShares refundable={refundable} payments={payments} />
+          {offersCash && (
+            <Field
+              as={Toggle}
+              name="inCash"
+              label={t('refunds.inCash')}
+              hint={t('refunds.inCashHint')}
+            />
+          )}
           {needsPin && <ApproverFields matters={['refund']} />}
         </Column>
       </Panes>

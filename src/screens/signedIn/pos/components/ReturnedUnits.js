@@ -17,11 +17,11 @@ const ReturnedUnits = ({ returnable, value, onChange, error }) => {
   return (
     <Section
       gap={2}
-      title={t('pos.refund.what')}
+      title={t('refunds.what')}
       action={
         <Button
           kind="link"
-          label={t('pos.refund.everything')}
+          label={t('refunds.everything')}
           onPress={() => setEach(product => product.left)}
         />
       }
@@ -30,7 +30,7 @@ const ReturnedUnits = ({ returnable, value, onChange, error }) => {
         <Row key={product.productId}>
           <Column grow gap={0}>
             <Text bold>{product.name}</Text>
-            <Text variant="secondary">{t('pos.refund.upTo', { units: product.left })}</Text>
+            <Text variant="secondary">{t('refunds.upTo', { units: product.left })}</Text>
           </Column>
           <Stepper
             name={product.name}
@@ -40,7 +40,7 @@ const ReturnedUnits = ({ returnable, value, onChange, error }) => {
           />
         </Row>
       ))}
-      {error && <Banner tone="danger" message={t('pos.refund.nothingChosen')} />}
+      {error && <Banner tone="danger" message={t('refunds.nothingChosen')} />}
     </Section>
   );
 };

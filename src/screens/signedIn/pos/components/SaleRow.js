@@ -5,13 +5,13 @@ import { useFormat } from '../../../../hooks/useFormat';
 const SaleRow = ({ sale, branchName, ...row }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const isWhollyRefunded = Number(sale.refunded) === Number(sale.total);
+  const methods = sale.methods.map(method => t(`terms.method.${method}`)).join(' + ');
 
   return (
     <ListRow
       {...row}
       title={t('sales.receipt.title', { receiptNo: sale.receiptNo })}
-      subtitle={[format.recent(sale.at), t(`terms.method.${sale.method}`), branchName]
+      subtitle={[format.recentOn(sale.businessDate, sale.time), methods, branchName]
         .filter(Boolean)
         .join(' · ')}
       trailing={
@@ -20,7 +20,7 @@ const SaleRow = ({ sale, branchName, ...row }) => {
           {sale.refunded !== null && (
             <Badge
               tone="caution"
-              label={t(isWhollyRefunded ? 'pos.history.refunded' : 'pos.history.partRefunded')}
+              label={t(sale.allReturned ? 'pos.history.refunded' : 'pos.history.partRefunded')}
             />
           )}
         </Column>
