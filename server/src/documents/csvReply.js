@@ -20,12 +20,14 @@ async function* csvLines({ language, columns, readPage }) {
   };
 
   yield Papa.BYTE_ORDER_MARK + toLines([columns.map(column => column.title)]);
-  for await (const items of everyPage(readPage)) {
-    if (items.length > 0) {
-      yield toLines(items.map(item => columns.map(column => toCell(column, item))));
+  for (const read of [readPage].flat()) {
+    for await (const items of everyPage(read)) {
+      if (items.length > 0) {
+        yield toLines(items.map(item => columns.map(column => toCell(column, item))));
+      }
     }
   }
 }
 
-/** Streams every page of a list as CSV. Each column is `{title, value: item => …, isNumber}`. */
+/** Streams every page of a list, or of several in turn, as CSV. Each column is `{title, value: item => …, isNumber}`. */
 export const csvReply = ({ name, ...table }) => new FileReply({ name, content: csvLines(table) });

@@ -1,14 +1,5 @@
 import { csvReply } from '../../documents/csvReply.js';
 
-/** Reads several lists as one, each to its end. */
-const inTurn =
-  lists =>
-  async ({ limit, cursor: [index, cursor] = [0] }) => {
-    const { items, nextCursor } = await lists[index]({ limit, cursor });
-    const nextIndex = nextCursor ? index : index + 1;
-    return { items, nextCursor: nextIndex < lists.length ? [nextIndex, nextCursor] : null };
-  };
-
 /**
  * Makes a route's handler from a report, which gives `{readPage, readTotals, columns, fileName}`.
  * The first page brings the `totals`. The CSV reads the screen's pages, unless the report has `exported` lists for it.
@@ -22,7 +13,7 @@ export const serveReport =
         name: fileName,
         language,
         columns,
-        readPage: inTurn(exported ?? [readPage]),
+        readPage: exported ?? readPage,
       });
     }
     const [page, totals] = await Promise.all([
