@@ -7,7 +7,7 @@ import { withServer } from '../support/withServer.js';
 withServer();
 
 const spend = (client, amount, extra) =>
-  client.post('/expenses', { category: 'supplies', amount, ...extra });
+  client.post('/expenses', { category: 'supplies', amount, fromDrawer: true, ...extra });
 
 test('an expense dated yesterday counts in yesterday’s drawer and figures', async () => {
   const { finance, day, expectedOn } = await openBooks({ takenYesterday: 20 });
@@ -50,6 +50,12 @@ test('a cash expense beyond the drawer is refused, unless the cash came from els
   await spend(finance, '500', { fromDrawer: false });
   assert.equal(await expectedOn(0), '50.00');
   assert.equal((await finance.get('/expenses')).totals.amount, '500.00');
+});
+
+test('a program that does not say where the cash came from has it booked as sent', async () => {
+  const { finance, expectedOn } = await openBooks();
+  await spend(finance, '5', { fromDrawer: undefined });
+  assert.equal(await expectedOn(0), '-5.00');
 });
 
 test('the drawer’s cash is spent once: by two tablets, on two days, or in a repeat', async () => {

@@ -33,7 +33,7 @@ export const addExpense = (staff, details) => {
     const days = await holdTill(branch);
     const tillDate = tillDateOf({ ...details, date: businessDate }, days, today);
 
-    if (tillDate && details.method === 'cash') {
+    if (tillDate && details.method === 'cash' && details.fromDrawer) {
       // An earlier day's cash may have been spent since.
       for (const date of new Set([tillDate, days.openDate])) {
         checkDrawerHolds(
