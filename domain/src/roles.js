@@ -9,6 +9,7 @@ const ACCESS = {
   review: { write: ['pharmacist'], read: ['admin'] },
   inventory: { write: [...STOCK_ROLES, 'admin'], read: ['pharmacist'] },
   quarantine: { write: ['pharmacist', 'admin'] },
+  prescriptionSetting: { write: ['pharmacist', 'admin'] },
   procurement: { write: [...STOCK_ROLES, 'admin'], read: ['finance'] },
   finance: { write: ['finance', 'admin'] },
   salesReports: { read: ['finance', 'admin'] },

@@ -53,8 +53,8 @@ export default [
   },
   {
     call: 'PATCH /products/:id',
-    summary: 'Changes, archives or restores a product',
-    access: canWrite('inventory'),
+    summary: 'Changes, archives or restores a product. A pharmacist may change rxRequired alone',
+    access: canWrite('inventory', 'prescriptionSetting'),
     body: productChangesSchema,
     handle: ({ staff, params, body }) => updateProduct(staff, params.id, body),
   },

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Column, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import PrescriptionSettingDialog from '../../products/components/PrescriptionSettingDialog';
 import RecallButton from '../../recalls/components/RecallButton';
 import BatchList from './BatchList';
 import FigureRow from './FigureRow';
@@ -17,7 +18,11 @@ const StockDetail = ({ product }) => {
   const navigation = useNavigation();
   const { can } = useWorkspace();
   const [isSettingLevel, setSettingLevel] = useState(false);
+  const [isSettingRx, setSettingRx] = useState(false);
   const editedBy = onPress => can('write', 'inventory') && { icon: 'edit', onPress };
+  const detailsEditor =
+    editedBy(() => navigation.navigate('ProductForm', { id: product.id })) ||
+    (can('write', 'prescriptionSetting') && { icon: 'edit', onPress: () => setSettingRx(true) });
 
   return (
     <>
@@ -38,7 +43,7 @@ const StockDetail = ({ product }) => {
           title={t('inventory.details')}
           subtitle={[packLabel(product), product.sku].filter(Boolean).join(' · ')}
           figure={format.money(product.price)}
-          {...editedBy(() => navigation.navigate('ProductForm', { id: product.id }))}
+          {...detailsEditor}
         >
           {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
         </FigureRow>
@@ -59,6 +64,9 @@ const StockDetail = ({ product }) => {
       {/* The Recalls tab offers only products in use, and an archived one may still be in people's homes. */}
       {product.archived && <RecallButton given={product} />}
       <LatestMoves product={product} />
+      {isSettingRx && (
+        <PrescriptionSettingDialog product={product} onClose={() => setSettingRx(false)} />
+      )}
       {isSettingLevel && (
         <ReorderLevelDialog product={product} onClose={() => setSettingLevel(false)} />
       )}

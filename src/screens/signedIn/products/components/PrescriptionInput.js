@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceInput } from '../../../../components';
 
 /** Two options rather than a switch, so that nothing becomes over-the-counter by being left alone. */
-const PrescriptionInput = input => {
+const PrescriptionInput = ({ isLocked, ...input }) => {
   const { t } = useTranslation();
 
   return (
     <ChoiceInput
       {...input}
+      {...(isLocked && { hint: t('products.mayNotLiftRx') })}
       options={[
         { value: true, label: t('products.prescriptionOnly') },
-        { value: false, label: t('products.overTheCounter') },
+        ...(isLocked ? [] : [{ value: false, label: t('products.overTheCounter') }]),
       ]}
     />
   );

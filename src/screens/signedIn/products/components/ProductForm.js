@@ -14,6 +14,7 @@ import {
   ScanButton,
 } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import ArchiveButton from './ArchiveButton';
 import CategoryInput from './CategoryInput';
@@ -25,6 +26,7 @@ const valuesOf = product =>
 const ProductForm = ({ product }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { can } = useWorkspace();
   const [add] = useAddProductMutation();
   const [change] = useChangeProductMutation();
   const form = useSchemaForm({
@@ -55,7 +57,11 @@ const ProductForm = ({ product }) => {
         <Field {...named('genericName')} hint={t('products.hint.genericName')} />
         <Field {...named('form')} hint={t('products.hint.form')} />
       </Panes>
-      <Field {...named('rxRequired')} as={PrescriptionInput} />
+      <Field
+        {...named('rxRequired')}
+        as={PrescriptionInput}
+        isLocked={product?.rxRequired && !can('write', 'prescriptionSetting')}
+      />
       <Panes compact>
         <Field {...named('price')} as={MoneyInput} hint={t('products.hint.price')} />
         <Field {...named('taxRate')} kind="decimal" suffix="%" />
