@@ -1,8 +1,11 @@
+// A cell is text. From a workbook it may also be a boolean, a plain number, a date `{shown, isDate}`, or a formatted
+// number `{shown, value, rounded, isPercent}`, where `rounded` has only the decimals shown and 5% has the value 5.
+
 const SHOWN_LENGTH = 100;
 
 /** A cell as one tidy line of text, without the apostrophe that keeps a spreadsheet from running it. */
 export const cellText = cell =>
-  (cell instanceof Date ? (cell.toJSON()?.slice(0, 10) ?? '') : String(cell ?? ''))
+  String(cell?.shown ?? cell ?? '')
     .normalize('NFC')
     .replace(/[\s\p{Cc}\u200b]+/gu, ' ')
     .trim()

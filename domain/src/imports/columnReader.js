@@ -5,14 +5,13 @@ import { COST_PLACES, placesOf } from '../money.js';
 import { numberReadings } from '../numbers/numberReadings.js';
 import { ROUNDED_NUMBER } from '../schemas/products.js';
 import { bareWord, cellText } from './cellText.js';
-import { dateReadings } from './dateReadings.js';
+import { dateReadings, lacksYear } from './dateReadings.js';
 
-// A cell is text, or from a workbook also a number, a date or a boolean.
-
-const SPREADSHEET_DIGITS = 15;
+export const SPREADSHEET_DIGITS = 15;
 // No tax is this low, so a smaller figure is a share of one.
 const LOWEST_TAX_PERCENT = 0.5;
 
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 const YES = /^(y|yes|true|1|x|rx|pom|prescription(only)?|o|oui|vrai|(sur)?ordonnance|listei{1,2})$/;
 const NO = /^(n|no|false|0|otc|overthecounter|non|faux|sansordonnance)$/;
 
@@ -65,45 +64,86 @@ const moneyReader = (cells, currency) => {
   return numberReader(cells, showsPlaces && Math.min);
 };
 
-/** A cost is often a formula, such as a pack's price over its size. */
+const refuseHiddenDecimals = ({ value, rounded, isPercent }) => {
+  if (rounded !== value) {
+    throw new Refusal('imports.hiddenDecimals', { value: `${value}${isPercent ? '%' : ''}` });
+  }
+};
+
+/** A price is often a formula, and what the list shows is what customers pay. */
+const priceReader = (cells, currency) => {
+  const read = moneyReader(cells, currency);
+  return cell => {
+    if (cell.rounded === 0) {
+      refuseHiddenDecimals(cell);
+    }
+    return read(cell.isPercent ? cell.shown : (cell.rounded ?? cell));
+  };
+};
+
+/** A cost, such as a pack's price over its size, keeps more places than are shown. */
 const costReader = (cells, currency) => {
   const read = moneyReader(cells, currency);
-  return cell => (typeof cell === 'number' ? Big(cell).toFixed(COST_PLACES) : read(cell));
+  return cell => {
+    const cost = cell.isPercent ? cell.shown : (cell.value ?? cell);
+    return typeof cost === 'number' ? Big(cost).toFixed(COST_PLACES) : read(cost);
+  };
 };
 
 /** Beside a plain 30, the count "1,200" is no decimal. */
-const countReader = cells =>
-  numberReader(cells, cells.some(cell => /^[1-9]\d{0,2}$/.test(cellText(cell))) && Math.max);
+const countReader = cells => {
+  const hasPlainCount = cells.some(cell => /^[1-9]\d{0,2}$/.test(cellText(cell)));
+  const read = numberReader(cells, hasPlainCount && Math.max);
+  return cell => {
+    refuseHiddenDecimals(cell);
+    return read(cell.isPercent ? cell.shown : (cell.value ?? cell));
+  };
+};
 
 const taxReader = cells => {
-  const withoutSign = cell => (typeof cell === 'string' ? cell.replace('%', '') : cell);
+  const withoutSign = cell =>
+    typeof cell === 'string' ? cell.replace('%', '') : (cell?.value ?? cell);
   const read = numberReader(cells.map(withoutSign), Math.min);
 
   return cell => {
     const rate = Big(read(withoutSign(cell)));
-    const isShare = rate.gt(0) && rate.lt(LOWEST_TAX_PERCENT) && cell === withoutSign(cell);
+    const isShare = rate.gt(0) && rate.lt(LOWEST_TAX_PERCENT) && !cellText(cell).includes('%');
     if (isShare && typeof cell === 'string') {
       throw new Refusal('imports.ambiguousRate', { percent: rate.times(100).toNumber() });
     }
-    // A workbook holds 5.5% as 0.055.
+    // A workbook that lost its formats holds 5.5% as 0.055.
     return rate.times(isShare ? 100 : 1).toFixed();
   };
 };
 
+const expiryReader = cells => {
+  const read = settledReader(cells, dateReadings, {
+    unreadable: 'stock.expiryUnreadable',
+    ambiguous: 'stock.expiryAmbiguous',
+  });
+  return cell => {
+    if (lacksYear(cellText(cell))) {
+      throw new Refusal('imports.noYear');
+    }
+    return read(cell);
+  };
+};
+
 const readText = cell => {
-  if (cell instanceof Date) {
-    throw new Refusal('imports.becameDate');
-  }
-  if (/^#(N\/A|[A-Z/0]+[!?])$/.test(cell)) {
-    throw new Refusal('imports.formulaError');
-  }
+  refuseHiddenDecimals(cell);
   return cellText(cell);
 };
 
 const readCode = cell => {
+  // Thousands marks, decimals and exponents come from a column's format, and are no part of a code.
+  const isDressedUp = Number.isInteger(cell.value) && /,|\.0+$|E\+/.test(cellText(cell));
   // Some programs write ="00123" to keep the zeros.
-  const code = readText(cell).replace(/^="(.*)"$/, '$1');
-  if (ROUNDED_NUMBER.test(code) || (typeof cell === 'number' && cell >= 10 ** SPREADSHEET_DIGITS)) {
+  const code = readText(isDressedUp ? cell.value : cell).replace(/^="(.*)"$/, '$1');
+  const number = cell.value ?? cell;
+  if (
+    ROUNDED_NUMBER.test(code) ||
+    (typeof number === 'number' && number >= 10 ** SPREADSHEET_DIGITS)
+  ) {
     throw new Refusal('products.roundedCode');
   }
   return code;
@@ -127,18 +167,14 @@ const readYesOrNo = cell => {
 };
 
 const READERS = {
-  price: moneyReader,
+  price: priceReader,
   costPrice: costReader,
   taxRate: taxReader,
   packSize: countReader,
   orderMultiple: countReader,
   qty: countReader,
   reorderLevel: countReader,
-  expiry: cells =>
-    settledReader(cells, dateReadings, {
-      unreadable: 'stock.expiryUnreadable',
-      ambiguous: 'stock.expiryAmbiguous',
-    }),
+  expiry: expiryReader,
   rxRequired: () => readYesOrNo,
   sku: () => readCode,
   batchNo: () => readCode,
@@ -146,5 +182,15 @@ const READERS = {
 };
 
 /** Makes the function that turns one of a column's filled cells into what the field's schema takes. */
-export const columnReader = (field, cells, currency) =>
-  READERS[field]?.(cells, currency) ?? readText;
+export const columnReader = (field, cells, currency) => {
+  const read = READERS[field]?.(cells, currency) ?? readText;
+  return cell => {
+    if (cell.isDate && field !== 'expiry') {
+      throw new Refusal('imports.becameDate');
+    }
+    if (FORMULA_ERROR.test(cell)) {
+      throw new Refusal('imports.formulaError');
+    }
+    return read(cell);
+  };
+};

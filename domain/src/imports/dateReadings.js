@@ -24,13 +24,15 @@ const monthNamed = part => MONTHS.findIndex(month => month.test(bareWord(part)))
 const dateOf = (year, ...monthAndDay) =>
   readExpiry([year.length === 2 ? `20${year}` : year, ...monthAndDay].join('-'))[0];
 
+/** "28-Jun" is what a spreadsheet makes of 6/28, taking the year for a day. */
+export const lacksYear = text => monthNamed(text.match(/^\d\d?[\s./-]+(\p{L}+)\.?$/u)?.[1]) > 0;
+
 /** A date that can be read one way only: year first, a month's name, a month alone, or a spreadsheet's day number. */
 const plainReading = parts => {
   const month = parts.map(monthNamed).find(Boolean);
   if (month) {
     const numbers = parts.filter(part => !monthNamed(part));
     const [year = '', ...day] = numbers[0]?.length === 4 ? numbers : numbers.reverse();
-    // "28-Jun" is how a spreadsheet shows a date without its year.
     return monthNamed(parts.at(-1)) && year.length < 4 ? undefined : dateOf(year, month, ...day);
   }
   const written = parts.join('-').replace(/^(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3');

@@ -1,64 +1,80 @@
+import { mode } from 'simple-statistics';
 import { Refusal } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { cellExcerpt, cellText } from './cellText.js';
-import { guessColumns } from './guessColumns.js';
-
-/** How far down a title and notes may push the header. */
-export const HEADER_ROWS = 30;
-const MOST_COLUMNS = 200;
-
-const findIn = (headers, wanted) =>
-  headers.find(header => header.toLowerCase() === cellExcerpt(wanted).toLowerCase());
-
-/** The row that names the most fields, or else the fullest, as `{index, known}`. */
-export const findHeader = (rows, chosen = {}) =>
-  rows
-    .slice(0, HEADER_ROWS)
-    .map((cells, index) => {
-      const texts = [...new Set(cells.slice(0, MOST_COLUMNS).map(cellExcerpt).filter(Boolean))];
-      const named = Object.values({ ...guessColumns(texts), ...chosen }).filter(header =>
-        findIn(texts, header),
-      );
-      return { index, known: named.length, filled: texts.length };
-    })
-    // A lone word such as "Stock" is a title.
-    .filter(row => row.filled > 1)
-    .sort((one, other) => other.known - one.known || other.filled - one.filled)[0];
+import { findHeader, findIn, MOST_COLUMNS } from './findHeader.js';
+import { candidateColumns, guessColumns, guessUnitColumn } from './guessColumns.js';
 
 /** A name of its own for every column, also where the file has none or one twice. */
-const headersOf = cells =>
-  cells
+const namedColumns = cells => ({
+  width: cells.length,
+  headers: cells
     .slice(0, MOST_COLUMNS)
     .map(cellExcerpt)
     .map((header, index, all) =>
       header && all.filter(other => findIn([other], header)).length === 1
         ? header
         : `${header} (${index + 1})`.trim(),
-    );
+    ),
+});
 
-const columnsFor = (headers, chosen) => {
-  const named = Object.entries(chosen).map(([field, header]) => {
-    if (header && !findIn(headers, header)) {
-      throw new Refusal('imports.noSuchColumn', { header });
-    }
-    return [field, findIn(headers, header)];
-  });
-  const others = headers.filter(header => !named.some(([, taken]) => taken === header));
-  return { ...guessColumns(others), ...Object.fromEntries(named) };
+/** Without a header, a row may be as long as most are, or as the columns in use need. */
+const numberedColumns = (rows, chosen) => {
+  const lengths = rows.map(row => row.cells.length);
+  const length = Math.min(
+    lengths.reduce((most, next) => Math.max(most, next)),
+    MOST_COLUMNS,
+  );
+  return {
+    width: Math.max(mode(lengths), ...Object.values(chosen).map(Number).filter(Boolean)),
+    headers: Array.from({ length }, (_, index) => String(index + 1)),
+  };
 };
 
-/** Finds the table in a sheet: its `headers`, the `columns` chosen or guessed, and its `rows` as `{line, cells}`. */
-export const findTable = (sheet, chosen = {}) => {
-  const header = findHeader(sheet, chosen);
-  const rows = sheet
+const chooseColumns = (table, chosen) => {
+  const { headers, headerLine } = table;
+  const named = Object.entries(chosen).map(([field, header]) => {
+    if (header && !findIn(headers, header)) {
+      throw new Refusal(
+        headerLine || Number(header) ? 'imports.noSuchColumn' : 'imports.noHeader',
+        { header },
+      );
+    }
+    return [field, header && findIn(headers, header)];
+  });
+  const others = headers.filter(header => !named.some(([, taken]) => taken === header));
+  const columns = { ...guessColumns(others), ...Object.fromEntries(named) };
+  const strengthUnit = columns.strength && guessUnitColumn(table, columns);
+
+  return {
+    columns: { ...(strengthUnit && { strengthUnit }), ...columns },
+    priceColumns: candidateColumns(others).price ?? [],
+  };
+};
+
+/**
+ * Finds the table in a sheet: its `headers`, which are numbers if it has no `headerLine`, the `columns` chosen or
+ * guessed, the `priceColumns` to choose from, and as `{line, cells}` its `rows` and those `above` the header.
+ */
+export const findTable = (sheet, { columns = {}, hasHeader } = {}) => {
+  const header = findHeader(sheet, { columns, hasHeader });
+  const headerLine = header ? header.index + 1 : null;
+  const filled = sheet
     .map((cells, index) => ({ line: index + 1, cells }))
-    .filter(({ cells }, index) => index > header?.index && cells.some(cellText));
+    .filter(({ cells }) => cells.some(cellText));
+  const rows = filled.filter(({ line }) => !header || line > headerLine);
   if (rows.length === 0) {
     throw new Refusal('imports.noRows');
   }
   if (rows.length > LIMITS.importRows) {
     throw new Refusal('imports.tooManyRows', { limit: LIMITS.importRows });
   }
-  const headers = headersOf(sheet[header.index]);
-  return { headers, width: sheet[header.index].length, columns: columnsFor(headers, chosen), rows };
+
+  const table = {
+    ...(header ? namedColumns(sheet[header.index]) : numberedColumns(rows, columns)),
+    headerLine,
+    rows,
+    above: filled.filter(({ line }) => header && line < headerLine),
+  };
+  return { ...table, ...chooseColumns(table, columns) };
 };

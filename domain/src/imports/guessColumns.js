@@ -1,4 +1,5 @@
-import { bareWord } from './cellText.js';
+import { bareWord, cellText } from './cellText.js';
+import { isMeasure } from './doses.js';
 
 // English and French headers as bare words, the most telling first.
 const HEADERS = {
@@ -9,7 +10,7 @@ const HEADERS = {
   form: 'form dosageform forme formegalenique formepharmaceutique',
   category: 'category categorie department famille rayon group groupe',
   price:
-    'sellingprice saleprice salesprice retailprice priceincltax priceinclvat prixdeventettc prixventettc prixttc pvttc prixdevente prixvente prixpublic price prix unitprice prixunitaire retail mrp tarif pv',
+    'sellingprice saleprice salesprice retailprice priceincltax priceinclvat prixdeventettc prixventettc prixttc pvttc prixdevente prixvente prixpublic price prix unitprice prixunitaire retail mrp sellingrate salerate salesrate tarif pv',
   taxRate: 'taxrate vatrate tauxdetaxe tauxdetva tauxtva vat tva gst tax taxe',
   rxRequired:
     'rxrequired prescriptionrequired requiresprescription prescriptiononly prescription rxonly rx pom ordonnance surordonnance ordonnancerequise ordonnanceobligatoire',
@@ -22,23 +23,51 @@ const HEADERS = {
   expiry:
     'expiry expirydate expiration expirationdate expdate expires exp peremption datedeperemption dateperemption datedexpiration dlu dlc',
   costPrice:
-    'costprice unitcost cost purchaseprice buyingprice coutunitaire cout prixdachat prixdachatht prixachat paht pa',
+    'costprice unitcost cost purchaseprice purchaserate buyingprice coutunitaire cout prixdachat prixdachatht prixachat paht pa',
   reorderLevel:
     'reorderlevel reorderpoint minstock minimumstock seuildereapprovisionnement seuildecommande seuil stockminimum stockmini stockmin',
 };
 
+const WORDS = Object.fromEntries(
+  Object.entries(HEADERS).map(([field, words]) => [field, words.split(' ')]),
+);
+
 // "Price (USD)" is a price.
 const keyOf = header => bareWord(header.replace(/[([].*/, ''));
 
-/** The header that seems to hold each field. Of two that read alike, neither is guessed. */
-export const guessColumns = headers => {
+/** The headers that could hold each field: the most telling ones, and for the price all, since "Price" may be a cost. */
+export const candidateColumns = headers => {
   const keys = headers.map(keyOf);
   return Object.fromEntries(
-    Object.entries(HEADERS).flatMap(([field, known]) => {
-      const key = known.split(' ').find(word => keys.includes(word));
-      return key && keys.indexOf(key) === keys.lastIndexOf(key)
-        ? [[field, headers[keys.indexOf(key)]]]
+    Object.entries(WORDS).flatMap(([field, words]) => {
+      const present = words.filter(word => keys.includes(word));
+      const wanted = field === 'price' ? present : present.slice(0, 1);
+      return wanted.length > 0
+        ? [[field, headers.filter((_, index) => wanted.includes(keys[index]))]]
         : [];
     }),
   );
+};
+
+/** The header that seems to hold each field. Of two that could, neither is guessed. */
+export const guessColumns = headers =>
+  Object.fromEntries(
+    Object.entries(candidateColumns(headers)).flatMap(([field, [header, another]]) =>
+      another ? [] : [[field, header]],
+    ),
+  );
+
+/** "Unit" often holds "box" or "strip", so the strength's unit is known by its cells. */
+export const guessUnitColumn = ({ headers, rows }, columns) => {
+  const holdsMeasures = header => {
+    const index = headers.indexOf(header);
+    const units = rows.map(row => cellText(row.cells[index])).filter(Boolean);
+    return units.filter(isMeasure).length * 2 > units.length;
+  };
+  return [
+    headers[headers.indexOf(columns.strength) + 1],
+    ...headers.filter(header => /unit|uom/i.test(header)),
+  ]
+    .filter(header => header && !Object.values(columns).includes(header))
+    .find(holdsMeasures);
 };

@@ -9,11 +9,24 @@ export const fieldsToAskFor = (columns, withGaps = []) =>
     ...(columns.qty ? LOT_DETAILS : []),
   ].filter(field => !columns[field] || withGaps.includes(columns[field]));
 
-/** The import assumes none of these, least of all that a medicine needs no prescription. */
-export const refuseMissingChoices = ({ columns, defaults }) => {
-  if (!(columns.name || columns.sku || columns.barcode)) {
-    throw new Refusal('imports.needs.name');
+const NAMING_FIELDS = ['name', 'strength', 'strengthUnit', 'form'];
+
+const refuseMissingColumns = (columns, [one, other]) => {
+  // Null says that no column holds the price.
+  if (other && columns.price === undefined) {
+    throw new Refusal('imports.needs.onePrice', { one, other });
   }
+  if (!(columns.name || columns.sku || columns.barcode)) {
+    throw new Refusal(columns.price ? 'imports.needs.name' : 'imports.needs.nameAndPrice');
+  }
+  if (Object.keys(columns).every(field => !columns[field] || NAMING_FIELDS.includes(field))) {
+    throw new Refusal('imports.needs.price');
+  }
+};
+
+/** The import assumes none of these, least of all that a medicine needs no prescription. */
+export const refuseMissingChoices = ({ columns, priceColumns, defaults }) => {
+  refuseMissingColumns(columns, priceColumns);
   const missing = fieldsToAskFor(columns).find(
     field => (defaults[field] ?? PRODUCT_DEFAULTS[field]) === undefined,
   );

@@ -1,84 +1,79 @@
-import Big from 'big.js';
-import { toGtin } from '../barcodes/gtin.js';
 import { Refusal } from '../errors.js';
-import { PRODUCT_DEFAULTS, productSchema } from '../schemas/products.js';
-import { cellText } from './cellText.js';
+import { productLabel } from '../products/productLabel.js';
+import { matchProducts } from './matchProducts.js';
+import { planEntry } from './planEntry.js';
 import { problemOf } from './problemOf.js';
 import { productIndex } from './productIndex.js';
-import { isSameBatch, mayBeSameBatch } from './productKeys.js';
 
-const asNumber = value => Big(value).toFixed();
-const COMPARED_AS = { price: asNumber, taxRate: asNumber, barcode: toGtin };
+/** What people are shown of an entry, before and after it is saved. */
+const rowOf = ({ lines: [line] }, { known, product, changes, arriving, notes }) => ({
+  line,
+  name: productLabel(product),
+  productId: product.id,
+  outcome: (!known && 'created') || (changes.length > 0 ? 'updated' : 'unchanged'),
+  price: product.price,
+  rxRequired: product.rxRequired,
+  changes,
+  lots: arriving.map(({ batchNo, expiry, qty, costPrice }) => ({
+    batchNo,
+    expiry,
+    qty,
+    costPrice,
+  })),
+  notes,
+});
 
-/** What the file changes. The sku found the product, so its spelling stays. */
-const changesTo = (product, { sku, ...details }) =>
-  Object.fromEntries(
-    Object.entries(details).filter(([field, value]) => {
-      const compared = COMPARED_AS[field] ?? cellText;
-      return compared(value) !== compared(product[field]);
-    }),
-  );
+const effectOf = ({ outcome, changes, lots }) => JSON.stringify([outcome, changes, lots]);
 
-const newProduct = (id, details, defaults) => {
-  const product = Object.fromEntries(
-    Object.keys(productSchema.shape).map(name => [
-      name,
-      details[name] ?? defaults[name] ?? PRODUCT_DEFAULTS[name] ?? null,
-    ]),
-  );
-  const field = ['name', 'price', 'rxRequired'].find(name => product[name] === null);
-  if (field) {
-    throw new Refusal('imports.neededForProduct', {}, { field });
+const refuseUnreviewed = (row, reviewed) => {
+  const seen = reviewed.find(({ line }) => line === row.line);
+  const doesNothing = row.outcome === 'unchanged' && row.lots.length === 0;
+  if (!seen || !(doesNothing || effectOf(seen) === effectOf(row))) {
+    throw new Refusal('imports.changedSinceReview');
   }
-  return { ...product, id, archived: false };
 };
 
-/** The lots that the branch never had. One that may be a known batch under a corrected lot or expiry is refused. */
-const newLots = (lots, batches) => {
-  const unknown = lots.filter(lot => !batches.some(batch => isSameBatch(lot, batch)));
-  const unlisted = batches.filter(batch => !lots.some(lot => isSameBatch(lot, batch)));
-  const twin = unlisted.find(batch => unknown.some(lot => mayBeSameBatch(lot, batch)));
-  if (twin) {
-    throw new Refusal('imports.mayBeInStock', { batchNo: twin.batchNo });
-  }
-  return unknown;
-};
-
-/** Works out what entries do to the `products` that they may stand for, given those products' `batches` at the branch. */
-export const planImport = (entries, { products, batches, columns, defaults, newId }) => {
+/**
+ * Works out what entries do to the `products` that they may stand for, each with its `batches` at the branch.
+ * Given the rows that were `reviewed`, an entry does what was shown or nothing.
+ */
+export const planImport = (entries, { products, columns, reviewed, ...settings }) => {
+  const readable = entries.filter(entry => entry.details);
   const index = productIndex(
     products.map(product => ({ ...product })),
     columns,
   );
+  const catalogue = { ...index, ...matchProducts(readable, index) };
   const plan = {
+    rows: [],
+    refused: [],
     created: [],
     updated: [],
-    unchanged: 0,
     lots: [],
     keptLots: 0,
-    reorderLevels: new Map(),
-    refused: [],
+    newCosts: [],
+    reorderLevels: [],
   };
 
-  const take = ({ details: { reorderLevel, ...details }, lots }) => {
-    const known = index.find(details);
-    const product = known ?? newProduct(newId(), details, defaults);
-    const isOwn = batch => batch.productId === product.id;
-    const arriving = newLots(lots, [...batches.filter(isOwn), ...plan.lots.filter(isOwn)]);
-    const changes = known && changesTo(known, details);
-
-    if (!known) {
-      plan.created.push(product);
-    } else if (Object.keys(changes).length > 0) {
-      plan.updated.push({ before: { ...known }, after: Object.assign(known, changes) });
-    } else {
-      plan.unchanged += 1;
+  const take = entry => {
+    const planned = planEntry(entry, catalogue, settings);
+    const { known, product, arriving, newCosts } = planned;
+    const row = rowOf(entry, planned);
+    if (reviewed) {
+      refuseUnreviewed(row, reviewed);
     }
-    index.add(product);
+
+    plan.rows.push(row);
+    if (row.outcome === 'created') {
+      plan.created.push(product);
+    } else if (row.outcome === 'updated') {
+      plan.updated.push({ before: { ...known }, after: Object.assign(known, product) });
+    }
     plan.lots.push(...arriving.map(lot => ({ ...lot, productId: product.id })));
-    plan.keptLots += lots.length - arriving.length;
-    if (reorderLevel !== undefined) {
-      plan.reorderLevels.set(product.id, { productId: product.id, reorderLevel });
+    plan.keptLots += entry.lots.length - arriving.length;
+    plan.newCosts.push(...newCosts);
+    if (entry.details.reorderLevel !== undefined) {
+      plan.reorderLevels.push({ productId: product.id, reorderLevel: entry.details.reorderLevel });
     }
   };
   const problemIn = entry => {
@@ -89,11 +84,23 @@ export const planImport = (entries, { products, batches, columns, defaults, newI
     }
   };
 
-  for (const entry of entries) {
-    const problem = problemIn(entry);
-    if (problem) {
-      plan.refused.push(...entry.lines.map(line => ({ line, name: entry.name, problem })));
+  // Known products go first, since one whose code is corrected frees that code for a new one.
+  const isKnown = entry => catalogue.productOf.has(entry);
+  for (const entry of [...entries].sort((one, other) => isKnown(other) - isKnown(one))) {
+    const { lines, name, isSkipped } = entry;
+    const problem = !isSkipped && problemIn(entry);
+    if (isSkipped) {
+      plan.rows.push({
+        line: lines[0],
+        name,
+        outcome: 'skipped',
+        changes: [],
+        lots: [],
+        notes: [],
+      });
+    } else if (problem) {
+      plan.refused.push(...lines.map(line => ({ line, name, problem })));
     }
   }
-  return { ...plan, reorderLevels: [...plan.reorderLevels.values()] };
+  return plan;
 };

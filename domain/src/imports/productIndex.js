@@ -1,49 +1,30 @@
-import { Refusal } from '../errors.js';
-import { productLabel } from '../products/productLabel.js';
-import { barcodeKey, NAME_FIELDS, nameKey, productKey, skuKey } from './productKeys.js';
+import { barcodeKey, NAME_FIELDS, nameKey, skuKey } from './productKeys.js';
+import { familyOf } from './sameMedicine.js';
 
-/** A spreadsheet that opens an export turns the sku 00123 into 123. */
-export const mayHaveLostZeros = sku => /^[1-9]\d*$/.test(sku);
+// Bounds the work for a file in which thousands of rows have one name.
+const MOST_UNDER_KEY = 200;
 
-/** Finds the product that a row stands for. A file without a strength or form column is matched on what it has. */
+/** Looks products up by code and by name. A file without a strength or form column is matched on what it has. */
 export const productIndex = (products, columns) => {
   const nameFields = NAME_FIELDS.filter(field => field === 'name' || columns[field]);
+  const fullNameKey = details => nameKey(details, nameFields);
+  const familyKey = details => details.name && `family ${familyOf(details)}`;
   const byKey = new Map();
-  const under = key => [...(byKey.get(key) ?? [])];
+  const under = key => byKey.get(key) ?? [];
 
-  const add = product => {
-    for (const key of [skuKey(product), barcodeKey(product), nameKey(product, nameFields)].filter(
-      Boolean,
-    )) {
-      byKey.set(key, (byKey.get(key) ?? new Set()).add(product));
+  for (const product of products) {
+    for (const key of [skuKey, barcodeKey, fullNameKey, familyKey].map(keyOf => keyOf(product))) {
+      if (key && under(key).length < MOST_UNDER_KEY) {
+        byKey.set(key, [...under(key), product]);
+      }
     }
+  }
+
+  return {
+    /** The product that has the code, unless an earlier row gave it another. */
+    holderOf: (keyOf, details) =>
+      under(keyOf(details)).find(product => keyOf(product) === keyOf(details)),
+    namesakesOf: details => under(fullNameKey(details)),
+    relativesOf: details => under(familyKey(details)),
   };
-  const withZeros = details =>
-    mayHaveLostZeros(details.sku)
-      ? under(nameKey(details, nameFields)).find(
-          ({ sku }) => sku?.replace(/^0+/, '') === details.sku,
-        )
-      : undefined;
-
-  const find = details => {
-    const [product = withZeros(details), another] = under(productKey(details, nameFields));
-    if (another) {
-      throw new Refusal('imports.severalProducts');
-    }
-    if (product?.archived) {
-      throw new Refusal('imports.archivedProduct');
-    }
-    const holder = under(barcodeKey(details)).find(other => other !== product);
-    if (holder) {
-      throw new Refusal(
-        'products.codeTaken',
-        { code: details.barcode, name: productLabel(holder) },
-        { field: 'barcode' },
-      );
-    }
-    return product;
-  };
-
-  products.forEach(add);
-  return { add, find };
 };

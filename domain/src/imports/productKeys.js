@@ -12,9 +12,9 @@ export const NAME_FIELDS = ['name', 'strength', 'form'];
 export const nameKey = (product, fields = NAME_FIELDS) =>
   ['name', ...fields.map(field => folded(product[field]).replace(/ /g, ''))].join(' ');
 
-/** A row stands for the product with its sku; only without one its barcode; only with neither its name, strength and form. */
-export const productKey = (details, nameFields) =>
-  skuKey(details) ?? barcodeKey(details) ?? nameKey(details, nameFields);
+export const CODE_KEYS = { sku: skuKey, barcode: barcodeKey };
+
+export const hasCode = ({ sku, barcode }) => Boolean(sku ?? barcode);
 
 const isSameLot = (one, other) => folded(one.batchNo) === folded(other.batchNo);
 

@@ -1,58 +1,102 @@
 import { Refusal } from '../errors.js';
-import { cellExcerpt } from './cellText.js';
+import { cellExcerpt, cellText } from './cellText.js';
+import { isNumber } from './findHeader.js';
+import { contradiction, joinRows, refuseMisfit } from './joinRows.js';
 import { refuseMissingChoices } from './missingChoices.js';
 import { problemOf } from './problemOf.js';
-import { folded, isSameBatch, productKey } from './productKeys.js';
+import { barcodeKey, hasCode, nameKey, skuKey } from './productKeys.js';
 import { rowReader } from './rowReader.js';
 
-const MOST_LOTS = 200;
+/** Sorts rows into `groups`, one for each product, so that no two groups have the same code. */
+const productGroups = () => {
+  const groups = new Set();
+  const byKey = new Map();
+  const codedByName = new Map();
 
-const refuseContradiction = ({ lines: [line], ...earlier }, { details, lot }) => {
-  const field = Object.keys(details).find(
-    name => name in earlier.details && folded(details[name]) !== folded(earlier.details[name]),
-  );
-  if (field) {
-    throw new Refusal('imports.differsFromLine', { line }, { field });
-  }
-  const twin = lot ? earlier.lots.find(other => isSameBatch(lot, other)) : { line };
-  if (twin) {
-    throw new Refusal(lot ? 'imports.repeatsLot' : 'imports.repeatsLine', { line: twin.line });
-  }
-  if (earlier.lots.length === MOST_LOTS) {
-    throw new Refusal('imports.tooManyLots', { limit: MOST_LOTS });
-  }
+  const join = (row, group, keys) => {
+    refuseMisfit(row, group);
+    group.push(row);
+    groups.add(group);
+    keys.forEach(key => byKey.set(key, group));
+  };
+
+  const addByCode = row => {
+    const keys = [skuKey(row.details), barcodeKey(row.details)].filter(Boolean);
+    const [group = [], another] = new Set(keys.map(key => byKey.get(key)).filter(Boolean));
+    if (another) {
+      throw new Refusal('imports.codeOnLine', { line: another[0].line, name: another[0].name });
+    }
+    join(row, group, keys);
+    const name = nameKey(row.details);
+    codedByName.set(name, (codedByName.get(name) ?? new Set()).add(group));
+  };
+
+  // People fill in a product's code on one of its rows only.
+  const addByName = row => {
+    const key = nameKey(row.details);
+    const [coded, another] = codedByName.get(key) ?? [];
+    if (another) {
+      throw new Refusal('imports.severalProducts');
+    }
+    const fits = coded?.every(other => !contradiction(row, other));
+    join(row, byKey.get(key) ?? (fits ? coded : []), [key]);
+  };
+
+  return { groups, addByCode, addByName };
 };
 
+/** A line above the header is a title, unless it has a price or a quantity where the products have theirs. */
+const entryAbove = ({ headers, columns }, { line, cells }, name) =>
+  name && [columns.price, columns.qty].some(header => isNumber(cells[headers.indexOf(header)]))
+    ? { lines: [line], name, problem: { code: 'imports.aboveHeader' } }
+    : { lines: [line], name: cellExcerpt(cells.map(cellText).join(' ')), isSkipped: true };
+
 /**
- * Reads a table as one entry per product, `{lines, name, details, lots}`, since each of its lots has a row.
- * A row that cannot be taken becomes `{lines, name, problem}`.
+ * Reads a table as one entry per product, `{lines, name, details, lots, notes}`. Every other filled line but the
+ * header becomes `{lines, name, problem}` or `{lines, name, isSkipped}`.
  */
 export const readEntries = (table, { defaults, currency }) => {
-  const { headers, columns, rows } = table;
-  refuseMissingChoices({ columns, defaults });
-  const readRow = rowReader(table, { defaults, currency });
-  const nameIndex = headers.indexOf(columns.name ?? columns.sku ?? columns.barcode);
-  const entries = new Map();
-
-  for (const { line, cells } of rows) {
-    const name = cellExcerpt(cells[nameIndex]);
-    try {
-      const { details, lot } = readRow(cells);
-      if (!(details.name ?? details.sku ?? details.barcode)) {
-        throw new Refusal('imports.neededForProduct', {}, { field: 'name' });
-      }
-      const key = productKey(details);
-      const entry = entries.get(key) ?? { name, lines: [], details: {}, lots: [] };
-      if (entries.has(key)) {
-        refuseContradiction(entry, { details, lot });
-      }
-      Object.assign(entry.details, details);
-      entry.lines.push(line);
-      entry.lots.push(...(lot ? [{ ...lot, line }] : []));
-      entries.set(key, entry);
-    } catch (error) {
-      entries.set(line, { name, lines: [line], problem: problemOf(error) });
-    }
+  const { headers, columns, priceColumns } = table;
+  if (!table.headerLine && !Object.values(columns).some(Boolean)) {
+    throw new Refusal('imports.noHeader');
   }
-  return [...entries.values()];
+  refuseMissingChoices({ columns, priceColumns, defaults });
+  const readRow = rowReader(table, { defaults, currency });
+  const nameIn = cells =>
+    [columns.name, columns.sku, columns.barcode].reduce(
+      (name, header) => name || cellExcerpt(cells[headers.indexOf(header)]),
+      '',
+    );
+
+  const refused = [];
+  const tryEach = (rows, take) =>
+    rows.flatMap(row => {
+      try {
+        return take(row);
+      } catch (error) {
+        refused.push({ lines: [row.line], name: nameIn(row.cells), problem: problemOf(error) });
+        return [];
+      }
+    });
+
+  const rows = tryEach(table.rows, row => ({
+    ...row,
+    name: nameIn(row.cells),
+    ...readRow(row.cells),
+  }));
+  const { groups, addByCode, addByName } = productGroups();
+  tryEach(
+    rows.filter(row => hasCode(row.details)),
+    addByCode,
+  );
+  tryEach(
+    rows.filter(row => !hasCode(row.details)),
+    addByName,
+  );
+
+  return [
+    ...table.above.map(row => entryAbove(table, row, nameIn(row.cells))),
+    ...[...groups].map(joinRows),
+    ...refused,
+  ].sort((one, other) => one.lines[0] - other.lines[0]);
 };

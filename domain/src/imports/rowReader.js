@@ -51,10 +51,18 @@ const lotOf = (given, defaults) => {
   if (field) {
     throw new Refusal('imports.neededForStock', {}, { field });
   }
-  return { ...Object.fromEntries(details), qty: given.qty, hasMadeUpLot: !given.batchNo };
+  return {
+    ...Object.fromEntries(details),
+    qty: given.qty,
+    hasMadeUpLot: !given.batchNo,
+    hasMadeUpCost: !given.costPrice,
+  };
 };
 
-/** Makes the function that reads a row's cells as `{details, lot}`, or refuses them. Empty cells are left out. */
+/**
+ * Makes the function that reads a row's cells as `{details, lot, namesLot}`, or refuses them. Empty cells are left out.
+ * A row that `namesLot` has no `lot` if that is sold out.
+ */
 export const rowReader = (table, { defaults, currency }) => {
   const readers = Object.entries(table.columns)
     .filter(([, header]) => header)
@@ -69,7 +77,20 @@ export const rowReader = (table, { defaults, currency }) => {
       throw new Refusal('imports.totalRow');
     }
     const values = Object.fromEntries(readers.flatMap(read => read(cells)));
-    const { qty, batchNo, expiry, costPrice, ...details } = values;
-    return { details, lot: qty > 0 ? lotOf(values, defaults) : undefined };
+    const { qty, batchNo, expiry, costPrice, strengthUnit, ...details } = values;
+    if (!(details.name ?? details.sku ?? details.barcode)) {
+      throw new Refusal('imports.neededForProduct', {}, { field: 'name' });
+    }
+    if (strengthUnit && /\d$/.test(details.strength)) {
+      details.strength = checked(
+        'strength',
+        `${details.strength} ${strengthUnit}`.replace(' %', '%'),
+      );
+    }
+    return {
+      details,
+      lot: qty > 0 ? lotOf(values, defaults) : undefined,
+      namesLot: Boolean(batchNo ?? expiry),
+    };
   };
 };

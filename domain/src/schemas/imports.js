@@ -5,6 +5,8 @@ import { lotSchema, unitCount } from './stock.js';
 
 /** What a row of an imported file may hold. */
 export const IMPORT_FIELDS = {
+  ...productSchema.pick({ name: true, genericName: true, strength: true }).shape,
+  strengthUnit: text(30),
   ...productSchema.shape,
   ...lotSchema.shape,
   qty: unitCount,
@@ -39,11 +41,20 @@ const inJson = schema =>
     }, schema)
     .default({});
 
-export const newImportSchema = z.object({
+/** Left out, `hasHeader` is told from the file's first rows. */
+export const importPreviewSchema = z.object({ hasHeader: optional(flag) });
+
+/** With `review`, the import stops at `planned` and saves nothing until it is confirmed. */
+export const newImportSchema = importPreviewSchema.extend({
   id,
   branchId: optional(id),
+  review: optional(flag),
   columns: inJson(importChoicesSchema.shape.columns),
   defaults: inJson(importChoicesSchema.shape.defaults),
+});
+
+export const importRowQuerySchema = pageQuery.extend({
+  kind: optional(z.enum(['added', 'changed', 'noted', 'skipped'])),
 });
 
 export const refusalQuerySchema = pageQuery.extend(formatQuery('csv').shape);

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { planImport } from '../../src/imports/planImport.js';
 
+const OTHER = 'imports.otherMedicine';
+
 const basics = { price: '2.00', rxRequired: false };
 
 const products = [
@@ -9,20 +11,72 @@ const products = [
   { id: 'small iron', name: 'Iron', sku: 'I1' },
   { id: 'large iron', name: 'Iron', sku: 'I2' },
   { id: 'iodine', name: 'Iodine', archived: true },
-].map(product => ({ ...basics, ...product }));
+  { id: 'boron', name: 'Boron', packSize: 30 },
+  {
+    id: 'steroid',
+    name: 'Prednisone',
+    strength: '5 mg',
+    form: 'Tablets',
+    sku: 'P',
+    wasStocked: true,
+  },
+  { id: 'cream', name: 'Clotrimazole', strength: '0.01', sku: 'C' },
+].map(product => ({ ...basics, packSize: 1, batches: [], ...product }));
 
-const planFor = (...rows) =>
-  planImport(
-    rows.map(details => ({ lines: [2], details, lots: [] })),
-    { products, batches: [], columns: { strength: 'Strength' }, defaults: {}, newId: () => 'new' },
+const outcomesOf = (...rows) => {
+  const plan = planImport(
+    rows.map((row, place) => ({
+      lines: [place + 2],
+      details: { ...basics, price: '3.00', ...row },
+      lots: [],
+      notes: [],
+    })),
+    { products, columns: { strength: 'Strength' }, defaults: {}, newId: () => 'new' },
   );
+  return [...plan.rows, ...plan.refused]
+    .sort((one, other) => one.line - other.line)
+    .map(row => row.productId ?? row.problem.code);
+};
 
 for (const [behaviour, row, outcome] of [
-  ['a sku finds its product whatever the name and case', { sku: 'i1', name: 'Zinc' }, 'small iron'],
+  ['a sku finds its product whatever the case', { sku: 'i1', name: 'IRON' }, 'small iron'],
+  ['a sku does not turn its product into another', { sku: 'I1', name: 'Codeine' }, OTHER],
   [
-    'a new sku makes a new product even under a known name',
+    'a barcode does not turn its product into another',
+    { barcode: '42100007770', name: 'Codeine' },
+    OTHER,
+  ],
+  ['a look-alike name is another medicine', { sku: 'P', name: 'Prednisolone' }, OTHER],
+  ['another strength under a sku is another medicine', { sku: 'P', strength: '0.5 mg' }, OTHER],
+  ['another unit under a sku is another medicine', { sku: 'P', strength: '5 mcg' }, OTHER],
+  [
+    'another strength in the name is another medicine',
+    { sku: 'P', name: 'Prednisone 50mg' },
+    OTHER,
+  ],
+  ['another form under a sku is another medicine', { sku: 'P', form: 'Syrup' }, OTHER],
+  [
+    'a product that has had stock gains no substance',
+    { sku: 'P', name: 'Prednisone + Codeine' },
+    OTHER,
+  ],
+  [
+    'a product that never had stock can get a fuller name',
+    { sku: 'I1', name: 'Iron fumarate' },
+    'small iron',
+  ],
+  ['a slip in a long name can be corrected', { sku: 'P', name: 'Prednison' }, 'steroid'],
+  ['a name can gain its strength and form', { sku: 'P', name: 'PREDNISONE 5MG TABS' }, 'steroid'],
+  ['a strength can regain its percent sign', { sku: 'C', strength: '1%' }, 'cream'],
+  [
+    'a new sku at another price makes a new product under a known name',
     { sku: 'Z9', name: 'Zinc', strength: '10 mg' },
     'new',
+  ],
+  [
+    'a row that differs from a product in its sku alone is refused',
+    { sku: 'Z9', name: 'Zinc', strength: '10 mg', price: '2.00' },
+    'imports.mayBeKnown',
   ],
   [
     'a new sku cannot take another product’s barcode',
@@ -34,9 +88,15 @@ for (const [behaviour, row, outcome] of [
     { sku: '7', name: 'Zinc', strength: '10 mg' },
     'zinc',
   ],
+  ['a first sku goes to the product of that name', { sku: 'B', name: 'Boron' }, 'boron'],
+  [
+    'a sku for another pack size makes a new product',
+    { sku: 'B', name: 'Boron', packSize: 90 },
+    'new',
+  ],
   ['a row without a sku is found by its barcode', { barcode: '0042100007770' }, 'zinc'],
   [
-    'a new barcode makes a new product even under a known name',
+    'a new barcode at another price makes a new product under a known name',
     { barcode: '1', name: 'Zinc', strength: '10 mg' },
     'new',
   ],
@@ -54,16 +114,19 @@ for (const [behaviour, row, outcome] of [
     'imports.neededForProduct',
   ],
 ]) {
-  test(behaviour, () => {
-    const { created, updated, refused } = planFor({ ...basics, price: '3.00', ...row });
-    assert.equal(created[0]?.id ?? updated[0]?.after.id ?? refused[0].problem.code, outcome);
-  });
+  test(behaviour, () => assert.deepEqual(outcomesOf(row), [outcome]));
 }
 
-test('a row finds the product that an earlier row of the file made', () => {
-  const { created, unchanged } = planFor(
-    { ...basics, name: 'Boron', sku: 'B', barcode: '5' },
-    { barcode: '005' },
-  );
-  assert.deepEqual([created.map(product => product.barcode), unchanged], [['5'], 1]);
+test('of two rows that could be a known product, the one at its price is, and else neither', () => {
+  const [one, other] = ['B1', 'B2'].map(sku => ({ sku, name: 'Boron' }));
+
+  assert.deepEqual(outcomesOf(one, { ...other, price: '2.00' }), ['new', 'boron']);
+  assert.deepEqual(outcomesOf(one, other), Array(2).fill('imports.mayBeKnown'));
+});
+
+test('a product that two rows find by different codes is changed by the first', () => {
+  assert.deepEqual(outcomesOf({ sku: '007' }, { barcode: '042100007770' }), [
+    'zinc',
+    'imports.repeatsLine',
+  ]);
 });

@@ -83,7 +83,7 @@ for (const [behaviour, field, cells, expected, currency] of [
   [
     'a lot that became a date or an error is refused',
     'batchNo',
-    [new Date(0), '#REF!'],
+    [{ isDate: true, shown: '27-Mar' }, '#REF!'],
     ['imports.becameDate', 'imports.formulaError'],
   ],
   [
@@ -113,14 +113,20 @@ for (const [behaviour, field, cells, expected, currency] of [
   [
     'a date is read as programs write it',
     'expiry',
-    ['20280630', '46934', new Date('2028-06-30'), '2028-06-30T00:00:00'],
+    ['20280630', '46934', { isDate: true, shown: '2028-06-30' }, '2028-06-30T00:00:00'],
     Array(4).fill('2028-06-30'),
   ],
   [
     'what is no date is refused',
     'expiry',
-    ['31/02/2028', '28-Jun', 'soon', '2028', 'June'],
-    Array(5).fill('stock.expiryUnreadable'),
+    ['31/02/2028', 'soon', '2028', 'June'],
+    Array(4).fill('stock.expiryUnreadable'),
+  ],
+  [
+    'a date without its year is ambiguous',
+    'expiry',
+    ['28-Jun', '27-janv.'],
+    Array(2).fill('imports.noYear'),
   ],
   [
     'yes and no are read in both languages, and nothing else is',
@@ -188,12 +194,14 @@ test('French headers are found below a title, whatever their case and accents', 
 test('of two price columns neither is guessed, and either can be chosen', () => {
   const sheet = sheetOf('Name|Price|price|Code', 'Zinc|1|2|A');
   assert.deepEqual(findTable(sheet).columns, { name: 'Name', sku: 'Code' });
-  assert.deepEqual(findTable(sheet, { price: 'Price (3)', barcode: 'code' }).columns, {
+  assert.deepEqual(findTable(sheet, { columns: { price: 'Price (3)', barcode: 'code' } }).columns, {
     name: 'Name',
     price: 'price (3)',
     barcode: 'Code',
   });
-  assert.throws(() => findTable(sheet, { price: 'Retail' }), { code: 'imports.noSuchColumn' });
+  assert.throws(() => findTable(sheet, { columns: { price: 'Retail' } }), {
+    code: 'imports.noSuchColumn',
+  });
 });
 
 test('a file without rows, or with too many, is refused', () => {
@@ -208,8 +216,8 @@ test('the rows of one product are joined, and those that repeat or contradict it
     'sku|price|qty|lot',
     'A|1|5|L1',
     'a||6|L2',
-    'A|1|7|l1',
-    'A|2|8|L3',
+    'A|1|5|l1',
+    'A|2||',
     'A|1|0|',
     'B|1|5|',
     'C|1|75|5|L1',

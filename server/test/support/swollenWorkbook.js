@@ -1,22 +1,13 @@
-import { constants, deflateRawSync } from 'node:zlib';
+import { randomBytes } from 'node:crypto';
 import { MEGABYTE } from '@ambervial/domain/limits';
+import { zipSync } from 'fflate';
 
-const ENTRY_SIGNATURE = 0x04034b50;
-const DEFLATED = 8;
+const DIRECTORY_ENTRY = 'PK\x01\x02';
+const UNPACKED_SIZE_AT = 24;
 
-/** A small ZIP entry whose sheet unpacks to this many megabytes of spaces. */
+/** A small ZIP file that gives its sheet this many megabytes. */
 export const swollenWorkbook = megabytes => {
-  const name = Buffer.from('xl/worksheets/sheet1.xml');
-  const block = deflateRawSync(Buffer.alloc(MEGABYTE, ' '), {
-    finishFlush: constants.Z_FULL_FLUSH,
-  });
-  const packed = Buffer.concat([...Array(megabytes).fill(block), deflateRawSync('')]);
-
-  const header = Buffer.alloc(30);
-  header.writeUInt32LE(ENTRY_SIGNATURE, 0);
-  header.writeUInt16LE(DEFLATED, 8);
-  header.writeUInt32LE(packed.length, 18);
-  header.writeUInt32LE(megabytes * MEGABYTE, 22);
-  header.writeUInt16LE(name.length, 26);
-  return Buffer.concat([header, name, packed]);
+  const zip = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': randomBytes(MEGABYTE) }));
+  zip.writeUInt32LE(megabytes * MEGABYTE, zip.lastIndexOf(DIRECTORY_ENTRY) + UNPACKED_SIZE_AT);
+  return zip;
 };

@@ -23,11 +23,12 @@ const runReader = async (task, input) => {
   reader.once('message', message => (answer = message));
   reader.send({ task, input });
 
-  const [exitCode, signal] = await once(reader, 'close');
+  const [, signal] = await once(reader, 'close');
   if (!answer) {
-    throw signal && !SHUTDOWN_SIGNALS.includes(signal)
-      ? new Refusal('imports.tooHeavy')
-      : new Error(`The file reader ended with code ${exitCode}`);
+    // The same file would end the reader the same way, so only a shutdown is worth another try.
+    throw SHUTDOWN_SIGNALS.includes(signal)
+      ? new Error(`The file reader was stopped by ${signal}`)
+      : new Refusal(signal ? 'imports.tooHeavy' : 'imports.unreadable');
   }
   if (answer.problem) {
     throw new Refusal(answer.problem.code, answer.problem.values);
@@ -37,6 +38,6 @@ const runReader = async (task, input) => {
 
 /**
  * Runs one of reader/tasks.js in a process of its own, one file at a time. A large file then holds up no request,
- * and one that unpacks to something huge ends only that process.
+ * and one that takes too much memory ends only that process.
  */
 export const readApart = (task, input) => turns.acquire(task, () => runReader(task, input));

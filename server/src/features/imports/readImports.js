@@ -1,12 +1,12 @@
 import { found } from '@ambervial/domain/errors';
-import { queryRow, sql } from '../../db/query.js';
+import { queryRow, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { csvReply } from '../../documents/csvReply.js';
 import { branchIdsOf } from '../../http/identify.js';
 
 const importsOf = staff => sql`
-  SELECT id, branch_id, file_name, status, problem, parts_saved::float / parts AS progress,
-    created, updated, unchanged, refused, lots_added, lots_kept, at
+  SELECT id, branch_id, file_name, status, review, problem, parts_saved::float / parts AS progress,
+    created, updated, unchanged, refused, skipped, noted, lots_added, lots_kept, header_line, skipped_sheets, at
   FROM product_imports
   WHERE tenant_id = ${staff.tenantId} AND (branch_id IS NULL OR branch_id = ANY(${branchIdsOf(staff)}::uuid[]))`;
 
@@ -34,6 +34,28 @@ export const listImports = (staff, page, t) =>
     { by: ['at', 'id'], descending: true, toItem: run => worded(run, t) },
     page,
   );
+
+const ROW_KINDS = {
+  added: sql`(outcome = 'created' OR json_array_length(lots) > 0)`,
+  changed: sql`outcome = 'updated'`,
+  noted: sql`json_array_length(notes) > 0`,
+  skipped: sql`outcome = 'skipped'`,
+};
+
+export const listRows = async (staff, id, { kind, ...page }, t) => {
+  await findImport(staff, id);
+  const toItem = row => ({
+    ...row,
+    notes: row.notes.map(note => ({ code: note.code, message: describe(note, t) })),
+  });
+  return queryPage(
+    sql`
+      SELECT line, name, outcome, price, rx_required, changes, lots, notes FROM import_rows
+      WHERE import_id = ${id} ${when(kind, sql`AND ${ROW_KINDS[kind]}`)}`,
+    { by: ['line'], toItem },
+    page,
+  );
+};
 
 export const listRefusals = async (staff, id, query, { t, language }) => {
   await findImport(staff, id);

@@ -1,10 +1,15 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { pageQuery } from '@ambervial/domain/schemas/fields';
-import { newImportSchema, refusalQuerySchema } from '@ambervial/domain/schemas/imports';
+import {
+  importPreviewSchema,
+  importRowQuerySchema,
+  newImportSchema,
+  refusalQuerySchema,
+} from '@ambervial/domain/schemas/imports';
 import { canWrite } from '../../http/access.js';
 import { readApart } from './readApart.js';
-import { findImport, listImports, listRefusals, worded } from './readImports.js';
-import { startImport } from './startImport.js';
+import { findImport, listImports, listRefusals, listRows, worded } from './readImports.js';
+import { confirmImport, startImport } from './startImport.js';
 
 const access = canWrite('inventory');
 const upload = { field: 'file', megabytes: LIMITS.importMegabytes };
@@ -15,8 +20,9 @@ export default [
     summary: 'A file’s headers, first rows and guessed columns; nothing is saved',
     access,
     upload,
-    handle: ({ file }) =>
-      readApart('preview', { fileName: file.originalname, content: file.buffer }),
+    body: importPreviewSchema,
+    handle: ({ file, body }) =>
+      readApart('preview', { fileName: file.originalname, content: file.buffer, choices: body }),
   },
   {
     call: 'POST /product-imports',
@@ -26,6 +32,12 @@ export default [
     creates: true,
     body: newImportSchema,
     handle: async ({ staff, body, file, t }) => worded(await startImport(staff, body, file), t),
+  },
+  {
+    call: 'POST /product-imports/:id/confirm',
+    summary: 'Saves an import that was planned for review',
+    access,
+    handle: async ({ staff, params, t }) => worded(await confirmImport(staff, params.id), t),
   },
   {
     call: 'GET /product-imports',
@@ -39,6 +51,13 @@ export default [
     summary: 'An import’s progress and counts',
     access,
     handle: async ({ staff, params, t }) => worded(await findImport(staff, params.id), t),
+  },
+  {
+    call: 'GET /product-imports/:id/rows',
+    summary: 'What an import adds, changes, notes and skips, line by line',
+    access,
+    query: importRowQuerySchema,
+    handle: ({ staff, params, query, t }) => listRows(staff, params.id, query, t),
   },
   {
     call: 'GET /product-imports/:id/refusals',

@@ -26,6 +26,10 @@ export default {
   },
   'GET /product-imports': onImport(({ id }) => ({ hides: id })),
   'GET /product-imports/:id': onImport(({ id }) => ({ path: `/product-imports/${id}` })),
+  'POST /product-imports/:id/confirm': onImport(({ id }) => ({
+    path: `/product-imports/${id}/confirm`,
+  })),
+  'GET /product-imports/:id/rows': onImport(({ id }) => ({ path: `/product-imports/${id}/rows` })),
   'GET /product-imports/:id/refusals': onImport(({ id }) => ({
     path: `/product-imports/${id}/refusals`,
   })),

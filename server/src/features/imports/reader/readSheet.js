@@ -1,26 +1,34 @@
 import { Refusal } from '@ambervial/domain/errors';
-import { findHeader, HEADER_ROWS } from '@ambervial/domain/imports/findTable';
+import { cellExcerpt } from '@ambervial/domain/imports/cellText';
+import { findHeader, HEADER_ROWS } from '@ambervial/domain/imports/findHeader';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import readWorkbook from 'read-excel-file/node';
 
-// The empty one asks Papa for its own guess, which a title or decimal commas can mislead.
-const DELIMITERS = ['', ';', '\t', ',', '|'];
+// The comma comes last, since it is also a decimal mark.
+const DELIMITERS = ['\t', ';', '|', ','];
 
-/** The first of `options` whose rows have the header that names the most fields. */
-const withBestHeader = (options, rowsOf, columns) => {
-  const scores = options.map(option => findHeader(rowsOf(option), columns)?.known ?? -1);
+/** The first of `options` whose header names the most fields or, if none names any, the first with the most `merit`. */
+const withBestHeader = (options, choices, merit) => {
+  const known = options.map(({ rows }) => findHeader(rows, choices)?.known ?? 0);
+  const scores = known.some(Boolean) ? known : options.map(({ rows }) => Number(merit(rows)));
   return options[scores.indexOf(Math.max(...scores))];
 };
 
-const readCsv = (content, columns) => {
+const splitsMostRows = rows =>
+  rows.filter(cells => cells.length > 1 && !cells.some(cell => cell.includes(',"'))).length * 2 >
+  rows.length;
+
+const readCsv = (content, choices) => {
   const text = iconv.decode(content, chardet.detect(content)).replace(/\r\n?/g, '\n');
   const top = text.split('\n', HEADER_ROWS).join('\n');
-  const delimiter = withBestHeader(
-    DELIMITERS,
-    option => Papa.parse(top, { delimiter: option }).data,
-    columns,
+  const { delimiter } = withBestHeader(
+    DELIMITERS.map(option => ({
+      delimiter: option,
+      rows: Papa.parse(top, { delimiter: option, skipEmptyLines: true }).data,
+    })),
+    choices,
+    splitsMostRows,
   );
 
   const { data, errors } = Papa.parse(text, { delimiter });
@@ -29,20 +37,25 @@ const readCsv = (content, columns) => {
   if (strayQuote) {
     throw new Refusal('imports.strayQuote', { line: strayQuote.row + 1 });
   }
-  return data;
+  return { rows: data, skippedSheets: [] };
 };
 
-/** The rows of a CSV file, or of the workbook's sheet that holds the products. */
-export const readSheet = async ({ fileName, content }, columns) => {
+const filledRowCount = rows => rows.filter(cells => cells.length > 0).length;
+
+const readBestSheet = async (content, choices) => {
+  // ExcelJS takes longer to load than most CSV files take to read.
+  const { readWorkbook } = await import('./readWorkbook.js');
+  const sheets = await readWorkbook(content);
+  const best = withBestHeader(sheets, choices, filledRowCount);
+  const others = sheets.filter(sheet => sheet !== best && filledRowCount(sheet.rows) > 0);
+  return { rows: best.rows, skippedSheets: others.map(sheet => cellExcerpt(sheet.name)) };
+};
+
+/** The `rows` of a CSV file, or of the workbook's sheet that holds the products, with the names of the `skippedSheets`. */
+export const readSheet = async ({ fileName, content }, choices) => {
   try {
-    return /\.xls[xm]?$/i.test(fileName)
-      ? withBestHeader(await readWorkbook(content), sheet => sheet.data, columns).data
-      : readCsv(content, columns);
+    return await (/\.xls[xm]?$/i.test(fileName) ? readBestSheet : readCsv)(content, choices);
   } catch (error) {
-    throw error instanceof Refusal
-      ? error
-      : new Refusal(
-          error.code === 'XLS_FILE_NOT_SUPPORTED' ? 'imports.oldWorkbook' : 'imports.unreadable',
-        );
+    throw error instanceof Refusal ? error : new Refusal('imports.unreadable');
   }
 };
