@@ -56,7 +56,8 @@ test('an owner goes from an empty database to a closed day and its exported repo
       mimeType: 'text/csv',
       buffer: Buffer.from(PRICE_LIST),
     });
-    await press(office, 'Import 2 rows');
+    await press(office, 'Review 2 rows');
+    await press(office, 'Import');
     await expect(words(office, 'Every row was imported')).toBeVisible();
 
     await openTab(office, 'Admin');

@@ -1,56 +1,7 @@
 import { createPharmacy } from '../server/test/support/people.js';
-import {
-  button,
-  choose,
-  dialog,
-  field,
-  fillIn,
-  openTab,
-  press,
-  select,
-  words,
-} from './support/actions.js';
+import { createProduct } from '../server/test/support/products.js';
+import { button, choose, dialog, field, fillIn, openTab, press, words } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
-
-const STOCK_LIST = [
-  'Stock list',
-  'Item;Shelf tag;Barcode;Qty;Batch;Expiry;Cost',
-  'Zinc;12,75;00123;40;Z1;30/06/2098;7,10',
-  'Saline spray;4,50;;12;;03/04/2098;2',
-  'Iron;3,20;3,40094E+12;5;I1;06/2098;1',
-].join('\r\n');
-
-test('an owner imports a spreadsheet, learns which row was refused and why, and has the rest in stock', async ({
-  openTablet,
-}) => {
-  const { admin } = await createPharmacy();
-  const page = await openTablet(admin);
-  await openTab(page, 'Inventory');
-  await press(page, 'Import');
-  const chooser = page.waitForEvent('filechooser');
-  await press(page, 'Choose a file');
-  await (
-    await chooser
-  ).setFiles({ name: 'stock.csv', mimeType: 'text/csv', buffer: Buffer.from(STOCK_LIST) });
-
-  await expect(button(page, 'Batch: Lot')).toBeVisible();
-  await select(page, 'Shelf tag', 'Price');
-  await press(page, 'Import 3 rows');
-  await expect(words(page, 'The file has no prescription column.')).toBeVisible();
-  await choose(page, 'Over the counter');
-  await fillIn(page, { Lot: 'OPENING' });
-  await press(page, 'Import 3 rows');
-
-  await expect(words(page, 'Finished, with 1 row refused')).toBeVisible();
-  await expect(words(page, 'Line 5')).toBeVisible();
-  await expect(words(page, 'A spreadsheet rounded this code')).toBeVisible();
-  await press(page, 'Go to Inventory');
-  await expect(words(page, 'Saline spray')).toBeVisible();
-  expect((await admin.get('/products')).items).toMatchObject([
-    { price: '4.50', sellable: 12, nextExpiry: '2098-04-03' },
-    { price: '12.75', sellable: 40, barcode: '00123' },
-  ]);
-});
 
 test('a product is added, archived, restored and repriced', async ({ openTablet }) => {
   const { inventory } = await createPharmacy();
@@ -81,4 +32,28 @@ test('a product is added, archived, restored and repriced', async ({ openTablet 
   await fillIn(page, { Price: '2' });
   await press(page, 'Save');
   await expect(words(page, '$2.00')).toBeVisible();
+});
+
+test('a stock keeper is not offered to lift a prescription, and a pharmacist lifts it', async ({
+  openTablet,
+}) => {
+  const pharmacy = await createPharmacy();
+  const { id } = await createProduct(pharmacy, { name: 'Loratadine', rxRequired: true });
+  const openDetails = async staff => {
+    const page = await openTablet(staff);
+    await openTab(page, 'Inventory');
+    await press(page, /^Loratadine/);
+    await press(page, /^Product details/);
+    return page;
+  };
+
+  const stockroom = await openDetails(pharmacy.inventory);
+  await expect(words(stockroom, 'Only a pharmacist or an admin')).toBeVisible();
+  await expect(words(stockroom, 'Over the counter')).toHaveCount(0);
+
+  const counter = await openDetails(pharmacy.pharmacist);
+  await choose(counter, 'Over the counter');
+  await press(dialog(counter), 'Save');
+  await expect(dialog(counter)).toHaveCount(0);
+  expect((await pharmacy.admin.get(`/products/${id}`)).rxRequired).toBe(false);
 });

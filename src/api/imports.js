@@ -11,23 +11,38 @@ const sendFile = (url, upload) => ({ url, method: 'POST', upload: { field: 'file
 
 export const {
   usePreviewImportMutation,
-  useStartImportMutation,
+  useReviewImportMutation,
+  useConfirmImportMutation,
   useRecentImportsQuery,
   useProductImportQuery,
-  useImportRefusalsInfiniteQuery,
+  useImportRowsInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
     previewImport: build.mutation({
-      query: file =>
-        sendFile('/product-imports/preview', { file, idleTimeoutMs: READING_TIMEOUT_MS }),
+      query: ({ file, hasHeader = '' }) =>
+        sendFile('/product-imports/preview', {
+          file,
+          fields: { hasHeader: String(hasHeader) },
+          idleTimeoutMs: READING_TIMEOUT_MS,
+        }),
       ...SAVES_NOTHING,
     }),
-    startImport: build.mutation({
-      query: ({ file, columns, defaults, ...ids }) =>
+    reviewImport: build.mutation({
+      query: ({ file, hasHeader, columns, defaults, ...ids }) =>
         sendFile('/product-imports', {
           file,
-          fields: { ...ids, columns: JSON.stringify(columns), defaults: JSON.stringify(defaults) },
+          fields: {
+            ...ids,
+            review: 'true',
+            hasHeader: String(hasHeader),
+            columns: JSON.stringify(columns),
+            defaults: JSON.stringify(defaults),
+          },
         }),
+      invalidatesTags: tags,
+    }),
+    confirmImport: build.mutation({
+      query: id => ({ url: `/product-imports/${id}/confirm`, method: 'POST' }),
       invalidatesTags: tags,
     }),
     // An import that ends announces a change of products.
@@ -37,8 +52,13 @@ export const {
     }),
     productImport: build.query({
       query: id => `/product-imports/${id}`,
-      providesTags: ['product'],
+      providesTags: [...tags, 'product'],
     }),
-    importRefusals: pagedQuery(build, id => ({ url: `/product-imports/${id}/refusals` })),
+    // The import's `status` is part of the argument, so that a review's rows are not shown as its result.
+    importRows: pagedQuery(build, ({ id, kind }) =>
+      kind === 'refused'
+        ? { url: `/product-imports/${id}/refusals` }
+        : { url: `/product-imports/${id}/rows`, params: { kind } },
+    ),
   }),
 });

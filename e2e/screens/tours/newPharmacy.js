@@ -3,7 +3,14 @@ import { createStockedProduct } from '../../../server/test/support/products.js';
 import { stateTours } from '../stateTours.js';
 import { back, item, press, section, see, tab, type } from '../steps.js';
 
-const PRICE_LIST = 'Name,Price,Prescription,Shelf\nZinc,9000,no,A\nIron,free,no,B';
+const PRICE_LIST = [
+  'Stock list',
+  'Name,MRP,Price,Prescription,Quantity,Lot,Expiry,Cost',
+  'Zinc,9000,6000,no,12,Z1,06/2098,6000',
+  'Zinc,9500,6200,no,30,Z2,09/2098,6200',
+  'Amlodipine,1400000,900000,yes,,,,',
+  'Iron,free,,no,,,,',
+].join('\n');
 
 // These stops change data, so they have a pharmacy of their own, whose shillings make amounts large.
 const newOwner = async () => {
@@ -19,6 +26,8 @@ const chooseFile = async guide => {
     await chooser
   ).setFiles({ name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(PRICE_LIST) });
 };
+
+const choosePrice = ({ page }) => page.getByRole('radio', { name: 'MRP' }).click();
 
 export default [
   {
@@ -52,7 +61,10 @@ export default [
       ],
       ProductImport: [back, tab('inventory.tab.all'), press('products.import')],
       ImportColumns: [chooseFile, see('imports.columnsTitle')],
-      ImportResult: [press('imports.start'), see('imports.atLine')],
+      'ImportResult: review': [choosePrice, press('imports.review'), see('imports.atLine')],
+      'ImportResult: changes': [tab('imports.list.changed'), see('imports.change')],
+      'ImportResult: notes': [tab('imports.list.noted'), see('imports.note.lowestPrice')],
+      ImportResult: [press('imports.confirm'), see('imports.fixAndRepeat')],
     },
   },
   ...stateTours({

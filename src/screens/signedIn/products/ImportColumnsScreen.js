@@ -1,49 +1,18 @@
-import { fieldsToAskFor, refuseMissingChoices } from '@ambervial/domain/imports/missingChoices';
-import { IMPORT_FIELDS, importChoicesSchema } from '@ambervial/domain/schemas/imports';
-import { useTranslation } from 'react-i18next';
-import { useStartImportMutation } from '../../../api/imports';
-import { BranchPicker, Field, FormScreen } from '../../../components';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useWorkspace } from '../../../hooks/useWorkspace';
-import ColumnChoices from './components/ColumnChoices';
-import ImportDefaults from './components/ImportDefaults';
+import { usePreviewImportMutation } from '../../../api/imports';
+import ImportColumnsForm from './components/ImportColumnsForm';
 
-// The server guesses any field that is left out, so those without a column are sent as null.
-const NO_COLUMNS = Object.fromEntries(Object.keys(IMPORT_FIELDS).map(field => [field, null]));
-
+/** Its params are a draft: the `file`, its `preview` and, on the way back from a review, the `answers` given before. */
 const ImportColumnsScreen = ({ navigation, route }) => {
   const { file, preview } = route.params;
-  const { t } = useTranslation();
-  const { branch } = useWorkspace();
-  const [start] = useStartImportMutation();
-  const form = useSchemaForm({
-    schema: importChoicesSchema,
-    defaultValues: {
-      columns: { ...NO_COLUMNS, ...preview.columns },
-      defaults: { rxRequired: null, taxRate: '0', batchNo: '', expiry: '', costPrice: '' },
-    },
-    onSubmit: async ({ columns, defaults: typed }, { id }) => {
-      const defaults = Object.fromEntries(
-        fieldsToAskFor(columns, preview.withGaps).map(field => [field, typed[field]]),
-      );
-      refuseMissingChoices({ columns, defaults });
-      await start({ id, branchId: branch.id, file, columns, defaults }).unwrap();
-      navigation.replace('ImportResult', { id });
-    },
-  });
+  const [readPreview] = usePreviewImportMutation();
 
-  return (
-    <FormScreen
-      form={form}
-      title={t('imports.columnsTitle')}
-      subtitle={file.name}
-      badge={<BranchPicker />}
-      submitLabel={t('imports.start', { count: preview.rowCount })}
-    >
-      <Field name="columns" as={ColumnChoices} preview={preview} />
-      <ImportDefaults withGaps={preview.withGaps} columns={form.watch('columns')} />
-    </FormScreen>
-  );
+  const setHasHeader = async hasHeader =>
+    navigation.setParams({
+      preview: await readPreview({ file, hasHeader }).unwrap(),
+      answers: undefined,
+    });
+
+  return <ImportColumnsForm key={preview.hasHeader} {...route.params} onHasHeader={setHasHeader} />;
 };
 
 export default ImportColumnsScreen;

@@ -1,76 +1,66 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useImportRefusalsInfiniteQuery, useProductImportQuery } from '../../../api/imports';
-import {
-  Badge,
-  Button,
-  ListRow,
-  PagedList,
-  QueryView,
-  Screen,
-  ShareButton,
-} from '../../../components';
-import { useOpenSection } from '../../../hooks/useOpenSection';
+import { useImportRowsInfiniteQuery, useProductImportQuery } from '../../../api/imports';
+import { PagedList, QueryView, Screen, Tabs } from '../../../components';
+import ImportActions from './components/ImportActions';
+import ImportRow from './components/ImportRow';
 import ImportSummary from './components/ImportSummary';
 
-const ImportResultScreen = ({ navigation, route }) => {
-  const { id } = route.params;
+/** The lists that an import has, those that need a look first. */
+const kindsOf = ({ status, refused, noted, updated, created, lotsAdded, skipped }) =>
+  ['planned', 'done'].includes(status)
+    ? Object.entries({ refused, noted, changed: updated, added: created + lotsAdded, skipped })
+        .filter(([, count]) => count > 0)
+        .map(([kind]) => kind)
+    : [];
+
+const renderRow = row => <ImportRow row={row} />;
+
+/** An import's review before it is saved, and its result afterwards. */
+const ImportResultScreen = ({ route }) => {
+  const { id, draft } = route.params;
   const { t } = useTranslation();
-  const openSection = useOpenSection();
   const query = useProductImportQuery(id);
-  const { status, refused } = query.currentData ?? {};
-  const hasRefusals = status === 'done' && refused > 0;
-  const refusals = useImportRefusalsInfiniteQuery(id, { skip: !hasRefusals });
+  const run = query.currentData;
+  const [chosenKind, setKind] = useState();
+  const kinds = run ? kindsOf(run) : [];
+  const kind = kinds.includes(chosenKind) ? chosenKind : kinds[0];
+  const rows = useImportRowsInfiniteQuery({ id, kind, status: run?.status }, { skip: !kind });
 
   return (
     <Screen
       narrow
-      fixed={hasRefusals}
-      title={t('imports.title')}
-      subtitle={query.currentData?.fileName}
-      footer={
-        <>
-          {hasRefusals && (
-            <ShareButton
-              label={t('imports.shareRefusals')}
-              format="csv"
-              url={`/product-imports/${id}/refusals`}
-              fileName={t('imports.refusalsName')}
-            />
-          )}
-          {status === 'failed' ? (
-            <Button label={t('imports.chooseAgain')} onPress={navigation.goBack} />
-          ) : (
-            <Button
-              kind={status === 'done' ? 'primary' : 'secondary'}
-              label={t('imports.toInventory')}
-              onPress={() => {
-                navigation.popToTop();
-                openSection('Inventory');
-              }}
-            />
-          )}
-        </>
-      }
+      fixed={Boolean(kind)}
+      title={t(run?.review === 'awaited' ? 'imports.reviewTitle' : 'imports.title')}
+      subtitle={run?.fileName}
+      footer={run && <ImportActions run={run} draft={draft} />}
     >
       <QueryView query={query}>
-        {run =>
-          hasRefusals ? (
-            <PagedList
-              query={refusals}
-              keyOf={row => String(row.line)}
-              ListHeaderComponent={<ImportSummary run={run} />}
-              renderItem={row => (
-                <ListRow
-                  title={row.name || t('imports.unnamed')}
-                  subtitle={row.message}
-                  trailing={<Badge label={t('imports.atLine', { line: row.line })} />}
+        {() => {
+          const heading = (
+            <>
+              <ImportSummary run={run} />
+              {kind && (
+                <Tabs
+                  options={kinds.map(value => ({ value, label: t(`imports.list.${value}`) }))}
+                  value={kind}
+                  onChange={setKind}
                 />
               )}
+            </>
+          );
+          return kind ? (
+            <PagedList
+              query={rows}
+              keyOf={row => String(row.line)}
+              ListHeaderComponent={heading}
+              empty={heading}
+              renderItem={renderRow}
             />
           ) : (
-            <ImportSummary run={run} />
-          )
-        }
+            heading
+          );
+        }}
       </QueryView>
     </Screen>
   );

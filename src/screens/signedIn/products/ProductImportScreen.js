@@ -36,7 +36,7 @@ const ProductImportScreen = ({ navigation }) => {
       throw new TooLarge(undefined, { megabytes: LIMITS.importMegabytes });
     }
     if (file) {
-      navigation.navigate('ImportColumns', { file, preview: await readPreview(file).unwrap() });
+      navigation.navigate('ImportColumns', { file, preview: await readPreview({ file }).unwrap() });
     }
   }, setFailure);
 

@@ -1,12 +1,23 @@
+import { IMPORT_FIELDS } from '@ambervial/domain/schemas/imports';
 import { useTranslation } from 'react-i18next';
-import { Column, Panes, Section, SelectInput, Text } from '../../../../components';
+import {
+  Banner,
+  ChoiceInput,
+  Column,
+  Panes,
+  Section,
+  SelectInput,
+  Text,
+} from '../../../../components';
+
+const FIELDS = Object.keys(IMPORT_FIELDS);
 
 /** Each column of a file with its first values, and the field that it is read as. `value` maps fields to headers. */
-const ColumnChoices = ({ preview: { headers, samples }, value: columns, onChange }) => {
+const ColumnChoices = ({ preview, value: columns, onChange }) => {
+  const { hasHeader, headers, priceColumns, samples } = preview;
   const { t } = useTranslation();
-  const fields = Object.keys(columns);
-  const options = fields.map(field => ({ value: field, label: t(`products.field.${field}`) }));
-  const fieldOf = header => fields.find(field => columns[field] === header);
+  const options = FIELDS.map(field => ({ value: field, label: t(`products.field.${field}`) }));
+  const fieldOf = header => FIELDS.find(field => columns[field] === header);
 
   const assign = (header, field) =>
     onChange({
@@ -17,11 +28,27 @@ const ColumnChoices = ({ preview: { headers, samples }, value: columns, onChange
 
   return (
     <Section gap={4} title={t('imports.columnsQuestion')}>
+      {priceColumns.length > 1 && (
+        <ChoiceInput
+          label={t('imports.priceQuestion')}
+          options={[
+            ...priceColumns.map(header => ({ value: header, label: header })),
+            { value: null, label: t('imports.noneOfThese') },
+          ]}
+          value={columns.price}
+          onChange={header =>
+            header ? assign(header, 'price') : onChange({ ...columns, price: null })
+          }
+        />
+      )}
+      {hasHeader && columns.price === null && (
+        <Banner tone="caution" message={t('imports.noPrices')} />
+      )}
       {headers.map((header, index) => (
         <Panes key={header} compact gap={2}>
           <SelectInput
             clearable
-            label={header}
+            label={hasHeader ? header : t('imports.columnNumber', { number: header })}
             placeholder={t('imports.skipped')}
             options={options}
             value={fieldOf(header)}

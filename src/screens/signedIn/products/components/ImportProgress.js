@@ -9,14 +9,15 @@ const POLL_MS = 600;
 const ImportProgress = ({ run }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const label = t(run.progress > 0 ? 'imports.saving' : 'imports.reading');
+  const isSaving = run.review !== 'awaited';
+  const label = t(isSaving && run.progress > 0 ? 'imports.saving' : 'imports.reading');
   useProductImportQuery(run.id, { pollingInterval: POLL_MS });
 
   return (
     <>
       <DetailRow bold label={label} value={format.percent(run.progress)} />
       <ProgressBar label={label} share={run.progress} />
-      <Text variant="secondary">{t('imports.carriesOn')}</Text>
+      {isSaving && <Text variant="secondary">{t('imports.carriesOn')}</Text>}
     </>
   );
 };

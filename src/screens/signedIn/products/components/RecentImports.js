@@ -4,7 +4,13 @@ import { useRecentImportsQuery } from '../../../../api/imports';
 import { Badge, Card, ListRow, Section } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
-const TONES = { queued: 'info', running: 'info', done: 'good', failed: 'danger' };
+const TONES = {
+  queued: 'info',
+  running: 'info',
+  planned: 'caution',
+  done: 'good',
+  failed: 'danger',
+};
 
 const RecentImports = () => {
   const { t } = useTranslation();
@@ -16,7 +22,7 @@ const RecentImports = () => {
     data?.items.length > 0 && (
       <Section title={t('imports.recent')}>
         <Card divided>
-          {data.items.map(({ id, fileName, at, status, refused }) => (
+          {data.items.map(({ id, fileName, at, status, review, refused }) => (
             <ListRow
               key={id}
               title={fileName}
@@ -25,7 +31,12 @@ const RecentImports = () => {
                 status === 'done' && refused > 0 ? (
                   <Badge tone="caution" label={t('imports.refusedRows', { count: refused })} />
                 ) : (
-                  <Badge tone={TONES[status]} label={t(`imports.status.${status}`)} />
+                  <Badge
+                    tone={TONES[status]}
+                    label={t(
+                      `imports.status.${review === 'awaited' && status === 'running' ? 'checking' : status}`,
+                    )}
+                  />
                 )
               }
               onPress={() => navigation.navigate('ImportResult', { id })}

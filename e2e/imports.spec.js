@@ -1,0 +1,106 @@
+import { listed } from '../server/test/support/imports.js';
+import { createPharmacy } from '../server/test/support/people.js';
+import {
+  button,
+  choose,
+  fillIn,
+  openTab,
+  press,
+  select,
+  tapQuickly,
+  words,
+} from './support/actions.js';
+import { expect, test } from './support/fixtures.js';
+
+const STOCK_LIST = [
+  'Stock list',
+  'Item;Shelf tag;Barcode;Qty;Batch;Expiry;Cost',
+  'Zinc;12,75;00123;40;Z1;30/06/2098;7,10',
+  'Saline spray;4,50;;12;;03/04/2098;2',
+  'Iron;3,20;3,40094E+12;5;I1;06/2098;1',
+].join('\r\n');
+
+const chooseFile = async (page, content) => {
+  await openTab(page, 'Inventory');
+  await press(page, 'Import');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles({ name: 'stock.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+};
+
+const confirmReview = async page => {
+  await expect(words(page, 'Nothing is saved yet')).toBeVisible();
+  await tapQuickly(button(page, 'Import'));
+};
+
+test('an owner imports a spreadsheet, learns which row was refused and why, and has the rest in stock', async ({
+  openTablet,
+}) => {
+  const { admin } = await createPharmacy();
+  const page = await openTablet(admin);
+  await chooseFile(page, STOCK_LIST);
+
+  await expect(button(page, 'Batch: Lot')).toBeVisible();
+  await select(page, 'Shelf tag', 'Price');
+  await press(page, 'Review 3 rows');
+  await expect(words(page, 'The file has no prescription column.')).toBeVisible();
+  await choose(page, 'Over the counter');
+  await fillIn(page, { Lot: 'OPENING' });
+  await press(page, 'Review 3 rows');
+  await confirmReview(page);
+
+  await expect(words(page, 'Finished, with 1 row refused')).toBeVisible();
+  await expect(words(page, 'Line 5')).toBeVisible();
+  await expect(words(page, 'A spreadsheet rounded this code')).toBeVisible();
+  await press(page, 'Go to Inventory');
+  await expect(words(page, 'Saline spray')).toBeVisible();
+  expect((await admin.get('/products')).items).toMatchObject([
+    { price: '4.50', sellable: 12, nextExpiry: '2098-04-03' },
+    { price: '12.75', sellable: 40, barcode: '00123' },
+  ]);
+});
+
+test('the price is asked for, and a wrong answer is seen in the review and put right', async ({
+  openTablet,
+}) => {
+  const { admin } = await createPharmacy();
+  await admin.post('/products', { name: 'Zinc', price: '4', rxRequired: false });
+  const page = await openTablet(admin);
+  await chooseFile(page, 'Name,MRP,Price,Rx\nZinc,5,3,no');
+
+  await press(page, 'Review 1 row');
+  await expect(words(page, 'could be the selling price')).toBeVisible();
+  await choose(page, 'Price');
+  await press(page, 'Review 1 row');
+  await expect(words(page, 'Price: $4.00 → $3.00')).toBeVisible();
+
+  await press(page, 'Change the columns');
+  await choose(page, 'MRP');
+  await press(page, 'Review 1 row');
+  await expect(words(page, 'Price: $4.00 → $5.00')).toBeVisible();
+  expect(await listed(admin, 'price')).toEqual(['4.00']);
+
+  await confirmReview(page);
+  await expect(words(page, 'Every row was imported')).toBeVisible();
+  expect(await listed(admin, 'price')).toEqual(['5.00']);
+});
+
+test('a first line that was taken for a header is read as a product once the owner says so', async ({
+  openTablet,
+}) => {
+  const { admin } = await createPharmacy();
+  const page = await openTablet(admin);
+  await chooseFile(page, 'Iodine;ask\nZinc;2,50\nIron;3,10');
+
+  await page.getByRole('switch', { name: 'The file has a header' }).click();
+  await select(page, 'Column 1', 'Name');
+  await select(page, 'Column 2', 'Price');
+  await choose(page, 'Over the counter');
+  await press(page, 'Review 3 rows');
+  await confirmReview(page);
+
+  await expect(words(page, 'Finished, with 1 row refused')).toBeVisible();
+  expect(await listed(admin, 'name', 'price')).toEqual(['Iron|3.10', 'Zinc|2.50']);
+});

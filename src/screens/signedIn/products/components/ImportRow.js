@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { Badge, ListRow, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+
+/** A line of a file, with what the import does with it or why it was refused. */
+const ImportRow = ({ row }) => {
+  const { line, name, outcome, changes = [], lots = [], notes = [] } = row;
+  const { t } = useTranslation();
+  const format = useFormat();
+
+  const formats = {
+    price: format.money,
+    costPrice: format.unitCost,
+    taxRate: rate => format.percent(rate / 100, 4),
+    rxRequired: isRequired =>
+      t(isRequired ? 'products.prescriptionOnly' : 'products.overTheCounter'),
+  };
+  const describeChange = ({ field, batchNo, from, to }) => {
+    const shown = formats[field] ?? String;
+    const label = t(`products.field.${field}`);
+    return t(from === null ? 'imports.filledIn' : 'imports.change', {
+      field: batchNo ? `${label} (${batchNo})` : label,
+      from: from !== null && shown(from),
+      to: shown(to),
+    });
+  };
+  const subtitle =
+    outcome === 'created'
+      ? `${formats.price(row.price)} · ${formats.rxRequired(row.rxRequired)}`
+      : row.message;
+
+  return (
+    <ListRow
+      title={name || t('imports.unnamed')}
+      subtitle={outcome === 'skipped' ? t('imports.isTitle') : subtitle}
+      trailing={<Badge label={t('imports.atLine', { line })} />}
+    >
+      {changes.map((change, place) => (
+        <Text
+          key={place}
+          variant="secondary"
+          bold={change.field === 'rxRequired'}
+          tone={change.field === 'rxRequired' ? 'caution' : undefined}
+        >
+          {describeChange(change)}
+        </Text>
+      ))}
+      {lots.map(({ batchNo, expiry, qty, costPrice }, place) => (
+        <Text key={place} variant="secondary">
+          {t('imports.lot', {
+            count: qty,
+            batchNo,
+            expiry: format.date(expiry),
+            cost: format.unitCost(costPrice),
+          })}
+        </Text>
+      ))}
+      {notes.map((note, place) => (
+        <Text key={place} variant="secondary" tone="caution">
+          {note.message}
+        </Text>
+      ))}
+    </ListRow>
+  );
+};
+
+export default ImportRow;
