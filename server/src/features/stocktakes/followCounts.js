@@ -6,11 +6,12 @@ import { branchOf } from '../../http/identify.js';
 import { readBatchesOf, readLinesOf, readMovesSinceCounts } from './queries.js';
 
 /** A Map from the id of each product that has moved since its count to its `{moves, counts, batches, lines}`. */
-const readHistories = async (stocktake, { timeZone }) => {
-  const where = { stocktakeId: stocktake.id };
+const readHistories = async (stocktake, { timeZone }, onlyProductIds) => {
+  const where = { stocktakeId: stocktake.id, ...(onlyProductIds && { productId: onlyProductIds }) };
   const moves = await readMovesSinceCounts(
     stocktake,
     await StocktakeCount.min('afterMoveId', { where }),
+    onlyProductIds,
   );
   const productIds = [...new Set(moves.map(move => move.productId))];
   const histories = new Map(
@@ -56,10 +57,12 @@ const followProduct = ([productId, history]) =>
  * Adds `followed` to a stocktake: the lots, as they stand at this moment, of the products that have moved since
  * their count. A closed stocktake has none, since its lines are final.
  */
-export const followCounts = async (staff, { id, branchId, status }) => {
+export const followCounts = async (staff, { id, branchId, status }, onlyProductIds) => {
   const stocktake = { id, branchId, status };
   const histories =
-    status === 'open' ? await readHistories(stocktake, branchOf(staff, branchId)) : [];
+    status === 'open'
+      ? await readHistories(stocktake, branchOf(staff, branchId), onlyProductIds)
+      : [];
   return { ...stocktake, followed: [...histories].flatMap(followProduct) };
 };
 

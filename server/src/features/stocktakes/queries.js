@@ -1,4 +1,4 @@
-import { queryRow, queryRows, sql } from '../../db/query.js';
+import { queryRow, queryRows, sql, when } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { moveColumns } from '../inventory/listMoves.js';
 import { isRecalled } from '../stock/sellable.js';
@@ -26,11 +26,12 @@ export const saveCountedLines = ({ id, branchId }, productId, lots) =>
     RETURNING *`);
 
 /** The moves since each product's first count, oldest first. Sales alone cannot upset counts that all matched. */
-export const readMovesSinceCounts = ({ id, branchId }, firstMoveId) =>
+export const readMovesSinceCounts = ({ id, branchId }, firstMoveId, productIds) =>
   queryRows(sql`
     WITH counted AS (
       SELECT product_id, min(after_move_id) AS after_move_id, bool_or(counted_qty <> book_qty) AS differs
-      FROM stocktake_counts WHERE stocktake_id = ${id} GROUP BY product_id
+      FROM stocktake_counts WHERE stocktake_id = ${id} ${when(productIds, sql`AND product_id = ANY(${productIds}::uuid[])`)}
+      GROUP BY product_id
     ), since AS (
       SELECT m.*, bool_or(differs OR reason <> 'sale') OVER (PARTITION BY product_id) AS matters
       FROM stock_moves m JOIN counted USING (product_id)

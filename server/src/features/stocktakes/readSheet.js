@@ -16,6 +16,10 @@ const uncounted = stocktake => sql`
 const FILTERS = {
   uncounted: stocktake => ({ where: sql`EXISTS (SELECT FROM ${uncounted(stocktake)})` }),
   counted: stocktake => ({ where: sql`EXISTS (SELECT FROM ${counts(stocktake)})` }),
+};
+
+// These depend on what has happened since every count, and the others on none of it.
+const REVIEW_FILTERS = {
   questions: ({ followed }) => {
     const asked = followed.filter(lot => lot.questions.length > 0);
     return { among: sql`SELECT unnest(${asked.map(lot => lot.productId)}::uuid[])` };
@@ -37,16 +41,17 @@ const withFollowedLots = (product, { followed }) => {
 
 /** Products with their `lots`. One not yet counted shows no quantity, so that the books cannot sway the count. */
 export const readSheet = async (staff, id, { show, ...search }) => {
-  const stocktake = await followCounts(staff, await findStocktake(staff, id));
+  const stocktake = await findStocktake(staff, id);
+  const reviewed = show in REVIEW_FILTERS && (await followCounts(staff, stocktake));
+  const filter = reviewed ? REVIEW_FILTERS[show](reviewed) : FILTERS[show]?.(stocktake);
   const columns = sql`(
     SELECT coalesce(json_agg(lot ORDER BY expiry, "batchNo"), '[]') FROM (
       SELECT batch_no AS "batchNo", expiry, expected_qty AS "expectedQty", counted_qty AS "countedQty", change_qty AS "changeQty"
       FROM ${counts(stocktake)}
       UNION ALL SELECT min(batch_no), expiry, NULL, NULL, 0 FROM ${uncounted(stocktake)} GROUP BY upper(batch_no), expiry
     ) lot) AS lots`;
-  const page = await productPage(
-    { tenantId: staff.tenantId, columns, ...FILTERS[show]?.(stocktake) },
-    search,
-  );
-  return { ...page, items: page.items.map(product => withFollowedLots(product, stocktake)) };
+  const page = await productPage({ tenantId: staff.tenantId, columns, ...filter }, search);
+  const productIds = page.items.map(product => product.id);
+  const current = reviewed || (await followCounts(staff, stocktake, productIds));
+  return { ...page, items: page.items.map(product => withFollowedLots(product, current)) };
 };
