@@ -2,6 +2,7 @@ import { camera, pickPhotos } from './camera';
 import DatePicker from './DatePicker';
 import { files } from './files';
 import { healthStore } from './healthStore';
+import { keyboardScanner } from './keyboardScanner';
 import { location } from './location';
 import MapSketch from './MapSketch';
 import { network, Socket } from './network';
@@ -16,6 +17,7 @@ export const standIns = {
   network,
   Socket,
   camera,
+  keyboardScanner,
   pickPhotos,
   files,
   location,

@@ -4,6 +4,7 @@ import DatePicker from './DatePicker';
 import { files } from './files';
 import GoogleMap from './GoogleMap';
 import { healthStore } from './healthStore';
+import { keyboardScanner } from './keyboardScanner';
 import { keystore } from './keystore';
 import { location } from './location';
 import { createNetwork } from './network';
@@ -19,6 +20,7 @@ export const createDevice = config => ({
   network: createNetwork(),
   Socket: WebSocket,
   camera,
+  keyboardScanner,
   pickPhotos,
   files,
   location,

@@ -44,6 +44,7 @@ const createDevice = (session, Socket) => ({
       file: { uri: url },
     }),
   },
+  keyboardScanner: { subscribe: () => () => {} },
   location: { locate: async () => ({ problem: 'denied' }) },
   healthStore: { name: 'appleHealth', readableTypes: async () => [] },
   reminders: {
