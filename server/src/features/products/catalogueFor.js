@@ -7,6 +7,7 @@ const forCustomer = ({
   onHand,
   reserved,
   sellable,
+  unsellableReason,
   nextExpiry,
   sku,
   orderMultiple,

@@ -4,6 +4,7 @@ import { queryRow, queryRows, sql, when } from '../../db/query.js';
 import { wholeList } from '../../db/wholeList.js';
 import { joinStock } from '../stock/sellable.js';
 import { productColumns, productPage } from './productPage.js';
+import { stockColumns } from './queries.js';
 
 const RECENT_SALES = 200;
 
@@ -11,7 +12,7 @@ export const findProduct = async ({ tenantId, branch, seesArchived, show }, id) 
   show(
     found(
       await queryRow(sql`
-    SELECT ${productColumns} ${when(branch, sql`, stock.*`)}
+    SELECT ${productColumns} ${when(branch, branch && sql`, ${stockColumns(branch)}`)}
     FROM products p ${when(branch, branch && joinStock(branch))}
     WHERE p.id = ${id} AND p.tenant_id = ${tenantId} ${when(!seesArchived, sql`AND NOT p.archived`)}`),
     ),
@@ -44,7 +45,7 @@ export const listProducts = async (
   const { items, nextCursor } = await productPage(
     {
       tenantId,
-      ...(branch && { columns: sql`stock.*`, joins: joinStock(branch) }),
+      ...(branch && { columns: stockColumns(branch), joins: joinStock(branch) }),
       where: branch && inStock && sql`stock.sellable > 0`,
     },
     { ...query, ids, archived: seesArchived && query.archived },
