@@ -1,16 +1,27 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Platform, TextInput } from 'react-native';
 import { useIdleLock } from '../../hooks/useIdleLock';
+import { useEnterGuard } from './useEnterGuard';
+import { useScanWatch } from './useScanWatch';
 
-// Longer than a held key takes to start repeating.
-const SAME_PRESS_MS = 600;
-
-/** React Native's TextInput, made to act alike on every platform and to heed the idle lock. */
-const BareInput = ({ ref, value, selectTextOnFocus, onFocus, onSubmitEditing, ...props }) => {
+/**
+ * React Native's TextInput, made to act alike on every platform and to heed the idle lock. With `onScan(code, typed)`,
+ * a scanned barcode is taken out of the text and not submitted. `followsEnter` suits a field that Enter can open.
+ */
+const BareInput = ({
+  ref,
+  value,
+  selectTextOnFocus,
+  followsEnter,
+  onFocus,
+  onScan,
+  onSubmitEditing,
+  ...props
+}) => {
   const { isLocked, noteActivity } = useIdleLock();
-  const isAndroid = Platform.OS === 'android';
   const input = useRef();
-  const lastEnterAt = useRef(0);
+  const enterGuard = useEnterGuard(followsEnter);
+  const scanWatch = useScanWatch(value);
   useImperativeHandle(ref, () => input.current, []);
 
   // iOS selects after a tap, but not after `autoFocus` or Tab. A browser needs no help, and has no such command.
@@ -18,19 +29,25 @@ const BareInput = ({ ref, value, selectTextOnFocus, onFocus, onSubmitEditing, ..
     if (selectTextOnFocus) {
       input.current?.setSelection?.(0, value.length);
     }
+    scanWatch.noteFocus();
     onFocus?.(event);
   };
 
   const noteTyping = () => {
-    lastEnterAt.current = 0;
+    enterGuard.noteTyping();
+    scanWatch.noteTyping();
     noteActivity();
   };
 
-  // Android submits as the keypad's Enter goes down, and again as it comes up. Some scanners end with that key.
   const submit = event => {
-    const isSamePress = isAndroid && Math.abs(Date.now() - lastEnterAt.current) < SAME_PRESS_MS;
-    lastEnterAt.current = Date.now();
-    if (!isSamePress) {
+    if (!enterGuard.isNewPress(event.nativeEvent)) {
+      return;
+    }
+    const scan = onScan && scanWatch.scanIn(event.nativeEvent.text);
+    if (scan) {
+      props.onChangeText(scan.typed);
+      onScan(scan.code, scan.typed);
+    } else {
       onSubmitEditing(event);
     }
   };
@@ -41,7 +58,7 @@ const BareInput = ({ ref, value, selectTextOnFocus, onFocus, onSubmitEditing, ..
       value={value}
       readOnly={isLocked}
       // Android would select again when the field next changes size, in the middle of typing.
-      selectTextOnFocus={selectTextOnFocus && !isAndroid}
+      selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
       onFocus={focus}
       onChange={noteTyping}
       onSubmitEditing={onSubmitEditing && submit}
