@@ -10,7 +10,7 @@ const oneMoreOf = (product, { qty, scanned } = { qty: 0 }) => {
   const { id: productId, price: unitPrice, taxRate, rxRequired, sellable } = product;
   const name = productLabel(product);
   if (qty >= sellable) {
-    throw new Refusal('stock.short', { name, sellable });
+    throw new Refusal('stock.short', { name, sellable, context: product.unsellableReason });
   }
   return { productId, name, unitPrice, taxRate, rxRequired, sellable, qty: qty + 1, scanned };
 };
@@ -41,6 +41,19 @@ export const linesWith = ({ lines, order, sentPayments }, product, pack) => {
   }
   return [...lines, withPack(oneMoreOf(product), pack)];
 };
+
+/** A cart's lines with a new quantity for one. Zero removes it, and one above stock is lowered and kept as `askedQty`. */
+export const linesWithQty = ({ lines }, productId, wanted) =>
+  lines.flatMap(line => {
+    if (line.productId !== productId) {
+      return line;
+    }
+    const qty = Math.min(wanted, line.sellable);
+    return qty > 0 ? { ...line, qty, askedQty: wanted > qty ? wanted : undefined } : [];
+  });
+
+/** The money that has been entered for a cart. */
+export const paymentsOf = ({ sentPayments, payments = [] }) => sentPayments ?? payments;
 
 /** The batches that a line will take, and the scanned lots that are not among them. */
 export const batchesToHandOver = ({ qty, scanned = [] }, batches) => {

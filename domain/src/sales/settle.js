@@ -5,10 +5,34 @@ import { exactMoney, placesOf, sumOf, toMoney } from '../money.js';
 const NOTE_STEPS = [0.1, 0.5, 1, 2, 5, 10];
 
 const isCash = payment => payment.method === 'cash';
-const paidIn = payments => sumOf(payments.map(payment => payment.amount));
+
+export const paidIn = payments => sumOf(payments.map(payment => payment.amount));
 
 /** What is still owed after the payments. Below zero, it is the change. */
 export const owedAfter = (total, payments) => Big(total).minus(paidIn(payments));
+
+/** Whether nothing is left to enter. Even a free sale takes one payment, of nothing. */
+export const isPaidUp = (total, payments) =>
+  payments.length > 0 && owedAfter(total, payments).lte(0);
+
+/** How far the payments that give no change exceed a total, as they may once it has fallen. */
+export const overpaidBy = (total, payments) => {
+  const excess = paidIn(payments.filter(payment => !isCash(payment))).minus(total);
+  return excess.gt(0) ? excess : Big(0);
+};
+
+/** The payments once that excess has been paid back, from the last of them. */
+export const withoutOverpayment = (total, payments, currency) => {
+  let owed = Big(total);
+  return payments.flatMap(payment => {
+    if (isCash(payment)) {
+      return payment;
+    }
+    const kept = owed.lt(payment.amount) ? owed : Big(payment.amount);
+    owed = owed.minus(kept);
+    return kept.gt(0) ? { ...payment, amount: toMoney(kept, currency) } : [];
+  });
+};
 
 /** Checks what was handed over. Gives the change, and the payments net of it, largest first. */
 export const settle = (total, tendered, currency) => {

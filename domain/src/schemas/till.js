@@ -32,6 +32,8 @@ export const paymentFormSchema = (owed, currency) =>
       onceParsed(because('sales.unlikelyCash', {}, 'amount')),
     );
 
+export const noPaymentSchema = z.object({});
+
 export const discountFormSchema = (subtotal, currency) =>
   z
     .object({ isPercent: z.boolean(), amount: enteredAmount })

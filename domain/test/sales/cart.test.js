@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { batchesToHandOver, linesWith } from '../../src/sales/cart.js';
+import { batchesToHandOver, linesWith, linesWithQty } from '../../src/sales/cart.js';
 
 const zinc = { id: 'zinc', name: 'Zinc', price: '1.80', taxRate: '0', sellable: 2 };
 
@@ -13,6 +13,14 @@ test('a second scan adds to the line, keeps its lot once, and stops at what can 
     [[2, [{ batchNo: 'K17' }]]],
   );
   assert.throws(() => linesWith({ lines }, zinc), { code: 'stock.short' });
+});
+
+test('a quantity above stock is lowered, and the line says so until it next changes', () => {
+  const lines = linesWithQty({ lines: linesWith({ lines: [] }, zinc) }, 'zinc', 60);
+
+  assert.deepEqual([lines[0].qty, lines[0].askedQty], [2, 60]);
+  assert.equal(linesWithQty({ lines }, 'zinc', 2)[0].askedQty, undefined);
+  assert.deepEqual(linesWithQty({ lines }, 'zinc', 0), []);
 });
 
 test('nothing is added to a sale that awaits its answer', () => {

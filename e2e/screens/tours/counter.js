@@ -1,6 +1,6 @@
 import { LOGINS } from '../../../dev/seed/logins.js';
 import { PLACES } from '../../../dev/seed/places.js';
-import { back, choose, close, discard, item, press, section, see, tab, type } from '../steps.js';
+import { back, choose, close, item, press, section, see, tab, type } from '../steps.js';
 
 export default [
   {
@@ -25,7 +25,9 @@ export default [
         type('pos.payment.amount', '2'),
         press('pos.payment.addPart'),
       ],
-      SalesHistory: [close, discard, press('pos.history.open')],
+      'Pos: part paid': [close],
+      'Pos: clearing a sale with a payment': [press('pos.cart.clear')],
+      SalesHistory: [close, press('pos.history.open')],
       'SalesHistory: refund': [press('pos.refund.open')],
       'OrderQueue: new': [close, section('OrderQueue')],
       'OrderQueue: reason': [press('orderQueue.reject.button')],

@@ -1,9 +1,11 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import { BranchPicker, ToolButton } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
+import { useStrayScans } from '../../../hooks/useStrayScans';
 import BranchCheckBadge from './components/BranchCheckBadge';
 import BranchCheckBanner from './components/BranchCheckBanner';
 import CartLines from './components/CartLines';
@@ -12,56 +14,84 @@ import ChargeButton from './components/ChargeButton';
 import Checkout from './components/Checkout';
 import DiscountDialog from './components/DiscountDialog';
 import HeldSalesButton from './components/HeldSalesButton';
+import NotAddedBanner from './components/NotAddedBanner';
 import OrderLoader from './components/OrderLoader';
 import ProductFinder from './components/ProductFinder';
 import TillFrame from './components/TillFrame';
 import TillReady from './components/TillReady';
 import { useBranchCheck } from './useBranchCheck';
 import { useCartFact } from './useOpenCart';
+import { useProductAdder } from './useProductAdder';
 import { useSaleSender } from './useSaleSender';
+import { useSignOff } from './useSignOff';
 
 const PosScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const isOnline = useOnline();
   const cartId = useCartFact(cart => cart?.id);
+  const hasLines = useCartFact(cart => cart?.lines.length > 0);
   const sentPayments = useCartFact(cart => cart?.sentPayments);
   const hasCart = Boolean(cartId);
   const branchCheck = useBranchCheck(cartId);
-  const [method, setMethod] = useState('cash');
-  const [dialog, setDialog] = useState();
+  const signOffOf = useSignOff();
   const [lastSale, setLastSale] = useState();
-  const lastQtyRef = useRef();
-  const closeDialog = () => setDialog(undefined);
-
-  const [send, isSending] = useSaleSender({
-    position: branchCheck.position,
-    onSold: sale => {
-      setLastSale(sale);
-      setMethod('cash');
-      closeDialog();
-    },
-  });
-  const isUnanswered = Boolean(sentPayments) && !(isSending && dialog);
   if (hasCart && lastSale && cartId !== lastSale.id) {
     setLastSale(undefined);
   }
 
-  // A keyboard-style scanner types wherever the focus is.
+  // A dialog closes with its cart, which may be held while a fix is awaited.
+  const [dialog, setDialog] = useState();
+  const openDialog = name => setDialog({ name, cartId });
+  const closeDialog = () => setDialog(undefined);
+  if (dialog && dialog.cartId !== cartId) {
+    closeDialog();
+  }
+
   const searchRef = useRef();
-  const awaitScan = useCallback(() => {
+  const lastQtyRef = useRef();
+  const focusSearch = useLatestCallback(() => {
     if (!dialog && navigation.isFocused()) {
       searchRef.current?.focus();
     }
-  }, [dialog, navigation]);
-  useFocusEffect(awaitScan);
-  useEffect(awaitScan, [awaitScan, cartId]);
+  });
+  useFocusEffect(focusSearch);
+  useEffect(focusSearch, [focusSearch, dialog, cartId]);
 
-  const canCharge = isUnanswered || (hasCart && !branchCheck.isBlocked);
-  const charge = () => {
+  const adder = useProductAdder({ isCartHidden: Boolean(dialog) });
+  const scan = useLatestCallback(code => {
+    adder.addByCode(code);
+    focusSearch();
+  });
+  useStrayScans(scan);
+  const dismissRefusal = () => {
+    adder.dismissRefusal();
+    focusSearch();
+  };
+  const refusal = adder.refusal && (
+    <NotAddedBanner message={adder.refusal} onDismiss={dismissRefusal} />
+  );
+
+  const [send, isSending] = useSaleSender({
+    position: branchCheck.position,
+    signOffOf,
+    onSold: sale => {
+      setLastSale(sale);
+      adder.dismissRefusal();
+    },
+    onSignOffDue: () => openDialog('checkout'),
+    onBackToCart: closeDialog,
+  });
+  const isUnanswered = Boolean(sentPayments) && !(isSending && dialog);
+  const canCharge = isUnanswered || (hasLines && !branchCheck.isBlocked);
+  const charge = async () => {
     if (!isOnline) {
       throw new Refusal('common.offline');
     }
-    return isUnanswered ? send(sentPayments) : setDialog('checkout');
+    if (isUnanswered) {
+      await send(sentPayments);
+    } else if (await branchCheck.maySell()) {
+      openDialog('checkout');
+    }
   };
   const orderId = route.params?.orderId;
 
@@ -86,22 +116,30 @@ const PosScreen = ({ navigation, route }) => {
       }
       lastSaleId={lastSale?.id}
       notice={<BranchCheckBanner {...branchCheck} />}
+      refusal={refusal}
       finder={
         <ProductFinder
-          searchRef={searchRef}
+          {...{ searchRef, adder }}
+          notice={refusal}
           onLeave={() => lastQtyRef.current?.focus()}
-          lastSaleId={lastSale?.id}
           onFinish={() => canCharge && charge()}
         />
       }
-      lines={hasCart ? <CartLines lastQtyRef={lastQtyRef} /> : <TillReady lastSale={lastSale} />}
+      lines={
+        hasCart ? (
+          <CartLines
+            key={cartId}
+            lastQtyRef={lastQtyRef}
+            onScan={scan}
+            onQtyEntered={focusSearch}
+          />
+        ) : (
+          <TillReady lastSale={lastSale} />
+        )
+      }
       summary={
         hasCart && (
-          <CartSummary
-            {...{ method, isUnanswered }}
-            onMethod={setMethod}
-            onDiscount={() => setDialog('discount')}
-          />
+          <CartSummary isUnanswered={isUnanswered} onDiscount={() => openDialog('discount')} />
         )
       }
       chargeButton={
@@ -110,8 +148,10 @@ const PosScreen = ({ navigation, route }) => {
         )
       }
     >
-      {hasCart && dialog === 'discount' && <DiscountDialog onClose={closeDialog} />}
-      {hasCart && dialog === 'checkout' && <Checkout {...{ method, send }} onClose={closeDialog} />}
+      {dialog?.name === 'discount' && <DiscountDialog onScan={scan} onClose={closeDialog} />}
+      {dialog?.name === 'checkout' && (
+        <Checkout {...{ signOffOf, send }} onScan={scan} onClose={closeDialog} />
+      )}
       {orderId && (
         <OrderLoader
           orderId={orderId}

@@ -4,18 +4,24 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useDevice } from '../../../hooks/useDevice';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
-/** With location security on, takes a fix as POS opens and as each sale starts. With it off, never asks. */
+// Long enough that a quick sale waits for no second fix, and too short to walk far.
+const FIX_KEPT_MS = 20000;
+
+/**
+ * With location security on, takes a fix as POS opens and as each sale starts, and renews a stale one
+ * for `maySell` and `position`. With it off, never asks.
+ */
 export const useBranchCheck = cartId => {
   const { location } = useDevice();
   const { branch, tenant } = useWorkspace();
   const isOn = tenant.locationSecurity;
   const navigation = useNavigation();
   const [fix, setFix] = useState();
-  const latest = useRef();
+  const latest = useRef({ askedAt: 0 });
 
   const check = useCallback(() => {
-    latest.current = location.locate();
-    return latest.current.then(setFix);
+    latest.current = { askedAt: Date.now(), fix: location.locate() };
+    return latest.current.fix.then(setFix);
   }, [location]);
   useFocusEffect(
     useCallback(() => {
@@ -29,6 +35,13 @@ export const useBranchCheck = cartId => {
     checkIf(cartId);
   }, [cartId]);
 
+  const freshPosition = async () => {
+    if (Math.abs(Date.now() - latest.current.askedAt) > FIX_KEPT_MS) {
+      check();
+    }
+    return (await latest.current.fix).position;
+  };
+
   const deviceProblem = isOn ? fix?.problem : undefined;
   const refusal = isOn && fix?.position ? geofenceProblem(branch, fix.position) : undefined;
   return {
@@ -38,6 +51,7 @@ export const useBranchCheck = cartId => {
     deviceProblem,
     refusal,
     check,
-    position: async () => (isOn ? (await latest.current)?.position : undefined),
+    maySell: async () => !isOn || !geofenceProblem(branch, await freshPosition()),
+    position: async () => (isOn ? freshPosition() : undefined),
   };
 };

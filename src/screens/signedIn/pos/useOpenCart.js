@@ -1,3 +1,4 @@
+import { discountOf } from '@ambervial/domain/sales/discountOf';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
@@ -5,8 +6,8 @@ import { useWorkspace } from '../../../hooks/useWorkspace';
 import { selectOpenCart } from '../../../redux/slices/tillSlice';
 
 // Every part of the till asks for the same cart's totals.
-export const totalsOf = weakMapMemoize((cart, currency) =>
-  priceSale(cart ?? { lines: [] }, currency),
+export const totalsOf = weakMapMemoize((cart = { lines: [] }, currency) =>
+  priceSale({ lines: cart.lines, ...discountOf(cart, currency) }, currency),
 );
 
 /** One fact about the branch's open cart, for a view that need not be drawn again at every scan. */

@@ -1,3 +1,4 @@
+import { discountOf } from '@ambervial/domain/sales/discountOf';
 import { useState } from 'react';
 import { useMakeSaleMutation } from '../../../api/sales';
 import { useSession } from '../../../hooks/useSession';
@@ -6,14 +7,16 @@ import { toastError } from '../../../utils/toast';
 import { totalsOf } from './useOpenCart';
 import { useTill } from './useTill';
 
-// The server looks the id up before it gives these, so they prove that nothing was sold.
+// The server looks the id up before it gives these, so they prove that no earlier try sold anything.
 const REFUSALS = [404, 409, 422];
+const SIGN_OFF_REFUSAL = /^sales\.(needsApproval|needsReference|notAnApprover|wrongPin)/;
 
-const saleOf = ({ id, branchId, order, lines, discount, discountPercent }) => ({
+const isUnsold = (cart, { status }) =>
+  REFUSALS.includes(status) || (!cart.sentPayments && status < 500);
+
+const saleOf = ({ id, branchId, order, lines }) => ({
   id,
   branchId,
-  discount,
-  discountPercent,
   ...(order
     ? { orderId: order.id }
     : { lines: lines.map(({ productId, qty }) => ({ productId, qty })) }),
@@ -31,39 +34,53 @@ const repriced = (cart, lines) =>
 /**
  * Gives `[send, isSending]` for the open cart. Until the server has answered, the cart stays as it was sent,
  * on the device too, so that sending it again finds the first sale rather than making another.
+ * Whatever the answer, it keeps its payments until it is sold.
  */
-export const useSaleSender = ({ position, onSold }) => {
+export const useSaleSender = ({ position, signOffOf, onSold, onSignOffDue, onBackToCart }) => {
   const { saveNow } = useSession();
   const { currency } = useWorkspace().tenant;
   const till = useTill();
   const [makeSale] = useMakeSaleMutation();
   const [isSending, setSending] = useState(false);
 
-  const send = async (payments, signOff) => {
+  const handleFailure = (cart, error) => {
+    if (isUnsold(cart, error)) {
+      till.change(cart, { sentPayments: undefined });
+    }
+    if (SIGN_OFF_REFUSAL.test(error.code)) {
+      signOffOf(cart).forget();
+      onSignOffDue();
+    } else if (error.code === 'sales.priceChanged') {
+      till.change(cart, { lines: repriced(cart, error.lines) });
+      onBackToCart();
+    } else if (isUnsold(cart, error)) {
+      throw error;
+    } else {
+      onBackToCart();
+    }
+    toastError(error);
+  };
+
+  const send = async payments => {
     const cart = till.openCart();
-    const sale = {
-      ...saleOf(cart),
-      ...signOff,
-      payments,
-      expectedTotal: totalsOf(cart, currency).total,
-      position: await position(),
-    };
+    const signOff = signOffOf(cart);
     setSending(true);
     try {
-      till.change(cart, { sentPayments: payments });
+      till.change(cart, { payments, sentPayments: payments });
       await saveNow();
-      const sold = await makeSale(sale).unwrap();
+      const sold = await makeSale({
+        ...saleOf(cart),
+        ...discountOf(cart, currency),
+        ...signOff.fields,
+        payments,
+        expectedTotal: totalsOf(cart, currency).total,
+        position: await position(),
+      }).unwrap();
       till.close(cart);
+      signOff.forget();
       onSold(sold);
     } catch (error) {
-      if (error.code === 'sales.priceChanged') {
-        till.change(cart, { sentPayments: undefined, lines: repriced(cart, error.lines) });
-      } else if (REFUSALS.includes(error.status)) {
-        till.change(cart, { sentPayments: undefined });
-        throw error;
-      }
-      // The payment dialog closes, so that the cart can show its new total or offer another try.
-      toastError(error);
+      handleFailure(cart, error);
     } finally {
       setSending(false);
     }

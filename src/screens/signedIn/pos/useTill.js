@@ -1,10 +1,11 @@
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
-import { linesWith } from '@ambervial/domain/sales/cart';
+import { linesWith, linesWithQty } from '@ambervial/domain/sales/cart';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import {
   cartChanged,
+  cartClosed,
   cartOpened,
   selectCarts,
   selectOpenCart,
@@ -19,16 +20,17 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
   openCart: () => selectOpenCart(getState(), branchId),
   open: cart => dispatch(cartOpened(cart)),
   change: ({ id }, changes) => dispatch(cartChanged({ id, ...changes })),
-  close: ({ id }) => dispatch(cartChanged({ id, lines: [] })),
+  close: ({ id }) => dispatch(cartClosed(id)),
   add: (product, pack) => {
     const cart = selectOpenCart(getState(), branchId) ?? newCart(branchId);
     dispatch(cartOpened({ ...cart, lines: linesWith(cart, product, pack) }));
   },
   setQty: (productId, qty) => {
-    const { id, lines } = selectOpenCart(getState(), branchId);
-    const changed = lines.map(line => (line.productId === productId ? { ...line, qty } : line));
-    dispatch(cartChanged({ id, lines: changed.filter(line => line.qty > 0) }));
+    const cart = selectOpenCart(getState(), branchId);
+    dispatch(cartChanged({ id: cart.id, lines: linesWithQty(cart, productId, qty) }));
   },
+  setMethod: method =>
+    dispatch(cartChanged({ id: selectOpenCart(getState(), branchId).id, method })),
   openOrder: order => {
     const { id, number } = order;
     const cart =

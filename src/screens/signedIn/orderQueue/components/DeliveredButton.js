@@ -1,20 +1,36 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
 import { useDeliverOrderMutation, usePickListQuery } from '../../../../api/orders';
 import { Button, ConfirmDialog } from '../../../../components';
 import { useNewId } from '../../../../hooks/useNewId';
+import {
+  deliveryPaymentsEntered,
+  selectDeliveryPayments,
+} from '../../../../redux/slices/tillSlice';
+import PaidBadge from '../../pos/components/PaidBadge';
 import PaymentDialog from '../../pos/components/PaymentDialog';
 
 const DeliveredButton = ({ order }) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const entered = useSelector(state => selectDeliveryPayments(state, order.id));
   const saleId = useNewId();
   const [deliver] = useDeliverOrderMutation();
   const [step, setStep] = useState();
   const despiteRecall = usePickListQuery(order.id).currentData?.items.some(lot => lot.recalled);
   const leave = left => () => setStep(current => (current === left ? undefined : current));
 
+  const keep = payments => dispatch(deliveryPaymentsEntered({ orderId: order.id, payments }));
+  const pay = async payments => {
+    await deliver({ orderId: order.id, id: saleId, payments, despiteRecall }).unwrap();
+    keep([]);
+    setStep(undefined);
+  };
+
   return (
     <>
+      <PaidBadge payments={entered} />
       {despiteRecall ? (
         <Button
           grow
@@ -42,9 +58,9 @@ const DeliveredButton = ({ order }) => {
       {step === 'payment' && (
         <PaymentDialog
           total={order.total}
-          onPay={payments =>
-            deliver({ orderId: order.id, id: saleId, payments, despiteRecall }).unwrap()
-          }
+          entered={entered}
+          onEnter={keep}
+          onPay={pay}
           onClose={leave('payment')}
         />
       )}

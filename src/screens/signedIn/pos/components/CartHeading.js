@@ -2,21 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderQuery } from '../../../../api/orders';
 import { Button, Column, Row, Text } from '../../../../components';
-import { toast } from '../../../../utils/toast';
 import { useTill } from '../useTill';
+import ClearButton from './ClearButton';
 
 const CartHeading = ({ order, isSent }) => {
   const { t } = useTranslation();
   const till = useTill();
   const customerName = useOrderQuery(order?.id, { skip: !order }).currentData?.customerName;
-
-  const clear = () => {
-    const cart = till.openCart();
-    till.close(cart);
-    toast(t('pos.cart.cleared'), {
-      action: { label: t('common.undo'), onPress: () => till.open(cart) },
-    });
-  };
 
   return (
     <Row gap={4}>
@@ -26,7 +18,7 @@ const CartHeading = ({ order, isSent }) => {
         </Text>
         {order && customerName ? <Text variant="secondary">{customerName}</Text> : null}
       </Column>
-      <Button kind="link" label={t('pos.cart.clear')} disabled={isSent} onPress={clear} />
+      <ClearButton disabled={isSent} />
       <Button
         kind="link"
         label={t('pos.cart.hold')}

@@ -9,7 +9,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { colors, space } from '../../../../styles/theme';
 
-const CartLine = ({ line, qtyRef, isFixed, isChecked, onQty }) => {
+const CartLine = ({ line, qtyRef, isFixed, isChecked, onQty, onQtyEntered, onScan }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch, tenant } = useWorkspace();
@@ -47,8 +47,9 @@ const CartLine = ({ line, qtyRef, isFixed, isChecked, onQty }) => {
               ref={qtyRef}
               name={line.name}
               value={line.qty}
-              max={line.sellable}
               onChange={qty => onQty(line.productId, qty)}
+              onSubmit={onQtyEntered}
+              onScan={onScan}
             />
           )}
           <Text bold align="right" style={styles.amount}>
@@ -56,6 +57,12 @@ const CartLine = ({ line, qtyRef, isFixed, isChecked, onQty }) => {
           </Text>
         </Row>
       </Row>
+      {line.askedQty > 0 && (
+        <Badge
+          tone="caution"
+          label={t('pos.cart.lowered', { qty: line.qty, askedQty: line.askedQty })}
+        />
+      )}
       {isChecked && otherLots.length === 0 && <Badge tone="good" label={t('pos.cart.matches')} />}
       {otherLots.length > 0 && picks.length > 0 && (
         <Badge

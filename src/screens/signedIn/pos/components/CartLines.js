@@ -6,7 +6,7 @@ import { useTill } from '../useTill';
 import CartHeading from './CartHeading';
 import CartLine from './CartLine';
 
-const CartLines = ({ lastQtyRef }) => {
+const CartLines = ({ lastQtyRef, onScan, onQtyEntered }) => {
   const { t } = useTranslation();
   const till = useTill();
   const { order, lines, sentPayments } = useOpenCart().cart;
@@ -39,6 +39,7 @@ const CartLines = ({ lastQtyRef }) => {
             isFixed={Boolean(order || sentPayments)}
             isChecked={Boolean(order && line.scanned)}
             onQty={till.setQty}
+            {...{ onScan, onQtyEntered }}
           />
         ))}
       </Scroll>

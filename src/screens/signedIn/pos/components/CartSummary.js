@@ -1,5 +1,7 @@
+import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { useTranslation } from 'react-i18next';
 import {
+  Badge,
   Banner,
   Button,
   Chips,
@@ -13,13 +15,17 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useMethodOptions } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
+import { useTill } from '../useTill';
+import PaymentRow from './PaymentRow';
 
-const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
+const CartSummary = ({ isUnanswered, onDiscount }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
   const methods = useMethodOptions();
   const { cart, totals } = useOpenCart();
+  const till = useTill();
+  const payments = paymentsOf(cart);
   const hasDiscount = Number(totals.discount) > 0;
   const discountLabel = cart.discountPercent
     ? t('pos.discount.ofPercent', { percent: format.percent(cart.discountPercent / 100, 4) })
@@ -29,7 +35,7 @@ const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
     <Column gap={2}>
       <Column gap={0}>
         <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
-        <Row justify="space-between">
+        <Row wrap gap={1} justify="space-between">
           <Button
             kind="link"
             label={hasDiscount ? discountLabel : t('pos.discount.add')}
@@ -37,6 +43,12 @@ const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
             onPress={onDiscount}
           />
           {hasDiscount && <Text>−{format.money(totals.discount)}</Text>}
+          {Number(cart.discount) > 0 && !hasDiscount && (
+            <Badge
+              tone="caution"
+              label={t('pos.discount.lapsed', { amount: format.money(cart.discount) })}
+            />
+          )}
         </Row>
         <Divider />
       </Column>
@@ -44,6 +56,8 @@ const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
         <Text variant="heading">{t('sales.receipt.total')}</Text>
         <Text variant="figure">{format.money(totals.total)}</Text>
       </Row>
+      {!isUnanswered &&
+        payments.map((payment, index) => <PaymentRow key={index} payment={payment} />)}
       {isUnanswered && (
         <Banner
           tone="caution"
@@ -52,13 +66,13 @@ const CartSummary = ({ method, isUnanswered, onMethod, onDiscount }) => {
           message={t('pos.unansweredHint')}
         />
       )}
-      {!isUnanswered && !isPhone && (
+      {payments.length === 0 && !isPhone && (
         <Chips
           fill
           label={t('pos.payment.method')}
           options={methods}
-          value={method}
-          onChange={onMethod}
+          value={cart.method ?? 'cash'}
+          onChange={till.setMethod}
         />
       )}
     </Column>

@@ -1,37 +1,31 @@
-import { mattersToApprove, mayApprove } from '@ambervial/domain/sales/approvals';
-import { useState } from 'react';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { useOpenCart } from '../useOpenCart';
+import { useTill } from '../useTill';
 import PaymentDialog from './PaymentDialog';
 import SignOffDialog from './SignOffDialog';
 
-const Steps = ({ cart, totals, method, send, onClose }) => {
-  const { tenant, membership } = useWorkspace();
-  const [signOff, setSignOff] = useState();
+/** Any sign-off that the open cart lacks, then its payment. */
+const Checkout = ({ signOffOf, send, onScan, onClose }) => {
+  const till = useTill();
+  const { cart, totals } = useOpenCart();
+  const { isDue, matters, forColleague, give } = signOffOf(cart);
 
-  const matters = mattersToApprove(
-    { ...totals, discountPercent: cart.discountPercent },
-    tenant.discountLimitPercent,
-  );
-  const forColleague = matters.filter(matter => !mayApprove(membership.role, matter));
-  const needsSignOff = matters.includes('prescription') || forColleague.length > 0;
-
-  return needsSignOff && !signOff ? (
-    <SignOffDialog {...{ totals, matters, forColleague, onClose }} onSigned={setSignOff} />
+  return isDue ? (
+    <SignOffDialog
+      {...{ totals, matters, forColleague, onClose }}
+      prescriptionRef={cart.prescriptionRef}
+      onSigned={give}
+    />
   ) : (
     <PaymentDialog
+      {...{ onScan, onClose }}
       total={totals.total}
-      method={method}
-      onPay={payments => send(payments, signOff)}
-      onClose={onClose}
+      method={cart.method}
+      entered={paymentsOf(cart)}
+      onEnter={payments => till.change(cart, { payments })}
+      onPay={send}
     />
   );
-};
-
-/** Any sign-off, then the payment. The sign-off lives only here, so it cannot carry over to a changed cart. */
-const Checkout = props => {
-  const { cart, totals } = useOpenCart();
-  return <Steps key={totals.subtotal} {...{ cart, totals }} {...props} />;
 };
 
 export default Checkout;

@@ -7,7 +7,7 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
 
-const DiscountDialog = ({ onClose }) => {
+const DiscountDialog = ({ onScan, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { currency, discountLimitPercent } = useWorkspace().tenant;
@@ -16,7 +16,8 @@ const DiscountDialog = ({ onClose }) => {
   const given = cart.discount ?? cart.discountPercent;
 
   const apply = ({ discount, discountPercent }) => {
-    till.change(cart, { discount, discountPercent });
+    const discountFor = cart.lines.map(line => line.productId);
+    till.change(cart, { discount, discountPercent, discountFor });
     onClose();
   };
   const form = useSchemaForm({
@@ -47,11 +48,13 @@ const DiscountDialog = ({ onClose }) => {
         autoFocus
         submits
         selectTextOnFocus
+        submitBehavior="submit"
         name="amount"
         kind="decimal"
         label={t('pos.discount.off')}
         suffix={form.watch('isPercent') ? '%' : currency}
         hint={t('pos.discount.limit', { limit: format.percent(discountLimitPercent / 100, 4) })}
+        onScan={onScan}
       />
       {given && <Button kind="link" label={t('pos.discount.remove')} onPress={() => apply({})} />}
     </FormDialog>

@@ -1,4 +1,4 @@
-import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -6,7 +6,9 @@ import { Badge, Button, Card, Dialog, Icon, ListRow, Text } from '../../../../co
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { selectCarts } from '../../../../redux/slices/tillSlice';
+import { totalsOf } from '../useOpenCart';
 import { useTill } from '../useTill';
+import PaidBadge from './PaidBadge';
 
 const HeldSalesButton = () => {
   const { t } = useTranslation();
@@ -42,15 +44,17 @@ const HeldSalesButton = () => {
                       ? t('pos.cart.order', { number: cart.order.number })
                       : format.recent(cart.startedAt)
                   }
-                  trailing={
-                    <Text bold>{format.money(priceSale(cart, tenant.currency).total)}</Text>
-                  }
+                  trailing={<Text bold>{format.money(totalsOf(cart, tenant.currency).total)}</Text>}
                   onPress={() => resume(cart)}
                 >
                   <Text variant="secondary" numberOfLines={2}>
                     {cart.lines.map(line => line.name).join(', ')}
                   </Text>
-                  {cart.sentPayments && <Badge tone="caution" label={t('pos.unanswered')} />}
+                  {cart.sentPayments ? (
+                    <Badge tone="caution" label={t('pos.unanswered')} />
+                  ) : (
+                    <PaidBadge payments={paymentsOf(cart)} />
+                  )}
                 </ListRow>
               ))}
             </Card>

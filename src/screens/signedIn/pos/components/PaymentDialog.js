@@ -1,76 +1,21 @@
-import { toMoney } from '@ambervial/domain/money';
-import { owedAfter } from '@ambervial/domain/sales/settle';
-import { paymentFormSchema } from '@ambervial/domain/schemas/till';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Chips,
-  Field,
-  FormDialog,
-  IconButton,
-  MoneyInput,
-  Panes,
-  Row,
-  Stat,
-  Text,
-} from '../../../../components';
+import { Banner, FormDialog, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useQuietFocus } from '../../../../hooks/useQuietFocus';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
-import { settled } from '../../../../utils/settled';
-import { useMethodOptions } from '../useMethodOptions';
-import CashShortcuts from './CashShortcuts';
+import { usePaymentForm } from '../usePaymentForm';
+import PaymentFields from './PaymentFields';
+import PaymentRow from './PaymentRow';
 
-/** Takes payments until `total` is covered: an amount that falls short starts a split. It closes once `onPay` has worked. */
-const PaymentDialog = ({ total, method = 'cash', onPay, onClose }) => {
+/** Takes payments until the total is covered: an amount that falls short starts a split. See `usePaymentForm`. */
+const PaymentDialog = ({ onScan, onClose, ...sale }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const methods = useMethodOptions();
-  const quietFocus = useQuietFocus();
-  const { currency } = useWorkspace().tenant;
-  const [taken, setTaken] = useState([]);
-  const restAfter = payments => toMoney(owedAfter(total, payments), currency);
-  const owed = restAfter(taken);
-  const schema = paymentFormSchema(owed, currency);
-
-  const continueWith = payments => {
-    const next = payments.some(payment => payment.method === 'cash') ? 'card' : 'cash';
-    setTaken(payments);
-    form.reset(
-      { method: next, amount: restAfter(payments), paymentRef: '' },
-      { keepDefaultValues: true },
-    );
-  };
-  const form = useSchemaForm({
-    schema,
-    defaultValues: { method, amount: owed, paymentRef: '' },
-    onSubmit: async ({ paymentRef, ...payment }) => {
-      const payments = [...taken, payment.method === 'cash' ? payment : { ...payment, paymentRef }];
-      if (owedAfter(total, payments).gt(0)) {
-        continueWith(payments);
-      } else {
-        await settled(onPay(payments));
-        onClose();
-      }
-    },
-  });
-  const payCash = amount => {
-    form.setValue('amount', amount);
-    form.submit();
-  };
-
-  const isCash = form.watch('method') === 'cash';
-  const entered = schema.safeParse(form.watch()).data;
-  const rest = owedAfter(owed, [entered ?? { amount: owed }]);
+  const { form, taken, owed, isPaid, overpaid, rest, remove } = usePaymentForm(sale);
+  const submitLabel = overpaid.gt(0)
+    ? t('pos.payment.paidBack', { amount: format.money(overpaid) })
+    : t(rest.gt(0) ? 'pos.payment.addPart' : 'pos.payment.complete');
 
   return (
-    <FormDialog
-      form={form}
-      title={t('pos.payment.title')}
-      submitLabel={t(rest.gt(0) ? 'pos.payment.addPart' : 'pos.payment.complete')}
-      onClose={onClose}
-    >
+    <FormDialog {...{ form, submitLabel, onClose }} title={t('pos.payment.title')}>
       <Row wrap>
         <Stat label={t('pos.payment.due')} value={format.money(owed)} />
         <Stat
@@ -80,43 +25,20 @@ const PaymentDialog = ({ total, method = 'cash', onPay, onClose }) => {
         />
       </Row>
       {taken.map((payment, index) => (
-        <Row key={index}>
-          <Text grow>
-            {[t(`terms.method.${payment.method}`), payment.paymentRef].filter(Boolean).join(' · ')}
-          </Text>
-          <Text bold>{format.money(payment.amount)}</Text>
-          <IconButton
-            icon="delete-outline"
-            tone="muted"
-            label={t('pos.payment.remove', { amount: format.money(payment.amount) })}
-            onPress={() => continueWith(taken.toSpliced(index, 1))}
-          />
-        </Row>
-      ))}
-      <Field as={Chips} name="method" label={t('pos.payment.method')} options={methods} />
-      <Panes compact>
-        <Field
-          // Mounting anew selects what is left to pay, so that typing replaces it.
-          key={taken.length}
-          {...quietFocus}
-          submits
-          as={MoneyInput}
-          submitBehavior="submit"
-          name="amount"
-          label={t(isCash ? 'pos.payment.received' : 'pos.payment.amount')}
-          hint={t('pos.payment.splitHint')}
+        <PaymentRow
+          key={index}
+          payment={payment}
+          onRemove={() => form.isSending() || remove(index)}
         />
-        {!isCash && (
-          <Field
-            submits
-            name="paymentRef"
-            kind="code"
-            label={t('pos.payment.reference')}
-            hint={t(`pos.payment.referenceHint.${form.watch('method')}`)}
-          />
-        )}
-      </Panes>
-      {isCash && <CashShortcuts owed={owed} onPay={payCash} />}
+      ))}
+      {overpaid.gt(0) && (
+        <Banner
+          tone="caution"
+          title={t('pos.payment.payBack', { amount: format.money(overpaid) })}
+          message={t('pos.payment.payBackHint')}
+        />
+      )}
+      {!isPaid && <PaymentFields {...{ form, owed, onScan }} />}
     </FormDialog>
   );
 };

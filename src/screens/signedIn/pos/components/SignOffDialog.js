@@ -8,7 +8,14 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ApproverFields, { NO_APPROVAL } from './ApproverFields';
 
 /** Shows the approver what they answer for. The PIN is checked now, while they are still at the counter. */
-const SignOffDialog = ({ totals, matters, forColleague, onSigned, onClose }) => {
+const SignOffDialog = ({
+  totals,
+  matters,
+  forColleague,
+  prescriptionRef = '',
+  onSigned,
+  onClose,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch } = useWorkspace();
@@ -18,7 +25,7 @@ const SignOffDialog = ({ totals, matters, forColleague, onSigned, onClose }) => 
 
   const form = useSchemaForm({
     schema: signOffFormSchema({ needsReference, needsPin }),
-    defaultValues: { prescriptionRef: '', approval: NO_APPROVAL },
+    defaultValues: { prescriptionRef, approval: NO_APPROVAL },
     onSubmit: async signOff => {
       if (needsPin) {
         await checkApproval({ branchId: branch.id, approval: signOff.approval }).unwrap();

@@ -9,6 +9,7 @@ import { useCartFact } from '../useOpenCart';
 /** Lays the till out: the cart is beside the products in landscape, under them in portrait, and a tab on a phone. */
 const TillFrame = ({
   notice,
+  refusal,
   finder,
   lines,
   summary,
@@ -51,10 +52,13 @@ const TillFrame = ({
     >
       {notice}
       {isPhone && tab === 'cart' ? (
-        <Card grow style={styles.tab}>
-          {lines}
-          {summary}
-        </Card>
+        <>
+          {refusal}
+          <Card grow style={styles.tab}>
+            {lines}
+            {summary}
+          </Card>
+        </>
       ) : (
         finder
       )}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { Chips, Field, MoneyInput, Panes } from '../../../../components';
+import { useQuietFocus } from '../../../../hooks/useQuietFocus';
+import { useMethodOptions } from '../useMethodOptions';
+import CashShortcuts from './CashShortcuts';
+
+const PaymentFields = ({ form, owed, onScan }) => {
+  const { t } = useTranslation();
+  const methods = useMethodOptions();
+  const quietFocus = useQuietFocus();
+  const method = form.watch('method');
+  const isCash = method === 'cash';
+
+  const payCash = amount => {
+    form.setValue('amount', amount);
+    form.submit();
+  };
+
+  return (
+    <>
+      <Field as={Chips} name="method" label={t('pos.payment.method')} options={methods} />
+      <Panes compact>
+        <Field
+          // Mounting anew selects what is left to pay, so that typing replaces it.
+          key={form.formState.defaultValues.amount}
+          {...quietFocus}
+          submits
+          followsEnter
+          as={MoneyInput}
+          submitBehavior="submit"
+          name="amount"
+          label={t(isCash ? 'pos.payment.received' : 'pos.payment.amount')}
+          hint={t('pos.payment.splitHint')}
+          onScan={onScan}
+        />
+        {!isCash && (
+          <Field
+            submits
+            followsEnter
+            name="paymentRef"
+            kind="code"
+            label={t('pos.payment.reference')}
+            hint={t(`pos.payment.referenceHint.${method}`)}
+          />
+        )}
+      </Panes>
+      {isCash && <CashShortcuts owed={owed} onPay={payCash} />}
+    </>
+  );
+};
+
+export default PaymentFields;

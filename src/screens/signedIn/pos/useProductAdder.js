@@ -1,0 +1,59 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
+import { toast } from '../../../utils/toast';
+import { useScanner } from './useScanner';
+import { useTill } from './useTill';
+
+/** Adds to the open cart by product or by code. While a dialog hides the cart, toasts say what happened. */
+export const useProductAdder = ({ isCartHidden }) => {
+  const { t } = useTranslation();
+  const till = useTill();
+  const read = useScanner();
+  const lookUps = useRef(0);
+  // A refusal outlasts the scans that follow it, since a cashier looks at the packs and not at the screen.
+  const [refusal, setRefusal] = useState();
+
+  const toastIfHidden = useLatestCallback((...news) => isCartHidden && toast(...news));
+  const refuse = error => {
+    const message = error instanceof Refusal ? t(error.code, error.values) : error.message;
+    setRefusal(message);
+    toastIfHidden(message, { isError: true });
+    return false;
+  };
+
+  const add = (product, pack) => {
+    try {
+      till.add(product, pack);
+      toastIfHidden(t('pos.added', { name: productLabel(product) }));
+      return true;
+    } catch (error) {
+      return refuse(error);
+    }
+  };
+
+  const addByCode = async (code, { mayBeName } = {}) => {
+    lookUps.current += 1;
+    try {
+      const { product, pack } = await read(code);
+      if (!product && !mayBeName) {
+        throw new Refusal('sales.unknownBarcode', { code });
+      }
+      return Boolean(product) && add(product, pack);
+    } catch (error) {
+      return refuse(error);
+    } finally {
+      lookUps.current -= 1;
+    }
+  };
+
+  return {
+    add,
+    addByCode,
+    isLookingUp: () => lookUps.current > 0,
+    refusal,
+    dismissRefusal: () => setRefusal(undefined),
+  };
+};

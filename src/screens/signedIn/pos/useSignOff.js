@@ -1,0 +1,43 @@
+import { mattersToApprove, mayApprove } from '@ambervial/domain/sales/approvals';
+import { useState } from 'react';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { totalsOf } from './useOpenCart';
+import { useTill } from './useTill';
+
+// What the approver was shown. A sign-off holds for as long as this stays the same.
+const subjectOf = (cart, { lines, subtotal, discount }, matters) =>
+  JSON.stringify([
+    cart.id,
+    lines.filter(line => line.rxRequired).map(line => [line.productId, line.qty]),
+    matters.includes('discount') && [subtotal, discount],
+  ]);
+
+/** Gives a function from a cart to its sign-off. The reference is saved with the cart, and the PIN stays in memory. */
+export const useSignOff = () => {
+  const { tenant, membership } = useWorkspace();
+  const till = useTill();
+  const [given, setGiven] = useState();
+
+  return cart => {
+    const totals = totalsOf(cart, tenant.currency);
+    const matters = mattersToApprove(
+      { ...totals, discountPercent: cart.discountPercent },
+      tenant.discountLimitPercent,
+    );
+    const forColleague = matters.filter(matter => !mayApprove(membership.role, matter));
+    const subject = subjectOf(cart, totals, matters);
+    const isGiven = given?.subject === subject;
+
+    return {
+      matters,
+      forColleague,
+      isDue: !isGiven && (matters.includes('prescription') || forColleague.length > 0),
+      fields: isGiven ? given.fields : undefined,
+      give: fields => {
+        till.change(cart, { prescriptionRef: fields.prescriptionRef });
+        setGiven({ subject, fields });
+      },
+      forget: () => isGiven && setGiven(undefined),
+    };
+  };
+};
