@@ -2,6 +2,7 @@ import { cacheFolder } from '../api/offlineCache';
 import { forgetReminders } from '../reminders/keepReminders';
 import { accountFolder } from '../utils/storageFolder';
 import { clearSession, markSignedOut, readSession, writeSession } from '../utils/storedSession';
+import tillSlice, { countUnfinishedSales } from './slices/tillSlice';
 import { openStore } from './store';
 
 /** Opens the stored session, and tells `onChange` of it and of each one after it. */
@@ -10,22 +11,23 @@ export const runSessions = async ({ device, config, onChange }) => {
     const account = session && accountFolder(device.storage, session.profileId);
     let isCurrent = true;
 
-    const end = async (folderToClear, dropToken) => {
+    const end = async (clearStored, dropToken) => {
       if (!isCurrent) {
         return;
       }
       isCurrent = false;
       persistor.pause();
       await persistor.flush();
-      await Promise.all([
-        dropToken(device.keystore, session),
-        device.files.clear(),
-        folderToClear.clear(),
-      ]);
+      await Promise.all([dropToken(device.keystore, session), device.files.clear(), clearStored()]);
       await open(null);
     };
     // After a 401 the queue, the carts and the reminders wait for the same person to return.
-    const onSignedOut = () => end(cacheFolder(account), clearSession);
+    const onSignedOut = () => end(cacheFolder(account).clear, clearSession);
+    const signOut = async ({ keepsSales = countUnfinishedSales(store.getState()) > 0 } = {}) => {
+      const except = keepsSales ? [`state/${tillSlice.name}`] : [];
+      await end(() => account.clear({ except }), markSignedOut);
+      await forgetReminders(device, session.profileId);
+    };
 
     const { store, persistor } = await openStore({
       device,
@@ -43,8 +45,7 @@ export const runSessions = async ({ device, config, onChange }) => {
       onSignedOut,
       saveNow: () => persistor.flush(),
       begin: next => writeSession(device.keystore, next).then(() => open(next)),
-      signOut: () =>
-        end(account, markSignedOut).then(() => forgetReminders(device, session.profileId)),
+      signOut,
     });
   };
 

@@ -14,7 +14,10 @@ export const storageFolder = (storage, prefix) => {
       const values = await storage.getMany(keys);
       return keys.filter(key => values[key]).map(key => JSON.parse(values[key]));
     },
-    clear: async () => storage.removeMany(await storedKeys()),
+    clear: async ({ except = [] } = {}) =>
+      storage.removeMany(
+        (await storedKeys()).filter(key => !except.includes(key.slice(prefix.length))),
+      ),
   };
 };
 

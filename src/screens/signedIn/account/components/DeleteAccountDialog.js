@@ -15,7 +15,11 @@ const DeleteAccountDialog = ({ onClose }) => {
       done={t('account.deletion.done')}
       submitKind="danger"
       submitLabel={t('account.deletion.confirm')}
-      onSubmit={values => requestDeletion(values).unwrap().then(signOut)}
+      onSubmit={values =>
+        requestDeletion(values)
+          .unwrap()
+          .then(() => signOut({ keepsSales: false }))
+      }
       onClose={onClose}
     />
   );

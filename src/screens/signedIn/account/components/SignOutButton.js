@@ -1,33 +1,48 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button, ConfirmDialog } from '../../../../components';
 import { useSession } from '../../../../hooks/useSession';
 import { sendQueue } from '../../../../redux/queueActions';
+import { countSalesWithMoney, countUnfinishedSales } from '../../../../redux/slices/tillSlice';
+import { toast } from '../../../../utils/toast';
 
-/** Sends what waits in the offline queue first, and asks before any of it is lost. */
+/** Sends what waits in the offline queue first. It asks before any of that is lost, or money is left off the books. */
 const SignOutButton = ({ kind = 'secondary' }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { signOut } = useSession();
-  const [unsent, setUnsent] = useState(0);
+  const session = useSession();
+  const unfinishedSales = useSelector(countUnfinishedSales);
+  const salesWithMoney = useSelector(countSalesWithMoney);
+  const [warnings, setWarnings] = useState([]);
+
+  const signOut = async () => {
+    await session.signOut();
+    if (unfinishedSales > 0) {
+      toast(t('pos.signOut.kept', { count: unfinishedSales }));
+    }
+  };
 
   const trySignOut = async () => {
-    const left = await dispatch(sendQueue());
-    return left.length > 0 ? setUnsent(left.length) : signOut();
+    const unsent = await dispatch(sendQueue());
+    const found = [
+      unsent.length > 0 && t('auth.unsent.message', { count: unsent.length }),
+      salesWithMoney > 0 && t('pos.signOut.withMoney', { count: salesWithMoney }),
+    ].filter(Boolean);
+    return found.length > 0 ? setWarnings(found) : signOut();
   };
 
   return (
     <>
       <Button kind={kind} icon="logout" label={t('auth.signOut')} onPress={trySignOut} />
-      {unsent > 0 && (
+      {warnings.length > 0 && (
         <ConfirmDialog
           title={t('auth.unsent.title')}
-          message={t('auth.unsent.message', { count: unsent })}
+          message={warnings.join('\n\n')}
           confirmLabel={t('auth.unsent.confirm')}
           cancelLabel={t('auth.unsent.stay')}
           onConfirm={signOut}
-          onClose={() => setUnsent(0)}
+          onClose={() => setWarnings([])}
         />
       )}
     </>
