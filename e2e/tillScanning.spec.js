@@ -7,7 +7,7 @@ import { openCounter } from '../server/test/support/sales.js';
 import { button, choose, dialog, field, openTab, press, words } from './support/actions.js';
 import { VIEWPORTS } from './support/chromium.js';
 import { expect, test } from './support/fixtures.js';
-import { cartLine, scan, tillSearch } from './support/till.js';
+import { cartLine, charge, pay, scan, tillSearch } from './support/till.js';
 
 const PARACETAMOL = '9506000111117';
 const ZINC = '042100007770';
@@ -132,6 +132,29 @@ test('a name with a long number in it is searched for', async ({ openTablet }) =
 
   await expect(cartLine(page, 'Vitamin D3')).toBeVisible();
   await expect(words(page, 'No product has the barcode')).toBeHidden();
+});
+
+test('a later lot is booked for each pack that is kept, and not for one that is swapped', async ({
+  openTablet,
+}) => {
+  const { page, ...pharmacy } = await startSale(openTablet);
+  const { cashier, product } = pharmacy;
+  await createBatch(pharmacy, product, { batchNo: 'K17', expiresInDays: 700, qty: 10 });
+  await page.reload();
+  const laterPack = `010${PARACETAMOL}10K17`;
+  await scan(page, laterPack);
+  await press(page, 'Swap for A1');
+  await scanAnywhere(page, laterPack);
+  await press(page, 'Keep K17');
+  await scanAnywhere(page, laterPack);
+  await expect(cartLine(page, 'Paracetamol')).toContainText('2 × K17');
+  await charge(page);
+  await pay(page, ['Cash']);
+
+  expect((await cashier.get(`/stock-batches?productId=${product.id}`)).items).toMatchObject([
+    { batchNo: 'A1', qty: 46 },
+    { batchNo: 'K17', qty: 8 },
+  ]);
 });
 
 test('a product whose stock has expired says so', async ({ openTablet }) => {

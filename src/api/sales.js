@@ -19,7 +19,7 @@ export const {
     batchesToSell: build.query({
       query: params => ({ url: '/stock-batches', params: { ...params, inStock: true } }),
       transformResponse: ({ items }) => items,
-      providesTags: ['stock', 'recall'],
+      providesTags: ['stock', 'recall', 'order'],
     }),
     approvers: build.query({
       query: branchId => ({ url: '/approvers', params: { branchId } }),

@@ -1,10 +1,7 @@
 import { Refusal } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { productLabel } from '../products/productLabel.js';
-import { allocate } from '../stock/allocate.js';
-
-const hasLot = (packs, { batchNo }) =>
-  packs.some(pack => pack.batchNo?.toUpperCase() === batchNo?.toUpperCase());
+import { withPack } from './scannedPacks.js';
 
 const oneMoreOf = (product, { qty, scanned } = { qty: 0 }) => {
   const { id: productId, price: unitPrice, taxRate, rxRequired, sellable } = product;
@@ -14,11 +11,6 @@ const oneMoreOf = (product, { qty, scanned } = { qty: 0 }) => {
   }
   return { productId, name, unitPrice, taxRate, rxRequired, sellable, qty: qty + 1, scanned };
 };
-
-const withPack = ({ scanned = [], ...line }, pack) => ({
-  ...line,
-  scanned: pack && !hasLot(scanned, pack) ? [...scanned, pack] : scanned,
-});
 
 /**
  * A cart's lines with one more of a product. `pack` is the `{batchNo, expiry}` that a scan read, if any.
@@ -54,12 +46,3 @@ export const linesWithQty = ({ lines }, productId, wanted) =>
 
 /** The money that has been entered for a cart. */
 export const paymentsOf = ({ sentPayments, payments = [] }) => sentPayments ?? payments;
-
-/** The batches that a line will take, and the scanned lots that are not among them. */
-export const batchesToHandOver = ({ qty, scanned = [] }, batches) => {
-  const picks = allocate(batches, qty).map(pick => ({ ...pick.batch, qty: pick.qty }));
-  const otherLots = scanned
-    .filter(pack => pack.batchNo && !hasLot(picks, pack))
-    .map(pack => pack.batchNo);
-  return { picks, otherLots };
-};

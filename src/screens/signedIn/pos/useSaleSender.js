@@ -1,4 +1,5 @@
 import { discountOf } from '@ambervial/domain/sales/discountOf';
+import { packsOf } from '@ambervial/domain/sales/scannedPacks';
 import { useState } from 'react';
 import { useMakeSaleMutation } from '../../../api/sales';
 import { useSession } from '../../../hooks/useSession';
@@ -20,8 +21,8 @@ const saleOf = ({ id, branchId, order, lines }) => ({
   ...(order
     ? { orderId: order.id }
     : { lines: lines.map(({ productId, qty }) => ({ productId, qty })) }),
-  scanned: lines.flatMap(({ productId, scanned = [] }) =>
-    scanned.map(pack => ({ ...pack, productId })),
+  scanned: lines.flatMap(line =>
+    packsOf(line).map(pack => ({ ...pack, productId: line.productId })),
   ),
 });
 

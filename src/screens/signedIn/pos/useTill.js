@@ -29,6 +29,11 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
     const cart = selectOpenCart(getState(), branchId);
     dispatch(cartChanged({ id: cart.id, lines: linesWithQty(cart, productId, qty) }));
   },
+  setScanned: (productId, scanned) => {
+    const { id, lines } = selectOpenCart(getState(), branchId);
+    const changed = lines.map(line => (line.productId === productId ? { ...line, scanned } : line));
+    dispatch(cartChanged({ id, lines: changed }));
+  },
   setMethod: method =>
     dispatch(cartChanged({ id: selectOpenCart(getState(), branchId).id, method })),
   openOrder: order => {

@@ -1,25 +1,30 @@
-import { batchesToHandOver } from '@ambervial/domain/sales/cart';
 import { grossOf } from '@ambervial/domain/sales/priceSale';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useBatchesToSellQuery } from '../../../../api/sales';
 import { Badge, Column, Row, Stepper, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { colors, space } from '../../../../styles/theme';
+import { useLineLots } from '../useLineLots';
+import LotChoice from './LotChoice';
 
-const CartLine = ({ line, qtyRef, isFixed, isChecked, onQty, onQtyEntered, onScan }) => {
+const CartLine = ({
+  line,
+  orderId,
+  qtyRef,
+  isFixed,
+  isChecked,
+  onQty,
+  onQtyEntered,
+  onScan,
+  onLotChosen,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { branch, tenant } = useWorkspace();
-  // The line shows first, and then asks which batch to hand over.
-  const isShown = useDeferredValue(true, false);
-  const { currentData: batches = [] } = useBatchesToSellQuery(
-    { branchId: branch.id, productId: line.productId },
-    { skip: !isShown },
-  );
-  const { picks, otherLots } = batchesToHandOver(line, batches);
+  const { tenant } = useWorkspace();
+  const lots = useLineLots(line, orderId);
+  const { picks, otherLots } = lots;
 
   return (
     <Column role="listitem" gap={1.5} style={styles.line}>
@@ -64,13 +69,11 @@ const CartLine = ({ line, qtyRef, isFixed, isChecked, onQty, onQtyEntered, onSca
         />
       )}
       {isChecked && otherLots.length === 0 && <Badge tone="good" label={t('pos.cart.matches')} />}
-      {otherLots.length > 0 && picks.length > 0 && (
-        <Badge
-          tone="caution"
-          label={t('pos.cart.otherLot', {
-            due: picks.map(pick => pick.batchNo).join(', '),
-            scanned: otherLots.join(', '),
-          })}
+      {onLotChosen && (
+        <LotChoice
+          name={line.name}
+          lots={lots}
+          onChange={scanned => onLotChosen(line.productId, scanned)}
         />
       )}
     </Column>

@@ -37,7 +37,9 @@ const CartLines = ({ lastQtyRef, onScan, onQtyEntered }) => {
             line={line}
             qtyRef={line === lines.at(-1) ? lastQtyRef : undefined}
             isFixed={Boolean(order || sentPayments)}
-            isChecked={Boolean(order && line.scanned)}
+            isChecked={Boolean(order && line.scanned?.length)}
+            orderId={order?.id}
+            onLotChosen={sentPayments ? undefined : till.setScanned}
             onQty={till.setQty}
             {...{ onScan, onQtyEntered }}
           />

@@ -12,7 +12,9 @@ const OrderLoader = ({ orderId, onDone }) => {
   const { currentData: order, error, isFetching } = useOrderQuery(orderId);
 
   const finish = useEffectEvent(() => {
-    if (order && canTake(order, 'handOver')) {
+    if (order?.needsRepack) {
+      toast(t('orders.refusal.repackFirst'), { isError: true });
+    } else if (order && canTake(order, 'handOver')) {
       till.openOrder(order);
     } else {
       toast(error?.message ?? t('pos.orderNotReady'), { isError: true });
