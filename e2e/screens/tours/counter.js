@@ -1,6 +1,6 @@
 import { LOGINS } from '../../../dev/seed/logins.js';
 import { PLACES } from '../../../dev/seed/places.js';
-import { back, choose, close, item, press, section, see, tab, type } from '../steps.js';
+import { back, choose, close, item, open, press, section, see, tab, type } from '../steps.js';
 
 export default [
   {
@@ -26,9 +26,12 @@ export default [
         press('pos.payment.addPart'),
       ],
       'Pos: part paid': [close],
-      'Pos: clearing a sale with a payment': [press('pos.cart.clear')],
-      SalesHistory: [close, press('pos.history.open')],
-      'SalesHistory: refund': [press('pos.refund.open')],
+      SalesHistory: [press('pos.history.open')],
+      'SalesHistory: refund': [
+        open('pos.payment.method'),
+        choose('terms.method.insurance'),
+        press('refunds.open'),
+      ],
       'OrderQueue: new': [close, section('OrderQueue')],
       'OrderQueue: reason': [press('orderQueue.reject.button')],
       'OrderQueue: waiting': [close, tab('orderQueue.tab.waiting')],
