@@ -1,3 +1,4 @@
+import { hasCost } from '@ambervial/domain/procurement/purchaseOrders';
 import { useTranslation } from 'react-i18next';
 import { Column, ListRow, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -18,7 +19,7 @@ const PurchaseOrderRow = ({ order, ...row }) => {
       })}
       trailing={
         <Column gap={1} align="flex-end">
-          <Text bold>{format.money(order.total)}</Text>
+          {order.lines.every(hasCost) && <Text bold>{format.money(order.total)}</Text>}
           <PurchaseStatusBadge order={order} />
         </Column>
       }
