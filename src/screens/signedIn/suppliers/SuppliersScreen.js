@@ -51,7 +51,7 @@ const SuppliersScreen = () => {
         <SupplierList {...suppliers} selectedId={open?.id} onPress={setOpen} />
       </SplitView>
       {editing && (
-        <SupplierDialog {...editing} onSaved={setOpen} onClose={() => setEditing(undefined)} />
+        <SupplierDialog {...editing} onChosen={setOpen} onClose={() => setEditing(undefined)} />
       )}
     </Screen>
   );

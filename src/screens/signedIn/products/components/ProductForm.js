@@ -3,6 +3,7 @@ import { PRODUCT_DEFAULTS, productSchema } from '@ambervial/domain/schemas/produ
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAddProductMutation, useChangeProductMutation } from '../../../../api/products';
+import { findProductTwins } from '../../../../api/twins';
 import {
   Banner,
   Column,
@@ -16,9 +17,11 @@ import {
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
+import { useTwinCheck } from '../../twins/useTwinCheck';
 import ArchiveButton from './ArchiveButton';
 import CategoryInput from './CategoryInput';
 import PrescriptionInput from './PrescriptionInput';
+import ProductTwinDialog from './ProductTwinDialog';
 
 const valuesOf = product =>
   Object.fromEntries(Object.keys(productSchema.shape).map(field => [field, product[field] ?? '']));
@@ -29,10 +32,14 @@ const ProductForm = ({ product }) => {
   const { can } = useWorkspace();
   const [add] = useAddProductMutation();
   const [change] = useChangeProductMutation();
+  const { maySave, question } = useTwinCheck(findProductTwins, ['name', 'strength']);
   const form = useSchemaForm({
     schema: productSchema,
     defaultValues: valuesOf(product ?? PRODUCT_DEFAULTS),
     onSubmit: async (values, { id, changes }) => {
+      if (!(await maySave(values, { id: product?.id ?? id, changes }))) {
+        return;
+      }
       await (product ? change({ ...changes, id: product.id }) : add({ ...values, id })).unwrap();
       toast(t('common.saved'));
       navigation.goBack();
@@ -82,6 +89,7 @@ const ProductForm = ({ product }) => {
         <Field {...named('orderMultiple')} kind="whole" hint={t('products.hint.orderMultiple')} />
       </Panes>
       <Field {...named('category')} as={CategoryInput} />
+      {question && <ProductTwinDialog {...question} form={form} />}
     </FormScreen>
   );
 };

@@ -1,20 +1,31 @@
 import { supplierSchema } from '@ambervial/domain/schemas/suppliers';
 import { useTranslation } from 'react-i18next';
 import { useAddSupplierMutation, useChangeSupplierMutation } from '../../../../api/suppliers';
+import { findSupplierTwins } from '../../../../api/twins';
 import { Field, FormDialog } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import TwinDialog from '../../twins/components/TwinDialog';
+import { useTwinCheck } from '../../twins/useTwinCheck';
 
-const SupplierDialog = ({ supplier, onSaved, onClose }) => {
+/** `onChosen` gets the supplier that was saved, or the twin that was picked in its place. */
+const SupplierDialog = ({ supplier, onChosen, onClose }) => {
   const { t } = useTranslation();
   const [add] = useAddSupplierMutation();
   const [change] = useChangeSupplierMutation();
+  const { maySave, question } = useTwinCheck(findSupplierTwins, ['name']);
+  const closeWith = chosen => {
+    onChosen(chosen);
+    onClose();
+  };
   const form = useSchemaForm({
     schema: supplierSchema,
     defaultValues: supplier ?? { name: '', contact: '', terms: '' },
     onSubmit: async (values, { id, changes }) => {
+      if (!(await maySave(values, { id, changes }))) {
+        return;
+      }
       const saving = supplier ? change({ ...changes, id }) : add({ ...values, id });
-      onSaved(await saving.unwrap());
-      onClose();
+      closeWith(await saving.unwrap());
     },
   });
 
@@ -32,6 +43,14 @@ const SupplierDialog = ({ supplier, onSaved, onClose }) => {
         hint={t('suppliers.contactHint')}
       />
       <Field name="terms" label={t('suppliers.terms')} hint={t('suppliers.termsHint')} />
+      {question && (
+        <TwinDialog
+          {...question}
+          form={form}
+          rowOf={twin => ({ title: twin.name, subtitle: twin.contact })}
+          onOpen={closeWith}
+        />
+      )}
     </FormDialog>
   );
 };

@@ -30,7 +30,7 @@ const SupplierPicker = ({ title, onPick, onClose }) => {
       }
     >
       <SupplierList {...suppliers} onPress={pick} />
-      {isAdding && <SupplierDialog onSaved={pick} onClose={() => setAdding(false)} />}
+      {isAdding && <SupplierDialog onChosen={pick} onClose={() => setAdding(false)} />}
     </Dialog>
   );
 };
