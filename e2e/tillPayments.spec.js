@@ -156,7 +156,9 @@ test('a payment outlasts the last line, and Clear asks for it to be paid back', 
   await expect(words(page, 'Ready for the next customer')).toBeVisible();
 });
 
-test('a delivery’s card part outlasts a closed dialog and a restart', async ({ openTablet }) => {
+test('a delivery’s card part outlasts a closed dialog, a restart and a lost reply', async ({
+  openTablet,
+}) => {
   const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
   const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
   await shop.cashier.post(`/orders/${id}/dispatch`);
@@ -173,6 +175,10 @@ test('a delivery’s card part outlasts a closed dialog and a restart', async ({
   await expect(words(page, '$25.00 paid')).toBeVisible();
   await page.reload();
   await openPayment();
+  await page.route('**/deliver', route => route.abort(), { times: 1 });
+  await press(page, 'Complete sale');
+  await expect(button(page, 'Remove the payment of $15.00')).toBeVisible();
+  await page.route('**/deliver', route => route.fetch().then(() => route.abort()), { times: 1 });
   await press(page, 'Complete sale');
 
   await expect(button(page, /^Maya Lindgren/)).toContainText('Completed');
