@@ -157,7 +157,7 @@ test('a later lot is booked for each pack that is kept, and not for one that is 
   ]);
 });
 
-test('a product whose stock has expired is refused', async ({ openTablet }) => {
+test('a product whose stock has expired says so', async ({ openTablet }) => {
   const { page, ...pharmacy } = await startSale(openTablet);
   await createBatch(pharmacy, await createProduct(pharmacy, { name: 'Iron' }), {
     expiresInDays: -1,
@@ -165,5 +165,5 @@ test('a product whose stock has expired is refused', async ({ openTablet }) => {
   await tillSearch(page).fill('Iron');
   await press(page, /^Iron/);
 
-  await expect(page.getByRole('alert')).toContainText('Not enough Iron');
+  await expect(page.getByRole('alert')).toContainText('have expired');
 });
