@@ -33,11 +33,12 @@ const fieldReader = ({ headers, rows }, field, header, currency) => {
   };
 
   return ({ [index]: cell }) => {
+    const key = JSON.stringify(cell);
     try {
-      if (!known.has(cell)) {
-        known.set(cell, cellText(cell) ? [[field, valueOf(cell)]] : []);
+      if (!known.has(key)) {
+        known.set(key, cellText(cell) ? [[field, valueOf(cell)]] : []);
       }
-      return known.get(cell);
+      return known.get(key);
     } catch (error) {
       const { code, values } = problemOf(error);
       throw new Refusal(code, values, { field, details: { cell: cellExcerpt(cell) } });
