@@ -4,6 +4,8 @@ import { isSameKind, isSameMedicine } from './sameMedicine.js';
 
 // Each of these tests takes an entry and a product.
 
+const describes = ({ details }, product) => isSameMedicine(product, details);
+
 export const hasSamePrice = ({ details }, { price }) =>
   Boolean(details.price) && Big(price).eq(details.price);
 
@@ -24,7 +26,7 @@ export const keepsCodes = ({ details }, product) =>
  * Pairs entries with the products that they stand for, on the surest evidence first, so that the order of a file's
  * rows does not matter. Gives the maps `productOf` an entry and `entryOf` a product.
  */
-export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf }) => {
+export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf, stockedWith }) => {
   const productOf = new Map();
   const entryOf = new Map();
   const isFree = product => !product.takenByLine && !entryOf.has(product);
@@ -32,7 +34,7 @@ export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf }) =
 
   const pairBy = (lookUp, ...tests) => {
     for (const entry of unmatched()) {
-      const [product, another] = lookUp(entry.details).filter(
+      const [product, another] = lookUp(entry.details, entry.lots).filter(
         candidate => isFree(candidate) && tests.every(passes => passes(entry, candidate)),
       );
       if (product && !another) {
@@ -48,7 +50,7 @@ export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf }) =
       holderOf(skuKey, details) ?? (details.sku && byBarcode?.sku ? undefined : byBarcode);
     return holder ? [holder] : [];
   };
-  pairBy(holdersOf, ({ details }, product) => isSameMedicine(product, details));
+  pairBy(holdersOf, describes);
   // A spreadsheet that opens an export turns the SKU 00123 into 123.
   pairBy(
     namesakesOf,
@@ -60,7 +62,7 @@ export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf }) =
       !hasCode(details) && (!hasCode(product) || namesakesOf(details).length === 1),
   );
 
-  // What is left is new, or has a code, a strength or a form that was filled in or corrected.
+  // What is left is new, or has a code, a name, a strength or a form that was filled in or corrected.
   pairBy(relativesOf, sharesLot, hasSamePrice, couldBe);
   pairBy(relativesOf, sharesLot, couldBe);
   const withCodeGivenAway = new Set(unmatched().flatMap(entry => holdersOf(entry.details)));
@@ -83,6 +85,15 @@ export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf }) =
     keepsCodes,
     couldBe,
     (_, product) => claims.indexOf(product) === claims.lastIndexOf(product),
+  );
+
+  pairBy(
+    (details, lots) => (details.name ? stockedWith(lots) : []),
+    keepsCodes,
+    sharesLot,
+    hasSamePrice,
+    couldBe,
+    describes,
   );
 
   return { productOf, entryOf, isFree };

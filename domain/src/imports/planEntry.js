@@ -5,7 +5,7 @@ import { refuseLiftedPrescription } from '../products/prescriptionSetting.js';
 import { PRODUCT_DEFAULTS, productSchema } from '../schemas/products.js';
 import { cellText } from './cellText.js';
 import { couldBe } from './matchProducts.js';
-import { planLots, unlistedBatches } from './planLots.js';
+import { planLots, unlistedBatches, unsellableNotes } from './planLots.js';
 import { folded } from './productKeys.js';
 import { labelWithCode, refuseMismatch } from './refuseMismatch.js';
 
@@ -35,11 +35,11 @@ const newProduct = (details, { defaults, newId }) => {
   if (field) {
     throw new Refusal('imports.neededForProduct', {}, { field });
   }
-  return { ...product, id: newId(), archived: false, batches: [] };
+  return { ...product, id: newId(), archived: false, batches: [], recalls: [] };
 };
 
 /** What one entry does: its `product` as it will be, the `changes` to the `known` one, its lots and its `notes`. */
-export const planEntry = (entry, catalogue, { role, ...forNewProducts }) => {
+export const planEntry = (entry, catalogue, { role, today, ...forNewProducts }) => {
   const { details, lots } = entry;
   refuseMismatch(entry, catalogue);
 
@@ -77,6 +77,7 @@ export const planEntry = (entry, catalogue, { role, ...forNewProducts }) => {
     notes: [
       ...entry.notes,
       ...notes,
+      ...unsellableNotes(arriving, product.recalls, today),
       ...(unlisted
         ? [{ code: 'imports.note.namesake', values: { name: labelWithCode(unlisted) } }]
         : []),

@@ -34,7 +34,7 @@ const refuseUnreviewed = (row, reviewed) => {
 };
 
 /**
- * Works out what entries do to the `products` that they may stand for, each with its `batches` at the branch.
+ * Works out what entries do to the `products` that they may stand for, each with its `recalls` and its `batches` at the branch.
  * Given the rows that were `reviewed`, an entry does what was shown or nothing.
  */
 export const planImport = (entries, { products, columns, reviewed, ...settings }) => {

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
+import { isSameLot } from '../stock/isSameLot.js';
 import { isSameBatch, mayBeSameBatch } from './productKeys.js';
 
 const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
@@ -73,3 +74,11 @@ export const planLots = (lots, batches, strays) => {
 /** A product's batches that its entry, if the file has one, does not list. */
 export const unlistedBatches = (entry, { batches }) =>
   batches.filter(batch => !isAmong(entry?.lots ?? [], batch));
+
+/** Notes on the lots that come in and cannot be sold. */
+export const unsellableNotes = (lots, recalls, today) =>
+  lots.flatMap(lot => {
+    const isRecalled = recalls.some(recall => isSameLot(lot, recall));
+    const code = isRecalled ? 'imports.note.recalled' : 'imports.note.expired';
+    return isRecalled || lot.expiry < today ? [{ code, values: { batchNo: lot.batchNo } }] : [];
+  });

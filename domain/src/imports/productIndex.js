@@ -1,10 +1,10 @@
-import { barcodeKey, NAME_FIELDS, nameKey, skuKey } from './productKeys.js';
+import { barcodeKey, lotKey, NAME_FIELDS, nameKey, skuKey } from './productKeys.js';
 import { familyOf } from './sameMedicine.js';
 
 // Bounds the work for a file in which thousands of rows have one name.
 const MOST_UNDER_KEY = 200;
 
-/** Looks products up by code and by name. A file without a strength or form column is matched on what it has. */
+/** Looks products up by code, name and lot. A file without a strength or form column is matched on what it has. */
 export const productIndex = (products, columns) => {
   const nameFields = NAME_FIELDS.filter(field => field === 'name' || columns[field]);
   const fullNameKey = details => nameKey(details, nameFields);
@@ -13,7 +13,8 @@ export const productIndex = (products, columns) => {
   const under = key => byKey.get(key) ?? [];
 
   for (const product of products) {
-    for (const key of [skuKey, barcodeKey, fullNameKey, familyKey].map(keyOf => keyOf(product))) {
+    const keys = [skuKey, barcodeKey, fullNameKey, familyKey].map(keyOf => keyOf(product));
+    for (const key of new Set([...keys, ...product.batches.map(lotKey)])) {
       if (key && under(key).length < MOST_UNDER_KEY) {
         byKey.set(key, [...under(key), product]);
       }
@@ -24,6 +25,9 @@ export const productIndex = (products, columns) => {
     /** The product that has the code, unless an earlier row gave it another. */
     holderOf: (keyOf, details) =>
       under(keyOf(details)).find(product => keyOf(product) === keyOf(details)),
+    stockedWith: lots => [
+      ...new Set(lots.flatMap(lot => (lot.hasMadeUpLot ? [] : under(lotKey(lot))))),
+    ],
     namesakesOf: details => under(fullNameKey(details)),
     relativesOf: details => under(familyKey(details)),
   };

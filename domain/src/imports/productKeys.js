@@ -16,7 +16,9 @@ export const CODE_KEYS = { sku: skuKey, barcode: barcodeKey };
 
 export const hasCode = ({ sku, barcode }) => Boolean(sku ?? barcode);
 
-const isSameLot = (one, other) => folded(one.batchNo) === folded(other.batchNo);
+export const lotKey = ({ batchNo }) => `lot ${folded(batchNo)}`;
+
+const isSameLot = (one, other) => lotKey(one) === lotKey(other);
 
 export const isSameBatch = (one, other) => one.expiry === other.expiry && isSameLot(one, other);
 

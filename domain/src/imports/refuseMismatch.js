@@ -2,7 +2,7 @@ import { Refusal } from '../errors.js';
 import { productLabel } from '../products/productLabel.js';
 import { couldBe, hasSamePrice, keepsCodes, sharesLot } from './matchProducts.js';
 import { CODE_KEYS, hasCode, mayBeSameBatch } from './productKeys.js';
-import { isSameMedicine } from './sameMedicine.js';
+import { familyOf, isSameMedicine, isWithinSlip } from './sameMedicine.js';
 
 /** A product's name, with the code that tells it from its namesakes. */
 export const labelWithCode = product =>
@@ -58,11 +58,17 @@ const refuseLikelyDouble = (entry, catalogue) => {
   const isLikely = product =>
     sharesLot(entry, product) ||
     ((hasSamePrice(entry, product) || mayShareStock(product)) && couldBe(entry, product));
+  const isMisspelt = product =>
+    keepsCodes(entry, product) &&
+    sharesLot(entry, product) &&
+    couldBe(entry, product) &&
+    (isSameMedicine(product, details) ||
+      (hasSamePrice(entry, product) && isWithinSlip(familyOf(details), familyOf(product))));
+  const isUnlisted = product => catalogue.isFree(product) && !product.archived;
   const twin =
     namesakes[0] ??
-    catalogue
-      .relativesOf(details)
-      .find(product => catalogue.isFree(product) && !product.archived && isLikely(product));
+    catalogue.relativesOf(details).filter(isUnlisted).find(isLikely) ??
+    catalogue.stockedWith(lots).filter(isUnlisted).find(isMisspelt);
   if (twin) {
     refuseRepeat(twin, catalogue);
     throw new Refusal('imports.mayBeKnown', { name: labelWithCode(twin) });
@@ -76,7 +82,7 @@ export const refuseMismatch = (entry, catalogue) => {
     throw new Refusal('imports.archivedProduct');
   }
   refuseTakenCodes(entry, catalogue);
-  if (!product) {
+  if (!product && entry.details.name) {
     refuseLikelyDouble(entry, catalogue);
   }
 };

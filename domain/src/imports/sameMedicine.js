@@ -16,15 +16,17 @@ const formsAgree = (...products) => {
 /** Whether two of a family could be one product: where both give a strength or a form, it is the same. */
 export const isSameKind = (one, other) => dosesAgree(one, other) && formsAgree(one, other);
 
-/** The same word, or a long one with a letter wrong, missing or extra. */
-const isSameWord = (one, other) => {
-  if (Math.min(one.length, other.length) < SHORTEST_WITH_SLIP) {
-    return one === other;
-  }
+/** Whether two words are the same but for a letter that is wrong, missing or extra. */
+export const isWithinSlip = (one, other) => {
   const [shorter, longer] = one.length < other.length ? [one, other] : [other, one];
   const slip = longer.split('').findIndex((letter, place) => letter !== shorter[place]);
   return longer.length - shorter.length < 2 && shorter.endsWith(longer.slice(slip + 1));
 };
+
+const isSameWord = (one, other) =>
+  Math.min(one.length, other.length) < SHORTEST_WITH_SLIP
+    ? one === other
+    : isWithinSlip(one, other);
 
 const wordsOf = text =>
   withoutFigures(text ?? '')

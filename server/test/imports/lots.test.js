@@ -94,3 +94,14 @@ test('a quantity or a cost that the import leaves as it is gets a note', async (
   assert.match(String(await notesOf(admin, run)), /L1 keeps its quantity of 10.*L1 keeps its cost/);
   assert.deepEqual(await shelfOf(admin), ['10 at 4']);
 });
+
+test('a review tells of lots that are recalled or expired on arrival', async () => {
+  const { admin } = await createPharmacy();
+  const { id } = await admin.post('/products', { name: 'Zinc', price: '20', rxRequired: false });
+  await admin.post('/recalls', { productId: id, batchNo: 'l1', reason: 'Wrong label' });
+  const run = await importFile(admin, csv(zincAt(1), 'Z,Zinc,20,no,3,OLD,01/2020,1'), {
+    review: true,
+  });
+
+  assert.match(String(await notesOf(admin, run)), /L1 is recalled.*OLD has expired/);
+});

@@ -87,3 +87,13 @@ test('a strength that is filled in later doubles nothing', async () => {
 
   assert.deepEqual(await listed(admin, 'strength', 'onHand'), ['20 mg|10']);
 });
+
+test('a corrected name doubles nothing: a long one is mended, and a short one is asked about', async () => {
+  const { admin, run } = await importInTurn([
+    [DETAILS, TRAMADOL.replace('Tramadol', 'Tramadl'), ZINC.replace('Zinc', 'Zink')],
+    [DETAILS, TRAMADOL, ZINC],
+  ]);
+
+  assert.deepEqual(await listed(admin, 'name', 'onHand'), ['Tramadol|20', 'Zink|10']);
+  assert.match((await refusalsOf(admin, run))[0], /^3 This may be Zink/);
+});

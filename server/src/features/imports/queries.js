@@ -4,34 +4,40 @@ import { queryRows, raw, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { productColumns } from '../products/productPage.js';
 
+// Bounds the work for a catalogue in which every product has the same lot.
+const MOST_BATCHES_PER_LOT = 4;
+
 const distinct = values => [...new Set(values.filter(Boolean))];
 
-/** The products that rows may stand for or clash with. One that an earlier part of the import took has `takenByLine`. */
-export const productsMeantBy = ({ id, tenantId, branch }, part, rows) => {
-  // OFFSET 0 makes each key one look-up in its index, however few rows the planner thinks that the tenant or the import has.
-  const lookUp = (keys, condition) => sql`
-    SELECT p.* FROM unnest(${distinct(keys)}::text[]) key,
+/** The products that entries may stand for or clash with. One that an earlier part of the import took has `takenByLine`. */
+export const productsMeantBy = ({ id, tenantId, branch }, part, entries) => {
+  const rows = entries.flatMap(entry => entry.details ?? []);
+  const lots = entries.flatMap(entry => entry.lots ?? []);
+  // OFFSET 0 works each key out once and makes it one look-up, however few rows the planner thinks that there are.
+  const lookUp = (valueOf, key, condition) => sql`
+    SELECT p.* FROM (SELECT ${key} AS key FROM unnest(${distinct(rows.map(valueOf))}::text[]) given OFFSET 0) keys,
       LATERAL (SELECT ${productColumns} FROM products p WHERE ${condition} OFFSET 0) p
     WHERE p.tenant_id = ${tenantId}`;
-  const bySku = lookUp(
-    rows.map(row => row.sku),
-    sql`upper(p.sku) = upper(key)`,
-  );
-  const byBarcode = lookUp(
-    rows.map(row => toGtin(row.barcode)),
-    sql`p.gtin = key`,
-  );
+  const bySku = lookUp(row => row.sku, sql`upper(given)`, sql`upper(p.sku) = key`);
+  const byBarcode = lookUp(row => toGtin(row.barcode), sql`given`, sql`p.gtin = key`);
   const byName = lookUp(
-    rows.map(row => row.name),
-    sql`p.tenant_id = ${tenantId} AND p.sort_name BETWEEN sort_name_of(key, '') AND sort_name_of(key, '') || '!'`,
+    row => row.name,
+    sql`sort_name_of(given, '')`,
+    sql`p.tenant_id = ${tenantId} AND p.sort_name BETWEEN key AND key || '!'`,
   );
+  const byLot = sql`
+    SELECT ${productColumns} FROM products p WHERE id = ANY(ARRAY(
+      SELECT product_id FROM stock_batches WHERE branch_id = ${branch?.id} AND has_units
+        AND expiry = ANY(${distinct(lots.map(lot => lot.expiry))}::date[])
+        AND batch_no = ANY(${distinct(lots.map(lot => !lot.hasMadeUpLot && lot.batchNo))}::text[])
+      LIMIT ${lots.length * MOST_BATCHES_PER_LOT}))`;
 
   return queryRows(sql`
     SELECT p.*, (SELECT true FROM stock_batches WHERE product_id = p.id LIMIT 1) AS was_stocked,
       (SELECT reorder_level FROM stock_levels WHERE branch_id = ${branch?.id} AND product_id = p.id),
       (SELECT line FROM (SELECT import_id, part, line FROM import_rows WHERE product_id = p.id OFFSET 0) taken
        WHERE import_id = ${id} AND part < ${part}) AS taken_by_line
-    FROM (${bySku} UNION ${byBarcode} UNION ${byName}) p`);
+    FROM (${bySku} UNION ${byBarcode} UNION ${byName} UNION ${byLot}) p`);
 };
 
 /** The products' batches at the branch. One `isImported` if nothing but imports brought its units. */

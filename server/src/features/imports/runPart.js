@@ -1,22 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { planImport } from '@ambervial/domain/imports/planImport';
+import { dateIn } from '@ambervial/domain/time';
 import { inTransaction } from '../../db/connection.js';
 import { ImportRow } from '../../db/models/ImportRow.js';
 import { IMPORT_COUNTS, ProductImport } from '../../db/models/ProductImport.js';
+import { Recall } from '../../db/models/Recall.js';
 import { lockCatalogue } from '../products/catalogueChanges.js';
 import { batchesOf, productsMeantBy, writeRefusals } from './queries.js';
 import { savePlan } from './savePlan.js';
 
 const findCandidates = async (run, part, entries) => {
-  const found = await productsMeantBy(
-    run,
-    part,
-    entries.flatMap(entry => entry.details ?? []),
+  const found = await productsMeantBy(run, part, entries);
+  const products = new Map(
+    found.map(product => [product.id, { ...product, batches: [], recalls: [] }]),
   );
-  const products = new Map(found.map(product => [product.id, { ...product, batches: [] }]));
   if (entries.some(entry => entry.lots?.length > 0)) {
-    for (const batch of await batchesOf(run, [...products.keys()])) {
+    const productId = [...products.keys()];
+    for (const batch of await batchesOf(run, productId)) {
       products.get(batch.productId).batches.push(batch);
+    }
+    for (const recall of await Recall.findAll({ where: { productId, liftedAt: null } })) {
+      products.get(recall.productId).recalls.push(recall);
     }
   }
   return [...products.values()];
@@ -60,6 +64,7 @@ export const runPart = (run, part, entries) =>
       columns: run.columns,
       defaults: run.choices.defaults,
       role: run.staff.role,
+      today: run.branch && dateIn(Date.now(), run.branch.timeZone),
       newId: randomUUID,
     });
 

@@ -14,12 +14,12 @@ const saveProducts = async (staff, { created, updated }) => {
   await queryRows(insertAudit(staff, changes));
 };
 
-/** What is left of each batch, as a lot at its new cost. A batch's own cost never changes, so past valuations stand. */
+/** What each batch has on the open shelf, as a lot at its new cost. A batch's own cost never changes, so past valuations stand. */
 const lotsAtNewCost = (stock, newCosts) =>
   newCosts
     .map(({ batch: { id, productId }, costPrice }) => {
-      const batch = stock.get(productId).batches.find(held => held.id === id);
-      return { ...batch, costPrice, qty: batch.qty - batch.quarantinedQty };
+      const batch = stock.get(productId).batches.find(locked => locked.id === id);
+      return { ...batch, costPrice, qty: batch.qty - batch.quarantinedQty - batch.heldQty };
     })
     .filter(lot => lot.qty > 0);
 
