@@ -62,6 +62,11 @@ test('a bag that may hold a lot which was recalled after it was packed must be r
   assert.equal((await sell(pharmacist, undefined, { orderId })).orderId, orderId);
 });
 
+test('an order that lost a whole line to a recall is told to take that lot out', async () => {
+  const { takeOut } = await orderNumbered(await staffAs('pharmacist'), 3);
+  assert.deepEqual(lotsIn(takeOut), ['2 of A1']);
+});
+
 test('a stored recall can be lifted, and the unit that was refunded stays in quarantine', async () => {
   const pharmacist = await staffAs('pharmacist');
   const { items } = await pharmacist.get('/recalls');
