@@ -37,6 +37,7 @@ export const {
   useReviewOrderLineMutation,
   useConfirmOrderMutation,
   useRejectOrderMutation,
+  useRepackOrderMutation,
   useDispatchOrderMutation,
   useDeliverOrderMutation,
   useFailDeliveryMutation,
@@ -103,6 +104,7 @@ export const {
     ),
     confirmOrder: changing(build, step('confirm'), STOCK),
     rejectOrder: changing(build, step('reject')),
+    repackOrder: changing(build, step('repack')),
     dispatchOrder: changing(build, step('dispatch'), STOCK),
     deliverOrder: changing(
       build,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderCountsQuery, useOrderQuery, useOrdersInfiniteQuery } from '../../../api/orders';
 import {
+  Badge,
   BranchPicker,
   EmptyState,
   PagedList,
@@ -54,6 +55,16 @@ const OrderQueueScreen = () => {
     search.onChange('');
     setTab(value);
   };
+  const badgeOf = item => {
+    if (item.needsRepack) {
+      return <Badge tone="danger" label={t('orderQueue.repack.label')} />;
+    }
+    return item.status === 'submitted' ? (
+      <WaitingBadge since={item.submittedAt} />
+    ) : (
+      <OrderStatusBadge order={item} />
+    );
+  };
 
   return (
     <Screen
@@ -90,13 +101,7 @@ const OrderQueueScreen = () => {
           renderItem={item => (
             <QueueRow
               order={item}
-              badge={
-                item.status === 'submitted' ? (
-                  <WaitingBadge since={item.submittedAt} />
-                ) : (
-                  <OrderStatusBadge order={item} />
-                )
-              }
+              badge={badgeOf(item)}
               selected={item.id === open?.id}
               onPress={() => setOpen(item)}
             />

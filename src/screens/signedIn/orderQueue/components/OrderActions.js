@@ -1,4 +1,4 @@
-import { canGoOn } from '@ambervial/domain/orders/offer';
+import { blockingLine, canGoOn } from '@ambervial/domain/orders/offer';
 import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +15,7 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import CloseOrderButton from './CloseOrderButton';
 import DeliveredButton from './DeliveredButton';
+import RepackButton from './RepackButton';
 
 /** One way to end the order early, and its next step. */
 const OrderActions = ({ order }) => {
@@ -27,7 +28,7 @@ const OrderActions = ({ order }) => {
   const [reject] = useRejectOrderMutation();
   const [cancelByPharmacy] = useCancelOrderMutation();
   const [failDelivery] = useFailDeliveryMutation();
-  const { id, number, version } = order;
+  const { id, number, version, needsRepack } = order;
   const [closingStep, close] = Object.entries({ reject, cancelByPharmacy, failDelivery }).find(
     ([step]) => canTake(order, step),
   );
@@ -53,7 +54,8 @@ const OrderActions = ({ order }) => {
       {canGoOn(order, 'confirm') && (
         <Button grow icon="check" label={t('orderQueue.confirm')} onPress={confirmOrder} />
       )}
-      {canGoOn(order, 'handOver') && (
+      {needsRepack && !blockingLine(order) && <RepackButton order={order} />}
+      {!needsRepack && canGoOn(order, 'handOver') && (
         <Button
           grow
           icon="point-of-sale"
@@ -61,7 +63,7 @@ const OrderActions = ({ order }) => {
           onPress={() => openSection('Pos', { orderId: id })}
         />
       )}
-      {canGoOn(order, 'dispatch') && (
+      {!needsRepack && canGoOn(order, 'dispatch') && (
         <ConfirmButton
           grow
           kind="primary"

@@ -15,7 +15,7 @@ const OrderDetail = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { id, status, lapsesAt, saleId } = order;
+  const { id, status, lapsesAt, saleId, needsRepack } = order;
   const blocking = blockingLine(order);
 
   return (
@@ -37,8 +37,15 @@ const OrderDetail = ({ order }) => {
       {blocking && (
         <Banner tone="danger" message={t('orders.refusal.unreviewed', { name: blocking.name })} />
       )}
+      {needsRepack && !blocking && (
+        <Banner
+          tone="danger"
+          title={t('orderQueue.repack.label')}
+          message={t('orderQueue.repack.why')}
+        />
+      )}
       {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
-      {lapsesAt && !blocking && (
+      {lapsesAt && !blocking && !needsRepack && (
         <Banner
           icon="schedule"
           message={t(status === 'ready' ? 'orderQueue.heldUntil' : 'orderQueue.awaitsCustomer', {
@@ -46,7 +53,9 @@ const OrderDetail = ({ order }) => {
           })}
         />
       )}
-      {status === 'ready' && <PickList orderId={id} title={t('orderQueue.pickList')} />}
+      {['ready', 'partially_available'].includes(status) && (
+        <PickList orderId={id} title={t('orderQueue.pickList')} />
+      )}
       {status === 'out_for_delivery' && (
         <PickList orderId={id} title={t('orderQueue.withCourier')} />
       )}

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { usePickListQuery, useRepackOrderMutation } from '../../../../api/orders';
+import { ConfirmButton } from '../../../../components';
+
+/** Confirms the pick list as it stood when the button was pressed. */
+const RepackButton = ({ order: { id, number, version } }) => {
+  const { t } = useTranslation();
+  const [repack] = useRepackOrderMutation();
+  const items = usePickListQuery(id).currentData?.items ?? [];
+  const picks = items.map(({ batchId, qty }) => ({ batchId, qty }));
+  const contents = items.map(pick => t('orderQueue.repack.content', pick));
+
+  return (
+    <ConfirmButton
+      grow
+      kind="primary"
+      icon="inventory-2"
+      disabled={items.length === 0}
+      label={t('orderQueue.repack.label')}
+      title={t('orderQueue.repack.title', { number })}
+      message={[t('orderQueue.repack.message'), ...contents].join('\n')}
+      confirmLabel={t('orderQueue.repack.confirm')}
+      onConfirm={() => repack({ id, version, picks })}
+    />
+  );
+};
+
+export default RepackButton;
