@@ -7,6 +7,7 @@ export const {
   useRecallCustomersInfiniteQuery,
   useLotTraceQuery,
   useRecallLotMutation,
+  useLiftRecallMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     recalls: pagedQuery(build, '/recalls', { providesTags: ['recall'] }),
@@ -19,6 +20,10 @@ export const {
     }),
     recallLot: build.mutation({
       query: body => ({ url: '/recalls', method: 'POST', body }),
+      invalidatesTags: tags,
+    }),
+    liftRecall: build.mutation({
+      query: ({ id, ...body }) => ({ url: `/recalls/${id}/lift`, method: 'POST', body }),
       invalidatesTags: tags,
     }),
   }),

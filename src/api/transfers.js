@@ -13,7 +13,10 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     transfers: pagedQuery(build, '/transfers', { providesTags }),
-    transfer: build.query({ query: id => `/transfers/${id}`, providesTags }),
+    transfer: build.query({
+      query: id => `/transfers/${id}`,
+      providesTags: [...providesTags, 'recall'],
+    }),
     transferDestinations: build.query({
       query: params => ({ url: '/transfers/destinations', params }),
       providesTags: ['me'],

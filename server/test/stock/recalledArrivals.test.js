@@ -1,11 +1,25 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { deliveryOf, submitPurchaseOrder } from '../support/procurement.js';
 import { createBatch, createProduct } from '../support/products.js';
 import { openCounter, units } from '../support/sales.js';
 import { recall, secondBranch } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
+
+test('the answer to a delivery names its recalled lots, also when it is sent again', async () => {
+  const pharmacy = await openCounter();
+  const { inventory, pharmacist, product } = pharmacy;
+  await recall(pharmacist, { productId: product.id, batchNo: 'BAD' });
+  const { id } = await submitPurchaseOrder(pharmacy, [{ ...units(product, 9), unitCost: '1' }]);
+  const delivery = deliveryOf([units(product, 4), { ...units(product, 5), batchNo: 'bad' }]);
+  const receive = async () =>
+    (await inventory.post(`/purchase-orders/${id}/receipts`, delivery)).recalledLots;
+
+  const expected = [{ productId: product.id, batchNo: 'BAD', reason: 'Wrong leaflet in the box' }];
+  assert.deepEqual([await receive(), await receive()], [expected, expected]);
+});
 
 test('a transfer says which of its lots were recalled on the way', async () => {
   const pharmacy = await openCounter({ qty: 1 });

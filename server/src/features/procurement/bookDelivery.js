@@ -4,12 +4,13 @@ import { queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { branchOf } from '../../http/identify.js';
 import { publishStock } from '../inventory/publishStock.js';
+import { recallsOfLots } from '../recalls/readRecalls.js';
 import { addStock } from '../stock/ledger.js';
 import { todayAt } from '../stock/sellable.js';
 import { recordStep } from './advancePurchaseOrder.js';
 import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
 
-export const bookDelivery = (staff, orderId, delivery) =>
+const bookOnce = (staff, orderId, delivery) =>
   createOnce({
     id: delivery.id,
     sameAs: [staff.tenantId, orderId, delivery.lines],
@@ -29,3 +30,9 @@ export const bookDelivery = (staff, orderId, delivery) =>
       return recordStep(staff, order, 'receive', status);
     },
   });
+
+/** Gives the order as it then stands, with the `recalledLots` that must stay off the shelf. */
+export const bookDelivery = async (staff, orderId, delivery) => ({
+  ...(await bookOnce(staff, orderId, delivery)),
+  recalledLots: await recallsOfLots(staff, delivery.lines),
+});

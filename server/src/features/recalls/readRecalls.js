@@ -5,12 +5,15 @@ import { queryRow, sql, when } from '../../db/query.js';
 import { queryPage } from '../../db/queryPage.js';
 import { branchIdsOf } from '../../http/identify.js';
 
+// Staff follow who has read the latest news of recall `r`.
+const latestKind = sql`CASE WHEN r.lifted_at IS NULL THEN 'recall' ELSE 'recall_lifted' END`;
+
 const recallsOf = staff => sql`
   SELECT r.id, r.product_id, p.name, p.strength, r.batch_no, r.reason, r.at, m.staff_name AS by_name, told.*,
     r.lifted_at, r.lift_reason, (SELECT staff_name FROM memberships WHERE id = r.lifted_by) AS lifted_by_name
   FROM recalls r JOIN products p ON p.id = r.product_id JOIN memberships m ON m.id = r.membership_id, LATERAL (
     SELECT count(*)::int AS notified, count(read_at)::int AS read FROM notices
-    WHERE recall_id = r.id AND kind = 'recall' AND branch_id = ANY(${branchIdsOf(staff)}::uuid[])) told
+    WHERE recall_id = r.id AND kind = ${latestKind} AND branch_id = ANY(${branchIdsOf(staff)}::uuid[])) told
   WHERE r.tenant_id = ${staff.tenantId}`;
 
 export const listRecalls = (staff, { productId, ...page }) =>
@@ -43,8 +46,8 @@ export const listRecallCustomers = async (staff, id, page) => {
     sql`
       SELECT n.id, coalesce(p.full_name, p.email) AS name, p.phone, p.email,
         n.mailed_at, n.mail_refused, n.read_at, n.read_at IS NOT NULL AS has_read
-      FROM notices n JOIN profiles p ON p.id = n.profile_id
-      WHERE n.recall_id = ${id} AND n.kind = 'recall' AND n.branch_id = ANY(${branchIdsOf(staff)}::uuid[])`,
+      FROM notices n JOIN profiles p ON p.id = n.profile_id JOIN recalls r ON r.id = n.recall_id
+      WHERE n.recall_id = ${id} AND n.kind = ${latestKind} AND n.branch_id = ANY(${branchIdsOf(staff)}::uuid[])`,
     { by: ['has_read', 'name', 'id'] },
     page,
   );

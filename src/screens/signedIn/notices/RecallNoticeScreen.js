@@ -15,6 +15,7 @@ const RecallNoticeScreen = ({ navigation, route }) => {
   const isOnline = useOnline();
   const [markRead] = useReadNoticeMutation();
   const [dismiss] = useDismissNoticeMutation();
+  const isLifted = notice.kind === 'recall_lifted';
 
   useEffect(() => {
     if (isVisible && isOnline && !notice.readAt) {
@@ -30,7 +31,7 @@ const RecallNoticeScreen = ({ navigation, route }) => {
         <>
           <Button
             kind="secondary"
-            label={t('recalls.yours.dismiss')}
+            label={t(isLifted ? 'recalls.yours.gotIt' : 'recalls.yours.dismiss')}
             onPress={() =>
               dismiss(notice.id)
                 .unwrap()
@@ -41,14 +42,22 @@ const RecallNoticeScreen = ({ navigation, route }) => {
         </>
       }
     >
-      <Banner tone="danger" title={notice.title} message={notice.message} />
+      <Banner tone={isLifted ? 'good' : 'danger'} title={notice.title} message={notice.message} />
       <Card>
-        <Section title={t('recalls.yours.check')}>
-          <Text>{t('recalls.yours.checkHint')}</Text>
-          <DetailRow bold label={t('recalls.lotNumber')} value={notice.batchNo} />
-          <DetailRow label={t('recalls.yours.reason')} value={notice.reason} />
-          <DetailRow label={t('recalls.yours.date')} value={format.date(notice.at)} />
-        </Section>
+        {isLifted ? (
+          <Section title={t('recalls.yours.whyLifted')}>
+            <Text>{notice.liftReason}</Text>
+            <DetailRow bold label={t('recalls.lotNumber')} value={notice.batchNo} />
+            <DetailRow label={t('recalls.yours.liftedOn')} value={format.date(notice.at)} />
+          </Section>
+        ) : (
+          <Section title={t('recalls.yours.check')}>
+            <Text>{t('recalls.yours.checkHint')}</Text>
+            <DetailRow bold label={t('recalls.lotNumber')} value={notice.batchNo} />
+            <DetailRow label={t('recalls.yours.reason')} value={notice.reason} />
+            <DetailRow label={t('recalls.yours.date')} value={format.date(notice.at)} />
+          </Section>
+        )}
       </Card>
       <Card>
         <Section title={t('recalls.yours.contact', notice)}>

@@ -22,14 +22,14 @@ export const useNoticeCards = () => {
         button: { label: t('common.view'), onPress: () => onView(notice) },
         onDismiss: kind === 'recall' && !notice.readAt ? undefined : () => dismiss(notice.id),
       }));
+  const openRecall = notice => navigation.navigate('RecallNotice', { notice });
 
   return {
     queries: [query],
-    recalls: cardsOf('recall', {
-      icon: 'report',
-      tone: 'danger',
-      onView: notice => navigation.navigate('RecallNotice', { notice }),
-    }),
+    recalls: [
+      ...cardsOf('recall', { icon: 'report', tone: 'danger', onView: openRecall }),
+      ...cardsOf('recall_lifted', { icon: 'check-circle', tone: 'good', onView: openRecall }),
+    ],
     backInStock: cardsOf('back_in_stock', {
       icon: 'notifications-active',
       tone: 'good',

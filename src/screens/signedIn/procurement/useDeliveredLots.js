@@ -67,6 +67,9 @@ export const useDeliveredLots = (form, order) => {
     } else if (printed.batchNo) {
       update(index, { ...lots[index], ...printed });
     } else {
+      form.setValue(`lines.${index}.expiry`, printed.expiry ?? lots[index].expiry, {
+        shouldDirty: true,
+      });
       form.setFocus(`lines.${index}.batchNo`);
     }
     return toast(

@@ -1,10 +1,11 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../api/api';
 import { useRecallsInfiniteQuery } from '../../../api/recalls';
 import {
   Badge,
-  Banner,
+  Button,
   EmptyState,
   IconTile,
   ListRow,
@@ -13,31 +14,46 @@ import {
 } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import LotTrace from './components/LotTrace';
-import RecallCustomers from './components/RecallCustomers';
+import LiftDialog from './components/LiftDialog';
+import RecallDetail from './components/RecallDetail';
 
 const RecallsTab = ({ recallId, onOpen }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { can } = useWorkspace();
   const recalls = useRecallsInfiniteQuery();
+  const [lifting, setLifting] = useState();
   const open = itemsOf(recalls.data).find(recall => recall.id === recallId);
   const titleOf = recall =>
     t('recalls.name', { name: productLabel(recall), batchNo: recall.batchNo });
+  const badgeOf = ({ liftedAt, read, notified }) =>
+    liftedAt ? (
+      <Badge label={t('recalls.lift.done')} />
+    ) : (
+      notified > 0 && (
+        <Badge
+          tone={read < notified ? 'caution' : 'good'}
+          label={t('recalls.readBy', { read, notified })}
+        />
+      )
+    );
 
   return (
     <SplitView
       detailWidth={480}
       detailTitle={open && titleOf(open)}
-      detail={
-        open && (
-          <>
-            <Banner tone="caution" icon="report" message={open.reason} />
-            <LotTrace productId={open.productId} batchNo={open.batchNo} />
-            {can('write', 'quarantine') && open.notified > 0 && (
-              <RecallCustomers recallId={open.id} />
-            )}
-          </>
+      detail={open && <RecallDetail recall={open} />}
+      detailFooter={
+        open &&
+        !open.liftedAt &&
+        can('write', 'quarantine') && (
+          <Button
+            grow
+            kind="secondary"
+            icon="undo"
+            label={t('recalls.lift.open')}
+            onPress={() => setLifting(open)}
+          />
         )
       }
       list={recalls}
@@ -53,24 +69,20 @@ const RecallsTab = ({ recallId, onOpen }) => {
             message={t('recalls.emptyHint')}
           />
         }
-        renderItem={({ read, notified, ...recall }) => (
+        renderItem={recall => (
           <ListRow
-            leading={<IconTile icon="report" tone="danger" size={44} />}
+            leading={
+              <IconTile icon="report" tone={recall.liftedAt ? 'muted' : 'danger'} size={44} />
+            }
             title={titleOf(recall)}
             subtitle={`${format.recent(recall.at)} · ${recall.byName}`}
-            trailing={
-              notified > 0 && (
-                <Badge
-                  tone={read < notified ? 'caution' : 'good'}
-                  label={t('recalls.readBy', { read, notified })}
-                />
-              )
-            }
+            trailing={badgeOf(recall)}
             selected={recall.id === recallId}
             onPress={() => onOpen({ recallId: recall.id })}
           />
         )}
       />
+      {lifting && <LiftDialog recall={lifting} onClose={() => setLifting(undefined)} />}
     </SplitView>
   );
 };

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Field, MoneyInput, Panes, Row, ScanButton } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useToday } from '../../../../hooks/useToday';
+import TypedLotWarning from '../../recalls/components/TypedLotWarning';
 import ExpiryField from './ExpiryField';
 
 /**
@@ -14,7 +15,7 @@ import ExpiryField from './ExpiryField';
  */
 const LotFields = ({ prefix = '', product, abreast }) => {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
+  const { setError, setValue } = useFormContext();
   const today = useToday();
 
   const [fillFromPack] = useAction(code => {
@@ -27,6 +28,9 @@ const LotFields = ({ prefix = '', product, abreast }) => {
     }
     for (const [name, value] of Object.entries(printed)) {
       setValue(prefix + name, value, { shouldDirty: true, shouldValidate: true });
+    }
+    if (!printed.batchNo) {
+      setError(`${prefix}batchNo`, { message: t('recalls.arrival.typeLot') });
     }
   });
 
@@ -57,15 +61,20 @@ const LotFields = ({ prefix = '', product, abreast }) => {
       <Field name={`${prefix}costPrice`} as={MoneyInput} label={t('inventory.field.costPrice')} />
     </Panes>
   );
+  const warning = <TypedLotWarning prefix={prefix} />;
 
   return abreast ? (
-    <Panes gap={4} weights={[3, 2]}>
-      {lot}
-      {amounts}
-    </Panes>
+    <Column>
+      <Panes gap={4} weights={[3, 2]}>
+        {lot}
+        {amounts}
+      </Panes>
+      {warning}
+    </Column>
   ) : (
     <>
       {lot}
+      {warning}
       {amounts}
     </>
   );

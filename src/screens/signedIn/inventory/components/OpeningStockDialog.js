@@ -5,6 +5,8 @@ import { useBookOpeningStockMutation } from '../../../../api/stock';
 import { FormDialog, Text } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { toast } from '../../../../utils/toast';
+import { lotsWords } from '../../recalls/lotsWords';
 import LotFields from './LotFields';
 
 const OpeningStockDialog = ({ product, onClose }) => {
@@ -21,7 +23,13 @@ const OpeningStockDialog = ({ product, onClose }) => {
       qty: '',
       costPrice: '',
     },
-    onSubmit: values => book(values).unwrap().then(onClose),
+    onSubmit: async values => {
+      const batch = await book(values).unwrap();
+      if (batch.recalled) {
+        toast(t('recalls.arrival.booked', lotsWords([batch])), { isError: true });
+      }
+      onClose();
+    },
   });
 
   return (

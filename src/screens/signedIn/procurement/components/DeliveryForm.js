@@ -9,6 +9,7 @@ import { Button, FieldNote, FormScreen, ScanButton, SearchBar } from '../../../.
 import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { toast } from '../../../../utils/toast';
+import { lotsWords } from '../../recalls/lotsWords';
 import { nextLots, useDeliveredLots } from '../useDeliveredLots';
 import DeliveredLine from './DeliveredLine';
 import DeliveryCount from './DeliveryCount';
@@ -54,11 +55,20 @@ const DeliveryForm = ({ order }) => {
       if (lines.length === 0) {
         throw new Refusal('procurement.nothingDelivered');
       }
-      const { error } = await receive({ id, lines, orderId: order.id, version: seen.version });
+      const { data, error } = await receive({
+        id,
+        lines,
+        orderId: order.id,
+        version: seen.version,
+      });
       if (error) {
         throw atRows(error, rows);
       }
-      toast(t('procurement.booked'));
+      if (data.recalledLots.length > 0) {
+        toast(t('recalls.arrival.booked', lotsWords(data.recalledLots)), { isError: true });
+      } else {
+        toast(t('procurement.booked'));
+      }
       navigation.goBack();
     },
   });

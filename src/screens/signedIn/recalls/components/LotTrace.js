@@ -24,9 +24,15 @@ const LotTrace = ({ productId, batchNo, totalsOnly }) => {
 
   return (
     <QueryView quiet query={trace}>
-      {({ branches, suppliers, inTransit, customers, everStocked }) => (
+      {({ branches, suppliers, inTransit, customers, everStocked, lookalikes }) => (
         <>
           {!everStocked && <Banner message={t('recalls.neverStocked', { batchNo })} />}
+          {lookalikes.length > 0 && (
+            <Banner
+              tone="caution"
+              message={t('recalls.lookalikes', { batchNo, lots: lookalikes.join(', ') })}
+            />
+          )}
           <Row wrap gap={2} align="stretch">
             {['received', 'sold', 'remaining'].map(figure => (
               <Stat

@@ -5,6 +5,7 @@ import { useReceiveTransferMutation } from '../../../../api/transfers';
 import { Field, FormDialog, Text } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useLotLabel } from '../../inventory/useLotLabel';
+import RecalledLotsBanner from '../../recalls/components/RecalledLotsBanner';
 
 const ArrivalDialog = ({ transfer: { id, number, lines }, onClose }) => {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ const ArrivalDialog = ({ transfer: { id, number, lines }, onClose }) => {
       submitLabel={t('inventory.transfer.bookIn')}
       onClose={onClose}
     >
+      <RecalledLotsBanner lots={lines.filter(line => line.recalled)} />
       <Text tone="muted">{t('inventory.transfer.receiveHint')}</Text>
       {lines.map((line, index) => (
         <Field

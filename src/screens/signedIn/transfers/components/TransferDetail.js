@@ -5,6 +5,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import FigureGroup from '../../inventory/components/FigureGroup';
 import FigureRow from '../../inventory/components/FigureRow';
 import { useLotLabel } from '../../inventory/useLotLabel';
+import RecalledLotsBanner from '../../recalls/components/RecalledLotsBanner';
 
 const TransferDetail = ({ transfer }) => {
   const { t } = useTranslation();
@@ -15,6 +16,7 @@ const TransferDetail = ({ transfer }) => {
 
   return (
     <>
+      <RecalledLotsBanner lots={transfer.lines.filter(line => line.recalled)} />
       <Column gap={0}>
         <FigureRow
           title={t('inventory.transfer.left', { fromName })}
@@ -34,6 +36,7 @@ const TransferDetail = ({ transfer }) => {
             subtitle={lotLabel(line)}
             figure={format.number(line.qty)}
           >
+            {line.recalled && <Badge tone="danger" label={t('inventory.recalled')} />}
             {line.receivedQty !== null && line.receivedQty < line.qty && (
               <Badge
                 tone="caution"
