@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, DAY_MS } from '@ambervial/domain/time';
+import { addDays, DAY_MS, HOUR_MS } from '@ambervial/domain/time';
+import { Recall } from '../../../server/src/db/models/Recall.js';
 import { queryRows, sql } from '../../../server/src/db/query.js';
 import {
   adjustBatch,
   quarantineBatch,
 } from '../../../server/src/features/inventory/changeBatch.js';
 import { markRead } from '../../../server/src/features/notices/markRead.js';
+import { liftRecall } from '../../../server/src/features/recalls/liftRecall.js';
 import { recallLot } from '../../../server/src/features/recalls/recallLot.js';
 import { addStock } from '../../../server/src/features/stock/ledger.js';
 import { lockStock } from '../../../server/src/features/stock/lockStock.js';
@@ -113,6 +115,17 @@ const recallSpray = async ({ staff, patient, customers }, { id: batchId, product
   await markRead(customers[0], notices.find(notice => notice.profileId === customers[0].id).id);
 };
 
+const recallByMistake = async ({ pharmacist }, { productId, batchNo }) => {
+  const id = randomUUID();
+  await recallLot(pharmacist, { id, productId, batchNo, reason: 'The leaflet is out of date.' });
+  await liftRecall(pharmacist, id, { reason: 'The maker’s letter was about another lot.' });
+  await Recall.update({ at: new Date(Date.now() - HOUR_MS) }, { where: { id } });
+};
+
+// A ready order holds this batch, and so has to be repacked.
+const spoilSalts = ({ inventory }, { id, qty }) =>
+  quarantineBatch(inventory, id, { id: randomUUID(), qty, note: 'The carton was damp' });
+
 export default async world => {
   const { staff, harbour, products, productNamed, customers } = world;
   const [market] = harbour.branches;
@@ -136,6 +149,11 @@ export default async world => {
     note: 'Bottle cracked',
   });
   await moveBetweenBranches(world);
+  await spoilSalts(
+    staff,
+    batchesOf('Rehydration salts').find(batch => batch.heldQty > 0),
+  );
+  await recallByMistake(staff, batchesOf('Guaifenesin')[0]);
   await recallSpray(world, batchesOf(RECALLED)[0]);
 
   for (const [index, customer] of customers.entries()) {
