@@ -48,7 +48,8 @@ export const checkScan = async (branch, { barcode, batchNo, expiry, code }) => {
   const product = found(
     await queryRow(sql`
       SELECT id, ARRAY(
-        SELECT batch_no FROM stock_batches WHERE product_id = p.id UNION SELECT batch_no FROM recalls WHERE product_id = p.id) AS lots
+        SELECT batch_no FROM stock_batches WHERE product_id = p.id
+        UNION SELECT batch_no FROM recalls WHERE product_id = p.id AND lifted_at IS NULL) AS lots
       FROM products p WHERE tenant_id = ${branch.tenantId} AND gtin = ${toGtin(barcode)}`),
   );
   const printed = (code && readBarcode(code, todayAt(branch))) || { batchNo };
