@@ -26,9 +26,6 @@ export const withPack = (line, pack) => {
   return { ...line, scanned: packsOf({ ...line, scanned: [counted, ...others] }) };
 };
 
-/** A line at another quantity, without the scans that it has no room for. */
-export const withQty = (line, qty) => ({ ...line, qty, scanned: packsOf({ ...line, qty }) });
-
 const picksFor = (batches, line) =>
   chooseBatches(batches, line).map(({ batch, qty }) => ({ ...batch, qty }));
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lotsToHandOver, withPack, withQty } from '../../src/sales/scannedPacks.js';
+import { lotsToHandOver, packsOf, withPack } from '../../src/sales/scannedPacks.js';
 
 const shelf = (heldOfA = 0) =>
   ['A', 'B', 'C'].map(id => ({ id, batchNo: id, usableQty: 2, heldQty: id === 'A' ? heldOfA : 0 }));
@@ -11,7 +11,7 @@ const lotsIn = rows => rows.map(({ qty, batchNo }) => `${qty} of ${batchNo}`);
 test('scans are counted by lot, and a lower quantity drops the earliest of them', () => {
   const line = scanning(3, 'B', 'b', 'C');
   assert.deepEqual(lotsIn(line.scanned), ['1 of C', '2 of B']);
-  assert.deepEqual(lotsIn(withQty(withQty(line, 1), 3).scanned), ['1 of C']);
+  assert.deepEqual(lotsIn(packsOf({ ...line, qty: 1 })), ['1 of C']);
 });
 
 test('a later lot is booked as scanned, and the earliest is asked for in its place', () => {
