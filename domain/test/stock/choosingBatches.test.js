@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { shareBatches } from '../../src/orders/heldLots.js';
 import { chooseBatches, freeQtyOf } from '../../src/stock/chooseBatches.js';
 import { sumQty } from '../../src/stock/picking.js';
+import { whyUnsellable } from '../../src/stock/whyUnsellable.js';
 import { checkProperty } from '../support/checkProperty.js';
 
 const batchNo = fc.constantFrom('A', 'a', 'B', 'C');
@@ -42,4 +43,20 @@ test('when a batch is lost, no unit goes to two orders and each keeps its other 
       assert.ok(id === lostId || has.every((qty, order) => qty >= had[order]));
     }
   });
+});
+
+test('stock that cannot be sold is explained by its gravest reason', () => {
+  const open = { qty: 4, usableQty: 4, quarantinedQty: 0, heldQty: 0, recalled: false };
+  const batches = [
+    { qty: 0, usableQty: 0, recalled: true },
+    { heldQty: 1 },
+    { usableQty: 3, quarantinedQty: 1 },
+    { usableQty: 0 },
+    { usableQty: 0, recalled: true },
+  ].map(state => ({ ...open, ...state }));
+
+  assert.deepEqual(
+    batches.map((_, last) => whyUnsellable(batches.slice(0, last + 1))),
+    [undefined, 'reserved', 'quarantined', 'expired', 'recalled'],
+  );
 });

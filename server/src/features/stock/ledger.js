@@ -2,6 +2,7 @@ import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { unitsByProduct } from '@ambervial/domain/stock/allocate';
 import { chooseBatches, findSetAsidePack, freeQtyOf } from '@ambervial/domain/stock/chooseBatches';
+import { whyUnsellable } from '@ambervial/domain/stock/whyUnsellable';
 import { prepared, queryRows, sql } from '../../db/query.js';
 import { rowsAsTable } from '../../db/rowsAsTable.js';
 import { announceStock } from '../stockAlerts/announceStock.js';
@@ -54,7 +55,7 @@ const checkSupply = ({ product, batches, sellable }, line) => {
   if (line.qty > sellable) {
     throw new Refusal(
       'stock.short',
-      { name, sellable },
+      { name, sellable, context: whyUnsellable(batches) },
       { details: { productId: product.id, sellable } },
     );
   }
