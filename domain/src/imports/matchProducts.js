@@ -4,6 +4,11 @@ import { isSameKind, isSameMedicine } from './sameMedicine.js';
 
 // Each of these tests takes an entry and a product.
 
+const isCoded = ({ details }) => hasCode(details);
+
+/** A spreadsheet that opens an export turns the SKU 00123 into 123. */
+const lostZeros = ({ details }, { sku }) => details.sku && sku?.replace(/^0+/, '') === details.sku;
+
 const describes = ({ details }, product) => isSameMedicine(product, details);
 
 export const hasSamePrice = ({ details }, { price }) =>
@@ -31,12 +36,14 @@ export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf, sto
   const entryOf = new Map();
   const isFree = product => !product.takenByLine && !entryOf.has(product);
   const unmatched = () => entries.filter(entry => !productOf.has(entry));
+  const candidatesFor = (entry, lookUp, tests) =>
+    lookUp(entry).filter(
+      product => isFree(product) && tests.every(passes => passes(entry, product)),
+    );
 
   const pairBy = (lookUp, ...tests) => {
     for (const entry of unmatched()) {
-      const [product, another] = lookUp(entry.details, entry.lots).filter(
-        candidate => isFree(candidate) && tests.every(passes => passes(entry, candidate)),
-      );
+      const [product, another] = candidatesFor(entry, lookUp, tests);
       if (product && !another) {
         productOf.set(entry, product);
         entryOf.set(product, entry);
@@ -44,57 +51,37 @@ export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf, sto
     }
   };
 
-  const holdersOf = details => {
+  const byName = ({ details }) => namesakesOf(details);
+  const byFamily = ({ details }) => relativesOf(details);
+  const byLot = ({ details, lots }) => (details.name ? stockedWith(lots) : []);
+  const byCode = ({ details }) => {
     const byBarcode = holderOf(barcodeKey, details);
     const holder =
       holderOf(skuKey, details) ?? (details.sku && byBarcode?.sku ? undefined : byBarcode);
     return holder ? [holder] : [];
   };
-  pairBy(holdersOf, describes);
-  // A spreadsheet that opens an export turns the SKU 00123 into 123.
-  pairBy(
-    namesakesOf,
-    ({ details }, { sku }) => details.sku && sku?.replace(/^0+/, '') === details.sku,
-  );
-  pairBy(
-    namesakesOf,
-    ({ details }, product) =>
-      !hasCode(details) && (!hasCode(product) || namesakesOf(details).length === 1),
-  );
+  const isNamedPlainly = (entry, product) =>
+    !isCoded(entry) && (!hasCode(product) || byName(entry).length === 1);
+
+  pairBy(byCode, describes);
+  pairBy(byName, lostZeros);
+  pairBy(byName, isNamedPlainly);
 
   // What is left is new, or has a code, a name, a strength or a form that was filled in or corrected.
-  pairBy(relativesOf, sharesLot, hasSamePrice, couldBe);
-  pairBy(relativesOf, sharesLot, couldBe);
-  const withCodeGivenAway = new Set(unmatched().flatMap(entry => holdersOf(entry.details)));
-  pairBy(
-    namesakesOf,
-    ({ details }, product) => hasCode(details) && withCodeGivenAway.has(product),
-    couldBe,
-  );
-  const isAmbiguous = ({ details }) => !hasCode(details) && namesakesOf(details).length > 0;
-  pairBy(relativesOf, entry => !isAmbiguous(entry), keepsCodes, hasSamePrice, couldBe);
+  pairBy(byFamily, sharesLot, hasSamePrice, couldBe);
+  pairBy(byFamily, sharesLot, couldBe);
 
-  const claims = unmatched().flatMap(entry =>
-    namesakesOf(entry.details).filter(
-      product => isFree(product) && keepsCodes(entry, product) && couldBe(entry, product),
-    ),
-  );
-  pairBy(
-    namesakesOf,
-    entry => !isAmbiguous(entry),
-    keepsCodes,
-    couldBe,
-    (_, product) => claims.indexOf(product) === claims.lastIndexOf(product),
-  );
+  const withCodeOnOtherMedicine = new Set(unmatched().flatMap(byCode));
+  pairBy(byName, isCoded, (_, product) => withCodeOnOtherMedicine.has(product), couldBe);
 
-  pairBy(
-    (details, lots) => (details.name ? stockedWith(lots) : []),
-    keepsCodes,
-    sharesLot,
-    hasSamePrice,
-    couldBe,
-    describes,
-  );
+  // A price alone does not say which of several namesakes a row without a code means.
+  const isUnambiguous = entry => isCoded(entry) || byName(entry).length === 0;
+  pairBy(byFamily, isUnambiguous, keepsCodes, hasSamePrice, couldBe);
+
+  const claims = unmatched().flatMap(entry => candidatesFor(entry, byName, [keepsCodes, couldBe]));
+  const isClaimedOnce = (_, product) => claims.indexOf(product) === claims.lastIndexOf(product);
+  pairBy(byName, isCoded, keepsCodes, couldBe, isClaimedOnce);
+  pairBy(byLot, keepsCodes, sharesLot, hasSamePrice, couldBe, describes);
 
   return { productOf, entryOf, isFree };
 };
