@@ -4,6 +4,7 @@ import { queryRow, sql } from '../../src/db/query.js';
 import { countsOf, csv, importFile, listed, notesOf, STOCK_HEADER } from '../support/imports.js';
 import { createPharmacy } from '../support/people.js';
 import { sell } from '../support/sales.js';
+import { countOf } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -105,3 +106,19 @@ test('a review tells of lots that are recalled or expired on arrival', async () 
 
   assert.match(String(await notesOf(admin, run)), /L1 is recalled.*OLD has expired/);
 });
+
+for (const counted of [3, 20]) {
+  test(`a count of ${counted} stands when the lot's cost is corrected before it is posted`, async () => {
+    const { admin } = await createPharmacy();
+    await importFile(admin, zincAt(41));
+    const path = `/stocktakes/${(await admin.post('/stocktakes')).id}`;
+    await admin.post(
+      `${path}/counts`,
+      countOf((await admin.get('/stock-batches')).items[0], counted),
+    );
+    await importFile(admin, zincAt(4.1));
+    await admin.post(`${path}/post`);
+
+    assert.deepEqual(await listed(admin, 'onHand'), [String(counted)]);
+  });
+}
