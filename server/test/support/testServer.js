@@ -1,6 +1,7 @@
 import { createScratchDatabase } from '../../../dev/database.js';
 import { localConfig, localSettings } from '../../../dev/localConfig.js';
 import { startMailbox } from '../../../dev/mailbox.js';
+import { createMigratedDatabase } from '../../../dev/templateDatabase.js';
 import { connectDatabase, sequelize } from '../../src/db/connection.js';
 import { migrate } from '../../src/db/migrate.js';
 import { startServer } from '../../src/startServer.js';
@@ -15,7 +16,10 @@ export const startTestServer = async ({
   branchZone,
   lastMigration,
 } = {}) => {
-  const [database, mailbox] = await Promise.all([createScratchDatabase(), startMailbox()]);
+  const [database, mailbox] = await Promise.all([
+    lastMigration ? createScratchDatabase() : createMigratedDatabase(),
+    startMailbox(),
+  ]);
   const settings = {
     ...localSettings(database.url, mailbox),
     PORT: '0',
