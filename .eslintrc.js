@@ -63,10 +63,30 @@ const HERMES_LACKS = {
 };
 const message = 'Hermes lacks this.';
 
+// The server's areas, from the top. Each imports only from those below it.
+const AREAS = [
+  'reports',
+  'privacy',
+  'care',
+  'finance',
+  'orders',
+  'sales',
+  'purchasing',
+  'health',
+  'stock',
+  'catalogue',
+  'pharmacy',
+  'identity',
+].map(area => `./server/src/features/${area}`);
+
+const SQL_MESSAGE = 'Use a model. SQL belongs in a feature’s queries.js.';
+
 // Imports run one way: screens → components, hooks → api, redux → domain ← server.
 const MAY_NOT_IMPORT = {
   './domain/src': ['./src', './server', './dev'],
   './server/src': ['./src', './dev', './server/test'],
+  ...Object.fromEntries(AREAS.slice(1).map((area, index) => [area, AREAS.slice(0, index + 1)])),
+  './server/src/db': ['./server/src/features', './server/src/http'],
   './src': ['./server', './dev'],
   './App.js': ['./src/device', './server', './dev'],
   './index.js': ['./server', './dev'],
@@ -169,6 +189,32 @@ module.exports = {
         '.*.js',
       ].map(glob => (glob.endsWith('**') ? `${glob}/*.js` : glob)),
       env: { node: true },
+    },
+    {
+      files: ['server/src/**'],
+      excludedFiles: ['server/src/db/*.js', 'server/src/jobs/queue.js', '**/queries.js'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: ['**/db/query.js', '**/db/rowsAsTable.js', 'sql-template-tag'],
+                message: SQL_MESSAGE,
+              },
+            ],
+            paths: [{ name: 'sequelize', importNames: ['literal'], message: SQL_MESSAGE }],
+          },
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...['query', 'literal'].map(property => ({
+            object: 'sequelize',
+            property,
+            message: SQL_MESSAGE,
+          })),
+        ],
+      },
     },
     { files: ['server/**/*.js'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     { files: ['*.mjs'], env: { node: true }, parserOptions: { ecmaVersion: 'latest' } },

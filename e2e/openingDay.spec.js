@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { Profile } from '../server/src/db/models/Profile.js';
+import { Profile } from '../server/src/db/models/index.js';
 import { inviteCodeMailedTo, runOperatorCommand } from '../server/test/support/admin.js';
 import { codeMailedTo } from '../server/test/support/waiting.js';
 import { button, fillIn, openTab, press, select, words } from './support/actions.js';

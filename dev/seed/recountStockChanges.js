@@ -1,5 +1,5 @@
 import { queryRows, sql } from '../../server/src/db/query.js';
-import { addDailyChanges } from '../../server/src/features/stock/dailyChanges.js';
+import { addDailyChanges } from '../../server/src/features/stock/ledger/dailyChanges.js';
 
 /** Makes the daily totals agree with moves that were written or backdated without the ledger. */
 export const recountStockChanges = async () => {

@@ -1,9 +1,9 @@
 import { NotFound, Refusal } from '@ambervial/domain/errors';
 import express from 'express';
 import helmet from 'helmet';
-import { handleError } from './http/handleError.js';
-import { logRequest } from './http/logRequest.js';
-import { mountRoutes } from './http/mountRoutes.js';
+import { createRouter } from './http/createRouter.js';
+import { handleError } from './http/middleware/handleError.js';
+import { logRequest } from './http/middleware/logRequest.js';
 
 // A load balancer probes each server directly, and the probe and its answer hold nothing private.
 const PROBE_PATH = '/health';
@@ -18,7 +18,7 @@ export const createApp = (config, routes) => {
     const isRefused = config.httpsOnly && !request.secure && request.path !== PROBE_PATH;
     next(isRefused ? new Refusal('errors.httpsOnly') : undefined);
   });
-  mountRoutes(app, routes, config);
+  app.use(createRouter(routes, config));
   app.use((request, response, next) => next(new NotFound()), handleError);
   return app;
 };

@@ -1,6 +1,6 @@
 import { id } from '@ambervial/domain/schemas/fields';
 import { connectDatabase, sequelize } from './db/connection.js';
-import { listOpenTenants, setListed } from './features/tenants/listing.js';
+import { listOpenTenants, setListed } from './features/pharmacy/directory/listing.js';
 
 const USAGE = 'Usage: npm run pharmacies -w server -- list | approve <id> | unlist <id>';
 

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { createApp } from './app.js';
+import './features/factHandlers.js';
 import { loadFromFeatures } from './features/loadFromFeatures.js';
 import { handleClientError } from './http/handleClientError.js';
 import { startJobs } from './jobs/queue.js';

@@ -1,10 +1,7 @@
-import { Branch } from '../../../server/src/db/models/Branch.js';
-import { Membership } from '../../../server/src/db/models/Membership.js';
-import { Profile } from '../../../server/src/db/models/Profile.js';
-import { Tenant } from '../../../server/src/db/models/Tenant.js';
-import { hashSecret } from '../../../server/src/features/auth/secrets.js';
-import { endSession, startSession } from '../../../server/src/features/auth/sessions.js';
-import { findCaller } from '../../../server/src/http/identify.js';
+import { Branch, Membership, Profile, Tenant } from '../../../server/src/db/models/index.js';
+import { findCaller } from '../../../server/src/features/identity/caller/queries.js';
+import { hashSecret } from '../../../server/src/features/identity/signIn/secrets.js';
+import { endSession, startSession } from '../../../server/src/features/identity/signIn/sessions.js';
 import { LOGINS } from '../logins.js';
 import { PLACES } from '../places.js';
 

@@ -3,10 +3,9 @@ import { checkDigitOf } from '@ambervial/domain/barcodes/gtin';
 import { addDays, DAY_MS } from '@ambervial/domain/time';
 import Big from 'big.js';
 import Papa from 'papaparse';
-import { Product } from '../../../server/src/db/models/Product.js';
-import { Supplier } from '../../../server/src/db/models/Supplier.js';
-import { addStock } from '../../../server/src/features/stock/ledger.js';
-import { todayAt } from '../../../server/src/features/stock/sellable.js';
+import { Product, Supplier } from '../../../server/src/db/models/index.js';
+import { addStock } from '../../../server/src/features/stock/ledger/ledger.js';
+import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
 import { createRandom } from '../random.js';
 
 const CATALOGUE = Papa.parse(readFileSync(new URL('../catalogue.csv', import.meta.url), 'utf8'), {

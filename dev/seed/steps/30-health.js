@@ -1,8 +1,8 @@
 import { dayReadings } from '@ambervial/domain/health/deviceRecords';
 import { PROGRAMS } from '@ambervial/domain/programs/programs';
 import { addDays, dateIn, datesOf, lastDays, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
-import { Enrollment } from '../../../server/src/db/models/Enrollment.js';
-import { syncMeasurements } from '../../../server/src/features/measurements/syncMeasurements.js';
+import { Enrollment } from '../../../server/src/db/models/index.js';
+import { syncMeasurements } from '../../../server/src/features/health/readings/syncMeasurements.js';
 import { translatorFor } from '../../../server/src/translate.js';
 import { createRandom } from '../random.js';
 

@@ -3,8 +3,8 @@ import { applyLog } from '@ambervial/domain/medicines/doseLogs';
 import { dosesBetween, isoOf } from '@ambervial/domain/medicines/schedule';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
 import { addDays, dateIn, DAY_MS, inZone, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
-import { DoseLog } from '../../../server/src/db/models/DoseLog.js';
-import { createMedicine } from '../../../server/src/features/medicines/saveMedicine.js';
+import { DoseLog } from '../../../server/src/db/models/index.js';
+import { createMedicine } from '../../../server/src/features/health/medicines/saveMedicine.js';
 import { createRandom } from '../random.js';
 
 const DAYS_OF_HISTORY = 75;

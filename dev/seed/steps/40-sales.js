@@ -6,10 +6,10 @@ import { likelyNotes, owedAfter } from '@ambervial/domain/sales/settle';
 import { unitsByProduct } from '@ambervial/domain/stock/allocate';
 import { DAY_MS, HOUR_MS, inZone } from '@ambervial/domain/time';
 import Big from 'big.js';
-import { recordSale } from '../../../server/src/features/sales/recordSale.js';
-import { refundSale } from '../../../server/src/features/sales/refundSale.js';
-import { moveStock } from '../../../server/src/features/stock/ledger.js';
-import { lockStock } from '../../../server/src/features/stock/lockStock.js';
+import { refundSale } from '../../../server/src/features/sales/refunds/refundSale.js';
+import { recordSale } from '../../../server/src/features/sales/till/recordSale.js';
+import { moveStock } from '../../../server/src/features/stock/ledger/ledger.js';
+import { lockStock } from '../../../server/src/features/stock/ledger/lockStock.js';
 import { createRandom } from '../random.js';
 
 const DAYS = 60;

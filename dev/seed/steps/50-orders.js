@@ -3,27 +3,30 @@ import { awaitsReview } from '@ambervial/domain/orders/offer';
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
 import { DAY_MS, inZone, MINUTE_MS } from '@ambervial/domain/time';
-import { Profile } from '../../../server/src/db/models/Profile.js';
+import { Profile } from '../../../server/src/db/models/index.js';
 import { queryRows, sql } from '../../../server/src/db/query.js';
-import { createMedicine } from '../../../server/src/features/medicines/saveMedicine.js';
-import { acceptOffer } from '../../../server/src/features/orders/acceptOffer.js';
-import { confirmOrder } from '../../../server/src/features/orders/answerOrder.js';
-import { cancelOrder } from '../../../server/src/features/orders/cancelOrder.js';
-import { dispatchOrder, failDelivery } from '../../../server/src/features/orders/deliverOrder.js';
-import { lockOrder } from '../../../server/src/features/orders/findOrder.js';
-import { dispatchedAllocations } from '../../../server/src/features/orders/pickList.js';
-import { reviewLine } from '../../../server/src/features/orders/reviewLine.js';
-import { createDraft } from '../../../server/src/features/orders/saveDraft.js';
-import { submitOrder } from '../../../server/src/features/orders/submitOrder.js';
-import { takeStep } from '../../../server/src/features/orders/takeStep.js';
-import { addPrescription } from '../../../server/src/features/prescriptions/savePrescription.js';
-import { recordSale } from '../../../server/src/features/sales/recordSale.js';
-import { readSnapshot } from '../../../server/src/features/snapshots/readSnapshot.js';
+import { createMedicine } from '../../../server/src/features/health/medicines/saveMedicine.js';
+import { acceptOffer } from '../../../server/src/features/orders/customerOrders/acceptOffer.js';
+import { confirmOrder } from '../../../server/src/features/orders/customerOrders/answerOrder.js';
+import { cancelOrder } from '../../../server/src/features/orders/customerOrders/cancelOrder.js';
+import {
+  dispatchOrder,
+  failDelivery,
+} from '../../../server/src/features/orders/customerOrders/deliverOrder.js';
+import { lockOrder } from '../../../server/src/features/orders/customerOrders/findOrder.js';
+import { dispatchedAllocations } from '../../../server/src/features/orders/customerOrders/pickList.js';
+import { reviewLine } from '../../../server/src/features/orders/customerOrders/reviewLine.js';
+import { createDraft } from '../../../server/src/features/orders/customerOrders/saveDraft.js';
+import { submitOrder } from '../../../server/src/features/orders/customerOrders/submitOrder.js';
+import { takeStep } from '../../../server/src/features/orders/customerOrders/takeStep.js';
+import { addPrescription } from '../../../server/src/features/orders/prescriptionPhotos/savePrescription.js';
+import { readSnapshot } from '../../../server/src/features/orders/sharedHealthDetails/readSnapshot.js';
 import {
   previewSnapshot,
   shareSnapshot,
-} from '../../../server/src/features/snapshots/shareSnapshot.js';
-import { takeStock } from '../../../server/src/features/stock/ledger.js';
+} from '../../../server/src/features/orders/sharedHealthDetails/shareSnapshot.js';
+import { recordSale } from '../../../server/src/features/sales/till/recordSale.js';
+import { takeStock } from '../../../server/src/features/stock/ledger/ledger.js';
 import { drawPrescription } from '../drawPrescription.js';
 import { SAMUEL, STORIES } from '../orderStories.js';
 

@@ -1,7 +1,7 @@
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { queryRows, sql } from '../../../server/src/db/query.js';
-import { changeHomeStock } from '../../../server/src/features/medicines/homeStock.js';
-import { supplyMedicines } from '../../../server/src/features/refills/supplyMedicines.js';
+import { supplyMedicines } from '../../../server/src/features/care/homeTopUps/supplyMedicines.js';
+import { changeHomeStock } from '../../../server/src/features/health/medicines/homeStock.js';
 
 export default async ({ orders, patient }) => {
   const collected = orders.filter(

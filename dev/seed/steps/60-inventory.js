@@ -1,24 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, HOUR_MS } from '@ambervial/domain/time';
-import { Recall } from '../../../server/src/db/models/Recall.js';
+import { Recall } from '../../../server/src/db/models/index.js';
 import { queryRows, sql } from '../../../server/src/db/query.js';
+import { waitForStock } from '../../../server/src/features/care/backInStock/waitForStock.js';
+import { markRead } from '../../../server/src/features/care/notices/markRead.js';
+import { liftRecall } from '../../../server/src/features/care/recalls/liftRecall.js';
+import { recallLot } from '../../../server/src/features/care/recalls/recallLot.js';
 import {
   adjustBatch,
   quarantineBatch,
-} from '../../../server/src/features/inventory/changeBatch.js';
-import { markRead } from '../../../server/src/features/notices/markRead.js';
-import { liftRecall } from '../../../server/src/features/recalls/liftRecall.js';
-import { recallLot } from '../../../server/src/features/recalls/recallLot.js';
-import { addStock } from '../../../server/src/features/stock/ledger.js';
-import { lockStock } from '../../../server/src/features/stock/lockStock.js';
-import { setReorderLevels } from '../../../server/src/features/stock/reorderLevels.js';
-import { todayAt } from '../../../server/src/features/stock/sellable.js';
-import { waitForStock } from '../../../server/src/features/stockAlerts/waitForStock.js';
-import { postStocktake } from '../../../server/src/features/stocktakes/closeStocktake.js';
-import { openStocktake } from '../../../server/src/features/stocktakes/openStocktake.js';
-import { recordCount } from '../../../server/src/features/stocktakes/recordCount.js';
-import { receiveTransfer } from '../../../server/src/features/transfers/closeTransfer.js';
-import { sendTransfer } from '../../../server/src/features/transfers/sendTransfer.js';
+} from '../../../server/src/features/stock/batches/changeBatch.js';
+import { addStock } from '../../../server/src/features/stock/ledger/ledger.js';
+import { lockStock } from '../../../server/src/features/stock/ledger/lockStock.js';
+import { setReorderLevels } from '../../../server/src/features/stock/ledger/reorderLevels.js';
+import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
+import { postStocktake } from '../../../server/src/features/stock/stocktakes/closeStocktake.js';
+import { openStocktake } from '../../../server/src/features/stock/stocktakes/openStocktake.js';
+import { recordCount } from '../../../server/src/features/stock/stocktakes/recordCount.js';
+import { receiveTransfer } from '../../../server/src/features/stock/transfers/closeTransfer.js';
+import { sendTransfer } from '../../../server/src/features/stock/transfers/sendTransfer.js';
 
 const SHORT_DATED = [
   ['Benzydamine', 'B0912', -12, 4],

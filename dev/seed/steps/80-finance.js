@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, HOUR_MS, startOfDate } from '@ambervial/domain/time';
 import Big from 'big.js';
-import { DayClose } from '../../../server/src/db/models/DayClose.js';
-import { Expense } from '../../../server/src/db/models/Expense.js';
+import { DayClose, Expense } from '../../../server/src/db/models/index.js';
 import { queryRows, sql } from '../../../server/src/db/query.js';
-import { closeDay } from '../../../server/src/features/finance/dayCloses.js';
-import { readOpenTill, setOpeningFloat } from '../../../server/src/features/finance/openTill.js';
-import { todayAt } from '../../../server/src/features/stock/sellable.js';
+import { closeDay } from '../../../server/src/features/finance/dayClose/dayCloses.js';
+import {
+  readOpenTill,
+  setOpeningFloat,
+} from '../../../server/src/features/finance/dayClose/openTill.js';
+import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
 
 const CLOSED_DAYS = 10;
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
-import { Order } from '../../../server/src/db/models/Order.js';
-import { postMessage } from '../../../server/src/features/messaging/messages.js';
+import { Order } from '../../../server/src/db/models/index.js';
+import { postMessage } from '../../../server/src/features/care/messaging/messages.js';
 import {
   openOrderThread,
   startStaffThread,
-} from '../../../server/src/features/messaging/openThread.js';
+} from '../../../server/src/features/care/messaging/openThread.js';
 
 const atWork = staff => ({ staff, person: { id: staff.profileId } });
 

@@ -1,8 +1,8 @@
 import { INVITE_DAYS } from '@ambervial/domain/admin/rules';
 import { DAY_MS } from '@ambervial/domain/time';
-import { Invite } from '../../../server/src/db/models/Invite.js';
-import { audit } from '../../../server/src/features/audit/audit.js';
-import { updateBranch } from '../../../server/src/features/tenants/branches.js';
+import { Invite } from '../../../server/src/db/models/index.js';
+import { audit } from '../../../server/src/features/identity/audit/audit.js';
+import { updateBranch } from '../../../server/src/features/pharmacy/branches/branches.js';
 
 const INVITES = [
   { email: 'owen.price@ambervial.test', role: 'cashier', daysLeft: -2 },

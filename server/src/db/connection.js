@@ -21,7 +21,7 @@ export const sequelize = new Sequelize({
   logging: false,
   // A connection keeps its prepared plans from one customer to the next, but not for so long that the tables outgrow them.
   pool: { max: 16, acquire: 12000, idle: 120000, maxUses: 5000 },
-  define: { underscored: true, timestamps: false },
+  define: { underscored: true, timestamps: false, whereMergeStrategy: 'and' },
 });
 
 /** Gives Sequelize its address, which is not yet known when the models are defined. */

@@ -1,20 +1,5 @@
-import { Refusal } from '@ambervial/domain/errors';
-import { z } from 'zod';
+import { cursorAfter, readCursor } from './cursors.js';
 import { join, prepared, raw, run, sql, when, withFieldNames } from './query.js';
-
-/** The cursor of the page that follows the row with these keys, each as text. */
-export const cursorAfter = keys => Buffer.from(JSON.stringify(keys)).toString('base64url');
-
-const readCursor = (cursor, length) => {
-  try {
-    return z
-      .array(z.string())
-      .length(length)
-      .parse(JSON.parse(Buffer.from(cursor, 'base64url')));
-  } catch {
-    throw new Refusal('validation.invalid', {}, { field: 'cursor' });
-  }
-};
 
 /**
  * One page of a SELECT, as `{items, nextCursor}`. It seeks by key, so a deep page costs what the first does.
@@ -53,16 +38,3 @@ export const queryPage = async (
     nextCursor: rows.length > limit ? cursorAfter(JSON.parse(rows[limit - 1].page_key)) : null,
   };
 };
-
-// Small enough to be garbage before V8 moves it to the old heap, where a long export would pile up.
-const EXPORT_PAGE_SIZE = 250;
-
-/** Walks a whole list, one page in memory at a time. `readPage` takes `{limit, cursor}`. */
-export async function* everyPage(readPage) {
-  let cursor;
-  do {
-    const page = await readPage({ limit: EXPORT_PAGE_SIZE, cursor });
-    yield page.items;
-    cursor = page.nextCursor;
-  } while (cursor);
-}

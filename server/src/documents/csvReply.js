@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { everyPage } from '../db/queryPage.js';
+import { everyPage } from '../db/everyPage.js';
 import { FileReply } from '../http/FileReply.js';
 
 // Excel takes its separators from the reader's region.

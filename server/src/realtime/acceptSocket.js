@@ -1,6 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { CLOSE_CODES, HEARTBEAT_MS } from '@ambervial/domain/socketProtocol';
-import { findCaller } from '../http/identify.js';
+import { findCaller } from '../features/identity/caller/queries.js';
 
 const TOKEN_WAIT_MS = 5000;
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@ambervial/domain/time';
-import { Order } from '../../src/db/models/Order.js';
-import { Profile } from '../../src/db/models/Profile.js';
+import { Order, Profile } from '../../src/db/models/index.js';
 import { queryRow, queryRows, raw, sql } from '../../src/db/query.js';
 import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
 import { assertRefused, createClient } from '../support/client.js';

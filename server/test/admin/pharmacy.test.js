@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { queryRows, sql } from '../../src/db/query.js';
-import { setListed } from '../../src/features/tenants/listing.js';
+import { setListed } from '../../src/features/pharmacy/directory/listing.js';
 import { runOperatorCommand } from '../support/admin.js';
 import { assertRefused } from '../support/client.js';
 import { openOrderThread } from '../support/messaging.js';

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Invite } from '../../src/db/models/Invite.js';
-import { Membership } from '../../src/db/models/Membership.js';
+import { Invite, Membership } from '../../src/db/models/index.js';
 import { inviteCodeMailedTo } from '../support/admin.js';
 import { assertRefused } from '../support/client.js';
 import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { Session } from '../../src/db/models/Session.js';
+import { Session } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused, createClient } from '../support/client.js';
 import { createPerson, createPharmacy } from '../support/people.js';

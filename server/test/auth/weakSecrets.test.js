@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LOGINS } from '../../../dev/seed/logins.js';
-import { hashSecret } from '../../src/features/auth/secrets.js';
+import { hashSecret } from '../../src/features/identity/signIn/secrets.js';
 import { assertRefused } from '../support/client.js';
 import { createPerson } from '../support/people.js';
 import { visitorAs } from '../support/signingIn.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { KnownSource } from '../../src/db/models/KnownSource.js';
+import { KnownSource } from '../../src/db/models/index.js';
 import { assertRefused, createClient } from '../support/client.js';
 import { createPerson } from '../support/people.js';
 import { letMinutesPass, repeat, untilHeldBack, visitorAs } from '../support/signingIn.js';

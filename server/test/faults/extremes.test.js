@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '@ambervial/domain/limits';
-import { Product } from '../../src/db/models/Product.js';
+import { Product } from '../../src/db/models/index.js';
 import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';

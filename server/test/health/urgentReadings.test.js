@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Measurement } from '../../src/db/models/Measurement.js';
+import { Measurement } from '../../src/db/models/index.js';
 import { addPressure } from '../support/health.js';
 import { createPerson } from '../support/people.js';
 import { daysAgo } from '../support/time.js';

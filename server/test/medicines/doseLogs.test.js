@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addDays } from '@ambervial/domain/time';
-import { markAllMissed } from '../../src/features/medicines/markMissed.js';
+import { markAllMissed } from '../../src/features/health/medicines/markMissed.js';
 import { assertRefused } from '../support/client.js';
 import { at, patientOn, today } from '../support/medicines.js';
 import { withServer } from '../support/withServer.js';

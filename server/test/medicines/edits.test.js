@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { agendaOf } from '@ambervial/domain/medicines/doses';
 import { dosesBetween, firstDoseFrom } from '@ambervial/domain/medicines/schedule';
 import { inZone } from '@ambervial/domain/time';
-import { markAllMissed } from '../../src/features/medicines/markMissed.js';
+import { markAllMissed } from '../../src/features/health/medicines/markMissed.js';
 import { at, patientOn } from '../support/medicines.js';
 import { withServer } from '../support/withServer.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS } from '@ambervial/domain/time';
-import { Order } from '../../src/db/models/Order.js';
+import { Order } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { deliveryNear, placeOrder, readyOrder } from '../support/orders.js';
 import { units } from '../support/sales.js';

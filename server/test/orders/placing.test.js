@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { MEGABYTE } from '@ambervial/domain/limits';
 import { DAY_MS } from '@ambervial/domain/time';
 import sharp from 'sharp';
-import { Order } from '../../src/db/models/Order.js';
+import { Order } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import {

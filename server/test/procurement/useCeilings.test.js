@@ -4,14 +4,14 @@ import { suggestedQty } from '@ambervial/domain/procurement/suggestion';
 import { DAY_MS } from '@ambervial/domain/time';
 import { createRandom } from '../../../dev/seed/random.js';
 import { queryRows } from '../../src/db/query.js';
-import { recentUseOf } from '../../src/features/procurement/dailyUse.js';
+import { findCaller } from '../../src/features/identity/caller/queries.js';
 import {
   lowerAllCeilings,
   lowerLiftedCeilings,
-} from '../../src/features/procurement/useCeilings.js';
-import { refundSale } from '../../src/features/sales/refundSale.js';
-import { mayRunShort } from '../../src/features/stock/shortlists.js';
-import { findCaller } from '../../src/http/identify.js';
+} from '../../src/features/purchasing/suggestedOrders/useCeilings.js';
+import { refundSale } from '../../src/features/sales/refunds/refundSale.js';
+import { mayRunShort } from '../../src/features/stock/ledger/shortlists.js';
+import { recentUseOf } from '../../src/features/stock/levels/dailyUse.js';
 import { interruptAt } from '../support/interruptAt.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';

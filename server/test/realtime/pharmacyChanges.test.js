@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setListed } from '../../src/features/tenants/listing.js';
+import { setListed } from '../../src/features/pharmacy/directory/listing.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { listenAs } from '../support/sockets.js';
 import { withServer } from '../support/withServer.js';

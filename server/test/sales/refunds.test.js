@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { StockBatch } from '../../src/db/models/index.js';
 import { queryRows, raw, sql } from '../../src/db/query.js';
-import personalData from '../../src/features/sales/personalData.js';
+import personalData from '../../src/features/sales/till/personalData.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson } from '../support/people.js';
@@ -16,7 +17,6 @@ import {
   sell,
   units,
 } from '../support/sales.js';
-import { StockBatch } from '../support/StockBatch.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { supplyState } from '@ambervial/domain/refills/supplies';
-import { supplyMedicines } from '../../src/features/refills/supplyMedicines.js';
+import { supplyMedicines } from '../../src/features/care/homeTopUps/supplyMedicines.js';
 import { assertRefused } from '../support/client.js';
 import { addMedicine } from '../support/medicines.js';
 import { deliveryNear, placeOrder, readyOrder } from '../support/orders.js';

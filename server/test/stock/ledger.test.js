@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { inTransaction } from '../../src/db/connection.js';
-import { Order } from '../../src/db/models/Order.js';
+import { Order } from '../../src/db/models/index.js';
 import { queryRow, sql } from '../../src/db/query.js';
 import { queryPage } from '../../src/db/queryPage.js';
-import { moveStock, takeStock } from '../../src/features/stock/ledger.js';
-import { releaseStock, reserveStock } from '../../src/features/stock/reservations.js';
-import { joinStock } from '../../src/features/stock/sellable.js';
+import { moveStock, takeStock } from '../../src/features/stock/ledger/ledger.js';
+import { releaseStock, reserveStock } from '../../src/features/stock/ledger/reservations.js';
+import { joinStock } from '../../src/features/stock/ledger/sellable.js';
 import { createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
 import { withServer } from '../support/withServer.js';

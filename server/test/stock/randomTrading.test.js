@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { queryRow, sql } from '../../src/db/query.js';
-import { isRecalled } from '../../src/features/stock/sellable.js';
+import { isRecalled } from '../../src/features/stock/ledger/sellable.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { createProduct } from '../support/products.js';
 import { secondBranch } from '../support/stock.js';

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
 import { addDays, dateIn } from '@ambervial/domain/time';
-import { createMedicine, updateMedicine } from '../../src/features/medicines/saveMedicine.js';
+import {
+  createMedicine,
+  updateMedicine,
+} from '../../src/features/health/medicines/saveMedicine.js';
 import { createPerson } from './people.js';
 
 /** Gives a person a medicine. With `addedAt` in the past, the doses since then have fallen due. */

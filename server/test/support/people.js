@@ -1,11 +1,8 @@
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { ROLES } from '@ambervial/domain/roles';
-import { Branch } from '../../src/db/models/Branch.js';
-import { Membership } from '../../src/db/models/Membership.js';
-import { Profile } from '../../src/db/models/Profile.js';
-import { Tenant } from '../../src/db/models/Tenant.js';
-import { hashSecret } from '../../src/features/auth/secrets.js';
-import { startSession } from '../../src/features/auth/sessions.js';
+import { Branch, Membership, Profile, Tenant } from '../../src/db/models/index.js';
+import { hashSecret } from '../../src/features/identity/signIn/secrets.js';
+import { startSession } from '../../src/features/identity/signIn/sessions.js';
 import { createClient } from './client.js';
 import { testServer } from './testServer.js';
 

@@ -1,6 +1,6 @@
 import { inTransaction } from '../../src/db/connection.js';
-import { Order } from '../../src/db/models/Order.js';
-import { supplyMedicines } from '../../src/features/refills/supplyMedicines.js';
+import { Order } from '../../src/db/models/index.js';
+import { supplyMedicines } from '../../src/features/care/homeTopUps/supplyMedicines.js';
 
 /** Supplies packs of a product, or of a `substitute` for it, without the steps of an order. Gives the supply. */
 export const supplyProduct = async (

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { inTransaction } from '../../src/db/connection.js';
-import { recordSale } from '../../src/features/sales/recordSale.js';
-import { moveStock, takeStock } from '../../src/features/stock/ledger.js';
-import { findCaller } from '../../src/http/identify.js';
+import { findCaller } from '../../src/features/identity/caller/queries.js';
+import { recordSale } from '../../src/features/sales/till/recordSale.js';
+import { moveStock, takeStock } from '../../src/features/stock/ledger/ledger.js';
 import { saleOf } from './sales.js';
 
 const takeFrom = async (staff, batch, qty, cause) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { Profile } from '../../src/db/models/Profile.js';
+import { Profile } from '../../src/db/models/index.js';
 import { runJob } from '../support/waiting.js';
 import { staffAs, withRelease } from './support/withRelease.js';
 

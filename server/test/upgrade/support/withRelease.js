@@ -1,16 +1,24 @@
 import { readFile } from 'node:fs/promises';
 import { sequelize } from '../../../src/db/connection.js';
 import { migrate } from '../../../src/db/migrate.js';
-import { Membership } from '../../../src/db/models/Membership.js';
-import { Profile } from '../../../src/db/models/Profile.js';
+import { Membership, Profile } from '../../../src/db/models/index.js';
 import { queryRow, queryRows, raw, sql } from '../../../src/db/query.js';
-import { startSession } from '../../../src/features/auth/sessions.js';
+import { startSession } from '../../../src/features/identity/signIn/sessions.js';
 import { createClient } from '../../support/client.js';
 import { withServer } from '../../support/withServer.js';
 
 const LAST_MIGRATIONS = { '0.1.0': '094-finance.sql', '0.2.0': '103-best-sellers.sql' };
 
-const rowsOf = table => sql`(SELECT jsonb_agg(stored) FROM ${raw(table)} stored)`;
+// These only repeated what other rows hold, and later migrations drop them.
+const DERIVED_COLUMNS = {
+  monthly_product_sales: ['revenue_digits'],
+  orders: ['lines'],
+  sales: ['item_names'],
+  stock_levels: ['use_ceiling', 'use_days', 'lasts_days'],
+};
+
+const rowsOf = table => sql`(
+  SELECT jsonb_agg(to_jsonb(stored) - ${DERIVED_COLUMNS[table] ?? []}::text[]) FROM ${raw(table)} stored)`;
 
 /**
  * Runs a server on the data that a release stored, after every later migration. `beforeUpgrade` may add to that data.

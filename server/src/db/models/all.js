@@ -1,0 +1,78 @@
+export { Attempt } from './identity/Attempt.js';
+export { AuditLog } from './identity/AuditLog.js';
+export { KnownSource } from './identity/KnownSource.js';
+export { Profile } from './identity/Profile.js';
+export { Session } from './identity/Session.js';
+export { SignInCode } from './identity/SignInCode.js';
+export { UsedId } from './identity/UsedId.js';
+export { Write } from './identity/Write.js';
+
+export { Branch } from './pharmacy/Branch.js';
+export { Counter } from './pharmacy/Counter.js';
+export { FormerStaffName } from './pharmacy/FormerStaffName.js';
+export { FormerTimeZone } from './pharmacy/FormerTimeZone.js';
+export { Invite } from './pharmacy/Invite.js';
+export { Membership } from './pharmacy/Membership.js';
+export { Tenant } from './pharmacy/Tenant.js';
+
+export { Product } from './catalogue/Product.js';
+export { ProductWord } from './catalogue/ProductWord.js';
+
+export { DailyStockChange } from './stock/DailyStockChange.js';
+export { HeldLot } from './stock/HeldLot.js';
+export { ImportRefusal } from './stock/ImportRefusal.js';
+export { ImportRow } from './stock/ImportRow.js';
+export { ProductImport } from './stock/ProductImport.js';
+export { Reservation } from './stock/Reservation.js';
+export { StockBatch } from './stock/StockBatch.js';
+export { StockLevel } from './stock/StockLevel.js';
+export { StockMove } from './stock/StockMove.js';
+export { Stocktake } from './stock/Stocktake.js';
+export { StocktakeAnswer } from './stock/StocktakeAnswer.js';
+export { StocktakeCount } from './stock/StocktakeCount.js';
+export { StocktakeLine } from './stock/StocktakeLine.js';
+export { Transfer } from './stock/Transfer.js';
+export { TransferLine } from './stock/TransferLine.js';
+
+export { DiscardedRecord } from './health/DiscardedRecord.js';
+export { DoseLog } from './health/DoseLog.js';
+export { Enrollment } from './health/Enrollment.js';
+export { Measurement } from './health/Measurement.js';
+export { MeasurementDay } from './health/MeasurementDay.js';
+export { Medicine } from './health/Medicine.js';
+
+export { DailyPayment } from './sales/DailyPayment.js';
+export { DailyProductSale } from './sales/DailyProductSale.js';
+export { DailySale } from './sales/DailySale.js';
+export { MonthlyProductSale } from './sales/MonthlyProductSale.js';
+export { Payment } from './sales/Payment.js';
+export { Refund } from './sales/Refund.js';
+export { RefundLine } from './sales/RefundLine.js';
+export { RefundPayment } from './sales/RefundPayment.js';
+export { Sale } from './sales/Sale.js';
+export { SaleAllocation } from './sales/SaleAllocation.js';
+export { SaleLine } from './sales/SaleLine.js';
+export { Till } from './sales/Till.js';
+
+export { PurchaseOrder } from './purchasing/PurchaseOrder.js';
+export { PurchaseOrderLine } from './purchasing/PurchaseOrderLine.js';
+export { Supplier } from './purchasing/Supplier.js';
+
+export { HealthDetailsView } from './orders/HealthDetailsView.js';
+export { Order } from './orders/Order.js';
+export { OrderEvent } from './orders/OrderEvent.js';
+export { OrderLine } from './orders/OrderLine.js';
+export { PrescriptionPhoto } from './orders/PrescriptionPhoto.js';
+export { SharedHealthDetails } from './orders/SharedHealthDetails.js';
+
+export { DayClose } from './finance/DayClose.js';
+export { Expense } from './finance/Expense.js';
+export { OpeningFloat } from './finance/OpeningFloat.js';
+
+export { HomeTopUp } from './care/HomeTopUp.js';
+export { Message } from './care/Message.js';
+export { Notice } from './care/Notice.js';
+export { Recall } from './care/Recall.js';
+export { StockAlert } from './care/StockAlert.js';
+export { Thread } from './care/Thread.js';
+export { ThreadMember } from './care/ThreadMember.js';

@@ -1,0 +1,34 @@
+import { DataTypes, fn } from 'sequelize';
+import { defineModel, generated, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Product = defineModel(
+  'Product',
+  {
+    id: uuidKey(),
+    tenantId: required(DataTypes.UUID),
+    name: required(DataTypes.TEXT),
+    genericName: optional(DataTypes.TEXT),
+    form: optional(DataTypes.TEXT),
+    strength: optional(DataTypes.TEXT),
+    category: optional(DataTypes.TEXT),
+    price: required(DataTypes.DECIMAL),
+    taxRate: required(DataTypes.DECIMAL, 0),
+    rxRequired: required(DataTypes.BOOLEAN),
+    sku: optional(DataTypes.TEXT),
+    barcode: optional(DataTypes.TEXT),
+    packSize: required(DataTypes.INTEGER, 1),
+    orderMultiple: required(DataTypes.INTEGER, 1),
+    archived: required(DataTypes.BOOLEAN, false),
+    createdAt: required(DataTypes.DATE, fn('now')),
+    gtin: generated(DataTypes.TEXT),
+    sortName: generated(DataTypes.TEXT),
+    search: generated(DataTypes.TSVECTOR),
+  },
+  { defaultScope: { attributes: { exclude: ['gtin', 'sortName', 'search'] } } },
+);
+
+Product.associate = ({ StockBatch, StockLevel, Tenant }) => {
+  Product.belongsTo(Tenant, { as: 'tenant' });
+  Product.hasMany(StockBatch, { as: 'batches', foreignKey: 'productId' });
+  Product.hasMany(StockLevel, { as: 'levels', foreignKey: 'productId' });
+};

@@ -1,0 +1,12 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const OpeningFloat = defineModel('OpeningFloat', {
+  branchId: key(DataTypes.UUID),
+  date: key(DataTypes.DATEONLY),
+  amount: required(DataTypes.DECIMAL),
+});
+
+OpeningFloat.associate = ({ Branch }) => {
+  OpeningFloat.belongsTo(Branch, { as: 'branch' });
+};

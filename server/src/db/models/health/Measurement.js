@@ -1,0 +1,21 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Measurement = defineModel('Measurement', {
+  id: uuidKey(),
+  profileId: required(DataTypes.UUID),
+  type: required(DataTypes.TEXT),
+  value1: required(DataTypes.DOUBLE),
+  value2: optional(DataTypes.DOUBLE),
+  unit: required(DataTypes.TEXT),
+  takenAt: required(DataTypes.DATE),
+  source: required(DataTypes.TEXT, 'manual'),
+  externalId: optional(DataTypes.TEXT),
+  syncedAs: optional(DataTypes.TEXT),
+  viewed: required(DataTypes.BOOLEAN, false),
+  recordedAt: optional(DataTypes.DATE),
+});
+
+Measurement.associate = ({ Profile }) => {
+  Measurement.belongsTo(Profile, { as: 'profile' });
+};

@@ -1,0 +1,17 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, optional, required } from '../../defineModel.js';
+
+export const MeasurementDay = defineModel('MeasurementDay', {
+  profileId: key(DataTypes.UUID),
+  date: key(DataTypes.DATEONLY),
+  type: key(DataTypes.TEXT),
+  count: required(DataTypes.INTEGER),
+  sum1: required(DataTypes.DOUBLE),
+  sum2: optional(DataTypes.DOUBLE),
+  low: required(DataTypes.DOUBLE),
+  high: required(DataTypes.DOUBLE),
+});
+
+MeasurementDay.associate = ({ Profile }) => {
+  MeasurementDay.belongsTo(Profile, { as: 'profile' });
+};

@@ -1,0 +1,35 @@
+import { DataTypes, fn } from 'sequelize';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Medicine = defineModel('Medicine', {
+  id: uuidKey(),
+  profileId: required(DataTypes.UUID),
+  productId: optional(DataTypes.UUID),
+  name: required(DataTypes.TEXT),
+  strength: optional(DataTypes.TEXT),
+  dose: optional(DataTypes.TEXT),
+  unit: required(DataTypes.TEXT, 'tablet'),
+  unitsPerDose: required(DataTypes.DECIMAL, 1),
+  stockCount: required(DataTypes.DECIMAL, 0),
+  refillThreshold: required(DataTypes.INTEGER, 5),
+  active: required(DataTypes.BOOLEAN, true),
+  schedule: required(DataTypes.TEXT),
+  times: required(DataTypes.ARRAY(DataTypes.TEXT)),
+  weekdays: required(DataTypes.ARRAY(DataTypes.INTEGER)),
+  everyDays: optional(DataTypes.INTEGER),
+  startDate: required(DataTypes.DATEONLY),
+  endDate: optional(DataTypes.DATEONLY),
+  timeZone: required(DataTypes.TEXT),
+  scheduleFrom: required(DataTypes.DATE),
+  carriedDoses: required(DataTypes.JSONB, {}),
+  uncheckedFrom: optional(DataTypes.DATE),
+  createdAt: required(DataTypes.DATE, fn('now')),
+  unaskedDoses: required(DataTypes.JSONB, {}),
+  earlierDosages: required(DataTypes.JSONB, []),
+});
+
+Medicine.associate = ({ DoseLog, Product, Profile }) => {
+  Medicine.belongsTo(Profile, { as: 'profile' });
+  Medicine.belongsTo(Product, { as: 'product' });
+  Medicine.hasMany(DoseLog, { as: 'logs', foreignKey: 'medicineId' });
+};

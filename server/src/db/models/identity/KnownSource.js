@@ -1,0 +1,13 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const KnownSource = defineModel('KnownSource', {
+  sourceHash: key(DataTypes.BLOB),
+  profileId: required(DataTypes.UUID),
+  kind: required(DataTypes.TEXT),
+  signedInAt: required(DataTypes.DATE),
+});
+
+KnownSource.associate = ({ Profile }) => {
+  KnownSource.belongsTo(Profile, { as: 'profile' });
+};

@@ -1,0 +1,15 @@
+import { DataTypes, fn } from 'sequelize';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Session = defineModel('Session', {
+  id: uuidKey(),
+  profileId: required(DataTypes.UUID),
+  tokenHash: required(DataTypes.BLOB),
+  deviceName: optional(DataTypes.TEXT),
+  createdAt: required(DataTypes.DATE, fn('now')),
+  expiresAt: required(DataTypes.DATE),
+});
+
+Session.associate = ({ Profile }) => {
+  Session.belongsTo(Profile, { as: 'profile' });
+};

@@ -1,0 +1,14 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Write = defineModel('Write', {
+  id: uuidKey(),
+  sessionId: key(DataTypes.UUID),
+  status: required(DataTypes.TEXT),
+  createdId: optional(DataTypes.UUID),
+  startedAt: required(DataTypes.DATE),
+});
+
+Write.associate = ({ Session }) => {
+  Write.belongsTo(Session, { as: 'session' });
+};

@@ -1,0 +1,18 @@
+import { DataTypes, fn } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const SharedHealthDetails = defineModel(
+  'SharedHealthDetails',
+  {
+    orderId: key(DataTypes.UUID),
+    profileId: required(DataTypes.UUID),
+    content: required(DataTypes.JSON),
+    sharedAt: required(DataTypes.DATE, fn('now')),
+  },
+  { tableName: 'snapshots' },
+);
+
+SharedHealthDetails.associate = ({ Order, Profile }) => {
+  SharedHealthDetails.belongsTo(Order, { as: 'order' });
+  SharedHealthDetails.belongsTo(Profile, { as: 'profile' });
+};

@@ -1,0 +1,12 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const Counter = defineModel('Counter', {
+  tenantId: key(DataTypes.UUID),
+  series: key(DataTypes.TEXT),
+  value: required(DataTypes.INTEGER),
+});
+
+Counter.associate = ({ Tenant }) => {
+  Counter.belongsTo(Tenant, { as: 'tenant' });
+};

@@ -1,0 +1,20 @@
+import { DataTypes, fn } from 'sequelize';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Membership = defineModel('Membership', {
+  id: uuidKey(),
+  profileId: optional(DataTypes.UUID),
+  tenantId: required(DataTypes.UUID),
+  branchId: optional(DataTypes.UUID),
+  role: required(DataTypes.TEXT),
+  staffName: required(DataTypes.TEXT),
+  active: required(DataTypes.BOOLEAN, true),
+  createdAt: required(DataTypes.DATE, fn('now')),
+});
+
+Membership.associate = ({ Branch, FormerStaffName, Profile, Tenant }) => {
+  Membership.belongsTo(Profile, { as: 'profile' });
+  Membership.belongsTo(Tenant, { as: 'tenant' });
+  Membership.belongsTo(Branch, { as: 'branch' });
+  Membership.hasMany(FormerStaffName, { as: 'formerNames', foreignKey: 'membershipId' });
+};

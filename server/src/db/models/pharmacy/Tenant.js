@@ -1,0 +1,24 @@
+import { DataTypes, fn } from 'sequelize';
+import { defineModel, generated, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Tenant = defineModel('Tenant', {
+  id: uuidKey(),
+  name: required(DataTypes.TEXT),
+  country: required(DataTypes.TEXT),
+  currency: required(DataTypes.TEXT),
+  deliveryEnabled: required(DataTypes.BOOLEAN, false),
+  locationSecurity: required(DataTypes.BOOLEAN, false),
+  programsEnabled: required(DataTypes.ARRAY(DataTypes.TEXT), []),
+  discountLimitPercent: required(DataTypes.DECIMAL, 10),
+  idleLockMinutes: required(DataTypes.INTEGER, 10),
+  approvedAt: optional(DataTypes.DATE),
+  approvedName: optional(DataTypes.TEXT),
+  publicName: generated(DataTypes.TEXT),
+  closedAt: optional(DataTypes.DATE),
+  createdAt: required(DataTypes.DATE, fn('now')),
+});
+
+Tenant.associate = ({ Branch, Membership }) => {
+  Tenant.hasMany(Branch, { as: 'branches', foreignKey: 'tenantId' });
+  Tenant.hasMany(Membership, { as: 'memberships', foreignKey: 'tenantId' });
+};

@@ -1,0 +1,17 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const DailyProductSale = defineModel('DailyProductSale', {
+  branchId: key(DataTypes.UUID),
+  date: key(DataTypes.DATEONLY),
+  productId: key(DataTypes.UUID),
+  qty: required(DataTypes.INTEGER),
+  total: required(DataTypes.DECIMAL),
+  tax: required(DataTypes.DECIMAL),
+  cost: required(DataTypes.DECIMAL),
+});
+
+DailyProductSale.associate = ({ Branch, Product }) => {
+  DailyProductSale.belongsTo(Branch, { as: 'branch' });
+  DailyProductSale.belongsTo(Product, { as: 'product' });
+};

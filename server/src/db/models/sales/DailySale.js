@@ -1,0 +1,17 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const DailySale = defineModel('DailySale', {
+  branchId: key(DataTypes.UUID),
+  date: key(DataTypes.DATEONLY),
+  saleCount: required(DataTypes.INTEGER),
+  discount: required(DataTypes.DECIMAL),
+  refunded: required(DataTypes.DECIMAL),
+  total: required(DataTypes.DECIMAL),
+  tax: required(DataTypes.DECIMAL),
+  cost: required(DataTypes.DECIMAL),
+});
+
+DailySale.associate = ({ Branch }) => {
+  DailySale.belongsTo(Branch, { as: 'branch' });
+};

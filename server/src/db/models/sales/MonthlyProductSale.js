@@ -1,0 +1,18 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, generated, key, required } from '../../defineModel.js';
+
+export const MonthlyProductSale = defineModel('MonthlyProductSale', {
+  branchId: key(DataTypes.UUID),
+  date: key(DataTypes.DATEONLY),
+  productId: key(DataTypes.UUID),
+  qty: required(DataTypes.INTEGER),
+  total: required(DataTypes.DECIMAL),
+  tax: required(DataTypes.DECIMAL),
+  cost: required(DataTypes.DECIMAL),
+  revenueDigits: generated(DataTypes.INTEGER),
+});
+
+MonthlyProductSale.associate = ({ Branch, Product }) => {
+  MonthlyProductSale.belongsTo(Branch, { as: 'branch' });
+  MonthlyProductSale.belongsTo(Product, { as: 'product' });
+};

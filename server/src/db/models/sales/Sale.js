@@ -1,0 +1,46 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+
+export const Sale = defineModel('Sale', {
+  id: uuidKey(),
+  branchId: required(DataTypes.UUID),
+  receiptNo: required(DataTypes.INTEGER),
+  cashierId: required(DataTypes.UUID),
+  customerId: optional(DataTypes.UUID),
+  orderId: optional(DataTypes.UUID),
+  subtotal: required(DataTypes.DECIMAL),
+  discount: required(DataTypes.DECIMAL),
+  tax: required(DataTypes.DECIMAL),
+  total: required(DataTypes.DECIMAL),
+  cost: required(DataTypes.DECIMAL),
+  change: required(DataTypes.DECIMAL),
+  method: required(DataTypes.TEXT),
+  paymentRef: optional(DataTypes.TEXT),
+  verifiedLocation: required(DataTypes.BOOLEAN),
+  prescriptionRef: optional(DataTypes.TEXT),
+  businessDate: required(DataTypes.DATEONLY),
+  tillDate: required(DataTypes.DATEONLY),
+  at: required(DataTypes.DATE),
+  itemNames: required(DataTypes.JSON),
+  refunded: optional(DataTypes.DECIMAL),
+});
+
+Sale.associate = ({
+  Branch,
+  Membership,
+  Order,
+  Payment,
+  Profile,
+  Refund,
+  SaleAllocation,
+  SaleLine,
+}) => {
+  Sale.belongsTo(Branch, { as: 'branch' });
+  Sale.belongsTo(Membership, { as: 'cashier' });
+  Sale.belongsTo(Profile, { as: 'customer' });
+  Sale.belongsTo(Order, { as: 'order' });
+  Sale.hasMany(SaleLine, { as: 'items', foreignKey: 'saleId' });
+  Sale.hasMany(Payment, { as: 'payments', foreignKey: 'saleId' });
+  Sale.hasMany(Refund, { as: 'refunds', foreignKey: 'saleId' });
+  Sale.hasMany(SaleAllocation, { as: 'allocations', foreignKey: 'saleId' });
+};

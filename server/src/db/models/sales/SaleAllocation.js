@@ -1,0 +1,17 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const SaleAllocation = defineModel('SaleAllocation', {
+  saleId: key(DataTypes.UUID),
+  batchId: key(DataTypes.UUID),
+  productId: required(DataTypes.UUID),
+  qty: required(DataTypes.INTEGER),
+  returnedQty: required(DataTypes.INTEGER, 0),
+  costPrice: required(DataTypes.DECIMAL(16, 4)),
+});
+
+SaleAllocation.associate = ({ Product, Sale, StockBatch }) => {
+  SaleAllocation.belongsTo(Sale, { as: 'sale' });
+  SaleAllocation.belongsTo(StockBatch, { as: 'batch' });
+  SaleAllocation.belongsTo(Product, { as: 'product' });
+};

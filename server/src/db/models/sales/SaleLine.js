@@ -1,0 +1,22 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const SaleLine = defineModel('SaleLine', {
+  saleId: key(DataTypes.UUID),
+  position: key(DataTypes.INTEGER),
+  productId: required(DataTypes.UUID),
+  name: required(DataTypes.TEXT),
+  qty: required(DataTypes.INTEGER),
+  unitPrice: required(DataTypes.DECIMAL),
+  taxRate: required(DataTypes.DECIMAL),
+  discount: required(DataTypes.DECIMAL),
+  tax: required(DataTypes.DECIMAL),
+  total: required(DataTypes.DECIMAL),
+  cost: required(DataTypes.DECIMAL),
+  scannedLots: required(DataTypes.ARRAY(DataTypes.TEXT), []),
+});
+
+SaleLine.associate = ({ Product, Sale }) => {
+  SaleLine.belongsTo(Sale, { as: 'sale' });
+  SaleLine.belongsTo(Product, { as: 'product' });
+};

@@ -1,0 +1,13 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, optional, required } from '../../defineModel.js';
+
+export const Till = defineModel('Till', {
+  branchId: key(DataTypes.UUID),
+  lastReceiptNo: required(DataTypes.INTEGER, 0),
+  closedThrough: optional(DataTypes.DATEONLY),
+  openingFloat: required(DataTypes.DECIMAL, 0),
+});
+
+Till.associate = ({ Branch }) => {
+  Till.belongsTo(Branch, { as: 'branch' });
+};

@@ -1,0 +1,14 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, required, uuidKey } from '../../defineModel.js';
+
+export const DailyStockChange = defineModel('DailyStockChange', {
+  id: uuidKey(),
+  branchId: required(DataTypes.UUID),
+  dayStart: required(DataTypes.DATE),
+  qty: required(DataTypes.BIGINT),
+  value: required(DataTypes.DECIMAL),
+});
+
+DailyStockChange.associate = ({ Branch }) => {
+  DailyStockChange.belongsTo(Branch, { as: 'branch' });
+};

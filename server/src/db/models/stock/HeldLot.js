@@ -1,0 +1,14 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, optional, required } from '../../defineModel.js';
+
+export const HeldLot = defineModel('HeldLot', {
+  orderId: key(DataTypes.UUID),
+  batchId: key(DataTypes.UUID),
+  qty: required(DataTypes.INTEGER),
+  packedQty: optional(DataTypes.INTEGER),
+});
+
+HeldLot.associate = ({ Order, StockBatch }) => {
+  HeldLot.belongsTo(Order, { as: 'order' });
+  HeldLot.belongsTo(StockBatch, { as: 'batch' });
+};

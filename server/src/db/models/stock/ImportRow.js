@@ -1,0 +1,21 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, optional, required } from '../../defineModel.js';
+
+export const ImportRow = defineModel('ImportRow', {
+  importId: key(DataTypes.UUID),
+  line: key(DataTypes.INTEGER),
+  part: required(DataTypes.INTEGER),
+  name: required(DataTypes.TEXT),
+  outcome: required(DataTypes.TEXT),
+  productId: optional(DataTypes.UUID),
+  price: optional(DataTypes.DECIMAL),
+  rxRequired: optional(DataTypes.BOOLEAN),
+  changes: required(DataTypes.JSON),
+  lots: required(DataTypes.JSON),
+  notes: required(DataTypes.JSON),
+});
+
+ImportRow.associate = ({ Product, ProductImport }) => {
+  ImportRow.belongsTo(ProductImport, { as: 'import' });
+  ImportRow.belongsTo(Product, { as: 'product' });
+};

@@ -1,0 +1,39 @@
+import { DataTypes, fn } from 'sequelize';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+
+export const ProductImport = defineModel(
+  'ProductImport',
+  {
+    id: uuidKey(),
+    tenantId: required(DataTypes.UUID),
+    branchId: optional(DataTypes.UUID),
+    membershipId: required(DataTypes.UUID),
+    fileName: required(DataTypes.TEXT),
+    content: optional(DataTypes.BLOB),
+    choices: required(DataTypes.JSON),
+    status: required(DataTypes.TEXT, 'queued'),
+    problem: optional(DataTypes.JSON),
+    attempts: required(DataTypes.INTEGER, 0),
+    parts: required(DataTypes.INTEGER, 1),
+    partsSaved: required(DataTypes.INTEGER, 0),
+    created: required(DataTypes.INTEGER, 0),
+    updated: required(DataTypes.INTEGER, 0),
+    unchanged: required(DataTypes.INTEGER, 0),
+    refused: required(DataTypes.INTEGER, 0),
+    lotsAdded: required(DataTypes.INTEGER, 0),
+    lotsKept: required(DataTypes.INTEGER, 0),
+    at: required(DataTypes.DATE, fn('now')),
+    review: optional(DataTypes.TEXT),
+    headerLine: optional(DataTypes.INTEGER),
+    skippedSheets: required(DataTypes.ARRAY(DataTypes.TEXT), []),
+    skipped: required(DataTypes.INTEGER, 0),
+    noted: required(DataTypes.INTEGER, 0),
+  },
+  { defaultScope: { attributes: { exclude: ['content'] } } },
+);
+
+ProductImport.associate = ({ Branch, Membership, Tenant }) => {
+  ProductImport.belongsTo(Tenant, { as: 'tenant' });
+  ProductImport.belongsTo(Branch, { as: 'branch' });
+  ProductImport.belongsTo(Membership, { as: 'membership' });
+};

@@ -1,0 +1,15 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const Reservation = defineModel('Reservation', {
+  orderId: key(DataTypes.UUID),
+  productId: key(DataTypes.UUID),
+  branchId: required(DataTypes.UUID),
+  qty: required(DataTypes.INTEGER),
+});
+
+Reservation.associate = ({ Branch, Order, Product }) => {
+  Reservation.belongsTo(Order, { as: 'order' });
+  Reservation.belongsTo(Product, { as: 'product' });
+  Reservation.belongsTo(Branch, { as: 'branch' });
+};

@@ -1,0 +1,13 @@
+import { DataTypes } from 'sequelize';
+import { defineModel, key, required } from '../../defineModel.js';
+
+export const StocktakeAnswer = defineModel('StocktakeAnswer', {
+  stocktakeId: key(DataTypes.UUID),
+  moveId: key(DataTypes.BIGINT),
+  allowedQty: required(DataTypes.INTEGER),
+});
+
+StocktakeAnswer.associate = ({ StockMove, Stocktake }) => {
+  StocktakeAnswer.belongsTo(Stocktake, { as: 'stocktake' });
+  StocktakeAnswer.belongsTo(StockMove, { as: 'move' });
+};

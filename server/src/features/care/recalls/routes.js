@@ -1,0 +1,51 @@
+import { pageQuery } from '@ambervial/domain/schemas/fields';
+import {
+  liftSchema,
+  lotQuerySchema,
+  recallQuerySchema,
+  recallSchema,
+} from '@ambervial/domain/schemas/recalls';
+import { canRead, canWrite } from '../../../http/access.js';
+import { liftRecall } from './liftRecall.js';
+import { listRecallCustomers, listRecalls } from './readRecalls.js';
+import { recallLot } from './recallLot.js';
+import { traceLot } from './traceLot.js';
+
+export default [
+  {
+    call: 'GET /recalls',
+    summary: 'The pharmacy’s recalls, newest first',
+    access: canRead('inventory'),
+    query: recallQuerySchema,
+    handle: ({ staff, query }) => listRecalls(staff, query),
+  },
+  {
+    call: 'POST /recalls',
+    summary: 'Quarantines a lot at every branch and tells the customers who got it',
+    access: canWrite('quarantine'),
+    creates: true,
+    body: recallSchema,
+    handle: ({ staff, body }) => recallLot(staff, body),
+  },
+  {
+    call: 'POST /recalls/:id/lift',
+    summary: 'Puts a recalled lot back on sale and tells the customers who were told',
+    access: canWrite('quarantine'),
+    body: liftSchema,
+    handle: ({ staff, params, body }) => liftRecall(staff, params.id, body),
+  },
+  {
+    call: 'GET /recalls/:id/customers',
+    summary: 'The customers who were told, and who has read it',
+    access: canWrite('quarantine'),
+    query: pageQuery,
+    handle: ({ staff, params, query }) => listRecallCustomers(staff, params.id, query),
+  },
+  {
+    call: 'GET /lot-traces',
+    summary: 'A lot’s suppliers, and what was received, sold and is left',
+    access: canRead('inventory'),
+    query: lotQuerySchema,
+    handle: ({ staff, query }) => traceLot(staff, query),
+  },
+];

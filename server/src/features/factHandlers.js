@@ -1,0 +1,19 @@
+import { handleFacts } from '../facts.js';
+import { settleSupplies } from './care/homeTopUps/settleSupplies.js';
+import { supplyMedicines } from './care/homeTopUps/supplyMedicines.js';
+import { lockCatalogue } from './catalogue/products/catalogueChanges.js';
+import { moveMedicines } from './health/medicines/saveMedicine.js';
+import { recountDays } from './health/readings/days.js';
+import { renameStaff } from './pharmacy/staff/renameStaff.js';
+
+// Who handles what a lower area announces. Each list runs in its order, which is also the order of locks.
+handleFacts({
+  nameChanged: [({ person, fullName }) => renameStaff(person.id, fullName)],
+  timeZoneChanged: [
+    ({ person }) => recountDays(person.id),
+    ({ person, timeZone }) => moveMedicines(person, timeZone),
+  ],
+  branchOpening: [({ tenantId }) => lockCatalogue(tenantId)],
+  medicineAdded: [({ medicine }) => settleSupplies(medicine)],
+  orderCompleted: [({ order, lines }) => supplyMedicines(order, lines)],
+});

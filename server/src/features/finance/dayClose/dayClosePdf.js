@@ -1,0 +1,47 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { cashSteps } from '@ambervial/domain/finance/till';
+import { createFormat } from '@ambervial/domain/format';
+import { pdfReply } from '../../../documents/pdfReply.js';
+import { pdfTable } from '../../../documents/pdfTable.js';
+
+const FLOWS = ['taken', 'refunded', 'spent'];
+
+export const dayClosePdf = (staff, close, { t, language }) => {
+  const branch = branchOf(staff, close.branchId);
+  const format = createFormat({
+    language,
+    timeZone: branch.timeZone,
+    currency: staff.tenant.currency,
+  });
+
+  return pdfReply(t('finance.closeFile', { date: close.date }), {
+    language,
+    content: [
+      { text: t('finance.closeTitle', { date: format.date(close.date) }), style: 'title' },
+      `${staff.tenant.name}, ${branch.name}`,
+      {
+        text: t('finance.closedBy', { name: close.staffName, time: format.dateTime(close.at) }),
+        style: 'muted',
+      },
+      close.firstDate < close.date
+        ? t('finance.covers', { date: format.date(close.firstDate) })
+        : '',
+      pdfTable(
+        [t('finance.drawer'), t('finance.field.amount')],
+        cashSteps(close).map(({ name, amount }) => [
+          t(`finance.step.${name}`),
+          format.money(amount),
+        ]),
+        { hasTotal: true },
+      ),
+      close.note ?? '',
+      pdfTable(
+        ['method', ...FLOWS].map(name => t(`finance.field.${name}`)),
+        close.methods.map(sums => [
+          t(`terms.method.${sums.method}`),
+          ...FLOWS.map(flow => format.money(sums[flow])),
+        ]),
+      ),
+    ],
+  });
+};

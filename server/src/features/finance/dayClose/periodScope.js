@@ -1,0 +1,27 @@
+import { branchesOf } from '@ambervial/domain/branchReach';
+import { completePeriod } from '@ambervial/domain/finance/periods';
+import { sql } from '../../../db/query.js';
+import { todayAt } from '../../stock/ledger/sellable.js';
+
+/** The branches that a report covers. `today` is the latest date that any of them has reached. */
+export const branchScope = (staff, branchId) => {
+  const branches = branchesOf(staff, branchId);
+  return {
+    branchIds: branches.map(branch => branch.id),
+    branches,
+    today: branches.map(todayAt).sort().at(-1),
+    currency: staff.tenant.currency,
+  };
+};
+
+/** Adds the period, and `inPeriod`, the condition for a table of running totals. */
+export const periodScope = (staff, { branchId, ...asked }) => {
+  const scope = branchScope(staff, branchId);
+  const { from, to } = completePeriod(asked, scope.today);
+  return {
+    ...scope,
+    from,
+    to,
+    inPeriod: sql`branch_id = ANY(${scope.branchIds}) AND date BETWEEN ${from} AND ${to}`,
+  };
+};

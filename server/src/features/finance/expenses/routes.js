@@ -1,0 +1,28 @@
+import { expenseSchema, reportQuerySchema } from '@ambervial/domain/schemas/finance';
+import { canRead, canWrite } from '../../../http/access.js';
+import { serveReport } from '../dayClose/serveReport.js';
+import { addExpense, expensesReport, removeExpense } from './expenses.js';
+
+export default [
+  {
+    call: 'GET /expenses',
+    summary: 'A period’s expenses, the latest first',
+    access: canRead('finance'),
+    query: reportQuerySchema,
+    handle: serveReport(expensesReport),
+  },
+  {
+    call: 'POST /expenses',
+    summary: 'Records an expense, of today or an earlier day',
+    access: canWrite('finance'),
+    creates: true,
+    body: expenseSchema,
+    handle: ({ staff, body }) => addExpense(staff, body),
+  },
+  {
+    call: 'DELETE /expenses/:id',
+    summary: 'Removes an expense that no close has counted yet',
+    access: canWrite('finance'),
+    handle: ({ staff, params }) => removeExpense(staff, params.id),
+  },
+];

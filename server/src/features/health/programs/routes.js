@@ -1,0 +1,42 @@
+import { pageQuery } from '@ambervial/domain/schemas/fields';
+import { enrollmentChangesSchema, newEnrollmentSchema } from '@ambervial/domain/schemas/health';
+import { signedIn } from '../../../http/access.js';
+import { findEnrollment, listEnrollments } from './readEnrollments.js';
+import { joinProgram, updateEnrollment } from './saveEnrollment.js';
+
+export default [
+  {
+    call: 'GET /enrollments',
+    summary: 'The caller’s enrolments, newest first',
+    access: signedIn,
+    query: pageQuery,
+    handle: ({ person, query }) => listEnrollments(person, query),
+  },
+  {
+    call: 'GET /enrollments/:id',
+    summary: 'One enrolment',
+    access: signedIn,
+    handle: ({ person, params }) => findEnrollment(person, params.id),
+  },
+  {
+    call: 'POST /enrollments',
+    summary: 'Joins a program that the caller’s pharmacy offers',
+    access: signedIn,
+    creates: true,
+    body: newEnrollmentSchema,
+    handle: ({ person, body }) => joinProgram(person, body),
+  },
+  {
+    call: 'PATCH /enrollments/:id',
+    summary: 'Changes the targets, or leaves the program',
+    access: signedIn,
+    body: enrollmentChangesSchema,
+    handle: ({ person, params, body, t }) => updateEnrollment(person, params.id, body, t),
+  },
+  {
+    call: 'DELETE /enrollments/:id',
+    summary: 'Leaves a program, keeping the enrolment and its readings',
+    access: signedIn,
+    handle: ({ person, params }) => updateEnrollment(person, params.id, { status: 'left' }),
+  },
+];

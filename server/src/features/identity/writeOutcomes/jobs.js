@@ -1,0 +1,11 @@
+import { WRITE_KEPT_MS } from '@ambervial/domain/writes';
+import { Op } from 'sequelize';
+import { Write } from '../../../db/models/index.js';
+
+export default [
+  {
+    name: 'forget-old-writes',
+    cron: '47 3 * * *',
+    run: () => Write.destroy({ where: { startedAt: { [Op.lt]: Date.now() - WRITE_KEPT_MS } } }),
+  },
+];

@@ -1,0 +1,48 @@
+import { branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
+import { areSamePicks } from '@ambervial/domain/orders/heldLots';
+import { canTake } from '@ambervial/domain/orders/orderSteps';
+import { inTransaction } from '../../../db/connection.js';
+import { Reservation } from '../../../db/models/index.js';
+import { heldLotsOf } from '../../stock/ledger/reservations.js';
+import { lockOrder } from './findOrder.js';
+import { exposedOrders } from './queries.js';
+import { reserveOrder } from './reserveOrder.js';
+import { announceOrder, takeStep } from './takeStep.js';
+
+const rework = async order => {
+  const before = await heldLotsOf(order.id);
+  if ((await reserveOrder(order)).fellShort) {
+    await takeStep(order, 'rework');
+  } else if (!areSamePicks(before, await heldLotsOf(order.id))) {
+    await announceOrder(order);
+  }
+};
+
+/**
+ * Finds other lots for the orders that have lost theirs, and makes a new offer where there are too few.
+ * Call it after the stock change has committed, since an order is locked before its products.
+ */
+export const reworkOrders = async (branch, productIds) => {
+  for (const { id } of await exposedOrders(branch, productIds)) {
+    await inTransaction(async () => {
+      const order = await lockOrder(id);
+      if (canTake(order, 'rework')) {
+        await rework(order);
+      }
+    });
+  }
+};
+
+/** Brings one order up to date before staff rely on its lots, since these expire with nobody's doing. */
+export const reworkOrder = async (staff, orderId) => {
+  const reservations = await Reservation.findAll({
+    where: { orderId, branchId: branchIdsOf(staff) },
+    raw: true,
+  });
+  if (reservations.length > 0) {
+    await reworkOrders(
+      branchOf(staff, reservations[0].branchId),
+      reservations.map(({ productId }) => productId),
+    );
+  }
+};

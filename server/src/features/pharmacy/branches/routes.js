@@ -1,0 +1,33 @@
+import { branchSchema, newBranchSchema } from '@ambervial/domain/schemas/admin';
+import { anyStaff, canWrite } from '../../../http/access.js';
+import { createBranch, findBranch, listBranches, updateBranch } from './branches.js';
+
+export default [
+  {
+    call: 'GET /branches',
+    summary: 'The branches that the membership reaches',
+    access: anyStaff,
+    handle: ({ staff }) => listBranches(staff),
+  },
+  {
+    call: 'GET /branches/:id',
+    summary: 'One branch',
+    access: anyStaff,
+    handle: ({ staff, params }) => findBranch(staff, params.id),
+  },
+  {
+    call: 'POST /branches',
+    summary: 'Adds a branch; for an admin of all branches',
+    access: canWrite('admin'),
+    creates: true,
+    body: newBranchSchema,
+    handle: ({ staff, body }) => createBranch(staff, body),
+  },
+  {
+    call: 'PATCH /branches/:id',
+    summary: 'Changes a branch or its geofence',
+    access: canWrite('admin'),
+    body: branchSchema.partial(),
+    handle: ({ staff, params, body }) => updateBranch(staff, params.id, body),
+  },
+];

@@ -1,0 +1,69 @@
+import {
+  inviteCodeSchema,
+  membershipChangesSchema,
+  newInviteSchema,
+} from '@ambervial/domain/schemas/admin';
+import { pageQuery, searchQuery } from '@ambervial/domain/schemas/fields';
+import { canRead, canWrite, signedIn } from '../../../http/access.js';
+import { acceptInvite, acceptInviteCode, declineInvite } from './answerInvite.js';
+import { inviteStaff, withdrawInvite } from './inviteStaff.js';
+import { listMemberships } from './listMemberships.js';
+import { listInvites } from './readInvites.js';
+import { updateMembership } from './updateMembership.js';
+
+export default [
+  {
+    call: 'GET /memberships',
+    summary: 'The staff within the admin’s reach, active ones first',
+    access: canRead('admin'),
+    query: searchQuery,
+    handle: ({ staff, query }) => listMemberships(staff, query),
+  },
+  {
+    call: 'PATCH /memberships/:id',
+    summary: 'Changes a role or its branch, deactivates or reactivates it',
+    access: canWrite('admin'),
+    body: membershipChangesSchema,
+    handle: ({ staff, params, body }) => updateMembership(staff, params.id, body),
+  },
+  {
+    call: 'GET /invites',
+    summary: 'Invites that have not been answered, newest first',
+    access: canRead('admin'),
+    query: pageQuery,
+    handle: ({ staff, query }) => listInvites(staff, query),
+  },
+  {
+    call: 'POST /invites',
+    summary: 'Emails an invite to a role',
+    access: canWrite('admin'),
+    creates: true,
+    body: newInviteSchema,
+    handle: ({ staff, body, language }) => inviteStaff(staff, body, language),
+  },
+  {
+    call: 'DELETE /invites/:id',
+    summary: 'Withdraws an invite',
+    access: canWrite('admin'),
+    handle: ({ staff, params }) => withdrawInvite(staff, params.id),
+  },
+  {
+    call: 'POST /me/invites/accept',
+    summary: 'Accepts the caller’s invite that has this code, and gives the membership',
+    access: signedIn,
+    body: inviteCodeSchema,
+    handle: ({ person, body }) => acceptInviteCode(person, body),
+  },
+  {
+    call: 'POST /me/invites/:id/accept',
+    summary: 'Accepts an invite to the caller’s email, and gives the membership',
+    access: signedIn,
+    handle: ({ person, params }) => acceptInvite(person, params.id),
+  },
+  {
+    call: 'DELETE /me/invites/:id',
+    summary: 'Declines an invite to the caller’s email',
+    access: signedIn,
+    handle: ({ person, params }) => declineInvite(person, params.id),
+  },
+];

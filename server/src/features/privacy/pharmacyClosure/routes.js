@@ -1,0 +1,13 @@
+import { passwordCheckSchema } from '@ambervial/domain/schemas/account';
+import { canWrite } from '../../../http/access.js';
+import { closeTenant } from './closeTenant.js';
+
+export default [
+  {
+    call: 'POST /tenant/closure',
+    summary: 'Closes the pharmacy for good; for an admin of all branches',
+    access: canWrite('admin'),
+    body: passwordCheckSchema,
+    handle: ({ person, staff, body }) => closeTenant(person, staff, body),
+  },
+];

@@ -1,0 +1,70 @@
+import { formatQuery } from '@ambervial/domain/schemas/fields';
+import {
+  deliverySchema,
+  newPurchaseOrderSchema,
+  purchaseOrderChangesSchema,
+  purchaseOrderQuerySchema,
+} from '@ambervial/domain/schemas/procurement';
+import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
+import { canRead, canWrite } from '../../../http/access.js';
+import { advancePurchaseOrder } from './advancePurchaseOrder.js';
+import { bookDelivery } from './bookDelivery.js';
+import { purchaseOrderPdf } from './purchaseOrderPdf.js';
+import { findPurchaseOrder, listPurchaseOrders } from './readPurchaseOrders.js';
+import { createPurchaseOrder, updatePurchaseOrder } from './savePurchaseOrder.js';
+
+const STEP_SUMMARIES = {
+  submit: 'Marks a draft as sent to its supplier',
+  close: 'Closes a partly received order short',
+  cancel: 'Cancels an order of which nothing has arrived',
+};
+
+export default [
+  {
+    call: 'GET /purchase-orders',
+    summary: 'Purchase orders, the latest first',
+    access: canRead('procurement'),
+    query: purchaseOrderQuerySchema,
+    handle: ({ staff, query }) => listPurchaseOrders(staff, query),
+  },
+  {
+    call: 'GET /purchase-orders/:id',
+    summary: 'One purchase order, as JSON or as a PDF for its supplier',
+    access: canRead('procurement'),
+    query: formatQuery('pdf'),
+    handle: async ({ staff, params, query, ...reader }) => {
+      const order = await findPurchaseOrder(staff, params.id);
+      return query.format === 'pdf' ? purchaseOrderPdf(staff, order, reader) : order;
+    },
+  },
+  {
+    call: 'POST /purchase-orders',
+    summary: 'Drafts a purchase order',
+    access: canWrite('procurement'),
+    creates: true,
+    body: newPurchaseOrderSchema,
+    handle: ({ staff, body }) => createPurchaseOrder(staff, body),
+  },
+  {
+    call: 'PATCH /purchase-orders/:id',
+    summary: 'Changes a draft',
+    access: canWrite('procurement'),
+    body: purchaseOrderChangesSchema,
+    handle: ({ staff, params, body }) => updatePurchaseOrder(staff, params.id, body),
+  },
+  ...Object.entries(STEP_SUMMARIES).map(([step, summary]) => ({
+    call: `POST /purchase-orders/:id/${step}`,
+    summary,
+    access: canWrite('procurement'),
+    body: seenVersionSchema,
+    handle: ({ staff, params, body }) => advancePurchaseOrder(staff, params.id, step, body.version),
+  })),
+  {
+    call: 'POST /purchase-orders/:id/receipts',
+    summary: 'Books a delivery, whole or in part, into stock',
+    access: canWrite('procurement'),
+    creates: true,
+    body: deliverySchema,
+    handle: ({ staff, params, body }) => bookDelivery(staff, params.id, body),
+  },
+];

@@ -1,0 +1,21 @@
+import { sequelize } from '../../../db/connection.js';
+import { anyone } from '../../../http/access.js';
+import { loadFromFeatures } from '../../loadFromFeatures.js';
+import { describeApi } from './describeApi.js';
+
+let description;
+
+export default [
+  {
+    call: 'GET /health',
+    summary: 'Answers 200 while the database does',
+    access: anyone,
+    handle: () => sequelize.authenticate().then(() => ({ status: 'ok' })),
+  },
+  {
+    call: 'GET /openapi.json',
+    summary: 'Describes every call',
+    access: anyone,
+    handle: () => (description ??= loadFromFeatures('routes.js').then(describeApi)),
+  },
+];

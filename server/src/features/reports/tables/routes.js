@@ -1,0 +1,30 @@
+import { reportQuerySchema } from '@ambervial/domain/schemas/finance';
+import { canRead } from '../../../http/access.js';
+import { serveReport } from '../../finance/dayClose/serveReport.js';
+import { expiringReport } from './expiringReport.js';
+import { salesReport } from './salesReport.js';
+import { valuationReport } from './valuationReport.js';
+
+export default [
+  {
+    call: 'GET /reports/sales',
+    summary: 'Each sale and refund of a period, with its tax and margin',
+    access: canRead('salesReports'),
+    query: reportQuerySchema,
+    handle: serveReport(salesReport),
+  },
+  {
+    call: 'GET /reports/stock-valuation',
+    summary: 'Each product’s stock and its cost at the end of the day `to`',
+    access: canRead('stockReports'),
+    query: reportQuerySchema,
+    handle: serveReport(valuationReport),
+  },
+  {
+    call: 'GET /reports/expiring-batches',
+    summary: 'Batches in stock that expire in a period, with the value at risk',
+    access: canRead('stockReports'),
+    query: reportQuerySchema,
+    handle: serveReport(expiringReport),
+  },
+];

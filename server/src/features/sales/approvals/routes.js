@@ -1,0 +1,24 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { branchChoice } from '@ambervial/domain/schemas/fields';
+import { approvalCheckSchema } from '@ambervial/domain/schemas/sales';
+import { canRead, canWrite } from '../../../http/access.js';
+import { listApprovers, verifyApproval } from './approvers.js';
+
+export default [
+  {
+    call: 'GET /approvers',
+    summary: 'The pharmacists and admins who can approve at a branch',
+    access: canRead('pos'),
+    query: branchChoice,
+    handle: ({ staff, query }) => listApprovers(branchOf(staff, query.branchId)),
+  },
+  {
+    call: 'POST /approval-checks',
+    summary: 'Refuses an approver’s PIN if it is wrong, before the customer is asked to pay',
+    access: canWrite('pos'),
+    body: approvalCheckSchema,
+    handle: async ({ staff, body }) => {
+      await verifyApproval(staff, branchOf(staff, body.branchId), body.approval);
+    },
+  },
+];

@@ -1,0 +1,14 @@
+import { refundSchema } from '@ambervial/domain/schemas/sales';
+import { canWrite } from '../../../http/access.js';
+import { refundSale } from './refundSale.js';
+
+export default [
+  {
+    call: 'POST /sales/:id/refunds',
+    summary: 'Pays back some or all of a sale, and quarantines the units',
+    access: canWrite('pos'),
+    creates: true,
+    body: refundSchema,
+    handle: ({ staff, params, body }) => refundSale(staff, params.id, body),
+  },
+];

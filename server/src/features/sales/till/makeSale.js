@@ -1,0 +1,115 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { Conflict, found, Refusal } from '@ambervial/domain/errors';
+import { geofenceProblem } from '@ambervial/domain/geofence';
+import { exactMoney, toMoney } from '@ambervial/domain/money';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { mattersToApprove } from '@ambervial/domain/sales/approvals';
+import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import Big from 'big.js';
+import { createOnce } from '../../../db/createOnce.js';
+import { handOverOrder } from '../../orders/customerOrders/handOverOrder.js';
+import { reworkOrder } from '../../orders/customerOrders/reworkOrders.js';
+import { planTaking } from '../../stock/ledger/ledger.js';
+import { lockStock } from '../../stock/ledger/lockStock.js';
+import { approverOf, colleagueFor } from '../approvals/approvers.js';
+import { checkPacks } from './checkPacks.js';
+import { findSale } from './readSales.js';
+import { recordSale } from './recordSale.js';
+
+const AUDITED_AS = {
+  prescription: 'sale.prescriptionApproved',
+  discount: 'sale.discountApproved',
+};
+
+const checkPosition = ({ tenant }, branch, position) => {
+  const problem = tenant.locationSecurity && geofenceProblem(branch, position);
+  if (problem) {
+    throw new Refusal(problem.code, {}, { details: problem });
+  }
+};
+
+const cartLines = (wanted, stock, currency) =>
+  [...wanted].map(([productId, qty]) => {
+    const product = found(stock.get(productId).product);
+    const name = productLabel(product);
+    if (product.archived) {
+      throw new Refusal('sales.archived', { name });
+    }
+    return {
+      productId,
+      name,
+      qty,
+      unitPrice: toMoney(product.price, currency),
+      taxRate: product.taxRate,
+      rxRequired: product.rxRequired,
+    };
+  });
+
+const checkTotals = ({ lines, subtotal, total }, { discount, expectedTotal }, currency) => {
+  if (expectedTotal && !Big(expectedTotal).eq(total)) {
+    throw new Conflict('sales.priceChanged', {}, { details: { lines } });
+  }
+  if (discount && Big(exactMoney(discount, currency, 'discount')).gt(subtotal)) {
+    throw new Refusal('sales.discountTooLarge', {}, { field: 'discount' });
+  }
+};
+
+const sell = async (staff, branch, request, colleague) => {
+  const { id, orderId, scanned, discountPercent, prescriptionRef } = request;
+  const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
+
+  const handedOver = orderId && (await handOverOrder(staff, branch, orderId));
+  const wanted = unitsByProduct(handedOver?.lines ?? request.lines);
+  const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
+  const lines = handedOver?.lines ?? cartLines(wanted, stock, currency);
+  checkPosition(staff, branch, request.position);
+  const priced = priceSale({ ...request, lines }, currency);
+  checkTotals(priced, request, currency);
+
+  const matters = mattersToApprove({ ...priced, discountPercent }, discountLimitPercent);
+  const approvals = matters.map(matter => ({
+    action: AUDITED_AS[matter],
+    actorId: approverOf(matter, staff, colleague).id,
+  }));
+  if (matters.includes('prescription') && !prescriptionRef) {
+    throw new Refusal('sales.needsReference', {}, { field: 'prescriptionRef' });
+  }
+
+  // Checked under the products' lock, so that a recall made while we waited for it counts.
+  if (scanned.length > 0) {
+    await checkPacks(branch, scanned);
+  }
+  const taking = planTaking(staff, stock, lines, {
+    reason: 'sale',
+    refId: id,
+    scanned,
+    held: handedOver?.held,
+  });
+
+  return recordSale(staff, branch, {
+    ...request,
+    ...taking,
+    priced,
+    approvals,
+    customerId: handedOver?.order.profileId,
+    verifiedLocation: locationSecurity,
+  });
+};
+
+/** Sells a cart, or hands over a ready order. A repeat gives the first sale, wherever the tablet now is. */
+export const makeSale = async (staff, request) => {
+  const { id, lines, orderId, discount, discountPercent, payments } = request;
+  const branch = branchOf(staff, request.branchId);
+  const colleague = await colleagueFor(staff, branch, request);
+  if (orderId) {
+    await reworkOrder(staff, orderId);
+  }
+
+  return createOnce({
+    id,
+    sameAs: [branch.id, lines, orderId, discount ?? '0', discountPercent ?? '0', payments],
+    find: () => findSale(staff, id),
+    create: () => sell(staff, branch, request, colleague),
+  });
+};

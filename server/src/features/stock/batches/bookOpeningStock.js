@@ -1,0 +1,42 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { createOnce } from '../../../db/createOnce.js';
+import { queryRow, sql } from '../../../db/query.js';
+import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
+import { audit } from '../../identity/audit/audit.js';
+import { addStock } from '../ledger/ledger.js';
+import { publishStock } from '../ledger/publishStock.js';
+import { findBatch } from './readBatches.js';
+
+/** Books in stock that no purchase order brought. */
+export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
+  const branch = branchOf(staff, branchId);
+  const product = await findOwnProduct(staff, lot.productId);
+
+  // The units may have joined an older batch, so the move says where they went.
+  const find = async () => {
+    const { batchId } = await queryRow(sql`
+      SELECT batch_id FROM stock_moves WHERE branch_id = ${branch.id} AND product_id = ${product.id} AND ref_id = ${id}`);
+    return findBatch(staff, batchId);
+  };
+
+  return createOnce({
+    id,
+    sameAs: [branch.id, lot],
+    find,
+    create: async () => {
+      const [{ batchId }] = await addStock(staff, branch, [{ ...lot, newBatchId: id }], {
+        reason: 'receive',
+        refId: id,
+      });
+      const batch = await findBatch(staff, batchId);
+      await audit(staff, 'stockBatch.opened', batch, {
+        name: productLabel(product),
+        batchNo: lot.batchNo,
+        qty: lot.qty,
+      });
+      await publishStock(branch.id);
+      return batch;
+    },
+  });
+};

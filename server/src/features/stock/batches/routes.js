@@ -1,0 +1,78 @@
+import { branchChoice } from '@ambervial/domain/schemas/fields';
+import {
+  adjustmentSchema,
+  batchQuerySchema,
+  moveQuerySchema,
+  expiredWriteOffSchema,
+  newBatchSchema,
+  quarantineSchema,
+} from '@ambervial/domain/schemas/stock';
+import { canRead, canWrite } from '../../../http/access.js';
+import { bookOpeningStock } from './bookOpeningStock.js';
+import { adjustBatch, quarantineBatch, releaseBatch } from './changeBatch.js';
+import { readExpiredStock, writeOffExpired } from './expiredStock.js';
+import { listMoves } from './listMoves.js';
+import { listBatches } from './readBatches.js';
+
+export default [
+  {
+    call: 'GET /stock-batches',
+    summary: 'Each product’s batches, earliest expiry first',
+    access: canRead('inventory', 'pos'),
+    query: batchQuerySchema,
+    handle: ({ staff, query }) => listBatches(staff, query),
+  },
+  {
+    call: 'POST /stock-batches',
+    summary: 'Books opening stock',
+    access: canWrite('inventory'),
+    creates: true,
+    body: newBatchSchema,
+    handle: ({ staff, body }) => bookOpeningStock(staff, body),
+  },
+  {
+    call: 'POST /stock-batches/:id/adjustments',
+    summary: 'Adds or removes units, with a reason',
+    access: canWrite('inventory'),
+    creates: true,
+    body: adjustmentSchema,
+    handle: ({ staff, params, body }) => adjustBatch(staff, params.id, body),
+  },
+  {
+    call: 'POST /stock-batches/:id/quarantines',
+    summary: 'Holds units back from sale',
+    access: canWrite('inventory', 'quarantine'),
+    creates: true,
+    body: quarantineSchema,
+    handle: ({ staff, params, body }) => quarantineBatch(staff, params.id, body),
+  },
+  {
+    call: 'POST /stock-batches/:id/releases',
+    summary: 'Puts quarantined units back on sale',
+    access: canWrite('quarantine'),
+    creates: true,
+    body: quarantineSchema,
+    handle: ({ staff, params, body }) => releaseBatch(staff, params.id, body),
+  },
+  {
+    call: 'GET /stock-moves',
+    summary: 'A product’s moves at a branch, newest first',
+    access: canRead('inventory'),
+    query: moveQuerySchema,
+    handle: ({ staff, query }) => listMoves(staff, query),
+  },
+  {
+    call: 'GET /expired-batches/total',
+    summary: 'The number and value of a branch’s expired units',
+    access: canRead('inventory'),
+    query: branchChoice,
+    handle: ({ staff, query }) => readExpiredStock(staff, query),
+  },
+  {
+    call: 'POST /expired-batches/write-off',
+    summary: 'Writes off a branch’s expired units',
+    access: canWrite('inventory'),
+    body: expiredWriteOffSchema,
+    handle: ({ staff, body }) => writeOffExpired(staff, body),
+  },
+];

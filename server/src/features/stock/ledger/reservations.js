@@ -1,0 +1,60 @@
+import { shareBatches, withShare } from '@ambervial/domain/orders/heldLots';
+import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { sumQty } from '@ambervial/domain/stock/picking';
+import { HeldLot, Reservation } from '../../../db/models/index.js';
+import { lockStock } from './lockStock.js';
+
+// A reservation is the quantity that a customer was promised, and its held lots are the packs that supply it.
+// When one of those is lost, the reservation keeps its replacement from being sold.
+
+export const heldLotsOf = orderId => HeldLot.findAll({ where: { orderId }, raw: true });
+
+export const releaseStock = async orderId => {
+  await Reservation.destroy({ where: { orderId } });
+  await HeldLot.destroy({ where: { orderId } });
+};
+
+/** The products' reservations, oldest order first, each with all the `lots` that its order holds. */
+const readClaims = async (branch, productIds) => {
+  const reservations = await Reservation.findAll({
+    where: { branchId: branch.id, productId: productIds },
+    include: { association: 'order', attributes: [] },
+    order: [['order', 'number']],
+    raw: true,
+  });
+  const lots = await heldLotsOf(reservations.map(({ orderId }) => orderId));
+  return reservations.map(claim => ({
+    ...claim,
+    lots: lots.filter(lot => lot.orderId === claim.orderId),
+  }));
+};
+
+/** An order that has not reserved the product before comes after all that have. */
+const shareFor = (own, batches, claims) => {
+  const queue = new Map(claims.map(claim => [claim.orderId, claim])).set(own.orderId, own);
+  return shareBatches(batches, [...queue.values()])[[...queue.keys()].indexOf(own.orderId)];
+};
+
+/** Reserves as much of an order's lines as it can have, keeping the lots that it holds. Gives the units by product id. */
+export const reserveStock = async (branch, orderId, lines) => {
+  const wanted = unitsByProduct(lines);
+  const stock = await lockStock(branch, [...wanted.keys()]);
+  const claims = await readClaims(branch, [...wanted.keys()]);
+  const lots = await heldLotsOf(orderId);
+
+  const reserved = [...wanted].map(([productId, qty]) => {
+    const { batches } = stock.get(productId);
+    const rivals = claims.filter(claim => claim.productId === productId);
+    const share = shareFor({ orderId, qty, lots }, batches, rivals);
+    const held = withShare(lots, batches, share);
+    return { orderId, branchId: branch.id, productId, qty: sumQty(held), held };
+  });
+
+  // The lots of a product that has dropped off the order stay, until they are taken out of the bag.
+  const batchId = [...stock.values()].flatMap(({ batches }) => batches.map(batch => batch.id));
+  await HeldLot.destroy({ where: { orderId, batchId } });
+  await HeldLot.bulkCreate(reserved.flatMap(({ held }) => held.map(lot => ({ ...lot, orderId }))));
+  await Reservation.destroy({ where: { orderId } });
+  await Reservation.bulkCreate(reserved.filter(({ qty }) => qty > 0));
+  return unitsByProduct(reserved);
+};

@@ -1,0 +1,36 @@
+import { branchChoice } from '@ambervial/domain/schemas/fields';
+import { levelQuerySchema, reorderLevelSchema } from '@ambervial/domain/schemas/stock';
+import { canRead, canWrite } from '../../../http/access.js';
+import { changeReorderLevel } from './changeReorderLevel.js';
+import { countLevels, findLevel, listLevels } from './readLevels.js';
+
+export default [
+  {
+    call: 'GET /stock-levels',
+    summary: 'Products with their stock at a branch: all, low, out or expiring',
+    access: canRead('inventory'),
+    query: levelQuerySchema,
+    handle: ({ staff, query }) => listLevels(staff, query),
+  },
+  {
+    call: 'GET /stock-levels/counts',
+    summary: 'How many products are low, and how many expiring',
+    access: canRead('inventory'),
+    query: branchChoice,
+    handle: ({ staff, query }) => countLevels(staff, query),
+  },
+  {
+    call: 'GET /stock-levels/:productId',
+    summary: 'One product’s stock at a branch, with its days of cover',
+    access: canRead('inventory'),
+    query: branchChoice,
+    handle: ({ staff, params, query }) => findLevel(staff, params.productId, query),
+  },
+  {
+    call: 'PATCH /stock-levels/:productId',
+    summary: 'Sets a product’s reorder level at a branch',
+    access: canWrite('inventory'),
+    body: reorderLevelSchema,
+    handle: ({ staff, params, body }) => changeReorderLevel(staff, params.productId, body),
+  },
+];

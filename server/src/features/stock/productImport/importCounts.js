@@ -1,0 +1,11 @@
+export const IMPORT_COUNTS = [
+  'partsSaved',
+  'created',
+  'updated',
+  'unchanged',
+  'refused',
+  'skipped',
+  'noted',
+  'lotsAdded',
+  'lotsKept',
+];

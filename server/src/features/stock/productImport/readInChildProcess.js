@@ -1,0 +1,44 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { Refusal } from '@ambervial/domain/errors';
+import { MINUTE_MS } from '@ambervial/domain/time';
+import AsyncLock from 'async-lock';
+
+const READER = new URL('reader/main.js', import.meta.url);
+const HEAP_MEGABYTES = 1024;
+// These stop the whole server, and say nothing of the file.
+const SHUTDOWN_SIGNALS = ['SIGINT', 'SIGTERM'];
+
+const turns = new AsyncLock();
+
+const runReader = async (task, input) => {
+  const reader = fork(READER, {
+    execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`],
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    timeout: MINUTE_MS,
+    killSignal: 'SIGKILL',
+  });
+  let answer;
+  reader.once('message', message => (answer = message));
+  reader.send({ task, input });
+
+  const [, signal] = await once(reader, 'close');
+  if (!answer) {
+    // The same file would end the reader the same way, so only a shutdown is worth another try.
+    throw SHUTDOWN_SIGNALS.includes(signal)
+      ? new Error(`The file reader was stopped by ${signal}`)
+      : new Refusal(signal ? 'imports.tooHeavy' : 'imports.unreadable');
+  }
+  if (answer.problem) {
+    throw new Refusal(answer.problem.code, answer.problem.values);
+  }
+  return answer.result;
+};
+
+/**
+ * Runs one of reader/tasks.js in a process of its own, one file at a time. A large file then holds up no request,
+ * and one that takes too much memory ends only that process.
+ */
+export const readInChildProcess = (task, input) =>
+  turns.acquire(task, () => runReader(task, input));

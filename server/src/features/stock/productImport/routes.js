@@ -1,0 +1,73 @@
+import { LIMITS } from '@ambervial/domain/limits';
+import { pageQuery } from '@ambervial/domain/schemas/fields';
+import {
+  importPreviewSchema,
+  importRowQuerySchema,
+  newImportSchema,
+  refusalQuerySchema,
+} from '@ambervial/domain/schemas/imports';
+import { canWrite } from '../../../http/access.js';
+import { findImport, listImports, listRefusals, listRows, worded } from './readImports.js';
+import { readInChildProcess } from './readInChildProcess.js';
+import { confirmImport, startImport } from './startImport.js';
+
+const access = canWrite('inventory');
+const upload = { field: 'file', megabytes: LIMITS.importMegabytes };
+
+export default [
+  {
+    call: 'POST /product-imports/preview',
+    summary: 'A file’s headers, first rows and guessed columns; nothing is saved',
+    access,
+    upload,
+    body: importPreviewSchema,
+    handle: ({ file, body }) =>
+      readInChildProcess('preview', {
+        fileName: file.originalname,
+        content: file.buffer,
+        choices: body,
+      }),
+  },
+  {
+    call: 'POST /product-imports',
+    summary: 'Starts importing products and opening stock from a CSV or XLSX file',
+    access,
+    upload,
+    creates: true,
+    body: newImportSchema,
+    handle: async ({ staff, body, file, t }) => worded(await startImport(staff, body, file), t),
+  },
+  {
+    call: 'POST /product-imports/:id/confirm',
+    summary: 'Saves an import that was planned for review',
+    access,
+    handle: async ({ staff, params, t }) => worded(await confirmImport(staff, params.id), t),
+  },
+  {
+    call: 'GET /product-imports',
+    summary: 'Recent imports, newest first',
+    access,
+    query: pageQuery,
+    handle: ({ staff, query, t }) => listImports(staff, query, t),
+  },
+  {
+    call: 'GET /product-imports/:id',
+    summary: 'An import’s progress and counts',
+    access,
+    handle: async ({ staff, params, t }) => worded(await findImport(staff, params.id), t),
+  },
+  {
+    call: 'GET /product-imports/:id/rows',
+    summary: 'What an import adds, changes, notes and skips, line by line',
+    access,
+    query: importRowQuerySchema,
+    handle: ({ staff, params, query, t }) => listRows(staff, params.id, query, t),
+  },
+  {
+    call: 'GET /product-imports/:id/refusals',
+    summary: 'The rows that an import refused, each with its line and reason',
+    access,
+    query: refusalQuerySchema,
+    handle: ({ staff, params, query, ...reader }) => listRefusals(staff, params.id, query, reader),
+  },
+];

@@ -1,0 +1,57 @@
+import { queryRows } from '../../../db/query.js';
+import { auditedChanges } from '../../catalogue/products/catalogueChanges.js';
+import { insertAudit } from '../../identity/audit/audit.js';
+import { addStock, moveStock } from '../ledger/ledger.js';
+import { lockStock } from '../ledger/lockStock.js';
+import { setReorderLevels } from '../ledger/reorderLevels.js';
+import { writeProducts } from './queries.js';
+
+const saveProducts = async (staff, { created, updated }) => {
+  await writeProducts(staff.tenantId, [...updated.map(({ after }) => after), ...created]);
+  const changes = updated.flatMap(({ before, after }) =>
+    auditedChanges(before, after).map(change => ({ ...change, id: after.id })),
+  );
+  await queryRows(insertAudit(staff, changes));
+};
+
+/** What each batch has on the open shelf, as a lot at its new cost. A batch's own cost never changes, so past valuations stand. */
+const lotsAtNewCost = (stock, newCosts) =>
+  newCosts
+    .map(({ batch: { id, productId }, costPrice }) => {
+      const batch = stock.get(productId).batches.find(locked => locked.id === id);
+      return { ...batch, costPrice, qty: batch.qty - batch.quarantinedQty - batch.heldQty };
+    })
+    .filter(lot => lot.qty > 0);
+
+const saveStock = async ({ id, staff, branch }, { lots, newCosts, reorderLevels }) => {
+  const cause = { reason: 'receive', refId: id };
+  const changed = [...reorderLevels, ...newCosts.map(({ batch }) => batch)];
+  // All at once, since two sets of locks taken in turn could cross with a cart's.
+  const stock =
+    changed.length > 0 &&
+    (await lockStock(
+      branch,
+      [...lots, ...changed].map(line => line.productId),
+    ));
+  const rebooked = lotsAtNewCost(stock, newCosts);
+
+  if (reorderLevels.length > 0) {
+    await setReorderLevels(branch, reorderLevels);
+  }
+  if (lots.length + rebooked.length > 0) {
+    await addStock(staff, branch, [...lots, ...rebooked], cause);
+  }
+  if (rebooked.length > 0) {
+    await moveStock(
+      staff,
+      rebooked.map(lot => ({ batchId: lot.id, delta: -lot.qty })),
+      cause,
+    );
+  }
+};
+
+/** Stock comes last, so that the tills wait for these batches as briefly as can be. */
+export const savePlan = async (run, plan) => {
+  await saveProducts(run.staff, plan);
+  await saveStock(run, plan);
+};

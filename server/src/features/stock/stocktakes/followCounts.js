@@ -1,0 +1,69 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { followShelf } from '@ambervial/domain/stock/followShelf';
+import { lotKey } from '@ambervial/domain/stock/planCounts';
+import { dateIn } from '@ambervial/domain/time';
+import { StocktakeCount } from '../../../db/models/index.js';
+import { readBatchesOf, readLinesOf, readMovesSinceCounts } from './queries.js';
+
+/** A Map from the id of each product that has moved since its count to its `{moves, counts, batches, lines}`. */
+const readHistories = async (stocktake, { timeZone }, onlyProductIds) => {
+  const where = { stocktakeId: stocktake.id, ...(onlyProductIds && { productId: onlyProductIds }) };
+  const moves = await readMovesSinceCounts(
+    stocktake,
+    await StocktakeCount.min('afterMoveId', { where }),
+    onlyProductIds,
+  );
+  const productIds = [...new Set(moves.map(move => move.productId))];
+  const histories = new Map(
+    productIds.map(id => [id, { moves: [], counts: [], batches: [], lines: [] }]),
+  );
+  if (histories.size === 0) {
+    return histories;
+  }
+
+  const counts = await StocktakeCount.findAll({
+    where: { ...where, productId: productIds },
+    order: ['id'],
+    raw: true,
+  });
+  const parts = {
+    moves: moves.map(move => ({ ...move, id: Number(move.id), date: dateIn(move.at, timeZone) })),
+    counts: counts.map(count => ({ ...count, afterMoveId: Number(count.afterMoveId) })),
+    batches: await readBatchesOf(stocktake, productIds),
+    lines: await readLinesOf(stocktake, productIds),
+  };
+  for (const [part, rows] of Object.entries(parts)) {
+    rows.forEach(row => histories.get(row.productId)[part].push(row));
+  }
+  return histories;
+};
+
+const describeQuestion = ({ move, ...question }) => {
+  const { id, delta, reason, kind, document, byName, at } = move;
+  return { moveId: id, delta, reason, kind, document, byName, at, ...question };
+};
+
+const followProduct = ([productId, history]) =>
+  followShelf(history).map(lot => ({
+    ...lot,
+    productId,
+    // A lot that was booked after its count has a real cost in place of its line's guess.
+    costPrice: [...history.batches, ...history.lines].find(row => lotKey(row) === lotKey(lot))
+      .costPrice,
+    questions: lot.questions.map(describeQuestion),
+  }));
+
+/**
+ * Adds `followed` to a stocktake: the lots, as they stand at this moment, of the products that have moved since
+ * their count. A closed stocktake has none, since its lines are final.
+ */
+export const followCounts = async (staff, { id, branchId, status }, onlyProductIds) => {
+  const stocktake = { id, branchId, status };
+  const histories =
+    status === 'open'
+      ? await readHistories(stocktake, branchOf(staff, branchId), onlyProductIds)
+      : [];
+  return { ...stocktake, followed: [...histories].flatMap(followProduct) };
+};
+
+export const questionsOf = ({ followed }) => followed.flatMap(lot => lot.questions);

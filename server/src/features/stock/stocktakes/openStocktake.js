@@ -1,0 +1,46 @@
+import { branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
+import { Conflict, found } from '@ambervial/domain/errors';
+import { createOnce } from '../../../db/createOnce.js';
+import { Stocktake } from '../../../db/models/index.js';
+import { nextNumber } from '../../../db/nextNumber.js';
+import { publish } from '../../../realtime/publish.js';
+import { audit } from '../../identity/audit/audit.js';
+import { summarizeStocktake } from './readStocktakes.js';
+
+export const publishStocktake = ({ id, branchId }) =>
+  publish({ type: 'stocktake.updated', stocktakeId: id }, { branchId, modules: ['inventory'] });
+
+export const lockOpenStocktake = async (staff, id) => {
+  const stocktake = found(
+    await Stocktake.findOne({ where: { id, branchId: branchIdsOf(staff) }, lock: true }),
+  );
+  if (stocktake.status !== 'open') {
+    throw new Conflict('stock.stocktakeClosed');
+  }
+  return stocktake;
+};
+
+export const openStocktake = (staff, { id, branchId }) => {
+  const branch = branchOf(staff, branchId);
+
+  return createOnce({
+    id,
+    sameAs: ['stocktake', branch.id],
+    find: () => summarizeStocktake(staff, id),
+    create: async () => {
+      const number = await nextNumber(staff.tenantId, 'stocktake');
+      if (await Stocktake.findOne({ where: { branchId: branch.id, status: 'open' } })) {
+        throw new Conflict('stock.stocktakeOpen');
+      }
+      const stocktake = await Stocktake.create({
+        id,
+        number,
+        branchId: branch.id,
+        openedBy: staff.id,
+      });
+      await audit(staff, 'stocktake.opened', stocktake, { number });
+      await publishStocktake(stocktake);
+      return summarizeStocktake(staff, id);
+    },
+  });
+};

@@ -1,0 +1,50 @@
+import { branchChoice, branchPageQuery } from '@ambervial/domain/schemas/fields';
+import { arrivalSchema, transferSchema } from '@ambervial/domain/schemas/transfers';
+import { canRead, canWrite } from '../../../http/access.js';
+import { cancelTransfer, receiveTransfer } from './closeTransfer.js';
+import { findTransfer, listDestinations, listTransfers } from './readTransfers.js';
+import { sendTransfer } from './sendTransfer.js';
+
+export default [
+  {
+    call: 'GET /transfers',
+    summary: 'Transfers from and to a branch, newest first',
+    access: canRead('inventory'),
+    query: branchPageQuery,
+    handle: ({ staff, query }) => listTransfers(staff, query),
+  },
+  {
+    call: 'GET /transfers/destinations',
+    summary: 'The branches that stock can be sent to',
+    access: canWrite('inventory'),
+    query: branchChoice,
+    handle: ({ staff, query }) => listDestinations(staff, query),
+  },
+  {
+    call: 'GET /transfers/:id',
+    summary: 'A transfer with its lots',
+    access: canRead('inventory'),
+    handle: ({ staff, params }) => findTransfer(staff, params.id),
+  },
+  {
+    call: 'POST /transfers',
+    summary: 'Sends stock to another branch',
+    access: canWrite('inventory'),
+    creates: true,
+    body: transferSchema,
+    handle: ({ staff, body }) => sendTransfer(staff, body),
+  },
+  {
+    call: 'POST /transfers/:id/receive',
+    summary: 'Books in what arrived, at the same lot, expiry and cost',
+    access: canWrite('inventory'),
+    body: arrivalSchema,
+    handle: ({ staff, params, body }) => receiveTransfer(staff, params.id, body),
+  },
+  {
+    call: 'POST /transfers/:id/cancel',
+    summary: 'Puts the stock back at the branch that sent it',
+    access: canWrite('inventory'),
+    handle: ({ staff, params }) => cancelTransfer(staff, params.id),
+  },
+];

@@ -1,0 +1,54 @@
+import { Router } from 'express';
+import { handleAndRecord } from '../features/identity/writeOutcomes/recordWrite.js';
+import { translatorFor } from '../translate.js';
+import { AccessRule } from './access.js';
+import { FileReply } from './FileReply.js';
+import { languageOf } from './languageOf.js';
+import { authenticate } from './middleware/authenticate.js';
+import { checkAccess } from './middleware/checkAccess.js';
+import { limitRequests } from './middleware/limitRequests.js';
+import { readBody } from './middleware/readBody.js';
+import { validateInput } from './middleware/validateInput.js';
+
+const answer = (route, config) => async (request, response) => {
+  const { person, staff, input, ip: address } = request;
+  const language = languageOf(request);
+  const call = { ...input, person, staff, address, language, t: translatorFor(language), config };
+  const result = await handleAndRecord(route, request, call);
+
+  if (result instanceof FileReply) {
+    return result.sendTo(response);
+  }
+  const reply = route.reply ? route.reply.parse(result) : result;
+  return reply === undefined
+    ? response.status(204).end()
+    : response.status(route.creates ? 201 : 200).json(reply);
+};
+
+// A fixed path such as /orders/counts must be tried before /orders/:id.
+const byFewestParams = (one, other) => one.call.split(':').length - other.call.split(':').length;
+
+/**
+ * A router for routes of the form `{call: 'POST /sales', summary, access, query, body, upload, creates, reply, file, handle}`.
+ * The caller is admitted before any body is read.
+ */
+export const createRouter = (routes, config) => {
+  const router = Router();
+  const limit = limitRequests(config.requestsPerMinute);
+
+  for (const route of routes.toSorted(byFewestParams)) {
+    if (!(route.access instanceof AccessRule)) {
+      throw new Error(`${route.call} declares no access rule`);
+    }
+    const [method, path] = route.call.split(' ');
+
+    router[method.toLowerCase()](
+      path,
+      route.access.isPublic ? limit : [authenticate, limit, checkAccess(route.access)],
+      route.body || route.upload ? readBody(route.upload) : [],
+      validateInput(route),
+      answer(route, config),
+    );
+  }
+  return router;
+};
