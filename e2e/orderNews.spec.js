@@ -120,6 +120,7 @@ test('a delivery that shrinks behind the Dispatch question is not sent out', asy
   await setSurroundings(till, { offline: true });
   await recall(shop.pharmacist, { productId: plain.id, batchNo: 'A1' });
   await customer.post(`/orders/${id}/accept`, await customer.get(`/orders/${id}`));
+  await shop.pharmacist.post(`/orders/${id}/repack`);
   await setSurroundings(till, { offline: false });
   await expect(words(till, 'Only 2 of 5 available')).toBeVisible();
 
