@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { log } from '../log.js';
-import { CHANNEL } from './publish.js';
+import { CHANNEL } from './queries.js';
 
 const RETRY_MS = 500;
 const CONNECT_TIMEOUT_MS = 10000;

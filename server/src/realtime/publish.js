@@ -1,21 +1,26 @@
 import { rolesThatCan } from '@ambervial/domain/roles';
-import { queryRow, sql } from '../db/query.js';
-
-export const CHANNEL = 'ambervial_events';
+import { notifyServers } from './queries.js';
 
 // An event with its audience must fit PostgreSQL's 8,000 bytes.
 const PEOPLE_PER_EVENT = 150;
 
 /**
  * Sends an event (ids and status only) to the people in `profileIds`, to the active `membershipIds`, and to
- * the staff of `branchId` who may read one of `modules`. PostgreSQL holds it back until the transaction commits.
+ * the staff who may read one of `modules`, at `branchId` or at every branch of `tenantId`.
+ * PostgreSQL holds it back until the transaction commits.
  */
 export const publish = async (
   event,
-  { profileIds = [], membershipIds = [], branchId, modules = [] },
+  { profileIds = [], membershipIds = [], branchId, tenantId, modules = [] },
 ) => {
-  const audience = { profileIds, membershipIds, branchId, roles: rolesThatCan('read', ...modules) };
-  await queryRow(sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify({ event, audience })})`);
+  const audience = {
+    profileIds,
+    membershipIds,
+    branchId,
+    tenantId,
+    roles: rolesThatCan('read', ...modules),
+  };
+  await notifyServers(JSON.stringify({ event, audience }));
 };
 
 export const publishToPeople = async (event, profileIds) => {

@@ -1,20 +1,10 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { CLOSE_CODES } from '@ambervial/domain/socketProtocol';
 import { WebSocketServer } from 'ws';
-import { queryRows, sql } from '../db/query.js';
 import { log } from '../log.js';
 import { acceptSocket } from './acceptSocket.js';
+import { sessionsIn } from './audience.js';
 import { listen } from './listen.js';
-
-// Read for each event, so that a sign-out or a deactivation on any server stops events at once.
-const sessionsIn = ({ profileIds, membershipIds, branchId, roles }) =>
-  queryRows(sql`
-    SELECT id, profile_id FROM sessions
-    WHERE expires_at > now() AND profile_id = ANY(${profileIds}::uuid[] || ARRAY(
-      SELECT profile_id FROM memberships
-      WHERE active AND (id = ANY(${membershipIds}::uuid[]) OR (
-        tenant_id = (SELECT tenant_id FROM branches WHERE id = ${branchId})
-        AND role = ANY(${roles}::text[]) AND (branch_id IS NULL OR branch_id = ${branchId})))))`);
 
 export const startRealtime = async (config, server, mayUpgrade) => {
   const socketsByPerson = new Map();

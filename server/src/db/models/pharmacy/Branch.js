@@ -1,4 +1,4 @@
-import { DataTypes, fn } from 'sequelize';
+import { DataTypes, fn, Op } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
 export const Branch = defineModel('Branch', {
@@ -20,4 +20,12 @@ export const Branch = defineModel('Branch', {
 Branch.associate = ({ FormerTimeZone, Tenant }) => {
   Branch.belongsTo(Tenant, { as: 'tenant' });
   Branch.hasMany(FormerTimeZone, { as: 'formerTimeZones', foreignKey: 'branchId' });
+
+  // The branches that individuals may see and order from.
+  Branch.addScope('listed', {
+    where: { participating: true },
+    include: [
+      { model: Tenant, as: 'tenant', where: { approvedAt: { [Op.ne]: null }, closedAt: null } },
+    ],
+  });
 };

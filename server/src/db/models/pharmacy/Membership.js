@@ -1,3 +1,4 @@
+import { inUseAt } from '@ambervial/domain/formerValues';
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
@@ -11,6 +12,11 @@ export const Membership = defineModel('Membership', {
   active: required(DataTypes.BOOLEAN, true),
   createdAt: required(DataTypes.DATE, fn('now')),
 });
+
+/** The name that the person had at an instant. It needs `formerNames` included. */
+Membership.prototype.nameAt = function (instant) {
+  return inUseAt(this.formerNames, instant)?.name ?? this.staffName;
+};
 
 Membership.associate = ({ Branch, FormerStaffName, Profile, Tenant }) => {
   Membership.belongsTo(Profile, { as: 'profile' });

@@ -1,4 +1,5 @@
-import { prepared, queryRows, sql, when } from '../../../db/query.js';
+import { AuditLog } from '../../../db/models/index.js';
+import { sql, when } from '../../../db/query.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
 const RECORD_TYPES = {
@@ -20,9 +21,24 @@ export const insertAudit = (staff, records, moreDetails) => sql`
   FROM ${rowsAsTable('given', records, RECORD_TYPES)}`;
 
 /**
- * Records what a member of staff did. `action` is 'entity.verb', and `details` fill its sentence in the log.
+ * Records what a member of staff did, as entries `{action, id, branchId, details}`. An entry with an `actorId` is that
+ * colleague's doing. `action` is 'entity.verb', and `details` fill its sentence in the log.
  * Audit rows outlive accounts, so `details` never name a customer.
  */
-export const audit = async (staff, action, { id, branchId }, details = {}) => {
-  await queryRows(prepared(insertAudit(staff, [{ action, id, branchId, details }])));
+export const auditAll = async (staff, entries) => {
+  await AuditLog.bulkCreate(
+    entries.map(({ action, id, branchId, details = {}, actorId }) => ({
+      tenantId: staff.tenantId,
+      branchId,
+      actorId: actorId ?? staff.id,
+      action,
+      entity: action.split('.')[0],
+      entityId: id,
+      details,
+    })),
+    { returning: false },
+  );
 };
+
+export const audit = (staff, action, { id, branchId }, details) =>
+  auditAll(staff, [{ action, id, branchId, details }]);

@@ -6,7 +6,6 @@ import { Branch, FormerTimeZone } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 import { announce } from '../../../facts.js';
 import { audit } from '../../identity/audit/audit.js';
-import { liftUseCeilings } from '../../purchasing/suggestedOrders/useCeilings.js';
 import { announcePharmacy } from '../settings/announcePharmacy.js';
 import { lockAsAdmin, lockWholePharmacy } from '../settings/lockTenant.js';
 import { checkTimeZone } from './checkTimeZone.js';
@@ -90,7 +89,6 @@ export const updateBranch = (staff, id, changes) =>
       await branch.save();
       if (branch.timeZone !== formerZone) {
         await FormerTimeZone.create({ branchId: id, timeZone: formerZone });
-        await liftUseCeilings(branch);
       }
       await audit(
         staff,

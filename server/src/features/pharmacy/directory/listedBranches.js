@@ -1,5 +1,7 @@
 import { found } from '@ambervial/domain/errors';
-import { queryRow, sql } from '../../../db/query.js';
+import { Branch } from '../../../db/models/index.js';
+import { sql } from '../../../db/query.js';
+import { listedBranchReply } from './replies.js';
 
 /** The branches that individuals may see, with only what they may know of each. */
 export const listedBranches = sql`
@@ -8,5 +10,19 @@ export const listedBranches = sql`
   FROM branches b JOIN tenants t ON t.id = b.tenant_id
   WHERE b.participating AND t.approved_at IS NOT NULL AND t.closed_at IS NULL`;
 
-export const findListedBranch = async branchId =>
-  found(await queryRow(sql`${listedBranches} AND b.id = ${branchId}`));
+/** What individuals may know of a branch that has its `tenant` included. */
+export const toListedBranch = branch => {
+  const { publicName, deliveryEnabled, currency, programsEnabled } = branch.tenant;
+  return listedBranchReply.parse({
+    ...branch.get(),
+    tenantName: publicName,
+    deliveryEnabled,
+    currency,
+    programsEnabled,
+  });
+};
+
+export const findListedBranches = async where =>
+  (await Branch.scope('listed').findAll({ where })).map(toListedBranch);
+
+export const findListedBranch = async (id = null) => found((await findListedBranches({ id }))[0]);
