@@ -81,3 +81,7 @@ export const countLevels = async (staff, { branchId }) => {
   );
   return { low: low.count, expiring: expiring.count };
 };
+
+export const countOutOfStock = async branch =>
+  (await queryRow(sql`SELECT count(*)::int FROM (${productsThatAre('out', branch)}) missing`))
+    .count;

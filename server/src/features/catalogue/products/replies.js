@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { Product } from '../../../db/models/index.js';
+import { fieldsOf } from '../../../http/replies.js';
+
+export const product = z
+  .object(
+    fieldsOf(
+      Product,
+      `id tenantId name genericName form strength category price taxRate
+       rxRequired sku barcode packSize orderMultiple archived`,
+    ),
+  )
+  .meta({ id: 'Product' });
+
+export const savedProduct = product.extend(fieldsOf(Product, 'createdAt'));
+
+export const category = z.object({ name: z.string() });

@@ -1,0 +1,31 @@
+import { pageByCommonWords, pageByName, pageByNameStart, pageByRarestWord } from './queries.js';
+import { guessCommonerWords, readSearch } from './readSearch.js';
+import { searchTermsOf } from './searchTerms.js';
+
+// One or two letters start some word of nearly every product, so they are taken as the start of a name.
+const FIRST_LETTERS = /^[a-z]{1,2}$/;
+
+const pageOfMatches = (query, readings) => {
+  const terms = searchTermsOf(query.tenantId, readings);
+  const [phrase] = terms.phrases;
+  if (FIRST_LETTERS.test(phrase)) {
+    return pageByNameStart(query, phrase);
+  }
+  return terms.areAllCommon ? pageByCommonWords(query, terms) : pageByRarestWord(query, terms);
+};
+
+/**
+ * The one product search: a page of a tenant's products, best match first and then by name.
+ * `among`, a SELECT of product ids, narrows them, and `withArchived` lists the archived ones too.
+ * `search` holds a page's `limit` and `cursor`, and any of `q`, `barcode`, `category`, `ids` and `archived`.
+ */
+export const findProducts = async ({ tenantId, among, withArchived }, search) => {
+  const query = { ...search, tenantId, among, withArchived };
+  if (!query.q) {
+    return pageByName(query);
+  }
+  const readings = await readSearch(tenantId, query.q);
+  const page = await pageOfMatches(query, readings);
+  const wider = page.items.length === 0 && (await guessCommonerWords(tenantId, readings));
+  return wider ? pageOfMatches(query, wider) : page;
+};

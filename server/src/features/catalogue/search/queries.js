@@ -1,0 +1,99 @@
+import { toGtin } from '@ambervial/domain/barcodes/gtin';
+import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
+import { join, prepared, queryRows, sql, unseen, when } from '../../../db/query.js';
+import { queryPage } from '../../../db/queryPage.js';
+
+// A search is prepared, so its one plan must suit a kiosk and a chain. `unseen` hides a value from the planner, and
+// IS TRUE stops it from taking a condition to an index when a better index is at hand.
+
+const LAST_LETTER = '\u{10FFFF}';
+
+const COLUMNS = sql`
+  id, tenant_id, name, generic_name, form, strength, category, price, tax_rate,
+  rx_required, sku, barcode, pack_size, order_multiple, archived, sort_name`;
+
+const andFilters = ({ archived, withArchived, barcode, category, ids, among }) => sql`
+  ${when(archived || !withArchived, sql`AND archived = ${Boolean(archived)}`)}
+  ${when(barcode, sql`AND gtin = ${toGtin(barcode)}`)}
+  ${when(category, sql`AND category = ${category}`)}
+  ${when(ids, sql`AND id = ANY(${ids}::uuid[])`)}
+  ${when(among, sql`AND id IN (${among})`)}`;
+
+// A range, since a prepared plan cannot take ^@ to an index.
+const nameStartsWith = (tenantId, start) => sql`
+  tenant_id = ${unseen(tenantId)}
+  AND sort_name BETWEEN ${unseen(start, 'text')} AND ${unseen(start + LAST_LETTER, 'text')}`;
+
+const hasCode = q => sql`(gtin = ${toGtin(barcodeIn(q))} OR upper(sku) = upper(${q}))`;
+
+// The index is not asked for every word, since "mg" would fetch half the catalogue.
+// A guessed word may be a unit or a form, but never what the medicine is called.
+const hasAllWords = ({ allWords, guesses }) => sql`
+  (search @@ ${unseen(allWords, 'tsquery')}) IS TRUE
+  ${when(
+    guesses.length > 0,
+    sql`AND NOT search_words(split_part(name, ' ', 1) || ' ' || coalesce(generic_name, '')) && ${guesses}::text[]`,
+  )}`;
+
+const rankOf = (q, { phrases, firstWords }) => sql`CASE
+  WHEN ${hasCode(q)} THEN 0
+  WHEN sort_name ^@ ANY(${phrases}::text[]) THEN 1
+  WHEN sort_name ^@ ANY(${firstWords}::text[]) THEN 2
+  ELSE 3 END`;
+
+/** The product whose code was typed, and those of the `candidates` that have all the words. */
+const selectRanked = (query, terms, candidates) => sql`
+  SELECT ${COLUMNS}, ${rankOf(query.q, terms)} AS rank FROM products
+  WHERE (tenant_id = ${unseen(query.tenantId)}) IS TRUE ${andFilters(query)}
+    AND (${hasCode(query.q)} OR (${candidates}) AND ${hasAllWords(terms)})`;
+
+const rankedPage = (selects, query) =>
+  queryPage(
+    selects,
+    {
+      by: ['rank', 'sort_name', 'id'],
+      hidden: ['rank', 'sort_name'],
+      isPrepared: !query.among && !query.ids,
+    },
+    query,
+  );
+
+export const pageByName = query =>
+  queryPage(
+    sql`SELECT ${COLUMNS} FROM products WHERE tenant_id = ${query.tenantId} ${andFilters(query)}`,
+    { by: ['sort_name', 'id'], hidden: ['sort_name'] },
+    query,
+  );
+
+export const pageByNameStart = (query, start) =>
+  rankedPage(
+    sql`SELECT ${COLUMNS}, 1 AS rank FROM products WHERE ${nameStartsWith(query.tenantId, start)} ${andFilters(query)}`,
+    query,
+  );
+
+/** Fetches every product that has the search's rarest word, and ranks them. */
+export const pageByRarestWord = (query, terms) =>
+  rankedPage(
+    selectRanked(query, terms, sql`search @@ ${unseen(terms.rarestWords, 'tsquery')}`),
+    query,
+  );
+
+/** Ranks only the names that start with the first word, then goes through the rest in order until the page is full. */
+export const pageByCommonWords = (query, terms) => {
+  const starts = terms.firstWords.map(word => nameStartsWith(query.tenantId, word));
+  // Every name starts with '', which holds the planner to the index that has them in order.
+  const rest = sql`
+    SELECT ${COLUMNS}, 3 AS rank FROM products
+    WHERE ${nameStartsWith(query.tenantId, '')} ${andFilters(query)}
+      AND ${hasAllWords(terms)} AND ${rankOf(query.q, terms)} = 3`;
+  return rankedPage([selectRanked(query, terms, join(starts, ' OR ')), rest], query);
+};
+
+/** The words of a search, with what the catalogue has of each. A search with marks, as in "no-spa", is also read closed up. */
+export const readTypedWords = (tenantId, q) =>
+  queryRows(
+    prepared(sql`
+      SELECT false AS is_closed, * FROM typed_words(${tenantId}, ${q})
+      UNION ALL
+      SELECT true, * FROM typed_words(${tenantId}, closed_up(${q})) WHERE closed_up(${q}) <> folded(${q})`),
+  );
