@@ -17,15 +17,20 @@ export const Order = defineModel('Order', {
   createdAt: required(DataTypes.DATE, fn('now')),
   submittedAt: optional(DataTypes.DATE),
   statusAt: required(DataTypes.DATE, fn('now')),
-  lines: optional(DataTypes.JSON),
   unseenBadNews: required(DataTypes.BOOLEAN, false),
 });
 
-Order.associate = ({ Branch, OrderEvent, OrderLine, PrescriptionPhoto, Profile, Tenant }) => {
-  Order.belongsTo(Tenant, { as: 'tenant' });
-  Order.belongsTo(Branch, { as: 'branch' });
-  Order.belongsTo(Profile, { as: 'profile' });
-  Order.hasMany(OrderLine, { as: 'orderLines', foreignKey: 'orderId' });
-  Order.hasMany(OrderEvent, { as: 'timeline', foreignKey: 'orderId' });
-  Order.hasMany(PrescriptionPhoto, { as: 'prescriptions', foreignKey: 'orderId' });
+Order.associate = models => {
+  const foreignKey = 'orderId';
+  Order.belongsTo(models.Tenant, { as: 'tenant' });
+  Order.belongsTo(models.Branch, { as: 'branch' });
+  Order.belongsTo(models.Profile, { as: 'profile' });
+  Order.hasMany(models.OrderLine, { as: 'lines', foreignKey });
+  Order.hasMany(models.OrderEvent, { as: 'timeline', foreignKey });
+  Order.hasMany(models.PrescriptionPhoto, { as: 'prescriptions', foreignKey });
+  Order.hasMany(models.HeldLot, { as: 'heldLots', foreignKey });
+  Order.hasMany(models.HealthDetailsView, { as: 'healthDetailsViews', foreignKey });
+  Order.hasOne(models.SharedHealthDetails, { as: 'healthDetails', foreignKey });
+  Order.hasOne(models.Thread, { as: 'thread', foreignKey });
+  Order.hasOne(models.Sale, { as: 'sale', foreignKey });
 };

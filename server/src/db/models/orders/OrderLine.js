@@ -19,6 +19,7 @@ export const OrderLine = defineModel('OrderLine', {
   substituteQty: optional(DataTypes.INTEGER),
   substituteUnitPrice: optional(DataTypes.DECIMAL),
   substituteTaxRate: optional(DataTypes.DECIMAL),
+  suppliedQty: required(DataTypes.INTEGER),
 });
 
 OrderLine.associate = ({ Membership, Order, Product }) => {

@@ -4,7 +4,6 @@ import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/supp
 import { createOnce } from '../../../db/createOnce.js';
 import { Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
-import { liftUseCeilings } from '../../purchasing/suggestedOrders/useCeilings.js';
 import { recordSale } from '../../sales/till/recordSale.js';
 import { moveStock, takeStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
@@ -56,7 +55,6 @@ export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }
         const allocations = await dispatchedAllocations(order);
         await checkRecalls(staff, order, allocations, despiteRecall);
         const lines = await completeOrder(staff, order, 'deliver');
-        await liftUseCeilings(order.branch, suppliedProductIds(order));
         return recordSale(staff, order.branch, {
           id,
           orderId,

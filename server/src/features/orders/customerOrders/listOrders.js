@@ -6,6 +6,7 @@ import { queryPage } from '../../../db/queryPage.js';
 import { unreadByCustomer, unreadColumnFor } from '../../care/messaging/unread.js';
 import { ordersWithBranch } from './findOrder.js';
 import { needsRepackColumn } from './queries.js';
+import { briefLines } from './saveLines.js';
 
 const FEW_PEOPLE = 30;
 
@@ -55,7 +56,7 @@ const withRxRequired = async orders => {
 export const listOwnOrders = async (person, query) => {
   const page = await queryPage(
     sql`
-      SELECT o.*, ${unreadByCustomer} AS unread FROM ${ordersWithBranch} o
+      SELECT o.*, ${briefLines} AS lines, ${unreadByCustomer} AS unread FROM ${ordersWithBranch} o
       WHERE o.profile_id = ${person.id} ${statusFilter(query)}
         ${when(query.placed, sql`AND o.submitted_at IS NOT NULL`)}
         ${when(query.awaitingReply, sql`AND ${awaitsReply}`)}
@@ -72,7 +73,7 @@ export const listBranchOrders = async (staff, query) => {
   return queryPage(
     branchIdsOf(staff, query.branchId).map(
       branchId => sql`
-      SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, o.lines, ${needsRepackColumn},
+      SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at, ${briefLines} AS lines, ${needsRepackColumn},
         (SELECT full_name FROM profiles WHERE id = o.profile_id) AS customer_name ${unreadColumnFor(staff)}
       FROM orders o
       WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL ${statusFilter(query)}

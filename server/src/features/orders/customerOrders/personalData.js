@@ -1,4 +1,5 @@
 import { queryRows, sql } from '../../../db/query.js';
+import { briefLines } from './saveLines.js';
 
 const ownOrder = profileId =>
   sql`order_id IN (SELECT id FROM orders WHERE profile_id = ${profileId})`;
@@ -7,7 +8,7 @@ const ownOrder = profileId =>
 export default [
   {
     name: 'orders',
-    select: profileId => sql`SELECT * FROM orders WHERE profile_id = ${profileId}`,
+    select: profileId => sql`SELECT *, ${briefLines} AS lines FROM orders o WHERE profile_id = ${profileId}`,
     erase: async profileId => {
       await queryRows(
         sql`DELETE FROM orders WHERE profile_id = ${profileId} AND submitted_at IS NULL`,

@@ -1,6 +1,6 @@
 import { found, Refusal } from '@ambervial/domain/errors';
 import { toMoney } from '@ambervial/domain/money';
-import { totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { supplyOf, totalOf } from '@ambervial/domain/orders/suppliedLines';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { Op } from 'sequelize';
 import { OrderLine, Product } from '../../../db/models/index.js';
@@ -45,9 +45,9 @@ export const saveLines = async ({ id: orderId, currency }, lines) => {
     where: { orderId, id: { [Op.notIn]: lines.flatMap(line => line.id ?? []) } },
   });
   await OrderLine.bulkCreate(
-    lines.map(line => ({ ...line, orderId })),
+    lines.map(line => ({ ...line, orderId, suppliedQty: supplyOf(line).qty })),
     { updateOnDuplicate: Object.keys(OrderLine.getAttributes()), returning: false },
   );
   await queryRow(sql`
-    UPDATE orders o SET total = ${totalOf({ lines, currency })}, lines = ${briefLines} WHERE id = ${orderId}`);
+    UPDATE orders o SET total = ${totalOf({ lines, currency })} WHERE id = ${orderId}`);
 };
