@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { inTransaction, sequelize } from '../../server/src/db/connection.js';
 import { Profile } from '../../server/src/db/models/index.js';
+import '../../server/src/features/factHandlers.js';
 import { loadFromFeatures } from '../../server/src/features/loadFromFeatures.js';
 import { startJobs } from '../../server/src/jobs/queue.js';
 import { recountStockChanges } from './recountStockChanges.js';

@@ -53,3 +53,6 @@ export const isInTransaction = () => Boolean(scope.getStore()?.get('transaction'
 /** Runs `work` in the open transaction, or in a new one. */
 export const inTransaction = work =>
   isInTransaction() ? work() : sequelize.transaction(() => work());
+
+/** Runs `work` once the open transaction has released its locks. `inTransaction` waits for it, and so does the reply. */
+export const afterCommit = work => scope.getStore().get('transaction').afterCommit(work);

@@ -1,10 +1,14 @@
+import { afterCommit } from '../db/connection.js';
 import { handleFacts } from '../facts.js';
+import { announceStock } from './care/backInStock/announceStock.js';
 import { settleSupplies } from './care/homeTopUps/settleSupplies.js';
 import { supplyMedicines } from './care/homeTopUps/supplyMedicines.js';
 import { lockCatalogue } from './catalogue/products/catalogueChanges.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/days.js';
+import { reworkOrders } from './orders/customerOrders/reworkOrders.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
+import { publishStock } from './stock/ledger/publishStock.js';
 
 // Who handles what a lower area announces. Each list runs in its order, which is also the order of locks.
 handleFacts({
@@ -14,6 +18,12 @@ handleFacts({
     ({ person, timeZone }) => moveMedicines(person, timeZone),
   ],
   branchOpening: [({ tenantId }) => lockCatalogue(tenantId)],
+  stockChanged: [
+    ({ branch, productIds }) => announceStock(branch, productIds),
+    ({ branch }) => publishStock(branch.id),
+    // An order is locked before its products, so this waits until the products are free.
+    ({ branch, productIds }) => afterCommit(() => reworkOrders(branch, productIds)),
+  ],
   medicineAdded: [({ medicine }) => settleSupplies(medicine)],
   orderCompleted: [({ order, lines }) => supplyMedicines(order, lines)],
 });

@@ -5,7 +5,6 @@ import { queryRow, sql } from '../../../db/query.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { audit } from '../../identity/audit/audit.js';
 import { addStock } from '../ledger/ledger.js';
-import { publishStock } from '../ledger/publishStock.js';
 import { findBatch } from './readBatches.js';
 
 /** Books in stock that no purchase order brought. */
@@ -35,7 +34,6 @@ export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
         batchNo: lot.batchNo,
         qty: lot.qty,
       });
-      await publishStock(branch.id);
       return batch;
     },
   });

@@ -2,13 +2,10 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { planAdjustment, planQuarantine, planRelease } from '@ambervial/domain/stock/adjustments';
 import { createOnce } from '../../../db/createOnce.js';
-import { announceStock } from '../../care/backInStock/announceStock.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { audit } from '../../identity/audit/audit.js';
-import { reworkOrders } from '../../orders/customerOrders/reworkOrders.js';
 import { moveStock } from '../ledger/ledger.js';
 import { lockStock } from '../ledger/lockStock.js';
-import { publishStock } from '../ledger/publishStock.js';
 import { findBatch } from './readBatches.js';
 
 const AUDITED_AS = {
@@ -25,7 +22,7 @@ const changeBatch = async (staff, batchId, change, { plan, reason, action }) => 
   const { productId, batchNo } = batch;
   const branch = branchOf(staff, batch.branchId);
 
-  const changed = await createOnce({
+  return createOnce({
     id,
     sameAs: [batchId, action, change],
     find: () => findBatch(staff, batchId),
@@ -37,18 +34,14 @@ const changeBatch = async (staff, batchId, change, { plan, reason, action }) => 
       );
 
       await moveStock(staff, [move], { reason, kind, note, refId: id });
-      await announceStock(branch, [productId]);
       await audit(staff, action, batch, {
         name: productLabel(await findOwnProduct(staff, productId)),
         batchNo,
         qty,
       });
-      await publishStock(branch.id);
       return findBatch(staff, batchId);
     },
   });
-  await reworkOrders(branch, [productId]);
-  return changed;
 };
 
 export const adjustBatch = (staff, batchId, change) =>

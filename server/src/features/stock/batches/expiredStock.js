@@ -7,7 +7,6 @@ import { queryRow, queryRows, sql } from '../../../db/query.js';
 import { audit } from '../../identity/audit/audit.js';
 import { moveStock } from '../ledger/ledger.js';
 import { lockStock } from '../ledger/lockStock.js';
-import { publishStock } from '../ledger/publishStock.js';
 import { todayAt } from '../ledger/sellable.js';
 
 const expiredBatches = (branch, today) =>
@@ -55,6 +54,5 @@ export const writeOffExpired = (staff, { branchId, expectedQty }) =>
       { id: branch.id, branchId: branch.id },
       { qty: total.qty, costAmount: total.value },
     );
-    await publishStock(branch.id);
     return total;
   });
