@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, optional } from '../../defineModel.js';
 
+/** A synced reading that the person deleted, so that a later sync does not bring it back. */
 export const DiscardedRecord = defineModel('DiscardedRecord', {
   profileId: key(DataTypes.UUID),
   externalId: key(DataTypes.TEXT),

@@ -1,6 +1,8 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+import { unitCount } from './unitCount.js';
 
+/** How one dose ended: taken, skipped or missed. It keeps the dosage that the medicine had then. */
 export const DoseLog = defineModel('DoseLog', {
   id: uuidKey(),
   profileId: required(DataTypes.UUID),
@@ -9,8 +11,8 @@ export const DoseLog = defineModel('DoseLog', {
   status: required(DataTypes.TEXT),
   loggedAt: required(DataTypes.DATE, fn('now')),
   planned: required(DataTypes.BOOLEAN, true),
-  units: required(DataTypes.DECIMAL),
-  deducted: required(DataTypes.DECIMAL, 0),
+  units: unitCount('units'),
+  deducted: unitCount('deducted', 0),
   name: required(DataTypes.TEXT),
   strength: optional(DataTypes.TEXT),
   dose: optional(DataTypes.TEXT),

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, required, uuidKey } from '../../defineModel.js';
 
+/** A person's time in a program, with their targets. */
 export const Enrollment = defineModel('Enrollment', {
   id: uuidKey(),
   profileId: required(DataTypes.UUID),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** One reading, in the unit that it was entered in. `value2` is a blood pressure's diastolic. */
 export const Measurement = defineModel('Measurement', {
   id: uuidKey(),
   profileId: required(DataTypes.UUID),

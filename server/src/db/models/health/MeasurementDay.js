@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, optional, required } from '../../defineModel.js';
 
+/** The totals of a person's readings of one type on one date, in the type's base unit. */
 export const MeasurementDay = defineModel('MeasurementDay', {
   profileId: key(DataTypes.UUID),
   date: key(DataTypes.DATEONLY),

@@ -1,6 +1,8 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+import { unitCount } from './unitCount.js';
 
+/** A medicine that a person takes, with its schedule and what is left at home. */
 export const Medicine = defineModel('Medicine', {
   id: uuidKey(),
   profileId: required(DataTypes.UUID),
@@ -9,8 +11,8 @@ export const Medicine = defineModel('Medicine', {
   strength: optional(DataTypes.TEXT),
   dose: optional(DataTypes.TEXT),
   unit: required(DataTypes.TEXT, 'tablet'),
-  unitsPerDose: required(DataTypes.DECIMAL, 1),
-  stockCount: required(DataTypes.DECIMAL, 0),
+  unitsPerDose: unitCount('unitsPerDose', 1),
+  stockCount: unitCount('stockCount', 0),
   refillThreshold: required(DataTypes.INTEGER, 5),
   active: required(DataTypes.BOOLEAN, true),
   schedule: required(DataTypes.TEXT),
@@ -32,4 +34,9 @@ Medicine.associate = ({ DoseLog, Product, Profile }) => {
   Medicine.belongsTo(Profile, { as: 'profile' });
   Medicine.belongsTo(Product, { as: 'product' });
   Medicine.hasMany(DoseLog, { as: 'logs', foreignKey: 'medicineId' });
+  Medicine.hasMany(DoseLog, {
+    as: 'unskippedLogs',
+    foreignKey: 'medicineId',
+    scope: { status: ['taken', 'missed'] },
+  });
 };

@@ -2,6 +2,7 @@ import { summaryQuerySchema } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../../http/access.js';
 import { readUrgent } from '../readings/readUrgent.js';
 import { readSummary } from './readSummary.js';
+import { healthSummaryReply } from './replies.js';
 import { summaryPdf } from './summaryPdf.js';
 
 const summaryForApp = async person => {
@@ -19,6 +20,8 @@ export default [
       'The latest readings and program results; as a PDF, a period’s summary for a clinician',
     access: signedIn,
     query: summaryQuerySchema,
+    reply: healthSummaryReply,
+    file: 'application/pdf',
     handle: ({ person, query, ...reader }) =>
       query.format === 'pdf' ? summaryPdf(person, query, reader) : summaryForApp(person),
   },

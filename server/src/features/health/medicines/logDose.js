@@ -6,7 +6,7 @@ import { DAY_MS } from '@ambervial/domain/time';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { DoseLog, Medicine } from '../../../db/models/index.js';
-import { announceChange } from './announceChange.js';
+import { publishChange } from './publishChange.js';
 import { logsAt } from './readDoseLogs.js';
 import { lockMedicine } from './readMedicines.js';
 
@@ -23,7 +23,7 @@ const save = async (medicine, existing, { log, stockCount }) => {
     ? DoseLog.upsert({ ...log, profileId: medicine.profileId })
     : DoseLog.destroy({ where: { id: existing.id } }));
   await Medicine.update({ stockCount }, { where: { id: medicine.id } });
-  await announceChange(medicine);
+  await publishChange(medicine);
 };
 
 /** A time that is not on the schedule is kept too: a tablet that was offline may have known an older one. */
@@ -33,8 +33,8 @@ export const logDose = (person, sent) =>
     sameAs: [person.id, sent.medicineId, sent.scheduledAt, sent.status, sent.units].filter(Boolean),
     // A repeat that arrives after an undo is answered, and brings nothing back.
     find: async () => {
-      const medicine = await Medicine.findByPk(sent.medicineId, { raw: true });
-      return (medicine && (await findDose(medicine, sent)).existing) ?? sent;
+      const medicine = await Medicine.findByPk(sent.medicineId);
+      return (medicine && (await findDose(medicine.toJSON(), sent)).existing) ?? sent;
     },
     create: async () => {
       const medicine = await lockMedicine(person, sent.medicineId);
@@ -51,7 +51,7 @@ export const logDose = (person, sent) =>
       const result = applyLog(medicine, existing, { ...sent, scheduledAt, loggedAt });
 
       await save(medicine, existing, result);
-      return result.log;
+      return DoseLog.findByPk(result.log.id);
     },
   });
 

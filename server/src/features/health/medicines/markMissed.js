@@ -1,13 +1,15 @@
+import { dosageOf } from '@ambervial/domain/medicines/dosage';
 import {
   dosesBetween,
   firstDoseFrom,
   missedAt,
   openFrom,
 } from '@ambervial/domain/medicines/schedule';
+import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
-import { queryRows, sql } from '../../../db/query.js';
-import { rowsAsTable } from '../../../db/rowsAsTable.js';
-import { MEDICINE_COLUMNS } from './readMedicines.js';
+import { DoseLog, Medicine } from '../../../db/models/index.js';
+import { setUncheckedFrom } from './queries.js';
+import { MEDICINE_LOCK } from './readMedicines.js';
 
 const MEDICINES_AT_ONCE = 200;
 
@@ -16,33 +18,31 @@ export const markMissed = async (medicines, now) => {
   const until = openFrom(now);
   const missed = medicines.flatMap(medicine =>
     dosesBetween(medicine, medicine.uncheckedFrom ?? until, until).map(scheduledAt => ({
+      ...dosageOf(medicine),
+      profileId: medicine.profileId,
       medicineId: medicine.id,
+      status: 'missed',
       scheduledAt,
       loggedAt: missedAt(scheduledAt),
     })),
   );
   const checked = medicines.map(medicine => ({
     id: medicine.id,
-    next: firstDoseFrom(medicine, until),
+    uncheckedFrom: firstDoseFrom(medicine, until),
   }));
 
-  await queryRows(sql`
-    WITH logged AS (
-      INSERT INTO dose_logs (profile_id, medicine_id, scheduled_at, logged_at, status, name, strength, dose, unit, units)
-      SELECT m.profile_id, m.id, d.scheduled_at, d.logged_at, 'missed',
-        m.name, m.strength, m.dose, m.unit, m.units_per_dose
-      FROM ${rowsAsTable('d', missed, { medicineId: 'uuid', scheduledAt: 'timestamptz', loggedAt: 'timestamptz' })}
-      JOIN medicines m ON m.id = d.medicine_id
-      ON CONFLICT (medicine_id, scheduled_at) DO NOTHING)
-    UPDATE medicines m SET unchecked_from = checked.next
-    FROM ${rowsAsTable('checked', checked, { id: 'uuid', next: 'timestamptz' })} WHERE m.id = checked.id`);
+  await DoseLog.bulkCreate(missed, { ignoreDuplicates: true, returning: false });
+  await setUncheckedFrom(checked);
 };
 
 export const markAllMissed = async (now = Date.now()) => {
   const markSome = async () => {
-    const medicines = await queryRows(sql`
-      SELECT ${MEDICINE_COLUMNS} FROM medicines WHERE unchecked_from < ${openFrom(now)}
-      LIMIT ${MEDICINES_AT_ONCE} FOR NO KEY UPDATE SKIP LOCKED`);
+    const medicines = await Medicine.findAll({
+      where: { uncheckedFrom: { [Op.lt]: openFrom(now) } },
+      limit: MEDICINES_AT_ONCE,
+      lock: MEDICINE_LOCK,
+      skipLocked: true,
+    });
     await markMissed(medicines, now);
     return medicines.length;
   };

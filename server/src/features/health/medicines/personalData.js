@@ -1,15 +1,10 @@
-import { sql } from '../../../db/query.js';
-import { LOG_COLUMNS } from './readDoseLogs.js';
-import { MEDICINE_COLUMNS } from './readMedicines.js';
+import { DoseLog, Medicine } from '../../../db/models/index.js';
 
 export default [
-  {
-    name: 'medicines',
-    select: profileId =>
-      sql`SELECT ${MEDICINE_COLUMNS}, earlier_dosages FROM medicines WHERE profile_id = ${profileId}`,
-  },
+  { name: 'medicines', read: profileId => Medicine.findAll({ where: { profileId } }) },
   {
     name: 'doseLogs',
-    select: profileId => sql`SELECT ${LOG_COLUMNS} FROM dose_logs WHERE profile_id = ${profileId}`,
+    read: profileId =>
+      DoseLog.findAll({ attributes: { exclude: ['profileId'] }, where: { profileId } }),
   },
 ];

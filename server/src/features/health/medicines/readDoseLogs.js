@@ -1,28 +1,25 @@
-import { betweenDates } from '../../../db/betweenDates.js';
-import { queryRows, sql } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
+import { findPage } from '../../../db/findPage.js';
+import { inPeriod } from '../../../db/inPeriod.js';
+import { DoseLog } from '../../../db/models/index.js';
 import { findMedicine } from './readMedicines.js';
 
-export const LOG_COLUMNS = sql`
-  id, medicine_id, scheduled_at, status, logged_at, planned, name, strength, dose, unit, units::float8,
-  deducted::float8, entries`;
-
-export const logsAt = (medicineId, times) =>
-  queryRows(sql`
-    SELECT ${LOG_COLUMNS} FROM dose_logs
-    WHERE medicine_id = ${medicineId} AND scheduled_at = ANY(${times}::timestamptz[])`);
+export const logsAt = async (medicineId, times) => {
+  const logs = await DoseLog.findAll({ where: { medicineId, scheduledAt: times } });
+  return logs.map(log => log.toJSON());
+};
 
 export const listDoseLogs = async (person, { medicineId, from, to, ...page }) => {
   if (medicineId) {
     await findMedicine(person, medicineId);
   }
 
-  return queryPage(
-    sql`
-      SELECT ${LOG_COLUMNS} FROM dose_logs
-      WHERE ${medicineId ? sql`medicine_id = ${medicineId}` : sql`profile_id = ${person.id}`}
-      ${betweenDates('scheduled_at', { from, to }, person.timeZone)}`,
-    { by: ['scheduled_at', 'id'], descending: true },
+  return findPage(
+    medicineId ? DoseLog.within({ medicineId }) : DoseLog.ofPerson(person),
+    {
+      where: inPeriod('scheduledAt', { from, to }, person.timeZone),
+      order: ['scheduledAt', 'id'],
+      descending: true,
+    },
     page,
   );
 };

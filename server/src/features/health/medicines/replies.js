@@ -21,6 +21,14 @@ export const doseLogReply = z
   })
   .meta({ id: 'DoseLog' });
 
+const logAsSent = doseLogReply
+  .omit({ deducted: true, entries: true })
+  .partial({ planned: true, name: true, strength: true, dose: true, unit: true, units: true })
+  .extend({ scheduledAt: instantText, loggedAt: instantText.nullish() });
+
+/** A repeat that arrives after an undo has no log to show, so it is answered with what it sent. */
+export const loggedDoseReply = z.union([doseLogReply, logAsSent]);
+
 const dosesByDate = z.record(plainDate, z.array(instantText));
 
 export const medicineReply = z
@@ -31,7 +39,9 @@ export const medicineReply = z
     ...fieldsOf(Medicine, 'refillThreshold active timeZone scheduleFrom uncheckedFrom createdAt'),
     carriedDoses: dosesByDate,
     unaskedDoses: dosesByDate,
-    logs: z.array(doseLogReply.omit({ id: true, medicineId: true })),
+    logs: z.array(
+      doseLogReply.omit({ id: true, medicineId: true }).extend({ scheduledAt: instantText }),
+    ),
     lastDoseAt: instant.nullable(),
   })
   .meta({ id: 'Medicine' });

@@ -7,10 +7,12 @@ import {
   stockAdditionSchema,
 } from '@ambervial/domain/schemas/medicines';
 import { signedIn } from '../../../http/access.js';
+import { noContent, pageOf } from '../../../http/replies.js';
 import { addHomeStock } from './homeStock.js';
 import { logDose, undoDose } from './logDose.js';
 import { listDoseLogs } from './readDoseLogs.js';
 import { findMedicine, listMedicines } from './readMedicines.js';
+import { doseLogReply, loggedDoseReply, medicineReply } from './replies.js';
 import { createMedicine, deleteMedicine, updateMedicine } from './saveMedicine.js';
 
 export default [
@@ -18,12 +20,14 @@ export default [
     call: 'GET /medicines',
     summary: 'The caller’s medicines, each with its logs of the last two days',
     access: signedIn,
+    reply: pageOf(medicineReply),
     handle: ({ person }) => listMedicines(person),
   },
   {
     call: 'GET /medicines/:id',
     summary: 'One medicine',
     access: signedIn,
+    reply: medicineReply,
     handle: ({ person, params }) => findMedicine(person, params.id),
   },
   {
@@ -32,6 +36,7 @@ export default [
     access: signedIn,
     creates: true,
     body: newMedicineSchema,
+    reply: medicineReply,
     handle: ({ person, body }) => createMedicine(person, body),
   },
   {
@@ -39,12 +44,14 @@ export default [
     summary: 'Changes, stops or resumes a medicine, from now on',
     access: signedIn,
     body: medicineChangesSchema,
+    reply: medicineReply,
     handle: ({ person, params, body }) => updateMedicine(person, params.id, body),
   },
   {
     call: 'DELETE /medicines/:id',
     summary: 'Deletes a medicine and its logs',
     access: signedIn,
+    reply: noContent,
     handle: ({ person, params }) => deleteMedicine(person, params.id),
   },
   {
@@ -53,6 +60,7 @@ export default [
     access: signedIn,
     creates: true,
     body: stockAdditionSchema,
+    reply: medicineReply,
     handle: ({ person, params, body }) => addHomeStock(person, params.id, body),
   },
   {
@@ -60,6 +68,7 @@ export default [
     summary: 'The caller’s dose logs, latest first',
     access: signedIn,
     query: doseLogQuerySchema,
+    reply: pageOf(doseLogReply),
     handle: ({ person, query }) => listDoseLogs(person, query),
   },
   {
@@ -68,6 +77,7 @@ export default [
     access: signedIn,
     creates: true,
     body: doseLogSchema,
+    reply: loggedDoseReply,
     handle: ({ person, body }) => logDose(person, body),
   },
   {
@@ -76,6 +86,7 @@ export default [
       'Undoes a dose’s log, or those of its entries that are named, and returns what it deducted',
     access: signedIn,
     query: doseUndoSchema,
+    reply: noContent,
     handle: ({ person, query }) => undoDose(person, query),
   },
 ];

@@ -1,10 +1,13 @@
-import { sql } from '../../../db/query.js';
+import { Enrollment } from '../../../db/models/index.js';
 
 export default [
   {
     name: 'enrollments',
-    select: profileId => sql`
-      SELECT id, program, targets, status, started_at FROM enrollments
-      WHERE profile_id = ${profileId} ORDER BY started_at`,
+    read: profileId =>
+      Enrollment.findAll({
+        attributes: { exclude: ['profileId'] },
+        where: { profileId },
+        order: ['startedAt'],
+      }),
   },
 ];

@@ -1,38 +1,29 @@
 import { found } from '@ambervial/domain/errors';
 import { PROGRAM_NAMES, PROGRAMS } from '@ambervial/domain/programs/programs';
-import { Enrollment } from '../../../db/models/index.js';
-import { queryRows, sql } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
-import { listedBranches } from '../../pharmacy/directory/listedBranches.js';
+import { findPage } from '../../../db/findPage.js';
+import { Branch, Enrollment } from '../../../db/models/index.js';
 
 export const findEnrollment = async (person, id) =>
-  found(await Enrollment.findOne({ where: { id, profileId: person.id } }));
+  found(await Enrollment.ofPerson(person).findByPk(id));
 
 export const listEnrollments = (person, page) =>
-  queryPage(
-    sql`SELECT * FROM enrollments WHERE profile_id = ${person.id}`,
-    { by: ['started_at', 'id'], descending: true },
-    page,
-  );
+  findPage(Enrollment.ofPerson(person), { order: ['startedAt', 'id'], descending: true }, page);
 
-/** For each program: whether the person's pharmacy offers it, their latest enrolment, and the targets that apply. */
-export const readStanding = async person => {
-  const rows = await queryRows(sql`
-    SELECT p.program, e.*, EXISTS (
-      ${listedBranches} AND b.id = ${person.homeBranchId} AND p.program = ANY(t.programs_enabled)) AS offered
-    FROM unnest(${PROGRAM_NAMES}::text[]) p(program) LEFT JOIN LATERAL (
-      SELECT id, status, started_at, targets FROM enrollments WHERE profile_id = ${person.id} AND program = p.program
-      ORDER BY status = 'active' DESC, started_at DESC LIMIT 1) e ON true`);
+/** For each program: whether the person's pharmacy offers it, their active or else latest enrolment, and the targets that apply. */
+export const readPrograms = async person => {
+  const homeBranch = await Branch.scope('listed').findByPk(person.homeBranchId);
+  const offeredPrograms = homeBranch?.tenant.programsEnabled ?? [];
+  const enrollments = await Enrollment.ofPerson(person).findAll({ order: [['startedAt', 'DESC']] });
 
   return Object.fromEntries(
-    rows.map(({ program, offered, targets, ...enrollment }) => [
-      program,
-      {
+    PROGRAM_NAMES.map(program => {
+      const joined = enrollments.filter(one => one.program === program);
+      const enrollment = joined.find(one => one.status === 'active') ?? joined[0] ?? null;
+      const targets = enrollment?.targets ?? PROGRAMS[program].targets;
+      return [
         program,
-        offered,
-        enrollment: enrollment.id && enrollment,
-        targets: targets ?? PROGRAMS[program].targets,
-      },
-    ]),
+        { program, offered: offeredPrograms.includes(program), enrollment, targets },
+      ];
+    }),
   );
 };

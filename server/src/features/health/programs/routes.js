@@ -1,7 +1,9 @@
 import { pageQuery } from '@ambervial/domain/schemas/fields';
 import { enrollmentChangesSchema, newEnrollmentSchema } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { findEnrollment, listEnrollments } from './readEnrollments.js';
+import { enrollmentReply } from './replies.js';
 import { joinProgram, updateEnrollment } from './saveEnrollment.js';
 
 export default [
@@ -10,12 +12,14 @@ export default [
     summary: 'The caller’s enrolments, newest first',
     access: signedIn,
     query: pageQuery,
+    reply: pageOf(enrollmentReply),
     handle: ({ person, query }) => listEnrollments(person, query),
   },
   {
     call: 'GET /enrollments/:id',
     summary: 'One enrolment',
     access: signedIn,
+    reply: enrollmentReply,
     handle: ({ person, params }) => findEnrollment(person, params.id),
   },
   {
@@ -24,6 +28,7 @@ export default [
     access: signedIn,
     creates: true,
     body: newEnrollmentSchema,
+    reply: enrollmentReply,
     handle: ({ person, body }) => joinProgram(person, body),
   },
   {
@@ -31,12 +36,14 @@ export default [
     summary: 'Changes the targets, or leaves the program',
     access: signedIn,
     body: enrollmentChangesSchema,
+    reply: enrollmentReply,
     handle: ({ person, params, body, t }) => updateEnrollment(person, params.id, body, t),
   },
   {
     call: 'DELETE /enrollments/:id',
     summary: 'Leaves a program, keeping the enrolment and its readings',
     access: signedIn,
+    reply: enrollmentReply,
     handle: ({ person, params }) => updateEnrollment(person, params.id, { status: 'left' }),
   },
 ];

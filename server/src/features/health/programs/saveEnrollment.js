@@ -4,9 +4,10 @@ import { createOnce } from '../../../db/createOnce.js';
 import { Enrollment } from '../../../db/models/index.js';
 import { validate } from '../../../http/validate.js';
 import { publish } from '../../../realtime/publish.js';
-import { findEnrollment, readStanding } from './readEnrollments.js';
+import { findEnrollment, readPrograms } from './readEnrollments.js';
 
-const announce = person => publish({ type: 'enrollment.updated' }, { profileIds: [person.id] });
+const publishChange = person =>
+  publish({ type: 'enrollment.updated' }, { profileIds: [person.id] });
 
 export const joinProgram = (person, details) =>
   createOnce({
@@ -14,7 +15,7 @@ export const joinProgram = (person, details) =>
     sameAs: [person.id, details],
     find: () => findEnrollment(person, details.id),
     create: async () => {
-      const { offered, enrollment } = (await readStanding(person))[details.program];
+      const { offered, enrollment } = (await readPrograms(person))[details.program];
       if (!offered) {
         throw new Refusal(
           person.homeBranchId ? 'health.refused.notOffered' : 'health.refused.noPharmacy',
@@ -23,7 +24,7 @@ export const joinProgram = (person, details) =>
       if (enrollment?.status === 'active') {
         throw new Conflict('health.refused.alreadyJoined');
       }
-      await announce(person);
+      await publishChange(person);
       return Enrollment.create({ ...details, profileId: person.id });
     },
   });
@@ -39,6 +40,6 @@ export const updateEnrollment = async (person, id, { targets, status }, t) => {
       targets &&
       validate(TARGET_SCHEMAS[enrollment.program], { ...enrollment.targets, ...targets }, t),
   });
-  await announce(person);
+  await publishChange(person);
   return enrollment;
 };

@@ -1,15 +1,19 @@
-import { sql } from '../../../db/query.js';
+import { DiscardedRecord, Measurement } from '../../../db/models/index.js';
 
 export default [
   {
     name: 'measurements',
-    select: profileId => sql`
-      SELECT id, type, value1, value2, unit, taken_at, recorded_at, source, external_id FROM measurements
-      WHERE profile_id = ${profileId} ORDER BY type, taken_at`,
+    read: profileId =>
+      Measurement.findAll({
+        attributes: { exclude: ['profileId', 'syncedAs', 'viewed'] },
+        where: { profileId },
+        order: ['type', 'takenAt'],
+        raw: true,
+      }),
   },
   {
     name: 'discardedRecords',
-    select: profileId =>
-      sql`SELECT external_id, synced_as FROM discarded_records WHERE profile_id = ${profileId}`,
+    read: profileId =>
+      DiscardedRecord.findAll({ attributes: ['externalId', 'syncedAs'], where: { profileId } }),
   },
 ];

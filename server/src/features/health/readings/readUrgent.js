@@ -3,7 +3,7 @@ import { URGENT_TYPES, urgentAmong, urgentSince } from '@ambervial/domain/health
 import { Op } from 'sequelize';
 import { Measurement } from '../../../db/models/index.js';
 
-// A sensor's first sync enters thousands of readings in a day, so the calm ones stay in the database.
+// A sensor's first sync enters thousands of readings in a day, so only the urgent ones are read.
 const URGENT_VALUES = [
   { type: 'bp', value1: { [Op.gte]: THRESHOLDS.urgentBp.systolic } },
   { type: 'bp', value2: { [Op.gte]: THRESHOLDS.urgentBp.diastolic } },
@@ -17,10 +17,9 @@ const URGENT_VALUES = [
 /** The readings that call for an urgent banner. */
 export const readUrgent = async (person, now) => {
   const recent = { [Op.gt]: urgentSince(now) };
-  const readings = await Measurement.findAll({
+  const readings = await Measurement.ofPerson(person).findAll({
     attributes: ['id', 'type', 'value1', 'value2', 'unit', 'takenAt', 'recordedAt'],
     where: {
-      profileId: person.id,
       type: URGENT_TYPES,
       [Op.and]: [
         { [Op.or]: [{ takenAt: recent }, { recordedAt: recent }] },

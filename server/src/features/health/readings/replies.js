@@ -21,3 +21,18 @@ export const forEachType = schema => z.record(z.enum(MEASUREMENT_TYPES), schema)
 export const trendsReply = forEachType(
   z.object({ days: z.array(dayReply), recent: z.array(readingReply) }),
 );
+
+const refusedItem = z.object({
+  index: z.int(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+  urgent: z.boolean().optional(),
+});
+
+export const syncReply = z.object({
+  saved: z.int(),
+  refused: z.array(refusedItem),
+  added: z.int(),
+  updated: z.int(),
+  removed: z.int(),
+});

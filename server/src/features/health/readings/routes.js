@@ -5,7 +5,9 @@ import {
   readingQuerySchema,
 } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../../http/access.js';
+import { noContent, pageOf } from '../../../http/replies.js';
 import { findMeasurement, listMeasurements, readTrends } from './readMeasurements.js';
+import { readingReply, syncReply, trendsReply } from './replies.js';
 import {
   createMeasurement,
   deleteMeasurement,
@@ -20,18 +22,21 @@ export default [
     summary: 'The caller’s readings, newest first',
     access: signedIn,
     query: readingQuerySchema,
+    reply: pageOf(readingReply),
     handle: ({ person, query }) => listMeasurements(person, query),
   },
   {
     call: 'GET /measurements/trends',
     summary: 'For each type, the last 90 days summed up by day, and the newest readings',
     access: signedIn,
+    reply: trendsReply,
     handle: ({ person }) => readTrends(person),
   },
   {
     call: 'GET /measurements/:id',
     summary: 'One reading',
     access: signedIn,
+    reply: readingReply,
     handle: ({ person, params }) => findMeasurement(person, params.id),
   },
   {
@@ -40,6 +45,7 @@ export default [
     access: signedIn,
     creates: true,
     body: newReadingSchema,
+    reply: readingReply,
     handle: ({ person, body }) => createMeasurement(person, body),
   },
   {
@@ -47,6 +53,7 @@ export default [
     summary: 'Adds, updates and removes synced readings by their external ids',
     access: signedIn,
     body: bulkReadingsSchema,
+    reply: syncReply,
     handle: ({ person, body, t }) => syncMeasurements(person, body, t),
   },
   {
@@ -54,12 +61,14 @@ export default [
     summary: 'Corrects a reading',
     access: signedIn,
     body: readingChangesSchema,
+    reply: readingReply,
     handle: ({ person, params, body }) => updateMeasurement(person, params.id, body),
   },
   {
     call: 'POST /measurements/:id/view',
     summary: 'Notes that an out-of-range reading was seen, which takes its card off Today',
     access: signedIn,
+    reply: readingReply,
     handle: ({ person, params }) => markViewed(person, params.id),
   },
   {
@@ -67,6 +76,7 @@ export default [
     summary:
       'Deletes a reading. No sync brings it back, though today’s total returns with a new figure',
     access: signedIn,
+    reply: noContent,
     handle: ({ person, params }) => deleteMeasurement(person, params.id),
   },
 ];

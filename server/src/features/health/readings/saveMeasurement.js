@@ -1,4 +1,3 @@
-import { found } from '@ambervial/domain/errors';
 import { checkReading } from '@ambervial/domain/health/checkReading';
 import { isRunningDay } from '@ambervial/domain/health/deviceRecords';
 import { dateIn } from '@ambervial/domain/time';
@@ -9,41 +8,37 @@ import { findMeasurement } from './readMeasurements.js';
 
 const enteredNow = reading => ({ ...checkReading(reading, Date.now()), recordedAt: new Date() });
 
-export const createMeasurement = (person, details) => {
-  const find = () => findMeasurement(person, details.id);
-
-  return createOnce({
+export const createMeasurement = (person, details) =>
+  createOnce({
     id: details.id,
     sameAs: [person.id, details],
-    find,
+    find: () => findMeasurement(person, details.id),
     create: () =>
       changeReadings(person, async touch => {
-        touch(await Measurement.create({ ...enteredNow(details), profileId: person.id }));
-        return find();
+        const reading = await Measurement.create({ ...enteredNow(details), profileId: person.id });
+        touch(reading);
+        return reading;
       }),
   });
-};
 
 export const updateMeasurement = (person, id, changes) =>
   changeReadings(person, async touch => {
-    const before = await findMeasurement(person, id);
-    const after = enteredNow({ ...before, ...changes, viewed: false });
-    await Measurement.update(after, { where: { id } });
-    [before, after].forEach(touch);
-    return after;
+    const reading = await findMeasurement(person, id);
+    const corrected = enteredNow({ ...reading.get(), ...changes, viewed: false });
+    [reading, corrected].forEach(touch);
+    return reading.update(corrected);
   });
 
 export const markViewed = (person, id) =>
   changeReadings(person, async touch => {
     const reading = await findMeasurement(person, id);
-    await Measurement.update({ viewed: true }, { where: { id } });
     touch(reading);
-    return { ...reading, viewed: true };
+    return reading.update({ viewed: true });
   });
 
 export const deleteMeasurement = (person, id) =>
   changeReadings(person, async touch => {
-    const reading = found(await Measurement.findOne({ where: { id, profileId: person.id } }));
+    const reading = await findMeasurement(person, id);
     await reading.destroy();
     touch(reading);
     if (reading.externalId) {

@@ -1,5 +1,5 @@
 import { publish } from '../../../realtime/publish.js';
 
 /** Tells the person's other tablets, so that their lists and reminders follow. */
-export const announceChange = ({ id, profileId }) =>
+export const publishChange = ({ id, profileId }) =>
   publish({ type: 'medicine.updated', medicineId: id }, { profileIds: [profileId] });

@@ -1,0 +1,10 @@
+import { DataTypes } from 'sequelize';
+import { required } from '../../defineModel.js';
+
+/** An amount of tablets or millilitres. It is stored exactly, and read as a number rather than as text. */
+export const unitCount = (name, defaultValue) => ({
+  ...required(DataTypes.DECIMAL, defaultValue),
+  get() {
+    return Number(this.getDataValue(name));
+  },
+});
