@@ -48,6 +48,15 @@ const stopJobs = async (started, jobs) => {
   await started.stop();
 };
 
+// pg-boss keeps schedules in the database, so one from an earlier release would queue work that nobody takes.
+const dropOtherSchedules = async (started, jobs) => {
+  for (const { name } of await started.getSchedules()) {
+    if (!jobs.some(job => job.name === name && job.cron)) {
+      await started.unschedule(name);
+    }
+  }
+};
+
 /** Runs jobs of the form `{name, cron, run}`. Each goes to one server, and again if it fails. */
 export const startJobs = async (config, jobs) => {
   const started = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
@@ -66,5 +75,6 @@ export const startJobs = async (config, jobs) => {
       await started.schedule(job.name, job.cron);
     }
   }
+  await dropOtherSchedules(started, jobs);
   return { stop: () => stopJobs(started, jobs) };
 };
