@@ -33,14 +33,10 @@ export const periodBefore = period => lastDays(lengthOf(period), addDays(period.
 const monthAfter = date => firstOfMonth(addDays(firstOfMonth(date), LONGEST_MONTH));
 
 /**
- * The first day of each of the whole `months` inside a period. They run from `start`, which is included,
- * to `end`, which is not. With none, no date lies between the two.
+ * The whole months inside a period run from `start`, which is included, to `end`, which is not.
+ * With none, no date lies between the two.
  */
-export const wholeMonthsOf = ({ from, to }) => {
-  const [start, end] = [monthAfter(addDays(from, -1)), firstOfMonth(addDays(to, 1))];
-  const months = [];
-  for (let month = start; month < end; month = monthAfter(month)) {
-    months.push(month);
-  }
-  return { months, start, end };
-};
+export const wholeMonthsOf = ({ from, to }) => ({
+  start: monthAfter(addDays(from, -1)),
+  end: firstOfMonth(addDays(to, 1)),
+});

@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { defineModel, generated, key, required } from '../../defineModel.js';
+import { defineModel, key, required } from '../../defineModel.js';
 
 export const MonthlyProductSale = defineModel('MonthlyProductSale', {
   branchId: key(DataTypes.UUID),
@@ -9,7 +9,6 @@ export const MonthlyProductSale = defineModel('MonthlyProductSale', {
   total: required(DataTypes.DECIMAL),
   tax: required(DataTypes.DECIMAL),
   cost: required(DataTypes.DECIMAL),
-  revenueDigits: generated(DataTypes.INTEGER),
 });
 
 MonthlyProductSale.associate = ({ Branch, Product }) => {

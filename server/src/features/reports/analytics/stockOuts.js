@@ -1,22 +1,9 @@
-import { queryRow, sql } from '../../../db/query.js';
-import { listLevels, productsThatAre } from '../../stock/levels/readLevels.js';
+import { countOutOfStock, listLevels } from '../../stock/levels/readLevels.js';
 
 export const countStockOuts = async branch => ({
   branchId: branch.id,
   branchName: branch.name,
-  ...(await queryRow(sql`SELECT count(*)::int FROM (${productsThatAre('out', branch)}) missing`)),
+  count: await countOutOfStock(branch),
 });
 
-const briefly = ({ id, name, strength, form, packSize, onHand }) => ({
-  id,
-  name,
-  strength,
-  form,
-  packSize,
-  onHand,
-});
-
-export const listStockOuts = async (staff, query) => {
-  const { items, nextCursor } = await listLevels(staff, { ...query, show: 'out' });
-  return { items: items.map(briefly), nextCursor };
-};
+export const listStockOuts = (staff, query) => listLevels(staff, { ...query, show: 'out' });

@@ -2,38 +2,52 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { toCost } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
+import { valueAtCost } from '@ambervial/domain/stock/valueAtCost';
 import { addDays } from '@ambervial/domain/time';
-import { queryRow, sql, when } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
+import { Op } from 'sequelize';
+import { findPage } from '../../../db/findPage.js';
+import { StockBatch } from '../../../db/models/index.js';
 import { branchScope } from '../../finance/dayClose/periodScope.js';
+import { expiringTotals } from './queries.js';
 import { reportColumns } from './reportColumns.js';
+
+const pageOfExpiring = ({ branchIds, from, to }, page) =>
+  findPage(
+    StockBatch,
+    {
+      where: { hasUnits: true, expiry: { [Op.lte]: to, ...(from && { [Op.gte]: from }) } },
+      parts: branchIds.map(branchId => ({ branchId })),
+      include: {
+        association: 'product',
+        attributes: ['name', 'strength', 'form', 'packSize', 'sku'],
+      },
+      order: ['expiry', 'id'],
+    },
+    page,
+  );
 
 /** Without `from`, it starts with what has already expired and is still on the shelf. */
 export const expiringReport = (staff, query, t) => {
   const { branchIds, today, currency } = branchScope(staff, query.branchId);
   const to = query.to ?? addDays(today, EXPIRING_DAYS);
-  const isAtRisk = sql`b.has_units AND b.expiry <= ${to} ${when(query.from, sql`AND b.expiry >= ${query.from}`)}`;
+  const scope = { branchIds, from: query.from, to };
   const { words, figures } = reportColumns(t);
 
-  const batches = branchIds.map(
-    branchId => sql`
-    SELECT b.id, b.branch_id, b.product_id, p.name, p.strength, p.form, p.pack_size, p.sku,
-      b.batch_no, b.expiry, b.qty, b.cost_price, b.qty * b.cost_price AS value
-    FROM stock_batches b JOIN products p ON p.id = b.product_id WHERE b.branch_id = ${branchId} AND ${isAtRisk}`,
-  );
-  const toItem = batch => ({
+  const toItem = ({ product, ...batch }) => ({
     ...batch,
+    ...product,
     branchName: branchOf(staff, batch.branchId).name,
-    value: toCost(batch.value, currency),
+    value: toCost(valueAtCost(batch), currency),
   });
 
   return {
     fileName: t('reports.file.expiring-batches', { to }),
-    readPage: page => queryPage(batches, { by: ['expiry', 'id'], toItem }, page),
+    readPage: async page => {
+      const { items, nextCursor } = await pageOfExpiring(scope, page);
+      return { items: items.map(batch => toItem(batch.toJSON())), nextCursor };
+    },
     readTotals: async () => {
-      const totals = await queryRow(sql`
-        SELECT count(*)::int AS batch_count, coalesce(sum(qty), 0)::float8 AS qty, coalesce(sum(qty * cost_price), 0) AS value
-        FROM stock_batches b WHERE b.branch_id = ANY(${branchIds}) AND ${isAtRisk}`);
+      const totals = await expiringTotals(scope);
       return { ...totals, value: toCost(totals.value, currency) };
     },
     columns: [

@@ -2,6 +2,7 @@ import { reportQuerySchema } from '@ambervial/domain/schemas/finance';
 import { canRead } from '../../../http/access.js';
 import { serveReport } from '../../finance/dayClose/serveReport.js';
 import { expiringReport } from './expiringReport.js';
+import { expiringPage, salesPage, valuationPage } from './replies.js';
 import { salesReport } from './salesReport.js';
 import { valuationReport } from './valuationReport.js';
 
@@ -11,6 +12,8 @@ export default [
     summary: 'Each sale and refund of a period, with its tax and margin',
     access: canRead('salesReports'),
     query: reportQuerySchema,
+    reply: salesPage,
+    file: 'text/csv',
     handle: serveReport(salesReport),
   },
   {
@@ -18,6 +21,8 @@ export default [
     summary: 'Each product’s stock and its cost at the end of the day `to`',
     access: canRead('stockReports'),
     query: reportQuerySchema,
+    reply: valuationPage,
+    file: 'text/csv',
     handle: serveReport(valuationReport),
   },
   {
@@ -25,6 +30,8 @@ export default [
     summary: 'Batches in stock that expire in a period, with the value at risk',
     access: canRead('stockReports'),
     query: reportQuerySchema,
+    reply: expiringPage,
+    file: 'text/csv',
     handle: serveReport(expiringReport),
   },
 ];

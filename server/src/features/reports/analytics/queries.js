@@ -1,0 +1,58 @@
+import { wholeMonthsOf } from '@ambervial/domain/finance/periods';
+import { spanOfDates } from '@ambervial/domain/time';
+import { queryRow, queryRows, sql } from '../../../db/query.js';
+import { queryPage } from '../../../db/queryPage.js';
+import { rowsAsTable } from '../../../db/rowsAsTable.js';
+
+/** Whole months come from their own totals, and only the days before and after them are read one by one. */
+export const productsByRevenue = ({ branchIds, from, to }, limit) => {
+  const { start, end } = wholeMonthsOf({ from, to });
+  return queryRows(sql`
+    WITH sold AS (
+      SELECT branch_id, product_id, qty, total, tax FROM monthly_product_sales WHERE date >= ${start} AND date < ${end}
+      UNION ALL
+      SELECT branch_id, product_id, qty, total, tax FROM daily_product_sales
+      WHERE date BETWEEN ${from} AND ${to} AND date < ${start}
+      UNION ALL
+      SELECT branch_id, product_id, qty, total, tax FROM daily_product_sales
+      WHERE date BETWEEN ${start} AND ${to} AND date >= ${end}
+    ), best AS (
+      SELECT product_id, sum(qty)::float8 AS qty, sum(total) - sum(tax) AS revenue
+      FROM sold WHERE branch_id = ANY(${branchIds}::uuid[])
+      GROUP BY product_id ORDER BY revenue DESC, product_id LIMIT ${limit}
+    )
+    SELECT p.id, p.name, p.strength, best.qty, best.revenue
+    FROM best JOIN products p ON p.id = best.product_id
+    WHERE best.revenue > 0 ORDER BY best.revenue DESC, p.id`);
+};
+
+/**
+ * The lines that count, from orders placed in the period: those of completed orders, and the short ones of
+ * cancelled orders, since a customer who gives up over a shortfall was not supplied. Rejected lines never count.
+ */
+const selectOrderFills = ({ branches, from, to }) => {
+  const periods = branches.map(({ id, timeZone }) => ({
+    branchId: id,
+    ...spanOfDates(from, to, timeZone),
+  }));
+  return sql`
+    SELECT l.id, o.number, o.submitted_at, l.name, l.qty AS requested,
+      CASE WHEN o.status = 'completed' THEN least(l.supplied_qty, l.qty) ELSE 0 END AS supplied
+    FROM ${rowsAsTable('period', periods, { branchId: 'uuid', start: 'timestamptz', end: 'timestamptz' })}
+    JOIN orders o ON o.branch_id = period.branch_id AND o.submitted_at >= period.start AND o.submitted_at < period.end
+    JOIN order_lines l ON l.order_id = o.id
+    WHERE l.review_status <> 'rejected'
+      AND (o.status = 'completed' OR o.status = 'cancelled' AND l.available IS NOT NULL)`;
+};
+
+export const orderFillTotals = scope =>
+  queryRow(sql`
+    SELECT coalesce(sum(requested), 0)::float8 AS requested, coalesce(sum(supplied), 0)::float8 AS supplied
+    FROM (${selectOrderFills(scope)}) fills`);
+
+export const pageOfOrderFills = (scope, page) =>
+  queryPage(
+    sql`SELECT *, requested - supplied AS short FROM (${selectOrderFills(scope)}) fills`,
+    { by: ['short', 'number', 'id'], descending: true },
+    page,
+  );

@@ -1,0 +1,101 @@
+import { addDays, dateIn, spanOfDates, startOfDate } from '@ambervial/domain/time';
+import { queryRow, sql } from '../../../db/query.js';
+import { queryPage } from '../../../db/queryPage.js';
+import { rowsAsTable } from '../../../db/rowsAsTable.js';
+
+/** The latest first. A refund's amounts are negative. */
+export const pageOfSalesAndRefunds = ({ branchIds, from, to }, toItem, page) => {
+  // The business date decides, as it does in the totals. Only instants are indexed, so they get a day to spare.
+  const { start, end } = spanOfDates(addDays(from, -1), addDays(to, 1), 'UTC');
+
+  const salesAt = branchId => sql`
+    SELECT 'sale' AS kind, id, branch_id, at, business_date AS date, id AS sale_id, receipt_no,
+      discount, total, tax, cost,
+      ARRAY(SELECT method FROM payments WHERE sale_id = sales.id ORDER BY position) AS methods
+    FROM sales
+    WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
+
+  const refundsAt = branchId => sql`
+    SELECT 'refund' AS kind, id, branch_id, at, business_date AS date, sale_id, (SELECT receipt_no FROM sales WHERE id = sale_id),
+      0 * total AS discount, -total AS total, -tax AS tax, -cost AS cost,
+      ARRAY(SELECT method FROM refund_payments WHERE refund_id = refunds.id ORDER BY position) AS methods
+    FROM refunds
+    WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
+
+  return queryPage(
+    [...branchIds.map(salesAt), ...branchIds.map(refundsAt)],
+    { by: ['at', 'id'], descending: true, toItem },
+    page,
+  );
+};
+
+export const expiringTotals = ({ branchIds, from, to }) =>
+  queryRow(sql`
+    SELECT count(*)::int AS batch_count, coalesce(sum(qty), 0)::float8 AS qty, coalesce(sum(qty * cost_price), 0) AS value
+    FROM stock_batches
+    WHERE branch_id = ANY(${branchIds}) AND has_units AND expiry BETWEEN ${from ?? '-infinity'} AND ${to}`);
+
+// For the valuation, each branch comes with `dayEnd`: the instant at which the chosen day ended there.
+
+const DAY_END_TYPES = { id: 'uuid', dayEnd: 'timestamptz' };
+
+/** What a branch held of a product is what it holds now, less every move since. */
+export const pageOfStockHeld = (branches, toItem, page) =>
+  queryPage(
+    sql`
+      SELECT p.id, p.id AS product_id, p.name, p.sort_name, p.strength, p.form, p.pack_size, p.sku, held.qty, held.value
+      FROM products p, LATERAL (
+        SELECT sum(part.qty)::float8 AS qty, sum(part.qty * part.cost_price) AS value
+        FROM ${rowsAsTable('branch', branches, DAY_END_TYPES)}, LATERAL (
+          SELECT qty, cost_price FROM stock_batches WHERE branch_id = branch.id AND product_id = p.id AND has_units
+          UNION ALL
+          SELECT -sum(delta), (SELECT cost_price FROM stock_batches WHERE id = batch_id) FROM stock_moves
+          WHERE branch_id = branch.id AND product_id = p.id AND at >= branch.day_end GROUP BY batch_id
+        ) part
+      ) held
+      WHERE p.tenant_id = ${branches[0].tenantId} AND held.qty > 0`,
+    { by: ['sort_name', 'id'], toItem },
+    page,
+  );
+
+/** What a branch had sent, and nobody had booked in, by product and destination. */
+export const pageOfStockInTransit = ({ id, tenantId, dayEnd }, toItem, page) =>
+  queryPage(
+    sql`
+      SELECT p.id, p.name, p.sort_name, p.strength, p.form, p.pack_size, p.sku, t.to_branch_id, target.name AS destination,
+        sum(l.qty) AS qty, sum(l.qty * b.cost_price) AS value
+      FROM transfers t
+      JOIN branches target ON target.id = t.to_branch_id
+      JOIN transfer_lines l ON l.transfer_id = t.id
+      JOIN stock_batches b ON b.id = l.batch_id
+      JOIN products p ON p.id = b.product_id
+      WHERE t.tenant_id = ${tenantId} AND t.from_branch_id = ${id}
+        AND t.sent_at < ${dayEnd} AND (t.closed_at IS NULL OR t.closed_at >= ${dayEnd})
+      GROUP BY p.id, t.to_branch_id, target.name`,
+    { by: ['sort_name', 'id', 'to_branch_id'], toItem },
+    page,
+  );
+
+/** All that a branch held is the sum of its earlier days, which run by UTC, and of the moves since the last of them. */
+export const valuationTotals = branches => {
+  const withMidnights = branches.map(branch => ({
+    ...branch,
+    utcMidnight: startOfDate(dateIn(branch.dayEnd, 'UTC'), 'UTC'),
+  }));
+  return queryRow(sql`
+    SELECT coalesce(sum(held.qty), 0)::float8 AS qty, coalesce(sum(held.value), 0) AS value,
+      coalesce(sum(sent.value), 0) AS in_transit
+    FROM ${rowsAsTable('branch', withMidnights, { ...DAY_END_TYPES, utcMidnight: 'timestamptz' })}, LATERAL (
+      SELECT sum(qty) AS qty, sum(value) AS value FROM (
+        SELECT qty, value FROM daily_stock_changes WHERE branch_id = branch.id AND day_start < branch.utc_midnight
+        UNION ALL
+        SELECT delta, delta * (SELECT cost_price FROM stock_batches WHERE id = batch_id) FROM stock_moves
+        WHERE branch_id = branch.id AND at >= branch.utc_midnight AND at < branch.day_end
+      ) changes
+    ) held, LATERAL (
+      SELECT sum(l.qty * b.cost_price) AS value
+      FROM transfers t JOIN transfer_lines l ON l.transfer_id = t.id JOIN stock_batches b ON b.id = l.batch_id
+      WHERE t.tenant_id = ${branches[0].tenantId} AND t.from_branch_id = branch.id
+        AND t.sent_at < branch.day_end AND (t.closed_at IS NULL OR t.closed_at >= branch.day_end)
+    ) sent`);
+};

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { Product, Sale, StockBatch } from '../../../db/models/index.js';
+import { decimal, fieldsOf, id, pageOf, plainDate } from '../../../http/replies.js';
+
+// Only the first page has the totals.
+const reportOf = (row, totals) =>
+  pageOf(z.object(row)).extend({ totals: z.object(totals).optional() });
+
+const takings = {
+  ...fieldsOf(Sale, 'discount total tax cost'),
+  revenue: decimal,
+  margin: decimal,
+};
+
+const stock = { qty: z.int(), value: decimal };
+
+export const salesPage = reportOf(
+  {
+    kind: z.enum(['sale', 'refund']),
+    ...fieldsOf(Sale, 'id at branchId receiptNo'),
+    saleId: id,
+    date: plainDate,
+    time: z.string(),
+    branchName: z.string(),
+    methods: z.array(z.string()),
+    ...takings,
+  },
+  { saleCount: z.int(), refunded: decimal, ...takings },
+);
+
+export const valuationPage = reportOf(
+  { ...fieldsOf(Product, 'id name sortName strength form packSize sku'), productId: id, ...stock },
+  { ...stock, inTransit: decimal },
+);
+
+export const expiringPage = reportOf(
+  {
+    ...fieldsOf(StockBatch, 'id branchId productId batchNo expiry costPrice'),
+    ...fieldsOf(Product, 'name strength form packSize sku'),
+    branchName: z.string(),
+    ...stock,
+  },
+  { batchCount: z.int(), ...stock },
+);
