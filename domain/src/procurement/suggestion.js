@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits.js';
+
 export const USE_WINDOW_DAYS = 90;
 export const DEFAULT_DAYS_OF_COVER = 28;
 
@@ -17,4 +19,21 @@ export const suggestedQty = (
   const wanted = Math.max(usedIn(daysOfCover, product), unitsAboveLevel(product), waiting);
   const short = wanted - sellable - onOrder;
   return short > 0 ? Math.ceil(short / orderMultiple) * orderMultiple : 0;
+};
+
+/** Groups suggestions into `{supplierId, lines}` drafts. One with no supplier goes to `otherSupplierId`, or is left out. */
+export const draftsFor = (suggestions, otherSupplierId) => {
+  const drafts = [];
+  for (const { productId, qty, ...suggestion } of suggestions) {
+    const supplierId = suggestion.supplierId ?? otherSupplierId;
+    const draft = drafts.find(
+      other => other.supplierId === supplierId && other.lines.length < LIMITS.bulkItems,
+    );
+    if (draft) {
+      draft.lines.push({ productId, qty });
+    } else if (supplierId) {
+      drafts.push({ supplierId, lines: [{ productId, qty }] });
+    }
+  }
+  return drafts;
 };

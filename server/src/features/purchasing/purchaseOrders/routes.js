@@ -7,10 +7,12 @@ import {
 } from '@ambervial/domain/schemas/procurement';
 import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canRead, canWrite } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { advancePurchaseOrder } from './advancePurchaseOrder.js';
 import { bookDelivery } from './bookDelivery.js';
 import { purchaseOrderPdf } from './purchaseOrderPdf.js';
 import { findPurchaseOrder, listPurchaseOrders } from './readPurchaseOrders.js';
+import { bookedDelivery, listedPurchaseOrder, purchaseOrder } from './replies.js';
 import { createPurchaseOrder, updatePurchaseOrder } from './savePurchaseOrder.js';
 
 const STEP_SUMMARIES = {
@@ -25,6 +27,7 @@ export default [
     summary: 'Purchase orders, the latest first',
     access: canRead('procurement'),
     query: purchaseOrderQuerySchema,
+    reply: pageOf(listedPurchaseOrder),
     handle: ({ staff, query }) => listPurchaseOrders(staff, query),
   },
   {
@@ -32,6 +35,8 @@ export default [
     summary: 'One purchase order, as JSON or as a PDF for its supplier',
     access: canRead('procurement'),
     query: formatQuery('pdf'),
+    reply: purchaseOrder,
+    file: 'application/pdf',
     handle: async ({ staff, params, query, ...reader }) => {
       const order = await findPurchaseOrder(staff, params.id);
       return query.format === 'pdf' ? purchaseOrderPdf(staff, order, reader) : order;
@@ -43,6 +48,7 @@ export default [
     access: canWrite('procurement'),
     creates: true,
     body: newPurchaseOrderSchema,
+    reply: purchaseOrder,
     handle: ({ staff, body }) => createPurchaseOrder(staff, body),
   },
   {
@@ -50,6 +56,7 @@ export default [
     summary: 'Changes a draft',
     access: canWrite('procurement'),
     body: purchaseOrderChangesSchema,
+    reply: purchaseOrder,
     handle: ({ staff, params, body }) => updatePurchaseOrder(staff, params.id, body),
   },
   ...Object.entries(STEP_SUMMARIES).map(([step, summary]) => ({
@@ -57,6 +64,7 @@ export default [
     summary,
     access: canWrite('procurement'),
     body: seenVersionSchema,
+    reply: purchaseOrder,
     handle: ({ staff, params, body }) => advancePurchaseOrder(staff, params.id, step, body.version),
   })),
   {
@@ -65,6 +73,7 @@ export default [
     access: canWrite('procurement'),
     creates: true,
     body: deliverySchema,
+    reply: bookedDelivery,
     handle: ({ staff, params, body }) => bookDelivery(staff, params.id, body),
   },
 ];

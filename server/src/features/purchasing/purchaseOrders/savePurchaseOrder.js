@@ -2,33 +2,30 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
-import { PurchaseOrder } from '../../../db/models/index.js';
+import { Product, PurchaseOrder, PurchaseOrderLine } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
-import { queryRows, sql } from '../../../db/query.js';
-import { rowsAsTable } from '../../../db/rowsAsTable.js';
-import { lastCost } from '../../stock/levels/lastDelivery.js';
+import { lastDeliveriesOf } from '../../stock/levels/queries.js';
 import { findSupplier } from '../suppliers/readSuppliers.js';
 import { publishPurchaseOrder } from './publishPurchaseOrder.js';
 import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
+import { saveLines } from './saveLines.js';
 
-const LINE_TYPES = { productId: 'uuid', position: 'int', qty: 'int', unitCost: 'numeric' };
+/** A line without a cost takes what was last paid for its product. */
+const addLines = async (staff, orderId, lines) => {
+  const productIds = lines.map(line => line.productId);
+  found((await Product.ofTenant(staff).count({ where: { id: productIds } })) === lines.length);
 
-const insertLines = async (staff, orderId, lines) => {
-  const given = rowsAsTable(
-    'line',
-    lines.map((line, position) => ({ ...line, position })),
-    LINE_TYPES,
+  const lastDeliveries = await lastDeliveriesOf(productIds);
+  await saveLines(
+    orderId,
+    lines.map(line => ({
+      ...line,
+      unitCost: line.unitCost ?? lastDeliveries.get(line.productId).lastCost,
+    })),
   );
-  const saved = await queryRows(sql`
-    INSERT INTO purchase_order_lines (purchase_order_id, product_id, position, qty, unit_cost, has_cost)
-    SELECT ${orderId}, p.id, line.position, qty, coalesce(cost, 0), cost IS NOT NULL
-    FROM ${given} JOIN products p ON p.id = line.product_id AND p.tenant_id = ${staff.tenantId},
-      LATERAL (SELECT coalesce(unit_cost, ${lastCost}) AS cost) known
-    RETURNING product_id`);
-  found(saved.length === lines.length);
 };
 
-export const insertDraft = async (staff, branch, { lines, ...details }) => {
+export const createDraft = async (staff, branch, { lines, ...details }) => {
   await findSupplier(staff, details.supplierId);
   const number = await nextNumber(staff.tenantId, 'purchaseOrder');
   const order = await PurchaseOrder.create({
@@ -37,13 +34,13 @@ export const insertDraft = async (staff, branch, { lines, ...details }) => {
     tenantId: staff.tenantId,
     branchId: branch.id,
   });
-  await insertLines(staff, order.id, lines);
+  await addLines(staff, order.id, lines);
   await publishPurchaseOrder(order);
 };
 
 export const createPurchaseOrder = (staff, draft) => {
   const find = () => findPurchaseOrder(staff, draft.id);
-  const create = () => insertDraft(staff, branchOf(staff, draft.branchId), draft).then(find);
+  const create = () => createDraft(staff, branchOf(staff, draft.branchId), draft).then(find);
   return createOnce({ id: draft.id, sameAs: [staff.tenantId, draft], find, create });
 };
 
@@ -57,8 +54,8 @@ export const updatePurchaseOrder = (staff, id, { version, ...changes }) =>
     await findSupplier(staff, details.supplierId ?? order.supplierId);
     await PurchaseOrder.update({ ...details, version: order.version + 1 }, { where: { id } });
     if (lines) {
-      await queryRows(sql`DELETE FROM purchase_order_lines WHERE purchase_order_id = ${id}`);
-      await insertLines(staff, id, lines);
+      await PurchaseOrderLine.destroy({ where: { purchaseOrderId: id } });
+      await addLines(staff, id, lines);
     }
     await publishPurchaseOrder(order);
     return findPurchaseOrder(staff, id);

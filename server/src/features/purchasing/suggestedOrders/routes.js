@@ -3,7 +3,10 @@ import {
   suggestionQuerySchema,
 } from '@ambervial/domain/schemas/procurement';
 import { canRead, canWrite } from '../../../http/access.js';
-import { draftSuggestions, listSuggestions } from './suggestions.js';
+import { pageOf } from '../../../http/replies.js';
+import { draftSuggestions } from './draftSuggestions.js';
+import { listSuggestions } from './readSuggestions.js';
+import { suggestedDrafts, suggestion } from './replies.js';
 
 export default [
   {
@@ -11,6 +14,7 @@ export default [
     summary: 'What a branch should order, with the figures behind each quantity',
     access: canRead('procurement'),
     query: suggestionQuerySchema,
+    reply: pageOf(suggestion),
     handle: ({ staff, query }) => listSuggestions(staff, query),
   },
   {
@@ -19,6 +23,7 @@ export default [
     access: canWrite('procurement'),
     creates: true,
     body: suggestedDraftsSchema,
+    reply: suggestedDrafts,
     handle: ({ staff, body }) => draftSuggestions(staff, body),
   },
 ];

@@ -1,19 +1,16 @@
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
-import { Branch, Supplier } from '../../../db/models/index.js';
+import { Supplier } from '../../../db/models/index.js';
 import { publish } from '../../../realtime/publish.js';
 import { audit } from '../../identity/audit/audit.js';
 import { findSupplier } from './readSuppliers.js';
 
 const recordChange = async (staff, action, supplier) => {
   await audit(staff, action, supplier, { name: supplier.name });
-  const branches = await Branch.findAll({
-    attributes: ['id'],
-    where: { tenantId: staff.tenantId },
-  });
-  for (const { id: branchId } of branches) {
-    await publish({ type: 'supplier.updated' }, { branchId, modules: ['procurement'] });
-  }
+  await publish(
+    { type: 'supplier.updated' },
+    { tenantId: staff.tenantId, modules: ['procurement'] },
+  );
 };
 
 export const createSupplier = (staff, details) =>

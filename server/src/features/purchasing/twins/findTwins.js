@@ -1,5 +1,5 @@
 import { col, fn, Op, where } from 'sequelize';
-import { Product, Supplier } from '../../../db/models/index.js';
+import { Product } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 
 const MOST_TWINS = 10;
@@ -15,15 +15,6 @@ export const findProductTwins = async (staff, { name, strength }) =>
     await Product.findAll({
       where: named(staff, fn('replace', col('sort_name'), ' ', ''), `${name} ${strength ?? ''}`),
       order: ['archived', 'createdAt', 'id'],
-      limit: MOST_TWINS,
-    }),
-  );
-
-export const findSupplierTwins = async (staff, { name }) =>
-  wholeList(
-    await Supplier.findAll({
-      where: named(staff, fn('name_key', col('name')), name),
-      order: ['name', 'id'],
       limit: MOST_TWINS,
     }),
   );

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { Product, PurchaseOrder, PurchaseOrderLine, Recall } from '../../../db/models/index.js';
+import { decimal, fieldsOf } from '../../../http/replies.js';
+
+const line = z.object({
+  ...fieldsOf(PurchaseOrderLine, 'productId qty received'),
+  unitCost: decimal.nullable(),
+});
+
+export const purchaseOrderHeading = z.object(
+  fieldsOf(
+    PurchaseOrder,
+    'id number branchId supplierId status version note createdAt submittedAt',
+  ),
+);
+
+export const listedPurchaseOrder = purchaseOrderHeading.extend({
+  supplierName: z.string(),
+  lines: z.array(line),
+  total: decimal,
+});
+
+export const purchaseOrder = listedPurchaseOrder
+  .extend({
+    lines: z.array(line.extend(fieldsOf(Product, 'name strength form packSize barcode'))),
+  })
+  .meta({ id: 'PurchaseOrder' });
+
+export const bookedDelivery = purchaseOrder.extend({
+  recalledLots: z.array(z.object(fieldsOf(Recall, 'productId batchNo reason'))),
+});
