@@ -6,25 +6,25 @@ import { DAY_MS, inZone, MINUTE_MS } from '@ambervial/domain/time';
 import { Profile } from '../../../server/src/db/models/index.js';
 import { queryRows, sql } from '../../../server/src/db/query.js';
 import { createMedicine } from '../../../server/src/features/health/medicines/saveMedicine.js';
-import { acceptOffer } from '../../../server/src/features/orders/customerOrders/acceptOffer.js';
-import { confirmOrder } from '../../../server/src/features/orders/customerOrders/answerOrder.js';
-import { cancelOrder } from '../../../server/src/features/orders/customerOrders/cancelOrder.js';
+import { cancelOrder } from '../../../server/src/features/orders/cancelling/cancelOrder.js';
+import { lockOrder } from '../../../server/src/features/orders/core/lockOrder.js';
+import { takeStep } from '../../../server/src/features/orders/core/takeStep.js';
 import {
   dispatchOrder,
   failDelivery,
-} from '../../../server/src/features/orders/customerOrders/deliverOrder.js';
-import { lockOrder } from '../../../server/src/features/orders/customerOrders/findOrder.js';
-import { dispatchedAllocations } from '../../../server/src/features/orders/customerOrders/pickList.js';
-import { reviewLine } from '../../../server/src/features/orders/customerOrders/reviewLine.js';
-import { createDraft } from '../../../server/src/features/orders/customerOrders/saveDraft.js';
-import { submitOrder } from '../../../server/src/features/orders/customerOrders/submitOrder.js';
-import { takeStep } from '../../../server/src/features/orders/customerOrders/takeStep.js';
-import { addPrescription } from '../../../server/src/features/orders/prescriptionPhotos/savePrescription.js';
-import { readSnapshot } from '../../../server/src/features/orders/sharedHealthDetails/readSnapshot.js';
+} from '../../../server/src/features/orders/handover/deliverOrder.js';
+import { acceptOffer } from '../../../server/src/features/orders/ordering/acceptOffer.js';
+import { createDraft } from '../../../server/src/features/orders/ordering/saveDraft.js';
+import { submitOrder } from '../../../server/src/features/orders/ordering/submitOrder.js';
+import { dispatchedAllocations } from '../../../server/src/features/orders/packing/orderBatches.js';
+import { addPhoto } from '../../../server/src/features/orders/prescriptionPhotos/savePhoto.js';
+import { confirmOrder } from '../../../server/src/features/orders/review/answerOrder.js';
+import { reviewLine } from '../../../server/src/features/orders/review/reviewLine.js';
+import { readHealthDetails } from '../../../server/src/features/orders/sharedHealthDetails/readHealthDetails.js';
 import {
-  previewSnapshot,
-  shareSnapshot,
-} from '../../../server/src/features/orders/sharedHealthDetails/shareSnapshot.js';
+  previewHealthDetails,
+  shareHealthDetails,
+} from '../../../server/src/features/orders/sharedHealthDetails/shareHealthDetails.js';
 import { recordSale } from '../../../server/src/features/sales/till/recordSale.js';
 import { takeStock } from '../../../server/src/features/stock/ledger/ledger.js';
 import { drawPrescription } from '../drawPrescription.js';
@@ -71,8 +71,8 @@ const ACTS = {
   accept: ({ order, person }) => acceptOffer({ person }, order.id, order),
   cancel: ({ order, person }) => cancelOrder({ person }, order.id, {}),
   share: async ({ order, person }) =>
-    shareSnapshot(person, order.id, await previewSnapshot(person)),
-  look: ({ order, pharmacist }) => readSnapshot({ staff: pharmacist }, order.id),
+    shareHealthDetails(person, order.id, await previewHealthDetails(person)),
+  look: ({ order, pharmacist }) => readHealthDetails({ staff: pharmacist }, order.id),
   dispatch: ({ order, cashier }) => dispatchOrder({ staff: cashier }, order.id),
   bringBack: ({ order, cashier }) =>
     failDelivery({ staff: cashier }, order.id, { reason: 'Nobody was home' }),
@@ -111,7 +111,7 @@ const send = async (person, branch, items, { sentAt, to, isDraft }) => {
       key,
       photos.get(key) ?? (await drawPrescription(person.fullName, sentAt, prescribed)),
     );
-    await addPrescription(person, id, { id: randomUUID(), bytes: photos.get(key) });
+    await addPhoto(person, id, { id: randomUUID(), bytes: photos.get(key) });
   }
   if (!isDraft) {
     await submitOrder({ person }, id);

@@ -1,5 +1,5 @@
-import Big from 'big.js';
-import { sumOf, toMoney } from '../money.js';
+import { toMoney } from '../money.js';
+import { subtotalOf } from '../sales/priceSale.js';
 
 export const isSubstituted = line => line.reviewStatus === 'substitute_offered';
 
@@ -41,7 +41,4 @@ export const suppliedLines = ({ lines }) => lines.map(supplyOf).filter(({ qty })
 export const suppliedProductIds = order => suppliedLines(order).map(line => line.productId);
 
 export const totalOf = ({ lines, currency }) =>
-  toMoney(
-    sumOf(suppliedLines({ lines }).map(({ qty, unitPrice }) => Big(unitPrice).times(qty))),
-    currency,
-  );
+  toMoney(subtotalOf(suppliedLines({ lines }), currency), currency);

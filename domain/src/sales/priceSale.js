@@ -5,6 +5,9 @@ import { partOf } from './partOf.js';
 export const grossOf = ({ unitPrice, qty }, currency) =>
   toMoney(Big(unitPrice).times(qty), currency);
 
+/** What lines cost before any discount, in a sale or an order. */
+export const subtotalOf = (lines, currency) => sumOf(lines.map(line => grossOf(line, currency)));
+
 const payable = (subtotal, { discount, discountPercent }) => {
   const rest = subtotal.minus(subtotal.times(discountPercent ?? 0).div(100)).minus(discount ?? 0);
   return rest.lt(0) ? 0 : rest;
@@ -12,7 +15,7 @@ const payable = (subtotal, { discount, discountPercent }) => {
 
 /** Totals for `{unitPrice, qty, taxRate}` lines. Prices include tax, and the amount payable is rounded once. */
 export const priceSale = ({ lines, ...reduction }, currency) => {
-  const subtotal = sumOf(lines.map(line => grossOf(line, currency)));
+  const subtotal = subtotalOf(lines, currency);
   const total = toMoney(payable(subtotal, reduction), currency);
   const discount = toMoney(subtotal.minus(total), currency);
 

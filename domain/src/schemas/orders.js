@@ -15,6 +15,7 @@ import {
   text,
 } from './fields.js';
 import { paymentsSchema } from './sales.js';
+import { seenVersionSchema } from './versions.js';
 
 const note = text(500);
 
@@ -48,18 +49,13 @@ export const orderQuerySchema = branchPageQuery.extend({
   q: optional(text()),
 });
 
-/** The version of an order that the caller has seen. */
-export const seenVersionSchema = z.object({ version: z.number().int() });
-
-export const decisionSchema = seenVersionSchema.partial();
-
 export const reasonSchema = z.object({ reason: note });
 
-export const rejectionSchema = decisionSchema.extend(reasonSchema.shape);
+export const rejectionSchema = seenVersionSchema.extend(reasonSchema.shape);
 
-export const cancellationSchema = decisionSchema.extend({ reason: optional(note) });
+export const cancellationSchema = seenVersionSchema.extend({ reason: optional(note) });
 
-export const repackSchema = decisionSchema.extend({
+export const repackSchema = seenVersionSchema.extend({
   picks: optional(z.array(z.object({ batchId: id, qty: quantity })).max(LIMITS.bulkItems)),
 });
 
@@ -69,7 +65,7 @@ export const deliverySchema = z.object({
   despiteRecall: z.boolean().default(false),
 });
 
-export const lineReviewSchema = decisionSchema
+export const lineReviewSchema = seenVersionSchema
   .extend({
     reviewStatus: z.enum(['approved', 'rejected', 'substitute_offered']),
     reviewNote: optional(note),

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { addDays, HOUR_MS } from '@ambervial/domain/time';
 import { Order, Sale, StockBatch } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
-import { cancelOpenOrders } from '../../src/features/orders/customerOrders/cancelOpenOrders.js';
+import { cancelOpenOrders } from '../../src/features/orders/cancelling/cancelOpenOrders.js';
 import { todayAt } from '../../src/features/stock/ledger/sellable.js';
 import { assertRefused } from '../support/client.js';
 import { deliveryNear, placeOrder, readyOrder } from '../support/orders.js';

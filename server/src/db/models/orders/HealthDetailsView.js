@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** A pharmacist's latest look at the health details shared with an order. It outlasts the sharing. */
 export const HealthDetailsView = defineModel(
   'HealthDetailsView',
   {

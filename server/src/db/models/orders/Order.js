@@ -1,6 +1,8 @@
-import { DataTypes, fn } from 'sequelize';
+import { branchIdsOf } from '@ambervial/domain/branchReach';
+import { DataTypes, fn, Op } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** A customer's order. It gets its `number` and `submittedAt` when it is sent. */
 export const Order = defineModel('Order', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),
@@ -19,6 +21,12 @@ export const Order = defineModel('Order', {
   statusAt: required(DataTypes.DATE, fn('now')),
   unseenBadNews: required(DataTypes.BOOLEAN, false),
 });
+
+/** A customer's own orders, or those sent to the staff's branches. */
+Order.visibleTo = ({ person, staff }) =>
+  staff
+    ? Order.within({ branchId: branchIdsOf(staff), submittedAt: { [Op.ne]: null } })
+    : Order.ofPerson(person);
 
 Order.associate = models => {
   const foreignKey = 'orderId';

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, optional, required } from '../../defineModel.js';
 
+/** A step in an order's timeline. */
 export const OrderEvent = defineModel('OrderEvent', {
   orderId: key(DataTypes.UUID),
   version: key(DataTypes.INTEGER),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** `qty` is what was ordered and `suppliedQty` what the customer gets. `available` is set only when stock is short. */
 export const OrderLine = defineModel('OrderLine', {
   id: uuidKey(),
   orderId: required(DataTypes.UUID),
@@ -21,6 +22,17 @@ export const OrderLine = defineModel('OrderLine', {
   substituteTaxRate: optional(DataTypes.DECIMAL),
   suppliedQty: required(DataTypes.INTEGER),
 });
+
+/** The attributes that a list of orders shows. */
+OrderLine.BRIEF = [
+  'productId',
+  'name',
+  'qty',
+  'reviewStatus',
+  'available',
+  'substituteProductId',
+  'substituteQty',
+];
 
 OrderLine.associate = ({ Membership, Order, Product }) => {
   OrderLine.belongsTo(Order, { as: 'order' });

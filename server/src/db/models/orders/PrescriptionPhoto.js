@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, generated, required, uuidKey } from '../../defineModel.js';
 
+/** One page of the prescription that came with an order. */
 export const PrescriptionPhoto = defineModel(
   'PrescriptionPhoto',
   {
@@ -13,7 +14,7 @@ export const PrescriptionPhoto = defineModel(
     height: required(DataTypes.INTEGER),
     createdAt: required(DataTypes.DATE, fn('clock_timestamp')),
   },
-  { tableName: 'prescriptions' },
+  { tableName: 'prescriptions', defaultScope: { attributes: { exclude: ['image'] } } },
 );
 
 PrescriptionPhoto.associate = ({ Order, Profile }) => {

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** A copy of a person's allergies, medicines and results, kept only while it is shared with an order. */
 export const SharedHealthDetails = defineModel(
   'SharedHealthDetails',
   {

@@ -1,12 +1,1 @@
-import { checkReviewed } from '@ambervial/domain/orders/offer';
-import { packedLotsOf } from './bag.js';
-import { completeOrder } from './completeOrder.js';
-import { withOrder } from './findOrder.js';
-
-/** Completes a ready pickup of this branch, inside the transaction of the sale that pays for it. */
-export const handOverOrder = (staff, branch, orderId) =>
-  withOrder({ staff: { ...staff, branches: [branch] } }, orderId, 'handOver', async order => {
-    checkReviewed(order);
-    const held = await packedLotsOf(orderId);
-    return { order, held, lines: await completeOrder(staff, order, 'handOver') };
-  });
+export * from '../handover/handOverOrder.js';

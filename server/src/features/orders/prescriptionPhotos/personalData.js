@@ -1,10 +1,17 @@
-import { sql } from '../../../db/query.js';
+import { PrescriptionPhoto } from '../../../db/models/index.js';
+
+const toBase64Lines = bytes => bytes.toString('base64').replace(/.{76}/g, '$&\n');
 
 export default [
   {
     name: 'prescriptions',
-    select: profileId => sql`
-      SELECT id, order_id, created_at, encode(image, 'base64') AS jpeg_base64
-      FROM prescriptions WHERE profile_id = ${profileId}`,
+    read: async profileId => {
+      const photos = await PrescriptionPhoto.unscoped().findAll({
+        attributes: ['id', 'orderId', 'createdAt', 'image'],
+        where: { profileId },
+        raw: true,
+      });
+      return photos.map(({ image, ...photo }) => ({ ...photo, jpegBase64: toBase64Lines(image) }));
+    },
   },
 ];

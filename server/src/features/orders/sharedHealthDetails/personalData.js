@@ -1,14 +1,19 @@
-import { sql } from '../../../db/query.js';
+import { HealthDetailsView, SharedHealthDetails } from '../../../db/models/index.js';
 
 export default [
-  {
-    name: 'snapshots',
-    select: profileId => sql`SELECT * FROM snapshots WHERE profile_id = ${profileId}`,
-  },
+  { name: 'snapshots', read: profileId => SharedHealthDetails.findAll({ where: { profileId } }) },
   {
     name: 'snapshotViews',
-    select: profileId => sql`
-      SELECT v.order_id, m.staff_name, v.at FROM snapshot_views v JOIN memberships m ON m.id = v.membership_id
-      WHERE v.profile_id = ${profileId}`,
+    read: async profileId => {
+      const views = await HealthDetailsView.findAll({
+        where: { profileId },
+        include: 'membership',
+      });
+      return views.map(({ orderId, membership, at }) => ({
+        orderId,
+        staffName: membership.staffName,
+        at,
+      }));
+    },
   },
 ];

@@ -1,0 +1,47 @@
+import { Order, OrderEvent, OrderLine } from '../../../db/models/index.js';
+
+const ofOwnOrders = async profileId => {
+  const orders = await Order.findAll({ where: { profileId }, attributes: ['id'] });
+  return { orderId: orders.map(({ id }) => id) };
+};
+
+// The pharmacy keeps the orders that it received, without the customer's place or any free text.
+export default [
+  {
+    name: 'orders',
+    read: async profileId => {
+      const attributes = ['orderId', ...OrderLine.BRIEF];
+      const orders = await Order.findAll({
+        where: { profileId },
+        include: { association: 'lines', attributes, separate: true, order: ['position'] },
+      });
+      return orders.map(row => {
+        const { lines, ...order } = row.toJSON();
+        return { ...order, lines: lines.map(({ orderId, ...line }) => line) };
+      });
+    },
+    erase: async profileId => {
+      await Order.destroy({ where: { profileId, submittedAt: null } });
+      await Order.update(
+        { deliveryLat: null, deliveryLng: null, deliveryNote: null },
+        { where: { profileId } },
+      );
+    },
+  },
+  {
+    name: 'orderLines',
+    read: async profileId =>
+      OrderLine.findAll({
+        where: await ofOwnOrders(profileId),
+        attributes: { exclude: ['suppliedQty'] },
+      }),
+    erase: async profileId =>
+      OrderLine.update({ reviewNote: null }, { where: await ofOwnOrders(profileId) }),
+  },
+  {
+    name: 'orderEvents',
+    read: async profileId => OrderEvent.findAll({ where: await ofOwnOrders(profileId) }),
+    erase: async profileId =>
+      OrderEvent.update({ reason: null }, { where: await ofOwnOrders(profileId) }),
+  },
+];

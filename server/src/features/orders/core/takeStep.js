@@ -1,0 +1,55 @@
+import { leavesUnseenBadNews } from '@ambervial/domain/orders/news';
+import { CLOSED_STATUSES, statusAfter } from '@ambervial/domain/orders/orderSteps';
+import { fn } from 'sequelize';
+import { Order, OrderEvent, SharedHealthDetails } from '../../../db/models/index.js';
+import { audit } from '../../identity/audit/audit.js';
+import { releaseStock } from '../../stock/ledger/reservations.js';
+import { startBag } from './bag.js';
+import { mailCustomerLater } from './mailCustomer.js';
+import { publishOrder } from './publishOrder.js';
+
+// A review is audited line by line, and a handover is on record as its sale.
+const AUDITED_AS = {
+  confirm: 'order.confirmed',
+  reject: 'order.rejected',
+  dispatch: 'order.dispatched',
+  deliver: 'order.delivered',
+  failDelivery: 'order.deliveryFailed',
+  cancelByPharmacy: 'order.cancelled',
+};
+
+/** The only code that changes an order's status. The order is locked. */
+export const takeStep = async (order, step, { outcome, staff, reason } = {}) => {
+  const status = statusAfter(order, step, outcome);
+
+  const [, [moved]] = await Order.update(
+    {
+      status,
+      statusAt: fn('clock_timestamp'),
+      version: order.version + 1,
+      unseenBadNews: leavesUnseenBadNews(order, step, status),
+    },
+    { where: { id: order.id }, returning: true },
+  );
+  await OrderEvent.create({
+    orderId: order.id,
+    version: moved.version,
+    at: moved.statusAt,
+    step,
+    status,
+    reason,
+    membershipId: staff?.id,
+  });
+  if (status === 'ready') {
+    await startBag(order.id);
+  }
+  if (CLOSED_STATUSES.includes(status)) {
+    await releaseStock(order.id);
+    await SharedHealthDetails.destroy({ where: { orderId: order.id } });
+  }
+  if (staff && AUDITED_AS[step]) {
+    await audit(staff, AUDITED_AS[step], order, { number: order.number });
+  }
+  await publishOrder(moved);
+  await mailCustomerLater(order, step, moved);
+};

@@ -1,0 +1,81 @@
+import { Refusal } from '@ambervial/domain/errors';
+import { checkReviewed } from '@ambervial/domain/orders/offer';
+import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
+import { createOnce } from '../../../db/createOnce.js';
+import { Sale } from '../../../db/models/index.js';
+import { audit } from '../../identity/audit/audit.js';
+import { recordSale } from '../../sales/till/recordSale.js';
+import { moveStock, takeStock } from '../../stock/ledger/ledger.js';
+import { lockStock } from '../../stock/ledger/lockStock.js';
+import { releaseStock } from '../../stock/ledger/reservations.js';
+import { packedLotsOf } from '../core/bag.js';
+import { withOrder, withSeenOrder } from '../core/lockOrder.js';
+import { takeStep } from '../core/takeStep.js';
+import { dispatchedAllocations } from '../packing/orderBatches.js';
+import { reworkOrder } from '../packing/reworkOrders.js';
+import { completeOrder } from './completeOrder.js';
+
+export const dispatchOrder = async ({ staff }, id, { version } = {}) => {
+  await reworkOrder(staff, id);
+  await withSeenOrder({ staff }, { id, version }, 'dispatch', async order => {
+    checkReviewed(order);
+    await takeStock(staff, order.branch, suppliedLines(order), {
+      reason: 'sale',
+      refId: id,
+      orderId: id,
+      held: await packedLotsOf(id),
+    });
+    await releaseStock(id);
+    await takeStep(order, 'dispatch', { staff });
+  });
+};
+
+/** A recalled lot must come back. Where it reached the customer first, the books have to say so. */
+const checkRecalls = async (staff, order, allocations, despiteRecall) => {
+  const batchNo = [
+    ...new Set(allocations.filter(lot => lot.recalled).map(lot => lot.batchNo)),
+  ].join(', ');
+  if (!batchNo) {
+    return;
+  }
+  if (!despiteRecall) {
+    throw new Refusal('orders.refusal.lotRecalled', { batchNo });
+  }
+  await audit(staff, 'order.recalledLotDelivered', order, { number: order.number, batchNo });
+};
+
+/** Makes the sale from what was paid at the door, where no branch check applies. */
+export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }) =>
+  createOnce({
+    id,
+    sameAs: [staff.tenantId, orderId, payments],
+    find: () => Sale.findByPk(id),
+    create: () =>
+      withOrder({ staff }, orderId, 'deliver', async order => {
+        const allocations = await dispatchedAllocations(order);
+        await checkRecalls(staff, order, allocations, despiteRecall);
+        const lines = await completeOrder(staff, order, 'deliver');
+        return recordSale(staff, order.branch, {
+          id,
+          orderId,
+          payments,
+          lines,
+          allocations,
+          customerId: order.profileId,
+          verifiedLocation: false,
+        });
+      }),
+  });
+
+/** Puts every unit back into the batch that it came from. */
+export const failDelivery = ({ staff }, id, { reason }) =>
+  withOrder({ staff }, id, 'failDelivery', async order => {
+    const allocations = await dispatchedAllocations(order);
+    await lockStock(order.branch, suppliedProductIds(order));
+    await moveStock(
+      staff,
+      allocations.map(({ batchId, qty }) => ({ batchId, delta: qty })),
+      { reason: 'return', refId: id },
+    );
+    await takeStep(order, 'failDelivery', { staff, reason });
+  });

@@ -1,0 +1,54 @@
+import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
+import { createOnce } from '../../../db/createOnce.js';
+import { Order } from '../../../db/models/index.js';
+import { findListedBranch } from '../../pharmacy/directory/listedBranches.js';
+import { withOrder } from '../core/lockOrder.js';
+import { priceLines } from '../core/priceLines.js';
+import { saveLines } from '../core/saveLines.js';
+import { branchOfDraft } from './branchOfDraft.js';
+
+/** A pickup keeps no trace of where the customer is. */
+const fulfilmentAt = (branch, draft) => {
+  checkDelivery(branch, draft, { isBeingSent: false });
+  const {
+    deliveryLat = null,
+    deliveryLng = null,
+    deliveryNote = null,
+  } = draft.fulfilment === 'delivery' ? draft : {};
+  return { fulfilment: draft.fulfilment, deliveryLat, deliveryLng, deliveryNote };
+};
+
+export const createDraft = (person, draft) =>
+  createOnce({
+    id: draft.id,
+    sameAs: [person.id, draft.branchId, draft.fulfilment, draft.lines],
+    find: () => Order.findOne({ where: { id: draft.id, profileId: person.id } }),
+    create: async () => {
+      const branch = await findListedBranch(draft.branchId);
+      const lines = await priceLines(branch, draft.lines);
+      await Order.create({
+        id: draft.id,
+        tenantId: branch.tenantId,
+        branchId: branch.id,
+        profileId: person.id,
+        total: 0,
+        ...fulfilmentAt(branch, draft),
+      });
+      await saveLines({ id: draft.id, currency: branch.currency }, lines);
+    },
+  });
+
+export const changeDraft = ({ person }, id, changes) =>
+  withOrder({ person }, id, 'edit', async order => {
+    const branch = await branchOfDraft(order);
+    await Order.update(
+      { ...fulfilmentAt(branch, { ...order, ...changes }), statusAt: new Date() },
+      { where: { id } },
+    );
+    await saveLines(order, await priceLines(order, changes.lines ?? order.lines));
+  });
+
+export const deleteDraft = (person, id) =>
+  withOrder({ person }, id, 'edit', async () => {
+    await Order.destroy({ where: { id } });
+  });

@@ -1,0 +1,25 @@
+import { repackSchema } from '@ambervial/domain/schemas/orders';
+import { canRead, canWrite } from '../../../http/access.js';
+import { actOnOrder } from '../tracking/actOnOrder.js';
+import { staffOrderReply } from '../tracking/replies.js';
+import { readPickList } from './pickList.js';
+import { repackOrder } from './repackOrder.js';
+import { pickListReply } from './replies.js';
+
+export default [
+  {
+    call: 'GET /orders/:id/pick-list',
+    summary: 'The batches that a ready order holds, or those that left with a delivery',
+    access: canRead('orders'),
+    reply: pickListReply,
+    handle: ({ staff, params }) => readPickList(staff, params.id),
+  },
+  {
+    call: 'POST /orders/:id/repack',
+    summary: 'Confirms that a ready order’s bag holds the lots now on its pick list',
+    access: canWrite('orders'),
+    body: repackSchema,
+    reply: staffOrderReply,
+    handle: actOnOrder(repackOrder),
+  },
+];

@@ -1,0 +1,93 @@
+import { OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
+import { z } from 'zod';
+import { Order, OrderEvent, OrderLine, Product } from '../../../db/models/index.js';
+import { decimal, fieldsOf, id, instant, pageOf } from '../../../http/replies.js';
+import { listedBranchReply } from '../../pharmacy/directory/replies.js';
+import { photoReply, reviewedPhotoReply } from '../prescriptionPhotos/replies.js';
+
+const orderFields = {
+  ...fieldsOf(Order, 'id tenantId branchId profileId number status version total unseenBadNews'),
+  ...fieldsOf(Order, 'fulfilment deliveryLat deliveryLng deliveryNote'),
+  ...fieldsOf(Order, 'createdAt submittedAt statusAt'),
+  currency: z.string(),
+  branch: listedBranchReply.omit({
+    participating: true,
+    deliveryEnabled: true,
+    currency: true,
+    programsEnabled: true,
+  }),
+};
+
+const briefLine = z.object(fieldsOf(OrderLine, OrderLine.BRIEF.join(' ')));
+
+const line = briefLine
+  .extend({
+    ...fieldsOf(OrderLine, 'id orderId position unitPrice taxRate suppliedQty'),
+    ...fieldsOf(OrderLine, 'reviewNote reviewerId'),
+    ...fieldsOf(OrderLine, 'substituteName substituteUnitPrice substituteTaxRate'),
+    ...fieldsOf(Product, 'form packSize rxRequired'),
+    total: decimal,
+  })
+  .partial({ reviewNote: true });
+
+const event = z.object(fieldsOf(OrderEvent, 'version step status reason at'));
+
+const detailFields = {
+  ...orderFields,
+  saleId: id.nullable(),
+  lapsesAt: instant.nullable(),
+  lines: z.array(line),
+  prescriptionPath: z.string().nullable(),
+};
+
+const staffFields = {
+  customerName: z.string().nullable(),
+  needsRepack: z.boolean(),
+  unread: z.int().optional(),
+};
+
+export const customerOrderReply = z
+  .object({
+    ...detailFields,
+    unread: z.int(),
+    timeline: z.array(event),
+    prescriptions: z.array(photoReply),
+    snapshotSharedAt: instant.nullable(),
+    snapshotViews: z.array(z.object({ name: z.string(), at: instant })),
+  })
+  .meta({ id: 'CustomerOrder' });
+
+/** The optional fields depend on the role. */
+export const staffOrderReply = z
+  .object({
+    ...detailFields,
+    ...staffFields,
+    customerPhone: z.string().nullable(),
+    customerAge: z.int().nullish(),
+    timeline: z.array(event.extend({ staffName: z.string().nullable() })),
+    prescriptions: z.array(reviewedPhotoReply),
+    snapshotSharedAt: instant.nullish(),
+  })
+  .meta({ id: 'StaffOrder' });
+
+export const orderReply = z.union([staffOrderReply, customerOrderReply]);
+
+const branchListItem = z.object({
+  ...fieldsOf(Order, 'id branchId number status version fulfilment total submittedAt'),
+  ...staffFields,
+  lines: z.array(briefLine),
+});
+
+const ownListItem = z.object({
+  ...orderFields,
+  unread: z.int(),
+  lines: z.array(briefLine.extend({ rxRequired: z.boolean().optional() })),
+});
+
+export const orderPageReply = z.union([pageOf(branchListItem), pageOf(ownListItem)]);
+
+export const orderCountsReply = z.object({
+  review: z.int(),
+  queue: z.int(),
+  byStatus: z.record(z.enum(OPEN_STATUSES), z.int()),
+});
