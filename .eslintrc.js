@@ -79,13 +79,49 @@ const AREAS = [
   'identity',
 ].map(area => `./server/src/features/${area}`);
 
+// The folders of signed-in screens, from the top, under the same rule.
+const SCREEN_FOLDERS = [
+  'today',
+  'admin',
+  'account',
+  'workspaces',
+  'health',
+  'programs',
+  'readings',
+  'shop',
+  'orders',
+  'medicines',
+  'notices',
+  'messaging',
+  'analytics',
+  'reports',
+  'finance',
+  'orderQueue',
+  'review',
+  'pos',
+  'procurement',
+  'suppliers',
+  'inventory',
+  'stocktakes',
+  'transfers',
+  'recalls',
+  'batches',
+  'products',
+  'twins',
+].map(folder => `./src/screens/signedIn/${folder}`);
+
+const oneWay = folders =>
+  Object.fromEntries(
+    folders.slice(1).map((folder, index) => [folder, folders.slice(0, index + 1)]),
+  );
+
 const SQL_MESSAGE = 'Use a model. SQL belongs in a feature’s queries.js.';
 
 // Imports run one way: screens → components, hooks → api, redux → domain ← server.
 const MAY_NOT_IMPORT = {
   './domain/src': ['./src', './server', './dev'],
   './server/src': ['./src', './dev', './server/test'],
-  ...Object.fromEntries(AREAS.slice(1).map((area, index) => [area, AREAS.slice(0, index + 1)])),
+  ...oneWay(AREAS),
   './server/src/db': ['./server/src/features', './server/src/http'],
   './src': ['./server', './dev'],
   './App.js': ['./src/device', './server', './dev'],
@@ -94,6 +130,7 @@ const MAY_NOT_IMPORT = {
   './src/!(device)/**': ['./src/device'],
   './src/!(navigation)/**': ['./src/navigation'],
   './src/!(navigation|screens)/**': ['./src/screens'],
+  ...oneWay(SCREEN_FOLDERS),
   './src/@(api|redux|reminders|utils|device)/**': ['./src/components', './src/hooks'],
 };
 

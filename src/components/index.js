@@ -17,6 +17,7 @@ export { SECOND_TAP_MS } from './controls/lastTap';
 export { default as MenuButton } from './controls/MenuButton';
 export { default as SearchBar } from './controls/SearchBar';
 export { default as ShareButton } from './controls/ShareButton';
+export { default as SignOutButton } from './controls/SignOutButton';
 export { default as Stepper } from './controls/Stepper';
 export { default as Tabs } from './controls/Tabs';
 export { default as ToolButton } from './controls/ToolButton';
@@ -60,6 +61,8 @@ export { default as Section } from './layout/Section';
 export { default as SplitView } from './layout/SplitView';
 export { default as WelcomeFrame } from './layout/WelcomeFrame';
 
+export { default as FigureGroup } from './lists/FigureGroup';
+export { default as FigureRow } from './lists/FigureRow';
 export { default as ListRow } from './lists/ListRow';
 export { default as PagedGrid } from './lists/PagedGrid';
 export { default as PagedList } from './lists/PagedList';

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Column, Panes, Screen, Text } from '../../../components';
+import { Column, Panes, Screen, SignOutButton, Text } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import InviteBanners from '../workspaces/components/InviteBanners';
 import DataSection from './components/DataSection';
 import DetailsSection from './components/DetailsSection';
 import PreferencesSection from './components/PreferencesSection';
 import SecuritySection from './components/SecuritySection';
-import SignOutButton from './components/SignOutButton';
 import WorkspacesSection from './components/WorkspacesSection';
 
 /** A staff workspace is in view of colleagues and customers, so there its sections leave out all that is private. */

@@ -5,7 +5,7 @@ import { useAddBranchMutation, useChangeBranchMutation } from '../../../api/tena
 import { Field, FormScreen, Toggle } from '../../../components';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import BranchFields from './components/BranchFields';
+import BranchFields from '../workspaces/components/BranchFields';
 import GeofenceFields from './components/GeofenceFields';
 
 const BLANK = { name: '', address: '', phone: '', hours: '', lat: '', lng: '', ...BRANCH_DEFAULTS };

@@ -4,13 +4,13 @@ import { Button, Panes, QueryView, Screen, Tabs, Text, ToolButton } from '../../
 import { useLayout } from '../../../hooks/useLayout';
 import { useOptions } from '../../../hooks/useOptions';
 import ProgramList from '../programs/components/ProgramList';
-import AddReadingDialog from './components/AddReadingDialog';
+import AddReadingDialog from '../readings/components/AddReadingDialog';
+import UrgentBanner from '../readings/components/UrgentBanner';
+import { useReadings } from '../readings/useReadings';
 import MeasurementDetail from './components/MeasurementDetail';
 import SummaryDialog from './components/SummaryDialog';
 import SyncDialog from './components/SyncDialog';
 import TypeGrid from './components/TypeGrid';
-import UrgentBanner from './components/UrgentBanner';
-import { useReadings } from './useReadings';
 
 const HealthScreen = ({ navigation }) => {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryView, Screen, Text } from '../../../components';
-import AddReadingDialog from './components/AddReadingDialog';
+import AddReadingDialog from '../readings/components/AddReadingDialog';
+import UrgentBanner from '../readings/components/UrgentBanner';
+import { useReadings } from '../readings/useReadings';
 import MeasurementDetail from './components/MeasurementDetail';
-import UrgentBanner from './components/UrgentBanner';
-import { useReadings } from './useReadings';
 
 const MeasurementScreen = ({ route, navigation }) => {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReadingsInfiniteQuery } from '../../../api/health';
 import { Card, DateInput, EmptyState, PagedList, Screen } from '../../../components';
-import ReadingRow from './components/ReadingRow';
-import UrgentBanner from './components/UrgentBanner';
-import { TYPE_ICONS } from './typeIcons';
+import ReadingRow from '../readings/components/ReadingRow';
+import UrgentBanner from '../readings/components/UrgentBanner';
+import { TYPE_ICONS } from '../readings/typeIcons';
 
 const ReadingHistoryScreen = ({ route }) => {
   const { t } = useTranslation();

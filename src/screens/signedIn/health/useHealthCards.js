@@ -6,9 +6,9 @@ import { viewedReadingEntry } from '../../../api/health';
 import { queueRequest } from '../../../redux/queueActions';
 import { describeTask } from '../programs/describeTask';
 import { usePrograms } from '../programs/usePrograms';
-import { TYPE_ICONS } from './typeIcons';
-import { useReadings } from './useReadings';
-import { useReadingWords } from './useReadingWords';
+import { TYPE_ICONS } from '../readings/typeIcons';
+import { useReadings } from '../readings/useReadings';
+import { useReadingWords } from '../readings/useReadingWords';
 
 /** Today's cards for readings that are due, out of range, or so far out that they are `pressing`. */
 export const useHealthCards = ({ onLog }) => {

@@ -9,8 +9,8 @@ import { EmptyState, IconButton, QueryView, SplitView, Toggle } from '../../../c
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import CategoryChips from '../products/components/CategoryChips';
+import ScanSearchBar from '../products/components/ScanSearchBar';
 import ExpiredBanner from './components/ExpiredBanner';
-import ScanSearchBar from './components/ScanSearchBar';
 import StockActions from './components/StockActions';
 import StockDetail from './components/StockDetail';
 import StockTable from './components/StockTable';

@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../api/api';
 import { useOrdersInfiniteQuery } from '../../../api/orders';
+import { useOpenOrders } from '../../../hooks/useOpenOrders';
 import { describeOffer } from './describeOffer';
 import { namesOf } from './namesOf';
-import { useOpenOrders } from './useOpenOrders';
 import { useSupplyCards } from './useSupplyCards';
 
 const LOOKS = {

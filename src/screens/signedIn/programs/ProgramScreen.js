@@ -12,8 +12,8 @@ import {
   Section,
   Text,
 } from '../../../components';
-import UrgentBanner from '../health/components/UrgentBanner';
-import { TYPE_ICONS } from '../health/typeIcons';
+import UrgentBanner from '../readings/components/UrgentBanner';
+import { TYPE_ICONS } from '../readings/typeIcons';
 import EnrollmentCard from './components/EnrollmentCard';
 import NextTask from './components/NextTask';
 import ResultCard from './components/ResultCard';

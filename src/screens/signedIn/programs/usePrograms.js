@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@ambervial/domain/time';
 import { useMemo } from 'react';
 import { ANSWER_ONLY } from '../../../api/api';
 import { useHealthSummaryQuery } from '../../../api/health';
-import { useReadings } from '../health/useReadings';
+import { useReadings } from '../readings/useReadings';
 
 // Readings leave the 7-day average as time passes, with no event to say so.
 const REFRESH = { ...ANSWER_ONLY, pollingInterval: 10 * MINUTE_MS };

@@ -5,7 +5,7 @@ import { useCreateTenantMutation } from '../../../api/tenant';
 import { Banner, Field, FormScreen, Panes, Section, SelectInput } from '../../../components';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import BranchFields from '../admin/components/BranchFields';
+import BranchFields from './components/BranchFields';
 import { countryOfZone, countryOptions, currencyOf, currencyOptions } from './places';
 import { useOpenNewWorkspace } from './useOpenNewWorkspace';
 

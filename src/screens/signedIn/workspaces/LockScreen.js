@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { WelcomeFrame } from '../../../components';
+import { SignOutButton, WelcomeFrame } from '../../../components';
 import { IdleLockContext, NO_IDLE_LOCK } from '../../../hooks/useIdleLock';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import SignOutButton from '../account/components/SignOutButton';
 import UnlockForm from './components/UnlockForm';
 
 const LockScreen = ({ onUnlock }) => {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, WelcomeFrame } from '../../../components';
-import SignOutButton from '../account/components/SignOutButton';
+import { Button, SignOutButton, WelcomeFrame } from '../../../components';
 
 /** For someone who is signed in, but whose account cannot be loaded. */
 const UnreachableScreen = ({ query }) => {

@@ -1,9 +1,8 @@
 import { signUpSchema } from '@ambervial/domain/schemas/auth';
 import { useTranslation } from 'react-i18next';
 import { useFinishSignUpMutation } from '../../../api/auth';
-import { Button, Field, Form, Text, WelcomeFrame } from '../../../components';
+import { Button, Field, Form, SignOutButton, Text, WelcomeFrame } from '../../../components';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import SignOutButton from '../account/components/SignOutButton';
 
 const WelcomeScreen = () => {
   const { t } = useTranslation();

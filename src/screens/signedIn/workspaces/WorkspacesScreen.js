@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Banner, Card, IconTile, Screen, Text } from '../../../components';
+import { Banner, Card, IconTile, Screen, SignOutButton, Text } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { openWorkspace } from '../../../redux/openWorkspace';
 import { selectIsAtWork } from '../../../redux/slices/workspaceSlice';
-import MenuRow from '../account/components/MenuRow';
-import SignOutButton from '../account/components/SignOutButton';
 import InviteBanners from './components/InviteBanners';
 import JoinOrCreateCard from './components/JoinOrCreateCard';
+import MenuRow from './components/MenuRow';
 import { describeMembership } from './describeRole';
 
 const WorkspacesScreen = () => {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../../components';
+import MenuRow from '../../workspaces/components/MenuRow';
 import DeleteAccountDialog from './DeleteAccountDialog';
 import DownloadDialog from './DownloadDialog';
-import MenuRow from './MenuRow';
 
 const DataSection = ({ isPersonal }) => {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, DetailRow, IconTile, Section, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import MenuRow from '../../workspaces/components/MenuRow';
 import DetailsDialog from './DetailsDialog';
-import MenuRow from './MenuRow';
 
 const DetailsSection = ({ isPersonal }) => {
   const { t } = useTranslation();

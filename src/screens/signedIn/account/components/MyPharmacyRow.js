@@ -4,7 +4,7 @@ import { useUpdateProfileMutation } from '../../../../api/me';
 import { usePharmacyQuery } from '../../../../api/pharmacies';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PharmacyPicker from '../../shop/components/PharmacyPicker';
-import MenuRow from './MenuRow';
+import MenuRow from '../../workspaces/components/MenuRow';
 
 const MyPharmacyRow = () => {
   const { t } = useTranslation();

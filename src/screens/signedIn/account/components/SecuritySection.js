@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import MenuRow from '../../workspaces/components/MenuRow';
 import ChangePasswordDialog from './ChangePasswordDialog';
-import MenuRow from './MenuRow';
 import PinDialog from './PinDialog';
 
 const SecuritySection = () => {

@@ -4,7 +4,7 @@ import { Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { workspaceLeft } from '../../../../redux/slices/workspaceSlice';
 import JoinOrCreateCard from '../../workspaces/components/JoinOrCreateCard';
-import MenuRow from './MenuRow';
+import MenuRow from '../../workspaces/components/MenuRow';
 
 const WorkspacesSection = () => {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTenantQuery } from '../../../../api/tenant';
 import { Badge, Card, Section, Text } from '../../../../components';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import MenuRow from '../../account/components/MenuRow';
 import PinDialog from '../../account/components/PinDialog';
+import MenuRow from '../../workspaces/components/MenuRow';
 import InviteDialog from './InviteDialog';
 
 /** A new pharmacy's first steps. It goes away once they are all done. */

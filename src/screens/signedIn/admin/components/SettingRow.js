@@ -2,7 +2,7 @@ import { runsWholePharmacy } from '@ambervial/domain/admin/rules';
 import { useState } from 'react';
 import { Icon, ListRow } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import MenuRow from '../../account/components/MenuRow';
+import MenuRow from '../../workspaces/components/MenuRow';
 import SettingDialog from './SettingDialog';
 
 /** One typed setting of the pharmacy. Props beyond the row's own go to its Field. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Card, Column, Panes, Section } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import MenuRow from '../../account/components/MenuRow';
+import MenuRow from '../../workspaces/components/MenuRow';
 import { countryName } from '../../workspaces/places';
 import Checklist from './Checklist';
 import ClosePharmacyDialog from './ClosePharmacyDialog';

@@ -2,9 +2,9 @@ import { outOfRange } from '@ambervial/domain/health/thresholds';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Column, EmptyState, Section } from '../../../../components';
-import { TYPE_ICONS } from '../typeIcons';
-import { useReadings } from '../useReadings';
-import ReadingRow from './ReadingRow';
+import ReadingRow from '../../readings/components/ReadingRow';
+import { TYPE_ICONS } from '../../readings/typeIcons';
+import { useReadings } from '../../readings/useReadings';
 import TrendCard from './TrendCard';
 
 const MeasurementDetail = ({ type }) => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useShareFileMutation } from '../../../../api/files';
 import { Chips, DateInput, Field, FormDialog, Panes, Text } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useReadings } from '../useReadings';
+import { useReadings } from '../../readings/useReadings';
 
 const PERIOD_DAYS = [30, 90, 180, 365];
 

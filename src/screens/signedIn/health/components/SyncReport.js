@@ -1,5 +1,5 @@
 import { Column, DetailRow, Text } from '../../../../components';
-import { useReadingWords } from '../useReadingWords';
+import { useReadingWords } from '../../readings/useReadingWords';
 
 const COUNTS = ['added', 'updated', 'removed', 'refused'];
 

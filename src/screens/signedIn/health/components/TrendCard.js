@@ -6,11 +6,11 @@ import { useState } from 'react';
 import { Card, Chips, Column, EmptyState, Row, Stat, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { usePrograms } from '../../programs/usePrograms';
-import { describeLatest } from '../describeLatest';
-import { useReadings } from '../useReadings';
-import { useReadingWords } from '../useReadingWords';
-import Figure from './Figure';
-import TrendChart from './TrendChart';
+import Figure from '../../readings/components/Figure';
+import TrendChart from '../../readings/components/TrendChart';
+import { describeLatest } from '../../readings/describeLatest';
+import { useReadings } from '../../readings/useReadings';
+import { useReadingWords } from '../../readings/useReadingWords';
 
 const TrendCard = ({ type }) => {
   const words = useReadingWords();

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 import { colors, radii, space } from '../../../../styles/theme';
-import { describeLatest } from '../describeLatest';
-import { TYPE_ICONS } from '../typeIcons';
-import { useReadings } from '../useReadings';
-import { useReadingWords } from '../useReadingWords';
-import Figure from './Figure';
-import RangeBadge from './RangeBadge';
+import Figure from '../../readings/components/Figure';
+import RangeBadge from '../../readings/components/RangeBadge';
+import { describeLatest } from '../../readings/describeLatest';
+import { TYPE_ICONS } from '../../readings/typeIcons';
+import { useReadings } from '../../readings/useReadings';
+import { useReadingWords } from '../../readings/useReadingWords';
 
 /** A tile for each type of measurement, with its latest value. */
 const TypeGrid = ({ chosen, onChoose }) => {

@@ -7,7 +7,7 @@ import { useAdjustBatchMutation } from '../../../../api/stock';
 import { ChoiceInput, Field, FormDialog, SelectInput, Toggle } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useLotLabel } from '../useLotLabel';
+import { useLotLabel } from '../../batches/useLotLabel';
 
 const schema = adjustmentSchema.extend({ batchId: id });
 

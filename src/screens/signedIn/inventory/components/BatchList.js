@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBatchesOnHandQuery } from '../../../../api/stock';
-import { Button, QueryView, Text } from '../../../../components';
+import { Button, FigureGroup, QueryView, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import BatchRow from './BatchRow';
-import FigureGroup from './FigureGroup';
 import OpeningStockDialog from './OpeningStockDialog';
 
 const BatchList = ({ product }) => {

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, DetailRow } from '../../../../components';
+import { Badge, Column, DetailRow, FigureRow } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useToday';
+import ExpiryBadge from '../../batches/components/ExpiryBadge';
 import BatchActions from './BatchActions';
-import ExpiryBadge from './ExpiryBadge';
-import FigureRow from './FigureRow';
 
 const BatchRow = ({ product, batch }) => {
   const { t } = useTranslation();

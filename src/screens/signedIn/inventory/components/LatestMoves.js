@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { useStockMovesInfiniteQuery } from '../../../../api/stock';
-import { Button, Dialog, PagedList, QueryView, Text } from '../../../../components';
+import { Button, Dialog, FigureGroup, PagedList, QueryView, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import FigureGroup from './FigureGroup';
 import MoveRow from './MoveRow';
 
 const LATEST = 5;

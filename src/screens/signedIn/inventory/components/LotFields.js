@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Column, Field, MoneyInput, Panes, Row, ScanButton } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useToday } from '../../../../hooks/useToday';
+import ExpiryField from '../../batches/components/ExpiryField';
 import TypedLotWarning from '../../recalls/components/TypedLotWarning';
-import ExpiryField from './ExpiryField';
 
 /**
  * The fields batchNo, expiry, qty and costPrice, each after `prefix`, such as 'lines.0.'.

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { FigureRow } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { moveTitle } from '../moveTitle';
-import { signed } from '../signed';
-import FigureRow from './FigureRow';
+import { signed } from '../../../../utils/signed';
+import { moveTitle } from '../../batches/moveTitle';
 
 const MoveRow = ({ move, inFull }) => {
   const { t } = useTranslation();

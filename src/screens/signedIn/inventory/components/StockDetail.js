@@ -2,13 +2,12 @@ import { packLabel } from '@ambervial/domain/products/packLabel';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Column, Row, Stat } from '../../../../components';
+import { Badge, Banner, Column, FigureRow, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PrescriptionSettingDialog from '../../products/components/PrescriptionSettingDialog';
 import RecallButton from '../../recalls/components/RecallButton';
 import BatchList from './BatchList';
-import FigureRow from './FigureRow';
 import LatestMoves from './LatestMoves';
 import ReorderLevelDialog from './ReorderLevelDialog';
 

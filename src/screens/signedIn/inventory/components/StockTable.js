@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, PagedTable } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useToday';
+import ExpiryBadge from '../../batches/components/ExpiryBadge';
 import { describePack } from '../../products/describePack';
-import ExpiryBadge from './ExpiryBadge';
 
 const TONES = {
   in_stock: 'good',

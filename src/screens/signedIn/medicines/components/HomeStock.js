@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useOpenOrders } from '../../orders/useOpenOrders';
+import { useOpenOrders } from '../../../../hooks/useOpenOrders';
 import AddStockDialog from './AddStockDialog';
 
 const HomeStock = ({ medicine, now }) => {

@@ -2,13 +2,13 @@ import { useCallback, useDeferredValue, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../../../../hooks/useDevice';
 import { useOnForeground } from '../../../../hooks/useOnForeground';
+import { useOpenOrders } from '../../../../hooks/useOpenOrders';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import i18n from '../../../../i18n';
 import { sendQueue } from '../../../../redux/queueActions';
 import { onReminderTaken } from '../../../../reminders/answerReminder';
 import { changeReminders } from '../../../../reminders/keepReminders';
 import { toast } from '../../../../utils/toast';
-import { useOpenOrders } from '../../orders/useOpenOrders';
 import { useMedicines } from '../useMedicines';
 
 const reportFailure = () => toast(i18n.t('medicines.reminder.failed'), { isError: true });

@@ -4,7 +4,7 @@ import { isCurrent, startsLater } from '@ambervial/domain/medicines/schedule';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useOpenOrders } from '../../orders/useOpenOrders';
+import { useOpenOrders } from '../../../../hooks/useOpenOrders';
 
 const StockBadge = ({ medicine, now }) => {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { costOfLines, hasCost, outstandingOf } from '@ambervial/domain/procureme
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { Column, DetailRow, Divider, Row, Text } from '../../../../components';
+import PurchaseStatusBadge from '../../../../components/purchaseOrders/PurchaseStatusBadge';
 import { useFormat } from '../../../../hooks/useFormat';
-import PurchaseStatusBadge from './PurchaseStatusBadge';
 
 const PurchaseOrderDetail = ({ order }) => {
   const { t } = useTranslation();

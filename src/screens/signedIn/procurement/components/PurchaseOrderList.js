@@ -4,10 +4,10 @@ import {
   usePurchaseOrdersInfiniteQuery,
 } from '../../../../api/purchaseOrders';
 import { EmptyState, PagedList, QueryView, SplitView } from '../../../../components';
+import PurchaseOrderRow from '../../../../components/purchaseOrders/PurchaseOrderRow';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PurchaseOrderActions from './PurchaseOrderActions';
 import PurchaseOrderDetail from './PurchaseOrderDetail';
-import PurchaseOrderRow from './PurchaseOrderRow';
 
 const PurchaseOrderList = ({ tab, openId, onOpen }) => {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { describeResult } from '@ambervial/domain/programs/describeResult';
 import { useState } from 'react';
 import { useChangeEnrollmentMutation } from '../../../../api/health';
 import { Button, Card, ConfirmButton, Row, Section, Text } from '../../../../components';
-import { useReadingWords } from '../../health/useReadingWords';
+import { useReadingWords } from '../../readings/useReadingWords';
 import TargetsDialog from './TargetsDialog';
 
 const EnrollmentCard = ({ result, onLeft }) => {

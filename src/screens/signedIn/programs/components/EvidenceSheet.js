@@ -9,8 +9,8 @@ import {
   Section,
   Text,
 } from '../../../../components';
-import Figure from '../../health/components/Figure';
-import { useReadingWords } from '../../health/useReadingWords';
+import Figure from '../../readings/components/Figure';
+import { useReadingWords } from '../../readings/useReadingWords';
 import StatusBadge from './StatusBadge';
 
 const readingsUsed = ({ readings, days }, { format, number, unit }) =>

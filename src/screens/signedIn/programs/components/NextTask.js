@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { Button, Card, IconTile, ListRow } from '../../../../components';
-import AddReadingDialog from '../../health/components/AddReadingDialog';
-import { TYPE_ICONS } from '../../health/typeIcons';
-import { useReadingWords } from '../../health/useReadingWords';
+import AddReadingDialog from '../../readings/components/AddReadingDialog';
+import { TYPE_ICONS } from '../../readings/typeIcons';
+import { useReadingWords } from '../../readings/useReadingWords';
 import { describeTask } from '../describeTask';
 
 const NextTask = ({ result }) => {

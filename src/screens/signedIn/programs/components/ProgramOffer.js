@@ -2,7 +2,7 @@ import { PROGRAMS } from '@ambervial/domain/programs/programs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, IconTile, Row, Text } from '../../../../components';
-import { TYPE_ICONS } from '../../health/typeIcons';
+import { TYPE_ICONS } from '../../readings/typeIcons';
 
 const ProgramOffer = ({ program, onJoin }) => {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { BP_WINDOW_DAYS } from '@ambervial/domain/programs/bpResult';
 import { targetLines } from '@ambervial/domain/programs/targetLines';
 import { lastDays } from '@ambervial/domain/time';
 import { LineChart } from '../../../../components';
-import TrendChart from '../../health/components/TrendChart';
-import { useReadings } from '../../health/useReadings';
-import { useReadingWords } from '../../health/useReadingWords';
+import TrendChart from '../../readings/components/TrendChart';
+import { useReadings } from '../../readings/useReadings';
+import { useReadingWords } from '../../readings/useReadingWords';
 import WorkoutWeek from './WorkoutWeek';
 
 /** `compact` suits Today, where the years of kidney results would be the same each day. */

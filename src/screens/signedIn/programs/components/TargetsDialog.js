@@ -4,7 +4,7 @@ import { TARGET_SCHEMAS } from '@ambervial/domain/schemas/health';
 import { useChangeEnrollmentMutation, useJoinProgramMutation } from '../../../../api/health';
 import { Banner, Field, FormDialog, Panes, Text } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useReadingWords } from '../../health/useReadingWords';
+import { useReadingWords } from '../../readings/useReadingWords';
 
 /** Joins a program with its targets, or changes those of one already joined. */
 const TargetsDialog = ({ result, onSaved, onClose }) => {

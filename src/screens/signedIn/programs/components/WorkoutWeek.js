@@ -1,6 +1,6 @@
 import { datesOf } from '@ambervial/domain/time';
 import { Column, DetailRow, ProgressBar } from '../../../../components';
-import { useReadingWords } from '../../health/useReadingWords';
+import { useReadingWords } from '../../readings/useReadingWords';
 
 const WorkoutWeek = ({ result: { minutes, targets, week, days }, compact }) => {
   const { t, format, number, unit } = useReadingWords();

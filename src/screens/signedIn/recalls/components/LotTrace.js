@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useLotTraceQuery } from '../../../../api/recalls';
-import { Banner, DetailRow, QueryView, Row, Stat } from '../../../../components';
+import {
+  Banner,
+  DetailRow,
+  FigureGroup,
+  FigureRow,
+  QueryView,
+  Row,
+  Stat,
+} from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import FigureGroup from '../../inventory/components/FigureGroup';
-import FigureRow from '../../inventory/components/FigureRow';
-import { signed } from '../../inventory/signed';
+import { signed } from '../../../../utils/signed';
 
 const LotTrace = ({ productId, batchNo, totalsOnly }) => {
   const { t } = useTranslation();

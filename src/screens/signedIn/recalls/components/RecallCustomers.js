@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { useRecallCustomersInfiniteQuery } from '../../../../api/recalls';
-import { Badge, Button, QueryView } from '../../../../components';
+import { Badge, Button, FigureGroup, FigureRow, QueryView } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import FigureGroup from '../../inventory/components/FigureGroup';
-import FigureRow from '../../inventory/components/FigureRow';
 
 const RecallCustomers = ({ recallId }) => {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, Row, Stepper, Text } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
-import { useOpenOrders } from '../../orders/useOpenOrders';
+import { useOpenOrders } from '../../../../hooks/useOpenOrders';
 import AvailabilityBadge from './AvailabilityBadge';
 
 const CartLines = ({ cart }) => {

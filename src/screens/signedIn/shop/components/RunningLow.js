@@ -7,9 +7,9 @@ import { useDispatch } from 'react-redux';
 import { useRefillsQuery } from '../../../../api/refills';
 import { Button, Card, ListRow, Section } from '../../../../components';
 import { useNow } from '../../../../hooks/useNow';
+import { useOpenOrders } from '../../../../hooks/useOpenOrders';
 import { fillCart } from '../../../../redux/cartActions';
 import { useMedicines } from '../../medicines/useMedicines';
-import { useOpenOrders } from '../../orders/useOpenOrders';
 
 /** Offers the other medicines that run out soon, to save a second trip. */
 const RunningLow = ({ pharmacy, cart }) => {

@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useRecordCountMutation } from '../../../../api/stocktakes';
 import { Button, Field, FieldNote, FormDialog, Panes, Row, Text } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import ExpiryField from '../../inventory/components/ExpiryField';
-import { useLotLabel } from '../../inventory/useLotLabel';
+import ExpiryField from '../../batches/components/ExpiryField';
+import { useLotLabel } from '../../batches/useLotLabel';
 
 const withScannedFirst = (lots, pack) => {
   if (!pack?.batchNo || !pack.expiry) {

@@ -3,7 +3,7 @@ import { useAnswerCountQuestionMutation } from '../../../../api/stocktakes';
 import { Chips, Column, Text } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useFormat } from '../../../../hooks/useFormat';
-import { moveTitle } from '../../inventory/moveTitle';
+import { moveTitle } from '../../batches/moveTitle';
 
 const topicOf = ({ kind, reason, delta }) => {
   if (delta > 0) {

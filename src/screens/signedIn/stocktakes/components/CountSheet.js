@@ -5,9 +5,9 @@ import { findOnSheet, useCountSheetInfiniteQuery } from '../../../../api/stockta
 import { Banner, Card, EmptyState, PagedList, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSearch } from '../../../../hooks/useSearch';
-import ScanSearchBar from '../../inventory/components/ScanSearchBar';
-import { signed } from '../../inventory/signed';
+import { signed } from '../../../../utils/signed';
 import CategoryChips from '../../products/components/CategoryChips';
+import ScanSearchBar from '../../products/components/ScanSearchBar';
 import CountDialog from './CountDialog';
 import QuestionRow from './QuestionRow';
 import SheetRow from './SheetRow';

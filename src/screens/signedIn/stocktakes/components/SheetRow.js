@@ -4,8 +4,8 @@ import { lotKey } from '@ambervial/domain/stock/planCounts';
 import { useTranslation } from 'react-i18next';
 import { Badge, Icon, ListRow, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { signed } from '../../inventory/signed';
-import { useLotLabel } from '../../inventory/useLotLabel';
+import { signed } from '../../../../utils/signed';
+import { useLotLabel } from '../../batches/useLotLabel';
 
 const LotResult = ({ lot }) => {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { usePurchaseOrdersInfiniteQuery } from '../../../../api/purchaseOrders';
 import { DetailRow, Divider, PagedList, Section, Text } from '../../../../components';
+import PurchaseOrderRow from '../../../../components/purchaseOrders/PurchaseOrderRow';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 import { branchChosen } from '../../../../redux/slices/workspaceSlice';
-import PurchaseOrderRow from '../../procurement/components/PurchaseOrderRow';
 
 const SupplierDetail = ({ supplier }) => {
   const { t } = useTranslation();

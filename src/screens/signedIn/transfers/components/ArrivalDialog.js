@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useReceiveTransferMutation } from '../../../../api/transfers';
 import { Field, FormDialog, Text } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useLotLabel } from '../../inventory/useLotLabel';
+import { useLotLabel } from '../../batches/useLotLabel';
 import RecalledLotsBanner from '../../recalls/components/RecalledLotsBanner';
 
 const ArrivalDialog = ({ transfer: { id, number, lines }, onClose }) => {

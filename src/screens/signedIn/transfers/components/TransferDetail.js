@@ -1,10 +1,8 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, Text } from '../../../../components';
+import { Badge, Column, FigureGroup, FigureRow, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import FigureGroup from '../../inventory/components/FigureGroup';
-import FigureRow from '../../inventory/components/FigureRow';
-import { useLotLabel } from '../../inventory/useLotLabel';
+import { useLotLabel } from '../../batches/useLotLabel';
 import RecalledLotsBanner from '../../recalls/components/RecalledLotsBanner';
 
 const TransferDetail = ({ transfer }) => {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components';
-import MenuRow from '../../account/components/MenuRow';
 import InviteCodeDialog from './InviteCodeDialog';
+import MenuRow from './MenuRow';
 
 /** The two ways to a new workspace, under any rows given as children. */
 const JoinOrCreateCard = ({ children }) => {

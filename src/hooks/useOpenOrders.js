@@ -1,7 +1,7 @@
 import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { useMemo } from 'react';
-import { ANSWER_ONLY } from '../../../api/api';
-import { useMyOpenOrdersQuery } from '../../../api/orders';
+import { ANSWER_ONLY } from '../api/api';
+import { useMyOpenOrdersQuery } from '../api/orders';
 
 /** The person's orders that are under way, and the products that those will bring. */
 export const useOpenOrders = options => {

@@ -5,7 +5,7 @@ import { Icon, ListRow } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { selectIsAtWork } from '../../../../redux/slices/workspaceSlice';
 import { colors } from '../../../../styles/theme';
-import UnlockDialog from '../../workspaces/components/UnlockDialog';
+import UnlockDialog from './UnlockDialog';
 
 /**
  * A row of a settings list. It runs `onPress`, or `opens` a dialog component that takes `onClose`.

@@ -1,6 +1,6 @@
 import { isClosedShort } from '@ambervial/domain/procurement/purchaseOrders';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../../components';
+import Badge from '../display/Badge';
 
 const TONES = { submitted: 'info', partially_received: 'caution', received: 'good' };
 

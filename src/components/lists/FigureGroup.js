@@ -1,4 +1,6 @@
-import { Column, Row, Text } from '../../../../components';
+import Text from '../display/Text';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
 
 /** FigureRows under a small heading. */
 const FigureGroup = ({ title, action, children }) => (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Field, Panes } from '../../../../components';
-import TimeZoneInput from '../../workspaces/components/TimeZoneInput';
+import TimeZoneInput from './TimeZoneInput';
 
 const BranchFields = ({ prefix = '' }) => {
   const { t } = useTranslation();

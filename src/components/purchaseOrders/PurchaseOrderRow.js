@@ -1,7 +1,9 @@
 import { hasCost } from '@ambervial/domain/procurement/purchaseOrders';
 import { useTranslation } from 'react-i18next';
-import { Column, ListRow, Text } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import Text from '../display/Text';
+import Column from '../layout/Column';
+import ListRow from '../lists/ListRow';
 import PurchaseStatusBadge from './PurchaseStatusBadge';
 
 const PurchaseOrderRow = ({ order, ...row }) => {

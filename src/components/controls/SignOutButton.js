@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, ConfirmDialog } from '../../../../components';
-import { useSession } from '../../../../hooks/useSession';
-import { sendQueue } from '../../../../redux/queueActions';
-import { countSalesWithMoney, countUnfinishedSales } from '../../../../redux/slices/tillSlice';
-import { toast } from '../../../../utils/toast';
+import { useSession } from '../../hooks/useSession';
+import { sendQueue } from '../../redux/queueActions';
+import { countSalesWithMoney, countUnfinishedSales } from '../../redux/slices/tillSlice';
+import { toast } from '../../utils/toast';
+import ConfirmDialog from '../modals/ConfirmDialog';
+import Button from './Button';
 
 /** Sends what waits in the offline queue first. It asks before any of that is lost, or money is left off the books. */
 const SignOutButton = ({ kind = 'secondary' }) => {

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Column, Icon, Text, Touchable } from '../../../../components';
-import { colors, space, TOUCH_TARGET } from '../../../../styles/theme';
+import { colors, space, TOUCH_TARGET } from '../../styles/theme';
+import Touchable from '../controls/Touchable';
+import Icon from '../display/Icon';
+import Text from '../display/Text';
+import Column from '../layout/Column';
 
 /** A dense row for a detail pane: words at the left, then badges (the children) and a figure. */
 const FigureRow = ({ title, subtitle, figure, icon, children, ...touchable }) => {
