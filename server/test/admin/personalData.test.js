@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { DAY_MS } from '@ambervial/domain/time';
+import { sequelize } from '../../src/db/connection.js';
 import { Order, Profile } from '../../src/db/models/index.js';
 import { queryRow, queryRows, raw, sql } from '../../src/db/query.js';
-import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
+import { downloadData } from '../../src/features/privacy/download/downloadData.js';
 import { assertRefused, createClient } from '../support/client.js';
 import { createLongtimeCustomer } from '../support/longtimeCustomer.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
@@ -44,6 +46,20 @@ const tablesThatHold = async words => {
   return hits.filter(Boolean).map(({ name }) => name);
 };
 
+// The transaction tells the download's statements from those of jobs that run meanwhile.
+const statementsOfDownload = person =>
+  sequelize.transaction(async transaction => {
+    const statements = [];
+    sequelize.addHook('afterQuery', 'download', (options, query) => {
+      if (options.transaction === transaction) {
+        statements.push(query.sql.replaceAll('"', ''));
+      }
+    });
+    await text(downloadData(person).content);
+    sequelize.removeHook('afterQuery', 'download');
+    return statements.join(' ');
+  });
+
 const books = () =>
   Promise.all(
     [
@@ -56,9 +72,8 @@ const books = () =>
   );
 
 test('every table that references profiles is part of the download', async () => {
-  const selects = (await loadFromFeatures('personalData.js'))
-    .map(({ select }) => select(null).text)
-    .join(' ');
+  const customer = await createLongtimeCustomer(await createPharmacy({ deliveryEnabled: true }));
+  const selects = await statementsOfDownload(customer.profile);
   const missing = (await tablesThatReferenceProfiles()).filter(
     name => !new RegExp(`(FROM|JOIN) ${name}\\b`).test(selects),
   );

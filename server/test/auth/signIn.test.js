@@ -132,7 +132,7 @@ test('a session ends at sign-out or when it expires', async () => {
 
 test('secrets are stored hashed and never given out', async () => {
   const person = await createPerson();
-  const session = await Session.findOne({ where: { profileId: person.profileId } });
+  const session = await Session.unscoped().findOne({ where: { profileId: person.profileId } });
 
   assert.match(person.profile.passwordHash, /^\$argon2id\$/);
   assert.ok(!session.tokenHash.includes(person.token));

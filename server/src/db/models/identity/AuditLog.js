@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** One thing that a member of staff did. */
 export const AuditLog = defineModel('AuditLog', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** A tablet or network address that a person has signed in from. */
 export const KnownSource = defineModel('KnownSource', {
   sourceHash: key(DataTypes.BLOB),
   profileId: required(DataTypes.UUID),

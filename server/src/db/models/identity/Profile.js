@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** A person’s account, whether they are a customer, staff or both. */
 export const Profile = defineModel(
   'Profile',
   {
@@ -23,7 +24,10 @@ export const Profile = defineModel(
     deletionRequestedAt: optional(DataTypes.DATE),
     createdAt: required(DataTypes.DATE, fn('now')),
   },
-  { scopes: { withSecrets: {} } },
+  {
+    defaultScope: { attributes: { exclude: ['passwordHash', 'pinHash'] } },
+    scopes: { withSecrets: {} },
+  },
 );
 
 Profile.associate = ({ Branch, Membership, Session }) => {

@@ -12,6 +12,7 @@ export const Session = defineModel(
     expiresAt: required(DataTypes.DATE),
   },
   {
+    defaultScope: { attributes: { exclude: ['tokenHash'] } },
     scopes: {
       live: { where: { expiresAt: { [Op.gt]: fn('now') } } },
       expired: { where: { expiresAt: { [Op.lte]: fn('now') } } },

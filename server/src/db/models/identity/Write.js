@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, optional, required, uuidKey } from '../../defineModel.js';
 
+/** How a request that named itself in X-Write-Id ended, for a tablet that lost the reply. */
 export const Write = defineModel('Write', {
   id: uuidKey(),
   sessionId: key(DataTypes.UUID),

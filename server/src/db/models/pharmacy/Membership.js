@@ -1,7 +1,8 @@
 import { inUseAt } from '@ambervial/domain/formerValues';
 import { DataTypes, fn } from 'sequelize';
-import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
+import { defineModel, generated, optional, required, uuidKey } from '../../defineModel.js';
 
+/** A person’s role in a pharmacy, at one branch or, with no `branchId`, at all. It outlives their account. */
 export const Membership = defineModel('Membership', {
   id: uuidKey(),
   profileId: optional(DataTypes.UUID),
@@ -10,6 +11,7 @@ export const Membership = defineModel('Membership', {
   role: required(DataTypes.TEXT),
   staffName: required(DataTypes.TEXT),
   active: required(DataTypes.BOOLEAN, true),
+  deactivated: generated(DataTypes.BOOLEAN),
   createdAt: required(DataTypes.DATE, fn('now')),
 });
 

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, generated, optional, required, uuidKey } from '../../defineModel.js';
 
+/** A pharmacy business. Individuals see its `publicName`: the last name that the operator approved. */
 export const Tenant = defineModel('Tenant', {
   id: uuidKey(),
   name: required(DataTypes.TEXT),

@@ -1,7 +1,5 @@
-import { hash } from 'node:crypto';
 import { prepared, queryRow, sql, when } from '../../../db/query.js';
-
-export const hashToken = token => hash('sha256', token, 'buffer');
+import { hashToken } from './hashToken.js';
 
 const staffColumn = membershipId => sql`, (
   SELECT json_build_object(

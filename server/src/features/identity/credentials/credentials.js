@@ -7,15 +7,17 @@ import { auditWrongUnlockPin } from '../signIn/auditWrongPins.js';
 import { hashSecret, isPasswordOf, isPinOf } from '../signIn/secrets.js';
 import { sessionSource } from '../signIn/sources.js';
 
+const secretsOf = person => Profile.scope('withSecrets').findByPk(person.id);
+
 /** For what an open session alone may not do. Call it before a transaction opens. */
 export const confirmPassword = async (person, password) => {
-  if (!(await isPasswordOf(await Profile.findByPk(person.id), password, sessionSource(person)))) {
+  if (!(await isPasswordOf(await secretsOf(person), password, sessionSource(person)))) {
     throw new Refusal('account.wrongPassword', {}, { field: 'password' });
   }
 };
 
 const confirmPin = async (person, pin) => {
-  if (!(await isPinOf(await Profile.findByPk(person.id), pin, sessionSource(person)))) {
+  if (!(await isPinOf(await secretsOf(person), pin, sessionSource(person)))) {
     await auditWrongUnlockPin(person.id);
     throw new Refusal('account.wrongPin', {}, { field: 'pin' });
   }

@@ -1,21 +1,22 @@
-import { sql } from '../../../db/query.js';
+import { KnownSource, Profile, Session } from '../../../db/models/index.js';
 
 export default [
   {
     name: 'profile',
-    select: profileId => sql`
-      SELECT id, email, full_name, dob, sex, phone, allergies, language, units, glucose_unit, acr_unit,
-        time_zone, home_branch_id, health_connect_on, created_at
-      FROM profiles WHERE id = ${profileId}`,
+    read: id =>
+      Profile.findAll({ attributes: { exclude: ['deletionRequestedAt'] }, where: { id } }),
   },
   {
     name: 'devices',
-    select: profileId =>
-      sql`SELECT device_name, created_at, expires_at FROM sessions WHERE profile_id = ${profileId}`,
+    read: profileId =>
+      Session.findAll({
+        attributes: ['deviceName', 'createdAt', 'expiresAt'],
+        where: { profileId },
+      }),
   },
   {
     name: 'signInSources',
-    select: profileId =>
-      sql`SELECT kind, signed_in_at FROM known_sources WHERE profile_id = ${profileId}`,
+    read: profileId =>
+      KnownSource.findAll({ attributes: ['kind', 'signedInAt'], where: { profileId } }),
   },
 ];

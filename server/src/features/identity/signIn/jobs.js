@@ -1,5 +1,4 @@
-import { SignInCode } from '../../../db/models/index.js';
-import { forgetExpiredSessions } from './sessions.js';
+import { Session, SignInCode } from '../../../db/models/index.js';
 import { forgetOldSources } from './sources.js';
 
 export default [
@@ -7,7 +6,7 @@ export default [
     name: 'forget-expired-sign-ins',
     cron: '17 * * * *',
     run: async () => {
-      await forgetExpiredSessions();
+      await Session.scope('expired').destroy();
       await SignInCode.scope('expired').destroy();
       await forgetOldSources();
     },

@@ -5,7 +5,9 @@ import {
   signUpSchema,
 } from '@ambervial/domain/schemas/auth';
 import { anyone, signedIn } from '../../../http/access.js';
+import { noContent } from '../../../http/replies.js';
 import { finishSignUp } from './finishSignUp.js';
+import { codeSentReply, sessionReply } from './replies.js';
 import { sendCode } from './sendCode.js';
 import { endSession } from './sessions.js';
 import { resetPassword, signIn } from './signIn.js';
@@ -21,6 +23,7 @@ export default [
     summary: 'Emails a sign-in code',
     access: anyone,
     body: codeRequestSchema,
+    reply: codeSentReply,
     handle: forVisitor(sendCode),
   },
   {
@@ -29,6 +32,7 @@ export default [
       'Starts a session from a password or a code; a code for a new email creates the profile',
     access: anyone,
     body: signInSchema,
+    reply: sessionReply,
     handle: forVisitor(signIn),
   },
   {
@@ -36,6 +40,7 @@ export default [
     summary: 'Sets a new password from a code, ends every session and starts a new one',
     access: anyone,
     body: passwordResetSchema,
+    reply: sessionReply,
     handle: forVisitor(resetPassword),
   },
   {
@@ -43,12 +48,14 @@ export default [
     summary: 'Gives a new profile its name and first password',
     access: signedIn,
     body: signUpSchema,
+    reply: noContent,
     handle: ({ person, body }) => finishSignUp(person, body),
   },
   {
     call: 'POST /auth/sign-out',
     summary: 'Ends this session',
     access: signedIn,
+    reply: noContent,
     handle: ({ person }) => endSession(person),
   },
 ];

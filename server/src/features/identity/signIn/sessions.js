@@ -1,8 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@ambervial/domain/time';
-import { Op } from 'sequelize';
 import { Session } from '../../../db/models/index.js';
-import { hashToken } from '../caller/queries.js';
+import { hashToken } from '../caller/hashToken.js';
 
 const SESSION_DAYS = 90;
 
@@ -22,6 +21,3 @@ export const endSession = async person => {
 };
 
 export const endAllSessions = profileId => Session.destroy({ where: { profileId } });
-
-export const forgetExpiredSessions = () =>
-  Session.destroy({ where: { expiresAt: { [Op.lt]: new Date() } } });

@@ -17,7 +17,7 @@ const unlessBeingDeleted = profile => {
 const profileByPassword = async (config, request) => {
   const { email, password } = request;
   const source = await visitorSource(config, request);
-  const profile = await Profile.findOne({ where: { email } });
+  const profile = await Profile.scope('withSecrets').findOne({ where: { email } });
   if (!(await isPasswordOf(profile ?? { email }, password, source, { context: 'signIn' }))) {
     throw new Refusal('auth.wrongPassword');
   }

@@ -1,5 +1,6 @@
 import { signedIn } from '../../../http/access.js';
 import { findOutcome } from './findOutcome.js';
+import { outcomeReply } from './replies.js';
 
 export default [
   {
@@ -7,6 +8,7 @@ export default [
     summary:
       'Says whether the write sent with this X-Write-Id was saved, and bars it if it is late',
     access: signedIn,
+    reply: outcomeReply,
     handle: ({ person, params }) => findOutcome(person, params.id),
   },
 ];

@@ -1,6 +1,7 @@
 import { profileChangesSchema } from '@ambervial/domain/schemas/account';
 import { signedIn } from '../../../http/access.js';
 import { readMe } from './readMe.js';
+import { accountReply } from './replies.js';
 import { updateProfile } from './updateProfile.js';
 
 export default [
@@ -8,6 +9,7 @@ export default [
     call: 'GET /me',
     summary: 'The caller’s profile, active memberships and open invites',
     access: signedIn,
+    reply: accountReply,
     handle: ({ person }) => readMe(person),
   },
   {
@@ -15,6 +17,7 @@ export default [
     summary: 'Changes the caller’s profile',
     access: signedIn,
     body: profileChangesSchema,
+    reply: accountReply,
     handle: ({ person, body }) => updateProfile(person, body),
   },
 ];

@@ -1,6 +1,8 @@
 import { auditQuerySchema } from '@ambervial/domain/schemas/admin';
 import { canRead } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { listAuditLogs } from './listAuditLogs.js';
+import { auditEntryReply } from './replies.js';
 
 export default [
   {
@@ -8,6 +10,7 @@ export default [
     summary: 'What staff did, newest first, by branch, person, topic and dates',
     access: canRead('admin'),
     query: auditQuerySchema,
+    reply: pageOf(auditEntryReply),
     handle: ({ staff, query }) => listAuditLogs(staff, query),
   },
 ];

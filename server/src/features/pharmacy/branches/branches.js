@@ -6,8 +6,8 @@ import { Branch, FormerTimeZone } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 import { announce } from '../../../facts.js';
 import { audit } from '../../identity/audit/audit.js';
-import { announcePharmacy } from '../settings/announcePharmacy.js';
 import { lockAsAdmin, lockWholePharmacy } from '../settings/lockTenant.js';
+import { publishPharmacyChange } from '../settings/publishPharmacyChange.js';
 import { checkTimeZone } from './checkTimeZone.js';
 
 const GEOFENCE_FIELDS = ['lat', 'lng', 'radiusM'];
@@ -16,11 +16,7 @@ const names = new Intl.Collator('en', { sensitivity: 'accent', ignorePunctuation
 
 export const listBranches = async staff =>
   wholeList(
-    await Branch.findAll({
-      where: { id: branchIdsOf(staff) },
-      order: ['createdAt', 'name'],
-      raw: true,
-    }),
+    await Branch.findAll({ where: { id: branchIdsOf(staff) }, order: ['createdAt', 'name'] }),
   );
 
 export const findBranch = async (staff, id) => found(await Branch.findByPk(branchOf(staff, id).id));
@@ -68,7 +64,7 @@ export const createBranch = (staff, details) =>
         { id: branch.id, branchId: branch.id },
         { name: branch.name },
       );
-      await announcePharmacy(tenant.id);
+      await publishPharmacyChange(tenant.id);
       return branch;
     },
   });
@@ -96,7 +92,7 @@ export const updateBranch = (staff, id, changes) =>
         { id, branchId: id },
         { name: branch.name },
       );
-      await announcePharmacy(tenant.id);
+      await publishPharmacyChange(tenant.id);
     }
     return branch;
   });

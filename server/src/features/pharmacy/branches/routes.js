@@ -1,18 +1,22 @@
 import { branchSchema, newBranchSchema } from '@ambervial/domain/schemas/admin';
 import { anyStaff, canWrite } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { createBranch, findBranch, listBranches, updateBranch } from './branches.js';
+import { branchReply } from './replies.js';
 
 export default [
   {
     call: 'GET /branches',
     summary: 'The branches that the membership reaches',
     access: anyStaff,
+    reply: pageOf(branchReply),
     handle: ({ staff }) => listBranches(staff),
   },
   {
     call: 'GET /branches/:id',
     summary: 'One branch',
     access: anyStaff,
+    reply: branchReply,
     handle: ({ staff, params }) => findBranch(staff, params.id),
   },
   {
@@ -21,6 +25,7 @@ export default [
     access: canWrite('admin'),
     creates: true,
     body: newBranchSchema,
+    reply: branchReply,
     handle: ({ staff, body }) => createBranch(staff, body),
   },
   {
@@ -28,6 +33,7 @@ export default [
     summary: 'Changes a branch or its geofence',
     access: canWrite('admin'),
     body: branchSchema.partial(),
+    reply: branchReply,
     handle: ({ staff, params, body }) => updateBranch(staff, params.id, body),
   },
 ];

@@ -1,18 +1,43 @@
+import { dateIn } from '@ambervial/domain/time';
 import { inTransaction } from '../../../db/connection.js';
 import { Tenant } from '../../../db/models/index.js';
-import { queryRows, sql } from '../../../db/query.js';
-import { announcePharmacy } from '../settings/announcePharmacy.js';
+import { publishPharmacyChange } from '../settings/publishPharmacyChange.js';
 
-/** Every open pharmacy, with what an operator needs to check that it is real. Unlisted and renamed ones come first. */
-export const listOpenTenants = () =>
-  queryRows(sql`
-    SELECT t.id, t.name, t.public_name AS shown_as, t.country, t.approved_at IS NOT NULL AS listed,
-      t.created_at::date AS created,
-      (SELECT string_agg(DISTINCT p.email, ', ') FROM memberships m JOIN profiles p ON p.id = m.profile_id
-        WHERE m.tenant_id = t.id AND m.role = 'admin' AND m.active) AS admins,
-      (SELECT string_agg(concat_ws(', ', b.name, b.address, b.phone), '; ' ORDER BY b.created_at)
-        FROM branches b WHERE b.tenant_id = t.id) AS branches
-    FROM tenants t WHERE t.closed_at IS NULL ORDER BY listed, t.approved_name IS NULL, t.created_at`);
+const describeBranch = ({ name, address, phone }) =>
+  [name, address, phone].filter(Boolean).join(', ');
+
+const describeTenant = tenant => ({
+  id: tenant.id,
+  name: tenant.name,
+  shownAs: tenant.publicName,
+  country: tenant.country,
+  listed: Boolean(tenant.approvedAt),
+  created: dateIn(tenant.createdAt, 'UTC'),
+  admins: [...new Set(tenant.memberships.map(({ profile }) => profile.email))].sort().join(', '),
+  branches: tenant.branches.map(describeBranch).join('; '),
+});
+
+const unlistedThenRenamedFirst = (one, other) =>
+  Boolean(one.approvedAt) - Boolean(other.approvedAt) ||
+  Boolean(other.approvedName) - Boolean(one.approvedName);
+
+/** Every open pharmacy, with what an operator needs to check that it is real. */
+export const listOpenTenants = async () => {
+  const tenants = await Tenant.findAll({
+    where: { closedAt: null },
+    include: [
+      { association: 'branches', separate: true, order: ['createdAt'] },
+      {
+        association: 'memberships',
+        separate: true,
+        where: { role: 'admin', active: true },
+        include: { association: 'profile', required: true },
+      },
+    ],
+    order: ['createdAt'],
+  });
+  return tenants.sort(unlistedThenRenamedFirst).map(describeTenant);
+};
 
 /** Shows an open pharmacy to individuals, or hides it. Gives nothing if there is no such pharmacy. */
 export const setListed = (id, isListed) =>
@@ -23,7 +48,7 @@ export const setListed = (id, isListed) =>
         approvedAt: isListed ? (tenant.approvedAt ?? new Date()) : null,
         approvedName: null,
       });
-      await announcePharmacy(id);
+      await publishPharmacyChange(id);
     }
     return tenant;
   });

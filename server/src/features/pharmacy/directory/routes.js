@@ -1,7 +1,9 @@
 import { searchQuery } from '@ambervial/domain/schemas/fields';
 import { signedIn } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { findListedBranch } from './listedBranches.js';
-import { listPharmacies } from './listPharmacies.js';
+import { searchListedBranches } from './queries.js';
+import { listedBranchReply } from './replies.js';
 
 export default [
   {
@@ -9,12 +11,14 @@ export default [
     summary: 'The branches that take orders, by name',
     access: signedIn,
     query: searchQuery,
-    handle: ({ query }) => listPharmacies(query),
+    reply: pageOf(listedBranchReply),
+    handle: ({ query }) => searchListedBranches(query),
   },
   {
     call: 'GET /pharmacies/:id',
     summary: 'One branch that takes orders',
     access: signedIn,
+    reply: listedBranchReply,
     handle: ({ params }) => findListedBranch(params.id),
   },
 ];

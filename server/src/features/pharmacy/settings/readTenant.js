@@ -1,13 +1,19 @@
-import { queryRow, sql } from '../../../db/query.js';
+import { Op } from 'sequelize';
+import { Invite, Membership, Product, StockBatch, Tenant } from '../../../db/models/index.js';
+
+const hasAny = async (model, where) => Boolean(await model.findOne({ attributes: ['id'], where }));
 
 /** The pharmacy's settings, and which of the steps that set it up are done. */
-export const readTenant = staff =>
-  queryRow(sql`
-    SELECT t.*, json_build_object(
-      'products', EXISTS (SELECT FROM products WHERE tenant_id = ${staff.tenantId}),
-      'stock', EXISTS (
-        SELECT FROM branches b, LATERAL (SELECT FROM stock_batches WHERE branch_id = b.id ORDER BY expiry LIMIT 1) batch
-        WHERE b.tenant_id = t.id),
-      'staff', EXISTS (SELECT FROM invites WHERE tenant_id = t.id)
-        OR EXISTS (SELECT FROM memberships WHERE tenant_id = t.id OFFSET 1)) AS checklist
-    FROM tenants t WHERE t.id = ${staff.tenantId}`);
+export const readTenant = async staff => {
+  const tenant = await Tenant.findByPk(staff.tenantId, {
+    include: { association: 'branches', attributes: ['id'] },
+  });
+  const checklist = {
+    products: await hasAny(Product.ofTenant(staff)),
+    stock: await hasAny(StockBatch, { branchId: tenant.branches.map(({ id }) => id) }),
+    staff:
+      (await hasAny(Membership.ofTenant(staff), { id: { [Op.ne]: staff.id } })) ||
+      (await hasAny(Invite.ofTenant(staff))),
+  };
+  return { ...tenant.get(), checklist };
+};

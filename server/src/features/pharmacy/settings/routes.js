@@ -1,22 +1,15 @@
-import { newTenantSchema, tenantChangesSchema } from '@ambervial/domain/schemas/admin';
-import { anyStaff, canWrite, signedIn } from '../../../http/access.js';
-import { createTenant } from './createTenant.js';
+import { tenantChangesSchema } from '@ambervial/domain/schemas/admin';
+import { anyStaff, canWrite } from '../../../http/access.js';
 import { readTenant } from './readTenant.js';
+import { settingsReply } from './replies.js';
 import { updateTenant } from './updateTenant.js';
 
 export default [
   {
-    call: 'POST /tenants',
-    summary: 'Creates a pharmacy with its first branch, and makes the caller its admin',
-    access: signedIn,
-    creates: true,
-    body: newTenantSchema,
-    handle: ({ person, body }) => createTenant(person, body),
-  },
-  {
     call: 'GET /tenant',
     summary: 'The pharmacy’s settings and its set-up checklist',
     access: anyStaff,
+    reply: settingsReply,
     handle: ({ staff }) => readTenant(staff),
   },
   {
@@ -24,6 +17,7 @@ export default [
     summary: 'Changes the pharmacy’s settings; for an admin of all branches',
     access: canWrite('admin'),
     body: tenantChangesSchema,
+    reply: settingsReply,
     handle: ({ staff, body }) => updateTenant(staff, body),
   },
 ];

@@ -2,9 +2,9 @@ import { Refusal } from '@ambervial/domain/errors';
 import { PROGRAM_NAMES } from '@ambervial/domain/programs/programs';
 import { inTransaction } from '../../../db/connection.js';
 import { Branch } from '../../../db/models/index.js';
-import { audit } from '../../identity/audit/audit.js';
-import { announcePharmacy } from './announcePharmacy.js';
+import { auditAll } from '../../identity/audit/audit.js';
 import { lockWholePharmacy } from './lockTenant.js';
+import { publishPharmacyChange } from './publishPharmacyChange.js';
 import { readTenant } from './readTenant.js';
 
 /** The audit entries, each `{action, details}`, for a setting's new value. */
@@ -59,9 +59,10 @@ export const updateTenant = (staff, { programs, ...changes }) =>
     );
     keepApprovedName(tenant);
     await tenant.save();
-    for (const { action, details } of entries) {
-      await audit(staff, action, tenant, details);
-    }
-    await announcePharmacy(tenant.id);
+    await auditAll(
+      staff,
+      entries.map(entry => ({ ...entry, id: tenant.id })),
+    );
+    await publishPharmacyChange(tenant.id);
     return readTenant(staff);
   });

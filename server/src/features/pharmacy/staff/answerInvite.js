@@ -2,17 +2,17 @@ import { found, Refusal } from '@ambervial/domain/errors';
 import { inTransaction } from '../../../db/connection.js';
 import { Invite } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
-import { hashToken } from '../../identity/caller/queries.js';
+import { hashToken } from '../../identity/caller/hashToken.js';
 import { lockTenant } from '../settings/lockTenant.js';
-import { announceInvite } from './announceInvite.js';
 import { grantRole } from './grantRole.js';
+import { publishInviteChange } from './publishInviteChange.js';
 
 // An account's email was proved by a sign-in code, so that address is what an invite is bound to.
 const takeInvite = async ({ email }, id) => {
   const invite = found(await Invite.findOne({ where: { id, email } }));
   await lockTenant(invite.tenantId);
   found(await Invite.destroy({ where: { id } }));
-  await announceInvite(invite);
+  await publishInviteChange(invite);
   return invite;
 };
 

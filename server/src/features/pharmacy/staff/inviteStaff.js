@@ -3,13 +3,12 @@ import { Conflict, found } from '@ambervial/domain/errors';
 import { DAY_MS } from '@ambervial/domain/time';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
-import { Invite } from '../../../db/models/index.js';
-import { queryRow, sql } from '../../../db/query.js';
+import { Invite, Membership } from '../../../db/models/index.js';
 import { enqueue } from '../../../jobs/queue.js';
 import { audit } from '../../identity/audit/audit.js';
 import { attemptCounter } from '../../identity/signIn/attempts.js';
 import { lockAsAdmin } from '../settings/lockTenant.js';
-import { announceInvite } from './announceInvite.js';
+import { publishInviteChange } from './publishInviteChange.js';
 import { grantableBranchId, withinReach } from './reach.js';
 import { readInvite } from './readInvites.js';
 
@@ -21,13 +20,13 @@ const invitesSent = attemptCounter({
   message: 'admin.tooManyInvites',
 });
 
-const refuseIfHeld = async ({ tenantId, branchId, role, email }) => {
-  const holder = await queryRow(sql`
-    SELECT m.staff_name AS name FROM memberships m JOIN profiles p ON p.id = m.profile_id
-    WHERE p.email = ${email} AND m.tenant_id = ${tenantId} AND m.role = ${role} AND m.active
-      AND m.branch_id IS NOT DISTINCT FROM ${branchId}`);
+const refuseIfHeld = async ({ email, ...grant }) => {
+  const holder = await Membership.findOne({
+    where: { ...grant, active: true },
+    include: { association: 'profile', attributes: [], where: { email } },
+  });
   if (holder) {
-    throw new Conflict('admin.holdsRole', holder, { field: 'email' });
+    throw new Conflict('admin.holdsRole', { name: holder.staffName }, { field: 'email' });
   }
 };
 
@@ -58,7 +57,7 @@ export const inviteStaff = async (staff, { id, email, role, branchId }, language
 
       await audit(staff, 'invite.sent', invite, { email, role });
       await enqueue('mail-invite', { inviteId: id, language });
-      await announceInvite(invite);
+      await publishInviteChange(invite);
       return readInvite(id);
     },
   });
@@ -70,5 +69,5 @@ export const withdrawInvite = (staff, id) =>
     const invite = found(await Invite.findOne({ where: { id, ...withinReach(staff) } }));
     await invite.destroy();
     await audit(staff, 'invite.withdrawn', invite, { email: invite.email, role: invite.role });
-    await announceInvite(invite);
+    await publishInviteChange(invite);
   });

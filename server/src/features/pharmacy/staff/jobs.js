@@ -1,12 +1,16 @@
-import { queryRows, sql } from '../../../db/query.js';
+import { DAY_MS } from '@ambervial/domain/time';
+import { Op } from 'sequelize';
+import { Invite } from '../../../db/models/index.js';
 import { mailInvite } from './mailInvite.js';
+
+// For this long the admin sees that an invite lapsed, and can send it again.
+const LAPSED_KEPT_MS = 30 * DAY_MS;
 
 export default [
   { name: 'mail-invite', run: mailInvite },
   {
-    // Until then the admin sees that the invite lapsed, and can send it again.
     name: 'forget-lapsed-invites',
     cron: '41 3 * * *',
-    run: () => queryRows(sql`DELETE FROM invites WHERE expires_at < now() - interval '30 days'`),
+    run: () => Invite.destroy({ where: { expiresAt: { [Op.lt]: Date.now() - LAPSED_KEPT_MS } } }),
   },
 ];

@@ -1,16 +1,35 @@
-import { sql, when } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
-import { isWithinReach } from './reach.js';
+import { col, fn, Op, where } from 'sequelize';
+import { findPage } from '../../../db/findPage.js';
+import { Membership, Profile } from '../../../db/models/index.js';
+import { withinReach } from './reach.js';
 
-export const listMemberships = (staff, { q, ...page }) =>
-  queryPage(
-    sql`
-      SELECT m.*, NOT m.active AS deactivated, b.name AS branch_name, p.email, p.pin_hash IS NOT NULL AS has_pin
-      FROM memberships m
-      LEFT JOIN branches b ON b.id = m.branch_id
-      LEFT JOIN profiles p ON p.id = m.profile_id AND p.deletion_requested_at IS NULL
-      WHERE ${isWithinReach(staff, 'm')}
-      ${when(q, sql`AND strpos(lower(concat_ws(' ', m.staff_name, p.email)), lower(${q})) > 0`)}`,
-    { by: ['deactivated', 'staff_name', 'id'] },
+const NAME_AND_EMAIL = fn('concat_ws', ' ', col('staff_name'), col('profile.email'));
+
+const withDetails = membership => ({
+  ...membership.get(),
+  branchName: membership.branch?.name ?? null,
+  email: membership.profile?.email ?? null,
+  hasPin: Boolean(membership.profile?.pinHash),
+});
+
+export const listMemberships = async (staff, { q, ...page }) => {
+  const { items, nextCursor } = await findPage(
+    Membership.within(withinReach(staff)),
+    {
+      where: q && where(NAME_AND_EMAIL, { [Op.iLike]: `%${q.replace(/[\\%_]/g, '\\$&')}%` }),
+      include: [
+        { association: 'branch', attributes: ['name'] },
+        {
+          model: Profile.scope('withSecrets'),
+          as: 'profile',
+          attributes: ['email', 'pinHash'],
+          where: { deletionRequestedAt: null },
+          required: false,
+        },
+      ],
+      order: ['deactivated', 'staffName', 'id'],
+    },
     page,
   );
+  return { items: items.map(withDetails), nextCursor };
+};

@@ -2,7 +2,7 @@ import { INVITE_CODE_LENGTH, INVITE_DAYS } from '@ambervial/domain/admin/rules';
 import { Invite, Profile } from '../../../db/models/index.js';
 import { sendMail } from '../../../mail.js';
 import { translatorFor } from '../../../translate.js';
-import { hashToken } from '../../identity/caller/queries.js';
+import { hashToken } from '../../identity/caller/hashToken.js';
 import { randomLetters } from '../../identity/signIn/randomLetters.js';
 import { refreshStaffLists } from './admins.js';
 import { readInvite } from './readInvites.js';

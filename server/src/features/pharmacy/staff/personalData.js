@@ -1,28 +1,43 @@
-import { queryRows, sql } from '../../../db/query.js';
-import { invites } from './readInvites.js';
+import { AuditLog, Invite, Membership, Profile } from '../../../db/models/index.js';
+import { readInvites } from './readInvites.js';
 
-const emailOf = profileId => sql`(SELECT email FROM profiles WHERE id = ${profileId})`;
+const readMemberships = async profileId => {
+  const rows = await Membership.findAll({
+    attributes: { exclude: ['deactivated'] },
+    where: { profileId },
+    include: ['tenant', { association: 'formerNames', separate: true, order: ['usedUntil'] }],
+  });
+  return rows.map(row => {
+    const { tenant, formerNames, ...membership } = row.get();
+    return {
+      ...membership,
+      tenantName: tenant.name,
+      formerNames: formerNames.map(({ name }) => name),
+    };
+  });
+};
+
+// The profile is gone if another server has just erased it.
+const emailOf = async profileId => (await Profile.findByPk(profileId))?.email ?? '';
+
+const eraseInvites = async profileId => {
+  const email = await emailOf(profileId);
+  await Invite.destroy({ where: { email } });
+  for (const entry of await AuditLog.findAll({ where: { entity: 'invite', details: { email } } })) {
+    await entry.update({ details: { ...entry.details, email: '…' } });
+  }
+};
 
 export default [
   {
     name: 'memberships',
-    select: profileId => sql`
-      SELECT m.*, t.name AS tenant_name,
-        ARRAY(SELECT name FROM former_staff_names WHERE membership_id = m.id ORDER BY used_until) AS former_names
-      FROM memberships m JOIN tenants t ON t.id = m.tenant_id
-      WHERE m.profile_id = ${profileId}`,
+    read: readMemberships,
     // For a role that was accepted in the very moment of the request.
-    erase: profileId =>
-      queryRows(sql`UPDATE memberships SET active = false WHERE profile_id = ${profileId}`),
+    erase: profileId => Membership.update({ active: false }, { where: { profileId } }),
   },
   {
     name: 'invites',
-    select: profileId => sql`${invites} WHERE i.email = ${emailOf(profileId)}`,
-    erase: async profileId => {
-      await queryRows(sql`DELETE FROM invites WHERE email = ${emailOf(profileId)}`);
-      await queryRows(sql`
-        UPDATE audit_logs SET details = details || '{"email": "…"}'
-        WHERE entity = 'invite' AND details->>'email' = ${emailOf(profileId)}`);
-    },
+    read: async profileId => readInvites({ email: await emailOf(profileId) }),
+    erase: eraseInvites,
   },
 ];

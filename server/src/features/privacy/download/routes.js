@@ -1,4 +1,5 @@
 import { signedIn } from '../../../http/access.js';
+import { noContent } from '../../../http/replies.js';
 import { downloadData } from './downloadData.js';
 
 export default [
@@ -6,6 +7,8 @@ export default [
     call: 'GET /me/data',
     summary: 'All of the caller’s data, as a JSON file',
     access: signedIn,
+    reply: noContent,
+    file: 'application/json',
     handle: ({ person }) => downloadData(person),
   },
 ];

@@ -5,8 +5,8 @@ import { Invite, Membership, Order, Profile } from '../../../db/models/index.js'
 import { audit } from '../../identity/audit/audit.js';
 import { confirmPassword } from '../../identity/credentials/credentials.js';
 import { cancelOpenOrders } from '../../orders/customerOrders/cancelOpenOrders.js';
-import { announcePharmacy } from '../../pharmacy/settings/announcePharmacy.js';
 import { lockWholePharmacy } from '../../pharmacy/settings/lockTenant.js';
+import { publishPharmacyChange } from '../../pharmacy/settings/publishPharmacyChange.js';
 
 /** Unlists the pharmacy for good and ends every role in it. Its records stay. */
 export const closeTenant = async (person, staff, { password }) => {
@@ -23,7 +23,7 @@ export const closeTenant = async (person, staff, { password }) => {
     }
     await tenant.update({ closedAt: new Date() });
     await audit(staff, 'tenant.closed', tenant, { name: tenant.name });
-    await announcePharmacy(tenantId);
+    await publishPharmacyChange(tenantId);
     await Membership.update({ active: false }, { where: { tenantId } });
     await Invite.destroy({ where: { tenantId } });
     await Profile.update({ homeBranchId: null }, { where: { homeBranchId: branchIds } });

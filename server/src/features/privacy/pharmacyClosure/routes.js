@@ -1,5 +1,6 @@
 import { passwordCheckSchema } from '@ambervial/domain/schemas/account';
 import { canWrite } from '../../../http/access.js';
+import { noContent } from '../../../http/replies.js';
 import { closeTenant } from './closeTenant.js';
 
 export default [
@@ -8,6 +9,7 @@ export default [
     summary: 'Closes the pharmacy for good; for an admin of all branches',
     access: canWrite('admin'),
     body: passwordCheckSchema,
+    reply: noContent,
     handle: ({ person, staff, body }) => closeTenant(person, staff, body),
   },
 ];

@@ -1,8 +1,7 @@
-import { found } from '@ambervial/domain/errors';
-import { Session } from '../../../db/models/index.js';
 import { sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 
+/** The caller's own device comes first, which is an order that no column holds. */
 export const listDevices = (person, page) =>
   queryPage(
     sql`
@@ -11,7 +10,3 @@ export const listDevices = (person, page) =>
     { by: ['is_current', 'created_at', 'id'], descending: true },
     page,
   );
-
-export const signOutDevice = async (person, id) => {
-  found(await Session.destroy({ where: { id, profileId: person.id } }));
-};

@@ -6,7 +6,7 @@ const valuesOf = async (Model, field, where) =>
   (await Model.findAll({ where, attributes: [field], raw: true })).map(row => row[field]);
 
 /** Tells a pharmacy's staff, and those who chose one of its branches as theirs, that it has changed. */
-export const announcePharmacy = async tenantId => {
+export const publishPharmacyChange = async tenantId => {
   const branchIds = await valuesOf(Branch, 'id', { tenantId });
   const customerIds = await valuesOf(Profile, 'id', { homeBranchId: branchIds });
   const staffIds = await valuesOf(Membership, 'profileId', { tenantId, active: true });

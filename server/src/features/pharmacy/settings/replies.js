@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { Tenant } from '../../../db/models/index.js';
+import { fieldsOf } from '../../../http/replies.js';
+
+export const tenantReply = z
+  .object(
+    fieldsOf(
+      Tenant,
+      `id name country currency deliveryEnabled locationSecurity programsEnabled discountLimitPercent
+      idleLockMinutes approvedAt approvedName publicName closedAt createdAt`,
+    ),
+  )
+  .meta({ id: 'Tenant' });
+
+export const settingsReply = tenantReply.extend({
+  checklist: z.object({ products: z.boolean(), stock: z.boolean(), staff: z.boolean() }),
+});

@@ -1,0 +1,4 @@
+import { z } from 'zod';
+import { instant } from '../../../http/replies.js';
+
+export const deletionRequestReply = z.object({ deletionRequestedAt: instant });
