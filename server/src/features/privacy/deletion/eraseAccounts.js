@@ -4,7 +4,7 @@ import { inTransaction } from '../../../db/connection.js';
 import { Order, Profile } from '../../../db/models/index.js';
 import { log } from '../../../log.js';
 import { loadFromFeatures } from '../../loadFromFeatures.js';
-import { cancelOpenOrders } from '../../orders/customerOrders/cancelOpenOrders.js';
+import { cancelOpenOrders } from '../../orders/cancelling/cancelOpenOrders.js';
 
 // A delivery under way keeps its address for this long.
 const DELIVERY_WAIT_MS = 20 * HOUR_MS;

@@ -2,7 +2,7 @@ import { inTransaction } from '../../../db/connection.js';
 import { Profile } from '../../../db/models/index.js';
 import { confirmPassword } from '../../identity/credentials/credentials.js';
 import { endAllSessions } from '../../identity/signIn/sessions.js';
-import { cancelOpenOrders } from '../../orders/customerOrders/cancelOpenOrders.js';
+import { cancelOpenOrders } from '../../orders/cancelling/cancelOpenOrders.js';
 import { leavePharmacies } from '../../pharmacy/staff/leavePharmacies.js';
 
 /** Shuts the account at once, and marks it for `eraseAccounts`. */

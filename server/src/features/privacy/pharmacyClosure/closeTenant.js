@@ -4,7 +4,7 @@ import { inTransaction } from '../../../db/connection.js';
 import { Invite, Membership, Order, Profile } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { confirmPassword } from '../../identity/credentials/credentials.js';
-import { cancelOpenOrders } from '../../orders/customerOrders/cancelOpenOrders.js';
+import { cancelOpenOrders } from '../../orders/cancelling/cancelOpenOrders.js';
 import { lockWholePharmacy } from '../../pharmacy/settings/lockTenant.js';
 import { publishPharmacyChange } from '../../pharmacy/settings/publishPharmacyChange.js';
 
