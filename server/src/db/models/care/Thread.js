@@ -1,6 +1,7 @@
-import { DataTypes, fn } from 'sequelize';
+import { col, DataTypes, fn, Op } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** A conversation between a customer and a branch about an order or, without `orderId`, among colleagues. */
 export const Thread = defineModel('Thread', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),
@@ -18,5 +19,14 @@ Thread.associate = ({ Branch, Message, Order, Tenant, ThreadMember }) => {
   Thread.belongsTo(Order, { as: 'order' });
   Thread.belongsTo(Branch, { as: 'branch' });
   Thread.hasMany(ThreadMember, { as: 'members', foreignKey: 'threadId' });
-  Thread.hasMany(Message, { as: 'messages', foreignKey: 'threadId' });
+  Thread.hasOne(ThreadMember, { as: 'member', foreignKey: 'threadId' });
+  Thread.hasOne(Message, {
+    as: 'lastMessage',
+    foreignKey: 'threadId',
+    scope: { number: { [Op.eq]: col('Thread.last_number') } },
+  });
 };
+
+/** The threads that a person is a member of. */
+Thread.ofMember = profileId =>
+  Thread.scope({ include: [{ association: 'member', attributes: [], where: { profileId } }] });

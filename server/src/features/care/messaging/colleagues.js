@@ -1,10 +1,15 @@
-import { queryRows, sql } from '../../../db/query.js';
+import { Op } from 'sequelize';
+import { Membership } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 
-export const listColleagues = async staff =>
-  wholeList(
-    await queryRows(sql`
-    SELECT profile_id AS id, min(staff_name) AS name, array_agg(DISTINCT role) AS roles FROM memberships
-    WHERE tenant_id = ${staff.tenantId} AND active AND profile_id <> ${staff.profileId}
-    GROUP BY profile_id ORDER BY name`),
-  );
+export const listColleagues = async staff => {
+  const memberships = await Membership.ofTenant(staff).findAll({
+    where: { active: true, profileId: { [Op.ne]: staff.profileId } },
+    order: ['staffName', 'profileId'],
+  });
+  const colleagues = [...new Set(memberships.map(({ profileId }) => profileId))].map(id => {
+    const own = memberships.filter(({ profileId }) => profileId === id);
+    return { id, name: own[0].staffName, roles: [...new Set(own.map(({ role }) => role))].sort() };
+  });
+  return wholeList(colleagues);
+};

@@ -1,36 +1,65 @@
-import { found } from '@ambervial/domain/errors';
-import { join, queryRow, sql } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
-import { threadScopes } from './threadScope.js';
+import { unreadByBranch, unreadByMember } from '@ambervial/domain/unreadMessages';
+import { Op } from 'sequelize';
+import { findPage } from '../../../db/findPage.js';
+import { Profile } from '../../../db/models/index.js';
+import { findVisibleThread, visibleThreads } from './visibleThreads.js';
 
 const PREVIEW_LENGTH = 120;
 
-// `otherNames` is who the caller is talking to: a pharmacy, a customer or colleagues.
-const selectThreads = (caller, condition, kind) => {
-  const otherNames = caller.staff
-    ? sql`ARRAY(
-        SELECT p.full_name FROM thread_members m JOIN profiles p ON p.id = m.profile_id
-        WHERE m.thread_id = t.id AND (t.order_id IS NOT NULL OR p.id <> ${caller.person.id}) ORDER BY 1) || t.former_names`
-    : sql`ARRAY(SELECT public_name FROM tenants WHERE id = t.tenant_id)`;
-  const scopes = threadScopes(caller);
+const include = [
+  { association: 'tenant', attributes: ['publicName'] },
+  { association: 'order', attributes: ['number'] },
+  { association: 'lastMessage', attributes: ['body'] },
+  { association: 'members', separate: true },
+];
 
-  return (kind ? [found(scopes[kind])] : Object.values(scopes)).map(
-    ({ source, readNumber }) => sql`
-      SELECT t.id, t.tenant_id, t.branch_id, t.order_id, t.subject, t.active_at,
-        t.last_number - ${readNumber} AS unread, ${otherNames} AS other_names,
-        ARRAY(SELECT profile_id FROM thread_members WHERE thread_id = t.id) AS members,
-        (SELECT number FROM orders WHERE id = t.order_id) AS order_number,
-        (SELECT left(body, ${PREVIEW_LENGTH}) FROM messages WHERE thread_id = t.id AND number = t.last_number) AS preview
-      FROM ${source} AND ${condition}`,
-  );
+const memberIdsOf = thread => thread.members.map(member => member.profileId);
+
+/** Who the caller is talking to: a pharmacy, a customer or colleagues. */
+const otherNamesIn = (thread, { person, staff }, profiles) => {
+  if (!staff) {
+    return [thread.tenant.publicName];
+  }
+  const otherIds = memberIdsOf(thread).filter(id => thread.orderId || id !== person.id);
+  const others = profiles.filter(profile => otherIds.includes(profile.id));
+  return [...others.map(profile => profile.fullName), ...thread.formerNames];
 };
 
-export const findThread = async (caller, id) =>
-  found(await queryRow(join(selectThreads(caller, sql`t.id = ${id}`), ' UNION ALL ')));
+const describeThreads = async (caller, threads) => {
+  const profiles = await Profile.findAll({
+    attributes: ['id', 'fullName'],
+    where: { id: threads.flatMap(memberIdsOf) },
+    order: ['fullName'],
+  });
+  return threads.map(thread => ({
+    ...thread.get(),
+    members: memberIdsOf(thread),
+    otherNames: otherNamesIn(thread, caller, profiles),
+    orderNumber: thread.order && thread.order.number,
+    preview: thread.lastMessage && [...thread.lastMessage.body].slice(0, PREVIEW_LENGTH).join(''),
+    unread:
+      caller.staff && thread.orderId
+        ? unreadByBranch(thread)
+        : unreadByMember(thread, caller.person.id),
+  }));
+};
 
-export const listThreads = (caller, { kind, ...page }) =>
-  queryPage(
-    selectThreads(caller, sql`(t.last_number > 0 OR t.order_id IS NULL)`, kind),
-    { by: ['active_at', 'id'], descending: true },
+export const findThread = async (caller, id) => {
+  const thread = await findVisibleThread(caller, id, { include });
+  return (await describeThreads(caller, [thread]))[0];
+};
+
+/** An order's thread is listed from its first message on. */
+export const listThreads = async (caller, { kind, ...page }) => {
+  const { items, nextCursor } = await findPage(
+    visibleThreads(caller, kind),
+    {
+      include,
+      where: { [Op.or]: [{ lastNumber: { [Op.gt]: 0 } }, { orderId: null }] },
+      order: ['activeAt', 'id'],
+      descending: true,
+    },
     page,
   );
+  return { items: await describeThreads(caller, items), nextCursor };
+};

@@ -6,11 +6,13 @@ import {
   threadQuerySchema,
 } from '@ambervial/domain/schemas/messaging';
 import { canWrite, customerOr } from '../../../http/access.js';
+import { noContent, pageOf } from '../../../http/replies.js';
 import { listColleagues } from './colleagues.js';
+import { countUnread } from './countUnread.js';
 import { listMessages, markRead, postMessage } from './messages.js';
 import { openOrderThread, startStaffThread } from './openThread.js';
 import { findThread, listThreads } from './readThreads.js';
-import { countUnread } from './unread.js';
+import { colleague, message, thread, unreadCounts } from './replies.js';
 
 const access = customerOr(canWrite('staffThreads', 'customerThreads'));
 
@@ -20,18 +22,21 @@ export default [
     summary: 'The caller’s conversations, the latest first',
     access,
     query: threadQuerySchema,
+    reply: pageOf(thread),
     handle: caller => listThreads(caller, caller.query),
   },
   {
     call: 'GET /threads/unread',
     summary: 'How many messages the caller has not read',
     access,
+    reply: unreadCounts,
     handle: countUnread,
   },
   {
     call: 'GET /threads/:id',
     summary: 'One conversation',
     access,
+    reply: thread,
     handle: caller => findThread(caller, caller.params.id),
   },
   {
@@ -40,6 +45,7 @@ export default [
     access,
     creates: true,
     body: newThreadSchema,
+    reply: thread,
     handle: caller =>
       caller.body.orderId
         ? openOrderThread(caller, caller.body.orderId)
@@ -50,6 +56,7 @@ export default [
     summary: 'A conversation’s messages, the latest first',
     access,
     query: pageQuery,
+    reply: pageOf(message),
     handle: caller => listMessages(caller, caller.params.id, caller.query),
   },
   {
@@ -58,6 +65,7 @@ export default [
     access,
     creates: true,
     body: messageSchema,
+    reply: message,
     handle: caller => postMessage(caller, caller.params.id, caller.body),
   },
   {
@@ -65,12 +73,14 @@ export default [
     summary: 'Marks messages as read, up to a number',
     access,
     body: readMarkSchema,
+    reply: noContent,
     handle: caller => markRead(caller, caller.params.id, caller.body.number),
   },
   {
     call: 'GET /colleagues',
     summary: 'The other people who work at the pharmacy',
     access: canWrite('staffThreads'),
+    reply: pageOf(colleague),
     handle: ({ staff }) => listColleagues(staff),
   },
 ];
