@@ -1,6 +1,6 @@
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { queryRows, sql } from '../../../server/src/db/query.js';
-import { supplyMedicines } from '../../../server/src/features/care/homeTopUps/supplyMedicines.js';
+import { recordTopUps } from '../../../server/src/features/care/homeTopUps/recordTopUps.js';
 import { changeHomeStock } from '../../../server/src/features/health/medicines/homeStock.js';
 
 export default async ({ orders, patient }) => {
@@ -9,7 +9,7 @@ export default async ({ orders, patient }) => {
   );
 
   for (const order of collected) {
-    await supplyMedicines(order, suppliedLines(order));
+    await recordTopUps(order, suppliedLines(order));
     const supplies = await queryRows(
       sql`UPDATE supplies SET at = ${order.statusAt} WHERE order_id = ${order.id} RETURNING *`,
     );

@@ -1,12 +1,12 @@
 import { afterCommit } from '../db/connection.js';
 import { handleFacts } from '../facts.js';
 import { announceStock } from './care/backInStock/announceStock.js';
-import { settleSupplies } from './care/homeTopUps/settleSupplies.js';
-import { supplyMedicines } from './care/homeTopUps/supplyMedicines.js';
+import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
+import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
 import { lockCatalogue } from './catalogue/products/catalogueChanges.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/days.js';
-import { reworkOrders } from './orders/customerOrders/reworkOrders.js';
+import { reworkOrders } from './orders/packing/reworkOrders.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
 import { publishStock } from './stock/ledger/publishStock.js';
 
@@ -24,6 +24,6 @@ handleFacts({
     // An order is locked before its products, so this waits until the products are free.
     ({ branch, productIds }) => afterCommit(() => reworkOrders(branch, productIds)),
   ],
-  medicineAdded: [({ medicine }) => settleSupplies(medicine)],
-  orderCompleted: [({ order, lines }) => supplyMedicines(order, lines)],
+  medicineAdded: [({ medicine }) => settleTopUps(medicine)],
+  orderCompleted: [({ order, lines }) => recordTopUps(order, lines)],
 });

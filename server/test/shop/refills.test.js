@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { supplyState } from '@ambervial/domain/refills/supplies';
-import { supplyMedicines } from '../../src/features/care/homeTopUps/supplyMedicines.js';
+import { recordTopUps } from '../../src/features/care/homeTopUps/recordTopUps.js';
 import { assertRefused } from '../support/client.js';
 import { addMedicine } from '../support/medicines.js';
 import { deliveryNear, placeOrder, readyOrder } from '../support/orders.js';
@@ -72,7 +72,7 @@ test('a completed order raises the stock at home by what was supplied, once', as
     payments: [{ method: 'cash', amount: order.total }],
   });
   assert.equal(await stock(), 60);
-  await supplyMedicines(order, [{ productId: product.id, orderedProductId: product.id, qty: 2 }]);
+  await recordTopUps(order, [{ productId: product.id, orderedProductId: product.id, qty: 2 }]);
   assert.equal(await stock(), 60);
 });
 

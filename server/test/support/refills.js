@@ -1,6 +1,6 @@
 import { inTransaction } from '../../src/db/connection.js';
 import { Order } from '../../src/db/models/index.js';
-import { supplyMedicines } from '../../src/features/care/homeTopUps/supplyMedicines.js';
+import { recordTopUps } from '../../src/features/care/homeTopUps/recordTopUps.js';
 
 /** Supplies packs of a product, or of a `substitute` for it, without the steps of an order. Gives the supply. */
 export const supplyProduct = async (
@@ -18,7 +18,7 @@ export const supplyProduct = async (
     total: '0',
   });
   await inTransaction(() =>
-    supplyMedicines(order, [{ productId: substitute.id, orderedProductId: product.id, qty }]),
+    recordTopUps(order, [{ productId: substitute.id, orderedProductId: product.id, qty }]),
   );
   return (await customer.get(`/supplies?orderId=${order.id}`)).items[0];
 };

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** What one line of a completed order brought home, to be added to a medicine's stock there. */
 export const HomeTopUp = defineModel(
   'HomeTopUp',
   {

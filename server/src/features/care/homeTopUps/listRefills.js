@@ -1,27 +1,61 @@
-import { queryRows, sql } from '../../../db/query.js';
+import { isQuantityChanged, isRejected } from '@ambervial/domain/orders/suppliedLines';
+import { Medicine, OrderLine } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
-import { listedBranches } from '../../pharmacy/directory/listedBranches.js';
+import { findListedBranches } from '../../pharmacy/directory/listedBranches.js';
 
-// A draft, an order that was called off and a rejected line may all hold a slip of the finger.
-const stands = sql`(o.status NOT IN ('draft', 'rejected', 'cancelled') AND l.review_status <> 'rejected')`;
+// The quantity may be mistyped on a draft, an order that was called off or a rejected line.
+const isReliable = line =>
+  !['draft', 'rejected', 'cancelled'].includes(line.order.status) && !isRejected(line);
+
+const orderedAt = ({ order }) => order.submittedAt ?? order.createdAt;
+
+/** The person's order lines for some products, the latest first. */
+const linesOrderedBy = async (person, productIds) => {
+  const lines = await OrderLine.findAll({
+    attributes: ['productId', 'qty', 'reviewStatus', 'substituteProductId', 'substituteQty'],
+    where: { productId: productIds },
+    include: {
+      association: 'order',
+      attributes: ['branchId', 'status', 'submittedAt', 'createdAt'],
+      where: { profileId: person.id },
+    },
+  });
+  return lines.sort((one, other) => orderedAt(other) - orderedAt(one));
+};
+
+const lastOrderOf = (productId, lines) => {
+  const ofProduct = lines.filter(line => line.productId === productId);
+  const line = ofProduct.find(isReliable);
+  return line
+    ? {
+        branchId: line.order.branchId,
+        qty: isQuantityChanged(line) ? line.substituteQty : line.qty,
+      }
+    : { branchId: ofProduct[0]?.order.branchId, qty: 1 };
+};
 
 /**
  * How to order each medicine again whose confirmed product is still sold: as many packs as last time, from
  * the person's own pharmacy if that sells it, or else from the branch that they last asked.
  */
-export const listRefills = async person =>
-  wholeList(
-    await queryRows(sql`
-    WITH last_lines AS MATERIALIZED (
-      SELECT DISTINCT ON (l.product_id) l.product_id, o.branch_id,
-        CASE WHEN NOT ${stands} THEN NULL WHEN l.substitute_product_id = l.product_id THEN l.substitute_qty ELSE l.qty END AS qty
-      FROM orders o JOIN order_lines l ON l.order_id = o.id
-      WHERE o.profile_id = ${person.id} ORDER BY l.product_id, ${stands} DESC, coalesce(o.submitted_at, o.created_at) DESC)
-    SELECT DISTINCT ON (m.id) m.id AS medicine_id, m.product_id, listed.id AS branch_id, coalesce(last.qty, 1) AS qty
-    FROM medicines m
-    JOIN products p ON p.id = m.product_id AND NOT p.archived
-    JOIN (${listedBranches}) listed ON listed.tenant_id = p.tenant_id
-    LEFT JOIN last_lines last ON last.product_id = p.id
-    WHERE m.profile_id = ${person.id} AND listed.id IN (${person.homeBranchId}::uuid, last.branch_id)
-    ORDER BY m.id, listed.id = ${person.homeBranchId} DESC`),
-  );
+export const listRefills = async person => {
+  const medicines = await Medicine.ofPerson(person).findAll({
+    attributes: ['id', 'productId'],
+    include: { association: 'product', attributes: ['tenantId'], where: { archived: false } },
+    order: ['id'],
+  });
+  const productIds = medicines.map(medicine => medicine.productId);
+  const lines = await linesOrderedBy(person, productIds);
+  const branches = await findListedBranches({
+    id: [person.homeBranchId, ...lines.map(line => line.order.branchId)].filter(Boolean),
+  });
+
+  const refills = medicines.map(({ id: medicineId, productId, product }) => {
+    const last = lastOrderOf(productId, lines);
+    const sellsIt = id =>
+      branches.some(branch => branch.id === id && branch.tenantId === product.tenantId);
+    const branchId = [person.homeBranchId, last.branchId].find(sellsIt);
+    return { medicineId, productId, branchId, qty: last.qty };
+  });
+  return wholeList(refills.filter(refill => refill.branchId));
+};

@@ -1,8 +1,5 @@
-import { sql } from '../../../db/query.js';
+import { HomeTopUp } from '../../../db/models/index.js';
 
 export default [
-  {
-    name: 'supplies',
-    select: profileId => sql`SELECT * FROM supplies WHERE profile_id = ${profileId}`,
-  },
+  { name: 'supplies', read: profileId => HomeTopUp.findAll({ where: { profileId } }) },
 ];

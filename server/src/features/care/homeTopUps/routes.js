@@ -1,14 +1,17 @@
 import { addSupplySchema, supplyQuerySchema } from '@ambervial/domain/schemas/refills';
 import { signedIn } from '../../../http/access.js';
-import { addSupply, dismissSupply, undoSupply } from './answerSupply.js';
+import { pageOf } from '../../../http/replies.js';
+import { addTopUp, dismissTopUp, undoTopUp } from './answerTopUp.js';
 import { listRefills } from './listRefills.js';
-import { listSupplies } from './readSupplies.js';
+import { listTopUps } from './readTopUps.js';
+import { refill, topUp } from './replies.js';
 
 export default [
   {
     call: 'GET /refills',
     summary: 'The product, branch and quantity to refill each of the caller’s medicines with',
     access: signedIn,
+    reply: pageOf(refill),
     handle: ({ person }) => listRefills(person),
   },
   {
@@ -16,25 +19,29 @@ export default [
     summary: 'What one order, or the last week’s orders, brought home',
     access: signedIn,
     query: supplyQuerySchema,
-    handle: ({ person, query }) => listSupplies(person, query),
+    reply: pageOf(topUp),
+    handle: ({ person, query }) => listTopUps(person, query),
   },
   {
     call: 'POST /supplies/:id/add',
-    summary: 'Adds a supply to a medicine’s stock at home, once',
+    summary: 'Adds a top-up to a medicine’s stock at home, once',
     access: signedIn,
     body: addSupplySchema,
-    handle: ({ person, params, body }) => addSupply(person, params.id, body),
+    reply: topUp,
+    handle: ({ person, params, body }) => addTopUp(person, params.id, body),
   },
   {
     call: 'POST /supplies/:id/undo',
-    summary: 'Takes a supply out of the stock at home again',
+    summary: 'Takes a top-up out of the stock at home again',
     access: signedIn,
-    handle: ({ person, params }) => undoSupply(person, params.id),
+    reply: topUp,
+    handle: ({ person, params }) => undoTopUp(person, params.id),
   },
   {
     call: 'POST /supplies/:id/dismiss',
-    summary: 'Takes a supply’s card off Today',
+    summary: 'Takes a top-up’s card off Today',
     access: signedIn,
-    handle: ({ person, params }) => dismissSupply(person, params.id),
+    reply: topUp,
+    handle: ({ person, params }) => dismissTopUp(person, params.id),
   },
 ];
