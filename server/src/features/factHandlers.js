@@ -1,6 +1,6 @@
 import { afterCommit } from '../db/connection.js';
 import { handleFacts } from '../facts.js';
-import { announceStock } from './care/backInStock/announceStock.js';
+import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
 import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
 import { lockCatalogue } from './catalogue/products/catalogueChanges.js';
@@ -19,7 +19,7 @@ handleFacts({
   ],
   branchOpening: [({ tenantId }) => lockCatalogue(tenantId)],
   stockChanged: [
-    ({ branch, productIds }) => announceStock(branch, productIds),
+    ({ branch, productIds }) => tellBackInStock(branch, productIds),
     ({ branch }) => publishStock(branch.id),
     // An order is locked before its products, so this waits until the products are free.
     ({ branch, productIds }) => afterCommit(() => reworkOrders(branch, productIds)),

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** A customer's request to be told when a branch can sell a product again. */
 export const StockAlert = defineModel('StockAlert', {
   profileId: key(DataTypes.UUID),
   branchId: key(DataTypes.UUID),

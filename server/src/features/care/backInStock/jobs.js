@@ -1,6 +1,6 @@
-import { queryRows, sql } from '../../../db/query.js';
-import { listedBranches } from '../../pharmacy/directory/listedBranches.js';
-import { announceStock } from './announceStock.js';
+import { StockAlert } from '../../../db/models/index.js';
+import { findListedBranches } from '../../pharmacy/directory/listedBranches.js';
+import { tellBackInStock } from './tellBackInStock.js';
 
 export default [
   {
@@ -8,11 +8,9 @@ export default [
     name: 'announce-freed-stock',
     cron: '*/5 * * * *',
     run: async () => {
-      const branches = await queryRows(
-        sql`${listedBranches} AND b.id IN (SELECT branch_id FROM stock_alerts)`,
-      );
-      for (const branch of branches) {
-        await announceStock(branch);
+      const alerts = await StockAlert.findAll({ attributes: ['branchId'], group: ['branchId'] });
+      for (const branch of await findListedBranches({ id: alerts.map(alert => alert.branchId) })) {
+        await tellBackInStock(branch);
       }
     },
   },

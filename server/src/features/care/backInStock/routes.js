@@ -1,6 +1,8 @@
 import { stockAlertQuerySchema, stockAlertSchema } from '@ambervial/domain/schemas/notices';
 import { signedIn } from '../../../http/access.js';
-import { listWaits, stopWaiting, waitForStock } from './waitForStock.js';
+import { noContent, pageOf } from '../../../http/replies.js';
+import { newStockAlert, stockAlert } from './replies.js';
+import { listStockAlerts, stopWaiting, waitForStock } from './waitForStock.js';
 
 export default [
   {
@@ -8,13 +10,15 @@ export default [
     summary: 'The products that the person waits for',
     access: signedIn,
     query: stockAlertQuerySchema,
-    handle: ({ person, query }) => listWaits(person, query),
+    reply: pageOf(stockAlert),
+    handle: ({ person, query }) => listStockAlerts(person, query),
   },
   {
     call: 'POST /stock-alerts',
     summary: 'Asks to be told when a product is back at a branch',
     access: signedIn,
     body: stockAlertSchema,
+    reply: newStockAlert,
     handle: ({ person, body }) => waitForStock(person, body),
   },
   {
@@ -22,6 +26,7 @@ export default [
     summary: 'Stops waiting for a product',
     access: signedIn,
     query: stockAlertSchema,
+    reply: noContent,
     handle: ({ person, query }) => stopWaiting(person, query),
   },
 ];

@@ -1,9 +1,16 @@
-import { sql } from '../../../db/query.js';
-import { noticeRows } from './readNotices.js';
+import { Notice } from '../../../db/models/index.js';
+import { detailsOf, noticeDetails } from './readNotices.js';
 
 export default [
   {
     name: 'notices',
-    select: profileId => sql`${noticeRows} WHERE n.profile_id = ${profileId} ORDER BY n.at`,
+    read: async profileId => {
+      const notices = await Notice.findAll({
+        where: { profileId },
+        include: noticeDetails,
+        order: ['at'],
+      });
+      return notices.map(detailsOf);
+    },
   },
 ];

@@ -1,28 +1,61 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { sql, when } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
+import { findPage } from '../../../db/findPage.js';
+import { Notice } from '../../../db/models/index.js';
 
-/** Notices, aliased `n`, with what their words need. */
-export const noticeRows = sql`
-  SELECT n.id, n.profile_id, n.kind, n.at, n.read_at, n.dismissed_at, n.product_id, p.name, p.strength,
-    n.recall_id, r.batch_no, r.reason, r.lifted_at, r.lift_reason,
-    n.branch_id, t.public_name AS pharmacy_name, b.name AS branch_name, b.address, b.phone, b.hours
-  FROM notices n JOIN products p ON p.id = n.product_id
-    JOIN branches b ON b.id = n.branch_id JOIN tenants t ON t.id = b.tenant_id
-    LEFT JOIN recalls r ON r.id = n.recall_id`;
+/** What to include with a notice for `detailsOf` and `describeNotice`. */
+export const noticeDetails = [
+  { association: 'product', attributes: ['name', 'strength'] },
+  { association: 'branch', include: [{ association: 'tenant', attributes: ['publicName'] }] },
+  { association: 'recall' },
+];
 
-export const describeNotice = ({ name, strength, ...row }, t) => {
-  const notice = { ...row, productName: productLabel({ name, strength }) };
+export const detailsOf = notice => {
+  const { id, profileId, kind, at, readAt, dismissedAt, productId, recallId, branchId } = notice;
+  const { product, recall, branch } = notice;
   return {
-    ...notice,
-    title: t(`recalls.notice.${row.kind}.title`, notice),
-    message: t(`recalls.notice.${row.kind}.message`, notice),
+    id,
+    profileId,
+    kind,
+    at,
+    readAt,
+    dismissedAt,
+    productId,
+    name: product.name,
+    strength: product.strength,
+    recallId,
+    batchNo: recall && recall.batchNo,
+    reason: recall && recall.reason,
+    liftedAt: recall && recall.liftedAt,
+    liftReason: recall && recall.liftReason,
+    branchId,
+    pharmacyName: branch.tenant.publicName,
+    branchName: branch.name,
+    address: branch.address,
+    phone: branch.phone,
+    hours: branch.hours,
   };
 };
 
-export const listNotices = (person, { open, ...page }, t) =>
-  queryPage(
-    sql`${noticeRows} WHERE n.profile_id = ${person.id} ${when(open, sql`AND n.dismissed_at IS NULL AND NOT n.outdated`)}`,
-    { by: ['at', 'id'], descending: true, toItem: row => describeNotice(row, t) },
+/** A notice with its title and message, in the language of `t`. */
+export const describeNotice = (notice, t) => {
+  const details = { ...detailsOf(notice), productName: productLabel(notice.product) };
+  return {
+    ...details,
+    title: t(`recalls.notice.${notice.kind}.title`, details),
+    message: t(`recalls.notice.${notice.kind}.message`, details),
+  };
+};
+
+export const listNotices = async (person, { open, ...page }, t) => {
+  const { items, nextCursor } = await findPage(
+    Notice.ofPerson(person),
+    {
+      include: noticeDetails,
+      where: open && { dismissedAt: null, outdated: false },
+      order: ['at', 'id'],
+      descending: true,
+    },
     page,
   );
+  return { items: items.map(notice => describeNotice(notice, t)), nextCursor };
+};

@@ -1,30 +1,29 @@
-import { queryRows, sql } from '../../../db/query.js';
+import { Notice } from '../../../db/models/index.js';
 import { sendMail } from '../../../mail.js';
 import { translatorFor } from '../../../translate.js';
-import { describeNotice, noticeRows } from '../notices/readNotices.js';
+import { describeNotice, noticeDetails } from '../notices/readNotices.js';
 
-const mailNotice = async ({ email, language, ...row }) => {
-  const notice = describeNotice(row, translatorFor(language));
-  const contact = [row.pharmacyName, row.branchName, row.address, row.phone, row.hours]
-    .filter(Boolean)
-    .join('\n');
+const mailNotice = async notice => {
+  const { email, language } = notice.profile;
+  const values = describeNotice(notice, translatorFor(language));
+  const { pharmacyName, branchName, address, phone, hours } = values;
+  const contact = [pharmacyName, branchName, address, phone, hours].filter(Boolean).join('\n');
 
   const { isRefused } = await sendMail({
     to: email,
     language,
-    template: `recalls.mail.${row.kind}`,
-    values: { ...notice, contact },
+    template: `recalls.mail.${notice.kind}`,
+    values: { ...values, contact },
   });
-  const outcome = isRefused ? sql`mail_refused = true` : sql`mailed_at = now()`;
-  await queryRows(sql`UPDATE notices SET ${outcome} WHERE id = ${row.id}`);
+  await notice.update(isRefused ? { mailRefused: true } : { mailedAt: new Date() });
 };
 
 /** Emails whoever has not had the notice yet. One address that fails holds up nobody else, and is tried again unless it was refused. */
 export const mailRecall = async ({ recallId }) => {
-  const waiting = await queryRows(sql`
-    SELECT notice.*, email, language
-    FROM (${noticeRows} WHERE n.recall_id = ${recallId} AND n.mailed_at IS NULL AND NOT n.mail_refused AND NOT n.outdated) notice
-    JOIN profiles ON profiles.id = notice.profile_id`);
+  const waiting = await Notice.findAll({
+    where: { recallId, mailedAt: null, mailRefused: false, outdated: false },
+    include: [...noticeDetails, { association: 'profile', attributes: ['email', 'language'] }],
+  });
 
   const failures = [];
   for (const notice of waiting) {

@@ -1,28 +1,49 @@
 import { queryRows, sql } from '../../../db/query.js';
-import { isOfLot } from './traceLot.js';
+import { queryPage } from '../../../db/queryPage.js';
 
 /**
  * For each batch, the `qty` that a recall put into quarantine and that is still there.
  * What has left quarantine since counts as the recall's, so that returned or damaged packs stay in.
  */
-export const quarantinedBy = recall =>
+export const quarantinedBy = ({ id, productId, batchNo }) =>
   queryRows(sql`
     SELECT b.id AS batch_id, held.quarantine_delta + (
       SELECT coalesce(sum(quarantine_delta), 0)::int FROM stock_moves
-      WHERE (branch_id, product_id, batch_id) = (b.branch_id, b.product_id, b.id) AND at >= held.at AND quarantine_delta < 0) AS qty
-    FROM stock_batches b JOIN stock_moves held ON (held.branch_id, held.product_id, held.batch_id) = (b.branch_id, b.product_id, b.id)
-    WHERE ${isOfLot(recall)} AND held.ref_id = ${recall.id}`);
+      WHERE (branch_id, product_id, batch_id) = (b.branch_id, b.product_id, b.id)
+        AND at >= held.at AND quarantine_delta < 0) AS qty
+    FROM stock_batches b
+    JOIN stock_moves held ON (held.branch_id, held.product_id, held.batch_id) = (b.branch_id, b.product_id, b.id)
+    WHERE b.product_id = ${productId} AND is_same_lot(b.batch_no, ${batchNo}) AND held.ref_id = ${id}`);
 
-/** The people whom a recall told, with the branch that each was asked to contact. */
-export const toldOf = recall =>
-  sql`SELECT profile_id, branch_id FROM notices WHERE recall_id = ${recall.id} AND kind = 'recall'`;
-
-/** Gives `people` (profile_id, branch_id) a notice, which takes the place of all earlier ones about the lot. */
-export const replaceNotices = ({ id, productId, batchNo }, kind, people) =>
+/** Each app customer who was sold the lot, had it scanned, or has it on the way, with the branch that last supplied it. */
+export const holdersOfLot = ({ productId, batchNo }) =>
   queryRows(sql`
-    WITH earlier AS (
-      UPDATE notices SET outdated = true
-      WHERE recall_id IN (SELECT id FROM recalls b WHERE ${isOfLot({ productId, batchNo })})
+    WITH batches AS (
+      SELECT * FROM stock_batches WHERE product_id = ${productId} AND is_same_lot(batch_no, ${batchNo})
+    ), supplied AS (
+      SELECT s.customer_id AS profile_id, s.branch_id, s.at
+      FROM batches b JOIN sale_allocations a ON a.batch_id = b.id JOIN sales s ON s.id = a.sale_id
+      UNION ALL
+      SELECT s.customer_id, s.branch_id, s.at
+      FROM sale_lines l JOIN sales s ON s.id = l.sale_id, unnest(l.scanned_lots) scanned
+      WHERE l.product_id = ${productId} AND l.scanned_lots <> '{}' AND is_same_lot(scanned, ${batchNo})
+      UNION ALL
+      SELECT o.profile_id, o.branch_id, m.at
+      FROM batches b
+      JOIN stock_moves m ON (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
+      JOIN orders o ON o.id = m.ref_id AND o.status = 'out_for_delivery'
     )
-    INSERT INTO notices (kind, recall_id, product_id, profile_id, branch_id)
-    SELECT ${kind}, ${id}, ${productId}, * FROM (${people}) people RETURNING profile_id`);
+    SELECT DISTINCT ON (profile_id) profile_id, branch_id FROM supplied
+    WHERE profile_id IS NOT NULL ORDER BY profile_id, at DESC`);
+
+/** A page of the people who got a recall's notice, with those who have not read it first: they are the ones to call. */
+export const pageOfNotified = ({ recallId, kind }, branchIds, page) =>
+  queryPage(
+    sql`
+      SELECT n.id, coalesce(p.full_name, p.email) AS name, p.phone, p.email,
+        n.mailed_at, n.mail_refused, n.read_at, n.read_at IS NOT NULL AS has_read
+      FROM notices n JOIN profiles p ON p.id = n.profile_id
+      WHERE n.recall_id = ${recallId} AND n.kind = ${kind} AND n.branch_id = ANY(${branchIds}::uuid[])`,
+    { by: ['has_read', 'name', 'id'] },
+    page,
+  );

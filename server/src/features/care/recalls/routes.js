@@ -6,9 +6,11 @@ import {
   recallSchema,
 } from '@ambervial/domain/schemas/recalls';
 import { canRead, canWrite } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { liftRecall } from './liftRecall.js';
 import { listRecallCustomers, listRecalls } from './readRecalls.js';
 import { recallLot } from './recallLot.js';
+import { lotTrace, recall, recallCustomer } from './replies.js';
 import { traceLot } from './traceLot.js';
 
 export default [
@@ -17,6 +19,7 @@ export default [
     summary: 'The pharmacy’s recalls, newest first',
     access: canRead('inventory'),
     query: recallQuerySchema,
+    reply: pageOf(recall),
     handle: ({ staff, query }) => listRecalls(staff, query),
   },
   {
@@ -25,6 +28,7 @@ export default [
     access: canWrite('quarantine'),
     creates: true,
     body: recallSchema,
+    reply: recall,
     handle: ({ staff, body }) => recallLot(staff, body),
   },
   {
@@ -32,6 +36,7 @@ export default [
     summary: 'Puts a recalled lot back on sale and tells the customers who were told',
     access: canWrite('quarantine'),
     body: liftSchema,
+    reply: recall,
     handle: ({ staff, params, body }) => liftRecall(staff, params.id, body),
   },
   {
@@ -39,6 +44,7 @@ export default [
     summary: 'The customers who were told, and who has read it',
     access: canWrite('quarantine'),
     query: pageQuery,
+    reply: pageOf(recallCustomer),
     handle: ({ staff, params, query }) => listRecallCustomers(staff, params.id, query),
   },
   {
@@ -46,6 +52,7 @@ export default [
     summary: 'A lot’s suppliers, and what was received, sold and is left',
     access: canRead('inventory'),
     query: lotQuerySchema,
+    reply: lotTrace,
     handle: ({ staff, query }) => traceLot(staff, query),
   },
 ];

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import { Branch, Notice, Product, Profile, Recall } from '../../../db/models/index.js';
+import { fieldsOf } from '../../../http/replies.js';
+
+export const recall = z
+  .object({
+    ...fieldsOf(Recall, 'id productId batchNo reason at liftedAt liftReason'),
+    ...fieldsOf(Product, 'name strength'),
+    byName: z.string(),
+    liftedByName: z.string().nullable(),
+    notified: z.int(),
+    read: z.int(),
+  })
+  .meta({ id: 'Recall' });
+
+export const recallCustomer = z.object({
+  ...fieldsOf(Notice, 'id mailedAt mailRefused readAt'),
+  ...fieldsOf(Profile, 'phone email'),
+  name: z.string(),
+  hasRead: z.boolean(),
+});
+
+const lotAtBranch = z.object({
+  ...fieldsOf(Branch, 'id name'),
+  received: z.int(),
+  sold: z.int(),
+  transferred: z.int(),
+  adjusted: z.int(),
+  remaining: z.int(),
+});
+
+export const lotTrace = z
+  .object({
+    everStocked: z.boolean(),
+    suppliers: z.array(z.string()),
+    branches: z.array(lotAtBranch),
+    inTransit: z.int(),
+    customers: z.int(),
+    lookalikes: z.array(z.string()),
+  })
+  .meta({ id: 'LotTrace' });
