@@ -1,6 +1,4 @@
-import Big from 'big.js';
 import { found, Refusal } from '../errors.js';
-import { sumOf } from '../money.js';
 
 /** A transfer's lines, each with the `receivedQty` that was reported for it, or else all that was sent. */
 export const planArrival = (lines, reported) => {
@@ -16,9 +14,6 @@ export const planArrival = (lines, reported) => {
   return lines.map(line => ({ ...line, receivedQty: received.get(line.batchId) ?? line.qty }));
 };
 
-export const missingCostOf = lines =>
-  sumOf(
-    lines.map(({ costPrice, qty, receivedQty }) =>
-      Big(costPrice).times(qty - (receivedQty ?? qty)),
-    ),
-  );
+/** A transfer's lines, each with the `qty` that never arrived. */
+export const missingLotsOf = lines =>
+  lines.map(line => ({ ...line, qty: line.qty - (line.receivedQty ?? line.qty) }));

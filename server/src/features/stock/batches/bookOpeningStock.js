@@ -1,7 +1,7 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { createOnce } from '../../../db/createOnce.js';
-import { queryRow, sql } from '../../../db/query.js';
+import { StockMove } from '../../../db/models/index.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { audit } from '../../identity/audit/audit.js';
 import { addStock } from '../ledger/ledger.js';
@@ -14,8 +14,9 @@ export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
 
   // The units may have joined an older batch, so the move says where they went.
   const find = async () => {
-    const { batchId } = await queryRow(sql`
-      SELECT batch_id FROM stock_moves WHERE branch_id = ${branch.id} AND product_id = ${product.id} AND ref_id = ${id}`);
+    const { batchId } = await StockMove.findOne({
+      where: { branchId: branch.id, productId: product.id, refId: id },
+    });
     return findBatch(staff, batchId);
   };
 

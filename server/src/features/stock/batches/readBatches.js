@@ -1,33 +1,64 @@
-import { branchesOf } from '@ambervial/domain/branchReach';
+import { branchesOf, branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
 import { roleCan } from '@ambervial/domain/roles';
-import { queryRow, sql, when } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
-import { rowsAsTable } from '../../../db/rowsAsTable.js';
-import { heldQty, isRecalled, todayAt, usableQty } from '../ledger/sellable.js';
+import { Op } from 'sequelize';
+import { findPage } from '../../../db/findPage.js';
+import { StockBatch } from '../../../db/models/index.js';
+import { readStock } from '../ledger/readStock.js';
+import { todayAt } from '../ledger/sellable.js';
+import { hasUsableUnits } from './queries.js';
 
-// The counter sees only what it may sell, and no costs.
-const batchesAt = (staff, branches) => {
-  const seesAll = roleCan(staff.role, 'read', 'inventory');
-  const days = branches.map(branch => ({ branchId: branch.id, today: todayAt(branch) }));
-  const usable = usableQty(sql`here.today`);
+const SUPPLIER = { association: 'supplier', attributes: ['name'] };
 
-  return sql`
-    SELECT b.id, b.product_id, b.branch_id, b.batch_no, b.expiry, b.qty, b.quarantined_qty,
-      ${isRecalled} AS recalled, ${usable} AS usable_qty, ${heldQty()} AS held_qty
-      ${when(seesAll, sql`, b.cost_price, b.received_at, (SELECT name FROM suppliers WHERE id = b.supplier_id) AS supplier_name`)}
-    FROM stock_batches b JOIN ${rowsAsTable('here', days, { branchId: 'uuid', today: 'date' })} USING (branch_id)
-    WHERE b.tenant_id = ${staff.tenantId} ${when(!seesAll, sql`AND ${usable} > 0`)}`;
+// The counter sees only what it may sell, and not where it came from or what it cost.
+const seesAll = staff => roleCan(staff.role, 'read', 'inventory');
+
+const usableAt = branches => ({
+  hasUnits: true,
+  [Op.or]: branches.map(branch => ({
+    branchId: branch.id,
+    [Op.and]: hasUsableUnits(todayAt(branch)),
+  })),
+});
+
+const readStates = async (staff, batches) => {
+  const states = [];
+  for (const branchId of new Set(batches.map(batch => batch.branchId))) {
+    const productIds = batches
+      .filter(batch => batch.branchId === branchId)
+      .map(batch => batch.productId);
+    const stock = await readStock(branchOf(staff, branchId), productIds);
+    stock.forEach(shelf => states.push(...shelf.batches));
+  }
+  return new Map(states.map(state => [state.id, state]));
 };
 
-export const findBatch = async (staff, id) =>
-  found(await queryRow(sql`${batchesAt(staff, staff.branches)} AND b.id = ${id}`));
+const describeBatches = async (staff, batches) => {
+  const states = await readStates(staff, batches);
+  return batches.map(({ id, branchId, receivedAt, supplier }) => {
+    const { costPrice, ...state } = states.get(id);
+    const purchase = { costPrice, receivedAt, supplierName: supplier?.name ?? null };
+    return { ...state, branchId, ...(seesAll(staff) && purchase) };
+  });
+};
 
-export const listBatches = (staff, { branchId, productId, inStock, ...page }) =>
-  queryPage(
-    sql`
-      ${batchesAt(staff, branchesOf(staff, branchId))}
-      ${when(productId, sql`AND b.product_id = ${productId}`)} ${when(inStock, sql`AND b.has_units`)}`,
-    { by: ['product_id', 'expiry', 'id'] },
+/** For staff who read the inventory. */
+export const findBatch = async (staff, id) => {
+  const batch = found(await StockBatch.ofBranches(staff).findByPk(id, { include: SUPPLIER }));
+  const [described] = await describeBatches(staff, [batch]);
+  return described;
+};
+
+export const listBatches = async (staff, { branchId, productId, inStock, ...page }) => {
+  const where = {
+    ...(productId && { productId }),
+    ...(inStock && { hasUnits: true }),
+    ...(!seesAll(staff) && usableAt(branchesOf(staff, branchId))),
+  };
+  const { items, nextCursor } = await findPage(
+    StockBatch.ofBranches(staff, branchId),
+    { where, include: SUPPLIER, order: ['productId', 'expiry', 'id'] },
     page,
   );
+  return { items: await describeBatches(staff, items), nextCursor };
+};

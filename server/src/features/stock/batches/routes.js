@@ -8,11 +8,13 @@ import {
   quarantineSchema,
 } from '@ambervial/domain/schemas/stock';
 import { canRead, canWrite } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { bookOpeningStock } from './bookOpeningStock.js';
 import { adjustBatch, quarantineBatch, releaseBatch } from './changeBatch.js';
 import { readExpiredStock, writeOffExpired } from './expiredStock.js';
 import { listMoves } from './listMoves.js';
 import { listBatches } from './readBatches.js';
+import { batchReply, expiredStockReply, moveReply } from './replies.js';
 
 export default [
   {
@@ -20,6 +22,7 @@ export default [
     summary: 'Each product’s batches, earliest expiry first',
     access: canRead('inventory', 'pos'),
     query: batchQuerySchema,
+    reply: pageOf(batchReply),
     handle: ({ staff, query }) => listBatches(staff, query),
   },
   {
@@ -28,6 +31,7 @@ export default [
     access: canWrite('inventory'),
     creates: true,
     body: newBatchSchema,
+    reply: batchReply,
     handle: ({ staff, body }) => bookOpeningStock(staff, body),
   },
   {
@@ -36,6 +40,7 @@ export default [
     access: canWrite('inventory'),
     creates: true,
     body: adjustmentSchema,
+    reply: batchReply,
     handle: ({ staff, params, body }) => adjustBatch(staff, params.id, body),
   },
   {
@@ -44,6 +49,7 @@ export default [
     access: canWrite('inventory', 'quarantine'),
     creates: true,
     body: quarantineSchema,
+    reply: batchReply,
     handle: ({ staff, params, body }) => quarantineBatch(staff, params.id, body),
   },
   {
@@ -52,6 +58,7 @@ export default [
     access: canWrite('quarantine'),
     creates: true,
     body: quarantineSchema,
+    reply: batchReply,
     handle: ({ staff, params, body }) => releaseBatch(staff, params.id, body),
   },
   {
@@ -59,6 +66,7 @@ export default [
     summary: 'A product’s moves at a branch, newest first',
     access: canRead('inventory'),
     query: moveQuerySchema,
+    reply: pageOf(moveReply),
     handle: ({ staff, query }) => listMoves(staff, query),
   },
   {
@@ -66,6 +74,7 @@ export default [
     summary: 'The number and value of a branch’s expired units',
     access: canRead('inventory'),
     query: branchChoice,
+    reply: expiredStockReply,
     handle: ({ staff, query }) => readExpiredStock(staff, query),
   },
   {
@@ -73,6 +82,7 @@ export default [
     summary: 'Writes off a branch’s expired units',
     access: canWrite('inventory'),
     body: expiredWriteOffSchema,
+    reply: expiredStockReply,
     handle: ({ staff, body }) => writeOffExpired(staff, body),
   },
 ];

@@ -1,15 +1,14 @@
-import { queryRows, sql } from '../../../db/query.js';
-import { rowsAsTable } from '../../../db/rowsAsTable.js';
-import { lockStock } from './lockStock.js';
+import { StockLevel } from '../../../db/models/index.js';
+import { lockProducts } from './queries.js';
 
-/** Saves `{productId, reorderLevel}` rows, one for each product, in the caller's transaction. */
-export const setReorderLevels = async (branch, levels) => {
-  await lockStock(
-    branch,
+/** Saves `{productId, reorderLevel}` rows, one for each of the pharmacy's own products, in the caller's transaction. */
+export const setReorderLevels = async ({ id: branchId }, levels) => {
+  await lockProducts(
+    branchId,
     levels.map(level => level.productId),
   );
-  await queryRows(sql`
-    UPDATE stock_levels l SET reorder_level = given.reorder_level
-    FROM ${rowsAsTable('given', levels, { productId: 'uuid', reorderLevel: 'int' })}
-    WHERE l.branch_id = ${branch.id} AND l.product_id = given.product_id`);
+  await StockLevel.bulkCreate(
+    levels.map(({ productId, reorderLevel }) => ({ branchId, productId, reorderLevel })),
+    { updateOnDuplicate: ['reorderLevel'], returning: false },
+  );
 };

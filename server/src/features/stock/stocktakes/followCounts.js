@@ -2,8 +2,11 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { followShelf } from '@ambervial/domain/stock/followShelf';
 import { lotKey } from '@ambervial/domain/stock/planCounts';
 import { dateIn } from '@ambervial/domain/time';
-import { StocktakeCount } from '../../../db/models/index.js';
-import { readBatchesOf, readLinesOf, readMovesSinceCounts } from './queries.js';
+import { StockBatch, StocktakeCount } from '../../../db/models/index.js';
+import { withDocuments } from '../batches/moveDocuments.js';
+import { markRecalled } from '../ledger/recalledLots.js';
+import { findLines } from './lines.js';
+import { readMovesSinceCounts } from './queries.js';
 
 /** A Map from the id of each product that has moved since its count to its `{moves, counts, batches, lines}`. */
 const readHistories = async (stocktake, { timeZone }, onlyProductIds) => {
@@ -26,11 +29,20 @@ const readHistories = async (stocktake, { timeZone }, onlyProductIds) => {
     order: ['id'],
     raw: true,
   });
+  const batches = await StockBatch.findAll({
+    where: { branchId: stocktake.branchId, productId: productIds },
+    order: [['receivedAt', 'DESC']],
+    raw: true,
+  });
   const parts = {
-    moves: moves.map(move => ({ ...move, id: Number(move.id), date: dateIn(move.at, timeZone) })),
+    moves: (await withDocuments(moves)).map(move => ({
+      ...move,
+      id: Number(move.id),
+      date: dateIn(move.at, timeZone),
+    })),
     counts: counts.map(count => ({ ...count, afterMoveId: Number(count.afterMoveId) })),
-    batches: await readBatchesOf(stocktake, productIds),
-    lines: await readLinesOf(stocktake, productIds),
+    batches: await markRecalled(batches),
+    lines: await findLines(stocktake, productIds),
   };
   for (const [part, rows] of Object.entries(parts)) {
     rows.forEach(row => histories.get(row.productId)[part].push(row));

@@ -1,4 +1,4 @@
-import { branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
+import { branchOf } from '@ambervial/domain/branchReach';
 import { Conflict, found } from '@ambervial/domain/errors';
 import { createOnce } from '../../../db/createOnce.js';
 import { Stocktake } from '../../../db/models/index.js';
@@ -11,9 +11,7 @@ export const publishStocktake = ({ id, branchId }) =>
   publish({ type: 'stocktake.updated', stocktakeId: id }, { branchId, modules: ['inventory'] });
 
 export const lockOpenStocktake = async (staff, id) => {
-  const stocktake = found(
-    await Stocktake.findOne({ where: { id, branchId: branchIdsOf(staff) }, lock: true }),
-  );
+  const stocktake = found(await Stocktake.ofBranches(staff).findByPk(id, { lock: true }));
   if (stocktake.status !== 'open') {
     throw new Conflict('stock.stocktakeClosed');
   }

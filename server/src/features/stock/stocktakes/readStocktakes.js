@@ -1,31 +1,41 @@
-import { branchIdsOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
-import { toMoney } from '@ambervial/domain/money';
-import { queryRow, sql } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
+import { totalChanges } from '@ambervial/domain/stock/planCounts';
+import { findPage } from '../../../db/findPage.js';
+import { Stocktake, StocktakeLine } from '../../../db/models/index.js';
 import { followCounts, questionsOf } from './followCounts.js';
-import { readTotals } from './queries.js';
+import { findChanges } from './lines.js';
 
-const stocktakesAt = branchIds => sql`
-  SELECT s.id, s.branch_id, s.number, s.status, s.version, s.opened_at, s.closed_at,
-    (SELECT staff_name FROM memberships WHERE id = coalesce(s.closed_by, s.opened_by)) AS by_name
-  FROM stocktakes s WHERE s.branch_id = ANY(${branchIds}::uuid[])`;
+const STAFF = ['opener', 'closer'].map(association => ({ association, attributes: ['staffName'] }));
 
-export const listStocktakes = (staff, { branchId, ...page }) =>
-  queryPage(stocktakesAt(branchIdsOf(staff, branchId)), { by: ['number'], descending: true }, page);
+const describeStocktake = stocktake => {
+  const { opener, closer, ...fields } = stocktake.get();
+  return { ...fields, byName: (closer ?? opener).staffName };
+};
+
+export const listStocktakes = async (staff, { branchId, ...page }) => {
+  const { items, nextCursor } = await findPage(
+    Stocktake.ofBranches(staff, branchId),
+    { include: STAFF, order: ['number'], descending: true },
+    page,
+  );
+  return { items: items.map(describeStocktake), nextCursor };
+};
 
 export const findStocktake = async (staff, id) =>
-  found(await queryRow(sql`${stocktakesAt(branchIdsOf(staff))} AND s.id = ${id}`));
+  describeStocktake(found(await Stocktake.ofBranches(staff).findByPk(id, { include: STAFF })));
 
 /** A stocktake with what posting it changes, and the number of its questions. */
 export const summarizeStocktake = async (staff, id) => {
   const stocktake = await findStocktake(staff, id);
   const current = await followCounts(staff, stocktake);
-  const totals = await readTotals(current);
   return {
     ...stocktake,
-    ...totals,
+    counted: await StocktakeLine.count({
+      where: { stocktakeId: id },
+      col: 'productId',
+      distinct: true,
+    }),
+    ...totalChanges(await findChanges(current), staff.tenant.currency),
     questions: questionsOf(current).length,
-    varianceValue: toMoney(totals.varianceValue, staff.tenant.currency),
   };
 };

@@ -1,38 +1,84 @@
 import { branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
-import { queryRow, queryRows, sql } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
+import { sumQty } from '@ambervial/domain/stock/picking';
+import { missingLotsOf } from '@ambervial/domain/stock/planArrival';
+import { col, Op } from 'sequelize';
+import { findPage } from '../../../db/findPage.js';
+import { Branch, Transfer, TransferLine } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
-import { isRecalled } from '../ledger/sellable.js';
+import { markRecalled } from '../ledger/recalledLots.js';
 
-const transfersOf = (staff, branchId) => sql`
-  SELECT t.id, t.number, t.status, t.note, t.from_branch_id, t.to_branch_id, t.sent_at, t.closed_at,
-    (SELECT name FROM branches WHERE id = t.from_branch_id) AS from_name,
-    (SELECT name FROM branches WHERE id = t.to_branch_id) AS to_name,
-    (SELECT staff_name FROM memberships WHERE id = t.sent_by) AS sent_by_name,
-    (SELECT staff_name FROM memberships WHERE id = t.closed_by) AS closed_by_name,
-    (SELECT coalesce(sum(qty - received_qty), 0)::int FROM transfer_lines WHERE transfer_id = t.id) AS missing_qty
-  FROM transfers t
-  WHERE t.tenant_id = ${staff.tenantId} AND ARRAY[t.from_branch_id, t.to_branch_id] && ${branchIdsOf(staff, branchId)}::uuid[]`;
+const HEADING = [
+  { association: 'fromBranch', attributes: ['name'] },
+  { association: 'toBranch', attributes: ['name'] },
+  { association: 'sender', attributes: ['staffName'] },
+  { association: 'closer', attributes: ['staffName'] },
+  { association: 'lines', where: { receivedQty: { [Op.lt]: col('qty') } }, separate: true },
+];
 
-export const linesOfTransfer = id =>
-  queryRows(sql`
-    SELECT l.batch_id, l.qty, l.received_qty, b.product_id, p.name, p.strength, b.batch_no, b.expiry, b.cost_price, b.supplier_id, b.received_at,
-      ${isRecalled} AS recalled
-    FROM transfer_lines l JOIN stock_batches b ON b.id = l.batch_id JOIN products p ON p.id = b.product_id
-    WHERE l.transfer_id = ${id} ORDER BY p.sort_name, p.id, b.expiry, b.id`);
+const transfersOf = (staff, branchId) => {
+  const branchIds = branchIdsOf(staff, branchId);
+  return Transfer.within({
+    tenantId: staff.tenantId,
+    [Op.or]: { fromBranchId: branchIds, toBranchId: branchIds },
+  });
+};
 
-export const listTransfers = (staff, { branchId, ...page }) =>
-  queryPage(transfersOf(staff, branchId), { by: ['number'], descending: true }, page);
+const describeTransfer = transfer => {
+  const { fromBranch, toBranch, sender, closer, lines, ...fields } = transfer.get({ plain: true });
+  return {
+    ...fields,
+    fromName: fromBranch.name,
+    toName: toBranch.name,
+    sentByName: sender.staffName,
+    closedByName: closer?.staffName ?? null,
+    missingQty: sumQty(missingLotsOf(lines)),
+  };
+};
+
+const describeLine = ({ batchId, qty, receivedQty, batch }) => {
+  const { productId, batchNo, expiry, costPrice, supplierId, receivedAt, product } = batch;
+  const lot = { productId, batchNo, expiry, costPrice, supplierId, receivedAt };
+  return { batchId, qty, receivedQty, ...lot, name: product.name, strength: product.strength };
+};
+
+export const linesOfTransfer = async transferId => {
+  const lines = await TransferLine.findAll({
+    where: { transferId },
+    include: {
+      association: 'batch',
+      include: { association: 'product', attributes: ['name', 'strength'] },
+    },
+    order: [
+      ['batch', 'product', 'sortName'],
+      ['batch', 'productId'],
+      ['batch', 'expiry'],
+      'batchId',
+    ],
+  });
+  return markRecalled(lines.map(describeLine));
+};
+
+export const listTransfers = async (staff, { branchId, ...page }) => {
+  const { items, nextCursor } = await findPage(
+    transfersOf(staff, branchId),
+    { include: HEADING, order: ['number'], descending: true },
+    page,
+  );
+  return { items: items.map(describeTransfer), nextCursor };
+};
 
 export const findTransfer = async (staff, id) => ({
-  ...found(await queryRow(sql`${transfersOf(staff)} AND t.id = ${id}`)),
+  ...describeTransfer(found(await transfersOf(staff).findByPk(id, { include: HEADING }))),
   lines: await linesOfTransfer(id),
 });
 
 /** Staff may send to any of the pharmacy's branches, also those that they cannot look into. */
 export const listDestinations = async (staff, { branchId }) =>
   wholeList(
-    await queryRows(sql`
-    SELECT id, name FROM branches WHERE tenant_id = ${staff.tenantId} AND id <> ${branchOf(staff, branchId).id} ORDER BY name`),
+    await Branch.ofTenant(staff).findAll({
+      attributes: ['id', 'name'],
+      where: { id: { [Op.ne]: branchOf(staff, branchId).id } },
+      order: ['name'],
+    }),
   );

@@ -1,5 +1,5 @@
-import { toMoney } from '@ambervial/domain/money';
-import { missingCostOf } from '@ambervial/domain/stock/planArrival';
+import { missingLotsOf } from '@ambervial/domain/stock/planArrival';
+import { totalAtCost } from '@ambervial/domain/stock/totalAtCost';
 import { audit } from '../../identity/audit/audit.js';
 import { publishStock } from '../ledger/publishStock.js';
 import { findTransfer } from './readTransfers.js';
@@ -14,7 +14,7 @@ const AUDITED_AS = {
 export const recordTransferStep = async (staff, branch, id) => {
   const transfer = await findTransfer(staff, id);
   const { status, number, fromName, toName, missingQty } = transfer;
-  const missingAmount = toMoney(missingCostOf(transfer.lines), staff.tenant.currency);
+  const missingAmount = totalAtCost(missingLotsOf(transfer.lines), staff.tenant.currency);
 
   await audit(
     staff,

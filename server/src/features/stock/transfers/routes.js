@@ -1,8 +1,10 @@
 import { branchChoice, branchPageQuery } from '@ambervial/domain/schemas/fields';
 import { arrivalSchema, transferSchema } from '@ambervial/domain/schemas/transfers';
 import { canRead, canWrite } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { cancelTransfer, receiveTransfer } from './closeTransfer.js';
 import { findTransfer, listDestinations, listTransfers } from './readTransfers.js';
+import { destinationReply, listedTransferReply, transferReply } from './replies.js';
 import { sendTransfer } from './sendTransfer.js';
 
 export default [
@@ -11,6 +13,7 @@ export default [
     summary: 'Transfers from and to a branch, newest first',
     access: canRead('inventory'),
     query: branchPageQuery,
+    reply: pageOf(listedTransferReply),
     handle: ({ staff, query }) => listTransfers(staff, query),
   },
   {
@@ -18,12 +21,14 @@ export default [
     summary: 'The branches that stock can be sent to',
     access: canWrite('inventory'),
     query: branchChoice,
+    reply: pageOf(destinationReply),
     handle: ({ staff, query }) => listDestinations(staff, query),
   },
   {
     call: 'GET /transfers/:id',
     summary: 'A transfer with its lots',
     access: canRead('inventory'),
+    reply: transferReply,
     handle: ({ staff, params }) => findTransfer(staff, params.id),
   },
   {
@@ -32,6 +37,7 @@ export default [
     access: canWrite('inventory'),
     creates: true,
     body: transferSchema,
+    reply: transferReply,
     handle: ({ staff, body }) => sendTransfer(staff, body),
   },
   {
@@ -39,12 +45,14 @@ export default [
     summary: 'Books in what arrived, at the same lot, expiry and cost',
     access: canWrite('inventory'),
     body: arrivalSchema,
+    reply: transferReply,
     handle: ({ staff, params, body }) => receiveTransfer(staff, params.id, body),
   },
   {
     call: 'POST /transfers/:id/cancel',
     summary: 'Puts the stock back at the branch that sent it',
     access: canWrite('inventory'),
+    reply: transferReply,
     handle: ({ staff, params }) => cancelTransfer(staff, params.id),
   },
 ];

@@ -1,10 +1,8 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { createOnce } from '../../../db/createOnce.js';
-import { Branch, Transfer } from '../../../db/models/index.js';
+import { Branch, Transfer, TransferLine } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
-import { queryRows, sql } from '../../../db/query.js';
-import { rowsAsTable } from '../../../db/rowsAsTable.js';
 import { takeStock } from '../ledger/ledger.js';
 import { findTransfer } from './readTransfers.js';
 import { recordTransferStep } from './recordTransferStep.js';
@@ -13,7 +11,7 @@ import { recordTransferStep } from './recordTransferStep.js';
 export const sendTransfer = async (staff, { id, fromBranchId, toBranchId, note, lines }) => {
   const { tenantId } = staff;
   const from = branchOf(staff, fromBranchId);
-  const to = found(await Branch.findOne({ where: { id: toBranchId, tenantId } }));
+  const to = found(await Branch.ofTenant(staff).findByPk(toBranchId));
   if (to.id === from.id) {
     throw new Refusal('stock.sameBranch', {}, { field: 'toBranchId' });
   }
@@ -35,9 +33,9 @@ export const sendTransfer = async (staff, { id, fromBranchId, toBranchId, note, 
         note,
         sentBy: staff.id,
       });
-      await queryRows(sql`
-        INSERT INTO transfer_lines (transfer_id, batch_id, qty)
-        SELECT ${id}, * FROM ${rowsAsTable('taken', taken, { batchId: 'uuid', qty: 'int' })}`);
+      await TransferLine.bulkCreate(
+        taken.map(({ batchId, qty }) => ({ transferId: id, batchId, qty })),
+      );
       return recordTransferStep(staff, from, id);
     },
   });
