@@ -6,7 +6,7 @@ import { queryRow, sql } from '../../src/db/query.js';
 import { queryPage } from '../../src/db/queryPage.js';
 import { moveStock, takeStock } from '../../src/features/stock/ledger/ledger.js';
 import { releaseStock, reserveStock } from '../../src/features/stock/ledger/reservations.js';
-import { joinStock } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/stock/ledger/sellable.js';
 import { createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
 import { withServer } from '../support/withServer.js';
@@ -29,7 +29,7 @@ test('a reservation holds stock for its own order only', async () => {
     );
   const levels = () =>
     queryRow(
-      sql`SELECT on_hand, reserved, sellable FROM products p ${joinStock(branch)} WHERE p.id = ${productId}`,
+      sql`SELECT on_hand, reserved, sellable FROM stock_of(${branch.id}, ${productId}, ${todayAt(branch)})`,
     );
 
   await inTransaction(() => reserveStock(branch, orderId, [{ productId, qty: 4 }]));

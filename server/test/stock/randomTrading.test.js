@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { queryRow, sql } from '../../src/db/query.js';
-import { isRecalled } from '../../src/features/stock/ledger/sellable.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { createProduct } from '../support/products.js';
 import { secondBranch } from '../support/stock.js';
@@ -23,8 +22,8 @@ const readBooks = () =>
         GROUP BY branch_id, product_id, open_qty HAVING open_qty IS DISTINCT FROM sum(qty - quarantined_qty)
       ) AS wrong_levels,
       ARRAY(
-        SELECT id FROM stock_batches b
-        WHERE (SELECT sum(qty) FROM held_lots WHERE batch_id = b.id) > CASE WHEN ${isRecalled} THEN 0 ELSE qty - quarantined_qty END
+        SELECT id FROM batch_states(current_date) b
+        WHERE (SELECT sum(qty) FROM held_lots WHERE batch_id = b.id) > CASE WHEN recalled THEN 0 ELSE qty - quarantined_qty END
       ) AS overheld_batches,
       ARRAY(
         SELECT order_id FROM reservations r FULL JOIN (

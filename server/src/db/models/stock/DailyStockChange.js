@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, required, uuidKey } from '../../defineModel.js';
 
+/** What a branch's moves of one UTC day add up to. A day may have several rows. */
 export const DailyStockChange = defineModel('DailyStockChange', {
   id: uuidKey(),
   branchId: required(DataTypes.UUID),

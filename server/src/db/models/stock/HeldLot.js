@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, optional, required } from '../../defineModel.js';
 
+/** The units of one batch that are set aside for an order. */
 export const HeldLot = defineModel('HeldLot', {
   orderId: key(DataTypes.UUID),
   batchId: key(DataTypes.UUID),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** The units of a product that an order was promised. */
 export const Reservation = defineModel('Reservation', {
   orderId: key(DataTypes.UUID),
   productId: key(DataTypes.UUID),

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, generated, optional, required, uuidKey } from '../../defineModel.js';
 
+/** A branch's units of one lot, at one expiry and cost. Only the ledger changes its quantities. */
 export const StockBatch = defineModel('StockBatch', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, generated, key, required } from '../../defineModel.js';
 
+/** A product at a branch: the row that the ledger locks. `openQty` is its units outside quarantine. */
 export const StockLevel = defineModel('StockLevel', {
   branchId: key(DataTypes.UUID),
   productId: key(DataTypes.UUID),
@@ -8,9 +9,6 @@ export const StockLevel = defineModel('StockLevel', {
   openQty: required(DataTypes.INTEGER, 0),
   isLow: generated(DataTypes.BOOLEAN),
   isOut: generated(DataTypes.BOOLEAN),
-  useCeiling: required(DataTypes.DOUBLE, 0),
-  useDays: required(DataTypes.INTEGER, 1),
-  lastsDays: generated(DataTypes.DOUBLE),
 });
 
 StockLevel.associate = ({ Branch, Product }) => {

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, key, optional, required } from '../../defineModel.js';
 
+/** One change to a batch. `refId` names the document that caused it. */
 export const StockMove = defineModel('StockMove', {
   id: { ...key(DataTypes.BIGINT), autoIncrement: true },
   batchId: required(DataTypes.UUID),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** How many of a later move's units a count already allows for. */
 export const StocktakeAnswer = defineModel('StocktakeAnswer', {
   stocktakeId: key(DataTypes.UUID),
   moveId: key(DataTypes.BIGINT),

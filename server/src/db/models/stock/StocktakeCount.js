@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** One count or recount of a lot, with its place among the moves. */
 export const StocktakeCount = defineModel('StocktakeCount', {
   id: { ...key(DataTypes.INTEGER), autoIncrement: true },
   stocktakeId: required(DataTypes.UUID),

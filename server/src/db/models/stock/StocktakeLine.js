@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, generated, key, optional, required } from '../../defineModel.js';
 
+/** A lot on the count sheet, with its latest count. */
 export const StocktakeLine = defineModel('StocktakeLine', {
   stocktakeId: key(DataTypes.UUID),
   productId: key(DataTypes.UUID),

@@ -36,12 +36,9 @@ export const moveWrites = (membershipId, moves, { reason, kind, refId, note, at 
     RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
       coalesce(${at}::timestamptz, clock_timestamp()) AS at
   ), levels AS (
-    UPDATE stock_levels l SET open_qty = open_qty + opened, use_ceiling = use_ceiling + used / use_days
-    FROM (
-      SELECT branch_id, product_id, sum(delta - quarantine_delta) AS opened,
-        sum(CASE WHEN delta > 0 THEN 'Infinity' ELSE -delta::float8 END) AS used
-      FROM moved GROUP BY 1, 2
-    ) change WHERE (l.branch_id, l.product_id) = (change.branch_id, change.product_id)
+    UPDATE stock_levels l SET open_qty = open_qty + opened
+    FROM (SELECT branch_id, product_id, sum(delta - quarantine_delta) AS opened FROM moved GROUP BY 1, 2) change
+    WHERE (l.branch_id, l.product_id) = (change.branch_id, change.product_id)
   ), changes_by_day AS (
     INSERT INTO daily_stock_changes AS running (id, branch_id, day_start, qty, value)
     SELECT coalesce((
