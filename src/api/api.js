@@ -1,5 +1,5 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
 import { callServer } from './client';
-import { createApi } from './createApi';
 import { sendWrite } from './sendWrite';
 
 /** A server event named 'order.updated' refreshes whatever provides the tag 'order'. */
