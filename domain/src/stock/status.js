@@ -16,10 +16,6 @@ export const expiryStatus = (expiry, today) => {
   return daysBetween(today, expiry) <= EXPIRING_DAYS ? 'expiring' : undefined;
 };
 
-/** The most pressing thing about a product's stock. `firstExpiry` is that of any unit on hand. */
-export const stockStatus = ({ sellable, reorderLevel, firstExpiry }, today) => {
-  if (sellable === 0) {
-    return 'out';
-  }
-  return sellable <= reorderLevel ? 'low' : (expiryStatus(firstExpiry, today) ?? 'in_stock');
-};
+/** The most pressing thing about a product's stock: its `shortage`, 'low' or 'out', or else its first expiry on hand. */
+export const stockStatus = ({ shortage, firstExpiry }, today) =>
+  shortage ?? expiryStatus(firstExpiry, today) ?? 'in_stock';

@@ -30,17 +30,16 @@ test('an expiry that could be two dates, or none, is refused with its cause', ()
 });
 
 test('a product’s status names a shortage before an expiry', () => {
-  const statusOf = (sellable, firstExpiry) =>
-    stockStatus({ sellable, firstExpiry, reorderLevel: 5 }, '2027-01-01');
+  const statusOf = (shortage, firstExpiry) => stockStatus({ shortage, firstExpiry }, '2027-01-01');
 
   assert.deepEqual(
     [
-      statusOf(0, null),
-      statusOf(5, '2026-12-31'),
-      statusOf(6, '2026-12-31'),
-      statusOf(6, '2027-01-01'),
-      statusOf(6, '2027-04-01'),
-      statusOf(6, '2027-04-02'),
+      statusOf('out', null),
+      statusOf('low', '2026-12-31'),
+      statusOf(null, '2026-12-31'),
+      statusOf(null, '2027-01-01'),
+      statusOf(null, '2027-04-01'),
+      statusOf(null, '2027-04-02'),
     ],
     ['out', 'low', 'expired', 'expiring', 'expiring', 'in_stock'],
   );

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, optional, required } from '../../defineModel.js';
 
+/** What an import does with one product, or with a line that it skips. A product that is only planned does not exist yet. */
 export const ImportRow = defineModel('ImportRow', {
   importId: key(DataTypes.UUID),
   line: key(DataTypes.INTEGER),

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** An uploaded file of products and opening stock. Its `content` is kept until the import ends. */
 export const ProductImport = defineModel(
   'ProductImport',
   {
@@ -29,7 +30,7 @@ export const ProductImport = defineModel(
     skipped: required(DataTypes.INTEGER, 0),
     noted: required(DataTypes.INTEGER, 0),
   },
-  { defaultScope: { attributes: { exclude: ['content'] } } },
+  { defaultScope: { attributes: { exclude: ['content'] } }, scopes: { withContent: {} } },
 );
 
 ProductImport.associate = ({ Branch, Membership, Tenant }) => {

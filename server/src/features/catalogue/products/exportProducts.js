@@ -1,6 +1,6 @@
 import { productSchema } from '@ambervial/domain/schemas/products';
 import { csvReply } from '../../../documents/csvReply.js';
-import { productPage } from './productPage.js';
+import { findProducts } from '../search/findProducts.js';
 
 /** The products on sale, under headers that the import knows. */
 export const exportProducts = ({ tenantId }, { t, language }) =>
@@ -15,5 +15,5 @@ export const exportProducts = ({ tenantId }, { t, language }) =>
           : product[field],
       isNumber: ['price', 'taxRate'].includes(field),
     })),
-    readPage: page => productPage({ tenantId }, page),
+    readPage: page => findProducts({ tenantId }, page),
   });

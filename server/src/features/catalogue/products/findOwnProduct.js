@@ -1,5 +1,5 @@
 import { found } from '@ambervial/domain/errors';
 import { Product } from '../../../db/models/index.js';
 
-export const findOwnProduct = async ({ tenantId }, id) =>
-  found(await Product.findOne({ where: { id, tenantId } }));
+export const findOwnProduct = async (staff, id) =>
+  found(await Product.ofTenant(staff).findByPk(id));

@@ -4,24 +4,35 @@ import { exactMoney } from '@ambervial/domain/money';
 import { refuseLiftedPrescription } from '@ambervial/domain/products/prescriptionSetting';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { roleCan } from '@ambervial/domain/roles';
+import { cast, col, fn, Op, where } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { Product } from '../../../db/models/index.js';
-import { queryRow, sql } from '../../../db/query.js';
 import { audit } from '../../identity/audit/audit.js';
-import { announceProducts, auditedChanges, lockCatalogue } from './catalogueChanges.js';
+import { auditedChanges, lockCatalogue, publishProducts } from './catalogueChanges.js';
 import { findOwnProduct } from './findOwnProduct.js';
 
-const refuseTakenCodes = async (staff, id, { sku, barcode }) => {
-  const holder = await queryRow(sql`
-    SELECT name, strength, archived, upper(sku) = upper(${sku}) AS has_sku FROM products
-    WHERE tenant_id = ${staff.tenantId} AND id <> ${id} AND (upper(sku) = upper(${sku}) OR gtin = ${toGtin(barcode)})`);
-  if (holder) {
-    throw new Conflict(
-      holder.archived ? 'products.codeArchived' : 'products.codeTaken',
-      { name: productLabel(holder), code: holder.hasSku ? sku : barcode },
-      { field: holder.hasSku ? 'sku' : 'barcode' },
-    );
+const HAS_CODE = {
+  // Without the cast, Sequelize would double any $ in the code.
+  sku: sku => where(fn('upper', col('sku')), fn('upper', cast(sku, 'text'))),
+  barcode: barcode => ({ gtin: toGtin(barcode) }),
+};
+
+const refuseTakenCodes = async (staff, id, details) => {
+  for (const [field, hasCode] of Object.entries(HAS_CODE)) {
+    const code = details[field];
+    const holder =
+      code &&
+      (await Product.ofTenant(staff).findOne({
+        where: { id: { [Op.ne]: id }, [Op.and]: hasCode(code) },
+      }));
+    if (holder) {
+      throw new Conflict(
+        holder.archived ? 'products.codeArchived' : 'products.codeTaken',
+        { name: productLabel(holder), code },
+        { field },
+      );
+    }
   }
 };
 
@@ -46,7 +57,7 @@ export const createProduct = (staff, details) =>
         name: productLabel(product),
         newPrice: product.price,
       });
-      await announceProducts(staff.tenantId);
+      await publishProducts(staff.tenantId);
       return product;
     },
   });
@@ -70,6 +81,6 @@ export const updateProduct = (staff, id, changes) =>
     for (const { action, details } of auditedChanges(before, product)) {
       await audit(staff, action, product, details);
     }
-    await announceProducts(staff.tenantId);
+    await publishProducts(staff.tenantId);
     return product;
   });

@@ -95,5 +95,6 @@ export const readTypedWords = (tenantId, q) =>
     prepared(sql`
       SELECT false AS is_closed, * FROM typed_words(${tenantId}, ${q})
       UNION ALL
-      SELECT true, * FROM typed_words(${tenantId}, closed_up(${q})) WHERE closed_up(${q}) <> folded(${q})`),
+      SELECT true, * FROM typed_words(${tenantId}, closed_up(${q}))
+      WHERE (SELECT closed_up(${q}) <> folded(${q}))`),
   );

@@ -1,7 +1,50 @@
 import { USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
+import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays, startOfDate } from '@ambervial/domain/time';
-import { queryRows, sql } from '../../../db/query.js';
+import { queryRow, queryRows, sql } from '../../../db/query.js';
 import { todayAt } from '../ledger/sellable.js';
+
+/** Every product's level at a branch. Its `shortage` is the one definition of low and out of stock. */
+const selectLevels = branch => sql`
+  SELECT product_id, on_hand, reserved, sellable, next_expiry, reorder_level,
+    CASE WHEN sellable = 0 THEN 'out' WHEN sellable <= reorder_level THEN 'low' END AS shortage
+  FROM stock_levels, stock_of(branch_id, product_id, ${todayAt(branch)})
+  WHERE branch_id = ${branch.id}`;
+
+/** A Map from each product's id to its level. `firstExpiry` is that of any unit on hand, sellable or not. */
+export const levelsOf = async (branch, productIds) => {
+  const rows = await queryRows(sql`
+    SELECT *, (
+      SELECT min(expiry) FROM stock_batches
+      WHERE branch_id = ${branch.id} AND product_id = level.product_id AND has_units) AS first_expiry
+    FROM (${selectLevels(branch)}) level WHERE product_id = ANY(${productIds}::uuid[])`);
+  return new Map(rows.map(level => [level.productId, level]));
+};
+
+/**
+ * Selects the ids of the products that are 'low', or 'out'. To spare working out every product's stock, it trusts
+ * is_low and is_out, which count the units outside quarantine, unless some of those are reserved, recalled or expired.
+ */
+export const selectShortIds = (branch, shortage) => sql`
+  SELECT product_id FROM (${selectLevels(branch)}) level
+  WHERE shortage = ${shortage} AND product_id IN (
+    SELECT product_id FROM stock_levels WHERE branch_id = ${branch.id} AND is_low AND is_out = ${shortage === 'out'}
+    UNION ALL SELECT product_id FROM reservations WHERE branch_id = ${branch.id}
+    UNION ALL SELECT product_id FROM recalls WHERE tenant_id = ${branch.tenantId}
+    UNION ALL SELECT product_id FROM stock_batches WHERE branch_id = ${branch.id} AND has_units AND expiry < ${todayAt(branch)})`;
+
+/** Selects the ids of the products with units that have expired or soon will. */
+export const selectExpiringIds = branch => sql`
+  SELECT product_id FROM stock_batches
+  WHERE branch_id = ${branch.id} AND has_units AND expiry <= ${addDays(todayAt(branch), EXPIRING_DAYS)}`;
+
+/** How many products are `among` a SELECT of ids. Counting stops at `most`, if it is given. */
+export const countProducts = async ({ among, withArchived = false }, most) => {
+  const { count } = await queryRow(sql`
+    SELECT count(*)::int FROM (
+      SELECT FROM products WHERE id IN (${among}) AND (${withArchived} OR NOT archived) LIMIT ${most}) counted`);
+  return count;
+};
 
 /**
  * For each product, `{id, sold, inStockDays}`: what a branch lately sold of it, and on how many days it had any.

@@ -1,8 +1,10 @@
 import { branchChoice } from '@ambervial/domain/schemas/fields';
 import { levelQuerySchema, reorderLevelSchema } from '@ambervial/domain/schemas/stock';
 import { canRead, canWrite } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
 import { changeReorderLevel } from './changeReorderLevel.js';
 import { countLevels, findLevel, listLevels } from './readLevels.js';
+import { levelCounts, stockLevel, stockLevelDetails } from './replies.js';
 
 export default [
   {
@@ -10,6 +12,7 @@ export default [
     summary: 'Products with their stock at a branch: all, low, out or expiring',
     access: canRead('inventory'),
     query: levelQuerySchema,
+    reply: pageOf(stockLevel),
     handle: ({ staff, query }) => listLevels(staff, query),
   },
   {
@@ -17,6 +20,7 @@ export default [
     summary: 'How many products are low, and how many expiring',
     access: canRead('inventory'),
     query: branchChoice,
+    reply: levelCounts,
     handle: ({ staff, query }) => countLevels(staff, query),
   },
   {
@@ -24,6 +28,7 @@ export default [
     summary: 'One product’s stock at a branch, with its days of cover',
     access: canRead('inventory'),
     query: branchChoice,
+    reply: stockLevelDetails,
     handle: ({ staff, params, query }) => findLevel(staff, params.productId, query),
   },
   {
@@ -31,6 +36,7 @@ export default [
     summary: 'Sets a product’s reorder level at a branch',
     access: canWrite('inventory'),
     body: reorderLevelSchema,
+    reply: stockLevelDetails,
     handle: ({ staff, params, body }) => changeReorderLevel(staff, params.productId, body),
   },
 ];

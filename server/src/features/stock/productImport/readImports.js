@@ -1,70 +1,79 @@
 import { branchIdsOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
-import { queryRow, sql, when } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
+import { col, fn, Op, where } from 'sequelize';
+import { findPage } from '../../../db/findPage.js';
+import { ImportRefusal, ImportRow, ProductImport } from '../../../db/models/index.js';
 import { csvReply } from '../../../documents/csvReply.js';
 
-const importsOf = staff => sql`
-  SELECT id, branch_id, file_name, status, review, problem, parts_saved::float / parts AS progress,
-    created, updated, unchanged, refused, skipped, noted, lots_added, lots_kept, header_line, skipped_sheets, at
-  FROM product_imports
-  WHERE tenant_id = ${staff.tenantId} AND (branch_id IS NULL OR branch_id = ANY(${branchIdsOf(staff)}::uuid[]))`;
+const importsOf = staff =>
+  ProductImport.within({
+    tenantId: staff.tenantId,
+    [Op.or]: [{ branchId: null }, { branchId: branchIdsOf(staff) }],
+  });
 
-const describe = ({ code, values, field, cell }, t) =>
-  field
+/** Puts a stored problem or note into the reader's language. */
+const describeProblem = ({ code, values, field, cell }, t) => ({
+  code,
+  field,
+  message: field
     ? t(cell ? 'imports.atCell' : 'imports.atField', {
         field: t(`products.field.${field}`),
         cell,
         reason: t(code, values),
       })
-    : t(code, values);
-
-/** Puts the stored `problem` of an import or a row into the reader's language. */
-export const worded = ({ problem, ...row }, t) => ({
-  ...row,
-  ...(problem && { code: problem.code, field: problem.field, message: describe(problem, t) }),
+    : t(code, values),
 });
 
-export const findImport = async (staff, id) =>
-  found(await queryRow(sql`${importsOf(staff)} AND id = ${id}`));
+export const describeImport = (run, t) => ({
+  ...run.get(),
+  progress: run.partsSaved / run.parts,
+  ...(run.problem && describeProblem(run.problem, t)),
+});
 
-export const listImports = (staff, page, t) =>
-  queryPage(
+export const findImport = async (staff, id) => found(await importsOf(staff).findByPk(id));
+
+export const listImports = async (staff, page, t) => {
+  const { items, nextCursor } = await findPage(
     importsOf(staff),
-    { by: ['at', 'id'], descending: true, toItem: run => worded(run, t) },
+    { order: ['at', 'id'], descending: true },
     page,
   );
+  return { items: items.map(run => describeImport(run, t)), nextCursor };
+};
+
+const hasAny = list => where(fn('json_array_length', col(list)), Op.gt, 0);
 
 const ROW_KINDS = {
-  added: sql`(outcome = 'created' OR json_array_length(lots) > 0)`,
-  changed: sql`outcome = 'updated'`,
-  noted: sql`json_array_length(notes) > 0`,
-  skipped: sql`outcome = 'skipped'`,
+  added: { [Op.or]: [{ outcome: 'created' }, hasAny('lots')] },
+  changed: { outcome: 'updated' },
+  noted: hasAny('notes'),
+  skipped: { outcome: 'skipped' },
 };
 
-export const listRows = async (staff, id, { kind, ...page }, t) => {
-  await findImport(staff, id);
-  const toItem = row => ({
-    ...row,
-    notes: row.notes.map(note => ({ code: note.code, message: describe(note, t) })),
-  });
-  return queryPage(
-    sql`
-      SELECT line, name, outcome, price, rx_required, changes, lots, notes FROM import_rows
-      WHERE import_id = ${id} ${when(kind, sql`AND ${ROW_KINDS[kind]}`)}`,
-    { by: ['line'], toItem },
+export const listRows = async (staff, importId, { kind, ...page }, t) => {
+  await findImport(staff, importId);
+  const { items, nextCursor } = await findPage(
+    ImportRow.within({ importId }),
+    { where: ROW_KINDS[kind], order: ['line'], raw: true },
     page,
   );
+  const describeRow = row => ({ ...row, notes: row.notes.map(note => describeProblem(note, t)) });
+  return { items: items.map(describeRow), nextCursor };
 };
 
-export const listRefusals = async (staff, id, query, { t, language }) => {
-  await findImport(staff, id);
-  const readPage = page =>
-    queryPage(
-      sql`SELECT line, name, problem FROM import_refusals WHERE import_id = ${id}`,
-      { by: ['line'], toItem: row => worded(row, t) },
+export const listRefusals = async (staff, importId, query, { t, language }) => {
+  await findImport(staff, importId);
+  const readPage = async page => {
+    const { items, nextCursor } = await findPage(
+      ImportRefusal.within({ importId }),
+      { order: ['line'], raw: true },
       page,
     );
+    return {
+      items: items.map(row => ({ ...row, ...describeProblem(row.problem, t) })),
+      nextCursor,
+    };
+  };
 
   return query.format === 'csv'
     ? csvReply({

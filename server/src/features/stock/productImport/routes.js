@@ -7,8 +7,10 @@ import {
   refusalQuerySchema,
 } from '@ambervial/domain/schemas/imports';
 import { canWrite } from '../../../http/access.js';
-import { findImport, listImports, listRefusals, listRows, worded } from './readImports.js';
+import { pageOf } from '../../../http/replies.js';
+import { describeImport, findImport, listImports, listRefusals, listRows } from './readImports.js';
 import { readInChildProcess } from './readInChildProcess.js';
+import { importPreview, importRefusal, importRow, productImport } from './replies.js';
 import { confirmImport, startImport } from './startImport.js';
 
 const access = canWrite('inventory');
@@ -21,6 +23,7 @@ export default [
     access,
     upload,
     body: importPreviewSchema,
+    reply: importPreview,
     handle: ({ file, body }) =>
       readInChildProcess('preview', {
         fileName: file.originalname,
@@ -35,32 +38,39 @@ export default [
     upload,
     creates: true,
     body: newImportSchema,
-    handle: async ({ staff, body, file, t }) => worded(await startImport(staff, body, file), t),
+    reply: productImport,
+    handle: async ({ staff, body, file, t }) =>
+      describeImport(await startImport(staff, body, file), t),
   },
   {
     call: 'POST /product-imports/:id/confirm',
     summary: 'Saves an import that was planned for review',
     access,
-    handle: async ({ staff, params, t }) => worded(await confirmImport(staff, params.id), t),
+    reply: productImport,
+    handle: async ({ staff, params, t }) =>
+      describeImport(await confirmImport(staff, params.id), t),
   },
   {
     call: 'GET /product-imports',
     summary: 'Recent imports, newest first',
     access,
     query: pageQuery,
+    reply: pageOf(productImport),
     handle: ({ staff, query, t }) => listImports(staff, query, t),
   },
   {
     call: 'GET /product-imports/:id',
     summary: 'An import’s progress and counts',
     access,
-    handle: async ({ staff, params, t }) => worded(await findImport(staff, params.id), t),
+    reply: productImport,
+    handle: async ({ staff, params, t }) => describeImport(await findImport(staff, params.id), t),
   },
   {
     call: 'GET /product-imports/:id/rows',
     summary: 'What an import adds, changes, notes and skips, line by line',
     access,
     query: importRowQuerySchema,
+    reply: pageOf(importRow),
     handle: ({ staff, params, query, t }) => listRows(staff, params.id, query, t),
   },
   {
@@ -68,6 +78,8 @@ export default [
     summary: 'The rows that an import refused, each with its line and reason',
     access,
     query: refusalQuerySchema,
+    reply: pageOf(importRefusal),
+    file: 'text/csv',
     handle: ({ staff, params, query, ...reader }) => listRefusals(staff, params.id, query, reader),
   },
 ];

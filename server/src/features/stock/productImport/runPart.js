@@ -1,20 +1,30 @@
 import { randomUUID } from 'node:crypto';
 import { planImport } from '@ambervial/domain/imports/planImport';
 import { dateIn } from '@ambervial/domain/time';
+import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
-import { ImportRow, Recall, ProductImport } from '../../../db/models/index.js';
+import { ImportRefusal, ImportRow, ProductImport, Recall } from '../../../db/models/index.js';
 import { lockCatalogue } from '../../catalogue/products/catalogueChanges.js';
 import { IMPORT_COUNTS } from './importCounts.js';
-import { batchesOf, productsMeantBy, writeRefusals } from './queries.js';
+import { batchesOf, findPossibleMatches } from './queries.js';
 import { savePlan } from './savePlan.js';
 
+/** The products that entries may stand for. One that an earlier part of the import took has `takenByLine`. */
 const findCandidates = async (run, part, entries) => {
-  const found = await productsMeantBy(run, part, entries);
+  const matches = await findPossibleMatches(run, entries);
   const products = new Map(
-    found.map(product => [product.id, { ...product, batches: [], recalls: [] }]),
+    matches.map(product => [product.id, { ...product, batches: [], recalls: [] }]),
   );
+  const productId = [...products.keys()];
+
+  const earlierRows = await ImportRow.findAll({
+    attributes: ['productId', 'line'],
+    where: { importId: run.id, part: { [Op.lt]: part }, productId },
+  });
+  for (const row of earlierRows) {
+    products.get(row.productId).takenByLine = row.line;
+  }
   if (entries.some(entry => entry.lots?.length > 0)) {
-    const productId = [...products.keys()];
     for (const batch of await batchesOf(run, productId)) {
       products.get(batch.productId).batches.push(batch);
     }
@@ -71,7 +81,11 @@ export const runPart = (run, part, entries) =>
       plan.rows.map(row => ({ ...row, importId: id, part })),
       { returning: false },
     );
-    await writeRefusals(id, plan.refused);
+    // A row that the review refused keeps the reason that it was given there.
+    await ImportRefusal.bulkCreate(
+      plan.refused.map(refusal => ({ ...refusal, importId: id })),
+      { ignoreDuplicates: true, returning: false },
+    );
     const counts = countsOf(plan);
     await stored.update({
       attempts: 0,

@@ -1,17 +1,22 @@
-import { queryRows } from '../../../db/query.js';
+import { productSchema } from '@ambervial/domain/schemas/products';
+import { Product } from '../../../db/models/index.js';
 import { auditedChanges } from '../../catalogue/products/catalogueChanges.js';
-import { insertAudit } from '../../identity/audit/audit.js';
+import { auditAll } from '../../identity/audit/audit.js';
 import { addStock, moveStock } from '../ledger/ledger.js';
 import { lockStock } from '../ledger/lockStock.js';
 import { setReorderLevels } from '../ledger/reorderLevels.js';
-import { writeProducts } from './queries.js';
 
 const saveProducts = async (staff, { created, updated }) => {
-  await writeProducts(staff.tenantId, [...updated.map(({ after }) => after), ...created]);
+  // Known products go first, since one whose code is corrected frees that code for a new one.
+  const products = [...updated.map(({ after }) => after), ...created];
+  await Product.bulkCreate(
+    products.map(product => ({ ...product, tenantId: staff.tenantId })),
+    { updateOnDuplicate: Object.keys(productSchema.shape), returning: false },
+  );
   const changes = updated.flatMap(({ before, after }) =>
     auditedChanges(before, after).map(change => ({ ...change, id: after.id })),
   );
-  await queryRows(insertAudit(staff, changes));
+  await auditAll(staff, changes);
 };
 
 /** What each batch has on the open shelf, as a lot at its new cost. A batch's own cost never changes, so past valuations stand. */

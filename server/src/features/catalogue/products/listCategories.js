@@ -1,0 +1,15 @@
+import { LIMITS } from '@ambervial/domain/limits';
+import { Op } from 'sequelize';
+import { Product } from '../../../db/models/index.js';
+import { wholeList } from '../../../db/wholeList.js';
+
+export const listCategories = async catalogue =>
+  wholeList(
+    await Product.ofTenant(catalogue).findAll({
+      attributes: [['category', 'name']],
+      where: { archived: false, category: { [Op.ne]: '' } },
+      group: 'category',
+      order: ['category'],
+      limit: LIMITS.pageSize,
+    }),
+  );

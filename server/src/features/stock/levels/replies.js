@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { StockLevel } from '../../../db/models/index.js';
+import { decimal, fieldsOf, id, plainDate } from '../../../http/replies.js';
+import { product } from '../../catalogue/products/replies.js';
+import { stockFigures } from '../productStock/replies.js';
+
+export const stockLevel = product
+  .extend({
+    ...stockFigures,
+    ...fieldsOf(StockLevel, 'reorderLevel'),
+    firstExpiry: plainDate.nullable(),
+    status: z.enum(['out', 'low', 'expired', 'expiring', 'in_stock']),
+  })
+  .meta({ id: 'StockLevel' });
+
+export const stockLevelDetails = stockLevel.extend({
+  waiting: z.int(),
+  lastSupplierId: id.nullable(),
+  lastCost: decimal.nullable(),
+  daysOfCover: z.int().nullable(),
+});
+
+export const levelCounts = z.object({ low: z.int(), expiring: z.int() });

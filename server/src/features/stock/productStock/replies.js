@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { plainDate } from '../../../http/replies.js';
+import { product } from '../../catalogue/products/replies.js';
+
+export const stockFigures = {
+  onHand: z.int(),
+  reserved: z.int(),
+  sellable: z.int(),
+  nextExpiry: plainDate.nullable(),
+};
+
+const stockedProduct = product
+  .extend({
+    ...stockFigures,
+    unsellableReason: z.enum(['recalled', 'expired', 'quarantined', 'reserved']).nullable(),
+  })
+  .meta({ id: 'StockedProduct' });
+
+const shopProduct = product
+  .omit({ sku: true, orderMultiple: true, archived: true })
+  .extend({ availability: z.enum(['in_stock', 'low', 'out']) })
+  .meta({ id: 'ShopProduct' });
+
+/** A product as it is shown to staff at a branch, to a customer, or to staff who name no branch. */
+export const shownProduct = z.union([stockedProduct, shopProduct, product]);

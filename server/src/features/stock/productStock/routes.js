@@ -1,0 +1,30 @@
+import { branchChoice } from '@ambervial/domain/schemas/fields';
+import { productQuerySchema } from '@ambervial/domain/schemas/products';
+import { canRead, customerOr } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
+import { catalogueFor } from '../../catalogue/products/catalogueFor.js';
+import { findProduct, listProducts } from './readProducts.js';
+import { shownProduct } from './replies.js';
+
+const access = customerOr(canRead('pos', 'inventory'));
+
+export default [
+  {
+    call: 'GET /products',
+    summary: 'Lists or searches a pharmacy’s products, with their stock at a branch',
+    access,
+    query: productQuerySchema,
+    reply: pageOf(shownProduct),
+    handle: async ({ query, ...caller }) =>
+      listProducts(await catalogueFor(caller, query.branchId), query),
+  },
+  {
+    call: 'GET /products/:id',
+    summary: 'One product, with its stock at a branch',
+    access,
+    query: branchChoice,
+    reply: shownProduct,
+    handle: async ({ query, params, ...caller }) =>
+      findProduct(await catalogueFor(caller, query.branchId), params.id),
+  },
+];
