@@ -3,11 +3,11 @@ import { addDays, HOUR_MS, startOfDate } from '@ambervial/domain/time';
 import Big from 'big.js';
 import { DayClose, Expense } from '../../../server/src/db/models/index.js';
 import { queryRows, sql } from '../../../server/src/db/query.js';
-import { closeDay } from '../../../server/src/features/finance/dayClose/dayCloses.js';
 import {
   readOpenTill,
   setOpeningFloat,
-} from '../../../server/src/features/finance/dayClose/openTill.js';
+} from '../../../server/src/features/finance/cashDrawer/openTill.js';
+import { closeDay } from '../../../server/src/features/finance/dayClose/dayCloses.js';
 import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
 
 const CLOSED_DAYS = 10;

@@ -59,6 +59,10 @@ export const tillDateOf = ({ date, method, fromDrawer }, days, today) => {
   return date <= days.closedThrough || date < days.openedOn ? null : date;
 };
 
+/** Whether a close has made an expense final. One that no close counts is final once a close has followed it. */
+export const isExpenseClosed = ({ tillDate, at }, lastClose) =>
+  Boolean(lastClose) && (tillDate ? tillDate <= lastClose.date : at < lastClose.at);
+
 export const checkDrawerHolds = (amount, { expectedCash }, currency) => {
   if (Big(amount).gt(expectedCash)) {
     throw new Refusal('finance.beyondDrawer', { expectedCash, currency }, { field: 'amount' });

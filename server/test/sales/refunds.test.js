@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { StockBatch } from '../../src/db/models/index.js';
 import { queryRows, raw, sql } from '../../src/db/query.js';
-import personalData from '../../src/features/sales/till/personalData.js';
+import personalData from '../../src/features/sales/receipts/personalData.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson } from '../support/people.js';
@@ -131,12 +131,9 @@ test('a customer’s purchases are in their download, and erasing them clears th
     payments: [{ method: 'insurance', amount: '2.40', paymentRef: 'Lindgren 77' }],
   });
   await refund(admin, sale, lines, { reason: 'Ms Lindgren had some' });
-  const [{ select, erase }] = personalData;
+  const [{ read, erase }] = personalData;
 
-  assert.match(
-    JSON.stringify(await queryRows(select(customer.profile.id))),
-    /Paracetamol.*Lindgren 77/,
-  );
+  assert.match(JSON.stringify(await read(customer.profile.id)), /Paracetamol.*Lindgren 77/);
   await erase(customer.profile.id);
   assert.doesNotMatch(JSON.stringify(await admin.get(`/sales/${sale.id}`)), /Lindgren/);
 });

@@ -1,6 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
+/** A count of the drawer, which closes the days from `firstDate` to `date`. */
 export const DayClose = defineModel('DayClose', {
   id: uuidKey(),
   branchId: required(DataTypes.UUID),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** Running totals of what a branch took and refunded by one method on a day. */
 export const DailyPayment = defineModel('DailyPayment', {
   branchId: key(DataTypes.UUID),
   date: key(DataTypes.DATEONLY),

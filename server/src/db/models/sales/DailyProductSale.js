@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** Running totals of a product's sales at a branch on a day, net of refunds. */
 export const DailyProductSale = defineModel('DailyProductSale', {
   branchId: key(DataTypes.UUID),
   date: key(DataTypes.DATEONLY),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** Running totals of a branch's sales on a day, net of refunds. */
 export const DailySale = defineModel('DailySale', {
   branchId: key(DataTypes.UUID),
   date: key(DataTypes.DATEONLY),

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, optional, required } from '../../defineModel.js';
 
+/** A part of what was paid for a sale, net of the change. */
 export const Payment = defineModel('Payment', {
   saleId: key(DataTypes.UUID),
   position: key(DataTypes.INTEGER),

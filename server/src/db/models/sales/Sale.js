@@ -14,16 +14,20 @@ export const Sale = defineModel('Sale', {
   total: required(DataTypes.DECIMAL),
   cost: required(DataTypes.DECIMAL),
   change: required(DataTypes.DECIMAL),
+  // These two are those of its largest payment.
   method: required(DataTypes.TEXT),
   paymentRef: optional(DataTypes.TEXT),
   verifiedLocation: required(DataTypes.BOOLEAN),
   prescriptionRef: optional(DataTypes.TEXT),
   businessDate: required(DataTypes.DATEONLY),
+  // The day whose close counts its money, which is later if the business date was closed already.
   tillDate: required(DataTypes.DATEONLY),
   at: required(DataTypes.DATE),
-  itemNames: required(DataTypes.JSON),
+  // The sum of its refunds, or null if it has none.
   refunded: optional(DataTypes.DECIMAL),
 });
+
+const sortedBy = (association, attribute) => ({ association, separate: true, order: [attribute] });
 
 Sale.associate = ({
   Branch,
@@ -43,4 +47,16 @@ Sale.associate = ({
   Sale.hasMany(Payment, { as: 'payments', foreignKey: 'saleId' });
   Sale.hasMany(Refund, { as: 'refunds', foreignKey: 'saleId' });
   Sale.hasMany(SaleAllocation, { as: 'allocations', foreignKey: 'saleId' });
+
+  Sale.addScope('itemised', () => ({
+    include: [
+      { association: 'payments' },
+      sortedBy('items', 'position'),
+      {
+        ...sortedBy('refunds', 'at'),
+        include: [sortedBy('lines', 'productId'), sortedBy('payments', 'position')],
+      },
+    ],
+    order: ['at', ['payments', 'position']],
+  }));
 };

@@ -1,6 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
+/** The units that a sale took from one batch. */
 export const SaleAllocation = defineModel('SaleAllocation', {
   saleId: key(DataTypes.UUID),
   batchId: key(DataTypes.UUID),

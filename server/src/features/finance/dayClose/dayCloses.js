@@ -1,23 +1,30 @@
-import { branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
+import { branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
 import { planClose } from '@ambervial/domain/finance/till';
 import { createOnce } from '../../../db/createOnce.js';
-import { DayClose } from '../../../db/models/index.js';
-import { queryRow, sql } from '../../../db/query.js';
-import { queryPage } from '../../../db/queryPage.js';
+import { findPage } from '../../../db/findPage.js';
+import { DayClose, Till } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
-import { staffNameAt } from '../../pharmacy/staff/queries.js';
-import { holdTill, readOpenTill } from './openTill.js';
+import { holdTill, readOpenTill } from '../cashDrawer/openTill.js';
 
-const closesOf = (staff, branchId) => sql`
-  SELECT c.*, ${staffNameAt('c.membership_id', 'c.at')} AS staff_name
-  FROM day_closes c WHERE c.branch_id = ANY(${branchIdsOf(staff, branchId)})`;
+const CLOSER = {
+  association: 'membership',
+  include: { association: 'formerNames', separate: true },
+};
+
+const presentClose = close => ({ ...close.get(), staffName: close.membership.nameAt(close.at) });
 
 export const findDayClose = async (staff, id) =>
-  found(await queryRow(sql`${closesOf(staff)} AND c.id = ${id}`));
+  presentClose(found(await DayClose.ofBranches(staff).findByPk(id, { include: CLOSER })));
 
-export const listDayCloses = (staff, { branchId, ...page }) =>
-  queryPage(closesOf(staff, branchId), { by: ['date', 'id'], descending: true }, page);
+export const listDayCloses = async (staff, { branchId, ...page }) => {
+  const { items, nextCursor } = await findPage(
+    DayClose.ofBranches(staff, branchId),
+    { include: CLOSER, order: ['date', 'id'], descending: true },
+    page,
+  );
+  return { items: items.map(presentClose), nextCursor };
+};
 
 export const closeDay = (staff, count) => {
   const { id, branchId, date, countedCash, note } = count;
@@ -30,9 +37,7 @@ export const closeDay = (staff, count) => {
     const result = planClose(till, count, { days, currency: staff.tenant.currency });
 
     const close = await DayClose.create({ ...till, ...result, id, note, membershipId: staff.id });
-    await queryRow(
-      sql`UPDATE tills SET closed_through = ${close.date} WHERE branch_id = ${branch.id}`,
-    );
+    await Till.update({ closedThrough: close.date }, { where: { branchId: branch.id } });
     await audit(staff, 'dayClose.made', close, { closedDate: close.date, diffAmount: close.diff });
     return find();
   };

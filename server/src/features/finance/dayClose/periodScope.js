@@ -1,6 +1,5 @@
 import { branchesOf } from '@ambervial/domain/branchReach';
 import { completePeriod } from '@ambervial/domain/finance/periods';
-import { sql } from '../../../db/query.js';
 import { todayAt } from '../../stock/ledger/sellable.js';
 
 /** The branches that a report covers. `today` is the latest date that any of them has reached. */
@@ -14,14 +13,9 @@ export const branchScope = (staff, branchId) => {
   };
 };
 
-/** Adds the period, and `inPeriod`, the condition for a table of running totals. */
+/** The branches that a report covers, and its period as `from` and `to`. */
 export const periodScope = (staff, { branchId, ...asked }) => {
   const scope = branchScope(staff, branchId);
   const { from, to } = completePeriod(asked, scope.today);
-  return {
-    ...scope,
-    from,
-    to,
-    inPeriod: sql`branch_id = ANY(${scope.branchIds}) AND date BETWEEN ${from} AND ${to}`,
-  };
+  return { ...scope, from, to };
 };

@@ -1,7 +1,10 @@
 import { expenseSchema, reportQuerySchema } from '@ambervial/domain/schemas/finance';
 import { canRead, canWrite } from '../../../http/access.js';
+import { noContent } from '../../../http/replies.js';
 import { serveReport } from '../dayClose/serveReport.js';
-import { addExpense, expensesReport, removeExpense } from './expenses.js';
+import { addExpense, removeExpense } from './expenses.js';
+import { expensesReport } from './readExpenses.js';
+import { expenseReply, expensesReply } from './replies.js';
 
 export default [
   {
@@ -9,6 +12,8 @@ export default [
     summary: 'A period’s expenses, the latest first',
     access: canRead('finance'),
     query: reportQuerySchema,
+    reply: expensesReply,
+    file: 'text/csv',
     handle: serveReport(expensesReport),
   },
   {
@@ -17,12 +22,14 @@ export default [
     access: canWrite('finance'),
     creates: true,
     body: expenseSchema,
+    reply: expenseReply,
     handle: ({ staff, body }) => addExpense(staff, body),
   },
   {
     call: 'DELETE /expenses/:id',
     summary: 'Removes an expense that no close has counted yet',
     access: canWrite('finance'),
+    reply: noContent,
     handle: ({ staff, params }) => removeExpense(staff, params.id),
   },
 ];

@@ -2,7 +2,9 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { branchChoice } from '@ambervial/domain/schemas/fields';
 import { approvalCheckSchema } from '@ambervial/domain/schemas/sales';
 import { canRead, canWrite } from '../../../http/access.js';
+import { noContent, pageOf } from '../../../http/replies.js';
 import { listApprovers, verifyApproval } from './approvers.js';
+import { approverReply } from './replies.js';
 
 export default [
   {
@@ -10,6 +12,7 @@ export default [
     summary: 'The pharmacists and admins who can approve at a branch',
     access: canRead('pos'),
     query: branchChoice,
+    reply: pageOf(approverReply),
     handle: ({ staff, query }) => listApprovers(branchOf(staff, query.branchId)),
   },
   {
@@ -17,6 +20,7 @@ export default [
     summary: 'Refuses an approver’s PIN if it is wrong, before the customer is asked to pay',
     access: canWrite('pos'),
     body: approvalCheckSchema,
+    reply: noContent,
     handle: async ({ staff, body }) => {
       await verifyApproval(staff, branchOf(staff, body.branchId), body.approval);
     },

@@ -1,5 +1,6 @@
 import { refundSchema } from '@ambervial/domain/schemas/sales';
 import { canWrite } from '../../../http/access.js';
+import { refundReply } from '../receipts/replies.js';
 import { refundSale } from './refundSale.js';
 
 export default [
@@ -9,6 +10,7 @@ export default [
     access: canWrite('pos'),
     creates: true,
     body: refundSchema,
+    reply: refundReply,
     handle: ({ staff, params, body }) => refundSale(staff, params.id, body),
   },
 ];

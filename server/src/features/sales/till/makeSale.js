@@ -8,13 +8,12 @@ import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { unitsByProduct } from '@ambervial/domain/stock/allocate';
 import Big from 'big.js';
 import { createOnce } from '../../../db/createOnce.js';
-import { handOverOrder } from '../../orders/customerOrders/handOverOrder.js';
-import { reworkOrder } from '../../orders/customerOrders/reworkOrders.js';
-import { planTaking } from '../../stock/ledger/ledger.js';
+import { auditAll } from '../../identity/audit/audit.js';
+import { takeLockedStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 import { approverOf, colleagueFor } from '../approvals/approvers.js';
-import { checkPacks } from './checkPacks.js';
-import { findSale } from './readSales.js';
+import { checkPacks } from '../packChecks/checkPacks.js';
+import { findSale } from '../receipts/findSale.js';
 import { recordSale } from './recordSale.js';
 
 const AUDITED_AS = {
@@ -55,11 +54,22 @@ const checkTotals = ({ lines, subtotal, total }, { discount, expectedTotal }, cu
   }
 };
 
-const sell = async (staff, branch, request, colleague) => {
+const auditApprovals = (staff, { id, branchId, receiptNo, discount }, approvals) =>
+  auditAll(
+    staff,
+    approvals.map(approval => ({
+      ...approval,
+      id,
+      branchId,
+      details: { discountAmount: discount, cashier: staff.name, receiptNo },
+    })),
+  );
+
+const sell = async (staff, branch, request, { colleague, handOver }) => {
   const { id, orderId, scanned, discountPercent, prescriptionRef } = request;
   const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
 
-  const handedOver = orderId && (await handOverOrder(staff, branch, orderId));
+  const handedOver = await handOver?.(branch);
   const wanted = unitsByProduct(handedOver?.lines ?? request.lines);
   const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
   const lines = handedOver?.lines ?? cartLines(wanted, stock, currency);
@@ -80,36 +90,37 @@ const sell = async (staff, branch, request, colleague) => {
   if (scanned.length > 0) {
     await checkPacks(branch, scanned);
   }
-  const taking = planTaking(staff, stock, lines, {
+  const allocations = await takeLockedStock(staff, stock, lines, {
     reason: 'sale',
     refId: id,
     scanned,
     held: handedOver?.held,
   });
 
-  return recordSale(staff, branch, {
+  const sale = await recordSale(staff, branch, {
     ...request,
-    ...taking,
     priced,
-    approvals,
+    allocations,
     customerId: handedOver?.order.profileId,
     verifiedLocation: locationSecurity,
   });
+  await auditApprovals(staff, sale, approvals);
+  return sale;
 };
 
-/** Sells a cart, or hands over a ready order. A repeat gives the first sale, wherever the tablet now is. */
-export const makeSale = async (staff, request) => {
+/**
+ * Sells a cart, or the ready order that `handOver(branch)` completes and gives as `{order, lines, held}`.
+ * A repeat gives the first sale, wherever the tablet is by then.
+ */
+export const makeSale = async (staff, request, handOver) => {
   const { id, lines, orderId, discount, discountPercent, payments } = request;
   const branch = branchOf(staff, request.branchId);
   const colleague = await colleagueFor(staff, branch, request);
-  if (orderId) {
-    await reworkOrder(staff, orderId);
-  }
 
   return createOnce({
     id,
     sameAs: [branch.id, lines, orderId, discount ?? '0', discountPercent ?? '0', payments],
     find: () => findSale(staff, id),
-    create: () => sell(staff, branch, request, colleague),
+    create: () => sell(staff, branch, request, { colleague, handOver }),
   });
 };

@@ -1,14 +1,13 @@
-import { addDays } from '@ambervial/domain/time';
-import { betweenDates } from '../../../db/betweenDates.js';
-import { raw, sql, when } from '../../../db/query.js';
-import { clockAt } from '../../pharmacy/branches/zoneHistory.js';
+import { prepared, queryRow, sql } from '../../../db/query.js';
 
-// Parts of statements that receipts, the history and reports share. `row` is the alias of a sale or a refund.
-
-export const timeOf = (row, branch) => sql`to_char(${clockAt(branch, `${row}.at`)}, 'HH24:MI')`;
-
-/** The business date decides, as it does in the totals. The wider span of instants only guides the index. */
-export const onBusinessDates = (row, { from, to }) => sql`
-  ${betweenDates(`${row}.at`, { from: from && addDays(from, -1), to: to && addDays(to, 1) }, 'UTC')}
-  ${when(from, sql`AND ${raw(row)}.business_date >= ${from}`)}
-  ${when(to, sql`AND ${raw(row)}.business_date <= ${to}`)}`;
+/**
+ * Locks a branch's till until commit, and takes as many receipt numbers as asked. Gives the last `receiptNo`, and
+ * `tillDate`: the day whose close will count money that moves on the business date.
+ */
+export const lockTill = (branch, businessDate, { receipts = 0 } = {}) =>
+  queryRow(
+    prepared(sql`
+    INSERT INTO tills (branch_id, last_receipt_no) VALUES (${branch.id}, ${receipts})
+    ON CONFLICT (branch_id) DO UPDATE SET last_receipt_no = tills.last_receipt_no + excluded.last_receipt_no
+    RETURNING last_receipt_no AS receipt_no, greatest(${businessDate}::date, closed_through + 1) AS till_date`),
+  );

@@ -1,33 +1,34 @@
 import { branchOf } from '@ambervial/domain/branchReach';
+import { flowsByMethod } from '@ambervial/domain/finance/flowsByMethod';
 import { checkFloatDate, expectedCashOf } from '@ambervial/domain/finance/till';
 import { exactMoney, toMoney } from '@ambervial/domain/money';
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { OpeningFloat } from '../../../db/models/index.js';
-import { queryRow, sql } from '../../../db/query.js';
 import { publish } from '../../../realtime/publish.js';
 import { audit } from '../../identity/audit/audit.js';
-import { lockTill } from '../../sales/till/till.js';
+import { lockTill } from '../../sales/till/queries.js';
 import { todayAt } from '../../stock/ledger/sellable.js';
-import { readTillDays } from './queries.js';
-import { sumByMethod } from './takings.js';
+import { readTillDays, sumTillFlows } from './queries.js';
 
 /** Locks the till until commit, and has other finance screens refresh then. Gives the till's days. */
 export const holdTill = async branch => {
-  await queryRow(lockTill(branch, todayAt(branch)));
+  await lockTill(branch, todayAt(branch));
   await publish(
     { type: 'finance.updated', branchId: branch.id },
     { branchId: branch.id, modules: ['finance'] },
   );
-  return readTillDays(branch);
+  return readTillDays(branch, todayAt(branch));
 };
 
 /** What a close of `date` would count. Without a date it is all that is open, which after today's close is tomorrow's. */
 export const readOpenTill = async (staff, asked) => {
   const branch = branchOf(staff, asked.branchId);
   const { currency } = staff.tenant;
-  const { openDate, firstOpenDate, lastDay, closedThrough, firstFloat } =
-    await readTillDays(branch);
+  const { openDate, firstOpenDate, lastDay, closedThrough, firstFloat } = await readTillDays(
+    branch,
+    todayAt(branch),
+  );
   const date = asked.date ?? openDate;
   const firstDate = firstOpenDate && firstOpenDate < date ? firstOpenDate : date;
 
@@ -42,10 +43,7 @@ export const readOpenTill = async (staff, asked) => {
     lastDay,
     closedThrough,
     openingFloat: toMoney(float?.amount ?? firstFloat, currency),
-    methods: await sumByMethod(
-      sql`branch_id = ${branch.id} AND till_date BETWEEN ${firstDate} AND ${date}`,
-      currency,
-    ),
+    methods: flowsByMethod(await sumTillFlows(branch, firstDate, date), currency),
   };
   return { ...till, expectedCash: expectedCashOf(till, currency) };
 };

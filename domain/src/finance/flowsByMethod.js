@@ -1,0 +1,16 @@
+import { PAYMENT_METHODS, toMoney } from '../money.js';
+import { EXPENSE_METHODS } from './till.js';
+
+const METHODS = [...new Set([...PAYMENT_METHODS, ...EXPENSE_METHODS])];
+
+/** What was taken, refunded and spent by every method, given the sums of those that were used. */
+export const flowsByMethod = (sums, currency) =>
+  METHODS.map(method => {
+    const { taken = 0, refunded = 0, spent = 0 } = sums.find(sum => sum.method === method) ?? {};
+    return {
+      method,
+      taken: toMoney(taken, currency),
+      refunded: toMoney(refunded, currency),
+      spent: toMoney(spent, currency),
+    };
+  });

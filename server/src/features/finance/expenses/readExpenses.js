@@ -1,0 +1,68 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { found } from '@ambervial/domain/errors';
+import { isExpenseClosed } from '@ambervial/domain/finance/till';
+import { toMoney } from '@ambervial/domain/money';
+import { DataTypes, Op } from 'sequelize';
+import { findPage } from '../../../db/findPage.js';
+import { DayClose, Expense } from '../../../db/models/index.js';
+import { periodScope } from '../dayClose/periodScope.js';
+
+const findLastClose = branchId =>
+  DayClose.findOne({ where: { branchId }, order: [['date', 'DESC']] });
+
+const presentExpense = (expense, lastClose) => ({
+  ...expense.get(),
+  staffName: expense.membership.staffName,
+  closed: isExpenseClosed(expense, lastClose),
+});
+
+export const findExpense = async (staff, id) => {
+  const expense = found(await Expense.ofBranches(staff).findByPk(id, { include: 'membership' }));
+  return presentExpense(expense, await findLastClose(expense.branchId));
+};
+
+const inPeriod = ({ branchIds, from, to }) =>
+  Expense.within({ branchId: branchIds, businessDate: { [Op.between]: [from, to] } });
+
+const listExpenses = async (scope, page) => {
+  const { items, nextCursor } = await findPage(
+    inPeriod(scope),
+    { include: 'membership', order: ['businessDate', 'at', 'id'], descending: true },
+    page,
+  );
+  const lastCloses = await Promise.all(scope.branchIds.map(findLastClose));
+  const lastCloseAt = ({ branchId }) => lastCloses.find(close => close?.branchId === branchId);
+  return { items: items.map(item => presentExpense(item, lastCloseAt(item))), nextCursor };
+};
+
+const sumExpenses = async scope => {
+  // As text, since Sequelize would turn the sum into a float.
+  const amount = await inPeriod(scope).sum('amount', { dataType: DataTypes.TEXT });
+  return { amount: toMoney(amount ?? 0, scope.currency) };
+};
+
+export const expensesReport = (staff, query, t) => {
+  const scope = periodScope(staff, query);
+  const column = (name, value = expense => expense[name]) => ({
+    title: t(`finance.field.${name}`),
+    value,
+  });
+
+  return {
+    fileName: t('finance.expensesFile', { from: scope.from, to: scope.to }),
+    readPage: page => listExpenses(scope, page),
+    readTotals: () => sumExpenses(scope),
+    columns: [
+      { title: t('reports.column.date'), value: expense => expense.businessDate },
+      {
+        title: t('reports.column.branchName'),
+        value: expense => branchOf(staff, expense.branchId).name,
+      },
+      column('category', expense => t(`finance.category.${expense.category}`)),
+      column('method', expense => t(`terms.method.${expense.method}`)),
+      { ...column('amount'), isNumber: true },
+      column('note'),
+      column('staffName'),
+    ],
+  };
+};

@@ -1,0 +1,16 @@
+import { inZone } from '@ambervial/domain/time';
+
+/** What the branch's clock showed at a sale or a refund. `zoneAt` gives a branch's zone at an instant. */
+export const clockTimeOf = ({ branchId, at }, zoneAt) =>
+  inZone(at, zoneAt(branchId, at)).toISOTime({ precision: 'minute', includeOffset: false });
+
+/** Completes a sale, whether just made or read again, for `saleReply` and the receipt. */
+export const presentSale = (sale, { cashierName, zoneAt }) => ({
+  ...sale,
+  cashierName,
+  time: clockTimeOf(sale, zoneAt),
+  allocations: sale.allocations.toSorted((one, other) =>
+    one.productId.localeCompare(other.productId),
+  ),
+  refunds: sale.refunds.map(refund => ({ ...refund, time: clockTimeOf(refund, zoneAt) })),
+});

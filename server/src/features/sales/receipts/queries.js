@@ -1,0 +1,25 @@
+import { addDays, startOfDate } from '@ambervial/domain/time';
+import { sql, when } from '../../../db/query.js';
+import { queryPage } from '../../../db/queryPage.js';
+
+const midnightUtc = (date, daysLater) => date && startOfDate(addDays(date, daysLater), 'UTC');
+
+// The business date decides, as it does in the totals. The wider span of instants lets the index find those days.
+// A sale is all returned by its units, since a free item's return pays nothing back.
+const salesAtBranch = ({ branchId, from, to, receiptNo, method, batchIds }) => sql`
+  SELECT s.*,
+    to_json(ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position)) AS item_names,
+    to_json(ARRAY(SELECT method FROM payments WHERE sale_id = s.id ORDER BY position)) AS methods,
+    refunded IS NOT NULL AND (SELECT bool_and(returned_qty = qty) FROM sale_allocations WHERE sale_id = s.id) AS all_returned
+  FROM sales s WHERE branch_id = ${branchId}
+    ${when(from, sql`AND business_date >= ${from} AND at >= ${midnightUtc(from, -1)}`)}
+    ${when(to, sql`AND business_date <= ${to} AND at < ${midnightUtc(to, 2)}`)}
+    ${when(receiptNo, sql`AND receipt_no = ${receiptNo}`)}
+    ${when(method, sql`AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`)}
+    ${when(batchIds, sql`AND EXISTS (SELECT FROM sale_allocations WHERE sale_id = s.id AND batch_id = ANY(${batchIds}))`)}
+    -- The running totals spare a walk through every sale for a method that the branch has never taken.
+    ${when(method, sql`AND EXISTS (SELECT FROM daily_payments WHERE branch_id = ${branchId} AND method = ${method})`)}`;
+
+/** A page of sales, newest first, given the filters for each branch. */
+export const searchSales = (filtersByBranch, page) =>
+  queryPage(filtersByBranch.map(salesAtBranch), { by: ['at', 'id'], descending: true }, page);

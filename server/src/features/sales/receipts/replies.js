@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import {
+  Payment,
+  Refund,
+  RefundLine,
+  RefundPayment,
+  Sale,
+  SaleAllocation,
+  SaleLine,
+  StockBatch,
+} from '../../../db/models/index.js';
+import { fieldsOf } from '../../../http/replies.js';
+
+// Costs stay out of all of these, since cashiers read them.
+
+const time = z.string().meta({ description: 'What the branch’s clock showed, as HH:MM' });
+
+export const refundReply = z
+  .object({
+    ...fieldsOf(Refund, 'id saleId method reason tax total at businessDate'),
+    time,
+    payments: z.array(z.object(fieldsOf(RefundPayment, 'method amount paymentIndex'))),
+    lines: z.array(z.object(fieldsOf(RefundLine, 'productId qty tax total'))),
+  })
+  .meta({ id: 'Refund' });
+
+const saleFields = {
+  ...fieldsOf(
+    Sale,
+    `id branchId receiptNo cashierId customerId orderId subtotal discount tax total change
+    method paymentRef verifiedLocation prescriptionRef businessDate at`,
+  ),
+  time,
+};
+
+export const saleReply = z
+  .object({
+    ...saleFields,
+    cashierName: z.string(),
+    items: z.array(
+      z.object(
+        fieldsOf(SaleLine, 'productId name qty unitPrice taxRate discount tax total scannedLots'),
+      ),
+    ),
+    allocations: z.array(
+      z.object({
+        ...fieldsOf(SaleAllocation, 'productId batchId qty'),
+        ...fieldsOf(StockBatch, 'batchNo expiry'),
+      }),
+    ),
+    payments: z.array(z.object(fieldsOf(Payment, 'method amount paymentRef'))),
+    refunds: z.array(refundReply),
+  })
+  .meta({ id: 'Sale' });
+
+export const listedSale = z.object({
+  ...saleFields,
+  ...fieldsOf(Sale, 'refunded'),
+  itemNames: z.array(z.string()),
+  methods: z.array(z.string()),
+  allReturned: z.boolean(),
+});

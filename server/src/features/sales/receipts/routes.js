@@ -1,0 +1,31 @@
+import { formatQuery } from '@ambervial/domain/schemas/fields';
+import { salesQuerySchema } from '@ambervial/domain/schemas/sales';
+import { canRead } from '../../../http/access.js';
+import { pageOf } from '../../../http/replies.js';
+import { findSale } from './findSale.js';
+import { listSales } from './listSales.js';
+import { receiptPdf } from './receiptPdf.js';
+import { listedSale, saleReply } from './replies.js';
+
+export default [
+  {
+    call: 'GET /sales',
+    summary: 'Sales, newest first',
+    access: canRead('pos', 'finance'),
+    query: salesQuerySchema,
+    reply: pageOf(listedSale),
+    handle: ({ staff, query }) => listSales(staff, query),
+  },
+  {
+    call: 'GET /sales/:id',
+    summary: 'A sale with its items, batches, payments and refunds, or its receipt as a PDF',
+    access: canRead('pos', 'finance'),
+    query: formatQuery('pdf'),
+    reply: saleReply,
+    file: 'application/pdf',
+    handle: async ({ staff, params, query, ...reader }) => {
+      const sale = await findSale(staff, params.id);
+      return query.format === 'pdf' ? receiptPdf(staff, sale, reader) : sale;
+    },
+  },
+];

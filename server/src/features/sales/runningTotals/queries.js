@@ -1,0 +1,46 @@
+import { prepared, run, sql } from '../../../db/query.js';
+import { rowsAsTable } from '../../../db/rowsAsTable.js';
+
+const LINE_TYPES = {
+  productId: 'uuid',
+  qty: 'int',
+  total: 'numeric',
+  tax: 'numeric',
+  cost: 'numeric',
+};
+const PAYMENT_TYPES = { method: 'text', taken: 'numeric', refunded: 'numeric' };
+
+/** Adds to a branch's totals by day, by method and by product. It is one statement, since the till is locked meanwhile. */
+export const addToRunningTotals = (
+  { branchId, businessDate, tillDate },
+  { saleCount = 0, discount = 0, refunded = 0, lines, payments },
+) =>
+  run(
+    prepared(sql`
+    WITH lines AS (SELECT * FROM ${rowsAsTable('line', lines, LINE_TYPES)}),
+    by_day AS (
+      INSERT INTO daily_sales AS t (branch_id, date, sale_count, discount, refunded, total, tax, cost)
+      SELECT ${branchId}, ${businessDate}, ${saleCount}, ${discount}, ${refunded}, sum(total), sum(tax), sum(cost) FROM lines
+      ON CONFLICT (branch_id, date) DO UPDATE SET
+        sale_count = t.sale_count + excluded.sale_count, discount = t.discount + excluded.discount,
+        refunded = t.refunded + excluded.refunded,
+        total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost
+    ), by_method AS (
+      INSERT INTO daily_payments AS t (branch_id, date, till_date, method, taken, refunded)
+      SELECT ${branchId}, ${businessDate}, ${tillDate}, method, sum(taken), sum(refunded)
+      FROM ${rowsAsTable('payment', payments, PAYMENT_TYPES)} GROUP BY method
+      ON CONFLICT (branch_id, date, till_date, method) DO UPDATE SET
+        taken = t.taken + excluded.taken, refunded = t.refunded + excluded.refunded
+    ), by_product_and_day AS (
+      INSERT INTO daily_product_sales AS t (branch_id, date, product_id, qty, total, tax, cost)
+      SELECT ${branchId}, ${businessDate}, product_id, sum(qty), sum(total), sum(tax), sum(cost)
+      FROM lines GROUP BY product_id
+      ON CONFLICT (branch_id, date, product_id) DO UPDATE SET
+        qty = t.qty + excluded.qty, total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost
+    )
+    INSERT INTO monthly_product_sales AS t (branch_id, date, product_id, qty, total, tax, cost)
+    SELECT ${branchId}, date_trunc('month', ${businessDate}::date), product_id, sum(qty), sum(total), sum(tax), sum(cost)
+    FROM lines GROUP BY product_id
+    ON CONFLICT (branch_id, date, product_id) DO UPDATE SET
+      qty = t.qty + excluded.qty, total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost`),
+  );

@@ -1,0 +1,27 @@
+import Big from 'big.js';
+import { addToRunningTotals } from './queries.js';
+
+// Finance and the reports read these totals, so that they never have to add up the sales.
+
+const negative = amount => Big(amount).neg().toFixed();
+
+export const addSaleToTotals = (sale, items, payments) =>
+  addToRunningTotals(sale, {
+    saleCount: 1,
+    discount: sale.discount,
+    lines: items,
+    payments: payments.map(({ method, amount }) => ({ method, taken: amount, refunded: 0 })),
+  });
+
+export const addRefundToTotals = (refund, lines, payments) =>
+  addToRunningTotals(refund, {
+    refunded: refund.total,
+    lines: lines.map(({ productId, qty, total, tax, cost }) => ({
+      productId,
+      qty: -qty,
+      total: negative(total),
+      tax: negative(tax),
+      cost: negative(cost),
+    })),
+    payments: payments.map(({ method, amount }) => ({ method, taken: 0, refunded: amount })),
+  });
