@@ -1,30 +1,38 @@
 import { Op } from 'sequelize';
-import { Branch, Membership, Session } from '../db/models/index.js';
+import { Membership, Session } from '../db/models/index.js';
 
-const staffConditions = async ({ branchId, tenantId, roles }) => {
-  const branch = branchId && (await Branch.findByPk(branchId, { attributes: ['tenantId'] }));
-  if (branch) {
-    return [branchId, null].map(id => ({ tenantId: branch.tenantId, branchId: id, role: roles }));
-  }
-  return tenantId ? [{ tenantId, role: roles }] : [];
-};
-
-const staffIn = async audience =>
-  Membership.findAll({
+const holdersOf = async (where, include) => {
+  const memberships = await Membership.findAll({
     attributes: ['profileId'],
-    where: {
-      active: true,
-      [Op.or]: [{ id: audience.membershipIds }, ...(await staffConditions(audience))],
-    },
+    where: { ...where, active: true },
+    include,
     raw: true,
   });
+  return memberships.map(({ profileId }) => profileId);
+};
+
+const staffOfBranch = (branchId, roles) =>
+  holdersOf(
+    { role: roles, branchId: { [Op.or]: [branchId, null] } },
+    {
+      association: 'tenant',
+      attributes: [],
+      required: true,
+      include: { association: 'branches', attributes: [], where: { id: branchId } },
+    },
+  );
 
 /** Read for each event, so that a sign-out or a deactivation on any server stops events at once. */
-export const sessionsIn = async audience => {
-  const staff = await staffIn(audience);
+export const sessionsIn = async ({ profileIds, membershipIds, branchId, tenantId, roles }) => {
+  const people = await Promise.all([
+    profileIds,
+    membershipIds.length > 0 ? holdersOf({ id: membershipIds }) : [],
+    branchId ? staffOfBranch(branchId, roles) : [],
+    tenantId ? holdersOf({ tenantId, role: roles }) : [],
+  ]);
   return Session.scope('live').findAll({
     attributes: ['id', 'profileId'],
-    where: { profileId: [...audience.profileIds, ...staff.map(({ profileId }) => profileId)] },
+    where: { profileId: people.flat() },
     raw: true,
   });
 };

@@ -1,7 +1,8 @@
 import { Op } from 'sequelize';
 import { Invite, Membership, Product, StockBatch, Tenant } from '../../../db/models/index.js';
 
-const hasAny = async (model, where) => Boolean(await model.findOne({ attributes: ['id'], where }));
+const hasAny = async (model, where, order) =>
+  Boolean(await model.findOne({ attributes: ['id'], where, order }));
 
 /** The pharmacy's settings, and which of the steps that set it up are done. */
 export const readTenant = async staff => {
@@ -10,7 +11,10 @@ export const readTenant = async staff => {
   });
   const checklist = {
     products: await hasAny(Product.ofTenant(staff)),
-    stock: await hasAny(StockBatch, { branchId: tenant.branches.map(({ id }) => id) }),
+    // Unordered, the search would read through other pharmacies' batches first.
+    stock: await hasAny(StockBatch, { branchId: tenant.branches.map(({ id }) => id) }, [
+      'branchId',
+    ]),
     staff:
       (await hasAny(Membership.ofTenant(staff), { id: { [Op.ne]: staff.id } })) ||
       (await hasAny(Invite.ofTenant(staff))),
