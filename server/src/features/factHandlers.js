@@ -3,7 +3,7 @@ import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
 import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
-import { lockCatalogue } from './catalogue/products/catalogueChanges.js';
+import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/days.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
