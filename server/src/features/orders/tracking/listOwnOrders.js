@@ -4,7 +4,7 @@ import { Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { Order, OrderLine, Thread } from '../../../db/models/index.js';
 import { BRANCH_AND_TENANT, toPlainOrder } from '../core/loadOrder.js';
-import { SENT, statusFilters } from './statusFilters.js';
+import { wantedStatuses } from './wantedStatuses.js';
 
 const LINES = {
   association: 'lines',
@@ -25,12 +25,16 @@ const unreadByOrder = async ({ id: profileId }) => {
   return new Map(counts.filter(([, count]) => count > 0));
 };
 
-const attentionFilters = ({ awaitingReply, needsAttention }, unread) => {
+const filtersOf = (query, unread) => {
+  const status = wantedStatuses(query);
+  const wantsSent = query.placed || query.open !== undefined;
   const awaitsReply = [{ status: 'partially_available' }, { id: [...unread.keys()] }];
   return [
-    awaitingReply ? { [Op.or]: awaitsReply } : {},
-    needsAttention ? { [Op.or]: [{ unseenBadNews: true }, ...awaitsReply] } : {},
-  ];
+    status && { status },
+    wantsSent && { submittedAt: { [Op.ne]: null } },
+    query.awaitingReply && { [Op.or]: awaitsReply },
+    query.needsAttention && { [Op.or]: [{ unseenBadNews: true }, ...awaitsReply] },
+  ].filter(Boolean);
 };
 
 /** The lines of an open order say whether their product needs a prescription today. */
@@ -39,15 +43,10 @@ const shownLines = order =>
 
 export const listOwnOrders = async (person, query) => {
   const unread = await unreadByOrder(person);
-  const filters = [
-    query.placed ? SENT : {},
-    ...statusFilters(query),
-    ...attentionFilters(query, unread),
-  ];
   const page = await findPage(
     Order.ofPerson(person),
     {
-      where: { [Op.and]: filters },
+      where: { [Op.and]: filtersOf(query, unread) },
       include: [...BRANCH_AND_TENANT, LINES],
       order: ['createdAt', 'id'],
       descending: !query.oldestFirst,

@@ -1,9 +1,45 @@
-import { literal } from 'sequelize';
-import { sequelize } from '../../../db/connection.js';
+import { queryRow, sql, when } from '../../../db/query.js';
+import { queryPage } from '../../../db/queryPage.js';
 
-/** A subquery for the ids of people who have, for each typed word, a name that starts with it. */
-export const idsOfPeopleNamed = words =>
-  literal(`(
+const FEW_PEOPLE = 30;
+
+/** A condition for the orders of people who have, for each typed word, a name that starts with it. */
+const customerIsNamed = async words => {
+  const people = sql`
     SELECT id FROM profiles WHERE array_to_tsvector(search_words(full_name)) @@ (
-      SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery
-      FROM unnest(search_words(${sequelize.escape(words)})) word))`);
+      SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery FROM unnest(search_words(${words})) word)`;
+  const { count } = await queryRow(sql`SELECT count(*)::int FROM (${people}) people`);
+
+  // The orders of many people soon fill a page in order of time, and IS TRUE keeps the planner from fetching them all.
+  return sql`(o.profile_id IN (${people})) ${when(count > FEW_PEOPLE, sql`IS TRUE`)}`;
+};
+
+/**
+ * A page of the orders sent to these branches, each with its `profile`, `thread`, `heldLots` and `lines`.
+ * It is one statement because, through models, a page misses its speed target.
+ */
+export const searchOrders = async ({ tenantId, branchIds, statuses, number, name }, query) => {
+  const isNamed = name && (await customerIsNamed(name));
+  const ordersOf = branchId => sql`
+    SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at,
+      (SELECT json_build_object('fullName', full_name) FROM profiles WHERE id = o.profile_id) AS profile,
+      (SELECT json_build_object('lastNumber', last_number, 'staffReadNumber', staff_read_number)
+       FROM threads WHERE order_id = o.id) AS thread,
+      (SELECT coalesce(json_agg(json_build_object('qty', qty, 'packedQty', packed_qty)), '[]')
+       FROM held_lots WHERE order_id = o.id) AS held_lots,
+      (SELECT json_agg(json_build_object(
+         'productId', product_id, 'name', name, 'qty', qty, 'reviewStatus', review_status, 'available', available,
+         'substituteProductId', substitute_product_id, 'substituteQty', substitute_qty) ORDER BY position)
+       FROM order_lines WHERE order_id = o.id) AS lines
+    FROM orders o
+    WHERE o.branch_id = ${branchId} AND o.submitted_at IS NOT NULL
+      ${when(statuses, sql`AND o.status = ANY(${statuses})`)}
+      ${when(number, sql`AND o.tenant_id = ${tenantId} AND o.number = ${number}`)}
+      ${when(name, sql`AND ${isNamed}`)}`;
+
+  return queryPage(
+    branchIds.map(ordersOf),
+    { by: ['submitted_at', 'id'], descending: !query.oldestFirst },
+    query,
+  );
+};
