@@ -14,10 +14,15 @@ const saveCount = async (stocktake, { productId, lots }) => {
     order: [['receivedAt', 'DESC']],
     raw: true,
   });
-  const compared = compareWithBooks(lots, batches, stocktake.branchId);
+  const counted = lots.map(({ batchNo, expiry, countedQty }) => ({
+    productId,
+    batchNo,
+    expiry,
+    countedQty,
+  }));
   const lines = await saveCountedLines(
     stocktake,
-    compared.map(lot => ({ ...lot, productId })),
+    compareWithBooks(counted, batches, stocktake.branchId),
   );
   // Under the product's lock, each of its moves so far has at most this id, and each later one a greater.
   const afterMoveId = (await StockMove.max('id')) ?? 0;
