@@ -1,4 +1,4 @@
-import { prepared, queryRows, sql, when } from '../../../db/query.js';
+import { prepared, queryRows, sql, unseen, when } from '../../../db/query.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
 /** Locks the products' levels at a branch, in the order of their ids, and gives the products. */
@@ -12,14 +12,17 @@ export const lockProducts = (branchId, productIds) =>
     ) locked JOIN products p ON p.id = product_id`),
   );
 
-/** Each product's figures beside each of its batches, earliest expiry first. One without batches has a row with no `id`. */
+/**
+ * Each product's figures beside each of its batches, earliest expiry first. One without batches has a row with no `id`.
+ * Every search, barcode and sale runs this, and planning it anew would cost more than running it.
+ */
 export const readShelves = (branchId, productIds, { today, orderId, onHand }) =>
   queryRows(
     prepared(sql`
     SELECT wanted.id AS product_id, stock.*,
       b.id, batch_no, expiry, qty, quarantined_qty, cost_price, supplier_id, recalled, usable_qty,
       held_qty - coalesce((SELECT qty FROM held_lots WHERE batch_id = b.id AND order_id = ${orderId}), 0) AS held_qty
-    FROM unnest(${productIds}::uuid[]) wanted (id)
+    FROM unnest(${unseen(productIds, 'uuid[]')}) wanted (id)
     CROSS JOIN stock_of(${branchId}, wanted.id, ${today}, ${orderId}) stock
     LEFT JOIN batch_states(${today}) b
       ON b.branch_id = ${branchId} AND b.product_id = wanted.id ${when(onHand, sql`AND b.has_units`)}
