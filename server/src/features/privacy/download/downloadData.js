@@ -1,11 +1,10 @@
-import { queryRows } from '../../../db/query.js';
 import { FileReply } from '../../../http/FileReply.js';
 import { loadFromFeatures } from '../../loadFromFeatures.js';
 
 async function* asJson(profileId) {
   yield `{"exportedAt": ${JSON.stringify(new Date())}`;
-  for (const { name, read, select } of await loadFromFeatures('personalData.js')) {
-    yield `,\n"${name}": ${JSON.stringify(await (read?.(profileId) ?? queryRows(select(profileId))), null, 1)}`;
+  for (const { name, read } of await loadFromFeatures('personalData.js')) {
+    yield `,\n"${name}": ${JSON.stringify(await read(profileId), null, 1)}`;
   }
   yield '}\n';
 }
