@@ -1,1 +1,0 @@
-export * from '../handover/handOverOrder.js';
