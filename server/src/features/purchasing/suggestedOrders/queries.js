@@ -5,17 +5,15 @@ import { sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 import { todayAt } from '../../stock/ledger/sellable.js';
 
-/**
- * The products that may need ordering, by name. It leaves out those that would last even if all their recent sales
- * had been made in one day. Drafts count as on order, so that nothing is suggested twice.
- */
-export const pageOfCandidates = (branch, daysOfCover, page) => {
+/** A branch's products by name, each with its stock and what is wanted of it. Drafts count as on order, so that nothing is suggested twice. */
+export const pageOfDemand = (branch, page) => {
   const today = todayAt(branch);
   const { from } = lastDays(USE_WINDOW_DAYS, today);
 
   return queryPage(
     sql`
-      SELECT p.id, p.name, p.strength, p.form, p.pack_size, p.order_multiple, reorder_level, sellable, on_order, waiting
+      SELECT p.id, p.name, p.strength, p.form, p.pack_size, p.order_multiple,
+        reorder_level, sellable, on_order, waiting, sold
       FROM products p JOIN stock_levels level ON level.branch_id = ${branch.id} AND level.product_id = p.id,
       stock_of(${branch.id}, p.id, ${today}),
       LATERAL (
@@ -27,10 +25,10 @@ export const pageOfCandidates = (branch, daysOfCover, page) => {
         SELECT count(*)::int AS waiting FROM stock_alerts WHERE branch_id = ${branch.id} AND product_id = p.id
       ) alerts,
       LATERAL (
-        SELECT sum(qty) AS sold FROM daily_product_sales WHERE branch_id = ${branch.id} AND product_id = p.id AND date >= ${from}
+        SELECT coalesce(sum(qty), 0)::int AS sold FROM daily_product_sales
+        WHERE branch_id = ${branch.id} AND product_id = p.id AND date >= ${from}
       ) sales
-      WHERE p.tenant_id = ${branch.tenantId} AND NOT p.archived
-        AND greatest(sold * ${daysOfCover}, nullif(reorder_level, 0) + 1, waiting) > sellable + on_order`,
+      WHERE p.tenant_id = ${branch.tenantId} AND NOT p.archived`,
     { by: ['name', 'id'] },
     page,
   );

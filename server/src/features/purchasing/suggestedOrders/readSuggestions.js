@@ -3,18 +3,22 @@ import { suggestedQty } from '@ambervial/domain/procurement/suggestion';
 import { cursorAfter } from '../../../db/cursors.js';
 import { Supplier } from '../../../db/models/index.js';
 import { lastDeliveriesOf, recentUseOf } from '../../stock/levels/queries.js';
-import { pageOfCandidates } from './queries.js';
+import { pageOfDemand } from './queries.js';
 
-const CANDIDATES_AT_ONCE = 200;
+const PRODUCTS_AT_ONCE = 250;
 
 const idsOf = products => products.map(({ id }) => id);
 
-const withQuantities = async (branch, products, daysOfCover) => {
-  const uses = new Map((await recentUseOf(branch, idsOf(products))).map(use => [use.id, use]));
-  return products.map(product => {
-    const figures = { ...product, ...uses.get(product.id) };
-    return { ...figures, productId: product.id, qty: suggestedQty(figures, daysOfCover) };
-  });
+const suggestionsAmong = async (branch, products, daysOfCover) => {
+  // Days in stock are slow to count, so they are left uncounted for what would last even if it had all sold in one day.
+  const mayRunShort = products.filter(
+    product => suggestedQty({ ...product, inStockDays: 1 }, daysOfCover) > 0,
+  );
+  const uses = new Map((await recentUseOf(branch, idsOf(mayRunShort))).map(use => [use.id, use]));
+  return mayRunShort
+    .map(product => ({ ...product, ...uses.get(product.id), productId: product.id }))
+    .map(product => ({ ...product, qty: suggestedQty(product, daysOfCover) }))
+    .filter(({ qty }) => qty > 0);
 };
 
 const withLastSuppliers = async products => {
@@ -33,9 +37,8 @@ const withLastSuppliers = async products => {
 export const suggestionsFor = async (branch, daysOfCover, { limit = Infinity, cursor } = {}) => {
   const suggestions = [];
   do {
-    const page = await pageOfCandidates(branch, daysOfCover, { limit: CANDIDATES_AT_ONCE, cursor });
-    const products = await withQuantities(branch, page.items, daysOfCover);
-    suggestions.push(...products.filter(({ qty }) => qty > 0));
+    const page = await pageOfDemand(branch, { limit: PRODUCTS_AT_ONCE, cursor });
+    suggestions.push(...(await suggestionsAmong(branch, page.items, daysOfCover)));
     cursor = page.nextCursor;
   } while (cursor && suggestions.length <= limit);
   return withLastSuppliers(suggestions);

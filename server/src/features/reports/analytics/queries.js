@@ -1,8 +1,7 @@
 import { wholeMonthsOf } from '@ambervial/domain/finance/periods';
 import { spanOfDates } from '@ambervial/domain/time';
-import { queryRow, queryRows, sql } from '../../../db/query.js';
+import { join, queryRow, queryRows, sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
-import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
 /** Whole months come from their own totals, and only the days before and after them are read one by one. */
 export const productsByRevenue = ({ branchIds, from, to }, limit) => {
@@ -17,7 +16,7 @@ export const productsByRevenue = ({ branchIds, from, to }, limit) => {
       SELECT branch_id, product_id, qty, total, tax FROM daily_product_sales
       WHERE date BETWEEN ${start} AND ${to} AND date >= ${end}
     ), best AS (
-      SELECT product_id, sum(qty)::float8 AS qty, sum(total) - sum(tax) AS revenue
+      SELECT product_id, sum(qty)::float8 AS qty, sum(total - tax) AS revenue
       FROM sold WHERE branch_id = ANY(${branchIds}::uuid[])
       GROUP BY product_id ORDER BY revenue DESC, product_id LIMIT ${limit}
     )
@@ -31,17 +30,15 @@ export const productsByRevenue = ({ branchIds, from, to }, limit) => {
  * cancelled orders, since a customer who gives up over a shortfall was not supplied. Rejected lines never count.
  */
 const selectOrderFills = ({ branches, from, to }) => {
-  const periods = branches.map(({ id, timeZone }) => ({
-    branchId: id,
-    ...spanOfDates(from, to, timeZone),
-  }));
+  const inPeriodAtEachBranch = branches.map(({ id, timeZone }) => {
+    const { start, end } = spanOfDates(from, to, timeZone);
+    return sql`o.branch_id = ${id} AND o.submitted_at >= ${start} AND o.submitted_at < ${end}`;
+  });
   return sql`
     SELECT l.id, o.number, o.submitted_at, l.name, l.qty AS requested,
       CASE WHEN o.status = 'completed' THEN least(l.supplied_qty, l.qty) ELSE 0 END AS supplied
-    FROM ${rowsAsTable('period', periods, { branchId: 'uuid', start: 'timestamptz', end: 'timestamptz' })}
-    JOIN orders o ON o.branch_id = period.branch_id AND o.submitted_at >= period.start AND o.submitted_at < period.end
-    JOIN order_lines l ON l.order_id = o.id
-    WHERE l.review_status <> 'rejected'
+    FROM orders o JOIN order_lines l ON l.order_id = o.id
+    WHERE (${join(inPeriodAtEachBranch, ' OR ')}) AND l.review_status <> 'rejected'
       AND (o.status = 'completed' OR o.status = 'cancelled' AND l.available IS NOT NULL)`;
 };
 
