@@ -1,16 +1,10 @@
 import { z } from 'zod';
 import { Product, Sale, StockBatch } from '../../../db/models/index.js';
 import { decimal, fieldsOf, id, pageOf, plainDate } from '../../../http/replies.js';
+import { salesTotals } from '../../finance/takings/replies.js';
 
 // Only the first page has the totals.
-const reportOf = (row, totals) =>
-  pageOf(z.object(row)).extend({ totals: z.object(totals).optional() });
-
-const takings = {
-  ...fieldsOf(Sale, 'discount total tax cost'),
-  revenue: decimal,
-  margin: decimal,
-};
+const reportOf = (row, totals) => pageOf(z.object(row)).extend({ totals: totals.optional() });
 
 const stock = { qty: z.int(), value: decimal };
 
@@ -23,14 +17,14 @@ export const salesPage = reportOf(
     time: z.string(),
     branchName: z.string(),
     methods: z.array(z.string()),
-    ...takings,
+    ...salesTotals.omit({ saleCount: true, refunded: true }).shape,
   },
-  { saleCount: z.int(), refunded: decimal, ...takings },
+  salesTotals,
 );
 
 export const valuationPage = reportOf(
   { ...fieldsOf(Product, 'id name sortName strength form packSize sku'), productId: id, ...stock },
-  { ...stock, inTransit: decimal },
+  z.object({ ...stock, inTransit: decimal }),
 );
 
 export const expiringPage = reportOf(
@@ -40,5 +34,5 @@ export const expiringPage = reportOf(
     branchName: z.string(),
     ...stock,
   },
-  { batchCount: z.int(), ...stock },
+  z.object({ batchCount: z.int(), ...stock }),
 );
