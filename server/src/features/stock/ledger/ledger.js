@@ -6,7 +6,7 @@ import { whyUnsellable } from '@ambervial/domain/stock/whyUnsellable';
 import { Branch } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { lockStock } from './lockStock.js';
-import { findOrCreateBatches, lockProducts, moveWrites, writeMoves } from './queries.js';
+import { findOrCreateBatches, lockProducts, writeMoves } from './queries.js';
 
 // The only module that changes a batch's quantity. Each function runs in the caller's transaction,
 // and `cause` is the moves' `{reason, kind, refId, note, at}`.
@@ -74,20 +74,14 @@ const allocateLines = (stock, lines, { scanned = [], held = [] }) => {
 
 const productIdsOf = lines => [...unitsByProduct(lines).keys()];
 
-const removalsOf = allocations => allocations.map(({ batchId, qty }) => ({ batchId, delta: -qty }));
-
-export const planTaking = (staff, stock, lines, cause) => {
-  const allocations = allocateLines(stock, lines, cause);
-  return { allocations, writes: moveWrites(staff?.id, removalsOf(allocations), cause) };
-};
-
 /**
  * Takes `{productId, qty}` lines from the `stock` that `lockStock` gave, and gives the allocations. It takes the
  * cause's `scanned` packs first, then the lots `held` for the order that is leaving, then what expires first.
  */
 export const takeLockedStock = async (staff, stock, lines, cause) => {
   const allocations = allocateLines(stock, lines, cause);
-  await moveStock(staff, removalsOf(allocations), cause);
+  const moves = allocations.map(({ batchId, qty }) => ({ batchId, delta: -qty }));
+  await moveStock(staff, moves, cause);
   return allocations;
 };
 

@@ -29,42 +29,39 @@ export const readShelves = (branchId, productIds, { today, orderId, onHand }) =>
     ORDER BY wanted.id, expiry, b.id`),
   );
 
-export const moveWrites = (membershipId, moves, { reason, kind, refId, note, at }) => sql`
-  moves AS (
-    SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
-    FROM ${rowsAsTable('given', moves, { batchId: 'uuid', delta: 'int', quarantineDelta: 'int' })} GROUP BY batch_id
-  ), moved AS (
-    UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
-    FROM moves m WHERE b.id = m.batch_id
-    RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
-      coalesce(${at}::timestamptz, clock_timestamp()) AS at
-  ), levels AS (
-    UPDATE stock_levels l SET open_qty = open_qty + opened
-    FROM (SELECT branch_id, product_id, sum(delta - quarantine_delta) AS opened FROM moved GROUP BY 1, 2) change
-    WHERE (l.branch_id, l.product_id) = (change.branch_id, change.product_id)
-  ), changes_by_day AS (
-    INSERT INTO daily_stock_changes AS running (id, branch_id, day_start, qty, value)
-    SELECT coalesce((
-      SELECT id FROM daily_stock_changes WHERE branch_id = change.branch_id AND day_start = change.day_start
-      LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED), gen_random_uuid()), change.*
-    FROM (
-      SELECT branch_id, date_trunc('day', at, 'UTC') AS day_start, sum(delta) AS qty, sum(delta * cost_price) AS value
-      FROM moved GROUP BY 1, 2
-    ) change
-    ON CONFLICT (id) DO UPDATE SET qty = running.qty + excluded.qty, value = running.value + excluded.value
-  ), logged AS (
-    INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
-    SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at FROM moved
-  )`;
-
 /**
  * Applies moves to the batches and their running totals, logs them, and gives the `productIds` of each `branchId`.
  * A day's total goes to one of its rows that nobody holds, or else to a new one, so it never waits for a lock.
  */
-export const writeMoves = (membershipId, moves, cause) =>
+export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at }) =>
   queryRows(
     prepared(sql`
-    WITH ${moveWrites(membershipId, moves, cause)}
+    WITH moves AS (
+      SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
+      FROM ${rowsAsTable('given', moves, { batchId: 'uuid', delta: 'int', quarantineDelta: 'int' })} GROUP BY batch_id
+    ), moved AS (
+      UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
+      FROM moves m WHERE b.id = m.batch_id
+      RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
+        coalesce(${at}::timestamptz, clock_timestamp()) AS at
+    ), levels AS (
+      UPDATE stock_levels l SET open_qty = open_qty + opened
+      FROM (SELECT branch_id, product_id, sum(delta - quarantine_delta) AS opened FROM moved GROUP BY 1, 2) change
+      WHERE (l.branch_id, l.product_id) = (change.branch_id, change.product_id)
+    ), changes_by_day AS (
+      INSERT INTO daily_stock_changes AS running (id, branch_id, day_start, qty, value)
+      SELECT coalesce((
+        SELECT id FROM daily_stock_changes WHERE branch_id = change.branch_id AND day_start = change.day_start
+        LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED), gen_random_uuid()), change.*
+      FROM (
+        SELECT branch_id, date_trunc('day', at, 'UTC') AS day_start, sum(delta) AS qty, sum(delta * cost_price) AS value
+        FROM moved GROUP BY 1, 2
+      ) change
+      ON CONFLICT (id) DO UPDATE SET qty = running.qty + excluded.qty, value = running.value + excluded.value
+    ), logged AS (
+      INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
+      SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at FROM moved
+    )
     SELECT branch_id, array_agg(DISTINCT product_id) AS product_ids FROM moved GROUP BY branch_id ORDER BY branch_id`),
   );
 
