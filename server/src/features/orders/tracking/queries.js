@@ -1,4 +1,4 @@
-import { queryRow, sql, when } from '../../../db/query.js';
+import { queryRow, sql, unseen, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 
 const FEW_PEOPLE = 30;
@@ -16,10 +16,11 @@ const customerIsNamed = async words => {
 
 /**
  * A page of the orders sent to these branches, each with its `profile`, `thread`, `heldLots` and `lines`.
- * It is one statement because, through models, a page misses its speed target.
+ * To meet its speed target it is one statement, which is prepared when there is no filter.
  */
 export const searchOrders = async ({ tenantId, branchIds, statuses, number, name }, query) => {
   const isNamed = name && (await customerIsNamed(name));
+  const isPrepared = !statuses && !number && !name;
   const ordersOf = branchId => sql`
     SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at,
       (SELECT json_build_object('fullName', full_name) FROM profiles WHERE id = o.profile_id) AS profile,
@@ -32,14 +33,14 @@ export const searchOrders = async ({ tenantId, branchIds, statuses, number, name
          'substituteProductId', substitute_product_id, 'substituteQty', substitute_qty) ORDER BY position)
        FROM order_lines WHERE order_id = o.id) AS lines
     FROM orders o
-    WHERE o.branch_id = ${branchId} AND o.submitted_at IS NOT NULL
+    WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL
       ${when(statuses, sql`AND o.status = ANY(${statuses})`)}
       ${when(number, sql`AND o.tenant_id = ${tenantId} AND o.number = ${number}`)}
       ${when(name, sql`AND ${isNamed}`)}`;
 
   return queryPage(
     branchIds.map(ordersOf),
-    { by: ['submitted_at', 'id'], descending: !query.oldestFirst },
+    { by: ['submitted_at', 'id'], descending: !query.oldestFirst, isPrepared },
     query,
   );
 };
