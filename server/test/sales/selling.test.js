@@ -200,3 +200,21 @@ test('a sale after the day’s close counts toward the next close', async () => 
     { days: 1 },
   );
 });
+
+test('quotes, backslashes and dollar signs in a sale are stored as they were typed', async () => {
+  const pharmacy = await createPharmacy();
+  const typed = `A$1 $$ '); \\ "x" :id ?`;
+  const product = await createStockedProduct(pharmacy, { name: typed, price: '2.00' });
+  const { id } = await sell(pharmacy.cashier, [units(product)], {
+    payments: [{ method: 'card', amount: '2.00', paymentRef: typed }],
+    scanned: [{ productId: product.id, batchNo: typed }],
+    prescriptionRef: typed,
+  });
+
+  const { items, payments, prescriptionRef } = await pharmacy.cashier.get(`/sales/${id}`);
+  assert.ok(items[0].name.startsWith(typed));
+  assert.deepEqual(
+    [...items[0].scannedLots, payments[0].paymentRef, prescriptionRef],
+    [typed, typed, typed],
+  );
+});

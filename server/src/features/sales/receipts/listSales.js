@@ -1,7 +1,5 @@
 import { branchesOf } from '@ambervial/domain/branchReach';
 import { StockBatch } from '../../../db/models/index.js';
-import { readZoneHistory } from '../../pharmacy/branches/zoneHistory.js';
-import { clockTimeOf } from './presentSale.js';
 import { searchSales } from './queries.js';
 
 // A product is looked for by its batches, whose ids also tell PostgreSQL whether it sells often.
@@ -11,25 +9,16 @@ const batchIdsOf = async (branchId, productId) => {
 };
 
 export const listSales = async (staff, { branchId, productId, limit, cursor, ...filters }) => {
-  const branches = branchesOf(staff, branchId);
   const filtersByBranch = await Promise.all(
-    branches.map(async ({ id }) => ({
+    branchesOf(staff, branchId).map(async branch => ({
       ...filters,
-      branchId: id,
-      batchIds: productId && (await batchIdsOf(id, productId)),
+      branch,
+      batchIds: productId && (await batchIdsOf(branch.id, productId)),
     })),
   );
-  const [{ items, nextCursor }, zoneAt] = await Promise.all([
-    searchSales(filtersByBranch, { limit, cursor }),
-    readZoneHistory(branches),
-  ]);
-
+  const { items, nextCursor } = await searchSales(filtersByBranch, { limit, cursor });
   return {
-    items: items.map(sale => ({
-      ...sale,
-      time: clockTimeOf(sale, zoneAt),
-      methods: [...new Set(sale.methods)],
-    })),
+    items: items.map(sale => ({ ...sale, methods: [...new Set(sale.methods)] })),
     nextCursor,
   };
 };

@@ -1,7 +1,7 @@
 import { inZone } from '@ambervial/domain/time';
 
 /** What the branch's clock showed at a sale or a refund. `zoneAt` gives a branch's zone at an instant. */
-export const clockTimeOf = ({ branchId, at }, zoneAt) =>
+const clockTimeOf = ({ branchId, at }, zoneAt) =>
   inZone(at, zoneAt(branchId, at)).toISOTime({ precision: 'minute', includeOffset: false });
 
 /** Completes a sale, whether just made or read again, for `saleReply` and the receipt. */

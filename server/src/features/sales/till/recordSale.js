@@ -10,18 +10,18 @@ import { lockTill } from './queries.js';
 const scannedLotsOf = (productId, packs = []) =>
   packs.filter(pack => pack.productId === productId && pack.batchNo).map(pack => pack.batchNo);
 
-const createRowsOf = (sale, model, rows) =>
-  model.bulkCreate(
-    rows.map((row, position) => ({ ...row, position, saleId: sale.id })),
-    { returning: false },
-  );
+// The till is locked while these rows are written, so nothing is read back.
+const insert = (model, rows) => model.bulkCreate(rows, { returning: false });
+
+const partsOf = (sale, rows) =>
+  rows.map((row, position) => ({ ...row, position, saleId: sale.id }));
 
 /**
  * Writes a sale of `lines`, or of what is `priced` already, whose `allocations` have left the stock.
  * It runs in the caller's transaction. Call it last, since the branch's other sales wait from here until the commit.
  */
 export const recordSale = async (staff, branch, details) => {
-  const { id, customerId, orderId, verifiedLocation, prescriptionRef, allocations } = details;
+  const { id, allocations } = details;
   const { currency } = staff.tenant;
   const { lines, ...totals } = details.priced ?? priceSale(details, currency);
   const { payments, change } = settle(totals.total, details.payments, currency);
@@ -34,31 +34,32 @@ export const recordSale = async (staff, branch, details) => {
   }));
 
   const { receiptNo, tillDate } = await lockTill(branch, businessDate, { receipts: 1 });
-  const sale = await Sale.create({
+  const sale = {
     id,
     branchId: branch.id,
     receiptNo,
     cashierId: staff.id,
-    customerId,
-    orderId,
+    customerId: details.customerId ?? null,
+    orderId: details.orderId ?? null,
     ...totals,
     cost: costOf(allocations),
     change,
     method: payments[0].method,
     paymentRef: payments[0].paymentRef,
-    verifiedLocation,
-    prescriptionRef,
+    verifiedLocation: details.verifiedLocation,
+    prescriptionRef: details.prescriptionRef ?? null,
     businessDate,
     tillDate,
     at,
-  });
-  await createRowsOf(sale, SaleLine, items);
-  await createRowsOf(sale, SaleAllocation, allocations);
-  await createRowsOf(sale, Payment, payments);
+  };
+  await insert(Sale, [sale]);
+  await insert(SaleLine, partsOf(sale, items));
+  await insert(SaleAllocation, partsOf(sale, allocations));
+  await insert(Payment, partsOf(sale, payments));
   await addSaleToTotals(sale, items, payments);
 
   return presentSale(
-    { ...sale.get(), items, allocations, payments, refunds: [] },
+    { ...sale, items, allocations, payments, refunds: [] },
     { cashierName: staff.name, zoneAt: () => branch.timeZone },
   );
 };
