@@ -4,8 +4,6 @@ import { publish } from '../../../realtime/publish.js';
 
 // What the form and the import both do around a change of products.
 
-export { lockCatalogue } from './queries.js';
-
 /** The `{action, details}` that the audit log keeps of a change to a product. */
 export const auditedChanges = (before, after) => {
   const name = productLabel(after);

@@ -9,8 +9,9 @@ import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { Product } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
-import { auditedChanges, lockCatalogue, publishProducts } from './catalogueChanges.js';
+import { auditedChanges, publishProducts } from './catalogueChanges.js';
 import { findOwnProduct } from './findOwnProduct.js';
+import { lockCatalogue } from './queries.js';
 
 const HAS_CODE = {
   // Without the cast, Sequelize would double any $ in the code.

@@ -1,4 +1,10 @@
-import { pageByCommonWords, pageByName, pageByNameStart, pageByRarestWord } from './queries.js';
+import {
+  pageByBarcode,
+  pageByCommonWords,
+  pageByName,
+  pageByNameStart,
+  pageByRarestWord,
+} from './queries.js';
 import { guessCommonerWords, readSearch } from './readSearch.js';
 import { searchTermsOf } from './searchTerms.js';
 
@@ -17,12 +23,13 @@ const pageOfMatches = (query, readings) => {
 /**
  * The one product search: a page of a tenant's products, best match first and then by name.
  * `among`, a SELECT of product ids, narrows them, and `withArchived` lists the archived ones too.
+ * `details`, a SELECT of one row about `product.id`, adds its columns to each product without another round trip.
  * `search` holds a page's `limit` and `cursor`, and any of `q`, `barcode`, `category`, `ids` and `archived`.
  */
-export const findProducts = async ({ tenantId, among, withArchived }, search) => {
-  const query = { ...search, tenantId, among, withArchived };
+export const findProducts = async ({ tenantId, among, withArchived, details }, search) => {
+  const query = { ...search, tenantId, among, withArchived, details };
   if (!query.q) {
-    return pageByName(query);
+    return query.barcode ? pageByBarcode(query) : pageByName(query);
   }
   const readings = await readSearch(tenantId, query.q);
   const page = await pageOfMatches(query, readings);

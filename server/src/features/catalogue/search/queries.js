@@ -45,38 +45,47 @@ const rankOf = (q, { phrases, firstWords }) => sql`CASE
 const selectRanked = (query, terms, candidates) => sql`
   SELECT ${COLUMNS}, ${rankOf(query.q, terms)} AS rank FROM products
   WHERE (tenant_id = ${unseen(query.tenantId)}) IS TRUE ${andFilters(query)}
-    AND (${hasCode(query.q)} OR (${candidates}) AND ${hasAllWords(terms)})`;
+    AND (${hasCode(query.q)} OR (${candidates}) AND ${hasAllWords(terms)})
+  ORDER BY rank, sort_name, id`;
 
-const rankedPage = (selects, query) =>
-  queryPage(
-    selects,
+// Each select gives its products in order, so `details` runs for those of one page only.
+const readPage = ({ details, ...query }, ...selects) => {
+  const withDetails = select => sql`
+    SELECT * FROM (${select}) product ${when(details, sql`, LATERAL (${details}) details`)}`;
+  return queryPage(
+    selects.map(withDetails),
     {
-      by: ['rank', 'sort_name', 'id'],
+      by: query.q ? ['rank', 'sort_name', 'id'] : ['sort_name', 'id'],
       hidden: ['rank', 'sort_name'],
-      isPrepared: !query.among && !query.ids,
+      isPrepared: Boolean(query.q || query.barcode) && !query.among && !query.ids,
     },
     query,
   );
+};
 
-export const pageByName = query =>
-  queryPage(
-    sql`SELECT ${COLUMNS} FROM products WHERE tenant_id = ${query.tenantId} ${andFilters(query)}`,
-    { by: ['sort_name', 'id'], hidden: ['sort_name'] },
-    query,
-  );
+export const pageByName = query => {
+  const select = sql`
+    SELECT ${COLUMNS} FROM products WHERE tenant_id = ${query.tenantId} ${andFilters(query)}`;
+  return readPage(query, select);
+};
 
-export const pageByNameStart = (query, start) =>
-  rankedPage(
-    sql`SELECT ${COLUMNS}, 1 AS rank FROM products WHERE ${nameStartsWith(query.tenantId, start)} ${andFilters(query)}`,
-    query,
-  );
+export const pageByBarcode = query => {
+  const select = sql`
+    SELECT ${COLUMNS} FROM products WHERE (tenant_id = ${unseen(query.tenantId)}) IS TRUE ${andFilters(query)}`;
+  return readPage(query, select);
+};
+
+export const pageByNameStart = (query, start) => {
+  const select = sql`
+    SELECT ${COLUMNS}, 1 AS rank FROM products WHERE ${nameStartsWith(query.tenantId, start)} ${andFilters(query)}`;
+  return readPage(query, select);
+};
 
 /** Fetches every product that has the search's rarest word, and ranks them. */
-export const pageByRarestWord = (query, terms) =>
-  rankedPage(
-    selectRanked(query, terms, sql`search @@ ${unseen(terms.rarestWords, 'tsquery')}`),
-    query,
-  );
+export const pageByRarestWord = (query, terms) => {
+  const hasRarestWord = sql`search @@ ${unseen(terms.rarestWords, 'tsquery')}`;
+  return readPage(query, selectRanked(query, terms, hasRarestWord));
+};
 
 /** Ranks only the names that start with the first word, then goes through the rest in order until the page is full. */
 export const pageByCommonWords = (query, terms) => {
@@ -86,7 +95,7 @@ export const pageByCommonWords = (query, terms) => {
     SELECT ${COLUMNS}, 3 AS rank FROM products
     WHERE ${nameStartsWith(query.tenantId, '')} ${andFilters(query)}
       AND ${hasAllWords(terms)} AND ${rankOf(query.q, terms)} = 3`;
-  return rankedPage([selectRanked(query, terms, join(starts, ' OR ')), rest], query);
+  return readPage(query, selectRanked(query, terms, join(starts, ' OR ')), rest);
 };
 
 /** The words of a search, with what the catalogue has of each. A search with marks, as in "no-spa", is also read closed up. */

@@ -4,7 +4,7 @@ import { dateIn } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { ImportRefusal, ImportRow, ProductImport, Recall } from '../../../db/models/index.js';
-import { lockCatalogue } from '../../catalogue/products/catalogueChanges.js';
+import { lockCatalogue } from '../../catalogue/products/queries.js';
 import { IMPORT_COUNTS } from './importCounts.js';
 import { batchesOf, findPossibleMatches } from './queries.js';
 import { savePlan } from './savePlan.js';

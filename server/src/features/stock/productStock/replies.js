@@ -16,7 +16,7 @@ const stockedProduct = product
   })
   .meta({ id: 'StockedProduct' });
 
-const shopProduct = product
+export const shopProduct = product
   .omit({ sku: true, orderMultiple: true, archived: true })
   .extend({ availability: z.enum(['in_stock', 'low', 'out']) })
   .meta({ id: 'ShopProduct' });
