@@ -19,7 +19,7 @@ const answer = (route, config) => async (request, response) => {
   if (result instanceof FileReply) {
     return result.sendTo(response);
   }
-  const reply = route.reply ? route.reply.parse(result) : result;
+  const reply = route.reply.parse(result);
   return reply === undefined
     ? response.status(204).end()
     : response.status(route.creates ? 201 : 200).json(reply);
@@ -39,6 +39,9 @@ export const createRouter = (routes, config) => {
   for (const route of routes.toSorted(byFewestParams)) {
     if (!(route.access instanceof AccessRule)) {
       throw new Error(`${route.call} declares no access rule`);
+    }
+    if (!route.reply) {
+      throw new Error(`${route.call} declares no reply`);
     }
     const [method, path] = route.call.split(' ');
 

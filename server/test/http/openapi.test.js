@@ -42,3 +42,18 @@ test('it gives the limits of a body, the parts of an upload and the shape of an 
   assert.ok(upload.properties.columns);
   assert.deepEqual(Object.keys(components.schemas.Error.properties), ['code', 'message', 'fields']);
 });
+
+test('it gives the status and shape of each reply, or the type of its file', () => {
+  const successOf = (path, method) => {
+    const { default: refusal, ...success } = paths[path][method].responses;
+    return Object.entries(success).map(([status, { content = {} }]) =>
+      [status, ...Object.keys(content)].join(' '),
+    );
+  };
+
+  assert.deepEqual(successOf('/sales', 'post'), ['201 application/json']);
+  assert.deepEqual(successOf('/sales/{id}', 'get'), ['200 application/json application/pdf']);
+  assert.deepEqual(successOf('/expenses/{id}', 'delete'), ['204']);
+  assert.equal(components.schemas.Sale.properties.total.format, 'decimal');
+  assert.deepEqual(components.schemas.Sale.properties.at, { type: 'string', format: 'date-time' });
+});
