@@ -4,8 +4,8 @@ import { addDays, DAY_MS } from '@ambervial/domain/time';
 import Big from 'big.js';
 import Papa from 'papaparse';
 import { Product, Supplier } from '../../../server/src/db/models/index.js';
+import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 import { addStock } from '../../../server/src/features/stock/ledger/ledger.js';
-import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
 import { createRandom } from '../random.js';
 
 const CATALOGUE = Papa.parse(readFileSync(new URL('../catalogue.csv', import.meta.url), 'utf8'), {

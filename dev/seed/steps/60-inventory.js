@@ -6,6 +6,7 @@ import { waitForStock } from '../../../server/src/features/care/backInStock/wait
 import { markRead } from '../../../server/src/features/care/notices/markRead.js';
 import { liftRecall } from '../../../server/src/features/care/recalls/liftRecall.js';
 import { recallLot } from '../../../server/src/features/care/recalls/recallLot.js';
+import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 import {
   adjustBatch,
   quarantineBatch,
@@ -13,7 +14,6 @@ import {
 import { addStock } from '../../../server/src/features/stock/ledger/ledger.js';
 import { lockStock } from '../../../server/src/features/stock/ledger/lockStock.js';
 import { setReorderLevels } from '../../../server/src/features/stock/ledger/reorderLevels.js';
-import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
 import { postStocktake } from '../../../server/src/features/stock/stocktakes/closeStocktake.js';
 import { openStocktake } from '../../../server/src/features/stock/stocktakes/openStocktake.js';
 import { recordCount } from '../../../server/src/features/stock/stocktakes/recordCount.js';

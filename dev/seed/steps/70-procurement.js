@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@ambervial/domain/time';
+import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 import { advancePurchaseOrder } from '../../../server/src/features/purchasing/purchaseOrders/advancePurchaseOrder.js';
 import { bookDelivery } from '../../../server/src/features/purchasing/purchaseOrders/bookDelivery.js';
 import { createPurchaseOrder } from '../../../server/src/features/purchasing/purchaseOrders/savePurchaseOrder.js';
-import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
 
 const ORDERS = [
   {

@@ -8,7 +8,7 @@ import {
   setOpeningFloat,
 } from '../../../server/src/features/finance/cashDrawer/openTill.js';
 import { closeDay } from '../../../server/src/features/finance/dayClose/dayCloses.js';
-import { todayAt } from '../../../server/src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 
 const CLOSED_DAYS = 10;
 

@@ -5,7 +5,7 @@ import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
 import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
 import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
-import { recountDays } from './health/readings/days.js';
+import { recountDays } from './health/readings/dayTotals.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
 import { publishStock } from './stock/ledger/publishStock.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sumOf } from '@ambervial/domain/money';
 import { addDays } from '@ambervial/domain/time';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { pdfText } from '../support/pdfText.js';

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { sumOf } from '@ambervial/domain/money';
 import { addDays, DAY_MS, startOfDate } from '@ambervial/domain/time';
 import Papa from 'papaparse';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { openShop } from '../orders/openShop.js';
 import { placeOrder, readyOrder } from '../support/orders.js';
 import { createBranch, createPerson, createPharmacy, createStaff } from '../support/people.js';

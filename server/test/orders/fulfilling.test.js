@@ -5,7 +5,7 @@ import { addDays, HOUR_MS } from '@ambervial/domain/time';
 import { Order, Sale, StockBatch } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { cancelOpenOrders } from '../../src/features/orders/cancelling/cancelOpenOrders.js';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { assertRefused } from '../support/client.js';
 import { deliveryNear, placeOrder, readyOrder } from '../support/orders.js';
 import { createStaff } from '../support/people.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@ambervial/domain/time';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { assertRefused } from '../support/client.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
 import { createBatch, createStockedProduct } from '../support/products.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson } from '../support/people.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sequelize } from '../../src/db/connection.js';
 import { queryRow, queryRows, sql } from '../../src/db/query.js';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { addDays } from '@ambervial/domain/time';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
 import { refundOf, saleOf, units } from '../support/sales.js';
 import { batchesOf, countOf } from '../support/stock.js';

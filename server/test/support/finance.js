@@ -1,5 +1,5 @@
 import { addDays } from '@ambervial/domain/time';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { openCounter } from './sales.js';
 import { sellAt } from './sellAt.js';
 import { daysAgo, MIDDAY_ZONE } from './time.js';

@@ -1,8 +1,8 @@
 import { addDays } from '@ambervial/domain/time';
 import { inTransaction } from '../../src/db/connection.js';
 import { Product, StockBatch } from '../../src/db/models/index.js';
+import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { addStock } from '../../src/features/stock/ledger/ledger.js';
-import { todayAt } from '../../src/features/stock/ledger/sellable.js';
 
 export const createProduct = ({ tenant }, details) =>
   Product.create({

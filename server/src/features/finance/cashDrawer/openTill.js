@@ -7,8 +7,8 @@ import { inTransaction } from '../../../db/connection.js';
 import { OpeningFloat } from '../../../db/models/index.js';
 import { publish } from '../../../realtime/publish.js';
 import { audit } from '../../identity/audit/audit.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { lockTill } from '../../sales/till/queries.js';
-import { todayAt } from '../../stock/ledger/sellable.js';
 import { readTillDays, sumTillFlows } from './queries.js';
 
 /** Locks the till until commit, and has other finance screens refresh then. Gives the till's days. */

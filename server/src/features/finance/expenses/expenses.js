@@ -6,7 +6,7 @@ import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { Expense } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
-import { todayAt } from '../../stock/ledger/sellable.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { holdTill, readOpenTill } from '../cashDrawer/openTill.js';
 import { findExpense } from './readExpenses.js';
 

@@ -5,7 +5,7 @@ import { toMoney } from '@ambervial/domain/money';
 import { DataTypes, Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { DayClose, Expense } from '../../../db/models/index.js';
-import { periodScope } from '../dayClose/periodScope.js';
+import { periodScope } from '../periods/periodScope.js';
 
 const findLastClose = branchId =>
   DayClose.findOne({ where: { branchId }, order: [['date', 'DESC']] });

@@ -1,7 +1,7 @@
 import { expenseSchema, reportQuerySchema } from '@ambervial/domain/schemas/finance';
 import { canRead, canWrite } from '../../../http/access.js';
 import { noContent } from '../../../http/replies.js';
-import { serveReport } from '../dayClose/serveReport.js';
+import { serveReport } from '../periods/serveReport.js';
 import { addExpense, removeExpense } from './expenses.js';
 import { expensesReport } from './readExpenses.js';
 import { expenseReply, expensesReply } from './replies.js';

@@ -1,7 +1,7 @@
 import { periodSchema } from '@ambervial/domain/schemas/finance';
 import { canRead } from '../../../http/access.js';
-import { summarisePeriod } from '../dayClose/takings.js';
 import { takingsReply } from './replies.js';
+import { summarisePeriod } from './takings.js';
 
 export default [
   {

@@ -7,7 +7,7 @@ import { dateIn, lastDays } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { Measurement } from '../../../db/models/index.js';
 import { readPrograms } from '../programs/readEnrollments.js';
-import { readDays } from '../readings/days.js';
+import { readDays } from '../readings/dayTotals.js';
 import { readLatest } from '../readings/readMeasurements.js';
 
 const readSeries = (person, type, takenAt) =>

@@ -9,7 +9,7 @@ import { Profile } from '../../../db/models/index.js';
 import { pdfReply } from '../../../documents/pdfReply.js';
 import { inOwnDirection } from '../../../documents/typeset/rightToLeft.js';
 import { adherenceOf, currentMedicines } from '../medicines/readMedicines.js';
-import { readDays } from '../readings/days.js';
+import { readDays } from '../readings/dayTotals.js';
 import { readSummary } from './readSummary.js';
 import { medicinesSection } from './sections/medicines.js';
 import { note, PAGE_MARGIN } from './sections/parts.js';

@@ -5,7 +5,7 @@ import { dateIn, lastDays } from '@ambervial/domain/time';
 import { findPage } from '../../../db/findPage.js';
 import { inPeriod } from '../../../db/inPeriod.js';
 import { Measurement } from '../../../db/models/index.js';
-import { readDays } from './days.js';
+import { readDays } from './dayTotals.js';
 import { newestOfEachType } from './queries.js';
 
 const RECENT_READINGS = 5;

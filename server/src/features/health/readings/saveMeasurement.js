@@ -3,7 +3,7 @@ import { isRunningDay } from '@ambervial/domain/health/deviceRecords';
 import { dateIn } from '@ambervial/domain/time';
 import { createOnce } from '../../../db/createOnce.js';
 import { DiscardedRecord, Measurement } from '../../../db/models/index.js';
-import { changeReadings } from './days.js';
+import { changeReadings } from './dayTotals.js';
 import { findMeasurement } from './readMeasurements.js';
 
 const enteredNow = reading => ({ ...checkReading(reading, Date.now()), recordedAt: new Date() });

@@ -4,7 +4,7 @@ import { isUnchanged, syncedTime, toSyncedAs } from '@ambervial/domain/health/de
 import { syncedReadingSchema } from '@ambervial/domain/schemas/health';
 import { DiscardedRecord, Measurement } from '../../../db/models/index.js';
 import { validate } from '../../../http/validate.js';
-import { changeReadings } from './days.js';
+import { changeReadings } from './dayTotals.js';
 
 const REPLACED_BY_SYNC = [
   'type',

@@ -1,9 +1,9 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { planDelivery } from '@ambervial/domain/procurement/purchaseOrders';
 import { createOnce } from '../../../db/createOnce.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { addStock } from '../../stock/ledger/ledger.js';
 import { findRecallsOf } from '../../stock/ledger/recalledLots.js';
-import { todayAt } from '../../stock/ledger/sellable.js';
 import { recordStep } from './advancePurchaseOrder.js';
 import { findPurchaseOrder, lockForStep } from './readPurchaseOrders.js';
 import { saveLines } from './saveLines.js';

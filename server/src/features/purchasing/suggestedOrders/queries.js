@@ -3,7 +3,7 @@ import { USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
 import { lastDays } from '@ambervial/domain/time';
 import { sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
-import { todayAt } from '../../stock/ledger/sellable.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** A branch's products by name, each with its stock and what is wanted of it. Drafts count as on order, so that nothing is suggested twice. */
 export const pageOfDemand = (branch, page) => {

@@ -1,5 +1,5 @@
 import { shareOf } from '@ambervial/domain/finance/takings';
-import { periodScope } from '../../finance/dayClose/periodScope.js';
+import { periodScope } from '../../finance/periods/periodScope.js';
 import { orderFillTotals, pageOfOrderFills } from './queries.js';
 
 export const readFillRate = async scope => {

@@ -1,7 +1,7 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { lengthOf, periodBefore } from '@ambervial/domain/finance/periods';
 import { LIMITS } from '@ambervial/domain/limits';
-import { periodScope } from '../../finance/dayClose/periodScope.js';
+import { periodScope } from '../../finance/periods/periodScope.js';
 import { readFillRate } from './fillRate.js';
 import { readRevenue } from './revenue.js';
 import { countStockOuts } from './stockOuts.js';

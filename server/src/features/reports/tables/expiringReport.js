@@ -7,7 +7,7 @@ import { addDays } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { StockBatch } from '../../../db/models/index.js';
-import { branchScope } from '../../finance/dayClose/periodScope.js';
+import { branchScope } from '../../finance/periods/periodScope.js';
 import { expiringTotals } from './queries.js';
 import { reportColumns } from './reportColumns.js';
 

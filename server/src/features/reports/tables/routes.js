@@ -1,6 +1,6 @@
 import { reportQuerySchema } from '@ambervial/domain/schemas/finance';
 import { canRead } from '../../../http/access.js';
-import { serveReport } from '../../finance/dayClose/serveReport.js';
+import { serveReport } from '../../finance/periods/serveReport.js';
 import { expiringReport } from './expiringReport.js';
 import { expiringPage, salesPage, valuationPage } from './replies.js';
 import { salesReport } from './salesReport.js';

@@ -1,8 +1,8 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { splitTakings } from '@ambervial/domain/finance/takings';
 import { inZone } from '@ambervial/domain/time';
-import { periodScope } from '../../finance/dayClose/periodScope.js';
-import { sumSales } from '../../finance/dayClose/takings.js';
+import { periodScope } from '../../finance/periods/periodScope.js';
+import { sumSales } from '../../finance/takings/takings.js';
 import { readZoneHistory } from '../../pharmacy/branches/zoneHistory.js';
 import { pageOfSalesAndRefunds } from './queries.js';
 import { reportColumns } from './reportColumns.js';

@@ -1,6 +1,6 @@
 import { toCost } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { branchScope } from '../../finance/dayClose/periodScope.js';
+import { branchScope } from '../../finance/periods/periodScope.js';
 import { endOfDayAt } from '../../pharmacy/branches/zoneHistory.js';
 import { pageOfStockHeld, pageOfStockInTransit, valuationTotals } from './queries.js';
 import { reportColumns } from './reportColumns.js';

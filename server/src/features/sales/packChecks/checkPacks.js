@@ -5,7 +5,7 @@ import { found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { refusalOfPack } from '@ambervial/domain/sales/refusalOfPack';
 import { Product, Recall, StockBatch } from '../../../db/models/index.js';
-import { todayAt } from '../../stock/ledger/sellable.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** The products' batches at every branch, and their recalls that are in force. */
 const readKnownLots = async (branch, productIds) => ({

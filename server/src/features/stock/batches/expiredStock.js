@@ -7,9 +7,9 @@ import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { StockBatch } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { moveStock } from '../ledger/ledger.js';
 import { lockStock } from '../ledger/lockStock.js';
-import { todayAt } from '../ledger/sellable.js';
 
 const findExpiredBatches = (branch, today) =>
   StockBatch.findAll({

@@ -4,8 +4,8 @@ import { roleCan } from '@ambervial/domain/roles';
 import { Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { StockBatch } from '../../../db/models/index.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { readStock } from '../ledger/readStock.js';
-import { todayAt } from '../ledger/sellable.js';
 import { hasUsableUnits } from './queries.js';
 
 const SUPPLIER = { association: 'supplier', attributes: ['name'] };

@@ -1,5 +1,5 @@
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { readShelves } from './queries.js';
-import { todayAt } from './sellable.js';
 
 /**
  * A Map from each product's id to its `{onHand, reserved, sellable, nextExpiry, batches}` at a branch.

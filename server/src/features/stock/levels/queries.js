@@ -2,7 +2,7 @@ import { USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays, startOfDate } from '@ambervial/domain/time';
 import { queryRow, queryRows, sql } from '../../../db/query.js';
-import { todayAt } from '../ledger/sellable.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** Every product's level at a branch. Its `shortage` is the one definition of low and out of stock. */
 const selectLevels = branch => sql`

@@ -5,7 +5,7 @@ import { daysOfCover, MOST_COUNTED, stockStatus } from '@ambervial/domain/stock/
 import { StockAlert } from '../../../db/models/index.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { findProducts } from '../../catalogue/search/findProducts.js';
-import { todayAt } from '../ledger/sellable.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import {
   countProducts,
   lastDeliveriesOf,

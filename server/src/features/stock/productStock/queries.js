@@ -1,5 +1,5 @@
 import { sql } from '../../../db/query.js';
-import { todayAt } from '../ledger/sellable.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** Selects the stock of `product.id` at a branch, with the gravest reason why some of it cannot be sold. */
 export const selectStock = branch => {

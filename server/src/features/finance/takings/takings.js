@@ -1,8 +1,8 @@
 import { flowsByMethod } from '@ambervial/domain/finance/flowsByMethod';
 import { splitTakings } from '@ambervial/domain/finance/takings';
 import { toMoney } from '@ambervial/domain/money';
-import { sumDailySales, sumPeriodFlows } from '../takings/queries.js';
-import { periodScope } from './periodScope.js';
+import { periodScope } from '../periods/periodScope.js';
+import { sumDailySales, sumPeriodFlows } from './queries.js';
 
 /** A period's sales from the running totals. Finance, Reports and Analytics all read this. */
 export const sumSales = async ({ currency, ...period }) => {

@@ -1,6 +1,6 @@
 import { branchesOf } from '@ambervial/domain/branchReach';
 import { completePeriod } from '@ambervial/domain/finance/periods';
-import { todayAt } from '../../stock/ledger/sellable.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** The branches that a report covers. `today` is the latest date that any of them has reached. */
 export const branchScope = (staff, branchId) => {
