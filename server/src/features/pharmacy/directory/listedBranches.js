@@ -3,7 +3,7 @@ import { Branch } from '../../../db/models/index.js';
 import { listedBranchReply } from './replies.js';
 
 /** What individuals may know of a branch that has its `tenant` included. */
-export const toListedBranch = branch => {
+const toListedBranch = branch => {
   const { publicName, deliveryEnabled, currency, programsEnabled } = branch.tenant;
   return listedBranchReply.parse({
     ...branch.get(),
