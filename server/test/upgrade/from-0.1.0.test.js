@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sell, units } from '../support/sales.js';
+import { readEverything } from './support/readEverything.js';
 import { staffAs, withRelease } from './support/withRelease.js';
 
 const tables = withRelease('0.1.0');
@@ -10,6 +11,12 @@ const itemsOf = async path => (await (await staffAs('pharmacist')).get(path)).it
 test('every row keeps every value', () => {
   assert.equal(tables.kept.length, 47);
   assert.deepEqual(tables.changed, []);
+});
+
+test('all that was stored fits the replies of today', async () => {
+  const { answered, failed } = await readEverything();
+  assert.deepEqual(failed, []);
+  assert.ok(answered.has('/orders/:id/snapshot') && answered.has('/me/data'));
 });
 
 test('sales are listed with their items and refunds, and orders with their lines', async () => {

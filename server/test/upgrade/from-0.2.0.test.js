@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { deliveryOf } from '../support/procurement.js';
 import { sell } from '../support/sales.js';
+import { readEverything } from './support/readEverything.js';
 import { personNamed, staffAs, withRelease } from './support/withRelease.js';
 
 const tables = withRelease('0.2.0');
@@ -11,6 +12,12 @@ const firstOf = async (client, path) => (await client.get(path)).items[0];
 test('every row keeps every value', () => {
   assert.deepEqual(tables.changed, []);
   assert.equal(tables.kept.length, 59);
+});
+
+test('all that was stored fits the replies of today', async () => {
+  const { answered, failed } = await readEverything();
+  assert.deepEqual(failed, []);
+  assert.ok(answered.has('/orders/:id/snapshot') && answered.has('/me/data'));
 });
 
 test('a medicine has its times, stock and logged doses', async () => {
