@@ -32,9 +32,10 @@ export const lotsOnSheet = (lines, batches, followed) =>
     .map(lot => {
       const {
         expectedQty,
+        countedQty,
         changeQty,
         shelfQty,
         questions = [],
       } = followed.find(looksLike(lot)) ?? lot;
-      return { ...lot, expectedQty, changeQty, shelfQty, questions };
+      return { ...lot, expectedQty, countedQty, changeQty, shelfQty, questions };
     });

@@ -1,4 +1,5 @@
 import { allocate } from './allocate.js';
+import { isSameLot } from './isSameLot.js';
 import { lotKey } from './planCounts.js';
 import { isPicked, weighMove } from './weighMove.js';
 
@@ -31,6 +32,23 @@ const lotsBefore = ({ batches, counts, moves }) =>
       ];
     }),
   );
+
+/** A lot that was counted before it was booked may have been given another expiry. Its count moves to the booked one. */
+const countsOnBookedLots = ({ batches, counts, moves }) =>
+  counts.flatMap(count => {
+    const isBooked = batches.some(batch => lotKey(batch) === lotKey(count));
+    const arrival = moves.find(
+      move => move.id > count.afterMoveId && move.delta > 0 && isSameLot(move, count),
+    );
+    const wasEmpty =
+      arrival && lotsBefore({ batches, counts, moves }).get(lotKey(arrival)).inBooks === 0;
+    return !isBooked && wasEmpty
+      ? [
+          { ...count, countedQty: 0 },
+          { ...count, expiry: arrival.expiry },
+        ]
+      : count;
+  });
 
 /** Adds up what one document did to a lot between two counts: a box less what it lacked, a transfer and its cancelling. */
 const netMoves = ({ counts, moves }) => {
@@ -121,7 +139,8 @@ const applyMove = (lot, others, move) => {
  * of today. Gives each lot that was counted or must change: the `changeQty` that brings its books to the `shelfQty`,
  * and the `questions` that the books cannot settle. Until a move has an `answer`, the likeliest stands.
  */
-export const followShelf = history => {
+export const followShelf = recorded => {
+  const history = { ...recorded, counts: countsOnBookedLots(recorded) };
   const lots = lotsBefore(history);
   const steps = [
     ...netMoves(history).map(move => ({ place: move.id, apply: applyMove, event: move })),

@@ -171,6 +171,19 @@ test('packs counted beyond a new lot’s delivery take its cost', async () => {
   );
 });
 
+test('a new lot that is counted with another expiry than its delivery’s is there once', async () => {
+  const shelf = await openCount(pharmacy, {});
+  await pharmacy.inventory.post(`${shelf.path}/counts`, {
+    productId: shelf.product.id,
+    lots: [{ batchNo: 'a', expiry: '2097-01-15', countedQty: 6 }],
+  });
+  await shelf.deliver(6);
+
+  assert.equal((await shelf.questions()).length, 1);
+  assert.deepEqual(await shelf.post(), { A: 6 });
+  assert.deepEqual(await shelf.lotsOn('differences'), []);
+});
+
 test('packs lost on the way here are not the ones that the count missed', async () => {
   const shelf = await counted({ A: 30 }, { A: 27 });
   await transferIn(shelf, 10, 8);

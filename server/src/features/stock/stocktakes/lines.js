@@ -32,7 +32,7 @@ export const saveFollowedLines = stocktake => {
     ...lot,
     shiftedQty: changeQty - (lot.countedQty === null ? 0 : lot.countedQty - lot.expectedQty),
   }));
-  return saveLines(stocktake, lots, ['expectedQty', 'costPrice', 'shiftedQty']);
+  return saveLines(stocktake, lots, ['expectedQty', 'countedQty', 'costPrice', 'shiftedQty']);
 };
 
 /** The lots that posting changes. A stocktake's `followed` lots stand for the stored lines of their products. */
