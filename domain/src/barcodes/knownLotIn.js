@@ -1,3 +1,4 @@
+import { comparableLot } from '../stock/isSameLot.js';
 import { lacksSeparators } from './gs1.js';
 
 // What may stand around a lot on a medicine pack: dates, and then a serial number, a national code or a count.
@@ -20,5 +21,5 @@ const holdsLot = (code, lot) =>
  */
 export const knownLotIn = (code, lots) =>
   lots
-    .filter(lot => lacksSeparators(code) && holdsLot(code.toUpperCase(), lot.toUpperCase()))
+    .filter(lot => lacksSeparators(code) && holdsLot(comparableLot(code), comparableLot(lot)))
     .sort((one, other) => other.length - one.length)[0];

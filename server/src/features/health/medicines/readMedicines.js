@@ -2,7 +2,7 @@ import { found } from '@ambervial/domain/errors';
 import { withShare } from '@ambervial/domain/medicines/adherence';
 import { isCurrent, isoOf } from '@ambervial/domain/medicines/schedule';
 import { dateIn, DAY_MS, spanOfDates } from '@ambervial/domain/time';
-import { col, fn, Op, Transaction } from 'sequelize';
+import { col, fn, Op } from 'sequelize';
 import { Medicine } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 import { doseCountsByDosage } from './queries.js';
@@ -13,7 +13,7 @@ const RECENT_MS = 2 * DAY_MS;
 const BY_NAME = [fn('lower', col('Medicine.name')), 'startDate', 'id'];
 
 /** Whatever changes a medicine's logs, stock or schedule holds this lock on it. */
-export const MEDICINE_LOCK = Transaction.LOCK.NO_KEY_UPDATE;
+export const MEDICINE_LOCK = 'NO KEY UPDATE';
 
 // The rules know a dose by its time as ISO text.
 const toMedicineWithLogs = ({ logs, unskippedLogs: [last], ...medicine }) => ({

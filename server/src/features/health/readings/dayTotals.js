@@ -1,6 +1,6 @@
 import { MEASUREMENT_TYPES } from '@ambervial/domain/health/measurementTypes';
 import { addDays, dateIn, spanOfDates } from '@ambervial/domain/time';
-import { Op, Transaction } from 'sequelize';
+import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { MeasurementDay, Profile } from '../../../db/models/index.js';
 import { publish } from '../../../realtime/publish.js';
@@ -15,7 +15,7 @@ const distinct = values => [...new Set(values)];
 const lockZone = async profileId => {
   const { timeZone } = await Profile.findByPk(profileId, {
     attributes: ['timeZone'],
-    lock: Transaction.LOCK.NO_KEY_UPDATE,
+    lock: 'NO KEY UPDATE',
   });
   return timeZone;
 };

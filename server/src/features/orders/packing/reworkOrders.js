@@ -1,4 +1,4 @@
-import { branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
+import { branchOf } from '@ambervial/domain/branchReach';
 import { areSamePicks } from '@ambervial/domain/orders/heldLots';
 import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { inTransaction } from '../../../db/connection.js';
@@ -36,8 +36,8 @@ export const reworkOrders = async (branch, productIds) => {
 
 /** Brings one order up to date before staff rely on its lots, since they may have expired. */
 export const reworkOrder = async (staff, orderId) => {
-  const reservations = await Reservation.findAll({
-    where: { orderId, branchId: branchIdsOf(staff) },
+  const reservations = await Reservation.ofBranches(staff).findAll({
+    where: { orderId },
     raw: true,
   });
   if (reservations.length > 0) {

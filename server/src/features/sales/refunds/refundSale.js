@@ -5,7 +5,6 @@ import { costOf } from '@ambervial/domain/sales/costOf';
 import { priceRefund } from '@ambervial/domain/sales/priceRefund';
 import { shareRefund } from '@ambervial/domain/sales/shareRefund';
 import { dateIn } from '@ambervial/domain/time';
-import { Transaction } from 'sequelize';
 import { createOnce } from '../../../db/createOnce.js';
 import { Refund, RefundLine, RefundPayment, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
@@ -51,7 +50,7 @@ export const refundSale = async (
 
   const create = async () => {
     const approver = approverOf('refund', staff, colleague);
-    const locked = await Sale.findByPk(saleId, { lock: Transaction.LOCK.NO_KEY_UPDATE });
+    const locked = await Sale.findByPk(saleId, { lock: 'NO KEY UPDATE' });
     // Read under the lock, to see a refund that was being made meanwhile.
     const sale = await findSale(staff, saleId);
     const { currency } = staff.tenant;
