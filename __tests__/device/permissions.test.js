@@ -67,5 +67,7 @@ test('both platforms bundle every font, and iOS registers it', () => {
   expect(capturesIn(read('android/app/build.gradle'), /"(\S+\.ttf)"/g)).toEqual(fonts);
   expect(capturesIn(project, /path = "\.\.\/(\S+\.ttf)"/g).filter(existsSync)).toEqual(paths);
   expect(capturesIn(project, /(\S+\.ttf) in Resources \*\/,/g)).toEqual(fonts);
-  expect(capturesIn(infoPlist, />(\S+\.ttf)</g)).toEqual([...fonts, 'MaterialIcons.ttf'].sort());
+  expect(capturesIn(infoPlist, />(\S+\.ttf)</g)).toEqual(
+    [...fonts, 'MaterialDesignIcons.ttf'].sort(),
+  );
 });

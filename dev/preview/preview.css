@@ -11,8 +11,8 @@
   src: url('lato-webfont/fonts/Lato-Black.ttf');
 }
 @font-face {
-  font-family: MaterialIcons-Regular;
-  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
 html,

@@ -48,14 +48,19 @@ export const readPage = () => {
 
   const root =
     [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.getElementById('app');
-  const inView = [...root.querySelectorAll('*')].filter(
-    element => element.checkVisibility() && !getComputedStyle(element).fontFamily.includes('Icons'),
-  );
+  const isIcon = element => getComputedStyle(element).fontFamily.includes('Icons');
+  // The icon library draws a name that it does not know as a question mark.
+  const readIcon = ({ textContent, parentElement }) =>
+    textContent === '?' ? [{ text: parentElement.textContent, flaw: 'unknown icon' }] : [];
 
-  return inView.flatMap(element => [
+  const readText = element => [
     ...(element.ariaLabel ? [{ text: element.ariaLabel }] : []),
     ...[...element.childNodes]
       .filter(node => node instanceof Text && node.data.trim())
       .map(node => ({ text: node.data, flaw: flawOf(node) })),
-  ]);
+  ];
+
+  return [...root.querySelectorAll('*')]
+    .filter(element => element.checkVisibility())
+    .flatMap(element => (isIcon(element) ? readIcon(element) : readText(element)));
 };

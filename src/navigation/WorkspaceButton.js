@@ -28,7 +28,7 @@ const WorkspaceButton = ({ showsName }) => {
           </Text>
         </Column>
       )}
-      <Icon name="unfold-more" />
+      <Icon name="unfold-more-horizontal" />
     </Touchable>
   );
 };

@@ -19,7 +19,7 @@ const CameraDialog = ({ Preview, previewProps, footer, ...dialog }) => {
     <Dialog fixed wide {...dialog} footer={!problem && footer}>
       {problem ? (
         <EmptyState
-          icon="no-photography"
+          icon="camera-off"
           title={t(`common.camera.${problem}`)}
           message={t(`common.camera.${problem}Hint`)}
           action={

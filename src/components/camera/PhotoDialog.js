@@ -24,13 +24,7 @@ const PhotoDialog = ({ title, onPhoto, onClose }) => {
       Preview={camera.Viewfinder}
       previewProps={{ ref: viewfinder }}
       footer={
-        <Button
-          large
-          grow
-          icon="photo-camera"
-          label={t('common.camera.takePhoto')}
-          onPress={takePhoto}
-        />
+        <Button large grow icon="camera" label={t('common.camera.takePhoto')} onPress={takePhoto} />
       }
       onClose={onClose}
     />

@@ -43,7 +43,7 @@ const ScanButton = ({ onScan }) => {
     <>
       <IconButton
         raised
-        icon="qr-code-scanner"
+        icon="barcode-scan"
         label={t('common.camera.scanTitle')}
         onPress={() => setOpen(true)}
       />

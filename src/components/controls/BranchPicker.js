@@ -15,7 +15,7 @@ const BranchPicker = () => {
     branches.length > 1 && (
       <MenuButton
         kind="link"
-        icon="place"
+        icon="map-marker"
         title={t('common.branch')}
         accessibleName={t('common.changeBranch', { name: branch.name })}
         options={branches.map(({ id, name, address }) => ({

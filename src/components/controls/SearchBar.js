@@ -17,7 +17,7 @@ const SearchBar = ({ label, value, onChange, children, ...props }) => {
   return (
     <Row>
       <Row grow style={[styles.box, hasFocus && styles.focused]}>
-        <Icon name="search" tone="muted" />
+        <Icon name="magnify" tone="muted" />
         <BareInput
           // Mounting anew gives an `autoFocus` bar back to the scanner after the lock.
           key={isLocked}

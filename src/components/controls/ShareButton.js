@@ -10,11 +10,11 @@ const ShareButton = ({ format, url, params, fileName, ...button }) => {
   const share = () => shareFile({ url, params: { ...params, format }, name: fileName });
 
   return format === 'csv' ? (
-    <ToolButton icon="file-download" label={t('common.exportCsv')} {...button} onPress={share} />
+    <ToolButton icon="download" label={t('common.exportCsv')} {...button} onPress={share} />
   ) : (
     <Button
       kind="secondary"
-      icon="share"
+      icon="share-variant"
       label={t('common.sharePdf')}
       {...button}
       onPress={share}

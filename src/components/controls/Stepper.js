@@ -69,7 +69,7 @@ const Stepper = ({
     <Row gap={0} style={styles.frame}>
       <IconButton
         repeats={value > 1}
-        icon="remove"
+        icon="minus"
         label={t('common.fewer', { name })}
         disabled={value <= min}
         onPress={() => step(-1)}
@@ -88,7 +88,7 @@ const Stepper = ({
       />
       <IconButton
         repeats
-        icon="add"
+        icon="plus"
         label={t('common.more', { name })}
         disabled={value >= max}
         onPress={() => step(1)}

@@ -7,9 +7,9 @@ import Text from '../display/Text';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 
-const ICONS = { good: 'check-circle', caution: 'warning', danger: 'error' };
+const ICONS = { good: 'check-circle', caution: 'alert', danger: 'alert-circle' };
 
-const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'info', title, message, action }) => {
+const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'information', title, message, action }) => {
   const { scaled } = useLayout();
   useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join('. '));
 

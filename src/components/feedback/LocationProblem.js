@@ -12,7 +12,7 @@ const LocationProblem = ({ problem, onRetry }) => {
   return (
     <Banner
       tone="danger"
-      icon="location-off"
+      icon="map-marker-off"
       title={t(`pos.location.${problem}`)}
       message={t(`pos.location.${problem}Hint`)}
       action={

@@ -12,7 +12,7 @@ const ABOVE_TAB_BAR = 84;
 const renderToast = ({ isVisible, text1, hide, props: { action, isError } }) =>
   isVisible && (
     <Row role={isError ? 'alert' : 'status'} style={styles.toast}>
-      <Icon name={isError ? 'error' : 'check-circle'} tone="inverse" />
+      <Icon name={isError ? 'alert-circle' : 'check-circle'} tone="inverse" />
       <Text tone="inverse">{text1}</Text>
       {action && (
         <Button

@@ -13,7 +13,7 @@ const BranchFilter = filter => {
 
   return (
     branches.length > 1 && (
-      <MenuButton icon="place" title={t('common.branch')} options={options} {...filter} />
+      <MenuButton icon="map-marker" title={t('common.branch')} options={options} {...filter} />
     )
   );
 };

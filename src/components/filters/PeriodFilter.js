@@ -18,7 +18,7 @@ const PeriodFilter = ({ value, period, optional, onChange }) => {
   return (
     <>
       <MenuButton
-        icon="date-range"
+        icon="calendar-range"
         title={t('reports.period')}
         label={hasDates ? format.period(period) : undefined}
         options={[...(optional ? [undefined] : []), ...Object.keys(NAMED_PERIODS), OWN_DATES].map(

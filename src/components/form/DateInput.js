@@ -10,13 +10,17 @@ import PickerInput from './PickerInput';
 
 const MODES = {
   date: {
-    icon: 'calendar-today',
+    icon: 'calendar-blank',
     write: time => time.toISODate(),
     show: (format, value) => format.date(value),
   },
-  time: { icon: 'schedule', write: time => time.toFormat('HH:mm'), show: (format, value) => value },
+  time: {
+    icon: 'clock-outline',
+    write: time => time.toFormat('HH:mm'),
+    show: (format, value) => value,
+  },
   datetime: {
-    icon: 'event',
+    icon: 'calendar',
     write: time => time.toUTC().toISO(),
     show: (format, value) => format.dateTime(value),
   },

@@ -9,7 +9,7 @@ const SelectInput = ({ options, value, onChange, clearable, ...input }) => {
     <>
       <PickerInput
         {...input}
-        icon="expand-more"
+        icon="chevron-down"
         shown={options.find(option => option.value === value)?.label}
         onOpen={() => setOpen(true)}
         onClear={clearable && (() => onChange(null))}

@@ -67,7 +67,7 @@ const TextInput = ({
       )}
       {kind === 'password' && (
         <IconButton
-          icon={isRevealed ? 'visibility-off' : 'visibility'}
+          icon={isRevealed ? 'eye-off' : 'eye'}
           tone="muted"
           label={t(isRevealed ? 'common.hideTyping' : 'common.showTyping')}
           onPress={() => setRevealed(!isRevealed)}

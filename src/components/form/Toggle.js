@@ -26,7 +26,11 @@ const Toggle = ({ label, hint, error, value, onChange, disabled }) => {
         <Text bold>{label}</Text>
         <FieldNote error={error} hint={hint} />
       </Column>
-      <Icon name={value ? 'toggle-on' : 'toggle-off'} size={52} tone={value ? 'brand' : 'muted'} />
+      <Icon
+        name={value ? 'toggle-switch' : 'toggle-switch-off'}
+        size={52}
+        tone={value ? 'brand' : 'muted'}
+      />
     </Touchable>
   );
 };

@@ -22,7 +22,7 @@ const TitleBar = ({ title, subtitle, badge, action }) => {
       <Row gap={1} style={styles.words}>
         {isPushed && (
           <IconButton
-            icon="arrow-back"
+            icon="arrow-left"
             label={t('common.back')}
             onPress={navigation.goBack}
             style={styles.back}

@@ -11,7 +11,7 @@ import Column from './Column';
 import Row from './Row';
 import Scroll from './Scroll';
 
-const PROMISES = { attention: 'today', refill: 'medication', counter: 'storefront' };
+const PROMISES = { attention: 'calendar-today', refill: 'medication', counter: 'storefront' };
 
 /** The frame of the screens that come before a workspace: our orange panel beside or above a short form. */
 const WelcomeFrame = ({ title, message, children }) => {

@@ -50,7 +50,7 @@ const OptionsDialog = ({ title, options, value, onChange, onClose }) => {
             renderItem={({ item }) => renderOption(item)}
             keyboardShouldPersistTaps="handled"
             ItemSeparatorComponent={Divider}
-            ListEmptyComponent={<EmptyState icon="search-off" title={t('common.noMatch')} />}
+            ListEmptyComponent={<EmptyState icon="magnify-close" title={t('common.noMatch')} />}
           />
         </>
       ) : (

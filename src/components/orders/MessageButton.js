@@ -14,7 +14,7 @@ const MessageButton = ({ order }) => {
     can('write', 'customerThreads') &&
     order.profileId && (
       <ToolButton
-        icon={hasUnread ? 'mark-chat-unread' : 'chat'}
+        icon={hasUnread ? 'message-badge' : 'message-text'}
         label={
           hasUnread ? t('orders.newMessages', { count: order.unread }) : t('orderQueue.message')
         }

@@ -11,7 +11,7 @@ const UnreadBanner = ({ order: { id, unread: count } }) => {
   return (
     <Banner
       tone="caution"
-      icon="mark-chat-unread"
+      icon="message-badge"
       title={t('orders.newMessages', { count })}
       message={t('messaging.readFirst', { count })}
       action={

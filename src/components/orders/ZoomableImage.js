@@ -54,7 +54,7 @@ const ZoomableImage = ({ uri, size, label }) => {
       <Row wrap gap={1} justify="center">
         <IconButton
           repeats
-          icon="zoom-out"
+          icon="magnify-minus-outline"
           label={t('review.viewer.zoomOut')}
           disabled={zoom === 1}
           onPress={() => zoomBy(1 / ZOOM_STEP)}
@@ -62,7 +62,7 @@ const ZoomableImage = ({ uri, size, label }) => {
         <Text variant="secondary">{format.percent(zoom)}</Text>
         <IconButton
           repeats
-          icon="zoom-in"
+          icon="magnify-plus-outline"
           label={t('review.viewer.zoomIn')}
           disabled={zoom === MOST_ZOOM}
           onPress={() => zoomBy(ZOOM_STEP)}
@@ -74,7 +74,7 @@ const ZoomableImage = ({ uri, size, label }) => {
           onPress={() => setView({ ...WHOLE_IMAGE, turns: turns + 1 })}
         />
         <IconButton
-          icon="fit-screen"
+          icon="fit-to-screen"
           label={t('review.viewer.fit')}
           onPress={() => setView({ ...WHOLE_IMAGE, turns })}
         />

@@ -8,7 +8,7 @@ const CrashNotice = ({ resetErrorBoundary }) => {
 
   return (
     <EmptyState
-      icon="error"
+      icon="alert-circle"
       tone="danger"
       title={t('common.crash.title')}
       message={t('common.crash.message')}

@@ -18,7 +18,7 @@ const QueryView = ({ query, staleMessage, quiet, keepPrevious, children }) => {
   if (data === undefined) {
     return error ? (
       <EmptyState
-        icon={error.offline ? 'cloud-off' : 'error'}
+        icon={error.offline ? 'cloud-off-outline' : 'alert-circle'}
         tone="caution"
         title={error.message}
         action={retry('secondary')}
@@ -32,7 +32,7 @@ const QueryView = ({ query, staleMessage, quiet, keepPrevious, children }) => {
       {error && !quiet && (
         <Banner
           tone="caution"
-          icon="cloud-off"
+          icon="cloud-off-outline"
           message={error.offline ? (staleMessage ?? t('common.stale')) : error.message}
           action={retry('link')}
         />

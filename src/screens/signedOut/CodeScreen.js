@@ -42,7 +42,7 @@ const CodeScreen = ({ navigation, route }) => {
           name="code"
           kind="code"
           inputMode={isLong ? 'text' : 'numeric'}
-          icon={isLong ? 'abc' : 'pin'}
+          icon={isLong ? 'alphabetical' : 'numeric'}
           autoComplete="one-time-code"
           label={t(isLong ? 'auth.longCode' : 'auth.code')}
           hint={isLong ? t('auth.longCodeHint') : undefined}

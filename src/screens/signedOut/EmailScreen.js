@@ -22,7 +22,7 @@ const EmailScreen = ({ navigation, route: { params } }) => {
       message={t(`auth.purpose.${params.purpose}.message`)}
     >
       <Form form={form}>
-        <Field submits name="email" kind="email" icon="mail" label={t('auth.email')} />
+        <Field submits name="email" kind="email" icon="email" label={t('auth.email')} />
       </Form>
       <Button large label={t('auth.sendCode')} busy={form.isBusy} onPress={form.submit} />
       <Button kind="link" label={t('auth.backToSignIn')} onPress={navigation.goBack} />

@@ -20,7 +20,7 @@ const SignInScreen = ({ navigation }) => {
   return (
     <WelcomeFrame title={t('auth.signIn')} message={t('auth.welcomeBack')}>
       <Form form={form}>
-        <Field name="email" kind="email" icon="mail" label={t('auth.email')} />
+        <Field name="email" kind="email" icon="email" label={t('auth.email')} />
         <Field
           submits
           name="password"
@@ -41,7 +41,7 @@ const SignInScreen = ({ navigation }) => {
           <Button
             key={lng}
             kind="link"
-            icon="language"
+            icon="web"
             label={t('account.languageName', { lng })}
             onPress={() => i18n.changeLanguage(lng)}
           />

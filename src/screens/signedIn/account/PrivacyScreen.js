@@ -3,10 +3,10 @@ import { Card, IconTile, Row, Screen, Section, Text } from '../../../components'
 
 const TOPICS = {
   kept: 'folder',
-  health: 'favorite',
-  orders: 'local-pharmacy',
-  tablet: 'place',
-  work: 'badge',
+  health: 'heart',
+  orders: 'mortar-pestle-plus',
+  tablet: 'map-marker',
+  work: 'badge-account-horizontal',
   safety: 'lock',
   choices: 'tune',
 };

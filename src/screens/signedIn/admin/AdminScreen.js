@@ -36,14 +36,14 @@ const AdminScreen = ({ navigation }) => {
         tab === 'branches' && runsWholePharmacy(membership) ? (
           <ToolButton
             kind="primary"
-            icon="add"
+            icon="plus"
             label={t('admin.branch.add')}
             onPress={() => navigation.navigate('BranchForm')}
           />
         ) : (
           <ToolButton
             kind="primary"
-            icon="person-add"
+            icon="account-plus"
             label={t('admin.invite.title')}
             onPress={() => setInviting(true)}
           />

@@ -12,7 +12,13 @@ const StockOutsScreen = ({ route }) => {
     <Screen fixed narrow title={t('analytics.stockOuts.title')} subtitle={branchName}>
       <PagedList
         query={useStockOutsInfiniteQuery({ branchId })}
-        empty={<EmptyState icon="task-alt" tone="good" title={t('analytics.stockOuts.none')} />}
+        empty={
+          <EmptyState
+            icon="checkbox-marked-circle-outline"
+            tone="good"
+            title={t('analytics.stockOuts.none')}
+          />
+        }
         renderItem={product => (
           <ListRow title={productLabel(product)} subtitle={packLabel(product)}>
             {product.onHand > 0 && (

@@ -39,7 +39,7 @@ const FinanceScreen = () => {
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
       action={
         <ToolButton
-          icon="add"
+          icon="plus"
           label={t('finance.addExpense')}
           onPress={() => setAddingExpense(true)}
         />

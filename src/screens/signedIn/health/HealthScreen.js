@@ -29,11 +29,11 @@ const HealthScreen = ({ navigation }) => {
         <>
           <ToolButton icon="sync" label={t('health.sync.open')} onPress={() => setDialog('sync')} />
           <ToolButton
-            icon="share"
+            icon="share-variant"
             label={t('health.share.open')}
             onPress={() => setDialog('share')}
           />
-          <Button icon="add" label={t('health.add')} onPress={() => setDialog('add')} />
+          <Button icon="plus" label={t('health.add')} onPress={() => setDialog('add')} />
         </>
       }
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}

@@ -16,7 +16,7 @@ const MeasurementScreen = ({ route, navigation }) => {
     <Screen
       narrow
       title={t(`health.type.${type}`)}
-      action={<Button icon="add" label={t('health.add')} onPress={() => setAdding(true)} />}
+      action={<Button icon="plus" label={t('health.add')} onPress={() => setAdding(true)} />}
     >
       <UrgentBanner />
       <QueryView query={query}>{() => <MeasurementDetail type={type} />}</QueryView>

@@ -49,7 +49,7 @@ const StockTab = ({ tab, productId, onOpen }) => {
       >
         <IconButton
           raised
-          icon={filter ? 'filter-alt-off' : 'tune'}
+          icon={filter ? 'filter-off' : 'tune'}
           label={t(filter ? 'inventory.clearFilter' : 'inventory.filter')}
           onPress={() => setFilter(filter ? undefined : {})}
         />
@@ -77,13 +77,13 @@ const StockTab = ({ tab, productId, onOpen }) => {
         empty={
           q || filter?.category || filter?.archived ? (
             <EmptyState
-              icon="search-off"
+              icon="magnify-close"
               title={t('common.noMatch')}
               message={t('products.noMatchHint')}
             />
           ) : (
             <EmptyState
-              icon={tab === 'all' ? 'inventory' : 'check-circle'}
+              icon={tab === 'all' ? 'archive' : 'check-circle'}
               title={t(`inventory.empty.${tab}`)}
               message={t(`inventory.emptyHint.${tab}`, { days: EXPIRING_DAYS })}
             />

@@ -23,7 +23,7 @@ const MedicinesScreen = ({ navigation }) => {
     navigation.navigate('MedicineForm');
   };
   const isBare = query.isSuccess && tab === 'current' && listed.length === 0;
-  const addButton = { icon: 'add', label: t('medicines.add'), onPress: add };
+  const addButton = { icon: 'plus', label: t('medicines.add'), onPress: add };
 
   const renderTab = () => {
     if (tab === 'history') {

@@ -32,7 +32,7 @@ const MessagingScreen = ({ navigation }) => {
       title={t('common.section.Messaging')}
       tabs={writesToCustomers && <Tabs options={kinds} value={kind} onChange={show} />}
       action={
-        <ToolButton icon="add" label={t('messaging.start')} onPress={() => setStarting(true)} />
+        <ToolButton icon="plus" label={t('messaging.start')} onPress={() => setStarting(true)} />
       }
     >
       <SplitView
@@ -42,7 +42,7 @@ const MessagingScreen = ({ navigation }) => {
         detailAction={
           open?.orderId && (
             <ToolButton
-              icon="shopping-bag"
+              icon="shopping"
               label={t('messaging.viewOrder')}
               onPress={() => navigation.navigate('QueuedOrder', { id: open.orderId })}
             />
@@ -60,7 +60,7 @@ const MessagingScreen = ({ navigation }) => {
           query={threads}
           empty={
             <EmptyState
-              icon="chat"
+              icon="message-text"
               title={t('messaging.noThreads')}
               message={t(`messaging.noThreadsHint.${kind}`)}
             />

@@ -27,11 +27,11 @@ export const useNoticeCards = () => {
   return {
     queries: [query],
     recalls: [
-      ...cardsOf('recall', { icon: 'report', tone: 'danger', onView: openRecall }),
+      ...cardsOf('recall', { icon: 'alert-octagon', tone: 'danger', onView: openRecall }),
       ...cardsOf('recall_lifted', { icon: 'check-circle', tone: 'good', onView: openRecall }),
     ],
     backInStock: cardsOf('back_in_stock', {
-      icon: 'notifications-active',
+      icon: 'bell-ring',
       tone: 'good',
       onView: ({ id, branchId, productId }) => {
         dismiss(id);

@@ -93,7 +93,7 @@ const OrderQueueScreen = () => {
           query={orders}
           empty={
             <EmptyState
-              icon={q ? 'search-off' : 'inbox'}
+              icon={q ? 'magnify-close' : 'inbox'}
               title={t(q ? 'common.noMatch' : `orderQueue.empty.${tab}`)}
               message={t(q ? 'orderQueue.noMatchHint' : `orderQueue.emptyHint.${tab}`)}
             />

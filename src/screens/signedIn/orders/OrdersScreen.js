@@ -64,7 +64,7 @@ const OrdersScreen = () => {
           query={orders}
           empty={
             <EmptyState
-              icon="shopping-bag"
+              icon="shopping"
               title={t(`orders.empty.${tab}`)}
               action={<Button label={t('shop.browse')} onPress={() => openSection('Pharmacy')} />}
             />

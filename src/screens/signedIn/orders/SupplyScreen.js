@@ -60,7 +60,7 @@ const SupplyScreen = ({ navigation, route }) => {
         label={t('orders.supply.addTo')}
         options={[
           ...candidates.map(medicine => ({ value: medicine.id, label: productLabel(medicine) })),
-          { value: NEW, icon: 'add', label: t('orders.supply.asNew') },
+          { value: NEW, icon: 'plus', label: t('orders.supply.asNew') },
         ]}
       />
       <Field

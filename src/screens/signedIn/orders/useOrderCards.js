@@ -10,14 +10,14 @@ import { namesOf } from './namesOf';
 import { useSupplyCards } from './useSupplyCards';
 
 const LOOKS = {
-  rejected: { icon: 'block', tone: 'danger' },
-  rejectedInPart: { icon: 'block', tone: 'danger' },
-  cancelled: { icon: 'remove-shopping-cart', tone: 'danger' },
-  blocked: { icon: 'description', tone: 'danger' },
-  message: { icon: 'chat', tone: 'info' },
-  offer: { icon: 'shopping-bag', tone: 'info' },
-  pickup: { icon: 'shopping-bag', tone: 'good' },
-  pickupInPart: { icon: 'shopping-bag', tone: 'caution' },
+  rejected: { icon: 'cancel', tone: 'danger' },
+  rejectedInPart: { icon: 'cancel', tone: 'danger' },
+  cancelled: { icon: 'cart-remove', tone: 'danger' },
+  blocked: { icon: 'file-document', tone: 'danger' },
+  message: { icon: 'message-text', tone: 'info' },
+  offer: { icon: 'shopping', tone: 'info' },
+  pickup: { icon: 'shopping', tone: 'good' },
+  pickupInPart: { icon: 'shopping', tone: 'caution' },
 };
 
 const badNewsKind = ({ status }) =>

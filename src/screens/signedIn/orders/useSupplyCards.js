@@ -16,8 +16,8 @@ import { useMedicines } from '../medicines/useMedicines';
 
 const LOOKS = {
   added: { icon: 'check-circle', tone: 'good' },
-  substitute: { icon: 'swap-horiz', tone: 'caution' },
-  known: { icon: 'inventory-2', tone: 'info' },
+  substitute: { icon: 'swap-horizontal', tone: 'caution' },
+  known: { icon: 'package-variant-closed', tone: 'info' },
   new: { icon: 'medication', tone: 'info' },
 };
 

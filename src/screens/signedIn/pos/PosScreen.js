@@ -108,7 +108,7 @@ const PosScreen = ({ navigation, route }) => {
         <>
           <HeldSalesButton />
           <ToolButton
-            icon="receipt-long"
+            icon="receipt-text-outline"
             label={t('pos.history.open')}
             onPress={() => navigation.navigate('SalesHistory')}
           />

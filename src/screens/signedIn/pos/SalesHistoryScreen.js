@@ -72,7 +72,7 @@ const SalesHistoryScreen = ({ route }) => {
         <FilterBar>
           <PeriodFilter optional {...periodFilter} />
           <MenuButton
-            icon="payments"
+            icon="cash-multiple"
             title={t('pos.payment.method')}
             options={[{ label: t('pos.history.anyMethod') }, ...methods]}
             value={method}
@@ -83,7 +83,7 @@ const SalesHistoryScreen = ({ route }) => {
           query={sales}
           empty={
             <EmptyState
-              icon="receipt-long"
+              icon="receipt-text-outline"
               title={t(isFiltered ? 'common.noMatch' : 'pos.history.empty')}
               message={t(isFiltered ? 'pos.history.noMatchHint' : 'pos.history.emptyHint')}
             />

@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 const ICONS = {
-  cash: 'payments',
-  mobile_money: 'smartphone',
+  cash: 'cash-multiple',
+  mobile_money: 'cellphone',
   card: 'credit-card',
-  insurance: 'health-and-safety',
+  insurance: 'shield-plus',
 };
 
 export const useMethodOptions = () => {

@@ -23,7 +23,7 @@ const ProcurementScreen = ({ navigation, route }) => {
       action={
         can('write', 'procurement') && (
           <ToolButton
-            icon="add"
+            icon="plus"
             label={t('procurement.new')}
             onPress={() => navigation.navigate('PurchaseOrderForm')}
           />

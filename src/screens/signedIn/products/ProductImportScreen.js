@@ -21,7 +21,7 @@ import { useDevice } from '../../../hooks/useDevice';
 import { colors } from '../../../styles/theme';
 import RecentImports from './components/RecentImports';
 
-const TIPS = { products: 'medication', stock: 'inventory-2', again: 'replay' };
+const TIPS = { products: 'medication', stock: 'package-variant-closed', again: 'replay' };
 
 const ProductImportScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ const ProductImportScreen = ({ navigation }) => {
         <Column gap={4}>
           <Card style={styles.invitation}>
             <EmptyState
-              icon="upload-file"
+              icon="file-upload"
               title={t('imports.invitation')}
               message={t('imports.limits', {
                 megabytes: LIMITS.importMegabytes,

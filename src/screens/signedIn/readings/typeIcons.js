@@ -1,10 +1,10 @@
 export const TYPE_ICONS = {
-  bp: 'favorite',
-  weight: 'monitor-weight',
-  heart_rate: 'monitor-heart',
-  glucose: 'bloodtype',
-  steps: 'directions-walk',
-  active_minutes: 'directions-run',
-  egfr: 'water-drop',
-  acr: 'science',
+  bp: 'heart',
+  weight: 'scale-bathroom',
+  heart_rate: 'heart-pulse',
+  glucose: 'diabetes',
+  steps: 'walk',
+  active_minutes: 'run',
+  egfr: 'water',
+  acr: 'flask',
 };

@@ -64,7 +64,7 @@ const RecallsTab = ({ recallId, onOpen }) => {
         query={recalls}
         empty={
           <EmptyState
-            icon="verified-user"
+            icon="shield-check"
             title={t('recalls.empty')}
             message={t('recalls.emptyHint')}
           />
@@ -72,7 +72,11 @@ const RecallsTab = ({ recallId, onOpen }) => {
         renderItem={recall => (
           <ListRow
             leading={
-              <IconTile icon="report" tone={recall.liftedAt ? 'muted' : 'danger'} size={44} />
+              <IconTile
+                icon="alert-octagon"
+                tone={recall.liftedAt ? 'muted' : 'danger'}
+                size={44}
+              />
             }
             title={titleOf(recall)}
             subtitle={`${format.recent(recall.at)} · ${recall.byName}`}

@@ -35,7 +35,7 @@ const OrderReviewScreen = ({ route }) => {
               {prescriptions.length > 0 ? (
                 <PrescriptionViewer prescriptions={prescriptions} />
               ) : (
-                <EmptyState icon="hide-image" title={t('review.noImage')} />
+                <EmptyState icon="image-off" title={t('review.noImage')} />
               )}
             </Column>
             <Column grow>

@@ -24,19 +24,23 @@ const ReviewScreen = ({ navigation }) => {
       action={
         oldest &&
         can('write', 'review') && (
-          <Button icon="fact-check" label={t('review.start')} onPress={() => open(oldest)} />
+          <Button icon="clipboard-check" label={t('review.start')} onPress={() => open(oldest)} />
         )
       }
     >
       <PagedList
         query={queue}
         empty={
-          <EmptyState icon="fact-check" title={t('review.empty')} message={t('review.emptyHint')} />
+          <EmptyState
+            icon="clipboard-check"
+            title={t('review.empty')}
+            message={t('review.emptyHint')}
+          />
         }
         renderItem={order => (
           <QueueRow
             order={order}
-            leading={!isPhone && <IconTile icon="description" />}
+            leading={!isPhone && <IconTile icon="file-document" />}
             badge={<WaitingBadge since={order.submittedAt} />}
             onPress={() => open(order)}
           />

@@ -25,7 +25,7 @@ const CheckoutScreen = ({ navigation, route }) => {
   ) : (
     <Screen title={t('shop.checkout.title')}>
       <EmptyState
-        icon="shopping-cart"
+        icon="cart"
         title={t('shop.cart.empty')}
         action={<Button label={t('shop.browse')} onPress={browse} />}
       />

@@ -55,7 +55,7 @@ const PharmacyScreen = ({ navigation, route }) => {
       action={
         <Button
           kind="secondary"
-          icon="receipt-long"
+          icon="receipt-text-outline"
           label={
             orders.length > 0 ? t('shop.openOrders', { open: orders.length }) : t('orders.title')
           }

@@ -18,7 +18,7 @@ const StocktakesTab = () => {
       query={stocktakes}
       empty={
         <EmptyState
-          icon="checklist"
+          icon="format-list-checks"
           title={t('inventory.stocktake.empty')}
           message={t('inventory.stocktake.emptyHint')}
         />
@@ -26,7 +26,11 @@ const StocktakesTab = () => {
       renderItem={({ id, number, status, openedAt, closedAt, byName }) => (
         <ListRow
           leading={
-            <IconTile icon="checklist" size={44} tone={status === 'open' ? 'brand' : 'muted'} />
+            <IconTile
+              icon="format-list-checks"
+              size={44}
+              tone={status === 'open' ? 'brand' : 'muted'}
+            />
           }
           title={t('inventory.move.stocktake', { number })}
           subtitle={`${format.recent(closedAt ?? openedAt)} · ${byName}`}

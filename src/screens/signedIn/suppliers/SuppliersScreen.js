@@ -22,7 +22,7 @@ const SuppliersScreen = () => {
         mayEdit && (
           <ToolButton
             kind="primary"
-            icon="add"
+            icon="plus"
             label={t('suppliers.add')}
             onPress={() => setEditing({})}
           />
@@ -38,7 +38,7 @@ const SuppliersScreen = () => {
           mayEdit && (
             <Button
               kind="secondary"
-              icon="edit"
+              icon="pencil"
               label={t('common.edit')}
               onPress={() => setEditing({ supplier: open })}
             />

@@ -66,7 +66,7 @@ const TodayScreen = () => {
       title={t('common.section.Today')}
       subtitle={isPhone ? format.dayMonth(now) : format.longDay(now)}
       action={
-        !isCalm && <ToolButton icon="add" label={t('today.logReading')} onPress={logReading} />
+        !isCalm && <ToolButton icon="plus" label={t('today.logReading')} onPress={logReading} />
       }
     >
       <UrgentBanner />

@@ -19,7 +19,7 @@ const TransferFormScreen = () => {
           <TransferForm title={title} branch={branch} destinations={items} />
         ) : (
           <Screen title={title}>
-            <EmptyState icon="place" title={t('inventory.transfer.oneBranch')} />
+            <EmptyState icon="map-marker" title={t('inventory.transfer.oneBranch')} />
           </Screen>
         )
       }

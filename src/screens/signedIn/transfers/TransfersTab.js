@@ -32,7 +32,7 @@ const TransfersTab = ({ transferId, onOpen }) => {
       <ListRow
         leading={
           <IconTile
-            icon={isIncoming ? 'south-west' : 'north-east'}
+            icon={isIncoming ? 'arrow-bottom-left' : 'arrow-top-right'}
             size={44}
             tone={status === 'sent' ? 'info' : 'muted'}
           />
@@ -73,7 +73,7 @@ const TransfersTab = ({ transferId, onOpen }) => {
         query={transfers}
         empty={
           <EmptyState
-            icon="local-shipping"
+            icon="truck"
             title={t('inventory.transfer.empty')}
             message={t('inventory.transfer.emptyHint')}
           />

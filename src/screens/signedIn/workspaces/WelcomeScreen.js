@@ -18,7 +18,7 @@ const WelcomeScreen = () => {
       <Form form={form}>
         <Field
           name="fullName"
-          icon="person"
+          icon="account"
           autoComplete="name"
           autoCapitalize="words"
           label={t('auth.fullName')}

@@ -32,7 +32,7 @@ const WorkspacesScreen = () => {
           isPrivate
           title={t('workspaces.personal')}
           subtitle={t('workspaces.personalHint')}
-          leading={<IconTile icon="favorite" tone="brand" />}
+          leading={<IconTile icon="heart" tone="brand" />}
           onPress={() => dispatch(openWorkspace(null))}
         />
         {memberships.map(held => (

@@ -13,7 +13,7 @@ const DataSection = ({ isPersonal }) => {
     <Section title={t('account.data')}>
       <Card divided>
         <MenuRow
-          icon="privacy-tip"
+          icon="shield-lock"
           title={t('account.privacy.title')}
           onPress={() => navigation.navigate('Privacy')}
         />

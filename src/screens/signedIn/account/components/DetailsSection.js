@@ -15,7 +15,7 @@ const DetailsSection = ({ isPersonal }) => {
       <Card divided>
         <MenuRow
           isPrivate
-          leading={<IconTile icon="person" />}
+          leading={<IconTile icon="account" />}
           title={fullName}
           subtitle={email}
           trailing={

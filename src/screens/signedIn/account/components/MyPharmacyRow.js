@@ -17,7 +17,7 @@ const MyPharmacyRow = () => {
   return (
     <>
       <MenuRow
-        icon="local-pharmacy"
+        icon="mortar-pestle-plus"
         title={t('account.myPharmacy')}
         subtitle={
           hasNone

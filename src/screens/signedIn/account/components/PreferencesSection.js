@@ -17,14 +17,14 @@ const PreferencesSection = ({ isPersonal }) => {
     <Section title={t('account.preferences')}>
       <Card divided>
         <MenuRow
-          icon="language"
+          icon="web"
           title={t('account.language')}
           subtitle={t('account.languageName')}
           opens={LanguageDialog}
         />
         {isPersonal && (
           <MenuRow
-            icon="schedule"
+            icon="clock-outline"
             title={t('account.timeZone')}
             subtitle={zoneName(timeZone, language)}
             opens={TimeZoneDialog}
@@ -32,7 +32,7 @@ const PreferencesSection = ({ isPersonal }) => {
         )}
         {isPersonal && (
           <MenuRow
-            icon="straighten"
+            icon="ruler"
             title={t('account.units.title')}
             subtitle={t('account.units.summary', { glucoseUnit, acrUnit })}
             opens={UnitsDialog}

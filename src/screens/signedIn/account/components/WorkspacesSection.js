@@ -16,7 +16,7 @@ const WorkspacesSection = () => {
       <JoinOrCreateCard>
         {memberships.length > 0 && (
           <MenuRow
-            icon="swap-horiz"
+            icon="swap-horizontal"
             title={t('workspaces.switch')}
             subtitle={tenant?.name ?? t('workspaces.personal')}
             onPress={() => dispatch(workspaceLeft())}

@@ -25,13 +25,13 @@ import { describeRole } from '../../workspaces/describeRole';
 import { describeAudit } from '../describeAudit';
 
 const ICONS = {
-  sales: 'point-of-sale',
-  orders: 'shopping-bag',
-  stock: 'inventory',
-  purchasing: 'local-shipping',
-  finance: 'account-balance-wallet',
-  staff: 'badge',
-  settings: 'settings',
+  sales: 'cash-register',
+  orders: 'shopping',
+  stock: 'archive',
+  purchasing: 'truck',
+  finance: 'wallet',
+  staff: 'badge-account-horizontal',
+  settings: 'cog',
 };
 
 const AuditTab = () => {
@@ -78,7 +78,7 @@ const AuditTab = () => {
           {...filterBy('topic')}
         />
         <MenuButton
-          icon="person"
+          icon="account"
           title={t('admin.log.person')}
           options={[{ label: t('admin.log.anyPerson') }, ...people]}
           {...filterBy('actorId')}

@@ -10,7 +10,7 @@ const BranchDetail = ({ branch }) => {
   return (
     <>
       {branch.lat === null ? (
-        <Banner icon="place" message={t('admin.positionNeeded')} />
+        <Banner icon="map-marker" message={t('admin.positionNeeded')} />
       ) : (
         <PlaceMap point={branch} area={branch} />
       )}

@@ -22,7 +22,7 @@ const BranchesTab = () => {
       detailFooter={
         <Button
           kind="secondary"
-          icon="edit"
+          icon="pencil"
           label={t('admin.branch.edit')}
           onPress={() => navigation.navigate('BranchForm', { id: openId })}
         />

@@ -37,7 +37,7 @@ const Checklist = () => {
           {steps.map(([step, action]) => (
             <MenuRow
               key={step}
-              icon="radio-button-unchecked"
+              icon="radiobox-blank"
               title={t(`admin.checklist.${step}.title`)}
               subtitle={t(`admin.checklist.${step}.hint`)}
               {...action}

@@ -11,7 +11,7 @@ const InvitesTab = () => {
       query={useInvitesInfiniteQuery()}
       empty={
         <EmptyState
-          icon="mail"
+          icon="email"
           title={t('admin.invite.empty')}
           message={t('admin.invite.emptyHint')}
         />

@@ -69,7 +69,7 @@ const SettingsTab = () => {
         {mayChange && (
           <Card divided>
             <MenuRow
-              icon="domain-disabled"
+              icon="domain-off"
               tone="danger"
               title={t('admin.closure.title')}
               opens={ClosePharmacyDialog}

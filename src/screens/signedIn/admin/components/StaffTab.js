@@ -33,7 +33,7 @@ const StaffTab = () => {
       <SearchBar label={t('admin.staff.search')} {...search} />
       <PagedList
         query={members}
-        empty={<EmptyState icon="search-off" title={t('common.noMatch')} />}
+        empty={<EmptyState icon="magnify-close" title={t('common.noMatch')} />}
         renderItem={member => (
           <ListRow
             title={member.staffName}

@@ -19,7 +19,7 @@ const DayCloseDetail = ({ close }) => {
         </Text>
       )}
       <CashSteps till={close} />
-      {close.note && <Banner icon="notes" message={close.note} />}
+      {close.note && <Banner icon="text" message={close.note} />}
       <Divider />
       <MethodTotals title={t('finance.byMethod')} methods={close.methods} />
     </>

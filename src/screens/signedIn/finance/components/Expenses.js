@@ -46,7 +46,7 @@ const Expenses = ({ branchId }) => {
         }
         empty={
           <EmptyState
-            icon="receipt"
+            icon="receipt-text"
             title={t('finance.noExpenses')}
             message={t('finance.noExpensesHint')}
           />

@@ -30,7 +30,7 @@ const Takings = ({ branchId }) => {
       <FilterBar
         action={
           <ToolButton
-            icon="receipt-long"
+            icon="receipt-text-outline"
             label={t('finance.seeSales')}
             onPress={() => navigation.navigate('SalesHistory', { branchId, period })}
           />

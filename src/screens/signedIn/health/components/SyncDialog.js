@@ -64,7 +64,7 @@ const SyncDialog = ({ onClose }) => {
         <>
           <Text>{t('health.sync.consent.what', { store, days: FIRST_SYNC_DAYS })}</Text>
           <Banner
-            icon="person"
+            icon="account"
             title={t('health.sync.consent.question')}
             message={t('health.sync.consent.why')}
           />

@@ -59,7 +59,7 @@ const TrendCard = ({ type }) => {
         </>
       ) : (
         <EmptyState
-          icon="show-chart"
+          icon="chart-line-variant"
           tone="muted"
           title={t('health.noneInPeriod')}
           message={t('health.noneInPeriodHint')}

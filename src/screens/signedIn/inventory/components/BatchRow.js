@@ -18,7 +18,7 @@ const BatchRow = ({ product, batch }) => {
         title={batch.batchNo}
         subtitle={format.date(batch.expiry)}
         figure={format.number(batch.qty)}
-        icon={isOpen ? 'expand-less' : 'expand-more'}
+        icon={isOpen ? 'chevron-up' : 'chevron-down'}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
       >

@@ -18,10 +18,10 @@ const StockDetail = ({ product }) => {
   const { can } = useWorkspace();
   const [isSettingLevel, setSettingLevel] = useState(false);
   const [isSettingRx, setSettingRx] = useState(false);
-  const editedBy = onPress => can('write', 'inventory') && { icon: 'edit', onPress };
+  const editedBy = onPress => can('write', 'inventory') && { icon: 'pencil', onPress };
   const detailsEditor =
     editedBy(() => navigation.navigate('ProductForm', { id: product.id })) ||
-    (can('write', 'prescriptionSetting') && { icon: 'edit', onPress: () => setSettingRx(true) });
+    (can('write', 'prescriptionSetting') && { icon: 'pencil', onPress: () => setSettingRx(true) });
 
   return (
     <>
@@ -35,7 +35,7 @@ const StockDetail = ({ product }) => {
         ))}
       </Row>
       {product.waiting > 0 && (
-        <Banner icon="notifications" message={t('inventory.waiting', { count: product.waiting })} />
+        <Banner icon="bell" message={t('inventory.waiting', { count: product.waiting })} />
       )}
       <Column gap={0}>
         <FigureRow

@@ -39,7 +39,7 @@ const HomeStock = ({ medicine, now }) => {
         <Button
           grow
           kind="secondary"
-          icon="add"
+          icon="plus"
           label={t('medicines.addStock')}
           onPress={() => setAdding(true)}
         />

@@ -40,7 +40,7 @@ const MedicineActions = ({ medicine, now }) => {
       )}
       <Button
         kind="secondary"
-        icon="edit"
+        icon="pencil"
         label={t('common.edit')}
         onPress={() => navigation.navigate('MedicineForm', { id })}
       />

@@ -25,7 +25,7 @@ const ReminderNotice = () => {
     permission !== 'granted' && (
       <Banner
         tone={isUnasked ? 'info' : 'caution'}
-        icon={permission === 'denied' ? 'notifications-off' : 'notifications'}
+        icon={permission === 'denied' ? 'bell-off' : 'bell'}
         title={t(`medicines.permission.${permission}.title`)}
         message={t(`medicines.permission.${permission}.message`)}
         action={

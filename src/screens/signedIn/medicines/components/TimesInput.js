@@ -28,7 +28,7 @@ const TimesInput = ({ value: times, onChange, error }) => {
         {times.length < MOST_TIMES && (
           <Button
             kind="link"
-            icon="add"
+            icon="plus"
             label={t('medicines.form.addTime')}
             onPress={() => onChange([...times, suggested])}
           />

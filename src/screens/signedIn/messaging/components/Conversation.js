@@ -33,7 +33,7 @@ const Conversation = ({ thread, isCovered }) => {
           onScroll={event => setScrolledBack(event.nativeEvent.contentOffset.y > SCROLL_SLACK)}
           empty={
             <EmptyState
-              icon="chat"
+              icon="message-text"
               title={t('messaging.noMessages')}
               message={t(membership ? 'messaging.staffHint' : 'messaging.customerHint')}
             />

@@ -16,7 +16,7 @@ const BackInStockButton = ({ branchId, productId }) => {
   return currentData?.items.length > 0 ? (
     <Banner
       tone="good"
-      icon="notifications-active"
+      icon="bell-ring"
       message={t('recalls.alert.waiting')}
       action={
         <Button kind="link" label={t('recalls.alert.stop')} onPress={() => stopWaiting(wanted)} />
@@ -25,7 +25,7 @@ const BackInStockButton = ({ branchId, productId }) => {
   ) : (
     <Button
       kind="secondary"
-      icon="notifications"
+      icon="bell"
       label={t('recalls.alert.ask')}
       busy={isFetching}
       onPress={() => wait(wanted)}

@@ -46,7 +46,7 @@ const OrderActions = ({ order }) => {
       {canTake(order, 'review') && can('read', 'review') && (
         <Button
           grow
-          icon="fact-check"
+          icon="clipboard-check"
           label={t('orderQueue.openReview')}
           onPress={() => navigation.navigate('OrderReview', { id })}
         />
@@ -58,7 +58,7 @@ const OrderActions = ({ order }) => {
       {!needsRepack && canGoOn(order, 'handOver') && (
         <Button
           grow
-          icon="point-of-sale"
+          icon="cash-register"
           label={t('orderQueue.handOver')}
           onPress={() => openSection('Pos', { orderId: id })}
         />
@@ -67,7 +67,7 @@ const OrderActions = ({ order }) => {
         <ConfirmButton
           grow
           kind="primary"
-          icon="local-shipping"
+          icon="truck"
           label={t('orderQueue.dispatch')}
           title={t('orderQueue.dispatchTitle', { number })}
           message={t('orderQueue.dispatchMessage')}

@@ -47,7 +47,7 @@ const OrderDetail = ({ order }) => {
       {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
       {lapsesAt && !blocking && !needsRepack && (
         <Banner
-          icon="schedule"
+          icon="clock-outline"
           message={t(status === 'ready' ? 'orderQueue.heldUntil' : 'orderQueue.awaitsCustomer', {
             when: format.dateTime(lapsesAt),
           })}
@@ -66,7 +66,7 @@ const OrderDetail = ({ order }) => {
       {order.prescriptions.length > 0 && status !== 'in_review' && (
         <Button
           kind="secondary"
-          icon="description"
+          icon="file-document"
           label={t('orderQueue.prescription')}
           onPress={() => navigation.navigate('OrderReview', { id })}
         />
@@ -74,7 +74,7 @@ const OrderDetail = ({ order }) => {
       {saleId && (
         <Button
           kind="secondary"
-          icon="receipt-long"
+          icon="receipt-text-outline"
           label={t('orderQueue.receipt')}
           onPress={() => navigation.navigate('Receipt', { saleId })}
         />

@@ -13,7 +13,7 @@ const PickList = ({ orderId, title }) => {
           {takeOut.length > 0 && (
             <Section title={t('orderQueue.repack.takeOut')}>
               {takeOut.map(pick => (
-                <PickRow key={pick.batchId} pick={pick} icon="remove" tone="danger">
+                <PickRow key={pick.batchId} pick={pick} icon="minus" tone="danger">
                   {pick.recalled && <Badge tone="danger" label={t('orderQueue.repack.recalled')} />}
                 </PickRow>
               ))}
@@ -22,7 +22,7 @@ const PickList = ({ orderId, title }) => {
           {items.length > 0 && (
             <Section title={title}>
               {items.map(pick => (
-                <PickRow key={pick.batchId} pick={pick} icon="inventory-2">
+                <PickRow key={pick.batchId} pick={pick} icon="package-variant-closed">
                   {pick.recalled && <Badge tone="danger" label={t('orderQueue.recalled')} />}
                   {pick.toAdd > 0 && <Badge tone="info" label={t('orderQueue.repack.add', pick)} />}
                 </PickRow>

@@ -14,7 +14,7 @@ const RepackButton = ({ order: { id, number, version } }) => {
     <ConfirmButton
       grow
       kind="primary"
-      icon="inventory-2"
+      icon="package-variant-closed"
       disabled={items.length === 0}
       label={t('orderQueue.repack.label')}
       title={t('orderQueue.repack.title', { number })}

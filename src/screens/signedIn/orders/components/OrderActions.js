@@ -23,7 +23,7 @@ const OrderActions = ({ order }) => {
       <Button
         grow={isPhone}
         kind="secondary"
-        icon="chat"
+        icon="message-text"
         label={t(unread > 0 ? 'orders.unreadMessages' : 'orders.messages', { unread })}
         onPress={() => navigation.navigate('Thread', { orderId: id })}
       />

@@ -24,7 +24,7 @@ const OrderContents = ({ order }) => {
         <Row>
           <Button
             kind="link"
-            icon="description"
+            icon="file-document"
             label={t('orders.viewPrescription', { count: order.prescriptions.length })}
             onPress={() => setViewing(true)}
           />

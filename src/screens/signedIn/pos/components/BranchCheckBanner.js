@@ -13,7 +13,7 @@ const BranchCheckBanner = ({ deviceProblem, refusal, check }) => {
     refusal && (
       <Banner
         tone="danger"
-        icon="wrong-location"
+        icon="map-marker-remove"
         title={t(refusal.code)}
         message={
           refusal.distanceM &&

@@ -61,7 +61,7 @@ const CartSummary = ({ isUnanswered, onDiscount }) => {
       {isUnanswered && (
         <Banner
           tone="caution"
-          icon="cloud-off"
+          icon="cloud-off-outline"
           title={t('pos.unanswered')}
           message={t('pos.unansweredHint')}
         />

@@ -41,7 +41,7 @@ const DiscountDialog = ({ onScan, onClose }) => {
         label={t('pos.discount.kind')}
         options={[
           { value: true, label: t('pos.discount.percent'), icon: 'percent' },
-          { value: false, label: t('pos.discount.amount'), icon: 'sell' },
+          { value: false, label: t('pos.discount.amount'), icon: 'tag' },
         ]}
       />
       <Field

@@ -59,7 +59,7 @@ const ProductShelf = ({ q: searched, onPick }) => {
         minTileWidth={isPhone ? 136 : undefined}
         empty={
           <EmptyState
-            icon="search"
+            icon="magnify"
             title={t(q ? 'common.noMatch' : 'products.empty')}
             message={t(q ? 'products.noMatchHint' : 'products.emptyHint')}
           />

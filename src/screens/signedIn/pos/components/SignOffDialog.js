@@ -44,7 +44,7 @@ const SignOffDialog = ({
       {matters.includes('discount') && (
         <Banner
           tone="caution"
-          icon="sell"
+          icon="tag"
           title={t('pos.approval.aboveLimit')}
           message={t('pos.approval.discount', {
             discount: format.money(totals.discount),

@@ -41,11 +41,7 @@ const TillReady = ({ lastSale: sale }) => {
             }
           />
         ) : (
-          <EmptyState
-            icon="shopping-basket"
-            title={t('pos.cart.empty')}
-            message={t('pos.cart.emptyHint')}
-          />
+          <EmptyState icon="basket" title={t('pos.cart.empty')} message={t('pos.cart.emptyHint')} />
         )}
       </Scroll>
     </Column>

@@ -17,7 +17,7 @@ const DeliveredLine = ({ line, lots }) => {
       <Column gap={4} role="group" aria-label={productLabel(line)}>
         <Divider />
         <LineHeading line={line} note={t('procurement.toCome', { units: outstandingOf(line) })}>
-          <ToolButton icon="add" label={t('procurement.addLot')} onPress={() => lots.add(line)} />
+          <ToolButton icon="plus" label={t('procurement.addLot')} onPress={() => lots.add(line)} />
         </LineHeading>
         {rows.map(({ id, index }) => (
           <Column key={id} gap={0}>

@@ -36,7 +36,7 @@ const PurchaseOrderList = ({ tab, openId, onOpen }) => {
         query={orders}
         empty={
           <EmptyState
-            icon="local-shipping"
+            icon="truck"
             title={t(`procurement.empty.${tab}`)}
             message={t('procurement.emptyHint')}
           />

@@ -47,7 +47,7 @@ const SuggestedOrders = ({ onDrafted }) => {
           itemsOf(suggestions.data).length > 0 && (
             <ToolButton
               kind="primary"
-              icon="playlist-add"
+              icon="playlist-plus"
               label={t('procurement.makeDrafts')}
               onPress={draft}
             />
@@ -55,7 +55,7 @@ const SuggestedOrders = ({ onDrafted }) => {
         }
       >
         <MenuButton
-          icon="date-range"
+          icon="calendar-range"
           title={t('procurement.daysOfCover')}
           options={COVERS.map(days => ({ value: days, label: t('procurement.cover', { days }) }))}
           value={daysOfCover}
@@ -66,7 +66,7 @@ const SuggestedOrders = ({ onDrafted }) => {
         query={suggestions}
         empty={
           <EmptyState
-            icon="task-alt"
+            icon="checkbox-marked-circle-outline"
             tone="good"
             title={t('procurement.nothingSuggested')}
             message={t('procurement.suggestionMethod', { days: USE_WINDOW_DAYS })}

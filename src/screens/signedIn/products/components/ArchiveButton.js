@@ -10,11 +10,11 @@ const ArchiveButton = ({ product }) => {
   const flip = () => change({ id: product.id, archived: !product.archived });
 
   return product.archived ? (
-    <Button kind="secondary" icon="unarchive" label={t('products.restore')} onPress={flip} />
+    <Button kind="secondary" icon="archive-arrow-up" label={t('products.restore')} onPress={flip} />
   ) : (
     <ConfirmButton
       kind="secondary"
-      icon="archive"
+      icon="archive-arrow-down"
       label={t('products.archive')}
       title={t('products.archiveTitle', { name: productLabel(product) })}
       message={t('products.archiveMessage')}

@@ -35,7 +35,7 @@ const ImportDefaults = ({ columns, withGaps }) => {
         </Section>
       )}
       <Banner
-        icon="inventory-2"
+        icon="package-variant-closed"
         message={t(columns.qty ? 'imports.stockGoesTo' : 'imports.noStock', {
           branch: branch.name,
         })}

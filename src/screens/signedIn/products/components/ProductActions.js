@@ -20,13 +20,13 @@ const ProductActions = () => {
       {can('write', 'inventory') && (
         <>
           <ToolButton
-            icon="upload-file"
+            icon="file-upload"
             label={t('products.import')}
             onPress={() => navigation.navigate('ProductImport')}
           />
           <ToolButton
             kind="primary"
-            icon="add"
+            icon="plus"
             label={t('products.add')}
             onPress={() => navigation.navigate('ProductForm')}
           />

@@ -54,7 +54,7 @@ const ProductForm = ({ product }) => {
       action={product && <ArchiveButton product={product} />}
     >
       {product?.archived && (
-        <Banner tone="caution" icon="archive" message={t('products.isArchived')} />
+        <Banner tone="caution" icon="archive-arrow-down" message={t('products.isArchived')} />
       )}
       <Panes compact weights={[2, 1]}>
         <Field {...named('name')} />

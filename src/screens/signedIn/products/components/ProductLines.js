@@ -55,7 +55,7 @@ const ProductLines = ({ lineOf, noteOf, among, hint, children }) => {
       <Column gap={1}>
         <Button
           kind="secondary"
-          icon="add"
+          icon="plus"
           label={t('products.lines.add')}
           busy={isAdding}
           onPress={() => setPicking(true)}

@@ -67,7 +67,7 @@ const ProductPicker = ({ title, params, lines = [], initialSearch, onPick, onClo
         query={products}
         empty={
           <EmptyState
-            icon="search-off"
+            icon="magnify-close"
             title={t(q ? 'common.noMatch' : 'products.empty')}
             message={t(q ? 'products.noMatchHint' : 'products.emptyHint')}
           />

@@ -15,7 +15,7 @@ const NoPrograms = () => {
   return (
     <>
       <EmptyState
-        icon="local-pharmacy"
+        icon="mortar-pestle-plus"
         title={t(`programs.${reason}.title`)}
         message={t(`programs.${reason}.message`)}
         action={

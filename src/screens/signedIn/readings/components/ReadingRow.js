@@ -29,7 +29,7 @@ const ReadingRow = ({ reading }) => {
           <>
             {!queueKey && (
               <IconButton
-                icon="edit"
+                icon="pencil"
                 tone="muted"
                 label={t('health.reading.editNamed', named)}
                 onPress={() => setDialog('edit')}

@@ -16,7 +16,7 @@ const RecallButton = ({ given }) => {
     can('write', 'quarantine') && (
       <>
         <Button
-          icon="report"
+          icon="alert-octagon"
           label={t('recalls.new')}
           onPress={() => (given ? setProduct(given) : setPicking(true))}
         />

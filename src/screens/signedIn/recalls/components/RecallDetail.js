@@ -24,7 +24,7 @@ const RecallDetail = ({ recall }) => {
         </>
       ) : (
         <>
-          <Banner tone="caution" icon="report" message={reason} />
+          <Banner tone="caution" icon="alert-octagon" message={reason} />
           <LotTrace productId={productId} batchNo={batchNo} />
         </>
       )}

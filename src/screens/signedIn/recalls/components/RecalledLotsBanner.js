@@ -10,7 +10,7 @@ const RecalledLotsBanner = ({ lots }) => {
     lots.length > 0 && (
       <Banner
         tone="danger"
-        icon="report"
+        icon="alert-octagon"
         title={t('recalls.arrival.title', lotsWords(lots))}
         message={t('recalls.arrival.advice')}
       />

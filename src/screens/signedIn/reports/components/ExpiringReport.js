@@ -47,7 +47,7 @@ const ExpiringReport = props => {
       ]}
       empty={
         <EmptyState
-          icon="event-available"
+          icon="calendar-check"
           tone="good"
           title={t('reports.nothingExpires')}
           message={t('reports.tryOtherDates')}

@@ -47,7 +47,7 @@ const SalesReport = props => {
       columns={[receipt, ...['total', 'tax', 'revenue', 'margin'].map(amountColumn)]}
       empty={
         <EmptyState
-          icon="receipt-long"
+          icon="receipt-text-outline"
           title={t('reports.noSales')}
           message={t('reports.tryOtherDates')}
         />

@@ -24,7 +24,7 @@ const ValuationReport = props => {
       columns={[product, units, value]}
       empty={
         <EmptyState
-          icon="inventory"
+          icon="archive"
           title={t('reports.noStock')}
           message={t('reports.tryOtherDates')}
         />

@@ -11,7 +11,7 @@ const NextReviewButton = ({ after }) => {
 
   return next ? (
     <Button
-      icon="arrow-forward"
+      icon="arrow-right"
       label={t('review.next')}
       onPress={() => navigation.setParams({ id: next.id })}
     />

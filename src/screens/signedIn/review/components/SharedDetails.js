@@ -15,7 +15,7 @@ const SharedDetails = ({ orderId }) => {
   return (
     <>
       <Banner
-        icon="health-and-safety"
+        icon="shield-plus"
         message={t('review.snapshot.offered')}
         action={
           <Button

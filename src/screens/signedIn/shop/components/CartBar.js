@@ -15,7 +15,7 @@ const CartBar = ({ pharmacy }) => {
       <CartTotal cart={cart} />
       <Button
         large
-        icon="shopping-cart"
+        icon="cart"
         label={t('shop.checkout.title')}
 
         onPress={() => navigation.navigate('Checkout', { branchId: pharmacy.id })}

@@ -22,11 +22,7 @@ const CartPane = ({ pharmacy }) => {
         {cart.lines.length > 0 ? (
           <CartLines cart={cart} />
         ) : (
-          <EmptyState
-            icon="shopping-cart"
-            title={t('shop.cart.empty')}
-            message={t('shop.cart.emptyHint')}
-          />
+          <EmptyState icon="cart" title={t('shop.cart.empty')} message={t('shop.cart.emptyHint')} />
         )}
       </Scroll>
       {cart.lines.length > 0 && (

@@ -59,7 +59,7 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
       <SearchBar label={t('shop.catalogue.search')} {...search} />
       {!q && <CategoryChips branchId={pharmacy.id} value={category} onChange={setCategory} />}
       {!isOnline && products.isSuccess && (
-        <Banner tone="caution" icon="cloud-off" message={t('shop.catalogue.stale')} />
+        <Banner tone="caution" icon="cloud-off-outline" message={t('shop.catalogue.stale')} />
       )}
       <PagedGrid
         query={products}
@@ -68,7 +68,7 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
         empty={
           q ? (
             <EmptyState
-              icon="search-off"
+              icon="magnify-close"
               title={t('common.noMatch')}
               message={t('shop.catalogue.noMatchHint')}
             />

@@ -14,7 +14,7 @@ import { useDevice } from '../../../../hooks/useDevice';
 import DeliveryPoint from './DeliveryPoint';
 import PharmacyRow from './PharmacyRow';
 
-const ICONS = { pickup: 'storefront', delivery: 'local-shipping' };
+const ICONS = { pickup: 'storefront', delivery: 'truck' };
 
 /** Pickup or delivery. Choosing delivery is the only thing in the shop that asks for the device's position. */
 const FulfilmentCard = ({ pharmacy, cart, addressError }) => {
@@ -66,7 +66,7 @@ const FulfilmentCard = ({ pharmacy, cart, addressError }) => {
                 ) : (
                   <Button
                     kind="link"
-                    icon="my-location"
+                    icon="crosshairs-gps"
                     label={t(isLocating ? 'shop.checkout.locating' : 'shop.checkout.locate')}
                     busy={isLocating}
                     onPress={locate}

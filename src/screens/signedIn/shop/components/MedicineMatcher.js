@@ -15,7 +15,7 @@ const MedicineMatcher = ({ medicine, pharmacy, onAdded }) => {
   return (
     <>
       <Banner
-        icon="help"
+        icon="help-circle"
         title={t('shop.refill.which', { name: productLabel(medicine) })}
         message={t('shop.refill.whichHint')}
       />

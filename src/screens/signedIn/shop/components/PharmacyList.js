@@ -19,7 +19,7 @@ const PharmacyList = ({ onPick }) => {
         query={pharmacies}
         empty={
           <EmptyState
-            icon="local-pharmacy"
+            icon="mortar-pestle-plus"
             title={t(q ? 'common.noMatch' : 'shop.pharmacy.none')}
             message={t('shop.pharmacy.noneHint')}
           />

@@ -10,7 +10,7 @@ const PharmacyRow = ({ pharmacy, brief, ...row }) => {
 
   return (
     <ListRow
-      leading={!isPhone && <IconTile icon="local-pharmacy" size={44} />}
+      leading={!isPhone && <IconTile icon="mortar-pestle-plus" size={44} />}
       title={t('shop.pharmacy.name', { replace: pharmacy })}
       subtitle={
         !brief && [pharmacy.address, pharmacy.hours, unbrokenPhone].filter(Boolean).join(' · ')

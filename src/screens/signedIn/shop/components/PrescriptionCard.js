@@ -36,14 +36,14 @@ const PrescriptionCard = ({ prescription: { pages, add, retry, remove } }) => {
             <Button
               grow
               kind="secondary"
-              icon="photo-camera"
+              icon="camera"
               label={t('shop.prescription.camera')}
               onPress={() => setShooting(true)}
             />
             <Button
               grow
               kind="secondary"
-              icon="photo-library"
+              icon="image-multiple"
               label={t('shop.prescription.library')}
               onPress={pick}
             />

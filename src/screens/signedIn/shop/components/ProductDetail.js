@@ -29,7 +29,7 @@ const ProductDetail = ({ product, pharmacy }) => {
       </Column>
       {product.rxRequired && (
         <Banner
-          icon="description"
+          icon="file-document"
           title={t('shop.product.rx')}
           message={t('shop.product.rxHint')}
         />

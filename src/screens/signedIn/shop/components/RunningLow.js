@@ -46,7 +46,7 @@ const RunningLow = ({ pharmacy, cart }) => {
               action={
                 <Button
                   kind="secondary"
-                  icon="add"
+                  icon="plus"
                   label={t('common.add')}
                   accessibleName={t('shop.refill.addOther', { name: productLabel(medicine) })}
                   onPress={() => add(medicine)}

@@ -80,14 +80,14 @@ const CountDialog = ({ stocktakeId, product, pack, onClose }) => {
       <Row wrap>
         <Button
           kind="link"
-          icon="add"
+          icon="plus"
           label={t('inventory.stocktake.addLot')}
           onPress={() => append({ batchNo: '', expiry: '', countedQty: '' })}
         />
         {fields.length > known.length && (
           <Button
             kind="link"
-            icon="remove"
+            icon="minus"
             label={t('inventory.stocktake.removeLot')}
             onPress={() => remove(fields.length - 1)}
           />

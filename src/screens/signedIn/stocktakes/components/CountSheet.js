@@ -62,7 +62,7 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
         query={sheet}
         empty={
           <EmptyState
-            icon={q ? 'search-off' : 'checklist'}
+            icon={q ? 'magnify-close' : 'format-list-checks'}
             title={t(q ? 'common.noMatch' : `inventory.stocktake.none.${tab}`)}
           />
         }

@@ -23,7 +23,7 @@ const StartStocktakeButton = () => {
     can('write', 'inventory') && (
       <ToolButton
         kind="primary"
-        icon="checklist"
+        icon="format-list-checks"
         label={t(open ? 'inventory.stocktake.resume' : 'inventory.stocktake.start')}
         onPress={count}
       />

@@ -11,7 +11,7 @@ const SupplierInput = ({ value, onChange, ...input }) => {
     <>
       <PickerInput
         {...input}
-        icon="expand-more"
+        icon="chevron-down"
         shown={supplier?.name}
         onOpen={() => setOpen(true)}
       />

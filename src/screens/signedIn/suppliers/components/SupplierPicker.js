@@ -23,7 +23,7 @@ const SupplierPicker = ({ title, onPick, onClose }) => {
       footer={
         <Button
           kind="secondary"
-          icon="add"
+          icon="plus"
           label={t('suppliers.add')}
           onPress={() => setAdding(true)}
         />

@@ -30,7 +30,7 @@ const Agenda = ({ cards, isLoading, isCalm, unlogged, onLogReading, ...doses }) 
             tone="good"
             title={t('today.empty')}
             message={t('today.emptyHint')}
-            action={<Button icon="add" label={t('today.logReading')} onPress={onLogReading} />}
+            action={<Button icon="plus" label={t('today.logReading')} onPress={onLogReading} />}
           />
         </Card>
       )}

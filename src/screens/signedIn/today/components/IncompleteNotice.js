@@ -9,7 +9,7 @@ const IncompleteNotice = ({ failed }) => {
   return (
     <Banner
       tone="caution"
-      icon={error.offline ? 'cloud-off' : 'error'}
+      icon={error.offline ? 'cloud-off-outline' : 'alert-circle'}
       title={t('today.incomplete')}
       message={error.offline ? t('today.offline') : error.message}
       action={

@@ -17,7 +17,7 @@ const TakeAllButton = ({ unlogged }) => {
     round.length > 1 && (
       <Button
         kind="secondary"
-        icon="done-all"
+        icon="check-all"
         label={t(`today.takeAll.${first.status}`, {
           context: isToday(first.scheduledAt) ? undefined : 'yesterday',
           doses: round.length,

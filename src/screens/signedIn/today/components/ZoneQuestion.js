@@ -30,7 +30,7 @@ const ZoneQuestion = ({ now }) => {
     isAway &&
     here !== declinedZone && (
       <Banner
-        icon="flight"
+        icon="airplane"
         title={t('today.zone.title', cities)}
         message={t('today.zone.message', cities)}
         action={

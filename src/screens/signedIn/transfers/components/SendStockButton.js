@@ -12,7 +12,7 @@ const SendStockButton = () => {
     can('write', 'inventory') && (
       <ToolButton
         kind="primary"
-        icon="north-east"
+        icon="arrow-top-right"
         label={t('inventory.transfer.new')}
         onPress={() => navigation.navigate('TransferForm')}
       />

@@ -17,7 +17,7 @@ const InviteBanners = () => {
   return invites.map(({ id, inviterName, tenantName, ...grant }) => (
     <Banner
       key={id}
-      icon="mail"
+      icon="email"
       title={t('workspaces.invite.title', { inviterName, tenantName })}
       message={describeRole(grant, t)}
       action={

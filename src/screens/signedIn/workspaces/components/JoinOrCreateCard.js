@@ -13,13 +13,13 @@ const JoinOrCreateCard = ({ children }) => {
     <Card divided>
       {children}
       <MenuRow
-        icon="vpn-key"
+        icon="key"
         title={t('workspaces.code.title')}
         subtitle={t('workspaces.code.hint')}
         opens={InviteCodeDialog}
       />
       <MenuRow
-        icon="add-business"
+        icon="store-plus"
         title={t('workspaces.create.title')}
         subtitle={t('workspaces.create.hint')}
         onPress={() => navigation.navigate('CreatePharmacy')}
