@@ -7,7 +7,8 @@ export const product = z
     fieldsOf(
       Product,
       `id tenantId name genericName form strength category price taxRate
-       rxRequired sku barcode packSize orderMultiple archived`,
+       rxRequired sku barcode packSize orderMultiple archived
+       sellLoose loosePrice tracking counterOnly`,
     ),
   )
   .meta({ id: 'Product' });

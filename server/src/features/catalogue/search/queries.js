@@ -10,7 +10,7 @@ const LAST_LETTER = '\u{10FFFF}';
 
 const COLUMNS = sql`
   id, tenant_id, name, generic_name, form, strength, category, price, tax_rate,
-  rx_required, sku, barcode, pack_size, order_multiple, archived, sort_name`;
+  rx_required, sku, barcode, pack_size, order_multiple, sell_loose, loose_price, tracking, counter_only, archived, sort_name`;
 
 const andFilters = ({ archived, withArchived, barcode, category, ids, among }) => sql`
   ${when(archived || !withArchived, sql`AND archived = ${Boolean(archived)}`)}

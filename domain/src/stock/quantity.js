@@ -1,0 +1,43 @@
+// A quantity is `{qty, looseQty}`: sealed packs, and single units from opened ones. Either may be left out.
+
+export const quantityOf = ({ qty, looseQty }) => ({ qty: qty ?? 0, looseQty: looseQty ?? 0 });
+
+export const isNothing = ({ qty, looseQty }) => !qty && !looseQty;
+
+export const unitsOf = ({ qty, looseQty }, packSize) => (qty ?? 0) * packSize + (looseQty ?? 0);
+
+/** As many whole packs as the units fill, and the rest loose. */
+export const splitUnits = (units, packSize) => ({
+  qty: Math.floor(units / packSize),
+  looseQty: units % packSize,
+});
+
+/** Loose units never add up to a sealed pack. */
+export const sumQuantities = quantities =>
+  quantities
+    .map(quantityOf)
+    .reduce(
+      (sum, { qty, looseQty }) => ({ qty: sum.qty + qty, looseQty: sum.looseQty + looseQty }),
+      { qty: 0, looseQty: 0 },
+    );
+
+/** What is left of `held`, after opening as few packs as `taken` needs. Its `qty` is negative if there is too little. */
+export const leftAfter = (held, taken, packSize) => {
+  const loose = (held.looseQty ?? 0) - (taken.looseQty ?? 0);
+  const opened = loose < 0 ? Math.ceil(-loose / packSize) : 0;
+  return {
+    qty: (held.qty ?? 0) - (taken.qty ?? 0) - opened,
+    looseQty: loose + opened * packSize,
+  };
+};
+
+/** "19 boxes + 12" or "12 loose". Where nothing is loose, a bare number. */
+export const describeQuantity = (quantity, t) => {
+  const { qty, looseQty } = quantityOf(quantity);
+  if (looseQty === 0) {
+    return t('terms.quantity.packs', { qty });
+  }
+  return qty === 0
+    ? t('terms.quantity.loose', { looseQty })
+    : t('terms.quantity.both', { count: qty, looseQty });
+};
