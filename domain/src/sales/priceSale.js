@@ -2,8 +2,17 @@ import Big from 'big.js';
 import { placesOf, sumOf, toMoney } from '../money.js';
 import { partOf } from './partOf.js';
 
-export const grossOf = ({ unitPrice, qty }, currency) =>
-  toMoney(Big(unitPrice).times(qty), currency);
+const priceOfLoose = ({ looseQty, loosePrice, unitPrice, packSize }) =>
+  loosePrice ? Big(loosePrice).times(looseQty) : Big(unitPrice).times(looseQty).div(packSize);
+
+/** Before rounding. `unitPrice` is a pack's, and a loose unit without a `loosePrice` costs its share of that. */
+export const exactGrossOf = line =>
+  Big(line.unitPrice)
+    .times(line.qty ?? 0)
+    .plus(line.looseQty ? priceOfLoose(line) : 0);
+
+/** What a `{qty, looseQty, packSize, unitPrice, loosePrice}` line costs, rounded once. */
+export const grossOf = (line, currency) => toMoney(exactGrossOf(line), currency);
 
 /** What lines cost before any discount, in a sale or an order. */
 export const subtotalOf = (lines, currency) => sumOf(lines.map(line => grossOf(line, currency)));
@@ -13,7 +22,7 @@ const payable = (subtotal, { discount, discountPercent }) => {
   return rest.lt(0) ? 0 : rest;
 };
 
-/** Totals for `{unitPrice, qty, taxRate}` lines. Prices include tax, and the amount payable is rounded once. */
+/** Totals for such lines, each with its `taxRate`. Prices include tax, and the amount payable is rounded once. */
 export const priceSale = ({ lines, ...reduction }, currency) => {
   const subtotal = subtotalOf(lines, currency);
   const total = toMoney(payable(subtotal, reduction), currency);
