@@ -18,6 +18,7 @@ handleFacts({
     ({ person, timeZone }) => moveMedicines(person, timeZone),
   ],
   branchOpening: [({ tenantId }) => lockCatalogue(tenantId)],
+  stockKeepingChanged: [],
   stockChanged: [
     ({ branch, productIds }) => tellBackInStock(branch, productIds),
     ({ branch }) => publishStock(branch.id),

@@ -16,6 +16,8 @@ export const Product = defineModel(
     rxRequired: required(DataTypes.BOOLEAN),
     sku: optional(DataTypes.TEXT),
     barcode: optional(DataTypes.TEXT),
+    otherBarcodes: required(DataTypes.ARRAY(DataTypes.TEXT), []),
+    shelf: optional(DataTypes.TEXT),
     packSize: required(DataTypes.INTEGER, 1),
     orderMultiple: required(DataTypes.INTEGER, 1),
     sellLoose: required(DataTypes.BOOLEAN, false),
@@ -25,10 +27,11 @@ export const Product = defineModel(
     archived: required(DataTypes.BOOLEAN, false),
     createdAt: required(DataTypes.DATE, fn('now')),
     gtin: generated(DataTypes.TEXT),
+    otherGtins: generated(DataTypes.ARRAY(DataTypes.TEXT)),
     sortName: generated(DataTypes.TEXT),
     search: generated(DataTypes.TSVECTOR),
   },
-  { defaultScope: { attributes: { exclude: ['gtin', 'sortName', 'search'] } } },
+  { defaultScope: { attributes: { exclude: ['gtin', 'otherGtins', 'sortName', 'search'] } } },
 );
 
 Product.associate = ({ StockBatch, StockLevel, Tenant }) => {

@@ -1,5 +1,6 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import Big from 'big.js';
+import { announce } from '../../../facts.js';
 import { publish } from '../../../realtime/publish.js';
 
 // What the form and the import both do around a change of products.
@@ -21,6 +22,16 @@ export const auditedChanges = (before, after) => {
       details: { name },
     },
   ].filter(Boolean);
+};
+
+/** Lets the stock follow, or refuse, those of the saved `{before, after}` that are now counted in another way. */
+export const announceStockKeeping = async (staff, saved) => {
+  const changes = saved.filter(
+    ({ before, after }) => before.packSize !== after.packSize || before.tracking !== after.tracking,
+  );
+  if (changes.length > 0) {
+    await announce('stockKeepingChanged', { staff, changes });
+  }
 };
 
 export const publishProducts = tenantId =>

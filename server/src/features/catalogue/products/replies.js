@@ -8,10 +8,19 @@ export const product = z
       Product,
       `id tenantId name genericName form strength category price taxRate
        rxRequired sku barcode packSize orderMultiple archived
-       sellLoose loosePrice tracking counterOnly`,
+       sellLoose loosePrice tracking counterOnly shelf otherBarcodes`,
     ),
   )
   .meta({ id: 'Product' });
+
+/** What customers may know of a product. */
+export const listedProduct = z.object(
+  fieldsOf(
+    Product,
+    `id tenantId name genericName form strength category price taxRate
+     rxRequired barcode packSize sellLoose loosePrice`,
+  ),
+);
 
 export const savedProduct = product.extend(fieldsOf(Product, 'createdAt'));
 

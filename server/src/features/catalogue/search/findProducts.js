@@ -22,12 +22,16 @@ const pageOfMatches = (query, readings) => {
 
 /**
  * The one product search: a page of a tenant's products, best match first and then by name.
- * `among`, a SELECT of product ids, narrows them, and `withArchived` lists the archived ones too.
+ * `among`, a SELECT of product ids, narrows them, as `isForShop` does to what customers may see.
+ * `withArchived` lists the archived ones too.
  * `details`, a SELECT of one row about `product.id`, adds its columns to each product without another round trip.
  * `search` holds a page's `limit` and `cursor`, and any of `q`, `barcode`, `category`, `ids` and `archived`.
  */
-export const findProducts = async ({ tenantId, among, withArchived, details }, search) => {
-  const query = { ...search, tenantId, among, withArchived, details };
+export const findProducts = async (
+  { tenantId, among, isForShop, withArchived, details },
+  search,
+) => {
+  const query = { ...search, tenantId, among, isForShop, withArchived, details };
   if (!query.q) {
     return query.barcode ? pageByBarcode(query) : pageByName(query);
   }

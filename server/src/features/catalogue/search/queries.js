@@ -10,11 +10,15 @@ const LAST_LETTER = '\u{10FFFF}';
 
 const COLUMNS = sql`
   id, tenant_id, name, generic_name, form, strength, category, price, tax_rate,
-  rx_required, sku, barcode, pack_size, order_multiple, sell_loose, loose_price, tracking, counter_only, archived, sort_name`;
+  rx_required, sku, barcode, other_barcodes, shelf, pack_size, order_multiple,
+  sell_loose, loose_price, tracking, counter_only, archived, sort_name`;
 
-const andFilters = ({ archived, withArchived, barcode, category, ids, among }) => sql`
+const hasGtin = gtin => sql`(gtin = ${gtin} OR other_gtins @> ARRAY[${gtin}::text])`;
+
+const andFilters = ({ archived, withArchived, isForShop, barcode, category, ids, among }) => sql`
   ${when(archived || !withArchived, sql`AND archived = ${Boolean(archived)}`)}
-  ${when(barcode, sql`AND gtin = ${toGtin(barcode)}`)}
+  ${when(isForShop, sql`AND NOT counter_only AND tracking <> 'none'`)}
+  ${when(barcode, sql`AND ${hasGtin(toGtin(barcode))}`)}
   ${when(category, sql`AND category = ${category}`)}
   ${when(ids, sql`AND id = ANY(${ids}::uuid[])`)}
   ${when(among, sql`AND id IN (${among})`)}`;
@@ -24,7 +28,7 @@ const nameStartsWith = (tenantId, start) => sql`
   tenant_id = ${unseen(tenantId)}
   AND sort_name BETWEEN ${unseen(start, 'text')} AND ${unseen(start + LAST_LETTER, 'text')}`;
 
-const hasCode = q => sql`(gtin = ${toGtin(barcodeIn(q))} OR upper(sku) = upper(${q}))`;
+const hasCode = q => sql`(${hasGtin(toGtin(barcodeIn(q)))} OR upper(sku) = upper(${q}))`;
 
 // The index is not asked for every word, since "mg" would fetch half the catalogue.
 // A guessed word may be a unit or a form, but never what the medicine is called.
