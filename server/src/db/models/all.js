@@ -54,6 +54,10 @@ export { SaleAllocation } from './sales/SaleAllocation.js';
 export { SaleLine } from './sales/SaleLine.js';
 export { Till } from './sales/Till.js';
 
+export { Delivery } from './purchasing/Delivery.js';
+export { DeliveryCharge } from './purchasing/DeliveryCharge.js';
+export { DeliveryCorrection } from './purchasing/DeliveryCorrection.js';
+export { DeliveryLine } from './purchasing/DeliveryLine.js';
 export { PurchaseOrder } from './purchasing/PurchaseOrder.js';
 export { PurchaseOrderLine } from './purchasing/PurchaseOrderLine.js';
 export { Supplier } from './purchasing/Supplier.js';
