@@ -75,6 +75,7 @@ const AREAS = [
   'health',
   'stock',
   'catalogue',
+  'balances',
   'pharmacy',
   'identity',
 ].map(area => `./server/src/features/${area}`);
@@ -107,6 +108,7 @@ const SCREEN_FOLDERS = [
   'recalls',
   'batches',
   'products',
+  'balances',
   'twins',
 ].map(folder => `./src/screens/signedIn/${folder}`);
 

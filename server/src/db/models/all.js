@@ -15,6 +15,9 @@ export { Invite } from './pharmacy/Invite.js';
 export { Membership } from './pharmacy/Membership.js';
 export { Tenant } from './pharmacy/Tenant.js';
 
+export { BalanceEntry } from './balances/BalanceEntry.js';
+export { Settlement } from './balances/Settlement.js';
+
 export { Product } from './catalogue/Product.js';
 export { ProductWord } from './catalogue/ProductWord.js';
 

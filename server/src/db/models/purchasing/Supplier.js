@@ -7,6 +7,10 @@ export const Supplier = defineModel('Supplier', {
   name: required(DataTypes.TEXT),
   contact: optional(DataTypes.TEXT),
   terms: optional(DataTypes.TEXT),
+  phone: optional(DataTypes.TEXT),
+  email: optional(DataTypes.TEXT),
+  daysToPay: optional(DataTypes.INTEGER),
+  archived: required(DataTypes.BOOLEAN, false),
 });
 
 Supplier.associate = ({ Tenant }) => {

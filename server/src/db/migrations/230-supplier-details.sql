@@ -1,0 +1,5 @@
+ALTER TABLE suppliers
+  ADD phone text,
+  ADD email text,
+  ADD days_to_pay int CHECK (days_to_pay >= 0),
+  ADD archived boolean NOT NULL DEFAULT false;

@@ -1,0 +1,96 @@
+import { PARTIES } from '@ambervial/domain/balances/parties';
+import { branchOf } from '@ambervial/domain/branchReach';
+import { sumOf, toMoney } from '@ambervial/domain/money';
+import Big from 'big.js';
+import { BalanceEntry } from '../../../db/models/index.js';
+import { publish } from '../../../realtime/publish.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
+import { lockBalance } from './queries.js';
+import { settleBalance, unsettle } from './settleBalance.js';
+
+// The only module that changes a balance. Each function runs in the caller's transaction, after its other locks.
+
+const publishBalance = ({ party, branchId }) =>
+  publish({ type: `${party}.updated` }, { branchId, modules: PARTIES[party].modules });
+
+const findFirstEntries = documentId =>
+  BalanceEntry.findAll({ where: { documentId, isCorrection: false }, order: ['dueDate', 'id'] });
+
+/**
+ * Puts a document on a party's statement: `{party, partyId, branchId, kind, documentId, reference, date, dueDate,
+ * amount, note}`. A credit first settles the charges that it is `against`, each `{documentId}` and perhaps an `amount`.
+ */
+export const postEntry = async (staff, { against = [], ...details }) => {
+  const date = details.date ?? todayAt(branchOf(staff, details.branchId));
+  const amount = toMoney(details.amount, staff.tenant.currency);
+  await lockBalance(details.partyId);
+
+  const entry = await BalanceEntry.create({
+    ...details,
+    date,
+    dueDate: details.dueDate ?? date,
+    amount,
+    openAmount: amount,
+    membershipId: staff.id,
+  });
+  const mostFor = new Map(against.map(wish => [wish.documentId, wish.amount]));
+  const charges = mostFor.size > 0 ? await findFirstEntries([...mostFor.keys()]) : [];
+  await settleBalance(
+    entry,
+    charges.map(({ id, documentId }) => ({
+      creditId: entry.id,
+      chargeId: id,
+      amount: mostFor.get(documentId),
+    })),
+  );
+  await publishBalance(entry);
+};
+
+const amendEntry = async (staff, first, { amount, note, ...heading }) => {
+  const { party, partyId, branchId, kind, documentId } = first;
+  const today = todayAt(branchOf(staff, branchId));
+
+  const entries = await BalanceEntry.findAll({ where: { documentId, partyId, branchId } });
+  const difference = Big(amount).minus(sumOf(entries.map(entry => entry.amount)));
+  if (!difference.eq(0)) {
+    await BalanceEntry.create({
+      ...{ party, partyId, branchId, kind, documentId, note },
+      isCorrection: true,
+      reference: heading.reference ?? first.reference,
+      date: today,
+      dueDate: today,
+      amount: toMoney(difference, staff.tenant.currency),
+      openAmount: 0,
+      membershipId: staff.id,
+    });
+  }
+  const formerSettlements = await unsettle(first);
+  await BalanceEntry.update({ ...heading, openAmount: amount }, { where: { id: first.id } });
+  await settleBalance(first, formerSettlements);
+  await publishBalance(first);
+};
+
+/**
+ * Gives a posted document its right `amount`, and perhaps its right `partyId`, `reference`, `date` and `dueDate`. The
+ * difference is an entry of today, with the `note`. A document that was never posted counts as settled, and stays so.
+ */
+export const amendDocument = async (staff, documentId, { partyId, ...changes }) => {
+  const firstEntries = await findFirstEntries(documentId);
+  const partyIds = firstEntries.map(entry => entry.partyId);
+  for (const id of new Set([...partyIds, partyId].filter(Boolean).sort())) {
+    await lockBalance(id);
+  }
+
+  const amended = { ...changes, dueDate: changes.dueDate ?? changes.date };
+  for (const first of firstEntries) {
+    const staysHere = !partyId || first.partyId === partyId;
+    await amendEntry(staff, first, staysHere ? amended : { amount: '0', note: changes.note });
+  }
+  if (firstEntries.length > 0 && partyId && !partyIds.includes(partyId)) {
+    const [{ party, branchId, kind }] = firstEntries;
+    await postEntry(staff, { ...changes, party, partyId, branchId, kind, documentId });
+  }
+};
+
+export const cancelDocument = (staff, documentId, note) =>
+  amendDocument(staff, documentId, { amount: '0', note });
