@@ -1,13 +1,7 @@
-import { MINUTE_MS } from '@ambervial/domain/time';
 import { api, pagedQuery, SAVES_NOTHING } from './api';
-import { TIMEOUT_MS } from './client';
-
-// The server is silent while it reads a file, which may take it a minute.
-const READING_TIMEOUT_MS = MINUTE_MS + TIMEOUT_MS;
+import { sendSheet } from './sendSheet';
 
 const tags = ['productImport'];
-
-const sendFile = (url, upload) => ({ url, method: 'POST', upload: { field: 'file', ...upload } });
 
 export const {
   usePreviewImportMutation,
@@ -19,26 +13,11 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     previewImport: build.mutation({
-      query: ({ file, hasHeader = '' }) =>
-        sendFile('/product-imports/preview', {
-          file,
-          fields: { hasHeader: String(hasHeader) },
-          idleTimeoutMs: READING_TIMEOUT_MS,
-        }),
+      query: sheet => sendSheet('/product-imports/preview', sheet),
       ...SAVES_NOTHING,
     }),
     reviewImport: build.mutation({
-      query: ({ file, hasHeader, columns, defaults, ...ids }) =>
-        sendFile('/product-imports', {
-          file,
-          fields: {
-            ...ids,
-            review: 'true',
-            hasHeader: String(hasHeader),
-            columns: JSON.stringify(columns),
-            defaults: JSON.stringify(defaults),
-          },
-        }),
+      query: sheet => sendSheet('/product-imports', { ...sheet, review: true }),
       invalidatesTags: tags,
     }),
     confirmImport: build.mutation({

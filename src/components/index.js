@@ -74,6 +74,10 @@ export { default as Dialog } from './modals/Dialog';
 export { default as FormDialog } from './modals/FormDialog';
 export { default as OptionsDialog } from './modals/OptionsDialog';
 
+export { default as HeaderToggle } from './sheets/HeaderToggle';
+export { default as SheetColumns } from './sheets/SheetColumns';
+export { default as SheetInvitation } from './sheets/SheetInvitation';
+
 export { default as EmptyState } from './states/EmptyState';
 export { default as LoadedScreen } from './states/LoadedScreen';
 export { default as QueryView } from './states/QueryView';

@@ -2,57 +2,23 @@ import Big from 'big.js';
 import { hasCheckDigit } from '../barcodes/gtin.js';
 import { Refusal } from '../errors.js';
 import { COST_PLACES, placesOf } from '../money.js';
-import { numberReadings } from '../numbers/numberReadings.js';
 import { ROUNDED_NUMBER } from '../schemas/products.js';
-import { bareWord, cellText } from './cellText.js';
+import {
+  numberReader,
+  readText,
+  refuseHiddenDecimals,
+  refusingDamage,
+  settledReader,
+  SPREADSHEET_DIGITS,
+} from '../sheets/cellReaders.js';
+import { bareWord, cellText } from '../sheets/cellText.js';
 import { dateReadings, lacksYear } from './dateReadings.js';
 
-export const SPREADSHEET_DIGITS = 15;
 // No tax is this low, so a smaller figure is a share of one.
 const LOWEST_TAX_PERCENT = 0.5;
 
-const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 const YES = /^(y|yes|true|1|x|rx|pom|prescription(only)?|o|oui|vrai|(sur)?ordonnance|listei{1,2})$/;
 const NO = /^(n|no|false|0|otc|overthecounter|non|faux|sansordonnance)$/;
-
-/** Reads cells that may have two readings by the convention that the column's plain cells agree on, or else by `prefer`. */
-const settledReader = (cells, readingsOf, { unreadable, ambiguous, prefer }) => {
-  const texts = new Set(cells.filter(cell => typeof cell === 'string'));
-  const readingsByText = new Map([...texts].map(text => [text, readingsOf(cellText(text))]));
-  const shown = new Set(
-    [...readingsByText.values()]
-      .filter(readings => readings.length === 1)
-      .map(([only]) => only.convention),
-  );
-
-  return cell => {
-    const readings = readingsByText.get(cell) ?? readingsOf(cellText(cell));
-    const [one, other = one] = readings.map(reading => reading.value);
-    if (!one) {
-      throw new Refusal(unreadable);
-    }
-    if (one === other) {
-      return one;
-    }
-    if (shown.size === 1) {
-      return readings.find(reading => shown.has(reading.convention)).value;
-    }
-    if (!prefer) {
-      throw new Refusal(ambiguous, { one, other });
-    }
-    return String(prefer(one, other));
-  };
-};
-
-const numberReader = (cells, prefer) => {
-  const read = settledReader(cells, numberReadings, {
-    unreadable: 'validation.number',
-    ambiguous: 'imports.ambiguousNumber',
-    prefer,
-  });
-  return cell =>
-    typeof cell === 'number' ? Big(cell).prec(SPREADSHEET_DIGITS).toFixed() : read(cell);
-};
 
 /** The currency can settle "1,500" too: shillings have no decimals, and dinars always show three. */
 const moneyReader = (cells, currency) => {
@@ -62,12 +28,6 @@ const moneyReader = (cells, currency) => {
   const showsPlaces =
     placesOf(currency) === 3 && cells.every(cell => !/\d/.test(cell) || /\d[.,]\d/.test(cell));
   return numberReader(cells, showsPlaces && Math.min);
-};
-
-const refuseHiddenDecimals = ({ value, rounded, isPercent }) => {
-  if (rounded !== value) {
-    throw new Refusal('imports.hiddenDecimals', { value: `${value}${isPercent ? '%' : ''}` });
-  }
 };
 
 /** A price is often a formula, and what the list shows is what customers pay. */
@@ -129,11 +89,6 @@ const expiryReader = cells => {
   };
 };
 
-const readText = cell => {
-  refuseHiddenDecimals(cell);
-  return cellText(cell);
-};
-
 const readCode = cell => {
   // Thousands marks, decimals and exponents come from a column's format, and are no part of a code.
   const isDressedUp = Number.isInteger(cell.value) && /,|\.0+$|E\+/.test(cellText(cell));
@@ -184,13 +139,5 @@ const READERS = {
 /** Makes the function that turns one of a column's filled cells into what the field's schema takes. */
 export const columnReader = (field, cells, currency) => {
   const read = READERS[field]?.(cells, currency) ?? readText;
-  return cell => {
-    if (cell.isDate && field !== 'expiry') {
-      throw new Refusal('imports.becameDate');
-    }
-    if (FORMULA_ERROR.test(cell)) {
-      throw new Refusal('imports.formulaError');
-    }
-    return read(cell);
-  };
+  return refusingDamage(read, { holdsDates: field === 'expiry' });
 };

@@ -1,6 +1,6 @@
+import { bareWord } from '../sheets/cellText.js';
 import { readExpiry } from '../stock/readExpiry.js';
 import { addDays } from '../time.js';
-import { bareWord } from './cellText.js';
 
 const SPREADSHEET_DAY_ZERO = '1899-12-30';
 const MONTHS = [

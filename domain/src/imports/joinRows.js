@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
-import { cellText } from './cellText.js';
+import { cellText } from '../sheets/cellText.js';
 import { CODE_KEYS, folded, isSameBatch, nameKey } from './productKeys.js';
 
 // A product has a row for each of its lots. These rules say which rows go together, and what they add up to.

@@ -3,7 +3,7 @@ import { toGtin } from '../barcodes/gtin.js';
 import { Refusal } from '../errors.js';
 import { refuseLiftedPrescription } from '../products/prescriptionSetting.js';
 import { PRODUCT_DEFAULTS, productSchema } from '../schemas/products.js';
-import { cellText } from './cellText.js';
+import { cellText } from '../sheets/cellText.js';
 import { couldBe } from './matchProducts.js';
 import { planLots, unlistedBatches, unsellableNotes } from './planLots.js';
 import { folded } from './productKeys.js';

@@ -1,8 +1,8 @@
 import { Refusal } from '../errors.js';
 import { productLabel } from '../products/productLabel.js';
+import { problemOf } from '../sheets/problemOf.js';
 import { matchProducts } from './matchProducts.js';
 import { planEntry } from './planEntry.js';
-import { problemOf } from './problemOf.js';
 import { productIndex } from './productIndex.js';
 
 /** What people are shown of an entry, before and after it is saved. */

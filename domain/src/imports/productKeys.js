@@ -1,5 +1,5 @@
 import { toGtin } from '../barcodes/gtin.js';
-import { cellText } from './cellText.js';
+import { cellText } from '../sheets/cellText.js';
 
 export const folded = text => cellText(text).toUpperCase().replace(/’/g, "'");
 

@@ -1,9 +1,9 @@
 import { Refusal } from '../errors.js';
-import { cellExcerpt, cellText } from './cellText.js';
-import { isNumber } from './findHeader.js';
+import { cellExcerpt, cellText } from '../sheets/cellText.js';
+import { isNumber } from '../sheets/findHeader.js';
+import { readRows } from '../sheets/readRows.js';
 import { contradiction, joinRows, refuseMisfit } from './joinRows.js';
 import { refuseMissingChoices } from './missingChoices.js';
-import { problemOf } from './problemOf.js';
 import { barcodeKey, hasCode, nameKey, skuKey } from './productKeys.js';
 import { rowReader } from './rowReader.js';
 
@@ -68,31 +68,19 @@ export const readEntries = (table, { defaults, currency }) => {
       '',
     );
 
-  const refused = [];
-  const tryEach = (rows, take) =>
-    rows.flatMap(row => {
-      try {
-        return take(row);
-      } catch (error) {
-        refused.push({ lines: [row.line], name: nameIn(row.cells), problem: problemOf(error) });
-        return [];
-      }
-    });
-
-  const rows = tryEach(table.rows, row => ({
+  const { taken: rows, refused: unread } = readRows(table.rows, row => ({
     ...row,
     name: nameIn(row.cells),
     ...readRow(row.cells),
   }));
   const { groups, addByCode, addByName } = productGroups();
-  tryEach(
-    rows.filter(row => hasCode(row.details)),
-    addByCode,
-  );
-  tryEach(
-    rows.filter(row => !hasCode(row.details)),
-    addByName,
-  );
+  const coded = rows.filter(row => hasCode(row.details));
+  const uncoded = rows.filter(row => !hasCode(row.details));
+  const refused = [
+    ...unread,
+    ...readRows(coded, addByCode).refused,
+    ...readRows(uncoded, addByName).refused,
+  ].map(({ line, cells, problem }) => ({ lines: [line], name: nameIn(cells), problem }));
 
   return [
     ...table.above.map(row => entryAbove(table, row, nameIn(row.cells))),

@@ -1,4 +1,4 @@
-import { bareWord } from './cellText.js';
+import { bareWord } from '../sheets/cellText.js';
 import { dosesAgree, withoutDoses, withoutFigures } from './doses.js';
 
 // Shorter names of different medicines can be one letter apart.

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { flag, formatQuery, id, optional, pageQuery, text } from './fields.js';
 import { productSchema } from './products.js';
+import { columnsSchema, inJson, optionalFields, sheetSchema } from './sheets.js';
 import { lotSchema, unitCount } from './stock.js';
 
 /** What a row of an imported file may hold. */
@@ -15,12 +16,9 @@ export const IMPORT_FIELDS = {
 
 export const LOT_DETAILS = ['batchNo', 'expiry', 'costPrice'];
 
-const optionalFields = (fields, schemaOf) =>
-  z.object(Object.fromEntries(fields.map(field => [field, optional(schemaOf(field))])));
-
 /** `columns` names the header that holds each field, and `defaults` what a new product or lot gets where the file is silent. */
 export const importChoicesSchema = z.object({
-  columns: optionalFields(Object.keys(IMPORT_FIELDS), () => text()).strict(),
+  columns: columnsSchema(Object.keys(IMPORT_FIELDS)),
   defaults: optionalFields(
     ['form', 'category', 'taxRate', 'packSize', 'orderMultiple', ...LOT_DETAILS],
     field => IMPORT_FIELDS[field],
@@ -29,23 +27,8 @@ export const importChoicesSchema = z.object({
     .strict(),
 });
 
-// A multipart form carries objects as JSON text.
-const inJson = schema =>
-  z
-    .preprocess(json => {
-      try {
-        return JSON.parse(json);
-      } catch {
-        return json;
-      }
-    }, schema)
-    .default({});
-
-/** Left out, `hasHeader` is told from the file's first rows. */
-export const importPreviewSchema = z.object({ hasHeader: optional(flag) });
-
 /** With `review`, the import stops at `planned` and saves nothing until it is confirmed. */
-export const newImportSchema = importPreviewSchema.extend({
+export const newImportSchema = sheetSchema.extend({
   id,
   branchId: optional(id),
   review: optional(flag),

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { columnReader } from '../../src/imports/columnReader.js';
-import { findTable } from '../../src/imports/findTable.js';
-import { problemOf } from '../../src/imports/problemOf.js';
+import { findProductTable } from '../../src/imports/productColumns.js';
 import { readEntries } from '../../src/imports/readEntries.js';
+import { problemOf } from '../../src/sheets/problemOf.js';
 import { checkProperty } from '../support/checkProperty.js';
 
 const AMBIGUOUS = 'imports.ambiguousNumber';
@@ -171,7 +171,7 @@ test('a date that names its month is read in English and French', () => {
 const sheetOf = (...lines) => lines.map(line => line.split('|'));
 
 test('French headers are found below a title, whatever their case and accents', () => {
-  const { columns, rows } = findTable(
+  const { columns, rows } = findProductTable(
     sheetOf(
       'Stock',
       'Date|7 janvier',
@@ -193,20 +193,23 @@ test('French headers are found below a title, whatever their case and accents', 
 
 test('of two price columns neither is guessed, and either can be chosen', () => {
   const sheet = sheetOf('Name|Price|price|Code', 'Zinc|1|2|A');
-  assert.deepEqual(findTable(sheet).columns, { name: 'Name', sku: 'Code' });
-  assert.deepEqual(findTable(sheet, { columns: { price: 'Price (3)', barcode: 'code' } }).columns, {
-    name: 'Name',
-    price: 'price (3)',
-    barcode: 'Code',
-  });
-  assert.throws(() => findTable(sheet, { columns: { price: 'Retail' } }), {
+  assert.deepEqual(findProductTable(sheet).columns, { name: 'Name', sku: 'Code' });
+  assert.deepEqual(
+    findProductTable(sheet, { columns: { price: 'Price (3)', barcode: 'code' } }).columns,
+    {
+      name: 'Name',
+      price: 'price (3)',
+      barcode: 'Code',
+    },
+  );
+  assert.throws(() => findProductTable(sheet, { columns: { price: 'Retail' } }), {
     code: 'imports.noSuchColumn',
   });
 });
 
 test('a file without rows, or with too many, is refused', () => {
-  assert.throws(() => findTable(sheetOf('Name|Price')), { code: 'imports.noRows' });
-  assert.throws(() => findTable([['Name', 'Price'], ...Array(100001).fill(['Zinc', 1])]), {
+  assert.throws(() => findProductTable(sheetOf('Name|Price')), { code: 'imports.noRows' });
+  assert.throws(() => findProductTable([['Name', 'Price'], ...Array(100001).fill(['Zinc', 1])]), {
     code: 'imports.tooManyRows',
   });
 });
@@ -223,7 +226,7 @@ test('the rows of one product are joined, and those that repeat or contradict it
     'C|1|75|5|L1',
     'Total|9',
   );
-  const [product, ...refused] = readEntries(findTable(sheet), {
+  const [product, ...refused] = readEntries(findProductTable(sheet), {
     defaults: { expiry: '2028-06-30', costPrice: '0' },
     currency: 'USD',
   });

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { findTable } from '../../src/imports/findTable.js';
 import { planImport } from '../../src/imports/planImport.js';
+import { findProductTable } from '../../src/imports/productColumns.js';
 import { readEntries } from '../../src/imports/readEntries.js';
 import { checkProperty } from '../support/checkProperty.js';
 
@@ -18,7 +18,7 @@ const SHELF = [
 
 /** The catalogue after an import of these rows. */
 const imported = (products, rows) => {
-  const table = findTable([HEADER, ...rows]);
+  const table = findProductTable([HEADER, ...rows]);
   const { created, updated, lots } = planImport(
     readEntries(table, { defaults: {}, currency: 'USD' }),
     {

@@ -1,5 +1,6 @@
 import { branchIdsOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
+import { wordProblem } from '@ambervial/domain/sheets/problemOf';
 import { col, fn, Op, where } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { ImportRefusal, ImportRow, ProductImport } from '../../../db/models/index.js';
@@ -11,18 +12,7 @@ const importsOf = staff =>
     [Op.or]: [{ branchId: null }, { branchId: branchIdsOf(staff) }],
   });
 
-/** Puts a stored problem or note into the reader's language. */
-const describeProblem = ({ code, values, field, cell }, t) => ({
-  code,
-  field,
-  message: field
-    ? t(cell ? 'imports.atCell' : 'imports.atField', {
-        field: t(`products.field.${field}`),
-        cell,
-        reason: t(code, values),
-      })
-    : t(code, values),
-});
+const describeProblem = (problem, t) => wordProblem(problem, t, 'products.field');
 
 export const describeImport = (run, t) => ({
   ...run.get(),

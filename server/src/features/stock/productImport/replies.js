@@ -1,22 +1,9 @@
 import { z } from 'zod';
 import { ImportRefusal, ImportRow, ProductImport, StockBatch } from '../../../db/models/index.js';
+import { rowProblem, sheetPreview } from '../../../documents/sheets/sheetRoutes.js';
 import { fieldsOf } from '../../../http/replies.js';
 
-const headers = z.array(z.string());
-
-export const importPreview = z.object({
-  hasHeader: z.boolean(),
-  headerLine: z.int().nullable(),
-  headers,
-  columns: z.record(z.string(), z.string()),
-  priceColumns: headers,
-  samples: z.array(z.array(z.string())),
-  withGaps: headers,
-  rowCount: z.int(),
-});
-
-const note = z.object({ code: z.string(), message: z.string() });
-const problem = note.extend({ field: z.string().optional() });
+export const importPreview = sheetPreview.extend({ priceColumns: z.array(z.string()) });
 
 export const productImport = z
   .object({
@@ -26,7 +13,7 @@ export const productImport = z
        lotsAdded lotsKept headerLine skippedSheets at`,
     ),
     progress: z.number(),
-    ...problem.partial().shape,
+    ...rowProblem.partial().shape,
   })
   .meta({ id: 'ProductImport' });
 
@@ -43,7 +30,7 @@ export const importRow = z.object({
   ...fieldsOf(ImportRow, 'line name outcome price rxRequired'),
   changes: z.array(change),
   lots: z.array(z.object(fieldsOf(StockBatch, 'batchNo expiry qty costPrice'))),
-  notes: z.array(note),
+  notes: z.array(rowProblem.omit({ field: true })),
 });
 
-export const importRefusal = problem.extend(fieldsOf(ImportRefusal, 'line name'));
+export const importRefusal = rowProblem.extend(fieldsOf(ImportRefusal, 'line name'));

@@ -1,41 +1,35 @@
-import { LIMITS } from '@ambervial/domain/limits';
 import { pageQuery } from '@ambervial/domain/schemas/fields';
 import {
-  importPreviewSchema,
   importRowQuerySchema,
   newImportSchema,
   refusalQuerySchema,
 } from '@ambervial/domain/schemas/imports';
+import { sheetSchema } from '@ambervial/domain/schemas/sheets';
+import { sheetFile, sheetUpload } from '../../../documents/sheets/sheetRoutes.js';
 import { canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { describeImport, findImport, listImports, listRefusals, listRows } from './readImports.js';
-import { readInChildProcess } from './readInChildProcess.js';
+import { readProductFile } from './readProductFile.js';
 import { importPreview, importRefusal, importRow, productImport } from './replies.js';
 import { confirmImport, startImport } from './startImport.js';
 
 const access = canWrite('inventory');
-const upload = { field: 'file', megabytes: LIMITS.importMegabytes };
 
 export default [
   {
     call: 'POST /product-imports/preview',
     summary: 'A file’s headers, first rows and guessed columns; nothing is saved',
     access,
-    upload,
-    body: importPreviewSchema,
+    upload: sheetUpload,
+    body: sheetSchema,
     reply: importPreview,
-    handle: ({ file, body }) =>
-      readInChildProcess('preview', {
-        fileName: file.originalname,
-        content: file.buffer,
-        choices: body,
-      }),
+    handle: ({ file, body }) => readProductFile('preview', { ...sheetFile(file), choices: body }),
   },
   {
     call: 'POST /product-imports',
     summary: 'Starts importing products and opening stock from a CSV or XLSX file',
     access,
-    upload,
+    upload: sheetUpload,
     creates: true,
     body: newImportSchema,
     reply: productImport,

@@ -1,11 +1,11 @@
 import { Refusal } from '@ambervial/domain/errors';
-import { problemOf } from '@ambervial/domain/imports/problemOf';
+import { problemOf } from '@ambervial/domain/sheets/problemOf';
 import { inTransaction } from '../../../db/connection.js';
 import { ProductImport } from '../../../db/models/index.js';
 import { publishProducts } from '../../catalogue/products/catalogueChanges.js';
 import { audit } from '../../identity/audit/audit.js';
 import { refreshStatistics } from './queries.js';
-import { readInChildProcess } from './readInChildProcess.js';
+import { readProductFile } from './readProductFile.js';
 import { runPart } from './runPart.js';
 
 const MOST_ATTEMPTS = 5;
@@ -36,7 +36,7 @@ const runFile = async run => {
   if (run.attempts > MOST_ATTEMPTS) {
     throw new Refusal('imports.interrupted');
   }
-  const { columns, parts, ...layout } = await readInChildProcess('entries', {
+  const { columns, parts, ...layout } = await readProductFile('entries', {
     fileName,
     content,
     choices,

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { Conflict } from '@ambervial/domain/errors';
-import { cellText } from '@ambervial/domain/imports/cellText';
+import { cellText } from '@ambervial/domain/sheets/cellText';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { ProductImport } from '../../../db/models/index.js';

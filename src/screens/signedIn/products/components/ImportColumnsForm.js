@@ -3,7 +3,7 @@ import { IMPORT_FIELDS, importChoicesSchema } from '@ambervial/domain/schemas/im
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useReviewImportMutation } from '../../../../api/imports';
-import { BranchPicker, Field, FormScreen, Toggle } from '../../../../components';
+import { BranchPicker, Field, FormScreen, HeaderToggle } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ColumnChoices from './ColumnChoices';
@@ -18,7 +18,7 @@ const firstAnswers = ({ columns, priceColumns }) => ({
 });
 
 const ImportColumnsForm = ({ file, preview, answers, onHasHeader }) => {
-  const { hasHeader, headerLine, priceColumns, withGaps } = preview;
+  const { hasHeader, priceColumns, withGaps } = preview;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { branch } = useWorkspace();
@@ -47,12 +47,7 @@ const ImportColumnsForm = ({ file, preview, answers, onHasHeader }) => {
       badge={<BranchPicker />}
       submitLabel={t('imports.review', { count: preview.rowCount })}
     >
-      <Toggle
-        label={t('imports.hasHeader')}
-        hint={t(hasHeader ? 'imports.headerAt' : 'imports.everyLine', { line: headerLine })}
-        value={hasHeader}
-        onChange={onHasHeader}
-      />
+      <HeaderToggle preview={preview} onChange={onHasHeader} />
       <Field name="columns" as={ColumnChoices} preview={preview} />
       <ImportDefaults withGaps={withGaps} columns={form.watch('columns')} />
     </FormScreen>

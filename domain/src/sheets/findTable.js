@@ -3,7 +3,7 @@ import { Refusal } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { cellExcerpt, cellText } from './cellText.js';
 import { findHeader, findIn, MOST_COLUMNS } from './findHeader.js';
-import { candidateColumns, guessColumns, guessUnitColumn } from './guessColumns.js';
+import { candidateColumns, guessColumns } from './guessColumns.js';
 
 /** A name of its own for every column, also where the file has none or one twice. */
 const namedColumns = cells => ({
@@ -31,7 +31,7 @@ const numberedColumns = (rows, chosen) => {
   };
 };
 
-const chooseColumns = (table, chosen) => {
+const chooseColumns = (table, vocabulary, chosen) => {
   const { headers, headerLine } = table;
   const named = Object.entries(chosen).map(([field, header]) => {
     if (header && !findIn(headers, header)) {
@@ -43,21 +43,16 @@ const chooseColumns = (table, chosen) => {
     return [field, header && findIn(headers, header)];
   });
   const others = headers.filter(header => !named.some(([, taken]) => taken === header));
-  const columns = { ...guessColumns(others), ...Object.fromEntries(named) };
-  const strengthUnit = columns.strength && guessUnitColumn(table, columns);
-
-  return {
-    columns: { ...(strengthUnit && { strengthUnit }), ...columns },
-    priceColumns: candidateColumns(others).price ?? [],
-  };
+  const candidates = candidateColumns(others, vocabulary);
+  return { columns: { ...guessColumns(candidates), ...Object.fromEntries(named) }, candidates };
 };
 
 /**
  * Finds the table in a sheet: its `headers`, which are numbers if it has no `headerLine`, the `columns` chosen or
- * guessed, the `priceColumns` to choose from, and as `{line, cells}` its `rows` and those `above` the header.
+ * guessed, each field's `candidates`, and as `{line, cells}` its `rows` and those `above` the header.
  */
-export const findTable = (sheet, { columns = {}, hasHeader } = {}) => {
-  const header = findHeader(sheet, { columns, hasHeader });
+export const findTable = (sheet, vocabulary, { columns = {}, hasHeader } = {}) => {
+  const header = findHeader(sheet, vocabulary, { columns, hasHeader });
   const headerLine = header ? header.index + 1 : null;
   const filled = sheet
     .map((cells, index) => ({ line: index + 1, cells }))
@@ -76,5 +71,5 @@ export const findTable = (sheet, { columns = {}, hasHeader } = {}) => {
     rows,
     above: filled.filter(({ line }) => header && line < headerLine),
   };
-  return { ...table, ...chooseColumns(table, columns) };
+  return { ...table, ...chooseColumns(table, vocabulary, columns) };
 };

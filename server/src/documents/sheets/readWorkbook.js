@@ -1,6 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
-import { SPREADSHEET_DIGITS } from '@ambervial/domain/imports/columnReader';
-import { MOST_COLUMNS } from '@ambervial/domain/imports/findHeader';
+import { SPREADSHEET_DIGITS } from '@ambervial/domain/sheets/cellReaders';
+import { MOST_COLUMNS } from '@ambervial/domain/sheets/findHeader';
 import ExcelJS from 'exceljs';
 import { format, getFormatDateInfo, getFormatInfo, isValidFormat, round } from 'numfmt';
 import { cellParts } from './cellParts.js';

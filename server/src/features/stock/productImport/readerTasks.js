@@ -1,10 +1,9 @@
-import { cellExcerpt, cellText } from '@ambervial/domain/imports/cellText';
-import { findTable } from '@ambervial/domain/imports/findTable';
+import { findProductTable, PRODUCT_VOCABULARY } from '@ambervial/domain/imports/productColumns';
 import { readEntries } from '@ambervial/domain/imports/readEntries';
 import { familyOf } from '@ambervial/domain/imports/sameMedicine';
-import { readSheet } from './readSheet.js';
+import { previewOf } from '@ambervial/domain/sheets/previewOf';
+import { readSheet } from '../../../documents/sheets/readSheet.js';
 
-const SAMPLE_ROWS = 3;
 const ROWS_PER_PART = 500;
 
 /**
@@ -37,29 +36,14 @@ const inParts = entries => {
 };
 
 const readTable = async (file, choices) => {
-  const { rows, skippedSheets } = await readSheet(file, choices);
-  return { ...findTable(rows, choices), skippedSheets };
+  const { rows, skippedSheets } = await readSheet(file, PRODUCT_VOCABULARY, choices);
+  return { ...findProductTable(rows, choices), skippedSheets };
 };
 
 export const TASKS = {
   preview: async ({ choices, ...file }) => {
-    const { headers, headerLine, columns, priceColumns, rows } = await readTable(file, choices);
-    const samples = rows
-      .slice(0, SAMPLE_ROWS)
-      .map(({ cells }) => headers.map((_, index) => cellExcerpt(cells[index])));
-    const withGaps = headers.filter((_, index) =>
-      rows.some(({ cells }) => !cellText(cells[index])),
-    );
-    return {
-      hasHeader: Boolean(headerLine),
-      headerLine,
-      headers,
-      columns,
-      priceColumns,
-      samples,
-      withGaps,
-      rowCount: rows.length,
-    };
+    const table = await readTable(file, choices);
+    return { ...previewOf(table), priceColumns: table.priceColumns };
   },
   entries: async ({ choices, currency, ...file }) => {
     const table = await readTable(file, choices);

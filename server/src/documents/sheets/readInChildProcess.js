@@ -4,14 +4,14 @@ import { Refusal } from '@ambervial/domain/errors';
 import { MINUTE_MS } from '@ambervial/domain/time';
 import AsyncLock from 'async-lock';
 
-const READER = new URL('reader/main.js', import.meta.url);
+const READER = new URL('childProcess.js', import.meta.url);
 const HEAP_MEGABYTES = 1024;
 // These stop the whole server, and say nothing of the file.
 const SHUTDOWN_SIGNALS = ['SIGINT', 'SIGTERM'];
 
 const turns = new AsyncLock();
 
-const runReader = async (task, input) => {
+const runReader = async request => {
   const reader = fork(READER, {
     execArgv: [`--max-old-space-size=${HEAP_MEGABYTES}`],
     serialization: 'advanced',
@@ -21,7 +21,7 @@ const runReader = async (task, input) => {
   });
   let answer;
   reader.once('message', message => (answer = message));
-  reader.send({ task, input });
+  reader.send(request);
 
   const [, signal] = await once(reader, 'close');
   if (!answer) {
@@ -37,8 +37,8 @@ const runReader = async (task, input) => {
 };
 
 /**
- * Runs one of reader/tasks.js in a process of its own, one file at a time. A large file then holds up no request,
- * and one that takes too much memory ends only that process.
+ * Runs one of the `TASKS` that the module at `tasksUrl` exports, in a process of its own and one file at a time.
+ * A large file then holds up no request, and one that takes too much memory ends only that process.
  */
-export const readInChildProcess = (task, input) =>
-  turns.acquire(task, () => runReader(task, input));
+export const readInChildProcess = (tasksUrl, task, input) =>
+  turns.acquire(`${tasksUrl}#${task}`, () => runReader({ tasksUrl, task, input }));

@@ -1,8 +1,8 @@
-import { bareWord, cellText } from './cellText.js';
+import { cellText } from '../sheets/cellText.js';
+import { findTable } from '../sheets/findTable.js';
 import { isMeasure } from './doses.js';
 
-// English and French headers as bare words, the most telling first.
-const HEADERS = {
+const WORDS = {
   name: 'name productname itemname drugname medicinename brandname tradename nom nomduproduit nomproduit nomcommercial designation libelle denomination product produit item article medicine medicament drug description itemdescription productdescription',
   genericName:
     'genericname generic inn activeingredient ingredient nomgenerique dci principeactif substanceactive molecule',
@@ -28,37 +28,15 @@ const HEADERS = {
     'reorderlevel reorderpoint minstock minimumstock seuildereapprovisionnement seuildecommande seuil stockminimum stockmini stockmin',
 };
 
-const WORDS = Object.fromEntries(
-  Object.entries(HEADERS).map(([field, words]) => [field, words.split(' ')]),
-);
-
-// "Price (USD)" is a price.
-const keyOf = header => bareWord(header.replace(/[([].*/, ''));
-
-/** The headers that could hold each field: the most telling ones, and for the price all, since "Price" may be a cost. */
-export const candidateColumns = headers => {
-  const keys = headers.map(keyOf);
-  return Object.fromEntries(
-    Object.entries(WORDS).flatMap(([field, words]) => {
-      const present = words.filter(word => keys.includes(word));
-      const wanted = field === 'price' ? present : present.slice(0, 1);
-      return wanted.length > 0
-        ? [[field, headers.filter((_, index) => wanted.includes(keys[index]))]]
-        : [];
-    }),
-  );
+export const PRODUCT_VOCABULARY = {
+  words: WORDS,
+  numbers: ['price', 'qty', 'costPrice'],
+  // "Price" may be a cost.
+  doubtful: ['price'],
 };
 
-/** The header that seems to hold each field. Of two that could, neither is guessed. */
-export const guessColumns = headers =>
-  Object.fromEntries(
-    Object.entries(candidateColumns(headers)).flatMap(([field, [header, another]]) =>
-      another ? [] : [[field, header]],
-    ),
-  );
-
 /** "Unit" often holds "box" or "strip", so the strength's unit is known by its cells. */
-export const guessUnitColumn = ({ headers, rows }, columns) => {
+const guessUnitColumn = ({ headers, rows, columns }) => {
   const holdsMeasures = header => {
     const index = headers.indexOf(header);
     const units = rows.map(row => cellText(row.cells[index])).filter(Boolean);
@@ -70,4 +48,15 @@ export const guessUnitColumn = ({ headers, rows }, columns) => {
   ]
     .filter(header => header && !Object.values(columns).includes(header))
     .find(holdsMeasures);
+};
+
+/** The table of products in a sheet, with the `priceColumns` to choose from. */
+export const findProductTable = (sheet, choices) => {
+  const table = findTable(sheet, PRODUCT_VOCABULARY, choices);
+  const strengthUnit = table.columns.strength && guessUnitColumn(table);
+  return {
+    ...table,
+    columns: { ...(strengthUnit && { strengthUnit }), ...table.columns },
+    priceColumns: table.candidates.price ?? [],
+  };
 };

@@ -1,0 +1,28 @@
+import { LIMITS } from '@ambervial/domain/limits';
+import { z } from 'zod';
+
+export const sheetUpload = { field: 'file', megabytes: LIMITS.importMegabytes };
+
+/** An upload as `readSheet` takes it. */
+export const sheetFile = ({ originalname, buffer }) => ({
+  fileName: originalname,
+  content: buffer,
+});
+
+const texts = z.array(z.string());
+
+export const sheetPreview = z.object({
+  hasHeader: z.boolean(),
+  headerLine: z.int().nullable(),
+  headers: texts,
+  columns: z.record(z.string(), z.string().nullable()),
+  samples: z.array(texts),
+  withGaps: texts,
+  rowCount: z.int(),
+});
+
+export const rowProblem = z.object({
+  code: z.string(),
+  message: z.string(),
+  field: z.string().optional(),
+});

@@ -1,0 +1,4 @@
+import { readInChildProcess } from '../../../documents/sheets/readInChildProcess.js';
+
+export const readProductFile = (task, input) =>
+  readInChildProcess(import.meta.resolve('./readerTasks.js'), task, input);
