@@ -49,6 +49,7 @@ export { default as PickerInput } from './form/PickerInput';
 export { default as SelectInput } from './form/SelectInput';
 export { default as TextInput } from './form/TextInput';
 export { default as Toggle } from './form/Toggle';
+export { default as Unfold } from './form/Unfold';
 
 export { default as Card } from './layout/Card';
 export { default as Column } from './layout/Column';

@@ -1,12 +1,8 @@
-import { toGtin } from '@ambervial/domain/barcodes/gtin';
 import { Conflict } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { cast, col, fn, Op, where } from 'sequelize';
 import { Product } from '../../../db/models/index.js';
-
-const withBarcode = code => ({
-  [Op.or]: { gtin: toGtin(code), otherGtins: { [Op.contains]: [toGtin(code)] } },
-});
+import { withBarcode } from './withBarcode.js';
 
 const WITH_CODE = {
   // Without the cast, Sequelize would double any $ in the code.
