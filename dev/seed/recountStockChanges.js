@@ -5,7 +5,7 @@ import { queryRows, sql } from '../../server/src/db/query.js';
 export const recountStockChanges = async () => {
   await DailyStockChange.destroy({ where: {} });
   await queryRows(sql`
-    INSERT INTO daily_stock_changes (id, branch_id, day_start, qty, value)
-    SELECT gen_random_uuid(), m.branch_id, date_trunc('day', m.at, 'UTC'), sum(m.delta), sum(m.delta * b.cost_price)
-    FROM stock_moves m JOIN stock_batches b ON b.id = m.batch_id GROUP BY 2, 3`);
+    INSERT INTO daily_stock_changes (id, branch_id, day_start, qty, loose_qty, value)
+    SELECT gen_random_uuid(), branch_id, date_trunc('day', at, 'UTC'), sum(delta), sum(loose_delta), sum(value)
+    FROM stock_moves GROUP BY 2, 3`);
 };

@@ -1,23 +1,27 @@
+import { usableOf } from '../stock/batchParts.js';
 import { isSameLot } from '../stock/isSameLot.js';
 import { startPicking } from '../stock/picking.js';
+import { isNothing, isSameQuantity, quantityOf, sumQuantities } from '../stock/quantity.js';
 
-// An order's held lots are `{batchId, qty, packedQty}`: what its pick list asks for, and what its bag holds.
+// An order's held lots are `{batchId, qty, looseQty, packedQty, packedLooseQty}`: what its pick list asks for, and what its bag holds.
+
+export const packedOf = lot => quantityOf({ qty: lot.packedQty, looseQty: lot.packedLooseQty });
 
 const looksLike = (one, other) => isSameLot(one, other) && one.expiry === other.expiry;
 
 const lotOf = (lots, batch) => lots.find(lot => lot.batchId === batch.id);
 
 /**
- * Shares a product's batches among the `{qty, lots}` claims of its orders, oldest first. Each keeps what it holds for as
- * long as that is usable, and makes up the rest from what nobody holds. Gives, for each, a Map from batch id to units.
+ * Shares a product's batches among the `{qty, looseQty, lots}` claims of its orders, oldest first. Each keeps what it holds for as
+ * long as that is usable, and makes up the rest from what nobody holds. Gives, for each, a Map from batch id to quantity.
  */
 export const shareBatches = (batches, claims) => {
-  const free = new Map(batches.map(batch => [batch.id, batch.usableQty]));
-  const pickings = claims.map(({ qty, lots }) => ({ lots, ...startPicking(free, qty) }));
+  const free = new Map(batches.map(batch => [batch.id, usableOf(batch)]));
+  const pickings = claims.map(claim => ({ lots: claim.lots, ...startPicking(free, claim) }));
 
   for (const { lots, take } of pickings) {
     for (const batch of batches) {
-      take([batch], lotOf(lots, batch)?.qty ?? 0);
+      take([batch], lotOf(lots, batch) ?? {});
     }
   }
   for (const { lots, take } of pickings) {
@@ -34,29 +38,33 @@ export const shareBatches = (batches, claims) => {
  */
 export const withShare = (lots, batches, share) => {
   const hasBag = lots.some(lot => lot.packedQty !== null);
-  const qtyOf = batch => share.get(batch.id) ?? 0;
-  const inBag = batch => lotOf(lots, batch)?.packedQty ?? 0;
-  const isPacked = batch =>
-    batches
-      .filter(other => looksLike(batch, other))
-      .reduce((sum, other) => sum + qtyOf(other) - inBag(other), 0) === 0;
-  const packedQtyOf = batch => (isPacked(batch) ? qtyOf(batch) : inBag(batch));
+  const listed = batch => quantityOf(share.get(batch.id) ?? {});
+  const inBag = batch => packedOf(lotOf(lots, batch) ?? {});
+  const isPacked = batch => {
+    const alike = batches.filter(other => looksLike(batch, other));
+    return isSameQuantity(sumQuantities(alike.map(listed)), sumQuantities(alike.map(inBag)));
+  };
 
   return batches
-    .map(batch => ({
-      batchId: batch.id,
-      qty: qtyOf(batch),
-      packedQty: hasBag ? packedQtyOf(batch) : null,
-    }))
-    .filter(({ qty, packedQty }) => qty > 0 || packedQty > 0);
+    .map(batch => {
+      const packed = isPacked(batch) ? listed(batch) : inBag(batch);
+      return {
+        batchId: batch.id,
+        ...listed(batch),
+        packedQty: hasBag ? packed.qty : null,
+        packedLooseQty: packed.looseQty,
+      };
+    })
+    .filter(lot => !isNothing(lot) || !isNothing(packedOf(lot)));
 };
 
-export const needsRepack = lots => lots.some(({ qty, packedQty }) => qty !== packedQty);
+export const needsRepack = lots =>
+  lots.some(lot => lot.packedQty === null || !isSameQuantity(lot, packedOf(lot)));
 
 const describePicks = picks =>
   picks
-    .filter(({ qty }) => qty > 0)
-    .map(({ batchId, qty }) => `${batchId} ${qty}`)
+    .filter(pick => !isNothing(pick))
+    .map(pick => JSON.stringify([pick.batchId, quantityOf(pick)]))
     .sort()
     .join();
 

@@ -27,6 +27,13 @@ export const expiry = text(20)
 
 export const unitCount = wholeNumber(0, LIMITS.quantity);
 
+/** For a route, which learns the product later and then asks `lotOf`. */
+export const lotFields = { batchNo: optional(batchNo), expiry: optional(expiry) };
+
+/** For a form, which knows the product. */
+export const lotFieldsFor = ({ tracking }) =>
+  tracking === 'lot' ? { batchNo, expiry } : lotFields;
+
 export const lotSchema = z.object({ batchNo, expiry, qty: quantity, costPrice: amount });
 
 export const newBatchSchema = lotSchema.extend({ ...branchChoice.shape, id, productId: id });

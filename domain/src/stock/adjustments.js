@@ -1,41 +1,82 @@
 import { Refusal } from '../errors.js';
+import { quarantinedOf, unquarantinedOf } from './batchParts.js';
+import { covers, difference, leftAfter, quantityOf, sumQuantities, unitsOf } from './quantity.js';
 
 export const ADJUSTMENT_KINDS = ['missing', 'found', 'damaged', 'expired', 'sent_back'];
 
 /** These bring the books in line with the shelf. With the other kinds, packs leave the shelf too. */
 export const correctsBooks = kind => kind === 'missing' || kind === 'found';
 
-const checkAtMost = (qty, most) => {
-  if (qty > most) {
-    throw new Refusal('stock.tooMany', { most }, { field: 'qty' });
+const checkAtMost = (wanted, most, packSize) => {
+  if (wanted.qty > most.qty) {
+    throw new Refusal('stock.tooMany', { most: most.qty }, { field: 'qty' });
+  }
+  if (!covers(most, wanted, packSize)) {
+    const units = unitsOf(difference(most, { qty: wanted.qty }), packSize);
+    throw new Refusal('stock.tooMany', { most: units }, { field: 'looseQty' });
   }
 };
 
-/** The move that takes units from a batch: those outside quarantine first, unless `fromQuarantine`. */
-export const removalFrom = (batch, qty, fromQuarantine) => {
-  const held = fromQuarantine
-    ? Math.max(batch.quarantinedQty - qty, 0)
-    : Math.min(batch.quarantinedQty, batch.qty - qty);
-  return { batchId: batch.id, delta: -qty, quarantineDelta: held - batch.quarantinedQty };
+/** The move that leaves a batch with these quantities outside quarantine and in it. */
+const moveTo = (batch, outside, inside) => {
+  const change = difference(sumQuantities([outside, inside]), batch);
+  const quarantine = difference(inside, quarantinedOf(batch));
+  return {
+    batchId: batch.id,
+    delta: change.qty,
+    looseDelta: change.looseQty,
+    quarantineDelta: quarantine.qty,
+    quarantineLooseDelta: quarantine.looseQty,
+  };
 };
 
-export const planAdjustment = (batch, { kind, qty, fromQuarantine }) => {
+/** What is left of two heaps, when the second gives only what the first lacks. */
+const takeInTurn = (first, second, wanted, packSize) => {
+  const qty = Math.min(wanted.qty, first.qty);
+  const looseQty = Math.min(wanted.looseQty, unitsOf(difference(first, { qty }), packSize));
+  return [
+    leftAfter(first, { qty, looseQty }, packSize),
+    leftAfter(second, difference(wanted, { qty, looseQty }), packSize),
+  ];
+};
+
+/** The move that takes a quantity from a batch, opening packs as needed: outside quarantine first, unless `fromQuarantine`. */
+export const removalOf = (batch, quantity, fromQuarantine) => {
+  const inTurn = heaps => (fromQuarantine ? heaps.reverse() : heaps);
+  const heaps = inTurn([unquarantinedOf(batch), quarantinedOf(batch)]);
+  return moveTo(batch, ...inTurn(takeInTurn(...heaps, quantityOf(quantity), batch.packSize)));
+};
+
+export const removalFrom = (batch, qty, fromQuarantine) =>
+  removalOf(batch, { qty }, fromQuarantine);
+
+export const planAdjustment = (batch, { kind, fromQuarantine, ...quantity }) => {
   if (kind === 'found') {
-    return { batchId: batch.id, delta: qty };
+    return moveTo(batch, sumQuantities([unquarantinedOf(batch), quantity]), quarantinedOf(batch));
   }
-  checkAtMost(qty, batch.qty);
-  return removalFrom(batch, qty, fromQuarantine);
+  checkAtMost(quantity, batch, batch.packSize);
+  return removalOf(batch, quantity, fromQuarantine);
 };
 
-export const planQuarantine = (batch, { qty }) => {
-  checkAtMost(qty, batch.qty - batch.quarantinedQty);
-  return { batchId: batch.id, quarantineDelta: qty };
+export const planQuarantine = (batch, quantity) => {
+  const outside = unquarantinedOf(batch);
+  checkAtMost(quantity, outside, batch.packSize);
+  return moveTo(
+    batch,
+    leftAfter(outside, quantity, batch.packSize),
+    sumQuantities([quarantinedOf(batch), quantity]),
+  );
 };
 
-export const planRelease = (batch, { qty }) => {
+export const planRelease = (batch, quantity) => {
   if (batch.recalled) {
     throw new Refusal('stock.recalledStaysHeld');
   }
-  checkAtMost(qty, batch.quarantinedQty);
-  return { batchId: batch.id, quarantineDelta: -qty };
+  const inside = quarantinedOf(batch);
+  checkAtMost(quantity, inside, batch.packSize);
+  return moveTo(
+    batch,
+    sumQuantities([unquarantinedOf(batch), quantity]),
+    leftAfter(inside, quantity, batch.packSize),
+  );
 };

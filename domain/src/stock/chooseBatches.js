@@ -1,57 +1,66 @@
+import { freeOf, heldOf, quarantinedOf } from './batchParts.js';
 import { isSameLot } from './isSameLot.js';
-import { startPicking, sumQty } from './picking.js';
+import { startPicking } from './picking.js';
+import { covers, difference, isNothing, quantityOf, sumQuantities } from './quantity.js';
 
-/** A batch's units that can be sold and that no other order holds. */
-export const freeQtyOf = ({ usableQty, heldQty }) => Math.max(usableQty - heldQty, 0);
-
-const withLots = scanned =>
+/** A scan without a quantity is of a sealed pack, or of an open one if the line has only loose units. */
+const withLots = (scanned, line) =>
   scanned
     .filter(pack => pack.batchNo)
-    .map(pack => ({ ...pack, qty: pack.qty ?? 1, isCounted: Boolean(pack.qty) }));
+    .map(pack =>
+      isNothing(pack)
+        ? { ...pack, [line.qty ? 'qty' : 'looseQty']: 1 }
+        : { ...pack, isCounted: true },
+    );
 
 const ofLots = (rows, packs) => rows.filter(row => packs.some(pack => isSameLot(pack, row)));
 
 /**
- * The `{batch, qty}` picks that supply a line, from one product's batches, earliest expiry first.
- * The `scanned` packs come first, then the `{batchId, qty}` lots `held` for its order, then the earliest.
- * A scan without a `qty` stands for the rest of the line, unless it only confirms a held lot.
+ * The `{batch, qty, looseQty}` picks that supply a line, from one product's batches, earliest expiry first.
+ * The `scanned` packs come first, then the lots `held` for its order, then the earliest.
+ * A scan without a quantity stands for the rest of the line, unless it only confirms a held lot.
  */
-export const chooseBatches = (batches, { qty, scanned = [], held = [] }) => {
-  const free = new Map(batches.map(batch => [batch.id, freeQtyOf(batch)]));
-  const { picked, take } = startPicking(free, qty);
-  const inBag = new Map(held.map(lot => [lot.batchId, lot.qty]));
+export const chooseBatches = (batches, { scanned = [], held = [], ...line }) => {
+  const free = new Map(batches.map(batch => [batch.id, freeOf(batch)]));
+  const { picked, take } = startPicking(free, line);
+  const inBag = new Map(held.map(lot => [lot.batchId, lot]));
   const bag = batches.filter(batch => inBag.has(batch.id));
-  const packs = withLots(scanned);
+  const packs = withLots(scanned, line);
 
   for (const pack of packs) {
-    take(ofLots([...bag, ...batches], [pack]), pack.qty);
+    take(ofLots([...bag, ...batches], [pack]), pack);
   }
   const uncounted = packs.filter(pack => !pack.isCounted && ofLots(bag, [pack]).length === 0);
-  take(ofLots(batches, uncounted));
+  take(ofLots(batches, uncounted), line.qty ? { qty: line.qty } : line);
   for (const batch of bag) {
-    take([batch], inBag.get(batch.id) - (picked.get(batch.id) ?? 0));
+    take([batch], difference(inBag.get(batch.id), picked.get(batch.id) ?? {}));
   }
   take(batches);
 
   return batches
     .filter(batch => picked.has(batch.id))
-    .map(batch => ({ batch, qty: picked.get(batch.id) }));
+    .map(batch => ({ batch, ...picked.get(batch.id) }));
 };
 
 /** A scanned lot of which too few are free because the rest are set aside, as `{code, batchNo}`. */
-export const findSetAsidePack = (batches, { qty, scanned = [] }) => {
-  const packs = withLots(scanned);
+export const findSetAsidePack = (batches, { scanned = [], ...line }) => {
+  const packs = withLots(scanned, line);
+  const { qty, looseQty } = quantityOf(line);
 
   return packs.flatMap(({ batchNo }) => {
     const lot = ofLots(batches, [{ batchNo }]);
-    const wanted = Math.min(sumQty(ofLots(packs, [{ batchNo }])), qty);
-    if (wanted <= lot.reduce((sum, batch) => sum + freeQtyOf(batch), 0)) {
+    const inHand = sumQuantities(ofLots(packs, [{ batchNo }]));
+    const wanted = {
+      qty: Math.min(inHand.qty, qty),
+      looseQty: Math.min(inHand.looseQty, looseQty),
+    };
+    if (lot.length === 0 || covers(sumQuantities(lot.map(freeOf)), wanted, lot[0].packSize)) {
       return [];
     }
-    if (lot.some(batch => batch.heldQty > 0)) {
+    if (lot.some(batch => !isNothing(heldOf(batch)))) {
       return { code: 'sales.packHeld', batchNo };
     }
-    return lot.some(batch => batch.quarantinedQty > 0)
+    return lot.some(batch => !isNothing(quarantinedOf(batch)))
       ? { code: 'sales.packQuarantined', batchNo }
       : [];
   })[0];

@@ -31,6 +31,34 @@ export const leftAfter = (held, taken, packSize) => {
   };
 };
 
+/** Whether `wanted` can be taken from `held`: its packs sealed, and its loose units from any. */
+export const covers = (held, wanted, packSize) => leftAfter(held, wanted, packSize).qty >= 0;
+
+/** Packs less packs, and loose units less loose units. Either may be negative. */
+export const difference = (one, other) => ({
+  qty: (one.qty ?? 0) - (other.qty ?? 0),
+  looseQty: (one.looseQty ?? 0) - (other.looseQty ?? 0),
+});
+
+export const isSameQuantity = (one, other) => isNothing(difference(one, other));
+
+/** A Map from product id to the quantity that the lines ask for. */
+export const quantitiesByProduct = lines =>
+  lines.reduce(
+    (sums, line) => sums.set(line.productId, sumQuantities([sums.get(line.productId) ?? {}, line])),
+    new Map(),
+  );
+
+// A product's figures at a branch, each as a quantity.
+
+export const onHandOf = stock => quantityOf({ qty: stock.onHand, looseQty: stock.onHandLoose });
+
+export const reservedOf = stock =>
+  quantityOf({ qty: stock.reserved, looseQty: stock.reservedLoose });
+
+export const sellableOf = stock =>
+  quantityOf({ qty: stock.sellable, looseQty: stock.sellableLoose });
+
 /** "19 boxes + 12" or "12 loose". Where nothing is loose, a bare number. */
 export const describeQuantity = (quantity, t) => {
   const { qty, looseQty } = quantityOf(quantity);

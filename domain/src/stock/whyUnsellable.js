@@ -1,10 +1,15 @@
+import { heldOf, quarantinedOf, unquarantinedOf, usableOf } from './batchParts.js';
+import { isNothing, isSameQuantity } from './quantity.js';
+
 const REASONS = {
   recalled: batch => batch.recalled,
-  expired: batch => batch.usableQty < batch.qty - batch.quarantinedQty,
-  quarantined: batch => batch.quarantinedQty > 0,
-  reserved: batch => batch.heldQty > 0,
+  expired: batch => !isSameQuantity(usableOf(batch), unquarantinedOf(batch)),
+  quarantined: batch => !isNothing(quarantinedOf(batch)),
+  reserved: batch => !isNothing(heldOf(batch)),
 };
 
 /** The gravest reason why some of the batches' units cannot be sold, if any. */
 export const whyUnsellable = batches =>
-  Object.keys(REASONS).find(reason => batches.filter(batch => batch.qty > 0).some(REASONS[reason]));
+  Object.keys(REASONS).find(reason =>
+    batches.filter(batch => !isNothing(batch)).some(REASONS[reason]),
+  );

@@ -6,7 +6,7 @@ import { queryRow, sql } from '../../src/db/query.js';
 import { queryPage } from '../../src/db/queryPage.js';
 import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
 import { moveStock, takeStock } from '../../src/features/stock/ledger/ledger.js';
-import { releaseStock, reserveStock } from '../../src/features/stock/ledger/reservations.js';
+import { releaseStock, reserveLines } from '../../src/features/stock/ledger/reservations.js';
 import { createPharmacy } from '../support/people.js';
 import { createBatch, createProduct, createStockedProduct } from '../support/products.js';
 import { withServer } from '../support/withServer.js';
@@ -32,7 +32,7 @@ test('a reservation holds stock for its own order only', async () => {
       sql`SELECT on_hand, reserved, sellable FROM stock_of(${branch.id}, ${productId}, ${todayAt(branch)})`,
     );
 
-  await inTransaction(() => reserveStock(branch, orderId, [{ productId, qty: 4 }]));
+  await inTransaction(() => reserveLines(branch, orderId, [{ productId, qty: 4 }]));
   assert.deepEqual(await levels(), { onHand: 5, reserved: 4, sellable: 1 });
   await assert.rejects(take(2), { code: 'stock.short' });
 

@@ -7,6 +7,7 @@ export const DailyStockChange = defineModel('DailyStockChange', {
   branchId: required(DataTypes.UUID),
   dayStart: required(DataTypes.DATE),
   qty: required(DataTypes.BIGINT),
+  looseQty: required(DataTypes.BIGINT, 0),
   value: required(DataTypes.DECIMAL),
 });
 

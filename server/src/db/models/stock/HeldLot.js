@@ -6,7 +6,9 @@ export const HeldLot = defineModel('HeldLot', {
   orderId: key(DataTypes.UUID),
   batchId: key(DataTypes.UUID),
   qty: required(DataTypes.INTEGER),
+  looseQty: required(DataTypes.INTEGER, 0),
   packedQty: optional(DataTypes.INTEGER),
+  packedLooseQty: required(DataTypes.INTEGER, 0),
 });
 
 HeldLot.associate = ({ Order, StockBatch }) => {

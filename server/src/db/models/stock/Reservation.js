@@ -7,6 +7,7 @@ export const Reservation = defineModel('Reservation', {
   productId: key(DataTypes.UUID),
   branchId: required(DataTypes.UUID),
   qty: required(DataTypes.INTEGER),
+  looseQty: required(DataTypes.INTEGER, 0),
 });
 
 Reservation.associate = ({ Branch, Order, Product }) => {

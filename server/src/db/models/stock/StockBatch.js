@@ -1,17 +1,24 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, generated, optional, required, uuidKey } from '../../defineModel.js';
 
-/** A branch's units of one lot, at one expiry and cost. Only the ledger changes its quantities. */
+/** A branch's units of one lot, at one expiry and cost. Its `origin` is the batch that they were first booked as. */
 export const StockBatch = defineModel('StockBatch', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),
   branchId: required(DataTypes.UUID),
   productId: required(DataTypes.UUID),
-  batchNo: required(DataTypes.TEXT),
-  expiry: required(DataTypes.DATEONLY),
+  batchNo: optional(DataTypes.TEXT),
+  expiry: optional(DataTypes.DATEONLY),
   qty: required(DataTypes.INTEGER, 0),
   quarantinedQty: required(DataTypes.INTEGER, 0),
+  looseQty: required(DataTypes.INTEGER, 0),
+  quarantinedLooseQty: required(DataTypes.INTEGER, 0),
+  packSize: required(DataTypes.INTEGER),
+  value: required(DataTypes.DECIMAL(24, 4), 0),
   costPrice: required(DataTypes.DECIMAL(16, 4)),
+  costCorrected: required(DataTypes.BOOLEAN, false),
+  originId: required(DataTypes.UUID),
+  fromDelivery: required(DataTypes.BOOLEAN, false),
   supplierId: optional(DataTypes.UUID),
   receivedAt: required(DataTypes.DATE, fn('now')),
   hasUnits: generated(DataTypes.BOOLEAN),
@@ -22,4 +29,5 @@ StockBatch.associate = ({ Branch, Product, Supplier, Tenant }) => {
   StockBatch.belongsTo(Branch, { as: 'branch' });
   StockBatch.belongsTo(Product, { as: 'product' });
   StockBatch.belongsTo(Supplier, { as: 'supplier' });
+  StockBatch.belongsTo(StockBatch, { as: 'origin' });
 };

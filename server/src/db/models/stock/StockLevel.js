@@ -1,12 +1,13 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, generated, key, required } from '../../defineModel.js';
 
-/** A product at a branch: the row that the ledger locks. `openQty` is its units outside quarantine. */
+/** A product at a branch: the row that the ledger locks. `openQty` is its packs outside quarantine. */
 export const StockLevel = defineModel('StockLevel', {
   branchId: key(DataTypes.UUID),
   productId: key(DataTypes.UUID),
   reorderLevel: required(DataTypes.INTEGER, 5),
   openQty: required(DataTypes.INTEGER, 0),
+  openLooseQty: required(DataTypes.INTEGER, 0),
   isLow: generated(DataTypes.BOOLEAN),
   isOut: generated(DataTypes.BOOLEAN),
 });

@@ -1,3 +1,4 @@
+import { Branch } from '../../../db/models/index.js';
 import { lockProducts } from './queries.js';
 import { readStock } from './readStock.js';
 
@@ -13,4 +14,13 @@ export const lockStock = async (branch, productIds, options) => {
     stock.get(product.id).product = product;
   }
   return stock;
+};
+
+/** Locks products at all of the pharmacy's branches, and gives the branches. */
+export const lockEverywhere = async (staff, productIds) => {
+  const branches = await Branch.ofTenant(staff).findAll({ order: ['id'] });
+  for (const branch of branches) {
+    await lockProducts(branch.id, productIds);
+  }
+  return branches;
 };

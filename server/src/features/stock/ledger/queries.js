@@ -5,7 +5,8 @@ import { rowsAsTable } from '../../../db/rowsAsTable.js';
 export const lockProducts = (branchId, productIds) =>
   queryRows(
     prepared(sql`
-    SELECT p.id, name, strength, price, tax_rate, rx_required, archived
+    SELECT p.id, name, strength, price, tax_rate, rx_required, archived,
+      pack_size, sell_loose, loose_price, tracking, counter_only
     FROM (
       SELECT product_id FROM stock_levels WHERE branch_id = ${branchId} AND product_id = ANY(${productIds}::uuid[])
       ORDER BY product_id FOR NO KEY UPDATE
@@ -20,79 +21,98 @@ export const readShelves = (branchId, productIds, { today, orderId, onHand }) =>
   queryRows(
     prepared(sql`
     SELECT wanted.id AS product_id, stock.*,
-      b.id, batch_no, expiry, qty, quarantined_qty, cost_price, supplier_id, recalled, usable_qty,
-      held_qty - coalesce((SELECT qty FROM held_lots WHERE batch_id = b.id AND order_id = ${orderId}), 0) AS held_qty
+      b.id, batch_no, expiry, qty, loose_qty, quarantined_qty, quarantined_loose_qty, pack_size, cost_price, value,
+      supplier_id, recalled, usable_qty, usable_loose_qty, held_qty, held_loose_qty
     FROM unnest(${unseen(productIds, 'uuid[]')}) wanted (id)
     CROSS JOIN stock_of(${branchId}, wanted.id, ${today}, ${orderId}) stock
-    LEFT JOIN batch_states(${today}) b
+    LEFT JOIN batch_states(${today}, ${orderId}) b
       ON b.branch_id = ${branchId} AND b.product_id = wanted.id ${when(onHand, sql`AND b.has_units`)}
     ORDER BY wanted.id, expiry, b.id`),
   );
 
+const MOVE_TYPES = {
+  batchId: 'uuid',
+  delta: 'int',
+  looseDelta: 'int',
+  quarantineDelta: 'int',
+  quarantineLooseDelta: 'int',
+  value: 'numeric(24,4)',
+};
+
+const withAllParts = move => ({
+  batchId: move.batchId,
+  delta: move.delta ?? 0,
+  looseDelta: move.looseDelta ?? 0,
+  quarantineDelta: move.quarantineDelta ?? 0,
+  quarantineLooseDelta: move.quarantineLooseDelta ?? 0,
+  value: move.value?.toString(),
+});
+
 /**
- * Applies moves to the batches and their running totals, logs them, and gives the `productIds` of each `branchId`.
+ * Applies moves to the batches and their running totals, and logs and gives one move for each batch.
+ * What leaves takes its share of the value that is left, so the last unit takes all of it.
  * A day's total goes to one of its rows that nobody holds, or else to a new one, so it never waits for a lock.
  */
 export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at }) =>
   queryRows(
     prepared(sql`
     WITH moves AS (
-      SELECT batch_id, coalesce(sum(delta), 0) AS delta, coalesce(sum(quarantine_delta), 0) AS quarantine_delta
-      FROM ${rowsAsTable('given', moves, { batchId: 'uuid', delta: 'int', quarantineDelta: 'int' })} GROUP BY batch_id
+      SELECT batch_id, sum(delta) AS delta, sum(loose_delta) AS loose_delta,
+        sum(quarantine_delta) AS quarantine_delta, sum(quarantine_loose_delta) AS quarantine_loose_delta,
+        sum(coalesce(given.value, round(CASE
+          WHEN units < 0 THEN b.value * units / greatest(b.qty::bigint * pack_size + b.loose_qty, 1)
+          ELSE cost_price * units / pack_size END, 4))) AS value,
+        bool_or(units > 0 AND given.value IS NOT NULL) AS brings_value
+      FROM ${rowsAsTable('given', moves.map(withAllParts), MOVE_TYPES)} JOIN stock_batches b ON b.id = batch_id,
+        LATERAL (SELECT delta::bigint * pack_size + loose_delta AS units) counted
+      GROUP BY batch_id
     ), moved AS (
-      UPDATE stock_batches b SET qty = b.qty + m.delta, quarantined_qty = b.quarantined_qty + m.quarantine_delta
+      UPDATE stock_batches b SET qty = qty + delta, loose_qty = loose_qty + loose_delta, value = b.value + m.value,
+        quarantined_qty = quarantined_qty + quarantine_delta, quarantined_loose_qty = quarantined_loose_qty + quarantine_loose_delta
       FROM moves m WHERE b.id = m.batch_id
-      RETURNING b.id, b.branch_id, b.product_id, b.cost_price, m.delta, m.quarantine_delta,
-        coalesce(${at}::timestamptz, clock_timestamp()) AS at
+      RETURNING m.*, b.branch_id, b.product_id, b.cost_corrected, coalesce(${at}::timestamptz, clock_timestamp()) AS at
     ), levels AS (
-      UPDATE stock_levels l SET open_qty = open_qty + opened
-      FROM (SELECT branch_id, product_id, sum(delta - quarantine_delta) AS opened FROM moved GROUP BY 1, 2) change
+      UPDATE stock_levels l SET open_qty = open_qty + qty, open_loose_qty = open_loose_qty + loose_qty
+      FROM (
+        SELECT branch_id, product_id, sum(delta - quarantine_delta) AS qty, sum(loose_delta - quarantine_loose_delta) AS loose_qty
+        FROM moved GROUP BY 1, 2
+      ) change
       WHERE (l.branch_id, l.product_id) = (change.branch_id, change.product_id)
     ), changes_by_day AS (
-      INSERT INTO daily_stock_changes AS running (id, branch_id, day_start, qty, value)
+      INSERT INTO daily_stock_changes AS running (id, branch_id, day_start, qty, loose_qty, value)
       SELECT coalesce((
         SELECT id FROM daily_stock_changes WHERE branch_id = change.branch_id AND day_start = change.day_start
         LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED), gen_random_uuid()), change.*
       FROM (
-        SELECT branch_id, date_trunc('day', at, 'UTC') AS day_start, sum(delta) AS qty, sum(delta * cost_price) AS value
+        SELECT branch_id, date_trunc('day', at, 'UTC') AS day_start, sum(delta) AS qty, sum(loose_delta) AS loose_qty, sum(value) AS value
         FROM moved GROUP BY 1, 2
       ) change
-      ON CONFLICT (id) DO UPDATE SET qty = running.qty + excluded.qty, value = running.value + excluded.value
+      ON CONFLICT (id) DO UPDATE SET qty = running.qty + excluded.qty, loose_qty = running.loose_qty + excluded.loose_qty,
+        value = running.value + excluded.value
     ), logged AS (
-      INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, quarantine_delta, reason, kind, ref_id, note, membership_id, at)
-      SELECT id, branch_id, product_id, delta, quarantine_delta, ${reason}, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at FROM moved
+      INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, loose_delta, quarantine_delta, quarantine_loose_delta, value,
+        reason, kind, ref_id, note, membership_id, at)
+      SELECT batch_id, branch_id, product_id, delta, loose_delta, quarantine_delta, quarantine_loose_delta, value,
+        ${reason}, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at
+      FROM moved
     )
-    SELECT branch_id, array_agg(DISTINCT product_id) AS product_ids FROM moved GROUP BY branch_id ORDER BY branch_id`),
+    SELECT batch_id, branch_id, product_id, value, brings_value AND cost_corrected AS may_have_old_cost
+    FROM moved ORDER BY branch_id, product_id`),
   );
 
-const LOT_TYPES = {
-  position: 'int',
-  newBatchId: 'uuid',
-  productId: 'uuid',
-  batchNo: 'text',
-  expiry: 'date',
-  costPrice: 'numeric(16,4)',
-  supplierId: 'uuid',
-  receivedAt: 'timestamptz',
-};
-
-/** Gives the `id` of each lot's batch, which starts empty if it is new. Another pharmacy's product has none. */
-export const findOrCreateBatches = (branch, lots, at) => {
-  const numbered = lots.map((lot, position) => ({ ...lot, position }));
-  return queryRows(sql`
-    WITH lots AS (
-      SELECT ${branch.id}::uuid AS branch_id, * FROM ${rowsAsTable('lot', numbered, LOT_TYPES)}
-    ), created AS (
-      INSERT INTO stock_batches (id, tenant_id, branch_id, product_id, batch_no, expiry, cost_price, supplier_id, received_at)
-      SELECT coalesce(new_batch_id, gen_random_uuid()), p.tenant_id, branch_id, p.id, batch_no, expiry, lots.cost_price,
-        lots.supplier_id, coalesce(lots.received_at, ${at}::timestamptz, now())
-      FROM lots JOIN products p ON p.id = lots.product_id AND p.tenant_id = ${branch.tenantId}
-      ORDER BY p.id, expiry, batch_no
-      ON CONFLICT (branch_id, product_id, expiry, batch_no, cost_price) DO NOTHING
-      RETURNING *
-    )
-    SELECT coalesce(created.id, existing.id) AS id FROM lots
-    LEFT JOIN created USING (branch_id, product_id, expiry, batch_no, cost_price)
-    LEFT JOIN stock_batches existing USING (branch_id, product_id, expiry, batch_no, cost_price)
-    ORDER BY position`);
-};
+/**
+ * The batch that goods were first booked as, and then its offshoots at other branches. Each has what was booked into it,
+ * and its `goneUnits`: those that it has sold, lost or sent back, or that are on their way to another branch.
+ */
+export const readSameGoods = originId =>
+  queryRows(sql`
+    SELECT b.*, history.* FROM stock_batches b, LATERAL (
+      SELECT coalesce(sum(delta) FILTER (WHERE is_booking), 0)::int AS booked_qty,
+        coalesce(sum(m.value) FILTER (WHERE is_booking), 0) AS booked_value,
+        greatest(-sum(delta::bigint * b.pack_size + loose_delta)
+          FILTER (WHERE NOT is_booking AND (reason <> 'transfer' OR t.status = 'sent')), 0)::float8 AS gone_units
+      FROM stock_moves m LEFT JOIN transfers t ON t.id = m.ref_id,
+        LATERAL (SELECT reason IN ('receive', 'correction') AS is_booking) sorted
+      WHERE (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
+    ) history
+    WHERE origin_id = ${originId} ORDER BY b.id <> origin_id, b.id`);

@@ -3,6 +3,7 @@ import { readShelves } from './queries.js';
 
 /**
  * A Map from each product's id to its `{onHand, reserved, sellable, nextExpiry, batches}` at a branch.
+ * Each figure is in sealed packs, and has a twin for loose units, such as `onHandLoose`.
  * What `orderId` has reserved counts as sellable and not as held. `onHand` leaves out the batches that are used up.
  */
 export const readStock = async (branch, productIds, options) => {
@@ -12,9 +13,27 @@ export const readStock = async (branch, productIds, options) => {
     today: todayAt(branch),
   });
 
-  for (const { onHand, reserved, sellable, nextExpiry, ...batch } of rows) {
+  for (const row of rows) {
+    const {
+      onHand,
+      onHandLoose,
+      reserved,
+      reservedLoose,
+      sellable,
+      sellableLoose,
+      nextExpiry,
+      ...batch
+    } = row;
     const shelf = stock.get(batch.productId);
-    Object.assign(shelf, { onHand, reserved, sellable, nextExpiry });
+    Object.assign(shelf, {
+      onHand,
+      onHandLoose,
+      reserved,
+      reservedLoose,
+      sellable,
+      sellableLoose,
+      nextExpiry,
+    });
     if (batch.id) {
       shelf.batches.push(batch);
     }

@@ -1,6 +1,5 @@
 import { shareBatches, withShare } from '@ambervial/domain/orders/heldLots';
-import { unitsByProduct } from '@ambervial/domain/stock/allocate';
-import { sumQty } from '@ambervial/domain/stock/picking';
+import { isNothing, quantitiesByProduct, sumQuantities } from '@ambervial/domain/stock/quantity';
 import { HeldLot, Reservation } from '../../../db/models/index.js';
 import { lockStock } from './lockStock.js';
 
@@ -35,19 +34,21 @@ const shareFor = (own, batches, claims) => {
   return shareBatches(batches, [...queue.values()])[[...queue.keys()].indexOf(own.orderId)];
 };
 
-/** Reserves as much of an order's lines as it can have, keeping the lots that it holds. Gives the units by product id. */
-export const reserveStock = async (branch, orderId, lines) => {
-  const wanted = unitsByProduct(lines);
+/** Reserves as much of an order's lines as it can have, keeping the lots that it holds. Gives the quantities by product id. */
+export const reserveLines = async (branch, orderId, lines) => {
+  const wanted = quantitiesByProduct(lines);
   const stock = await lockStock(branch, [...wanted.keys()]);
   const claims = await readClaims(branch, [...wanted.keys()]);
   const lots = await heldLotsOf(orderId);
 
-  const reserved = [...wanted].map(([productId, qty]) => {
+  const isService = productId => stock.get(productId).product?.tracking === 'none';
+  const goods = [...wanted].filter(([productId]) => !isService(productId));
+  const reserved = goods.map(([productId, quantity]) => {
     const { batches } = stock.get(productId);
     const rivals = claims.filter(claim => claim.productId === productId);
-    const share = shareFor({ orderId, qty, lots }, batches, rivals);
+    const share = shareFor({ orderId, ...quantity, lots }, batches, rivals);
     const held = withShare(lots, batches, share);
-    return { orderId, branchId: branch.id, productId, qty: sumQty(held), held };
+    return { orderId, branchId: branch.id, productId, ...sumQuantities(held), held };
   });
 
   // The lots of a product that has dropped off the order stay, until they are taken out of the bag.
@@ -55,6 +56,9 @@ export const reserveStock = async (branch, orderId, lines) => {
   await HeldLot.destroy({ where: { orderId, batchId } });
   await HeldLot.bulkCreate(reserved.flatMap(({ held }) => held.map(lot => ({ ...lot, orderId }))));
   await Reservation.destroy({ where: { orderId } });
-  await Reservation.bulkCreate(reserved.filter(({ qty }) => qty > 0));
-  return unitsByProduct(reserved);
+  await Reservation.bulkCreate(reserved.filter(line => !isNothing(line)));
+  return quantitiesByProduct([...reserved, ...lines.filter(line => isService(line.productId))]);
 };
+
+export const reserveStock = async (branch, orderId, lines) =>
+  new Map([...(await reserveLines(branch, orderId, lines))].map(([id, { qty }]) => [id, qty]));

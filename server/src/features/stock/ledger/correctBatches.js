@@ -1,0 +1,82 @@
+import Big from 'big.js';
+import { found, Refusal } from '@ambervial/domain/errors';
+import { COST_PLACES, sumOf } from '@ambervial/domain/money';
+import { productLabel } from '@ambervial/domain/products/productLabel';
+import { removalOf } from '@ambervial/domain/stock/adjustments';
+import { lotOf } from '@ambervial/domain/stock/lotOf';
+import { planCost } from '@ambervial/domain/stock/planCost';
+import { StockBatch } from '../../../db/models/index.js';
+import { bookCost } from './bookCost.js';
+import { announceChanges } from './ledger.js';
+import { lockEverywhere } from './lockStock.js';
+import { readSameGoods, writeMoves } from './queries.js';
+
+const correctQuantity = async (staff, { originId, product }, { qty }, cause) => {
+  const [batch] = await readSameGoods(originId);
+  const delta = (qty ?? batch.bookedQty) - batch.bookedQty;
+  if (delta === 0) {
+    return;
+  }
+  if (batch.qty + delta < 0) {
+    throw new Refusal('stock.alreadyGone', {
+      name: productLabel(product),
+      gone: batch.bookedQty - batch.qty,
+    });
+  }
+  const move = delta > 0 ? { batchId: batch.id, delta } : removalOf(batch, { qty: -delta });
+  await writeMoves(staff.id, [move], { ...cause, reason: 'correction', kind: 'quantity' });
+};
+
+const correctCost = async (staff, { originId }, { value, costPrice }, cause) => {
+  const batches = await readSameGoods(originId);
+  const [{ bookedQty, costPrice: before }] = batches;
+  const exact = value && bookedQty > 0 ? Big(value).div(bookedQty) : Big(costPrice ?? before);
+  const total = value
+    ? Big(value).minus(sumOf(batches.map(batch => batch.bookedValue)))
+    : undefined;
+  if (exact.round(COST_PLACES).eq(before) && (!total || total.eq(0))) {
+    return;
+  }
+  await bookCost(staff, planCost(batches, exact, total), cause);
+  await StockBatch.update(
+    { costPrice: exact.toFixed(COST_PLACES), costCorrected: true },
+    { where: { originId } },
+  );
+};
+
+const correctLot = async (staff, { originId, product }, { batchNo, expiry }, cause) => {
+  const batches = await readSameGoods(originId);
+  const [before] = batches;
+  const lot = { batchNo: batchNo ?? before.batchNo, expiry: expiry ?? before.expiry };
+  if (lot.batchNo === before.batchNo && lot.expiry === before.expiry) {
+    return;
+  }
+  await StockBatch.update(before.batchNo ? lot : lotOf(product, lot), { where: { originId } });
+  const moves = batches.map(batch => ({ batchId: batch.id }));
+  await writeMoves(staff.id, moves, { ...cause, reason: 'correction', kind: 'lot' });
+};
+
+/**
+ * Puts right what batches were booked as, at every branch that their goods have reached, with moves dated now.
+ * A correction is `{batchId, batchNo, expiry, qty}` and either the `value` of all that `qty` or a pack's `costPrice`.
+ * What it leaves out stays as it is.
+ */
+export const correctBatches = async (staff, corrections, cause) => {
+  const batches = await StockBatch.ofTenant(staff).findAll({
+    where: { id: corrections.map(({ batchId }) => batchId) },
+    include: ['product'],
+  });
+  await lockEverywhere(
+    staff,
+    batches.map(batch => batch.productId),
+  );
+
+  for (const correction of corrections) {
+    const batch = found(batches.find(({ id }) => id === correction.batchId));
+    await correctQuantity(staff, batch, correction, cause);
+    await correctCost(staff, batch, correction, cause);
+    await correctLot(staff, batch, correction, cause);
+  }
+  const originId = batches.map(batch => batch.originId);
+  await announceChanges(await StockBatch.findAll({ where: { originId }, order: ['branchId'] }));
+};
