@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addDays } from '@ambervial/domain/time';
 import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 import { advancePurchaseOrder } from '../../../server/src/features/purchasing/purchaseOrders/advancePurchaseOrder.js';
-import { bookDelivery } from '../../../server/src/features/purchasing/purchaseOrders/bookDelivery.js';
+import { bookReceipt } from '../../../server/src/features/purchasing/deliveries/bookDelivery.js';
 import { createPurchaseOrder } from '../../../server/src/features/purchasing/purchaseOrders/savePurchaseOrder.js';
 
 const ORDERS = [
@@ -38,7 +38,7 @@ export default async ({ staff: { procurement: officer }, harbour, suppliers, pro
         expiry,
         batchNo: `N7${index}4${position}`,
       }));
-      await bookDelivery(officer, id, { id: randomUUID(), lines });
+      await bookReceipt(officer, id, { id: randomUUID(), lines });
     }
   }
 };

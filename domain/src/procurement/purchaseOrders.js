@@ -1,8 +1,6 @@
 import Big from 'big.js';
-import { Conflict, Refusal } from '../errors.js';
+import { Conflict } from '../errors.js';
 import { sumOf } from '../money.js';
-import { productLabel } from '../products/productLabel.js';
-import { unitsByProduct } from '../stock/allocate.js';
 
 export const OPEN_STATUSES = ['draft', 'submitted', 'partially_received'];
 
@@ -23,7 +21,7 @@ export const checkStep = (order, step) => {
   }
 };
 
-export const outstandingOf = line => line.qty - line.received;
+export const outstandingOf = line => Math.max(line.qty - line.received, 0);
 
 export const isClosedShort = ({ status, lines }) =>
   status === 'received' && lines.some(outstandingOf);
@@ -34,45 +32,8 @@ export const hasCost = line => Boolean(line.unitCost);
 export const costOfLines = lines =>
   sumOf(lines.filter(hasCost).map(line => Big(line.unitCost).times(line.qty)));
 
-const firstCostPaid = (lots, { productId }) =>
-  lots.find(lot => lot.productId === productId && Big(lot.costPrice).gt(0))?.costPrice ?? null;
-
-/** Checks delivered lots against an order. Gives its new `lines` and `status`, and the `lots` with their costs. */
-export const planDelivery = (order, lots, today) => {
-  const delivered = unitsByProduct(lots);
-  const ordered = new Map(order.lines.map(line => [line.productId, line]));
-
-  const costedLots = lots.map((lot, index) => {
-    const line = ordered.get(lot.productId);
-    const at = name => ({ field: `lines.${index}.${name}` });
-    if (!line) {
-      throw new Refusal('procurement.notOrdered', {}, at('productId'));
-    }
-    if (delivered.get(lot.productId) > outstandingOf(line)) {
-      throw new Refusal(
-        'procurement.tooMuch',
-        { name: productLabel(line), outstanding: outstandingOf(line) },
-        at('qty'),
-      );
-    }
-    if (lot.expiry < today) {
-      throw new Refusal('procurement.alreadyExpired', { batchNo: lot.batchNo }, at('expiry'));
-    }
-    const costPrice = lot.costPrice ?? line.unitCost;
-    if (!costPrice) {
-      throw new Refusal('procurement.costNeeded', { name: productLabel(line) }, at('costPrice'));
-    }
-    return { ...lot, costPrice, supplierId: order.supplierId };
-  });
-
-  const lines = order.lines.map(line => ({
-    ...line,
-    received: line.received + (delivered.get(line.productId) ?? 0),
-    unitCost: line.unitCost ?? firstCostPaid(costedLots, line),
-  }));
-  return {
-    lots: costedLots,
-    lines,
-    status: lines.some(outstandingOf) ? 'partially_received' : 'received',
-  };
-};
+/** What is still to come, at the costs ordered. Nothing is, once the order has been closed short. */
+export const costToCome = ({ status, lines }) =>
+  costOfLines(
+    status === 'received' ? [] : lines.map(line => ({ ...line, qty: outstandingOf(line) })),
+  );

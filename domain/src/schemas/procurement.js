@@ -18,7 +18,7 @@ import {
 import { lotSchema } from './stock.js';
 import { seenVersionSchema } from './versions.js';
 
-const linesOf = (line, emptyMessage) =>
+export const linesOf = (line, emptyMessage) =>
   z
     .array(line)
     .max(LIMITS.bulkItems)

@@ -47,6 +47,8 @@ CREATE TABLE delivery_lines (
   tax_rate numeric NOT NULL DEFAULT 0 CHECK (tax_rate BETWEEN 0 AND 100),
   -- The line's part of the delivery's net.
   value numeric NOT NULL CHECK (value >= 0),
+  -- What a pack was taken to cost until this delivery, if anything.
+  former_cost numeric(16, 4),
   CHECK (qty + free_qty > 0)
 );
 CREATE INDEX ON delivery_lines (delivery_id, position);

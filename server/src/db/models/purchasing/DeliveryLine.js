@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { defineModel, required, uuidKey } from '../../defineModel.js';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
 /** One lot on a delivery. `costPrice` is the invoice's price for a pack, and `value` the line's part of the net. */
 export const DeliveryLine = defineModel('DeliveryLine', {
@@ -14,6 +14,7 @@ export const DeliveryLine = defineModel('DeliveryLine', {
   discountPercent: required(DataTypes.DECIMAL, 0),
   taxRate: required(DataTypes.DECIMAL, 0),
   value: required(DataTypes.DECIMAL),
+  formerCost: optional(DataTypes.DECIMAL(16, 4)),
 });
 
 DeliveryLine.associate = ({ Delivery, Product, StockBatch }) => {

@@ -15,9 +15,10 @@ export const PurchaseOrder = defineModel('PurchaseOrder', {
   version: required(DataTypes.INTEGER, 1),
 });
 
-PurchaseOrder.associate = ({ Branch, PurchaseOrderLine, Supplier, Tenant }) => {
+PurchaseOrder.associate = ({ Branch, Delivery, PurchaseOrderLine, Supplier, Tenant }) => {
   PurchaseOrder.belongsTo(Tenant, { as: 'tenant' });
   PurchaseOrder.belongsTo(Branch, { as: 'branch' });
   PurchaseOrder.belongsTo(Supplier, { as: 'supplier' });
   PurchaseOrder.hasMany(PurchaseOrderLine, { as: 'lines', foreignKey: 'purchaseOrderId' });
+  PurchaseOrder.hasMany(Delivery, { as: 'deliveries', foreignKey: 'purchaseOrderId' });
 };

@@ -1,4 +1,5 @@
 import { createFormat } from '@ambervial/domain/format';
+import { deliveryLabel } from '@ambervial/domain/procurement/deliveryLabel';
 import { costOfLines, hasCost } from '@ambervial/domain/procurement/purchaseOrders';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
@@ -31,7 +32,16 @@ export const purchaseOrderPdf = async (staff, order, { t, language }) => {
     hasCost(line) ? format.unitCost(line.unitCost) : '',
     hasCost(line) ? format.unitCost(costOfLines([line])) : t('procurement.notKnown'),
   ]);
-  const total = order.lines.every(hasCost) ? format.money(order.total) : t('procurement.notKnown');
+  const total = order.lines.every(hasCost)
+    ? format.money(order.orderedTotal)
+    : t('procurement.notKnown');
+  const charges = order.deliveries.map(delivery =>
+    [
+      deliveryLabel(delivery, t),
+      format.date(delivery.invoiceDate),
+      format.money(delivery.total),
+    ].join(' · '),
+  );
 
   return pdfReply(t('procurement.fileName', numbered), {
     language,
@@ -48,6 +58,8 @@ export const purchaseOrderPdf = async (staff, order, { t, language }) => {
             t('procurement.supplier'),
             supplier.name,
             supplier.contact,
+            supplier.phone,
+            supplier.email,
             supplier.terms && t('procurement.terms', { terms: supplier.terms }),
           ),
           party(
@@ -66,6 +78,7 @@ export const purchaseOrderPdf = async (staff, order, { t, language }) => {
         { hasTotal: true },
       ),
       order.note ?? '',
+      charges.length > 0 ? party(t('procurement.charged'), ...charges) : '',
     ],
   });
 };

@@ -1,11 +1,8 @@
 import { checkVersion } from '@ambervial/domain/checkVersion';
 import { found } from '@ambervial/domain/errors';
-import { toCost, toMoney } from '@ambervial/domain/money';
-import {
-  checkStep,
-  costOfLines,
-  OPEN_STATUSES,
-} from '@ambervial/domain/procurement/purchaseOrders';
+import { toCost } from '@ambervial/domain/money';
+import { priceOrder } from '@ambervial/domain/procurement/priceOrder';
+import { checkStep, OPEN_STATUSES } from '@ambervial/domain/procurement/purchaseOrders';
 import { Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { PurchaseOrder } from '../../../db/models/index.js';
@@ -13,7 +10,22 @@ import { PurchaseOrder } from '../../../db/models/index.js';
 const SUPPLIER_NAME = { association: 'supplier', attributes: ['name'] };
 const PRODUCT_LABEL = {
   association: 'product',
-  attributes: ['name', 'strength', 'form', 'packSize', 'barcode'],
+  attributes: [
+    'name',
+    'strength',
+    'form',
+    'packSize',
+    'barcode',
+    'otherBarcodes',
+    'tracking',
+    'taxRate',
+  ],
+};
+const DELIVERIES = {
+  association: 'deliveries',
+  separate: true,
+  where: { status: { [Op.ne]: 'cancelled' } },
+  order: ['number'],
 };
 
 /** An order in the shape that the rules in domain/ and the replies take. */
@@ -24,26 +36,29 @@ const describeOrder = (stored, { currency }) => {
     ...product,
     unitCost: hasCost ? toCost(unitCost, currency) : null,
   }));
-  return {
-    ...order,
-    supplierName: supplier.name,
-    lines,
-    total: toMoney(costOfLines(lines), currency),
-  };
+  return priceOrder({ ...order, supplierName: supplier.name, lines }, currency);
 };
 
 export const findPurchaseOrder = async (staff, id) => {
   const order = await PurchaseOrder.ofBranches(staff).findByPk(id, {
-    include: [SUPPLIER_NAME, { association: 'lines', include: [PRODUCT_LABEL] }],
+    include: [
+      SUPPLIER_NAME,
+      { association: 'lines', include: [PRODUCT_LABEL] },
+      { ...DELIVERIES, include: ['lines'] },
+    ],
     order: [['lines', 'position']],
   });
   return describeOrder(found(order), staff.tenant);
 };
 
+export const lockPurchaseOrder = async (staff, id) => {
+  found(await PurchaseOrder.ofBranches(staff).findByPk(id, { lock: true }));
+  return findPurchaseOrder(staff, id);
+};
+
 /** Locks an order until commit, and refuses if it has changed since `version` or its status does not allow the step. */
 export const lockForStep = async (staff, id, step, version) => {
-  found(await PurchaseOrder.ofBranches(staff).findByPk(id, { lock: true }));
-  const order = await findPurchaseOrder(staff, id);
+  const order = await lockPurchaseOrder(staff, id);
   checkVersion(order, version, 'procurement.changed');
   checkStep(order, step);
   return order;
@@ -59,7 +74,11 @@ export const listPurchaseOrders = async (staff, { branchId, supplierId, open, ..
         ...(supplierId && { supplierId }),
         ...(open !== undefined && { status: { [open ? Op.in : Op.notIn]: OPEN_STATUSES } }),
       },
-      include: [SUPPLIER_NAME, { association: 'lines', separate: true, order: ['position'] }],
+      include: [
+        SUPPLIER_NAME,
+        { association: 'lines', separate: true, order: ['position'] },
+        DELIVERIES,
+      ],
       order: ['number'],
       descending: true,
     },

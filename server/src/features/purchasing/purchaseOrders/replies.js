@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { Product, PurchaseOrder, PurchaseOrderLine, Recall } from '../../../db/models/index.js';
+import {
+  Delivery,
+  Product,
+  PurchaseOrder,
+  PurchaseOrderLine,
+  Recall,
+} from '../../../db/models/index.js';
 import { decimal, fieldsOf } from '../../../http/replies.js';
 
 const line = z.object({
@@ -17,15 +23,20 @@ export const purchaseOrderHeading = z.object(
 export const listedPurchaseOrder = purchaseOrderHeading.extend({
   supplierName: z.string(),
   lines: z.array(line),
+  orderedTotal: decimal,
   total: decimal,
 });
 
 export const purchaseOrder = listedPurchaseOrder
   .extend({
-    lines: z.array(line.extend(fieldsOf(Product, 'name strength form packSize barcode'))),
+    lines: z.array(
+      line.extend({
+        ...fieldsOf(Product, 'name strength form packSize barcode otherBarcodes tracking taxRate'),
+        charged: decimal,
+      }),
+    ),
+    deliveries: z.array(z.object(fieldsOf(Delivery, 'id number invoiceNo invoiceDate total'))),
   })
   .meta({ id: 'PurchaseOrder' });
 
-export const bookedDelivery = purchaseOrder.extend({
-  recalledLots: z.array(z.object(fieldsOf(Recall, 'productId batchNo reason'))),
-});
+export const recalledLots = z.array(z.object(fieldsOf(Recall, 'productId batchNo reason')));

@@ -1,6 +1,5 @@
 import { formatQuery } from '@ambervial/domain/schemas/fields';
 import {
-  deliverySchema,
   newPurchaseOrderSchema,
   purchaseOrderChangesSchema,
   purchaseOrderQuerySchema,
@@ -9,10 +8,9 @@ import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canRead, canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { advancePurchaseOrder } from './advancePurchaseOrder.js';
-import { bookDelivery } from './bookDelivery.js';
 import { purchaseOrderPdf } from './purchaseOrderPdf.js';
 import { findPurchaseOrder, listPurchaseOrders } from './readPurchaseOrders.js';
-import { bookedDelivery, listedPurchaseOrder, purchaseOrder } from './replies.js';
+import { listedPurchaseOrder, purchaseOrder } from './replies.js';
 import { createPurchaseOrder, updatePurchaseOrder } from './savePurchaseOrder.js';
 
 const STEP_SUMMARIES = {
@@ -67,13 +65,4 @@ export default [
     reply: purchaseOrder,
     handle: ({ staff, params, body }) => advancePurchaseOrder(staff, params.id, step, body.version),
   })),
-  {
-    call: 'POST /purchase-orders/:id/receipts',
-    summary: 'Books a delivery, whole or in part, into stock',
-    access: canWrite('procurement'),
-    creates: true,
-    body: deliverySchema,
-    reply: bookedDelivery,
-    handle: ({ staff, params, body }) => bookDelivery(staff, params.id, body),
-  },
 ];

@@ -1,0 +1,36 @@
+import { batchCorrectionOf, changesBatch } from '@ambervial/domain/procurement/batchCorrectionOf';
+import { StockBatch } from '../../../db/models/index.js';
+import { correctBatches } from '../../stock/ledger/correctBatches.js';
+import { readSameGoods } from '../../stock/ledger/queries.js';
+import { stockLines } from './saveDelivery.js';
+
+/** Brings the locked products' stock into line with a correction's `plan`, and gives the lines with their batches. */
+export const correctStock = async (staff, delivery, plan, { order, reason }) => {
+  const corrections = [];
+  const forNewBatches = plan.lines.filter(line => !line.batchId);
+  for (const pair of plan.pairs.filter(changesBatch)) {
+    const [batch] = await readSameGoods(pair.before.batchId);
+    const { splitsOff, ...correction } = batchCorrectionOf(pair, batch);
+    corrections.push(correction);
+    if (splitsOff) {
+      forNewBatches.push(pair.after);
+    }
+  }
+
+  // New batches come first, so that an order which loses its packs can have these.
+  const { supplierId } = plan;
+  const stocked =
+    forNewBatches.length > 0
+      ? await stockLines(staff, { ...delivery, supplierId }, forNewBatches, order)
+      : [];
+  await correctBatches(staff, corrections, { refId: delivery.id, note: reason });
+
+  const kept = plan.lines.filter(line => !forNewBatches.includes(line));
+  if (supplierId !== delivery.supplierId) {
+    await StockBatch.update(
+      { supplierId },
+      { where: { originId: kept.map(line => line.batchId) } },
+    );
+  }
+  return [...kept, ...stocked];
+};

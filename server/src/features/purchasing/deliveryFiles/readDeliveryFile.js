@@ -1,0 +1,48 @@
+import { matchInvoiceRows } from '@ambervial/domain/procurement/matchInvoiceRows';
+import { wordProblem } from '@ambervial/domain/sheets/problemOf';
+import { col, fn, Op, where } from 'sequelize';
+import { Product } from '../../../db/models/index.js';
+import { readInChildProcess } from '../../../documents/sheets/readInChildProcess.js';
+import { sheetFile } from '../../../documents/sheets/sheetRoutes.js';
+import { withBarcode } from '../../catalogue/products/withBarcode.js';
+import { productIdsBeginning } from './queries.js';
+
+const read = (task, file, input) =>
+  readInChildProcess(import.meta.resolve('./readerTasks.js'), task, {
+    ...sheetFile(file),
+    ...input,
+  });
+
+const findCandidates = async (staff, rows) => {
+  const all = field => rows.flatMap(row => row[field] ?? []);
+  const skus = all('sku').map(sku => sku.toUpperCase());
+  return Product.ofTenant(staff).findAll({
+    where: {
+      archived: false,
+      [Op.or]: [
+        withBarcode(...all('barcode'), ...skus),
+        where(fn('upper', col('sku')), { [Op.in]: skus }),
+        { id: await productIdsBeginning(staff.tenantId, all('name')) },
+      ],
+    },
+    raw: true,
+  });
+};
+
+export const previewDeliveryFile = (file, choices) => read('preview', file, { choices });
+
+/** Accounts for every row of a supplier's file: among the `rows`, matched to a product or not, or those `leftOut`. */
+export const readDeliveryFile = async (staff, file, choices, t) => {
+  const { currency } = staff.tenant;
+  const { rows, leftOut, skippedSheets } = await read('rows', file, { choices, currency });
+  const word = problem => wordProblem(problem, t, 'deliveries.field');
+
+  return {
+    rows: matchInvoiceRows(rows, await findCandidates(staff, rows)).map(row => ({
+      ...row,
+      problems: row.problems.map(word),
+    })),
+    leftOut: leftOut.map(row => ({ ...row, problem: word(row.problem) })),
+    skippedSheets,
+  };
+};
