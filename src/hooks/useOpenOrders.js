@@ -1,4 +1,4 @@
-import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import { isSupplied } from '@ambervial/domain/orders/suppliedLines';
 import { useMemo } from 'react';
 import { ANSWER_ONLY } from '../api/api';
 import { useMyOpenOrdersQuery } from '../api/orders';
@@ -9,7 +9,7 @@ export const useOpenOrders = options => {
 
   const open = useMemo(() => {
     const orders = query.data?.items ?? [];
-    const coming = orders.flatMap(order => order.lines).filter(line => supplyOf(line).qty !== 0);
+    const coming = orders.flatMap(order => order.lines).filter(isSupplied);
     return { orders, orderedProductIds: coming.map(line => line.productId) };
   }, [query.data]);
 

@@ -1,11 +1,12 @@
 import { Refusal } from '../errors.js';
+import { quantityOf } from '../stock/quantity.js';
 import { canTake } from './orderSteps.js';
-import { isRejected, isSubstituted, supplyOf } from './suppliedLines.js';
+import { isRejected, isShort, isSubstituted, isSupplied, supplyOf } from './suppliedLines.js';
 
 export const awaitsReview = line => line.reviewStatus === 'pending';
 
 const becamePrescriptionOnly = line =>
-  line.rxRequired && line.reviewStatus === 'not_needed' && supplyOf(line).qty > 0;
+  line.rxRequired && line.reviewStatus === 'not_needed' && isSupplied(line);
 
 /** Puts the lines that became prescription-only after they were sent up for review too. */
 export const withReviewsDue = lines =>
@@ -29,12 +30,14 @@ export const checkReviewed = (order, refusal = 'orders.refusal.unreviewed') => {
   }
 };
 
-/** Sets `available` on the lines that `held`, the units reserved by product id, does not cover. */
+/** Sets `available` on the lines that `held`, the quantities reserved by product id, does not cover. */
 export const withShortfalls = (lines, held) =>
   lines.map(line => {
-    const { productId, qty } = supplyOf(line);
-    const available = held.get(productId) ?? 0;
-    return available < qty ? { ...line, available } : line;
+    const wanted = supplyOf(line);
+    const { qty, looseQty } = quantityOf(held.get(wanted.productId) ?? {});
+    return qty < wanted.qty || looseQty < wanted.looseQty
+      ? { ...line, available: qty, availableLoose: looseQty }
+      : line;
   });
 
 /** The status of an order whose lines are all decided and reserved. */
@@ -43,7 +46,5 @@ export const outcomeOf = lines => {
   if (kept.length === 0) {
     return 'rejected';
   }
-  return kept.some(line => isSubstituted(line) || line.available !== null)
-    ? 'partially_available'
-    : 'ready';
+  return kept.some(line => isSubstituted(line) || isShort(line)) ? 'partially_available' : 'ready';
 };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { FULFILMENTS, ORDER_STATUSES } from '../orders/orderSteps.js';
-import { unitsByProduct } from '../stock/allocate.js';
+import { quantitiesByProduct } from '../stock/quantity.js';
 import {
   because,
   branchPageQuery,
@@ -10,18 +10,20 @@ import {
   latitude,
   longitude,
   optional,
-  productLines,
-  quantity,
   text,
 } from './fields.js';
+import { quantityLines, withQuantity } from './quantityLines.js';
 import { paymentsSchema } from './sales.js';
+import { unitCount } from './stock.js';
 import { seenVersionSchema } from './versions.js';
 
 const note = text(500);
 
-const lines = productLines
-  .transform(given => [...unitsByProduct(given)].map(([productId, qty]) => ({ productId, qty })))
-  .pipe(productLines);
+const lines = quantityLines
+  .transform(given =>
+    [...quantitiesByProduct(given)].map(([productId, quantity]) => ({ productId, ...quantity })),
+  )
+  .pipe(quantityLines);
 
 const draftSchema = z.object({
   fulfilment: z.enum(FULFILMENTS),
@@ -56,7 +58,7 @@ export const rejectionSchema = seenVersionSchema.extend(reasonSchema.shape);
 export const cancellationSchema = seenVersionSchema.extend({ reason: optional(note) });
 
 export const repackSchema = seenVersionSchema.extend({
-  picks: optional(z.array(z.object({ batchId: id, qty: quantity })).max(LIMITS.bulkItems)),
+  picks: optional(z.array(withQuantity({ batchId: id })).max(LIMITS.bulkItems)),
 });
 
 export const deliverySchema = z.object({
@@ -70,7 +72,8 @@ export const lineReviewSchema = seenVersionSchema
     reviewStatus: z.enum(['approved', 'rejected', 'substitute_offered']),
     reviewNote: optional(note),
     substituteProductId: optional(id),
-    substituteQty: optional(quantity),
+    substituteQty: optional(unitCount),
+    substituteLooseQty: optional(unitCount),
   })
   .refine(
     review => review.reviewStatus !== 'rejected' || review.reviewNote,
@@ -79,7 +82,7 @@ export const lineReviewSchema = seenVersionSchema
   .refine(
     review =>
       review.reviewStatus !== 'substitute_offered' ||
-      (review.substituteProductId && review.substituteQty),
+      (review.substituteProductId && (review.substituteQty || review.substituteLooseQty)),
     because('orders.refusal.substituteNeeded', {}, 'substituteQty'),
   );
 

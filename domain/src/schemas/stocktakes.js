@@ -9,19 +9,32 @@ export const sheetQuerySchema = productFilterSchema.extend({
   show: z.enum(['all', 'uncounted', 'counted', 'questions', 'differences']).default('all'),
 });
 
+const countedLot = z.object({
+  batchNo: batchNo.nullable().default(null),
+  expiry: expiry.nullable().default(null),
+  countedQty: optional(unitCount),
+  countedLooseQty: optional(unitCount),
+});
+
+const isCounted = lot => [lot.countedQty, lot.countedLooseQty].some(Number.isInteger);
+
 /** One product's count. A lot that is left blank keeps the count it had. */
 export const countSchema = z.object({
   id,
   productId: id,
   lots: z
-    .array(z.object({ batchNo, expiry, countedQty: optional(unitCount) }))
+    .array(countedLot)
     .max(LIMITS.cartLines)
     .refine(lots => new Set(lots.map(lotKey)).size === lots.length, because('stock.lotTwice'))
-    .transform(lots => lots.filter(lot => Number.isInteger(lot.countedQty)))
+    .transform(lots => lots.filter(isCounted))
     .refine(lots => lots.length > 0, because('stock.nothingCounted')),
 });
 
-export const answerSchema = z.object({ moveId: z.number().int(), allowedQty: z.number().int() });
+export const answerSchema = z.object({
+  moveId: z.number().int(),
+  allowedQty: z.number().int(),
+  allowedLooseQty: z.number().int().default(0),
+});
 
 /** `questions` is how many the review showed. */
 export const postingSchema = seenVersionSchema.extend({ questions: optional(z.number().int()) });

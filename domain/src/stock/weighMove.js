@@ -43,6 +43,7 @@ const weighDeparture = (move, { shortage, onShelf, onSale, onSaleInOtherLots }) 
 };
 
 /**
+ * Every figure here is in units, whatever the pack.
  * A move booked after a count may record what had happened before it. Gives the `choices` of how many of its
  * units the count already allows for, most first, and the `likeliest`. With several, the books cannot tell.
  */

@@ -1,5 +1,13 @@
-import { isQuantityChanged, isSubstituted, supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import {
+  isQuantityChanged,
+  isShort,
+  isSubstituted,
+  isSupplied,
+  offeredFor,
+  supplyOf,
+} from '@ambervial/domain/orders/suppliedLines';
 import { packLabel } from '@ambervial/domain/products/packLabel';
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import Badge from '../display/Badge';
@@ -18,33 +26,36 @@ const REVIEW_TONES = {
 const OrderLine = ({ line, currency }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, qty, unitPrice } = supplyOf(line);
+  const isComing = isSupplied(line);
+  const shown = isComing ? supplyOf(line) : offeredFor(line);
+  const [qty, ordered, wanted] = [shown, line, offeredFor(line)].map(quantity =>
+    describeQuantity(quantity, t),
+  );
   const reviewTone = REVIEW_TONES[line.reviewStatus];
   const reviewLabel = isQuantityChanged(line)
-    ? t('orderQueue.line.quantityChanged', { qty: line.qty })
+    ? t('orderQueue.line.quantityChanged', { qty: ordered })
     : reviewTone && t(`orderQueue.line.${line.reviewStatus}`);
-  const sum = `${format.number(qty || line.qty)} × ${format.money(unitPrice, currency)}`;
-  const isShort = line.available !== null;
+  const sum = shown.looseQty > 0 ? qty : `${qty} × ${format.money(shown.unitPrice, currency)}`;
 
   return (
     <Column accessible gap={1}>
       <Row align="flex-start">
         <Text grow bold>
-          {name}
+          {shown.name}
         </Text>
         <Column>
-          <Text bold>{qty > 0 ? format.money(line.total, currency) : '–'}</Text>
+          <Text bold>{isComing ? format.money(line.total, currency) : '–'}</Text>
         </Column>
       </Row>
       <Row wrap gap={2}>
         <Text tone="muted">{[sum, packLabel(line)].filter(Boolean).join(' · ')}</Text>
         {reviewTone && <Badge tone={reviewTone} label={reviewLabel} />}
-        {isShort && (
+        {isShort(line) && (
           <Badge
-            tone={qty > 0 ? 'caution' : 'danger'}
+            tone={isComing ? 'caution' : 'danger'}
             label={
-              qty > 0
-                ? t('orderQueue.line.short', { count: qty, wanted: line.substituteQty ?? line.qty })
+              isComing
+                ? t('orderQueue.line.short', { count: shown.qty + shown.looseQty, qty, wanted })
                 : t('orderQueue.line.unavailable')
             }
           />
@@ -52,7 +63,7 @@ const OrderLine = ({ line, currency }) => {
       </Row>
       {isSubstituted(line) && !isQuantityChanged(line) && (
         <Text variant="secondary">
-          {t('orderQueue.line.insteadOf', { qty: line.qty, name: line.name })}
+          {t('orderQueue.line.insteadOf', { qty: ordered, name: line.name })}
         </Text>
       )}
       {line.reviewNote ? <Text>{t('orderQueue.quoted', { words: line.reviewNote })}</Text> : null}

@@ -1,3 +1,4 @@
+import { isNothing } from '@ambervial/domain/stock/quantity';
 import { createSlice, isFulfilled } from '@reduxjs/toolkit';
 import { shopApi } from '../../api/shop';
 
@@ -12,7 +13,7 @@ const changeCart = (shop, branchId, changes) => {
 const isHomeChosen = action =>
   isFulfilled(action) && Boolean(action.meta.arg.originalArgs?.homeBranchId);
 
-/** The pharmacy being browsed, if not the person's own, and a cart for each. A line is `{product, qty}`. */
+/** The pharmacy being browsed, if not the person's own, and a cart for each. A line is `{product, qty, looseQty}`. */
 const shopSlice = createSlice({
   name: 'shop',
   initialState: { branchId: null, carts: {} },
@@ -25,7 +26,7 @@ const shopSlice = createSlice({
       const byProduct = new Map(
         [...cartAt(shop, branchId).lines, ...lines].map(line => [line.product.id, line]),
       );
-      const kept = [...byProduct.values()].filter(line => line.qty > 0);
+      const kept = [...byProduct.values()].filter(line => !isNothing(line));
       changeCart(shop, branchId, kept.length > 0 ? { lines: kept } : EMPTY_CART);
       shop.branchId = branchId;
     },

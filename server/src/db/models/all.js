@@ -65,6 +65,7 @@ export { PurchaseOrder } from './purchasing/PurchaseOrder.js';
 export { PurchaseOrderLine } from './purchasing/PurchaseOrderLine.js';
 export { Supplier } from './purchasing/Supplier.js';
 
+export { DispatchedLot } from './orders/DispatchedLot.js';
 export { HealthDetailsView } from './orders/HealthDetailsView.js';
 export { Order } from './orders/Order.js';
 export { OrderEvent } from './orders/OrderEvent.js';

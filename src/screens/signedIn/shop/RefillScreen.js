@@ -27,8 +27,8 @@ const RefillScreen = ({ navigation, route }) => {
 
   useEffect(() => {
     if (refill && product.currentData && navigation.isFocused()) {
-      const { branchId, qty } = refill;
-      dispatch(linesSet({ branchId, lines: [{ product: product.currentData, qty }] }));
+      const { branchId, qty, looseQty } = refill;
+      dispatch(linesSet({ branchId, lines: [{ product: product.currentData, qty, looseQty }] }));
       navigation.popTo('Checkout', { branchId, medicineId });
     }
   }, [refill, product.currentData, medicineId, dispatch, navigation]);

@@ -1,5 +1,7 @@
 import { totalOf } from '@ambervial/domain/orders/suppliedLines';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { termsOf } from '@ambervial/domain/sales/termsOf';
+import { isNothing, quantityOf } from '@ambervial/domain/stock/quantity';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -15,20 +17,20 @@ export const useCart = ({ id: branchId, currency }) => {
   const format = useFormat();
   const { lines, ...checkout } = useSelector(state => selectCart(state, branchId));
 
-  const qtyOf = useCallback(
-    product => lines.find(line => line.product.id === product.id)?.qty ?? 0,
+  const quantityIn = useCallback(
+    product => quantityOf(lines.find(line => line.product.id === product.id) ?? {}),
     [lines],
   );
   const change = changes => dispatch(checkoutChanged({ branchId, ...changes }));
-  const put = (product, qty) => {
-    dispatch(putInCart(branchId, [{ product, qty }]));
+  const put = (product, quantity) => {
+    dispatch(putInCart(branchId, [{ product, ...quantityOf(quantity) }]));
     const putBack = () => {
-      put(product, qtyOf(product));
+      put(product, quantityIn(product));
       if (lines.length === 1) {
         change(checkout);
       }
     };
-    if (qty === 0) {
+    if (isNothing(quantity)) {
       toast(t('shop.cart.removed', { name: productLabel(product) }), {
         action: { label: t('common.undo'), onPress: putBack },
       });
@@ -36,17 +38,21 @@ export const useCart = ({ id: branchId, currency }) => {
   };
   const costOf = some =>
     totalOf({
-      lines: some.map(({ product, qty }) => ({ qty, unitPrice: product.price })),
+      lines: some.map(({ product, ...quantity }) => ({
+        ...termsOf(product, currency),
+        ...quantity,
+      })),
       currency,
     });
 
   return {
     ...checkout,
     lines,
-    qtyOf,
+    quantityIn,
     total: costOf(lines),
     priceOf: some => format.money(costOf(some), currency),
     put,
+    remove: product => put(product, {}),
     change,
   };
 };

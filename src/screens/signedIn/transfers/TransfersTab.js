@@ -27,7 +27,7 @@ const TransfersTab = ({ transferId, onOpen }) => {
 
   const renderTransfer = ({ id, number, toBranchId, fromName, toName, sentAt, ...transfer }) => {
     const isIncoming = toBranchId === branch.id;
-    const status = transfer.missingQty > 0 ? 'short' : transfer.status;
+    const status = transfer.missingQty + transfer.missingLooseQty > 0 ? 'short' : transfer.status;
     return (
       <ListRow
         leading={

@@ -1,7 +1,10 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
-/** `qty` is what was ordered and `suppliedQty` what the customer gets. `available` is set only when stock is short. */
+/**
+ * `qty` is what was ordered and `suppliedQty` what the customer gets. `available` is set only when stock is short.
+ * `packSize` is that of the product supplied.
+ */
 export const OrderLine = defineModel('OrderLine', {
   id: uuidKey(),
   orderId: required(DataTypes.UUID),
@@ -9,18 +12,25 @@ export const OrderLine = defineModel('OrderLine', {
   productId: required(DataTypes.UUID),
   name: required(DataTypes.TEXT),
   unitPrice: required(DataTypes.DECIMAL),
+  loosePrice: optional(DataTypes.DECIMAL),
   taxRate: required(DataTypes.DECIMAL),
+  packSize: required(DataTypes.INTEGER),
   qty: required(DataTypes.INTEGER),
+  looseQty: required(DataTypes.INTEGER, 0),
   available: optional(DataTypes.INTEGER),
+  availableLoose: optional(DataTypes.INTEGER),
   reviewStatus: required(DataTypes.TEXT),
   reviewNote: optional(DataTypes.TEXT),
   reviewerId: optional(DataTypes.UUID),
   substituteProductId: optional(DataTypes.UUID),
   substituteName: optional(DataTypes.TEXT),
   substituteQty: optional(DataTypes.INTEGER),
+  substituteLooseQty: optional(DataTypes.INTEGER),
   substituteUnitPrice: optional(DataTypes.DECIMAL),
+  substituteLoosePrice: optional(DataTypes.DECIMAL),
   substituteTaxRate: optional(DataTypes.DECIMAL),
   suppliedQty: required(DataTypes.INTEGER),
+  suppliedLooseQty: required(DataTypes.INTEGER, 0),
 });
 
 /** The attributes that a list of orders shows. */
@@ -28,10 +38,13 @@ OrderLine.BRIEF = [
   'productId',
   'name',
   'qty',
+  'looseQty',
   'reviewStatus',
   'available',
+  'availableLoose',
   'substituteProductId',
   'substituteQty',
+  'substituteLooseQty',
 ];
 
 OrderLine.associate = ({ Membership, Order, Product }) => {

@@ -10,6 +10,7 @@ export const Stocktake = defineModel('Stocktake', {
   openedAt: required(DataTypes.DATE, fn('clock_timestamp')),
   closedBy: optional(DataTypes.UUID),
   closedAt: optional(DataTypes.DATE),
+  varianceValue: optional(DataTypes.DECIMAL),
   version: required(DataTypes.INTEGER, 1),
 });
 

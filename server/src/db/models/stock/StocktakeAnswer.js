@@ -6,6 +6,7 @@ export const StocktakeAnswer = defineModel('StocktakeAnswer', {
   stocktakeId: key(DataTypes.UUID),
   moveId: key(DataTypes.BIGINT),
   allowedQty: required(DataTypes.INTEGER),
+  allowedLooseQty: required(DataTypes.INTEGER, 0),
 });
 
 StocktakeAnswer.associate = ({ StockMove, Stocktake }) => {

@@ -1,15 +1,17 @@
 import { DataTypes } from 'sequelize';
-import { defineModel, key, required } from '../../defineModel.js';
+import { defineModel, key, optional, required } from '../../defineModel.js';
 
 /** One count or recount of a lot, with its place among the moves. */
 export const StocktakeCount = defineModel('StocktakeCount', {
   id: { ...key(DataTypes.INTEGER), autoIncrement: true },
   stocktakeId: required(DataTypes.UUID),
   productId: required(DataTypes.UUID),
-  batchNo: required(DataTypes.TEXT),
-  expiry: required(DataTypes.DATEONLY),
+  batchNo: optional(DataTypes.TEXT),
+  expiry: optional(DataTypes.DATEONLY),
   bookQty: required(DataTypes.INTEGER),
+  bookLooseQty: required(DataTypes.INTEGER, 0),
   countedQty: required(DataTypes.INTEGER),
+  countedLooseQty: required(DataTypes.INTEGER, 0),
   afterMoveId: required(DataTypes.BIGINT),
 });
 

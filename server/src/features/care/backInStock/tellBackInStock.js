@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { Branch, StockAlert } from '../../../db/models/index.js';
+import { IN_SHOP } from '../../catalogue/products/inShop.js';
 import { readStock } from '../../stock/ledger/readStock.js';
 import { sendNotices } from '../notices/sendNotices.js';
 
@@ -25,7 +26,7 @@ export const tellBackInStock = async (branch, productIds) => {
   const alerts = await StockAlert.findAll({
     attributes,
     where: { branchId: branch.id, ...(productIds && { productId: productIds }) },
-    include: { association: 'product', attributes: [], where: { archived: false } },
+    include: { association: 'product', attributes: [], where: IN_SHOP },
     raw: true,
   });
   if (alerts.length === 0 || !(await Branch.scope('listed').findByPk(branch.id))) {

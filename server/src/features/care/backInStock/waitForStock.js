@@ -2,6 +2,7 @@ import { Conflict, found } from '@ambervial/domain/errors';
 import { inTransaction } from '../../../db/connection.js';
 import { findPage } from '../../../db/findPage.js';
 import { Notice, Product, StockAlert } from '../../../db/models/index.js';
+import { IN_SHOP } from '../../catalogue/products/inShop.js';
 import { findListedBranch } from '../../pharmacy/directory/listedBranches.js';
 import { readStock } from '../../stock/ledger/readStock.js';
 
@@ -17,7 +18,7 @@ export const listStockAlerts = (person, { branchId, productId, ...page }) =>
 
 export const waitForStock = async (person, { branchId, productId }) => {
   const branch = await findListedBranch(branchId);
-  found(await Product.ofTenant(branch).findOne({ where: { id: productId, archived: false } }));
+  found(await Product.ofTenant(branch).findOne({ where: { id: productId, ...IN_SHOP } }));
   const stock = await readStock(branch, [productId], { onHand: true });
   if (stock.get(productId).sellable > 0) {
     throw new Conflict('recalls.alreadyInStock');

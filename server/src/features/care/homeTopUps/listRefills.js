@@ -1,6 +1,9 @@
-import { isQuantityChanged, isRejected } from '@ambervial/domain/orders/suppliedLines';
+import { orderableQuantity } from '@ambervial/domain/orders/orderableQuantity';
+import { isQuantityChanged, isRejected, offeredFor } from '@ambervial/domain/orders/suppliedLines';
+import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { Medicine, OrderLine } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
+import { IN_SHOP } from '../../catalogue/products/inShop.js';
 import { findListedBranches } from '../../pharmacy/directory/listedBranches.js';
 
 // The quantity may be mistyped on a draft, an order that was called off or a rejected line.
@@ -12,7 +15,7 @@ const orderedAt = ({ order }) => order.submittedAt ?? order.createdAt;
 /** The person's order lines for some products, the latest first. */
 const linesOrderedBy = async (person, productIds) => {
   const lines = await OrderLine.findAll({
-    attributes: ['productId', 'qty', 'reviewStatus', 'substituteProductId', 'substituteQty'],
+    attributes: OrderLine.BRIEF,
     where: { productId: productIds },
     include: {
       association: 'order',
@@ -29,19 +32,23 @@ const lastOrderOf = (productId, lines) => {
   return line
     ? {
         branchId: line.order.branchId,
-        qty: isQuantityChanged(line) ? line.substituteQty : line.qty,
+        ...quantityOf(isQuantityChanged(line) ? offeredFor(line) : line),
       }
     : { branchId: ofProduct[0]?.order.branchId, qty: 1 };
 };
 
 /**
- * How to order each medicine again whose confirmed product is still sold: as many packs as last time, from
+ * How to order each medicine again whose confirmed product is still sold: as much as last time, from
  * the person's own pharmacy if that sells it, or else from the branch that they last asked.
  */
 export const listRefills = async person => {
   const medicines = await Medicine.ofPerson(person).findAll({
     attributes: ['id', 'productId'],
-    include: { association: 'product', attributes: ['tenantId'], where: { archived: false } },
+    include: {
+      association: 'product',
+      attributes: ['tenantId', 'packSize', 'sellLoose'],
+      where: IN_SHOP,
+    },
     order: ['id'],
   });
   const productIds = medicines.map(medicine => medicine.productId);
@@ -55,7 +62,7 @@ export const listRefills = async person => {
     const sellsIt = id =>
       branches.some(branch => branch.id === id && branch.tenantId === product.tenantId);
     const branchId = [person.homeBranchId, last.branchId].find(sellsIt);
-    return { medicineId, productId, branchId, qty: last.qty };
+    return { medicineId, productId, branchId, ...orderableQuantity(last, product) };
   });
   return wholeList(refills.filter(refill => refill.branchId));
 };

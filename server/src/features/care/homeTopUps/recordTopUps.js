@@ -1,4 +1,5 @@
 import { matchSupply } from '@ambervial/domain/refills/supplies';
+import { unitsOf } from '@ambervial/domain/stock/quantity';
 import { HomeTopUp, Product } from '../../../db/models/index.js';
 import { changeHomeStock } from '../../health/medicines/homeStock.js';
 import { currentMedicines } from '../../health/medicines/readMedicines.js';
@@ -9,11 +10,19 @@ const recordOnce = async ({ id: orderId, profileId }, lines) => {
     attributes: ['id', 'packSize'],
     where: { id: lines.map(line => line.productId) },
   });
-  const topUps = lines.map(({ productId, orderedProductId, qty }) => {
+  const topUps = lines.map(({ productId, orderedProductId, ...quantity }) => {
+    // Today's size, since one that was corrected after the order is what the boxes really hold.
     const { packSize } = products.find(product => product.id === productId);
     // A product that was given no pack size has one of 1, so that says nothing of what a box holds.
     const hasPackSize = packSize > 1;
-    return { profileId, orderId, orderedProductId, productId, units: qty * packSize, hasPackSize };
+    return {
+      profileId,
+      orderId,
+      orderedProductId,
+      productId,
+      units: unitsOf(quantity, packSize),
+      hasPackSize,
+    };
   });
   const sent = await HomeTopUp.bulkCreate(topUps, { ignoreDuplicates: true, returning: false });
   return HomeTopUp.findAll({ where: { id: sent.map(({ id }) => id) } });

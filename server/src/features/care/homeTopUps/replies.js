@@ -15,4 +15,10 @@ export const topUp = z
   })
   .meta({ id: 'HomeTopUp' });
 
-export const refill = z.object({ medicineId: id, productId: id, branchId: id, qty: z.int() });
+export const refill = z.object({
+  medicineId: id,
+  productId: id,
+  branchId: id,
+  qty: z.int(),
+  looseQty: z.int(),
+});

@@ -15,9 +15,9 @@ export const toPlainOrder = row => {
   };
 };
 
-/** `form`, `packSize` and `rxRequired` are today's, of the product supplied. */
+/** `form`, `shelf` and `rxRequired` are today's, of the product supplied. */
 const linesOf = async orderId => {
-  const attributes = ['form', 'packSize', 'rxRequired'];
+  const attributes = ['form', 'shelf', 'rxRequired'];
   const lines = await OrderLine.findAll({
     where: { orderId },
     include: [

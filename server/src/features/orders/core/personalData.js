@@ -33,7 +33,7 @@ export default [
     read: async profileId =>
       OrderLine.findAll({
         where: await ofOwnOrders(profileId),
-        attributes: { exclude: ['suppliedQty'] },
+        attributes: { exclude: ['suppliedQty', 'suppliedLooseQty'] },
       }),
     erase: async profileId =>
       OrderLine.update({ reviewNote: null }, { where: await ofOwnOrders(profileId) }),

@@ -1,29 +1,24 @@
-import { found, Refusal } from '@ambervial/domain/errors';
-import { toMoney } from '@ambervial/domain/money';
-import { productLabel } from '@ambervial/domain/products/productLabel';
+import { found } from '@ambervial/domain/errors';
+import { checkOrderable } from '@ambervial/domain/orders/checkOrderable';
+import { termsOf } from '@ambervial/domain/sales/termsOf';
+import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { Product } from '../../../db/models/index.js';
 
-/** Gives `{productId, qty}` lines today's name, price, tax and need for a prescription. */
+/** Gives `{productId, qty, looseQty}` lines today's name, pack size, prices, tax and need for a prescription. */
 export const priceLines = async ({ tenantId, currency }, wanted) => {
   const products = await Product.findAll({
     where: { tenantId, id: wanted.map(line => line.productId) },
     raw: true,
   });
 
-  return wanted.map(({ id, productId, qty }, position) => {
-    const product = found(products.find(candidate => candidate.id === productId));
-    const name = productLabel(product);
-    if (product.archived) {
-      throw new Refusal('orders.refusal.notSold', { name }, { details: { productId } });
-    }
+  return wanted.map((line, position) => {
+    const product = found(products.find(({ id }) => id === line.productId));
+    checkOrderable(product, line);
     return {
-      id,
+      id: line.id,
       position,
-      productId,
-      name,
-      qty,
-      unitPrice: toMoney(product.price, currency),
-      taxRate: product.taxRate,
+      ...termsOf(product, currency),
+      ...quantityOf(line),
       reviewStatus: product.rxRequired ? 'pending' : 'not_needed',
     };
   });

@@ -2,7 +2,7 @@ import { Refusal } from '@ambervial/domain/errors';
 import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
 import { createOnce } from '../../../db/createOnce.js';
-import { Sale } from '../../../db/models/index.js';
+import { DispatchedLot, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { recordSale } from '../../sales/till/recordSale.js';
 import { moveStock, takeStock } from '../../stock/ledger/ledger.js';
@@ -19,12 +19,13 @@ export const dispatchOrder = async ({ staff }, id, { version } = {}) => {
   await reworkOrder(staff, id);
   await withSeenOrder({ staff }, { id, version }, 'dispatch', async order => {
     checkReviewed(order);
-    await takeStock(staff, order.branch, suppliedLines(order), {
+    const taken = await takeStock(staff, order.branch, suppliedLines(order), {
       reason: 'sale',
       refId: id,
       orderId: id,
       held: await packedLotsOf(id),
     });
+    await DispatchedLot.bulkCreate(taken.map(lot => ({ ...lot, orderId: id })));
     await releaseStock(id);
     await takeStep(order, 'dispatch', { staff });
   });
@@ -67,14 +68,14 @@ export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }
       }),
   });
 
-/** Puts every unit back into the batch that it came from. */
+/** Puts every unit back into the batch that it came from, with the value that it left with. */
 export const failDelivery = ({ staff }, id, { reason }) =>
   withOrder({ staff }, id, 'failDelivery', async order => {
     const allocations = await dispatchedAllocations(order);
     await lockStock(order.branch, suppliedProductIds(order));
     await moveStock(
       staff,
-      allocations.map(({ batchId, qty }) => ({ batchId, delta: qty })),
+      allocations.map(lot => ({ ...lot, delta: lot.qty, looseDelta: lot.looseQty })),
       { reason: 'return', refId: id },
     );
     await takeStep(order, 'failDelivery', { staff, reason });

@@ -1,23 +1,56 @@
 import { found } from '@ambervial/domain/errors';
+import { packedOf } from '@ambervial/domain/orders/heldLots';
+import { packsToOpen } from '@ambervial/domain/orders/packsToOpen';
 import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
-import { Order } from '../../../db/models/index.js';
+import { isNothing } from '@ambervial/domain/stock/quantity';
+import { Op } from 'sequelize';
+import { HeldLot, Order, StockBatch } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 import { loadOrder } from '../core/loadOrder.js';
 import { dispatchedAllocations, heldBatches } from './orderBatches.js';
 import { reworkOrder } from './reworkOrders.js';
 
+const beyond = (one, other) => ({
+  qty: Math.max(one.qty - other.qty, 0),
+  looseQty: Math.max(one.looseQty - other.looseQty, 0),
+});
+
+/** Orders are taken to be packed in the order that they became ready. */
+const countPacksToOpen = async (order, { batchId, looseQty }) => {
+  const earlier = await HeldLot.findAll({
+    where: { batchId },
+    include: {
+      association: 'order',
+      attributes: [],
+      where: { statusAt: { [Op.lt]: order.statusAt } },
+    },
+    raw: true,
+  });
+  const bagged = earlier.reduce((sum, lot) => sum + lot.packedLooseQty, 0);
+  return packsToOpen(await StockBatch.findByPk(batchId, { raw: true }), bagged, looseQty);
+};
+
+const withDirections = async (order, lot) => {
+  const toAdd = beyond(lot, packedOf(lot));
+  return {
+    ...lot,
+    ...(toAdd.qty > 0 && { toAdd: toAdd.qty }),
+    ...(toAdd.looseQty > 0 && { toAddLoose: toAdd.looseQty }),
+    ...(lot.looseQty > 0 && { toOpen: await countPacksToOpen(order, lot) }),
+  };
+};
+
 const inOrderOfLines = ({ lines }, lots) =>
   lines.flatMap(line => {
     const { productId, name } = supplyOf(line);
-    const product = { productId, name, form: line.form, packSize: line.packSize };
     return lots
-      .filter(lot => lot.productId === productId && lot.qty > 0)
-      .map(({ toAdd, ...lot }) => ({ ...lot, ...product, ...(toAdd > 0 && { toAdd }) }));
+      .filter(lot => lot.productId === productId && !isNothing(lot))
+      .map(lot => ({ ...lot, name, form: line.form, shelf: line.shelf }));
   });
 
 /**
- * The batches that a ready order holds, or that a delivery took. Where the bag must be repacked,
- * `takeOut` lists what has to leave it, and an item's `toAdd` says how many have to go in.
+ * The batches that a ready order holds, or that a delivery took. `toOpen` is how many packs to open for an item's loose
+ * units. Where the bag must be repacked, `takeOut` lists what has to leave it, and `toAdd` what has to go in.
  */
 export const readPickList = async (staff, id) => {
   await reworkOrder(staff, id);
@@ -26,9 +59,9 @@ export const readPickList = async (staff, id) => {
   const held = await heldBatches(id);
   const picks =
     order.status === 'ready'
-      ? held.map(lot => ({ ...lot, toAdd: lot.qty - lot.packedQty }))
+      ? await Promise.all(held.map(lot => withDirections(order, lot)))
       : await dispatchedAllocations(order);
-  const surplus = held.map(lot => ({ ...lot, qty: lot.packedQty - lot.qty }));
+  const surplus = held.map(lot => ({ ...lot, ...beyond(packedOf(lot), lot) }));
 
   return { ...wholeList(inOrderOfLines(order, picks)), takeOut: inOrderOfLines(order, surplus) };
 };

@@ -4,12 +4,14 @@ import { fieldsOf, pageOf } from '../../../http/replies.js';
 
 const pick = z.object({
   ...fieldsOf(OrderLine, 'productId name'),
-  ...fieldsOf(Product, 'form packSize'),
-  ...fieldsOf(HeldLot, 'batchId qty'),
-  ...fieldsOf(StockBatch, 'batchNo expiry'),
+  ...fieldsOf(Product, 'form shelf'),
+  ...fieldsOf(HeldLot, 'batchId qty looseQty'),
+  ...fieldsOf(StockBatch, 'batchNo expiry packSize'),
   recalled: z.boolean(),
 });
 
-export const pickListReply = pageOf(pick.extend({ toAdd: z.int().optional() }))
+const directions = z.object({ toAdd: z.int(), toAddLoose: z.int(), toOpen: z.int() }).partial();
+
+export const pickListReply = pageOf(pick.extend(directions.shape))
   .extend({ takeOut: z.array(pick) })
   .meta({ id: 'PickList' });

@@ -1,9 +1,16 @@
-import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { heldOf, usableOf } from '@ambervial/domain/stock/batchParts';
+import {
+  covers,
+  isSameQuantity,
+  quantitiesByProduct,
+  sumQuantities,
+} from '@ambervial/domain/stock/quantity';
 import { Reservation } from '../../../db/models/index.js';
 import { readStock } from '../../stock/ledger/readStock.js';
 
-const usableHeldUnits = ({ batches }) =>
-  batches.reduce((sum, { heldQty, usableQty }) => sum + Math.min(heldQty, usableQty), 0);
+const isHeldAndUsable = (reserved, { batches }) =>
+  isSameQuantity(reserved, sumQuantities(batches.map(heldOf))) &&
+  batches.every(batch => covers(usableOf(batch), heldOf(batch), batch.packSize));
 
 /** The orders, newest first, that reserve a product whose held lots are not all usable. */
 export const uncoveredOrderIds = async (branch, productIds) => {
@@ -16,9 +23,9 @@ export const uncoveredOrderIds = async (branch, productIds) => {
   if (reservations.length === 0) {
     return [];
   }
-  const reserved = unitsByProduct(reservations);
+  const reserved = quantitiesByProduct(reservations);
   const stock = await readStock(branch, [...reserved.keys()], { onHand: true });
   const isUncovered = ({ productId }) =>
-    reserved.get(productId) > usableHeldUnits(stock.get(productId));
+    !isHeldAndUsable(reserved.get(productId), stock.get(productId));
   return [...new Set(reservations.filter(isUncovered).map(({ orderId }) => orderId))];
 };

@@ -1,6 +1,7 @@
 import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { awaitsReview, outcomeOf, withReviewsDue } from '@ambervial/domain/orders/offer';
-import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import { isSubstituted, supplyOf, withSubstitute } from '@ambervial/domain/orders/suppliedLines';
+import { covers, quantityOf, sellableOf } from '@ambervial/domain/stock/quantity';
 import { OrderLine } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { readStock } from '../../stock/ledger/readStock.js';
@@ -18,28 +19,31 @@ const AUDITED_AS = {
 };
 
 /** The substitute may be the ordered product itself, in the quantity that was prescribed. Its price then holds. */
-const substituteFor = async (
-  order,
-  line,
-  { substituteProductId: productId, substituteQty: qty },
-) => {
-  const [{ name, unitPrice, taxRate }] =
-    productId === line.productId ? [line] : await priceLines(order, [{ productId, qty }]);
+const priceOffer = async (order, line, offer) => {
+  if (offer.productId !== line.productId) {
+    return (await priceLines(order, [offer]))[0];
+  }
+  const [{ packSize }] = offer.looseQty > 0 ? await priceLines(order, [offer]) : [line];
+  return { ...line, ...offer, packSize };
+};
+
+const substituteFor = async (order, line, review) => {
+  const {
+    substituteProductId: productId,
+    substituteQty: qty,
+    substituteLooseQty: looseQty,
+  } = review;
+  const substitute = await priceOffer(order, line, { productId, ...quantityOf({ qty, looseQty }) });
+  const { name, packSize } = substitute;
   if (order.lines.some(other => other !== line && supplyOf(other).productId === productId)) {
     throw new Refusal('orders.refusal.substituteOnOrder', { name });
   }
-  const stock = await readStock(order.branch, [productId], { onHand: true });
-  const { sellable } = stock.get(productId);
-  if (sellable < qty) {
-    throw new Refusal('stock.short', { name, sellable }, { field: 'substituteQty' });
+  const stock = (await readStock(order.branch, [productId], { onHand: true })).get(productId);
+  if (!covers(sellableOf(stock), substitute, packSize)) {
+    const { sellable, sellableLoose } = stock;
+    throw new Refusal('stock.short', { name, sellable, sellableLoose }, { field: 'substituteQty' });
   }
-  return {
-    substituteProductId: productId,
-    substituteName: name,
-    substituteQty: qty,
-    substituteUnitPrice: unitPrice,
-    substituteTaxRate: taxRate,
-  };
+  return substitute;
 };
 
 /** Records a pharmacist's decision on one line; the last one settles the order. Gives the order's id. */
@@ -55,9 +59,10 @@ export const reviewLine = async (staff, lineId, review) => {
     if (!awaitsReview(line)) {
       throw new Conflict('orders.refusal.alreadyDecided');
     }
-    const substitute =
-      reviewStatus === 'substitute_offered' && (await substituteFor(order, line, review));
-    const decided = { ...line, ...substitute, reviewStatus, reviewNote, reviewerId: staff.id };
+    const offered = isSubstituted(review)
+      ? withSubstitute(line, await substituteFor(order, line, review))
+      : line;
+    const decided = { ...offered, reviewStatus, reviewNote, reviewerId: staff.id };
     const lines = withReviewsDue(order.lines.map(other => (other === line ? decided : other)));
 
     await saveLines(order, lines);

@@ -26,11 +26,13 @@ export const searchOrders = async ({ tenantId, branchIds, statuses, number, name
       (SELECT json_build_object('fullName', full_name) FROM profiles WHERE id = o.profile_id) AS profile,
       (SELECT json_build_object('lastNumber', last_number, 'staffReadNumber', staff_read_number)
        FROM threads WHERE order_id = o.id) AS thread,
-      (SELECT coalesce(json_agg(json_build_object('qty', qty, 'packedQty', packed_qty)), '[]')
+      (SELECT coalesce(json_agg(json_build_object(
+         'qty', qty, 'looseQty', loose_qty, 'packedQty', packed_qty, 'packedLooseQty', packed_loose_qty)), '[]')
        FROM held_lots WHERE order_id = o.id) AS held_lots,
       (SELECT json_agg(json_build_object(
-         'productId', product_id, 'name', name, 'qty', qty, 'reviewStatus', review_status, 'available', available,
-         'substituteProductId', substitute_product_id, 'substituteQty', substitute_qty) ORDER BY position)
+         'productId', product_id, 'name', name, 'qty', qty, 'looseQty', loose_qty, 'reviewStatus', review_status,
+         'available', available, 'availableLoose', available_loose, 'substituteProductId', substitute_product_id,
+         'substituteQty', substitute_qty, 'substituteLooseQty', substitute_loose_qty) ORDER BY position)
        FROM order_lines WHERE order_id = o.id) AS lines
     FROM orders o
     WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL

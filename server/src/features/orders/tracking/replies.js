@@ -22,10 +22,13 @@ const briefLine = z.object(fieldsOf(OrderLine, OrderLine.BRIEF.join(' ')));
 
 const line = briefLine
   .extend({
-    ...fieldsOf(OrderLine, 'id orderId position unitPrice taxRate suppliedQty'),
-    ...fieldsOf(OrderLine, 'reviewNote reviewerId'),
-    ...fieldsOf(OrderLine, 'substituteName substituteUnitPrice substituteTaxRate'),
-    ...fieldsOf(Product, 'form packSize rxRequired'),
+    ...fieldsOf(OrderLine, 'id orderId position packSize unitPrice loosePrice taxRate'),
+    ...fieldsOf(OrderLine, 'suppliedQty suppliedLooseQty reviewNote reviewerId'),
+    ...fieldsOf(
+      OrderLine,
+      'substituteName substituteUnitPrice substituteLoosePrice substituteTaxRate',
+    ),
+    ...fieldsOf(Product, 'form rxRequired'),
     total: decimal,
   })
   .partial({ reviewNote: true });

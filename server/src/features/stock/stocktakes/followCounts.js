@@ -2,13 +2,13 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { followShelf } from '@ambervial/domain/stock/followShelf';
 import { lotKey } from '@ambervial/domain/stock/planCounts';
 import { dateIn } from '@ambervial/domain/time';
-import { StockBatch, StocktakeCount } from '../../../db/models/index.js';
+import { Product, StockBatch, StocktakeCount } from '../../../db/models/index.js';
 import { withDocuments } from '../batches/moveDocuments.js';
 import { markRecalled } from '../ledger/recalledLots.js';
 import { findLines } from './lines.js';
 import { readMovesSinceCounts } from './queries.js';
 
-/** A Map from the id of each product that has moved since its count to its `{moves, counts, batches, lines}`. */
+/** A Map from the id of each product that has moved since its count to its `{moves, counts, batches, lines, packSize}`. */
 const readHistories = async (stocktake, { timeZone }, onlyProductIds) => {
   const where = { stocktakeId: stocktake.id, ...(onlyProductIds && { productId: onlyProductIds }) };
   const moves = await readMovesSinceCounts(
@@ -17,13 +17,21 @@ const readHistories = async (stocktake, { timeZone }, onlyProductIds) => {
     onlyProductIds,
   );
   const productIds = [...new Set(moves.map(move => move.productId))];
-  const histories = new Map(
-    productIds.map(id => [id, { moves: [], counts: [], batches: [], lines: [] }]),
-  );
-  if (histories.size === 0) {
-    return histories;
+  if (productIds.length === 0) {
+    return new Map();
   }
 
+  const products = await Product.findAll({
+    attributes: ['id', 'packSize'],
+    where: { id: productIds },
+    raw: true,
+  });
+  const histories = new Map(
+    products.map(({ id, packSize }) => [
+      id,
+      { moves: [], counts: [], batches: [], lines: [], packSize },
+    ]),
+  );
   const counts = await StocktakeCount.findAll({
     where: { ...where, productId: productIds },
     order: ['id'],
@@ -50,15 +58,23 @@ const readHistories = async (stocktake, { timeZone }, onlyProductIds) => {
   return histories;
 };
 
-const describeQuestion = ({ move, ...question }) => {
-  const { id, delta, reason, kind, document, byName, at } = move;
-  return { moveId: id, delta, reason, kind, document, byName, at, ...question };
-};
+const describeQuestion = ({ move, moved, choices, allowed, answered }) => ({
+  ...move,
+  moveId: move.id,
+  delta: moved.qty,
+  looseDelta: moved.looseQty,
+  choices: choices.map(choice => choice.qty),
+  looseChoices: choices.map(choice => choice.looseQty),
+  allowedQty: allowed.qty,
+  allowedLooseQty: allowed.looseQty,
+  answered,
+});
 
 const followProduct = ([productId, history]) =>
   followShelf(history).map(lot => ({
     ...lot,
     productId,
+    packSize: history.packSize,
     // A lot that was booked after its count has a real cost in place of its line's guess.
     costPrice: [...history.batches, ...history.lines].find(row => lotKey(row) === lotKey(lot))
       .costPrice,

@@ -1,6 +1,19 @@
-import { lotKey } from '@ambervial/domain/stock/planCounts';
+import { changeToLot, lotKey } from '@ambervial/domain/stock/planCounts';
+import { isNothing } from '@ambervial/domain/stock/quantity';
 import { Op } from 'sequelize';
 import { StocktakeLine } from '../../../db/models/index.js';
+
+const COUNT_FIELDS = [
+  'packSize',
+  'expectedQty',
+  'expectedLooseQty',
+  'countedQty',
+  'countedLooseQty',
+];
+
+export const IS_CHANGED = {
+  [Op.or]: { changeQty: { [Op.ne]: 0 }, changeLooseQty: { [Op.ne]: 0 } },
+};
 
 const lineKey = lot => `${lot.productId} ${lotKey(lot)}`;
 
@@ -13,26 +26,33 @@ const saveLines = async (stocktake, lots, fields) => {
     stocktake,
     lots.map(lot => lot.productId),
   );
-  const spellings = new Map(stored.map(line => [lineKey(line), line.batchNo]));
+  const known = new Map(
+    stored.map(line => [lineKey(line), { id: line.id, batchNo: line.batchNo }]),
+  );
   const lines = lots.map(lot => ({
     ...lot,
     stocktakeId: stocktake.id,
-    batchNo: spellings.get(lineKey(lot)) ?? lot.batchNo,
+    ...known.get(lineKey(lot)),
   }));
   await StocktakeLine.bulkCreate(lines, { updateOnDuplicate: fields, returning: false });
   return lines;
 };
 
-export const saveCountedLines = (stocktake, lots) =>
-  saveLines(stocktake, lots, ['expectedQty', 'countedQty']);
+export const saveCountedLines = (stocktake, lots) => saveLines(stocktake, lots, COUNT_FIELDS);
 
 /** Stores a closing stocktake's `followed` lots as its final lines. */
 export const saveFollowedLines = stocktake => {
-  const lots = stocktake.followed.map(({ changeQty, ...lot }) => ({
+  const lots = stocktake.followed.map(({ changeQty, changeLooseQty, ...lot }) => ({
     ...lot,
-    shiftedQty: changeQty - (lot.countedQty === null ? 0 : lot.countedQty - lot.expectedQty),
+    shiftedQty: changeQty - (lot.countedQty ?? 0) + (lot.expectedQty ?? 0),
+    shiftedLooseQty: changeLooseQty - (lot.countedLooseQty ?? 0) + (lot.expectedLooseQty ?? 0),
   }));
-  return saveLines(stocktake, lots, ['expectedQty', 'countedQty', 'costPrice', 'shiftedQty']);
+  return saveLines(stocktake, lots, [
+    ...COUNT_FIELDS,
+    'costPrice',
+    'shiftedQty',
+    'shiftedLooseQty',
+  ]);
 };
 
 /** The lots that posting changes. A stocktake's `followed` lots stand for the stored lines of their products. */
@@ -41,9 +61,9 @@ export const findChanges = async ({ id, followed }) => {
     where: {
       stocktakeId: id,
       productId: { [Op.notIn]: followed.map(lot => lot.productId) },
-      changeQty: { [Op.ne]: 0 },
+      ...IS_CHANGED,
     },
     raw: true,
   });
-  return [...stored, ...followed.filter(lot => lot.changeQty !== 0)];
+  return [...stored, ...followed.filter(lot => !isNothing(changeToLot(lot)))];
 };

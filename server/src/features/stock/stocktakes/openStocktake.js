@@ -3,12 +3,9 @@ import { Conflict, found } from '@ambervial/domain/errors';
 import { createOnce } from '../../../db/createOnce.js';
 import { Stocktake } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
-import { publish } from '../../../realtime/publish.js';
 import { audit } from '../../identity/audit/audit.js';
+import { publishStocktake } from './publishStocktake.js';
 import { summarizeStocktake } from './readStocktakes.js';
-
-export const publishStocktake = ({ id, branchId }) =>
-  publish({ type: 'stocktake.updated', stocktakeId: id }, { branchId, modules: ['inventory'] });
 
 export const lockOpenStocktake = async (staff, id) => {
   const stocktake = found(await Stocktake.ofBranches(staff).findByPk(id, { lock: true }));

@@ -3,13 +3,17 @@ import { StockBatch } from '../../../db/models/index.js';
 import { findProducts } from '../../catalogue/search/findProducts.js';
 import { followCounts } from './followCounts.js';
 import { findChanges, findLines } from './lines.js';
-import { selectCountedProducts, selectUncountedProducts } from './queries.js';
+import {
+  selectCountedProducts,
+  selectStockedProducts,
+  selectUncountedProducts,
+} from './queries.js';
 import { findStocktake } from './readStocktakes.js';
 
 const productsOf = lots => ({ ids: [...new Set(lots.map(lot => lot.productId))] });
 
 const FILTERS = {
-  all: () => ({}),
+  all: (stocktake, staff) => ({ among: selectStockedProducts(staff) }),
   uncounted: stocktake =>
     stocktake.status === 'open' ? { among: selectUncountedProducts(stocktake) } : { ids: [] },
   counted: stocktake => ({ among: selectCountedProducts(stocktake) }),
@@ -24,7 +28,7 @@ const REVIEW_FILTERS = {
 const findBatchesToCount = ({ branchId, status }, productIds) =>
   status === 'open'
     ? StockBatch.findAll({
-        attributes: ['productId', 'batchNo', 'expiry'],
+        attributes: ['productId', 'batchNo', 'expiry', 'looseQty'],
         where: { branchId, productId: productIds, hasUnits: true },
         order: ['batchNo'],
         raw: true,
@@ -35,7 +39,9 @@ const findBatchesToCount = ({ branchId, status }, productIds) =>
 export const readSheet = async (staff, id, { show, ...search }) => {
   const stocktake = await findStocktake(staff, id);
   const reviewed = show in REVIEW_FILTERS && (await followCounts(staff, stocktake));
-  const { among, ids } = reviewed ? await REVIEW_FILTERS[show](reviewed) : FILTERS[show](stocktake);
+  const { among, ids } = reviewed
+    ? await REVIEW_FILTERS[show](reviewed)
+    : FILTERS[show](stocktake, staff);
   const page = await findProducts({ tenantId: staff.tenantId, among }, { ...search, ids });
 
   const productIds = page.items.map(product => product.id);
@@ -45,7 +51,8 @@ export const readSheet = async (staff, id, { show, ...search }) => {
 
   const items = page.items.map(product => {
     const own = rows => rows.filter(row => row.productId === product.id);
-    return { ...product, lots: lotsOnSheet(own(lines), own(batches), own(followed)) };
+    const countsLoose = product.sellLoose || own(batches).some(batch => batch.looseQty > 0);
+    return { ...product, countsLoose, lots: lotsOnSheet(own(lines), own(batches), own(followed)) };
   });
   return { ...page, items };
 };

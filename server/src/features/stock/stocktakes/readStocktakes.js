@@ -1,9 +1,11 @@
 import { found } from '@ambervial/domain/errors';
-import { totalChanges } from '@ambervial/domain/stock/planCounts';
+import { toMoney } from '@ambervial/domain/money';
+import { totalChanges, valueOfPlan } from '@ambervial/domain/stock/planCounts';
 import { findPage } from '../../../db/findPage.js';
 import { Stocktake, StocktakeLine } from '../../../db/models/index.js';
 import { followCounts, questionsOf } from './followCounts.js';
 import { findChanges } from './lines.js';
+import { planPosting } from './planPosting.js';
 
 const STAFF = ['opener', 'closer'].map(association => ({ association, attributes: ['staffName'] }));
 
@@ -28,6 +30,8 @@ export const findStocktake = async (staff, id) =>
 export const summarizeStocktake = async (staff, id) => {
   const stocktake = await findStocktake(staff, id);
   const current = await followCounts(staff, stocktake);
+  const changes = await findChanges(current);
+  const value = stocktake.varianceValue ?? valueOfPlan(await planPosting(stocktake, changes));
   return {
     ...stocktake,
     counted: await StocktakeLine.count({
@@ -35,7 +39,8 @@ export const summarizeStocktake = async (staff, id) => {
       col: 'productId',
       distinct: true,
     }),
-    ...totalChanges(await findChanges(current), staff.tenant.currency),
+    ...totalChanges(changes),
+    varianceValue: toMoney(value, staff.tenant.currency),
     questions: questionsOf(current).length,
   };
 };

@@ -1,25 +1,23 @@
 import { branchOf } from '@ambervial/domain/branchReach';
-import { compareWithBooks } from '@ambervial/domain/stock/countLots';
+import { checkCountable, compareWithBooks } from '@ambervial/domain/stock/countLots';
 import { createOnce } from '../../../db/createOnce.js';
 import { StockBatch, StockMove, StocktakeCount } from '../../../db/models/index.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { lockStock } from '../ledger/lockStock.js';
 import { saveCountedLines } from './lines.js';
-import { lockOpenStocktake, publishStocktake } from './openStocktake.js';
+import { lockOpenStocktake } from './openStocktake.js';
+import { publishStocktake } from './publishStocktake.js';
 import { findStocktake } from './readStocktakes.js';
 
-const saveCount = async (stocktake, { productId, lots }) => {
+const saveCount = async (stocktake, product, lots) => {
+  const { id: productId, packSize } = product;
   const batches = await StockBatch.findAll({
     where: { productId },
     order: [['receivedAt', 'DESC']],
     raw: true,
   });
-  const counted = lots.map(({ batchNo, expiry, countedQty }) => ({
-    productId,
-    batchNo,
-    expiry,
-    countedQty,
-  }));
+  checkCountable(product, lots, batches);
+  const counted = lots.map(lot => ({ ...lot, productId, packSize }));
   const lines = await saveCountedLines(
     stocktake,
     compareWithBooks(counted, batches, stocktake.branchId),
@@ -27,7 +25,12 @@ const saveCount = async (stocktake, { productId, lots }) => {
   // Under the product's lock, each of its moves so far has at most this id, and each later one a greater.
   const afterMoveId = (await StockMove.max('id')) ?? 0;
   await StocktakeCount.bulkCreate(
-    lines.map(line => ({ ...line, bookQty: line.expectedQty, afterMoveId })),
+    lines.map(({ id, ...line }) => ({
+      ...line,
+      bookQty: line.expectedQty,
+      bookLooseQty: line.expectedLooseQty,
+      afterMoveId,
+    })),
   );
 };
 
@@ -35,7 +38,6 @@ const saveCount = async (stocktake, { productId, lots }) => {
 export const recordCount = async (staff, stocktakeId, count) => {
   const { id, productId } = count;
   const branch = branchOf(staff, (await findStocktake(staff, stocktakeId)).branchId);
-  await findOwnProduct(staff, productId);
 
   return createOnce({
     id,
@@ -45,7 +47,7 @@ export const recordCount = async (staff, stocktakeId, count) => {
       const stocktake = await lockOpenStocktake(staff, stocktakeId);
       await lockStock(branch, [productId]);
 
-      await saveCount(stocktake, count);
+      await saveCount(stocktake, await findOwnProduct(staff, productId), count.lots);
       await stocktake.increment('version');
       await publishStocktake(stocktake);
       return count;

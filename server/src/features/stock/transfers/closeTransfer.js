@@ -1,6 +1,6 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { Conflict, found } from '@ambervial/domain/errors';
-import { planArrival } from '@ambervial/domain/stock/planArrival';
+import { missingOf, planArrival } from '@ambervial/domain/stock/planArrival';
 import { inTransaction } from '../../../db/connection.js';
 import { Transfer, TransferLine } from '../../../db/models/index.js';
 import { addStock } from '../ledger/ledger.js';
@@ -27,6 +27,11 @@ const closeTransfer = (staff, id, { side, status, unpack }) =>
 export const cancelTransfer = (staff, id) =>
   closeTransfer(staff, id, { side: 'fromBranchId', status: 'cancelled', unpack: lines => lines });
 
+const withMissing = line => {
+  const { qty, looseQty } = missingOf(line);
+  return { ...line, missingQty: qty, missingLooseQty: looseQty };
+};
+
 export const receiveTransfer = (staff, id, arrival) =>
   closeTransfer(staff, id, {
     side: 'toBranchId',
@@ -35,8 +40,8 @@ export const receiveTransfer = (staff, id, arrival) =>
       const lines = planArrival(sent, arrival.lines);
       await TransferLine.bulkCreate(
         lines.map(line => ({ ...line, transferId: id })),
-        { updateOnDuplicate: ['receivedQty'] },
+        { updateOnDuplicate: ['receivedQty', 'receivedLooseQty'] },
       );
-      return lines.map(line => ({ ...line, missingQty: line.qty - line.receivedQty }));
+      return lines.map(withMissing);
     },
   });

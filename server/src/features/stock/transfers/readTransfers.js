@@ -1,19 +1,26 @@
 import { branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
-import { sumQty } from '@ambervial/domain/stock/picking';
-import { missingLotsOf } from '@ambervial/domain/stock/planArrival';
+import { missingOf } from '@ambervial/domain/stock/planArrival';
+import { sumQuantities } from '@ambervial/domain/stock/quantity';
 import { col, Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { Branch, Transfer, TransferLine } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 import { markRecalled } from '../ledger/recalledLots.js';
 
+const ARRIVED_SHORT = {
+  [Op.or]: {
+    receivedQty: { [Op.lt]: col('qty') },
+    receivedLooseQty: { [Op.lt]: col('loose_qty') },
+  },
+};
+
 const HEADING = [
   { association: 'fromBranch', attributes: ['name'] },
   { association: 'toBranch', attributes: ['name'] },
   { association: 'sender', attributes: ['staffName'] },
   { association: 'closer', attributes: ['staffName'] },
-  { association: 'lines', where: { receivedQty: { [Op.lt]: col('qty') } }, separate: true },
+  { association: 'lines', where: ARRIVED_SHORT, separate: true },
 ];
 
 const transfersOf = (staff, branchId) => {
@@ -26,20 +33,23 @@ const transfersOf = (staff, branchId) => {
 
 const describeTransfer = transfer => {
   const { fromBranch, toBranch, sender, closer, lines, ...fields } = transfer.get({ plain: true });
+  const missing = sumQuantities(lines.map(missingOf));
   return {
     ...fields,
     fromName: fromBranch.name,
     toName: toBranch.name,
     sentByName: sender.staffName,
     closedByName: closer?.staffName ?? null,
-    missingQty: sumQty(missingLotsOf(lines)),
+    missingQty: missing.qty,
+    missingLooseQty: missing.looseQty,
   };
 };
 
-const describeLine = ({ batchId, qty, receivedQty, batch }) => {
-  const { productId, batchNo, expiry, costPrice, supplierId, receivedAt, product } = batch;
-  const lot = { productId, batchNo, expiry, costPrice, supplierId, receivedAt };
-  return { batchId, qty, receivedQty, ...lot, name: product.name, strength: product.strength };
+const describeLine = ({ batch, ...line }) => {
+  const { productId, batchNo, expiry, packSize, costPrice, supplierId, receivedAt, product } =
+    batch;
+  const lot = { productId, batchNo, expiry, packSize, costPrice, supplierId, receivedAt };
+  return { ...line, ...lot, name: product.name, strength: product.strength };
 };
 
 export const linesOfTransfer = async transferId => {
@@ -56,7 +66,7 @@ export const linesOfTransfer = async transferId => {
       'batchId',
     ],
   });
-  return markRecalled(lines.map(describeLine));
+  return markRecalled(lines.map(line => describeLine(line.get())));
 };
 
 export const listTransfers = async (staff, { branchId, ...page }) => {

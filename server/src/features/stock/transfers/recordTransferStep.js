@@ -13,14 +13,21 @@ const AUDITED_AS = {
 /** Audits the status that staff at `branch` gave a transfer, tells both branches, and gives the transfer. */
 export const recordTransferStep = async (staff, branch, id) => {
   const transfer = await findTransfer(staff, id);
-  const { status, number, fromName, toName, missingQty } = transfer;
+  const { status, number, fromName, toName, missingQty, missingLooseQty } = transfer;
   const missingAmount = totalAtCost(missingLotsOf(transfer.lines), staff.tenant.currency);
 
   await audit(
     staff,
-    missingQty > 0 ? 'transfer.receivedShort' : AUDITED_AS[status],
+    missingQty + missingLooseQty > 0 ? 'transfer.receivedShort' : AUDITED_AS[status],
     { id, branchId: branch.id },
-    { number, fromName, toName, missingQty, missingAmount },
+    {
+      number,
+      fromName,
+      toName,
+      missingQty,
+      missingAmount,
+      ...(missingLooseQty > 0 && { missingLooseQty, context: 'loose' }),
+    },
   );
   await publishStock(transfer.fromBranchId, 'transfer');
   await publishStock(transfer.toBranchId, 'transfer');

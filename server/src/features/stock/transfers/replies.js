@@ -9,11 +9,12 @@ export const listedTransferReply = z.object({
   sentByName: z.string(),
   closedByName: z.string().nullable(),
   missingQty: z.int(),
+  missingLooseQty: z.int(),
 });
 
 const line = z.object({
-  ...fieldsOf(TransferLine, 'batchId qty receivedQty'),
-  ...fieldsOf(StockBatch, 'productId batchNo expiry costPrice supplierId receivedAt'),
+  ...fieldsOf(TransferLine, 'batchId qty looseQty value receivedQty receivedLooseQty'),
+  ...fieldsOf(StockBatch, 'productId batchNo expiry packSize costPrice supplierId receivedAt'),
   ...fieldsOf(Product, 'name strength'),
   recalled: z.boolean(),
 });

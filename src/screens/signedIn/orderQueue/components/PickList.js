@@ -1,7 +1,26 @@
+import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { usePickListQuery } from '../../../../api/orders';
 import { Badge, QueryView, Section } from '../../../../components';
 import PickRow from './PickRow';
+
+const Directions = ({ pick: { toAdd, toAddLoose, toOpen, looseQty } }) => {
+  const { t } = useTranslation();
+  const lacking = { qty: toAdd, looseQty: toAddLoose };
+
+  return (
+    <>
+      {toOpen === 0 && <Badge label={t('orderQueue.fromOpenPack', { looseQty })} />}
+      {toOpen > 0 && <Badge tone="caution" label={t('orderQueue.openPacks', { count: toOpen })} />}
+      {!isNothing(lacking) && (
+        <Badge
+          tone="info"
+          label={t('orderQueue.repack.add', { toAdd: describeQuantity(lacking, t) })}
+        />
+      )}
+    </>
+  );
+};
 
 const PickList = ({ orderId, title }) => {
   const { t } = useTranslation();
@@ -24,7 +43,7 @@ const PickList = ({ orderId, title }) => {
               {items.map(pick => (
                 <PickRow key={pick.batchId} pick={pick} icon="package-variant-closed">
                   {pick.recalled && <Badge tone="danger" label={t('orderQueue.recalled')} />}
-                  {pick.toAdd > 0 && <Badge tone="info" label={t('orderQueue.repack.add', pick)} />}
+                  <Directions pick={pick} />
                 </PickRow>
               ))}
             </Section>

@@ -1,3 +1,4 @@
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { usePickListQuery, useRepackOrderMutation } from '../../../../api/orders';
 import { ConfirmButton } from '../../../../components';
@@ -7,8 +8,13 @@ const RepackButton = ({ order: { id, number, version } }) => {
   const { t } = useTranslation();
   const [repack] = useRepackOrderMutation();
   const items = usePickListQuery(id).currentData?.items ?? [];
-  const picks = items.map(({ batchId, qty }) => ({ batchId, qty }));
-  const contents = items.map(pick => t('orderQueue.repack.content', pick));
+  const picks = items.map(({ batchId, qty, looseQty }) => ({ batchId, qty, looseQty }));
+  const contents = items.map(pick =>
+    t(pick.batchNo ? 'orderQueue.repack.content' : 'orderQueue.repack.contentWithoutLot', {
+      ...pick,
+      qty: describeQuantity(pick, t),
+    }),
+  );
 
   return (
     <ConfirmButton

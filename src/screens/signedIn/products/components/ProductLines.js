@@ -1,16 +1,10 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { sellableOf } from '@ambervial/domain/stock/quantity';
 import { useState } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  Divider,
-  Field,
-  FieldNote,
-  IconButton,
-  Panes,
-} from '../../../../components';
+import { Button, Column, Divider, FieldNote, IconButton, Panes } from '../../../../components';
+import QuantityFields from '../../../../components/stock/QuantityFields';
 import { useAction } from '../../../../hooks/useAction';
 import LineHeading from './LineHeading';
 import ProductPicker from './ProductPicker';
@@ -18,8 +12,9 @@ import ProductPicker from './ProductPicker';
 /**
  * A form's `lines`, each a product and its quantity. `lineOf(product)` makes one, `noteOf(line)` stands under
  * its name, and the child gives its further fields from their prefix. `among` narrows the products on offer.
+ * `withLoose` lets a line hold loose units too.
  */
-const ProductLines = ({ lineOf, noteOf, among, hint, children }) => {
+const ProductLines = ({ lineOf, noteOf, among, withLoose, hint, children }) => {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
   const { fields, append, remove } = useFieldArray({ name: 'lines' });
@@ -33,7 +28,7 @@ const ProductLines = ({ lineOf, noteOf, among, hint, children }) => {
       {fields.map((line, index) => (
         <Column key={line.id} gap={5} role="group" aria-label={productLabel(line)}>
           <Divider />
-          <Panes compact weights={[2]}>
+          <Panes compact weights={[withLoose ? 1 : 2]}>
             <LineHeading line={line} note={noteOf?.(line)}>
               <IconButton
                 icon="delete-outline"
@@ -42,10 +37,9 @@ const ProductLines = ({ lineOf, noteOf, among, hint, children }) => {
                 onPress={() => remove(index)}
               />
             </LineHeading>
-            <Field
-              selectTextOnFocus
-              name={`lines.${index}.qty`}
-              kind="whole"
+            <QuantityFields
+              {...(withLoose && { product: line, held: sellableOf(line) })}
+              prefix={`lines.${index}.`}
               label={t('inventory.field.qty')}
             />
             {children?.(`lines.${index}.`)}

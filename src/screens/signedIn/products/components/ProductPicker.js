@@ -21,9 +21,9 @@ import StockNote from './StockNote';
 
 /**
  * Lets staff find one product, and closes before it calls `onPick`. `params` narrow the list, as `{inStock: true}`
- * does. Products that are among `lines` already cannot be picked.
+ * does. Products that are among `lines` already cannot be picked, nor those for which `whyNot` gives a reason.
  */
-const ProductPicker = ({ title, params, lines = [], initialSearch, onPick, onClose }) => {
+const ProductPicker = ({ title, params, lines = [], whyNot, initialSearch, onPick, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch } = useWorkspace();
@@ -34,6 +34,7 @@ const ProductPicker = ({ title, params, lines = [], initialSearch, onPick, onClo
     const isListed = lines.some(line =>
       [line.productId, line.substituteProductId].includes(product.id),
     );
+    const obstacle = isListed ? t('products.lines.listed') : whyNot?.(product);
     const pick = () => {
       onClose();
       onPick(product);
@@ -51,9 +52,9 @@ const ProductPicker = ({ title, params, lines = [], initialSearch, onPick, onClo
             </Column>
           </>
         }
-        onPress={isListed ? undefined : pick}
+        onPress={obstacle ? undefined : pick}
       >
-        {isListed && <Badge label={t('products.lines.listed')} />}
+        {obstacle && <Badge label={obstacle} />}
       </ListRow>
     );
   };

@@ -1,4 +1,5 @@
 import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
+import { isInShop } from '@ambervial/domain/products/kinds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -59,6 +60,7 @@ const LineDecision = ({ line, order: { branchId, lines, version } }) => {
           title={t('review.substituteTitle', named)}
           params={{ branchId, inStock: true }}
           lines={lines.filter(({ id }) => id !== line.id).map(supplyOf)}
+          whyNot={product => !isInShop(product) && t('review.counterOnly')}
           initialSearch={ordered.genericName ?? ordered.name}
           onPick={setSubstitute}
           onClose={() => setPicking(false)}

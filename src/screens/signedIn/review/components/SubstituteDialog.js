@@ -1,17 +1,21 @@
+import { orderableQuantity } from '@ambervial/domain/orders/orderableQuantity';
 import { substituteCaution } from '@ambervial/domain/orders/substituteCaution';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { because } from '@ambervial/domain/schemas/fields';
 import { lineReviewSchema } from '@ambervial/domain/schemas/orders';
+import { describeQuantity, isSameQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { Banner, Column, Field, FormDialog, Panes, Text } from '../../../../components';
+import QuantityFields from '../../../../components/stock/QuantityFields';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import StockNote from '../../products/components/StockNote';
 
 const quantityChangeSchema = line =>
   lineReviewSchema.refine(
-    review => review.substituteQty !== line.qty,
+    review =>
+      !isSameQuantity({ qty: review.substituteQty, looseQty: review.substituteLooseQty }, line),
     because('review.sameQuantity', {}, 'substituteQty'),
   );
 
@@ -21,12 +25,14 @@ const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
   const format = useFormat();
   const isSameProduct = substitute.id === ordered.id;
   const caution = substituteCaution(ordered, substitute);
+  const { qty, looseQty } = orderableQuantity(line, substitute);
   const form = useSchemaForm({
     schema: isSameProduct ? quantityChangeSchema(line) : lineReviewSchema,
     defaultValues: {
       reviewStatus: 'substitute_offered',
       substituteProductId: substitute.id,
-      substituteQty: line.qty,
+      substituteQty: qty,
+      substituteLooseQty: looseQty || '',
       reviewNote: '',
     },
     onSubmit: async review => {
@@ -55,11 +61,15 @@ const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
       onClose={onClose}
     >
       <Panes compact>
-        {side(t('review.ordered', { qty: line.qty }), ordered, line.unitPrice)}
+        {side(t('review.ordered', { qty: describeQuantity(line, t) }), ordered, line.unitPrice)}
         {!isSameProduct && side(t('review.offered'), substitute, substitute.price)}
       </Panes>
       {caution && <Banner tone="caution" message={t(`review.${caution}`)} />}
-      <Field name="substituteQty" kind="whole" label={t('review.quantity')} />
+      <QuantityFields
+        product={substitute}
+        names={['substituteQty', 'substituteLooseQty']}
+        label={t('review.quantity')}
+      />
       <Field name="reviewNote" kind="long" label={t('review.note')} hint={t('review.noteHint')} />
     </FormDialog>
   );

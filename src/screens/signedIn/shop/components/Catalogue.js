@@ -1,3 +1,4 @@
+import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopProductsInfiniteQuery } from '../../../../api/shop';
@@ -25,7 +26,7 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
   const format = useFormat();
   const isOnline = useOnline();
   const { isPhone } = useLayout();
-  const { qtyOf } = useCart(pharmacy);
+  const { quantityIn } = useCart(pharmacy);
   const [q, search] = useSearch(initialSearch);
   const [category, setCategory] = useState();
   const products = useShopProductsInfiniteQuery({
@@ -35,14 +36,17 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
 
   const renderTile = useCallback(
     product => {
-      const qty = qtyOf(product);
+      const inCart = quantityIn(product);
       return (
         <ProductTile
           product={product}
           price={format.money(product.price, pharmacy.currency)}
           status={
-            qty > 0 ? (
-              <Badge tone="highlight" label={t('shop.cart.holds', { qty })} />
+            !isNothing(inCart) ? (
+              <Badge
+                tone="highlight"
+                label={t('shop.cart.holds', { qty: describeQuantity(inCart, t) })}
+              />
             ) : (
               <AvailabilityBadge product={product} />
             )
@@ -51,7 +55,7 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
         />
       );
     },
-    [t, format, pharmacy.currency, qtyOf, onOpen],
+    [t, format, pharmacy.currency, quantityIn, onOpen],
   );
 
   return (

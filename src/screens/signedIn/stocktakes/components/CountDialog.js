@@ -1,15 +1,25 @@
+import { hasLots } from '@ambervial/domain/products/kinds';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { countSchema } from '@ambervial/domain/schemas/stocktakes';
 import { lotKey } from '@ambervial/domain/stock/planCounts';
+import { Fragment } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useRecordCountMutation } from '../../../../api/stocktakes';
 import { Button, Field, FieldNote, FormDialog, Panes, Row, Text } from '../../../../components';
+import QuantityFields from '../../../../components/stock/QuantityFields';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import ExpiryField from '../../batches/components/ExpiryField';
-import { useLotLabel } from '../../batches/useLotLabel';
+import LotCountFields from './LotCountFields';
 
-const withScannedFirst = (lots, pack) => {
+const BLANK = { countedQty: '', countedLooseQty: '' };
+
+/** The lot of a scanned pack comes first. */
+const lotsToCount = (product, pack) => {
+  const { lots } = product;
+  if (!hasLots(product)) {
+    return lots.length > 0 ? lots : [{ batchNo: null, expiry: null, countedQty: null }];
+  }
   if (!pack?.batchNo || !pack.expiry) {
     return lots;
   }
@@ -19,15 +29,14 @@ const withScannedFirst = (lots, pack) => {
 
 const CountDialog = ({ stocktakeId, product, pack, onClose }) => {
   const { t } = useTranslation();
-  const lotLabel = useLotLabel();
   const [record] = useRecordCountMutation();
-  const known = withScannedFirst(product.lots, pack);
+  const known = lotsToCount(product, pack);
   const form = useSchemaForm({
     schema: countSchema,
     // An earlier count is never filled in: saved again after a sale, it would be wrong.
     defaultValues: {
       productId: product.id,
-      lots: known.map(({ batchNo, expiry }) => ({ batchNo, expiry, countedQty: '' })),
+      lots: known.map(({ batchNo, expiry }) => ({ batchNo, expiry, ...BLANK })),
     },
     onSubmit: values =>
       record({ ...values, stocktakeId })
@@ -47,43 +56,43 @@ const CountDialog = ({ stocktakeId, product, pack, onClose }) => {
       <Text tone="muted">{t('inventory.stocktake.countHint')}</Text>
       {fields.map(({ id }, index) =>
         known[index] ? (
-          <Field
+          <LotCountFields
             key={id}
-            submits={index === fields.length - 1}
+            lot={known[index]}
+            countsLoose={product.countsLoose}
+            prefix={`lots.${index}.`}
             autoFocus={index === 0}
-            name={`lots.${index}.countedQty`}
-            kind="whole"
-            label={lotLabel(known[index])}
-            hint={
-              known[index].countedQty === null
-                ? undefined
-                : t('inventory.stocktake.countedBefore', known[index])
-            }
+            submits={index === fields.length - 1}
           />
         ) : (
-          <Panes key={id} compact>
-            <Field
-              name={`lots.${index}.batchNo`}
-              kind="code"
-              autoCapitalize="characters"
-              label={t('inventory.field.batchNo')}
-            />
-            <ExpiryField name={`lots.${index}.expiry`} />
-            <Field
-              name={`lots.${index}.countedQty`}
-              kind="whole"
+          <Fragment key={id}>
+            <Panes compact>
+              <Field
+                name={`lots.${index}.batchNo`}
+                kind="code"
+                autoCapitalize="characters"
+                label={t('inventory.field.batchNo')}
+              />
+              <ExpiryField name={`lots.${index}.expiry`} />
+            </Panes>
+            <QuantityFields
+              product={product}
+              prefix={`lots.${index}.`}
+              names={['countedQty', 'countedLooseQty']}
               label={t('inventory.field.qty')}
             />
-          </Panes>
+          </Fragment>
         ),
       )}
       <Row wrap>
-        <Button
-          kind="link"
-          icon="plus"
-          label={t('inventory.stocktake.addLot')}
-          onPress={() => append({ batchNo: '', expiry: '', countedQty: '' })}
-        />
+        {hasLots(product) && (
+          <Button
+            kind="link"
+            icon="plus"
+            label={t('inventory.stocktake.addLot')}
+            onPress={() => append({ batchNo: '', expiry: '', ...BLANK })}
+          />
+        )}
         {fields.length > known.length && (
           <Button
             kind="link"

@@ -1,12 +1,15 @@
+import { describeQuantity, unitsOf } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { useAnswerCountQuestionMutation } from '../../../../api/stocktakes';
 import { Chips, Column, Text } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useFormat } from '../../../../hooks/useFormat';
 import { moveTitle } from '../../batches/moveTitle';
+import { useLotLabel } from '../../batches/useLotLabel';
+import { describeCount } from '../describeCount';
 
-const topicOf = ({ kind, reason, delta }) => {
-  if (delta > 0) {
+const topicOf = ({ kind, reason, delta, looseDelta }) => {
+  if (delta + looseDelta > 0) {
     return 'in';
   }
   if (reason === 'transfer') {
@@ -16,20 +19,45 @@ const topicOf = ({ kind, reason, delta }) => {
 };
 
 /** Asks how much of a move, booked since a lot was counted, its count already allows for. */
-const CountQuestion = ({ stocktakeId, lot, question }) => {
+const CountQuestion = ({ stocktakeId, packSize, lot, question }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const lotLabel = useLotLabel();
   const [send] = useAnswerCountQuestionMutation();
-  const { moveId, delta, choices } = question;
-  const [answer] = useAction(allowedQty => send({ stocktakeId, moveId, allowedQty }));
-  const qty = Math.abs(delta);
-  const topic = topicOf(question);
-  const asked = t(`inventory.stocktake.ask.${topic}`, { ...lot, count: qty });
-  const facts = [moveTitle(t, question), format.recent(question.at), question.byName];
+  const { moveId, delta, looseDelta, allowedQty, allowedLooseQty } = question;
+  const choices = new Map(
+    question.choices.map((qty, index) => {
+      const choice = { qty, looseQty: question.looseChoices[index] };
+      return [unitsOf(choice, packSize), choice];
+    }),
+  );
+  const [answer] = useAction(units => {
+    const { qty, looseQty } = choices.get(units);
+    return send({ stocktakeId, moveId, allowedQty: qty, allowedLooseQty: looseQty });
+  });
 
-  const labelOf = count => {
-    const share = { 0: 'none', [qty]: 'all' }[count] ?? 'some';
-    return t(`inventory.stocktake.answer.${share}`, { count, context: topic });
+  const moved = { qty: Math.abs(delta), looseQty: Math.abs(looseDelta) };
+  const topic = topicOf(question);
+  const isPacksOfLot = lot.batchNo && looseDelta === 0;
+  const asked = t(`inventory.stocktake.${isPacksOfLot ? 'ask' : 'askOfQuantity'}.${topic}`, {
+    ...describeCount(lot, t),
+    count: moved.qty,
+    moved: describeQuantity(moved, t),
+  });
+  const facts = [
+    lot.batchNo && !isPacksOfLot && lotLabel(lot),
+    moveTitle(t, question),
+    format.recent(question.at),
+    question.byName,
+  ];
+
+  const optionFor = ([units, choice]) => {
+    const share = { 0: 'none', [unitsOf(moved, packSize)]: 'all' }[units] ?? 'some';
+    const qty = describeQuantity(choice, t);
+    return {
+      value: units,
+      label: t(`inventory.stocktake.answer.${share}`, { qty, context: topic }),
+    };
   };
 
   return (
@@ -40,8 +68,8 @@ const CountQuestion = ({ stocktakeId, lot, question }) => {
       </Column>
       <Chips
         label={asked}
-        options={choices.map(value => ({ value, label: labelOf(value) }))}
-        value={question.allowedQty}
+        options={[...choices].map(optionFor)}
+        value={unitsOf({ qty: allowedQty, looseQty: allowedLooseQty }, packSize)}
         onChange={answer}
       />
     </Column>

@@ -8,6 +8,7 @@ import { useSearch } from '../../../../hooks/useSearch';
 import { signed } from '../../../../utils/signed';
 import CategoryChips from '../../products/components/CategoryChips';
 import ScanSearchBar from '../../products/components/ScanSearchBar';
+import { describeTotals } from '../describeTotals';
 import CountDialog from './CountDialog';
 import QuestionRow from './QuestionRow';
 import SheetRow from './SheetRow';
@@ -16,6 +17,7 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
   const { id, branchId } = stocktake;
   const { t } = useTranslation();
   const format = useFormat();
+  const { short, over } = describeTotals(stocktake, t);
   const [q, search] = useSearch();
   const [category, setCategory] = useState();
   const [counting, setCounting] = useState();
@@ -34,11 +36,8 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
       {tab === 'differences' && (
         <Card>
           <Row wrap gap={2} align="stretch">
-            <Stat
-              label={t('inventory.stocktake.short')}
-              value={format.number(stocktake.shortQty)}
-            />
-            <Stat label={t('inventory.stocktake.over')} value={format.number(stocktake.overQty)} />
+            <Stat label={t('inventory.stocktake.short')} value={short} />
+            <Stat label={t('inventory.stocktake.over')} value={over} />
             <Stat
               label={t('inventory.stocktake.value')}
               value={signed(stocktake.varianceValue, format.money)}

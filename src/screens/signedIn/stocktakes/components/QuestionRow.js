@@ -2,6 +2,7 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { lotKey } from '@ambervial/domain/stock/planCounts';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, ListRow, Row, Text } from '../../../../components';
+import { describeCount } from '../describeCount';
 import CountQuestion from './CountQuestion';
 
 const QuestionRow = ({ stocktakeId, product, onRecount }) => {
@@ -17,13 +18,19 @@ const QuestionRow = ({ stocktakeId, product, onRecount }) => {
               <CountQuestion
                 key={question.moveId}
                 stocktakeId={stocktakeId}
+                packSize={product.packSize}
                 lot={lot}
                 question={question}
               />
             ))}
             <Row wrap justify="space-between">
               <Text variant="secondary" tone="plain">
-                {t('inventory.stocktake.onShelf', lot)}
+                {t(
+                  lot.batchNo
+                    ? 'inventory.stocktake.onShelf'
+                    : 'inventory.stocktake.onShelfWithoutLot',
+                  describeCount(lot, t),
+                )}
               </Text>
               <Button kind="link" label={t('inventory.stocktake.recount')} onPress={onRecount} />
             </Row>

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useCancelStocktakeMutation, usePostStocktakeMutation } from '../../../../api/stocktakes';
 import { Button, ConfirmButton } from '../../../../components';
+import { describeTotals } from '../describeTotals';
 
 /** Posting is offered only while the differences are in view, after any questions. */
 const StocktakeActions = ({ stocktake, tab, reviewTab, onReview }) => {
   const { t } = useTranslation();
   const [post] = usePostStocktakeMutation();
   const [cancel] = useCancelStocktakeMutation();
-  const { id, version, questions, counted, shortQty, overQty } = stocktake;
+  const { id, version, questions, counted } = stocktake;
   const asks = reviewTab === 'questions';
 
   return (
@@ -24,7 +25,7 @@ const StocktakeActions = ({ stocktake, tab, reviewTab, onReview }) => {
           disabled={counted === 0}
           label={t('inventory.stocktake.post')}
           title={t('inventory.stocktake.postTitle')}
-          message={t('inventory.stocktake.postMessage', { shortQty, overQty })}
+          message={t('inventory.stocktake.postMessage', describeTotals(stocktake, t))}
           onConfirm={() => post({ id, version, questions })}
         />
       ) : (

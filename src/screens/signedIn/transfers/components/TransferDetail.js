@@ -1,9 +1,19 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { missingOf } from '@ambervial/domain/stock/planArrival';
+import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, FigureGroup, FigureRow, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLotLabel } from '../../batches/useLotLabel';
 import RecalledLotsBanner from '../../recalls/components/RecalledLotsBanner';
+
+const MissingBadge = ({ missing }) => {
+  const { t } = useTranslation();
+  const qty = describeQuantity(missing, t);
+  return (
+    !isNothing(missing) && <Badge tone="caution" label={t('inventory.transfer.missing', { qty })} />
+  );
+};
 
 const TransferDetail = ({ transfer }) => {
   const { t } = useTranslation();
@@ -31,16 +41,11 @@ const TransferDetail = ({ transfer }) => {
           <FigureRow
             key={line.batchId}
             title={productLabel(line)}
-            subtitle={lotLabel(line)}
-            figure={format.number(line.qty)}
+            subtitle={line.batchNo && lotLabel(line)}
+            figure={describeQuantity(line, t)}
           >
             {line.recalled && <Badge tone="danger" label={t('inventory.recalled')} />}
-            {line.receivedQty !== null && line.receivedQty < line.qty && (
-              <Badge
-                tone="caution"
-                label={t('inventory.transfer.missing', { count: line.qty - line.receivedQty })}
-              />
-            )}
+            <MissingBadge missing={missingOf(line)} />
           </FigureRow>
         ))}
       </FigureGroup>

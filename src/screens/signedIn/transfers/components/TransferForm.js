@@ -1,4 +1,5 @@
 import { transferSchema } from '@ambervial/domain/schemas/transfers';
+import { describeQuantity, sellableOf } from '@ambervial/domain/stock/quantity';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSendTransferMutation } from '../../../../api/transfers';
@@ -32,10 +33,18 @@ const TransferForm = ({ title, branch, destinations }) => {
         options={destinations.map(({ id, name }) => ({ value: id, label: name }))}
       />
       <ProductLines
+        withLoose
         among={{ inStock: true }}
         hint={t('inventory.transfer.linesHint')}
-        lineOf={({ id, ...product }) => ({ ...product, productId: id, qty: 1 })}
-        noteOf={line => t('products.inStock', { units: line.sellable })}
+        lineOf={({ id, ...product }) => ({
+          ...product,
+          productId: id,
+          qty: Math.min(product.sellable, 1),
+          looseQty: '',
+        })}
+        noteOf={line =>
+          t('inventory.transfer.inStock', { qty: describeQuantity(sellableOf(line), t) })
+        }
       />
       <Field name="note" label={t('inventory.note')} />
     </FormScreen>

@@ -1,0 +1,22 @@
+import { Refusal } from '../errors.js';
+import { isInShop } from '../products/kinds.js';
+import { productLabel } from '../products/productLabel.js';
+
+const obstacleTo = (product, { looseQty }) => {
+  if (!isInShop(product)) {
+    return product.archived ? 'orders.refusal.notSold' : 'orders.refusal.counterOnly';
+  }
+  return looseQty > 0 && !product.sellLoose && 'orders.refusal.wholePacksOnly';
+};
+
+/** Refuses what a customer may not order, or be offered, in the app. */
+export const checkOrderable = (product, quantity) => {
+  const obstacle = obstacleTo(product, quantity);
+  if (obstacle) {
+    throw new Refusal(
+      obstacle,
+      { name: productLabel(product) },
+      { details: { productId: product.id } },
+    );
+  }
+};

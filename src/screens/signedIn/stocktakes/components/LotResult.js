@@ -1,0 +1,70 @@
+import { changeToLot } from '@ambervial/domain/stock/planCounts';
+import { describeQuantity, isNothing, splitUnits, unitsOf } from '@ambervial/domain/stock/quantity';
+import { useTranslation } from 'react-i18next';
+import { Badge, Row, Text } from '../../../../components';
+import { useLotLabel } from '../../batches/useLotLabel';
+import { describeCount } from '../describeCount';
+
+const verdictOn = (change, packSize, t) => {
+  const units = unitsOf(change, packSize);
+  if (units === 0) {
+    return {
+      tone: 'good',
+      label: t(isNothing(change) ? 'inventory.stocktake.matches' : 'inventory.stocktake.sameTotal'),
+    };
+  }
+  const size = describeQuantity(splitUnits(Math.abs(units), packSize), t);
+  return units < 0 ? { tone: 'danger', label: `−${size}` } : { tone: 'info', label: `+${size}` };
+};
+
+/** Says why a lot's change is not the plain difference of its count. */
+const ShiftNote = ({ lot, packSize }) => {
+  const { t } = useTranslation();
+  const miscounted = {
+    qty: lot.countedQty - lot.expectedQty,
+    looseQty: lot.countedLooseQty - lot.expectedLooseQty,
+  };
+  const units = unitsOf(changeToLot(lot), packSize) - unitsOf(miscounted, packSize);
+  const shifted = splitUnits(Math.abs(units), packSize);
+
+  return (
+    units !== 0 && (
+      <Text variant="secondary" tone="info">
+        {t(units > 0 ? 'inventory.stocktake.borrowed' : 'inventory.stocktake.lent', {
+          count: shifted.qty,
+          qty: describeQuantity(shifted, t),
+          context: shifted.looseQty > 0 ? 'loose' : undefined,
+        })}
+      </Text>
+    )
+  );
+};
+
+const LotResult = ({ lot, packSize }) => {
+  const { t } = useTranslation();
+  const lotLabel = useLotLabel();
+  const isCounted = lot.countedQty !== null;
+  const change = changeToLot(lot);
+
+  return (
+    <>
+      <Row wrap gap={1} justify="space-between">
+        <Text variant="secondary">{lot.batchNo && lotLabel(lot)}</Text>
+        {(isCounted || !isNothing(change)) && (
+          <Row wrap>
+            <Text variant="secondary" tone="plain">
+              {t(
+                isCounted ? 'inventory.stocktake.result' : 'inventory.stocktake.notCounted',
+                describeCount(lot, t),
+              )}
+            </Text>
+            <Badge {...verdictOn(change, packSize, t)} />
+          </Row>
+        )}
+      </Row>
+      <ShiftNote lot={lot} packSize={packSize} />
+    </>
+  );
+};
+
+export default LotResult;
