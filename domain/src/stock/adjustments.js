@@ -18,7 +18,7 @@ const checkAtMost = (wanted, most, packSize) => {
 };
 
 /** The move that leaves a batch with these quantities outside quarantine and in it. */
-const moveTo = (batch, outside, inside) => {
+export const moveTo = (batch, outside, inside) => {
   const change = difference(sumQuantities([outside, inside]), batch);
   const quarantine = difference(inside, quarantinedOf(batch));
   return {
