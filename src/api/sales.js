@@ -8,6 +8,7 @@ export const {
   useSalesInfiniteQuery,
   useSaleQuery,
   useBatchesToSellQuery,
+  useStockElsewhereQuery,
   useApproversQuery,
   useCheckApprovalMutation,
   useMakeSaleMutation,
@@ -20,6 +21,14 @@ export const {
       query: params => ({ url: '/stock-batches', params: { ...params, inStock: true } }),
       transformResponse: ({ items }) => items,
       providesTags: ['stock', 'recall', 'order'],
+    }),
+    stockElsewhere: build.query({
+      query: ({ productId, ...params }) => ({
+        url: `/products/${productId}/other-branches`,
+        params,
+      }),
+      transformResponse: ({ items }) => items,
+      providesTags: ['stock'],
     }),
     approvers: build.query({
       query: branchId => ({ url: '/approvers', params: { branchId } }),

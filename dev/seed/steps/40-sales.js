@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { toMoney } from '@ambervial/domain/money';
-import { productLabel } from '@ambervial/domain/products/productLabel';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { likelyNotes, owedAfter } from '@ambervial/domain/sales/settle';
-import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { termsOf } from '@ambervial/domain/sales/termsOf';
+import { quantitiesByProduct } from '@ambervial/domain/stock/quantity';
 import { DAY_MS, HOUR_MS, inZone } from '@ambervial/domain/time';
 import Big from 'big.js';
 import { refundSale } from '../../../server/src/features/sales/refunds/refundSale.js';
@@ -48,17 +48,14 @@ const saleTimes = (branch, salesADay) =>
     return Array.from({ length: Math.round(count) }, () => random.between(opens, closes)).sort();
   }).flat();
 
-const fillBasket = (bestSellers, others) => {
+const fillBasket = (bestSellers, others, currency) => {
   const pickProduct = () =>
     random.next() < 0.6
       ? bestSellers[Math.floor(random.next() ** 1.6 * bestSellers.length)]
       : random.pick(others);
   return [...new Set(Array.from({ length: random.between(1, 4) }, pickProduct))].map(product => ({
-    productId: product.id,
-    name: productLabel(product),
+    ...termsOf(product, currency),
     qty: random.pick([1, 1, 1, 2, 2, 3]),
-    unitPrice: product.price,
-    taxRate: product.taxRate,
     rxRequired: product.rxRequired,
   }));
 };
@@ -87,32 +84,34 @@ const trade = async ({ cashier, admin }, branch, salesADay, { products, productN
   const baskets = saleTimes(branch, salesADay).map(time => ({
     id: randomUUID(),
     at: new Date(time),
-    lines: fillBasket(BEST_SELLERS.map(productNamed), stocked),
+    lines: fillBasket(BEST_SELLERS.map(productNamed), stocked, currency),
     discountPercent: random.next() < 0.1 ? random.pick(['5', '10']) : null,
   }));
 
   // What will be sold arrives first, so that the shelves end as the products step left them.
   await moveStock(
     admin,
-    [...unitsByProduct(baskets.flatMap(basket => basket.lines))].map(([productId, delta]) => ({
-      batchId: batchOf(productId).id,
-      delta,
-    })),
+    [...quantitiesByProduct(baskets.flatMap(basket => basket.lines))].map(
+      ([productId, { qty }]) => ({
+        batchId: batchOf(productId).id,
+        delta: qty,
+      }),
+    ),
     { reason: 'receive', at: new Date(Date.now() - (DAYS + 2) * DAY_MS) },
   );
 
   for (const [index, basket] of baskets.entries()) {
     const { id, at, lines } = basket;
-    const allocations = lines.map(({ productId, qty }) => ({
-      ...batchOf(productId),
-      batchId: batchOf(productId).id,
-      qty,
-    }));
-    await moveStock(
+    const moves = await moveStock(
       cashier,
-      allocations.map(({ batchId, qty }) => ({ batchId, delta: -qty })),
+      lines.map(({ productId, qty }) => ({ batchId: batchOf(productId).id, delta: -qty })),
       { reason: 'sale', refId: id, at },
     );
+    const allocations = lines.map(({ productId, qty }) => {
+      const { id: batchId, costPrice } = batchOf(productId);
+      const { value } = moves.find(move => move.batchId === batchId);
+      return { productId, batchId, costPrice, qty, value: Big(value).abs().toFixed() };
+    });
     await recordSale(cashier, branch, {
       ...basket,
       allocations,

@@ -1,29 +1,71 @@
 import { Refusal } from '../errors.js';
 import { LIMITS } from '../limits.js';
+import { isService } from '../products/kinds.js';
 import { productLabel } from '../products/productLabel.js';
-import { withPack } from './scannedPacks.js';
+import { isNothing, leftAfter, quantityOf, sellableOf, unitsOf } from '../stock/quantity.js';
+import { awaitsLooseScan, withLooseScan, withOpenedPack, withPack } from './scannedPacks.js';
 
-const oneMoreOf = (product, { qty, scanned } = { qty: 0 }) => {
-  const { id: productId, price: unitPrice, taxRate, rxRequired, sellable } = product;
-  const name = productLabel(product);
-  if (qty >= sellable) {
-    throw new Refusal('stock.short', { name, sellable, context: product.unsellableReason });
+/** The most that a line's `field`, `qty` or `looseQty`, can be while the other stays. */
+const mostOf = (line, field) => {
+  if (isService(line)) {
+    return LIMITS.quantity;
   }
-  return { productId, name, unitPrice, taxRate, rxRequired, sellable, qty: qty + 1, scanned };
+  const left = leftAfter(sellableOf(line), { ...quantityOf(line), [field]: 0 }, line.packSize);
+  return field === 'qty' ? left.qty : unitsOf(left, line.packSize);
+};
+
+const lineOf = (product, existing = {}) => {
+  const { id: productId, price: unitPrice, packSize, loosePrice, taxRate } = product;
+  const { rxRequired, sellLoose, tracking, sellable, sellableLoose } = product;
+  return {
+    ...{ productId, name: productLabel(product), packSize, unitPrice, loosePrice, taxRate },
+    ...{ rxRequired, sellLoose, tracking, sellable, sellableLoose },
+    ...quantityOf(existing),
+    scanned: existing.scanned,
+  };
+};
+
+/** One more pack. Where only an open one is left, the line starts with one loose unit. */
+const oneMoreOf = (product, existing, pack) => {
+  const line = lineOf(product, existing);
+  if (line.qty < mostOf(line, 'qty')) {
+    return withPack({ ...line, qty: line.qty + 1 }, pack);
+  }
+  if (!existing && line.sellLoose && line.sellableLoose > 0) {
+    return withLooseScan({ ...line, looseQty: 1 }, pack);
+  }
+  const { productId, name, sellable, sellableLoose } = line;
+  throw new Refusal(
+    'stock.short',
+    {
+      name,
+      sellable,
+      sellableLoose,
+      context: sellableLoose > 0 ? 'loose' : product.unsellableReason,
+    },
+    { details: { productId } },
+  );
+};
+
+const changedBy = (cart, line, product, pack) => {
+  if (pack && awaitsLooseScan(line, { isOnOrder: Boolean(cart.order) })) {
+    return withLooseScan(line, pack);
+  }
+  return cart.order ? withPack(line, pack) : oneMoreOf(product, line, pack);
 };
 
 /**
  * A cart's lines with one more of a product. `pack` is the `{batchNo, expiry}` that a scan read, if any.
- * An order's quantities are agreed, so there a scan only notes the pack.
+ * A scan only notes the pack on an order, whose quantities are agreed, and for loose units that await theirs.
  */
-export const linesWith = ({ lines, order, sentPayments }, product, pack) => {
+export const linesWith = (cart, product, pack) => {
+  const { lines, order, sentPayments } = cart;
   const existing = lines.find(line => line.productId === product.id);
   if (sentPayments) {
     throw new Refusal('sales.cartFixed');
   }
   if (existing) {
-    const changed = withPack(order ? existing : oneMoreOf(product, existing), pack);
-    return lines.with(lines.indexOf(existing), changed);
+    return lines.with(lines.indexOf(existing), changedBy(cart, existing, product, pack));
   }
   if (order) {
     throw new Refusal('sales.notOnOrder', { name: productLabel(product) });
@@ -31,17 +73,30 @@ export const linesWith = ({ lines, order, sentPayments }, product, pack) => {
   if (lines.length === LIMITS.cartLines) {
     throw new Refusal('validation.tooMany', { maximum: LIMITS.cartLines });
   }
-  return [...lines, withPack(oneMoreOf(product), pack)];
+  return [...lines, oneMoreOf(product, undefined, pack)];
 };
 
-/** A cart's lines with a new quantity for one. Zero removes it, and one above stock is lowered and kept as `askedQty`. */
-export const linesWithQty = ({ lines }, productId, wanted) =>
+const NO_WARNINGS = { lowered: undefined, isShort: false };
+
+const withCount = (line, [field, asked]) => {
+  const count = Math.max(Math.min(asked, mostOf(line, field)), 0);
+  return { ...line, [field]: count, ...(asked > count && { lowered: { asked, to: count } }) };
+};
+
+/** A cart's lines with a new `qty` or `looseQty` for one. Nothing removes it, and too much is `lowered`. */
+export const linesWithQuantity = ({ lines }, productId, wanted) =>
   lines.flatMap(line => {
     if (line.productId !== productId) {
       return line;
     }
-    const qty = Math.min(wanted, line.sellable);
-    return qty > 0 ? { ...line, qty, askedQty: wanted > qty ? wanted : undefined } : [];
+    const counts = Object.entries(wanted);
+    const emptied = Object.fromEntries(counts.map(([field]) => [field, 0]));
+    const changed = counts.reduce(withCount, { ...line, ...emptied, ...NO_WARNINGS });
+    const isPackOpened = changed.qty < line.qty && changed.looseQty > 0 && !line.looseQty;
+    if (isNothing(changed)) {
+      return [];
+    }
+    return isPackOpened ? withOpenedPack(changed) : changed;
   });
 
 /** The money that has been entered for a cart. */

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { sumOf } from '../money.js';
 
 /** What the allocated units cost the pharmacy: one product's, or all of them. */
@@ -6,5 +5,5 @@ export const costOf = (allocations, productId) =>
   sumOf(
     allocations
       .filter(allocation => !productId || allocation.productId === productId)
-      .map(({ costPrice, qty }) => Big(costPrice).times(qty)),
+      .map(allocation => allocation.value),
   ).toFixed();

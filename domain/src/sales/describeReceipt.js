@@ -1,8 +1,33 @@
 import { sumOf } from '../money.js';
+import { describeQuantity } from '../stock/quantity.js';
+import { describePrice, partsOfLine } from './lineParts.js';
 import { grossOf } from './priceSale.js';
 import { tenderedFor } from './settle.js';
 
 const isAboveZero = amount => Number(amount) > 0;
+
+const describeItem = (part, allocations, { t, format, currency }) => {
+  const { productId, field, count } = part;
+  const describeLot = ({ batchNo, expiry, [field]: qty }) =>
+    t(qty === count ? 'sales.receipt.lot' : 'sales.receipt.partLot', {
+      batchNo,
+      qty,
+      expiry: format.monthYear(expiry),
+    });
+
+  return {
+    label: part.name,
+    value: format.money(grossOf(part, currency)),
+    notes: [
+      part.isLoose
+        ? t('sales.receipt.loose', { looseQty: count, price: describePrice(part, { t, format }) })
+        : `${format.number(count)} × ${format.money(part.unitPrice)}`,
+      ...allocations
+        .filter(lot => lot.productId === productId && lot.batchNo && lot[field] > 0)
+        .map(describeLot),
+    ],
+  };
+};
 
 /** A receipt in words, for the screen and the PDF alike. Its rows are `{label, value, notes?, strong?}`. */
 export const describeReceipt = (sale, { t, format, currency }) => {
@@ -13,22 +38,9 @@ export const describeReceipt = (sale, { t, format, currency }) => {
   const nameOf = productId => sale.items.find(item => item.productId === productId).name;
   const taxRates = [...new Set(sale.items.map(item => Number(item.taxRate)))].filter(isAboveZero);
 
-  const items = sale.items.map(item => ({
-    label: item.name,
-    value: money(grossOf(item, currency)),
-    notes: [
-      `${format.number(item.qty)} × ${money(item.unitPrice)}`,
-      ...sale.allocations
-        .filter(({ productId }) => productId === item.productId)
-        .map(({ batchNo, expiry, qty }) =>
-          t(qty === item.qty ? 'sales.receipt.lot' : 'sales.receipt.partLot', {
-            batchNo,
-            qty,
-            expiry: format.monthYear(expiry),
-          }),
-        ),
-    ],
-  }));
+  const items = sale.items
+    .flatMap(partsOfLine)
+    .map(part => describeItem(part, sale.allocations, { t, format, currency }));
 
   const totals = [
     ...(isAboveZero(sale.discount)
@@ -67,7 +79,7 @@ export const describeReceipt = (sale, { t, format, currency }) => {
       .join(' · '),
     value: less(refund.total),
     notes: [
-      ...refund.lines.map(({ productId, qty }) => `${format.number(qty)} × ${nameOf(productId)}`),
+      ...refund.lines.map(line => `${describeQuantity(line, t)} × ${nameOf(line.productId)}`),
       ...(refund.payments.length > 1 ? refund.payments.map(shareOf) : []),
       [whenOf(refund), refund.reason].filter(Boolean).join(' · '),
     ],

@@ -1,28 +1,52 @@
 import { Refusal } from '../errors.js';
 import { placesOf, sumOf, toMoney } from '../money.js';
-import { unitsByProduct } from '../stock/allocate.js';
+import { difference, isNothing, quantitiesByProduct, quantityOf } from '../stock/quantity.js';
 import { partOf } from './partOf.js';
+import { exactGrossOf } from './priceSale.js';
 
-/** A sale's items, each with how many units are `left` to return. */
-export const returnableOf = ({ items, refunds }) => {
-  const returned = unitsByProduct(refunds.flatMap(refund => refund.lines));
-  return items.map(item => ({ ...item, left: item.qty - (returned.get(item.productId) ?? 0) }));
+const withReturns = ({ items, refunds }) => {
+  const back = quantitiesByProduct(refunds.flatMap(refund => refund.lines));
+  return items.map(item => {
+    const returned = quantityOf(back.get(item.productId) ?? {});
+    return { ...item, returned, left: difference(item, returned) };
+  });
 };
 
-/** Pays back what was paid for the `{productId, qty}` units, so that returning them all repays the sale exactly. */
+/** The `{productId, name, qty, looseQty}` lines of a sale that can still come back. */
+export const returnableOf = sale =>
+  withReturns(sale)
+    .map(({ productId, name, left }) => ({ productId, name, ...left }))
+    .filter(line => !isNothing(line));
+
+// A quantity's price times the pack size, at which a tablet's share is never an endless fraction.
+const weightOf = (item, { qty, looseQty }) =>
+  exactGrossOf({ ...item, qty: qty * item.packSize, looseQty: looseQty * item.packSize });
+
+const priceReturn = (item, wanted, currency) => {
+  const { productId, name, left, returned } = item;
+  if (wanted.qty > left.qty) {
+    throw new Refusal('sales.tooManyReturned', { name, left: left.qty });
+  }
+  if (wanted.looseQty > left.looseQty) {
+    throw new Refusal('sales.tooManyReturned', { name, left: left.looseQty, context: 'loose' });
+  }
+  const [before, size, whole] = [returned, wanted, item].map(part => weightOf(item, part));
+  const part = amount => partOf(amount, { before, size, whole }, placesOf(currency));
+  return { productId, ...wanted, tax: part(item.tax), total: part(item.total) };
+};
+
+/**
+ * Pays back what was paid for the `{productId, qty, looseQty}` lines, so that returning everything repays the sale
+ * exactly. Packs come back as packs, and loose units as loose ones.
+ */
 export const priceRefund = (sale, wanted, currency) => {
-  const returnable = returnableOf(sale);
-  const lines = [...unitsByProduct(wanted)].map(([productId, qty]) => {
-    const sold = returnable.find(product => product.productId === productId);
-    if (!sold) {
+  const items = withReturns(sale);
+  const lines = [...quantitiesByProduct(wanted)].map(([productId, quantity]) => {
+    const item = items.find(sold => sold.productId === productId);
+    if (!item) {
       throw new Refusal('sales.notOnReceipt');
     }
-    if (qty > sold.left) {
-      throw new Refusal('sales.tooManyReturned', { name: sold.name, left: sold.left });
-    }
-    const units = { before: sold.qty - sold.left, size: qty, whole: sold.qty };
-    const part = amount => partOf(amount, units, placesOf(currency));
-    return { productId, qty, tax: part(sold.tax), total: part(sold.total) };
+    return priceReturn(item, quantity, currency);
   });
   const sum = field => toMoney(sumOf(lines.map(line => line[field])), currency);
   return { lines, tax: sum('tax'), total: sum('total') };

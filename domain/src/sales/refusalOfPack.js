@@ -1,4 +1,6 @@
+import { unquarantinedOf } from '../stock/batchParts.js';
 import { isSameLot } from '../stock/isSameLot.js';
+import { isNothing } from '../stock/quantity.js';
 
 const latestExpiryOf = batches =>
   batches
@@ -13,7 +15,7 @@ const latestExpiryOf = batches =>
 export const refusalOfPack = (pack, { batches, recalls, branchId, today }) => {
   const isItsLot = lot => lot.productId === pack.productId && isSameLot(lot, pack);
   const itsBatches = batches.filter(isItsLot);
-  const onShelf = itsBatches.filter(batch => batch.branchId === branchId && batch.qty > 0);
+  const onShelf = itsBatches.filter(batch => batch.branchId === branchId && !isNothing(batch));
 
   if (recalls.some(isItsLot)) {
     return 'sales.packRecalled';
@@ -21,7 +23,7 @@ export const refusalOfPack = (pack, { batches, recalls, branchId, today }) => {
   if ((pack.expiry ?? latestExpiryOf(itsBatches)) < today) {
     return 'sales.packExpired';
   }
-  if (onShelf.length > 0 && onShelf.every(batch => batch.qty === batch.quarantinedQty)) {
+  if (onShelf.length > 0 && onShelf.every(batch => isNothing(unquarantinedOf(batch)))) {
     return 'sales.packQuarantined';
   }
   return undefined;

@@ -1,58 +1,54 @@
-import { chooseBatches, findSetAsidePack } from '../stock/chooseBatches.js';
 import { isSameLot } from '../stock/isSameLot.js';
 import { sumQty } from '../stock/picking.js';
 
-// A cart line's `scanned` holds one `{batchNo, expiry, qty, isKept}` for each lot, the latest scan first.
+// A cart line's `scanned` holds one `{batchNo, expiry, qty, isKept}` for each lot of sealed packs, the latest scan
+// first. The pack that its loose units come from has `isOpen` in place of a `qty`.
 
-/** The packs that a line was scanned with, up to its quantity. A later scan takes the place of an earlier one. */
-export const packsOf = ({ qty, scanned = [] }) => {
-  let room = qty;
-  return scanned.flatMap(pack => {
+const sealedIn = ({ scanned = [] }) => scanned.filter(pack => !pack.isOpen);
+const openIn = ({ scanned = [] }) => scanned.filter(pack => pack.isOpen);
+
+// A later scan takes the place of an earlier one.
+const sealedPacksOf = line => {
+  let room = line.qty;
+  return sealedIn(line).flatMap(pack => {
     const counted = Math.min(pack.qty ?? 1, room);
     room -= counted;
     return counted > 0 ? { ...pack, qty: counted } : [];
   });
 };
 
+/** The packs that a line was scanned with, up to its quantity, each with its `qty` or `looseQty`. */
+export const packsOf = line => [
+  ...sealedPacksOf(line),
+  ...(line.looseQty > 0 ? openIn(line).map(pack => ({ ...pack, looseQty: line.looseQty })) : []),
+];
+
 /** Counts one more scanned `{batchNo, expiry}` pack on a line whose `qty` includes it. */
 export const withPack = (line, pack) => {
-  const { scanned = [] } = line;
   if (!pack) {
-    return { ...line, scanned };
+    return { ...line, scanned: line.scanned ?? [] };
   }
-  const same = scanned.find(other => isSameLot(other, pack));
+  const same = sealedIn(line).find(other => isSameLot(other, pack));
   const counted = { ...pack, ...same, qty: same ? (same.qty ?? 1) + 1 : 1 };
-  const others = scanned.filter(other => other !== same);
-  return { ...line, scanned: packsOf({ ...line, scanned: [counted, ...others] }) };
+  const others = sealedIn(line).filter(other => other !== same);
+  const sealed = sealedPacksOf({ ...line, scanned: [counted, ...others] });
+  return { ...line, scanned: [...sealed, ...openIn(line)] };
 };
 
-const picksFor = (batches, line) =>
-  chooseBatches(batches, line).map(({ batch, qty }) => ({ ...batch, qty }));
-
-const unitsOfLot = (rows, lot) => sumQty(rows.filter(row => isSameLot(row, lot)));
-
-/**
- * What the till says of a line's lots. `held` is the pick list of the order being handed over, if any.
- * The sale will book the `picks`. Where `otherLots` were scanned in place of the `dueLots`, the line's scans
- * become `ifSwapped` or `ifKept`. `refusal` is what the server would say of a pack that is set aside.
- */
-export const lotsToHandOver = (line, allBatches, held = []) => {
-  const batches = allBatches.map(batch => ({
-    ...batch,
-    heldQty: Math.max(batch.heldQty - sumQty(held.filter(lot => lot.batchId === batch.id)), 0),
-  }));
-  const { qty } = line;
-  const scanned = packsOf(line);
-  const due = picksFor(batches, { qty, held });
-  const dueOf = pack => (pack.batchNo ? Math.min(pack.qty, unitsOfLot(due, pack)) : pack.qty);
-  const unscanned = due.filter(pick => unitsOfLot(scanned, pick) < unitsOfLot(due, pick));
-
-  return {
-    picks: picksFor(batches, { qty, held, scanned }),
-    refusal: findSetAsidePack(batches, { qty, scanned }),
-    dueLots: [...new Set(unscanned.map(pick => pick.batchNo))],
-    otherLots: scanned.filter(pack => dueOf(pack) < pack.qty),
-    ifSwapped: scanned.map(pack => ({ ...pack, qty: dueOf(pack) })).filter(pack => pack.qty > 0),
-    ifKept: scanned.map(pack => ({ ...pack, isKept: true })),
-  };
+/** Notes the pack that a line's loose units come from. */
+export const withLooseScan = (line, pack) => {
+  const open = pack ? [{ batchNo: pack.batchNo, expiry: pack.expiry, isOpen: true }] : [];
+  return { ...line, scanned: [...sealedIn(line), ...open] };
 };
+
+/** The pack that was scanned last is opened for the line's loose units, rather than sold whole. */
+export const withOpenedPack = line => {
+  const [last, ...earlier] = sealedIn(line);
+  const ofItsLot = last?.qty > 1 ? [{ ...last, qty: last.qty - 1 }] : [];
+  return withLooseScan({ ...line, scanned: [...ofItsLot, ...earlier] }, last);
+};
+
+/** Whether the next scan is of the pack that the loose units come from, rather than of one more to sell. */
+export const awaitsLooseScan = (line, { isOnOrder }) =>
+  line.looseQty > 0 &&
+  (isOnOrder ? sumQty(sealedPacksOf(line)) === line.qty : !line.qty && openIn(line).length === 0);

@@ -13,11 +13,11 @@ import {
   optional,
   percent,
   plainDate,
-  productLines,
   quantity,
   text,
   wholeNumber,
 } from './fields.js';
+import { quantityLines } from './quantityLines.js';
 
 const MOST_PAYMENTS = 10;
 const LAST_RECEIPT_NO = 2 ** 31 - 1;
@@ -38,9 +38,9 @@ export const saleSchema = z
   .object({
     id,
     branchId: optional(id),
-    lines: optional(productLines),
+    lines: optional(quantityLines),
     scanned: z
-      .array(pack.extend({ productId: id, qty: optional(quantity) }))
+      .array(pack.extend({ productId: id, qty: optional(quantity), looseQty: optional(quantity) }))
       .max(LIMITS.bulkItems)
       .default([]),
     orderId: optional(id),
@@ -60,7 +60,7 @@ export const saleSchema = z
 
 export const refundSchema = z.object({
   id,
-  lines: productLines,
+  lines: quantityLines,
   method: optional(method),
   inCash: optional(z.boolean()),
   reason: text(300),

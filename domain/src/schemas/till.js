@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import { z } from 'zod';
+import { LIMITS } from '../limits.js';
 import { placesOf } from '../money.js';
-import { because, amount as enteredAmount } from './fields.js';
+import { because, amount as enteredAmount, quantity, wholeNumber } from './fields.js';
 import { approvalSchema, paymentsSchema, prescriptionRef, refundSchema } from './sales.js';
 
 // The till's forms. Each holds a part of a sale to what the server will ask of the whole.
@@ -42,6 +43,11 @@ export const discountFormSchema = (subtotal, currency) =>
       ({ isPercent, amount }) => Big(amount).lte(isPercent ? 100 : subtotal),
       onceParsed(because('sales.discountTooLarge', {}, 'amount')),
     );
+
+export const looseFormSchema = z.object({
+  qty: wholeNumber(0, LIMITS.quantity),
+  looseQty: quantity,
+});
 
 export const signOffFormSchema = ({ needsReference, needsPin }) =>
   z.object({

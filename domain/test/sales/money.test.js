@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { exactMoney, placesOf, sumOf, toMoney } from '../../src/money.js';
 import { isOverLimit } from '../../src/sales/approvals.js';
 import { priceRefund, returnableOf } from '../../src/sales/priceRefund.js';
-import { priceSale } from '../../src/sales/priceSale.js';
+import { grossOf, priceSale } from '../../src/sales/priceSale.js';
 import { likelyNotes, settle, tenderedFor } from '../../src/sales/settle.js';
 import { paymentFormSchema } from '../../src/schemas/till.js';
 import { checkProperty } from '../support/checkProperty.js';
@@ -23,6 +23,9 @@ for (const currency of ['UGX', 'USD', 'KWD']) {
     productId: fc.uuid(),
     unitPrice: money,
     qty: fc.integer({ min: 1, max: 12 }),
+    looseQty: fc.oneof(fc.constant(0), fc.nat(40)),
+    packSize: fc.integer({ min: 2, max: 100 }),
+    loosePrice: fc.option(money, { freq: 2 }),
     taxRate: percent,
   });
   const carts = fc
@@ -39,8 +42,8 @@ for (const currency of ['UGX', 'USD', 'KWD']) {
         assertAddsUp(sale.lines, field, sale[field]);
       }
       assert.ok(Big(sale.total).plus(sale.discount).eq(sale.subtotal));
-      for (const { unitPrice, qty, discount, tax, total } of sale.lines) {
-        const gross = Big(unitPrice).times(qty);
+      for (const { discount, tax, total, ...sold } of sale.lines) {
+        const gross = Big(grossOf(sold, currency));
         const fairShare = gross.eq(0) ? gross : gross.times(sale.discount).div(sale.subtotal);
         assert.ok(gross.minus(discount).eq(exactMoney(total, currency)));
         assert.ok(fairShare.minus(discount).abs().lte(coin));
@@ -70,9 +73,11 @@ for (const currency of ['UGX', 'USD', 'KWD']) {
       const { lines: items, total, tax } = priceSale(cart, currency);
       const sale = { items, refunds: [] };
       const next = () =>
-        returnableOf(sale)
-          .filter(({ left }) => left > 0)
-          .map(({ productId, left }) => ({ productId, qty: Math.min(left, steps.next().value) }));
+        returnableOf(sale).map(({ productId, qty, looseQty }) => ({
+          productId,
+          qty: Math.min(qty, steps.next().value),
+          looseQty: Math.min(looseQty, steps.next().value),
+        }));
       for (let lines = next(); lines.length > 0; lines = next()) {
         sale.refunds.push(priceRefund(sale, lines, currency));
       }

@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { lotsToHandOver, packsOf, withPack } from '../../src/sales/scannedPacks.js';
+import { lotsToHandOver } from '../../src/sales/lotsToHandOver.js';
+import { packsOf, withPack } from '../../src/sales/scannedPacks.js';
 
 const shelf = (heldOfA = 0) =>
-  ['A', 'B', 'C'].map(id => ({ id, batchNo: id, usableQty: 2, heldQty: id === 'A' ? heldOfA : 0 }));
+  ['A', 'B', 'C'].map(id => ({
+    id,
+    batchNo: id,
+    packSize: 28,
+    usableQty: 2,
+    heldQty: id === 'A' ? heldOfA : 0,
+  }));
 const scanning = (qty, ...lots) =>
   lots.reduce((line, batchNo) => withPack(line, { batchNo }), { qty });
 const lotsIn = rows => rows.map(({ qty, batchNo }) => `${qty} of ${batchNo}`);

@@ -30,6 +30,8 @@ export const refund = (client, sale, lines, extra) =>
 
 export const units = (product, qty = 1) => ({ productId: product.id, qty });
 
+export const loose = (product, looseQty) => ({ productId: product.id, looseQty });
+
 export const approvalBy = ({ membershipId, pin }) => ({ membershipId, pin });
 
 /** A pharmacy with one `product` in stock, and the `lines` that sell one of it. */

@@ -1,5 +1,6 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { withUnbrokenStrengths } from '@ambervial/domain/products/unbrokenStrengths';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '../../styles/theme';
@@ -16,7 +17,7 @@ const ProductTile = ({ product, price, status, ...props }) => {
   return (
     <Touchable style={styles.tile} {...props}>
       <Column gap={1}>
-        <Text bold>{productLabel(product)}</Text>
+        <Text bold>{withUnbrokenStrengths(productLabel(product))}</Text>
         <Row gap={2}>
           <Text variant="secondary">{packLabel(product)}</Text>
           {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}

@@ -30,6 +30,12 @@ export default {
       body: refundOf(items, { approval: approvalBy(pharmacist) }),
     })),
   },
+  'GET /products/:id/other-branches': {
+    allow: COUNTER_STAFF,
+    prepare: onProduct(({ id }, { branch }) => ({
+      path: `/products/${id}/other-branches?branchId=${branch.id}`,
+    })),
+  },
   'GET /approvers': {
     allow: COUNTER_STAFF,
     prepare: ({ pharmacy }) => ({

@@ -1,4 +1,5 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnalyticsQuery } from '../../../api/reports';
@@ -35,7 +36,7 @@ const AnalyticsScreen = ({ navigation }) => {
     label: productLabel(product),
     size: Number(product.revenue),
     figure: format.money(product.revenue),
-    note: t('analytics.topProducts.sold', { units: product.qty }),
+    note: t('analytics.topProducts.sold', { quantity: describeQuantity(product, t) }),
     onPress: () =>
       navigation.navigate('SalesHistory', {
         branchId,

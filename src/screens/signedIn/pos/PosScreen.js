@@ -14,6 +14,7 @@ import ChargeButton from './components/ChargeButton';
 import Checkout from './components/Checkout';
 import DiscountDialog from './components/DiscountDialog';
 import HeldSalesButton from './components/HeldSalesButton';
+import LooseDialog from './components/LooseDialog';
 import NotAddedBanner from './components/NotAddedBanner';
 import OrderLoader from './components/OrderLoader';
 import ProductFinder from './components/ProductFinder';
@@ -42,6 +43,7 @@ const PosScreen = ({ navigation, route }) => {
   // A dialog closes with its cart, which may be held while a fix is awaited.
   const [dialog, setDialog] = useState();
   const openDialog = name => setDialog({ name, cartId });
+  const sellLoose = useLatestCallback(line => setDialog({ name: 'loose', cartId, line }));
   const closeDialog = () => setDialog(undefined);
   if (dialog && dialog.cartId !== cartId) {
     closeDialog();
@@ -67,9 +69,7 @@ const PosScreen = ({ navigation, route }) => {
     adder.dismissRefusal();
     focusSearch();
   };
-  const refusal = adder.refusal && (
-    <NotAddedBanner message={adder.refusal} onDismiss={dismissRefusal} />
-  );
+  const refusal = adder.refusal && <NotAddedBanner {...adder.refusal} onDismiss={dismissRefusal} />;
 
   const [send, isSending] = useSaleSender({
     position: branchCheck.position,
@@ -132,6 +132,7 @@ const PosScreen = ({ navigation, route }) => {
             lastQtyRef={lastQtyRef}
             onScan={scan}
             onQtyEntered={focusSearch}
+            onSellLoose={sellLoose}
           />
         ) : (
           <TillReady lastSale={lastSale} />
@@ -149,6 +150,9 @@ const PosScreen = ({ navigation, route }) => {
       }
     >
       {dialog?.name === 'discount' && <DiscountDialog onScan={scan} onClose={closeDialog} />}
+      {dialog?.name === 'loose' && (
+        <LooseDialog line={dialog.line} onScan={scan} onClose={closeDialog} />
+      )}
       {dialog?.name === 'checkout' && (
         <Checkout {...{ signOffOf, send }} onScan={scan} onClose={closeDialog} />
       )}

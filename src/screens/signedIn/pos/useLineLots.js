@@ -1,4 +1,5 @@
-import { lotsToHandOver } from '@ambervial/domain/sales/scannedPacks';
+import { isService } from '@ambervial/domain/products/kinds';
+import { lotsToHandOver } from '@ambervial/domain/sales/lotsToHandOver';
 import { useDeferredValue } from 'react';
 import { usePickListQuery } from '../../../api/orders';
 import { useBatchesToSellQuery } from '../../../api/sales';
@@ -11,7 +12,7 @@ export const useLineLots = (line, orderId) => {
   const isShown = useDeferredValue(true, false);
   const { currentData: batches } = useBatchesToSellQuery(
     { branchId: branch.id, productId: line.productId },
-    { skip: !isShown },
+    { skip: !isShown || isService(line) },
   );
   const { currentData: pickList } = usePickListQuery(orderId, { skip: !orderId });
   const isKnown = batches && (!orderId || pickList);

@@ -19,7 +19,7 @@ export const useProductAdder = ({ isCartHidden }) => {
   const toastIfHidden = useLatestCallback((...news) => isCartHidden && toast(...news));
   const refuse = error => {
     const message = error instanceof Refusal ? t(error.code, error.values) : error.message;
-    setRefusal(message);
+    setRefusal({ message, shortId: error.code === 'stock.short' && error.details.productId });
     toastIfHidden(message, { isError: true });
     return false;
   };

@@ -1,3 +1,4 @@
+import { askedFor } from '@ambervial/domain/sales/askedFor';
 import { discountOf } from '@ambervial/domain/sales/discountOf';
 import { packsOf } from '@ambervial/domain/sales/scannedPacks';
 import { useState } from 'react';
@@ -18,9 +19,7 @@ const isUnsold = (cart, { status }) =>
 const saleOf = ({ id, branchId, order, lines }) => ({
   id,
   branchId,
-  ...(order
-    ? { orderId: order.id }
-    : { lines: lines.map(({ productId, qty }) => ({ productId, qty })) }),
+  ...(order ? { orderId: order.id } : { lines: lines.map(askedFor) }),
   scanned: lines.flatMap(line =>
     packsOf(line).map(pack => ({ ...pack, productId: line.productId })),
   ),
@@ -31,6 +30,9 @@ const repriced = (cart, lines) =>
     ...cart.lines.find(({ productId }) => productId === line.productId),
     ...line,
   }));
+
+const markedShort = ({ lines }, { productId }) =>
+  lines.map(line => ({ ...line, isShort: line.productId === productId }));
 
 /**
  * Gives `[send, isSending]` for the open cart. Until the server has answered, the cart stays as it was sent,
@@ -47,6 +49,9 @@ export const useSaleSender = ({ position, signOffOf, onSold, onSignOffDue, onBac
   const handleFailure = (cart, error) => {
     if (isUnsold(cart, error)) {
       till.change(cart, { sentPayments: undefined });
+    }
+    if (error.code === 'stock.short') {
+      till.change(cart, { lines: markedShort(cart, error) });
     }
     if (SIGN_OFF_REFUSAL.test(error.code)) {
       signOffOf(cart).forget();

@@ -1,5 +1,6 @@
 import { lacksSeparators } from '@ambervial/domain/barcodes/gs1';
 import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
+import { hasLots } from '@ambervial/domain/products/kinds';
 import { dateIn } from '@ambervial/domain/time';
 import { useDispatch } from 'react-redux';
 import { findByBarcode } from '../../../api/products';
@@ -24,8 +25,8 @@ export const useScanner = () => {
     const check = dispatch(
       checkPack({ ...printed, barcode, branchId, ...(mayHideLot && { code }) }),
     );
-    // Its refusal matters only for a product that we know.
+    // Its refusal matters only for a product that we know, and keep by lot.
     const [product] = await Promise.all([find(barcode), Promise.allSettled([check])]);
-    return { product, pack: product && (await check) };
+    return { product, pack: product && hasLots(product) ? await check : undefined };
   };
 };

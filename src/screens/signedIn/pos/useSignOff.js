@@ -1,4 +1,5 @@
 import { mattersToApprove, mayApprove } from '@ambervial/domain/sales/approvals';
+import { askedFor } from '@ambervial/domain/sales/askedFor';
 import { useState } from 'react';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { totalsOf } from './useOpenCart';
@@ -8,7 +9,7 @@ import { useTill } from './useTill';
 const subjectOf = (cart, { lines, subtotal, discount }, matters) =>
   JSON.stringify([
     cart.id,
-    lines.filter(line => line.rxRequired).map(line => [line.productId, line.qty]),
+    lines.filter(line => line.rxRequired).map(askedFor),
     matters.includes('discount') && [subtotal, discount],
   ]);
 

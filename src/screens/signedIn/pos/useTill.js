@@ -1,5 +1,5 @@
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
-import { linesWith, linesWithQty } from '@ambervial/domain/sales/cart';
+import { linesWith, linesWithQuantity } from '@ambervial/domain/sales/cart';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -25,9 +25,9 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
     const cart = selectOpenCart(getState(), branchId) ?? newCart(branchId);
     dispatch(cartOpened({ ...cart, lines: linesWith(cart, product, pack) }));
   },
-  setQty: (productId, qty) => {
+  setQuantity: (productId, quantity) => {
     const cart = selectOpenCart(getState(), branchId);
-    dispatch(cartChanged({ id: cart.id, lines: linesWithQty(cart, productId, qty) }));
+    dispatch(cartChanged({ id: cart.id, lines: linesWithQuantity(cart, productId, quantity) }));
   },
   setScanned: (productId, scanned) => {
     const { id, lines } = selectOpenCart(getState(), branchId);

@@ -7,6 +7,7 @@ export const DailyProductSale = defineModel('DailyProductSale', {
   date: key(DataTypes.DATEONLY),
   productId: key(DataTypes.UUID),
   qty: required(DataTypes.INTEGER),
+  looseQty: required(DataTypes.INTEGER, 0),
   total: required(DataTypes.DECIMAL),
   tax: required(DataTypes.DECIMAL),
   cost: required(DataTypes.DECIMAL),

@@ -5,6 +5,7 @@ export const RefundLine = defineModel('RefundLine', {
   refundId: key(DataTypes.UUID),
   productId: key(DataTypes.UUID),
   qty: required(DataTypes.INTEGER),
+  looseQty: required(DataTypes.INTEGER, 0),
   tax: required(DataTypes.DECIMAL),
   total: required(DataTypes.DECIMAL),
   cost: required(DataTypes.DECIMAL),

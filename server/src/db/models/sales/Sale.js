@@ -25,6 +25,7 @@ export const Sale = defineModel('Sale', {
   at: required(DataTypes.DATE),
   // The sum of its refunds, or null if it has none.
   refunded: optional(DataTypes.DECIMAL),
+  allReturned: required(DataTypes.BOOLEAN, false),
 });
 
 const sortedBy = (association, attribute) => ({ association, separate: true, order: [attribute] });

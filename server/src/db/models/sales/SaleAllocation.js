@@ -7,8 +7,11 @@ export const SaleAllocation = defineModel('SaleAllocation', {
   batchId: key(DataTypes.UUID),
   productId: required(DataTypes.UUID),
   qty: required(DataTypes.INTEGER),
+  looseQty: required(DataTypes.INTEGER, 0),
   returnedQty: required(DataTypes.INTEGER, 0),
+  returnedLooseQty: required(DataTypes.INTEGER, 0),
   costPrice: required(DataTypes.DECIMAL(16, 4)),
+  value: required(DataTypes.DECIMAL),
 });
 
 SaleAllocation.associate = ({ Product, Sale, StockBatch }) => {

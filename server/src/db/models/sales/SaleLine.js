@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { defineModel, key, required } from '../../defineModel.js';
+import { defineModel, key, optional, required } from '../../defineModel.js';
 
 export const SaleLine = defineModel('SaleLine', {
   saleId: key(DataTypes.UUID),
@@ -7,7 +7,10 @@ export const SaleLine = defineModel('SaleLine', {
   productId: required(DataTypes.UUID),
   name: required(DataTypes.TEXT),
   qty: required(DataTypes.INTEGER),
+  looseQty: required(DataTypes.INTEGER, 0),
+  packSize: required(DataTypes.INTEGER),
   unitPrice: required(DataTypes.DECIMAL),
+  loosePrice: optional(DataTypes.DECIMAL),
   taxRate: required(DataTypes.DECIMAL),
   discount: required(DataTypes.DECIMAL),
   tax: required(DataTypes.DECIMAL),

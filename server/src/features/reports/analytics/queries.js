@@ -8,19 +8,19 @@ export const productsByRevenue = ({ branchIds, from, to }, limit) => {
   const { start, end } = wholeMonthsOf({ from, to });
   return queryRows(sql`
     WITH sold AS (
-      SELECT branch_id, product_id, qty, total, tax FROM monthly_product_sales WHERE date >= ${start} AND date < ${end}
+      SELECT branch_id, product_id, qty, loose_qty, total, tax FROM monthly_product_sales WHERE date >= ${start} AND date < ${end}
       UNION ALL
-      SELECT branch_id, product_id, qty, total, tax FROM daily_product_sales
+      SELECT branch_id, product_id, qty, loose_qty, total, tax FROM daily_product_sales
       WHERE date BETWEEN ${from} AND ${to} AND date < ${start}
       UNION ALL
-      SELECT branch_id, product_id, qty, total, tax FROM daily_product_sales
+      SELECT branch_id, product_id, qty, loose_qty, total, tax FROM daily_product_sales
       WHERE date BETWEEN ${start} AND ${to} AND date >= ${end}
     ), best AS (
-      SELECT product_id, sum(qty)::float8 AS qty, sum(total - tax) AS revenue
+      SELECT product_id, sum(qty)::float8 AS qty, sum(loose_qty)::float8 AS loose_qty, sum(total - tax) AS revenue
       FROM sold WHERE branch_id = ANY(${branchIds}::uuid[])
       GROUP BY product_id ORDER BY revenue DESC, product_id LIMIT ${limit}
     )
-    SELECT p.id, p.name, p.strength, best.qty, best.revenue
+    SELECT p.id, p.name, p.strength, best.qty, best.loose_qty, best.revenue
     FROM best JOIN products p ON p.id = best.product_id
     WHERE best.revenue > 0 ORDER BY best.revenue DESC, p.id`);
 };

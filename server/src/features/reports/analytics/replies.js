@@ -16,7 +16,12 @@ export const analytics = z
     current: revenueOfPeriod,
     previous: revenueOfPeriod,
     topProducts: z.array(
-      z.object({ ...fieldsOf(Product, 'id name strength'), qty: z.int(), revenue: decimal }),
+      z.object({
+        ...fieldsOf(Product, 'id name strength'),
+        qty: z.int(),
+        looseQty: z.int(),
+        revenue: decimal,
+      }),
     ),
     stockOuts: z.array(z.object({ branchId: id, branchName: z.string(), count: z.int() })),
     fillRate: z.object({ ...units, share: z.number().nullable() }),

@@ -1,16 +1,25 @@
-import { toGtin } from '@ambervial/domain/barcodes/gtin';
 import { knownLotIn } from '@ambervial/domain/barcodes/knownLotIn';
 import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { refusalOfPack } from '@ambervial/domain/sales/refusalOfPack';
 import { Product, Recall, StockBatch } from '../../../db/models/index.js';
+import { withBarcode } from '../../catalogue/products/withBarcode.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** The products' batches at every branch, and their recalls that are in force. */
 const readKnownLots = async (branch, productIds) => ({
   batches: await StockBatch.ofTenant(branch).findAll({
-    attributes: ['productId', 'branchId', 'batchNo', 'expiry', 'qty', 'quarantinedQty'],
+    attributes: [
+      'productId',
+      'branchId',
+      'batchNo',
+      'expiry',
+      'qty',
+      'looseQty',
+      'quarantinedQty',
+      'quarantinedLooseQty',
+    ],
     where: { productId: productIds },
     raw: true,
   }),
@@ -48,11 +57,9 @@ export const checkPacks = async (branch, packs) => {
  * Gives the pack, with its lot read anew from the whole `code`, against those that the pharmacy knows.
  */
 export const checkScan = async (branch, { barcode, batchNo, expiry, code }) => {
-  const product = found(
-    await Product.ofTenant(branch).findOne({ where: { gtin: toGtin(barcode) } }),
-  );
+  const product = found(await Product.ofTenant(branch).findOne({ where: withBarcode(barcode) }));
   const knownLots = await readKnownLots(branch, [product.id]);
-  const lotNumbers = [...knownLots.batches, ...knownLots.recalls].map(lot => lot.batchNo);
+  const lotNumbers = [...knownLots.batches, ...knownLots.recalls].flatMap(lot => lot.batchNo ?? []);
 
   const printed = (code && readBarcode(code, todayAt(branch))) || { batchNo };
   const known = code && knownLotIn(code, [...new Set(lotNumbers)]);

@@ -17,7 +17,7 @@ const toPurchase = ({ branch, items, payments, refunds, ...sale }) => ({
   discount: sale.discount,
   tax: sale.tax,
   total: sale.total,
-  items: items.map(({ name, qty, total }) => ({ name, qty, total })),
+  items: items.map(({ name, qty, looseQty, total }) => ({ name, qty, looseQty, total })),
   payments: payments.map(({ method, amount, paymentRef }) => ({ method, amount, paymentRef })),
   refunds: refunds.length > 0 ? refunds.map(toRefund) : null,
 });

@@ -4,23 +4,25 @@ import { queryPage } from '../../../db/queryPage.js';
 
 const midnightUtc = (date, daysLater) => date && startOfDate(addDays(date, daysLater), 'UTC');
 
+/** What a branch's clock showed at an instant, in the time zone that it had then. */
+export const clockAt = (branch, instant) => sql`(${instant} AT TIME ZONE coalesce(
+  (SELECT time_zone FROM former_time_zones WHERE branch_id = ${branch.id} AND used_until > ${instant} ORDER BY used_until LIMIT 1),
+  ${branch.timeZone}))`;
+
 // The business date decides, as it does in the totals. The wider span of instants lets the index find those days.
-// A sale is all returned by its units, since a free item's return pays nothing back.
-const salesAtBranch = ({ branch, from, to, receiptNo, method, batchIds }) => sql`
+const salesAtBranch = ({ branch, from, to, receiptNo, method, batchIds, serviceId }) => sql`
   SELECT id, branch_id, receipt_no, cashier_id, customer_id, order_id, subtotal, discount, tax, total, change,
-    method, payment_ref, verified_location, prescription_ref, business_date, at, refunded,
-    to_char(at AT TIME ZONE coalesce(
-      (SELECT time_zone FROM former_time_zones WHERE branch_id = s.branch_id AND used_until > s.at ORDER BY used_until LIMIT 1),
-      ${branch.timeZone}), 'HH24:MI') AS time,
+    method, payment_ref, verified_location, prescription_ref, business_date, at, refunded, all_returned,
+    to_char(${clockAt(branch, sql`s.at`)}, 'HH24:MI') AS time,
     to_json(ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position)) AS item_names,
-    to_json(ARRAY(SELECT method FROM payments WHERE sale_id = s.id ORDER BY position)) AS methods,
-    refunded IS NOT NULL AND (SELECT bool_and(returned_qty = qty) FROM sale_allocations WHERE sale_id = s.id) AS all_returned
+    to_json(ARRAY(SELECT method FROM payments WHERE sale_id = s.id ORDER BY position)) AS methods
   FROM sales s WHERE branch_id = ${branch.id}
     ${when(from, sql`AND business_date >= ${from} AND at >= ${midnightUtc(from, -1)}`)}
     ${when(to, sql`AND business_date <= ${to} AND at < ${midnightUtc(to, 2)}`)}
     ${when(receiptNo, sql`AND receipt_no = ${receiptNo}`)}
     ${when(method, sql`AND EXISTS (SELECT FROM payments WHERE sale_id = s.id AND method = ${method})`)}
     ${when(batchIds, sql`AND EXISTS (SELECT FROM sale_allocations WHERE sale_id = s.id AND batch_id = ANY(${batchIds}))`)}
+    ${when(serviceId, sql`AND EXISTS (SELECT FROM sale_lines WHERE sale_id = s.id AND product_id = ${serviceId})`)}
     -- The running totals spare a walk through every sale for a method that the branch has never taken.
     ${when(method, sql`AND EXISTS (SELECT FROM daily_payments WHERE branch_id = ${branch.id} AND method = ${method})`)}`;
 

@@ -20,7 +20,7 @@ export const refundReply = z
     ...fieldsOf(Refund, 'id saleId method reason tax total at businessDate'),
     time,
     payments: z.array(z.object(fieldsOf(RefundPayment, 'method amount paymentIndex'))),
-    lines: z.array(z.object(fieldsOf(RefundLine, 'productId qty tax total'))),
+    lines: z.array(z.object(fieldsOf(RefundLine, 'productId qty looseQty tax total'))),
   })
   .meta({ id: 'Refund' });
 
@@ -39,12 +39,15 @@ export const saleReply = z
     cashierName: z.string(),
     items: z.array(
       z.object(
-        fieldsOf(SaleLine, 'productId name qty unitPrice taxRate discount tax total scannedLots'),
+        fieldsOf(
+          SaleLine,
+          'productId name qty looseQty packSize unitPrice loosePrice taxRate discount tax total scannedLots',
+        ),
       ),
     ),
     allocations: z.array(
       z.object({
-        ...fieldsOf(SaleAllocation, 'productId batchId qty'),
+        ...fieldsOf(SaleAllocation, 'productId batchId qty looseQty'),
         ...fieldsOf(StockBatch, 'batchNo expiry'),
       }),
     ),

@@ -1,8 +1,9 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
 import { sumOf, toMoney } from '@ambervial/domain/money';
+import { askedFor } from '@ambervial/domain/sales/askedFor';
 import { costOf } from '@ambervial/domain/sales/costOf';
-import { priceRefund } from '@ambervial/domain/sales/priceRefund';
+import { priceRefund, returnableOf } from '@ambervial/domain/sales/priceRefund';
 import { shareRefund } from '@ambervial/domain/sales/shareRefund';
 import { dateIn } from '@ambervial/domain/time';
 import { createOnce } from '../../../db/createOnce.js';
@@ -67,7 +68,10 @@ export const refundSale = async (
     };
 
     const returns = await returnToStock(staff, branch, sale, refund);
-    await locked.update({ refunded: toMoney(sumOf([sale.refunded ?? 0, refund.total]), currency) });
+    await locked.update({
+      refunded: toMoney(sumOf([sale.refunded ?? 0, refund.total]), currency),
+      allReturned: returnableOf({ ...sale, refunds: [...sale.refunds, refund] }).length === 0,
+    });
     await recordRefund(staff, branch, refund, returns);
 
     const details = { receiptNo: sale.receiptNo, cashier: staff.name };
@@ -77,5 +81,5 @@ export const refundSale = async (
     }
     return find();
   };
-  return createOnce({ id, sameAs: [saleId, lines, method ?? inCash], find, create });
+  return createOnce({ id, sameAs: [saleId, lines.map(askedFor), method ?? inCash], find, create });
 };

@@ -1,29 +1,34 @@
-import { allocate } from '@ambervial/domain/stock/allocate';
+import { planReturns } from '@ambervial/domain/sales/planReturns';
 import { SaleAllocation } from '../../../db/models/index.js';
 import { moveStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 
-const stillOut = ({ allocations }, productId) =>
-  allocations
-    .filter(allocation => allocation.productId === productId)
-    .map(allocation => ({ ...allocation, usableQty: allocation.qty - allocation.returnedQty }));
+const intoQuarantine = ({ allocation, qty, looseQty, value }) => ({
+  batchId: allocation.batchId,
+  delta: qty,
+  looseDelta: looseQty,
+  quarantineDelta: qty,
+  quarantineLooseDelta: looseQty,
+  value,
+});
 
-/** Puts a refund's units back, quarantined, in the batches that they left. Gives the units that each batch took. */
+const asReturned = ({ allocation, qty, looseQty }) => ({
+  ...allocation,
+  returnedQty: allocation.returnedQty + qty,
+  returnedLooseQty: allocation.returnedLooseQty + looseQty,
+});
+
+/** Puts a refund's units back, quarantined, in the batches that they left. Gives what each batch took. */
 export const returnToStock = async (staff, branch, sale, { id, lines, at }) => {
-  const returns = lines.flatMap(({ productId, qty }) => allocate(stillOut(sale, productId), qty));
+  const returns = planReturns(sale, lines);
 
   await lockStock(
     branch,
     lines.map(line => line.productId),
   );
-  await moveStock(
-    staff,
-    returns.map(({ batch, qty }) => ({ batchId: batch.batchId, delta: qty, quarantineDelta: qty })),
-    { reason: 'return', refId: id, at },
-  );
-  await SaleAllocation.bulkCreate(
-    returns.map(({ batch, qty }) => ({ ...batch, returnedQty: batch.returnedQty + qty })),
-    { updateOnDuplicate: ['returnedQty'] },
-  );
-  return returns.map(({ batch, qty }) => ({ ...batch, qty }));
+  await moveStock(staff, returns.map(intoQuarantine), { reason: 'return', refId: id, at });
+  await SaleAllocation.bulkCreate(returns.map(asReturned), {
+    updateOnDuplicate: ['returnedQty', 'returnedLooseQty'],
+  });
+  return returns;
 };

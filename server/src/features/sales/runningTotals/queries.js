@@ -4,6 +4,7 @@ import { rowsAsTable } from '../../../db/rowsAsTable.js';
 const LINE_TYPES = {
   productId: 'uuid',
   qty: 'int',
+  looseQty: 'int',
   total: 'numeric',
   tax: 'numeric',
   cost: 'numeric',
@@ -32,15 +33,17 @@ export const addToRunningTotals = (
       ON CONFLICT (branch_id, date, till_date, method) DO UPDATE SET
         taken = t.taken + excluded.taken, refunded = t.refunded + excluded.refunded
     ), by_product_and_day AS (
-      INSERT INTO daily_product_sales AS t (branch_id, date, product_id, qty, total, tax, cost)
-      SELECT ${branchId}, ${businessDate}, product_id, sum(qty), sum(total), sum(tax), sum(cost)
+      INSERT INTO daily_product_sales AS t (branch_id, date, product_id, qty, loose_qty, total, tax, cost)
+      SELECT ${branchId}, ${businessDate}, product_id, sum(qty), sum(loose_qty), sum(total), sum(tax), sum(cost)
       FROM lines GROUP BY product_id
       ON CONFLICT (branch_id, date, product_id) DO UPDATE SET
-        qty = t.qty + excluded.qty, total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost
+        qty = t.qty + excluded.qty, loose_qty = t.loose_qty + excluded.loose_qty,
+        total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost
     )
-    INSERT INTO monthly_product_sales AS t (branch_id, date, product_id, qty, total, tax, cost)
-    SELECT ${branchId}, date_trunc('month', ${businessDate}::date), product_id, sum(qty), sum(total), sum(tax), sum(cost)
+    INSERT INTO monthly_product_sales AS t (branch_id, date, product_id, qty, loose_qty, total, tax, cost)
+    SELECT ${branchId}, date_trunc('month', ${businessDate}::date), product_id, sum(qty), sum(loose_qty), sum(total), sum(tax), sum(cost)
     FROM lines GROUP BY product_id
     ON CONFLICT (branch_id, date, product_id) DO UPDATE SET
-      qty = t.qty + excluded.qty, total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost`),
+      qty = t.qty + excluded.qty, loose_qty = t.loose_qty + excluded.loose_qty,
+        total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost`),
   );

@@ -16,9 +16,10 @@ export const addSaleToTotals = (sale, items, payments) =>
 export const addRefundToTotals = (refund, lines, payments) =>
   addToRunningTotals(refund, {
     refunded: refund.total,
-    lines: lines.map(({ productId, qty, total, tax, cost }) => ({
+    lines: lines.map(({ productId, qty, looseQty, total, tax, cost }) => ({
       productId,
       qty: -qty,
+      looseQty: -looseQty,
       total: negative(total),
       tax: negative(tax),
       cost: negative(cost),

@@ -1,11 +1,11 @@
 import { branchOf } from '@ambervial/domain/branchReach';
-import { Conflict, found, Refusal } from '@ambervial/domain/errors';
+import { Conflict, Refusal } from '@ambervial/domain/errors';
 import { geofenceProblem } from '@ambervial/domain/geofence';
-import { exactMoney, toMoney } from '@ambervial/domain/money';
-import { productLabel } from '@ambervial/domain/products/productLabel';
+import { exactMoney } from '@ambervial/domain/money';
 import { mattersToApprove } from '@ambervial/domain/sales/approvals';
+import { askedFor } from '@ambervial/domain/sales/askedFor';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
-import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { quantitiesByProduct } from '@ambervial/domain/stock/quantity';
 import Big from 'big.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { auditAll } from '../../identity/audit/audit.js';
@@ -14,6 +14,7 @@ import { lockStock } from '../../stock/ledger/lockStock.js';
 import { approverOf, colleagueFor } from '../approvals/approvers.js';
 import { checkPacks } from '../packChecks/checkPacks.js';
 import { findSale } from '../receipts/findSale.js';
+import { cartLines } from './cartLines.js';
 import { recordSale } from './recordSale.js';
 
 const AUDITED_AS = {
@@ -27,23 +28,6 @@ const checkPosition = ({ tenant }, branch, position) => {
     throw new Refusal(problem.code, {}, { details: problem });
   }
 };
-
-const cartLines = (wanted, stock, currency) =>
-  [...wanted].map(([productId, qty]) => {
-    const product = found(stock.get(productId).product);
-    const name = productLabel(product);
-    if (product.archived) {
-      throw new Refusal('sales.archived', { name });
-    }
-    return {
-      productId,
-      name,
-      qty,
-      unitPrice: toMoney(product.price, currency),
-      taxRate: product.taxRate,
-      rxRequired: product.rxRequired,
-    };
-  });
 
 const checkTotals = ({ lines, subtotal, total }, { discount, expectedTotal }, currency) => {
   if (expectedTotal && !Big(expectedTotal).eq(total)) {
@@ -70,7 +54,7 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
   const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
 
   const handedOver = await handOver?.(branch);
-  const wanted = unitsByProduct(handedOver?.lines ?? request.lines);
+  const wanted = quantitiesByProduct(handedOver?.lines ?? request.lines);
   const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
   const lines = handedOver?.lines ?? cartLines(wanted, stock, currency);
   checkPosition(staff, branch, request.position);
@@ -115,11 +99,12 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
 export const makeSale = async (staff, request, handOver) => {
   const { id, lines, orderId, discount, discountPercent, payments } = request;
   const branch = branchOf(staff, request.branchId);
+  const asked = lines?.map(askedFor);
   const colleague = await colleagueFor(staff, branch, request);
 
   return createOnce({
     id,
-    sameAs: [branch.id, lines, orderId, discount ?? '0', discountPercent ?? '0', payments],
+    sameAs: [branch.id, asked, orderId, discount ?? '0', discountPercent ?? '0', payments],
     find: () => findSale(staff, id),
     create: () => sell(staff, branch, request, { colleague, handOver }),
   });

@@ -1,6 +1,7 @@
 import { costOf } from '@ambervial/domain/sales/costOf';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { settle } from '@ambervial/domain/sales/settle';
+import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { dateIn } from '@ambervial/domain/time';
 import { Payment, Sale, SaleAllocation, SaleLine } from '../../../db/models/index.js';
 import { presentSale } from '../receipts/presentSale.js';
@@ -29,6 +30,7 @@ export const recordSale = async (staff, branch, details) => {
   const businessDate = dateIn(at, branch.timeZone);
   const items = lines.map(line => ({
     ...line,
+    ...quantityOf(line),
     cost: costOf(allocations, line.productId),
     scannedLots: scannedLotsOf(line.productId, details.scanned),
   }));

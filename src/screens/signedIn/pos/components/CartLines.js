@@ -6,7 +6,7 @@ import { useTill } from '../useTill';
 import CartHeading from './CartHeading';
 import CartLine from './CartLine';
 
-const CartLines = ({ lastQtyRef, onScan, onQtyEntered }) => {
+const CartLines = ({ lastQtyRef, onScan, onQtyEntered, onSellLoose }) => {
   const { t } = useTranslation();
   const till = useTill();
   const { order, lines, sentPayments } = useOpenCart().cart;
@@ -40,8 +40,9 @@ const CartLines = ({ lastQtyRef, onScan, onQtyEntered }) => {
             isChecked={Boolean(order && line.scanned?.length)}
             orderId={order?.id}
             onLotChosen={sentPayments ? undefined : till.setScanned}
-            onQty={till.setQty}
-            {...{ onScan, onQtyEntered }}
+            onQuantity={till.setQuantity}
+            onSubmit={onQtyEntered}
+            {...{ onScan, onSellLoose }}
           />
         ))}
       </Scroll>

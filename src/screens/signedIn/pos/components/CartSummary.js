@@ -34,7 +34,9 @@ const CartSummary = ({ isUnanswered, onDiscount }) => {
   return (
     <Column gap={2}>
       <Column gap={0}>
-        <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
+        {hasDiscount && (
+          <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
+        )}
         <Row wrap gap={1} justify="space-between">
           <Button
             kind="link"

@@ -1,3 +1,4 @@
+import { isService } from '@ambervial/domain/products/kinds';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedCallback } from 'use-debounce';
@@ -35,7 +36,11 @@ const ProductShelf = ({ q: searched, onPick }) => {
         repeats
         product={product}
         price={format.money(product.price)}
-        status={<StockNote units={product.sellable} />}
+        status={
+          !isService(product) && (
+            <StockNote units={product.sellable} looseUnits={product.sellableLoose} />
+          )
+        }
         onPress={() => pick(product)}
       />
     ),

@@ -14,7 +14,7 @@ const ReceiptActions = ({ sale }) => {
 
   return (
     <>
-      {can('write', 'pos') && returnableOf(sale).some(item => item.left > 0) && (
+      {can('write', 'pos') && returnableOf(sale).length > 0 && (
         <Button
           kind="secondary"
           icon="undo"

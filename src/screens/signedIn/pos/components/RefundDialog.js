@@ -18,18 +18,18 @@ const RefundDialog = ({ sale, onClose }) => {
   const format = useFormat();
   const { tenant, membership } = useWorkspace();
   const [refundSale] = useRefundSaleMutation();
-  const returnable = returnableOf(sale).filter(item => item.left > 0);
+  const returnable = returnableOf(sale);
   const refundable = refundableOf(sale, tenant.currency);
   const offersCash = refundable.some(
     payment => isCardOrWallet(payment) && Number(payment.left) > 0,
   );
-  const isOneUnit = returnable.length === 1 && returnable[0].left === 1;
+  const isOneUnit = returnable.length === 1 && returnable[0].qty + returnable[0].looseQty === 1;
   const needsPin = !mayApprove(membership.role, 'refund');
 
   const form = useSchemaForm({
     schema: refundFormSchema,
     defaultValues: {
-      lines: isOneUnit ? [{ productId: returnable[0].productId, qty: 1 }] : [],
+      lines: isOneUnit ? returnable : [],
       inCash: false,
       reason: '',
       approval: needsPin ? NO_APPROVAL : null,

@@ -1,42 +1,40 @@
-import { unitsByProduct } from '@ambervial/domain/stock/allocate';
+import { partsOfLine } from '@ambervial/domain/sales/lineParts';
+import { isNothing } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, Row, Section, Stepper, Text } from '../../../../components';
 
-/** A form input whose value is the `{productId, qty}` lines that come back. */
+/** A form input whose value is the `{productId, qty, looseQty}` lines that come back, out of the `returnable` ones. */
 const ReturnedUnits = ({ returnable, value, onChange, error }) => {
   const { t } = useTranslation();
-  const units = unitsByProduct(value);
-  const qtyOf = product => units.get(product.productId) ?? 0;
-  const setEach = qtyFor =>
+  const chosenOf = productId => value.find(line => line.productId === productId);
+  const choose = ({ productId, field }, count) =>
     onChange(
-      returnable
-        .map(product => ({ productId: product.productId, qty: qtyFor(product) }))
-        .filter(line => line.qty > 0),
+      [
+        ...value.filter(line => line.productId !== productId),
+        { ...chosenOf(productId), productId, [field]: count },
+      ].filter(line => !isNothing(line)),
     );
+  const nameOf = ({ name, isLoose }) => (isLoose ? t('pos.loose.of', { name }) : name);
 
   return (
     <Section
       gap={2}
       title={t('refunds.what')}
       action={
-        <Button
-          kind="link"
-          label={t('refunds.everything')}
-          onPress={() => setEach(product => product.left)}
-        />
+        <Button kind="link" label={t('refunds.everything')} onPress={() => onChange(returnable)} />
       }
     >
-      {returnable.map(product => (
-        <Row key={product.productId}>
+      {returnable.flatMap(partsOfLine).map(part => (
+        <Row key={part.productId + part.field}>
           <Column grow gap={0}>
-            <Text bold>{product.name}</Text>
-            <Text variant="secondary">{t('refunds.upTo', { units: product.left })}</Text>
+            <Text bold>{nameOf(part)}</Text>
+            <Text variant="secondary">{t('refunds.upTo', { units: part.count })}</Text>
           </Column>
           <Stepper
-            name={product.name}
-            value={qtyOf(product)}
-            max={product.left}
-            onChange={qty => setEach(other => (other === product ? qty : qtyOf(other)))}
+            name={nameOf(part)}
+            value={chosenOf(part.productId)?.[part.field] ?? 0}
+            max={part.count}
+            onChange={count => choose(part, count)}
           />
         </Row>
       ))}

@@ -1,4 +1,5 @@
 import { signOffFormSchema } from '@ambervial/domain/schemas/till';
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { useCheckApprovalMutation } from '../../../../api/sales';
 import { Banner, Field, FormDialog } from '../../../../components';
@@ -60,7 +61,7 @@ const SignOffDialog = ({
             title={t('products.prescriptionOnly')}
             message={totals.lines
               .filter(line => line.rxRequired)
-              .map(line => `${format.number(line.qty)} × ${line.name}`)
+              .map(line => `${describeQuantity(line, t)} × ${line.name}`)
               .join('\n')}
           />
           <Field

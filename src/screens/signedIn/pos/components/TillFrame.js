@@ -79,8 +79,8 @@ const TillFrame = ({
 
 const styles = StyleSheet.create({
   beside: {
-    width: 392,
-    padding: space(5),
+    width: 420,
+    padding: space(4),
     paddingTop: space(2.5),
     borderLeftWidth: 1,
     borderColor: colors.outline,
