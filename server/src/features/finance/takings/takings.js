@@ -1,17 +1,18 @@
 import { flowsByMethod } from '@ambervial/domain/finance/flowsByMethod';
 import { splitTakings } from '@ambervial/domain/finance/takings';
-import { toMoney } from '@ambervial/domain/money';
+import { sumOf, toMoney } from '@ambervial/domain/money';
+import { sumCostCorrections } from '../../sales/costCorrections/queries.js';
 import { periodScope } from '../periods/periodScope.js';
 import { sumDailySales, sumPeriodFlows } from './queries.js';
 
-/** A period's sales from the running totals. Finance, Reports and Analytics all read this. */
+/** A period's sales from the running totals, with its cost corrections. Finance, Reports and Analytics all read this. */
 export const sumSales = async ({ currency, ...period }) => {
-  const { saleCount, discount, refunded, ...takings } = await sumDailySales(period);
+  const [{ saleCount, discount, refunded, ...takings }, corrections] = await Promise.all([sumDailySales(period), sumCostCorrections(period)]);
   return {
     saleCount,
     discount: toMoney(discount, currency),
     refunded: toMoney(refunded, currency),
-    ...splitTakings(takings, currency),
+    ...splitTakings({ ...takings, cost: sumOf([takings.cost, corrections.cost]) }, currency),
   };
 };
 

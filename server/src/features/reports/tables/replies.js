@@ -10,9 +10,11 @@ const stock = { qty: z.int(), value: decimal };
 
 export const salesPage = reportOf(
   {
-    kind: z.enum(['sale', 'refund']),
-    ...fieldsOf(Sale, 'id at branchId receiptNo'),
-    saleId: id,
+    kind: z.enum(['sale', 'refund', 'cost_correction']),
+    ...fieldsOf(Sale, 'id at branchId'),
+    receiptNo: z.int().nullable(),
+    saleId: id.nullable(),
+    productName: z.string().nullable(),
     date: plainDate,
     time: z.string(),
     branchName: z.string(),

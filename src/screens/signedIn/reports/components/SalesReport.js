@@ -28,7 +28,8 @@ const SalesReport = props => {
   const receipt = {
     title: t('reports.column.receiptNo'),
     weight: 2,
-    render: entry => `${t(`reports.kind.${entry.kind}`)} ${entry.receiptNo}`,
+    render: ({ kind, receiptNo, productName }) =>
+      `${t(`reports.kind.${kind}`)} ${receiptNo ?? `· ${productName}`}`,
     detail: entry => `${format.date(entry.date)}, ${entry.time} · ${entry.branchName}`,
     tone: entry => (entry.kind === 'refund' ? 'danger' : 'plain'),
   };
@@ -52,7 +53,7 @@ const SalesReport = props => {
           message={t('reports.tryOtherDates')}
         />
       }
-      onPress={({ saleId }) => navigation.navigate('Receipt', { saleId })}
+      onPress={({ saleId }) => saleId && navigation.navigate('Receipt', { saleId })}
     />
   );
 };
