@@ -60,11 +60,6 @@ export const wholeNumber = (min, max) => typedNumber(z.number().int().min(min).m
 
 export const quantity = wholeNumber(1, LIMITS.quantity);
 
-export const productLines = z
-  .array(z.object({ productId: id, qty: quantity }))
-  .min(1)
-  .max(LIMITS.cartLines);
-
 /** An exact decimal of zero or more, as text. `exactMoney` then holds it to a currency's places. */
 export const amount = z.preprocess(
   readDecimal(value => value.toFixed()),
