@@ -1,9 +1,9 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { withUnbrokenStrengths } from '@ambervial/domain/products/unbrokenStrengths';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '../../styles/theme';
+import { withUnbrokenStrengths } from '../../utils/withUnbrokenStrengths';
 import Touchable from '../controls/Touchable';
 import Column from '../layout/Column';
 import Row from '../layout/Row';

@@ -1,4 +1,3 @@
-import { withUnbrokenStrengths } from '@ambervial/domain/products/unbrokenStrengths';
 import { describePrice } from '@ambervial/domain/sales/lineParts';
 import { grossOf } from '@ambervial/domain/sales/priceSale';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { colors, radii, space } from '../../../../styles/theme';
+import { withUnbrokenStrengths } from '../../../../utils/withUnbrokenStrengths';
 import PickNotes from './PickNotes';
 
 /** A line's packs, or its loose units. The stepper comes first, so that no name or price can move it. */
