@@ -20,6 +20,12 @@ const LOWEST_TAX_PERCENT = 0.5;
 const YES = /^(y|yes|true|1|x|rx|pom|prescription(only)?|o|oui|vrai|(sur)?ordonnance|listei{1,2})$/;
 const NO = /^(n|no|false|0|otc|overthecounter|non|faux|sansordonnance)$/;
 
+const TRACKING_WORDS = {
+  lot: /^(by|par)?(lots?|batch(es)?)(andexpiry|etperemption)?$/,
+  count: /^(by|par|en)?(count|quantity|qty|quantite|nombre)(only|seule?|seulement)?$/,
+  none: /^(none|no|non|aucun|service|prestation|(service)?(no|without|sans)stock)$/,
+};
+
 /** The currency can settle "1,500" too: shillings have no decimals, and dinars always show three. */
 const moneyReader = (cells, currency) => {
   if (placesOf(currency) === 0) {
@@ -121,19 +127,34 @@ const readYesOrNo = cell => {
   return YES.test(word);
 };
 
+const readTracking = cell => {
+  const word = bareWord(cell);
+  const tracking = Object.keys(TRACKING_WORDS).find(kind => TRACKING_WORDS[kind].test(word));
+  if (!tracking) {
+    throw new Refusal('imports.unknownTracking');
+  }
+  return tracking;
+};
+
 const READERS = {
   price: priceReader,
+  loosePrice: priceReader,
   costPrice: costReader,
   taxRate: taxReader,
   packSize: countReader,
   orderMultiple: countReader,
   qty: countReader,
+  looseQty: countReader,
   reorderLevel: countReader,
   expiry: expiryReader,
   rxRequired: () => readYesOrNo,
+  sellLoose: () => readYesOrNo,
+  counterOnly: () => readYesOrNo,
+  tracking: () => readTracking,
   sku: () => readCode,
   batchNo: () => readCode,
   barcode: () => readBarcodeCell,
+  otherBarcodes: () => readBarcodeCell,
 };
 
 /** Makes the function that turns one of a column's filled cells into what the field's schema takes. */

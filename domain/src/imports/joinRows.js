@@ -1,21 +1,33 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
+import { barcodesOf, distinctOtherBarcodes, hasBarcode } from '../products/barcodesOf.js';
 import { cellText } from '../sheets/cellText.js';
-import { CODE_KEYS, folded, isSameBatch, nameKey } from './productKeys.js';
+import { lotNote } from './lotNote.js';
+import { barcodeKey, folded, isSameBatch, nameKey, skuKey } from './productKeys.js';
 
 // A product has a row for each of its lots. These rules say which rows go together, and what they add up to.
 
 const MOST_ROWS = 200;
 
+const CODE_KEYS = { sku: skuKey, barcode: barcodeKey };
+
 const comparable = (details, field) => CODE_KEYS[field]?.(details) ?? nameKey(details, [field]);
 
-/** The field in which two rows of one product differ. Each lot may have its own printed price. */
+// Each lot may have its own printed price and its own place, and one SKU several barcodes.
+const MAY_DIFFER = {
+  price: (one, other) => one.namesLot && other.namesLot,
+  barcode: (one, other) => one.details.sku && other.details.sku,
+  otherBarcodes: () => true,
+  shelf: () => true,
+};
+
+/** The field in which two rows of one product differ. */
 export const contradiction = (one, other) =>
   Object.keys(one.details).find(
     field =>
       field in other.details &&
       one.details[field] !== other.details[field] &&
-      !(field === 'price' && one.namesLot && other.namesLot) &&
+      !MAY_DIFFER[field]?.(one, other) &&
       comparable(one.details, field) !== comparable(other.details, field),
   );
 
@@ -23,6 +35,15 @@ const isRepeat = (one, other) =>
   one.lot?.qty === other.lot?.qty &&
   one.cells.every((cell, index) => folded(cell) === folded(other.cells[index])) &&
   !other.cells.slice(one.cells.length).some(cellText);
+
+const bringsBarcode = ({ details }, rows) =>
+  barcodesOf(details).some(code => !rows.some(row => hasBarcode(row.details, code)));
+
+/** A list with a row for each barcode gives the product's stock on every one. */
+const repeatsStock = (row, rows) =>
+  row.lot &&
+  rows.some(other => JSON.stringify(other.lot) === JSON.stringify(row.lot)) &&
+  bringsBarcode(row, rows);
 
 /** Refuses a row that cannot join the earlier `rows` of its product. */
 export const refuseMisfit = (row, rows) => {
@@ -35,7 +56,7 @@ export const refuseMisfit = (row, rows) => {
     if (field) {
       throw new Refusal('imports.differsFromLine', { line }, { field });
     }
-    if (!(row.lot || row.namesLot) || isRepeat(row, earlier)) {
+    if (!(row.lot || row.namesLot || bringsBarcode(row, rows)) || isRepeat(row, earlier)) {
       throw new Refusal(row.lot ? 'imports.repeatsLot' : 'imports.repeatsLine', { line });
     }
   }
@@ -57,7 +78,8 @@ const lowestPrice = rows => {
 const joinLots = rows => {
   const lots = [];
   const repeated = new Set();
-  for (const lot of rows.flatMap(row => row.lot ?? [])) {
+  const counted = rows.filter((row, place) => !repeatsStock(row, rows.slice(0, place)));
+  for (const lot of counted.flatMap(row => row.lot ?? [])) {
     const earlier = lots.filter(other => isSameBatch(lot, other));
     const twin = earlier.find(other => Big(other.costPrice).eq(lot.costPrice));
     const { batchNo } = earlier[0] ?? lot;
@@ -66,19 +88,30 @@ const joinLots = rows => {
     }
     if (twin) {
       twin.qty += lot.qty;
+      twin.looseQty += lot.looseQty;
     } else {
       lots.push({ ...lot, batchNo });
     }
   }
   return {
     lots,
-    notes: [...repeated].map(batchNo => ({ code: 'imports.note.addedUp', values: { batchNo } })),
+    notes: [
+      ...[...repeated].map(batchNo => lotNote('addedUp', { batchNo })),
+      ...(counted.length < rows.length ? [{ code: 'imports.note.countedOnce' }] : []),
+    ],
   };
 };
 
 /** One product's rows as an entry. */
 export const joinRows = rows => {
   const details = Object.assign({}, ...rows.map(row => row.details).reverse());
+  const otherBarcodes = distinctOtherBarcodes({
+    ...details,
+    otherBarcodes: rows.flatMap(row => barcodesOf(row.details)),
+  });
+  if (otherBarcodes.length > 0) {
+    details.otherBarcodes = otherBarcodes;
+  }
   const { lots, notes } = joinLots(rows);
   if (new Set(rows.flatMap(row => row.details.price ?? [])).size > 1) {
     details.price = lowestPrice(rows);

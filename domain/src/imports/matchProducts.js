@@ -1,5 +1,6 @@
 import Big from 'big.js';
-import { barcodeKey, CODE_KEYS, hasCode, isSameBatch, skuKey } from './productKeys.js';
+import { barcodesOf, hasBarcode } from '../products/barcodesOf.js';
+import { codeKeysOf, hasCode, isSameBatch, skuKey } from './productKeys.js';
 import { isSameKind, isSameMedicine } from './sameMedicine.js';
 
 // Each of these tests takes an entry and a product.
@@ -22,10 +23,15 @@ export const couldBe = ({ details }, product) =>
   (!details.packSize || [1, details.packSize].includes(product.packSize)) &&
   isSameKind(details, product);
 
+const keepsSku = (details, product) =>
+  !details.sku || !product.sku || skuKey(details) === skuKey(product);
+
+const keepsBarcode = (details, product) =>
+  [details, product].some(either => barcodesOf(either).length === 0) ||
+  barcodesOf(details).some(code => hasBarcode(product, code));
+
 export const keepsCodes = ({ details }, product) =>
-  Object.values(CODE_KEYS).every(
-    keyOf => !keyOf(details) || !keyOf(product) || keyOf(details) === keyOf(product),
-  );
+  keepsSku(details, product) && keepsBarcode(details, product);
 
 /**
  * Pairs entries with the products that they stand for, on the surest evidence first, so that the order of a file's
@@ -55,10 +61,8 @@ export const matchProducts = (entries, { holderOf, namesakesOf, relativesOf, sto
   const byFamily = ({ details }) => relativesOf(details);
   const byLot = ({ details, lots }) => (details.name ? stockedWith(lots) : []);
   const byCode = ({ details }) => {
-    const byBarcode = holderOf(barcodeKey, details);
-    const holder =
-      holderOf(skuKey, details) ?? (details.sku && byBarcode?.sku ? undefined : byBarcode);
-    return holder ? [holder] : [];
+    const holder = codeKeysOf(details).map(holderOf).find(Boolean);
+    return holder && keepsSku(details, holder) ? [holder] : [];
   };
   const isNamedPlainly = (entry, product) =>
     !isCoded(entry) && (!hasCode(product) || byName(entry).length === 1);

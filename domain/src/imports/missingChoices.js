@@ -2,11 +2,18 @@ import { Refusal } from '../errors.js';
 import { LOT_DETAILS } from '../schemas/imports.js';
 import { PRODUCT_DEFAULTS } from '../schemas/products.js';
 
+const stockFields = (columns, { tracking }) => {
+  if (columns.batchNo || columns.expiry) {
+    return LOT_DETAILS;
+  }
+  return ['tracking', ...(tracking === 'count' ? ['costPrice'] : LOT_DETAILS)];
+};
+
 /** The fields that a file's new products and lots need, and whose column is missing or among `withGaps`. */
-export const fieldsToAskFor = (columns, withGaps = []) =>
+export const fieldsToAskFor = (columns, defaults, withGaps = []) =>
   [
     ...(columns.name && columns.price ? ['rxRequired', 'taxRate'] : []),
-    ...(columns.qty ? LOT_DETAILS : []),
+    ...(columns.qty || columns.looseQty ? stockFields(columns, defaults) : []),
   ].filter(field => !columns[field] || withGaps.includes(columns[field]));
 
 const NAMING_FIELDS = ['name', 'strength', 'strengthUnit', 'form'];
@@ -27,8 +34,10 @@ const refuseMissingColumns = (columns, [one, other]) => {
 /** The import assumes none of these, least of all that a medicine needs no prescription. */
 export const refuseMissingChoices = ({ columns, priceColumns, defaults }) => {
   refuseMissingColumns(columns, priceColumns);
-  const missing = fieldsToAskFor(columns).find(
-    field => (defaults[field] ?? PRODUCT_DEFAULTS[field]) === undefined,
+  // Where each row says how its stock is kept, only some rows need a lot.
+  const mayLack = field => columns.tracking && ['batchNo', 'expiry'].includes(field);
+  const missing = fieldsToAskFor(columns, defaults).find(
+    field => (defaults[field] ?? PRODUCT_DEFAULTS[field]) === undefined && !mayLack(field),
   );
   if (missing) {
     throw new Refusal(`imports.needs.${missing}`);

@@ -1,56 +1,24 @@
 import Big from 'big.js';
-import { toGtin } from '../barcodes/gtin.js';
-import { Refusal } from '../errors.js';
+import { refuseUnsplittable } from '../products/kinds.js';
 import { refuseLiftedPrescription } from '../products/prescriptionSetting.js';
-import { PRODUCT_DEFAULTS, productSchema } from '../schemas/products.js';
-import { cellText } from '../sheets/cellText.js';
+import { kindNotes, lotsAsKept } from './kindOfGoods.js';
 import { couldBe } from './matchProducts.js';
 import { planLots, unlistedBatches, unsellableNotes } from './planLots.js';
-import { folded } from './productKeys.js';
+import { planProduct } from './planProduct.js';
 import { labelWithCode, refuseMismatch } from './refuseMismatch.js';
-
-const asNumber = value => Big(value).toFixed();
-const COMPARED_AS = {
-  price: asNumber,
-  taxRate: asNumber,
-  barcode: toGtin,
-  sku: sku => folded(sku).replace(/^0+(?=.)/, ''),
-};
-
-const changesTo = (product, details) =>
-  Object.entries(details).flatMap(([field, to]) => {
-    const compared = COMPARED_AS[field] ?? cellText;
-    const from = product[field] ?? null;
-    return compared(to) === compared(from) ? [] : [{ field, from, to }];
-  });
-
-const newProduct = (details, { defaults, newId }) => {
-  const product = Object.fromEntries(
-    Object.keys(productSchema.shape).map(name => [
-      name,
-      details[name] ?? defaults[name] ?? PRODUCT_DEFAULTS[name] ?? null,
-    ]),
-  );
-  const field = ['name', 'price', 'rxRequired'].find(name => product[name] === null);
-  if (field) {
-    throw new Refusal('imports.neededForProduct', {}, { field });
-  }
-  return { ...product, id: newId(), archived: false, batches: [], recalls: [] };
-};
 
 /** What one entry does: its `product` as it will be, the `changes` to the `known` one, its lots and its `notes`. */
 export const planEntry = (entry, catalogue, { role, today, ...forNewProducts }) => {
-  const { details, lots } = entry;
+  const { details } = entry;
   refuseMismatch(entry, catalogue);
 
   const known = catalogue.productOf.get(entry);
-  const changes = known ? changesTo(known, details) : [];
-  const product = known
-    ? { ...known, ...Object.fromEntries(changes.map(({ field, to }) => [field, to])) }
-    : newProduct(details, forNewProducts);
+  const { product, changes } = planProduct(entry, known, catalogue, forNewProducts);
   if (known) {
     refuseLiftedPrescription(role, known, product);
   }
+  refuseUnsplittable(product);
+  const lots = lotsAsKept(entry.lots, product);
 
   const twins =
     known && lots.length === 0
@@ -70,13 +38,14 @@ export const planEntry = (entry, catalogue, { role, today, ...forNewProducts }) 
       ...newCosts.map(({ batch, costPrice }) => ({
         field: 'costPrice',
         batchNo: batch.batchNo,
-        from: asNumber(batch.costPrice),
+        from: Big(batch.costPrice).toFixed(),
         to: costPrice,
       })),
     ],
     notes: [
       ...entry.notes,
       ...notes,
+      ...kindNotes(entry, product, arriving, known ?? forNewProducts.defaults),
       ...unsellableNotes(arriving, product.recalls, today),
       ...(unlisted
         ? [{ code: 'imports.note.namesake', values: { name: labelWithCode(unlisted) } }]

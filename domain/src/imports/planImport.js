@@ -4,6 +4,7 @@ import { problemOf } from '../sheets/problemOf.js';
 import { matchProducts } from './matchProducts.js';
 import { planEntry } from './planEntry.js';
 import { productIndex } from './productIndex.js';
+import { codeKeysOf } from './productKeys.js';
 
 /** What people are shown of an entry, before and after it is saved. */
 const rowOf = ({ lines: [line] }, { known, product, changes, arriving, notes }) => ({
@@ -14,10 +15,11 @@ const rowOf = ({ lines: [line] }, { known, product, changes, arriving, notes }) 
   price: product.price,
   rxRequired: product.rxRequired,
   changes,
-  lots: arriving.map(({ batchNo, expiry, qty, costPrice }) => ({
+  lots: arriving.map(({ batchNo, expiry, qty, looseQty, costPrice }) => ({
     batchNo,
     expiry,
     qty,
+    ...(looseQty > 0 && { looseQty }),
     costPrice,
   })),
   notes,
@@ -36,14 +38,18 @@ const refuseUnreviewed = (row, reviewed) => {
 /**
  * Works out what entries do to the `products` that they may stand for, each with its `recalls` and its `batches` at the branch.
  * Given the rows that were `reviewed`, an entry does what was shown or nothing.
+ * `obstacles` holds, by product id, the refusal of a change that its stock does not allow.
  */
-export const planImport = (entries, { products, columns, reviewed, ...settings }) => {
+export const planImport = (entries, { products, columns, reviewed, obstacles, ...settings }) => {
   const readable = entries.filter(entry => entry.details);
   const index = productIndex(
     products.map(product => ({ ...product })),
     columns,
   );
-  const catalogue = { ...index, ...matchProducts(readable, index) };
+  const claimantOf = new Map(
+    readable.flatMap(entry => codeKeysOf(entry.details).map(key => [key, entry])),
+  );
+  const catalogue = { ...index, claimantOf, ...matchProducts(readable, index) };
   const plan = {
     rows: [],
     refused: [],
@@ -59,6 +65,9 @@ export const planImport = (entries, { products, columns, reviewed, ...settings }
     const planned = planEntry(entry, catalogue, settings);
     const { known, product, arriving, newCosts } = planned;
     const row = rowOf(entry, planned);
+    if (obstacles?.has(product.id)) {
+      throw obstacles.get(product.id);
+    }
     if (reviewed) {
       refuseUnreviewed(row, reviewed);
     }

@@ -1,24 +1,39 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
 import { isSameLot } from '../stock/isSameLot.js';
+import { isNothing } from '../stock/quantity.js';
+import { lotNote } from './lotNote.js';
 import { isSameBatch, mayBeSameBatch } from './productKeys.js';
 
-const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
+const total = (rows, field) => rows.reduce((sum, row) => sum + (row[field] ?? 0), 0);
 
 const isAmong = (others, lot) => others.some(other => isSameBatch(lot, other));
 
 const lacksCostOf = (others, { costPrice }) =>
   !others.some(other => Big(other.costPrice).eq(costPrice));
 
+const keepsQuantityNote = batches => {
+  const [qty, looseQty] = ['qty', 'looseQty'].map(field => total(batches, field));
+  const { batchNo } = batches[0];
+  return looseQty > 0
+    ? lotNote('keepsLoose', { batchNo, qty, looseQty })
+    : lotNote('keepsQuantity', { batchNo, qty });
+};
+
 /** Compares the file's rows of one lot, one for each cost, with that lot's batches. */
 const compareLot = (given, batches) => {
   const { batchNo } = batches[0];
-  const onShelf = batches.filter(batch => batch.qty > 0);
+  const onShelf = batches.filter(batch => !isNothing(batch));
   const stale = onShelf.filter(batch => lacksCostOf(given, batch));
   const [fresh, another] = given.filter(lot => lacksCostOf(onShelf, lot));
 
-  const quantityDiffers = !['qty', 'receivedQty'].some(
-    field => total(batches, field) === total(given, 'qty'),
+  const quantityDiffers = ![
+    ['qty', 'looseQty'],
+    ['receivedQty', 'receivedLooseQty'],
+  ].some(
+    ([packs, loose]) =>
+      total(batches, packs) === total(given, 'qty') &&
+      total(batches, loose) === total(given, 'looseQty'),
   );
   const costDiffers = stale.length > 0 && !given.some(lot => lot.hasMadeUpCost);
   // A delivery's cost is its invoice's, which no file overrules.
@@ -31,11 +46,8 @@ const compareLot = (given, batches) => {
   return {
     newCosts: isCorrection ? stale.map(batch => ({ batch, costPrice: fresh.costPrice })) : [],
     notes: [
-      quantityDiffers && {
-        code: 'imports.note.keepsQuantity',
-        values: { batchNo, qty: total(batches, 'qty') },
-      },
-      costDiffers && !isCorrection && { code: 'imports.note.keepsCost', values: { batchNo } },
+      quantityDiffers && keepsQuantityNote(batches),
+      costDiffers && !isCorrection && lotNote('keepsCost', { batchNo }),
     ].filter(Boolean),
   };
 };
@@ -80,5 +92,7 @@ export const unsellableNotes = (lots, recalls, today) =>
   lots.flatMap(lot => {
     const isRecalled = recalls.some(recall => isSameLot(lot, recall));
     const code = isRecalled ? 'imports.note.recalled' : 'imports.note.expired';
-    return isRecalled || lot.expiry < today ? [{ code, values: { batchNo: lot.batchNo } }] : [];
+    return isRecalled || (lot.expiry && lot.expiry < today)
+      ? [{ code, values: { batchNo: lot.batchNo } }]
+      : [];
   });

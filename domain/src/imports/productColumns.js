@@ -18,7 +18,20 @@ const WORDS = {
   barcode: 'barcode gtin ean ean13 upc codebarres codebarre codeabarres codeean cip13 codecip cip',
   packSize: 'packsize unitsperpack unitesparboite',
   orderMultiple: 'ordermultiple multipledecommande colisage',
+  sellLoose:
+    'soldloose sellloose loosesale loosesales allowloose splitpack splittable vendualunite ventealunite venduaudetail venteaudetail deconditionnable deconditionne',
+  loosePrice:
+    'looseprice looseunitprice pricepertablet pricepertab tabletprice priceperpiece prixaudetail prixparcomprime prixducomprime',
+  tracking: 'stockkeeping tracking stocktracking suividustock suividestock suivi',
+  counterOnly:
+    'counteronly instoreonly hidefromshop aucomptoirseulement comptoirseulement aucomptoiruniquement comptoiruniquement',
+  shelf:
+    'shelf shelflocation shelfno binlocation bin rack rackno location emplacement etagere casier',
+  otherBarcodes:
+    'otherbarcodes otherbarcode additionalbarcodes alternatebarcodes alternatebarcode altbarcode secondbarcode barcode2 ean2 autrescodesbarres autrecodebarres codebarres2 codebarre2',
   qty: 'qty quantity openingstock onhand qtyonhand quantityonhand stockqty stock quantite qte quantiteenstock stockinitial',
+  looseQty:
+    'looseunits looseqty loosequantity loosestock loosetablets loosetabs loose unitesaudetail quantiteaudetail qteaudetail qtedetail unitesenvrac vrac',
   batchNo: 'batchno batchnumber batch lot lotno lotnumber numerodelot nodelot ndelot nolot nlot',
   expiry:
     'expiry expirydate expiration expirationdate expdate expires exp peremption datedeperemption dateperemption datedexpiration dlu dlc',

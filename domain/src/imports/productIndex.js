@@ -1,4 +1,4 @@
-import { barcodeKey, lotKey, NAME_FIELDS, nameKey, skuKey } from './productKeys.js';
+import { codeKeysOf, lotKey, NAME_FIELDS, nameKey } from './productKeys.js';
 import { familyOf } from './sameMedicine.js';
 
 // Bounds the work for a file in which thousands of rows have one name.
@@ -13,7 +13,7 @@ export const productIndex = (products, columns) => {
   const under = key => byKey.get(key) ?? [];
 
   for (const product of products) {
-    const keys = [skuKey, barcodeKey, fullNameKey, familyKey].map(keyOf => keyOf(product));
+    const keys = [...codeKeysOf(product), fullNameKey(product), familyKey(product)];
     for (const key of new Set([...keys, ...product.batches.map(lotKey)])) {
       if (key && under(key).length < MOST_UNDER_KEY) {
         byKey.set(key, [...under(key), product]);
@@ -23,8 +23,7 @@ export const productIndex = (products, columns) => {
 
   return {
     /** The product that has the code, unless an earlier row gave it another. */
-    holderOf: (keyOf, details) =>
-      under(keyOf(details)).find(product => keyOf(product) === keyOf(details)),
+    holderOf: key => under(key).find(product => codeKeysOf(product).includes(key)),
     stockedWith: lots => [
       ...new Set(lots.flatMap(lot => (lot.hasMadeUpLot ? [] : under(lotKey(lot))))),
     ],

@@ -4,7 +4,7 @@ import { isNumber } from '../sheets/findHeader.js';
 import { readRows } from '../sheets/readRows.js';
 import { contradiction, joinRows, refuseMisfit } from './joinRows.js';
 import { refuseMissingChoices } from './missingChoices.js';
-import { barcodeKey, hasCode, nameKey, skuKey } from './productKeys.js';
+import { codeKeysOf, hasCode, nameKey } from './productKeys.js';
 import { rowReader } from './rowReader.js';
 
 /** Sorts rows into `groups`, one for each product, so that no two groups have the same code. */
@@ -21,7 +21,7 @@ const productGroups = () => {
   };
 
   const addByCode = row => {
-    const keys = [skuKey(row.details), barcodeKey(row.details)].filter(Boolean);
+    const keys = codeKeysOf(row.details);
     const [group = [], another] = new Set(keys.map(key => byKey.get(key)).filter(Boolean));
     if (another) {
       throw new Refusal('imports.codeOnLine', { line: another[0].line, name: another[0].name });

@@ -1,13 +1,13 @@
 import { Refusal } from '../errors.js';
 import { productLabel } from '../products/productLabel.js';
 import { couldBe, hasSamePrice, keepsCodes, sharesLot } from './matchProducts.js';
-import { CODE_KEYS, hasCode, mayBeSameBatch } from './productKeys.js';
+import { codesOf, hasCode, mayBeSameBatch } from './productKeys.js';
 import { familyOf, isSameMedicine, isWithinSlip } from './sameMedicine.js';
 
 /** A product's name, with the code that tells it from its namesakes. */
 export const labelWithCode = product =>
   hasCode(product)
-    ? `${productLabel(product)} (${product.sku ?? product.barcode})`
+    ? `${productLabel(product)} (${codesOf(product)[0].code})`
     : productLabel(product);
 
 const refuseRepeat = (product, { entryOf }) => {
@@ -21,8 +21,8 @@ const refuseTakenCodes = (entry, catalogue) => {
   const { details } = entry;
   const product = catalogue.productOf.get(entry);
 
-  for (const [field, keyOf] of Object.entries(CODE_KEYS)) {
-    const holder = catalogue.holderOf(keyOf, details);
+  for (const { field, code, key } of codesOf(details)) {
+    const holder = catalogue.holderOf(key);
     if (holder && holder !== product) {
       const isOther = !isSameMedicine(holder, details);
       if (!product && !isOther && keepsCodes(entry, holder)) {
@@ -30,10 +30,7 @@ const refuseTakenCodes = (entry, catalogue) => {
       }
       throw new Refusal(
         !product && isOther ? 'imports.otherMedicine' : 'products.codeTaken',
-        {
-          code: details[field],
-          name: [productLabel(holder), holder.form].filter(Boolean).join(', '),
-        },
+        { code, name: [productLabel(holder), holder.form].filter(Boolean).join(', ') },
         { field },
       );
     }

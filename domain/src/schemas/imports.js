@@ -11,6 +11,7 @@ export const IMPORT_FIELDS = {
   ...productSchema.shape,
   ...lotSchema.shape,
   qty: unitCount,
+  looseQty: unitCount,
   reorderLevel: unitCount,
 };
 
@@ -20,7 +21,7 @@ export const LOT_DETAILS = ['batchNo', 'expiry', 'costPrice'];
 export const importChoicesSchema = z.object({
   columns: columnsSchema(Object.keys(IMPORT_FIELDS)),
   defaults: optionalFields(
-    ['form', 'category', 'taxRate', 'packSize', 'orderMultiple', ...LOT_DETAILS],
+    ['form', 'category', 'taxRate', 'packSize', 'orderMultiple', 'tracking', ...LOT_DETAILS],
     field => IMPORT_FIELDS[field],
   )
     .extend({ rxRequired: optional(flag) })

@@ -25,6 +25,20 @@ const wholeBarcode = barcode.refine(
   because('products.roundedCode'),
 );
 
+const BETWEEN_CODES = /[,;|]|(?<=\d{8})[\s/]+(?=\d{8})/;
+
+/** A list, or one text with the codes set apart. */
+const barcodeList = z
+  .union([z.array(z.string()), z.string()])
+  .transform(codes => String(codes).split(BETWEEN_CODES))
+  .transform(codes => codes.filter(code => code.trim()))
+  .refine(
+    codes => codes.length <= MOST_OTHER_BARCODES,
+    because('products.tooManyBarcodes', { limit: MOST_OTHER_BARCODES }),
+  )
+  .transform(codes => codes.map(code => wholeBarcode.safeParse(code).data))
+  .refine(codes => codes.every(Boolean), because('products.unreadableBarcodes'));
+
 export const productSchema = z.object({
   name: text(300),
   genericName: optional(text(300)),
@@ -38,28 +52,29 @@ export const productSchema = z.object({
   barcode: optional(wholeBarcode),
   packSize: quantity,
   orderMultiple: quantity,
+  sellLoose: z.boolean(),
+  loosePrice: optional(amount),
+  tracking: z.enum(TRACKINGS),
+  counterOnly: z.boolean(),
+  shelf: optional(text(100)),
+  otherBarcodes: barcodeList,
 });
 
-const furtherDetails = z
-  .object({
-    sellLoose: z.boolean(),
-    loosePrice: optional(amount),
-    tracking: z.enum(TRACKINGS),
-    counterOnly: z.boolean(),
-    shelf: optional(text(40)),
-    otherBarcodes: z.array(wholeBarcode).max(MOST_OTHER_BARCODES),
-  })
-  .partial();
-
-export const PRODUCT_DEFAULTS = { taxRate: '0', packSize: 1, orderMultiple: 1 };
+export const PRODUCT_DEFAULTS = {
+  taxRate: '0',
+  packSize: 1,
+  orderMultiple: 1,
+  sellLoose: false,
+  tracking: 'lot',
+  counterOnly: false,
+  otherBarcodes: [],
+};
 
 export const newProductSchema = productSchema
-  .partial({ taxRate: true, packSize: true, orderMultiple: true })
-  .extend({ id, ...furtherDetails.shape });
+  .partial(Object.fromEntries(Object.keys(PRODUCT_DEFAULTS).map(field => [field, true])))
+  .extend({ id });
 
-export const productChangesSchema = productSchema
-  .extend({ archived: z.boolean(), ...furtherDetails.shape })
-  .partial();
+export const productChangesSchema = productSchema.extend({ archived: z.boolean() }).partial();
 
 export const productQuerySchema = branchPageQuery.extend({
   q: optional(text(300)),

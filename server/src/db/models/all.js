@@ -20,6 +20,8 @@ export { Settlement } from './balances/Settlement.js';
 
 export { Product } from './catalogue/Product.js';
 export { ProductWord } from './catalogue/ProductWord.js';
+export { Repricing } from './catalogue/Repricing.js';
+export { RepricingLine } from './catalogue/RepricingLine.js';
 
 export { DailyStockChange } from './stock/DailyStockChange.js';
 export { HeldLot } from './stock/HeldLot.js';

@@ -12,6 +12,7 @@ export const Product = defineModel(
     strength: optional(DataTypes.TEXT),
     category: optional(DataTypes.TEXT),
     price: required(DataTypes.DECIMAL),
+    priceChangedAt: optional(DataTypes.DATE),
     taxRate: required(DataTypes.DECIMAL, 0),
     rxRequired: required(DataTypes.BOOLEAN),
     sku: optional(DataTypes.TEXT),

@@ -5,13 +5,25 @@ import { publish } from '../../../realtime/publish.js';
 
 // What the form and the import both do around a change of products.
 
+const isSamePrice = (one, other) => (one && other ? Big(one).eq(other) : !one && !other);
+
+/** When a product's price was last changed, once this change is saved. */
+export const priceChangedAtAfter = (before, after) =>
+  isSamePrice(before.price, after.price) && isSamePrice(before.loosePrice, after.loosePrice)
+    ? before.priceChangedAt
+    : new Date();
+
 /** The `{action, details}` that the audit log keeps of a change to a product. */
 export const auditedChanges = (before, after) => {
   const name = productLabel(after);
   return [
-    !Big(before.price).eq(after.price) && {
+    !isSamePrice(before.price, after.price) && {
       action: 'product.repriced',
       details: { name, oldPrice: before.price, newPrice: after.price },
+    },
+    !isSamePrice(before.loosePrice, after.loosePrice) && {
+      action: 'product.repricedLoose',
+      details: { name, oldPrice: before.loosePrice, newPrice: after.loosePrice },
     },
     before.rxRequired !== after.rxRequired && {
       action: after.rxRequired ? 'product.rxRequired' : 'product.rxLifted',

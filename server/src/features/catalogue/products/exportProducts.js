@@ -2,6 +2,16 @@ import { productSchema } from '@ambervial/domain/schemas/products';
 import { csvReply } from '../../../documents/csvReply.js';
 import { findProducts } from '../search/findProducts.js';
 
+const cellOf = (field, value, t) => {
+  if (typeof value === 'boolean') {
+    return t(value ? 'products.yes' : 'products.no');
+  }
+  if (field === 'tracking') {
+    return t(`products.tracking.${value}`);
+  }
+  return Array.isArray(value) ? value.join(', ') : value;
+};
+
 /** The products on sale, under headers that the import knows. */
 export const exportProducts = ({ tenantId }, { t, language }) =>
   csvReply({
@@ -9,11 +19,8 @@ export const exportProducts = ({ tenantId }, { t, language }) =>
     language,
     columns: Object.keys(productSchema.shape).map(field => ({
       title: t(`products.field.${field}`),
-      value: product =>
-        field === 'rxRequired'
-          ? t(product.rxRequired ? 'products.yes' : 'products.no')
-          : product[field],
-      isNumber: ['price', 'taxRate'].includes(field),
+      value: product => cellOf(field, product[field], t),
+      isNumber: ['price', 'loosePrice', 'taxRate'].includes(field),
     })),
     readPage: page => findProducts({ tenantId }, page),
   });

@@ -9,7 +9,12 @@ import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { Product } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
-import { announceStockKeeping, auditedChanges, publishProducts } from './catalogueChanges.js';
+import {
+  announceStockKeeping,
+  auditedChanges,
+  priceChangedAtAfter,
+  publishProducts,
+} from './catalogueChanges.js';
 import { findOwnProduct } from './findOwnProduct.js';
 import { lockCatalogue } from './queries.js';
 import { refuseTakenCodes } from './refuseTakenCodes.js';
@@ -58,7 +63,8 @@ export const updateProduct = (staff, id, changes) =>
     const before = product.toJSON();
     refuseBeyondRole(staff, before, changes);
 
-    await saveChecked(product, withExactPrices(staff, changes));
+    const priceChangedAt = priceChangedAtAfter(before, { ...before, ...changes });
+    await saveChecked(product, { ...withExactPrices(staff, changes), priceChangedAt });
     await announceStockKeeping(staff, [{ before, after: product.toJSON() }]);
     for (const { action, details } of auditedChanges(before, product)) {
       await audit(staff, action, product, details);

@@ -1,4 +1,5 @@
 import { toGtin } from '@ambervial/domain/barcodes/gtin';
+import { barcodesOf } from '@ambervial/domain/products/barcodesOf';
 import { queryRows, sql } from '../../../db/query.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
@@ -11,7 +12,7 @@ const distinct = values => [...new Set(values.filter(Boolean))];
 export const findPossibleMatches = ({ tenantId, branch }, entries) => {
   const keys = entries
     .flatMap(entry => entry.details ?? [])
-    .map(({ sku, barcode, name }) => ({ sku, gtin: toGtin(barcode), name }));
+    .flatMap(details => [details, ...barcodesOf(details).map(code => ({ gtin: toGtin(code) }))]);
   const lots = entries.flatMap(entry => entry.lots ?? []);
 
   return queryRows(sql`
@@ -22,6 +23,7 @@ export const findPossibleMatches = ({ tenantId, branch }, entries) => {
       SELECT product.* FROM given, LATERAL (
         SELECT * FROM products WHERE upper(sku) = given.sku
         UNION ALL SELECT * FROM products WHERE gtin = given.gtin
+        UNION ALL SELECT * FROM products WHERE given.gtin IS NOT NULL AND other_gtins @> ARRAY[given.gtin]
         UNION ALL SELECT * FROM products WHERE tenant_id = ${tenantId} AND sort_name BETWEEN given.name AND given.name || '!'
         OFFSET 0 -- During a first import the planner takes the catalogue for empty, and would read all of it for each row.
       ) product WHERE tenant_id = ${tenantId}
@@ -32,8 +34,9 @@ export const findPossibleMatches = ({ tenantId, branch }, entries) => {
           AND batch_no = ANY(${distinct(lots.map(lot => !lot.hasMadeUpLot && lot.batchNo))}::text[])
         LIMIT ${lots.length * MOST_BATCHES_PER_LOT}))
     )
-    SELECT DISTINCT ON (id) id, name, generic_name, form, strength, category, price, tax_rate,
-      rx_required, sku, barcode, pack_size, order_multiple, archived,
+    SELECT DISTINCT ON (id) id, name, generic_name, form, strength, category, price, price_changed_at, tax_rate,
+      rx_required, sku, barcode, other_barcodes, shelf, pack_size, order_multiple,
+      sell_loose, loose_price, tracking, counter_only, archived,
       (SELECT true FROM stock_batches WHERE product_id = p.id LIMIT 1) AS was_stocked,
       (SELECT reorder_level FROM stock_levels WHERE branch_id = ${branch?.id} AND product_id = p.id)
     FROM matches p`);
@@ -42,11 +45,12 @@ export const findPossibleMatches = ({ tenantId, branch }, entries) => {
 /** The products' batches at the branch. One `isImported` if nothing but imports brought its units. */
 export const batchesOf = ({ tenantId, branch }, productIds) =>
   queryRows(sql`
-    SELECT b.id, b.product_id, batch_no, expiry, cost_price, qty, quarantined_qty, arrivals.*,
+    SELECT b.id, b.product_id, batch_no, expiry, cost_price, qty, loose_qty, quarantined_qty, arrivals.*,
       has_units AND batch_no IN (
         SELECT choices #>> '{defaults,batchNo}' FROM product_imports WHERE tenant_id = ${tenantId}) AS has_made_up_lot
     FROM stock_batches b, LATERAL (
-      SELECT coalesce(sum(delta), 0)::int AS received_qty, bool_and(i.id IS NOT NULL) AS is_imported
+      SELECT coalesce(sum(delta), 0)::int AS received_qty, coalesce(sum(loose_delta), 0)::int AS received_loose_qty,
+        bool_and(i.id IS NOT NULL) AS is_imported
       FROM stock_moves m LEFT JOIN product_imports i ON i.id = m.ref_id
       WHERE (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
         AND (reason = 'receive' OR reason = 'transfer' AND delta > 0)

@@ -17,7 +17,7 @@ export const productImport = z
   })
   .meta({ id: 'ProductImport' });
 
-const fieldValue = z.union([z.string(), z.number(), z.boolean()]).nullable();
+const fieldValue = z.union([z.string(), z.number(), z.boolean(), z.array(z.string())]).nullable();
 
 const change = z.object({
   field: z.string(),
@@ -29,7 +29,12 @@ const change = z.object({
 export const importRow = z.object({
   ...fieldsOf(ImportRow, 'line name outcome price rxRequired'),
   changes: z.array(change),
-  lots: z.array(z.object(fieldsOf(StockBatch, 'batchNo expiry qty costPrice'))),
+  lots: z.array(
+    z.object({
+      ...fieldsOf(StockBatch, 'batchNo expiry qty costPrice'),
+      looseQty: z.int().optional(),
+    }),
+  ),
   notes: z.array(rowProblem.omit({ field: true })),
 });
 

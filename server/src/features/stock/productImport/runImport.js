@@ -42,7 +42,7 @@ const runFile = async run => {
     choices,
     currency,
   });
-  if ((columns.qty || columns.reorderLevel) && !run.branch) {
+  if ((columns.qty || columns.looseQty || columns.reorderLevel) && !run.branch) {
     throw new Refusal('imports.needs.branch');
   }
 

@@ -1,6 +1,13 @@
 import { productSchema } from '@ambervial/domain/schemas/products';
+import { removalOf } from '@ambervial/domain/stock/adjustments';
+import { heldOf, unquarantinedOf } from '@ambervial/domain/stock/batchParts';
+import { isNothing, leftAfter } from '@ambervial/domain/stock/quantity';
 import { Product } from '../../../db/models/index.js';
-import { auditedChanges } from '../../catalogue/products/catalogueChanges.js';
+import {
+  announceStockKeeping,
+  auditedChanges,
+  priceChangedAtAfter,
+} from '../../catalogue/products/catalogueChanges.js';
 import { auditAll } from '../../identity/audit/audit.js';
 import { addStock, moveStock } from '../ledger/ledger.js';
 import { lockStock } from '../ledger/lockStock.js';
@@ -8,10 +15,19 @@ import { setReorderLevels } from '../ledger/reorderLevels.js';
 
 const saveProducts = async (staff, { created, updated }) => {
   // Known products go first, since one whose code is corrected frees that code for a new one.
-  const products = [...updated.map(({ after }) => after), ...created];
+  const products = [
+    ...updated.map(({ before, after }) => ({
+      ...after,
+      priceChangedAt: priceChangedAtAfter(before, after),
+    })),
+    ...created,
+  ];
   await Product.bulkCreate(
     products.map(product => ({ ...product, tenantId: staff.tenantId })),
-    { updateOnDuplicate: Object.keys(productSchema.shape), returning: false },
+    {
+      updateOnDuplicate: [...Object.keys(productSchema.shape), 'priceChangedAt'],
+      returning: false,
+    },
   );
   const changes = updated.flatMap(({ before, after }) =>
     auditedChanges(before, after).map(change => ({ ...change, id: after.id })),
@@ -24,9 +40,11 @@ const lotsAtNewCost = (stock, newCosts) =>
   newCosts
     .map(({ batch: { id, productId }, costPrice }) => {
       const batch = stock.get(productId).batches.find(locked => locked.id === id);
-      return { ...batch, costPrice, qty: batch.qty - batch.quarantinedQty - batch.heldQty };
+      const { batchNo, expiry, packSize } = batch;
+      const quantity = leftAfter(unquarantinedOf(batch), heldOf(batch), packSize);
+      return { ...quantity, batch, productId, batchNo, expiry, costPrice };
     })
-    .filter(lot => lot.qty > 0);
+    .filter(lot => lot.qty >= 0 && !isNothing(lot));
 
 const saveStock = async ({ id, staff, branch }, { lots, newCosts, reorderLevels }) => {
   const cause = { reason: 'receive', refId: id };
@@ -49,7 +67,7 @@ const saveStock = async ({ id, staff, branch }, { lots, newCosts, reorderLevels 
   if (rebooked.length > 0) {
     await moveStock(
       staff,
-      rebooked.map(lot => ({ batchId: lot.id, delta: -lot.qty })),
+      rebooked.map(lot => removalOf(lot.batch, lot)),
       cause,
     );
   }
@@ -58,5 +76,6 @@ const saveStock = async ({ id, staff, branch }, { lots, newCosts, reorderLevels 
 /** Stock comes last, so that the tills wait for these batches as briefly as can be. */
 export const savePlan = async (run, plan) => {
   await saveProducts(run.staff, plan);
+  await announceStockKeeping(run.staff, plan.updated);
   await saveStock(run, plan);
 };

@@ -14,7 +14,14 @@ const NO_COLUMNS = Object.fromEntries(Object.keys(IMPORT_FIELDS).map(field => [f
 
 const firstAnswers = ({ columns, priceColumns }) => ({
   columns: { ...NO_COLUMNS, ...(priceColumns.length > 1 && { price: undefined }), ...columns },
-  defaults: { rxRequired: null, taxRate: '0', batchNo: '', expiry: '', costPrice: '' },
+  defaults: {
+    rxRequired: null,
+    taxRate: '0',
+    tracking: 'lot',
+    batchNo: '',
+    expiry: '',
+    costPrice: '',
+  },
 });
 
 const ImportColumnsForm = ({ file, preview, answers, onHasHeader }) => {
@@ -28,7 +35,7 @@ const ImportColumnsForm = ({ file, preview, answers, onHasHeader }) => {
     defaultValues: answers ?? firstAnswers(preview),
     onSubmit: async ({ columns, defaults: typed }, { id }) => {
       const defaults = Object.fromEntries(
-        fieldsToAskFor(columns, withGaps).map(field => [field, typed[field]]),
+        fieldsToAskFor(columns, typed, withGaps).map(field => [field, typed[field]]),
       );
       refuseMissingChoices({ columns, priceColumns, defaults });
       await review({ id, branchId: branch.id, file, hasHeader, columns, defaults }).unwrap();

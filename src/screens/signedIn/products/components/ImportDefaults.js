@@ -1,6 +1,8 @@
 import { fieldsToAskFor } from '@ambervial/domain/imports/missingChoices';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Field, MoneyInput, Section } from '../../../../components';
+import { Banner, ChoiceInput, Field, MoneyInput, Section } from '../../../../components';
+import { useOptions } from '../../../../hooks/useOptions';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PrescriptionInput from './PrescriptionInput';
 
@@ -8,10 +10,12 @@ import PrescriptionInput from './PrescriptionInput';
 const ImportDefaults = ({ columns, withGaps }) => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
-  const fields = fieldsToAskFor(columns, withGaps);
+  const tracking = useWatch({ name: 'defaults.tracking' });
+  const fields = fieldsToAskFor(columns, { tracking }, withGaps);
   const inputs = {
     rxRequired: { as: PrescriptionInput },
     taxRate: { kind: 'decimal', suffix: '%' },
+    tracking: { as: ChoiceInput, options: useOptions('products.tracking', ['lot', 'count']) },
     batchNo: { kind: 'code' },
     expiry: { kind: 'code' },
     costPrice: { as: MoneyInput },
@@ -36,7 +40,7 @@ const ImportDefaults = ({ columns, withGaps }) => {
       )}
       <Banner
         icon="package-variant-closed"
-        message={t(columns.qty ? 'imports.stockGoesTo' : 'imports.noStock', {
+        message={t(columns.qty || columns.looseQty ? 'imports.stockGoesTo' : 'imports.noStock', {
           branch: branch.name,
         })}
       />

@@ -1,3 +1,4 @@
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -8,8 +9,14 @@ const ImportRow = ({ row }) => {
   const { t } = useTranslation();
   const format = useFormat();
 
+  const yesOrNo = isYes => t(isYes ? 'products.yes' : 'products.no');
   const formats = {
     price: format.money,
+    loosePrice: format.money,
+    sellLoose: yesOrNo,
+    counterOnly: yesOrNo,
+    tracking: tracking => t(`products.tracking.${tracking}`),
+    otherBarcodes: codes => codes.join(', '),
     costPrice: format.unitCost,
     taxRate: rate => format.percent(rate / 100, 4),
     rxRequired: isRequired =>
@@ -18,12 +25,21 @@ const ImportRow = ({ row }) => {
   const describeChange = ({ field, batchNo, from, to }) => {
     const shown = formats[field] ?? String;
     const label = t(`products.field.${field}`);
-    return t(from === null ? 'imports.filledIn' : 'imports.change', {
+    return t(from === null || from.length === 0 ? 'imports.filledIn' : 'imports.change', {
       field: batchNo ? `${label} (${batchNo})` : label,
       from: from !== null && shown(from),
       to: shown(to),
     });
   };
+  const describeLot = ({ batchNo, expiry, qty, looseQty, costPrice }) =>
+    t(batchNo ? 'imports.lot' : 'imports.stockWithoutLot', {
+      quantity: looseQty
+        ? describeQuantity({ qty, looseQty }, t)
+        : t('imports.packs', { count: qty }),
+      batchNo,
+      expiry: expiry && format.date(expiry),
+      cost: format.unitCost(costPrice),
+    });
   const subtitle =
     outcome === 'created'
       ? `${formats.price(row.price)} · ${formats.rxRequired(row.rxRequired)}`
@@ -45,14 +61,9 @@ const ImportRow = ({ row }) => {
           {describeChange(change)}
         </Text>
       ))}
-      {lots.map(({ batchNo, expiry, qty, costPrice }, place) => (
+      {lots.map((lot, place) => (
         <Text key={place} variant="secondary">
-          {t('imports.lot', {
-            count: qty,
-            batchNo,
-            expiry: format.date(expiry),
-            cost: format.unitCost(costPrice),
-          })}
+          {describeLot(lot)}
         </Text>
       ))}
       {notes.map((note, place) => (
