@@ -10,6 +10,7 @@ import posScreens from '../screens/signedIn/pos/screens';
 import procurementScreens from '../screens/signedIn/procurement/screens';
 import productScreens from '../screens/signedIn/products/screens';
 import reportScreens from '../screens/signedIn/reports/screens';
+import repricingScreens from '../screens/signedIn/repricing/screens';
 import reviewScreens from '../screens/signedIn/review/screens';
 import supplierScreens from '../screens/signedIn/suppliers/screens';
 import Rail from './Rail';
@@ -22,6 +23,7 @@ const SCREENS = {
   ...orderQueueScreens,
   ...inventoryScreens,
   ...productScreens,
+  ...repricingScreens,
   ...procurementScreens,
   ...supplierScreens,
   ...financeScreens,

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { checkDigitOf } from '@ambervial/domain/barcodes/gtin';
+import { isService } from '@ambervial/domain/products/kinds';
 import { addDays, DAY_MS } from '@ambervial/domain/time';
 import Big from 'big.js';
 import Papa from 'papaparse';
@@ -16,12 +17,33 @@ const CATALOGUE = Papa.parse(readFileSync(new URL('../catalogue.csv', import.met
 const SUPPLIERS = [
   {
     name: 'Northline Wholesale',
-    contact: 'Ruth Adeyemi, +1 207 555 0142',
-    terms: '30 days, delivers Tuesday and Friday',
+    contact: 'Ruth Adeyemi',
+    phone: '+1 207 555 0142',
+    email: 'accounts@northline.test',
+    daysToPay: 30,
+    terms: 'Delivers Tuesday and Friday',
   },
-  { name: 'Atlantic Generics', contact: 'orders@atlantic-generics.test', terms: '45 days' },
-  { name: 'Beacon Health Supplies', contact: 'Marc Duval, +1 207 555 0168', terms: 'On delivery' },
+  { name: 'Atlantic Generics', email: 'orders@atlantic-generics.test', daysToPay: 45 },
+  {
+    name: 'Beacon Health Supplies',
+    contact: 'Marc Duval',
+    phone: '+1 207 555 0168',
+    daysToPay: 0,
+    terms: 'Cash on delivery',
+  },
 ];
+
+const PARTICULARS = {
+  Paracetamol: { sellLoose: true },
+  Amoxicillin: { sellLoose: true },
+  'Ibuprofen Forte': { sellLoose: true, loosePrice: '0.30' },
+  Ibuprofen: { otherBarcodes: ['2009000000018'] },
+  Pseudoephedrine: { counterOnly: true, shelf: 'Behind the counter' },
+  'Walking stick': { tracking: 'count', genericName: null, shelf: 'By the door' },
+  'Blood pressure check': { tracking: 'none', genericName: null, form: null, shelf: null },
+};
+
+const CATEGORIES = [...new Set(CATALOGUE.map(row => row.category))];
 
 const OUT_OF_STOCK = ['Salbutamol', 'Melatonin', 'Permethrin'];
 const RUNNING_LOW = ['Azithromycin', 'Insulin glargine', 'Loratadine', 'Omeprazole', 'Zinc'];
@@ -35,6 +57,9 @@ const barcodeOf = index => {
   return digits + checkDigitOf(digits);
 };
 
+const shelfOf = ({ category }, index) =>
+  `${'ABCDEFGHJKLMN'[CATEGORIES.indexOf(category)]}${(index % 4) + 1}`;
+
 const addProducts = ({ tenant }, rows) =>
   Product.bulkCreate(
     rows.map((row, index) => ({
@@ -46,6 +71,8 @@ const addProducts = ({ tenant }, rows) =>
       taxRate: row.rx === 'yes' ? '0' : '5.5',
       sku: `P${1001 + index}`,
       barcode: barcodeOf(index),
+      shelf: shelfOf(row, index),
+      ...PARTICULARS[row.name],
     })),
   );
 
@@ -65,7 +92,7 @@ const openingBatches = (product, branch, supplier) =>
 const stockUp = async (staff, { branches }, products, suppliers = []) => {
   for (const branch of branches) {
     const lines = products.flatMap((product, index) =>
-      OUT_OF_STOCK.includes(product.name)
+      OUT_OF_STOCK.includes(product.name) || isService(product)
         ? []
         : openingBatches(product, branch, suppliers[index % suppliers.length]),
     );

@@ -9,6 +9,7 @@ import inventoryMessages from '@ambervial/domain/messages/en/inventory.json';
 import medicinesMessages from '@ambervial/domain/messages/en/medicines.json';
 import messagingMessages from '@ambervial/domain/messages/en/messaging.json';
 import ordersMessages from '@ambervial/domain/messages/en/orders.json';
+import pricesMessages from '@ambervial/domain/messages/en/prices.json';
 import procurementMessages from '@ambervial/domain/messages/en/procurement.json';
 import productsMessages from '@ambervial/domain/messages/en/products.json';
 import recallsMessages from '@ambervial/domain/messages/en/recalls.json';
@@ -34,6 +35,7 @@ import messaging from './messaging.json';
 import orderQueue from './orderQueue.json';
 import orders from './orders.json';
 import pos from './pos.json';
+import prices from './prices.json';
 import procurement from './procurement.json';
 import products from './products.json';
 import programs from './programs.json';
@@ -59,6 +61,7 @@ export default [
     medicines: medicinesMessages,
     messaging: messagingMessages,
     orders: ordersMessages,
+    prices: pricesMessages,
     procurement: procurementMessages,
     products: productsMessages,
     recalls: recallsMessages,
@@ -86,6 +89,7 @@ export default [
     orderQueue,
     orders,
     pos,
+    prices,
     procurement,
     products,
     programs,

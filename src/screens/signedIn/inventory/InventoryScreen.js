@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useStockCountsQuery } from '../../../api/stock';
 import { BranchPicker, Screen, Tabs } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import BelowCostBanner from '../prices/components/BelowCostBanner';
+import RepriceButton from '../prices/components/RepriceButton';
+import PricesTab from '../prices/PricesTab';
 import ProductActions from '../products/components/ProductActions';
 import RecallButton from '../recalls/components/RecallButton';
 import RecallsTab from '../recalls/RecallsTab';
@@ -19,6 +22,7 @@ const TABS = {
   low: STOCK,
   out: STOCK,
   expiring: STOCK,
+  prices: { Tab: PricesTab, Actions: RepriceButton },
   stocktakes: { Tab: StocktakesTab, Actions: StartStocktakeButton },
   transfers: { Tab: TransfersTab, Actions: SendStockButton },
   recalls: { Tab: RecallsTab, Actions: RecallButton },
@@ -31,6 +35,7 @@ const InventoryScreen = ({ navigation, route }) => {
   const { currentData: counts = {} } = useStockCountsQuery({ branchId: branch.id });
   const { tab = 'all', ...open } = route.params ?? {};
   const { Tab, Actions } = TABS[tab];
+  const openTab = next => navigation.replaceParams({ tab: next });
   useFreshStock();
 
   return (
@@ -47,10 +52,11 @@ const InventoryScreen = ({ navigation, route }) => {
             count: counts[value] > MOST_COUNTED ? `${MOST_COUNTED}+` : counts[value],
           }))}
           value={tab}
-          onChange={next => navigation.replaceParams({ tab: next })}
+          onChange={openTab}
         />
       }
     >
+      {tab === 'all' && <BelowCostBanner onPress={() => openTab('prices')} />}
       <Tab key={branch.id} tab={tab} {...open} onOpen={navigation.setParams} />
     </Screen>
   );

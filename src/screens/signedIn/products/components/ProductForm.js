@@ -19,12 +19,18 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import { useTwinCheck } from '../../twins/useTwinCheck';
 import ArchiveButton from './ArchiveButton';
+import BelowCostNote from './BelowCostNote';
 import CategoryInput from './CategoryInput';
+import FurtherDetails from './FurtherDetails';
 import PrescriptionInput from './PrescriptionInput';
 import ProductTwinDialog from './ProductTwinDialog';
 
-const valuesOf = product =>
-  Object.fromEntries(Object.keys(productSchema.shape).map(field => [field, product[field] ?? '']));
+const valuesOf = product => ({
+  ...Object.fromEntries(
+    Object.keys(productSchema.shape).map(field => [field, product[field] ?? '']),
+  ),
+  otherBarcodes: product.otherBarcodes.join(', '),
+});
 
 const ProductForm = ({ product }) => {
   const { t } = useTranslation();
@@ -73,6 +79,7 @@ const ProductForm = ({ product }) => {
         <Field {...named('price')} as={MoneyInput} hint={t('products.hint.price')} />
         <Field {...named('taxRate')} kind="decimal" suffix="%" />
       </Panes>
+      {product && <BelowCostNote product={product} field="price" />}
       <Panes compact>
         <Field {...named('sku')} kind="code" hint={t('products.hint.sku')} />
         <Row gap={1} align="flex-start">
@@ -89,6 +96,7 @@ const ProductForm = ({ product }) => {
         <Field {...named('orderMultiple')} kind="whole" hint={t('products.hint.orderMultiple')} />
       </Panes>
       <Field {...named('category')} as={CategoryInput} />
+      <FurtherDetails product={product} />
       {question && <ProductTwinDialog {...question} form={form} />}
     </FormScreen>
   );

@@ -1,0 +1,36 @@
+import { api, pagedQuery } from './api';
+
+const withCosts = { providesTags: ['product', 'stock'] };
+
+export const {
+  useBelowCostInfiniteQuery,
+  useProductCostQuery,
+  useRecentRepricingsQuery,
+  useRepricingQuery,
+  useRepricingLinesInfiniteQuery,
+  usePreviewRepricingMutation,
+  useApplyRepricingMutation,
+  useUndoRepricingMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    belowCost: pagedQuery(build, '/products-below-cost', withCosts),
+    productCost: build.query({ query: id => `/products/${id}/cost`, ...withCosts }),
+    recentRepricings: build.query({
+      query: () => ({ url: '/repricings', params: { limit: 10 } }),
+      providesTags: ['product'],
+    }),
+    repricing: build.query({ query: id => `/repricings/${id}`, providesTags: ['product'] }),
+    repricingLines: pagedQuery(build, id => ({ url: `/repricings/${id}/lines` })),
+    previewRepricing: build.mutation({
+      query: body => ({ url: '/repricings', method: 'POST', body }),
+    }),
+    applyRepricing: build.mutation({
+      query: id => ({ url: `/repricings/${id}/apply`, method: 'POST' }),
+      invalidatesTags: ['product'],
+    }),
+    undoRepricing: build.mutation({
+      query: id => ({ url: `/repricings/${id}/undo`, method: 'POST' }),
+      invalidatesTags: ['product'],
+    }),
+  }),
+});
