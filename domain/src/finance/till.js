@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { Conflict, Refusal } from '../errors.js';
-import { exactMoney, toMoney } from '../money.js';
+import { exactMoney, sumOf, toMoney } from '../money.js';
 
 export const EXPENSE_CATEGORIES = [
   'supplies',
@@ -16,10 +16,20 @@ export const EXPENSE_METHODS = ['cash', 'mobile_money', 'card', 'bank'];
 
 const cashOf = ({ methods }) => methods.find(({ method }) => method === 'cash');
 
-export const expectedCashOf = (till, currency) => {
-  const { taken, refunded, spent } = cashOf(till);
-  return toMoney(Big(till.openingFloat).plus(taken).minus(refunded).minus(spent), currency);
+const cashMoves = till => {
+  const { taken, refunded, spent, paidToSuppliers } = cashOf(till);
+  const paidOut = (name, amount) => ({ name, amount: Big(0).minus(amount) });
+  return [
+    { name: 'openingFloat', amount: till.openingFloat },
+    { name: 'cashTaken', amount: taken },
+    paidOut('cashRefunded', refunded),
+    paidOut('cashSpent', spent),
+    ...(paidToSuppliers ? [paidOut('cashToSuppliers', paidToSuppliers)] : []),
+  ];
 };
+
+export const expectedCashOf = (till, currency) =>
+  toMoney(sumOf(cashMoves(till).map(move => move.amount)), currency);
 
 export const cashDifference = (countedCash, expectedCash, currency) =>
   toMoney(Big(countedCash).minus(expectedCash), currency);
@@ -45,7 +55,7 @@ export const checkFloatDate = (date, days) => {
 };
 
 /**
- * The day whose close counts an expense, or null for none. Cash that left on a closed day was already missing from
+ * The day whose close counts money paid out, or null for none. Cash that left on a closed day was already missing from
  * that day's count, so it must not lower a later one.
  */
 export const tillDateOf = ({ date, method, fromDrawer }, days, today) => {
@@ -57,6 +67,20 @@ export const tillDateOf = ({ date, method, fromDrawer }, days, today) => {
     return days.openDate;
   }
   return date <= days.closedThrough || date < days.openedOn ? null : date;
+};
+
+export const isInOpenTill = ({ tillDate }, { closedThrough }) =>
+  Boolean(tillDate) && (!closedThrough || tillDate > closedThrough);
+
+/**
+ * The day whose close counts a payment's cancellation, or null for none. A closed day's count already showed the cash
+ * that never left, so a later day expects it only if it comes back `toDrawer`.
+ */
+export const tillDateOfCancellation = ({ method, tillDate }, { toDrawer }, days) => {
+  if (isInOpenTill({ tillDate }, days)) {
+    return tillDate;
+  }
+  return method === 'cash' && toDrawer ? days.openDate : null;
 };
 
 /** Whether a close has made an expense final. One that no close counts is final once a close has followed it. */
@@ -85,15 +109,10 @@ export const planClose = (till, { countedCash, expectedCash: seenCash }, { days,
 };
 
 /** The steps from the float to the expected cash, and on to the difference once counted, for screen and PDF. */
-export const cashSteps = till => {
-  const { taken, refunded, spent } = cashOf(till);
-  return [
-    { name: 'openingFloat', amount: till.openingFloat },
-    { name: 'cashTaken', amount: taken },
-    { name: 'cashRefunded', amount: Big(0).minus(refunded) },
-    { name: 'cashSpent', amount: Big(0).minus(spent) },
+export const cashSteps = till =>
+  [
+    ...cashMoves(till),
     { name: 'expectedCash', amount: till.expectedCash, isResult: true },
     { name: 'countedCash', amount: till.countedCash },
     { name: 'diff', amount: till.diff, isResult: true },
   ].filter(step => step.amount !== undefined);
-};

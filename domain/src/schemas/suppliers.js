@@ -1,10 +1,38 @@
 import { z } from 'zod';
-import { id, optional, text } from './fields.js';
+import { LIMITS } from '../limits.js';
+import {
+  branchPageQuery,
+  email,
+  flag,
+  id,
+  optional,
+  phone,
+  searchQuery,
+  text,
+  wholeNumber,
+} from './fields.js';
+import { payOutSchema, seenAmount } from './finance.js';
 
 export const supplierSchema = z.object({
   name: text(120),
   contact: optional(text(500)),
   terms: optional(text(500)),
+  phone: optional(phone),
+  email: optional(email),
+  daysToPay: optional(wholeNumber(0, 365)),
 });
 
 export const newSupplierSchema = supplierSchema.extend({ id });
+
+export const supplierChangesSchema = supplierSchema.extend({ archived: z.boolean() }).partial();
+
+export const supplierQuerySchema = searchQuery.extend({ archived: flag.default(false) });
+
+export const supplierInvoiceQuerySchema = branchPageQuery.extend({ supplierId: optional(id) });
+
+export const supplierPaymentSchema = payOutSchema.extend({
+  supplierId: id,
+  reference: optional(text(60)),
+  deliveryIds: z.array(id).max(LIMITS.pageSize).default([]),
+  expectedBalance: seenAmount,
+});

@@ -23,7 +23,8 @@ export const BalanceEntry = defineModel('BalanceEntry', {
   at: required(DataTypes.DATE, fn('clock_timestamp')),
 });
 
-BalanceEntry.associate = ({ Branch, Membership }) => {
+BalanceEntry.associate = ({ Branch, Membership, PartyPayment }) => {
   BalanceEntry.belongsTo(Branch, { as: 'branch' });
   BalanceEntry.belongsTo(Membership, { as: 'membership' });
+  BalanceEntry.belongsTo(PartyPayment, { as: 'payment', foreignKey: 'documentId', constraints: false });
 };

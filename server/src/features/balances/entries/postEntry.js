@@ -48,7 +48,7 @@ export const postEntry = async (staff, { against = [], ...details }) => {
 
 const amendEntry = async (staff, first, { amount, note, ...heading }) => {
   const { party, partyId, branchId, kind, documentId } = first;
-  const today = todayAt(branchOf(staff, branchId));
+  const today = todayAt(await first.getBranch());
 
   const entries = await BalanceEntry.findAll({ where: { documentId, partyId, branchId } });
   const difference = Big(amount).minus(sumOf(entries.map(entry => entry.amount)));

@@ -3,13 +3,11 @@ import Big from 'big.js';
 import { Op } from 'sequelize';
 import { BalanceEntry, Settlement } from '../../../db/models/index.js';
 
-export const IS_OPEN = { openAmount: { [Op.ne]: 0 } };
-
 /** Sets a party's open credits at a branch against its open charges there. */
 export const settleBalance = async ({ partyId, branchId }, wishes) => {
   const entries = await BalanceEntry.findAll({
     attributes: ['id', 'dueDate', 'openAmount'],
-    where: { partyId, branchId, ...IS_OPEN },
+    where: { partyId, branchId, openAmount: { [Op.ne]: 0 } },
     raw: true,
   });
   const { settlements, openAmounts } = settle(entries, wishes);

@@ -21,5 +21,6 @@ export const readTillDays = (branch, today) =>
 /** What was taken, refunded and spent by each method, on the days that one close would count. */
 export const sumTillFlows = (branch, firstDate, date) =>
   queryRows(sql`
-    SELECT method, sum(taken) AS taken, sum(refunded) AS refunded, sum(spent) AS spent FROM money_flows
-    WHERE branch_id = ${branch.id} AND till_date BETWEEN ${firstDate} AND ${date} GROUP BY method`);
+    SELECT method, sum(taken) AS taken, sum(refunded) AS refunded, sum(spent) AS spent,
+      sum(paid_to_suppliers) AS paid_to_suppliers
+    FROM money_flows WHERE branch_id = ${branch.id} AND till_date BETWEEN ${firstDate} AND ${date} GROUP BY method`);

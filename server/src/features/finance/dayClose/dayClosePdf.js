@@ -4,7 +4,7 @@ import { createFormat } from '@ambervial/domain/format';
 import { pdfReply } from '../../../documents/pdfReply.js';
 import { pdfTable } from '../../../documents/pdfTable.js';
 
-const FLOWS = ['taken', 'refunded', 'spent'];
+const FLOWS = ['taken', 'refunded', 'spent', 'paidToSuppliers'];
 
 export const dayClosePdf = (staff, close, { t, language }) => {
   const branch = branchOf(staff, close.branchId);
@@ -13,6 +13,7 @@ export const dayClosePdf = (staff, close, { t, language }) => {
     timeZone: branch.timeZone,
     currency: staff.tenant.currency,
   });
+  const flows = FLOWS.filter(flow => close.methods.some(sums => sums[flow]));
 
   return pdfReply(t('finance.closeFile', { date: close.date }), {
     language,
@@ -36,10 +37,10 @@ export const dayClosePdf = (staff, close, { t, language }) => {
       ),
       close.note ?? '',
       pdfTable(
-        ['method', ...FLOWS].map(name => t(`finance.field.${name}`)),
+        ['method', ...flows].map(name => t(`finance.field.${name}`)),
         close.methods.map(sums => [
           t(`terms.method.${sums.method}`),
-          ...FLOWS.map(flow => format.money(sums[flow])),
+          ...flows.map(flow => format.money(sums[flow] ?? 0)),
         ]),
       ),
     ],

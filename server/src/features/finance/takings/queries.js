@@ -3,8 +3,9 @@ import { queryRow, queryRows, sql } from '../../../db/query.js';
 /** What was taken, refunded and spent by each method, on a period's business dates. */
 export const sumPeriodFlows = ({ branchIds, from, to }) =>
   queryRows(sql`
-    SELECT method, sum(taken) AS taken, sum(refunded) AS refunded, sum(spent) AS spent FROM money_flows
-    WHERE branch_id = ANY(${branchIds}) AND date BETWEEN ${from} AND ${to} GROUP BY method`);
+    SELECT method, sum(taken) AS taken, sum(refunded) AS refunded, sum(spent) AS spent,
+      sum(paid_to_suppliers) AS paid_to_suppliers
+    FROM money_flows WHERE branch_id = ANY(${branchIds}) AND date BETWEEN ${from} AND ${to} GROUP BY method`);
 
 export const sumDailySales = ({ branchIds, from, to }) =>
   queryRow(sql`

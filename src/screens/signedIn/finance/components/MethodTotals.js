@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Section, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
-const OUTFLOWS = ['refunded', 'spent'];
+const OUTFLOWS = ['refunded', 'spent', 'paidToSuppliers'];
 
 const MethodTotals = ({ title, methods }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const outflowsOf = sums =>
-    OUTFLOWS.filter(flow => sums[flow] > 0)
+    OUTFLOWS.filter(flow => Number(sums[flow]))
       .map(flow => `${t(`finance.field.${flow}`)} ${format.money(sums[flow])}`)
       .join(' · ');
 
@@ -17,7 +17,7 @@ const MethodTotals = ({ title, methods }) => {
     <Section title={title}>
       <Card divided>
         {methods
-          .filter(sums => PAYMENT_METHODS.includes(sums.method) || sums.spent > 0)
+          .filter(sums => PAYMENT_METHODS.includes(sums.method) || outflowsOf(sums))
           .map(sums => (
             <ListRow
               key={sums.method}

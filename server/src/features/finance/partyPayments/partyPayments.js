@@ -1,0 +1,45 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { Conflict, found } from '@ambervial/domain/errors';
+import { isInOpenTill, tillDateOfCancellation } from '@ambervial/domain/finance/till';
+import { PartyPayment, Till } from '../../../db/models/index.js';
+import { cancelDocument } from '../../balances/entries/postEntry.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
+import { holdTill } from '../cashDrawer/openTill.js';
+
+export const findPayment = async (staff, party, id) => {
+  const payment = found(
+    await PartyPayment.ofBranches(staff).findOne({
+      where: { id, party, cancelsId: null },
+      include: ['membership', 'cancellation'],
+    }),
+  );
+  const { closedThrough } = await Till.findByPk(payment.branchId);
+  return {
+    ...payment.get(),
+    staffName: payment.membership.staffName,
+    inOpenTill: isInOpenTill(payment, { closedThrough }),
+    cancelledAt: payment.cancellation?.at ?? null,
+    cancelReason: payment.cancellation?.note ?? null,
+  };
+};
+
+/** Undoes a payment that `findPayment` gave, by an entry of today. It runs in the caller's transaction. */
+export const cancelPayment = async (staff, payment, cancellation) => {
+  const { id, party, partyId, branchId, method, amount } = payment;
+  const branch = branchOf(staff, branchId);
+  const days = await holdTill(branch);
+  if (await PartyPayment.findOne({ where: { cancelsId: id } })) {
+    throw new Conflict('balances.alreadyCancelled');
+  }
+
+  await PartyPayment.create({
+    ...{ party, partyId, branchId, method },
+    cancelsId: id,
+    amount: `-${amount}`,
+    note: cancellation.reason,
+    businessDate: todayAt(branch),
+    tillDate: tillDateOfCancellation(payment, cancellation, days),
+    membershipId: staff.id,
+  });
+  await cancelDocument(staff, id, cancellation.reason);
+};
