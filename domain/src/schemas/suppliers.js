@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import {
+  amount,
+  because,
+  branchChoice,
   branchPageQuery,
   email,
   flag,
@@ -12,6 +15,7 @@ import {
   wholeNumber,
 } from './fields.js';
 import { payOutSchema, seenAmount } from './finance.js';
+import { withQuantity } from './quantityLines.js';
 
 export const supplierSchema = z.object({
   name: text(120),
@@ -35,4 +39,23 @@ export const supplierPaymentSchema = payOutSchema.extend({
   reference: optional(text(60)),
   deliveryIds: z.array(id).max(LIMITS.pageSize).default([]),
   expectedBalance: seenAmount,
+});
+
+export const returnableQuerySchema = branchChoice.extend({ productId: id });
+
+export const returnLineSchema = withQuantity({ batchId: id, fromQuarantine: flag.default(true) });
+
+export const supplierReturnSchema = branchChoice.extend({
+  id,
+  supplierId: id,
+  lines: z
+    .array(returnLineSchema)
+    .min(1)
+    .max(LIMITS.cartLines)
+    .refine(
+      lines => new Set(lines.map(line => line.batchId)).size === lines.length,
+      because('suppliers.batchTwice'),
+    ),
+  reason: text(300),
+  credit: optional(amount),
 });
