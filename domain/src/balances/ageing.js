@@ -7,7 +7,7 @@ const BANDS = { notDue: 0, upTo30: 30, upTo60: 60, upTo90: 90, over90: Infinity 
 
 export const AGES = [...Object.keys(BANDS), 'credit'];
 
-export const isLateAge = age => BANDS[age] > 0;
+const isLateAge = age => BANDS[age] > 0;
 
 const ageOf = ({ dueDate, openAmount }, today) =>
   Big(openAmount).lt(0)
@@ -29,3 +29,6 @@ export const summariseBalance = (entries, today, currency) => {
     ageing: Object.fromEntries(AGES.map(age => [age, totalOf([age])])),
   };
 };
+
+export const standingOf = ({ balance, overdue }) =>
+  overdue > 0 ? 'overdue' : ['inCredit', 'settled', 'notDue'][Math.sign(balance) + 1];

@@ -10,7 +10,12 @@ const METHODS = [...new Set([...PAYMENT_METHODS, ...EXPENSE_METHODS])];
  */
 export const flowsByMethod = (sums, currency) =>
   METHODS.map(method => {
-    const { taken = 0, refunded = 0, spent = 0, paidToSuppliers = 0 } = sums.find(sum => sum.method === method) ?? {};
+    const {
+      taken = 0,
+      refunded = 0,
+      spent = 0,
+      paidToSuppliers = 0,
+    } = sums.find(sum => sum.method === method) ?? {};
     return {
       method,
       taken: toMoney(taken, currency),

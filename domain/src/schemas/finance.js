@@ -16,9 +16,9 @@ import {
 
 /** A figure as the server gave it, sent back so that the write is refused if it has moved since. */
 export const seenAmount = z
-    .string()
-    .regex(/^-?\d{1,20}(\.\d{1,4})?$/)
-    .optional();
+  .string()
+  .regex(/^-?\d{1,20}(\.\d{1,4})?$/)
+  .optional();
 
 export const periodSchema = branchChoice.extend(dateRange.shape);
 

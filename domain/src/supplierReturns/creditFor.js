@@ -14,10 +14,15 @@ const roundInTurn = (amounts, currency) => {
 
 // An invoice rounds its tax once for each rate, so all of it sent back is credited to the cent.
 const asCharged = (lines, currency) => {
-  const nets = roundInTurn(lines.map(line => line.value), currency);
+  const nets = roundInTurn(
+    lines.map(line => line.value),
+    currency,
+  );
   const taxesByRate = [...new Set(lines.map(line => Number(line.taxRate)))].map(rate =>
     roundInTurn(
-      lines.map((line, index) => (Number(line.taxRate) === rate ? nets[index].times(rate).div(100) : 0)),
+      lines.map((line, index) =>
+        Number(line.taxRate) === rate ? nets[index].times(rate).div(100) : 0,
+      ),
       currency,
     ),
   );
@@ -29,7 +34,11 @@ const asAgreed = (lines, credit, currency) => {
   const totals = charged.map(({ net, tax }) => net.plus(tax));
   const most = sumOf(totals);
   if (most.lt(exactMoney(credit, currency, 'credit'))) {
-    throw new Refusal('suppliers.creditTooHigh', { most: most.toNumber(), currency }, { field: 'credit' });
+    throw new Refusal(
+      'suppliers.creditTooHigh',
+      { most: most.toNumber(), currency },
+      { field: 'credit' },
+    );
   }
   if (most.eq(credit)) {
     return charged;

@@ -36,11 +36,17 @@ test('a supplier shows what was invoiced, not what was ordered', async () => {
     lines: [{ ...line, unitCost: '70' }],
   });
   await inventory.post(`/purchase-orders/${id}/submit`);
-  await inventory.post(`/purchase-orders/${id}/receipts`, deliveryOf([{ ...line, costPrice: '125' }]));
+  await inventory.post(
+    `/purchase-orders/${id}/receipts`,
+    deliveryOf([{ ...line, costPrice: '125' }]),
+  );
 
   const { items } = await inventory.get(`/suppliers/${supplier.id}/products`);
   assert.equal(await owed(), '1250.00');
-  assert.deepEqual(items.map(item => [item.id, Number(item.lastCost)]), [[product.id, 125]]);
+  assert.deepEqual(
+    items.map(item => [item.id, Number(item.lastCost)]),
+    [[product.id, 125]],
+  );
 });
 
 test('a payment settles the invoices that it names, then those due first, and later invoices take none of it', async () => {
@@ -63,7 +69,14 @@ test('an invoice ages from the day after it falls due', async () => {
   assert.deepEqual((await finance.get('/supplier-invoices')).totals, {
     balance: '500.00',
     overdue: '400.00',
-    ageing: { notDue: '100.00', upTo30: '200.00', upTo60: '100.00', upTo90: '0.00', over90: '100.00', credit: '0.00' },
+    ageing: {
+      notDue: '100.00',
+      upTo30: '200.00',
+      upTo60: '100.00',
+      upTo90: '0.00',
+      over90: '100.00',
+      credit: '0.00',
+    },
   });
 });
 
@@ -126,14 +139,20 @@ test('staff of one branch see and pay only its invoices, and the owner’s payme
   const account = await openAccount();
   const { buy, pay, owed, toPay, admin, branch, supplier, product, day } = account;
   const hillside = await secondBranch(account);
-  const there = dealingsWith(supplier, product, { ...hillside, finance: await createStaff(hillside, 'finance') });
+  const there = dealingsWith(supplier, product, {
+    ...hillside,
+    finance: await createStaff(hillside, 'finance'),
+  });
   await buy({ invoiceNo: 'Here', dueDate: day(1) });
   await there.buy({ invoiceNo: 'There', dueDate: day(2) });
 
   await there.pay('10');
   assert.deepEqual([await toPay(), await there.toPay()], [['Here 100.00'], ['There 90.00']]);
   const payment = await pay('150', { branchId: branch.id }, admin);
-  assert.deepEqual([await owed(), await there.owed(), await owed(admin)], ['0.00', '40.00', '40.00']);
+  assert.deepEqual(
+    [await owed(), await there.owed(), await owed(admin)],
+    ['0.00', '40.00', '40.00'],
+  );
 
   await account.finance.post(`/supplier-payments/${payment.id}/cancel`, { reason: 'Bounced' });
   assert.deepEqual(await toPay(admin), ['Here 100.00', 'There 90.00']);

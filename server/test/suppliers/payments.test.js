@@ -68,7 +68,9 @@ test('a payment sent twice is made once, and of two people who pay the same bala
   const [first, repeat] = await Promise.all([pay('10', once), pay('10', once)]);
   assert.deepEqual([repeat, await owed()], [first, '90.00']);
 
-  const replies = await Promise.all([1, 2].map(() => pay('90', { expectedBalance: '90.00' }, finance.attempt)));
+  const replies = await Promise.all(
+    [1, 2].map(() => pay('90', { expectedBalance: '90.00' }, finance.attempt)),
+  );
   assert.deepEqual(replies.map(reply => reply.status).sort(), [201, 409]);
   assert.equal(await owed(), '0.00');
 });

@@ -20,10 +20,13 @@ const openWithInvoice = async line => {
   return { ...account, batchId: lines[0].batchId, readBatch };
 };
 
-const cancel = (client, { id }) => client.post(`/supplier-returns/${id}/cancel`, { reason: 'Never left' });
+const cancel = (client, { id }) =>
+  client.post(`/supplier-returns/${id}/cancel`, { reason: 'Never left' });
 
 test('a return credits its own invoice with the cost and the tax that were charged, loose tablets too', async () => {
-  const { buy, sendBack, toPay, batchId, readBatch, inventory, day } = await openWithInvoice({ taxRate: '20' });
+  const { buy, sendBack, toPay, batchId, readBatch, inventory, day } = await openWithInvoice({
+    taxRate: '20',
+  });
   await buy({ invoiceNo: 'Sooner', dueDate: day(0) });
   const sent = await sendBack([{ batchId, qty: 2, looseQty: 5 }]);
   const { qty, looseQty } = await readBatch();
@@ -47,16 +50,25 @@ test('quarantined stock goes back first, and recalled and expired stock can go b
 
   await recall(pharmacist, await readBatch());
   const expired = await createBatch(account, product, { expiresInDays: -3, qty: 4 });
-  await sendBack([{ batchId, qty: 8 }, { batchId: expired.id, qty: 4 }]);
+  await sendBack([
+    { batchId, qty: 8 },
+    { batchId: expired.id, qty: 4 },
+  ]);
   assert.equal(await owed(), '-4.00');
 });
 
 test('a supplier may agree to less credit than the goods cost, or none, but not to more', async () => {
-  const { sendBack, owed, batchId, readBatch, inventory } = await openWithInvoice({ taxRate: '20' });
+  const { sendBack, owed, batchId, readBatch, inventory } = await openWithInvoice({
+    taxRate: '20',
+  });
   const lines = [{ batchId, qty: 2 }];
   const half = await sendBack(lines, { credit: '12' });
   await sendBack(lines, { credit: 0 });
-  await assertRefused(sendBack(lines, { credit: '24.01' }, inventory.attempt), 422, 'suppliers.creditTooHigh');
+  await assertRefused(
+    sendBack(lines, { credit: '24.01' }, inventory.attempt),
+    422,
+    'suppliers.creditTooHigh',
+  );
 
   assert.deepEqual([half.net, half.tax], ['10.00', '2.00']);
   assert.deepEqual([await owed(), (await readBatch()).qty], ['108.00', 6]);
@@ -69,7 +81,11 @@ test('a return sent twice is booked once, and no more can go back than is there'
   const [first, repeat] = await Promise.all([sendBack(lines, { id }), sendBack(lines, { id })]);
   assert.deepEqual(repeat, first);
 
-  const { fields } = await assertRefused(sendBack(lines, {}, inventory.attempt), 422, 'stock.tooMany');
+  const { fields } = await assertRefused(
+    sendBack(lines, {}, inventory.attempt),
+    422,
+    'stock.tooMany',
+  );
   assert.deepEqual(Object.keys(fields), ['lines.0.qty']);
   await assertRefused(sendBack(Array(2).fill({ batchId, qty: 3 }), {}, inventory.attempt), 422);
   assert.equal(await owed(), '40.00');
@@ -100,7 +116,10 @@ test('goods that go back from another branch are credited to the branch that was
   const account = await openWithInvoice({ taxRate: '20' });
   const { inventory, supplier, product, toPay } = account;
   const hillside = await secondBranch(account);
-  const { id } = await inventory.post('/transfers', { toBranchId: hillside.branch.id, lines: [units(product, 4)] });
+  const { id } = await inventory.post('/transfers', {
+    toBranchId: hillside.branch.id,
+    lines: [units(product, 4)],
+  });
   await hillside.inventory.post(`/transfers/${id}/receive`);
   const [batch] = await batchesOf(hillside.inventory, product);
   const there = dealingsWith(supplier, product, hillside);

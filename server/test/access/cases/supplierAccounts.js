@@ -26,7 +26,9 @@ export default {
     path: `/suppliers/${supplier.id}/products`,
     hides: delivery.id,
   })),
-  'GET /supplier-invoices': afterDelivery(PROCUREMENT_READERS, ({ delivery }) => ({ hides: delivery.id })),
+  'GET /supplier-invoices': afterDelivery(PROCUREMENT_READERS, ({ delivery }) => ({
+    hides: delivery.id,
+  })),
   'GET /returnable-batches': afterDelivery(STOCK_KEEPERS, ({ product, branch }) => ({
     path: `/returnable-batches?productId=${product.id}&branchId=${branch.id}`,
   })),
@@ -36,10 +38,13 @@ export default {
   'GET /supplier-returns/:id': afterDelivery(PROCUREMENT_READERS, async ({ sendBack, lines }) => ({
     path: `/supplier-returns/${(await sendBack(lines)).id}`,
   })),
-  'POST /supplier-returns/:id/cancel': afterDelivery(STOCK_KEEPERS, async ({ sendBack, lines }) => ({
-    path: `/supplier-returns/${(await sendBack(lines)).id}/cancel`,
-    body: { reason },
-  })),
+  'POST /supplier-returns/:id/cancel': afterDelivery(
+    STOCK_KEEPERS,
+    async ({ sendBack, lines }) => ({
+      path: `/supplier-returns/${(await sendBack(lines)).id}/cancel`,
+      body: { reason },
+    }),
+  ),
   'POST /supplier-payments': afterDelivery(BOOKKEEPERS, ({ about }) => ({
     body: { ...about, amount: '5', method: 'bank' },
   })),

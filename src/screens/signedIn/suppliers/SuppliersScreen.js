@@ -1,57 +1,52 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Screen, SplitView, ToolButton } from '../../../components';
+import { Screen, Tabs, ToolButton } from '../../../components';
+import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
-import SupplierDetail from './components/SupplierDetail';
+import OpenInvoices from './components/OpenInvoices';
 import SupplierDialog from './components/SupplierDialog';
 import SupplierList from './components/SupplierList';
-import { useSupplierSearch } from './useSupplierSearch';
 
 const SuppliersScreen = () => {
   const { t } = useTranslation();
-  const mayEdit = useWorkspace().can('write', 'procurement');
-  const suppliers = useSupplierSearch();
-  const [open, setOpen] = useState();
-  const [editing, setEditing] = useState();
+  const { can } = useWorkspace();
+  const tabs = useOptions('suppliers.tab', ['inUse', 'toPay', 'archived']);
+  const [{ tab, open }, show] = useState({ tab: 'inUse' });
+  const [isAdding, setAdding] = useState(false);
 
   return (
     <Screen
       fixed
       title={t('suppliers.title')}
+      tabs={<Tabs options={tabs} value={tab} onChange={chosen => show({ tab: chosen })} />}
       action={
-        mayEdit && (
+        can('write', 'procurement') && (
           <ToolButton
             kind="primary"
             icon="plus"
             label={t('suppliers.add')}
-            onPress={() => setEditing({})}
+            onPress={() => setAdding(true)}
           />
         )
       }
     >
-      <SplitView
-        fixed
-        detailWidth={520}
-        detailTitle={open?.name}
-        detail={open && <SupplierDetail key={open.id} supplier={open} />}
-        detailFooter={
-          mayEdit && (
-            <Button
-              kind="secondary"
-              icon="pencil"
-              label={t('common.edit')}
-              onPress={() => setEditing({ supplier: open })}
-            />
-          )
-        }
-        list={suppliers.query}
-        onOpen={setOpen}
-        onClose={() => setOpen(undefined)}
-      >
-        <SupplierList {...suppliers} selectedId={open?.id} onPress={setOpen} />
-      </SplitView>
-      {editing && (
-        <SupplierDialog {...editing} onChosen={setOpen} onClose={() => setEditing(undefined)} />
+      {tab === 'toPay' ? (
+        <OpenInvoices />
+      ) : (
+        <SupplierList
+          key={tab}
+          archived={tab === 'archived'}
+          open={open}
+          onOpen={supplier => show({ tab, open: supplier })}
+        />
+      )}
+      {isAdding && (
+        <SupplierDialog
+          onChosen={supplier =>
+            show({ tab: supplier.archived ? 'archived' : 'inUse', open: supplier })
+          }
+          onClose={() => setAdding(false)}
+        />
       )}
     </Screen>
   );

@@ -26,5 +26,9 @@ export const BalanceEntry = defineModel('BalanceEntry', {
 BalanceEntry.associate = ({ Branch, Membership, PartyPayment }) => {
   BalanceEntry.belongsTo(Branch, { as: 'branch' });
   BalanceEntry.belongsTo(Membership, { as: 'membership' });
-  BalanceEntry.belongsTo(PartyPayment, { as: 'payment', foreignKey: 'documentId', constraints: false });
+  BalanceEntry.belongsTo(PartyPayment, {
+    as: 'payment',
+    foreignKey: 'documentId',
+    constraints: false,
+  });
 };

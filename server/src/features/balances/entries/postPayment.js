@@ -12,8 +12,9 @@ import { findOpenCharges, readBalance } from './readBalances.js';
 export const postPayment = async (staff, payment, { documentIds = [], expectedBalance }) => {
   const { id: documentId, party, partyId, reference, note, businessDate: date } = payment;
   await lockBalance(partyId);
-  if (expectedBalance && !Big(expectedBalance).eq((await readBalance(staff, { partyId })).balance)) {
-    throw new Conflict('balances.moved');
+  const { balance } = await readBalance(staff, { partyId });
+  if (!Big(expectedBalance ?? balance).eq(balance)) {
+    throw new Conflict('balances.moved', {}, { details: { balance } });
   }
 
   const charges = await findOpenCharges(staff, partyId);

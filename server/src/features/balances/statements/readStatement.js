@@ -34,7 +34,10 @@ export const openStatement = (staff, partyId, { branchId, from, to }) => {
       page,
     );
     const turn = rows => (descending ? rows.toReversed() : rows);
-    const lines = turn(items).map(item => ({ ...item.get(), method: item.payment?.method ?? null }));
+    const lines = turn(items).map(item => ({
+      ...item.get(),
+      method: item.payment?.method ?? null,
+    }));
     const opening = lines.length > 0 ? await sum(before(lines[0])) : 0;
     return { items: turn(withRunningBalance(lines, opening, currency)), nextCursor };
   };

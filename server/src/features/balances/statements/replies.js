@@ -4,7 +4,10 @@ import { decimal, fieldsOf, pageOf } from '../../../http/replies.js';
 
 const line = z
   .object({
-    ...fieldsOf(BalanceEntry, 'id branchId kind documentId isCorrection reference date amount note'),
+    ...fieldsOf(
+      BalanceEntry,
+      'id branchId kind documentId isCorrection reference date amount note',
+    ),
     method: z.string().nullable(),
     balance: decimal,
   })

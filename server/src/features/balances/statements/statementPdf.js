@@ -9,12 +9,17 @@ import { pdfTable } from '../../../documents/pdfTable.js';
 import { readBalance } from '../entries/readBalances.js';
 
 export const statementPdf = async (statement, { staff, query, t, language }, party) => {
-  const { items: lines, nextCursor } = await statement.readPage({ limit: LIMITS.statementPdfLines });
+  const { items: lines, nextCursor } = await statement.readPage({
+    limit: LIMITS.statementPdfLines,
+  });
   if (nextCursor) {
     throw new Refusal('balances.tooLong', { most: LIMITS.statementPdfLines });
   }
   const { openingBalance, closingBalance } = await statement.readTotals();
-  const { ageing, balance } = await readBalance(staff, { partyId: party.id, branchId: query.branchId });
+  const { ageing, balance } = await readBalance(staff, {
+    partyId: party.id,
+    branchId: query.branchId,
+  });
   const branches = branchesOf(staff, query.branchId);
   const format = createFormat({
     language,
@@ -44,7 +49,11 @@ export const statementPdf = async (statement, { staff, query, t, language }, par
       { text: format.period({ from: query.from ?? lines[0]?.date ?? to, to }), style: 'muted' },
       pdfTable(
         ['entry', 'date', 'amount', 'balance'].map(name => t(`balances.column.${name}`)),
-        [figure('openingBalance', openingBalance), ...rows, figure('closingBalance', closingBalance)],
+        [
+          figure('openingBalance', openingBalance),
+          ...rows,
+          figure('closingBalance', closingBalance),
+        ],
         { hasTotal: true },
       ),
       pdfTable(

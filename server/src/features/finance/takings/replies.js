@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { decimal, plainDate } from '../../../http/replies.js';
 
 export const methodFlows = z.array(
-  z.object({ method: z.string(), taken: decimal, refunded: decimal, spent: decimal, paidToSuppliers: decimal.optional() }),
+  z.object({
+    method: z.string(),
+    taken: decimal,
+    refunded: decimal,
+    spent: decimal,
+    paidToSuppliers: decimal.optional(),
+  }),
 );
 
 export const salesTotals = z.object({

@@ -19,7 +19,9 @@ const presentLine = line => {
 
 export const findReturn = async (staff, id) => {
   const sent = found(
-    await SupplierReturn.ofBranches(staff).findByPk(id, { include: ['supplier', 'membership', LINES] }),
+    await SupplierReturn.ofBranches(staff).findByPk(id, {
+      include: ['supplier', 'membership', LINES],
+    }),
   );
   return {
     ...sent.get(),

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { Delivery, Product, StockBatch, SupplierReturn, SupplierReturnLine } from '../../../db/models/index.js';
+import {
+  Delivery,
+  Product,
+  StockBatch,
+  SupplierReturn,
+  SupplierReturnLine,
+} from '../../../db/models/index.js';
 import { decimal, fieldsOf } from '../../../http/replies.js';
 
 const line = z.object({

@@ -20,7 +20,10 @@ import { findBatchesAsBought } from './returnableBatches.js';
 const takeOut = async (staff, branch, { id: refId, supplierId, lines, reason: note }) => {
   const where = { id: lines.map(line => line.batchId) };
   const unlocked = await StockBatch.findAll({ attributes: ['productId'], where });
-  await lockProducts(branch.id, unlocked.map(batch => batch.productId));
+  await lockProducts(
+    branch.id,
+    unlocked.map(batch => batch.productId),
+  );
   const batches = await findBatchesAsBought(branch, where);
   const batchOf = line => found(batches.find(batch => batch.id === line.batchId));
 
@@ -35,7 +38,9 @@ const takeOut = async (staff, branch, { id: refId, supplierId, lines, reason: no
     return {
       ...line,
       ...{ position, packSize, taxRate },
-      value: Big(moves.find(move => move.batchId === line.batchId).value).abs().toFixed(),
+      value: Big(moves.find(move => move.batchId === line.batchId).value)
+        .abs()
+        .toFixed(),
       deliveryId: invoice?.id,
       chargedBranchId: invoice?.branchId ?? branch.id,
     };
@@ -90,7 +95,11 @@ export const returnGoods = (staff, details) => {
     });
     await SupplierReturnLine.bulkCreate(lines.map(line => ({ ...line, supplierReturnId: id })));
     await postCreditNote(staff, sent, lines);
-    await audit(staff, 'supplierReturn.made', sent, { name, number: sent.number, creditAmount: sent.total });
+    await audit(staff, 'supplierReturn.made', sent, {
+      name,
+      number: sent.number,
+      creditAmount: sent.total,
+    });
     return find();
   };
   return createOnce({ id, sameAs: [staff.tenantId, details], find, create });

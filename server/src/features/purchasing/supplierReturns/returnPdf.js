@@ -21,7 +21,10 @@ export const returnPdf = (staff, sent, { t, language }) => {
   return pdfReply(t('suppliers.returnFile', { number: sent.number }), {
     language,
     content: [
-      { text: t('suppliers.returnTo', { number: sent.number, name: sent.supplierName }), style: 'title' },
+      {
+        text: t('suppliers.returnTo', { number: sent.number, name: sent.supplierName }),
+        style: 'title',
+      },
       `${staff.tenant.name}, ${branchName}`,
       { text: `${format.date(sent.businessDate)} · ${sent.reason}`, style: 'muted' },
       sent.cancelledOn ? t('balances.cancelledBecause', { reason: sent.cancelReason }) : '',

@@ -1,6 +1,12 @@
 import { statementQuerySchema } from '@ambervial/domain/schemas/balances';
 import { branchPageQuery } from '@ambervial/domain/schemas/fields';
-import { newSupplierSchema, supplierChangesSchema, supplierInvoiceQuerySchema, supplierQuerySchema, supplierSchema } from '@ambervial/domain/schemas/suppliers';
+import {
+  newSupplierSchema,
+  supplierChangesSchema,
+  supplierInvoiceQuerySchema,
+  supplierQuerySchema,
+  supplierSchema,
+} from '@ambervial/domain/schemas/suppliers';
 import { canRead, canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { statementReply } from '../../balances/statements/replies.js';

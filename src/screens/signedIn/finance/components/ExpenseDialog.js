@@ -1,25 +1,18 @@
-import { EXPENSE_CATEGORIES, EXPENSE_METHODS } from '@ambervial/domain/finance/till';
+import { EXPENSE_CATEGORIES } from '@ambervial/domain/finance/till';
 import { expenseSchema } from '@ambervial/domain/schemas/finance';
 import { useTranslation } from 'react-i18next';
 import { useAddExpenseMutation } from '../../../../api/finance';
-import {
-  ChoiceInput,
-  DateInput,
-  Field,
-  FormDialog,
-  MoneyInput,
-  Toggle,
-} from '../../../../components';
+import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
+import PayOutFields from '../../balances/components/PayOutFields';
 
 const ExpenseDialog = ({ onClose }) => {
   const { t } = useTranslation();
   const categories = useOptions('finance.category', EXPENSE_CATEGORIES);
-  const methods = useOptions('terms.method', EXPENSE_METHODS);
   const today = useToday();
   const [add] = useAddExpenseMutation();
   const form = useSchemaForm({
@@ -48,17 +41,9 @@ const ExpenseDialog = ({ onClose }) => {
         name="category"
         label={t('finance.field.category')}
         options={categories}
+        hint={form.watch('category') === 'stock' && t('finance.stockHint')}
       />
-      <Field as={ChoiceInput} name="method" label={t('reports.column.methods')} options={methods} />
-      {form.watch('method') === 'cash' && (
-        <Field as={Toggle} name="fromDrawer" label={t('finance.fromDrawer')} />
-      )}
-      <Field
-        as={DateInput}
-        name="date"
-        label={t('finance.paidOn')}
-        hint={form.watch('date') < today && t('finance.paidEarlierHint')}
-      />
+      <PayOutFields />
       <Field submits name="note" label={t('finance.field.note')} />
     </FormDialog>
   );

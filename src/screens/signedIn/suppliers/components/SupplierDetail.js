@@ -1,37 +1,42 @@
-import { OPEN_STATUSES } from '@ambervial/domain/procurement/purchaseOrders';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { usePurchaseOrdersInfiniteQuery } from '../../../../api/purchaseOrders';
-import { DetailRow, Divider, PagedList, Section, Text } from '../../../../components';
-import PurchaseOrderRow from '../../../../components/purchaseOrders/PurchaseOrderRow';
-import { useOpenSection } from '../../../../hooks/useOpenSection';
-import { branchChosen } from '../../../../redux/slices/workspaceSlice';
+import { Badge, Column, DetailRow, FigureRow, Text } from '../../../../components';
+import Ageing from '../../balances/components/Ageing';
+import BalanceStats from '../../balances/components/BalanceStats';
+import { SUPPLIER_TABS } from '../supplierTabs';
+import ArchiveSupplierButton from './ArchiveSupplierButton';
 
 const SupplierDetail = ({ supplier }) => {
   const { t } = useTranslation();
-  const openSection = useOpenSection();
-  const dispatch = useDispatch();
-
-  const open = ({ id, branchId, status }) => {
-    dispatch(branchChosen(branchId));
-    openSection('Procurement', {
-      tab: OPEN_STATUSES.includes(status) ? 'open' : 'closed',
-      openId: id,
-    });
-  };
+  const navigation = useNavigation();
+  const given = names => names.filter(name => supplier[name] !== null);
+  const facts = given(['phone', 'email', 'daysToPay']);
+  const notes = given(['contact', 'terms']);
 
   return (
     <>
-      <DetailRow label={t('suppliers.contact')} value={supplier.contact} />
-      <DetailRow label={t('suppliers.terms')} value={supplier.terms} />
-      <Divider />
-      <Section grow title={t('suppliers.history')}>
-        <PagedList
-          query={usePurchaseOrdersInfiniteQuery({ supplierId: supplier.id })}
-          empty={<Text tone="muted">{t('suppliers.noOrders')}</Text>}
-          renderItem={order => <PurchaseOrderRow order={order} onPress={() => open(order)} />}
-        />
-      </Section>
+      {supplier.archived && <Badge label={t('suppliers.archived')} />}
+      <BalanceStats of={supplier} />
+      <Ageing of={supplier} />
+      <Column gap={0}>
+        {Object.keys(SUPPLIER_TABS).map(tab => (
+          <FigureRow
+            key={tab}
+            title={t(`suppliers.tab.${tab}`)}
+            icon="chevron-right"
+            onPress={() => navigation.navigate('Supplier', { id: supplier.id, tab })}
+          />
+        ))}
+      </Column>
+      {facts.map(name => (
+        <DetailRow key={name} label={t(`suppliers.${name}`)} value={supplier[name]} />
+      ))}
+      {notes.map(name => (
+        <Text key={name} selectable tone="muted">
+          {supplier[name]}
+        </Text>
+      ))}
+      <ArchiveSupplierButton supplier={supplier} />
     </>
   );
 };

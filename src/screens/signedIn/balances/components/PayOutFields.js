@@ -1,0 +1,29 @@
+import { EXPENSE_METHODS } from '@ambervial/domain/finance/till';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceInput, DateInput, Field, Toggle } from '../../../../components';
+import { useOptions } from '../../../../hooks/useOptions';
+import { useToday } from '../../../../hooks/useToday';
+
+/** How and when money left a branch: `method`, `fromDrawer` and `date`. */
+const PayOutFields = () => {
+  const { t } = useTranslation();
+  const methods = useOptions('terms.method', EXPENSE_METHODS);
+  const today = useToday();
+  const [method, date] = useWatch({ name: ['method', 'date'] });
+
+  return (
+    <>
+      <Field as={ChoiceInput} name="method" label={t('reports.column.methods')} options={methods} />
+      {method === 'cash' && <Field as={Toggle} name="fromDrawer" label={t('finance.fromDrawer')} />}
+      <Field
+        as={DateInput}
+        name="date"
+        label={t('finance.paidOn')}
+        hint={date < today && t('finance.paidEarlierHint')}
+      />
+    </>
+  );
+};
+
+export default PayOutFields;

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSupplierQuery } from '../../../api/suppliers';
+import { Badge, LoadedScreen, Screen, Tabs, ToolButton } from '../../../components';
+import { useOptions } from '../../../hooks/useOptions';
+import SupplierActions from './components/SupplierActions';
+import { SUPPLIER_TABS } from './supplierTabs';
+
+const SupplierScreen = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const tabs = useOptions('suppliers.tab', Object.keys(SUPPLIER_TABS));
+  const [tab, setTab] = useState(params.tab ?? 'statement');
+  const Content = SUPPLIER_TABS[tab];
+
+  return (
+    <LoadedScreen title={t('suppliers.supplier')} query={useSupplierQuery(params.id)}>
+      {supplier => (
+        <Screen
+          fixed
+          title={supplier.name}
+          badge={supplier.archived && <Badge label={t('suppliers.archived')} />}
+          tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
+          action={<SupplierActions as={ToolButton} supplier={supplier} />}
+        >
+          <Content supplierId={supplier.id} />
+        </Screen>
+      )}
+    </LoadedScreen>
+  );
+};
+
+export default SupplierScreen;

@@ -1,0 +1,101 @@
+import { sumOf, toMoney } from '@ambervial/domain/money';
+import { supplierPaymentSchema } from '@ambervial/domain/schemas/suppliers';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { itemsOf } from '../../../../api/api';
+import { useOpenInvoicesInfiniteQuery, usePaySupplierMutation } from '../../../../api/suppliers';
+import { ChoiceInput, Field, FormDialog, MoneyInput, SelectInput } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useToday } from '../../../../hooks/useToday';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { toast } from '../../../../utils/toast';
+import PayOutFields from '../../balances/components/PayOutFields';
+import { invoiceTitle } from '../invoiceTitle';
+
+/** Records a payment, which starts as all that is open on an `invoice`, if one is given. */
+const PayDialog = ({ supplier, invoice, onClose }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { tenant, branch, branches } = useWorkspace();
+  const invoices = itemsOf(useOpenInvoicesInfiniteQuery({ supplierId: supplier.id }).data);
+  const [seenBalance, setSeenBalance] = useState(supplier.balance);
+  const [pay] = usePaySupplierMutation();
+  const form = useSchemaForm({
+    schema: supplierPaymentSchema,
+    defaultValues: {
+      supplierId: supplier.id,
+      branchId: invoice?.branchId ?? branch.id,
+      deliveryIds: invoice ? [invoice.id] : [],
+      amount: invoice?.openAmount ?? '',
+      method: null,
+      fromDrawer: true,
+      date: useToday(),
+      reference: '',
+    },
+    onSubmit: async payment => {
+      const { error } = await pay({ ...payment, expectedBalance: seenBalance });
+      if (error) {
+        setSeenBalance(error.balance ?? seenBalance);
+        throw error;
+      }
+      toast(t('suppliers.paid'));
+      onClose();
+    },
+  });
+  const [amount, deliveryIds] = form.watch(['amount', 'deliveryIds']);
+  const owed = { amount: format.money(Math.max(seenBalance, 0)) };
+
+  const choose = ids => {
+    const chosen = invoices
+      .filter(({ id }) => ids.includes(id))
+      .map(({ openAmount }) => openAmount);
+    form.setValue('deliveryIds', ids);
+    form.setValue('amount', chosen.length > 0 ? toMoney(sumOf(chosen), tenant.currency) : '');
+  };
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('suppliers.payTitle', { name: supplier.name })}
+      submitLabel={t('suppliers.recordPayment')}
+      onClose={onClose}
+    >
+      {invoices.length > 0 && (
+        <ChoiceInput
+          multiple
+          scroll
+          label={t('suppliers.forInvoices')}
+          hint={t('suppliers.forInvoicesHint')}
+          options={invoices.map(open => ({
+            value: open.id,
+            label: `${open.invoiceNo ?? invoiceTitle(open, t)} · ${format.money(open.openAmount)}`,
+          }))}
+          value={deliveryIds}
+          onChange={choose}
+        />
+      )}
+      <Field
+        as={MoneyInput}
+        name="amount"
+        label={t('finance.field.amount')}
+        hint={t(
+          Number(amount) > Math.max(seenBalance, 0) ? 'suppliers.paysAhead' : 'suppliers.owedInAll',
+          owed,
+        )}
+      />
+      {branches.length > 1 && (
+        <Field
+          as={SelectInput}
+          name="branchId"
+          label={t('suppliers.payingBranch')}
+          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      <PayOutFields />
+      <Field submits name="reference" kind="code" label={t('balances.column.reference')} />
+    </FormDialog>
+  );
+};
+
+export default PayDialog;

@@ -1,0 +1,1 @@
+export const contactOf = ({ phone, email, contact }) => phone ?? email ?? contact;

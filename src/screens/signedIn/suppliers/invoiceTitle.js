@@ -1,0 +1,2 @@
+export const invoiceTitle = ({ invoiceNo, number }, t) =>
+  invoiceNo ? t('suppliers.invoice', { invoiceNo }) : t('suppliers.delivery', { number });
