@@ -1,5 +1,6 @@
 import { createPharmacy } from '../server/test/support/people.js';
-import { button, field, fillIn, openTab, press, words } from './support/actions.js';
+import { openAccount } from '../server/test/support/suppliers.js';
+import { button, choose, dialog, field, fillIn, openTab, press, words } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a supplier is added and edited, and typed text is not lost without a question', async ({
@@ -23,4 +24,65 @@ test('a supplier is added and edited, and typed text is not lost without a quest
   await fillIn(page, { Name: 'Northline Wholesale' });
   await press(page, 'Save');
   await expect(button(page, 'Northline Wholesale')).toBeVisible();
+});
+
+test('goods go back for a credit note, an invoice is paid from the drawer, and a slip is cancelled', async ({ openTablet }) => {
+  const { admin, finance, buy, pay, owed } = await openAccount();
+  await finance.patch('/till', { openingFloat: '500' });
+  await buy({ invoiceNo: 'N-1', line: { costPrice: '55', freeQty: 1 } });
+  const page = await openTablet(admin);
+  await openTab(page, 'Suppliers');
+
+  await press(page, 'Send back');
+  await press(page, 'Add a product');
+  await press(page, 'Paracetamol');
+  await press(page, 'Lot D1');
+  await fillIn(page, { Quantity: '2' });
+  await choose(page, 'Damaged');
+  await expect(words(page, 'Credit $100.00')).toBeVisible();
+  await press(page, 'Send back');
+  await expect(button(page, /Credit note 1.*\$450\.00/)).toBeVisible();
+
+  await openTab(page, 'Invoices to pay');
+  await press(page, 'Pay Invoice N-1');
+  await expect(field(page, 'Amount')).toHaveValue('450.00');
+  await fillIn(page, { Amount: '300' });
+  await choose(page, 'Cash');
+  await pay('20', { reference: 'Slip' });
+  await press(page, 'Record payment');
+  await expect(words(page, 'The balance has just changed')).toBeVisible();
+  await press(page, 'Record payment');
+  await expect(button(page, /^Invoice N-1.*\$130\.00/)).toBeVisible();
+
+  await openTab(page, 'Statement');
+  await press(page, 'Payment Slip');
+  await press(page, 'Cancel payment');
+  await fillIn(page, { Reason: 'Meant for Southline' });
+  await press(dialog(page), 'Cancel payment');
+  await expect(words(page, 'Cancelled: Meant for Southline')).toBeVisible();
+  await press(page, 'Done');
+  expect(await owed()).toBe('150.00');
+
+  await openTab(page, 'Finance');
+  await expect(words(page, 'Cash paid to suppliers')).toBeVisible();
+  await expect(words(page, '$200.00')).toBeVisible();
+});
+
+test('an archived supplier is not offered for an order until it is restored', async ({ openTablet }) => {
+  const page = await openTablet((await openAccount()).procurement);
+  await openTab(page, 'Suppliers');
+  await press(page, 'Archive');
+  await press(dialog(page), 'Archive');
+
+  await openTab(page, 'Procurement');
+  await press(page, 'New purchase order');
+  await press(page, 'Supplier: Choose');
+  await expect(words(dialog(page), 'No suppliers yet')).toBeVisible();
+  await press(page, 'Close');
+
+  await openTab(page, 'Suppliers');
+  await openTab(page, 'Archived');
+  await press(page, 'Restore');
+  await press(page, 'New order');
+  await expect(button(page, 'Supplier: Northline Wholesale')).toBeVisible();
 });
