@@ -1,7 +1,6 @@
 import { Conflict, Refusal } from '../errors.js';
-import { moveTo, planAdjustment } from '../stock/adjustments.js';
+import { planAdjustment, removalOf } from '../stock/adjustments.js';
 import { quarantinedOf, unquarantinedOf } from '../stock/batchParts.js';
-import { leftAfter } from '../stock/quantity.js';
 
 /** The move that takes a return's line from its batch. A refusal names the line by its `position`. */
 export const moveOut = (batch, line, position) => {
@@ -14,8 +13,8 @@ export const moveOut = (batch, line, position) => {
   }
 };
 
-/** The move that undoes a line's `move`. A box that it opened is whole again, unless its units have gone since. */
-export const moveBack = (batch, line, move) => {
+/** The moves that take a line's `move` away again. A box that it opened is whole, unless units have left it since. */
+export const movesBack = (batch, line, move) => {
   if (line.looseQty > 0 && line.packSize !== batch.packSize) {
     throw new Conflict('suppliers.productChanged');
   }
@@ -25,8 +24,8 @@ export const moveBack = (batch, line, move) => {
     quarantinedQty: move.quarantineDelta,
     quarantinedLooseQty: move.quarantineLooseDelta,
   };
-  const [outside, inside] = [unquarantinedOf, quarantinedOf].map(partOf =>
-    leftAfter(partOf(batch), partOf(change), batch.packSize),
-  );
-  return { ...moveTo(batch, outside, inside), value: line.value };
+  return [
+    { ...removalOf(batch, unquarantinedOf(change)), value: line.value },
+    removalOf(batch, quarantinedOf(change), true),
+  ];
 };

@@ -1,7 +1,7 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { Conflict, found } from '@ambervial/domain/errors';
 import { isService } from '@ambervial/domain/products/kinds';
-import { moveBack } from '@ambervial/domain/supplierReturns/returnMoves';
+import { movesBack } from '@ambervial/domain/supplierReturns/returnMoves';
 import { inTransaction } from '../../../db/connection.js';
 import { StockMove, SupplierReturn } from '../../../db/models/index.js';
 import { cancelDocument } from '../../balances/entries/postEntry.js';
@@ -19,12 +19,12 @@ const putBack = async (staff, branch, { id: refId, lines }, note) => {
     where: { ...cause, branchId: branch.id, productId: productIds },
   });
 
-  const moves = lines.map(line => {
+  const moves = lines.flatMap(line => {
     const { product, batches } = stock.get(line.productId);
     if (isService(product)) {
       throw new Conflict('suppliers.productChanged');
     }
-    return moveBack(
+    return movesBack(
       batches.find(batch => batch.id === line.batchId),
       line,
       taken.find(move => move.batchId === line.batchId),
