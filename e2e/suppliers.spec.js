@@ -26,7 +26,9 @@ test('a supplier is added and edited, and typed text is not lost without a quest
   await expect(button(page, /^Northline Wholesale/)).toBeVisible();
 });
 
-test('goods go back for a credit note, an invoice is paid from the drawer, and a slip is cancelled', async ({ openTablet }) => {
+test('goods go back for a credit note, an invoice is paid from the drawer, and a slip is cancelled', async ({
+  openTablet,
+}) => {
   const { admin, finance, buy, pay, owed } = await openAccount();
   await finance.patch('/till', { openingFloat: '500' });
   await buy({ invoiceNo: 'N-1', line: { costPrice: '55', freeQty: 1 } });
@@ -68,7 +70,9 @@ test('goods go back for a credit note, an invoice is paid from the drawer, and a
   await expect(words(page, '$200.00')).toBeVisible();
 });
 
-test('an archived supplier is not offered for an order until it is restored', async ({ openTablet }) => {
+test('an archived supplier is not offered for an order until it is restored', async ({
+  openTablet,
+}) => {
   const page = await openTablet((await openAccount()).procurement);
   await openTab(page, 'Suppliers');
   await press(page, 'Archive');

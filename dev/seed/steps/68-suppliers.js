@@ -12,7 +12,11 @@ const SHARE_OF_PRICE = 0.5;
 export default async ({ staff: { procurement, finance }, harbour, suppliers, productNamed }) => {
   const [northline, atlantic, beacon] = suppliers;
   const dateOf = daysAgo => addDays(todayAt(harbour.branches[0]), -daysAgo);
-  const about = supplier => ({ id: randomUUID(), supplierId: supplier.id, branchId: harbour.branches[0].id });
+  const about = supplier => ({
+    id: randomUUID(),
+    supplierId: supplier.id,
+    branchId: harbour.branches[0].id,
+  });
 
   const buy = (supplier, invoiceNo, daysAgo, packs) =>
     bookDelivery(procurement, {
@@ -28,7 +32,13 @@ export default async ({ staff: { procurement, finance }, harbour, suppliers, pro
       })),
     });
   const pay = (supplier, amount, daysAgo, details) =>
-    paySupplier(finance, { ...about(supplier), amount, date: dateOf(daysAgo), method: 'bank', ...details });
+    paySupplier(finance, {
+      ...about(supplier),
+      amount,
+      date: dateOf(daysAgo),
+      method: 'bank',
+      ...details,
+    });
 
   const paid = await buy(northline, 'NW-20114', 66, { Simvastatin: 40, Furosemide: 30 });
   await buy(northline, 'NW-20388', 42, { Atorvastatin: 40, Apixaban: 12, Warfarin: 20 });
@@ -46,5 +56,9 @@ export default async ({ staff: { procurement, finance }, harbour, suppliers, pro
   const onTheSpot = await buy(beacon, '5562', 2, { Calamine: 12 });
   await pay(beacon, onTheSpot.total, 2, { method: 'cash' });
 
-  await Supplier.create({ tenantId: harbour.tenant.id, name: 'Old Port Drug Company', archived: true });
+  await Supplier.create({
+    tenantId: harbour.tenant.id,
+    name: 'Old Port Drug Company',
+    archived: true,
+  });
 };

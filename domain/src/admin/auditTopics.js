@@ -12,8 +12,8 @@ export const AUDIT_TOPICS = {
     'transfer',
     'recall',
   ],
-  purchasing: ['supplier', 'purchaseOrder'],
-  finance: ['till', 'expense', 'dayClose'],
+  purchasing: ['supplier', 'supplierReturn', 'purchaseOrder', 'delivery'],
+  finance: ['till', 'expense', 'supplierPayment', 'dayClose'],
   staff: ['membership', 'invite'],
   settings: ['tenant', 'branch'],
 };

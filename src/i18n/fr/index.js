@@ -1,6 +1,7 @@
 import accountMessages from '@ambervial/domain/messages/fr/account.json';
 import adminMessages from '@ambervial/domain/messages/fr/admin.json';
 import authMessages from '@ambervial/domain/messages/fr/auth.json';
+import balancesMessages from '@ambervial/domain/messages/fr/balances.json';
 import errorsMessages from '@ambervial/domain/messages/fr/errors.json';
 import financeMessages from '@ambervial/domain/messages/fr/finance.json';
 import healthMessages from '@ambervial/domain/messages/fr/health.json';
@@ -19,12 +20,14 @@ import salesMessages from '@ambervial/domain/messages/fr/sales.json';
 import shopMessages from '@ambervial/domain/messages/fr/shop.json';
 import stockMessages from '@ambervial/domain/messages/fr/stock.json';
 import summaryMessages from '@ambervial/domain/messages/fr/summary.json';
+import suppliersMessages from '@ambervial/domain/messages/fr/suppliers.json';
 import termsMessages from '@ambervial/domain/messages/fr/terms.json';
 import validationMessages from '@ambervial/domain/messages/fr/validation.json';
 import account from './account.json';
 import admin from './admin.json';
 import analytics from './analytics.json';
 import auth from './auth.json';
+import balances from './balances.json';
 import common from './common.json';
 import finance from './finance.json';
 import health from './health.json';
@@ -53,6 +56,7 @@ export default [
     account: accountMessages,
     admin: adminMessages,
     auth: authMessages,
+    balances: balancesMessages,
     errors: errorsMessages,
     finance: financeMessages,
     health: healthMessages,
@@ -71,6 +75,7 @@ export default [
     shop: shopMessages,
     stock: stockMessages,
     summary: summaryMessages,
+    suppliers: suppliersMessages,
     terms: termsMessages,
     validation: validationMessages,
   },
@@ -79,6 +84,7 @@ export default [
     admin,
     analytics,
     auth,
+    balances,
     common,
     finance,
     health,

@@ -16,6 +16,7 @@ export { Membership } from './pharmacy/Membership.js';
 export { Tenant } from './pharmacy/Tenant.js';
 
 export { BalanceEntry } from './balances/BalanceEntry.js';
+export { PartyPayment } from './balances/PartyPayment.js';
 export { Settlement } from './balances/Settlement.js';
 
 export { Product } from './catalogue/Product.js';
@@ -66,6 +67,8 @@ export { DeliveryLine } from './purchasing/DeliveryLine.js';
 export { PurchaseOrder } from './purchasing/PurchaseOrder.js';
 export { PurchaseOrderLine } from './purchasing/PurchaseOrderLine.js';
 export { Supplier } from './purchasing/Supplier.js';
+export { SupplierReturn } from './purchasing/SupplierReturn.js';
+export { SupplierReturnLine } from './purchasing/SupplierReturnLine.js';
 
 export { DispatchedLot } from './orders/DispatchedLot.js';
 export { HealthDetailsView } from './orders/HealthDetailsView.js';

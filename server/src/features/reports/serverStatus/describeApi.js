@@ -50,7 +50,7 @@ const requestBodyOf = ({ body, upload }) => {
 const successOf = ({ reply, file, creates }) => {
   const content = {
     ...(reply !== noContent && { 'application/json': { schema: reply } }),
-    ...(file && { [file]: { schema: z.file() } }),
+    ...Object.fromEntries([file ?? []].flat().map(type => [type, { schema: z.file() }])),
   };
   return Object.keys(content).length > 0
     ? { [creates ? 201 : 200]: { description: 'The call succeeded', content } }
