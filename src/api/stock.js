@@ -23,6 +23,7 @@ export const {
   useExpiredStockQuery,
   useChangeReorderLevelMutation,
   useBookOpeningStockMutation,
+  useCorrectBatchMutation,
   useAdjustBatchMutation,
   useQuarantineBatchMutation,
   useReleaseBatchMutation,
@@ -62,6 +63,10 @@ export const {
     bookOpeningStock: build.mutation({
       query: body => ({ url: '/stock-batches', method: 'POST', body }),
       invalidatesTags,
+    }),
+    correctBatch: build.mutation({
+      query: ({ id, ...body }) => ({ url: `/stock-batches/${id}`, method: 'PATCH', body }),
+      invalidatesTags: ['stock', 'delivery', 'order', 'transfer'],
     }),
     adjustBatch: build.mutation(onBatch('adjustments')),
     quarantineBatch: build.mutation(onBatch('quarantines')),

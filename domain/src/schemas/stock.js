@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
+import { hasLots } from '../products/kinds.js';
 import { ADJUSTMENT_KINDS } from '../stock/adjustments.js';
 import { readExpiry } from '../stock/readExpiry.js';
 import {
@@ -15,6 +16,7 @@ import {
   text,
   wholeNumber,
 } from './fields.js';
+import { withQuantity } from './quantityLines.js';
 
 export const batchNo = text(40);
 
@@ -31,12 +33,22 @@ export const unitCount = wholeNumber(0, LIMITS.quantity);
 export const lotFields = { batchNo: optional(batchNo), expiry: optional(expiry) };
 
 /** For a form, which knows the product. */
-export const lotFieldsFor = ({ tracking }) =>
-  tracking === 'lot' ? { batchNo, expiry } : lotFields;
+export const lotFieldsFor = product => (hasLots(product) ? { batchNo, expiry } : lotFields);
 
 export const lotSchema = z.object({ batchNo, expiry, qty: quantity, costPrice: amount });
 
-export const newBatchSchema = lotSchema.extend({ ...branchChoice.shape, id, productId: id });
+const newBatchWith = lot =>
+  withQuantity({ ...branchChoice.shape, id, productId: id, ...lot, costPrice: amount });
+
+export const newBatchSchema = newBatchWith(lotFields);
+
+export const newBatchSchemaFor = product => newBatchWith(lotFieldsFor(product));
+
+export const batchCorrectionSchema = z.object({
+  ...lotFields,
+  costPrice: amount.optional(),
+  reason: text(300),
+});
 
 export const batchQuerySchema = branchPageQuery.extend({
   productId: optional(id),
@@ -58,16 +70,16 @@ export const levelQuerySchema = productFilterSchema.extend({
 
 export const reorderLevelSchema = branchChoice.extend({ reorderLevel: unitCount });
 
-export const quarantineSchema = z.object({ id, qty: quantity, note: text(300) });
+export const quarantineSchema = withQuantity({ id, note: text(300) });
 
-export const adjustmentSchema = z.object({
+export const adjustmentSchema = withQuantity({
   id,
   kind: z.enum(ADJUSTMENT_KINDS),
-  qty: quantity,
   fromQuarantine: flag.default(false),
   note: optional(text(300)),
 });
 
 export const expiredWriteOffSchema = branchChoice.extend({
   expectedQty: optional(z.number().int()),
+  expectedLooseQty: optional(z.number().int()),
 });

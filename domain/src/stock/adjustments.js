@@ -1,4 +1,5 @@
 import { Refusal } from '../errors.js';
+import { productLabel } from '../products/productLabel.js';
 import { quarantinedOf, unquarantinedOf } from './batchParts.js';
 import { covers, difference, leftAfter, quantityOf, sumQuantities, unitsOf } from './quantity.js';
 
@@ -18,7 +19,7 @@ const checkAtMost = (wanted, most, packSize) => {
 };
 
 /** The move that leaves a batch with these quantities outside quarantine and in it. */
-export const moveTo = (batch, outside, inside) => {
+const moveTo = (batch, outside, inside) => {
   const change = difference(sumQuantities([outside, inside]), batch);
   const quarantine = difference(inside, quarantinedOf(batch));
   return {
@@ -46,9 +47,6 @@ export const removalOf = (batch, quantity, fromQuarantine) => {
   const heaps = inTurn([unquarantinedOf(batch), quarantinedOf(batch)]);
   return moveTo(batch, ...inTurn(takeInTurn(...heaps, quantityOf(quantity), batch.packSize)));
 };
-
-export const removalFrom = (batch, qty, fromQuarantine) =>
-  removalOf(batch, { qty }, fromQuarantine);
 
 export const planAdjustment = (batch, { kind, fromQuarantine, ...quantity }) => {
   if (kind === 'found') {
@@ -79,4 +77,15 @@ export const planRelease = (batch, quantity) => {
     sumQuantities([unquarantinedOf(batch), quantity]),
     leftAfter(inside, quantity, batch.packSize),
   );
+};
+
+/** A product that is sold whole has loose units only where some are left from before. */
+export const refuseLoose = (product, { looseQty }, batch) => {
+  if (looseQty > 0 && !product.sellLoose && !batch?.looseQty) {
+    throw new Refusal(
+      'stock.wholePacksOnly',
+      { name: productLabel(product) },
+      { field: 'looseQty' },
+    );
+  }
 };

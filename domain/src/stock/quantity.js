@@ -34,11 +34,28 @@ export const leftAfter = (held, taken, packSize) => {
 /** Whether `wanted` can be taken from `held`: its packs sealed, and its loose units from any. */
 export const covers = (held, wanted, packSize) => leftAfter(held, wanted, packSize).qty >= 0;
 
+/** As many of the units `wanted` as `held` has, loose where it lacks the sealed packs. A part below zero comes off the other. */
+export const atMost = (wanted, held, packSize) => {
+  const units = Math.max(Math.min(unitsOf(wanted, packSize), unitsOf(held, packSize)), 0);
+  const qty = Math.max(Math.min(wanted.qty, held.qty, Math.floor(units / packSize)), 0);
+  return { qty, looseQty: units - qty * packSize };
+};
+
 /** Packs less packs, and loose units less loose units. Either may be negative. */
 export const difference = (one, other) => ({
   qty: (one.qty ?? 0) - (other.qty ?? 0),
   looseQty: (one.looseQty ?? 0) - (other.looseQty ?? 0),
 });
+
+/** A change without the packs that were only opened: 1 pack of 28 less and 23 loose more is 5 loose less. */
+export const netOf = (change, packSize) => {
+  const { qty, looseQty } = quantityOf(change);
+  if (qty >= 0 || looseQty <= 0) {
+    return { qty, looseQty };
+  }
+  const opened = Math.min(-qty, Math.ceil(looseQty / packSize));
+  return { qty: qty + opened, looseQty: looseQty - opened * packSize };
+};
 
 export const isSameQuantity = (one, other) => isNothing(difference(one, other));
 

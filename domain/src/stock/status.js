@@ -1,3 +1,4 @@
+import { isService } from '../products/kinds.js';
 import { daysBetween } from '../time.js';
 
 export const EXPIRING_DAYS = 90;
@@ -10,6 +11,9 @@ export const daysOfCover = (sellable, unitsPerDay) =>
 
 /** 'expired' after the date, 'expiring' in the days up to it, and otherwise undefined. */
 export const expiryStatus = (expiry, today) => {
+  if (!expiry) {
+    return undefined;
+  }
   if (expiry < today) {
     return 'expired';
   }
@@ -17,5 +21,5 @@ export const expiryStatus = (expiry, today) => {
 };
 
 /** The most pressing thing about a product's stock: its `shortage`, 'low' or 'out', or else its first expiry on hand. */
-export const stockStatus = ({ shortage, firstExpiry }, today) =>
-  shortage ?? expiryStatus(firstExpiry, today) ?? 'in_stock';
+export const stockStatus = ({ shortage, firstExpiry, ...product }, today) =>
+  isService(product) ? 'service' : (shortage ?? expiryStatus(firstExpiry, today) ?? 'in_stock');

@@ -3,12 +3,14 @@ import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
 import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
+import { applyRecallsToLot } from './care/recalls/applyRecallsToLot.js';
 import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/dayTotals.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
 import { publishStock } from './stock/ledger/publishStock.js';
+import { followStockKeeping } from './stock/ledger/stockKeeping.js';
 
 // Who handles what a lower area announces. Each list runs in its order, which is also the order of locks.
 handleFacts({
@@ -18,7 +20,8 @@ handleFacts({
     ({ person, timeZone }) => moveMedicines(person, timeZone),
   ],
   branchOpening: [({ tenantId }) => lockCatalogue(tenantId)],
-  stockKeepingChanged: [],
+  stockKeepingChanged: [({ staff, changes }) => followStockKeeping(staff, changes)],
+  lotCorrected: [applyRecallsToLot],
   stockChanged: [
     ({ branch, productIds }) => tellBackInStock(branch, productIds),
     ({ branch }) => publishStock(branch.id),

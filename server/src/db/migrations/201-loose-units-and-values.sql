@@ -41,7 +41,9 @@ ALTER TABLE stock_batches
   ADD FOREIGN KEY (origin_id) REFERENCES stock_batches,
   ADD UNIQUE (origin_id, branch_id),
   -- Indexed in place of the quantities, which would make every sale rewrite the indexes.
-  ADD has_units boolean GENERATED ALWAYS AS (qty > 0 OR loose_qty > 0) STORED;
+  ADD has_units boolean GENERATED ALWAYS AS (qty > 0 OR loose_qty > 0) STORED,
+  -- Lists page by it, which they cannot by a null.
+  ADD sells_until date GENERATED ALWAYS AS (coalesce(expiry, '9999-12-31')) STORED;
 CREATE INDEX ON stock_batches (branch_id, product_id, expiry);
 CREATE INDEX ON stock_batches (branch_id, expiry, id) WHERE has_units;
 CREATE INDEX ON stock_batches (branch_id, product_id) WHERE has_units;
@@ -49,6 +51,8 @@ CREATE INDEX ON stock_batches (branch_id, product_id) WHERE has_units;
 ALTER TABLE stock_moves
   ADD loose_delta int NOT NULL DEFAULT 0,
   ADD quarantine_loose_delta int NOT NULL DEFAULT 0,
+  -- The batch's at the time, which says how many units an opened pack gave. Null where no unit was loose.
+  ADD pack_size int,
   ADD value numeric(24, 4),
   DROP CONSTRAINT stock_moves_reason_check,
   DROP CONSTRAINT stock_moves_kind_check;

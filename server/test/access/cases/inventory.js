@@ -59,6 +59,10 @@ export default {
   'POST /stock-batches': onBatch(STOCK_KEEPERS, ({ productId, branchId }) => ({
     body: { productId, branchId, batchNo: 'B2', expiry: '06/2030', qty: 5, costPrice: '1.20' },
   })),
+  'PATCH /stock-batches/:id': onBatch(STOCK_KEEPERS, ({ id }) => ({
+    path: `/stock-batches/${id}`,
+    body: { batchNo: 'A7', reason: 'Mistyped' },
+  })),
   'POST /stock-batches/:id/adjustments': onBatch(STOCK_KEEPERS, ({ id }) => ({
     path: `/stock-batches/${id}/adjustments`,
     body: { kind: 'damaged', qty: 1 },

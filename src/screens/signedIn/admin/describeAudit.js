@@ -1,3 +1,5 @@
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
+
 // A document's number is a name, and `count` picks the plural.
 const KEPT_AS_IS = /^(count|number|receiptNo)$/;
 
@@ -23,5 +25,10 @@ export const describeAudit = ({ action, actorName, details }, t, format) => {
     name,
     showDetail(name, value, t, format),
   ]);
-  return t(`audit.${action}`, { ...Object.fromEntries(shown), actor: actorName });
+  return t(`audit.${action}`, {
+    ...Object.fromEntries(shown),
+    ...(details.looseQty > 0 && { qty: describeQuantity(details, t) }),
+    ...(details.batchNo === null && { context: 'noLot' }),
+    actor: actorName,
+  });
 };

@@ -1,5 +1,16 @@
-export const moveTitle = (t, { document, kind, reason, delta, quarantineDelta }) =>
-  t(kind ? `inventory.kind.${kind}` : `inventory.move.${document?.type ?? reason}`, {
-    number: document?.number,
-    context: (delta || quarantineDelta) > 0 ? 'in' : undefined,
-  });
+import { onHandChangeOf, quarantineChangeOf } from '@ambervial/domain/stock/moveChanges';
+
+const bringsIn = move =>
+  [onHandChangeOf(move), quarantineChangeOf(move)].some(({ qty, looseQty }) => qty + looseQty > 0);
+
+export const moveTitle = (t, move) => {
+  const { document, kind, reason } = move;
+  const isNamedByKind = kind && document?.type !== 'supplierReturn';
+  return t(
+    isNamedByKind ? `inventory.kind.${kind}` : `inventory.move.${document?.type ?? reason}`,
+    {
+      number: document?.number,
+      context: bringsIn(move) ? 'in' : reason,
+    },
+  );
+};

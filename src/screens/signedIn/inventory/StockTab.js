@@ -1,3 +1,4 @@
+import { isService } from '@ambervial/domain/products/kinds';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { useCallback, useState } from 'react';
@@ -37,7 +38,11 @@ const StockTab = ({ tab, productId, onOpen }) => {
           </QueryView>
         )
       }
-      detailFooter={product && can('write', 'inventory') && <StockActions product={product} />}
+      detailFooter={
+        product &&
+        !isService(product) &&
+        can('write', 'inventory') && <StockActions product={product} />
+      }
       list={levels}
       onOpen={open}
       onClose={() => open({})}

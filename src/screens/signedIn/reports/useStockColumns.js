@@ -1,5 +1,6 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 
@@ -17,8 +18,9 @@ export const useStockColumns = () => {
     units: {
       title: t('reports.column.qty'),
       isNumber: true,
+      weight: 1.3,
       isMinor: true,
-      render: row => format.number(row.qty),
+      render: row => describeQuantity(row, t),
     },
     value: {
       title: t('reports.column.value'),

@@ -21,6 +21,7 @@ export const StockBatch = defineModel('StockBatch', {
   fromDelivery: required(DataTypes.BOOLEAN, false),
   supplierId: optional(DataTypes.UUID),
   receivedAt: required(DataTypes.DATE, fn('now')),
+  sellsUntil: generated(DataTypes.DATEONLY),
   hasUnits: generated(DataTypes.BOOLEAN),
 });
 

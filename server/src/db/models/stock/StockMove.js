@@ -11,6 +11,7 @@ export const StockMove = defineModel('StockMove', {
   quarantineDelta: required(DataTypes.INTEGER, 0),
   looseDelta: required(DataTypes.INTEGER, 0),
   quarantineLooseDelta: required(DataTypes.INTEGER, 0),
+  packSize: optional(DataTypes.INTEGER),
   value: required(DataTypes.DECIMAL(24, 4)),
   reason: required(DataTypes.TEXT),
   kind: optional(DataTypes.TEXT),

@@ -2,18 +2,22 @@ import { queryRows, sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 
 /**
- * For each batch, the `qty` that a recall put into quarantine and that is still there.
+ * Each batch, with the quantity `heldByRecall`: what a recall put into quarantine and is still there.
  * What has left quarantine since counts as the recall's, so that returned or damaged packs stay in.
  */
 export const quarantinedBy = ({ id, productId, batchNo }) =>
   queryRows(sql`
-    SELECT b.id AS batch_id, held.quarantine_delta + (
-      SELECT coalesce(sum(quarantine_delta), 0)::int FROM stock_moves
-      WHERE (branch_id, product_id, batch_id) = (b.branch_id, b.product_id, b.id)
-        AND at >= held.at AND quarantine_delta < 0) AS qty
-    FROM stock_batches b
-    JOIN stock_moves held ON (held.branch_id, held.product_id, held.batch_id) = (b.branch_id, b.product_id, b.id)
-    WHERE b.product_id = ${productId} AND is_same_lot(b.batch_no, ${batchNo}) AND held.ref_id = ${id}`);
+    WITH moves AS (
+      SELECT batch_id, quarantine_delta AS qty, quarantine_loose_delta AS loose_qty, ref_id = ${id} AS is_own,
+        quarantine_delta::bigint * b.pack_size + quarantine_loose_delta < 0 AS leaves,
+        bool_or(ref_id = ${id}) OVER (PARTITION BY batch_id ORDER BY m.id) AS is_since
+      FROM stock_batches b
+      JOIN stock_moves m ON (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
+      WHERE b.product_id = ${productId} AND is_same_lot(b.batch_no, ${batchNo})
+    )
+    SELECT b.*, json_build_object('qty', sum(m.qty), 'looseQty', sum(m.loose_qty)) AS held_by_recall
+    FROM moves m JOIN stock_batches b ON b.id = batch_id
+    WHERE is_own OR is_since AND leaves GROUP BY b.id`);
 
 /** Each app customer who was sold the lot, had it scanned, or has it on the way, with the branch that last supplied it. */
 export const holdersOfLot = ({ productId, batchNo }) =>

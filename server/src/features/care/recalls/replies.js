@@ -23,10 +23,15 @@ export const recallCustomer = z.object({
 const lotAtBranch = z.object({
   ...fieldsOf(Branch, 'id name'),
   received: z.int(),
+  receivedLoose: z.int(),
   sold: z.int(),
+  soldLoose: z.int(),
   transferred: z.int(),
+  transferredLoose: z.int(),
   adjusted: z.int(),
+  adjustedLoose: z.int(),
   remaining: z.int(),
+  remainingLoose: z.int(),
 });
 
 export const lotTrace = z
@@ -35,6 +40,7 @@ export const lotTrace = z
     suppliers: z.array(z.string()),
     branches: z.array(lotAtBranch),
     inTransit: z.int(),
+    inTransitLoose: z.int(),
     customers: z.int(),
     lookalikes: z.array(z.string()),
   })

@@ -1,7 +1,8 @@
 import { isRunOnOf } from '@ambervial/domain/barcodes/runOn';
 import { branchIdsOf } from '@ambervial/domain/branchReach';
 import { isSameLot } from '@ambervial/domain/stock/isSameLot';
-import { sumQty } from '@ambervial/domain/stock/picking';
+import { onHandChangeOf } from '@ambervial/domain/stock/moveChanges';
+import { difference, sumQuantities } from '@ambervial/domain/stock/quantity';
 import { cast, col, fn, Op } from 'sequelize';
 import { Branch, StockBatch, StockMove, Supplier, TransferLine } from '../../../db/models/index.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
@@ -10,27 +11,36 @@ import { holdersOfLot } from './queries.js';
 
 const distinct = (rows, field) => [...new Set(rows.map(row => row[field]))];
 
+const figure = (name, { qty, looseQty }) => ({ [name]: qty, [`${name}Loose`]: looseQty });
+
 const figuresByBranch = async ({ productId }, batches) => {
   const branchId = distinct(batches, 'branchId');
   const branches = await Branch.findAll({ where: { id: branchId }, order: ['name'] });
+  const alike = ['branchId', 'reason', 'packSize', 'delta', 'looseDelta'];
   const moves = await StockMove.findAll({
-    attributes: ['branchId', 'reason', [cast(fn('sum', col('delta')), 'int'), 'qty']],
+    attributes: [...alike, [cast(fn('count', col('id')), 'int'), 'times']],
     where: { branchId, productId, batchId: distinct(batches, 'id') },
-    group: ['branchId', 'reason'],
+    group: alike,
     raw: true,
   });
+  const totalOf = move => {
+    const { qty, looseQty } = onHandChangeOf(move);
+    return { qty: qty * move.times, looseQty: looseQty * move.times };
+  };
 
   return branches.map(({ id, name }) => {
     const moved = (...reasons) =>
-      sumQty(moves.filter(move => move.branchId === id && reasons.includes(move.reason)));
+      sumQuantities(
+        moves.filter(move => move.branchId === id && reasons.includes(move.reason)).map(totalOf),
+      );
     return {
       id,
       name,
-      received: moved('receive'),
-      sold: -moved('sale', 'return'),
-      transferred: moved('transfer'),
-      adjusted: moved('adjust', 'expire'),
-      remaining: sumQty(batches.filter(batch => batch.branchId === id)),
+      ...figure('received', moved('receive', 'correction')),
+      ...figure('sold', difference({}, moved('sale', 'return'))),
+      ...figure('transferred', moved('transfer')),
+      ...figure('adjusted', moved('adjust', 'expire', 'supplier_return')),
+      ...figure('remaining', sumQuantities(batches.filter(batch => batch.branchId === id))),
     };
   });
 };
@@ -41,7 +51,7 @@ const supplierNames = async batches => {
 };
 
 const unitsInTransit = async (batches, branchIds) =>
-  sumQty(
+  sumQuantities(
     await TransferLine.findAll({
       where: { batchId: distinct(batches, 'id') },
       include: {
@@ -53,7 +63,9 @@ const unitsInTransit = async (batches, branchIds) =>
 
 /** Lots that are not recalled, and may be this one booked with more of its barcode attached. */
 const lookalikesOf = async (lot, batches) => {
-  const alike = await markRecalled(batches.filter(batch => isRunOnOf(batch.batchNo, lot.batchNo)));
+  const alike = await markRecalled(
+    batches.filter(batch => batch.batchNo && isRunOnOf(batch.batchNo, lot.batchNo)),
+  );
   const onSale = alike.filter(batch => !batch.recalled);
   return distinct(onSale, 'batchNo');
 };
@@ -74,7 +86,7 @@ export const traceLot = async (staff, lot) => {
     everStocked: ofLot.length > 0,
     suppliers: await supplierNames(inReach),
     branches: await figuresByBranch(lot, inReach),
-    inTransit: await unitsInTransit(ofLot, branchIds),
+    ...figure('inTransit', await unitsInTransit(ofLot, branchIds)),
     customers: (await holdersOfLot(lot)).length,
     lookalikes: await lookalikesOf(lot, ofProduct),
   };

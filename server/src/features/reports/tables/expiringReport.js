@@ -2,7 +2,6 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { toCost } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
-import { valueAtCost } from '@ambervial/domain/stock/valueAtCost';
 import { addDays } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
@@ -37,7 +36,7 @@ export const expiringReport = (staff, query, t) => {
     ...batch,
     ...product,
     branchName: branchOf(staff, batch.branchId).name,
-    value: toCost(valueAtCost(batch), currency),
+    value: toCost(batch.value, currency),
   });
 
   return {
@@ -56,7 +55,7 @@ export const expiringReport = (staff, query, t) => {
       words('sku'),
       words('batchNo'),
       words('branchName'),
-      ...figures('qty', 'costPrice', 'value'),
+      ...figures('qty', 'costPrice', 'value', 'looseQty'),
     ],
   };
 };

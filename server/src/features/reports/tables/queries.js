@@ -38,7 +38,8 @@ export const pageOfSalesAndRefunds = ({ branches, branchIds, from, to }, toItem,
 
 export const expiringTotals = ({ branchIds, from, to }) =>
   queryRow(sql`
-    SELECT count(*)::int AS batch_count, coalesce(sum(qty), 0)::float8 AS qty, coalesce(sum(qty * cost_price), 0) AS value
+    SELECT count(*)::int AS batch_count, coalesce(sum(qty), 0)::float8 AS qty,
+      coalesce(sum(loose_qty), 0)::float8 AS loose_qty, coalesce(sum(value), 0) AS value
     FROM stock_batches
     WHERE branch_id = ANY(${branchIds}) AND has_units AND expiry BETWEEN ${from ?? '-infinity'} AND ${to}`);
 
@@ -50,17 +51,17 @@ const DAY_END_TYPES = { id: 'uuid', dayEnd: 'timestamptz' };
 export const pageOfStockHeld = (branches, toItem, page) =>
   queryPage(
     sql`
-      SELECT p.id, p.id AS product_id, p.name, p.sort_name, p.strength, p.form, p.pack_size, p.sku, held.qty, held.value
+      SELECT p.id, p.id AS product_id, p.name, p.sort_name, p.strength, p.form, p.pack_size, p.sku, held.*
       FROM products p, LATERAL (
-        SELECT sum(part.qty)::float8 AS qty, sum(part.qty * part.cost_price) AS value
+        SELECT sum(part.qty)::float8 AS qty, sum(part.loose_qty)::float8 AS loose_qty, sum(part.value) AS value
         FROM ${rowsAsTable('branch', branches, DAY_END_TYPES)}, LATERAL (
-          SELECT qty, cost_price FROM stock_batches WHERE branch_id = branch.id AND product_id = p.id AND has_units
+          SELECT qty, loose_qty, value FROM stock_batches WHERE branch_id = branch.id AND product_id = p.id AND has_units
           UNION ALL
-          SELECT -sum(delta), (SELECT cost_price FROM stock_batches WHERE id = batch_id) FROM stock_moves
-          WHERE branch_id = branch.id AND product_id = p.id AND at >= branch.day_end GROUP BY batch_id
+          SELECT -delta, -loose_delta, -value FROM stock_moves
+          WHERE branch_id = branch.id AND product_id = p.id AND at >= branch.day_end
         ) part
       ) held
-      WHERE p.tenant_id = ${branches[0].tenantId} AND held.qty > 0`,
+      WHERE p.tenant_id = ${branches[0].tenantId} AND held.qty + held.loose_qty > 0`,
     { by: ['sort_name', 'id'], toItem },
     page,
   );
@@ -70,7 +71,7 @@ export const pageOfStockInTransit = ({ id, tenantId, dayEnd }, toItem, page) =>
   queryPage(
     sql`
       SELECT p.id, p.name, p.sort_name, p.strength, p.form, p.pack_size, p.sku, t.to_branch_id, target.name AS destination,
-        sum(l.qty) AS qty, sum(l.qty * b.cost_price) AS value
+        sum(l.qty) AS qty, sum(l.loose_qty) AS loose_qty, sum(l.value) AS value
       FROM transfers t
       JOIN branches target ON target.id = t.to_branch_id
       JOIN transfer_lines l ON l.transfer_id = t.id
@@ -90,18 +91,18 @@ export const valuationTotals = branches => {
     utcMidnight: startOfDate(dateIn(branch.dayEnd, 'UTC'), 'UTC'),
   }));
   return queryRow(sql`
-    SELECT coalesce(sum(held.qty), 0)::float8 AS qty, coalesce(sum(held.value), 0) AS value,
-      coalesce(sum(sent.value), 0) AS in_transit
+    SELECT coalesce(sum(held.qty), 0)::float8 AS qty, coalesce(sum(held.loose_qty), 0)::float8 AS loose_qty,
+      coalesce(sum(held.value), 0) AS value, coalesce(sum(sent.value), 0) AS in_transit
     FROM ${rowsAsTable('branch', withMidnights, { ...DAY_END_TYPES, utcMidnight: 'timestamptz' })}, LATERAL (
-      SELECT sum(qty) AS qty, sum(value) AS value FROM (
-        SELECT qty, value FROM daily_stock_changes WHERE branch_id = branch.id AND day_start < branch.utc_midnight
+      SELECT sum(qty) AS qty, sum(loose_qty) AS loose_qty, sum(value) AS value FROM (
+        SELECT qty, loose_qty, value FROM daily_stock_changes WHERE branch_id = branch.id AND day_start < branch.utc_midnight
         UNION ALL
-        SELECT delta, delta * (SELECT cost_price FROM stock_batches WHERE id = batch_id) FROM stock_moves
+        SELECT delta, loose_delta, value FROM stock_moves
         WHERE branch_id = branch.id AND at >= branch.utc_midnight AND at < branch.day_end
       ) changes
     ) held, LATERAL (
-      SELECT sum(l.qty * b.cost_price) AS value
-      FROM transfers t JOIN transfer_lines l ON l.transfer_id = t.id JOIN stock_batches b ON b.id = l.batch_id
+      SELECT sum(l.value) AS value
+      FROM transfers t JOIN transfer_lines l ON l.transfer_id = t.id
       WHERE t.tenant_id = ${branches[0].tenantId} AND t.from_branch_id = branch.id
         AND t.sent_at < branch.day_end AND (t.closed_at IS NULL OR t.closed_at >= branch.day_end)
     ) sent`);

@@ -6,7 +6,7 @@ import { salesTotals } from '../../finance/takings/replies.js';
 // Only the first page has the totals.
 const reportOf = (row, totals) => pageOf(z.object(row)).extend({ totals: totals.optional() });
 
-const stock = { qty: z.int(), value: decimal };
+const stock = { qty: z.int(), looseQty: z.int(), value: decimal };
 
 export const salesPage = reportOf(
   {

@@ -38,6 +38,7 @@ export const valuationReport = async (staff, query, t) => {
       ...figures('qty', 'value'),
       words('branchName'),
       words('destination'),
+      ...figures('looseQty'),
     ],
   };
 };

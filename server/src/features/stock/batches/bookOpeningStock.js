@@ -1,5 +1,7 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { refuseLoose } from '@ambervial/domain/stock/adjustments';
+import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { createOnce } from '../../../db/createOnce.js';
 import { StockMove } from '../../../db/models/index.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
@@ -7,7 +9,7 @@ import { audit } from '../../identity/audit/audit.js';
 import { addStock } from '../ledger/ledger.js';
 import { findBatch } from './readBatches.js';
 
-/** Books in stock that no purchase order brought. */
+/** Books in stock that no delivery brought. */
 export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
   const branch = branchOf(staff, branchId);
   const product = await findOwnProduct(staff, lot.productId);
@@ -25,6 +27,7 @@ export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
     sameAs: [branch.id, lot],
     find,
     create: async () => {
+      refuseLoose(product, lot);
       const [{ batchId }] = await addStock(staff, branch, [{ ...lot, newBatchId: id }], {
         reason: 'receive',
         refId: id,
@@ -32,8 +35,8 @@ export const bookOpeningStock = async (staff, { id, branchId, ...lot }) => {
       const batch = await findBatch(staff, batchId);
       await audit(staff, 'stockBatch.opened', batch, {
         name: productLabel(product),
-        batchNo: lot.batchNo,
-        qty: lot.qty,
+        batchNo: batch.batchNo,
+        ...quantityOf(lot),
       });
       return batch;
     },

@@ -1,8 +1,13 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { planAdjustment, planQuarantine, planRelease } from '@ambervial/domain/stock/adjustments';
+import {
+  planAdjustment,
+  planQuarantine,
+  planRelease,
+  refuseLoose,
+} from '@ambervial/domain/stock/adjustments';
+import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { createOnce } from '../../../db/createOnce.js';
-import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { audit } from '../../identity/audit/audit.js';
 import { moveStock } from '../ledger/ledger.js';
 import { lockStock } from '../ledger/lockStock.js';
@@ -17,7 +22,7 @@ const AUDITED_AS = {
 };
 
 const changeBatch = async (staff, batchId, change, { plan, reason, action }) => {
-  const { id, kind, qty, note } = change;
+  const { id, kind, note } = change;
   const batch = await findBatch(staff, batchId);
   const { productId, batchNo } = batch;
   const branch = branchOf(staff, batch.branchId);
@@ -27,17 +32,15 @@ const changeBatch = async (staff, batchId, change, { plan, reason, action }) => 
     sameAs: [batchId, action, change],
     find: () => findBatch(staff, batchId),
     create: async () => {
-      const { batches } = (await lockStock(branch, [productId])).get(productId);
-      const move = plan(
-        batches.find(locked => locked.id === batchId),
-        change,
-      );
+      const { product, batches } = (await lockStock(branch, [productId])).get(productId);
+      const locked = batches.find(candidate => candidate.id === batchId);
+      refuseLoose(product, change, locked);
 
-      await moveStock(staff, [move], { reason, kind, note, refId: id });
+      await moveStock(staff, [plan(locked, change)], { reason, kind, note, refId: id });
       await audit(staff, action, batch, {
-        name: productLabel(await findOwnProduct(staff, productId)),
+        name: productLabel(product),
         batchNo,
-        qty,
+        ...quantityOf(change),
       });
       return findBatch(staff, batchId);
     },

@@ -1,10 +1,12 @@
 import {
+  Delivery,
   Order,
   PurchaseOrder,
   Recall,
   Refund,
   Sale,
   Stocktake,
+  SupplierReturn,
   Transfer,
 } from '../../../db/models/index.js';
 
@@ -19,6 +21,8 @@ const DOCUMENTS = [
     numberOf: sale => sale.receiptNo,
   },
   { type: 'purchaseOrder', model: PurchaseOrder, ...NUMBERED },
+  { type: 'delivery', model: Delivery, ...NUMBERED },
+  { type: 'supplierReturn', model: SupplierReturn, ...NUMBERED },
   { type: 'order', model: Order, ...NUMBERED },
   {
     type: 'refund',

@@ -36,8 +36,14 @@ const readStates = async (staff, batches) => {
 const describeBatches = async (staff, batches) => {
   const states = await readStates(staff, batches);
   return batches.map(({ id, branchId, receivedAt, supplier }) => {
-    const { costPrice, ...state } = states.get(id);
-    const purchase = { costPrice, receivedAt, supplierName: supplier?.name ?? null };
+    const { costPrice, value, supplierId, ...state } = states.get(id);
+    const purchase = {
+      costPrice,
+      value,
+      supplierId,
+      receivedAt,
+      supplierName: supplier?.name ?? null,
+    };
     return { ...state, branchId, ...(seesAll(staff) && purchase) };
   });
 };
@@ -57,7 +63,7 @@ export const listBatches = async (staff, { branchId, productId, inStock, ...page
   };
   const { items, nextCursor } = await findPage(
     StockBatch.ofBranches(staff, branchId),
-    { where, include: SUPPLIER, order: ['productId', 'expiry', 'id'] },
+    { where, include: SUPPLIER, order: ['productId', 'sellsUntil', 'id'] },
     page,
   );
   return { items: await describeBatches(staff, items), nextCursor };

@@ -4,12 +4,19 @@ import { decimal, fieldsOf, id, instant } from '../../../http/replies.js';
 
 export const batchReply = z
   .object({
-    ...fieldsOf(StockBatch, 'id productId branchId batchNo expiry qty quarantinedQty'),
+    ...fieldsOf(
+      StockBatch,
+      'id productId branchId batchNo expiry packSize qty looseQty quarantinedQty quarantinedLooseQty',
+    ),
     recalled: z.boolean(),
     usableQty: z.int(),
+    usableLooseQty: z.int(),
     heldQty: z.int(),
+    heldLooseQty: z.int(),
     // Only for staff who read the inventory.
     costPrice: decimal.optional(),
+    value: decimal.optional(),
+    supplierId: id.nullish(),
     receivedAt: instant.optional(),
     supplierName: z.string().nullish(),
   })
@@ -17,7 +24,8 @@ export const batchReply = z
 
 export const moveReply = z
   .object({
-    ...fieldsOf(StockMove, 'id batchId delta quarantineDelta reason kind refId note at'),
+    ...fieldsOf(StockMove, 'id batchId reason kind refId note at'),
+    ...fieldsOf(StockMove, 'delta looseDelta quarantineDelta quarantineLooseDelta packSize value'),
     ...fieldsOf(StockBatch, 'batchNo'),
     byProfileId: id.nullable(),
     byName: z.string().nullable(),
@@ -25,4 +33,4 @@ export const moveReply = z
   })
   .meta({ id: 'StockMove' });
 
-export const expiredStockReply = z.object({ qty: z.int(), value: decimal });
+export const expiredStockReply = z.object({ qty: z.int(), looseQty: z.int(), value: decimal });

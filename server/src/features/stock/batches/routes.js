@@ -1,6 +1,7 @@
 import { branchChoice } from '@ambervial/domain/schemas/fields';
 import {
   adjustmentSchema,
+  batchCorrectionSchema,
   batchQuerySchema,
   moveQuerySchema,
   expiredWriteOffSchema,
@@ -11,6 +12,7 @@ import { canRead, canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { bookOpeningStock } from './bookOpeningStock.js';
 import { adjustBatch, quarantineBatch, releaseBatch } from './changeBatch.js';
+import { correctBatch } from './correctBatch.js';
 import { readExpiredStock, writeOffExpired } from './expiredStock.js';
 import { listMoves } from './listMoves.js';
 import { listBatches } from './readBatches.js';
@@ -33,6 +35,14 @@ export default [
     body: newBatchSchema,
     reply: batchReply,
     handle: ({ staff, body }) => bookOpeningStock(staff, body),
+  },
+  {
+    call: 'PATCH /stock-batches/:id',
+    summary: 'Corrects a batch’s lot, expiry or cost, at every branch that its goods reached',
+    access: canWrite('inventory'),
+    body: batchCorrectionSchema,
+    reply: batchReply,
+    handle: ({ staff, params, body }) => correctBatch(staff, params.id, body),
   },
   {
     call: 'POST /stock-batches/:id/adjustments',

@@ -1,4 +1,5 @@
 import { Conflict, found, Refusal } from '@ambervial/domain/errors';
+import { isService } from '@ambervial/domain/products/kinds';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { freeOf } from '@ambervial/domain/stock/batchParts';
 import { chooseBatches, findSetAsidePack } from '@ambervial/domain/stock/chooseBatches';
@@ -20,7 +21,12 @@ const checkSupply = (shelf, line) => {
   if (!covers(sellableOf(shelf), line, (batches[0] ?? product).packSize)) {
     throw new Refusal(
       'stock.short',
-      { name, sellable, context: whyUnsellable(batches) },
+      {
+        name,
+        sellable,
+        sellableLoose,
+        context: sellableLoose > 0 ? 'loose' : whyUnsellable(batches),
+      },
       { details: { productId: product.id, sellable, ...(sellableLoose > 0 && { sellableLoose }) } },
     );
   }
@@ -39,7 +45,7 @@ export const allocateLines = (stock, lines, { scanned = [], held = [] }) => {
   checkHeldLots(stock, held);
   return [...quantitiesByProduct(lines)].flatMap(([productId, quantity]) => {
     const shelf = stock.get(productId);
-    if (found(shelf.product).tracking === 'none') {
+    if (isService(found(shelf.product))) {
       return [];
     }
     const line = {

@@ -5,6 +5,12 @@ import { found } from '@ambervial/domain/errors';
 import { lotOf } from '@ambervial/domain/stock/lotOf';
 import { Product, StockBatch } from '../../../db/models/index.js';
 
+// All that a batch passes on when its goods reach another branch.
+const PASSED_ON =
+  'originId productId batchNo expiry packSize costPrice costCorrected supplierId fromDelivery receivedAt'.split(
+    ' ',
+  );
+
 const firstBooking = (product, line, at) => {
   const id = line.newBatchId ?? randomUUID();
   return {
@@ -44,9 +50,7 @@ export const batchIdsFor = async (branch, lines, at) => {
   const named = lines.flatMap(line => line.batchId ?? []);
   const known = byId(
     await StockBatch.findAll({
-      attributes: {
-        exclude: ['qty', 'looseQty', 'quarantinedQty', 'quarantinedLooseQty', 'value', 'hasUnits'],
-      },
+      attributes: ['id', 'branchId', ...PASSED_ON],
       where: { [Op.or]: [{ branchId: branch.id, productId }, { id: named }] },
       raw: true,
     }),

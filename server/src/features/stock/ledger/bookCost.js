@@ -29,7 +29,7 @@ export const bookCost = async (staff, parts, { refId, note, at }) => {
       };
       return [
         { ...move, ...COST_CORRECTION, value: gone.toFixed() },
-        { ...move, reason: 'recost', value: gone.neg().toFixed() },
+        { ...move, reason: 'recost', kind: 'cost', value: gone.neg().toFixed() },
       ];
     });
   await StockMove.bulkCreate(passing);

@@ -1,3 +1,4 @@
+import { hasLots } from '@ambervial/domain/products/kinds';
 import Big from 'big.js';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { COST_PLACES, sumOf } from '@ambervial/domain/money';
@@ -6,10 +7,14 @@ import { removalOf } from '@ambervial/domain/stock/adjustments';
 import { lotOf } from '@ambervial/domain/stock/lotOf';
 import { planCost } from '@ambervial/domain/stock/planCost';
 import { StockBatch } from '../../../db/models/index.js';
+import { announce } from '../../../facts.js';
+import { forgetCounts } from '../stocktakes/forgetCounts.js';
 import { bookCost } from './bookCost.js';
 import { announceChanges } from './ledger.js';
 import { lockEverywhere } from './lockStock.js';
 import { readSameGoods, writeMoves } from './queries.js';
+
+const bookedValueOf = batches => sumOf(batches.map(batch => batch.bookedValue));
 
 const correctQuantity = async (staff, { originId, product }, { qty }, cause) => {
   const [batch] = await readSameGoods(originId);
@@ -31,9 +36,7 @@ const correctCost = async (staff, { originId }, { value, costPrice }, cause) => 
   const batches = await readSameGoods(originId);
   const [{ bookedQty, costPrice: before }] = batches;
   const exact = value && bookedQty > 0 ? Big(value).div(bookedQty) : Big(costPrice ?? before);
-  const total = value
-    ? Big(value).minus(sumOf(batches.map(batch => batch.bookedValue)))
-    : undefined;
+  const total = value ? Big(value).minus(bookedValueOf(batches)) : undefined;
   if (exact.round(COST_PLACES).eq(before) && (!total || total.eq(0))) {
     return;
   }
@@ -46,14 +49,22 @@ const correctCost = async (staff, { originId }, { value, costPrice }, cause) => 
 
 const correctLot = async (staff, { originId, product }, { batchNo, expiry }, cause) => {
   const batches = await readSameGoods(originId);
-  const [before] = batches;
-  const lot = { batchNo: batchNo ?? before.batchNo, expiry: expiry ?? before.expiry };
-  if (lot.batchNo === before.batchNo && lot.expiry === before.expiry) {
+  const before = { batchNo: batches[0].batchNo, expiry: batches[0].expiry };
+  const after = lotOf(product, {
+    batchNo: batchNo ?? before.batchNo,
+    expiry: expiry ?? before.expiry,
+  });
+  if (after.batchNo === before.batchNo && after.expiry === before.expiry) {
     return;
   }
-  await StockBatch.update(before.batchNo ? lot : lotOf(product, lot), { where: { originId } });
+  await StockBatch.update(after, { where: { originId } });
   const moves = batches.map(batch => ({ batchId: batch.id }));
   await writeMoves(staff.id, moves, { ...cause, reason: 'correction', kind: 'lot' });
+  await forgetCounts(
+    product.id,
+    batches.map(batch => batch.branchId),
+  );
+  await announce('lotCorrected', { staff, productId: product.id, before, after });
 };
 
 /**
@@ -75,7 +86,9 @@ export const correctBatches = async (staff, corrections, cause) => {
     const batch = found(batches.find(({ id }) => id === correction.batchId));
     await correctQuantity(staff, batch, correction, cause);
     await correctCost(staff, batch, correction, cause);
-    await correctLot(staff, batch, correction, cause);
+    if (hasLots(batch.product) && (correction.batchNo || correction.expiry)) {
+      await correctLot(staff, batch, correction, cause);
+    }
   }
   const originId = batches.map(batch => batch.originId);
   await announceChanges(await StockBatch.findAll({ where: { originId }, order: ['branchId'] }));

@@ -70,7 +70,7 @@ export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at 
       UPDATE stock_batches b SET qty = qty + delta, loose_qty = loose_qty + loose_delta, value = b.value + m.value,
         quarantined_qty = quarantined_qty + quarantine_delta, quarantined_loose_qty = quarantined_loose_qty + quarantine_loose_delta
       FROM moves m WHERE b.id = m.batch_id
-      RETURNING m.*, b.branch_id, b.product_id, b.cost_corrected, coalesce(${at}::timestamptz, clock_timestamp()) AS at
+      RETURNING m.*, b.branch_id, b.product_id, b.pack_size, b.cost_corrected, coalesce(${at}::timestamptz, clock_timestamp()) AS at
     ), levels AS (
       UPDATE stock_levels l SET open_qty = open_qty + qty, open_loose_qty = open_loose_qty + loose_qty
       FROM (
@@ -91,8 +91,9 @@ export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at 
         value = running.value + excluded.value
     ), logged AS (
       INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, loose_delta, quarantine_delta, quarantine_loose_delta, value,
-        reason, kind, ref_id, note, membership_id, at)
+        pack_size, reason, kind, ref_id, note, membership_id, at)
       SELECT batch_id, branch_id, product_id, delta, loose_delta, quarantine_delta, quarantine_loose_delta, value,
+        CASE WHEN loose_delta <> 0 OR quarantine_loose_delta <> 0 THEN pack_size END,
         ${reason}, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at
       FROM moved
     )
@@ -116,3 +117,17 @@ export const readSameGoods = originId =>
       WHERE (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
     ) history
     WHERE origin_id = ${originId} ORDER BY b.id <> origin_id, b.id`);
+
+/** The quantities of these products that stand on a branch's 'shelf', that it has promised to an 'order', or sent in a 'transfer'. */
+export const readHoldings = ({ tenantId }, productIds) =>
+  queryRows(sql`
+    SELECT held.*, branches.name AS branch_name FROM (
+      SELECT 'shelf' AS place, branch_id, product_id, qty, loose_qty FROM stock_batches WHERE has_units
+      UNION ALL SELECT 'order', branch_id, product_id, qty, loose_qty FROM reservations
+      UNION ALL
+      SELECT 'transfer', to_branch_id, product_id, l.qty, l.loose_qty
+      FROM transfers t JOIN transfer_lines l ON l.transfer_id = t.id JOIN stock_batches b ON b.id = l.batch_id
+      WHERE status = 'sent'
+    ) held JOIN branches ON branches.id = branch_id
+    WHERE tenant_id = ${tenantId} AND product_id = ANY(${productIds}::uuid[])
+    ORDER BY place <> 'shelf', branch_name`);

@@ -1,4 +1,5 @@
 import { shareBatches, withShare } from '@ambervial/domain/orders/heldLots';
+import { isService } from '@ambervial/domain/products/kinds';
 import { isNothing, quantitiesByProduct, sumQuantities } from '@ambervial/domain/stock/quantity';
 import { HeldLot, Reservation } from '../../../db/models/index.js';
 import { lockStock } from './lockStock.js';
@@ -41,8 +42,8 @@ export const reserveLines = async (branch, orderId, lines) => {
   const claims = await readClaims(branch, [...wanted.keys()]);
   const lots = await heldLotsOf(orderId);
 
-  const isService = productId => stock.get(productId).product?.tracking === 'none';
-  const goods = [...wanted].filter(([productId]) => !isService(productId));
+  const needsNoStock = productId => isService(stock.get(productId).product);
+  const goods = [...wanted].filter(([productId]) => !needsNoStock(productId));
   const reserved = goods.map(([productId, quantity]) => {
     const { batches } = stock.get(productId);
     const rivals = claims.filter(claim => claim.productId === productId);
@@ -57,8 +58,5 @@ export const reserveLines = async (branch, orderId, lines) => {
   await HeldLot.bulkCreate(reserved.flatMap(({ held }) => held.map(lot => ({ ...lot, orderId }))));
   await Reservation.destroy({ where: { orderId } });
   await Reservation.bulkCreate(reserved.filter(line => !isNothing(line)));
-  return quantitiesByProduct([...reserved, ...lines.filter(line => isService(line.productId))]);
+  return quantitiesByProduct([...reserved, ...lines.filter(line => needsNoStock(line.productId))]);
 };
-
-export const reserveStock = async (branch, orderId, lines) =>
-  new Map([...(await reserveLines(branch, orderId, lines))].map(([id, { qty }]) => [id, qty]));

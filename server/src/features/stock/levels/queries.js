@@ -6,9 +6,9 @@ import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** Every product's level at a branch. Its `shortage` is the one definition of low and out of stock. */
 const selectLevels = branch => sql`
-  SELECT product_id, on_hand, reserved, sellable, next_expiry, reorder_level,
-    CASE WHEN sellable = 0 THEN 'out' WHEN sellable <= reorder_level THEN 'low' END AS shortage
-  FROM stock_levels, stock_of(branch_id, product_id, ${todayAt(branch)})
+  SELECT product_id, stock.*, reorder_level,
+    CASE WHEN sellable + sellable_loose = 0 THEN 'out' WHEN sellable <= reorder_level THEN 'low' END AS shortage
+  FROM stock_levels, stock_of(branch_id, product_id, ${todayAt(branch)}) stock
   WHERE branch_id = ${branch.id}`;
 
 /** A Map from each product's id to its level. `firstExpiry` is that of any unit on hand, sellable or not. */
@@ -27,7 +27,9 @@ export const levelsOf = async (branch, productIds) => {
  */
 export const selectShortIds = (branch, shortage) => sql`
   SELECT product_id FROM (${selectLevels(branch)}) level
-  WHERE shortage = ${shortage} AND product_id IN (
+  WHERE shortage = ${shortage}
+  AND product_id NOT IN (SELECT id FROM products WHERE tenant_id = ${branch.tenantId} AND tracking = 'none')
+  AND product_id IN (
     SELECT product_id FROM stock_levels WHERE branch_id = ${branch.id} AND is_low AND is_out = ${shortage === 'out'}
     UNION ALL SELECT product_id FROM reservations WHERE branch_id = ${branch.id}
     UNION ALL SELECT product_id FROM recalls WHERE tenant_id = ${branch.tenantId}
@@ -47,7 +49,7 @@ export const countProducts = async ({ among, withArchived = false }, most) => {
 };
 
 /**
- * For each product, `{id, sold, inStockDays}`: what a branch lately sold of it, and on how many days it had any.
+ * For each product, `{id, sold, inStockDays}`: the packs that a branch lately sold, loose units as parts of one, and on how many days it had any.
  * A day is in stock when some batch was in date and above zero, which is worked out backwards from today's
  * quantities through the moves.
  */
@@ -57,17 +59,18 @@ export const recentUseOf = (branch, productIds) => {
 
   return queryRows(sql`
     SELECT p.id, sold, in_stock_days
-    FROM unnest(${productIds}::uuid[]) p(id),
+    FROM unnest(${productIds}::uuid[]) WITH ORDINALITY wanted (id, position) JOIN products p USING (id),
     LATERAL (
-      SELECT greatest(sum(qty), 0)::int AS sold FROM daily_product_sales
+      SELECT greatest(sum(qty) + sum(loose_qty)::float8 / p.pack_size, 0) AS sold FROM daily_product_sales
       WHERE branch_id = ${branch.id} AND product_id = p.id AND date >= ${from}
     ) sales,
     LATERAL (
       WITH batches AS (
-        SELECT id, qty, expiry FROM stock_batches
-        WHERE branch_id = ${branch.id} AND product_id = p.id AND expiry >= ${from}
+        SELECT id, qty::bigint * pack_size + loose_qty AS qty, expiry FROM stock_batches
+        WHERE branch_id = ${branch.id} AND product_id = p.id AND sells_until >= ${from}
       ), changes AS (
-        SELECT batch_id, (at AT TIME ZONE ${branch.timeZone})::date AS day, delta FROM stock_moves
+        SELECT batch_id, (at AT TIME ZONE ${branch.timeZone})::date AS day, delta::bigint * p.pack_size + loose_delta AS delta
+        FROM stock_moves
         WHERE branch_id = ${branch.id} AND product_id = p.id AND at >= ${startOfDate(from, branch.timeZone)}
         UNION ALL SELECT id, ${today}::date, 0 FROM batches WHERE qty > 0
       ), spans AS (
@@ -79,7 +82,8 @@ export const recentUseOf = (branch, productIds) => {
       )
       SELECT coalesce(sum(upper(span) - lower(span)), 0)::int AS in_stock_days
       FROM unnest((SELECT range_agg(daterange(first_day, last_day, '[]')) FROM spans WHERE first_day <= last_day)) span
-    ) stocked`);
+    ) stocked
+    ORDER BY position`);
 };
 
 /**

@@ -30,8 +30,8 @@ const withLevels = async (branch, products) => {
     products.map(product => product.id),
   );
   return products.map(product => {
-    const level = levels.get(product.id);
-    return { ...product, ...level, status: stockStatus(level, today) };
+    const level = { ...product, ...levels.get(product.id) };
+    return { ...level, status: stockStatus(level, today) };
   });
 };
 
@@ -55,7 +55,10 @@ export const findLevel = async (staff, id, { branchId }) => {
     waiting: await StockAlert.count({ where: { branchId: branch.id, productId: product.id } }),
     lastSupplierId,
     lastCost: lastCost && toCost(lastCost, staff.tenant.currency),
-    daysOfCover: daysOfCover(level.sellable, dailyUseOf(use)),
+    daysOfCover: daysOfCover(
+      level.sellable + level.sellableLoose / level.packSize,
+      dailyUseOf(use),
+    ),
   };
 };
 

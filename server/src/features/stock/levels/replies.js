@@ -9,7 +9,7 @@ export const stockLevel = product
     ...stockFigures,
     ...fieldsOf(StockLevel, 'reorderLevel'),
     firstExpiry: plainDate.nullable(),
-    status: z.enum(['out', 'low', 'expired', 'expiring', 'in_stock']),
+    status: z.enum(['out', 'low', 'expired', 'expiring', 'in_stock', 'service']),
   })
   .meta({ id: 'StockLevel' });
 

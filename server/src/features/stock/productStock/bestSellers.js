@@ -24,8 +24,8 @@ const findMostSoldIds = async (branch, limit) => {
 };
 
 /** What the branch's latest sales held most often. The first products by name fill the page of a new shop. */
-export const findBestSellerIds = async (branch, limit) => {
+export const findBestSellerIds = async ({ tenantId, branch, isForStaff }, limit) => {
   const mostSoldIds = await findMostSoldIds(branch, limit);
-  const byName = await findProducts({ tenantId: branch.tenantId }, { limit });
+  const byName = await findProducts({ tenantId, isForShop: !isForStaff }, { limit });
   return [...new Set([...mostSoldIds, ...byName.items.map(product => product.id)])].slice(0, limit);
 };

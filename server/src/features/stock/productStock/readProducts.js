@@ -7,11 +7,11 @@ import { shopProduct } from './replies.js';
 
 // The route's reply also admits what staff see, so a customer's product is cut down here.
 const forCustomer = product =>
-  shopProduct.parse({ ...product, availability: availabilityOf(product.sellable) });
+  shopProduct.parse({ ...product, availability: availabilityOf(product) });
 
 const findWithStock = async ({ tenantId, branch, isForStaff }, options, search) => {
   const { items, nextCursor } = await findProducts(
-    { ...options, tenantId, details: branch && selectStock(branch) },
+    { ...options, tenantId, isForShop: !isForStaff, details: branch && selectStock(branch) },
     search,
   );
   return { items: isForStaff ? items : items.map(forCustomer), nextCursor };
@@ -30,7 +30,7 @@ export const listProducts = async (catalogue, { sort, inStock, ...search }) => {
   const { branch, isForStaff } = catalogue;
   const isNarrowed = search.q || search.barcode || search.category || search.ids;
   const topIds =
-    sort === 'top' && branch && !isNarrowed && (await findBestSellerIds(branch, search.limit));
+    sort === 'top' && branch && !isNarrowed && (await findBestSellerIds(catalogue, search.limit));
 
   const page = await findWithStock(
     catalogue,

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { plainDate } from '../../../http/replies.js';
-import { product } from '../../catalogue/products/replies.js';
+import { listedProduct, product } from '../../catalogue/products/replies.js';
 
 export const stockFigures = {
   onHand: z.int(),
+  onHandLoose: z.int(),
   reserved: z.int(),
+  reservedLoose: z.int(),
   sellable: z.int(),
+  sellableLoose: z.int(),
   nextExpiry: plainDate.nullable(),
 };
 
@@ -16,8 +19,7 @@ const stockedProduct = product
   })
   .meta({ id: 'StockedProduct' });
 
-export const shopProduct = product
-  .omit({ sku: true, orderMultiple: true, archived: true })
+export const shopProduct = listedProduct
   .extend({ availability: z.enum(['in_stock', 'low', 'out']) })
   .meta({ id: 'ShopProduct' });
 

@@ -1,9 +1,13 @@
+import { quarantinedOf, usableOf } from '@ambervial/domain/stock/batchParts';
+import { isNothing, quantityOf } from '@ambervial/domain/stock/quantity';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import RecallDialog from '../../recalls/components/RecallDialog';
 import AdjustDialog from './AdjustDialog';
+import CorrectBatchDialog from './CorrectBatchDialog';
 import QuarantineDialog from './QuarantineDialog';
 
 const BatchActions = ({ product, batch, isExpired }) => {
@@ -11,19 +15,29 @@ const BatchActions = ({ product, batch, isExpired }) => {
   const { can } = useWorkspace();
   const [chosen, choose] = useState();
   const dialog = { product, onClose: () => choose(undefined) };
-  const removal = kind => (
-    <AdjustDialog {...dialog} batches={[batch]} prefill={{ kind, qty: batch.qty }} />
-  );
+  const sendBack = () =>
+    navigation.navigate('SupplierReturnForm', {
+      productId: product.id,
+      batchId: batch.id,
+      supplierId: batch.supplierId,
+    });
 
-  // Each action that this role may take on this batch, as the dialog that it opens.
+  // Each action that this role may take on this batch, as the dialog that it opens. Sending back has a screen.
   const actions = {
-    writeOff: can('write', 'inventory') && isExpired && removal('expired'),
-    sendBack: can('write', 'inventory') && batch.recalled && removal('sent_back'),
-    quarantine: batch.usableQty > 0 && <QuarantineDialog {...dialog} batch={batch} />,
-    release: can('write', 'quarantine') && batch.quarantinedQty > 0 && !batch.recalled && (
+    writeOff: can('write', 'inventory') && isExpired && (
+      <AdjustDialog
+        {...dialog}
+        batches={[batch]}
+        prefill={{ kind: 'expired', ...quantityOf(batch) }}
+      />
+    ),
+    sendBack: can('write', 'procurement'),
+    quarantine: !isNothing(usableOf(batch)) && <QuarantineDialog {...dialog} batch={batch} />,
+    release: can('write', 'quarantine') && !isNothing(quarantinedOf(batch)) && !batch.recalled && (
       <QuarantineDialog releases {...dialog} batch={batch} />
     ),
-    recall: can('write', 'quarantine') && !batch.recalled && (
+    correct: can('write', 'inventory') && <CorrectBatchDialog {...dialog} batch={batch} />,
+    recall: can('write', 'quarantine') && batch.batchNo && !batch.recalled && (
       <RecallDialog {...dialog} batchNo={batch.batchNo} />
     ),
   };
@@ -39,7 +53,7 @@ const BatchActions = ({ product, batch, isExpired }) => {
               grow
               kind={action === 'recall' ? 'danger' : 'secondary'}
               label={t(`inventory.batchAction.${action}`)}
-              onPress={() => choose(action)}
+              onPress={action === 'sendBack' ? sendBack : () => choose(action)}
             />
           ))}
       </Row>

@@ -1,3 +1,5 @@
+import { quarantinedOf } from '@ambervial/domain/stock/batchParts';
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, DetailRow, FigureRow } from '../../../../components';
@@ -11,13 +13,14 @@ const BatchRow = ({ product, batch }) => {
   const format = useFormat();
   const today = useToday();
   const [isOpen, setOpen] = useState(false);
+  const quarantined = quarantinedOf(batch);
 
   return (
     <>
       <FigureRow
-        title={batch.batchNo}
-        subtitle={format.date(batch.expiry)}
-        figure={format.number(batch.qty)}
+        title={batch.batchNo ?? t('inventory.cameOn', { date: format.date(batch.receivedAt) })}
+        subtitle={batch.expiry && format.date(batch.expiry)}
+        figure={describeQuantity(batch, t)}
         icon={isOpen ? 'chevron-up' : 'chevron-down'}
         aria-expanded={isOpen}
         onPress={() => setOpen(!isOpen)}
@@ -27,10 +30,10 @@ const BatchRow = ({ product, batch }) => {
         ) : (
           <>
             <ExpiryBadge expiry={batch.expiry} today={today} />
-            {batch.quarantinedQty > 0 && (
+            {!isNothing(quarantined) && (
               <Badge
                 tone="info"
-                label={t('inventory.quarantined', { units: batch.quarantinedQty })}
+                label={t('inventory.quarantined', { quantity: describeQuantity(quarantined, t) })}
               />
             )}
           </>
@@ -39,7 +42,7 @@ const BatchRow = ({ product, batch }) => {
       {isOpen && (
         <Column gap={2} padding={2}>
           <DetailRow
-            label={t('inventory.field.costPrice')}
+            label={t('inventory.field.costPrice', { context: product.sellLoose && 'box' })}
             value={format.unitCost(batch.costPrice)}
           />
           <DetailRow label={t('inventory.supplier')} value={batch.supplierName} />

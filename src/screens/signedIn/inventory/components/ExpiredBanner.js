@@ -1,3 +1,4 @@
+import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { useExpiredStockQuery, useWriteOffExpiredMutation } from '../../../../api/stock';
 import { Banner, ConfirmButton } from '../../../../components';
@@ -11,10 +12,16 @@ const ExpiredBanner = () => {
   const { currentData: expired } = useExpiredStockQuery({ branchId: branch.id });
   const [writeOff] = useWriteOffExpiredMutation();
 
-  if (!expired?.qty) {
+  if (!expired || isNothing(expired)) {
     return null;
   }
-  const values = { count: expired.qty, value: format.money(expired.value), branch: branch.name };
+  const values = {
+    count: expired.qty,
+    quantity: describeQuantity(expired, t),
+    context: expired.looseQty > 0 ? 'loose' : undefined,
+    value: format.money(expired.value),
+    branch: branch.name,
+  };
   return (
     <Banner
       tone="caution"
@@ -26,7 +33,13 @@ const ExpiredBanner = () => {
             title={t('inventory.writeOff.title', values)}
             message={t('inventory.writeOff.message', values)}
             confirmLabel={t('inventory.batchAction.writeOff')}
-            onConfirm={() => writeOff({ branchId: branch.id, expectedQty: expired.qty })}
+            onConfirm={() =>
+              writeOff({
+                branchId: branch.id,
+                expectedQty: expired.qty,
+                expectedLooseQty: expired.looseQty,
+              })
+            }
           />
         )
       }

@@ -1,8 +1,10 @@
+import { isService } from '@ambervial/domain/products/kinds';
 import { packLabel } from '@ambervial/domain/products/packLabel';
+import { isNothing, onHandOf } from '@ambervial/domain/stock/quantity';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Column, FigureRow, Row, Stat } from '../../../../components';
+import { Badge, Banner, Column, FigureRow } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PrescriptionSettingDialog from '../../products/components/PrescriptionSettingDialog';
@@ -10,6 +12,7 @@ import RecallButton from '../../recalls/components/RecallButton';
 import BatchList from './BatchList';
 import LatestMoves from './LatestMoves';
 import ReorderLevelDialog from './ReorderLevelDialog';
+import StockFigures from './StockFigures';
 
 const StockDetail = ({ product }) => {
   const { t } = useTranslation();
@@ -22,47 +25,49 @@ const StockDetail = ({ product }) => {
   const detailsEditor =
     editedBy(() => navigation.navigate('ProductForm', { id: product.id })) ||
     (can('write', 'prescriptionSetting') && { icon: 'pencil', onPress: () => setSettingRx(true) });
+  // A refund can bring back goods that have since become a service.
+  const hasStock = !isService(product) || !isNothing(onHandOf(product));
 
   return (
     <>
-      <Row wrap gap={2} align="stretch">
-        {['onHand', 'reserved', 'sellable'].map(figure => (
-          <Stat
-            key={figure}
-            label={t(`inventory.${figure}`)}
-            value={format.number(product[figure])}
-          />
-        ))}
-      </Row>
+      {hasStock && <StockFigures product={product} />}
       {product.waiting > 0 && (
         <Banner icon="bell" message={t('inventory.waiting', { count: product.waiting })} />
       )}
       <Column gap={0}>
         <FigureRow
           title={t('inventory.details')}
-          subtitle={[packLabel(product), product.sku].filter(Boolean).join(' · ')}
+          subtitle={[
+            packLabel(product),
+            product.sku,
+            product.shelf && t('inventory.shelf', { shelf: product.shelf }),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           figure={format.money(product.price)}
           {...detailsEditor}
         >
           {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
         </FigureRow>
-        <FigureRow
-          title={t('inventory.reorderLevel')}
-          subtitle={
-            product.daysOfCover === null
-              ? t('inventory.notSelling')
-              : t(product.daysOfCover > 365 ? 'inventory.yearOfCover' : 'inventory.daysOfCover', {
-                  count: product.daysOfCover,
-                })
-          }
-          figure={format.number(product.reorderLevel)}
-          {...editedBy(() => setSettingLevel(true))}
-        />
+        {hasStock && (
+          <FigureRow
+            title={t('inventory.reorderLevel')}
+            subtitle={
+              product.daysOfCover === null
+                ? t('inventory.notSelling')
+                : t(product.daysOfCover > 365 ? 'inventory.yearOfCover' : 'inventory.daysOfCover', {
+                    count: product.daysOfCover,
+                  })
+            }
+            figure={format.number(product.reorderLevel)}
+            {...editedBy(() => setSettingLevel(true))}
+          />
+        )}
       </Column>
-      <BatchList product={product} />
+      {hasStock && <BatchList product={product} />}
       {/* The Recalls tab offers only products in use, and an archived one may still be in people's homes. */}
       {product.archived && <RecallButton given={product} />}
-      <LatestMoves product={product} />
+      {hasStock && <LatestMoves product={product} />}
       {isSettingRx && (
         <PrescriptionSettingDialog product={product} onClose={() => setSettingRx(false)} />
       )}

@@ -1,4 +1,6 @@
+import { isService } from '@ambervial/domain/products/kinds';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { describeQuantity, sellableOf } from '@ambervial/domain/stock/quantity';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, PagedTable } from '../../../../components';
@@ -9,6 +11,7 @@ import { describePack } from '../../products/describePack';
 
 const TONES = {
   in_stock: 'good',
+  service: 'info',
   low: 'caution',
   expiring: 'caution',
   expired: 'danger',
@@ -27,12 +30,19 @@ const StockTable = ({ byExpiry, ...table }) => {
         title: t('inventory.product'),
         weight: 2,
         render: productLabel,
-        detail: product => describePack(product, t),
+        detail: product =>
+          [
+            describePack(product, t),
+            product.shelf && t('inventory.shelf', { shelf: product.shelf }),
+          ]
+            .filter(Boolean)
+            .join(' · '),
       },
       {
         title: t('inventory.sellable'),
+        weight: 1.2,
         isNumber: true,
-        render: product => format.number(product.sellable),
+        render: product => (isService(product) ? '–' : describeQuantity(sellableOf(product), t)),
       },
       {
         title: t('inventory.nextExpiry'),

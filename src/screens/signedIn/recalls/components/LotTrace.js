@@ -1,3 +1,4 @@
+import { describeQuantity, isNothing, sumQuantities } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { useLotTraceQuery } from '../../../../api/recalls';
 import {
@@ -9,28 +10,31 @@ import {
   Row,
   Stat,
 } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
-import { signed } from '../../../../utils/signed';
+import { describeChange } from '../../batches/describeChange';
+
+const quantityIn = (row, figure) => ({ qty: row[figure], looseQty: row[`${figure}Loose`] });
 
 const LotTrace = ({ productId, batchNo, totalsOnly }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const trace = useLotTraceQuery({ productId, batchNo });
+  const inTransit = quantityIn(trace.currentData ?? {}, 'inTransit');
 
   const storyOf = branch =>
     ['received', 'sold', 'transferred', 'adjusted']
-      .filter(figure => branch[figure] !== 0)
-      .map(figure =>
+      .map(figure => [figure, quantityIn(branch, figure)])
+      .filter(([, quantity]) => !isNothing(quantity))
+      .map(([figure, quantity]) =>
         t(`recalls.story.${figure}`, {
-          count: branch[figure],
-          change: signed(branch[figure], format.number),
+          count: quantity.qty + quantity.looseQty,
+          quantity: describeQuantity(quantity, t),
+          change: describeChange(quantity, t),
         }),
       )
       .join(', ');
 
   return (
     <QueryView quiet query={trace}>
-      {({ branches, suppliers, inTransit, customers, everStocked, lookalikes }) => (
+      {({ branches, suppliers, customers, everStocked, lookalikes }) => (
         <>
           {!everStocked && <Banner message={t('recalls.neverStocked', { batchNo })} />}
           {lookalikes.length > 0 && (
@@ -44,7 +48,10 @@ const LotTrace = ({ productId, batchNo, totalsOnly }) => {
               <Stat
                 key={figure}
                 label={t(`recalls.trace.${figure}`)}
-                value={format.number(branches.reduce((sum, branch) => sum + branch[figure], 0))}
+                value={describeQuantity(
+                  sumQuantities(branches.map(branch => quantityIn(branch, figure))),
+                  t,
+                )}
               />
             ))}
             <Stat label={t('recalls.trace.customers')} value={format.number(customers)} />
@@ -52,21 +59,21 @@ const LotTrace = ({ productId, batchNo, totalsOnly }) => {
           {!totalsOnly && suppliers.length > 0 && (
             <DetailRow label={t('inventory.supplier')} value={suppliers.join(', ')} />
           )}
-          {!totalsOnly && (branches.length > 0 || inTransit > 0) && (
+          {!totalsOnly && (branches.length > 0 || !isNothing(inTransit)) && (
             <FigureGroup title={t('recalls.trace.where')}>
               {branches.map(branch => (
                 <FigureRow
                   key={branch.id}
                   title={branch.name}
                   subtitle={storyOf(branch)}
-                  figure={format.number(branch.remaining)}
+                  figure={describeQuantity(quantityIn(branch, 'remaining'), t)}
                 />
               ))}
-              {inTransit > 0 && (
+              {!isNothing(inTransit) && (
                 <FigureRow
                   title={t('recalls.trace.inTransit')}
                   subtitle={t('recalls.trace.heldOnArrival')}
-                  figure={format.number(inTransit)}
+                  figure={describeQuantity(inTransit, t)}
                 />
               )}
             </FigureGroup>
