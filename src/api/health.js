@@ -6,6 +6,7 @@ const tags = ['measurement'];
 export const {
   useHealthSummaryQuery,
   useReadingTrendsQuery,
+  useLongTrendQuery,
   useReadingsInfiniteQuery,
   useChangeReadingMutation,
   useDeleteReadingMutation,
@@ -22,6 +23,10 @@ export const {
       query: () => '/measurements/trends',
       providesTags: tags,
       ...keptOffline(),
+    }),
+    longTrend: build.query({
+      query: params => ({ url: '/measurements/long-trend', params }),
+      providesTags: [...tags, 'me'],
     }),
     readings: pagedQuery(build, '/measurements', { providesTags: tags }),
     changeReading: build.mutation({

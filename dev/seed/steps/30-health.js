@@ -19,6 +19,9 @@ const KIDNEY_TESTS = [
   [21, 71, 22],
 ];
 
+// By days ago.
+const NOTES = { 2: 'Slept badly', 16: 'New cuff, left arm' };
+
 export default async ({ patient }) => {
   const { between, pick } = createRandom(30);
   const now = Date.now();
@@ -42,19 +45,23 @@ export default async ({ patient }) => {
 
   const atHome = dates.flatMap((date, index) => {
     const toGo = 1 - index / DAYS;
-    const pressure = hour =>
-      typed(
+    const pressure = hour => ({
+      ...typed(
         'bp',
         date,
         hour,
         Math.round(133 + 17 * toGo) + between(-4, 5),
         Math.round(83 + 10 * toGo) + between(-3, 3),
-      );
+      ),
+      pulse: 66 + ((index * 5 + hour) % 11),
+    });
     return [
-      pressure(7),
+      { ...pressure(7), note: NOTES[DAYS - index] },
       index % 3 === 2 && pressure(19),
-      index % 2 === 1 &&
-        typed('glucose', date, 7, (Math.round(64 + 12 * toGo) + between(-6, 8)) / 10),
+      index % 2 === 1 && {
+        ...typed('glucose', date, 7, (Math.round(64 + 12 * toGo) + between(-6, 8)) / 10),
+        meal: 'before',
+      },
       index % 4 === 3 &&
         typed('weight', date, 7, (Math.round(742 + 26 * toGo) + between(-3, 3)) / 10),
     ].filter(Boolean);

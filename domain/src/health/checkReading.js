@@ -30,6 +30,8 @@ export const checkReading = (given, now) => {
     value2: secondRange ? (given.value2 ?? null) : null,
     unit: given.unit ?? unit,
     takenAt: given.takenAt ?? new Date(now).toISOString(),
+    ...(given.pulse && given.type !== 'bp' && { pulse: null }),
+    ...(given.meal && given.type !== 'glucose' && { meal: null }),
   };
 
   if (![unit, otherUnit].includes(reading.unit)) {

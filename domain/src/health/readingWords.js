@@ -44,5 +44,7 @@ export const readingWords = ({ t, format, profile }) => {
     unitName,
     value,
     valueWithUnit: reading => `${value(reading)} ${unit(reading.type)}`,
+    pulseOrMeal: ({ pulse, meal }) =>
+      pulse ? t('health.withPulse', { pulse }) : meal && t(`health.group.${meal}`),
   };
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MEASUREMENT_TYPES, MEASUREMENTS } from '../health/measurementTypes.js';
+import { MEALS } from '../health/readingGroups.js';
 import { LIMITS } from '../limits.js';
 import { PROGRAM_NAMES, PROGRAMS } from '../programs/programs.js';
 import {
@@ -44,6 +45,9 @@ export const readingSchema = z.object({
   value2: optional(value),
   unit: unitName.optional(),
   takenAt: instant.optional(),
+  pulse: optional(wholeNumber(...MEASUREMENTS.heart_rate.range)),
+  meal: optional(z.enum(MEALS)),
+  note: optional(text(1000)),
 });
 
 export const newReadingSchema = readingSchema.extend({
@@ -73,6 +77,11 @@ const inOrder = schema =>
 export const readingQuerySchema = inOrder(
   pageQuery.extend({ ...dateRange.shape, type: optional(z.enum(MEASUREMENT_TYPES)) }),
 );
+
+/** Without `from`, the trend starts at the first reading. */
+export const longTrendQuerySchema = dateRange
+  .pick({ from: true })
+  .extend(readingSchema.pick({ type: true }).shape);
 
 export const summaryQuerySchema = inOrder(dateRange.extend(formatQuery('pdf').shape));
 

@@ -18,6 +18,10 @@ export default {
   'GET /me/health-summary': onReading(hidden),
   'GET /measurements': onReading(hidden),
   'GET /measurements/trends': onReading(hidden),
+  'GET /measurements/long-trend': {
+    allow,
+    prepare: () => ({ path: '/measurements/long-trend?type=weight' }),
+  },
   'GET /measurements/:id': onReading(named),
   'POST /measurements': { allow, prepare: () => ({ body: reading }) },
   'POST /measurements/bulk': {

@@ -15,6 +15,9 @@ export const Measurement = defineModel('Measurement', {
   syncedAs: optional(DataTypes.TEXT),
   viewed: required(DataTypes.BOOLEAN, false),
   recordedAt: optional(DataTypes.DATE),
+  pulse: optional(DataTypes.INTEGER),
+  meal: optional(DataTypes.TEXT),
+  note: optional(DataTypes.TEXT),
 });
 
 Measurement.associate = ({ Profile }) => {

@@ -11,6 +11,7 @@ export const MeasurementDay = defineModel('MeasurementDay', {
   sum2: optional(DataTypes.DOUBLE),
   low: required(DataTypes.DOUBLE),
   high: required(DataTypes.DOUBLE),
+  groups: required(DataTypes.JSONB, {}),
 });
 
 MeasurementDay.associate = ({ Profile }) => {

@@ -12,6 +12,7 @@ import { adherenceOf, currentMedicines } from '../medicines/readMedicines.js';
 import { readDays } from '../readings/dayTotals.js';
 import { readSummary } from './readSummary.js';
 import { medicinesSection } from './sections/medicines.js';
+import { notesSection, readNotes } from './sections/notes.js';
 import { note, PAGE_MARGIN } from './sections/parts.js';
 import { programsSection } from './sections/programs.js';
 import { readingsSection } from './sections/readings.js';
@@ -43,10 +44,11 @@ const letterhead = ({ fullName, dob, allergies }, { from, to }, { t, format }) =
 export const summaryPdf = async (person, asked, { t, language }) => {
   const { id, timeZone } = person;
   const period = summaryPeriod(asked, dateIn(Date.now(), timeZone));
-  const [profile, summary, days, medicines, adherence] = await Promise.all([
+  const [profile, summary, days, notes, medicines, adherence] = await Promise.all([
     Profile.findByPk(id),
     readSummary(person, spanOfDates(period.from, period.to, timeZone).end),
     readDays(id, period),
+    readNotes(person, period),
     currentMedicines(id),
     adherenceOf(person, period.from, period.to),
   ]);
@@ -84,6 +86,7 @@ export const summaryPdf = async (person, asked, { t, language }) => {
       letterhead(profile, period, words),
       programsSection(joined, period, words),
       readingsSection({ measured, period, kidney: summary.programs.kidney }, words),
+      notesSection(notes, words),
       medicinesSection(medicines, adherence, words),
     ],
   });

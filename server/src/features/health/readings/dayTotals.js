@@ -1,4 +1,5 @@
 import { MEASUREMENT_TYPES } from '@ambervial/domain/health/measurementTypes';
+import { DAY_PARTS, spanOfDayPart } from '@ambervial/domain/health/readingGroups';
 import { addDays, dateIn, spanOfDates } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
@@ -8,6 +9,8 @@ import { insertDayTotals } from './queries.js';
 
 // No two zones are more than two dates apart.
 const DATE_SHIFTS = [-2, -1, 0, 1, 2];
+// Years of days are counted in steps, between which the server answers other calls.
+const DAYS_AT_ONCE = 100;
 
 const distinct = values => [...new Set(values)];
 
@@ -20,10 +23,22 @@ const lockZone = async profileId => {
   return timeZone;
 };
 
-const recount = async (profileId, zone, types, dates) => {
-  const days = dates.map(date => ({ date, ...spanOfDates(date, date, zone) }));
-  await MeasurementDay.destroy({ where: { profileId, date: dates, type: types } });
-  await insertDayTotals(profileId, types, days);
+const describeDay = (date, zone) => {
+  const { start, end } = spanOfDates(date, date, zone);
+  const parts = Object.keys(DAY_PARTS).map(part => [part, spanOfDayPart(part, start, zone)]);
+  return { date, start, end, ...Object.fromEntries(parts) };
+};
+
+const recount = async (profileId, zone, types, allDates) => {
+  for (let first = 0; first < allDates.length; first += DAYS_AT_ONCE) {
+    const dates = allDates.slice(first, first + DAYS_AT_ONCE);
+    await MeasurementDay.destroy({ where: { profileId, date: dates, type: types } });
+    await insertDayTotals(
+      profileId,
+      types,
+      dates.map(date => describeDay(date, zone)),
+    );
+  }
 };
 
 /**

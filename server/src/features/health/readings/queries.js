@@ -2,19 +2,46 @@ import { UNIT_SIZES } from '@ambervial/domain/health/measurementTypes';
 import { queryRows, sql } from '../../../db/query.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
-const DAY_COLUMNS = { date: 'date', start: 'timestamptz', end: 'timestamptz' };
+/** A reading's first value in its type's base unit. */
+export const baseValue = sql`value1 * coalesce((${JSON.stringify(UNIT_SIZES)}::jsonb ->> unit)::float8, 1)`;
 
-/** Totals the readings of each type on each day `{date, start, end}`, in the type's base unit. */
+const DAY_COLUMNS = {
+  date: 'date',
+  start: 'timestamptz',
+  end: 'timestamptz',
+  morning: 'tstzrange',
+  evening: 'tstzrange',
+};
+
+const asRange = ([start, end]) => `[${start.toISOString()},${end.toISOString()})`;
+
+const withRanges = day => ({
+  ...day,
+  morning: asRange(day.morning),
+  evening: asRange(day.evening),
+});
+
+/** Totals the readings of each type on each day `{date, start, end, morning, evening}`, in the type's base unit. */
 export const insertDayTotals = (profileId, types, days) =>
   queryRows(sql`
-    INSERT INTO measurement_days (profile_id, date, type, count, sum1, sum2, low, high)
+    INSERT INTO measurement_days (profile_id, date, type, count, sum1, sum2, low, high, groups)
     SELECT ${profileId}, d.date, t.type, totals.*
-    FROM ${rowsAsTable('d', days, DAY_COLUMNS)}, unnest(${types}::text[]) t(type), LATERAL (
-      SELECT count(*), sum(value), sum(value2), min(value), max(value)
+    FROM ${rowsAsTable('d', days.map(withRanges), DAY_COLUMNS)}, unnest(${types}::text[]) t(type), LATERAL (
+      SELECT sum(count), sum(sum1), sum(sum2), min(low), max(high), jsonb_strip_nulls(
+        (jsonb_object_agg(name, jsonb_build_object('count', count, 'sum1', sum1, 'sum2', sum2)) - 'other')
+        || jsonb_build_object('pulse',
+          CASE WHEN sum(pulses) > 0 THEN jsonb_build_object('count', sum(pulses), 'sum1', sum(pulse_sum)) END))
       FROM (
-        SELECT value1 * coalesce((${JSON.stringify(UNIT_SIZES)}::jsonb ->> unit)::float8, 1) AS value, value2
-        FROM measurements
-        WHERE profile_id = ${profileId} AND type = t.type AND taken_at >= d.start AND taken_at < d.end) readings
+        SELECT name, count(*), sum(value) AS sum1, sum(value2) AS sum2, min(value) AS low, max(value) AS high,
+          count(pulse) AS pulses, sum(pulse) AS pulse_sum
+        FROM (
+          SELECT ${baseValue} AS value, value2, pulse, CASE
+            WHEN type = 'bp' AND taken_at <@ d.morning THEN 'morning'
+            WHEN type = 'bp' AND taken_at <@ d.evening THEN 'evening'
+            ELSE coalesce(meal, 'other') END AS name
+          FROM measurements
+          WHERE profile_id = ${profileId} AND type = t.type AND taken_at >= d.start AND taken_at < d.end) readings
+        GROUP BY name) grouped
       HAVING count(*) > 0) totals`);
 
 /** Up to `count` readings of each type, newest first. */
@@ -22,8 +49,7 @@ export const newestOfEachType = (profileId, types, { count, before = 'infinity' 
   queryRows(sql`
     SELECT newest.*
     FROM unnest(${types}::text[]) wanted(type), LATERAL (
-      SELECT id, profile_id, type, value1, value2, unit, taken_at, recorded_at, source, external_id, viewed
-      FROM measurements
+      SELECT * FROM measurements
       WHERE profile_id = ${profileId} AND type = wanted.type AND taken_at < ${before}
       ORDER BY taken_at DESC, id DESC LIMIT ${count}) newest
     ORDER BY taken_at DESC, id DESC`);

@@ -1,13 +1,15 @@
 import {
   bulkReadingsSchema,
+  longTrendQuerySchema,
   newReadingSchema,
   readingChangesSchema,
   readingQuerySchema,
 } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../../http/access.js';
 import { noContent, pageOf } from '../../../http/replies.js';
+import { readLongTrend } from './readLongTrend.js';
 import { findMeasurement, listMeasurements, readTrends } from './readMeasurements.js';
-import { readingReply, syncReply, trendsReply } from './replies.js';
+import { longTrendReply, readingReply, syncReply, trendsReply } from './replies.js';
 import {
   createMeasurement,
   deleteMeasurement,
@@ -31,6 +33,14 @@ export default [
     access: signedIn,
     reply: trendsReply,
     handle: ({ person }) => readTrends(person),
+  },
+  {
+    call: 'GET /measurements/long-trend',
+    summary: 'One type’s chart and averages since a date, or since its first reading',
+    access: signedIn,
+    query: longTrendQuerySchema,
+    reply: longTrendReply,
+    handle: ({ person, query }) => readLongTrend(person, query),
   },
   {
     call: 'GET /measurements/:id',

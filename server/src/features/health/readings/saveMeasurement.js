@@ -6,6 +6,9 @@ import { DiscardedRecord, Measurement } from '../../../db/models/index.js';
 import { changeReadings } from './dayTotals.js';
 import { findMeasurement } from './readMeasurements.js';
 
+// Only a change of these brings a reading's card and banner back. Adding a note does not.
+const JUDGED_FIELDS = ['value1', 'value2', 'unit', 'takenAt'];
+
 const enteredNow = reading => ({ ...checkReading(reading, Date.now()), recordedAt: new Date() });
 
 export const createMeasurement = (person, details) =>
@@ -24,7 +27,10 @@ export const createMeasurement = (person, details) =>
 export const updateMeasurement = (person, id, changes) =>
   changeReadings(person, async touch => {
     const reading = await findMeasurement(person, id);
-    const corrected = enteredNow({ ...reading.get(), ...changes, viewed: false });
+    const edited = { ...reading.get(), ...changes };
+    const corrected = JUDGED_FIELDS.some(field => field in changes)
+      ? enteredNow({ ...edited, viewed: false })
+      : checkReading(edited, Date.now());
     [reading, corrected].forEach(touch);
     return reading.update(corrected);
   });

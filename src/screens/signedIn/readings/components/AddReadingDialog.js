@@ -18,6 +18,9 @@ const AddReadingDialog = ({ type, onSaved, onClose }) => {
     type: type ?? 'bp',
     value1: '',
     value2: '',
+    pulse: '',
+    meal: null,
+    note: '',
     takenAt: new Date().toISOString(),
   }));
 

@@ -21,6 +21,7 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useReadingWords } from '../useReadingWords';
+import MealInput from './MealInput';
 
 /** The form for a new `reading` or a saved one, which keeps its type and the unit that it was entered in. */
 const ReadingDialog = ({ title, reading, onSave, onClose }) => {
@@ -50,7 +51,7 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
   };
 
   const changeType = next => {
-    form.reset({ ...form.getValues(), type: next, value1: '', value2: '' });
+    form.reset({ ...form.getValues(), type: next, value1: '', value2: '', pulse: '', meal: null });
     setExtreme(false);
   };
 
@@ -100,7 +101,20 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
       {isRunningDay(reading, today) && (
         <Text variant="secondary">{t('health.reading.editRunning')}</Text>
       )}
-      <Field as={DateInput} mode="datetime" name="takenAt" label={t('health.form.takenAt')} />
+      {type === 'glucose' && <Field as={MealInput} name="meal" />}
+      <Panes compact>
+        {type === 'bp' && (
+          <Field
+            submits
+            kind="whole"
+            name="pulse"
+            label={t('health.form.pulse')}
+            suffix={unitName('bpm')}
+          />
+        )}
+        <Field as={DateInput} mode="datetime" name="takenAt" label={t('health.form.takenAt')} />
+      </Panes>
+      <Field submits name="note" label={t('health.form.note')} />
     </FormDialog>
   );
 };

@@ -11,7 +11,7 @@ import EditReadingDialog from './EditReadingDialog';
 import RangeBadge from './RangeBadge';
 
 const ReadingRow = ({ reading }) => {
-  const { t, format, valueWithUnit } = useReadingWords();
+  const { t, format, valueWithUnit, pulseOrMeal } = useReadingWords();
   const dispatch = useDispatch();
   const [deleteReading] = useDeleteReadingMutation();
   const [dialog, setDialog] = useState();
@@ -23,7 +23,13 @@ const ReadingRow = ({ reading }) => {
     <>
       <ListRow
         title={named.value}
-        subtitle={reading.source === 'device' ? t('health.reading.synced', named) : named.when}
+        subtitle={[
+          named.when,
+          pulseOrMeal(reading),
+          reading.source === 'device' && t('health.reading.synced'),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
         trailing={<RangeBadge reading={reading} />}
         action={
           <>
@@ -44,6 +50,11 @@ const ReadingRow = ({ reading }) => {
           </>
         }
       >
+        {reading.note && (
+          <Text variant="secondary" tone="plain">
+            {reading.note}
+          </Text>
+        )}
         {queueKey && !refusal && <Badge tone="info" label={t('health.reading.waiting')} />}
         {refusal && (
           <Text variant="secondary" tone="danger">

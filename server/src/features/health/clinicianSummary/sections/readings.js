@@ -31,6 +31,16 @@ const tableRow = ({ type, latest, trend }, words) => {
   ];
 };
 
+const groupRows = ({ trend }, { t, number, value }) =>
+  (trend?.groups ?? []).map(({ name, count, average }) => [
+    { text: t(`health.group.${name}`), marginLeft: 10 },
+    '',
+    '',
+    number(count),
+    value(average),
+    '',
+  ]);
+
 // Kidney tests are months apart, so eGFR is drawn over all years.
 const plotOf = ({ type, trend, targets }, { period, kidney }, words) => {
   const points =
@@ -63,7 +73,7 @@ export const readingsSection = ({ measured, ...context }, words) => {
     ruledTable({
       widths: ['*', 50, 70, 45, 55, 95],
       header: COLUMNS.map(name => t(`summary.readings.${name}`)),
-      rows: measured.map(one => tableRow(one, words)),
+      rows: measured.flatMap(one => [tableRow(one, words), ...groupRows(one, words)]),
     }),
     note(t('summary.readings.note')),
     Array.from({ length: Math.ceil(charts.length / CHARTS_ABREAST) }, (_, row) => ({
