@@ -32,7 +32,8 @@ const SIDES = {
       ? 'high'
       : sideOf(reading.value1, { low: THRESHOLDS.bp.lowSystolic }),
   // A watch also records sleep and exercise, when a rate outside the range is normal.
-  heart_rate: ({ value1, source }) => source === 'manual' && sideOf(value1, THRESHOLDS.heartRate),
+  heart_rate: ({ value1, source, importId }) =>
+    source === 'manual' && !importId && sideOf(value1, THRESHOLDS.heartRate),
   glucose: reading => sideOf(reading.value1, glucoseLimits(reading)),
   egfr: ({ value1 }) => sideOf(value1, THRESHOLDS.egfr),
   acr: ({ value1, unit }) => value1 >= THRESHOLDS.acr[unit] && 'high',

@@ -23,6 +23,10 @@ export const comesFirst = reading =>
 /** The urgent banner is for readings that were taken or entered after this time. */
 export const urgentSince = now => new Date(now - DAY_MS);
 
+/** An imported reading that is over a day old is history, and raises no card or banner. */
+export const isHistory = ({ importId, takenAt }, now) =>
+  Boolean(importId) && new Date(takenAt) <= urgentSince(now);
+
 /** The readings that call for an urgent banner: the newest of each type, with blood pressure first. */
 export const urgentAmong = (readings, now) => {
   const isRecent = time => Boolean(time) && new Date(time) > urgentSince(now);

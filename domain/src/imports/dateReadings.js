@@ -1,25 +1,8 @@
-import { bareWord } from '../sheets/cellText.js';
+import { monthNamed, SPREADSHEET_DAY_ZERO } from '../sheets/calendar.js';
 import { readExpiry } from '../stock/readExpiry.js';
 import { addDays } from '../time.js';
 
-const SPREADSHEET_DAY_ZERO = '1899-12-30';
-const MONTHS = [
-  'jan',
-  'fe[bv]',
-  'mar',
-  'a[pv]r',
-  'ma[iy]',
-  'jui?n',
-  'jui?l',
-  'aug|aou',
-  'sep',
-  'oct',
-  'nov',
-  'dec',
-].map(start => new RegExp(`^(${start})`));
 const TIME_OF_DAY = /[T ]\d\d?:\d\d.*$/;
-
-const monthNamed = part => MONTHS.findIndex(month => month.test(bareWord(part))) + 1;
 
 const dateOf = (year, ...monthAndDay) =>
   readExpiry([year.length === 2 ? `20${year}` : year, ...monthAndDay].join('-'))[0];

@@ -75,7 +75,11 @@ const inOrder = schema =>
   );
 
 export const readingQuerySchema = inOrder(
-  pageQuery.extend({ ...dateRange.shape, type: optional(z.enum(MEASUREMENT_TYPES)) }),
+  pageQuery.extend({
+    ...dateRange.shape,
+    ...formatQuery('csv').shape,
+    type: optional(z.enum(MEASUREMENT_TYPES)),
+  }),
 );
 
 /** Without `from`, the trend starts at the first reading. */

@@ -1,5 +1,6 @@
-// A cell is text. From a workbook it may also be a boolean, a plain number, a date `{shown, isDate}`, or a formatted
-// number `{shown, value, rounded, isPercent}`, where `rounded` has only the decimals shown and 5% has the value 5.
+// A cell is text. From a workbook it may also be a boolean, a plain number, a date `{shown, held, isDate}`, or a
+// formatted number `{shown, value, rounded, isPercent}`. `held` is the date, the time or both, whatever is shown.
+// `rounded` has only the decimals shown, and 5% has the value 5.
 
 const SHOWN_LENGTH = 100;
 

@@ -2,13 +2,13 @@ import { bareWord } from './cellText.js';
 
 // An importer's vocabulary is `{words, numbers, doubtful}`. `words` gives each field its English and French headers as
 // bare words, the most telling first. `numbers` lists the fields that hold numbers, and `doubtful` those where a more
-// telling header does not rule out the others.
+// telling header does not rule out the others. It may bring its own `keyOf`, which makes a header a bare word.
 
 // "Price (USD)" is a price.
-const keyOf = header => bareWord(header.replace(/[([].*/, ''));
+const wordOf = header => bareWord(header.replace(/[([].*/, ''));
 
 /** The headers that could hold each field. */
-export const candidateColumns = (headers, { words, doubtful = [] }) => {
+export const candidateColumns = (headers, { words, doubtful = [], keyOf = wordOf }) => {
   const keys = headers.map(keyOf);
   return Object.fromEntries(
     Object.entries(words).flatMap(([field, list]) => {

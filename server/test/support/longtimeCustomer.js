@@ -4,6 +4,7 @@ import { addMedicine } from './medicines.js';
 import { deliveryNear, draftOrder, placeOrder, readyOrder, shareSnapshot } from './orders.js';
 import { createPerson } from './people.js';
 import { createProduct, createStockedProduct } from './products.js';
+import { importReadings } from './readingImports.js';
 import { refund, units } from './sales.js';
 
 const keepHealthRecord = async (customer, product) => {
@@ -17,6 +18,7 @@ const keepHealthRecord = async (customer, product) => {
   await customer.post('/measurements/bulk', { items: [synced('one'), synced('two')] });
   const { items } = await customer.get('/measurements?type=weight');
   await customer.delete(`/measurements/${items[0].id}`);
+  await importReadings(customer, 'Date,kg\n2020-03-02,81.4');
   await customer.post('/enrollments', { program: 'bp' });
 
   const medicine = await addMedicine(customer, {

@@ -45,6 +45,7 @@ export { DoseLog } from './health/DoseLog.js';
 export { Enrollment } from './health/Enrollment.js';
 export { Measurement } from './health/Measurement.js';
 export { MeasurementDay } from './health/MeasurementDay.js';
+export { MeasurementImport } from './health/MeasurementImport.js';
 export { Medicine } from './health/Medicine.js';
 
 export { DailyPayment } from './sales/DailyPayment.js';

@@ -7,6 +7,8 @@ import { cellParts } from './cellParts.js';
 
 // How both an .xls file and a workbook with a password begin.
 const OLD_FORMAT = 'd0cf11e0';
+// Workbooks count their days from 1900 or 1904.
+const FIRST_REAL_DATE = '1905';
 // A merged cell's value counts once, and the rest is no part of any cell.
 const IGNORED = [
   'mergeCells',
@@ -20,15 +22,21 @@ const IGNORED = [
 ];
 
 const dateCell = (date, pattern) => {
-  const { year, day } = isValidFormat(pattern)
+  const { year, day, hours } = isValidFormat(pattern)
     ? getFormatDateInfo(pattern)
     : { year: true, day: true };
-  const written = date.toJSON().slice(0, 10);
+  // A time is held as a fraction of a day, which may fall just short of its second.
+  const [written, time] = new Date(Math.round(date / 1000) * 1000).toJSON().split(/[T.]/);
+  const isTimeAlone = hours && !year && written < FIRST_REAL_DATE;
+  const held = [!isTimeAlone && written, (hours || time !== '00:00:00') && time]
+    .filter(Boolean)
+    .join(' ');
   if (!year) {
-    return { isDate: true, shown: format('d-mmm', date, { ignoreTimezone: true }) };
+    const shown = format(isTimeAlone ? 'hh:mm' : 'd-mmm', date, { ignoreTimezone: true });
+    return { isDate: true, held, shown };
   }
   // A spreadsheet holds Jan-27 as its first day. Any other day was typed.
-  return { isDate: true, shown: day ? written : written.replace(/-01$/, '') };
+  return { isDate: true, held, shown: day ? written : written.replace(/-01$/, '') };
 };
 
 const numberCell = (number, pattern) => {

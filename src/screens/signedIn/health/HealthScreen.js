@@ -7,6 +7,7 @@ import ProgramList from '../programs/components/ProgramList';
 import AddReadingDialog from '../readings/components/AddReadingDialog';
 import UrgentBanner from '../readings/components/UrgentBanner';
 import { useReadings } from '../readings/useReadings';
+import HistoryButtons from './components/HistoryButtons';
 import MeasurementDetail from './components/MeasurementDetail';
 import SummaryDialog from './components/SummaryDialog';
 import SyncDialog from './components/SyncDialog';
@@ -45,10 +46,18 @@ const HealthScreen = ({ navigation }) => {
         <QueryView query={query}>
           {() =>
             isPhone ? (
-              <TypeGrid onChoose={chosen => navigation.navigate('Measurement', { type: chosen })} />
+              <>
+                <TypeGrid
+                  onChoose={chosen => navigation.navigate('Measurement', { type: chosen })}
+                />
+                <HistoryButtons />
+              </>
             ) : (
               <Panes weights={[1, 2]}>
-                <TypeGrid chosen={type} onChoose={setType} />
+                <>
+                  <TypeGrid chosen={type} onChoose={setType} />
+                  <HistoryButtons />
+                </>
                 <MeasurementDetail type={type} />
               </Panes>
             )

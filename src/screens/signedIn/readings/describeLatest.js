@@ -3,7 +3,7 @@ import { MEASUREMENTS } from '@ambervial/domain/health/measurementTypes';
 import { dateIn } from '@ambervial/domain/time';
 
 export const whenTaken = (reading, format) =>
-  (isWholeDay(reading) ? format.date : format.recent)(reading.takenAt);
+  (reading.untimed || isWholeDay(reading) ? format.date : format.recent)(reading.takenAt);
 
 /** A type's latest `value` and `when` it was taken. For steps and minutes that is the day's total. */
 export const describeLatest = ({ latest, days }, { value, format }) => {

@@ -18,8 +18,11 @@ export const Measurement = defineModel('Measurement', {
   pulse: optional(DataTypes.INTEGER),
   meal: optional(DataTypes.TEXT),
   note: optional(DataTypes.TEXT),
+  importId: optional(DataTypes.UUID),
+  untimed: required(DataTypes.BOOLEAN, false),
 });
 
-Measurement.associate = ({ Profile }) => {
+Measurement.associate = ({ MeasurementImport, Profile }) => {
   Measurement.belongsTo(Profile, { as: 'profile' });
+  Measurement.belongsTo(MeasurementImport, { as: 'import' });
 };

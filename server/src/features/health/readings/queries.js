@@ -1,9 +1,9 @@
 import { UNIT_SIZES } from '@ambervial/domain/health/measurementTypes';
-import { queryRows, sql } from '../../../db/query.js';
+import { queryRows, sql, when } from '../../../db/query.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
 /** A reading's first value in its type's base unit. */
-export const baseValue = sql`value1 * coalesce((${JSON.stringify(UNIT_SIZES)}::jsonb ->> unit)::float8, 1)`;
+const baseValue = sql`value1 * coalesce((${JSON.stringify(UNIT_SIZES)}::jsonb ->> unit)::float8, 1)`;
 
 const DAY_COLUMNS = {
   date: 'date',
@@ -36,8 +36,8 @@ export const insertDayTotals = (profileId, types, days) =>
           count(pulse) AS pulses, sum(pulse) AS pulse_sum
         FROM (
           SELECT ${baseValue} AS value, value2, pulse, CASE
-            WHEN type = 'bp' AND taken_at <@ d.morning THEN 'morning'
-            WHEN type = 'bp' AND taken_at <@ d.evening THEN 'evening'
+            WHEN type = 'bp' AND NOT untimed AND taken_at <@ d.morning THEN 'morning'
+            WHEN type = 'bp' AND NOT untimed AND taken_at <@ d.evening THEN 'evening'
             ELSE coalesce(meal, 'other') END AS name
           FROM measurements
           WHERE profile_id = ${profileId} AND type = t.type AND taken_at >= d.start AND taken_at < d.end) readings
@@ -53,3 +53,37 @@ export const newestOfEachType = (profileId, types, { count, before = 'infinity' 
       WHERE profile_id = ${profileId} AND type = wanted.type AND taken_at < ${before}
       ORDER BY taken_at DESC, id DESC LIMIT ${count}) newest
     ORDER BY taken_at DESC, id DESC`);
+
+const SOUGHT_COLUMNS = {
+  externalId: 'text',
+  type: 'text',
+  takenAt: 'timestamptz',
+  value: 'float8',
+  second: 'float8',
+  margin: 'float8',
+  isAnyTime: 'boolean',
+  from: 'timestamptz',
+  to: 'timestamptz',
+  start: 'timestamptz',
+  end: 'timestamptz',
+};
+
+/**
+ * The stored readings that each one `sought` may be, as `{externalId, id, gap}`. They have its values, and lie within
+ * its minute or, if typed, between its `from` and `to`. Where either has no time, the day is enough.
+ */
+export const likeReadings = (profileId, sought, { onlyImported }) => {
+  const gap = sql`abs(extract(epoch FROM m.taken_at - s.taken_at))::float8`;
+  const alike = sql`
+    SELECT m.id, ${gap} AS gap FROM measurements m
+    WHERE m.profile_id = ${profileId} AND m.type = s.type ${when(onlyImported, sql`AND import_id IS NOT NULL`)}
+      AND abs(${baseValue} - s.value) <= s.margin AND coalesce(abs(value2 - s.second), 0) <= s.margin`;
+  return queryRows(sql`
+    SELECT s.external_id, found.*
+    FROM ${rowsAsTable('s', sought, SOUGHT_COLUMNS)}, LATERAL (
+      ${alike} AND m.taken_at >= s.from AND m.taken_at < s.to AND NOT untimed
+        AND (s.is_any_time OR ${gap} < 60 OR (source = 'manual' AND import_id IS NULL))
+      UNION ALL ${alike} AND m.taken_at >= s.start AND m.taken_at < s.end AND untimed
+      UNION ALL SELECT id, -1 FROM measurements WHERE profile_id = ${profileId} AND external_id = s.external_id
+      ORDER BY gap LIMIT 10) found`);
+};

@@ -7,6 +7,7 @@ import {
 } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../../http/access.js';
 import { noContent, pageOf } from '../../../http/replies.js';
+import { readingsCsv } from './readingsCsv.js';
 import { readLongTrend } from './readLongTrend.js';
 import { findMeasurement, listMeasurements, readTrends } from './readMeasurements.js';
 import { longTrendReply, readingReply, syncReply, trendsReply } from './replies.js';
@@ -25,7 +26,9 @@ export default [
     access: signedIn,
     query: readingQuerySchema,
     reply: pageOf(readingReply),
-    handle: ({ person, query }) => listMeasurements(person, query),
+    file: 'text/csv',
+    handle: ({ person, query, ...reader }) =>
+      query.format === 'csv' ? readingsCsv(person, query, reader) : listMeasurements(person, query),
   },
   {
     call: 'GET /measurements/trends',

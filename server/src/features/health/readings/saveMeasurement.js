@@ -27,7 +27,7 @@ export const createMeasurement = (person, details) =>
 export const updateMeasurement = (person, id, changes) =>
   changeReadings(person, async touch => {
     const reading = await findMeasurement(person, id);
-    const edited = { ...reading.get(), ...changes };
+    const edited = { ...reading.get(), ...changes, ...(changes.takenAt && { untimed: false }) };
     const corrected = JUDGED_FIELDS.some(field => field in changes)
       ? enteredNow({ ...edited, viewed: false })
       : checkReading(edited, Date.now());
@@ -47,7 +47,7 @@ export const deleteMeasurement = (person, id) =>
     const reading = await findMeasurement(person, id);
     await reading.destroy();
     touch(reading);
-    if (reading.externalId) {
+    if (reading.externalId && !reading.importId) {
       const isRunning = isRunningDay(reading, dateIn(Date.now(), person.timeZone));
       await DiscardedRecord.upsert({
         profileId: person.id,

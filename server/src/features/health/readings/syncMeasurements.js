@@ -5,6 +5,7 @@ import { syncedReadingSchema } from '@ambervial/domain/schemas/health';
 import { DiscardedRecord, Measurement } from '../../../db/models/index.js';
 import { validate } from '../../../http/validate.js';
 import { changeReadings } from './dayTotals.js';
+import { findTwins } from './findTwins.js';
 
 const REPLACED_BY_SYNC = [
   'type',
@@ -65,6 +66,24 @@ const moveToSyncedTime = async (stored, { takenAt, syncedAs }, touch) => {
   }
 };
 
+/** A new record that an imported file already brought takes that reading over, which keeps its pulse and note. */
+const adoptImported = async (person, records) => {
+  const twins = await findTwins(person, [records], { onlyImported: true });
+  for (const { externalId, source } of records.filter(record => twins.has(record.externalId))) {
+    await Measurement.update(
+      { externalId, source, importId: null, untimed: false },
+      { where: { id: twins.get(externalId) } },
+    );
+  }
+};
+
+const readStored = async (person, records) => {
+  const known = await readByExternalId(Measurement.ofPerson(person), records);
+  const unknown = records.filter(record => !known.has(record.externalId));
+  await adoptImported(person, unknown);
+  return new Map([...known, ...(await readByExternalId(Measurement.ofPerson(person), unknown))]);
+};
+
 const writeRecords = (person, records) => {
   const recordedAt = new Date();
   return Measurement.bulkCreate(
@@ -91,7 +110,7 @@ export const syncMeasurements = (person, { items, deletedExternalIds = [] }, t) 
 
   return changeReadings(person, async touch => {
     const wanted = await withoutDiscarded(person, [...records.values()]);
-    const stored = await readByExternalId(Measurement.ofPerson(person), wanted);
+    const stored = await readStored(person, wanted);
     const written = [];
     for (const record of wanted) {
       const row = stored.get(record.externalId);

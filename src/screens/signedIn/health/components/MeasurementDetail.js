@@ -1,4 +1,5 @@
 import { outOfRange } from '@ambervial/domain/health/thresholds';
+import { isHistory } from '@ambervial/domain/health/urgency';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, Column, EmptyState, Section } from '../../../../components';
@@ -10,7 +11,8 @@ import TrendCard from './TrendCard';
 const MeasurementDetail = ({ type }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { latest, recent } = useReadings().byType[type];
+  const { byType, now } = useReadings();
+  const { latest, recent } = byType[type];
 
   if (recent.length === 0) {
     return (
@@ -23,7 +25,7 @@ const MeasurementDetail = ({ type }) => {
       </Card>
     );
   }
-  const side = latest && outOfRange(latest);
+  const side = latest && !isHistory(latest, now) && outOfRange(latest);
 
   return (
     <Column>

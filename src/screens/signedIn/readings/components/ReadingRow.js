@@ -27,6 +27,7 @@ const ReadingRow = ({ reading }) => {
           named.when,
           pulseOrMeal(reading),
           reading.source === 'device' && t('health.reading.synced'),
+          reading.importId && t('health.reading.imported'),
         ]
           .filter(Boolean)
           .join(' · ')}

@@ -1,0 +1,38 @@
+import { READING_FIELDS } from '@ambervial/domain/schemas/readingImports';
+import { useRef, useState } from 'react';
+import { usePreviewReadingsMutation } from '../../../../api/readingImports';
+import { newId } from '../../../../utils/newId';
+
+// The server guesses any field that is left out, so those without a column are sent as null.
+const NO_COLUMNS = Object.fromEntries(READING_FIELDS.map(field => [field, null]));
+
+/**
+ * The `choices` made about a file, and its latest `preview`, which `isCurrent` once it was read with them.
+ * Each preview has an `id` for the import that saves it.
+ */
+export const useFilePreview = (file, firstPreview) => {
+  const [readPreview, { isLoading }] = usePreviewReadingsMutation();
+  const [choices, setChoices] = useState({ answers: {} });
+  const [read, setRead] = useState(() => ({ choices, preview: firstPreview, id: newId() }));
+  const asked = useRef();
+
+  const readWith = async next => {
+    asked.current = next;
+    setChoices(next);
+    const preview = await readPreview({ file, ...next }).unwrap();
+    if (asked.current === next) {
+      setRead({ choices: next, preview, id: newId() });
+    }
+  };
+
+  return {
+    id: read.id,
+    preview: read.preview,
+    choices,
+    columns: choices.columns ?? { ...NO_COLUMNS, ...read.preview.columns },
+    isCurrent: read.choices === choices,
+    isLoading,
+    setChoices,
+    readWith,
+  };
+};
