@@ -1,5 +1,5 @@
 import { quarantinedOf } from '@ambervial/domain/stock/batchParts';
-import { describeQuantity } from '@ambervial/domain/stock/quantity';
+import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, DetailRow, FigureRow } from '../../../../components';
