@@ -1,5 +1,5 @@
 import { createFormat } from '@ambervial/domain/format';
-import { describeUnits } from '@ambervial/domain/medicines/describe';
+import { describeUnits } from '@ambervial/domain/regimens/describe';
 import i18n from '../../src/i18n';
 
 test.each([

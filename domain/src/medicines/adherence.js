@@ -4,6 +4,17 @@ export const withShare = counts => {
   return { ...counts, due, share: due > 0 ? counts.taken / due : null };
 };
 
+/** Several sets of counts as one, such as those of a taper's steps. */
+export const addCounts = sets =>
+  withShare(
+    Object.fromEntries(
+      ['taken', 'skipped', 'missed', 'extra', 'otherAmounts'].map(name => [
+        name,
+        sets.reduce((total, counts) => total + counts[name], 0),
+      ]),
+    ),
+  );
+
 /** Counts planned doses by how they ended. `extra` are those taken outside any schedule. */
 export const tallyDoses = doses => {
   const count = (status, planned = true) =>

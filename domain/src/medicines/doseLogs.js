@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { MOST_ENTRIES } from '../schemas/medicines.js';
 import { dosageAt, dosageOf } from './dosage.js';
 import { doseMeant } from './doseMeant.js';
+import { isCounted } from './homeStock.js';
 import { isoOf, isPlanned, missedAt, openFrom, unaskedOf } from './schedule.js';
 
 // The server and the offline view share these. Each takes the dose's `existing` log, if it has one,
@@ -13,17 +14,43 @@ const entriesOf = log => log?.entries ?? [];
 const latestOf = entries =>
   entries.reduce((latest, entry) => (entry.loggedAt >= latest.loggedAt ? entry : latest));
 
-/** Gives the log a status, and moves the stock by as much as that changes. */
-const settle = (medicine, log, { status, loggedAt }) => {
-  if (status === log.status) {
+const stated = fields =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+const plannedUnitsOf = log => log.plannedUnits ?? log.units;
+
+/** The amount, time and reason, each as the latest entry of that status to speak of it says. */
+const detailsOf = (log, status) => {
+  const said = field => {
+    const entries = log.entries.filter(entry => entry.status === status && field in entry);
+    return entries.length > 0 ? latestOf(entries)[field] : null;
+  };
+  const planned = plannedUnitsOf(log);
+  const units = said('units') ?? planned;
+  return {
+    units,
+    plannedUnits: units === planned ? null : planned,
+    takenAt: said('takenAt'),
+    skipReason: said('skipReason'),
+  };
+};
+
+/** Gives the log a status and its details, and moves the stock by as much as that changes. */
+const settle = (medicine, before, { status, loggedAt }) => {
+  const log = {
+    ...before,
+    ...detailsOf(before, status),
+    ...(status !== before.status && { status, loggedAt }),
+  };
+  if (status === before.status && log.units === before.units) {
     return { log, stockCount: medicine.stockCount };
+  }
+  if (!isCounted(medicine)) {
+    return { log: { ...log, deducted: 0 }, stockCount: null };
   }
   const stock = Big(medicine.stockCount).plus(log.deducted);
   const deducted = status === 'taken' ? Math.min(log.units, stock.toNumber()) : 0;
-  return {
-    log: { ...log, status, loggedAt, deducted },
-    stockCount: stock.minus(deducted).toNumber(),
-  };
+  return { log: { ...log, deducted }, stockCount: stock.minus(deducted).toNumber() };
 };
 
 const blankLog = (medicine, { id, medicineId, scheduledAt }) => ({
@@ -34,28 +61,42 @@ const blankLog = (medicine, { id, medicineId, scheduledAt }) => ({
   deducted: 0,
 });
 
-/** What was taken: as the sender says, or else as the dose stood when it was logged. */
+/** What was to be taken: the dose as it stood when it was logged, unless the sender knew another strength or form. */
 const dosageSent = (medicine, existing, sent) => {
   const stood =
     existing && sent.loggedAt >= missedAt(sent.scheduledAt)
-      ? dosageOf(existing)
-      : dosageAt(medicine, sent.loggedAt);
-  const said = Object.entries(dosageOf(sent)).filter(([, value]) => value !== undefined);
+      ? { ...dosageOf(existing), units: plannedUnitsOf(existing) }
+      : dosageAt(medicine, sent);
   // The label's words may name the amount.
   const dose = (sent.units ?? stood.units) === stood.units ? stood.dose : null;
-  return { ...stood, dose, ...Object.fromEntries(said) };
+  const said = { ...stood, dose, ...stated(dosageOf(sent)) };
+  const isSameThing = said.strength === stood.strength && said.unit === stood.unit;
+  return { ...said, units: isSameThing ? stood.units : said.units, plannedUnits: null };
 };
 
+/** A plain Take says nothing of the amount, so it leaves one that the person gave on another tablet. */
+const entryOf = ({ id, status, loggedAt, units, takenAt, skipReason }, dosage) => ({
+  id,
+  status,
+  loggedAt,
+  ...stated(
+    status === 'taken'
+      ? { takenAt, units: takenAt || units !== dosage.units ? units : undefined }
+      : { skipReason },
+  ),
+});
+
 export const applyLog = (medicine, existing, sent) => {
-  const { id, status, loggedAt } = sent;
+  const { id, status } = sent;
   if (existing && (status === 'missed' || entriesOf(existing).some(entry => entry.id === id))) {
     return { log: existing, stockCount: medicine.stockCount };
   }
-  const entries = [...entriesOf(existing), { id, status, loggedAt }].slice(-MOST_ENTRIES);
+  const dosage = dosageSent(medicine, existing, sent);
+  const entries = [...entriesOf(existing), entryOf(sent, dosage)].slice(-MOST_ENTRIES);
   const latest = latestOf(entries);
   const log = {
     ...(existing ?? blankLog(medicine, sent)),
-    ...(latest.status !== existing?.status && dosageSent(medicine, existing, sent)),
+    ...(latest.status !== existing?.status && dosage),
     entries: status === 'missed' ? [] : entries,
   };
   return settle(medicine, log, latest);

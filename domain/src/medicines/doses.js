@@ -1,6 +1,6 @@
 import { addDays, dateIn, daysBetween, HOUR_MS, spanOfDates } from '../time.js';
-import { dosageOf } from './dosage.js';
-import { dosesBetween, isoOf, isScheduled, openFrom, unaskedOf } from './schedule.js';
+import { dosageFor } from './dosage.js';
+import { dosesBetween, isoOf, isScheduled, missedAt, openFrom, unaskedOf } from './schedule.js';
 
 // Last night's dose can still be logged from Today in the morning.
 const LOOK_BACK_MS = 16 * HOUR_MS;
@@ -30,7 +30,7 @@ const dosesOf = (medicine, span, now) => {
   const byTime = new Map([...planned, ...logged].map(dose => [dose.scheduledAt, dose]));
 
   return [...byTime.values()].map(dose => ({
-    ...dosageOf(medicine),
+    ...dosageFor(medicine, dose.scheduledAt),
     planned: true,
     ...dose,
     medicine,
@@ -49,6 +49,15 @@ export const dosesIn = (medicines, span, now) =>
     );
 
 export const isLogged = dose => dose.status === 'taken' || dose.status === 'skipped';
+
+/** When a dose was taken, if that is known. One that was logged late says only that it was. */
+export const timeTaken = ({ status, takenAt, planned, scheduledAt, loggedAt }) => {
+  if (status !== 'taken') {
+    return undefined;
+  }
+  const whenLogged = loggedAt < missedAt(scheduledAt) ? loggedAt : undefined;
+  return takenAt ?? (planned ? whenLogged : scheduledAt);
+};
 
 /** Each date from `from` to `to`, as `{date, doses}`. */
 export const dosesByDate = (medicines, { from, to, timeZone }, now) => {

@@ -1,4 +1,5 @@
 import { addDays, dateIn, daysBetween, startOfDate } from '../time.js';
+import { isCounted } from './homeStock.js';
 import { daysLeft, dosesUntilRefill, isSteady, lastsToEnd } from './refills.js';
 import { dosesFrom, instantOf, isoOf, isScheduled, missedAt, openFrom } from './schedule.js';
 
@@ -37,7 +38,7 @@ const refillDueAt = (medicine, rounds, now) => {
     const doses = rounds
       .filter(round => round.medicineIds.includes(medicine.id))
       .map(round => round.scheduledAt);
-    return [isoOf(now), ...doses][dosesUntilRefill(medicine)];
+    return [isoOf(now), ...doses][dosesUntilRefill(medicine, doses)];
   }
   const { refillThreshold, timeZone } = medicine;
   const days = daysLeft(medicine, now) - refillThreshold;
@@ -78,6 +79,7 @@ export const planReminders = (
     return { ...round, at, kind: at < missedAt(round.scheduledAt) ? 'dose' : 'missed' };
   });
   const refillTimes = medicines
+    .filter(isCounted)
     .filter(medicine => isScheduled(medicine, now) && !onOrder.includes(medicine.id))
     .map(medicine => refillTime(medicine, rounds, now));
   const refills = [...new Set(refillTimes.filter(Boolean))].map(at => ({ kind: 'refill', at }));

@@ -1,61 +1,53 @@
 import Big from 'big.js';
-import { dateIn, daysBetween } from '../time.js';
-import { dosesFrom, isoOf, isScheduled, openFrom, startsLater } from './schedule.js';
+import { hasSteps, unitsPerDay } from '../regimens/amounts.js';
+import { isEveryDay } from '../regimens/doseDays.js';
+import { daysCovered } from '../regimens/supply.js';
+import { addDays, dateIn, daysBetween, startOfDate } from '../time.js';
+import { isCounted } from './homeStock.js';
+import { dosesBetween, isCurrent, isoOf, isScheduled, openFrom, startsLater } from './schedule.js';
+import { unitsAt } from './unitsAt.js';
 
 const TODAY_CARD_DAYS = 5;
-
-/** A schedule repeats itself after so many `days`, of which `doseDays` have doses. */
-const cycleOf = ({ schedule, times, weekdays, everyDays }) => {
-  const [doseDays, days] = {
-    daily: [1, 1],
-    weekdays: [weekdays.length, 7],
-    interval: [1, everyDays],
-    as_needed: [0, 1],
-  }[schedule];
-  return { doseDays, days, doses: doseDays * times.length };
-};
-
-/** The units used on a day that has doses. */
-export const unitsPerDay = ({ unitsPerDose, times }) =>
-  Big(unitsPerDose).times(times.length).toNumber();
+const FURTHEST_DAYS = 100 * 365;
 
 /** Whether the same amount is taken every day, and has begun to be. */
-export const isSteady = (medicine, now) => {
-  const { doseDays, days } = cycleOf(medicine);
-  return doseDays === days && !startsLater(medicine, now);
-};
+export const isSteady = (medicine, now) =>
+  isEveryDay(medicine) && !hasSteps(medicine) && !startsLater(medicine, now);
 
 /** The days from today to the first dose that the stock cannot cover, or Infinity if the course ends first. */
 const daysToShortfall = (medicine, now) => {
-  const { stockCount, unitsPerDose, endDate, timeZone } = medicine;
+  const { timeZone } = medicine;
   const today = dateIn(now, timeZone);
-  const cycle = cycleOf(medicine);
   const logged = medicine.logs.map(log => log.scheduledAt);
-  const regularFrom = [isoOf(medicine.scheduleFrom), ...logged].sort().at(-1);
-  let covered = Big(stockCount).div(unitsPerDose).round(0, Big.roundDown).toNumber();
-  let daysSkipped = 0;
+  // Past its last edit and its last log, a medicine follows its regimen alone.
+  const lastIrregular = [isoOf(now), isoOf(medicine.scheduleFrom), ...logged].sort().at(-1);
+  const regularFrom = addDays(dateIn(lastIrregular, timeZone), 1);
+  let left = Big(medicine.stockCount);
 
-  for (const dose of dosesFrom(medicine, openFrom(now))) {
-    // Stock can last for years, so whole cycles are counted off rather than gone through.
-    if (dose > regularFrom) {
-      daysSkipped += Math.floor(covered / cycle.doses) * cycle.days;
-      covered %= cycle.doses;
-    }
-    covered -= logged.includes(dose) ? 0 : 1;
-    if (covered < 0) {
-      const days = daysBetween(today, dateIn(dose, timeZone)) + daysSkipped;
-      return endDate && days > daysBetween(today, endDate) ? Infinity : Math.max(days, 0);
+  for (const dose of dosesBetween(medicine, openFrom(now), startOfDate(regularFrom, timeZone))) {
+    left = left.minus(logged.includes(dose) ? 0 : unitsAt(medicine, dose));
+    if (left.lt(0)) {
+      return Math.max(daysBetween(today, dateIn(dose, timeZone)), 0);
     }
   }
-  return Infinity;
+  return daysBetween(today, regularFrom) + daysCovered(medicine, left, regularFrom);
+};
+
+const isForeseeable = medicine =>
+  medicine.active && medicine.schedule !== 'as_needed' && isCounted(medicine);
+
+/** The date of the first dose that the stock cannot cover, or null if there is none within a lifetime. */
+export const runsOutOn = (medicine, now) => {
+  const days = isForeseeable(medicine) ? daysToShortfall(medicine, now) : Infinity;
+  return days > FURTHEST_DAYS ? null : addDays(dateIn(now, medicine.timeZone), days);
 };
 
 /**
  * On a steady schedule, stock ÷ units used a day, unrounded. On any other, the days to the first dose that the stock
- * cannot cover. A medicine taken as needed has none.
+ * cannot cover. A medicine that is stopped, not counted or taken as needed has none.
  */
 export const daysLeft = (medicine, now) => {
-  if (medicine.schedule === 'as_needed') {
+  if (!isForeseeable(medicine)) {
     return null;
   }
   return isSteady(medicine, now)
@@ -64,18 +56,41 @@ export const daysLeft = (medicine, now) => {
 };
 
 export const lastsToEnd = (medicine, now) =>
-  Boolean(medicine.endDate) && daysToShortfall(medicine, now) === Infinity;
+  Boolean(medicine.endDate) &&
+  isForeseeable(medicine) &&
+  daysToShortfall(medicine, now) === Infinity;
 
-export const isRefillDue = (medicine, now, withinDays = medicine.refillThreshold) =>
-  isScheduled(medicine, now) && daysLeft(medicine, now) <= withinDays && !lastsToEnd(medicine, now);
+const hasFewDoses = ({ stockCount, unitsPerDose, refillAtDoses = null }) =>
+  refillAtDoses !== null && Big(unitsPerDose).times(refillAtDoses).gte(stockCount);
 
-export const needsRefillCard = (medicine, now) =>
-  isRefillDue(medicine, now, Math.max(medicine.refillThreshold, TODAY_CARD_DAYS));
+export const isRefillDue = (medicine, now, withinDays = medicine.refillThreshold) => {
+  if (!isCurrent(medicine, now) || !isCounted(medicine)) {
+    return false;
+  }
+  return isScheduled(medicine, now)
+    ? daysLeft(medicine, now) <= withinDays && !lastsToEnd(medicine, now)
+    : hasFewDoses(medicine);
+};
 
-/** How many more doses bring a medicine on a steady schedule down to its threshold. */
-export const dosesUntilRefill = medicine => {
-  const spare = Big(medicine.stockCount).minus(
-    Big(unitsPerDay(medicine)).times(medicine.refillThreshold),
+const cardDays = medicine => Math.max(medicine.refillThreshold, TODAY_CARD_DAYS);
+
+export const needsRefillCard = (medicine, now) => isRefillDue(medicine, now, cardDays(medicine));
+
+/** Whether the open bottle or pen must go soon, while the medicine is still to be taken. */
+export const isDiscardDue = (medicine, now, withinDays = cardDays(medicine)) => {
+  const { discardOn, endDate, timeZone } = medicine;
+  return (
+    Boolean(discardOn) &&
+    isCurrent(medicine, now) &&
+    !(endDate && endDate < discardOn) &&
+    daysBetween(dateIn(now, timeZone), discardOn) <= withinDays
   );
-  return Math.max(spare.div(medicine.unitsPerDose).round(0, Big.roundUp).toNumber(), 0);
+};
+
+/** How many of its next `doses` bring a medicine on a steady schedule down to its threshold, or -1 if all do not. */
+export const dosesUntilRefill = (medicine, doses) => {
+  const threshold = Big(unitsPerDay(medicine)).times(medicine.refillThreshold);
+  const stocks = [Big(medicine.stockCount)];
+  doses.forEach(dose => stocks.push(stocks.at(-1).minus(unitsAt(medicine, dose))));
+  return stocks.findIndex(stock => stock.lte(threshold));
 };

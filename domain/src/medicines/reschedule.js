@@ -1,4 +1,5 @@
 import { addDays, dateIn, datesOf, startOfDate } from '../time.js';
+import { carryUnits } from './carryUnits.js';
 import { mergeDay } from './mergeDay.js';
 import { askedOn, isoOf, openFrom, running, scheduleOn } from './schedule.js';
 import { shortGap } from './shortGap.js';
@@ -9,10 +10,13 @@ const SCHEDULE_FIELDS = [
   'times',
   'weekdays',
   'everyDays',
+  'daysOn',
+  'daysOff',
   'startDate',
   'endDate',
   'timeZone',
 ];
+const AMOUNT_FIELDS = ['unitsPerDose', 'unitsByTime', 'steps'];
 
 // Enough to hold every dose that is not yet missed, between any two zones.
 const DAYS_CARRIED_BACK = 2;
@@ -36,16 +40,10 @@ export const startSchedule = (medicine, now) => {
 };
 
 /**
- * The fields that take a medicine, with its `logs`, from one schedule or zone to the next, so that moving a time
- * neither repeats a dose nor drops one. The days around the change are written out by date, and the new schedule runs
- * alone after them. A new day that would leave a `shortGap` is passed over, unless `after` says to `allowShortGap`.
+ * The days around the change are written out by date, and the new schedule runs alone after them.
+ * A new day that would leave a `shortGap` is passed over, unless `after` says to `allowShortGap`.
  */
-export const reschedule = (before, after, instant) => {
-  const isSame = field => String(before[field]) === String(after[field]);
-  if (SCHEDULE_FIELDS.every(isSame) && !after.allowShortGap) {
-    return {};
-  }
-  const now = isoOf(instant);
+const carryDoses = (before, after, now) => {
   const logged = before.logs.map(log => log.scheduledAt);
   const todays = [before, after].map(({ timeZone }) => dateIn(now, timeZone));
   const lastDate = [...todays, ...Object.keys(before.carriedDoses)].sort().at(-1);
@@ -77,4 +75,19 @@ export const reschedule = (before, after, instant) => {
     unaskedDoses,
     scheduleFrom: [...afterCarried, ...firstDays].sort().at(-1),
   };
+};
+
+/**
+ * The fields that take a medicine, with its `logs`, from one regimen or zone to the next, so that moving a time
+ * neither repeats a dose, drops one, nor gives one another's amount.
+ */
+export const reschedule = (before, after, instant) => {
+  const now = isoOf(instant);
+  const isChanged = field => JSON.stringify(before[field]) !== JSON.stringify(after[field]);
+  const isMoved = SCHEDULE_FIELDS.some(isChanged) || after.allowShortGap;
+  if (!isMoved && !AMOUNT_FIELDS.some(isChanged)) {
+    return {};
+  }
+  const carried = isMoved ? carryDoses(before, after, now) : {};
+  return { ...carried, carriedUnits: carryUnits(before, { ...after, ...carried }, now) };
 };

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
-import { addDays, dateIn, daysBetween, HOUR_MS } from '../time.js';
+import { doseDates } from '../regimens/doseDays.js';
+import { dateIn, HOUR_MS } from '../time.js';
 
 // A dose is known by its instant as ISO text in UTC, which sorts and compares as time does.
 
@@ -34,32 +35,12 @@ export const instantOf = (date, time, zone) => {
   return knownInstants.get(key);
 };
 
-function* doseDates({ active, schedule, weekdays, everyDays, startDate, endDate }, from) {
-  if (!active || schedule === 'as_needed') {
-    return;
-  }
-  const step = schedule === 'interval' ? everyDays : 1;
-  const stepsPassed = Math.ceil(Math.max(daysBetween(startDate, from), 0) / step);
-
-  for (
-    let date = addDays(startDate, stepsPassed * step);
-    !endDate || date <= endDate;
-    date = addDays(date, step)
-  ) {
-    if (
-      schedule !== 'weekdays' ||
-      weekdays.includes(DateTime.fromISO(date, { zone: 'utc' }).weekday)
-    ) {
-      yield date;
-    }
-  }
-}
-
 const timesOn = ({ times, timeZone }, date) =>
   [...new Set(times.map(time => instantOf(date, time, timeZone)))].sort();
 
 /** The first date from `from` on for which the schedule has doses. */
-export const nextDoseDate = (medicine, from) => doseDates(medicine, from).next().value;
+export const nextDoseDate = (medicine, from) =>
+  medicine.active ? doseDates(medicine, from).next().value : undefined;
 
 /** What the schedule alone asks for on a date, whenever it came into force. */
 export const scheduleOn = (medicine, date) =>

@@ -5,7 +5,7 @@ import { withChanges } from '../../src/medicines/doseLogs.js';
 import { agendaOf } from '../../src/medicines/doses.js';
 import { planReminders } from '../../src/medicines/planReminders.js';
 import { checkProperty } from '../support/checkProperty.js';
-import { logOf, medicineWith, utc } from '../support/medicines.js';
+import { logOf, medicineWith, storedBy020, utc } from '../support/medicines.js';
 
 const [DOSE, now] = [utc('05-10 08:00'), utc('05-10 09:00')];
 
@@ -28,7 +28,7 @@ test('in whatever order tablets reconnect, a take that nobody undid stands and i
 });
 
 test('a medicine and a queue stored by 0.2.0 read as they did', () => {
-  const { unaskedDoses, ...stored } = medicineWith({
+  const stored = storedBy020({
     strength: '5 mg',
     stockCount: 19,
     logs: [

@@ -4,7 +4,8 @@ import fc from 'fast-check';
 import { medicineFrom } from '../../src/refills/medicineFrom.js';
 import { runningLow } from '../../src/refills/runningLow.js';
 import { matchSupply } from '../../src/refills/supplies.js';
-import { MEDICINE_DEFAULTS, UNITS } from '../../src/schemas/medicines.js';
+import { MEDICINE_DEFAULTS } from '../../src/schemas/medicines.js';
+import { UNITS } from '../../src/schemas/regimens.js';
 import { checkProperty } from '../support/checkProperty.js';
 
 const onceADay = (productId, details) => ({
@@ -58,6 +59,6 @@ test('the medicines that run out within 14 days are offered, soonest first, unle
 test('a new medicine takes its unit from the product’s form, in either language', () => {
   assert.deepEqual(
     ['Tablets', 'gélule gastro-résistante', 'Cream', null].map(form => medicineFrom({ form }).unit),
-    ['tablet', 'capsule', 'unit', 'unit'],
+    ['tablet', 'capsule', 'application', 'unit'],
   );
 });

@@ -21,6 +21,12 @@ export const medicineWith = details => ({
   ...details,
 });
 
+/** A medicine as a tablet on 0.2.0 stored it. */
+export const storedBy020 = details => {
+  const { unaskedDoses, unitsByTime, steps, ...stored } = medicineWith(details);
+  return stored;
+};
+
 /** The instant for '05-10 08:00', in 2027 and UTC. 10 May is a Monday. */
 export const utc = dayAndTime => `2027-${dayAndTime.replace(' ', 'T')}:00.000Z`;
 

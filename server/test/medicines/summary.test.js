@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@ambervial/domain/time';
-import { addMedicine, at, patientOn, today } from '../support/medicines.js';
+import { addMedicine, at, INSULIN, patientOn, TAPER, today } from '../support/medicines.js';
 import { pdfText } from '../support/pdfText.js';
 import { createPerson } from '../support/people.js';
 import { withServer } from '../support/withServer.js';
@@ -50,5 +50,26 @@ test('the details shared with a pharmacist give each course its dates', async ()
   assert.deepEqual(
     content.medicines.map(({ startDate, endDate }) => [startDate, endDate]),
     [-2, 3, 8, 13].map(day => [addDays(today, day), addDays(today, day + 4)]),
+  );
+});
+
+test('a taper and twice-daily insulin are one row each, whatever amounts were taken', async () => {
+  const { person, log } = await patientOn({ ...INSULIN, addedAt: at(-1, '07:00'), endDate: today });
+  await log(at(-1, '08:00'), 'taken', { units: 14 });
+  await log(at(-1, '18:00'));
+  await addMedicine(person, { ...TAPER, startDate: addDays(today, -6) });
+
+  const text = await summaryOf(person);
+  assert.match(
+    text,
+    /18 units at 08:00, 10 units at 18:00 · Every day .* 1 dose taken in another amount 2 0/,
+  );
+  assert.match(text, /4 tablets for 5 days, then 3 tablets for 5 days, .* Now 3 tablets, since/);
+  assert.doesNotMatch(text, /Stopped or changed/);
+
+  const { medicines } = (await person.get('/me/snapshot')).content;
+  assert.deepEqual(
+    [medicines[0].unitsByTime, medicines[1].steps],
+    [INSULIN.unitsByTime, TAPER.steps],
   );
 });

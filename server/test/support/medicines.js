@@ -7,6 +7,18 @@ import {
 } from '../../src/features/health/medicines/saveMedicine.js';
 import { createPerson } from './people.js';
 
+export const INSULIN = {
+  name: 'Insulin',
+  unit: 'unit',
+  times: ['08:00', '18:00'],
+  unitsByTime: { '08:00': 18, '18:00': 10 },
+};
+
+export const TAPER = {
+  name: 'Prednisolone',
+  steps: [4, 3, 2, 1].map(unitsPerDose => ({ days: 5, unitsPerDose })),
+};
+
 /** Gives a person a medicine. With `addedAt` in the past, the doses since then have fallen due. */
 export const addMedicine = ({ profile }, { addedAt, ...details } = {}) =>
   createMedicine(

@@ -33,3 +33,19 @@ test('a stored take is answered when sent again, outranks an older skip, and can
   await anna.delete(`/dose-logs?${new URLSearchParams({ medicineId, scheduledAt, entryIds: id })}`);
   assert.equal(await stock(), 48);
 });
+
+test('a stored medicine is still counted, and a dose queued by 0.2.0 takes its one amount', async () => {
+  const anna = await personNamed('Anna Dvořák');
+  const [{ id, stockCount, steps, unitsByTime, refillAtDoses }] = (await anna.get('/medicines'))
+    .items;
+  assert.deepEqual([steps, unitsByTime, refillAtDoses], [[], {}, null]);
+
+  const now = new Date().toISOString();
+  await anna.post('/dose-logs', {
+    medicineId: id,
+    scheduledAt: now,
+    status: 'taken',
+    loggedAt: now,
+  });
+  assert.equal((await anna.get(`/medicines/${id}`)).stockCount, stockCount - 1);
+});

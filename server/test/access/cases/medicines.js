@@ -24,6 +24,7 @@ export default {
     path: `/medicines/${id}/stock-additions`,
     body: { units: 28 },
   })),
+  'GET /me/medicine-chart': onMedicine(() => ({})),
   'GET /dose-logs': onMedicine(id => ({ path: `/dose-logs?medicineId=${id}`, hides: id })),
   'POST /dose-logs': onMedicine(medicineId => ({
     body: { medicineId, scheduledAt, status: 'skipped' },

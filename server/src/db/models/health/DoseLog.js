@@ -1,6 +1,6 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
-import { unitCount } from './unitCount.js';
+import { optionalUnitCount, unitCount } from './unitCount.js';
 
 /** How one dose ended: taken, skipped or missed. It keeps the dosage that the medicine had then. */
 export const DoseLog = defineModel('DoseLog', {
@@ -18,6 +18,9 @@ export const DoseLog = defineModel('DoseLog', {
   dose: optional(DataTypes.TEXT),
   unit: required(DataTypes.TEXT),
   entries: required(DataTypes.JSONB, []),
+  plannedUnits: optionalUnitCount('plannedUnits'),
+  takenAt: optional(DataTypes.DATE),
+  skipReason: optional(DataTypes.TEXT),
 });
 
 DoseLog.associate = ({ Medicine, Profile }) => {

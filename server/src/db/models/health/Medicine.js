@@ -1,8 +1,8 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
-import { unitCount } from './unitCount.js';
+import { optionalUnitCount, unitCount } from './unitCount.js';
 
-/** A medicine that a person takes, with its schedule and what is left at home. */
+/** A medicine that a person takes, with its regimen and, if they count it, what is left at home. */
 export const Medicine = defineModel('Medicine', {
   id: uuidKey(),
   profileId: required(DataTypes.UUID),
@@ -12,7 +12,7 @@ export const Medicine = defineModel('Medicine', {
   dose: optional(DataTypes.TEXT),
   unit: required(DataTypes.TEXT, 'tablet'),
   unitsPerDose: unitCount('unitsPerDose', 1),
-  stockCount: unitCount('stockCount', 0),
+  stockCount: optionalUnitCount('stockCount', 0),
   refillThreshold: required(DataTypes.INTEGER, 5),
   active: required(DataTypes.BOOLEAN, true),
   schedule: required(DataTypes.TEXT),
@@ -28,6 +28,15 @@ export const Medicine = defineModel('Medicine', {
   createdAt: required(DataTypes.DATE, fn('now')),
   unaskedDoses: required(DataTypes.JSONB, {}),
   earlierDosages: required(DataTypes.JSONB, []),
+  unitsByTime: required(DataTypes.JSONB, {}),
+  steps: required(DataTypes.JSONB, []),
+  daysOn: optional(DataTypes.INTEGER),
+  daysOff: optional(DataTypes.INTEGER),
+  maxPerDay: optionalUnitCount('maxPerDay'),
+  carriedUnits: required(DataTypes.JSONB, {}),
+  refillAtDoses: optional(DataTypes.INTEGER),
+  discardOn: optional(DataTypes.DATEONLY),
+  color: optional(DataTypes.TEXT),
 });
 
 Medicine.associate = ({ DoseLog, Product, Profile }) => {

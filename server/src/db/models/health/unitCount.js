@@ -5,6 +5,12 @@ import { required } from '../../defineModel.js';
 export const unitCount = (name, defaultValue) => ({
   ...required(DataTypes.DECIMAL, defaultValue),
   get() {
-    return Number(this.getDataValue(name));
+    const stored = this.getDataValue(name);
+    return stored === null ? null : Number(stored);
   },
+});
+
+export const optionalUnitCount = (name, defaultValue) => ({
+  ...unitCount(name, defaultValue),
+  allowNull: true,
 });

@@ -48,7 +48,8 @@ export const logDose = (person, sent) =>
       }
       const { scheduledAt, existing } = await findDose(medicine, sent);
       const loggedAt = sent.loggedAt && sent.loggedAt < now ? sent.loggedAt : now;
-      const result = applyLog(medicine, existing, { ...sent, scheduledAt, loggedAt });
+      const takenAt = sent.takenAt > now ? now : sent.takenAt;
+      const result = applyLog(medicine, existing, { ...sent, scheduledAt, loggedAt, takenAt });
 
       await save(medicine, existing, result);
       return DoseLog.findByPk(result.log.id);

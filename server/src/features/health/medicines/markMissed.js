@@ -1,4 +1,4 @@
-import { dosageOf } from '@ambervial/domain/medicines/dosage';
+import { dosageFor } from '@ambervial/domain/medicines/dosage';
 import {
   dosesBetween,
   firstDoseFrom,
@@ -18,7 +18,7 @@ export const markMissed = async (medicines, now) => {
   const until = openFrom(now);
   const missed = medicines.flatMap(medicine =>
     dosesBetween(medicine, medicine.uncheckedFrom ?? until, until).map(scheduledAt => ({
-      ...dosageOf(medicine),
+      ...dosageFor(medicine, scheduledAt),
       profileId: medicine.profileId,
       medicineId: medicine.id,
       status: 'missed',

@@ -1,5 +1,6 @@
 import { found } from '@ambervial/domain/errors';
 import { withShare } from '@ambervial/domain/medicines/adherence';
+import { runsOutOn } from '@ambervial/domain/medicines/refills';
 import { isCurrent, isoOf } from '@ambervial/domain/medicines/schedule';
 import { dateIn, DAY_MS, spanOfDates } from '@ambervial/domain/time';
 import { col, fn, Op } from 'sequelize';
@@ -20,6 +21,10 @@ const toMedicineWithLogs = ({ logs, unskippedLogs: [last], ...medicine }) => ({
   ...medicine,
   logs: logs.map(log => ({ ...log, scheduledAt: isoOf(log.scheduledAt) })),
   lastDoseAt: last?.scheduledAt ?? null,
+  lastTakenBefore:
+    last?.status === 'taken' && !logs.some(log => log.status === 'taken')
+      ? (last.takenAt ?? last.scheduledAt)
+      : null,
 });
 
 /** Medicines with all that the app needs to work out any day to come. */
@@ -32,7 +37,7 @@ const readWithRecentLogs = async (person, where) => {
       { association: 'logs', where: isRecent, required: false },
       {
         association: 'unskippedLogs',
-        attributes: ['scheduledAt'],
+        attributes: ['scheduledAt', 'status', 'takenAt'],
         order: [['scheduledAt', 'DESC']],
         limit: 1,
         separate: true,
@@ -40,7 +45,9 @@ const readWithRecentLogs = async (person, where) => {
     ],
     order: [...BY_NAME, ['logs', 'scheduledAt', 'ASC']],
   });
-  return medicines.map(medicine => toMedicineWithLogs(medicine.toJSON()));
+  return medicines
+    .map(medicine => toMedicineWithLogs(medicine.toJSON()))
+    .map(medicine => ({ ...medicine, runsOutOn: runsOutOn(medicine, Date.now()) }));
 };
 
 export const listMedicines = async person => wholeList(await readWithRecentLogs(person, {}));
@@ -61,7 +68,7 @@ export const currentMedicines = async profileId => {
 
 /**
  * For each dosage of a medicine with a log between two dates, `{medicineId, name, strength, unit, units}` with the
- * dates that its logs run `from` and `to`, and the counts `{taken, skipped, missed, extra, due, share}`.
+ * dates that its logs run `from` and `to`, and the counts `{taken, skipped, missed, extra, otherAmounts, due, share}`.
  */
 export const adherenceOf = async (person, from, to) => {
   const counts = await doseCountsByDosage(person.id, spanOfDates(from, to, person.timeZone));

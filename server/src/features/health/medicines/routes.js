@@ -8,6 +8,7 @@ import {
 } from '@ambervial/domain/schemas/medicines';
 import { signedIn } from '../../../http/access.js';
 import { noContent, pageOf } from '../../../http/replies.js';
+import { chartPdf } from './chartPdf.js';
 import { addHomeStock } from './homeStock.js';
 import { logDose, undoDose } from './logDose.js';
 import { listDoseLogs } from './readDoseLogs.js';
@@ -62,6 +63,14 @@ export default [
     body: stockAdditionSchema,
     reply: medicineReply,
     handle: ({ person, params, body }) => addHomeStock(person, params.id, body),
+  },
+  {
+    call: 'GET /me/medicine-chart',
+    summary: 'The caller’s current medicines by time of day, to print',
+    access: signedIn,
+    reply: noContent,
+    file: 'application/pdf',
+    handle: ({ person, ...reader }) => chartPdf(person, reader),
   },
   {
     call: 'GET /dose-logs',

@@ -1,24 +1,27 @@
+import { addCounts } from '@ambervial/domain/medicines/adherence';
 import { describeCourse, describeDose, describeUse } from '@ambervial/domain/medicines/describe';
-import { dosageOf } from '@ambervial/domain/medicines/dosage';
 import { startsLater } from '@ambervial/domain/medicines/schedule';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { amountsOf } from '@ambervial/domain/regimens/amounts';
 import { dateIn } from '@ambervial/domain/time';
 import { PDF_COLORS } from '../../../../documents/pdfReply.js';
 import { heading, note, ruledTable } from './parts.js';
 
 const COUNT_COLUMNS = ['taken', 'skipped', 'missed', 'share'];
-const NO_LOGS = { taken: 0, extra: 0, skipped: 0, missed: 0, share: null };
 
 const isCountOf = (medicine, counts) =>
   counts.medicineId === medicine.id &&
-  ['name', 'strength', 'unit', 'units'].every(field => counts[field] === dosageOf(medicine)[field]);
+  ['name', 'strength', 'unit'].every(field => counts[field] === medicine[field]) &&
+  amountsOf(medicine).includes(counts.units);
 
 /** What the person takes today, what starts later, and what they took during the period and have stopped or changed. */
 export const medicinesSection = (medicines, adherence, { t, format }) => {
   const now = Date.now();
-  const row = (name, use, { taken, extra, skipped, missed, share } = NO_LOGS) => [
+  const row = (name, use, { taken, extra, skipped, missed, share, otherAmounts }) => [
     name,
-    use.filter(Boolean).join('\n'),
+    [...use, otherAmounts > 0 && t('medicines.summary.otherAmount', { count: otherAmounts })]
+      .filter(Boolean)
+      .join('\n'),
     ...[taken + extra, skipped, missed].map(count => format.number(count)),
     { text: share === null ? '–' : format.percent(share), bold: true },
   ];
@@ -29,7 +32,7 @@ export const medicinesSection = (medicines, adherence, { t, format }) => {
         describeUse(medicine, t, format),
         describeCourse(medicine, dateIn(now, medicine.timeZone), t, format),
       ],
-      adherence.find(counts => isCountOf(medicine, counts)),
+      addCounts(adherence.filter(counts => isCountOf(medicine, counts))),
     );
   const pastRow = counts =>
     row(productLabel(counts), [describeDose(counts, t, format), format.period(counts)], counts);
