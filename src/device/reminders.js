@@ -3,6 +3,7 @@ import notifee, {
   AndroidCategory,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
   TriggerType,
@@ -40,6 +41,8 @@ const schedule = ({ id, at, title, body, data, actions, showForMs }) =>
         channelId: CHANNEL,
         smallIcon: 'ic_notification',
         category: AndroidCategory.REMINDER,
+        // Without it, Android cuts a list of medicines off after its first line.
+        style: { type: AndroidStyle.BIGTEXT, text: body },
         ...(actions && {
           actions: actions.map(action => ({ title: action.title, pressAction: { id: action.id } })),
           timeoutAfter: showForMs,

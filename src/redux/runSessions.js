@@ -1,5 +1,5 @@
 import { cacheFolder } from '../api/offlineCache';
-import { forgetReminders } from '../reminders/keepReminders';
+import { forgetNames, forgetReminders } from '../reminders/keepReminders';
 import { accountFolder } from '../utils/storageFolder';
 import { clearSession, markSignedOut, readSession, writeSession } from '../utils/storedSession';
 import tillSlice, { countUnfinishedSales } from './slices/tillSlice';
@@ -21,8 +21,11 @@ export const runSessions = async ({ device, config, onChange }) => {
       await Promise.all([dropToken(device.keystore, session), device.files.clear(), clearStored()]);
       await open(null);
     };
-    // After a 401 the queue, the carts and the reminders wait for the same person to return.
-    const onSignedOut = () => end(cacheFolder(account).clear, clearSession);
+    // After a 401 the queue, the carts and the reminders, without names, wait for the same person to return.
+    const onSignedOut = async () => {
+      await end(cacheFolder(account).clear, clearSession);
+      await forgetNames(device, session.profileId);
+    };
     const signOut = async ({ keepsSales = countUnfinishedSales(store.getState()) > 0 } = {}) => {
       const except = keepsSales ? [`state/${tillSlice.name}`] : [];
       await end(() => account.clear({ except }), markSignedOut);

@@ -6,7 +6,7 @@ import { changeOfflineCopy } from '../api/offlineCache';
 import { addToQueue, flushQueue, readQueue } from '../api/offlineQueue';
 import { accountFolder } from '../utils/storageFolder';
 import { readSession } from '../utils/storedSession';
-import { changeReminders } from './keepReminders';
+import { changeReminders, forgetNames } from './keepReminders';
 import { SNOOZE_MINUTES } from './notificationFor';
 
 const listeners = new Set();
@@ -42,10 +42,12 @@ const catchUp = async context => {
   }
 };
 
-const take = async ({ device, config }, { profileId, scheduledAt, medicineIds }) => {
+const take = async ({ device, config }, { profileId, scheduledAt, medicineIds, named = [] }) => {
   const account = accountFolder(device.storage, profileId);
+  // What the reminder showed is what was taken, whatever has been edited elsewhere since.
+  const shownFor = medicineId => named.find(dose => dose.medicineId === medicineId);
   const entries = medicineIds.map(medicineId =>
-    logEntry({ medicineId, scheduledAt, planned: true }, 'taken'),
+    logEntry({ medicineId, scheduledAt, planned: true, ...shownFor(medicineId) }, 'taken'),
   );
 
   await Promise.all(entries.map(entry => addToQueue(account, entry)));
@@ -57,7 +59,8 @@ const take = async ({ device, config }, { profileId, scheduledAt, medicineIds })
   // With someone else signed in, or nobody, the doses wait for their owner.
   const session = await readSession(device.keystore);
   if (session?.profileId === profileId) {
-    await catchUp({ device, config, session, account, onSignedOut: () => {} });
+    const onSignedOut = () => forgetNames(device, profileId);
+    await catchUp({ device, config, session, account, onSignedOut });
   }
 };
 

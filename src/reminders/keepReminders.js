@@ -7,7 +7,8 @@ import { labelsIn, notificationFor } from './notificationFor';
 import { remindersOf } from './remindersOf';
 
 // A plain module, since a notification's buttons run it with no store open. Each account that has not signed out
-// keeps a record, `{profileId, language, medicines, onOrder, knownAt, snoozes}`, and they share what the system allows.
+// keeps a record, `{profileId, language, showsNames, medicines, onOrder, knownAt, snoozes}`, and they share what the
+// system allows.
 
 const CAN_REMIND = ['granted', 'inexact'];
 
@@ -64,8 +65,17 @@ const setNotifications = async ({ reminders, storage }) => {
 export const restoreReminders = device =>
   inTurn(() => trustedZone !== deviceTimeZone() && setNotifications(device));
 
-// A record outlives a 401, so it keeps nothing that says what a medicine is.
-const withoutNames = ({ name, strength, dose, productId, ...rest }) => rest;
+// A record outlives a 401, so it keeps nothing that says what a medicine is, but for names that are to be shown.
+const withoutWords = ({ name, strength, dose, productId, skipReason, ...rest }) => rest;
+
+const toStore = (medicine, { showsNames }) => ({
+  ...withoutWords(medicine),
+  ...(showsNames && { name: medicine.name, strength: medicine.strength }),
+  logs: medicine.logs.map(log => ({
+    ...withoutWords(log),
+    entries: log.entries?.map(withoutWords),
+  })),
+});
 
 /** Changes an account's record by what `change(record)` gives, and brings the tablet's notifications in step. */
 export const changeReminders = (device, profileId, change) =>
@@ -73,10 +83,7 @@ export const changeReminders = (device, profileId, change) =>
     const records = recordsIn(device.storage);
     const before = (await records.read(profileId)) ?? { profileId, medicines: [], snoozes: {} };
     const record = { ...before, ...change(before) };
-    const medicines = record.medicines.map(medicine => ({
-      ...withoutNames(medicine),
-      logs: medicine.logs.map(withoutNames),
-    }));
+    const medicines = record.medicines.map(medicine => toStore(medicine, record));
 
     await (medicines.length > 0
       ? records.write(profileId, { ...record, medicines })
@@ -91,6 +98,9 @@ export const askToRemind = async device => {
     await inTurn(() => setNotifications(device));
   }
 };
+
+export const forgetNames = (device, profileId) =>
+  changeReminders(device, profileId, () => ({ showsNames: false }));
 
 export const forgetReminders = (device, profileId) =>
   changeReminders(device, profileId, () => ({ medicines: [] }));

@@ -1,3 +1,4 @@
+import { dosageFor } from '@ambervial/domain/medicines/dosage';
 import { planReminders } from '@ambervial/domain/medicines/planReminders';
 import { isoOf, missedAt } from '@ambervial/domain/medicines/schedule';
 
@@ -7,16 +8,17 @@ import { isoOf, missedAt } from '@ambervial/domain/medicines/schedule';
  */
 export const remindersOf = (record, limit) => {
   const { profileId, language, medicines, knownAt, snoozes, onOrder } = record;
+  const namedDoses = (medicineIds, scheduledAt) =>
+    medicines
+      .filter(({ id }) => record.showsNames && medicineIds.includes(id))
+      .map(medicine => ({ medicineId: medicine.id, ...dosageFor(medicine, scheduledAt) }));
 
   return planReminders(medicines, knownAt, { snoozes, onOrder, limit })
     .filter(({ kind, scheduledAt }) => kind !== 'dose' || missedAt(scheduledAt) > isoOf(Date.now()))
-    .map(({ kind, at, scheduledAt = at, medicineIds = [] }) => ({
+    .map(({ kind, at, scheduledAt = at, medicineIds = [] }) => {
+      const named = namedDoses(medicineIds, scheduledAt);
       // Whatever differs makes another id, so an unchanged reminder is left alone.
-      id: [profileId, language, kind, at, ...medicineIds].join('_'),
-      at,
-      kind,
-      scheduledAt,
-      medicineIds,
-      record,
-    }));
+      const id = [profileId, language, kind, at, ...medicineIds, ...named.flatMap(Object.values)];
+      return { id: id.join('_'), at, kind, scheduledAt, medicineIds, named, record };
+    });
 };

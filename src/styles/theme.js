@@ -27,6 +27,9 @@ export const tones = {
   caution: { color: '#8A5A00', tint: '#FEF7ED' },
   danger: { color: '#B92527', tint: '#FFEEEE' },
   info: { color: '#1F5FA8', tint: '#EAF2FB' },
+  // Only for telling medicines apart.
+  purple: { color: '#6A3FA0', tint: '#F2ECFA' },
+  yellow: { color: '#756200', tint: '#FDF3B8' },
 };
 
 export const fonts = { regular: 'Lato-Regular', bold: 'Lato-Bold', black: 'Lato-Black' };

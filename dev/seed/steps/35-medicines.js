@@ -12,16 +12,17 @@ const HEADACHE_DAYS_AGO = [3, 4, 17, 31, 52];
 
 const random = createRandom(35);
 
-const regimen = overdueTime => [
+const medicinesFor = (overdueTime, today) => [
   { name: 'Amlodipine', times: [overdueTime], stockCount: 19 },
-  { name: 'Atorvastatin', times: ['22:00'], stockCount: 23 },
-  { name: 'Bisoprolol', times: ['08:00'], unitsPerDose: 0.5, stockCount: 16.5 },
+  { name: 'Atorvastatin', times: ['22:00'], stockCount: 23, color: 'yellow' },
+  { name: 'Bisoprolol', times: ['08:00'], unitsPerDose: 0.5, stockCount: 16.5, color: 'red' },
   {
     name: 'Metformin',
     times: ['08:00', '19:00'],
     dose: 'with food',
     stockCount: 10,
     productId: null,
+    color: 'green',
   },
   {
     name: 'Alendronic acid',
@@ -30,8 +31,38 @@ const regimen = overdueTime => [
     times: ['07:00'],
     dose: 'before breakfast',
     stockCount: 3,
+    color: 'grey',
   },
-  { name: 'Paracetamol', schedule: 'as_needed', unitsPerDose: 2, dose: 'for pain', stockCount: 14 },
+  {
+    name: 'Paracetamol',
+    schedule: 'as_needed',
+    unitsPerDose: 2,
+    dose: 'for pain',
+    maxPerDay: 8,
+    stockCount: 14,
+    refillAtDoses: 5,
+  },
+  {
+    name: 'Prednisolone',
+    times: ['08:00'],
+    startDate: addDays(today, -6),
+    steps: [4, 3, 2, 1].map(unitsPerDose => ({ days: 5, unitsPerDose })),
+    stockCount: 30,
+  },
+  {
+    name: 'Insulin glargine',
+    unit: 'unit',
+    unitsByTime: { '08:00': 18, '19:00': 10 },
+    stockCount: 600,
+  },
+  {
+    name: 'Latanoprost',
+    unit: 'drop',
+    times: ['22:00'],
+    dose: 'left eye',
+    stockCount: null,
+    discardOn: addDays(today, 21),
+  },
 ];
 
 const outcomeOf = (scheduledAt, now) => {
@@ -69,7 +100,7 @@ export default async ({ patient, productNamed }) => {
   const overdue = inZone(now - 5 * MINUTE_MS, patient.timeZone).startOf('hour');
 
   const medicines = [];
-  for (const details of regimen(overdue.toFormat('HH:mm'))) {
+  for (const details of medicinesFor(overdue.toFormat('HH:mm'), dateIn(now, patient.timeZone))) {
     const { id: productId, strength } = productNamed(details.name);
     medicines.push(
       await createMedicine(

@@ -1,9 +1,9 @@
 import { describeRegimen, describeUnits, withInstructions } from '../regimens/describe.js';
 import { stepOn } from '../regimens/steps.js';
 
-/** "1 tablet, with food", for a dose or a log. */
-export const describeDose = ({ units, unit, dose }, t, format) =>
-  withInstructions(describeUnits(units, unit, t, format), dose);
+/** "1 tablet, with food", for a dose or a log. The label's words may name the amount, so another one goes without. */
+export const describeDose = ({ units, plannedUnits, unit, dose }, t, format) =>
+  withInstructions(describeUnits(units, unit, t, format), !plannedUnits && dose);
 
 /** "Until 5 Mar 2027": those of a course's dates that matter on `today`, if any do. */
 export const describeDates = ({ startDate: from, endDate: to }, today, t, format) => {

@@ -13,6 +13,8 @@ export const dosageOf = ({ name, strength, dose, unit, units }) => ({
   units,
 });
 
+export const plannedUnitsOf = ({ plannedUnits, units }) => plannedUnits ?? units;
+
 /** What a medicine's dose at an instant is: the one source for Today, reminders and the server's logs. */
 export const dosageFor = (medicine, scheduledAt) => ({
   ...dosageOf(medicine),

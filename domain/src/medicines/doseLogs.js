@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { MOST_ENTRIES } from '../schemas/medicines.js';
-import { dosageAt, dosageOf } from './dosage.js';
+import { dosageAt, dosageOf, plannedUnitsOf } from './dosage.js';
 import { doseMeant } from './doseMeant.js';
 import { isCounted } from './homeStock.js';
 import { isoOf, isPlanned, missedAt, openFrom, unaskedOf } from './schedule.js';
@@ -16,8 +16,6 @@ const latestOf = entries =>
 
 const stated = fields =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
-
-const plannedUnitsOf = log => log.plannedUnits ?? log.units;
 
 /** The amount, time and reason, each as the latest entry of that status to speak of it says. */
 const detailsOf = (log, status) => {

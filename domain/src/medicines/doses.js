@@ -1,5 +1,6 @@
+import { sumOf } from '../money.js';
 import { addDays, dateIn, daysBetween, HOUR_MS, spanOfDates } from '../time.js';
-import { dosageFor } from './dosage.js';
+import { dosageFor, plannedUnitsOf } from './dosage.js';
 import { dosesBetween, isoOf, isScheduled, missedAt, openFrom, unaskedOf } from './schedule.js';
 
 // Last night's dose can still be logged from Today in the morning.
@@ -49,6 +50,10 @@ export const dosesIn = (medicines, span, now) =>
     );
 
 export const isLogged = dose => dose.status === 'taken' || dose.status === 'skipped';
+
+/** How much the scheduled ones among some doses come to, whatever was taken. */
+export const plannedUnitsIn = doses =>
+  sumOf(doses.filter(dose => dose.planned).map(plannedUnitsOf)).toNumber();
 
 /** When a dose was taken, if that is known. One that was logged late says only that it was. */
 export const timeTaken = ({ status, takenAt, planned, scheduledAt, loggedAt }) => {

@@ -76,16 +76,20 @@ const cardDays = medicine => Math.max(medicine.refillThreshold, TODAY_CARD_DAYS)
 
 export const needsRefillCard = (medicine, now) => isRefillDue(medicine, now, cardDays(medicine));
 
-/** Whether the open bottle or pen must go soon, while the medicine is still to be taken. */
-export const isDiscardDue = (medicine, now, withinDays = cardDays(medicine)) => {
-  const { discardOn, endDate, timeZone } = medicine;
-  return (
-    Boolean(discardOn) &&
-    isCurrent(medicine, now) &&
-    !(endDate && endDate < discardOn) &&
-    daysBetween(dateIn(now, timeZone), discardOn) <= withinDays
-  );
+const willBeDiscarded = (medicine, now) => {
+  const { discardOn, endDate } = medicine;
+  return Boolean(discardOn) && isCurrent(medicine, now) && !(endDate && endDate < discardOn);
 };
+
+/** Whether the open bottle or pen must go soon, while the medicine is still to be taken. */
+export const isDiscardDue = (medicine, now, withinDays = cardDays(medicine)) =>
+  willBeDiscarded(medicine, now) &&
+  daysBetween(dateIn(now, medicine.timeZone), medicine.discardOn) <= withinDays;
+
+/** Whether it must go before the stock runs out. */
+export const isDiscardFirst = (medicine, now) =>
+  willBeDiscarded(medicine, now) &&
+  medicine.discardOn <= (runsOutOn(medicine, now) ?? medicine.discardOn);
 
 /** How many of its next `doses` bring a medicine on a steady schedule down to its threshold, or -1 if all do not. */
 export const dosesUntilRefill = (medicine, doses) => {

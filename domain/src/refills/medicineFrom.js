@@ -1,16 +1,18 @@
-const UNIT_OF_FORM = {
-  tablet: /tablet|comprim/i,
-  capsule: /capsule|g[ée]lule/i,
-  sachet: /sachet/i,
-  patch: /patch|transderm/i,
-  injection: /inject/i,
-};
+import { isPackOfDoses, unitOfForm } from '../regimens/forms.js';
 
-/** What a product tells of a new medicine. The dose and the times are left to the person. */
+/** What a supply tells of a new medicine. The dose and the times are left to the person. */
 export const medicineFrom = ({ productId, name, strength, form, units }) => ({
   productId,
   name,
   strength: strength ?? '',
   stockCount: units,
-  unit: Object.keys(UNIT_OF_FORM).find(unit => UNIT_OF_FORM[unit].test(form ?? '')) ?? 'unit',
+  unit: unitOfForm(form),
 });
+
+/** The same for one pack of a product. Its stock is not counted unless the pack's size is in doses. */
+export const medicineFromPack = ({ id, packSize, ...product }) =>
+  medicineFrom({
+    ...product,
+    productId: id,
+    units: packSize > 1 && isPackOfDoses(product.form) ? packSize : null,
+  });

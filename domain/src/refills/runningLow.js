@@ -1,12 +1,13 @@
-import { daysLeft, isRefillDue } from '../medicines/refills.js';
+import { daysLeft, isDiscardDue, isRefillDue } from '../medicines/refills.js';
 
 const OFFER_DAYS = 14;
 
-/** The medicines worth adding to an order, soonest first: out within two weeks, and not among `comingProductIds`. */
+/**
+ * The medicines worth adding to an order, soonest first: out or to be discarded within two weeks, and not among
+ * `comingProductIds`.
+ */
 export const runningLow = (medicines, comingProductIds, now) =>
   medicines
-    .filter(
-      medicine =>
-        isRefillDue(medicine, now, OFFER_DAYS) && !comingProductIds.includes(medicine.productId),
-    )
+    .filter(medicine => !comingProductIds.includes(medicine.productId))
+    .filter(medicine => [isRefillDue, isDiscardDue].some(isDue => isDue(medicine, now, OFFER_DAYS)))
     .sort((one, other) => daysLeft(one, now) - daysLeft(other, now));

@@ -46,3 +46,7 @@ export function* doseDates(regimen, from) {
     }
   }
 }
+
+/** Whether its doses or their amounts are counted from its first day. */
+export const countsFromStart = ({ schedule, steps }) =>
+  ['interval', 'cycle'].includes(schedule) || (schedule !== 'as_needed' && steps.length > 0);

@@ -66,7 +66,7 @@ export const medicineFormSchema = z.preprocess(values => {
   };
 }, newMedicineSchema);
 
-export const discardDateSchema = z.object({ discardOn: fields.discardOn });
+export const discardDateSchema = medicineChangesSchema.pick({ discardOn: true, stockCount: true });
 
 const skipReason = optional(z.enum(SKIP_REASONS));
 

@@ -38,7 +38,7 @@ export const units = schema =>
 
 export const doseUnits = units(z.number().positive());
 
-const days = optional(wholeNumber(1, 365));
+export const numberOfDays = optional(wholeNumber(1, 365));
 
 const sortedSet = (item, most, repeatMessage) =>
   z
@@ -56,14 +56,14 @@ export const regimenFields = {
       amounts => Object.keys(amounts).length <= MOST_TIMES,
       because('validation.tooMany', { maximum: MOST_TIMES }),
     ),
-  steps: z.array(z.object({ days, unitsPerDose: doseUnits })).max(MOST_STEPS),
+  steps: z.array(z.object({ days: numberOfDays, unitsPerDose: doseUnits })).max(MOST_STEPS),
   maxPerDay: optional(doseUnits),
   schedule: z.enum(SCHEDULES),
   times: sortedSet(clockTime, MOST_TIMES, because('medicines.sameTime')),
   weekdays: sortedSet(wholeNumber(1, 7), 7, because('validation.invalid')),
-  everyDays: days,
-  daysOn: days,
-  daysOff: days,
+  everyDays: numberOfDays,
+  daysOn: numberOfDays,
+  daysOff: numberOfDays,
   startDate: plainDate.optional(),
   endDate: optional(plainDate),
 };

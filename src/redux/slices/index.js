@@ -2,6 +2,7 @@ import healthSyncSlice from './healthSyncSlice';
 import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
 import queueSlice from './queueSlice';
+import remindersSlice from './remindersSlice';
 import shopSlice from './shopSlice';
 import tabletSlice from './tabletSlice';
 import tillSlice from './tillSlice';
@@ -13,6 +14,7 @@ export const savedSlices = [
   healthSyncSlice,
   idleLockSlice,
   messageDraftsSlice,
+  remindersSlice,
   shopSlice,
   travelSlice,
   tillSlice,

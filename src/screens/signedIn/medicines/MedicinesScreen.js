@@ -1,11 +1,12 @@
 import { isCurrent } from '@ambervial/domain/medicines/schedule';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryView, Screen, Tabs, ToolButton } from '../../../components';
+import { Button, EmptyState, QueryView, Row, Screen, Tabs, ToolButton } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { useOptions } from '../../../hooks/useOptions';
 import DoseHistory from './components/DoseHistory';
 import MedicineList from './components/MedicineList';
+import PrintListButton from './components/PrintListButton';
 import { useMedicines } from './useMedicines';
 
 const TABS = ['current', 'past', 'history'];
@@ -45,7 +46,14 @@ const MedicinesScreen = ({ navigation }) => {
     <Screen
       fixed={tab !== 'history'}
       title={t('common.section.Medicines')}
-      action={!isBare && <ToolButton {...addButton} />}
+      action={
+        !isBare && (
+          <Row wrap>
+            {medicines.some(medicine => isCurrent(medicine, now)) && <PrintListButton />}
+            <ToolButton {...addButton} />
+          </Row>
+        )
+      }
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
     >
       <QueryView query={query} staleMessage={t('medicines.stale')}>

@@ -1,4 +1,5 @@
 import { dosageOf } from '@ambervial/domain/medicines/dosage';
+import { isLogged } from '@ambervial/domain/medicines/doses';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -11,9 +12,12 @@ const keyOf = ({ medicine, scheduledAt }) => ({ medicineId: medicine.id, schedul
 
 const undoOf = dose => undoEntry({ ...keyOf(dose), entryIds: dose.entries?.map(({ id }) => id) });
 
+const logOf = (dose, { status, ...details }) =>
+  logEntry({ ...keyOf(dose), ...dosageOf(dose), planned: dose.planned, ...details }, status);
+
 /**
  * Gives a function from a dose, or several due together, to the buttons `{take, skip, undo}`.
- * Once a dose's time is over, they only record what happened.
+ * Once a dose's time is over, they only record what happened. `logAs(details)` logs or corrects it as a DoseDialog says.
  */
 export const useDoseActions = () => {
   const { t } = useTranslation();
@@ -35,12 +39,12 @@ export const useDoseActions = () => {
     onPress: () => queue(doses, doses.map(undoOf), 'undone'),
   });
 
-  const log = (doses, status) => {
-    const items = doses.map(dose =>
-      logEntry({ ...keyOf(dose), ...dosageOf(dose), planned: dose.planned }, status),
-    );
+  const log = (doses, details) => {
+    const items = doses.map(dose => logOf(dose, details));
     const logged = doses.map((dose, index) => ({ ...dose, entries: [items[index].request.body] }));
-    return queue(doses, items, status, undoFor(logged));
+    return isLogged(doses[0])
+      ? queue(doses, items, 'corrected')
+      : queue(doses, items, details.status, undoFor(logged));
   };
 
   return (...doses) => {
@@ -48,13 +52,14 @@ export const useDoseActions = () => {
     return {
       take: {
         label: t(isOver ? 'medicines.tookIt' : 'medicines.take'),
-        onPress: () => log(doses, 'taken'),
+        onPress: () => log(doses, { status: 'taken' }),
       },
       skip: {
         label: t(isOver ? 'medicines.skippedIt' : 'medicines.skip'),
-        onPress: () => log(doses, 'skipped'),
+        onPress: () => log(doses, { status: 'skipped' }),
       },
       undo: undoFor(doses),
+      logAs: details => log(doses, details),
     };
   };
 };

@@ -1,7 +1,8 @@
-import { describeUnits } from '@ambervial/domain/medicines/describe';
+import { isCounted } from '@ambervial/domain/medicines/homeStock';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { medicineFrom } from '@ambervial/domain/refills/medicineFrom';
 import { supplyState } from '@ambervial/domain/refills/supplies';
+import { describeUnits } from '@ambervial/domain/regimens/describe';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ANSWER_ONLY } from '../../../api/api';
@@ -31,9 +32,26 @@ export const useSupplyCards = orderId => {
   const [undo] = useUndoSupplyMutation();
   const [dismiss] = useDismissSupplyMutation();
 
+  /** With no count to add to, there is nothing to ask or undo. */
+  const arrivalCard = (supply, medicine) => ({
+    key: `supply-${supply.id}`,
+    ...LOOKS.added,
+    title: t('orders.supply.received', { product: productLabel(supply) }),
+    subtitle: t(medicine.discardOn ? 'medicines.discard.onArrival' : 'medicines.notCounted'),
+    action: {
+      label: t('common.edit'),
+      onPress: () => navigation.navigate('MedicineForm', { id: medicine.id }),
+    },
+    button: { label: t('common.done'), onPress: () => dismiss({ id: supply.id }) },
+  });
+
   const cardFor = supply => {
     const { id, medicine } = supply;
     const state = supplyState(supply);
+    const own = medicines.find(candidate => candidate.id === supply.medicineId);
+    if (own && !isCounted(own) && state !== 'substitute') {
+      return arrivalCard(supply, own);
+    }
     const names = {
       product: productLabel(supply),
       medicine: medicine && productLabel(medicine),

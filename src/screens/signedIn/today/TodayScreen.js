@@ -7,6 +7,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useLayout } from '../../../hooks/useLayout';
 import { useNow } from '../../../hooks/useNow';
 import { useHealthCards } from '../health/useHealthCards';
+import OpenedDialog from '../medicines/components/OpenedDialog';
 import { useMedicines } from '../medicines/useMedicines';
 import { useNoticeCards } from '../notices/useNoticeCards';
 import { useOrderCards } from '../orders/useOrderCards';
@@ -16,10 +17,12 @@ import AddReadingDialog from '../readings/components/AddReadingDialog';
 import UrgentBanner from '../readings/components/UrgentBanner';
 import { useUrgentReadings } from '../readings/useUrgentReadings';
 import Agenda from './components/Agenda';
+import AsNeededList from './components/AsNeededList';
 import IncompleteNotice from './components/IncompleteNotice';
 import NotSavedNotices from './components/NotSavedNotices';
 import ZoneQuestion from './components/ZoneQuestion';
-import { useMedicineCards } from './useMedicineCards';
+import { useDoseCards } from './useDoseCards';
+import { useRefillCards } from './useRefillCards';
 
 const TodayScreen = () => {
   const { t } = useTranslation();
@@ -27,6 +30,7 @@ const TodayScreen = () => {
   const now = useNow();
   const { isPhone } = useLayout();
   const [reading, setReading] = useState();
+  const [opened, setOpened] = useState();
   const logReading = type => setReading({ type });
 
   const { medicines, query } = useMedicines();
@@ -39,9 +43,10 @@ const TodayScreen = () => {
   const notices = useNoticeCards();
   const health = useHealthCards({ onLog: logReading });
   const orders = useOrderCards();
-  const { doses, refills } = useMedicineCards({
+  const doses = useDoseCards(unlogged, now);
+  const refills = useRefillCards({
     medicines,
-    unlogged,
+    onOpened: setOpened,
     now,
     orderedProductIds: orders.orderedProductIds,
   });
@@ -77,6 +82,7 @@ const TodayScreen = () => {
         <Agenda
           {...{ cards, isLoading, isCalm, unlogged }}
           {...restOfDay}
+          asNeeded={<AsNeededList medicines={medicines} now={now} />}
           onLogReading={logReading}
         />
         {programs.length > 0 && <ProgramSummaries results={programs} />}
@@ -85,6 +91,7 @@ const TodayScreen = () => {
         {t('common.notMedicalAdvice')}
       </Text>
       {reading && <AddReadingDialog type={reading.type} onClose={() => setReading(undefined)} />}
+      {opened && <OpenedDialog medicine={opened} onClose={() => setOpened(undefined)} />}
     </Screen>
   );
 };

@@ -1,6 +1,6 @@
 import { statusOfDay, tallyDoses } from '@ambervial/domain/medicines/adherence';
-import { weekdayName } from '@ambervial/domain/medicines/describe';
-import { WEEKDAYS } from '@ambervial/domain/schemas/medicines';
+import { weekdayName } from '@ambervial/domain/regimens/describe';
+import { WEEKDAYS } from '@ambervial/domain/schemas/regimens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, Row, Text, Touchable } from '../../../../components';

@@ -1,32 +1,35 @@
-import { dosageOf } from '@ambervial/domain/medicines/dosage';
-import { isoOf } from '@ambervial/domain/medicines/schedule';
+import { extraDose, lastTakenAt } from '@ambervial/domain/medicines/asNeeded';
+import { describeUnits } from '@ambervial/domain/regimens/describe';
 import { MINUTE_MS } from '@ambervial/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DetailRow, Row } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useDoseActions } from '../useDoseActions';
-import EarlierDoseDialog from './EarlierDoseDialog';
+import DoseDialog from './DoseDialog';
+import LogNowButton from './LogNowButton';
 
 // A dose is known by its instant, so the clock's own seconds keep two in one minute apart.
-const momentIn = minute => isoOf(new Date(minute).setUTCSeconds(0, Date.now() % MINUTE_MS));
+const momentIn = minute => new Date(minute).setUTCSeconds(0, Date.now() % MINUTE_MS);
 
 const AsNeededButtons = ({ medicine }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const actionsFor = useDoseActions();
   const [isPicking, setPicking] = useState(false);
-  const logAt = scheduledAt =>
-    actionsFor({ ...dosageOf(medicine), medicine, scheduledAt }).take.onPress();
-  const last = medicine.logs
-    .filter(log => log.status === 'taken')
-    .map(log => log.scheduledAt)
-    .sort()
-    .at(-1);
+  const last = lastTakenAt(medicine);
+  const logEarlier = ({ takenAt, ...details }) =>
+    actionsFor(extraDose(medicine, momentIn(takenAt))).logAs(details);
 
   return (
     <>
       {last && <DetailRow label={t('medicines.lastTaken')} value={format.recent(last)} />}
+      {medicine.maxPerDay && (
+        <DetailRow
+          label={t('medicines.form.maxPerDay')}
+          value={describeUnits(medicine.maxPerDay, medicine.unit, t, format)}
+        />
+      )}
       <Row wrap>
         <Button
           grow
@@ -34,11 +37,12 @@ const AsNeededButtons = ({ medicine }) => {
           label={t('medicines.logEarlier')}
           onPress={() => setPicking(true)}
         />
-        <Button grow label={t('medicines.logNow')} onPress={() => logAt(isoOf(Date.now()))} />
+        <LogNowButton grow kind="primary" label={t('medicines.logNow')} medicine={medicine} />
       </Row>
       {isPicking && (
-        <EarlierDoseDialog
-          onLog={minute => logAt(momentIn(minute))}
+        <DoseDialog
+          dose={extraDose(medicine, Date.now())}
+          onSave={logEarlier}
           onClose={() => setPicking(false)}
         />
       )}

@@ -1,32 +1,46 @@
 import { describeDose } from '@ambervial/domain/medicines/describe';
-import { isLogged } from '@ambervial/domain/medicines/doses';
+import { isLogged, timeTaken } from '@ambervial/domain/medicines/doses';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { describeUnits } from '@ambervial/domain/regimens/describe';
 import { dateIn } from '@ambervial/domain/time';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Badge, Button, Column, Row, Text } from '../../../../components';
+import { Badge, Button, Column, IconButton, Row, Text } from '../../../../components';
+import MedicineTile from '../../../../components/regimens/MedicineTile';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { space, TOUCH_TARGET } from '../../../../styles/theme';
 import { DOSE_LOOKS } from '../doseLooks';
 import { useDoseActions } from '../useDoseActions';
+import DoseDialog from './DoseDialog';
 
 /**
  * One dose and what can be done about it. `brief` leaves the name out, for a pane about one medicine, unless the dose
  * had another. In a list about `today`, a dose of an earlier day says so.
  */
 const DoseRow = ({ dose, today, brief, readOnly }) => {
-  const { scaled } = useLayout();
+  const { scaled, isPhone } = useLayout();
   const { t } = useTranslation();
   const format = useFormat();
-  const { take, skip, undo } = useDoseActions()(dose);
+  const { take, skip, undo, logAs } = useDoseActions()(dose);
+  const [isCorrecting, setCorrecting] = useState(false);
   const isEarlierDay = today && dateIn(dose.scheduledAt, format.timeZone) < today;
   const time = (isEarlierDay ? format.recent : format.time)(dose.scheduledAt);
   const name = productLabel(dose);
-  const amount = describeDose(dose, t, format);
   const about = `${name}, ${time}`;
+  const takenAt = timeTaken(dose);
+  const status =
+    takenAt && (dose.planned || dose.takenAt)
+      ? t('medicines.takenAtTime', { time: format.time(takenAt) })
+      : t(`medicines.status.${dose.status}`);
+  const note = dose.plannedUnits
+    ? t('medicines.insteadOf', { amount: describeUnits(dose.plannedUnits, dose.unit, t, format) })
+    : dose.skipReason && t(`medicines.skipReason.${dose.skipReason}`);
+  const badge = dose.status !== 'upcoming' && (
+    <Badge tone={DOSE_LOOKS[dose.status].tone} label={status} />
+  );
 
   return (
     <Row
@@ -36,7 +50,10 @@ const DoseRow = ({ dose, today, brief, readOnly }) => {
       justify="flex-end"
       style={[styles.row, !brief && styles.inset]}
     >
-      <Row style={[styles.words, { flexBasis: scaled(brief ? 190 : 250) }]}>
+      <Row style={[styles.words, { flexBasis: scaled(brief ? 230 : 320) }]}>
+        {!brief && !isPhone && (
+          <MedicineTile unit={dose.unit} color={dose.medicine.color} size={44} />
+        )}
         {!isEarlierDay && (
           <Text bold style={styles.time}>
             {time}
@@ -45,18 +62,32 @@ const DoseRow = ({ dose, today, brief, readOnly }) => {
         <Column grow gap={0}>
           {isEarlierDay && <Text bold>{time}</Text>}
           {(!brief || name !== productLabel(dose.medicine)) && <Text>{name}</Text>}
-          <Text variant="secondary">{amount}</Text>
+          <Text variant="heading">{describeDose(dose, t, format)}</Text>
+          {note && <Text variant="secondary">{note}</Text>}
+          {isPhone && badge}
           {dose.waiting && (
             <Text variant="secondary" tone="info">
               {t('medicines.waiting')}
             </Text>
           )}
         </Column>
-        {dose.status !== 'upcoming' && (
-          <Badge tone={DOSE_LOOKS[dose.status].tone} label={t(`medicines.status.${dose.status}`)} />
-        )}
-        {isLogged(dose) && <Button kind="link" accessibilityHint={about} {...undo} />}
+        {!isPhone && badge}
       </Row>
+      {isLogged(dose) && (
+        <Row gap={1}>
+          <IconButton
+            icon="pencil"
+            tone="brand"
+            label={t('medicines.details.open')}
+            accessibilityHint={about}
+            onPress={() => setCorrecting(true)}
+          />
+          <Button kind="link" accessibilityHint={about} {...undo} />
+        </Row>
+      )}
+      {isCorrecting && (
+        <DoseDialog dose={dose} onSave={logAs} onClose={() => setCorrecting(false)} />
+      )}
       {!isLogged(dose) && !readOnly && (
         <Row wrap gap={4}>
           <Button kind="link" accessibilityHint={about} {...skip} />

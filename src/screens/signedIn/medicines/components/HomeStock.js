@@ -1,48 +1,49 @@
-import { describeUnits } from '@ambervial/domain/medicines/describe';
-import { daysLeft, isRefillDue, isSteady, lastsToEnd } from '@ambervial/domain/medicines/refills';
+import { isCounted } from '@ambervial/domain/medicines/homeStock';
+import { isDiscardDue, isRefillDue, runsOutOn } from '@ambervial/domain/medicines/refills';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Row, Stat } from '../../../../components';
+import { Button, Column, DetailRow, Row } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useOpenOrders } from '../../../../hooks/useOpenOrders';
 import AddStockDialog from './AddStockDialog';
+import OpenedDialog from './OpenedDialog';
 
 const HomeStock = ({ medicine, now }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [isAdding, setAdding] = useState(false);
+  const [dialog, setDialog] = useState();
+  const close = () => setDialog(undefined);
   const isOnOrder = useOpenOrders().orderedProductIds.includes(medicine.productId);
-  const days = daysLeft(medicine, now);
-  const isDue = isRefillDue(medicine, now);
-
-  const outlook = () => {
-    if (lastsToEnd(medicine, now)) {
-      return { label: t('medicines.enoughFor'), value: t('medicines.wholeCourse') };
-    }
-    return isSteady(medicine, now)
-      ? { label: t('medicines.enoughFor'), value: t('medicines.days', { count: Math.floor(days) }) }
-      : { label: t('medicines.moreNeeded'), value: t('medicines.inDays', { count: days }) };
-  };
+  const runsOut = runsOutOn(medicine, now);
+  const isDue = isRefillDue(medicine, now) || isDiscardDue(medicine, now);
+  const { discardOn } = medicine;
 
   return (
     <Column>
-      <Row wrap align="stretch">
-        <Stat
-          label={t('medicines.atHome')}
-          value={describeUnits(medicine.stockCount, medicine.unit, t, format)}
-        />
-        {days !== null && <Stat tone={isDue ? 'caution' : undefined} {...outlook()} />}
-      </Row>
+      {runsOut && <DetailRow label={t('medicines.runsOut')} value={format.date(runsOut)} />}
+      {discardOn && (
+        <DetailRow label={t('medicines.discard.label')} value={format.date(discardOn)} />
+      )}
       <Row wrap>
-        <Button
-          grow
-          kind="secondary"
-          icon="plus"
-          label={t('medicines.addStock')}
-          onPress={() => setAdding(true)}
-        />
+        {isCounted(medicine) && (
+          <Button
+            grow
+            kind="secondary"
+            icon="plus"
+            label={t('medicines.addStock')}
+            onPress={() => setDialog('add')}
+          />
+        )}
+        {discardOn && (
+          <Button
+            grow
+            kind="secondary"
+            label={t('medicines.discard.opened')}
+            onPress={() => setDialog('opened')}
+          />
+        )}
         <Button
           grow
           kind={isDue && !isOnOrder ? 'primary' : 'secondary'}
@@ -51,7 +52,8 @@ const HomeStock = ({ medicine, now }) => {
           onPress={() => navigation.navigate('Refill', { medicineId: medicine.id })}
         />
       </Row>
-      {isAdding && <AddStockDialog medicine={medicine} onClose={() => setAdding(false)} />}
+      {dialog === 'add' && <AddStockDialog medicine={medicine} onClose={close} />}
+      {dialog === 'opened' && <OpenedDialog medicine={medicine} onClose={close} />}
     </Column>
   );
 };

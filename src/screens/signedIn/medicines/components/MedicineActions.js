@@ -24,6 +24,7 @@ const MedicineActions = ({ medicine, now }) => {
       {isCurrent(medicine, now) ? (
         <ConfirmButton
           key="stop"
+          kind="secondary"
           label={t('medicines.stop.label')}
           title={t('medicines.stop.title', { name })}
           message={t('medicines.stop.message')}

@@ -1,13 +1,18 @@
 import { dosesIn } from '@ambervial/domain/medicines/doses';
 import { firstDoseFrom, isCurrent } from '@ambervial/domain/medicines/schedule';
+import { hasSteps } from '@ambervial/domain/regimens/amounts';
+import { endsWithSteps } from '@ambervial/domain/regimens/steps';
 import { dateIn, spanOfDates } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
-import { DetailRow, Section } from '../../../../components';
+import { Column, DetailRow } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import AsNeededButtons from './AsNeededButtons';
+import CourseSteps from './CourseSteps';
 import DoseHistory from './DoseHistory';
 import DoseList from './DoseList';
+import FoldedHistory from './FoldedHistory';
 import HomeStock from './HomeStock';
+import MedicineFigures from './MedicineFigures';
 
 const MedicineDetail = ({ medicine, now }) => {
   const { t } = useTranslation();
@@ -17,28 +22,28 @@ const MedicineDetail = ({ medicine, now }) => {
   const doses = dosesIn([medicine], span, now);
   const next = !doses.some(dose => dose.status === 'upcoming') && firstDoseFrom(medicine, span.end);
 
-  return (
+  return isCurrent(medicine, now) ? (
     <>
-      {isCurrent(medicine, now) && (
-        <>
-          <HomeStock medicine={medicine} now={now} />
-          <Section title={t(doses.length > 0 ? 'medicines.today' : 'medicines.noneToday')} gap={2}>
-            {doses.length > 0 && <DoseList brief doses={doses} />}
-            {medicine.schedule === 'as_needed' && <AsNeededButtons medicine={medicine} />}
-            {next && (
-              <DetailRow
-                label={t('medicines.nextDose')}
-                value={`${format.longDay(next)}, ${format.time(next)}`}
-              />
-            )}
-            {medicine.endDate && (
-              <DetailRow label={t('medicines.lastDay')} value={format.date(medicine.endDate)} />
-            )}
-          </Section>
-        </>
-      )}
-      <DoseHistory medicineId={medicine.id} now={now} />
+      <MedicineFigures medicine={medicine} todaysDoses={doses} now={now} />
+      {hasSteps(medicine) && <CourseSteps medicine={medicine} today={today} />}
+      <Column gap={2}>
+        {doses.length > 0 && <DoseList brief doses={doses} />}
+        {medicine.schedule === 'as_needed' && <AsNeededButtons medicine={medicine} />}
+        {next && (
+          <DetailRow
+            label={t('medicines.nextDose')}
+            value={`${format.longDay(next)}, ${format.time(next)}`}
+          />
+        )}
+        {medicine.endDate && !endsWithSteps(medicine) && (
+          <DetailRow label={t('medicines.lastDay')} value={format.date(medicine.endDate)} />
+        )}
+      </Column>
+      <HomeStock medicine={medicine} now={now} />
+      <FoldedHistory medicineId={medicine.id} today={today} now={now} />
     </>
+  ) : (
+    <DoseHistory medicineId={medicine.id} now={now} />
   );
 };
 

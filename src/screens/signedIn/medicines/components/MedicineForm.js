@@ -1,19 +1,26 @@
 import { shortGap } from '@ambervial/domain/medicines/shortGap';
-import { MEDICINE_DEFAULTS, medicineFormSchema, UNITS } from '@ambervial/domain/schemas/medicines';
+import { withConsequences } from '@ambervial/domain/regimens/changeRegimen';
+import { countsFromStart } from '@ambervial/domain/regimens/doseDays';
+import { regimenFormValues } from '@ambervial/domain/regimens/regimenFormValues';
+import { MEDICINE_DEFAULTS, medicineFormSchema } from '@ambervial/domain/schemas/medicines';
 import { dateIn } from '@ambervial/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddMedicineMutation, useChangeMedicineMutation } from '../../../../api/medicines';
-import { Field, FormScreen, Panes, Section, SelectInput } from '../../../../components';
+import { Field, FormScreen, Unfold } from '../../../../components';
+import CourseFields from '../../../../components/regimens/CourseFields';
+import RegimenFields from '../../../../components/regimens/RegimenFields';
 import { useDevice } from '../../../../hooks/useDevice';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { askToRemind } from '../../../../reminders/keepReminders';
 import { toast } from '../../../../utils/toast';
-import ScheduleFields from './ScheduleFields';
+import ColorInput from './ColorInput';
+import DiscardDateInput from './DiscardDateInput';
+import NameFields from './NameFields';
 import ShortGapDialog from './ShortGapDialog';
+import StockFields from './StockFields';
 
 const BLANK = {
   ...MEDICINE_DEFAULTS,
@@ -21,14 +28,13 @@ const BLANK = {
   strength: '',
   dose: '',
   stockCount: '',
-  times: ['08:00'],
-  everyDays: '',
-  endDate: null,
+  refillAtDoses: 5,
+  discardOn: null,
+  color: null,
 };
 
 const MedicineForm = ({ medicine, prefill }) => {
   const { t } = useTranslation();
-  const units = useOptions('medicines.unit', UNITS);
   const navigation = useNavigation();
   const device = useDevice();
   const { timeZone } = useFormat();
@@ -37,8 +43,8 @@ const MedicineForm = ({ medicine, prefill }) => {
   const [question, setQuestion] = useState();
 
   const askAboutGap = changes => {
-    const edited = { ...medicine, ...changes };
-    const gap = medicine && shortGap(medicine, edited, Date.now());
+    const edited = medicine && { ...medicine, ...withConsequences(medicine, changes) };
+    const gap = edited && shortGap(medicine, edited, Date.now());
     return gap
       ? new Promise(onAnswer => setQuestion({ gap, endDate: edited.endDate, onAnswer })).finally(
           () => setQuestion(undefined),
@@ -48,11 +54,9 @@ const MedicineForm = ({ medicine, prefill }) => {
 
   const form = useSchemaForm({
     schema: medicineFormSchema,
-    defaultValues: medicine ?? {
-      ...BLANK,
-      startDate: dateIn(Date.now(), timeZone),
-      ...prefill,
-    },
+    defaultValues: regimenFormValues(
+      medicine ?? { ...BLANK, startDate: dateIn(Date.now(), timeZone), ...prefill },
+    ),
     onSubmit: async (values, { id, changes }) => {
       const answer = await askAboutGap(changes);
       if (!answer) {
@@ -67,60 +71,33 @@ const MedicineForm = ({ medicine, prefill }) => {
       navigation.goBack();
     },
   });
-  const suffix = t(`medicines.unit.${form.watch('unit')}`);
+  const needsFirstDay = countsFromStart({
+    schedule: form.watch('schedule'),
+    steps: form.watch('steps'),
+  });
+  const { dirtyFields } = form.formState;
+  const hasOwnDates = dirtyFields.startDate || dirtyFields.endDate;
 
   return (
     <FormScreen form={form} title={t(medicine ? 'medicines.edit' : 'medicines.add')}>
-      <Panes compact>
-        <Field
-          name="name"
-          autoFocus={!medicine && !prefill}
-          label={t('medicines.form.name')}
-          autoCorrect={false}
-        />
-        <Field
-          name="strength"
-          kind="code"
-          label={t('medicines.form.strength')}
-          hint={t('medicines.form.strengthHint')}
-        />
-      </Panes>
-      <Panes compact>
-        <Field as={SelectInput} name="unit" label={t('medicines.form.unit')} options={units} />
-        <Field
-          name="unitsPerDose"
-          kind="decimal"
-          suffix={suffix}
-          label={t('medicines.form.unitsPerDose')}
-          hint={t('medicines.form.unitsPerDoseHint')}
-        />
-      </Panes>
+      <NameFields suggests={!medicine && !prefill} />
+      <RegimenFields />
+      {needsFirstDay && <CourseFields />}
       <Field
         name="dose"
         label={t('medicines.form.dose')}
         hint={t('medicines.form.doseHint')}
         autoCapitalize="none"
       />
-      <ScheduleFields />
-      <Section gap={5} title={t('medicines.form.stock')}>
-        <Panes compact>
-          <Field
-            name="stockCount"
-            kind="decimal"
-            suffix={suffix}
-            label={t('medicines.form.stockCount')}
-            hint={t('medicines.form.stockCountHint')}
-          />
-          {form.watch('schedule') !== 'as_needed' && (
-            <Field
-              name="refillThreshold"
-              kind="whole"
-              suffix={t('medicines.form.daysLeft')}
-              label={t('medicines.form.refillThreshold')}
-            />
-          )}
-        </Panes>
-      </Section>
+      <StockFields />
+      <Unfold
+        label={t('medicines.form.more')}
+        isOpen={Boolean(medicine || (hasOwnDates && !needsFirstDay))}
+      >
+        {!needsFirstDay && <CourseFields />}
+        <Field as={DiscardDateInput} name="discardOn" />
+        <Field as={ColorInput} name="color" label={t('medicines.form.color')} />
+      </Unfold>
       {question && <ShortGapDialog {...question} />}
     </FormScreen>
   );

@@ -7,6 +7,7 @@ import { useLayout } from '../../../../hooks/useLayout';
 import MedicineActions from './MedicineActions';
 import MedicineDetail from './MedicineDetail';
 import MedicineRow from './MedicineRow';
+import ReminderNaming from './ReminderNaming';
 import ReminderNotice from './ReminderNotice';
 
 const MedicineList = ({ medicines, now }) => {
@@ -14,10 +15,11 @@ const MedicineList = ({ medicines, now }) => {
   const { isWide } = useLayout();
   const [openId, setOpenId] = useState(isWide ? medicines[0].id : undefined);
   const open = medicines.find(medicine => medicine.id === openId);
+  const hasReminders = medicines.some(medicine => isScheduled(medicine, now));
 
   return (
     <SplitView
-      detailWidth={520}
+      detailWidth={480}
       detailTitle={open && productLabel(open)}
       detail={open && <MedicineDetail key={open.id} medicine={open} now={now} />}
       detailFooter={open && <MedicineActions medicine={open} now={now} />}
@@ -25,7 +27,7 @@ const MedicineList = ({ medicines, now }) => {
       onClose={() => setOpenId(undefined)}
     >
       <Scroll>
-        {medicines.some(medicine => isScheduled(medicine, now)) && <ReminderNotice />}
+        {hasReminders && <ReminderNotice />}
         <Card divided>
           {medicines.map(medicine => (
             <MedicineRow
@@ -37,6 +39,7 @@ const MedicineList = ({ medicines, now }) => {
             />
           ))}
         </Card>
+        {hasReminders && <ReminderNaming />}
       </Scroll>
     </SplitView>
   );

@@ -1,5 +1,5 @@
 import { useCallback, useDeferredValue, useEffect } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../../../../hooks/useDevice';
 import { useOnForeground } from '../../../../hooks/useOnForeground';
 import { useOpenOrders } from '../../../../hooks/useOpenOrders';
@@ -22,6 +22,7 @@ const ReminderKeeper = () => {
   const { orderedProductIds } = useOpenOrders({
     skip: !medicines.some(medicine => medicine.productId),
   });
+  const showsNames = useSelector(state => state.reminders.showsNames);
   const { refetch } = query;
   const isKnown = Boolean(query.data);
 
@@ -34,10 +35,11 @@ const ReminderKeeper = () => {
         medicines,
         onOrder,
         language,
+        showsNames,
         knownAt: Date.now(),
       })).catch(reportFailure);
     }
-  }, [device, id, language, medicines, orderedProductIds, isKnown]);
+  }, [device, id, language, showsNames, medicines, orderedProductIds, isKnown]);
 
   // The stored copy passes for fresh at start, and may be days old.
   useEffect(() => {

@@ -1,5 +1,10 @@
-import { describeUnits } from '@ambervial/domain/medicines/describe';
-import { daysLeft, isRefillDue, lastsToEnd } from '@ambervial/domain/medicines/refills';
+import {
+  daysLeft,
+  isDiscardDue,
+  isDiscardFirst,
+  isRefillDue,
+  lastsToEnd,
+} from '@ambervial/domain/medicines/refills';
 import { isCurrent, startsLater } from '@ambervial/domain/medicines/schedule';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components';
@@ -20,16 +25,21 @@ const StockBadge = ({ medicine, now }) => {
   if (startsLater(medicine, now) && !isRefillDue(medicine, now)) {
     return <Badge label={t('medicines.startsLater')} />;
   }
-  if (medicine.stockCount === 0) {
+  if (medicine.stockCount === 0 && !lastsToEnd(medicine, now)) {
     return <Badge tone="danger" label={t('medicines.noneLeft')} />;
   }
   if (isRefillDue(medicine, now)) {
     return <Badge tone="caution" label={t('medicines.refillDue')} />;
   }
-  if (medicine.schedule === 'as_needed' || lastsToEnd(medicine, now)) {
-    return <Badge label={describeUnits(medicine.stockCount, medicine.unit, t, format)} />;
+  if (isDiscardFirst(medicine, now)) {
+    const label = t('medicines.discard.on', { date: format.dayMonth(medicine.discardOn) });
+    return <Badge tone={isDiscardDue(medicine, now) ? 'caution' : 'muted'} label={label} />;
   }
-  return <Badge label={t('medicines.daysLeft', { count: Math.floor(daysLeft(medicine, now)) })} />;
+  if (lastsToEnd(medicine, now)) {
+    return <Badge tone="good" label={t('medicines.lastsCourse')} />;
+  }
+  const days = daysLeft(medicine, now);
+  return days !== null && <Badge label={t('medicines.daysLeft', { count: Math.floor(days) })} />;
 };
 
 export default StockBadge;

@@ -1,11 +1,13 @@
-import { daysLeft } from '@ambervial/domain/medicines/refills';
+import { daysLeft, isDiscardFirst } from '@ambervial/domain/medicines/refills';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { runningLow } from '@ambervial/domain/refills/runningLow';
+import { describeUnits } from '@ambervial/domain/regimens/describe';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useRefillsQuery } from '../../../../api/refills';
 import { Button, Card, ListRow, Section } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
 import { useNow } from '../../../../hooks/useNow';
 import { useOpenOrders } from '../../../../hooks/useOpenOrders';
 import { fillCart } from '../../../../redux/cartActions';
@@ -14,6 +16,7 @@ import { useMedicines } from '../../medicines/useMedicines';
 /** Offers the other medicines that run out soon, to save a second trip. */
 const RunningLow = ({ pharmacy, cart }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { medicines } = useMedicines();
@@ -25,6 +28,17 @@ const RunningLow = ({ pharmacy, cart }) => {
     [...cart.lines.map(line => line.product.id), ...orderedProductIds],
     now,
   );
+
+  const reasonFor = medicine => {
+    if (isDiscardFirst(medicine, now)) {
+      return t('medicines.discard.on', { date: format.dayMonth(medicine.discardOn) });
+    }
+    return medicine.schedule === 'as_needed'
+      ? t('medicines.unitsLeft', {
+          stock: describeUnits(medicine.stockCount, medicine.unit, t, format),
+        })
+      : t('medicines.daysLeft', { count: Math.floor(daysLeft(medicine, now)) });
+  };
 
   const add = async medicine => {
     const refill = refills.find(({ medicineId }) => medicineId === medicine.id);
@@ -42,7 +56,7 @@ const RunningLow = ({ pharmacy, cart }) => {
             <ListRow
               key={medicine.id}
               title={productLabel(medicine)}
-              subtitle={t('medicines.daysLeft', { count: Math.floor(daysLeft(medicine, now)) })}
+              subtitle={reasonFor(medicine)}
               action={
                 <Button
                   kind="secondary"

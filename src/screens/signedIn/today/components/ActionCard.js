@@ -6,7 +6,7 @@ import { Button, Card, Column, IconButton, IconTile, Row, Text } from '../../../
 import { useLayout } from '../../../../hooks/useLayout';
 
 const Face = memo(
-  ({ icon, tone, title, subtitle, label, otherLabel, onPress, onOther, onDismiss }) => {
+  ({ icon, tone, title, figure, subtitle, label, otherLabel, onPress, onOther, onDismiss }) => {
     const { scaled } = useLayout();
     const { t } = useTranslation();
 
@@ -17,6 +17,7 @@ const Face = memo(
             <IconTile icon={icon} tone={tone} />
             <Column grow gap={0.5}>
               <Text variant="heading">{title}</Text>
+              {figure && <Text variant="title">{figure}</Text>}
               {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
             </Column>
           </Row>
@@ -42,12 +43,14 @@ const Face = memo(
 );
 
 // Today works all its cards out anew when one changes, so each is drawn again only if it reads differently.
-const ActionCard = ({ card: { icon, tone, title, subtitle, button, otherButton, onDismiss } }) => {
+const ActionCard = ({
+  card: { icon, tone, title, figure, subtitle, button, otherButton, onDismiss },
+}) => {
   const dismiss = useLatestCallback(onDismiss);
 
   return (
     <Face
-      {...{ icon, tone, title, subtitle }}
+      {...{ icon, tone, title, figure, subtitle }}
       label={button.label}
       otherLabel={otherButton?.label}
       onPress={useLatestCallback(button.onPress)}

@@ -6,12 +6,16 @@ import DoseList from '../../medicines/components/DoseList';
 import ActionCard from './ActionCard';
 import TakeAllButton from './TakeAllButton';
 
-const LISTS = ['earlier', 'later', 'logged'];
-
-/** What needs attention, then the rest of the day's doses. */
-const Agenda = ({ cards, isLoading, isCalm, unlogged, onLogReading, ...doses }) => {
+/** What needs attention, then the rest of the day's doses, with `asNeeded` before those that are done. */
+const Agenda = ({ cards, isLoading, isCalm, unlogged, asNeeded, onLogReading, ...doses }) => {
   const { t } = useTranslation();
   const today = dateIn(Date.now(), useFormat().timeZone);
+  const listOf = name =>
+    doses[name].length > 0 && (
+      <Section title={t(`today.${name}`)}>
+        <DoseList doses={doses[name]} today={today} />
+      </Section>
+    );
 
   return (
     <Column gap={4}>
@@ -34,11 +38,10 @@ const Agenda = ({ cards, isLoading, isCalm, unlogged, onLogReading, ...doses }) 
           />
         </Card>
       )}
-      {LISTS.filter(list => doses[list].length > 0).map(list => (
-        <Section key={list} title={t(`today.${list}`)}>
-          <DoseList doses={doses[list]} today={today} />
-        </Section>
-      ))}
+      {listOf('earlier')}
+      {listOf('later')}
+      {asNeeded}
+      {listOf('logged')}
     </Column>
   );
 };

@@ -1,64 +1,66 @@
-import { describeDose, describeUnits } from '@ambervial/domain/medicines/describe';
 import {
   daysLeft,
+  isDiscardDue,
   isSteady,
   needsRefillCard,
-  unitsPerDay,
 } from '@ambervial/domain/medicines/refills';
 import { startsLater } from '@ambervial/domain/medicines/schedule';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { unitsPerDay } from '@ambervial/domain/regimens/amounts';
+import { describeUnits } from '@ambervial/domain/regimens/describe';
 import { addDays, dateIn } from '@ambervial/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
-import { useDoseActions } from '../medicines/useDoseActions';
 
-/** Today's cards for `unlogged` doses and for medicines that run low. */
-export const useMedicineCards = ({ medicines, unlogged, orderedProductIds, now }) => {
+/** Today's cards for medicines that run low, and for open bottles and pens that must go. */
+export const useRefillCards = ({ medicines, orderedProductIds, now, onOpened }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const actionsFor = useDoseActions();
-
-  const doseCard = dose => {
-    const { take, skip } = actionsFor(dose);
-    const isToday = dateIn(dose.scheduledAt, format.timeZone) === dateIn(now, format.timeZone);
-    return {
-      key: dose.key,
-      icon: dose.status === 'missed' ? 'history' : 'medication',
-      tone: dose.status === 'missed' ? 'caution' : 'danger',
-      title: t(`today.dose.${dose.status}`, { name: productLabel(dose) }),
-      subtitle: t(isToday ? 'today.dose.dueAt' : 'today.dose.dueYesterday', {
-        dose: describeDose(dose, t, format),
-        time: format.time(dose.scheduledAt),
-      }),
-      button: take,
-      otherButton: skip,
-    };
-  };
 
   const refillWords = medicine => {
     const { stockCount, unit, startDate, timeZone } = medicine;
+    const name = productLabel(medicine);
+    const stock = describeUnits(stockCount, unit, t, format);
+    if (medicine.schedule === 'as_needed') {
+      return {
+        title: t(stockCount > 0 ? 'today.refill.low' : 'today.refill.out', { name }),
+        subtitle: t('medicines.unitsLeft', { stock }),
+      };
+    }
     const days = Math.floor(daysLeft(medicine, now));
     const urgency = days > 0 ? 'today.refill.inDays' : 'today.refill.almostOut';
     const none = startsLater(medicine, now) ? 'today.refill.starts' : 'today.refill.out';
     return {
       title: t(stockCount > 0 ? urgency : none, {
-        name: productLabel(medicine),
+        name,
         count: days,
         date: format.dayMonth(startDate),
       }),
       subtitle: t(isSteady(medicine, now) ? 'today.refill.leftDaily' : 'today.refill.left', {
-        stock: describeUnits(stockCount, unit, t, format),
+        stock,
         daily: format.number(unitsPerDay(medicine), 3),
         date: format.longDay(addDays(dateIn(now, timeZone), days)),
       }),
     };
   };
 
-  const refillCard = medicine => {
+  const discardWords = medicine => ({
+    key: `discard ${medicine.id}`,
+    icon: 'delete-clock',
+    title: t(
+      medicine.discardOn < dateIn(now, medicine.timeZone)
+        ? 'today.discard.past'
+        : 'today.discard.soon',
+      { name: productLabel(medicine), date: format.dayMonth(medicine.discardOn) },
+    ),
+    otherButton: { label: t('medicines.discard.opened'), onPress: () => onOpened(medicine) },
+  });
+
+  const cardWith = wordsFor => medicine => {
     const { id, productId } = medicine;
-    const card = { key: `refill ${id}`, icon: 'autorenew', ...refillWords(medicine) };
+    const card = { key: `refill ${id}`, icon: 'autorenew', ...wordsFor(medicine) };
 
     return orderedProductIds.includes(productId)
       ? {
@@ -77,11 +79,11 @@ export const useMedicineCards = ({ medicines, unlogged, orderedProductIds, now }
         };
   };
 
-  return {
-    doses: unlogged.map(doseCard),
-    refills: medicines
+  return [
+    ...medicines
       .filter(medicine => needsRefillCard(medicine, now))
       .sort((one, other) => daysLeft(one, now) - daysLeft(other, now))
-      .map(refillCard),
-  };
+      .map(cardWith(refillWords)),
+    ...medicines.filter(medicine => isDiscardDue(medicine, now)).map(cardWith(discardWords)),
+  ];
 };

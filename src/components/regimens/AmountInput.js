@@ -1,0 +1,13 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import NumberInput from '../form/NumberInput';
+
+/** A number of the form's `unit`. Typing replaces it, so that 2 typed over 1 is never 12. */
+const AmountInput = props => {
+  const { t } = useTranslation();
+  const unit = useWatch({ name: 'unit' });
+
+  return <NumberInput selectTextOnFocus suffix={t(`medicines.unit.${unit}`)} {...props} />;
+};
+
+export default AmountInput;
