@@ -1,5 +1,6 @@
 import { withChanges } from '@ambervial/domain/medicines/doseLogs';
 import { HOUR_MS } from '@ambervial/domain/time';
+import { Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 import validateAndroidChannel from 'react-native-notify-kit/dist/validators/validateAndroidChannel';
 import validateAndroidNotification from 'react-native-notify-kit/dist/validators/validateAndroidNotification';
@@ -91,13 +92,28 @@ test('50 reminders are set, none names the medicine, and the last says to open t
   ).not.toMatch('Amlodipine');
 });
 
-test('the stored record does not say what a logged dose was', async () => {
-  const log = { scheduledAt: utc('05-09 08:00'), status: 'taken', name: 'Warfarin' };
+test('on Android a reminder’s lines all show, and its words are not read as markup', async () => {
+  const os = jest.replaceProperty(Platform, 'OS', 'android');
+  await reminders.schedule({ id: 'one', at: utc('05-10 08:00'), body: 'A&D <b>\nDue', data: {} });
+  os.restore();
+
+  expect(scheduled()[0].android.style.text).toBe('A&amp;D &lt;b><br>Due');
+});
+
+test('the stored record does not say what a logged dose was, or why it was skipped', async () => {
+  const reason = { skipReason: 'side_effects' };
+  const log = {
+    scheduledAt: utc('05-09 08:00'),
+    status: 'skipped',
+    name: 'Warfarin',
+    ...reason,
+    entries: [reason],
+  };
   await remind('ada', { logs: [log] });
   const stored = JSON.stringify(await storage.getMany(await storage.getAllKeys()));
 
   expect(stored).toMatch(log.scheduledAt);
-  expect(stored).not.toMatch(log.name);
+  expect(stored).not.toMatch(/Warfarin|side_effects/);
 });
 
 test('an edit replaces the reminders, and stopping the medicine ends them', async () => {

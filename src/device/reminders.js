@@ -30,19 +30,25 @@ const permission = async () => {
   return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
 };
 
+// On Android the library reads a notification's text as HTML.
+const asPlainText = text =>
+  Platform.OS === 'android'
+    ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('\n', '<br>')
+    : text;
+
 const schedule = ({ id, at, title, body, data, actions, showForMs }) =>
   notifee.createTriggerNotification(
     {
       id,
       title,
-      body,
+      body: asPlainText(body),
       data: { json: JSON.stringify(data) },
       android: {
         channelId: CHANNEL,
         smallIcon: 'ic_notification',
         category: AndroidCategory.REMINDER,
         // Without it, Android cuts a list of medicines off after its first line.
-        style: { type: AndroidStyle.BIGTEXT, text: body },
+        style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) },
         ...(actions && {
           actions: actions.map(action => ({ title: action.title, pressAction: { id: action.id } })),
           timeoutAfter: showForMs,

@@ -1,7 +1,8 @@
 import { DAY_MS, inZone } from '@ambervial/domain/time';
+import { INSULIN, TAPER } from '../../../server/test/support/medicines.js';
 import { zoneAtNoon } from '../../../server/test/support/time.js';
 import { patientAtNoon } from '../../support/doses.js';
-import { item, press, section, see, tab } from '../steps.js';
+import { back, choose, close, item, press, section, see, tab } from '../steps.js';
 
 const dayIn = days => inZone(Date.now() + days * DAY_MS, zoneAtNoon());
 
@@ -30,6 +31,39 @@ const inTheMidstOfChanges = async () => {
   return patient;
 };
 
+const onEveryKind = async () => {
+  const patient = await patientAtNoon(
+    {
+      name: 'Salbutamol',
+      unit: 'puff',
+      schedule: 'as_needed',
+      maxPerDay: 1,
+      stockCount: 5,
+      refillAtDoses: 5,
+    },
+    { ...INSULIN, stockCount: 300 },
+    { ...TAPER, startDate: dayIn(-6).toISODate(), stockCount: 30 },
+    {
+      name: 'Latanoprost',
+      unit: 'drop',
+      times: ['21:00'],
+      stockCount: null,
+      discardOn: dayIn(3).toISODate(),
+    },
+    { name: 'Estradiol', schedule: 'cycle', daysOn: 21, daysOff: 7, times: ['21:00'] },
+  );
+  const [inhaler, insulin] = patient.medicines;
+  const taken = { status: 'taken', scheduledAt: dayIn(0).set({ hour: 8 }).startOf('hour').toISO() };
+  await patient.post('/dose-logs', { ...taken, medicineId: inhaler.id });
+  await patient.post('/dose-logs', {
+    ...taken,
+    medicineId: insulin.id,
+    units: 14,
+    takenAt: taken.scheduledAt,
+  });
+  return patient;
+};
+
 const tickWeekday =
   days =>
   ({ page }) =>
@@ -53,6 +87,28 @@ export default [
         tickWeekday(-1),
         press('common.save'),
         see('medicines.shortGap.title'),
+      ],
+    },
+  },
+  {
+    name: 'Regimens',
+    login: onEveryKind,
+    largeText: true,
+    stops: {
+      'Today: every kind of medicine': [see('today.refill.low')],
+      'Today: a new bottle': [press('medicines.discard.opened')],
+      'Today: past the maximum': [close, press('medicines.logDose')],
+      'Today: correct a dose': [close, press('medicines.details.open')],
+      'Today: why it was skipped': [choose('medicines.status.skipped')],
+      'Medicines: every kind': [choose('medicines.status.taken'), close, section('Medicines')],
+      'Medicines: a taper': [item('Prednisolone')],
+      'Medicines: one history': [press('medicines.history.open')],
+      'MedicineForm: steps': [press('common.edit')],
+      'MedicineForm: amounts by time': [
+        back,
+        press('common.closeDetails'),
+        item('Insulin'),
+        press('common.edit'),
       ],
     },
   },

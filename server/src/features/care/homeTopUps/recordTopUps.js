@@ -1,4 +1,5 @@
 import { matchSupply } from '@ambervial/domain/refills/supplies';
+import { isPackOfPens } from '@ambervial/domain/regimens/forms';
 import { unitsOf } from '@ambervial/domain/stock/quantity';
 import { HomeTopUp, Product } from '../../../db/models/index.js';
 import { changeHomeStock } from '../../health/medicines/homeStock.js';
@@ -7,14 +8,14 @@ import { currentMedicines } from '../../health/medicines/readMedicines.js';
 /** Saves a top-up for each line that has none, and gives the new ones. */
 const recordOnce = async ({ id: orderId, profileId }, lines) => {
   const products = await Product.findAll({
-    attributes: ['id', 'packSize'],
+    attributes: ['id', 'packSize', 'form'],
     where: { id: lines.map(line => line.productId) },
   });
   const topUps = lines.map(({ productId, orderedProductId, ...quantity }) => {
     // Today's size, since one that was corrected after the order is what the boxes really hold.
-    const { packSize } = products.find(product => product.id === productId);
+    const { packSize, form } = products.find(product => product.id === productId);
     // A product that was given no pack size has one of 1, so that says nothing of what a box holds.
-    const hasPackSize = packSize > 1;
+    const hasPackSize = packSize > 1 && !isPackOfPens(form);
     return {
       profileId,
       orderId,

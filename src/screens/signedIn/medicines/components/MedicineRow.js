@@ -57,7 +57,10 @@ const MedicineRow = ({ medicine, now, ...row }) => {
       trailing={!isPhone && badge}
       action={
         isAsNeeded ? (
-          <LogNowButton medicine={medicine} {...(isPhone && { label: t('medicines.log') })} />
+          <LogNowButton
+            medicine={medicine}
+            {...(isPhone && { label: t('medicines.log'), accessibleName: t('medicines.logDose') })}
+          />
         ) : (
           overdue && <Button accessibilityHint={name} {...actionsFor(overdue).take} />
         )
