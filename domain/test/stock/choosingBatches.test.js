@@ -11,7 +11,7 @@ import { checkProperty } from '../support/checkProperty.js';
 const batchNo = fc.constantFrom('A', 'a', 'B', 'C');
 const packSize = 4;
 const quantity = fc.record({ qty: fc.nat(9), looseQty: fc.nat(9) });
-const state = fc.record({
+const figures = fc.record({
   batchNo,
   usableQty: fc.nat(6),
   usableLooseQty: fc.nat(5),
@@ -19,7 +19,7 @@ const state = fc.record({
   heldLooseQty: fc.nat(5),
 });
 const shelf = fc
-  .array(state, { maxLength: 5 })
+  .array(figures, { maxLength: 5 })
   .map(batches => batches.map((batch, id) => ({ ...batch, id, packSize })));
 
 test('whatever is scanned or held, a line takes its quantity if that is free, and only free units', () => {

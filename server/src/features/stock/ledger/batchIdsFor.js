@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import Big from 'big.js';
-import { Op } from 'sequelize';
 import { found } from '@ambervial/domain/errors';
 import { lotOf } from '@ambervial/domain/stock/lotOf';
+import Big from 'big.js';
+import { Op } from 'sequelize';
 import { Product, StockBatch } from '../../../db/models/index.js';
 
 // All that a batch passes on when its goods reach another branch.

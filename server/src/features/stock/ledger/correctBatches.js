@@ -1,11 +1,11 @@
-import { hasLots } from '@ambervial/domain/products/kinds';
-import Big from 'big.js';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { COST_PLACES, sumOf } from '@ambervial/domain/money';
+import { hasLots } from '@ambervial/domain/products/kinds';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { removalOf } from '@ambervial/domain/stock/adjustments';
 import { lotOf } from '@ambervial/domain/stock/lotOf';
 import { planCost } from '@ambervial/domain/stock/planCost';
+import Big from 'big.js';
 import { StockBatch } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { forgetCounts } from '../stocktakes/forgetCounts.js';

@@ -1,6 +1,6 @@
-import Big from 'big.js';
 import { COST_PLACES } from '@ambervial/domain/money';
 import { removalOf } from '@ambervial/domain/stock/adjustments';
+import Big from 'big.js';
 import { Branch } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { allocateLines } from './allocateLines.js';

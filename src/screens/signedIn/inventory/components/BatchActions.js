@@ -12,6 +12,7 @@ import QuarantineDialog from './QuarantineDialog';
 
 const BatchActions = ({ product, batch, isExpired }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { can } = useWorkspace();
   const [chosen, choose] = useState();
   const dialog = { product, onClose: () => choose(undefined) };

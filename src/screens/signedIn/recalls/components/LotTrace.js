@@ -10,12 +10,14 @@ import {
   Row,
   Stat,
 } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
 import { describeChange } from '../../batches/describeChange';
 
 const quantityIn = (row, figure) => ({ qty: row[figure], looseQty: row[`${figure}Loose`] });
 
 const LotTrace = ({ productId, batchNo, totalsOnly }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const trace = useLotTraceQuery({ productId, batchNo });
   const inTransit = quantityIn(trace.currentData ?? {}, 'inTransit');
 
