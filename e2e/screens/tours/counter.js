@@ -2,6 +2,8 @@ import { LOGINS } from '../../../dev/seed/logins.js';
 import { PLACES } from '../../../dev/seed/places.js';
 import { back, choose, close, item, open, press, section, see, tab, type } from '../steps.js';
 
+const sellLoose = ({ page, pattern }) => page.getByText(pattern('pos.loose.sell')).last().click();
+
 export default [
   {
     name: 'Cashier',
@@ -11,6 +13,12 @@ export default [
         item('Ibuprofen'),
         press('pos.cart.hold'),
         item('Amlodipine'),
+        item('Paracetamol'),
+      ],
+      'Pos: sell loose': [sellLoose],
+      'Pos: a loose line': [
+        type('pos.loose.count', '10'),
+        press('pos.loose.apply'),
         item('Paracetamol'),
       ],
       'Pos: held sales': [press('pos.held.title')],

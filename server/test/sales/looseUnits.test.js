@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
 import { test } from 'node:test';
 import { Refund, Sale, UsedId } from '../../src/db/models/index.js';
+import personalData from '../../src/features/sales/receipts/personalData.js';
 import { assertRefused } from '../support/client.js';
-import { createPharmacy } from '../support/people.js';
+import { readyOrder } from '../support/orders.js';
+import { createPerson, createPharmacy } from '../support/people.js';
 import { createBatch, createProduct } from '../support/products.js';
 import { attemptSale, loose, openCounter, refund, sell, units } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
@@ -88,6 +90,18 @@ test('loose tablets are booked to the lot that was scanned', async () => {
 test('tablets are refused for a product that is sold only in packs', async () => {
   const { cashier, product } = await openCounter();
   await assertRefused(attemptSale(cashier, [loose(product, 5)]), 422, 'sales.notSoldLoose');
+});
+
+test('an order’s tablets are handed over as agreed, and are in the customer’s download', async () => {
+  const pharmacy = await openLooseCounter();
+  const { cashier, product } = pharmacy;
+  const customer = await createPerson();
+  const order = await readyOrder(customer, pharmacy, [loose(product, 10)]);
+  await product.update({ sellLoose: false, price: '9.00' });
+
+  await sell(cashier, undefined, { orderId: order.id });
+  const [{ items }] = await personalData[0].read(customer.profile.id);
+  assert.deepEqual(items, [{ name: 'Paracetamol 500 mg', qty: 0, looseQty: 10, total: '2.32' }]);
 });
 
 test('a request with only qty sells packs, under the fingerprint that 0.2.0 stored for it', async () => {
