@@ -16,7 +16,7 @@ const CartLine = ({ line, orderId, qtyRef, isChecked, onLotChosen, onSellLoose, 
   const offersLoose = line.sellLoose && !line.looseQty && !controls.isFixed;
 
   return (
-    <Column role="listitem" gap={1.5} style={styles.line}>
+    <Column role="listitem" gap={2.5} style={styles.line}>
       {parts.map(part => (
         <CartLinePart
           key={part.field}

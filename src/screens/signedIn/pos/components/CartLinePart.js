@@ -10,6 +10,10 @@ import { colors, radii, space } from '../../../../styles/theme';
 import { withUnbrokenStrengths } from '../../../../utils/withUnbrokenStrengths';
 import PickNotes from './PickNotes';
 
+const GAP = '\u00a0\u00a0';
+// Three rows of text, so that nothing moves when the lot arrives.
+const HEIGHT = 60;
+
 /** A line's packs, or its loose units. The stepper comes first, so that no name or price can move it. */
 const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, onSellLoose, ...stepper }) => {
   const { t } = useTranslation();
@@ -20,27 +24,39 @@ const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, onSellLoose, .
   const Words = onSellLoose ? Touchable : View;
 
   return (
-    <Row wrap gap={3}>
-      {isFixed ? (
-        <Text bold>{format.number(count)} ×</Text>
-      ) : (
-        <Stepper
-          {...stepper}
-          ref={qtyRef}
-          name={isLoose ? t('pos.loose.of', { name }) : name}
-          value={count}
-          onChange={wanted => onQuantity(productId, { [field]: wanted })}
-        />
-      )}
+    <Row wrap gap={3} align="flex-start">
+      <View style={styles.count}>
+        {isFixed ? (
+          <Text bold>{format.number(count)} ×</Text>
+        ) : (
+          <Stepper
+            {...stepper}
+            ref={qtyRef}
+            name={isLoose ? t('pos.loose.of', { name }) : name}
+            value={count}
+            onChange={wanted => onQuantity(productId, { [field]: wanted })}
+          />
+        )}
+      </View>
       <Words style={[styles.words, { flexBasis: scaled(150) }]} onPress={onSellLoose}>
         <Text bold>
           {withUnbrokenStrengths(name)}
-          {part.rxRequired && <Text variant="badge" tone="info">{`  ${t('products.rx')}`}</Text>}
-          {isLoose && <Text variant="badge" tone="brand">{`  ${t('pos.loose.badge')}`}</Text>}
+          {part.rxRequired && (
+            <Text variant="badge" tone="info">
+              {GAP + t('products.rx')}
+            </Text>
+          )}
+          {isLoose && (
+            <Text variant="badge" tone="brand">
+              {GAP + t('pos.loose.badge')}
+            </Text>
+          )}
         </Text>
         <Row wrap gap={0} justify="space-between" style={styles.pair}>
           <Text variant="secondary">{describePrice(part, { t, format })}</Text>
-          <Text bold>{format.money(grossOf(part, currency))}</Text>
+          <Text bold style={styles.amount}>
+            {format.money(grossOf(part, currency))}
+          </Text>
         </Row>
         <Row wrap gap={0} justify="space-between" style={styles.pair}>
           <PickNotes picks={picks} isLoose={isLoose} />
@@ -56,10 +72,12 @@ const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, onSellLoose, .
 };
 
 const styles = StyleSheet.create({
-  // Three rows high, so that nothing moves when the lot arrives.
-  words: { flexGrow: 1, maxWidth: '100%', minHeight: 60 },
+  count: { minHeight: HEIGHT, justifyContent: 'center' },
+  amount: { marginLeft: 'auto' },
+  words: { flexGrow: 1, maxWidth: '100%', minHeight: HEIGHT },
   pair: { columnGap: space(2) },
   offer: {
+    marginLeft: 'auto',
     paddingHorizontal: space(2),
     borderWidth: 1,
     borderRadius: radii.badge,

@@ -1,5 +1,6 @@
 import { describePicks } from '@ambervial/domain/sales/describePicks';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Column, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
@@ -8,7 +9,7 @@ const PickNotes = ({ picks, isLoose }) => {
   const format = useFormat();
 
   return (
-    <Column gap={0}>
+    <Column gap={0} style={styles.notes}>
       {describePicks(picks, { isLoose, t, format }).map((note, index) => (
         <Text key={index} variant="secondary">
           {note}
@@ -17,5 +18,9 @@ const PickNotes = ({ picks, isLoose }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  notes: { maxWidth: '100%' },
+});
 
 export default PickNotes;
