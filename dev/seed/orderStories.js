@@ -7,7 +7,7 @@ export const [PATIENT, JOSEPH, MEI_LING, SAMUEL, FATIMA] = [0, 1, 2, 3, 4];
 const SAMUELS_HOME = '31 Pine Street, ground floor. Ring twice.';
 const FATIMAS_HOME = '9 Ferry Lane, flat 4';
 
-/** The demo's orders, oldest first: [minutes ago, who, units by product, what happened after it was sent, extras]. */
+/** The demo's orders, oldest first: [minutes ago, who, packs or a quantity by product, what happened after it was sent, extras]. */
 export const STORIES = [
   [29 * DAY, JOSEPH, { Tramadol: 1 }, 'approve collect'],
   [27 * DAY, PATIENT, { Amlodipine: 1, Atorvastatin: 1 }, 'approve collect'],
@@ -20,8 +20,23 @@ export const STORIES = [
   [9 * DAY, JOSEPH, { Omeprazole: 2, Ibuprofen: 1 }, 'confirm collect'],
   [6 * DAY, MEI_LING, { Cetirizine: 2 }, 'cancel'],
   [5 * DAY, FATIMA, { Permethrin: 1, Calamine: 2 }, 'confirm accept collect'],
-  [2 * DAY, MEI_LING, { Loratadine: 3, Hypromellose: 2 }, 'confirm collect'],
-  [20 * HOUR, JOSEPH, { Ramipril: 2, 'Aspirin low dose': 2 }, 'approve'],
+  [
+    2 * DAY,
+    MEI_LING,
+    { Loratadine: 3, Hypromellose: 2, 'Ibuprofen Forte': { looseQty: 6 } },
+    'confirm collect',
+  ],
+  [
+    20 * HOUR,
+    JOSEPH,
+    {
+      Ramipril: 2,
+      'Aspirin low dose': 2,
+      'Ibuprofen Forte': { qty: 1, looseQty: 8 },
+      'Walking stick': 1,
+    },
+    'approve',
+  ],
   [5 * HOUR, SAMUEL, { Bisoprolol: 1, Furosemide: 1 }, 'approve dispatch', { to: SAMUELS_HOME }],
   [
     4 * HOUR,

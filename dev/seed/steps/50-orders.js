@@ -98,7 +98,7 @@ const send = async (person, branch, items, { sentAt, to, isDraft }) => {
   await createDraft(person, {
     id,
     branchId: branch.id,
-    lines: items.map(({ product, qty }) => ({ productId: product.id, qty })),
+    lines: items.map(({ product, ...quantity }) => ({ productId: product.id, ...quantity })),
     fulfilment: to ? 'delivery' : 'pickup',
     deliveryLat: branch.lat + 0.006,
     deliveryLng: branch.lng - 0.011,
@@ -164,9 +164,9 @@ export default async ({ harbour, staff, patient, customers, productNamed }) => {
   for (const [minutesAgo, who, units, story, extras] of STORIES) {
     const person = people[who];
     const sentAt = sendingTime(minutesAgo * MINUTE_MS, person, who);
-    const items = Object.entries(units).map(([name, qty]) => ({
+    const items = Object.entries(units).map(([name, quantity]) => ({
       product: productNamed(name),
-      qty,
+      ...(Number.isInteger(quantity) ? { qty: quantity } : quantity),
     }));
     const id = await send(person, harbour.branches[0], items, { sentAt, ...extras });
 

@@ -63,6 +63,7 @@ const countPainRelief = async ({ inventory }, batchesOf) => {
     const lots = batchesOf(name).map((batch, index) => ({
       ...batch,
       countedQty: batch.qty + (index === 0 ? difference : 0),
+      countedLooseQty: Math.max(batch.looseQty - 2, 0),
     }));
     await recordCount(inventory, id, { id: randomUUID(), productId: lots[0].productId, lots });
   }
@@ -77,21 +78,22 @@ const moveBetweenBranches = async ({ staff, harbour, productNamed }) => {
       fromBranchId: from.id,
       toBranchId: to.id,
       note,
-      lines: Object.entries(units).map(([name, qty]) => ({
+      lines: Object.entries(units).map(([name, quantity]) => ({
         productId: productNamed(name).id,
-        qty,
+        ...quantity,
       })),
     });
 
   const { id } = await send(market, hillside, 'For the cold and flu shelf', {
-    [RECALLED]: 8,
-    Guaifenesin: 6,
+    [RECALLED]: { qty: 8 },
+    Guaifenesin: { qty: 6 },
   });
   await receiveTransfer(staff.admin, id, { lines: [] });
   await send(riverside, market, 'With the afternoon courier', {
-    Loratadine: 12,
-    Omeprazole: 10,
-    Zinc: 8,
+    Loratadine: { qty: 12 },
+    Omeprazole: { qty: 10 },
+    Zinc: { qty: 8 },
+    Amoxicillin: { qty: 1, looseQty: 7 },
   });
 };
 

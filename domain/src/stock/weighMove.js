@@ -4,6 +4,9 @@ import { correctsBooks } from './adjustments.js';
 export const isPicked = ({ delta, reason }) =>
   delta < 0 && ['sale', 'transfer', 'return'].includes(reason);
 
+// A delivery's corrected quantity is a slip in the books, like packs that are missing or found.
+const isCorrection = ({ reason, kind }) => reason === 'correction' || correctsBooks(kind);
+
 const among = (choices, likeliest) => ({ choices: [...new Set(choices)], likeliest });
 
 const CERTAIN = among([0], 0);
@@ -13,7 +16,7 @@ const weighArrival = (move, { surplus, wasUnbooked }) => {
   const explained = Math.min(qty, surplus);
   const choices = [qty, explained, 0];
 
-  if (move.kind === 'found') {
+  if (isCorrection(move)) {
     return among(choices, explained);
   }
   if (explained === 0 || move.document?.type === 'refund') {
@@ -36,7 +39,7 @@ const weighDeparture = (move, { shortage, onShelf, onSale, onSaleInOtherLots }) 
   }
   const explained = Math.min(qty, shortage);
   const lacking = Math.max(qty - onShelf, 0);
-  const isWriteOff = move.kind && !correctsBooks(move.kind);
+  const isWriteOff = move.kind && !isCorrection(move);
   return isWriteOff
     ? among([explained, lacking], lacking)
     : among([qty, explained, lacking], explained);

@@ -8,6 +8,7 @@ import { createPharmacy } from '../support/people.js';
 import { createBatch, createProduct } from '../support/products.js';
 import { sell, units } from '../support/sales.js';
 import { batchesOf, recall, secondBranch } from '../support/stock.js';
+import { lotNamed } from '../support/stocktakes.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -128,6 +129,21 @@ test('a lot that is corrected after its count is counted again, and not booked t
 
   assert.equal((await shelf.post()).counted, 0);
   assert.deepEqual(await shelf.inBooks('B'), [3, 0]);
+});
+
+test('a delivery that is corrected to what was counted is not taken off twice', async () => {
+  const pharmacy = await createPharmacy();
+  const shelf = await openLooseCount(pharmacy, {});
+  const linesOf = qty => [{ ...units(shelf.product, qty), ...lotNamed('A'), costPrice: '1' }];
+  const { id: supplierId } = await pharmacy.procurement.post('/suppliers', { name: 'Northline' });
+  const { id } = await pharmacy.inventory.post('/deliveries', { supplierId, lines: linesOf(100) });
+  await shelf.count({ A: [10, 0] });
+  await pharmacy.inventory.post(`/deliveries/${id}/corrections`, {
+    lines: linesOf(10),
+    reason: 'Mistyped',
+  });
+
+  assert.deepEqual([(await shelf.post()).varianceValue, await shelf.inBooks()], ['0.00', [10, 0]]);
 });
 
 test('goods without a lot are counted as one quantity, and services not at all', async () => {

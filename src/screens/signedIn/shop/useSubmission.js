@@ -10,7 +10,7 @@ export const useSubmission = (cart, draft, prescription) => {
   const dispatch = useDispatch();
   const [refusal, setRefusal] = useState();
   const entered = JSON.stringify([
-    cart.lines.length,
+    cart.lines.map(line => Boolean(line.looseQty)),
     cart.fulfilment,
     cart.point,
     cart.note,
