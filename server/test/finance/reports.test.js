@@ -159,7 +159,10 @@ test('expired stock is a stock-out, and a shortfall lowers the fill rate whether
   await sell(pharmacy.cashier, undefined, { orderId: id });
 
   const { fillRate, stockOuts } = await pharmacy.finance.get('/analytics');
-  assert.deepEqual([fillRate, stockOuts[0].count], [{ requested: 12, supplied: 6, share: 0.5 }, 2]);
+  assert.deepEqual(
+    [fillRate, stockOuts[0].count],
+    [{ requested: 12, requestedLoose: 0, supplied: 6, suppliedLoose: 0, share: 0.5 }, 2],
+  );
   assert.deepEqual(
     (await pharmacy.finance.get('/analytics/order-fills')).items.map(line => line.short),
     [4, 2],
@@ -179,6 +182,8 @@ test('a rejected line counts neither for nor against the fill rate', async () =>
   await sell(shop.cashier, undefined, { orderId: id });
 
   assert.deepEqual((await shop.finance.get('/analytics')).fillRate, {
+    requestedLoose: 0,
+    suppliedLoose: 0,
     requested: 2,
     supplied: 2,
     share: 1,

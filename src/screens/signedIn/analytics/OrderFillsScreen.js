@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOrderFillsInfiniteQuery } from '../../../api/reports';
 import { Badge, EmptyState, ListRow, PagedList, Screen } from '../../../components';
+import { describeFill } from '../../../components/orders/describeFill';
 import { useFormat } from '../../../hooks/useFormat';
 
 const OrderFillsScreen = ({ route: { params } }) => {
@@ -14,12 +15,7 @@ const OrderFillsScreen = ({ route: { params } }) => {
         number: line.number,
         date: format.date(line.submittedAt),
       })}
-      trailing={
-        <Badge
-          tone={line.short > 0 ? 'caution' : 'good'}
-          label={t('analytics.fillRate.units', line)}
-        />
-      }
+      trailing={<Badge tone={line.short > 0 ? 'caution' : 'good'} label={describeFill(line, t)} />}
     />
   );
 

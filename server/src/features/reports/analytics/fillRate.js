@@ -3,8 +3,8 @@ import { periodScope } from '../../finance/periods/periodScope.js';
 import { orderFillTotals, pageOfOrderFills } from './queries.js';
 
 export const readFillRate = async scope => {
-  const { requested, supplied } = await orderFillTotals(scope);
-  return { requested, supplied, share: shareOf(supplied, requested) };
+  const { requestedWeight, suppliedWeight, ...totals } = await orderFillTotals(scope);
+  return { ...totals, share: shareOf(suppliedWeight, requestedWeight) };
 };
 
 export const listOrderFills = (staff, query) => pageOfOrderFills(periodScope(staff, query), query);

@@ -35,21 +35,30 @@ const selectOrderFills = ({ branches, from, to }) => {
     return sql`o.branch_id = ${id} AND o.submitted_at >= ${start} AND o.submitted_at < ${end}`;
   });
   return sql`
-    SELECT l.id, o.number, o.submitted_at, l.name, l.qty AS requested,
-      CASE WHEN o.status = 'completed' THEN least(l.supplied_qty, l.qty) ELSE 0 END AS supplied
-    FROM orders o JOIN order_lines l ON l.order_id = o.id
+    SELECT l.id, o.number, o.submitted_at, l.name, l.pack_size, l.qty AS requested, l.loose_qty AS requested_loose,
+      CASE WHEN o.status <> 'completed' THEN 0 WHEN is_filled THEN l.qty ELSE l.supplied_qty END AS supplied,
+      CASE WHEN o.status <> 'completed' THEN 0 WHEN is_filled THEN l.loose_qty ELSE l.supplied_loose_qty END AS supplied_loose
+    FROM orders o JOIN order_lines l ON l.order_id = o.id,
+      LATERAL (SELECT (l.supplied_qty - l.qty)::bigint * l.pack_size + l.supplied_loose_qty >= l.loose_qty AS is_filled) compared
     WHERE (${join(inPeriodAtEachBranch, ' OR ')}) AND l.review_status <> 'rejected'
       AND (o.status = 'completed' OR o.status = 'cancelled' AND l.available IS NOT NULL)`;
 };
 
+/** The weights count a loose unit as its share of a pack. */
 export const orderFillTotals = scope =>
   queryRow(sql`
-    SELECT coalesce(sum(requested), 0)::float8 AS requested, coalesce(sum(supplied), 0)::float8 AS supplied
+    SELECT coalesce(sum(requested), 0)::float8 AS requested, coalesce(sum(supplied), 0)::float8 AS supplied,
+      coalesce(sum(requested_loose), 0)::float8 AS requested_loose, coalesce(sum(supplied_loose), 0)::float8 AS supplied_loose,
+      coalesce(sum(requested + requested_loose::float8 / pack_size), 0) AS requested_weight,
+      coalesce(sum(supplied + supplied_loose::float8 / pack_size), 0) AS supplied_weight
     FROM (${selectOrderFills(scope)}) fills`);
 
 export const pageOfOrderFills = (scope, page) =>
   queryPage(
-    sql`SELECT *, requested - supplied AS short FROM (${selectOrderFills(scope)}) fills`,
-    { by: ['short', 'number', 'id'], descending: true },
+    sql`
+      SELECT fills.*, (lacking / pack_size)::int AS short, (lacking % pack_size)::int AS short_loose
+      FROM (${selectOrderFills(scope)}) fills,
+        LATERAL (SELECT (requested - supplied)::bigint * pack_size + requested_loose - supplied_loose AS lacking) units`,
+    { by: ['short', 'short_loose', 'number', 'id'], descending: true },
     page,
   );

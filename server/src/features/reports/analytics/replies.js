@@ -9,7 +9,12 @@ const revenueOfPeriod = z.object({
   days: z.array(z.object({ date: plainDate, revenue: decimal })),
 });
 
-const units = { requested: z.int(), supplied: z.int() };
+const units = {
+  requested: z.int(),
+  requestedLoose: z.int(),
+  supplied: z.int(),
+  suppliedLoose: z.int(),
+};
 
 export const analytics = z
   .object({
@@ -38,4 +43,5 @@ export const orderFill = z.object({
   ...fieldsOf(Order, 'number submittedAt'),
   ...units,
   short: z.int(),
+  shortLoose: z.int(),
 });

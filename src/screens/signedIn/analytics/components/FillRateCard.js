@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ProgressBar, Row, Text } from '../../../../components';
+import { describeFill } from '../../../../components/orders/describeFill';
 import { useFormat } from '../../../../hooks/useFormat';
 import FigureCard from './FigureCard';
 
@@ -15,7 +16,7 @@ const FillRateCard = ({ fillRate, onOpen }) => {
     <FigureCard name="fillRate" onOpen={onOpen}>
       <Row wrap>
         <Text variant="figure">{format.percent(fillRate.share, 1)}</Text>
-        <Text tone="muted">{t('analytics.fillRate.units', fillRate)}</Text>
+        <Text tone="muted">{describeFill(fillRate, t)}</Text>
       </Row>
       <ProgressBar label={t('analytics.fillRate.title')} share={fillRate.share} />
     </FigureCard>

@@ -24,7 +24,9 @@ const LineDecision = ({ line, order: { branchId, lines, version } }) => {
 
   return (
     <>
-      <Row style={styles.stock}>{ordered && <StockNote units={ordered.sellable} />}</Row>
+      <Row style={styles.stock}>
+        {ordered && <StockNote units={ordered.sellable} looseUnits={ordered.sellableLoose} />}
+      </Row>
       <Row wrap gap={2}>
         <Button
           kind="danger"

@@ -47,7 +47,7 @@ const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
       <Text bold>{productLabel(product)}</Text>
       <Text>{packLabel(product)}</Text>
       <Text>{t('review.each', { price: format.money(price) })}</Text>
-      <StockNote units={product.sellable} />
+      <StockNote units={product.sellable} looseUnits={product.sellableLoose} />
     </Column>
   );
 
