@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { deliveryOf, submitPurchaseOrder } from './procurement.js';
 import { createBatch, createProduct } from './products.js';
 import { sell, units } from './sales.js';
@@ -26,6 +27,19 @@ export const openCount = async (pharmacy, books) => {
       .filter(batch => batch.qty > 0)
       .reduce((lots, { batchNo, qty }) => ({ ...lots, [batchNo]: (lots[batchNo] ?? 0) + qty }), {});
 
+  /** A lot has a batch for each delivery, so a loss may come off several. */
+  const adjust = async (kind, total, lot = 'A') => {
+    let left = total;
+    for (const batch of await batchesOf(inventory, product)) {
+      const qty = kind === 'found' ? left : Math.min(left, batch.qty);
+      if (batch.batchNo === lot && qty > 0) {
+        await inventory.post(`/stock-batches/${batch.id}/adjustments`, { kind, qty });
+        left -= qty;
+      }
+    }
+    assert.equal(left, 0);
+  };
+
   return {
     product,
     path,
@@ -40,8 +54,7 @@ export const openCount = async (pharmacy, books) => {
         })),
       }),
     sell: qty => sell(pharmacist, [units(product, qty)]),
-    adjust: async (kind, qty, lot = 'A') =>
-      inventory.post(`${await batchPath(lot)}/adjustments`, { kind, qty }),
+    adjust,
     quarantine: async (qty, lot = 'A') =>
       inventory.post(`${await batchPath(lot)}/quarantines`, { qty, note: 'Crushed' }),
     addStock: (qty, lot = 'A') =>

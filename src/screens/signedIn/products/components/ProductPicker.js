@@ -48,7 +48,7 @@ const ProductPicker = ({ title, params, lines = [], whyNot, initialSearch, onPic
             {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
             <Column gap={0.5} align="flex-end">
               <Text bold>{format.money(product.price)}</Text>
-              <StockNote units={product.sellable} />
+              <StockNote units={product.sellable} looseUnits={product.sellableLoose} />
             </Column>
           </>
         }
