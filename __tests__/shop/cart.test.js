@@ -58,6 +58,24 @@ test('the cart takes today’s prices and marks what is no longer sold', async (
   ]);
 });
 
+test('loose units are ordered again as they were, or as the packs that hold them', async () => {
+  const { dispatch, cart } = await shopWith([line('saved without looseQty', 2)]);
+  const items = [true, false].map(sellLoose => ({ id: `${sellLoose}`, packSize: 28, sellLoose }));
+  answerRequests(() => [200, { items }]);
+  await dispatch(
+    fillCart(
+      'harbour',
+      items.map(({ id }) => ({ productId: id, qty: 0, looseQty: 30 })),
+    ),
+  );
+
+  expect(cart().lines).toMatchObject([
+    { qty: 2 },
+    { qty: 0, looseQty: 30 },
+    { qty: 2, looseQty: 0 },
+  ]);
+});
+
 test('a 201st product is refused, while the 200 can still change', async () => {
   const { dispatch, cart } = await shopWith(Array.from({ length: 200 }, (_, id) => line(id)));
   expect(() => dispatch(putInCart('harbour', [line('extra')]))).toThrow('shop.cart.full');

@@ -36,7 +36,11 @@ export const withShortfalls = (lines, held) =>
     const wanted = supplyOf(line);
     const { qty, looseQty } = quantityOf(held.get(wanted.productId) ?? {});
     return qty < wanted.qty || looseQty < wanted.looseQty
-      ? { ...line, available: qty, availableLoose: looseQty }
+      ? {
+          ...line,
+          available: Math.min(qty, wanted.qty),
+          availableLoose: Math.min(looseQty, wanted.looseQty),
+        }
       : line;
   });
 

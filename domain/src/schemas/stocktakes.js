@@ -9,12 +9,18 @@ export const sheetQuerySchema = productFilterSchema.extend({
   show: z.enum(['all', 'uncounted', 'counted', 'questions', 'differences']).default('all'),
 });
 
-const countedLot = z.object({
-  batchNo: batchNo.nullable().default(null),
-  expiry: expiry.nullable().default(null),
-  countedQty: optional(unitCount),
-  countedLooseQty: optional(unitCount),
-});
+const countedLot = z
+  .object({
+    batchNo: batchNo.nullable().default(null),
+    expiry: expiry.nullable().default(null),
+    countedQty: optional(unitCount),
+    countedLooseQty: optional(unitCount),
+  })
+  // Someone who recounts only an open pack must not write off the sealed ones.
+  .refine(
+    lot => lot.countedQty !== null || !Number.isInteger(lot.countedLooseQty),
+    because('inventory.sealedNeeded', {}, 'countedQty'),
+  );
 
 const isCounted = lot => [lot.countedQty, lot.countedLooseQty].some(Number.isInteger);
 

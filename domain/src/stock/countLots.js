@@ -36,7 +36,7 @@ export const compareWithBooks = (lots, batches, branchId) =>
     const { countedQty = books.qty, countedLooseQty = books.looseQty } = lot;
     return {
       ...lot,
-      countedQty: countedQty ?? 0,
+      countedQty,
       countedLooseQty: countedLooseQty ?? 0,
       expectedQty: books.qty,
       expectedLooseQty: books.looseQty,

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { outcomeOf, withShortfalls } from '../../src/orders/offer.js';
 import { lapsesAt, statusAfter } from '../../src/orders/orderSteps.js';
 import { substituteCaution } from '../../src/orders/substituteCaution.js';
-import { suppliedLines, totalOf } from '../../src/orders/suppliedLines.js';
+import { suppliedLines, supplyOf, totalOf } from '../../src/orders/suppliedLines.js';
 import { checkProperty } from '../support/checkProperty.js';
 
 const units = fc.integer({ min: 1, max: 99999 });
@@ -38,7 +38,7 @@ const lineOf = ({ qty, cents, reviewStatus }, productId) => {
 const offerFor = wanted =>
   withShortfalls(
     wanted.map(lineOf),
-    new Map(wanted.map(({ stock }, productId) => [productId, stock])),
+    new Map(wanted.map(({ stock }, productId) => [productId, { qty: stock }])),
   );
 
 const kept = wanted => wanted.filter(({ reviewStatus }) => reviewStatus !== 'rejected');
@@ -71,10 +71,22 @@ test('an order is ready only when it has no shortfall and no substitute', () => 
 test('stock that arrives later never enlarges an offer', () => {
   checkProperty(wishes, wanted => {
     const lines = offerFor(wanted);
-    const plenty = new Map(wanted.map((_, productId) => [productId, Infinity]));
+    const plenty = new Map(wanted.map((_, productId) => [productId, { qty: Infinity }]));
     assert.deepEqual(
       suppliedLines({ lines: withShortfalls(lines, plenty) }),
       suppliedLines({ lines }),
+    );
+  });
+});
+
+test('an offer has no more packs and no more loose units than were ordered, or are held', () => {
+  const quantity = fc.record({ qty: fc.nat(3), looseQty: fc.nat(40) });
+  checkProperty(fc.tuple(quantity, quantity), ([ordered, held]) => {
+    const line = { productId: 1, ...ordered, reviewStatus: 'not_needed', available: null };
+    const { qty, looseQty } = supplyOf(withShortfalls([line], new Map([[1, held]]))[0]);
+    assert.deepEqual(
+      [qty, looseQty],
+      [Math.min(ordered.qty, held.qty), Math.min(ordered.looseQty, held.looseQty)],
     );
   });
 });

@@ -48,7 +48,7 @@ export default [
         section('OrderQueue'),
         tab('orderQueue.tab.ready'),
         item('Paracetamol'),
-        see('orderQueue.openPacks_one'),
+        see('orderQueue.openPacks'),
       ],
       'OrderReview: a loose quantity': [
         section('Review'),

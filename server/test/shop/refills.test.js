@@ -161,7 +161,12 @@ test('Today offers a new prescription product until it is added to Medicines or 
 
 test('a refill repeats the last quantity, at a branch that still sells the product', async () => {
   const { pharmacy, patient, product, medicine, list } = await patientOnAmlodipine();
-  const refill = { medicineId: medicine.id, productId: product.id, branchId: pharmacy.branch.id };
+  const refill = {
+    medicineId: medicine.id,
+    productId: product.id,
+    branchId: pharmacy.branch.id,
+    looseQty: 0,
+  };
   assert.deepEqual(await list('/refills'), [{ ...refill, qty: 1 }]);
 
   await placeOrder(patient, pharmacy, [{ productId: product.id, qty: 2 }]);

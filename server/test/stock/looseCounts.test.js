@@ -109,6 +109,16 @@ test('a count that names no loose units keeps them, and a blank field counts non
   );
 });
 
+test('loose units beside a blank number of boxes are refused', async () => {
+  const { pharmacy, product, path } = await counted({ A: [18, 5] }, { A: [18, 1] });
+  const lots = [{ ...lotNamed('A'), countedQty: '', countedLooseQty: 5 }];
+  const { fields } = await assertRefused(
+    pharmacy.inventory.attempt.post(`${path}/counts`, { productId: product.id, lots }),
+    422,
+  );
+  assert.deepEqual(Object.keys(fields), ['lots.0.countedQty']);
+});
+
 test('the units of a recalled box that is found open stay in quarantine', async () => {
   const { pharmacy, product, post } = await counted({ A: [3, 0] }, { A: [2, 8] });
   await recall(pharmacy.pharmacist, { productId: product.id, batchNo: 'A' });

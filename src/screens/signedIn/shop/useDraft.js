@@ -30,7 +30,7 @@ export const useDraft = (branchId, cart) => {
     const { draftId, lines } = selectCart(store.getState(), branchId);
     const details = {
       ...handover,
-      lines: lines.map(({ product, qty }) => ({ productId: product.id, qty })),
+      lines: lines.map(({ product, ...quantity }) => ({ productId: product.id, ...quantity })),
     };
     const start = () => {
       const id = newId();

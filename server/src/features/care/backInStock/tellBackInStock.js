@@ -1,3 +1,4 @@
+import { availabilityOf } from '@ambervial/domain/products/availabilityOf';
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { Branch, StockAlert } from '../../../db/models/index.js';
@@ -26,15 +27,18 @@ export const tellBackInStock = async (branch, productIds) => {
   const alerts = await StockAlert.findAll({
     attributes,
     where: { branchId: branch.id, ...(productIds && { productId: productIds }) },
-    include: { association: 'product', attributes: [], where: IN_SHOP },
+    include: { association: 'product', attributes: ['sellLoose'], where: IN_SHOP },
     raw: true,
+    nest: true,
   });
   if (alerts.length === 0 || !(await Branch.scope('listed').findByPk(branch.id))) {
     return;
   }
   const wanted = [...new Set(alerts.map(alert => alert.productId))];
   const stock = await readStock(branch, wanted, { onHand: true });
-  const due = alerts.filter(alert => stock.get(alert.productId).sellable > 0);
+  const due = alerts.flatMap(({ product, ...alert }) =>
+    availabilityOf({ ...stock.get(alert.productId), ...product }) === 'out' ? [] : alert,
+  );
   if (due.length > 0) {
     await replaceWithNotices(due);
   }

@@ -1,4 +1,5 @@
 import { Conflict, found } from '@ambervial/domain/errors';
+import { availabilityOf } from '@ambervial/domain/products/availabilityOf';
 import { inTransaction } from '../../../db/connection.js';
 import { findPage } from '../../../db/findPage.js';
 import { Notice, Product, StockAlert } from '../../../db/models/index.js';
@@ -18,9 +19,11 @@ export const listStockAlerts = (person, { branchId, productId, ...page }) =>
 
 export const waitForStock = async (person, { branchId, productId }) => {
   const branch = await findListedBranch(branchId);
-  found(await Product.ofTenant(branch).findOne({ where: { id: productId, ...IN_SHOP } }));
+  const { sellLoose } = found(
+    await Product.ofTenant(branch).findOne({ where: { id: productId, ...IN_SHOP } }),
+  );
   const stock = await readStock(branch, [productId], { onHand: true });
-  if (stock.get(productId).sellable > 0) {
+  if (availabilityOf({ ...stock.get(productId), sellLoose }) !== 'out') {
     throw new Conflict('recalls.alreadyInStock');
   }
 

@@ -41,7 +41,12 @@ const substituteFor = async (order, line, review) => {
   const stock = (await readStock(order.branch, [productId], { onHand: true })).get(productId);
   if (!covers(sellableOf(stock), substitute, packSize)) {
     const { sellable, sellableLoose } = stock;
-    throw new Refusal('stock.short', { name, sellable, sellableLoose }, { field: 'substituteQty' });
+    const context = sellableLoose > 0 ? 'loose' : undefined;
+    throw new Refusal(
+      'stock.short',
+      { name, sellable, sellableLoose, context },
+      { field: 'substituteQty' },
+    );
   }
   return substitute;
 };

@@ -1,4 +1,6 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
+import { exactGrossOf, grossOf } from '@ambervial/domain/sales/priceSale';
+import { termsOf } from '@ambervial/domain/sales/termsOf';
 import { useTranslation } from 'react-i18next';
 import { Banner, Column, DetailRow, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -8,8 +10,16 @@ import AvailabilityBadge from './AvailabilityBadge';
 const ProductDetail = ({ product, pharmacy }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const describeLoosePrice = () => {
+    const one = { ...termsOf(product, pharmacy.currency), looseQty: 1 };
+    const price = grossOf(one, pharmacy.currency);
+    return t(exactGrossOf(one).eq(price) ? 'shop.loose.each' : 'shop.loose.aboutEach', {
+      price: format.money(price, pharmacy.currency),
+    });
+  };
   const facts = [
     [t('shop.product.pack'), packLabel(product)],
+    [t('shop.loose.sold'), product.sellLoose && describeLoosePrice()],
     [t('products.field.genericName'), product.genericName],
     [t('products.field.category'), product.category],
   ];

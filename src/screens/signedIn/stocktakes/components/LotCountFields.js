@@ -11,7 +11,10 @@ const LotCountFields = ({ lot, countsLoose, prefix, autoFocus, submits }) => {
   const hint =
     lot.countedQty === null
       ? undefined
-      : t('inventory.stocktake.countedBefore', describeCount(lot, t));
+      : t('inventory.stocktake.countedBefore', {
+          ...describeCount(lot, t),
+          context: countsLoose ? 'loose' : undefined,
+        });
   const packs = { name: `${prefix}countedQty`, kind: 'whole', autoFocus };
 
   return countsLoose ? (

@@ -13,7 +13,10 @@ const verdictOn = (change, packSize, t) => {
       label: t(isNothing(change) ? 'inventory.stocktake.matches' : 'inventory.stocktake.sameTotal'),
     };
   }
-  const size = describeQuantity(splitUnits(Math.abs(units), packSize), t);
+  const gap = splitUnits(Math.abs(units), packSize);
+  const words = describeQuantity(gap, t);
+  // The sign covers both parts.
+  const size = gap.qty > 0 && gap.looseQty > 0 ? `(${words})` : words;
   return units < 0 ? { tone: 'danger', label: `−${size}` } : { tone: 'info', label: `+${size}` };
 };
 
