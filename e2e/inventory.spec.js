@@ -61,10 +61,10 @@ test('expired stock is written off, a scanned lot is booked in, damage leaves it
   await press(page, 'Save');
   await press(page, 'Adjust');
   await choose(page, 'Damaged');
-  await fillIn(page, { 'Units to remove': 13 });
+  await fillIn(page, { 'Quantity to remove': 13 });
   await press(page, 'Save');
   await expect(words(page, 'This batch allows 12 at most.')).toBeVisible();
-  await fillIn(page, { 'Units to remove': 2 });
+  await fillIn(page, { 'Quantity to remove': 2 });
   await press(page, 'Save');
 
   await expect(words(page, '−2')).toBeVisible();

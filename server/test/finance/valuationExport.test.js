@@ -25,16 +25,16 @@ test('the valuation’s CSV names each row’s branch, and lists what is on its 
       .split('\r\n');
 
   assert.deepEqual(await linesFor(from.admin), [
-    'Product,SKU,Units,Value at cost,Branch,On its way to',
-    'Zinc,Z1,8,4.00,High Street,',
-    'Zinc,Z1,5,2.50,High Street,Quay',
-    'Zinc,Z1,2,1.00,Quay,',
+    'Product,SKU,Units,Value at cost,Branch,On its way to,Loose units',
+    'Zinc,Z1,8,4.00,High Street,,0',
+    'Zinc,Z1,5,2.50,High Street,Quay,0',
+    'Zinc,Z1,2,1.00,Quay,,0',
   ]);
-  assert.deepEqual((await linesFor(to.inventory)).slice(1), ['Zinc,Z1,2,1.00,Quay,']);
+  assert.deepEqual((await linesFor(to.inventory)).slice(1), ['Zinc,Z1,2,1.00,Quay,,0']);
 
   await to.inventory.post(`/transfers/${id}/receive`);
   assert.deepEqual((await linesFor(from.admin)).slice(1), [
-    'Zinc,Z1,8,4.00,High Street,',
-    'Zinc,Z1,7,3.50,Quay,',
+    'Zinc,Z1,8,4.00,High Street,,0',
+    'Zinc,Z1,7,3.50,Quay,,0',
   ]);
 });

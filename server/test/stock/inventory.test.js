@@ -139,6 +139,7 @@ test('writing off takes only expired units, and 1,000 tablets bought for 4.70 ar
 
   assert.deepEqual(await inventory.post('/expired-batches/write-off'), {
     qty: 1000,
+    looseQty: 0,
     value: '4.70',
   });
   assert.deepEqual(
