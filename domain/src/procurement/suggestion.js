@@ -1,24 +1,28 @@
 import { LIMITS } from '../limits.js';
+import { unitsOf } from '../stock/quantity.js';
 
 export const USE_WINDOW_DAYS = 90;
 export const DEFAULT_DAYS_OF_COVER = 28;
 
 // Days without stock are left out, since nothing could be sold on them.
-const usedIn = (days, { sold, inStockDays }) => (sold * days) / Math.max(inStockDays, 1);
+const singlesUsedIn = (days, { sold, soldLoose, packSize = 1, inStockDays }) =>
+  (unitsOf({ qty: sold, looseQty: soldLoose }, packSize) * days) / Math.max(inStockDays, 1);
 
-export const dailyUseOf = use => usedIn(1, use);
+/** In packs. */
+export const dailyUseOf = use => singlesUsedIn(1, use) / (use.packSize ?? 1);
 
 /** The fewest units that do not count as low. A level of 0 asks for none. */
 export const unitsAboveLevel = ({ reorderLevel }) => (reorderLevel > 0 ? reorderLevel + 1 : 0);
 
 /** The units to order so that stock lasts `daysOfCover`, is above its reorder level and serves everyone who is `waiting`. */
-export const suggestedQty = (
-  { sellable, onOrder, orderMultiple, waiting = 0, ...product },
-  daysOfCover,
-) => {
-  const wanted = Math.max(usedIn(daysOfCover, product), unitsAboveLevel(product), waiting);
-  const short = wanted - sellable - onOrder;
-  return short > 0 ? Math.ceil(short / orderMultiple) * orderMultiple : 0;
+export const suggestedQty = (product, daysOfCover) => {
+  const { sellable, sellableLoose, onOrder, orderMultiple, packSize = 1, waiting = 0 } = product;
+  const wanted = Math.max(
+    singlesUsedIn(daysOfCover, product),
+    Math.max(unitsAboveLevel(product), waiting) * packSize,
+  );
+  const short = wanted - unitsOf({ qty: sellable + onOrder, looseQty: sellableLoose }, packSize);
+  return short > 0 ? Math.ceil(short / (packSize * orderMultiple)) * orderMultiple : 0;
 };
 
 /** Groups suggestions into `{supplierId, lines}` drafts. One with no supplier goes to `otherSupplierId`, or is left out. */

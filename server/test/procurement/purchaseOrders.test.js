@@ -13,9 +13,9 @@ import {
   submitPurchaseOrder,
 } from '../support/procurement.js';
 import { createBatch, createProduct } from '../support/products.js';
-import { units } from '../support/sales.js';
+import { sell, units } from '../support/sales.js';
 import { sellAt } from '../support/sellAt.js';
-import { daysAgo } from '../support/time.js';
+import { daysAgo, zoneAtNoon } from '../support/time.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -144,6 +144,25 @@ test('180 sold in 60 in-stock days, with 20 sellable and 30 on order, suggests 4
   );
   assert.equal((await officer.get(`/purchase-orders/${drafts[0].id}`)).lines[0].qty, 40);
   assert.deepEqual((await officer.get('/suggested-orders')).items, []);
+});
+
+test('loose sales and loose stock count as parts of a pack, and a service is never suggested', async () => {
+  const pharmacy = await createPharmacy({ branch: { timeZone: zoneAtNoon() } });
+  await createProduct(pharmacy, { name: 'Pressure check', tracking: 'none' });
+  const product = await createProduct(pharmacy, { sellLoose: true });
+  await createBatch(pharmacy, product, { qty: 10 });
+  await sell(pharmacy.cashier, [{ productId: product.id, looseQty: 10 }]);
+
+  const { items } = await pharmacy.procurement.get('/suggested-orders?daysOfCover=29');
+  assert.deepEqual(
+    items.map(({ soldLoose, sellable, sellableLoose, qty }) => [
+      soldLoose,
+      sellable,
+      sellableLoose,
+      qty,
+    ]),
+    [[10, 9, 10, 5]],
+  );
 });
 
 test('people who wait for a product put it among the suggestions', async () => {

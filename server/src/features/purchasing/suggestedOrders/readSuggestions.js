@@ -2,21 +2,18 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { suggestedQty } from '@ambervial/domain/procurement/suggestion';
 import { cursorAfter } from '../../../db/cursors.js';
 import { Supplier } from '../../../db/models/index.js';
-import { lastDeliveriesOf, recentUseOf } from '../../stock/levels/queries.js';
-import { pageOfDemand } from './queries.js';
+import { lastDeliveriesOf, levelsOf, recentUseOf } from '../../stock/levels/queries.js';
+import { shortlistFor } from './queries.js';
 
-const PRODUCTS_AT_ONCE = 250;
+const PRODUCTS_AT_ONCE = 50;
 
 const idsOf = products => products.map(({ id }) => id);
 
 const suggestionsAmong = async (branch, products, daysOfCover) => {
-  // Days in stock are slow to count, so they are left uncounted for what would last even if it had all sold in one day.
-  const mayRunShort = products.filter(
-    product => suggestedQty({ ...product, inStockDays: 1 }, daysOfCover) > 0,
-  );
-  const uses = new Map((await recentUseOf(branch, idsOf(mayRunShort))).map(use => [use.id, use]));
-  return mayRunShort
-    .map(product => ({ ...product, ...uses.get(product.id), productId: product.id }))
+  const levels = await levelsOf(branch, idsOf(products));
+  const uses = new Map((await recentUseOf(branch, idsOf(products))).map(use => [use.id, use]));
+  return products
+    .map(product => ({ ...levels.get(product.id), ...uses.get(product.id), ...product }))
     .map(product => ({ ...product, qty: suggestedQty(product, daysOfCover) }))
     .filter(({ qty }) => qty > 0);
 };
@@ -24,23 +21,23 @@ const suggestionsAmong = async (branch, products, daysOfCover) => {
 const withLastSuppliers = async products => {
   const deliveries = await lastDeliveriesOf(idsOf(products));
   const supplierIdOf = ({ id }) => deliveries.get(id).lastSupplierId;
-  const suppliers = await Supplier.findAll({ where: { id: products.map(supplierIdOf) } });
-  const names = new Map(suppliers.map(({ id, name }) => [id, name]));
-  return products.map(product => ({
-    ...product,
-    supplierId: supplierIdOf(product),
-    supplierName: names.get(supplierIdOf(product)) ?? null,
-  }));
+  const suppliers = await Supplier.findAll({
+    where: { id: products.map(supplierIdOf), archived: false },
+  });
+  return products.map(product => {
+    const supplier = suppliers.find(({ id }) => id === supplierIdOf(product));
+    return { ...product, supplierId: supplier?.id, supplierName: supplier?.name ?? null };
+  });
 };
 
 /** Goes through the catalogue by name: from `cursor` until it has more than `limit`, or else all of it. */
 export const suggestionsFor = async (branch, daysOfCover, { limit = Infinity, cursor } = {}) => {
+  const shortlist = await shortlistFor(branch, daysOfCover, cursor);
   const suggestions = [];
-  do {
-    const page = await pageOfDemand(branch, { limit: PRODUCTS_AT_ONCE, cursor });
-    suggestions.push(...(await suggestionsAmong(branch, page.items, daysOfCover)));
-    cursor = page.nextCursor;
-  } while (cursor && suggestions.length <= limit);
+  while (shortlist.length > 0 && suggestions.length <= limit) {
+    const next = shortlist.splice(0, PRODUCTS_AT_ONCE);
+    suggestions.push(...(await suggestionsAmong(branch, next, daysOfCover)));
+  }
   return withLastSuppliers(suggestions);
 };
 
