@@ -51,6 +51,7 @@ test('a delivery takes scanned and typed lots, skips a line left blank, and show
   const line = name => page.getByRole('group', { name });
 
   await openTab(page, 'Suppliers');
+  await press(page, 'Purchase orders');
   await press(page, /No\. 1/);
   await press(page, 'Receive delivery');
   await button(page, 'Scan a barcode').first().click();

@@ -88,6 +88,7 @@ test('whoever books a delivery is told of a recalled lot, before and after', asy
   await recall(pharmacy.pharmacist, { productId: pharmacy.product.id, batchNo: 'K17' });
   const page = await openTablet(pharmacy.procurement, { surroundings: { heldCode: RUN_ON_CODE } });
   await openTab(page, 'Suppliers');
+  await press(page, 'Purchase orders');
   await press(page, /No\. 1/);
   await press(page, 'Receive delivery');
 

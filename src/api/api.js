@@ -24,6 +24,7 @@ export const TAGS = [
   'finance',
   'supplier',
   'purchaseOrder',
+  'delivery',
   'staff',
   'audit',
 ];

@@ -10,7 +10,6 @@ export const {
   useDraftPurchaseOrderMutation,
   useChangePurchaseOrderMutation,
   useAdvancePurchaseOrderMutation,
-  useReceiveDeliveryMutation,
   useDraftSuggestionsMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -32,14 +31,6 @@ export const {
         body,
       }),
       invalidatesTags: tags,
-    }),
-    receiveDelivery: build.mutation({
-      query: ({ orderId, ...body }) => ({
-        url: `/purchase-orders/${orderId}/receipts`,
-        method: 'POST',
-        body,
-      }),
-      invalidatesTags: [...tags, 'stock'],
     }),
     draftSuggestions: build.mutation({
       query: body => ({ url: '/suggested-orders/drafts', method: 'POST', body }),

@@ -36,6 +36,7 @@ const describeDemo = async () => {
     purchaseOrder: await first(admin, `/purchase-orders${atBranch}`, ({ status }) =>
       ['submitted', 'partially_received'].includes(status),
     ),
+    delivery: await first(admin, `/deliveries${atBranch}`),
     stocktake: await admin.post('/stocktakes', { id: randomUUID(), branchId }),
     preview: await admin.post('/product-imports/preview', importForm(PRICE_LIST)),
     productImport: await importFile(admin, PRICE_LIST, {

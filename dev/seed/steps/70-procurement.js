@@ -9,6 +9,7 @@ const ORDERS = [
   {
     ordered: { Ramipril: 20, Losartan: 20, Bisoprolol: 10 },
     delivered: { Ramipril: 20, Losartan: 20, Bisoprolol: 10 },
+    invoiceNo: 'INV-20874',
   },
   {
     ordered: { Omeprazole: 40, Cetirizine: 30, Loratadine: 20 },
@@ -23,7 +24,7 @@ export default async ({ staff: { procurement: officer }, harbour, suppliers, pro
     Object.entries(units).map(([name, qty]) => ({ productId: productNamed(name).id, qty }));
   const expiry = addDays(todayAt(harbour.branches[0]), 910);
 
-  for (const [index, { ordered, delivered, isDraft }] of ORDERS.entries()) {
+  for (const [index, { ordered, delivered, invoiceNo, isDraft }] of ORDERS.entries()) {
     const { id } = await createPurchaseOrder(officer, {
       id: randomUUID(),
       supplierId: suppliers[index % suppliers.length].id,
@@ -38,7 +39,7 @@ export default async ({ staff: { procurement: officer }, harbour, suppliers, pro
         expiry,
         batchNo: `N7${index}4${position}`,
       }));
-      await bookReceipt(officer, id, { id: randomUUID(), lines });
+      await bookReceipt(officer, id, { id: randomUUID(), invoiceNo, lines });
     }
   }
 };

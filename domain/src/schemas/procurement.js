@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { DEFAULT_DAYS_OF_COVER } from '../procurement/suggestion.js';
-import { unitsByProduct } from '../stock/allocate.js';
 import {
   amount,
   because,
@@ -15,7 +14,6 @@ import {
   text,
   wholeNumber,
 } from './fields.js';
-import { lotSchema } from './stock.js';
 import { seenVersionSchema } from './versions.js';
 
 export const linesOf = (line, emptyMessage) =>
@@ -35,7 +33,7 @@ export const purchaseOrderSchema = z.object({
   supplierId: id,
   note: optional(text(500)),
   lines: linesOf(orderedLineSchema, 'procurement.noLines').refine(
-    lines => unitsByProduct(lines).size === lines.length,
+    lines => new Set(lines.map(line => line.productId)).size === lines.length,
     because('procurement.productTwice'),
   ),
 });
@@ -49,28 +47,6 @@ export const purchaseOrderChangesSchema = purchaseOrderSchema
 export const purchaseOrderQuerySchema = branchPageQuery.extend({
   supplierId: optional(id),
   open: flag.optional(),
-});
-
-const deliveredLotSchema = lotSchema.extend({ productId: id });
-
-// A lot without a cost takes that of its line.
-export const deliverySchema = seenVersionSchema.extend({
-  id,
-  lines: linesOf(
-    deliveredLotSchema.extend({ costPrice: optional(amount) }),
-    'procurement.nothingDelivered',
-  ),
-});
-
-/** The form has a row for each awaited product, with `offeredQty` filled in. One that is left so did not arrive. */
-export const isLotEntered = ({ batchNo, expiry, qty, offeredQty }) =>
-  `${batchNo}${expiry}`.trim() !== '' || ![0, offeredQty].includes(Number(qty));
-
-/** Rows that did not arrive become null, so that the others keep their places. */
-export const deliveryFormSchema = deliverySchema.extend({
-  lines: z.array(
-    z.preprocess(lot => (isLotEntered(lot) ? lot : null), deliveredLotSchema.nullable()),
-  ),
 });
 
 const suggestionSchema = branchChoice.extend({

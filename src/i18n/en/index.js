@@ -2,6 +2,7 @@ import accountMessages from '@ambervial/domain/messages/en/account.json';
 import adminMessages from '@ambervial/domain/messages/en/admin.json';
 import authMessages from '@ambervial/domain/messages/en/auth.json';
 import balancesMessages from '@ambervial/domain/messages/en/balances.json';
+import deliveriesMessages from '@ambervial/domain/messages/en/deliveries.json';
 import errorsMessages from '@ambervial/domain/messages/en/errors.json';
 import financeMessages from '@ambervial/domain/messages/en/finance.json';
 import healthMessages from '@ambervial/domain/messages/en/health.json';
@@ -29,6 +30,7 @@ import analytics from './analytics.json';
 import auth from './auth.json';
 import balances from './balances.json';
 import common from './common.json';
+import deliveries from './deliveries.json';
 import finance from './finance.json';
 import health from './health.json';
 import imports from './imports.json';
@@ -57,6 +59,7 @@ export default [
     admin: adminMessages,
     auth: authMessages,
     balances: balancesMessages,
+    deliveries: deliveriesMessages,
     errors: errorsMessages,
     finance: financeMessages,
     health: healthMessages,
@@ -86,6 +89,7 @@ export default [
     auth,
     balances,
     common,
+    deliveries,
     finance,
     health,
     imports,

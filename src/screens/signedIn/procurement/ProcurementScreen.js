@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { BranchPicker, Screen, Tabs, ToolButton } from '../../../components';
 import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import DeliveryList from '../deliveries/components/DeliveryList';
 import PurchaseOrderList from './components/PurchaseOrderList';
 import SuggestedOrders from './components/SuggestedOrders';
 
-const TABS = ['open', 'suggested', 'closed'];
+const TABS = ['open', 'suggested', 'closed', 'deliveries'];
 
 const ProcurementScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -22,17 +23,24 @@ const ProcurementScreen = ({ navigation, route }) => {
       tabs={<Tabs options={tabs} value={tab} onChange={show} />}
       action={
         can('write', 'procurement') && (
-          <ToolButton
-            icon="plus"
-            label={t('procurement.new')}
-            onPress={() => navigation.navigate('PurchaseOrderForm')}
-          />
+          <>
+            <ToolButton
+              icon="truck-delivery"
+              label={t('deliveries.new')}
+              onPress={() => navigation.navigate('ReceiveDelivery')}
+            />
+            <ToolButton
+              icon="plus"
+              label={t('procurement.new')}
+              onPress={() => navigation.navigate('PurchaseOrderForm')}
+            />
+          </>
         )
       }
     >
-      {tab === 'suggested' ? (
-        <SuggestedOrders onDrafted={id => show('open', id)} />
-      ) : (
+      {tab === 'suggested' && <SuggestedOrders onDrafted={id => show('open', id)} />}
+      {tab === 'deliveries' && <DeliveryList openId={openId} onOpen={id => show(tab, id)} />}
+      {['open', 'closed'].includes(tab) && (
         <PurchaseOrderList key={tab} tab={tab} openId={openId} onOpen={id => show(tab, id)} />
       )}
     </Screen>

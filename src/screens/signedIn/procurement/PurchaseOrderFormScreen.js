@@ -6,10 +6,10 @@ import { LoadedScreen } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import PurchaseOrderForm from './components/PurchaseOrderForm';
 
-/** Edits the draft `id`, or starts one, which holds `productId` if given. */
+/** Edits the draft `id`, or starts one, with `productId` or `supplierId` if given. */
 const PurchaseOrderFormScreen = ({ route }) => {
   const { t } = useTranslation();
-  const { id, productId } = route.params ?? {};
+  const { id, productId, supplierId } = route.params ?? {};
   // Picking another branch must not load the form anew.
   const [branchId] = useState(useWorkspace().branch.id);
   const order = usePurchaseOrderQuery(id, { skip: !id });
@@ -22,6 +22,7 @@ const PurchaseOrderFormScreen = ({ route }) => {
         <PurchaseOrderForm
           title={title}
           order={order.currentData}
+          supplierId={supplierId}
           firstProduct={product.currentData}
         />
       )}

@@ -1,9 +1,9 @@
+import deliveryScreens from '../deliveries/screens';
 import ProcurementScreen from './ProcurementScreen';
 import PurchaseOrderFormScreen from './PurchaseOrderFormScreen';
-import ReceiveDeliveryScreen from './ReceiveDeliveryScreen';
 
 export default {
   Procurement: ProcurementScreen,
   PurchaseOrderForm: PurchaseOrderFormScreen,
-  ReceiveDelivery: ReceiveDeliveryScreen,
+  ...deliveryScreens,
 };

@@ -1,14 +1,26 @@
-import { costOfLines, hasCost, outstandingOf } from '@ambervial/domain/procurement/purchaseOrders';
+import {
+  costOfLines,
+  costToCome,
+  hasCost,
+  outstandingOf,
+} from '@ambervial/domain/procurement/purchaseOrders';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
+import { useDeliveryQuery } from '../../../../api/deliveries';
 import { Column, DetailRow, Divider, Row, Text } from '../../../../components';
 import PurchaseStatusBadge from '../../../../components/purchaseOrders/PurchaseStatusBadge';
 import { useFormat } from '../../../../hooks/useFormat';
+import DeliveryPrices from '../../deliveries/components/DeliveryPrices';
+import OrderDeliveries from './OrderDeliveries';
 
 const PurchaseOrderDetail = ({ order }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const hasArrivals = order.lines.some(line => line.received > 0);
+  const hasArrivals = order.deliveries.length > 0;
+  const { currentData: latest } = useDeliveryQuery(order.deliveries.at(-1)?.id, {
+    skip: !hasArrivals,
+  });
+  const toCome = costToCome(order);
 
   return (
     <>
@@ -16,6 +28,7 @@ const PurchaseOrderDetail = ({ order }) => {
         <Text bold>{order.supplierName}</Text>
         <PurchaseStatusBadge order={order} />
       </Row>
+      {latest && <DeliveryPrices key={latest.id} delivery={latest} />}
       {order.submittedAt && (
         <DetailRow
           label={t('procurement.status.submitted')}
@@ -32,6 +45,14 @@ const PurchaseOrderDetail = ({ order }) => {
               {format.number(line.qty)} ×{' '}
               {hasCost(line) ? format.unitCost(line.unitCost) : t('procurement.costOnDelivery')}
             </Text>
+            {line.received > 0 && (
+              <Text variant="secondary" tone="plain">
+                {t('procurement.chargedFor', {
+                  units: line.received,
+                  amount: format.money(line.charged),
+                })}
+              </Text>
+            )}
           </Column>
           <Column gap={0.5} align="flex-end">
             {hasCost(line) && <Text>{format.unitCost(costOfLines([line]))}</Text>}
@@ -44,11 +65,18 @@ const PurchaseOrderDetail = ({ order }) => {
         </Row>
       ))}
       <Divider />
+      {hasArrivals && <OrderDeliveries deliveries={order.deliveries} />}
+      {hasArrivals && toCome.gt(0) && (
+        <DetailRow label={t('procurement.stillToCome')} value={format.money(toCome)} />
+      )}
       <DetailRow
         bold
         label={t(order.lines.every(hasCost) ? 'procurement.total' : 'procurement.knownTotal')}
         value={format.money(order.total)}
       />
+      {order.total !== order.orderedTotal && (
+        <DetailRow label={t('procurement.asOrdered')} value={format.money(order.orderedTotal)} />
+      )}
     </>
   );
 };

@@ -12,10 +12,10 @@ import { BranchPicker, Field, FormScreen, MoneyInput } from '../../../../compone
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import OrderChangedNotice from '../../deliveries/components/OrderChangedNotice';
 import ProductLines from '../../products/components/ProductLines';
 import SupplierInput from '../../suppliers/components/SupplierInput';
 import DraftTotal from './DraftTotal';
-import OrderChangedNotice from './OrderChangedNotice';
 
 const lineFor = ({ id, name, strength, form, packSize, orderMultiple, lastCost }) => ({
   productId: id,
@@ -27,7 +27,7 @@ const lineFor = ({ id, name, strength, form, packSize, orderMultiple, lastCost }
   unitCost: lastCost ?? '',
 });
 
-const PurchaseOrderForm = ({ title, order, firstProduct }) => {
+const PurchaseOrderForm = ({ title, order, supplierId, firstProduct }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSection = useOpenSection();
@@ -39,7 +39,7 @@ const PurchaseOrderForm = ({ title, order, firstProduct }) => {
   const form = useSchemaForm({
     schema: purchaseOrderSchema,
     defaultValues: order ?? {
-      supplierId: firstProduct?.lastSupplierId ?? null,
+      supplierId: supplierId ?? firstProduct?.lastSupplierId ?? null,
       note: '',
       lines: firstProduct ? [lineFor(firstProduct)] : [],
     },

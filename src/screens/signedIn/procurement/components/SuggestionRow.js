@@ -1,4 +1,5 @@
 import { dailyUseOf, unitsAboveLevel } from '@ambervial/domain/procurement/suggestion';
+import { describeQuantity, sellableOf } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -11,12 +12,13 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
   const figures = {
     ...suggestion,
     daysOfCover,
+    sold: describeQuantity({ qty: suggestion.sold, looseQty: suggestion.soldLoose }, t),
+    sellable: describeQuantity(sellableOf(suggestion), t),
     perDay: format.number(perDay),
     needed: format.number(perDay * daysOfCover, 1),
   };
   const reasons = [
-    suggestion.sold > 0 &&
-      t('procurement.reason.use', { ...figures, count: suggestion.inStockDays }),
+    perDay > 0 && t('procurement.reason.use', { ...figures, count: suggestion.inStockDays }),
     unitsAboveLevel(suggestion) > perDay * daysOfCover && t('procurement.reason.level', figures),
     t('procurement.reason.stock', figures),
     suggestion.orderMultiple > 1 && t('procurement.reason.multiple', figures),

@@ -1,0 +1,30 @@
+import { deliveryLabel } from '@ambervial/domain/procurement/deliveryLabel';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, Column, Row, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+
+/** What each of an order's deliveries charged, tax included. */
+const OrderDeliveries = ({ deliveries }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+
+  return (
+    <Column gap={0}>
+      {deliveries.map(delivery => (
+        <Row key={delivery.id} wrap justify="space-between">
+          <Button
+            kind="link"
+            icon="truck-delivery"
+            label={`${deliveryLabel(delivery, t)} · ${format.date(delivery.invoiceDate)}`}
+            onPress={() => navigation.navigate('Delivery', { id: delivery.id })}
+          />
+          <Text>{format.money(delivery.total)}</Text>
+        </Row>
+      ))}
+    </Column>
+  );
+};
+
+export default OrderDeliveries;
