@@ -30,5 +30,8 @@ export const summariseBalance = (entries, today, currency) => {
   };
 };
 
+/** All that is open on charges. Credit with one party or at one branch pays nothing at another. */
+export const owedOf = ({ balance, ageing }) => Big(balance).minus(ageing.credit);
+
 export const standingOf = ({ balance, overdue }) =>
   overdue > 0 ? 'overdue' : ['inCredit', 'settled', 'notDue'][Math.sign(balance) + 1];

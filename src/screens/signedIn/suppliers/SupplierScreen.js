@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSupplierQuery } from '../../../api/suppliers';
 import { Badge, LoadedScreen, Screen, Tabs, ToolButton } from '../../../components';
@@ -6,20 +5,26 @@ import { useOptions } from '../../../hooks/useOptions';
 import SupplierActions from './components/SupplierActions';
 import { SUPPLIER_TABS } from './supplierTabs';
 
-const SupplierScreen = ({ route: { params } }) => {
+const SupplierScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const tabs = useOptions('suppliers.tab', Object.keys(SUPPLIER_TABS));
-  const [tab, setTab] = useState(params.tab ?? 'statement');
+  const { id, tab = 'statement' } = route.params;
   const Content = SUPPLIER_TABS[tab];
 
   return (
-    <LoadedScreen title={t('suppliers.supplier')} query={useSupplierQuery(params.id)}>
+    <LoadedScreen title={t('suppliers.supplier')} query={useSupplierQuery(id)}>
       {supplier => (
         <Screen
           fixed
           title={supplier.name}
           badge={supplier.archived && <Badge label={t('suppliers.archived')} />}
-          tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
+          tabs={
+            <Tabs
+              options={tabs}
+              value={tab}
+              onChange={chosen => navigation.setParams({ tab: chosen })}
+            />
+          }
           action={<SupplierActions as={ToolButton} supplier={supplier} />}
         >
           <Content supplierId={supplier.id} />

@@ -1,22 +1,24 @@
+import { owedOf } from '@ambervial/domain/balances/ageing';
 import { useTranslation } from 'react-i18next';
 import { Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
-const BalanceStats = ({ of: { balance, overdue }, ...row }) => {
+const BalanceStats = ({ of, ...row }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { overdue, ageing } = of;
 
   return (
     <Row wrap gap={2} align="stretch" {...row}>
-      <Stat
-        label={t(balance < 0 ? 'balances.inCredit' : 'balances.owed')}
-        value={format.money(Math.abs(balance))}
-      />
+      <Stat label={t('balances.owed')} value={format.money(owedOf(of))} />
       <Stat
         label={t('balances.overdue')}
         value={format.money(overdue)}
         tone={overdue > 0 ? 'danger' : undefined}
       />
+      {ageing.credit < 0 && (
+        <Stat label={t('balances.age.credit')} value={format.money(-ageing.credit)} />
+      )}
     </Row>
   );
 };

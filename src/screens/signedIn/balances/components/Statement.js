@@ -80,7 +80,7 @@ const Statement = ({ party, partyId, onPress }) => {
         summary={
           totals && (
             <Row wrap gap={2} padding={4} align="stretch">
-              {stat('openingBalance')}
+              {period && stat('openingBalance')}
               {stat('closingBalance')}
             </Row>
           )

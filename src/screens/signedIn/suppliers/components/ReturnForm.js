@@ -26,7 +26,7 @@ const ReturnForm = ({ supplierId, lines }) => {
     onSubmit: async values => {
       const { number, total } = await send(values).unwrap();
       toast(t('suppliers.returned', { number, amount: format.money(total) }));
-      navigation.replace('Supplier', { id: values.supplierId, tab: 'statement' });
+      navigation.popTo('Supplier', { id: values.supplierId, tab: 'statement' });
     },
   });
   const typed = useWatch({ control: form.control });

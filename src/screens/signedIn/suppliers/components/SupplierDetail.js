@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, DetailRow, FigureRow, Text } from '../../../../components';
+import { Badge, Column, FigureRow } from '../../../../components';
 import Ageing from '../../balances/components/Ageing';
 import BalanceStats from '../../balances/components/BalanceStats';
 import { SUPPLIER_TABS } from '../supplierTabs';
 import ArchiveSupplierButton from './ArchiveSupplierButton';
+import SupplierContact from './SupplierContact';
 
 const SupplierDetail = ({ supplier }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const given = names => names.filter(name => supplier[name] !== null);
-  const facts = given(['phone', 'email', 'daysToPay']);
-  const notes = given(['contact', 'terms']);
 
   return (
     <>
       {supplier.archived && <Badge label={t('suppliers.archived')} />}
+      <SupplierContact supplier={supplier} />
       <BalanceStats of={supplier} />
       <Ageing of={supplier} />
       <Column gap={0}>
@@ -28,14 +27,6 @@ const SupplierDetail = ({ supplier }) => {
           />
         ))}
       </Column>
-      {facts.map(name => (
-        <DetailRow key={name} label={t(`suppliers.${name}`)} value={supplier[name]} />
-      ))}
-      {notes.map(name => (
-        <Text key={name} selectable tone="muted">
-          {supplier[name]}
-        </Text>
-      ))}
       <ArchiveSupplierButton supplier={supplier} />
     </>
   );
