@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: space(2),
     minHeight: TOUCH_TARGET,
     paddingVertical: space(2),

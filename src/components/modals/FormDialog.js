@@ -8,7 +8,15 @@ import Dialog from './Dialog';
 import DiscardDialog from './DiscardDialog';
 
 /** A short `useSchemaForm` form in a dialog. It asks before typed text is lost. */
-const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialog }) => {
+const FormDialog = ({
+  form,
+  submitLabel,
+  submitKind,
+  cancelLabel,
+  onClose,
+  children,
+  ...dialog
+}) => {
   const { t } = useTranslation();
   const [isDiscarding, setDiscarding] = useState(false);
   const frame = useFormFrame(form, { title: dialog.title, close: onClose });
@@ -23,7 +31,7 @@ const FormDialog = ({ form, submitLabel, submitKind, onClose, children, ...dialo
           <FormError form={form} />
           <Button
             kind="secondary"
-            label={t('common.cancel')}
+            label={cancelLabel ?? t('common.cancel')}
             disabled={form.isBusy}
             onPress={close}
           />

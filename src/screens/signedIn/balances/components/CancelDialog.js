@@ -13,7 +13,14 @@ const CancelDialog = ({ title, message, asksDrawer, onSubmit, onClose }) => {
   });
 
   return (
-    <FormDialog form={form} title={title} submitKind="danger" submitLabel={title} onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={title}
+      submitKind="danger"
+      submitLabel={title}
+      cancelLabel={t('common.notNow')}
+      onClose={onClose}
+    >
       <Text>{message}</Text>
       <Field autoFocus submits name="reason" label={t('balances.reason')} />
       {asksDrawer && <Field as={Toggle} name="toDrawer" label={t('balances.toDrawer')} />}
