@@ -62,6 +62,11 @@ const STAFF = {
   Delivery: ({ delivery: { id, supplierName } }) => [supplierName, { id }],
   CorrectDelivery: ({ delivery: { id, number } }) => [`Delivery ${number}`, { id }],
   Suppliers: ({ purchaseOrder }) => [purchaseOrder.supplierName],
+  Supplier: ({ purchaseOrder }) => ['Invoice', { id: purchaseOrder.supplierId }],
+  SupplierReturnForm: ({ purchaseOrder: { supplierId, supplierName } }) => [
+    supplierName,
+    { supplierId },
+  ],
   Finance: () => ['Cash'],
   Reports: () => ['$'],
   SalesRows: () => ['$', lastMonth],
