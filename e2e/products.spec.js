@@ -57,3 +57,30 @@ test('a stock keeper is not offered to lift a prescription, and a pharmacist lif
   await expect(dialog(counter)).toHaveCount(0);
   expect((await pharmacy.admin.get(`/products/${id}`)).rxRequired).toBe(false);
 });
+
+test('a product is sold loose and given more barcodes in the part of the form that unfolds', async ({
+  openTablet,
+}) => {
+  const { inventory } = await createPharmacy();
+  const page = await openTablet(inventory);
+  await openTab(page, 'Inventory');
+  await press(page, 'Add product');
+  await fillIn(page, { Name: 'Zinc', Price: '9' });
+  await choose(page, 'Over the counter');
+  await expect(field(page, 'Shelf')).toHaveCount(0);
+
+  await press(page, /^Loose sale/);
+  await page.getByRole('switch', { name: 'Sold loose' }).click();
+  await fillIn(page, { 'Loose price': '0.35', Shelf: 'B4' });
+  await field(page, 'Other barcodes').click();
+  await page.keyboard.type('5012345678900\n042100007770\n');
+  await press(page, 'Save');
+  await expect(words(page, 'enter how many units a pack holds')).toBeInViewport();
+  await fillIn(page, { 'Pack size': '30' });
+  await press(page, 'Save');
+
+  await press(page, /^Zinc/);
+  await press(page, /^Product details/);
+  await expect(field(page, 'Other barcodes')).toHaveValue('5012345678900, 042100007770');
+  await expect(field(page, 'Loose price')).toHaveValue('0.35');
+});

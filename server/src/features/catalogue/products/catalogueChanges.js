@@ -36,11 +36,12 @@ export const auditedChanges = (before, after) => {
   ].filter(Boolean);
 };
 
+export const changesStockKeeping = ({ before, after }) =>
+  before.packSize !== after.packSize || before.tracking !== after.tracking;
+
 /** Lets the stock follow, or refuse, those of the saved `{before, after}` that are now counted in another way. */
 export const announceStockKeeping = async (staff, saved) => {
-  const changes = saved.filter(
-    ({ before, after }) => before.packSize !== after.packSize || before.tracking !== after.tracking,
-  );
+  const changes = saved.filter(changesStockKeeping);
   if (changes.length > 0) {
     await announce('stockKeepingChanged', { staff, changes });
   }

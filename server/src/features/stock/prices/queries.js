@@ -25,7 +25,7 @@ export const readProductsWithCost = (staff, { category, supplierId }) =>
       ${when(supplierId, sql`AND id IN (SELECT product_id FROM stock_batches WHERE supplier_id = ${supplierId})`)}
     ORDER BY sort_name, id`);
 
-// `isBelowCost` in domain/, for a product and one of its batches.
+// `isBelowCost` in domain/, for a product and a cost_price.
 const IS_BELOW_COST = sql`
   cost_price * (100 + tax_rate) > 100 * least(price, CASE WHEN sell_loose THEN loose_price * product.pack_size END)`;
 
@@ -37,9 +37,9 @@ export const pageBelowCost = (staff, page) =>
         SELECT cost_price FROM ${batchesOfProduct(staff)} AND cost_price > 0 AND NOT ${IS_BELOW_COST}
         ORDER BY received_at DESC LIMIT 1) AS old_cost
       FROM products product WHERE id = ANY(ARRAY(
-        SELECT product_id FROM stock_batches JOIN products product ON product.id = product_id
-        WHERE product.tenant_id = ${staff.tenantId} AND NOT archived
-          AND branch_id = ANY(${branchIdsOf(staff)}::uuid[]) AND has_units AND ${IS_BELOW_COST}))`,
+        SELECT product_id FROM cost_ceilings JOIN products product ON product.id = product_id
+        WHERE tenant_id = ${staff.tenantId} AND NOT archived AND ${IS_BELOW_COST}))
+      AND (SELECT bool_or(${IS_BELOW_COST}) FROM ${batchesOfProduct(staff)} AND has_units)`,
     { by: ['sort_name', 'id'] },
     page,
   );

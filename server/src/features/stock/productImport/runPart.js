@@ -4,7 +4,9 @@ import { dateIn } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { ImportRefusal, ImportRow, ProductImport, Recall } from '../../../db/models/index.js';
+import { changesStockKeeping } from '../../catalogue/products/catalogueChanges.js';
 import { lockCatalogue } from '../../catalogue/products/queries.js';
+import { findStockObstacles } from '../ledger/stockKeeping.js';
 import { IMPORT_COUNTS } from './importCounts.js';
 import { batchesOf, findPossibleMatches } from './queries.js';
 import { savePlan } from './savePlan.js';
@@ -43,6 +45,21 @@ const takeReviewedRows = async (run, entries) => {
   return rows;
 };
 
+const planPart = async (run, part, entries) => {
+  const settings = {
+    products: await findCandidates(run, part, entries),
+    reviewed: run.review === 'confirmed' && (await takeReviewedRows(run, entries)),
+    columns: run.columns,
+    defaults: run.choices.defaults,
+    role: run.staff.role,
+    today: run.branch && dateIn(Date.now(), run.branch.timeZone),
+    newId: randomUUID,
+  };
+  const plan = planImport(entries, settings);
+  const obstacles = await findStockObstacles(run.staff, plan.updated.filter(changesStockKeeping));
+  return obstacles.size > 0 ? planImport(entries, { ...settings, obstacles }) : plan;
+};
+
 const countsOf = ({ rows, created, updated, refused, lots, keptLots }) => ({
   partsSaved: 1,
   created: created.length,
@@ -67,15 +84,7 @@ export const runPart = (run, part, entries) =>
     if (!stored) {
       return;
     }
-    const plan = planImport(entries, {
-      products: await findCandidates(run, part, entries),
-      reviewed: review === 'confirmed' && (await takeReviewedRows(run, entries)),
-      columns: run.columns,
-      defaults: run.choices.defaults,
-      role: run.staff.role,
-      today: run.branch && dateIn(Date.now(), run.branch.timeZone),
-      newId: randomUUID,
-    });
+    const plan = await planPart(run, part, entries);
 
     await ImportRow.bulkCreate(
       plan.rows.map(row => ({ ...row, importId: id, part })),

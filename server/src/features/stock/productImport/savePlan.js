@@ -6,11 +6,12 @@ import { Product } from '../../../db/models/index.js';
 import {
   announceStockKeeping,
   auditedChanges,
+  changesStockKeeping,
   priceChangedAtAfter,
 } from '../../catalogue/products/catalogueChanges.js';
 import { auditAll } from '../../identity/audit/audit.js';
 import { addStock, moveStock } from '../ledger/ledger.js';
-import { lockStock } from '../ledger/lockStock.js';
+import { lockEverywhere, lockStock } from '../ledger/lockStock.js';
 import { setReorderLevels } from '../ledger/reorderLevels.js';
 
 const saveProducts = async (staff, { created, updated }) => {
@@ -73,9 +74,20 @@ const saveStock = async ({ id, staff, branch }, { lots, newCosts, reorderLevels 
   }
 };
 
+const saveStockKeeping = async (staff, { rows, updated }) => {
+  if (updated.some(changesStockKeeping)) {
+    // Those whose stock is saved next are locked with them, for the same reason as there.
+    await lockEverywhere(
+      staff,
+      rows.flatMap(row => row.productId ?? []),
+    );
+    await announceStockKeeping(staff, updated);
+  }
+};
+
 /** Stock comes last, so that the tills wait for these batches as briefly as can be. */
 export const savePlan = async (run, plan) => {
   await saveProducts(run.staff, plan);
-  await announceStockKeeping(run.staff, plan.updated);
+  await saveStockKeeping(run.staff, plan);
   await saveStock(run, plan);
 };

@@ -2,10 +2,12 @@ import { isBelowCost } from '@ambervial/domain/prices/belowCost';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useChangeProductMutation } from '../../../../api/products';
 import { Badge, Button, ListRow, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { space } from '../../../../styles/theme';
 import { toast } from '../../../../utils/toast';
 import PriceDialog from './PriceDialog';
 
@@ -43,7 +45,7 @@ const PriceRow = ({ product, oldCost, newCost, offer }) => {
         {isBelowCost(product, newCost) && <Badge tone="danger" label={t('prices.belowCost')} />}
       </Row>
       {can('write', 'inventory') && (
-        <Row wrap gap={4}>
+        <Row wrap gap={4} style={styles.buttons}>
           {offer && (
             <Button
               kind="secondary"
@@ -62,5 +64,9 @@ const PriceRow = ({ product, oldCost, newCost, offer }) => {
     </ListRow>
   );
 };
+
+const styles = StyleSheet.create({
+  buttons: { paddingTop: space(2), paddingBottom: space(1) },
+});
 
 export default PriceRow;

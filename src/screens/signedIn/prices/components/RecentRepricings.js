@@ -15,7 +15,7 @@ const RecentRepricings = () => {
     <ListRow
       key={repricing.id}
       title={describeRepricing(repricing, t, format)}
-      subtitle={`${format.recent(repricing.at)} · ${t('prices.count', { count: repricing.changed })}`}
+      subtitle={`${format.recent(repricing.at)} · ${t('prices.count', { count: repricing.lineCount })}`}
       trailing={repricing.status === 'undone' && <Badge label={t('prices.undone')} />}
       onPress={() => navigation.navigate('Repricing', { id: repricing.id })}
     />
