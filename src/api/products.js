@@ -1,3 +1,4 @@
+import { LIMITS } from '@ambervial/domain/limits';
 import { api, askForFirst, pagedQuery } from './api';
 import { keptOffline } from './offlineCache';
 
@@ -9,6 +10,7 @@ export const findByBarcode = params => askForFirst({ url: '/products', params })
 export const {
   useProductsInfiniteQuery,
   useProductQuery,
+  useProductsByIdQuery,
   useProductCategoriesQuery,
   useAddProductMutation,
   useChangeProductMutation,
@@ -18,6 +20,24 @@ export const {
     product: build.query({
       query: ({ id, branchId }) => ({ url: `/products/${id}`, params: { branchId } }),
       ...withStock,
+    }),
+    productsById: build.query({
+      queryFn: async (ids, _api, _options, baseQuery) => {
+        const products = [];
+        for (let start = 0; start < ids.length; start += LIMITS.pageSize) {
+          const params = {
+            ids: ids.slice(start, start + LIMITS.pageSize).join(),
+            limit: LIMITS.pageSize,
+          };
+          const { data, error } = await baseQuery({ url: '/products', params });
+          if (error) {
+            return { error };
+          }
+          products.push(...data.items);
+        }
+        return { data: products };
+      },
+      providesTags: ['product'],
     }),
     productCategories: build.query({
       query: branchId => ({ url: '/product-categories', params: { branchId } }),

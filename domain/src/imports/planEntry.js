@@ -32,6 +32,7 @@ export const planEntry = (entry, catalogue, { role, today, ...forNewProducts }) 
     known,
     product,
     arriving,
+    keptLots: lots.length - arriving.length,
     newCosts,
     changes: [
       ...changes,

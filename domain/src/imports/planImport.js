@@ -79,7 +79,7 @@ export const planImport = (entries, { products, columns, reviewed, obstacles, ..
       plan.updated.push({ before: { ...known }, after: Object.assign(known, product) });
     }
     plan.lots.push(...arriving.map(lot => ({ ...lot, productId: product.id })));
-    plan.keptLots += entry.lots.length - arriving.length;
+    plan.keptLots += planned.keptLots;
     plan.newCosts.push(...newCosts);
     if (entry.details.reorderLevel !== undefined) {
       plan.reorderLevels.push({ productId: product.id, reorderLevel: entry.details.reorderLevel });

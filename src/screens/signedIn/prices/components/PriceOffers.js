@@ -1,8 +1,6 @@
-import { LIMITS } from '@ambervial/domain/limits';
 import { pricesToReview } from '@ambervial/domain/prices/priceOffer';
 import { useTranslation } from 'react-i18next';
-import { itemsOf } from '../../../../api/api';
-import { useProductsInfiniteQuery } from '../../../../api/products';
+import { useProductsByIdQuery } from '../../../../api/products';
 import { Card, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PriceRow from './PriceRow';
@@ -11,11 +9,11 @@ import PriceRow from './PriceRow';
 const PriceOffers = ({ costs, since }) => {
   const { t } = useTranslation();
   const { can, tenant } = useWorkspace();
-  const { currentData } = useProductsInfiniteQuery(
-    { ids: [...new Set(costs.map(cost => cost.productId))].join(), limit: LIMITS.pageSize },
+  const { currentData: products = [] } = useProductsByIdQuery(
+    [...new Set(costs.map(cost => cost.productId))],
     { skip: costs.length === 0 || !can('write', 'inventory') },
   );
-  const prices = pricesToReview(itemsOf(currentData), costs, { since, currency: tenant.currency });
+  const prices = pricesToReview(products, costs, { since, currency: tenant.currency });
 
   return (
     prices.length > 0 && (
