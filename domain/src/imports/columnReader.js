@@ -20,10 +20,12 @@ const LOWEST_TAX_PERCENT = 0.5;
 const YES = /^(y|yes|true|1|x|rx|pom|prescription(only)?|o|oui|vrai|(sur)?ordonnance|listei{1,2})$/;
 const NO = /^(n|no|false|0|otc|overthecounter|non|faux|sansordonnance)$/;
 
+const FORMATTED_BARCODE = /^(\d{1,3}(?:[.,]\d{3}){2,}|\d{8,})(?:[.,]00?)?$/;
+
 const TRACKING_WORDS = {
   lot: /^(by|par)?(lots?|batch(es)?)(andexpiry|etperemption)?$/,
   count: /^(by|par|en)?(count|quantity|qty|quantite|nombre)(only|seule?|seulement)?$/,
-  none: /^(none|no|non|aucun|service|prestation|(service)?(no|without|sans)stock)$/,
+  none: /^(none|aucun|service|prestation|(service)?(no|without|sans)stock)$/,
 };
 
 /** The currency can settle "1,500" too: shillings have no decimals, and dinars always show three. */
@@ -111,7 +113,8 @@ const readCode = cell => {
 };
 
 const readBarcodeCell = cell => {
-  const code = readCode(cell);
+  // A CSV file keeps a column's number format in the text: 5,012,345,678,900 or 5012345678900.0.
+  const code = readCode(cell).replace(FORMATTED_BARCODE, (_, digits) => digits.replace(/\D/g, ''));
   // 3.40094E+12, written out again.
   if (/^[1-9]\d{4}[1-9]0{6,8}$/.test(code) && !hasCheckDigit(code)) {
     throw new Refusal('products.roundedCode');

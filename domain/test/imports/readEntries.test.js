@@ -27,6 +27,18 @@ for (const [behaviour, field, cells, expected, currency] of [
     ['$1,234.50', '1\u202f234,5 €', "CHF 1'234.5", 'Rs. 1,23,456.5', '.5'],
     ['1234.5', '1234.5', '1234.5', '123456.5', '0.5'],
   ],
+  [
+    'a number format is no part of a barcode, and does not split it',
+    'otherBarcodes',
+    ['5,012,345,678,900', '5.012.345.678.900', '5012345678900.0', '50123452, 96385074'],
+    ['5012345678900', '5012345678900', '5012345678900', '50123452, 96385074'],
+  ],
+  [
+    'a bare no does not say how stock is kept',
+    'tracking',
+    ['Batch', 'Quantité', 'SERVICE', 'No'],
+    ['lot', 'count', 'none', 'imports.unknownTracking'],
+  ],
   ['1.234 alone is ambiguous', 'price', ['1.234', '12'], [AMBIGUOUS, '12']],
   ['a decimal comma in the column settles 1.234', 'price', ['1.234', '12,75'], ['1234', '12.75']],
   [

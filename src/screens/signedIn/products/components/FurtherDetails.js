@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceInput, Divider, Field, Panes, Toggle, Unfold } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import BarcodesInput from './BarcodesInput';
+import BelowCostNote from './BelowCostNote';
 import LoosePriceField from './LoosePriceField';
 
 const FIELDS = ['tracking', 'sellLoose', 'loosePrice', 'counterOnly', 'shelf', 'otherBarcodes'];
