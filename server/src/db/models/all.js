@@ -19,6 +19,7 @@ export { BalanceEntry } from './balances/BalanceEntry.js';
 export { PartyPayment } from './balances/PartyPayment.js';
 export { Settlement } from './balances/Settlement.js';
 
+export { CostCeiling } from './catalogue/CostCeiling.js';
 export { Product } from './catalogue/Product.js';
 export { ProductWord } from './catalogue/ProductWord.js';
 export { Repricing } from './catalogue/Repricing.js';
