@@ -26,6 +26,6 @@ export const movesBack = (batch, line, move) => {
   };
   return [
     { ...removalOf(batch, unquarantinedOf(change)), value: line.value },
-    removalOf(batch, quarantinedOf(change), true),
+    { ...removalOf(batch, quarantinedOf(change), true), value: '0' },
   ];
 };
