@@ -1,5 +1,6 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { describeQuantity, isNothing, onHandOf } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { useStockOutsInfiniteQuery } from '../../../api/reports';
 import { Badge, EmptyState, ListRow, PagedList, Screen } from '../../../components';
@@ -21,10 +22,12 @@ const StockOutsScreen = ({ route }) => {
         }
         renderItem={product => (
           <ListRow title={productLabel(product)} subtitle={packLabel(product)}>
-            {product.onHand > 0 && (
+            {!isNothing(onHandOf(product)) && (
               <Badge
                 tone="caution"
-                label={t('analytics.stockOuts.unsellable', { units: product.onHand })}
+                label={t('analytics.stockOuts.unsellable', {
+                  quantity: describeQuantity(onHandOf(product), t),
+                })}
               />
             )}
           </ListRow>

@@ -36,6 +36,7 @@ export const analytics = z
 export const stockOut = z.object({
   ...fieldsOf(Product, 'id name strength form packSize'),
   onHand: z.int(),
+  onHandLoose: z.int(),
 });
 
 export const orderFill = z.object({

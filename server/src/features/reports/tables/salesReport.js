@@ -1,5 +1,6 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { splitTakings } from '@ambervial/domain/finance/takings';
+import { toMoney } from '@ambervial/domain/money';
 import { inZone } from '@ambervial/domain/time';
 import { periodScope } from '../../finance/periods/periodScope.js';
 import { sumSales } from '../../finance/takings/takings.js';
@@ -13,6 +14,7 @@ export const salesReport = async (staff, query, t) => {
   // In place, since spreading a million rows leaves a gigabyte of garbage in the old heap.
   const toItem = entry =>
     Object.assign(entry, splitTakings(entry, scope.currency), {
+      discount: toMoney(entry.discount, scope.currency),
       branchName: branchOf(staff, entry.branchId).name,
       time: inZone(entry.at, zoneAt(entry.branchId, entry.at)).toFormat('HH:mm'),
     });
