@@ -166,3 +166,14 @@ test('a taper’s steps and colour are edited, with a slip shown at its field', 
   await expect(words(page, '½ tablet')).toBeVisible();
   expect(await saved()).toMatchObject([{ color: 'red', endDate: addDays(today, 16) }]);
 });
+
+test('steps added to a medicine that has been taken for years count from today', async ({
+  openTablet,
+}) => {
+  const { page, saved, today } = await openMedicines(openTablet, { startDate: '2024-01-01' });
+  await press(page, 'Edit');
+  await press(page, 'The dose changes in steps');
+  await fillIn(page, { 'Dose in step 1': 2, 'Days in step 1': 7 });
+  await press(page, 'Save');
+  await expect.poll(saved).toMatchObject([{ startDate: today, endDate: addDays(today, 6) }]);
+});

@@ -27,7 +27,7 @@ const daysToShortfall = (medicine, now) => {
   for (const dose of dosesBetween(medicine, openFrom(now), startOfDate(regularFrom, timeZone))) {
     left = left.minus(logged.includes(dose) ? 0 : unitsAt(medicine, dose));
     if (left.lt(0)) {
-      return Math.max(daysBetween(today, dateIn(dose, timeZone)), 0);
+      return daysBetween(today, dateIn(dose, timeZone));
     }
   }
   return daysBetween(today, regularFrom) + daysCovered(medicine, left, regularFrom);
@@ -52,7 +52,7 @@ export const daysLeft = (medicine, now) => {
   }
   return isSteady(medicine, now)
     ? Big(medicine.stockCount).div(unitsPerDay(medicine)).toNumber()
-    : daysToShortfall(medicine, now);
+    : Math.max(daysToShortfall(medicine, now), 0);
 };
 
 export const lastsToEnd = (medicine, now) =>

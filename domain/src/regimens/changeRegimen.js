@@ -21,6 +21,9 @@ export const withConsequences = (before, changes) => {
   if (before.times && changes.times && !changes.unitsByTime) {
     follows.unitsByTime = unitsByNewTimes(before, changes.times);
   }
+  if (before.schedule === 'cycle' && after.schedule !== 'cycle') {
+    Object.assign(follows, { daysOn: null, daysOff: null });
+  }
   if (endsWithSteps(after) && (!after.endDate || after.endDate === before.endDate)) {
     follows.endDate = datedSteps(after).at(-1).to;
   } else if (endsWithSteps(before) && changes.endDate === undefined) {

@@ -50,3 +50,10 @@ export function* doseDates(regimen, from) {
 /** Whether its doses or their amounts are counted from its first day. */
 export const countsFromStart = ({ schedule, steps }) =>
   ['interval', 'cycle'].includes(schedule) || (schedule !== 'as_needed' && steps.length > 0);
+
+/** The latest first day up to `today` that leaves the doses on their dates. Steps added later are counted from it. */
+export const latestStart = (regimen, today) => {
+  const passed = Math.max(daysBetween(regimen.startDate, today), 0);
+  const length = regimen.schedule === 'weekdays' ? 1 : ROUNDS[regimen.schedule](regimen).length;
+  return addDays(regimen.startDate, passed - (passed % length));
+};

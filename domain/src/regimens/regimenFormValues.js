@@ -1,5 +1,5 @@
 import { REGIMEN_DEFAULTS } from '../schemas/regimens.js';
-import { amountsOn, hasUnitsByTime } from './amounts.js';
+import { amountsOn, hasOneAmount, hasUnitsByTime } from './amounts.js';
 import { endsWithSteps } from './steps.js';
 import { USUAL_TIMES } from './usualTimes.js';
 
@@ -20,6 +20,7 @@ export const regimenFormValues = saved => {
     times: regimen.times.length > 0 ? regimen.times : USUAL_TIMES.morning,
     everyDays: regimen.everyDays ?? 2,
     unitsByTime: Object.fromEntries(amounts.map(({ time, units }) => [time, units])),
+    ...(!hasOneAmount(regimen) && { unitsPerDose: '' }),
     ...(endsWithSteps(regimen) && { endDate: null }),
   };
 };

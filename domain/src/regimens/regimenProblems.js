@@ -23,6 +23,11 @@ const RULES = [
   neededBy('cycle', 'daysOff'),
   {
     field: 'schedule',
+    code: 'medicines.needsCycle',
+    holds: ({ schedule, daysOn, daysOff }) => schedule === 'cycle' || !(daysOn || daysOff),
+  },
+  {
+    field: 'schedule',
     code: 'medicines.asNeededHasOneAmount',
     holds: regimen => regimen.schedule !== 'as_needed' || hasOneAmount(regimen),
   },

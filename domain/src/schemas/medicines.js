@@ -11,14 +11,13 @@ import {
   wholeNumber,
 } from './fields.js';
 import {
-  checkRegimen,
   doseUnits,
   REGIMEN_DEFAULTS,
   regimenFields,
   regimenInForm,
+  regimenSchema,
   units,
   withDefaults,
-  withTimesOfAmounts,
 } from './regimens.js';
 
 export const COLORS = ['orange', 'yellow', 'red', 'purple', 'blue', 'green', 'grey'];
@@ -49,10 +48,7 @@ export const MEDICINE_DEFAULTS = {
 
 export const medicineChangesSchema = z.object({ ...fields, allowShortGap: z.boolean() }).partial();
 
-export const newMedicineSchema = z
-  .object({ id, ...withDefaults(fields, MEDICINE_DEFAULTS) })
-  .overwrite(withTimesOfAmounts)
-  .superRefine(checkRegimen);
+export const newMedicineSchema = regimenSchema({ id, ...withDefaults(fields, MEDICINE_DEFAULTS) });
 
 /** In the form a blank stock is not counted, and what was typed in a field that is now hidden must not count. */
 export const medicineFormSchema = z.preprocess(values => {

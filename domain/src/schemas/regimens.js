@@ -86,15 +86,22 @@ export const withDefaults = (fields, defaults) => ({
 });
 
 /** Amounts by time need not be sent with their times again. */
-export const withTimesOfAmounts = regimen =>
+const withTimesOfAmounts = regimen =>
   regimen.times.length > 0
     ? regimen
     : { ...regimen, times: Object.keys(regimen.unitsByTime).sort() };
 
-export const checkRegimen = (regimen, context) =>
+const checkRegimen = (regimen, context) =>
   regimenProblems(regimen).forEach(({ field, code }) =>
     context.addIssue({ code: 'custom', ...because(code, {}, field) }),
   );
+
+/** A whole regimen with its defaults, beside any other `fields`. */
+export const regimenSchema = fields =>
+  z
+    .object({ ...fields, ...withDefaults(regimenFields, REGIMEN_DEFAULTS) })
+    .overwrite(withTimesOfAmounts)
+    .superRefine(checkRegimen);
 
 /** A form hides the fields that the chosen regimen does not use, so what was typed there must not count. */
 export const regimenInForm = values => {

@@ -7,7 +7,7 @@ import { daysLeft, needsRefillCard, runsOutOn } from '../../src/medicines/refill
 import { askedOn, isoOf } from '../../src/medicines/schedule.js';
 import { unitsAt } from '../../src/medicines/unitsAt.js';
 import { amountsOn } from '../../src/regimens/amounts.js';
-import { addDays, dateIn, datesOf, MINUTE_MS, spanOfDates } from '../../src/time.js';
+import { addDays, dateIn, datesOf, MINUTE_MS } from '../../src/time.js';
 import { checkProperty } from '../support/checkProperty.js';
 import {
   edit,
@@ -178,7 +178,12 @@ test('however its times and zone move, across clock changes too, no day has one 
     );
 
     for (const date of datesAround(dateIn(now, timeZone))) {
-      const units = unitsOn(after, date).sort();
+      // A long journey can put two dates' doses on one instant. That is one dose, and the later date's.
+      const later = [1, 2].flatMap(days => askedOn(after, addDays(date, days)));
+      const units = askedOn(after, date)
+        .filter(dose => !later.includes(dose))
+        .map(dose => unitsAt(after, dose))
+        .sort();
       assert.deepEqual(
         units,
         [10, 11, 12, 13].slice(0, count).filter(own => units.includes(own)),

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { sumOf } from '../../src/money.js';
 import { amountsOn } from '../../src/regimens/amounts.js';
 import { withConsequences } from '../../src/regimens/changeRegimen.js';
-import { doseDates } from '../../src/regimens/doseDays.js';
+import { doseDates, latestStart } from '../../src/regimens/doseDays.js';
 import { unitOfForm } from '../../src/regimens/forms.js';
 import { regimenProblems } from '../../src/regimens/regimenProblems.js';
 import { daysCovered, unitsFor } from '../../src/regimens/supply.js';
@@ -94,12 +94,27 @@ test('the last day follows the steps and the first day', () => {
   assert.equal(lastDayAfter({ steps: [] }), null);
 });
 
+test('a later first day, for steps that are added, moves no dose', () => {
+  checkProperty(regimens, fc.integer({ min: -3, max: 40 }), (regimen, day) => {
+    const today = addDays(regimen.startDate, day);
+    const toCome = startDate =>
+      datesUntil({ ...regimen, startDate }, '2027-05-01').filter(date => date >= today);
+    assert.deepEqual(toCome(latestStart(regimen, today)), toCome(regimen.startDate));
+  });
+});
+
+test('days on and off go with their schedule', () => {
+  const daily = changed({ schedule: 'cycle', daysOn: 21, daysOff: 7 }, { schedule: 'daily' });
+  assert.deepEqual([daily.daysOn, problemsOf(daily)], [null, []]);
+});
+
 test('what cannot go together is named', () => {
   const cases = {
     stepsOrAmounts: { ...INSULIN, ...TAPER },
     asNeededHasOneAmount: { ...TAPER, schedule: 'as_needed' },
     stepsDecideEnd: { ...TAPER, endDate: '2027-03-10' },
     stepNeedsDays: { steps: [{ unitsPerDose: 2 }, { unitsPerDose: 1 }] },
+    needsCycle: { daysOn: 21, daysOff: 7 },
     maxBelowDose: { schedule: 'as_needed', unitsPerDose: 5, maxPerDay: 4 },
   };
   for (const [code, details] of Object.entries(cases)) {

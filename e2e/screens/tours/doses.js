@@ -2,7 +2,7 @@ import { DAY_MS, inZone } from '@ambervial/domain/time';
 import { INSULIN, TAPER } from '../../../server/test/support/medicines.js';
 import { zoneAtNoon } from '../../../server/test/support/time.js';
 import { patientAtNoon } from '../../support/doses.js';
-import { back, choose, close, item, press, section, see, tab } from '../steps.js';
+import { back, choose, close, item, press, section, see, tab, type } from '../steps.js';
 
 const dayIn = days => inZone(Date.now() + days * DAY_MS, zoneAtNoon());
 
@@ -88,6 +88,20 @@ export default [
         press('common.save'),
         see('medicines.shortGap.title'),
       ],
+    },
+  },
+  {
+    name: 'A new medicine',
+    login: 'patient',
+    stops: {
+      'MedicineForm: suggestions': [
+        section('Medicines'),
+        press('medicines.add'),
+        type('medicines.form.name', 'amlo'),
+        ({ page, pattern }) =>
+          page.getByRole('group', { name: pattern('medicines.form.suggestions') }).waitFor(),
+      ],
+      'MedicineForm: days on and off': [item('Amlodipine'), choose('medicines.schedule.cycle')],
     },
   },
   {

@@ -23,7 +23,7 @@ const RegimenChips = ({ regimen, date, children }) => {
       {doses.map(({ time, units }) => (
         <View key={time} style={styles.chip}>
           <Text>
-            {[days, time].filter(Boolean).join(' ')}{' '}
+            {[days, time].filter(Boolean).join(', ')}{' '}
             <Text variant="heading">{describeUnits(units, regimen.unit, t, format)}</Text>
           </Text>
         </View>

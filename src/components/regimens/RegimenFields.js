@@ -1,8 +1,10 @@
 import { hasOneAmount, hasSteps, hasUnitsByTime } from '@ambervial/domain/regimens/amounts';
+import { latestStart } from '@ambervial/domain/regimens/doseDays';
 import { UNITS } from '@ambervial/domain/schemas/regimens';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useOptions } from '../../hooks/useOptions';
+import { useToday } from '../../hooks/useToday';
 import Button from '../controls/Button';
 import Field from '../form/Field';
 import SelectInput from '../form/SelectInput';
@@ -17,22 +19,28 @@ import TimesFields from './TimesFields';
 const RegimenFields = () => {
   const { t } = useTranslation();
   const units = useOptions('medicines.unit', UNITS);
-  const { setValue } = useFormContext();
+  const today = useToday();
+  const { formState, getValues, setValue } = useFormContext();
   const [schedule, times, steps, unitsByTime] = useWatch({
     name: ['schedule', 'times', 'steps', 'unitsByTime'],
   });
   const hasTimes = schedule !== 'as_needed';
   const amounts = hasTimes ? { steps, unitsByTime } : {};
 
-  const link = (key, icon, name, value) => (
-    <Button
-      kind="link"
-      icon={icon}
-      label={t(`medicines.form.${key}`)}
-      onPress={() => setValue(name, value, { shouldDirty: true })}
-    />
-  );
-  const blankAmounts = Object.fromEntries(times.map(time => [time, '']));
+  // Going back to one dose asks for it afresh.
+  const change = values =>
+    Object.entries({ ...values, unitsPerDose: '' }).forEach(([name, value]) =>
+      setValue(name, value, { shouldDirty: true }),
+    );
+  const beginSteps = () => {
+    const saved = formState.defaultValues;
+    change({
+      steps: [{ days: '', unitsPerDose: '' }],
+      ...(getValues('startDate') === saved.startDate && { startDate: latestStart(saved, today) }),
+    });
+  };
+  const splitByTime = () =>
+    change({ unitsByTime: Object.fromEntries(times.map(time => [time, ''])) });
 
   return (
     <>
@@ -50,11 +58,32 @@ const RegimenFields = () => {
       <DaysFields />
       {hasTimes && <TimesFields />}
       {hasSteps(amounts) && <StepsFields />}
-      {hasUnitsByTime(amounts) && <Row>{link('sameDose', 'equal', 'unitsByTime', {})}</Row>}
+      {hasUnitsByTime(amounts) && (
+        <Row>
+          <Button
+            kind="link"
+            icon="equal"
+            label={t('medicines.form.sameDose')}
+            onPress={() => change({ unitsByTime: {} })}
+          />
+        </Row>
+      )}
       {hasTimes && hasOneAmount(amounts) && (
         <Row wrap gap={5}>
-          {link('inSteps', 'stairs-down', 'steps', [{ days: '', unitsPerDose: '' }])}
-          {times.length > 1 && link('byTime', 'sun-clock', 'unitsByTime', blankAmounts)}
+          <Button
+            kind="link"
+            icon="stairs-down"
+            label={t('medicines.form.inSteps')}
+            onPress={beginSteps}
+          />
+          {times.length > 1 && (
+            <Button
+              kind="link"
+              icon="sun-clock"
+              label={t('medicines.form.byTime')}
+              onPress={splitByTime}
+            />
+          )}
         </Row>
       )}
     </>

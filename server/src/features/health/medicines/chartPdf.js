@@ -14,13 +14,11 @@ const SIZES = [
   { most: Infinity, fontSize: 8, padding: 2 },
 ];
 
-const doseCell = ({ when, amount }) => [
-  { text: amount, bold: true },
-  { text: when, style: 'muted' },
-];
+const doseCell = ({ when, amount }) => [{ text: amount, bold: true }, when];
 
 const cellsOf = ({ name, byPart, asNeeded, notes }) => [
-  { text: name, bold: true },
+  // A strength stays on the line of its unit.
+  { text: name.replace(/(\d) /g, '$1\u00a0'), bold: true },
   ...(asNeeded
     ? [{ stack: doseCell(asNeeded), colSpan: PARTS_OF_DAY.length }, '', '', '']
     : byPart.map(doses => ({ stack: doses.flatMap(doseCell) }))),

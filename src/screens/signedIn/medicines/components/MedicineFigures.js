@@ -1,7 +1,7 @@
 import { unitsInLastDay } from '@ambervial/domain/medicines/asNeeded';
+import { plannedUnitsIn } from '@ambervial/domain/medicines/doses';
 import { isCounted } from '@ambervial/domain/medicines/homeStock';
 import { isRefillDue } from '@ambervial/domain/medicines/refills';
-import { plannedUnitsIn } from '@ambervial/domain/medicines/doses';
 import { describeUnits } from '@ambervial/domain/regimens/describe';
 import { useTranslation } from 'react-i18next';
 import { Row, Stat } from '../../../../components';

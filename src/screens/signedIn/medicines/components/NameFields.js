@@ -1,8 +1,8 @@
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { unitOfForm } from '@ambervial/domain/regimens/forms';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { unitOfForm } from '@ambervial/domain/regimens/forms';
 import { Card, Column, Field, ListRow, Panes, Row, ScanButton } from '../../../../components';
 import MedicineTile from '../../../../components/regimens/MedicineTile';
 import { colors } from '../../../../styles/theme';

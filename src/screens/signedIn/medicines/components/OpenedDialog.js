@@ -1,6 +1,6 @@
+import { isCounted } from '@ambervial/domain/medicines/homeStock';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { discardDateSchema } from '@ambervial/domain/schemas/medicines';
-import { isCounted } from '@ambervial/domain/medicines/homeStock';
 import { useTranslation } from 'react-i18next';
 import { useChangeMedicineMutation } from '../../../../api/medicines';
 import { Field, FormDialog } from '../../../../components';
