@@ -2,6 +2,7 @@ import {
   difference,
   isNothing,
   leftAfter,
+  netOf,
   quantityOf,
   splitUnits,
   sumQuantities,
@@ -56,14 +57,6 @@ const takeOut = (lot, lenders, wanted) => {
   takeFrom(lot, lot.shelf, lacking);
 };
 
-/** What changed hands in a move, without the pack that the books opened for it. */
-const handedOver = (change, packSize) => {
-  const units = unitsOf(change, packSize);
-  return change.qty * change.looseQty < 0
-    ? splitUnits(Math.abs(units), packSize)
-    : times(change, Math.sign(units));
-};
-
 /** The books opened a pack and nothing left. The shelf did too, unless it had more loose units than they. */
 const followOpening = (lot, change) => {
   const opened = plus(lot.shelf, change);
@@ -78,7 +71,7 @@ export const applyMove = (lot, others, move) => {
   const { packSize } = lot;
   const change = changeOf(move);
   const units = unitsOf(change, packSize);
-  const booked = handedOver(change, packSize);
+  const booked = times(netOf(change, packSize), Math.sign(units));
   const lenders = others.filter(other => wasOnSale(other, move.date));
   const inUnits = { ...move, delta: units, unarrivedQty: unitsOf(move.unarrived, packSize) };
 

@@ -5,7 +5,7 @@ import { createPharmacy } from '../../../server/test/support/people.js';
 import { createStockedProduct } from '../../../server/test/support/products.js';
 import { units } from '../../../server/test/support/sales.js';
 import { secondBranch } from '../../../server/test/support/stock.js';
-import { back, close, item, press, section, see, tab } from '../steps.js';
+import { back, close, item, press, section, see, tab, type } from '../steps.js';
 
 const STICK = { name: 'Walking stick', strength: null, form: null, packSize: 1, tracking: 'count' };
 
@@ -54,6 +54,8 @@ export default [
         section('Review'),
         press('review.start'),
         press('review.substituteNamed'),
+        type('products.search', 'Amlodipine'),
+        see('products.rx'),
         item('Amlodipine'),
       ],
     },

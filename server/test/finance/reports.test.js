@@ -131,6 +131,7 @@ test('expiring batches export with their value at risk, a formula as text, and i
   assert.deepEqual((await inFrench.get('/reports/expiring-batches')).totals, {
     batchCount: 2,
     qty: 6,
+    looseQty: 0,
     value: '7.50',
   });
   assert.match(file, /^\uFEFFPéremption;Produit;/);

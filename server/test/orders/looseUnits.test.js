@@ -62,6 +62,17 @@ test('an order keeps its loose price, also once the product is no longer sold lo
   assert.deepEqual([order.total, (await handOver(order)).total], ['3.00', '3.00']);
 });
 
+test('a pack size corrected after the order leaves its price, and the stock at home gets the true size', async () => {
+  const { admin, customer, product, ready, handOver } = await openLooseShop();
+  await addMedicine(customer, { productId: product.id, stockCount: 0 });
+  const order = await ready({ qty: 1, looseQty: 12 });
+  await admin.patch(`/products/${product.id}`, { packSize: 30 });
+
+  assert.equal((await handOver(order)).total, '9.29');
+  assert.equal((await customer.get(`/orders/${order.id}`)).lines[0].packSize, 28);
+  assert.equal((await customer.get('/medicines')).items[0].stockCount, 42);
+});
+
 test('two lines of one product become one', async () => {
   const { customer, linesOf, ...shop } = await openLooseShop();
   const { lines } = await draftOrder(

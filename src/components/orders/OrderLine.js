@@ -14,6 +14,7 @@ import Badge from '../display/Badge';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
+import { describeGoods } from './describeGoods';
 
 const REVIEW_TONES = {
   pending: 'info',
@@ -63,7 +64,7 @@ const OrderLine = ({ line, currency }) => {
       </Row>
       {isSubstituted(line) && !isQuantityChanged(line) && (
         <Text variant="secondary">
-          {t('orderQueue.line.insteadOf', { qty: ordered, name: line.name })}
+          {t('orderQueue.line.insteadOf', { goods: describeGoods(line, t) })}
         </Text>
       )}
       {line.reviewNote ? <Text>{t('orderQueue.quoted', { words: line.reviewNote })}</Text> : null}

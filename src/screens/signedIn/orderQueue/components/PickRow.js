@@ -8,28 +8,30 @@ import { useFormat } from '../../../../hooks/useFormat';
 const PickRow = ({ pick, icon, tone, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, shelf, batchNo, expiry, looseQty } = pick;
-  const quantity = describeQuantity(pick, t);
-  const whereabouts = [
-    shelf && t('orderQueue.shelf', { shelf }),
-    batchNo && t('orderQueue.lot', { batchNo, expiry: format.date(expiry) }),
-  ].filter(Boolean);
+  const { name, shelf, batchNo, expiry, qty, looseQty } = pick;
+  const loose = describeQuantity({ looseQty }, t);
 
   return (
     <Row accessible>
       <IconTile icon={icon} tone={tone} size={44} />
       <Column grow gap={0.5}>
         <Text bold>{[name, packLabel(pick)].filter(Boolean).join(' · ')}</Text>
-        {whereabouts.length > 0 && <Text variant="secondary">{whereabouts.join(' · ')}</Text>}
+        {shelf && (
+          <Text variant="secondary" tone="plain">
+            {t('orderQueue.shelf', { shelf })}
+          </Text>
+        )}
+        {batchNo && (
+          <Text variant="secondary">
+            {t('orderQueue.lot', { batchNo, expiry: format.date(expiry) })}
+          </Text>
+        )}
         {children}
       </Column>
-      {looseQty > 0 ? (
-        <Text variant="heading" align="right">
-          {quantity}
-        </Text>
-      ) : (
-        <Text variant="title">{`× ${quantity}`}</Text>
-      )}
+      <Column gap={0} align="flex-end">
+        {qty > 0 && <Text variant="title">{`× ${format.number(qty)}`}</Text>}
+        {looseQty > 0 && <Text bold>{qty > 0 ? `+ ${loose}` : loose}</Text>}
+      </Column>
     </Row>
   );
 };
