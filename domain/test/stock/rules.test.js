@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
 import { expiry } from '../../src/schemas/stock.js';
 import { stockStatus } from '../../src/stock/status.js';
-import { checkProperty } from '../support/checkProperty.js';
 
 test('an expiry reads as packs print it, and a month means its last day', () => {
   for (const typed of [

@@ -63,10 +63,11 @@ test('an order keeps its loose price, also once the product is no longer sold lo
 });
 
 test('a pack size corrected after the order leaves its price, and the stock at home gets the true size', async () => {
-  const { admin, customer, product, ready, handOver } = await openLooseShop();
+  const { admin, customer, product, linesOf, handOver, ...shop } = await openLooseShop();
   await addMedicine(customer, { productId: product.id, stockCount: 0 });
-  const order = await ready({ qty: 1, looseQty: 12 });
+  const order = await placeOrder(customer, shop, linesOf({ qty: 1, looseQty: 12 }));
   await admin.patch(`/products/${product.id}`, { packSize: 30 });
+  await shop.cashier.post(`/orders/${order.id}/confirm`);
 
   assert.equal((await handOver(order)).total, '9.29');
   assert.equal((await customer.get(`/orders/${order.id}`)).lines[0].packSize, 28);
