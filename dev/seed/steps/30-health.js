@@ -2,6 +2,7 @@ import { dayReadings } from '@ambervial/domain/health/deviceRecords';
 import { PROGRAMS } from '@ambervial/domain/programs/programs';
 import { addDays, dateIn, datesOf, lastDays, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
 import { Enrollment } from '../../../server/src/db/models/index.js';
+import { importReadings } from '../../../server/src/features/health/readingImports/importReadings.js';
 import { syncMeasurements } from '../../../server/src/features/health/readings/syncMeasurements.js';
 import { translatorFor } from '../../../server/src/translate.js';
 import { createRandom } from '../random.js';
@@ -21,6 +22,23 @@ const KIDNEY_TESTS = [
 
 // By days ago.
 const NOTES = { 2: 'Slept badly', 16: 'New cuff, left arm' };
+
+/** A monitor's export, with a pressure a week for the time before the person had the app. */
+const monitorFile = firstTyped => {
+  const rows = Array.from({ length: 70 }, (_, week) =>
+    [
+      addDays(firstTyped, -7 * (week + 1)),
+      '07:20',
+      147 - Math.floor(week / 6) + ((week * 5) % 7),
+      91 - Math.floor(week / 12) + (week % 4),
+      68 + (week % 9),
+    ].join(),
+  );
+  return {
+    originalname: 'monitor.csv',
+    buffer: Buffer.from(['Date,Time,Systolic,Diastolic,Pulse', ...rows].join('\n')),
+  };
+};
 
 export default async ({ patient }) => {
   const { between, pick } = createRandom(30);
@@ -78,6 +96,7 @@ export default async ({ patient }) => {
   ];
 
   await syncMeasurements(patient, { items }, translatorFor('en'));
+  await importReadings(patient, {}, monitorFile(dates[0]));
   await Enrollment.bulkCreate(
     Object.entries(PROGRAMS).map(([program, { targets }]) => ({
       profileId: patient.id,

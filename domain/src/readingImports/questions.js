@@ -11,7 +11,14 @@ const TELLING_RANGES = {
   glucose: { 'mmol/L': [4, 15], 'mg/dL': [56, Infinity] },
 };
 
-const dateQuestion = rows => {
+const oldestUnder = (order, rows) => rows.map(row => row.when.date[order]).sort()[0];
+
+/** 26/03/02 may begin with its year. That is worth asking where it makes the file more recent, and none of it future. */
+const mayBeYearFirst = (rows, otherOrder, today) =>
+  rows.every(row => row.when.date.yearFirst <= today) &&
+  oldestUnder('yearFirst', rows) > oldestUnder(otherOrder, rows);
+
+const dateQuestion = (rows, today) => {
   const open = rows.filter(({ when: { date } }) => date && date.dayFirst !== date.monthFirst);
   if (open.length === 0) {
     return [];
@@ -20,13 +27,14 @@ const dateQuestion = rows => {
   const fitting = orders.filter(order => open.every(row => row.when.date[order]));
   // No country writes the month first with dots.
   const isSettled = fitting.length === 1 || open.every(row => row.when.date.isDotted);
+  const unusual = mayBeYearFirst(open, fitting[0] ?? 'dayFirst', today) ? ['yearFirst'] : [];
   const { line, when } = open.find(row => orders.every(order => row.when.date[order])) ?? open[0];
   return {
     name: 'dateOrder',
     line,
     cell: when.date.written,
-    options: orders.map(value => ({ value, date: when.date[value] })),
-    shown: isSettled ? fitting[0] : undefined,
+    options: [...orders, ...unusual].map(value => ({ value, date: when.date[value] })),
+    shown: isSettled && unusual.length === 0 ? fitting[0] : undefined,
   };
 };
 
@@ -67,10 +75,10 @@ const userQuestion = rows => {
 };
 
 /** The `questions` that only the person can answer, and all that is `settled` by them or by the file. */
-export const settle = (rows, answers) => {
+export const settle = (rows, answers, today) => {
   const all = [
     userQuestion(rows),
-    dateQuestion(rows),
+    dateQuestion(rows, today),
     ...Object.keys(ASKED_UNITS).map(type => unitQuestion(rows, type)),
   ]
     .flat()

@@ -38,7 +38,7 @@ const readAmounts = cell => {
     return { numbers: [stones * POUNDS_PER_STONE + Number(pounds)], unit: 'lb' };
   }
   const [, written = text, unit] =
-    text.replace(/ (over|sur) /i, '/').match(/^(\P{L}*?[\d)]) ?(\p{L}.*)?$/u) ?? [];
+    text.replace(/ (over|sur) /i, '/').match(/^(\P{L}*?[\d)](?:[eE]\+\d+)?) ?(\p{L}.*)?$/u) ?? [];
   const held = cell.isPercent ? cell : (cell.value ?? cell);
   return {
     numbers:

@@ -46,7 +46,7 @@ const dateOf = (year = '', month = '', day = '') => {
   ).data;
 };
 
-const eitherWay = date => ({ dayFirst: date, monthFirst: date });
+const eitherWay = date => ({ dayFirst: date, monthFirst: date, yearFirst: date });
 
 const readDate = text => {
   const words = text
@@ -74,6 +74,7 @@ const readDate = text => {
     : {
         dayFirst: dateOf(third, second, first),
         monthFirst: dateOf(third, first, second),
+        yearFirst: dateOf(first, second, third),
         isDotted: text.includes('.'),
       };
 };
@@ -119,8 +120,8 @@ const readTime = ([, hours, minutes, second = 0, fraction = '', minutesAfterH, h
 };
 
 /**
- * What a cell says of when a reading was taken: its `time`, its `zone`, and its `date` as read `dayFirst` and
- * `monthFirst`. Each may be missing.
+ * What a cell says of when a reading was taken: its `time`, its `zone`, and its `date` as read `dayFirst`,
+ * `monthFirst` and `yearFirst`. Each may be missing.
  */
 export const readMoment = (cell, { isTimeColumn }) => {
   const text = spelledOut(cell, isTimeColumn);

@@ -1,6 +1,7 @@
 import { Refusal } from '../errors.js';
 import { cellExcerpt, cellText } from '../sheets/cellText.js';
 import { readRows, valuesReader } from '../sheets/readRows.js';
+import { dateIn } from '../time.js';
 import { hasDates, hasValues } from './findTables.js';
 import { measuresReader } from './measuresOf.js';
 import { settle } from './questions.js';
@@ -100,7 +101,7 @@ export const readReadings = (tables, { answers = {}, zone, now }) => {
   }
   const read = tables.map(readTable);
   const rows = read.flatMap(({ taken }) => taken);
-  const { questions, settled } = settle(rows, answers);
+  const { questions, settled } = settle(rows, answers, dateIn(now, zone));
   if (questions.some(question => !question.answer)) {
     return { ...nothing, questions };
   }

@@ -61,6 +61,12 @@ const onFullClock = (time, dayPart) => {
     : { ...time, hour: from + (time.hour % 12) };
 };
 
+/** A row with columns for morning and evening has the time of only one of them. */
+const duringPart = (dayPart, time) => ({
+  dayPart,
+  time: dayPart === (time?.hour < 12 ? 'morning' : 'evening') ? time : undefined,
+});
+
 const instantOf = ({ date, time, dayPart, zone }, now) => {
   const [year, month, day] = date.split('-').map(Number);
   const clock = time ? onFullClock(time, dayPart) : { hour: USUAL_HOURS[dayPart ?? 'noon'] };
@@ -86,12 +92,7 @@ export const toReading = (measure, { when, values }, { settled, now }) => {
       { field: 'date' },
     );
   }
-  // One time cannot be that of both the morning's and the evening's column.
-  const moment = {
-    ...when,
-    date,
-    ...(measure.dayPart && { dayPart: measure.dayPart, time: undefined }),
-  };
+  const moment = { ...when, date, ...(measure.dayPart && duringPart(measure.dayPart, when.time)) };
   const given = {
     type,
     ...at(field, () =>

@@ -47,7 +47,7 @@ const WORDS = {
   note: 'note notes comment comments memo remarks remark commentaire commentaires remarque remarques observations',
   dayPart: 'ampm timeofday period moment momentdelajournee periode matinsoir',
   zone: 'timezone tz zone utcoffset offset fuseauhoraire fuseau',
-  type: 'measurementtype type measurement measure metric itemtype test typedemesure mesure medicine',
+  type: 'measurementtype type measurement measure metric itemtype test testname analyte parameter component typedemesure mesure examen analyse medicine name nom',
   value: 'value value1 result reading amount valeur resultat',
   unit: 'unit units unite',
   user: 'user userno username person utilisateur personne',

@@ -41,7 +41,7 @@ export const ASKED_UNITS = {
 };
 
 const answersSchema = z.strictObject({
-  dateOrder: optional(z.enum(['dayFirst', 'monthFirst'])),
+  dateOrder: optional(z.enum(['dayFirst', 'monthFirst', 'yearFirst'])),
   user: optional(text()),
   ...Object.fromEntries(
     Object.entries(ASKED_UNITS).map(([type, units]) => [type, optional(z.enum(units))]),

@@ -53,7 +53,7 @@ const FILES = {
     ['2026-03-02T07:10 weight 81.4 kg', '2026-03-03T07:15 bp 141/88 70', '8 health.file.noReading'],
   ],
   'a header that is repeated, or sorted down': [
-    ['2026-03-01|80', 'Date|kg', '2026-03-02|81.400', 'Date|kg', '2026-03-03|82'],
+    ['2026-03-01|80', 'Date|kg', '2026-03-02|81.400', 'Date|kg', '2026-03-03|8.2E+01'],
     ['2026-03-01 weight 80 kg', '2026-03-02 weight 81.4 kg', '2026-03-03 weight 82 kg'],
   ],
   'columns for morning and evening': [

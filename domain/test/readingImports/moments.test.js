@@ -75,6 +75,16 @@ test('the order of day and month is taken from the file’s other dates, or else
   ]);
 });
 
+test('a short year is asked about only where it could well come first', () => {
+  const rows = [['26/03/02'], ['26/03/14']];
+  assert.deepEqual(timesOf(rows), ['dateOrder?']);
+  assert.deepEqual(timesOf(rows, { answers: { dateOrder: 'yearFirst' } }), [
+    '2026-03-02',
+    '2026-03-14',
+  ]);
+  assert.deepEqual(timesOf([['14/03/26']]), ['2026-03-14']);
+});
+
 test('dates that a spreadsheet of another country may have swapped are refused', () => {
   assert.deepEqual(timesOf([[held('2026-02-03')], ['13/03/2026']]), [
     '2026-03-13',

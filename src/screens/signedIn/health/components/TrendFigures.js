@@ -1,6 +1,8 @@
 import { MEASUREMENTS } from '@ambervial/domain/health/measurementTypes';
 import { targetLines } from '@ambervial/domain/programs/targetLines';
-import { Column, EmptyState, Row, Stat } from '../../../../components';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, Row, Stat } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
 import { usePrograms } from '../../programs/usePrograms';
 import TrendChart from '../../readings/components/TrendChart';
 import { useReadingWords } from '../../readings/useReadingWords';
@@ -9,9 +11,12 @@ import { useReadingWords } from '../../readings/useReadingWords';
 const TrendFigures = ({ type, trend, period }) => {
   const { t, value } = useReadingWords();
   const { active } = usePrograms();
+  const { scaled } = useLayout();
   const context = MEASUREMENTS[type].addsUp ? 'day' : type;
   const stat = (name, figure) => (
-    <Stat key={name} label={t(`health.stat.${name}`, { context })} value={value(figure)} />
+    <View key={name} style={[styles.third, { minWidth: scaled(120) }]}>
+      <Stat label={t(`health.stat.${name}`, { context })} value={value(figure)} />
+    </View>
   );
 
   return trend ? (
@@ -21,16 +26,10 @@ const TrendFigures = ({ type, trend, period }) => {
         {...{ type, trend, period }}
         targets={targetLines(type, trend.average.unit, active)}
       />
-      <Column gap={2}>
-        <Row wrap gap={2} align="stretch">
-          {['average', 'lowest', 'highest'].map(name => stat(name, trend[name]))}
-        </Row>
-        {trend.groups.length > 0 && (
-          <Row wrap gap={2} align="stretch">
-            {trend.groups.map(({ name, average }) => stat(name, average))}
-          </Row>
-        )}
-      </Column>
+      <Row wrap gap={2} align="stretch">
+        {['average', 'lowest', 'highest'].map(name => stat(name, trend[name]))}
+        {trend.groups.map(({ name, average }) => stat(name, average))}
+      </Row>
     </>
   ) : (
     <EmptyState
@@ -41,5 +40,9 @@ const TrendFigures = ({ type, trend, period }) => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  third: { flexGrow: 1, flexBasis: '30%' },
+});
 
 export default TrendFigures;

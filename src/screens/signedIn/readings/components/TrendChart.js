@@ -5,7 +5,7 @@ import { LineChart } from '../../../../components';
 import { useReadingWords } from '../useReadingWords';
 
 const WEEK = 7;
-const MOST_MONTH_TICKS = 12;
+const MOST_MONTH_TICKS = 6;
 
 const dayAxis = (period, format) => {
   const dates = datesOf(period);
