@@ -26,6 +26,11 @@ const PERSONAL = {
   Health: () => ['mmHg'],
   Measurement: () => ['mmHg', { type: 'bp' }],
   ReadingHistory: () => ['mmHg', { type: 'bp' }],
+  ReadingImport: () => ['monitor.csv'],
+  ReadingImportReview: ({ readingsPreview: preview }) => [
+    '81.4 kg',
+    { preview, file: { name: 'scale.csv' } },
+  ],
   Program: () => ['mmHg', { program: 'bp' }],
   Medicines: ({ medicine }) => [medicine.name],
   MedicineForm: ({ medicine }) => ['Save', { id: medicine.id }],

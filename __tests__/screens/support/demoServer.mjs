@@ -39,6 +39,10 @@ const describeDemo = async () => {
     delivery: await first(admin, `/deliveries${atBranch}`),
     stocktake: await admin.post('/stocktakes', { id: randomUUID(), branchId }),
     preview: await admin.post('/product-imports/preview', importForm(PRICE_LIST)),
+    readingsPreview: await patient.post(
+      '/measurement-imports/preview',
+      importForm('Date,kg\n2020-03-02,81.4\n2020-03-03,814'),
+    ),
     productImport: await importFile(admin, PRICE_LIST, {
       branchId,
       defaults: { rxRequired: false, taxRate: '0' },
