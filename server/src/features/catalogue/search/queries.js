@@ -13,7 +13,7 @@ const COLUMNS = sql`
   rx_required, sku, barcode, other_barcodes, shelf, pack_size, order_multiple,
   sell_loose, loose_price, tracking, counter_only, archived, sort_name`;
 
-const hasGtin = gtin => sql`(gtin = ${gtin} OR other_gtins @> ARRAY[${gtin}::text])`;
+const hasGtin = gtin => sql`(gtin = ${gtin} OR other_gtins @> ${unseen([gtin], 'text[]')})`;
 
 const andFilters = ({ archived, withArchived, isForShop, barcode, category, ids, among }) => sql`
   ${when(archived || !withArchived, sql`AND archived = ${Boolean(archived)}`)}

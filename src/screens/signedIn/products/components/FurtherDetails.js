@@ -30,12 +30,8 @@ const FurtherDetails = ({ product }) => {
     <Unfold label={t('products.further')} fields={FIELDS} isOpen={product && hasAny(product)}>
       <Divider />
       <Field {...named('tracking')} as={ChoiceInput} options={trackings} />
-      {(isGoods || sellLoose) && (
-        <Panes compact>
-          <Field {...named('sellLoose')} as={Toggle} />
-          {(sellLoose || Boolean(loosePrice)) && <LoosePriceField />}
-        </Panes>
-      )}
+      {(isGoods || sellLoose) && <Field {...named('sellLoose')} as={Toggle} />}
+      {(sellLoose || Boolean(loosePrice)) && <LoosePriceField />}
       {product && <BelowCostNote product={product} field="loosePrice" />}
       {isGoods && <Field {...named('counterOnly')} as={Toggle} />}
       <Panes compact weights={[1, 2]}>
