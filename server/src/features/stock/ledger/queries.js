@@ -125,6 +125,10 @@ export const readHoldings = ({ tenantId }, productIds) =>
       SELECT 'shelf' AS place, branch_id, product_id, qty, loose_qty FROM stock_batches WHERE has_units
       UNION ALL SELECT 'order', branch_id, product_id, qty, loose_qty FROM reservations
       UNION ALL
+      SELECT 'order', o.branch_id, b.product_id, d.qty, d.loose_qty
+      FROM orders o JOIN dispatched_lots d ON d.order_id = o.id JOIN stock_batches b ON b.id = d.batch_id
+      WHERE status = 'out_for_delivery'
+      UNION ALL
       SELECT 'transfer', to_branch_id, product_id, l.qty, l.loose_qty
       FROM transfers t JOIN transfer_lines l ON l.transfer_id = t.id JOIN stock_batches b ON b.id = l.batch_id
       WHERE status = 'sent'
