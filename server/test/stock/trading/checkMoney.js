@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict';
+import { sumOf } from '@ambervial/domain/money';
+import { queryRow, sql } from '../../../src/db/query.js';
+
+// `papers` holds what each document says: the value `bought` or `returned`, and what is `owed` to its `supplierId`.
+
+const totalOf = (papers, name) => sumOf([...papers.values()].map(paper => paper[name] ?? 0));
+
+// No report gives these two.
+const readUnreported = ({ id: tenantId }) =>
+  queryRow(sql`
+    SELECT coalesce(-sum(value) FILTER (WHERE reason IN ('adjust', 'expire')), 0) AS lost,
+      coalesce(-sum(value) FILTER (WHERE reason IN ('sale', 'return') AND ref_id IN (SELECT id FROM orders WHERE status = 'out_for_delivery')), 0) AS with_couriers
+    FROM stock_moves WHERE branch_id IN (SELECT id FROM branches WHERE tenant_id = ${tenantId})`);
+
+export const checkValue = async ({ admin, tenant, papers }) => {
+  const [{ totals: sales }, { totals: stock }, unreported] = await Promise.all([
+    admin.get('/takings'),
+    admin.get('/reports/stock-valuation'),
+    readUnreported(tenant),
+  ]);
+  const parts = {
+    ...unreported,
+    sold: sales.cost,
+    returned: totalOf(papers, 'returned'),
+    held: stock.value,
+    inTransit: stock.inTransit,
+  };
+  const gap = sumOf(Object.values(parts)).minus(totalOf(papers, 'bought'));
+  assert.ok(gap.eq(0), `${JSON.stringify(parts)} is ${gap} more than was bought`);
+};
+
+export const checkBalances = async ({ admin, suppliers, papers }) => {
+  for (const { id } of suppliers) {
+    const theirs = [...papers.values()].filter(paper => paper.supplierId === id);
+    const owed = totalOf(theirs, 'owed').toFixed(2);
+    const { balance } = await admin.get(`/suppliers/${id}`);
+    const { totals } = await admin.get(`/suppliers/${id}/statement`);
+
+    assert.deepEqual([balance, totals.closingBalance], [owed, owed]);
+  }
+};
