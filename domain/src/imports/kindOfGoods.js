@@ -35,6 +35,7 @@ export const lotsAsKept = (lots, product) => {
 export const kindNotes = (entry, product, arriving, before) =>
   [
     !entry.details.tracking && product.tracking !== (before.tracking ?? 'lot') && 'neverExpires',
+    product.tracking === 'count' && entry.lots.some(lot => !lot.hasMadeUpLot) && 'lotLeftOut',
     isService(product) && entry.lots.length > 0 && 'serviceStock',
     !product.sellLoose && arriving.some(lot => lot.looseQty) && 'notSoldLoose',
   ]

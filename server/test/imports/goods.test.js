@@ -59,13 +59,17 @@ test('a missing expiry does not make a medicine last for ever', async () => {
   }
 });
 
-test('a file without lots comes in by count, if that is chosen', async () => {
+test('a file without lots comes in by count, if that is chosen, and a later lot gets a note', async () => {
   const { inventory } = await createPharmacy();
   await importFile(inventory, csv('name,price,rx,qty,cost', 'Crutch,30,no,2,18'), {
     defaults: { tracking: 'count' },
   });
 
   assert.deepEqual(await listed(inventory, 'tracking', 'sellable'), ['count|2']);
+
+  const run = await importFile(inventory, csv(STOCK_HEADER, ',Crutch,30,no,2,L1,06/2098,18'));
+  assert.deepEqual(countsOf(run), { unchanged: 1, lotsKept: 1 });
+  assert.match(String(await notesOf(inventory, run)), /its lot and expiry are left out/);
 });
 
 for (const header of [
