@@ -1,4 +1,4 @@
-import { back, close, item, press, section, see, tab } from '../steps.js';
+import { back, close, discard, item, press, section, see, tab } from '../steps.js';
 
 const INVOICE = [
   'Description,Qty,Free,Unit price,Batch,Expiry',
@@ -39,12 +39,12 @@ export default [
         see('imports.hasHeader'),
       ],
       'ReceiveDelivery: from a file': [
-        press('deliveries.file.add_other'),
+        press('deliveries.file.add'),
         see('deliveries.file.noMatch'),
       ],
       Delivery: [
         back,
-        press('common.discard.confirm'),
+        discard,
         tab('procurement.tab.closed'),
         item('Northline'),
         item('INV-20874'),

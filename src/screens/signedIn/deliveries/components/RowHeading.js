@@ -30,33 +30,36 @@ const RowHeading = ({ row: { index, productId, product, source }, rows, order, n
   return (
     <>
       {product ? (
-        <LineHeading
-          line={product}
-          note={ordered ? t('procurement.toCome', { units: outstandingOf(ordered) }) : fileLine}
-        >
-          <RowAmount index={index} />
-          {hasLots(product) && (
-            <ToolButton
-              icon="plus"
-              label={t('deliveries.addLot')}
-              onPress={() => rows.addLot(index)}
-            />
-          )}
-          <Row gap={0}>
-            <IconButton
-              icon="swap-horizontal"
-              tone="muted"
-              label={t('deliveries.changeProduct', { name })}
-              onPress={pick}
-            />
-            <IconButton
-              icon="delete-outline"
-              tone="muted"
-              label={t('products.lines.remove', { name })}
-              onPress={remove}
-            />
+        <Panes compact gap={2}>
+          <LineHeading
+            line={product}
+            note={ordered ? t('procurement.toCome', { units: outstandingOf(ordered) }) : fileLine}
+          />
+          <Row wrap justify="flex-end">
+            <RowAmount index={index} />
+            {hasLots(product) && (
+              <ToolButton
+                icon="plus"
+                label={t('deliveries.addLot')}
+                onPress={() => rows.addLot(index)}
+              />
+            )}
+            <Row gap={0}>
+              <IconButton
+                icon="swap-horizontal"
+                tone="muted"
+                label={t('deliveries.changeProduct', { name })}
+                onPress={pick}
+              />
+              <IconButton
+                icon="delete-outline"
+                tone="muted"
+                label={t('products.lines.remove', { name })}
+                onPress={remove}
+              />
+            </Row>
           </Row>
-        </LineHeading>
+        </Panes>
       ) : (
         <Banner
           tone="caution"

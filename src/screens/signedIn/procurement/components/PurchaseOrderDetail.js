@@ -45,17 +45,13 @@ const PurchaseOrderDetail = ({ order }) => {
               {format.number(line.qty)} ×{' '}
               {hasCost(line) ? format.unitCost(line.unitCost) : t('procurement.costOnDelivery')}
             </Text>
-            {line.received > 0 && (
-              <Text variant="secondary" tone="plain">
-                {t('procurement.chargedFor', {
-                  units: line.received,
-                  amount: format.money(line.charged),
-                })}
-              </Text>
-            )}
           </Column>
           <Column gap={0.5} align="flex-end">
-            {hasCost(line) && <Text>{format.unitCost(costOfLines([line]))}</Text>}
+            {line.received > 0 ? (
+              <Text>{t('procurement.amountCharged', { amount: format.money(line.charged) })}</Text>
+            ) : (
+              hasCost(line) && <Text>{format.unitCost(costOfLines([line]))}</Text>
+            )}
             {hasArrivals && (
               <Text variant="secondary" tone={outstandingOf(line) > 0 ? 'caution' : 'good'}>
                 {t('procurement.receivedOf', line)}
