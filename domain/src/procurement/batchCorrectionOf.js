@@ -26,7 +26,8 @@ export const batchCorrectionOf = (pair, { bookedQty, bookedValue }) => {
 
   const splitsOff = Boolean(after) && otherPacks > 0 && changesLot(pair);
   if (!after || splitsOff) {
-    return { batchId: before.batchId, ...holding(0, 0), splitsOff };
+    // What never came must not pass for the cost last paid.
+    return { batchId: before.batchId, ...holding(0, 0), costPrice: '0', splitsOff };
   }
   return {
     batchId: before.batchId,

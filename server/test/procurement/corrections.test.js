@@ -92,13 +92,15 @@ test('a receipt is a delivery with its id, and correcting it leaves another of t
   assert.equal((await readOrder()).total, '16.00');
 });
 
-test('a wrong product is taken out, and the right one put in', async () => {
-  const { pharmacy, book, correct, batches } = await expectDelivery();
+test('a wrong product is taken out with its cost and supplier, and the right one put in', async () => {
+  const { pharmacy, officer, product, book, correct, batches } = await expectDelivery();
   const zinc = await createProduct(pharmacy, { name: 'Zinc' });
   const delivery = await book([{ qty: 5, costPrice: '1' }]);
   const { body } = await correct(delivery, [{ ...units(zinc, 5), batchNo: 'Z1', costPrice: '2' }]);
 
   assert.deepEqual([body.total, await batches()], ['10.00', ['5 of Z1 at 2']]);
+  const { lastCost, lastSupplierId } = await officer.get(`/stock-levels/${product.id}`);
+  assert.deepEqual([lastCost, lastSupplierId], [null, null]);
 });
 
 test('a delivery booked in error leaves no stock or debt, and frees its order and invoice number', async () => {

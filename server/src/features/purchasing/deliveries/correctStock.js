@@ -4,6 +4,9 @@ import { correctBatches } from '../../stock/ledger/correctBatches.js';
 import { readSameGoods } from '../../stock/ledger/queries.js';
 import { stockLines } from './saveDelivery.js';
 
+const setSupplier = (lines, supplierId) =>
+  StockBatch.update({ supplierId }, { where: { originId: lines.map(line => line.batchId) } });
+
 /** Brings the locked products' stock into line with a correction's `plan`, and gives the lines with their batches. */
 export const correctStock = async (staff, delivery, plan, { order, reason }) => {
   const corrections = [];
@@ -25,12 +28,11 @@ export const correctStock = async (staff, delivery, plan, { order, reason }) => 
       : [];
   await correctBatches(staff, corrections, { refId: delivery.id, note: reason });
 
+  const neverCame = corrections.filter(({ qty }) => qty === 0);
+  await setSupplier(neverCame, null);
   const kept = plan.lines.filter(line => !forNewBatches.includes(line));
   if (supplierId !== delivery.supplierId) {
-    await StockBatch.update(
-      { supplierId },
-      { where: { originId: kept.map(line => line.batchId) } },
-    );
+    await setSupplier(kept, supplierId);
   }
   return [...kept, ...stocked];
 };
