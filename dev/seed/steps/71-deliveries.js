@@ -4,15 +4,16 @@ import { addDays } from '@ambervial/domain/time';
 import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 import { bookDelivery } from '../../../server/src/features/purchasing/deliveries/bookDelivery.js';
 import { correctDelivery } from '../../../server/src/features/purchasing/deliveries/correctDelivery.js';
+import { lastDeliveriesOf } from '../../../server/src/features/stock/levels/queries.js';
 
 export default async ({ staff: { procurement: officer }, harbour, suppliers, productNamed }) => {
   const today = todayAt(harbour.branches[0]);
-  const line = (name, shareOfPrice, terms) => ({
-    productId: productNamed(name).id,
-    costPrice: toMoney(productNamed(name).price * shareOfPrice, officer.tenant.currency),
-    expiry: addDays(today, 940),
-    ...terms,
-  });
+  const line = async (name, terms, rise = 1) => {
+    const productId = productNamed(name).id;
+    const { lastCost } = (await lastDeliveriesOf([productId])).get(productId);
+    const costPrice = toMoney(lastCost * rise, officer.tenant.currency);
+    return { productId, costPrice, expiry: addDays(today, 940), ...terms };
+  };
   const book = (supplier, invoice) =>
     bookDelivery(officer, { id: randomUUID(), supplierId: supplier.id, ...invoice });
 
@@ -20,8 +21,8 @@ export default async ({ staff: { procurement: officer }, harbour, suppliers, pro
     invoiceNo: 'AG-55120',
     invoiceDate: addDays(today, -2),
     lines: [
-      line('Senna', 0.55, { qty: 100, batchNo: 'S2208' }),
-      line('Bisacodyl', 0.55, { qty: 12, batchNo: 'V8' }),
+      await line('Senna', { qty: 100, batchNo: 'S2208' }),
+      await line('Bisacodyl', { qty: 12, batchNo: 'V8' }),
     ],
   });
   const [senna, bisacodyl] = mistyped.lines;
@@ -39,10 +40,10 @@ export default async ({ staff: { procurement: officer }, harbour, suppliers, pro
     invoiceNo: 'INV-20931',
     discount: '2',
     lines: [
-      line('Famotidine', 0.55, { qty: 10, freeQty: 1, batchNo: 'F7741' }),
-      line('Loperamide', 0.55, { qty: 24, discountPercent: '5', batchNo: 'LP310' }),
-      line('Lactulose', 0.85, { qty: 6, batchNo: 'LC958' }),
-      line('Walking stick', 0.5, { qty: 4, taxRate: '10' }),
+      await line('Famotidine', { qty: 10, freeQty: 1, batchNo: 'F7741' }),
+      await line('Loperamide', { qty: 24, discountPercent: '5', batchNo: 'LP310' }),
+      await line('Lactulose', { qty: 6, batchNo: 'LC958' }, 1.3),
+      await line('Walking stick', { qty: 4, taxRate: '10' }),
     ],
   });
 };

@@ -1,7 +1,8 @@
 import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, FieldNote, ScanButton, SearchBar, ToolButton } from '../../../../components';
+import { StyleSheet } from 'react-native';
+import { Column, FieldNote, Row, ScanButton, SearchBar, ToolButton } from '../../../../components';
 import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useStrayScans } from '../../../../hooks/useStrayScans';
 import { useToday } from '../../../../hooks/useToday';
@@ -34,23 +35,27 @@ const RowSources = ({ rows, hint, onScan }) => {
 
   return (
     <Column gap={2}>
-      <SearchBar
-        label={t('deliveries.scan')}
-        value={typed}
-        submitBehavior="submit"
-        blurOnSubmit={false}
-        onChange={setTyped}
-        onSubmitEditing={enter}
-        {...quietFocus}
-      >
-        <ScanButton onScan={onScan} />
+      <Row wrap>
+        <Column style={styles.search}>
+          <SearchBar
+            label={t('deliveries.scan')}
+            value={typed}
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            onChange={setTyped}
+            onSubmitEditing={enter}
+            {...quietFocus}
+          >
+            <ScanButton onScan={onScan} />
+          </SearchBar>
+        </Column>
         <ToolButton icon="plus" label={t('products.lines.add')} onPress={() => setSearch(typed)} />
         <ToolButton
           icon="file-upload"
           label={t('deliveries.file.open')}
           onPress={() => setFileOpen(true)}
         />
-      </SearchBar>
+      </Row>
       {fileRead ? <FileOutcome file={fileRead} /> : <FieldNote hint={hint} />}
       {search !== undefined && (
         <ProductPicker
@@ -63,5 +68,9 @@ const RowSources = ({ rows, hint, onScan }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  search: { flexGrow: 1, flexBasis: 360, maxWidth: '100%' },
+});
 
 export default RowSources;
