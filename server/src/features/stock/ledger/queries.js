@@ -39,6 +39,9 @@ const MOVE_TYPES = {
   value: 'numeric(24,4)',
 };
 
+// A cart's moves all suit one plan. An import's are worth planning for.
+const FEW_MOVES = 20;
+
 const withAllParts = move => ({
   batchId: move.batchId,
   delta: move.delta ?? 0,
@@ -63,7 +66,8 @@ export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at 
           WHEN units < 0 THEN b.value * units / greatest(b.qty::bigint * pack_size + b.loose_qty, 1)
           ELSE cost_price * units / pack_size END, 4))) AS value,
         bool_or(units > 0 AND given.value IS NOT NULL) AS brings_value
-      FROM ${rowsAsTable('given', moves.map(withAllParts), MOVE_TYPES)} JOIN stock_batches b ON b.id = batch_id,
+      FROM ${rowsAsTable('given', moves.map(withAllParts), MOVE_TYPES, { isUnseen: moves.length <= FEW_MOVES })}
+      JOIN stock_batches b ON b.id = batch_id,
         LATERAL (SELECT delta::bigint * pack_size + loose_delta AS units) counted
       GROUP BY batch_id
     ), moved AS (
