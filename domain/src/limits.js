@@ -20,7 +20,7 @@ export const LIMITS = {
   cartLines: 200,
   quantity: 99999,
   messageLength: 4000,
-  statementPdfLines: 1000,
+  statementPdfLines: 500,
   analyticsDays: 1100,
   socketsPerPerson: 10,
   socketFrameBytes: 16 * 1024,
