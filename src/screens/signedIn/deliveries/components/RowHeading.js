@@ -4,7 +4,7 @@ import { hasLots } from '@ambervial/domain/products/kinds';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, IconButton, Row, Text, ToolButton } from '../../../../components';
+import { Banner, Button, IconButton, Panes, Row, Text, ToolButton } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import LineHeading from '../../products/components/LineHeading';
