@@ -8,11 +8,11 @@ import { todayCard } from './support/shopping.js';
 
 const RECEIVED = 'You received Paracetamol 500 mg';
 
-const openAfterSupply = async (openTablet, { packSize, medicineNames }) => {
+const openAfterSupply = async (openTablet, { packSize, medicineNames, ...details }) => {
   const [pharmacy, patient] = [await createPharmacy(), await createPerson()];
   const product = await createProduct(pharmacy, { packSize });
   for (const name of medicineNames) {
-    await addMedicine(patient, { name, strength: null, productId: product.id });
+    await addMedicine(patient, { name, strength: null, productId: product.id, ...details });
   }
   await supplyProduct(pharmacy, patient, product);
   return openTablet(patient);
@@ -29,6 +29,21 @@ test('a box with no pack size asks how much it holds, and suggests no amount', a
   await fillIn(page, { 'Amount received': 32 });
   await press(page, 'Add to stock');
   await expect(todayCard(page, 'Panadol is topped up')).toContainText('32 tablets added');
+});
+
+test('a refill of what is not counted asks for no amount, and speaks of the discard date', async ({
+  openTablet,
+}) => {
+  const page = await openAfterSupply(openTablet, {
+    packSize: 1,
+    medicineNames: ['Panadol'],
+    stockCount: null,
+    discardOn: '2099-01-01',
+  });
+
+  await expect(todayCard(page, RECEIVED)).toContainText('give it a new discard date');
+  await press(todayCard(page, RECEIVED), 'Done');
+  await expect(todayCard(page, RECEIVED)).toBeHidden();
 });
 
 test('of two medicines that are the same product, either can take the supply', async ({
