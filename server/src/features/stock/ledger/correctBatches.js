@@ -34,9 +34,12 @@ const correctQuantity = async (staff, { originId, product }, { qty }, cause) => 
 
 const correctCost = async (staff, { originId }, { value, costPrice }, cause) => {
   const batches = await readSameGoods(originId);
-  const [{ bookedQty, costPrice: before }] = batches;
+  const [{ bookedQty, bookedPacks, costPrice: before }] = batches;
   const exact = value && bookedQty > 0 ? Big(value).div(bookedQty) : Big(costPrice ?? before);
-  const total = value ? Big(value).minus(bookedValueOf(batches)) : undefined;
+  // A batch that only a stocktake found has no booking to add up to.
+  const worth =
+    value ?? (bookedPacks > 0 ? exact.times(bookedPacks).round(COST_PLACES) : undefined);
+  const total = worth && Big(worth).minus(bookedValueOf(batches));
   if (exact.round(COST_PLACES).eq(before) && (!total || total.eq(0))) {
     return;
   }

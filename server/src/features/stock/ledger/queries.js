@@ -107,12 +107,14 @@ export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at 
 
 /**
  * The batch that goods were first booked as, and then its offshoots at other branches. Each has what was booked into it,
- * and its `goneUnits`: those that it has sold, lost or sent back, or that are on their way to another branch.
+ * where `bookedPacks` counts loose units as parts of a pack.
+ * Its `goneUnits` are those that it has sold, lost or sent back, or that are on their way to another branch.
  */
 export const readSameGoods = originId =>
   queryRows(sql`
     SELECT b.*, history.* FROM stock_batches b, LATERAL (
       SELECT coalesce(sum(delta) FILTER (WHERE is_booking), 0)::int AS booked_qty,
+        sum(delta + coalesce(loose_delta::numeric / m.pack_size, 0)) FILTER (WHERE is_booking) AS booked_packs,
         coalesce(sum(m.value) FILTER (WHERE is_booking), 0) AS booked_value,
         greatest(-sum(delta::bigint * b.pack_size + loose_delta)
           FILTER (WHERE NOT is_booking AND (reason <> 'transfer' OR t.status = 'sent')), 0)::float8 AS gone_units
