@@ -20,14 +20,14 @@ export const notesSection = ({ count, rows }, { t, format, valueWithUnit, pulseO
     : [
         heading(t('summary.notes.title')),
         ruledTable({
-          widths: [85, 165, 245],
+          widths: [85, 165, 233],
           rows: rows.map(reading => [
             (reading.untimed ? format.date : format.dateTime)(reading.takenAt),
             [
               `${t(`health.type.${reading.type}`)} ${valueWithUnit(reading)}`,
               pulseOrMeal(reading),
             ].filter(Boolean),
-            reading.note,
+            reading.note.replace(/\s+/g, ' '),
           ]),
         }),
         count > rows.length
