@@ -90,6 +90,22 @@ test('a later sync takes over what a file brought, and no day’s steps count tw
   );
 });
 
+test('a synced total stands for the hours that a file gave of its day', async () => {
+  const person = await createParisian();
+  await importReadings(person, csv('Date,Steps', '2026-03-02 09:00,3000', '2026-03-02 17:00,4000'));
+  const total = async () =>
+    (await person.get('/measurements/long-trend?type=steps')).trend.highest.value1;
+  assert.equal(await total(), 7000);
+
+  await sync(person, {
+    type: 'steps',
+    value1: 7200,
+    externalId: 'steps:2026-03-02',
+    takenAt: '2026-03-02T11:00:00Z',
+  });
+  assert.equal(await total(), 7200);
+});
+
 test('the export changes nothing when imported, and brings everything to another account', async () => {
   const [person, other] = [await createParisian(), await createParisian()];
   // The second time that the clocks showed 02:30 on that night.

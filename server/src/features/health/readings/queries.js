@@ -1,4 +1,4 @@
-import { UNIT_SIZES } from '@ambervial/domain/health/measurementTypes';
+import { MEASUREMENTS, UNIT_SIZES } from '@ambervial/domain/health/measurementTypes';
 import { queryRows, sql, when } from '../../../db/query.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
@@ -21,6 +21,13 @@ const withRanges = day => ({
   evening: asRange(day.evening),
 });
 
+// A synced total already holds the steps or minutes that a file gave for parts of its day.
+const hasSyncedTotal = (profileId, types) => sql`
+  t.type = ANY(${types.filter(type => MEASUREMENTS[type].addsUp)}::text[]) AND EXISTS (
+    SELECT FROM measurements
+    WHERE profile_id = ${profileId} AND type = t.type AND taken_at >= d.start AND taken_at < d.end
+      AND starts_with(external_id, t.type || ':'))`;
+
 /** Totals the readings of each type on each day `{date, start, end, morning, evening}`, in the type's base unit. */
 export const insertDayTotals = (profileId, types, days) =>
   queryRows(sql`
@@ -40,7 +47,8 @@ export const insertDayTotals = (profileId, types, days) =>
             WHEN type = 'bp' AND NOT untimed AND taken_at <@ d.evening THEN 'evening'
             ELSE coalesce(meal, 'other') END AS name
           FROM measurements
-          WHERE profile_id = ${profileId} AND type = t.type AND taken_at >= d.start AND taken_at < d.end) readings
+          WHERE profile_id = ${profileId} AND type = t.type AND taken_at >= d.start AND taken_at < d.end
+            AND NOT (import_id IS NOT NULL AND ${hasSyncedTotal(profileId, types)})) readings
         GROUP BY name) grouped
       HAVING count(*) > 0) totals`);
 
