@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@ambervial/domain/time';
 import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
-import { advancePurchaseOrder } from '../../../server/src/features/purchasing/purchaseOrders/advancePurchaseOrder.js';
 import { bookReceipt } from '../../../server/src/features/purchasing/deliveries/bookDelivery.js';
+import { advancePurchaseOrder } from '../../../server/src/features/purchasing/purchaseOrders/advancePurchaseOrder.js';
 import { createPurchaseOrder } from '../../../server/src/features/purchasing/purchaseOrders/savePurchaseOrder.js';
 
 const ORDERS = [
