@@ -1,6 +1,17 @@
 import { createPharmacy } from '../server/test/support/people.js';
+import { recall } from '../server/test/support/stock.js';
 import { openAccount } from '../server/test/support/suppliers.js';
-import { button, choose, dialog, field, fillIn, openTab, press, words } from './support/actions.js';
+import {
+  button,
+  choose,
+  dialog,
+  field,
+  fillIn,
+  openTab,
+  press,
+  tapQuickly,
+  words,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 test('a supplier is added and edited, and typed text is not lost without a question', async ({
@@ -89,4 +100,20 @@ test('an archived supplier is not offered for an order until it is restored', as
   await press(page, 'Restore');
   await press(page, 'New order');
   await expect(button(page, 'Supplier: Northline Wholesale')).toBeVisible();
+});
+
+test('a recalled batch is sent back from Inventory, whole and to the supplier that brought it', async ({
+  openTablet,
+}) => {
+  const { inventory, pharmacist, buy, owed } = await openAccount();
+  await recall(pharmacist, (await buy()).lines[0]);
+  const page = await openTablet(inventory);
+  await press(page, /^D1/);
+  await press(page, 'Send back');
+
+  await expect(field(page, 'Quantity')).toHaveValue('10');
+  await choose(page, 'Recalled');
+  await tapQuickly(button(page, 'Send back'));
+  await expect(button(page, /^Credit note 1/)).toBeVisible();
+  expect(await owed()).toBe('0.00');
 });
