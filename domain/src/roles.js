@@ -6,6 +6,8 @@ const STOCK_ROLES = ['inventory', 'procurement'];
 const ACCESS = {
   pos: { write: ['pharmacist', 'cashier', 'admin'] },
   orders: { write: ['pharmacist', 'cashier', 'admin'] },
+  patients: { write: ['pharmacist'], read: ['admin'] },
+  patientLookup: { write: ['pharmacist', 'cashier', 'admin'] },
   review: { write: ['pharmacist'], read: ['admin'] },
   inventory: { write: [...STOCK_ROLES, 'admin'], read: ['pharmacist'] },
   quarantine: { write: ['pharmacist', 'admin'] },

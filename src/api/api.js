@@ -19,6 +19,7 @@ export const TAGS = [
   'notice',
   'stockAlert',
   'order',
+  'patient',
   'message',
   'sale',
   'finance',

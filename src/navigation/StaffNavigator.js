@@ -6,6 +6,7 @@ import financeScreens from '../screens/signedIn/finance/screens';
 import inventoryScreens from '../screens/signedIn/inventory/screens';
 import messagingScreens from '../screens/signedIn/messaging/screens';
 import orderQueueScreens from '../screens/signedIn/orderQueue/screens';
+import patientScreens from '../screens/signedIn/patients/screens';
 import posScreens from '../screens/signedIn/pos/screens';
 import procurementScreens from '../screens/signedIn/procurement/screens';
 import productScreens from '../screens/signedIn/products/screens';
@@ -19,6 +20,7 @@ import { STAFF_SECTIONS } from './sections';
 
 const SCREENS = {
   ...posScreens,
+  ...patientScreens,
   ...reviewScreens,
   ...orderQueueScreens,
   ...inventoryScreens,

@@ -10,6 +10,7 @@ export const PERSONAL_SECTIONS = [
 
 export const STAFF_SECTIONS = [
   { name: 'Pos', icon: 'cash-register', modules: ['pos'] },
+  { name: 'Patients', icon: 'account-heart', modules: ['patients'] },
   { name: 'Review', icon: 'clipboard-check', modules: ['review'] },
   { name: 'OrderQueue', icon: 'shopping', modules: ['orders'] },
   { name: 'Inventory', icon: 'archive', modules: ['inventory'] },

@@ -2,6 +2,7 @@
 export const AUDIT_TOPICS = {
   sales: ['sale'],
   orders: ['order', 'prescription'],
+  patients: ['patient'],
   stock: [
     'product',
     'productImport',

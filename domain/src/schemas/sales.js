@@ -44,6 +44,7 @@ export const saleSchema = z
       .max(LIMITS.bulkItems)
       .default([]),
     orderId: optional(id),
+    patientId: optional(id),
     discount: optional(amount),
     discountPercent: optional(percent),
     expectedTotal: optional(amount),

@@ -1,4 +1,5 @@
 import { afterCommit } from '../db/connection.js';
+import { Order, Sale } from '../db/models/index.js';
 import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
@@ -8,6 +9,7 @@ import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/dayTotals.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
+import { followMerge } from './patients/records/mergePatients.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
 import { publishStock } from './stock/ledger/publishStock.js';
 import { followStockKeeping } from './stock/ledger/stockKeeping.js';
@@ -27,6 +29,11 @@ handleFacts({
     ({ branch }) => publishStock(branch.id),
     // An order is locked before its products, so this waits until the products are free.
     ({ branch, productIds }) => afterCommit(() => reworkOrders(branch, productIds)),
+  ],
+  patientsMerged: [
+    // Orders go first, since one that is being handed over is about to make a sale.
+    followMerge(Order),
+    followMerge(Sale),
   ],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
   orderCompleted: [({ order, lines }) => recordTopUps(order, lines)],

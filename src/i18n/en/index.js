@@ -11,6 +11,7 @@ import inventoryMessages from '@ambervial/domain/messages/en/inventory.json';
 import medicinesMessages from '@ambervial/domain/messages/en/medicines.json';
 import messagingMessages from '@ambervial/domain/messages/en/messaging.json';
 import ordersMessages from '@ambervial/domain/messages/en/orders.json';
+import patientsMessages from '@ambervial/domain/messages/en/patients.json';
 import pricesMessages from '@ambervial/domain/messages/en/prices.json';
 import procurementMessages from '@ambervial/domain/messages/en/procurement.json';
 import productsMessages from '@ambervial/domain/messages/en/products.json';
@@ -39,6 +40,7 @@ import medicines from './medicines.json';
 import messaging from './messaging.json';
 import orderQueue from './orderQueue.json';
 import orders from './orders.json';
+import patients from './patients.json';
 import pos from './pos.json';
 import prices from './prices.json';
 import procurement from './procurement.json';
@@ -68,6 +70,7 @@ export default [
     medicines: medicinesMessages,
     messaging: messagingMessages,
     orders: ordersMessages,
+    patients: patientsMessages,
     prices: pricesMessages,
     procurement: procurementMessages,
     products: productsMessages,
@@ -98,6 +101,7 @@ export default [
     messaging,
     orderQueue,
     orders,
+    patients,
     pos,
     prices,
     procurement,

@@ -49,6 +49,10 @@ export { MeasurementDay } from './health/MeasurementDay.js';
 export { MeasurementImport } from './health/MeasurementImport.js';
 export { Medicine } from './health/Medicine.js';
 
+export { MergedPatient } from './patients/MergedPatient.js';
+export { Patient } from './patients/Patient.js';
+export { PatientWord } from './patients/PatientWord.js';
+
 export { DailyPayment } from './sales/DailyPayment.js';
 export { DailyProductSale } from './sales/DailyProductSale.js';
 export { DailySale } from './sales/DailySale.js';

@@ -20,7 +20,7 @@ const showDetail = (name, value, t, format) => {
 };
 
 /** An audit entry as a sentence. A detail's name says how it is shown. */
-export const describeAudit = ({ action, actorName, details }, t, format) => {
+export const describeAudit = ({ action, actorName, patientName, details }, t, format) => {
   const shown = Object.entries(details).map(([name, value]) => [
     name,
     showDetail(name, value, t, format),
@@ -30,5 +30,6 @@ export const describeAudit = ({ action, actorName, details }, t, format) => {
     ...(details.looseQty > 0 && { qty: describeQuantity(details, t) }),
     ...(details.batchNo === null && { context: 'noLot' }),
     actor: actorName,
+    patient: patientName ?? t('patients.erasedPatient'),
   });
 };

@@ -6,6 +6,7 @@ import useLatestCallback from 'use-latest-callback';
 import { BranchPicker, ToolButton } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
 import { useStrayScans } from '../../../hooks/useStrayScans';
+import PatientPicker from '../patients/components/PatientPicker';
 import BranchCheckBadge from './components/BranchCheckBadge';
 import BranchCheckBanner from './components/BranchCheckBanner';
 import CartLines from './components/CartLines';
@@ -25,10 +26,12 @@ import { useCartFact } from './useOpenCart';
 import { useProductAdder } from './useProductAdder';
 import { useSaleSender } from './useSaleSender';
 import { useSignOff } from './useSignOff';
+import { useTill } from './useTill';
 
 const PosScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const till = useTill();
   const cartId = useCartFact(cart => cart?.id);
   const hasLines = useCartFact(cart => cart?.lines.length > 0);
   const sentPayments = useCartFact(cart => cart?.sentPayments);
@@ -140,7 +143,11 @@ const PosScreen = ({ navigation, route }) => {
       }
       summary={
         hasCart && (
-          <CartSummary isUnanswered={isUnanswered} onDiscount={() => openDialog('discount')} />
+          <CartSummary
+            isUnanswered={isUnanswered}
+            onDiscount={() => openDialog('discount')}
+            onChoosePatient={() => openDialog('patient')}
+          />
         )
       }
       chargeButton={
@@ -150,6 +157,9 @@ const PosScreen = ({ navigation, route }) => {
       }
     >
       {dialog?.name === 'discount' && <DiscountDialog onScan={scan} onClose={closeDialog} />}
+      {dialog?.name === 'patient' && (
+        <PatientPicker onPick={till.setPatient} onClose={closeDialog} />
+      )}
       {dialog?.name === 'loose' && (
         <LooseDialog line={dialog.line} onScan={scan} onClose={closeDialog} />
       )}

@@ -16,9 +16,10 @@ const SIGN_OFF_REFUSAL = /^sales\.(needsApproval|needsReference|notAnApprover|wr
 const isUnsold = (cart, { status }) =>
   REFUSALS.includes(status) || (!cart.sentPayments && status < 500);
 
-const saleOf = ({ id, branchId, order, lines }) => ({
+const saleOf = ({ id, branchId, order, patient, lines }) => ({
   id,
   branchId,
+  patientId: patient?.id,
   ...(order ? { orderId: order.id } : { lines: lines.map(askedFor) }),
   scanned: lines.flatMap(line =>
     packsOf(line).map(pack => ({ ...pack, productId: line.productId })),

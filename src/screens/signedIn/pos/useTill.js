@@ -36,6 +36,11 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
   },
   setMethod: method =>
     dispatch(cartChanged({ id: selectOpenCart(getState(), branchId).id, method })),
+  // A cart is stored on the tablet, so it keeps no more of a record than the name.
+  setPatient: ({ id, fullName }) =>
+    dispatch(
+      cartChanged({ id: selectOpenCart(getState(), branchId).id, patient: { id, fullName } }),
+    ),
   openOrder: order => {
     const { id, number } = order;
     const cart =

@@ -7,6 +7,7 @@ export const Sale = defineModel('Sale', {
   receiptNo: required(DataTypes.INTEGER),
   cashierId: required(DataTypes.UUID),
   customerId: optional(DataTypes.UUID),
+  patientId: optional(DataTypes.UUID),
   orderId: optional(DataTypes.UUID),
   subtotal: required(DataTypes.DECIMAL),
   discount: required(DataTypes.DECIMAL),
@@ -34,6 +35,7 @@ Sale.associate = ({
   Branch,
   Membership,
   Order,
+  Patient,
   Payment,
   Profile,
   Refund,
@@ -43,6 +45,7 @@ Sale.associate = ({
   Sale.belongsTo(Branch, { as: 'branch' });
   Sale.belongsTo(Membership, { as: 'cashier' });
   Sale.belongsTo(Profile, { as: 'customer' });
+  Sale.belongsTo(Patient, { as: 'patient' });
   Sale.belongsTo(Order, { as: 'order' });
   Sale.hasMany(SaleLine, { as: 'items', foreignKey: 'saleId' });
   Sale.hasMany(Payment, { as: 'payments', foreignKey: 'saleId' });

@@ -7,7 +7,7 @@ const staffColumn = membershipId => sql`, (
     'tenantId', m.tenant_id, 'branchId', m.branch_id,
     'tenant', (
       SELECT json_build_object(
-        'id', t.id, 'name', t.name, 'currency', t.currency, 'deliveryEnabled', t.delivery_enabled,
+        'id', t.id, 'name', t.name, 'country', t.country, 'currency', t.currency, 'deliveryEnabled', t.delivery_enabled,
         'locationSecurity', t.location_security, 'discountLimitPercent', t.discount_limit_percent::text)
       FROM tenants t WHERE t.id = m.tenant_id),
     'branches', (

@@ -2,13 +2,25 @@ import { AUDIT_TOPICS } from '@ambervial/domain/admin/auditTopics';
 import { branchOf } from '@ambervial/domain/branchReach';
 import { findPage } from '../../../db/findPage.js';
 import { inPeriod } from '../../../db/inPeriod.js';
-import { AuditLog } from '../../../db/models/index.js';
+import { AuditLog, MergedPatient, Patient } from '../../../db/models/index.js';
 import { withinReach } from '../staff/reach.js';
 
-const withNames = entry => ({
+// The log stores no patient's name, so a record that was erased has none.
+const patientNamesIn = async entries => {
+  const id = entries.filter(({ entity }) => entity === 'patient').map(entry => entry.entityId);
+  const attributes = ['id', 'fullName'];
+  const [patients, merged] = await Promise.all([
+    Patient.findAll({ attributes, where: { id } }),
+    MergedPatient.findAll({ where: { id }, include: { association: 'patient', attributes } }),
+  ]);
+  return new Map([...patients, ...merged].map(row => [row.id, (row.patient ?? row).fullName]));
+};
+
+const withNames = (entry, patientNames) => ({
   ...entry.get(),
   actorName: entry.actor.nameAt(entry.at),
   branchName: entry.branch?.name ?? null,
+  patientName: patientNames.get(entry.entityId) ?? null,
 });
 
 export const listAuditLogs = async (
@@ -39,5 +51,6 @@ export const listAuditLogs = async (
     },
     page,
   );
-  return { items: items.map(withNames), nextCursor };
+  const patientNames = await patientNamesIn(items);
+  return { items: items.map(entry => withNames(entry, patientNames)), nextCursor };
 };

@@ -8,5 +8,6 @@ export const auditEntryReply = z
     details: z.record(z.string(), z.unknown()),
     actorName: z.string(),
     branchName: z.string().nullable(),
+    patientName: z.string().nullable(),
   })
   .meta({ id: 'AuditEntry' });

@@ -1,5 +1,6 @@
 import { branchesOf, branchIdsOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
+import { roleCan } from '@ambervial/domain/roles';
 import { Sale, SaleAllocation } from '../../../db/models/index.js';
 import { readZoneHistory } from '../../pharmacy/branches/zoneHistory.js';
 import { presentSale } from './presentSale.js';
@@ -20,11 +21,19 @@ export const findSale = async (staff, id) => {
   const sale = found(
     await Sale.scope('itemised').findOne({
       where: { id, branchId: branchIdsOf(staff) },
-      include: [{ association: 'cashier', include: 'formerNames' }],
+      include: [
+        { association: 'cashier', include: 'formerNames' },
+        { association: 'patient', attributes: ['fullName'] },
+      ],
     }),
   );
+  const patient = roleCan(staff.role, 'read', 'patientLookup') ? sale.patient : null;
   return presentSale(
-    { ...sale.get({ plain: true }), allocations: await findAllocations(id) },
+    {
+      ...sale.get({ plain: true }),
+      patientName: patient?.fullName ?? null,
+      allocations: await findAllocations(id),
+    },
     {
       cashierName: sale.cashier.nameAt(sale.at),
       zoneAt: await readZoneHistory(branchesOf(staff, sale.branchId)),

@@ -37,6 +37,8 @@ export const saleReply = z
   .object({
     ...saleFields,
     cashierName: z.string(),
+    ...fieldsOf(Sale, 'patientId'),
+    patientName: z.string().nullable().meta({ description: 'For counter staff only' }),
     items: z.array(
       z.object(
         fieldsOf(

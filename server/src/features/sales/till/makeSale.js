@@ -9,12 +9,14 @@ import { quantitiesByProduct } from '@ambervial/domain/stock/quantity';
 import Big from 'big.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { auditAll } from '../../identity/audit/audit.js';
+import { lockPatient } from '../../patients/records/findPatient.js';
 import { takeLockedStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 import { approverOf, colleagueFor } from '../approvals/approvers.js';
 import { checkPacks } from '../packChecks/checkPacks.js';
 import { findSale } from '../receipts/findSale.js';
 import { cartLines } from './cartLines.js';
+import { patientOfSale } from './patientOfSale.js';
 import { recordSale } from './recordSale.js';
 
 const AUDITED_AS = {
@@ -53,7 +55,9 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
   const { id, orderId, scanned, discountPercent, prescriptionRef } = request;
   const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
 
+  const chosen = request.patientId && (await lockPatient(staff, request.patientId));
   const handedOver = await handOver?.(branch);
+  const patient = await patientOfSale(staff, { chosen, order: handedOver?.order });
   const wanted = quantitiesByProduct(handedOver?.lines ?? request.lines);
   const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
   const lines = handedOver?.lines ?? cartLines(wanted, stock, currency);
@@ -86,6 +90,8 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
     priced,
     allocations,
     customerId: handedOver?.order.profileId,
+    patientId: patient?.id,
+    patientName: patient?.fullName,
     verifiedLocation: locationSecurity,
   });
   await auditApprovals(staff, sale, approvals);
@@ -100,11 +106,12 @@ export const makeSale = async (staff, request, handOver) => {
   const { id, lines, orderId, discount, discountPercent, payments } = request;
   const branch = branchOf(staff, request.branchId);
   const asked = lines?.map(askedFor);
+  const sameAs = [branch.id, asked, orderId, discount ?? '0', discountPercent ?? '0', payments];
   const colleague = await colleagueFor(staff, branch, request);
 
   return createOnce({
     id,
-    sameAs: [branch.id, asked, orderId, discount ?? '0', discountPercent ?? '0', payments],
+    sameAs: sameAs.concat(request.patientId ?? []),
     find: () => findSale(staff, id),
     create: () => sell(staff, branch, request, { colleague, handOver }),
   });

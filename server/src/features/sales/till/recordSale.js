@@ -42,6 +42,7 @@ export const recordSale = async (staff, branch, details) => {
     receiptNo,
     cashierId: staff.id,
     customerId: details.customerId ?? null,
+    patientId: details.patientId ?? null,
     orderId: details.orderId ?? null,
     ...totals,
     cost: costOf(allocations),
@@ -61,7 +62,14 @@ export const recordSale = async (staff, branch, details) => {
   await addSaleToTotals(sale, items, payments);
 
   return presentSale(
-    { ...sale, items, allocations, payments, refunds: [] },
+    {
+      ...sale,
+      patientName: details.patientName ?? null,
+      items,
+      allocations,
+      payments,
+      refunds: [],
+    },
     { cashierName: staff.name, zoneAt: () => branch.timeZone },
   );
 };

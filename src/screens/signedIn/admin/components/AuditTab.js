@@ -27,6 +27,7 @@ import { describeAudit } from '../describeAudit';
 const ICONS = {
   sales: 'cash-register',
   orders: 'shopping',
+  patients: 'account-heart',
   stock: 'archive',
   purchasing: 'truck',
   finance: 'wallet',

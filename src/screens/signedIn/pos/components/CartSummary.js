@@ -16,9 +16,10 @@ import { useLayout } from '../../../../hooks/useLayout';
 import { useMethodOptions } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
+import CartPatient from './CartPatient';
 import PaymentRow from './PaymentRow';
 
-const CartSummary = ({ isUnanswered, onDiscount }) => {
+const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
@@ -34,6 +35,7 @@ const CartSummary = ({ isUnanswered, onDiscount }) => {
   return (
     <Column gap={2}>
       <Column gap={0}>
+        {cart.patient && <CartPatient cart={cart} disabled={isUnanswered} />}
         {hasDiscount && (
           <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
         )}
@@ -49,6 +51,14 @@ const CartSummary = ({ isUnanswered, onDiscount }) => {
             <Badge
               tone="caution"
               label={t('pos.discount.lapsed', { amount: format.money(cart.discount) })}
+            />
+          )}
+          {!cart.order && !cart.patient && (
+            <Button
+              kind="link"
+              label={t('patients.sale.add')}
+              disabled={isUnanswered}
+              onPress={onChoosePatient}
             />
           )}
         </Row>

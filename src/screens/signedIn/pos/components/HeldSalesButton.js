@@ -44,6 +44,7 @@ const HeldSalesButton = () => {
                       ? t('pos.cart.order', { number: cart.order.number })
                       : format.recent(cart.startedAt)
                   }
+                  subtitle={cart.patient && t('patients.sale.for', { name: cart.patient.fullName })}
                   trailing={<Text bold>{format.money(totalsOf(cart, tenant.currency).total)}</Text>}
                   onPress={() => resume(cart)}
                 >

@@ -19,6 +19,7 @@ const ReceiptView = ({ sale }) => {
       <Column gap={0.5}>
         <Text bold>{`${tenant.name} · ${name}`}</Text>
         <Text variant="secondary">{facts.join('\n')}</Text>
+        {sale.patientName && <Text>{t('patients.sale.for', { name: sale.patientName })}</Text>}
       </Column>
       {sections.map((rows, section) => (
         <Fragment key={section}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Column, Dialog, Divider, Icon, ListRow, Text } from '../../../../components';
 
 /** Asks the `question` of `useTwinCheck` for a form. `rowOf(twin)` gives a row's title and subtitle. */
-const TwinDialog = ({ form, twins, rowOf, onOpen, onAccept, onClose }) => {
+const TwinDialog = ({ form, title, twins, rowOf, onOpen, onAccept, onClose }) => {
   const { t } = useTranslation();
 
   const open = twin => {
@@ -18,7 +18,7 @@ const TwinDialog = ({ form, twins, rowOf, onOpen, onAccept, onClose }) => {
 
   return (
     <Dialog
-      title={t('common.twins.title')}
+      title={title ?? t('common.twins.title')}
       onClose={onClose}
       footer={
         <>

@@ -1,0 +1,42 @@
+import { findPage } from '../../../db/findPage.js';
+import { Sale } from '../../../db/models/index.js';
+import { openPatient } from './openPatient.js';
+
+const toVisit = sale => {
+  const { branch, items, refunds, ...visit } = sale.get({ plain: true });
+  const returned = (productId, count) =>
+    refunds
+      .flatMap(refund => refund.lines)
+      .filter(line => line.productId === productId)
+      .reduce((sum, line) => sum + line[count], 0);
+
+  return {
+    ...visit,
+    branchName: branch.name,
+    items: items.map(item => ({
+      ...item,
+      returnedQty: returned(item.productId, 'qty'),
+      returnedLooseQty: returned(item.productId, 'looseQty'),
+    })),
+  };
+};
+
+/** What a patient was handed at any branch, newest first. An order or a dispensing ends in a sale too. */
+export const readHistory = async (staff, id, page) => {
+  const patient = await openPatient(staff, id);
+  const { items, nextCursor } = await findPage(
+    Sale,
+    {
+      where: { patientId: patient.id },
+      include: [
+        { association: 'branch', attributes: ['name'] },
+        { association: 'items', separate: true, order: ['position'] },
+        { association: 'refunds', separate: true, include: ['lines'] },
+      ],
+      order: ['at', 'id'],
+      descending: true,
+    },
+    page,
+  );
+  return { items: items.map(toVisit), nextCursor };
+};

@@ -1,0 +1,18 @@
+import { roleCan } from '@ambervial/domain/roles';
+import { findPatient } from './findPatient.js';
+import { openPatient } from './openPatient.js';
+
+const readsRecords = staff => roleCan(staff.role, 'read', 'patients');
+
+/** As much of a record's plain values as the role may see. */
+export const shownTo = (staff, { id, fullName, phone, ...record }) => ({
+  id,
+  fullName,
+  phone,
+  ...(readsRecords(staff) && { ...record, usesApp: Boolean(record.profileId) }),
+});
+
+export const readPatient = async (staff, id) => {
+  const patient = await (readsRecords(staff) ? openPatient : findPatient)(staff, id);
+  return shownTo(staff, patient.get());
+};

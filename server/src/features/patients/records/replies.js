@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { Patient, Sale, SaleLine } from '../../../db/models/index.js';
+import { fieldsOf } from '../../../http/replies.js';
+
+const nameAndPhone = z.object(fieldsOf(Patient, 'id fullName phone'));
+
+const leftOutForCashiers = shape => z.object(shape).partial().shape;
+
+// A list is not audited, so it holds nothing clinical for anyone.
+export const listedPatient = nameAndPhone
+  .extend(leftOutForCashiers({ ...fieldsOf(Patient, 'dob sex address'), usesApp: z.boolean() }))
+  .meta({ id: 'ListedPatient' });
+
+export const patientReply = listedPatient
+  .extend(
+    leftOutForCashiers(fieldsOf(Patient, 'profileId language allergies notes version createdAt')),
+  )
+  .meta({ id: 'Patient' });
+
+export const visitReply = z
+  .object({
+    ...fieldsOf(Sale, 'id branchId receiptNo orderId businessDate at'),
+    branchName: z.string(),
+    items: z.array(
+      z.object({
+        ...fieldsOf(SaleLine, 'productId name qty looseQty packSize'),
+        returnedQty: z.int(),
+        returnedLooseQty: z.int(),
+      }),
+    ),
+  })
+  .meta({ id: 'PatientVisit' });

@@ -1,0 +1,3 @@
+import PatientsScreen from './PatientsScreen';
+
+export default { Patients: PatientsScreen };
