@@ -71,6 +71,7 @@ export default [
     name: 'Staff',
     sections: [
       'Pos',
+      'Patients',
       'Review',
       'OrderQueue',
       'Inventory',

@@ -7,7 +7,9 @@ export const Order = defineModel('Order', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),
   branchId: required(DataTypes.UUID),
+  // The account that sees the order, and the record of whoever the medicine is for.
   profileId: optional(DataTypes.UUID),
+  patientId: optional(DataTypes.UUID),
   number: optional(DataTypes.INTEGER),
   status: required(DataTypes.TEXT, 'draft'),
   version: required(DataTypes.INTEGER, 1),
@@ -33,6 +35,7 @@ Order.associate = models => {
   Order.belongsTo(models.Tenant, { as: 'tenant' });
   Order.belongsTo(models.Branch, { as: 'branch' });
   Order.belongsTo(models.Profile, { as: 'profile' });
+  Order.belongsTo(models.Patient, { as: 'patient' });
   Order.hasMany(models.OrderLine, { as: 'lines', foreignKey });
   Order.hasMany(models.OrderEvent, { as: 'timeline', foreignKey });
   Order.hasMany(models.PrescriptionPhoto, { as: 'prescriptions', foreignKey });

@@ -63,6 +63,7 @@ export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }
           lines,
           allocations,
           customerId: order.profileId,
+          patientId: order.patientId,
           verifiedLocation: false,
         });
       }),
