@@ -83,4 +83,7 @@ test('a product is sold loose and given more barcodes in the part of the form th
   await press(page, /^Product details/);
   await expect(field(page, 'Other barcodes')).toHaveValue('5012345678900, 042100007770');
   await expect(field(page, 'Loose price')).toHaveValue('0.35');
+  await field(page, 'Other barcodes').press('End');
+  await page.keyboard.type('4006381333931\n');
+  await expect(field(page, 'Other barcodes')).toHaveValue(/042100007770, 4006381333931/);
 });

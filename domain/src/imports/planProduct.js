@@ -33,7 +33,9 @@ const newProduct = (details, { defaults, newId }) => {
   if (field) {
     throw new Refusal('imports.neededForProduct', {}, { field });
   }
-  return { ...product, id: newId(), archived: false, batches: [], recalls: [] };
+  // Only its own row can say that a prescription medicine has no expiry.
+  const tracking = details.tracking ?? (product.rxRequired ? 'lot' : product.tracking);
+  return { ...product, tracking, id: newId(), archived: false, batches: [], recalls: [] };
 };
 
 /** A known product keeps its barcodes beside a new one, apart from a main one that the file gives to another product. */

@@ -61,9 +61,13 @@ test('a missing expiry does not make a medicine last for ever', async () => {
 
 test('a file without lots comes in by count, if that is chosen, and a later lot gets a note', async () => {
   const { inventory } = await createPharmacy();
-  await importFile(inventory, csv('name,price,rx,qty,cost', 'Crutch,30,no,2,18'), {
-    defaults: { tracking: 'count' },
-  });
+  await importFile(
+    inventory,
+    csv('name,price,rx,qty,cost', 'Crutch,30,no,2,18', 'Codeine,9,yes,2,3'),
+    {
+      defaults: { tracking: 'count' },
+    },
+  );
 
   assert.deepEqual(await listed(inventory, 'tracking', 'sellable'), ['count|2']);
 

@@ -1,9 +1,11 @@
 import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
 import { Column, Row, ScanButton, TextInput } from '../../../../components';
 
+const readyForNext = codes => codes.replace(/([^,\s])[,\s]*$/, '$1, ');
+
 /** Several barcodes with commas between them. A scan, by camera or by a scanner that types, adds one. */
 const BarcodesInput = ({ value, onChange, ...input }) => {
-  const readyForNext = value.replace(/(?<=[^,\s])[,\s]*$/, ', ');
+  const add = (code, codes = value) => onChange(readyForNext(codes) + barcodeIn(code));
 
   return (
     <Row gap={1} align="flex-start">
@@ -12,11 +14,14 @@ const BarcodesInput = ({ value, onChange, ...input }) => {
           {...input}
           kind="code"
           value={value}
+          submitBehavior="submit"
+          blurOnSubmit={false}
           onChange={onChange}
-          onSubmitEditing={() => onChange(readyForNext)}
+          onScan={add}
+          onSubmitEditing={({ nativeEvent }) => onChange(readyForNext(nativeEvent.text))}
         />
       </Column>
-      <ScanButton onScan={code => onChange(readyForNext + barcodeIn(code))} />
+      <ScanButton onScan={add} />
     </Row>
   );
 };
