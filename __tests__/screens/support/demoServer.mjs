@@ -37,6 +37,7 @@ const describeDemo = async () => {
       ['submitted', 'partially_received'].includes(status),
     ),
     delivery: await first(admin, `/deliveries${atBranch}`),
+    repricing: await first(admin, '/repricings'),
     stocktake: await admin.post('/stocktakes', { id: randomUUID(), branchId }),
     preview: await admin.post('/product-imports/preview', importForm(PRICE_LIST)),
     readingsPreview: await patient.post(

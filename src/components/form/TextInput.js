@@ -32,6 +32,7 @@ const TextInput = ({
   kind = 'text',
   icon,
   suffix,
+  onFocus,
   onBlur,
   ...props
 }) => {
@@ -39,6 +40,10 @@ const TextInput = ({
   const [hasFocus, setFocus] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
 
+  const enter = event => {
+    setFocus(true);
+    onFocus?.(event);
+  };
   const leave = () => {
     setFocus(false);
     onBlur?.();
@@ -52,7 +57,7 @@ const TextInput = ({
         aria-invalid={Boolean(error)}
         value={String(value ?? '')}
         onChangeText={onChange}
-        onFocus={() => setFocus(true)}
+        onFocus={enter}
         onBlur={leave}
         placeholderTextColor={colors.muted}
         style={[styles.input, kind === 'long' && styles.long]}
