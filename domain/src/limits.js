@@ -14,6 +14,8 @@ export const LIMITS = {
   pageSize: 200,
   importMegabytes: 20,
   importRows: 100000,
+  prescriptionItems: 30,
+  daysSupply: 730,
   prescriptionImages: 5,
   prescriptionMegabytes: 15,
   prescriptionMegapixels: 60,

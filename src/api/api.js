@@ -20,6 +20,7 @@ export const TAGS = [
   'stockAlert',
   'order',
   'patient',
+  'prescription',
   'message',
   'sale',
   'finance',

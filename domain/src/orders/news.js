@@ -4,6 +4,7 @@ const CUSTOMER_STEPS = ['submit', 'accept', 'cancel'];
 
 const isBadNews = (order, step, status) =>
   ['rejected', 'cancelled'].includes(status) ||
+  step === 'reduce' ||
   (step === 'review' && rejectedLines(order).length > 0);
 
 /** Whether the customer still has bad news to see after a step. Their own steps show that they have looked. */

@@ -18,11 +18,13 @@ export const ORDER_STEPS = {
   edit: { from: ['draft'] },
   share: { from: ['draft', ...OPEN_STATUSES] },
   submit: { from: ['draft'], to: ['submitted', 'in_review'] },
+  dispense: { from: [], to: ['ready'] },
   review: { from: ['in_review'], to: [...RESERVED, 'rejected'] },
   confirm: { from: ['submitted'], to: RESERVED },
   reject: { from: ['submitted'], to: ['rejected'] },
   accept: { from: ['partially_available'], to: ['ready'] },
   rework: { from: RESERVED, to: ['partially_available'] },
+  reduce: { from: ['ready'], to: ['ready', 'cancelled'] },
   repack: { from: ['ready'] },
   handOver: { from: ['ready'], only: 'pickup', to: ['completed'] },
   dispatch: { from: ['ready'], only: 'delivery', to: ['out_for_delivery'] },
@@ -30,6 +32,7 @@ export const ORDER_STEPS = {
   failDelivery: { from: ['out_for_delivery'], to: ['cancelled'] },
   cancel: { from: ['draft', ...UNDISPATCHED], to: ['cancelled'] },
   cancelByPharmacy: { from: UNDISPATCHED, to: ['cancelled'] },
+  withdraw: { from: UNDISPATCHED, to: ['cancelled'] },
   lapseOffer: { from: ['partially_available'], afterMs: 48 * HOUR_MS, to: ['cancelled'] },
   lapsePickup: { from: ['ready'], only: 'pickup', afterMs: 7 * DAY_MS, to: ['cancelled'] },
 };
@@ -37,6 +40,9 @@ export const ORDER_STEPS = {
 export const TIMED_STEPS = Object.keys(ORDER_STEPS).filter(step => ORDER_STEPS[step].afterMs);
 
 export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
+
+/** An order that staff made from prescriptions on file. */
+export const isDispensing = ({ dispenserId }) => Boolean(dispenserId);
 
 export const canTake = ({ status, fulfilment }, step) => {
   const { from, only = fulfilment } = ORDER_STEPS[step];

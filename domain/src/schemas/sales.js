@@ -26,6 +26,11 @@ const method = z.enum(PAYMENT_METHODS);
 
 const pack = z.object({ batchNo: optional(text(100)), expiry: optional(plainDate) });
 
+export const scannedPacksSchema = z
+  .array(pack.extend({ productId: id, qty: optional(quantity), looseQty: optional(quantity) }))
+  .max(LIMITS.bulkItems)
+  .default([]);
+
 export const paymentsSchema = z
   .array(z.object({ method, amount, paymentRef: optional(text(100)) }))
   .max(MOST_PAYMENTS);
@@ -39,10 +44,7 @@ export const saleSchema = z
     id,
     branchId: optional(id),
     lines: optional(quantityLines),
-    scanned: z
-      .array(pack.extend({ productId: id, qty: optional(quantity), looseQty: optional(quantity) }))
-      .max(LIMITS.bulkItems)
-      .default([]),
+    scanned: scannedPacksSchema,
     orderId: optional(id),
     patientId: optional(id),
     discount: optional(amount),

@@ -1,5 +1,5 @@
 import { afterCommit } from '../db/connection.js';
-import { Order, Sale } from '../db/models/index.js';
+import { Order, Prescription, Sale } from '../db/models/index.js';
 import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
@@ -8,6 +8,7 @@ import { applyRecallsToLot } from './care/recalls/applyRecallsToLot.js';
 import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/dayTotals.js';
+import { cancelWithdrawn } from './orders/dispensing/cancelWithdrawn.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
 import { followMerge } from './patients/records/mergePatients.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
@@ -34,7 +35,9 @@ handleFacts({
     // Orders go first, since one that is being handed over is about to make a sale.
     followMerge(Order),
     followMerge(Sale),
+    followMerge(Prescription),
   ],
+  itemsWithdrawn: [cancelWithdrawn],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
   orderCompleted: [({ order, lines }) => recordTopUps(order, lines)],
 });

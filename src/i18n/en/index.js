@@ -12,6 +12,7 @@ import medicinesMessages from '@ambervial/domain/messages/en/medicines.json';
 import messagingMessages from '@ambervial/domain/messages/en/messaging.json';
 import ordersMessages from '@ambervial/domain/messages/en/orders.json';
 import patientsMessages from '@ambervial/domain/messages/en/patients.json';
+import prescriptionsMessages from '@ambervial/domain/messages/en/prescriptions.json';
 import pricesMessages from '@ambervial/domain/messages/en/prices.json';
 import procurementMessages from '@ambervial/domain/messages/en/procurement.json';
 import productsMessages from '@ambervial/domain/messages/en/products.json';
@@ -71,6 +72,7 @@ export default [
     messaging: messagingMessages,
     orders: ordersMessages,
     patients: patientsMessages,
+    prescriptions: prescriptionsMessages,
     prices: pricesMessages,
     procurement: procurementMessages,
     products: productsMessages,

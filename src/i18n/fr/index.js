@@ -12,6 +12,7 @@ import medicinesMessages from '@ambervial/domain/messages/fr/medicines.json';
 import messagingMessages from '@ambervial/domain/messages/fr/messaging.json';
 import ordersMessages from '@ambervial/domain/messages/fr/orders.json';
 import patientsMessages from '@ambervial/domain/messages/fr/patients.json';
+import prescriptionsMessages from '@ambervial/domain/messages/fr/prescriptions.json';
 import pricesMessages from '@ambervial/domain/messages/fr/prices.json';
 import procurementMessages from '@ambervial/domain/messages/fr/procurement.json';
 import productsMessages from '@ambervial/domain/messages/fr/products.json';
@@ -71,6 +72,7 @@ export default [
     messaging: messagingMessages,
     orders: ordersMessages,
     patients: patientsMessages,
+    prescriptions: prescriptionsMessages,
     prices: pricesMessages,
     procurement: procurementMessages,
     products: productsMessages,

@@ -52,6 +52,8 @@ export { Medicine } from './health/Medicine.js';
 export { MergedPatient } from './patients/MergedPatient.js';
 export { Patient } from './patients/Patient.js';
 export { PatientWord } from './patients/PatientWord.js';
+export { Prescription } from './patients/Prescription.js';
+export { PrescriptionItem } from './patients/PrescriptionItem.js';
 
 export { DailyPayment } from './sales/DailyPayment.js';
 export { DailyProductSale } from './sales/DailyProductSale.js';

@@ -2,7 +2,7 @@ import { branchIdsOf } from '@ambervial/domain/branchReach';
 import { DataTypes, fn, Op } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
-/** A customer's order. It gets its `number` and `submittedAt` when it is sent. */
+/** A customer's order, or a dispensing, which has a `dispenserId`. It gets its `number` and `submittedAt` when it is sent. */
 export const Order = defineModel('Order', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),
@@ -10,6 +10,7 @@ export const Order = defineModel('Order', {
   // The account that sees the order, and the record of whoever the medicine is for.
   profileId: optional(DataTypes.UUID),
   patientId: optional(DataTypes.UUID),
+  dispenserId: optional(DataTypes.UUID),
   number: optional(DataTypes.INTEGER),
   status: required(DataTypes.TEXT, 'draft'),
   version: required(DataTypes.INTEGER, 1),
@@ -36,6 +37,7 @@ Order.associate = models => {
   Order.belongsTo(models.Branch, { as: 'branch' });
   Order.belongsTo(models.Profile, { as: 'profile' });
   Order.belongsTo(models.Patient, { as: 'patient' });
+  Order.belongsTo(models.Membership, { as: 'dispenser' });
   Order.hasMany(models.OrderLine, { as: 'lines', foreignKey });
   Order.hasMany(models.OrderEvent, { as: 'timeline', foreignKey });
   Order.hasMany(models.PrescriptionPhoto, { as: 'prescriptions', foreignKey });

@@ -31,6 +31,9 @@ export const OrderLine = defineModel('OrderLine', {
   substituteTaxRate: optional(DataTypes.DECIMAL),
   suppliedQty: required(DataTypes.INTEGER),
   suppliedLooseQty: required(DataTypes.INTEGER, 0),
+  prescriptionItemId: optional(DataTypes.UUID),
+  // The rest of a part supply that the patient did without. It counts as used.
+  forgoneUnits: required(DataTypes.INTEGER, 0),
 });
 
 /** The attributes that a list of orders shows. */
@@ -47,9 +50,10 @@ OrderLine.BRIEF = [
   'substituteLooseQty',
 ];
 
-OrderLine.associate = ({ Membership, Order, Product }) => {
+OrderLine.associate = ({ Membership, Order, PrescriptionItem, Product }) => {
   OrderLine.belongsTo(Order, { as: 'order' });
   OrderLine.belongsTo(Product, { as: 'product' });
+  OrderLine.belongsTo(PrescriptionItem, { as: 'prescriptionItem' });
   OrderLine.belongsTo(Membership, { as: 'reviewer' });
   OrderLine.belongsTo(Product, { as: 'substituteProduct' });
 };

@@ -1,13 +1,14 @@
 import { DataTypes, fn } from 'sequelize';
-import { defineModel, generated, required, uuidKey } from '../../defineModel.js';
+import { defineModel, generated, optional, required, uuidKey } from '../../defineModel.js';
 
-/** One page of the prescription that came with an order. */
+/** One page of a prescription: a customer's, on their order, or the pharmacy's, on file. */
 export const PrescriptionPhoto = defineModel(
   'PrescriptionPhoto',
   {
     id: uuidKey(),
-    orderId: required(DataTypes.UUID),
-    profileId: required(DataTypes.UUID),
+    orderId: optional(DataTypes.UUID),
+    profileId: optional(DataTypes.UUID),
+    prescriptionId: optional(DataTypes.UUID),
     image: required(DataTypes.BLOB),
     fingerprint: generated(DataTypes.BLOB),
     width: required(DataTypes.INTEGER),
@@ -17,7 +18,8 @@ export const PrescriptionPhoto = defineModel(
   { tableName: 'prescriptions', defaultScope: { attributes: { exclude: ['image'] } } },
 );
 
-PrescriptionPhoto.associate = ({ Order, Profile }) => {
+PrescriptionPhoto.associate = ({ Order, Prescription, Profile }) => {
+  PrescriptionPhoto.belongsTo(Prescription, { as: 'prescription' });
   PrescriptionPhoto.belongsTo(Order, { as: 'order' });
   PrescriptionPhoto.belongsTo(Profile, { as: 'profile' });
 };

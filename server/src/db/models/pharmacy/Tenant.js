@@ -12,6 +12,8 @@ export const Tenant = defineModel('Tenant', {
   programsEnabled: required(DataTypes.ARRAY(DataTypes.TEXT), []),
   discountLimitPercent: required(DataTypes.DECIMAL, 10),
   idleLockMinutes: required(DataTypes.INTEGER, 10),
+  prescriptionMonths: required(DataTypes.INTEGER, 6),
+  controlledPrescriptionDays: required(DataTypes.INTEGER, 28),
   approvedAt: optional(DataTypes.DATE),
   approvedName: optional(DataTypes.TEXT),
   publicName: generated(DataTypes.TEXT),

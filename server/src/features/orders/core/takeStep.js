@@ -18,6 +18,22 @@ const AUDITED_AS = {
   cancelByPharmacy: 'order.cancelled',
 };
 
+/** Puts the step that made `moved` of an order on its timeline, and tells whoever should hear of it. */
+export const recordStep = async (order, step, moved, { staff, reason }) => {
+  const { version, status, statusAt: at } = moved;
+  await OrderEvent.bulkCreate(
+    [{ orderId: order.id, version, at, step, status, reason, membershipId: staff?.id }],
+    { returning: false },
+  );
+  if (staff && AUDITED_AS[step]) {
+    await audit(staff, AUDITED_AS[step], order, { number: order.number });
+  }
+  await publishOrder(moved);
+  if (order.profileId) {
+    await mailCustomerLater(order, step, moved);
+  }
+};
+
 /** The only code that changes an order's status. The order is locked. */
 export const takeStep = async (order, step, { outcome, staff, reason } = {}) => {
   const status = statusAfter(order, step, outcome);
@@ -31,15 +47,6 @@ export const takeStep = async (order, step, { outcome, staff, reason } = {}) => 
     },
     { where: { id: order.id }, returning: true },
   );
-  await OrderEvent.create({
-    orderId: order.id,
-    version: moved.version,
-    at: moved.statusAt,
-    step,
-    status,
-    reason,
-    membershipId: staff?.id,
-  });
   if (status === 'ready') {
     await startBag(order.id);
   }
@@ -47,9 +54,5 @@ export const takeStep = async (order, step, { outcome, staff, reason } = {}) => 
     await releaseStock(order.id);
     await SharedHealthDetails.destroy({ where: { orderId: order.id } });
   }
-  if (staff && AUDITED_AS[step]) {
-    await audit(staff, AUDITED_AS[step], order, { number: order.number });
-  }
-  await publishOrder(moved);
-  await mailCustomerLater(order, step, moved);
+  await recordStep(order, step, moved, { staff, reason });
 };

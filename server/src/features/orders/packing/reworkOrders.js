@@ -1,6 +1,6 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { areSamePicks } from '@ambervial/domain/orders/heldLots';
-import { canTake } from '@ambervial/domain/orders/orderSteps';
+import { canTake, isDispensing } from '@ambervial/domain/orders/orderSteps';
 import { inTransaction } from '../../../db/connection.js';
 import { Reservation } from '../../../db/models/index.js';
 import { heldLotsOf } from '../../stock/ledger/reservations.js';
@@ -8,12 +8,14 @@ import { lockOrder } from '../core/lockOrder.js';
 import { publishOrder } from '../core/publishOrder.js';
 import { reserveOrder } from '../core/reserveOrder.js';
 import { takeStep } from '../core/takeStep.js';
+import { reduceDispensing } from '../dispensing/reduceDispensing.js';
 import { uncoveredOrderIds } from './uncoveredOrders.js';
 
 const rework = async order => {
   const before = await heldLotsOf(order.id);
-  if ((await reserveOrder(order)).fellShort) {
-    await takeStep(order, 'rework');
+  const { lines, fellShort } = await reserveOrder(order);
+  if (fellShort) {
+    await (isDispensing(order) ? reduceDispensing(order, lines) : takeStep(order, 'rework'));
   } else if (!areSamePicks(before, await heldLotsOf(order.id))) {
     await publishOrder(order);
   }

@@ -1,9 +1,10 @@
 import { found } from '@ambervial/domain/errors';
 import { roleCan } from '@ambervial/domain/roles';
 import { Op } from 'sequelize';
-import { Order, PrescriptionPhoto } from '../../../db/models/index.js';
+import { Order, Prescription, PrescriptionPhoto } from '../../../db/models/index.js';
 import { FileReply } from '../../../http/FileReply.js';
 import { audit } from '../../identity/audit/audit.js';
+import { auditPatient } from '../../patients/records/recordChange.js';
 
 const MOST_EARLIER_USES = 5;
 
@@ -45,15 +46,22 @@ export const photosOf = async (order, staff) => {
   return staff ? withEarlierUses(photos, order) : photos;
 };
 
-export const readPhotoImage = async ({ person, staff }, id) => {
-  const { image, order } = found(
-    await PrescriptionPhoto.unscoped().findByPk(id, {
-      include: { model: Order.visibleTo({ person, staff }), as: 'order', required: true },
-    }),
-  );
+const openOnOrder = async ({ person, staff }, { id, orderId }) => {
+  const { branchId, number } = found(await Order.visibleTo({ person, staff }).findByPk(orderId));
   if (staff) {
-    const { branchId, number } = order;
     await audit(staff, 'prescription.viewed', { id, branchId }, { number });
   }
-  return new FileReply({ name: 'prescription.jpg', content: image });
+};
+
+const openOnFile = async ({ staff }, { prescriptionId }) => {
+  const { patientId, issuedOn } = found(
+    staff && (await Prescription.ofTenant(staff).findByPk(prescriptionId)),
+  );
+  await auditPatient(staff, 'patient.photoViewed', { id: patientId }, { issueDate: issuedOn });
+};
+
+export const readPhotoImage = async (caller, id) => {
+  const photo = found(await PrescriptionPhoto.unscoped().findByPk(id));
+  await (photo.orderId ? openOnOrder : openOnFile)(caller, photo);
+  return new FileReply({ name: 'prescription.jpg', content: photo.image });
 };

@@ -7,28 +7,32 @@ import { withOrder } from '../core/lockOrder.js';
 import { cleanPhoto } from './cleanPhoto.js';
 import { findPhoto } from './readPhotos.js';
 
-export const addPhoto = async (person, orderId, { id, bytes }) => {
-  found(await Order.count({ where: { id: orderId, profileId: person.id } }));
+/** Stores an upload as a page of the row that `owner` names. `whileLocked(work)` runs the work under that row's lock. */
+export const storePhoto = async ({ id, bytes }, owner, whileLocked) => {
   // Slow, so it holds no connection or lock.
   const photo = await cleanPhoto(bytes);
 
   return createOnce({
     id,
-    sameAs: [orderId, hash('sha256', bytes)],
+    sameAs: [owner.orderId ?? owner.prescriptionId, hash('sha256', bytes)],
     find: () => findPhoto(id),
     create: () =>
-      withOrder({ person }, orderId, 'edit', async () => {
+      whileLocked(async () => {
         const limit = LIMITS.prescriptionImages;
-        if ((await PrescriptionPhoto.count({ where: { orderId } })) >= limit) {
+        if ((await PrescriptionPhoto.count({ where: owner })) >= limit) {
           throw new Refusal('orders.refusal.tooManyPages', { limit }, { field: 'image' });
         }
-        await PrescriptionPhoto.create(
-          { ...photo, id, orderId, profileId: person.id },
-          { returning: false },
-        );
+        await PrescriptionPhoto.create({ ...photo, ...owner, id }, { returning: false });
         return findPhoto(id);
       }),
   });
+};
+
+export const addPhoto = async (person, orderId, upload) => {
+  found(await Order.count({ where: { id: orderId, profileId: person.id } }));
+  return storePhoto(upload, { orderId, profileId: person.id }, work =>
+    withOrder({ person }, orderId, 'edit', work),
+  );
 };
 
 export const removePhoto = async (person, id) => {

@@ -23,6 +23,8 @@ export const searchOrders = async ({ tenantId, branchIds, statuses, number, name
   const isPrepared = !statuses && !number && !name;
   const ordersOf = branchId => sql`
     SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at,
+      o.patient_id, o.dispenser_id,
+      (SELECT json_build_object('fullName', full_name) FROM patients WHERE id = o.patient_id) AS patient,
       (SELECT json_build_object('fullName', full_name) FROM profiles WHERE id = o.profile_id) AS profile,
       (SELECT json_build_object('lastNumber', last_number, 'staffReadNumber', staff_read_number)
        FROM threads WHERE order_id = o.id) AS thread,

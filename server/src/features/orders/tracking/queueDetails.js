@@ -1,10 +1,15 @@
 import { needsRepack } from '@ambervial/domain/orders/heldLots';
+import { isDispensing } from '@ambervial/domain/orders/orderSteps';
 import { roleCan } from '@ambervial/domain/roles';
 import { unreadByBranch } from '@ambervial/domain/unreadMessages';
 
-/** What staff are told of an order that has its `profile`, `thread` and `heldLots`, in a list or alone. */
-export const queueDetails = (staff, { status, profile, thread, heldLots }) => ({
-  customerName: profile?.fullName ?? null,
-  needsRepack: status === 'ready' && needsRepack(heldLots),
-  ...(roleCan(staff.role, 'write', 'customerThreads') && { unread: unreadByBranch(thread) }),
+/** Whom staff deal with: the person who sent the order, or a dispensing's patient. */
+export const customerOf = order => (isDispensing(order) ? order.patient : order.profile);
+
+/** What staff are told of an order that has its `profile`, `patient`, `thread` and `heldLots`, in a list or alone. */
+export const queueDetails = (staff, order) => ({
+  customerName: customerOf(order)?.fullName ?? null,
+  patientName: order.patient?.fullName ?? null,
+  needsRepack: order.status === 'ready' && needsRepack(order.heldLots),
+  ...(roleCan(staff.role, 'write', 'customerThreads') && { unread: unreadByBranch(order.thread) }),
 });

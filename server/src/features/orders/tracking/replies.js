@@ -8,7 +8,7 @@ import { photoReply, reviewedPhotoReply } from '../prescriptionPhotos/replies.js
 const orderFields = {
   ...fieldsOf(Order, 'id tenantId branchId profileId number status version total unseenBadNews'),
   ...fieldsOf(Order, 'fulfilment deliveryLat deliveryLng deliveryNote'),
-  ...fieldsOf(Order, 'createdAt submittedAt statusAt'),
+  ...fieldsOf(Order, 'dispenserId createdAt submittedAt statusAt'),
   currency: z.string(),
   branch: listedBranchReply.omit({
     participating: true,
@@ -23,7 +23,7 @@ const briefLine = z.object(fieldsOf(OrderLine, OrderLine.BRIEF.join(' ')));
 const line = briefLine
   .extend({
     ...fieldsOf(OrderLine, 'id orderId position packSize unitPrice loosePrice taxRate'),
-    ...fieldsOf(OrderLine, 'suppliedQty suppliedLooseQty reviewNote reviewerId'),
+    ...fieldsOf(OrderLine, 'suppliedQty suppliedLooseQty reviewNote reviewerId prescriptionItemId'),
     ...fieldsOf(
       OrderLine,
       'substituteName substituteUnitPrice substituteLoosePrice substituteTaxRate',
@@ -44,7 +44,9 @@ const detailFields = {
 };
 
 const staffFields = {
+  ...fieldsOf(Order, 'patientId dispenserId'),
   customerName: z.string().nullable(),
+  patientName: z.string().nullable(),
   needsRepack: z.boolean(),
   unread: z.int().optional(),
 };

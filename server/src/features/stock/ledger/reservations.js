@@ -60,3 +60,24 @@ export const reserveLines = async (branch, orderId, lines) => {
   await Reservation.bulkCreate(reserved.filter(line => !isNothing(line)));
   return quantitiesByProduct([...reserved, ...lines.filter(line => needsNoStock(line.productId))]);
 };
+
+/** Reserves the `{batch, qty, looseQty}` picks that a new order's bag already holds. Their products are locked. */
+export const reserveBag = async (branch, orderId, picks) => {
+  const lots = picks.map(({ batch, qty, looseQty }) => ({
+    orderId,
+    productId: batch.productId,
+    batchId: batch.id,
+    qty,
+    looseQty,
+    packedQty: qty,
+    packedLooseQty: looseQty,
+  }));
+  const reserved = [...quantitiesByProduct(lots)].map(([productId, quantity]) => ({
+    orderId,
+    branchId: branch.id,
+    productId,
+    ...quantity,
+  }));
+  await HeldLot.bulkCreate(lots, { returning: false });
+  await Reservation.bulkCreate(reserved, { returning: false });
+};

@@ -1,0 +1,24 @@
+import { unitOfForm } from '../regimens/forms.js';
+
+const DOSES = /\d+([.,]\d+)?\s*(mg|g|mcg|µg|ml|%|iu|ui)/gi;
+const SWALLOWED_WHOLE = ['tablet', 'capsule'];
+
+const plain = words =>
+  words
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s/]/g, '')
+    .replace(/,/g, '.')
+    .toLowerCase();
+
+const ingredientOf = ({ genericName, name }) => plain((genericName ?? name).replace(DOSES, ''));
+
+const strengthOf = ({ strength, name }) => plain(strength ?? name.match(DOSES)?.join('') ?? '');
+
+const formOf = ({ form }) =>
+  SWALLOWED_WHOLE.includes(unitOfForm(form)) ? 'pill' : plain(form ?? '');
+
+const TRAITS = { otherMedicine: ingredientOf, otherStrength: strengthOf, otherForm: formOf };
+
+/** Why a product cannot stand in for the prescribed one, unit for unit, if it cannot. */
+export const mismatchOf = (prescribed, product) =>
+  Object.keys(TRAITS).find(name => TRAITS[name](prescribed) !== TRAITS[name](product));
