@@ -8,10 +8,13 @@ import { applyRecallsToLot } from './care/recalls/applyRecallsToLot.js';
 import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/dayTotals.js';
+import { closePatientOrders } from './orders/cancelling/closePatientOrders.js';
 import { cancelWithdrawn } from './orders/dispensing/cancelWithdrawn.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
+import { forgetPatient } from './patients/records/erasePatient.js';
 import { followMerge } from './patients/records/mergePatients.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
+import { clearSaleTexts } from './sales/receipts/purchases.js';
 import { publishStock } from './stock/ledger/publishStock.js';
 import { followStockKeeping } from './stock/ledger/stockKeeping.js';
 
@@ -38,6 +41,15 @@ handleFacts({
     followMerge(Prescription),
   ],
   itemsWithdrawn: [cancelWithdrawn],
+  patientErased: [
+    ({ patient }) => closePatientOrders(patient),
+    ({ patient }) => clearSaleTexts({ patientId: patient.id }),
+    // These two go last, since the others find their rows through them.
+    forgetPatient(Order),
+    forgetPatient(Sale),
+  ],
+  patientLinked: [],
+  patientUnlinked: [],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
   orderCompleted: [({ order, lines }) => recordTopUps(order, lines)],
 });

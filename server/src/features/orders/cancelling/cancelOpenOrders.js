@@ -18,11 +18,9 @@ const takeStepWhere = (step, where) =>
     }
   });
 
-/** Cancels the undispatched orders of a person who leaves, or of a pharmacy that closes. */
-export const cancelOpenOrders = ({ profileId, tenantId }) =>
-  profileId
-    ? takeStepWhere('cancel', { profileId })
-    : takeStepWhere('cancelByPharmacy', { tenantId });
+/** Cancels the undispatched orders of a `profileId` that leaves, a `patientId` that is erased or a `tenantId` that closes. */
+export const cancelOpenOrders = where =>
+  takeStepWhere(where.profileId ? 'cancel' : 'cancelByPharmacy', where);
 
 /** Cancels offers that nobody answered and pickups that nobody collected. */
 export const cancelStaleOrders = async () => {

@@ -5,8 +5,12 @@ import { audit } from '../../identity/audit/audit.js';
 export const auditPatient = (staff, action, { id }, details) =>
   audit(staff, action, { id, branchId: staff.branchId }, details);
 
-export const publishPatients = ({ tenantId }) =>
-  publish({ type: 'patient.updated' }, { tenantId, modules: ['patientLookup'] });
+export const publishPatients = ({ tenantId }, profileIds) =>
+  publish({ type: 'patient.updated' }, { tenantId, modules: ['patientLookup'], profileIds });
+
+/** Tells the staff, and the person whose account the record is linked to. */
+export const publishPatient = patient =>
+  publishPatients(patient, [patient.profileId].filter(Boolean));
 
 export const recordChange = async (staff, action, patient) => {
   await auditPatient(staff, action, patient);

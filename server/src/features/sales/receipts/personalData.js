@@ -1,46 +1,9 @@
-import { Payment, Refund, Sale } from '../../../db/models/index.js';
-
-const toRefund = ({ at, reason, total, payments }) => ({
-  at,
-  reason,
-  total,
-  payments: payments.map(({ method, amount }) => ({ method, amount })),
-});
-
-const toPurchase = ({ branch, items, payments, refunds, ...sale }) => ({
-  at: sale.at,
-  pharmacy: branch.tenant.publicName,
-  branch: branch.name,
-  receiptNo: sale.receiptNo,
-  orderId: sale.orderId,
-  currency: branch.tenant.currency,
-  discount: sale.discount,
-  tax: sale.tax,
-  total: sale.total,
-  items: items.map(({ name, qty, looseQty, total }) => ({ name, qty, looseQty, total })),
-  payments: payments.map(({ method, amount, paymentRef }) => ({ method, amount, paymentRef })),
-  refunds: refunds.length > 0 ? refunds.map(toRefund) : null,
-});
+import { clearSaleTexts, readPurchases } from './purchases.js';
 
 export default [
   {
     name: 'purchases',
-    read: async customerId => {
-      const sales = await Sale.scope('itemised').findAll({
-        where: { customerId },
-        include: [{ association: 'branch', include: 'tenant' }],
-      });
-      return sales.map(sale => toPurchase(sale.get({ plain: true })));
-    },
-    // The sales stay, without the typed text: a policy number or a phone number names the customer too.
-    erase: async customerId => {
-      const [, sales] = await Sale.update(
-        { paymentRef: null, prescriptionRef: null },
-        { where: { customerId }, returning: ['id'] },
-      );
-      const where = { saleId: sales.map(({ id }) => id) };
-      await Payment.update({ paymentRef: null }, { where });
-      await Refund.update({ reason: '' }, { where });
-    },
+    read: customerId => readPurchases({ customerId }),
+    erase: customerId => clearSaleTexts({ customerId }),
   },
 ];

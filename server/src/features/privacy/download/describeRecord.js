@@ -1,0 +1,11 @@
+import { loadFromFeatures } from '../../loadFromFeatures.js';
+
+/** A patient's record, with a list for each kind of row that a feature's patientData.js reads. */
+export const describeRecord = async patient => {
+  const { tenantId, profileId, phoneDigits, words, version, ...record } = patient.get();
+  record.pharmacy = (await patient.getTenant()).publicName;
+  for (const { name, read } of await loadFromFeatures('patientData.js')) {
+    record[name] = await read(patient.id);
+  }
+  return record;
+};
