@@ -33,6 +33,7 @@ import auth from './auth.json';
 import balances from './balances.json';
 import common from './common.json';
 import deliveries from './deliveries.json';
+import dispensing from './dispensing.json';
 import finance from './finance.json';
 import health from './health.json';
 import imports from './imports.json';
@@ -95,6 +96,7 @@ export default [
     balances,
     common,
     deliveries,
+    dispensing,
     finance,
     health,
     imports,
