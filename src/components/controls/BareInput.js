@@ -48,7 +48,7 @@ const BareInput = ({
       props.onChangeText(scan.typed);
       onScan(scan.code, scan.typed);
     } else {
-      onSubmitEditing(event);
+      onSubmitEditing?.(event);
     }
   };
 
@@ -61,7 +61,7 @@ const BareInput = ({
       selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'android'}
       onFocus={focus}
       onChange={noteTyping}
-      onSubmitEditing={onSubmitEditing && submit}
+      onSubmitEditing={(onSubmitEditing || onScan) && submit}
       {...props}
     />
   );

@@ -1,14 +1,12 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../controls/Button';
 import Card from '../layout/Card';
 import Screen from '../layout/Screen';
-import DiscardDialog from '../modals/DiscardDialog';
 import Form from './Form';
 import FormError from './FormError';
-import { useFormFrame } from './useFormFrame';
+import { useLeaveGuard } from './useLeaveGuard';
 
 /**
  * A long `useSchemaForm` form on a screen of its own. It asks before typed text is lost.
@@ -17,22 +15,7 @@ import { useFormFrame } from './useFormFrame';
 const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [leaving, setLeaving] = useState();
-  const isSaved = useRef(false);
-  const frame = useFormFrame(form, {
-    title: screen.title,
-    close: () => {
-      isSaved.current = true;
-      navigation.goBack();
-    },
-  });
-
-  // Leaving from within `onSubmit` means that the form was saved.
-  usePreventRemove(frame.asksFirst, ({ data }) =>
-    isSaved.current || form.isSending()
-      ? navigation.dispatch(data.action)
-      : setLeaving(data.action),
-  );
+  const guard = useLeaveGuard(form, { title: screen.title });
 
   return (
     <Screen
@@ -50,7 +33,7 @@ const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen })
           />
           <Button
             label={submitLabel ?? t('common.save')}
-            disabled={frame.isCreated}
+            disabled={guard.isCreated}
             busy={form.isBusy}
             onPress={form.submit}
           />
@@ -62,13 +45,7 @@ const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen })
           {children}
         </Form>
       </Card>
-      {leaving && (
-        <DiscardDialog
-          outcome={frame.outcome}
-          onConfirm={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(undefined)}
-        />
-      )}
+      {guard.question}
     </Screen>
   );
 };

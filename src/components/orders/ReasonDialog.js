@@ -7,10 +7,13 @@ import Text from '../display/Text';
 import Field from '../form/Field';
 import FormDialog from '../modals/FormDialog';
 
-/** Asks staff for the reason that the customer will read. `texts` is the key of its title, message, reasons and submit label. */
+/** Asks staff for a reason. `texts` is the key of its words. Unless they have a `hint`, it says that the customer will read it. */
 const ReasonDialog = ({ texts, values, onSubmit, onClose }) => {
   const { t } = useTranslation();
-  const { title, message, reasons, submit } = t(texts, { ...values, returnObjects: true });
+  const { title, message, reasons, submit, keep, hint } = t(texts, {
+    ...values,
+    returnObjects: true,
+  });
   const form = useSchemaForm({
     schema: reasonSchema,
     defaultValues: { reason: '' },
@@ -27,6 +30,7 @@ const ReasonDialog = ({ texts, values, onSubmit, onClose }) => {
       submitKind="danger"
       title={title}
       submitLabel={submit}
+      cancelLabel={keep}
       onClose={onClose}
     >
       <Text>{message}</Text>
@@ -40,7 +44,7 @@ const ReasonDialog = ({ texts, values, onSubmit, onClose }) => {
         name="reason"
         kind="long"
         label={t('orderQueue.reason')}
-        hint={t('orderQueue.reasonHint')}
+        hint={hint ?? t('orderQueue.reasonHint')}
       />
     </FormDialog>
   );
