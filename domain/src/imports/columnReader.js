@@ -153,6 +153,7 @@ const READERS = {
   rxRequired: () => readYesOrNo,
   sellLoose: () => readYesOrNo,
   counterOnly: () => readYesOrNo,
+  controlled: () => readYesOrNo,
   tracking: () => readTracking,
   sku: () => readCode,
   batchNo: () => readCode,

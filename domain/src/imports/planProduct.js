@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
 import { barcodesOf, distinctOtherBarcodes, hasBarcode } from '../products/barcodesOf.js';
+import { impliedByControl } from '../products/impliedByControl.js';
 import { PRODUCT_DEFAULTS, productSchema } from '../schemas/products.js';
 import { cellText } from '../sheets/cellText.js';
 import { checkedBy } from '../sheets/readRows.js';
@@ -55,8 +56,15 @@ const barcodesAfter = (entry, known, { claimantOf }) => {
 /** The product as an entry leaves it, and the `changes` to a known one. */
 export const planProduct = (entry, known, catalogue, forNewProducts) => {
   const given = { ...entry.details, ...barcodesAfter(entry, known ?? {}, catalogue) };
-  const stated = known ? { ...known, ...given } : newProduct(given, forNewProducts);
-  const details = { ...(!known?.wasStocked && impliedKind(entry, stated)), ...given };
+  const stated = known
+    ? { ...known, ...given }
+    : newProduct({ ...given, ...impliedByControl(given) }, forNewProducts);
+  const implied = impliedByControl(stated);
+  const details = {
+    ...(!known?.wasStocked && impliedKind(entry, { ...stated, ...implied })),
+    ...given,
+    ...implied,
+  };
   if (!known) {
     return { product: { ...stated, ...details }, changes: [] };
   }

@@ -25,6 +25,8 @@ const WORDS = {
   tracking: 'stockkeeping tracking stocktracking suividustock suividestock suivi',
   counterOnly:
     'counteronly instoreonly hidefromshop aucomptoirseulement comptoirseulement aucomptoiruniquement comptoiruniquement',
+  controlled:
+    'controlled controlleddrug controlledproduct controlledsubstance narcotic stupefiant stupefiants',
   shelf:
     'shelf shelflocation shelfno binlocation bin rack rackno location emplacement etagere casier',
   otherBarcodes:

@@ -1,13 +1,12 @@
 import { NotAllowed } from '../errors.js';
 import { roleCan } from '../roles.js';
 
-/** Whoever keeps the catalogue may make a product prescription only. Undoing that is for fewer people. */
+const REFUSALS = { controlled: 'products.mayNotLiftControl', rxRequired: 'products.mayNotLiftRx' };
+
+/** Whoever keeps the catalogue may make a product prescription only, or controlled. Undoing that is for fewer people. */
 export const refuseLiftedPrescription = (role, before, after) => {
-  if (
-    before.rxRequired &&
-    after.rxRequired === false &&
-    !roleCan(role, 'write', 'prescriptionSetting')
-  ) {
-    throw new NotAllowed('products.mayNotLiftRx', {}, { field: 'rxRequired' });
+  const field = Object.keys(REFUSALS).find(name => before[name] && after[name] === false);
+  if (field && !roleCan(role, 'write', 'prescriptionSetting')) {
+    throw new NotAllowed(REFUSALS[field], {}, { field });
   }
 };

@@ -56,6 +56,7 @@ export const productSchema = z.object({
   loosePrice: optional(amount),
   tracking: z.enum(TRACKINGS),
   counterOnly: z.boolean(),
+  controlled: z.boolean(),
   shelf: optional(text(100)),
   otherBarcodes: barcodeList,
 });
@@ -67,6 +68,7 @@ export const PRODUCT_DEFAULTS = {
   sellLoose: false,
   tracking: 'lot',
   counterOnly: false,
+  controlled: false,
   otherBarcodes: [],
 };
 

@@ -25,6 +25,7 @@ export const Product = defineModel(
     loosePrice: optional(DataTypes.DECIMAL),
     tracking: required(DataTypes.TEXT, 'lot'),
     counterOnly: required(DataTypes.BOOLEAN, false),
+    controlled: required(DataTypes.BOOLEAN, false),
     archived: required(DataTypes.BOOLEAN, false),
     createdAt: required(DataTypes.DATE, fn('now')),
     gtin: generated(DataTypes.TEXT),

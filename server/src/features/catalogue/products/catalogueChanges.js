@@ -29,6 +29,10 @@ export const auditedChanges = (before, after) => {
       action: after.rxRequired ? 'product.rxRequired' : 'product.rxLifted',
       details: { name },
     },
+    before.controlled !== after.controlled && {
+      action: after.controlled ? 'product.controlled' : 'product.controlLifted',
+      details: { name },
+    },
     before.archived !== after.archived && {
       action: after.archived ? 'product.archived' : 'product.restored',
       details: { name },

@@ -8,7 +8,7 @@ export const product = z
       Product,
       `id tenantId name genericName form strength category price taxRate
        rxRequired sku barcode packSize orderMultiple archived
-       sellLoose loosePrice tracking counterOnly shelf otherBarcodes priceChangedAt`,
+       sellLoose loosePrice tracking counterOnly controlled shelf otherBarcodes priceChangedAt`,
     ),
   )
   .meta({ id: 'Product' });

@@ -51,7 +51,8 @@ export default [
   },
   {
     call: 'PATCH /products/:id',
-    summary: 'Changes, archives or restores a product. A pharmacist may change rxRequired alone',
+    summary:
+      'Changes, archives or restores a product. A pharmacist may change rxRequired and controlled alone',
     access: canWrite('inventory', 'prescriptionSetting'),
     body: productChangesSchema,
     reply: savedProduct,

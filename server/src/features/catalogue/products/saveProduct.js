@@ -1,6 +1,10 @@
 import { NotAllowed } from '@ambervial/domain/errors';
 import { distinctOtherBarcodes } from '@ambervial/domain/products/barcodesOf';
 import { exactPrices } from '@ambervial/domain/products/exactPrices';
+import {
+  impliedByControl,
+  refuseLoosenedControl,
+} from '@ambervial/domain/products/impliedByControl';
 import { refuseUnsplittable } from '@ambervial/domain/products/kinds';
 import { refuseLiftedPrescription } from '@ambervial/domain/products/prescriptionSetting';
 import { productLabel } from '@ambervial/domain/products/productLabel';
@@ -25,7 +29,8 @@ const withExactPrices = ({ tenant }, details) => ({
 });
 
 const saveChecked = async (product, details) => {
-  product.set(details);
+  refuseLoosenedControl(product, details);
+  product.set(details).set(impliedByControl(product));
   refuseUnsplittable(product);
   await refuseTakenCodes(product, details);
   return product.set({ otherBarcodes: distinctOtherBarcodes(product) }).save();
@@ -49,11 +54,11 @@ export const createProduct = (staff, details) =>
     },
   });
 
-const refuseBeyondRole = ({ role }, product, { rxRequired, ...otherChanges }) => {
+const refuseBeyondRole = ({ role }, product, { rxRequired, controlled, ...otherChanges }) => {
   if (Object.keys(otherChanges).length > 0 && !roleCan(role, 'write', 'inventory')) {
     throw new NotAllowed();
   }
-  refuseLiftedPrescription(role, product, { rxRequired });
+  refuseLiftedPrescription(role, product, { rxRequired, controlled });
 };
 
 export const updateProduct = (staff, id, changes) =>

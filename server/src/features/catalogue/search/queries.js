@@ -11,7 +11,7 @@ const LAST_LETTER = '\u{10FFFF}';
 const COLUMNS = sql`
   id, tenant_id, name, generic_name, form, strength, category, price, price_changed_at, tax_rate,
   rx_required, sku, barcode, other_barcodes, shelf, pack_size, order_multiple,
-  sell_loose, loose_price, tracking, counter_only, archived, sort_name`;
+  sell_loose, loose_price, tracking, counter_only, controlled, archived, sort_name`;
 
 const hasGtin = gtin => sql`(gtin = ${gtin} OR other_gtins @> ${unseen([gtin], 'text[]')})`;
 

@@ -6,7 +6,7 @@ export const lockProducts = (branchId, productIds) =>
   queryRows(
     prepared(sql`
     SELECT p.id, name, strength, price, tax_rate, rx_required, archived,
-      pack_size, sell_loose, loose_price, tracking, counter_only
+      pack_size, sell_loose, loose_price, tracking, counter_only, controlled
     FROM (
       SELECT product_id FROM stock_levels WHERE branch_id = ${branchId} AND product_id = ANY(${productIds}::uuid[])
       ORDER BY product_id FOR NO KEY UPDATE

@@ -36,7 +36,7 @@ export const findPossibleMatches = ({ tenantId, branch }, entries) => {
     )
     SELECT DISTINCT ON (id) id, name, generic_name, form, strength, category, price, price_changed_at, tax_rate,
       rx_required, sku, barcode, other_barcodes, shelf, pack_size, order_multiple,
-      sell_loose, loose_price, tracking, counter_only, archived,
+      sell_loose, loose_price, tracking, counter_only, controlled, archived,
       (SELECT true FROM stock_batches WHERE product_id = p.id LIMIT 1) AS was_stocked,
       (SELECT reorder_level FROM stock_levels WHERE branch_id = ${branch?.id} AND product_id = p.id)
     FROM matches p`);

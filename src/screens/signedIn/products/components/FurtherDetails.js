@@ -16,8 +16,8 @@ const hasAny = ({ tracking, sellLoose, counterOnly, shelf, otherBarcodes }) =>
 const FurtherDetails = ({ product }) => {
   const { t } = useTranslation();
   const trackings = useOptions('products.tracking', TRACKINGS);
-  const [tracking, sellLoose, loosePrice] = useWatch({
-    name: ['tracking', 'sellLoose', 'loosePrice'],
+  const [tracking, sellLoose, loosePrice, controlled] = useWatch({
+    name: ['tracking', 'sellLoose', 'loosePrice', 'controlled'],
   });
   const isGoods = !isService({ tracking });
   const named = name => ({
@@ -33,7 +33,7 @@ const FurtherDetails = ({ product }) => {
       {(isGoods || sellLoose) && <Field {...named('sellLoose')} as={Toggle} />}
       {(sellLoose || Boolean(loosePrice)) && <LoosePriceField />}
       {product && <BelowCostNote product={product} field="loosePrice" />}
-      {isGoods && <Field {...named('counterOnly')} as={Toggle} />}
+      {isGoods && !controlled && <Field {...named('counterOnly')} as={Toggle} />}
       <Panes compact weights={[1, 2]}>
         <Field {...named('shelf')} />
         <Field {...named('otherBarcodes')} as={BarcodesInput} />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge, ListRow, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
+const WEIGHTY_FIELDS = ['rxRequired', 'controlled'];
+
 /** A line of a file, with what the import does with it or why it was refused. */
 const ImportRow = ({ row }) => {
   const { line, name, outcome, changes = [], lots = [], notes = [] } = row;
@@ -15,6 +17,7 @@ const ImportRow = ({ row }) => {
     loosePrice: format.money,
     sellLoose: yesOrNo,
     counterOnly: yesOrNo,
+    controlled: yesOrNo,
     tracking: tracking => t(`products.tracking.${tracking}`),
     otherBarcodes: codes => codes.join(', '),
     costPrice: format.unitCost,
@@ -55,8 +58,8 @@ const ImportRow = ({ row }) => {
         <Text
           key={place}
           variant="secondary"
-          bold={change.field === 'rxRequired'}
-          tone={change.field === 'rxRequired' ? 'caution' : undefined}
+          bold={WEIGHTY_FIELDS.includes(change.field)}
+          tone={WEIGHTY_FIELDS.includes(change.field) ? 'caution' : undefined}
         >
           {describeChange(change)}
         </Text>

@@ -8,7 +8,6 @@ const PrescriptionInput = ({ isLocked, ...input }) => {
   return (
     <ChoiceInput
       {...input}
-      {...(isLocked && { hint: t('products.mayNotLiftRx') })}
       options={[
         { value: true, label: t('products.prescriptionOnly') },
         ...(isLocked ? [] : [{ value: false, label: t('products.overTheCounter') }]),

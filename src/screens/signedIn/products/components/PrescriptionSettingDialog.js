@@ -1,20 +1,18 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { productSchema } from '@ambervial/domain/schemas/products';
-import { useTranslation } from 'react-i18next';
 import { useChangeProductMutation } from '../../../../api/products';
-import { Field, FormDialog } from '../../../../components';
+import { FormDialog } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import PrescriptionInput from './PrescriptionInput';
+import PrescriptionFields from './PrescriptionFields';
 
-const schema = productSchema.pick({ rxRequired: true });
+const schema = productSchema.pick({ rxRequired: true, controlled: true });
 
-/** The one detail of a product that a pharmacist may change. */
+/** The details of a product that a pharmacist may change. */
 const PrescriptionSettingDialog = ({ product, onClose }) => {
-  const { t } = useTranslation();
   const [change] = useChangeProductMutation();
   const form = useSchemaForm({
     schema,
-    defaultValues: { rxRequired: product.rxRequired },
+    defaultValues: { rxRequired: product.rxRequired, controlled: product.controlled },
     onSubmit: (_, { changes }) =>
       change({ ...changes, id: product.id })
         .unwrap()
@@ -23,7 +21,7 @@ const PrescriptionSettingDialog = ({ product, onClose }) => {
 
   return (
     <FormDialog form={form} title={productLabel(product)} onClose={onClose}>
-      <Field name="rxRequired" as={PrescriptionInput} label={t('products.field.rxRequired')} />
+      <PrescriptionFields product={product} />
     </FormDialog>
   );
 };

@@ -15,14 +15,13 @@ import {
   ScanButton,
 } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import { useTwinCheck } from '../../twins/useTwinCheck';
 import ArchiveButton from './ArchiveButton';
 import BelowCostNote from './BelowCostNote';
 import CategoryInput from './CategoryInput';
 import FurtherDetails from './FurtherDetails';
-import PrescriptionInput from './PrescriptionInput';
+import PrescriptionFields from './PrescriptionFields';
 import ProductTwinDialog from './ProductTwinDialog';
 
 const valuesOf = product => ({
@@ -35,7 +34,6 @@ const valuesOf = product => ({
 const ProductForm = ({ product }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { can } = useWorkspace();
   const [add] = useAddProductMutation();
   const [change] = useChangeProductMutation();
   const { maySave, question } = useTwinCheck(findProductTwins, ['name', 'strength']);
@@ -70,11 +68,7 @@ const ProductForm = ({ product }) => {
         <Field {...named('genericName')} hint={t('products.hint.genericName')} />
         <Field {...named('form')} hint={t('products.hint.form')} />
       </Panes>
-      <Field
-        {...named('rxRequired')}
-        as={PrescriptionInput}
-        isLocked={product?.rxRequired && !can('write', 'prescriptionSetting')}
-      />
+      <PrescriptionFields product={product} />
       <Panes compact>
         <Field {...named('price')} as={MoneyInput} hint={t('products.hint.price')} />
         <Field {...named('taxRate')} kind="decimal" suffix="%" />
