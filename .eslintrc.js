@@ -104,6 +104,8 @@ const SCREEN_FOLDERS = [
   'pos',
   'patients',
   'prescriptions',
+  'owings',
+  'labels',
   'procurement',
   'deliveries',
   'repricing',

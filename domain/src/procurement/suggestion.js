@@ -14,14 +14,20 @@ export const dailyUseOf = use => singlesUsedIn(1, use) / (use.packSize ?? 1);
 /** The fewest units that do not count as low. A level of 0 asks for none. */
 export const unitsAboveLevel = ({ reorderLevel }) => (reorderLevel > 0 ? reorderLevel + 1 : 0);
 
-/** The units to order so that stock lasts `daysOfCover`, is above its reorder level and serves everyone who is `waiting`. */
+/**
+ * The units to order so that stock lasts `daysOfCover`, is above its reorder level and serves everyone who is `waiting`,
+ * once patients have had their `owedUnits`.
+ */
 export const suggestedQty = (product, daysOfCover) => {
   const { sellable, sellableLoose, onOrder, orderMultiple, packSize = 1, waiting = 0 } = product;
   const wanted = Math.max(
     singlesUsedIn(daysOfCover, product),
     Math.max(unitsAboveLevel(product), waiting) * packSize,
   );
-  const short = wanted - unitsOf({ qty: sellable + onOrder, looseQty: sellableLoose }, packSize);
+  const short =
+    wanted +
+    (product.owedUnits ?? 0) -
+    unitsOf({ qty: sellable + onOrder, looseQty: sellableLoose }, packSize);
   return short > 0 ? Math.ceil(short / (packSize * orderMultiple)) * orderMultiple : 0;
 };
 

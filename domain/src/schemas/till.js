@@ -56,3 +56,5 @@ export const signOffFormSchema = ({ needsReference, needsPin }) =>
   });
 
 export const refundFormSchema = refundSchema.omit({ id: true });
+
+export const referenceUsesQuerySchema = z.object({ prescriptionRef });

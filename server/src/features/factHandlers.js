@@ -4,6 +4,7 @@ import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
 import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
+import { tellOwingsInStock, withdrawOwingNotices } from './care/owedStock/owingNotices.js';
 import { applyRecallsToLot } from './care/recalls/applyRecallsToLot.js';
 import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
@@ -30,6 +31,7 @@ handleFacts({
   lotCorrected: [applyRecallsToLot],
   stockChanged: [
     ({ branch, productIds }) => tellBackInStock(branch, productIds),
+    ({ branch, productIds }) => tellOwingsInStock(branch, productIds),
     ({ branch }) => publishStock(branch.id),
     // An order is locked before its products, so this waits until the products are free.
     ({ branch, productIds }) => afterCommit(() => reworkOrders(branch, productIds)),
@@ -51,5 +53,13 @@ handleFacts({
   patientLinked: [],
   patientUnlinked: [],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
-  orderCompleted: [({ order, lines }) => recordTopUps(order, lines)],
+  owingClosed: [({ patient, productId }) => withdrawOwingNotices(patient, [productId])],
+  orderCompleted: [
+    ({ order, lines }) => recordTopUps(order, lines),
+    ({ order, lines }) =>
+      withdrawOwingNotices(
+        order,
+        lines.map(line => line.productId),
+      ),
+  ],
 });

@@ -8,9 +8,11 @@ import financeMessages from '@ambervial/domain/messages/en/finance.json';
 import healthMessages from '@ambervial/domain/messages/en/health.json';
 import importsMessages from '@ambervial/domain/messages/en/imports.json';
 import inventoryMessages from '@ambervial/domain/messages/en/inventory.json';
+import labelsMessages from '@ambervial/domain/messages/en/labels.json';
 import medicinesMessages from '@ambervial/domain/messages/en/medicines.json';
 import messagingMessages from '@ambervial/domain/messages/en/messaging.json';
 import ordersMessages from '@ambervial/domain/messages/en/orders.json';
+import owingsMessages from '@ambervial/domain/messages/en/owings.json';
 import patientsMessages from '@ambervial/domain/messages/en/patients.json';
 import prescriptionsMessages from '@ambervial/domain/messages/en/prescriptions.json';
 import pricesMessages from '@ambervial/domain/messages/en/prices.json';
@@ -38,10 +40,12 @@ import finance from './finance.json';
 import health from './health.json';
 import imports from './imports.json';
 import inventory from './inventory.json';
+import labels from './labels.json';
 import medicines from './medicines.json';
 import messaging from './messaging.json';
 import orderQueue from './orderQueue.json';
 import orders from './orders.json';
+import owings from './owings.json';
 import patients from './patients.json';
 import pos from './pos.json';
 import prices from './prices.json';
@@ -69,9 +73,11 @@ export default [
     health: healthMessages,
     imports: importsMessages,
     inventory: inventoryMessages,
+    labels: labelsMessages,
     medicines: medicinesMessages,
     messaging: messagingMessages,
     orders: ordersMessages,
+    owings: owingsMessages,
     patients: patientsMessages,
     prescriptions: prescriptionsMessages,
     prices: pricesMessages,
@@ -101,10 +107,12 @@ export default [
     health,
     imports,
     inventory,
+    labels,
     medicines,
     messaging,
     orderQueue,
     orders,
+    owings,
     patients,
     pos,
     prices,

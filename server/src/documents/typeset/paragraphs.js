@@ -2,6 +2,9 @@ const CHILDREN = ['stack', 'columns', 'ul', 'ol', 'table', 'body'];
 
 const asNode = content => (typeof content === 'string' ? { text: content } : content);
 
+/** No font draws a control character, and one that is left in pushes letters over each other. */
+export const printable = text => text.normalize().replace(/[^\P{Cc}\r\n]/gu, ' ');
+
 const spansOf = text =>
   [text ?? '']
     .flat(Infinity)
@@ -9,7 +12,7 @@ const spansOf = text =>
     .flatMap(span =>
       Array.isArray(span.text)
         ? spansOf(span.text)
-        : { ...span, text: String(span.text ?? '').normalize() },
+        : { ...span, text: printable(String(span.text ?? '')) },
     );
 
 /** How a node's text looks: what it `inherits`, then its named style, then its own settings. */

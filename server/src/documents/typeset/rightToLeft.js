@@ -6,7 +6,7 @@ const bidi = createBidi();
 export const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 const RIGHT_TO_LEFT_LETTER = /^(?=\p{L})[\p{scx=Arabic}\p{scx=Hebrew}]/u;
-const MAY_END_LINE = /[\s\p{Script=Han}]/u;
+const MAY_END_LINE = /(?!\u00a0)[\s\p{Script=Han}]/u;
 // Anything longer is cut up, so that it can wrap.
 const LONGEST_WORD = 20;
 

@@ -20,6 +20,8 @@ export const PrescriptionItem = defineModel('PrescriptionItem', {
   owingBranchId: optional(DataTypes.UUID),
   // When a whole supply was promised, there being none in stock.
   promisedAt: optional(DataTypes.DATE),
+  // The units that were left when the patient was told of stock, which sets one owing apart from the next.
+  toldAtUnitsLeft: optional(DataTypes.INTEGER),
 });
 
 PrescriptionItem.associate = ({ Branch, OrderLine, Prescription, Product }) => {

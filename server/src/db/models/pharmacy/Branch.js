@@ -14,6 +14,7 @@ export const Branch = defineModel('Branch', {
   radiusM: required(DataTypes.INTEGER, 150),
   deliveryRadiusM: required(DataTypes.INTEGER, 5000),
   participating: required(DataTypes.BOOLEAN, true),
+  labelSize: required(DataTypes.TEXT, '70x36'),
   createdAt: required(DataTypes.DATE, fn('now')),
 });
 

@@ -1,4 +1,5 @@
 import { branchIdsOf } from '@ambervial/domain/branchReach';
+import { orderNumberIn } from '@ambervial/domain/labels/orderCode';
 import { OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
 import { Order } from '../../../db/models/index.js';
 import { searchOrders } from './queries.js';
@@ -6,7 +7,7 @@ import { queueDetails } from './queueDetails.js';
 import { wantedStatuses } from './wantedStatuses.js';
 
 const numberOrName = q => {
-  const number = q?.match(/^#?(\d{1,9})$/)?.[1];
+  const number = orderNumberIn(q);
   return number ? { number } : { name: q };
 };
 

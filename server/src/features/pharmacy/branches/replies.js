@@ -6,7 +6,7 @@ export const branchReply = z
   .object(
     fieldsOf(
       Branch,
-      'id tenantId name address phone hours timeZone lat lng radiusM deliveryRadiusM participating createdAt',
+      'id tenantId name address phone hours timeZone lat lng radiusM deliveryRadiusM participating labelSize createdAt',
     ),
   )
   .meta({ id: 'Branch' });

@@ -30,6 +30,7 @@ export const shortlistFor = (branch, daysOfCover, cursor) => {
       UNION ALL SELECT product_id, 'stock', -(qty + loose_qty) FROM reservations WHERE branch_id = ${branch.id}
       UNION ALL SELECT product_id, 'level', reorder_level FROM stock_levels WHERE branch_id = ${branch.id}
       UNION ALL SELECT product_id, 'waiting', 1 FROM stock_alerts WHERE branch_id = ${branch.id}
+      UNION ALL SELECT product_id, 'owed', owed_units FROM owings_at(${branch.id}, ${today})
       UNION ALL SELECT product_id, 'ordered', greatest(qty - received, 0)
         FROM purchase_orders o JOIN purchase_order_lines ON purchase_order_id = o.id
         WHERE branch_id = ${branch.id} AND status = ANY(${OPEN_STATUSES})
@@ -43,16 +44,17 @@ export const shortlistFor = (branch, daysOfCover, cursor) => {
         coalesce(max(amount) FILTER (WHERE name = 'days'), 0) AS least_days,
         coalesce(sum(amount) FILTER (WHERE name = 'level'), 0) AS reorder_level,
         coalesce(sum(amount) FILTER (WHERE name = 'waiting'), 0) AS waiting,
+        coalesce(sum(amount) FILTER (WHERE name = 'owed'), 0) AS owed_units,
         coalesce(sum(amount) FILTER (WHERE name = 'ordered'), 0) AS on_order,
         coalesce(sum(amount) FILTER (WHERE name = 'sold'), 0) AS sold,
         coalesce(sum(amount) FILTER (WHERE name = 'soldLoose'), 0) AS sold_loose
       FROM facts GROUP BY 1
     )
-    SELECT id, p.name, strength, form, pack_size, order_multiple, reorder_level, waiting, on_order,
+    SELECT id, p.name, strength, form, pack_size, order_multiple, reorder_level, waiting, owed_units, on_order,
       greatest(sold, 0) AS sold, greatest(sold_loose, 0) AS sold_loose
     FROM figures JOIN products p USING (id)
     WHERE NOT archived AND tracking <> 'none' ${when(cursor, sql`AND (p.name, id) > (${after})`)}
-      AND greatest(least_stock, 0) + on_order < greatest(reorder_level + sign(reorder_level), waiting,
+      AND greatest(least_stock, 0) + on_order < owed_units / pack_size + greatest(reorder_level + sign(reorder_level), waiting,
         (greatest(sold, 0) + greatest(sold_loose, 0) / pack_size) * ${daysOfCover} / greatest(least_days, 1))
     ORDER BY p.name, id`);
 };

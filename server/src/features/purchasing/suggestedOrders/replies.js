@@ -11,6 +11,7 @@ export const suggestion = z
     sellableLoose: z.int(),
     onOrder: z.int(),
     waiting: z.int(),
+    owedUnits: z.int(),
     reorderLevel: z.int(),
     sold: z.int(),
     soldLoose: z.int(),

@@ -32,6 +32,9 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
       <Text variant="secondary" tone="plain">
         {reasons.filter(Boolean).join(' ')}
       </Text>
+      {suggestion.owedUnits > 0 && (
+        <Badge tone="caution" label={t('owings.suggested', { count: suggestion.owedUnits })} />
+      )}
       {suggestion.waiting > 0 && (
         <Badge tone="caution" label={t('procurement.waiting', { count: suggestion.waiting })} />
       )}

@@ -1,0 +1,80 @@
+import { wrapText } from '../../../documents/typeset/wrapText.js';
+
+// All in points.
+export const LINE_HEIGHT = 1.15;
+export const GAP = 2;
+const TEXT_SIZES = [10, 9, 8, 7];
+const TITLE = { fontSize: 9, bold: true };
+const NAME = { fontSize: 8, bold: true };
+const ASIDE = { fontSize: 6.5 };
+const SMALL_PRINT = { fontSize: 6 };
+
+export const heightOf = lines => lines.reduce((sum, line) => sum + line.height, 0);
+
+// A number stays on the line of what it counts.
+const forWrapping = text =>
+  text.replace(/\s*\n\s*/g, '\n').replace(/(\b\d+|[¼½¾]) (?=\p{L})/gu, '$1\u00a0');
+
+const linesOf = (text, style, width) =>
+  (text ? wrapText(forWrapping(text), { ...style, lineHeight: LINE_HEIGHT }, width) : []).map(
+    line => ({ ...style, ...line, text: line.text.replaceAll('\u00a0', ' ') }),
+  );
+
+/** For what stands on every label, and must leave room for the directions. */
+const atMost = (count, text, style, width) => {
+  const lines = linesOf(text, style, width);
+  if (lines.length <= count) {
+    return lines;
+  }
+  const kept = linesOf(text, style, width - style.fontSize).slice(0, count);
+  return kept.with(-1, { ...kept.at(-1), text: `${kept.at(-1).text}…` });
+};
+
+const footOf = (label, width) => {
+  const [date] = linesOf(label.date, { fontSize: NAME.fontSize }, width);
+  const [name, ...restOfName] = atMost(2, label.patient, NAME, width - date.width - 2 * GAP);
+  return [
+    { ...name, beside: date },
+    ...restOfName,
+    ...linesOf(label.note, SMALL_PRINT, width),
+    ...atMost(2, label.pharmacy.replace(/\s*\n\s*/g, ', '), SMALL_PRINT, width),
+  ];
+};
+
+const bodyOf = (label, fontSize, width) => [
+  ...linesOf(label.title, { ...TITLE, fontSize: Math.min(fontSize + 0.5, TITLE.fontSize) }, width),
+  ...linesOf(label.part, ASIDE, width),
+  { height: GAP },
+  ...linesOf(label.text, { fontSize }, width),
+];
+
+/** The largest type that fits, or else the smallest that can be read. */
+const fitBody = (label, width, room, [fontSize, ...smaller] = TEXT_SIZES) => {
+  const body = bodyOf(label, fontSize, width);
+  return heightOf(body) > room && smaller.length > 0 ? fitBody(label, width, room, smaller) : body;
+};
+
+const spread = (lines, room, marks, opening = []) => {
+  if (heightOf([...opening, ...lines]) <= room || lines.length === 1) {
+    return [[...opening, ...lines]];
+  }
+  const pageOf = count => [...opening, ...lines.slice(0, count), ...marks.closing];
+  const count = Math.max(
+    lines.findIndex((_, index) => heightOf(pageOf(index + 1)) > room),
+    1,
+  );
+  return [pageOf(count), ...spread(lines.slice(count), room, marks, marks.opening)];
+};
+
+/** The pages of a label, each with the lines of its `body` and its `foot`. There is one, unless the directions need more. */
+export const layOutLabel = (label, { width, footWidth, height }, t) => {
+  const foot = footOf(label, footWidth);
+  const room = height - heightOf(foot) - GAP;
+  const mark = text => atMost(1, text, { ...ASIDE, bold: true }, width);
+  const marks = {
+    opening: mark(t('labels.continued', { title: label.title })),
+    closing: mark(t('labels.continues')),
+  };
+
+  return spread(fitBody(label, width, room), room, marks).map(body => ({ body, foot }));
+};
