@@ -1,5 +1,6 @@
 import { packsOf } from '@ambervial/domain/procurement/priceDelivery';
 import Big from 'big.js';
+import { StockMove } from '../../../src/db/models/index.js';
 import { less, NO_CHANGE, oneOf, someBatch, someCost, someLot, tryTo } from './steps.js';
 
 const reason = 'A slip';
@@ -17,6 +18,9 @@ const invoiceLine = (product, qty, dice) => ({
 const noteInvoice = (papers, { id, supplierId, net, total }) =>
   papers.set(id, { supplierId, bought: net, owed: total });
 
+const noteReturn = (papers, { id, supplierId, total, lines: [{ value, deliveryId }] }) =>
+  papers.set(id, { supplierId, deliveryId, returned: value, owed: Big(total).neg() });
+
 const correctLater = ({ admin, product, suppliers, papers, count, dice, later }, delivery) =>
   later('delivery correction', async () => {
     const [before] = delivery.lines;
@@ -29,10 +33,20 @@ const correctLater = ({ admin, product, suppliers, papers, count, dice, later },
       lines: dice % 11 === 0 ? [] : [after],
       supplierId: delivery.purchaseOrderId ? undefined : oneOf(suppliers, count).id,
     });
-    return (
-      corrected &&
-      noteInvoice(papers, corrected) && { qty: packsOf(corrected.lines[0] ?? {}) - packsOf(before) }
-    );
+    if (!corrected) {
+      return undefined;
+    }
+    noteInvoice(papers, corrected);
+    for (const [id, { deliveryId }] of papers) {
+      if (deliveryId === delivery.id) {
+        noteReturn(papers, await admin.get(`/supplier-returns/${id}`));
+      }
+    }
+    // What a count had already put right does not change the shelf again.
+    const explained = await StockMove.sum('delta', {
+      where: { refId: delivery.id, reason: 'adjust' },
+    });
+    return { qty: packsOf(corrected.lines[0] ?? {}) - packsOf(before) + explained };
   });
 
 export default {
@@ -115,7 +129,7 @@ export default {
     if (!sent) {
       return undefined;
     }
-    papers.set(sent.id, { supplierId, returned: sent.lines[0].value, owed: Big(sent.total).neg() });
+    noteReturn(papers, sent);
     if (dice % 2 === 0) {
       later(
         'return cancelled',

@@ -11,6 +11,7 @@ export const SupplierReturn = defineModel('SupplierReturn', {
   net: required(DataTypes.DECIMAL),
   tax: required(DataTypes.DECIMAL),
   total: required(DataTypes.DECIMAL),
+  agreedCredit: optional(DataTypes.DECIMAL),
   businessDate: required(DataTypes.DATEONLY),
   cancelledOn: optional(DataTypes.DATEONLY),
   cancelReason: optional(DataTypes.TEXT),

@@ -16,6 +16,16 @@ const publishBalance = ({ party, branchId }) =>
 const findFirstEntries = documentId =>
   BalanceEntry.findAll({ where: { documentId, isCorrection: false }, order: ['dueDate', 'id'] });
 
+const wishesOf = async (credit, against) => {
+  const mostFor = new Map(against.map(wish => [wish.documentId, wish.amount]));
+  const charges = mostFor.size > 0 ? await findFirstEntries([...mostFor.keys()]) : [];
+  return charges.map(({ id, documentId }) => ({
+    creditId: credit.id,
+    chargeId: id,
+    amount: mostFor.get(documentId),
+  }));
+};
+
 /**
  * Puts a document on a party's statement: `{party, partyId, branchId, kind, documentId, reference, date, dueDate,
  * amount, note}`. A credit first settles the charges that it is `against`, each `{documentId}` and perhaps an `amount`.
@@ -33,20 +43,11 @@ export const postEntry = async (staff, { against = [], ...details }) => {
     openAmount: amount,
     membershipId: staff.id,
   });
-  const mostFor = new Map(against.map(wish => [wish.documentId, wish.amount]));
-  const charges = mostFor.size > 0 ? await findFirstEntries([...mostFor.keys()]) : [];
-  await settleBalance(
-    entry,
-    charges.map(({ id, documentId }) => ({
-      creditId: entry.id,
-      chargeId: id,
-      amount: mostFor.get(documentId),
-    })),
-  );
+  await settleBalance(entry, await wishesOf(entry, against));
   await publishBalance(entry);
 };
 
-const amendEntry = async (staff, first, { amount, note, ...heading }) => {
+const amendEntry = async (staff, first, { amount, note, against, ...heading }) => {
   const { party, partyId, branchId, kind, documentId } = first;
   const today = todayAt(await first.getBranch());
 
@@ -66,7 +67,10 @@ const amendEntry = async (staff, first, { amount, note, ...heading }) => {
   }
   const formerSettlements = await unsettle(first);
   await BalanceEntry.update({ ...heading, openAmount: amount }, { where: { id: first.id } });
-  await settleBalance(first, formerSettlements);
+  await settleBalance(
+    first,
+    against && !difference.eq(0) ? await wishesOf(first, against) : formerSettlements,
+  );
   await publishBalance(first);
 };
 
@@ -90,6 +94,13 @@ export const amendDocument = async (staff, documentId, { partyId, ...changes }) 
     const [{ party, branchId, kind }] = firstEntries;
     await postEntry(staff, { ...changes, party, partyId, branchId, kind, documentId });
   }
+};
+
+/** Gives one branch's part of a posted credit its right `amount`, and sets that `against` charges as `postEntry` does. */
+export const amendCredit = async (staff, documentId, { branchId, ...changes }) => {
+  const first = (await findFirstEntries(documentId)).find(entry => entry.branchId === branchId);
+  await lockBalance(first.partyId);
+  await amendEntry(staff, first, changes);
 };
 
 export const cancelDocument = (staff, documentId, note) =>

@@ -11,6 +11,7 @@ import { audit } from '../../identity/audit/audit.js';
 import { lockEverywhere } from '../../stock/ledger/lockStock.js';
 import { findRecallsOf } from '../../stock/ledger/recalledLots.js';
 import { lockPurchaseOrder } from '../purchaseOrders/readPurchaseOrders.js';
+import { correctReturns, lockReturnsOf } from '../supplierReturns/correctReturns.js';
 import { findSupplier } from '../suppliers/readSuppliers.js';
 import { correctStock } from './correctStock.js';
 import { findDelivery } from './readDeliveries.js';
@@ -23,18 +24,19 @@ import {
   saveDeliveryLines,
 } from './saveDelivery.js';
 
-/** Locks a delivery, its order, and all the products that it held or is to hold. */
+/** Locks a delivery, its order, all the products that it held or is to hold, and its returns. */
 const lockForCorrection = async (staff, id, correction) => {
   const stored = found(await Delivery.ofBranches(staff).findByPk(id, { lock: true }));
   checkVersion(stored, correction.version, 'deliveries.changed');
   const order = stored.purchaseOrderId && (await lockPurchaseOrder(staff, stored.purchaseOrderId));
   const products = await productsOf(staff, [...(await stored.getLines()), ...correction.lines]);
   await lockEverywhere(staff, [...products.keys()]);
-  return { order, products, delivery: await findDelivery(staff, id) };
+  const returns = await lockReturnsOf(stored);
+  return { order, products, returns, delivery: await findDelivery(staff, id) };
 };
 
 const applyCorrection = async (staff, id, { id: correctionId, reason, ...correction }) => {
-  const { delivery, order, products } = await lockForCorrection(staff, id, correction);
+  const { delivery, order, products, returns } = await lockForCorrection(staff, id, correction);
   const supplier = await findSupplier(staff, correction.supplierId ?? delivery.supplierId);
   checkSupplier(order, supplier.id);
   const { currency } = staff.tenant;
@@ -66,6 +68,7 @@ const applyCorrection = async (staff, id, { id: correctionId, reason, ...correct
     amount: plan.total,
     note: reason,
   });
+  await correctReturns(staff, returns, plan, reason);
 
   if (order) {
     await countOnOrder(order, { id, before: delivery.lines, after: lines });

@@ -1,7 +1,7 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
-import { sumOf } from '@ambervial/domain/money';
 import { creditFor } from '@ambervial/domain/supplierReturns/creditFor';
+import { creditsByBranch } from '@ambervial/domain/supplierReturns/creditsByBranch';
 import { moveOut } from '@ambervial/domain/supplierReturns/returnMoves';
 import Big from 'big.js';
 import { createOnce } from '../../../db/createOnce.js';
@@ -37,37 +37,29 @@ const takeOut = async (staff, branch, { id: refId, supplierId, lines, reason: no
     const invoice = delivery?.supplierId === supplierId ? delivery : undefined;
     return {
       ...line,
-      ...{ position, packSize, taxRate },
+      position,
+      packSize,
+      taxRate,
       value: Big(moves.find(move => move.batchId === line.batchId).value)
         .abs()
         .toFixed(),
       deliveryId: invoice?.id,
-      chargedBranchId: invoice?.branchId ?? branch.id,
+      delivery: invoice,
     };
   });
 };
 
-const totalOf = lines => sumOf(lines.map(line => line.total));
-
-// The credit goes to the branch that was charged, wherever the goods have moved since.
 const postCreditNote = async (staff, sent, lines) => {
-  for (const branchId of new Set(lines.map(line => line.chargedBranchId))) {
-    const charged = lines.filter(line => line.chargedBranchId === branchId);
-    const deliveryIds = new Set(charged.map(line => line.deliveryId).filter(Boolean));
+  for (const credit of creditsByBranch(lines, sent.branchId)) {
     await postEntry(staff, {
+      ...credit,
       party: 'supplier',
       partyId: sent.supplierId,
-      branchId,
       kind: 'credit_note',
       documentId: sent.id,
       reference: String(sent.number),
       date: sent.businessDate,
-      amount: totalOf(charged).neg(),
       note: sent.reason,
-      against: [...deliveryIds].map(documentId => ({
-        documentId,
-        amount: totalOf(charged.filter(line => line.deliveryId === documentId)),
-      })),
     });
   }
 };
@@ -88,6 +80,7 @@ export const returnGoods = (staff, details) => {
     const sent = await SupplierReturn.create({
       ...details,
       ...figures,
+      agreedCredit: details.credit,
       branchId: branch.id,
       number: await nextNumber(staff.tenantId, 'supplierReturn'),
       businessDate: todayAt(branch),

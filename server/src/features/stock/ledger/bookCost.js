@@ -2,7 +2,23 @@ import { costGapOf } from '@ambervial/domain/stock/planCost';
 import { StockBatch, StockMove } from '../../../db/models/index.js';
 import { writeMoves } from './queries.js';
 
-const COST_CORRECTION = { reason: 'correction', kind: 'cost' };
+/** Two moves that bring a value into a batch for one reason, and take it out again for another. */
+const passThrough = (staff, batch, value, { comesAs, leavesAs, ...cause }) => {
+  const { id: batchId, branchId, productId } = batch;
+  const move = {
+    ...cause,
+    batchId,
+    branchId,
+    productId,
+    delta: 0,
+    kind: 'cost',
+    membershipId: staff?.id,
+  };
+  return [
+    { ...move, reason: comesAs, value: value.toFixed() },
+    { ...move, reason: leavesAs, value: value.neg().toFixed() },
+  ];
+};
 
 /**
  * Books the `{batch, held, gone}` parts of a corrected cost. The part for units that are gone comes in with the
@@ -12,27 +28,33 @@ export const bookCost = async (staff, parts, { refId, note, at }) => {
   const held = parts
     .filter(part => part.held && !part.held.eq(0))
     .map(part => ({ batchId: part.batch.id, value: part.held.toFixed() }));
-  await writeMoves(staff?.id, held, { ...COST_CORRECTION, refId, note, at });
+  await writeMoves(staff?.id, held, { reason: 'correction', kind: 'cost', refId, note, at });
 
   const passing = parts
     .filter(({ gone }) => gone && !gone.eq(0))
-    .flatMap(({ batch: { id: batchId, branchId, productId }, gone }) => {
-      const move = {
-        batchId,
-        branchId,
-        productId,
-        delta: 0,
+    .flatMap(({ batch, gone }) =>
+      passThrough(staff, batch, gone, {
+        comesAs: 'correction',
+        leavesAs: 'recost',
         refId,
         note,
         at,
-        membershipId: staff?.id,
-      };
-      return [
-        { ...move, ...COST_CORRECTION, value: gone.toFixed() },
-        { ...move, reason: 'recost', kind: 'cost', value: gone.neg().toFixed() },
-      ];
-    });
+      }),
+    );
   await StockMove.bulkCreate(passing);
+};
+
+/** A corrected cost of goods that went back is their supplier's affair, so its `value` is taken out of the 'recost'. */
+export const bookReturnedCost = async (staff, batch, value, cause) => {
+  if (!value.eq(0)) {
+    await StockMove.bulkCreate(
+      passThrough(staff, batch, value, {
+        ...cause,
+        comesAs: 'recost',
+        leavesAs: 'supplier_return',
+      }),
+    );
+  }
 };
 
 /**
