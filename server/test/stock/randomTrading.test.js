@@ -61,6 +61,14 @@ const anyStep = fc.record({
   dice: fc.nat(999),
 });
 
+// Chance alone seldom takes a packed order's lot away while another is in stock.
+const OPENING = [
+  { action: 'opening stock', dice: 0 },
+  { action: 'opening stock', dice: 1 },
+  { action: 'pickup', dice: 0 },
+  { action: 'recall', dice: 0 },
+].map(step => ({ ...step, at: 0, from: 0, item: 1, count: 9, packs: 0 }));
+
 const openMarket = async () => {
   const branch = { timeZone: MIDDAY_ZONE };
   const pharmacy = await createPharmacy({ deliveryEnabled: true, branch });
@@ -116,9 +124,8 @@ const trade = async seed => {
     }
   };
 
-  for (const [index, drawn] of fc
-    .sample(anyStep, { seed, numRuns: STEPS, unbiased: true })
-    .entries()) {
+  const steps = [...OPENING, ...fc.sample(anyStep, { seed, numRuns: STEPS, unbiased: true })];
+  for (const [index, drawn] of steps.entries()) {
     const step = stepIn(market, { ...drawn, number: index + 1 });
     const later = (...followUp) => waiting.push([step, ...followUp]);
     const first = (...preparation) => run(step, ...preparation);
