@@ -4,6 +4,9 @@ const invalidatesTags = ['sale', 'stock', 'finance', 'order'];
 
 export const checkPack = params => ask({ url: '/pack-checks', params });
 
+export const findReferenceUses = prescriptionRef =>
+  ask({ url: '/reference-uses', params: { prescriptionRef } });
+
 export const {
   useSalesInfiniteQuery,
   useSaleQuery,

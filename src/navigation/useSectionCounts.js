@@ -1,6 +1,7 @@
 import { useOrderCountsQuery } from '../api/orders';
 import { useUnreadMessagesQuery } from '../api/threads';
 import { useWorkspace } from '../hooks/useWorkspace';
+import { useOwingCounts } from '../screens/signedIn/owings/useOwingCounts';
 
 /** How many things wait in each section, by its name. */
 export const useSectionCounts = () => {
@@ -10,10 +11,12 @@ export const useSectionCounts = () => {
     { branchId: branch?.id },
     { skip: !can('read', 'orders') },
   );
+  const owings = useOwingCounts();
 
   return {
     Pharmacy: unread.customers,
     Messaging: unread.customers + unread.staff,
+    Patients: owings?.inStock,
     Review: orders?.review,
     OrderQueue: orders?.queue,
     Account: invites.length,

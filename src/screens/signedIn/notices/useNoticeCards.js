@@ -11,7 +11,7 @@ export const useNoticeCards = () => {
   const query = useOpenNoticesQuery();
   const [dismiss] = useDismissNoticeMutation();
 
-  const cardsOf = (kind, { onView, ...look }) =>
+  const cardsOf = (kind, { label = t('common.view'), onView, ...look }) =>
     (query.data?.items ?? [])
       .filter(notice => notice.kind === kind)
       .map(notice => ({
@@ -19,7 +19,7 @@ export const useNoticeCards = () => {
         key: notice.id,
         title: notice.title,
         subtitle: notice.message,
-        button: { label: t('common.view'), onPress: () => onView(notice) },
+        button: { label, onPress: () => onView(notice) },
         onDismiss: kind === 'recall' && !notice.readAt ? undefined : () => dismiss(notice.id),
       }));
   const openRecall = notice => navigation.navigate('RecallNotice', { notice });
@@ -30,13 +30,21 @@ export const useNoticeCards = () => {
       ...cardsOf('recall', { icon: 'alert-octagon', tone: 'danger', onView: openRecall }),
       ...cardsOf('recall_lifted', { icon: 'check-circle', tone: 'good', onView: openRecall }),
     ],
-    backInStock: cardsOf('back_in_stock', {
-      icon: 'bell-ring',
-      tone: 'good',
-      onView: ({ id, branchId, productId }) => {
-        dismiss(id);
-        openSection('Pharmacy', { branchId, productId });
-      },
-    }),
+    backInStock: [
+      ...cardsOf('owing_in_stock', {
+        icon: 'package-variant-closed-check',
+        tone: 'good',
+        label: t('owings.gotIt'),
+        onView: ({ id }) => dismiss(id),
+      }),
+      ...cardsOf('back_in_stock', {
+        icon: 'bell-ring',
+        tone: 'good',
+        onView: ({ id, branchId, productId }) => {
+          dismiss(id);
+          openSection('Pharmacy', { branchId, productId });
+        },
+      }),
+    ],
   };
 };

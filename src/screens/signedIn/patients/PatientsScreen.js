@@ -2,12 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { usePatientQuery } from '../../../api/patients';
-import { EmptyState, QueryView, Screen, SplitView, ToolButton } from '../../../components';
+import {
+  BranchPicker,
+  EmptyState,
+  QueryView,
+  Screen,
+  SplitView,
+  ToolButton,
+} from '../../../components';
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import OwingsTab from '../owings/OwingsTab';
 import PatientDialog from './components/PatientDialog';
 import PatientFinder from './components/PatientFinder';
 import PatientRecord from './components/PatientRecord';
+import PatientsTabs from './components/PatientsTabs';
 import UsesAppBadge from './components/UsesAppBadge';
 
 const PatientsScreen = ({ navigation, route }) => {
@@ -25,10 +34,23 @@ const PatientsScreen = ({ navigation, route }) => {
     navigation.setParams({ openId: chosen?.id });
   };
 
+  const tab = route.params?.tab ?? 'records';
+  const tabs = (
+    <PatientsTabs value={tab} onChange={chosen => navigation.setParams({ tab: chosen })} />
+  );
+
+  if (tab === 'owings') {
+    return (
+      <Screen fixed title={t('patients.title')} badge={<BranchPicker />} tabs={tabs}>
+        <OwingsTab />
+      </Screen>
+    );
+  }
   return (
     <Screen
       fixed
       title={t('patients.title')}
+      tabs={tabs}
       action={
         can('write', 'patients') && (
           <ToolButton icon="plus" label={t('patients.add')} onPress={() => setAdding(true)} />

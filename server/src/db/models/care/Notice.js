@@ -1,7 +1,7 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
-/** Tells a customer that a lot is recalled, that a recall is lifted, or that a product is back in stock. */
+/** Tells a customer that a lot is recalled, that a recall is lifted, or that a product they want or are owed is in stock. */
 export const Notice = defineModel('Notice', {
   id: uuidKey(),
   profileId: required(DataTypes.UUID),

@@ -1,9 +1,12 @@
+import { labelledLines } from '@ambervial/domain/labels/labelledLines';
+import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { findPage } from '../../../db/findPage.js';
 import { Sale } from '../../../db/models/index.js';
 import { openPatient } from './openPatient.js';
 
 const toVisit = sale => {
-  const { branch, items, refunds, ...visit } = sale.get({ plain: true });
+  const { branch, items, refunds, order, ...visit } = sale.get({ plain: true });
+  const labelled = order ? labelledLines(order).map(line => supplyOf(line).productId) : [];
   const returned = (productId, count) =>
     refunds
       .flatMap(refund => refund.lines)
@@ -17,6 +20,7 @@ const toVisit = sale => {
       ...item,
       returnedQty: returned(item.productId, 'qty'),
       returnedLooseQty: returned(item.productId, 'looseQty'),
+      hasLabel: labelled.includes(item.productId),
     })),
   };
 };
@@ -32,6 +36,11 @@ export const readHistory = async (staff, id, page) => {
         { association: 'branch', attributes: ['name'] },
         { association: 'items', separate: true, order: ['position'] },
         { association: 'refunds', separate: true, include: ['lines'] },
+        {
+          association: 'order',
+          attributes: ['id'],
+          include: { association: 'lines', separate: true },
+        },
       ],
       order: ['at', 'id'],
       descending: true,

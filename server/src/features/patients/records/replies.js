@@ -26,6 +26,7 @@ export const visitReply = z
         ...fieldsOf(SaleLine, 'productId name qty looseQty packSize'),
         returnedQty: z.int(),
         returnedLooseQty: z.int(),
+        hasLabel: z.boolean(),
       }),
     ),
   })

@@ -7,6 +7,7 @@ import OrderLines from '../../../../components/orders/OrderLines';
 import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
 import OrderTimeline from '../../../../components/orders/OrderTimeline';
 import { useFormat } from '../../../../hooks/useFormat';
+import PrintLabelsButton from '../../labels/PrintLabelsButton';
 import SharedDetails from '../../review/components/SharedDetails';
 import DeliveryPlace from './DeliveryPlace';
 import PickList from './PickList';
@@ -62,6 +63,7 @@ const OrderDetail = ({ order }) => {
       <Section title={t('orderQueue.items')}>
         <OrderLines order={order} />
       </Section>
+      <PrintLabelsButton order={order} />
       {order.snapshotSharedAt && <SharedDetails key={order.snapshotSharedAt} orderId={id} />}
       {order.prescriptions.length > 0 && status !== 'in_review' && (
         <Button

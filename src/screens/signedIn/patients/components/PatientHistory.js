@@ -2,12 +2,23 @@ import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { usePatientHistoryInfiniteQuery } from '../../../../api/patients';
-import { Badge, Button, Column, FigureRow, QueryView, Section, Text } from '../../../../components';
+import {
+  Badge,
+  Button,
+  Column,
+  FigureRow,
+  IconButton,
+  QueryView,
+  Section,
+  Text,
+} from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { usePrintLabels } from '../../labels/usePrintLabels';
 
-const Visit = ({ visit: { at, branchName, receiptNo, items } }) => {
+const Visit = ({ visit: { at, branchName, receiptNo, orderId, items } }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const printLabels = usePrintLabels();
   const source = [format.recent(at), branchName, t('patients.history.receipt', { receiptNo })];
 
   return items.map((item, position) => {
@@ -22,6 +33,14 @@ const Visit = ({ visit: { at, branchName, receiptNo, items } }) => {
         {!isNothing(returned) && (
           <Badge
             label={t('patients.history.returned', { quantity: describeQuantity(returned, t) })}
+          />
+        )}
+        {item.hasLabel && (
+          <IconButton
+            icon="printer-outline"
+            tone="muted"
+            label={t('labels.printOf', { name: item.name })}
+            onPress={() => printLabels({ id: orderId }, item.productId)}
           />
         )}
       </FigureRow>

@@ -1,12 +1,17 @@
 import { signOffFormSchema } from '@ambervial/domain/schemas/till';
 import { describeQuantity } from '@ambervial/domain/stock/quantity';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCheckApprovalMutation } from '../../../../api/sales';
+import { Keyboard } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { findReferenceUses, useCheckApprovalMutation } from '../../../../api/sales';
 import { Banner, Field, FormDialog } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ApproverFields, { NO_APPROVAL } from './ApproverFields';
+import UsedReferenceBanner from './UsedReferenceBanner';
 
 /** Shows the approver what they answer for. The PIN is checked now, while they are still at the counter. */
 const SignOffDialog = ({
@@ -21,25 +26,41 @@ const SignOffDialog = ({
   const format = useFormat();
   const { branch } = useWorkspace();
   const [checkApproval] = useCheckApprovalMutation();
+  const dispatch = useDispatch();
+  const [warning, setWarning] = useState();
   const needsReference = matters.includes('prescription');
   const needsPin = forColleague.length > 0;
+
+  const unseenUsesOf = async reference =>
+    needsReference && reference !== warning?.reference
+      ? (await dispatch(findReferenceUses(reference))).items
+      : [];
 
   const form = useSchemaForm({
     schema: signOffFormSchema({ needsReference, needsPin }),
     defaultValues: { prescriptionRef, approval: NO_APPROVAL },
     onSubmit: async signOff => {
-      if (needsPin) {
-        await checkApproval({ branchId: branch.id, approval: signOff.approval }).unwrap();
+      const [uses] = await Promise.all([
+        unseenUsesOf(signOff.prescriptionRef),
+        needsPin && checkApproval({ branchId: branch.id, approval: signOff.approval }).unwrap(),
+      ]);
+      if (uses.length === 0) {
+        onSigned(signOff);
+      } else {
+        // A second Enter must not answer a warning that nobody has read.
+        Keyboard.dismiss();
+        setWarning({ reference: signOff.prescriptionRef, uses });
       }
-      onSigned(signOff);
     },
   });
+  const typed = useWatch({ control: form.control, name: 'prescriptionRef' });
+  const isWarned = Boolean(warning) && warning.reference === typed.trim();
 
   return (
     <FormDialog
       form={form}
       title={t(needsReference ? 'pos.approval.prescriptionTitle' : 'pos.approval.discountTitle')}
-      submitLabel={t('pos.approval.approve')}
+      submitLabel={t(isWarned ? 'pos.approval.approveAnyway' : 'pos.approval.approve')}
       onClose={onClose}
     >
       {matters.includes('discount') && (
@@ -72,6 +93,7 @@ const SignOffDialog = ({
             label={t('pos.approval.reference')}
             hint={t('pos.approval.referenceHint')}
           />
+          {isWarned && <UsedReferenceBanner uses={warning.uses} />}
         </>
       )}
       {needsPin && <ApproverFields matters={forColleague} autoFocus={!needsReference} />}
