@@ -8,6 +8,7 @@ const ACCESS = {
   orders: { write: ['pharmacist', 'cashier', 'admin'] },
   patients: { write: ['pharmacist'], read: ['admin'] },
   patientLookup: { write: ['pharmacist', 'cashier', 'admin'] },
+  register: { write: ['pharmacist'], read: ['admin'] },
   review: { write: ['pharmacist'], read: ['admin'] },
   inventory: { write: [...STOCK_ROLES, 'admin'], read: ['pharmacist'] },
   quarantine: { write: ['pharmacist', 'admin'] },

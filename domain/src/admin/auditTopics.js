@@ -12,6 +12,7 @@ export const AUDIT_TOPICS = {
     'stocktake',
     'transfer',
     'recall',
+    'register',
   ],
   purchasing: ['supplier', 'supplierReturn', 'purchaseOrder', 'delivery'],
   finance: ['till', 'expense', 'supplierPayment', 'dayClose'],

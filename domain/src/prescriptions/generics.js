@@ -19,6 +19,10 @@ const formOf = ({ form }) =>
 
 const TRAITS = { otherMedicine: ingredientOf, otherStrength: strengthOf, otherForm: formOf };
 
+const isControlledSwap = (prescribed, product) =>
+  product.id !== prescribed.id && (product.controlled || prescribed.controlled);
+
 /** Why a product cannot stand in for the prescribed one, unit for unit, if it cannot. */
 export const mismatchOf = (prescribed, product) =>
-  Object.keys(TRAITS).find(name => TRAITS[name](prescribed) !== TRAITS[name](product));
+  Object.keys(TRAITS).find(name => TRAITS[name](prescribed) !== TRAITS[name](product)) ??
+  (isControlledSwap(prescribed, product) ? 'controlledSubstitute' : undefined);

@@ -2,6 +2,7 @@ import { Refusal } from '../errors.js';
 import { LIMITS } from '../limits.js';
 import { isService } from '../products/kinds.js';
 import { productLabel } from '../products/productLabel.js';
+import { refuseControlled } from '../register/refuseControlled.js';
 import { isNothing, leftAfter, quantityOf, sellableOf, unitsOf } from '../stock/quantity.js';
 import { awaitsLooseScan, withLooseScan, withOpenedPack, withPack } from './scannedPacks.js';
 
@@ -70,6 +71,7 @@ export const linesWith = (cart, product, pack) => {
   if (order) {
     throw new Refusal('sales.notOnOrder', { name: productLabel(product) });
   }
+  refuseControlled(product);
   if (lines.length === LIMITS.cartLines) {
     throw new Refusal('validation.tooMany', { maximum: LIMITS.cartLines });
   }

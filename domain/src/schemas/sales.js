@@ -39,6 +39,8 @@ export const approvalSchema = z.object({ membershipId: id, pin: text(32) });
 
 export const prescriptionRef = text(100);
 
+export const collectorSchema = z.object({ collectedBy: text(), idChecked: z.boolean() });
+
 export const saleSchema = z
   .object({
     id,
@@ -53,6 +55,8 @@ export const saleSchema = z
     payments: paymentsSchema,
     position: optional(z.object({ lat: latitude, lng: longitude, mocked: optional(z.boolean()) })),
     prescriptionRef: optional(prescriptionRef),
+    collectedBy: optional(collectorSchema.shape.collectedBy),
+    idChecked: optional(collectorSchema.shape.idChecked),
     approval: optional(approvalSchema),
   })
   .refine(sale => Boolean(sale.lines) !== Boolean(sale.orderId), because('sales.linesOrOrder'))

@@ -23,6 +23,7 @@ export const supplierSchema = z.object({
   terms: optional(text(500)),
   phone: optional(phone),
   email: optional(email),
+  address: optional(text(300)),
   daysToPay: optional(wholeNumber(0, 365)),
 });
 

@@ -18,6 +18,7 @@ import { renameStaff } from './pharmacy/staff/renameStaff.js';
 import { clearSaleTexts } from './sales/receipts/purchases.js';
 import { publishStock } from './stock/ledger/publishStock.js';
 import { followStockKeeping } from './stock/ledger/stockKeeping.js';
+import { followControl } from './stock/registerEntries/followControl.js';
 
 // Who handles what a lower area announces. Each list runs in its order, which is also the order of locks.
 handleFacts({
@@ -28,6 +29,7 @@ handleFacts({
   ],
   branchOpening: [({ tenantId }) => lockCatalogue(tenantId)],
   stockKeepingChanged: [({ staff, changes }) => followStockKeeping(staff, changes)],
+  controlChanged: [({ staff, changes }) => followControl(staff, changes)],
   lotCorrected: [applyRecallsToLot],
   stockChanged: [
     ({ branch, productIds }) => tellBackInStock(branch, productIds),

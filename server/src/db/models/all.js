@@ -30,6 +30,7 @@ export { HeldLot } from './stock/HeldLot.js';
 export { ImportRefusal } from './stock/ImportRefusal.js';
 export { ImportRow } from './stock/ImportRow.js';
 export { ProductImport } from './stock/ProductImport.js';
+export { RegisterEntry } from './stock/RegisterEntry.js';
 export { Reservation } from './stock/Reservation.js';
 export { StockBatch } from './stock/StockBatch.js';
 export { StockLevel } from './stock/StockLevel.js';

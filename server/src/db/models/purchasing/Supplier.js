@@ -9,6 +9,7 @@ export const Supplier = defineModel('Supplier', {
   terms: optional(DataTypes.TEXT),
   phone: optional(DataTypes.TEXT),
   email: optional(DataTypes.TEXT),
+  address: optional(DataTypes.TEXT),
   daysToPay: optional(DataTypes.INTEGER),
   archived: required(DataTypes.BOOLEAN, false),
 });

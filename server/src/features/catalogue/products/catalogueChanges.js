@@ -2,6 +2,7 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import Big from 'big.js';
 import { announce } from '../../../facts.js';
 import { publish } from '../../../realtime/publish.js';
+import { publishPharmacyChange } from '../../pharmacy/settings/publishPharmacyChange.js';
 
 // What the form and the import both do around a change of products.
 
@@ -43,11 +44,25 @@ export const auditedChanges = (before, after) => {
 export const changesStockKeeping = ({ before, after }) =>
   before.packSize !== after.packSize || before.tracking !== after.tracking;
 
+export const changesRegister = ({ before, after }) =>
+  before.controlled !== after.controlled ||
+  (after.controlled && before.packSize !== after.packSize);
+
 /** Lets the stock follow, or refuse, those of the saved `{before, after}` that are now counted in another way. */
 export const announceStockKeeping = async (staff, saved) => {
   const changes = saved.filter(changesStockKeeping);
   if (changes.length > 0) {
     await announce('stockKeepingChanged', { staff, changes });
+  }
+  if (saved.some(changesRegister)) {
+    await announce('controlChanged', { staff, changes: saved.filter(changesRegister) });
+  }
+};
+
+/** A pharmacy's first controlled product puts the register into its menu. A new product has no `before`. */
+export const publishNewlyControlled = async (tenantId, saved) => {
+  if (saved.some(({ before, after }) => after.controlled && !before?.controlled)) {
+    await publishPharmacyChange(tenantId);
   }
 };
 

@@ -17,6 +17,7 @@ import {
   announceStockKeeping,
   auditedChanges,
   priceChangedAtAfter,
+  publishNewlyControlled,
   publishProducts,
 } from './catalogueChanges.js';
 import { findOwnProduct } from './findOwnProduct.js';
@@ -49,6 +50,7 @@ export const createProduct = (staff, details) =>
         name: productLabel(product),
         newPrice: product.price,
       });
+      await publishNewlyControlled(staff.tenantId, [{ after: product }]);
       await publishProducts(staff.tenantId);
       return product;
     },
@@ -74,6 +76,7 @@ export const updateProduct = (staff, id, changes) =>
     for (const { action, details } of auditedChanges(before, product)) {
       await audit(staff, action, product, details);
     }
+    await publishNewlyControlled(staff.tenantId, [{ before, after: product }]);
     await publishProducts(staff.tenantId);
     return product;
   });

@@ -7,7 +7,7 @@ export const shelfReply = z
     product: z.object(
       fieldsOf(
         Product,
-        'id name genericName strength form packSize price loosePrice taxRate tracking shelf archived',
+        'id name genericName strength form packSize price loosePrice taxRate tracking shelf controlled archived',
       ),
     ),
     sellable: z.int(),

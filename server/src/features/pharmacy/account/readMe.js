@@ -1,5 +1,6 @@
 import { Membership, Profile } from '../../../db/models/index.js';
 import { openInvitesTo } from '../staff/readInvites.js';
+import { membershipsWithRegister } from './queries.js';
 
 const readProfile = async person => {
   const { passwordHash, pinHash, ...profile } = await Profile.scope('withSecrets').findByPk(
@@ -26,7 +27,11 @@ const readMemberships = async person => {
     },
     order: ['createdAt', 'id'],
   });
-  return memberships.map(withBranchesInReach);
+  const withRegister = memberships.length > 0 ? await membershipsWithRegister(person) : [];
+  return memberships.map(membership => ({
+    ...withBranchesInReach(membership),
+    hasRegister: withRegister.some(({ id }) => id === membership.id),
+  }));
 };
 
 export const readMe = async person => {

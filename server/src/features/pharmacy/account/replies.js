@@ -20,6 +20,7 @@ const profile = z
 const ownMembership = z.object({
   ...fieldsOf(Membership, 'id profileId tenantId branchId role active'),
   tenant: tenantReply,
+  hasRegister: z.boolean(),
   branches: z.array(branchReply),
 });
 

@@ -2,6 +2,7 @@ import { batchCorrectionOf, changesBatch } from '@ambervial/domain/procurement/b
 import { StockBatch } from '../../../db/models/index.js';
 import { correctBatches } from '../../stock/ledger/correctBatches.js';
 import { readSameGoods } from '../../stock/ledger/queries.js';
+import { enterCorrectedSupplier } from '../../stock/registerEntries/enterMoves.js';
 import { stockLines } from './saveDelivery.js';
 
 const setSupplier = (lines, supplierId) =>
@@ -26,13 +27,19 @@ export const correctStock = async (staff, delivery, plan, { order, reason }) => 
     forNewBatches.length > 0
       ? await stockLines(staff, { ...delivery, supplierId }, forNewBatches, order)
       : [];
-  await correctBatches(staff, corrections, { refId: delivery.id, note: reason });
+  const cause = { refId: delivery.id, note: reason, supplierId };
+  await correctBatches(staff, corrections, cause);
 
   const neverCame = corrections.filter(({ qty }) => qty === 0);
   await setSupplier(neverCame, null);
   const kept = plan.lines.filter(line => !forNewBatches.includes(line));
   if (supplierId !== delivery.supplierId) {
     await setSupplier(kept, supplierId);
+    await enterCorrectedSupplier(
+      staff,
+      kept.map(line => line.batchId),
+      cause,
+    );
   }
   return [...kept, ...stocked];
 };

@@ -11,7 +11,7 @@ import { moveStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 import { findReturn } from './findReturn.js';
 
-const putBack = async (staff, stock, { id: refId, branchId, lines }, note) => {
+const putBack = async (staff, stock, { id: refId, supplierId, branchId, lines }, note) => {
   const cause = { reason: 'supplier_return', refId };
   const taken = await StockMove.findAll({
     where: { ...cause, kind: 'sent_back', branchId, productId: [...stock.keys()] },
@@ -28,7 +28,7 @@ const putBack = async (staff, stock, { id: refId, branchId, lines }, note) => {
       taken.find(move => move.batchId === line.batchId),
     );
   });
-  await moveStock(staff, moves, { ...cause, note });
+  await moveStock(staff, moves, { ...cause, note, supplierId });
 };
 
 /** Brings a return's goods back into stock at the value that they left with, and takes its credit back. */

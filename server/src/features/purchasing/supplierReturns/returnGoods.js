@@ -30,7 +30,7 @@ const takeOut = async (staff, branch, { id: refId, supplierId, lines, reason: no
   const moves = await moveStock(
     staff,
     lines.map((line, position) => moveOut(batchOf(line), line, position)),
-    { reason: 'supplier_return', kind: 'sent_back', refId, note },
+    { reason: 'supplier_return', kind: 'sent_back', refId, note, supplierId },
   );
   return lines.map((line, position) => {
     const { packSize, taxRate, delivery } = batchOf(line);

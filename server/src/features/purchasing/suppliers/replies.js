@@ -5,7 +5,7 @@ import { balanceReply } from '../../balances/entries/replies.js';
 
 export const supplier = z
   .object({
-    ...fieldsOf(Supplier, 'id tenantId name contact terms phone email daysToPay archived'),
+    ...fieldsOf(Supplier, 'id tenantId name contact terms phone email address daysToPay archived'),
     ...balanceReply.shape,
   })
   .meta({ id: 'Supplier' });

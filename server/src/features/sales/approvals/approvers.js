@@ -11,18 +11,19 @@ import { colleagueSource } from '../../identity/signIn/sources.js';
 const findApprovers = (branch, where) =>
   Membership.ofTenant(branch).findAll({
     where: {
+      role: APPROVER_ROLES,
       ...where,
       branchId: { [Op.or]: [null, branch.id] },
       active: true,
-      role: APPROVER_ROLES,
     },
     include: { association: 'profile', attributes: ['id', 'pinHash'], required: true },
     order: [['role', 'DESC'], 'staffName'],
   });
 
-export const listApprovers = async branch =>
+/** `among` is a condition on memberships, for a matter that other roles may approve. */
+export const listApprovers = async (branch, among) =>
   wholeList(
-    (await findApprovers(branch)).map(({ id, staffName, role, profile }) => ({
+    (await findApprovers(branch, among)).map(({ id, staffName, role, profile }) => ({
       id,
       name: staffName,
       role,
@@ -31,8 +32,8 @@ export const listApprovers = async branch =>
   );
 
 /** The colleague whose PIN came with a request. Wrong tries are counted and audited, so call it before a transaction opens. */
-export const verifyApproval = async (staff, branch, { membershipId, pin }) => {
-  const [colleague] = await findApprovers(branch, { id: membershipId });
+export const verifyApproval = async (staff, branch, { membershipId, pin }, among) => {
+  const [colleague] = await findApprovers(branch, { ...among, id: membershipId });
   if (!colleague) {
     throw new Refusal('sales.notAnApprover', {}, { field: 'approval.membershipId' });
   }

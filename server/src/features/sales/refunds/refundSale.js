@@ -40,10 +40,11 @@ const recordRefund = async (staff, branch, { payments, ...details }, returns) =>
   await addRefundToTotals(refund, lines, payments);
 };
 
+/** A `correction` is the register's entry for controlled units that were charged and never left. */
 export const refundSale = async (
   staff,
   saleId,
-  { id, lines, method, inCash, reason, approval, at = new Date() },
+  { id, lines, method, inCash, reason, approval, correction, at = new Date() },
 ) => {
   const branch = branchOf(staff, found(await Sale.ofBranches(staff).findByPk(saleId)).branchId);
   const colleague = await colleagueFor(staff, branch, { id, approval });
@@ -67,7 +68,7 @@ export const refundSale = async (
       method: (payments[0] ?? sale).method,
     };
 
-    const returns = await returnToStock(staff, branch, sale, refund);
+    const returns = await returnToStock(staff, branch, sale, refund, correction);
     await locked.update({
       refunded: toMoney(sumOf([sale.refunded ?? 0, refund.total]), currency),
       allReturned: returnableOf({ ...sale, refunds: [...sale.refunds, refund] }).length === 0,

@@ -3,13 +3,17 @@ import { SaleAllocation } from '../../../db/models/index.js';
 import { moveStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 
-const intoQuarantine = ({ allocation, qty, looseQty, value }) => ({
+const ontoShelf = ({ allocation, qty, looseQty, value }) => ({
   batchId: allocation.batchId,
   delta: qty,
   looseDelta: looseQty,
-  quarantineDelta: qty,
-  quarantineLooseDelta: looseQty,
   value,
+});
+
+const intoQuarantine = back => ({
+  ...ontoShelf(back),
+  quarantineDelta: back.qty,
+  quarantineLooseDelta: back.looseQty,
 });
 
 const asReturned = ({ allocation, qty, looseQty }) => ({
@@ -18,15 +22,21 @@ const asReturned = ({ allocation, qty, looseQty }) => ({
   returnedLooseQty: allocation.returnedLooseQty + looseQty,
 });
 
-/** Puts a refund's units back, quarantined, in the batches that they left. Gives what each batch took. */
-export const returnToStock = async (staff, branch, sale, { id, lines, at }) => {
+/** Puts a refund's units back in their batches, quarantined unless they never left. Gives what each batch took. */
+export const returnToStock = async (staff, branch, sale, { id, lines, at }, correction) => {
   const returns = planReturns(sale, lines);
 
   await lockStock(
     branch,
     lines.map(line => line.productId),
   );
-  await moveStock(staff, returns.map(intoQuarantine), { reason: 'return', refId: id, at });
+  await moveStock(staff, returns.map(correction ? ontoShelf : intoQuarantine), {
+    reason: 'return',
+    refId: id,
+    at,
+    saleId: sale.id,
+    entry: correction,
+  });
   await SaleAllocation.bulkCreate(returns.map(asReturned), {
     updateOnDuplicate: ['returnedQty', 'returnedLooseQty'],
   });

@@ -52,7 +52,8 @@ const auditApprovals = (staff, { id, branchId, receiptNo, discount }, approvals)
   );
 
 const sell = async (staff, branch, request, { colleague, handOver }) => {
-  const { id, orderId, scanned, discountPercent, prescriptionRef } = request;
+  const { id, orderId, scanned, discountPercent, prescriptionRef, collectedBy, idChecked } =
+    request;
   const { currency, discountLimitPercent, locationSecurity } = staff.tenant;
 
   const chosen = request.patientId && (await lockPatient(staff, request.patientId));
@@ -83,6 +84,7 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
     refId: id,
     scanned,
     held: handedOver?.held,
+    handover: { order: handedOver?.order, collectedBy, idChecked },
   });
 
   const sale = await recordSale(staff, branch, {

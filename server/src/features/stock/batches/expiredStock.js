@@ -15,6 +15,8 @@ const findExpiredBatches = (branch, today) =>
   StockBatch.findAll({
     attributes: ['productId', 'qty', 'looseQty', 'value'],
     where: { branchId: branch.id, hasUnits: true, expiry: { [Op.lt]: today } },
+    // A controlled product is destroyed before a witness, one lot at a time.
+    include: { association: 'product', attributes: [], where: { controlled: false } },
     raw: true,
   });
 

@@ -1,6 +1,6 @@
 import { costGapOf } from '@ambervial/domain/stock/planCost';
 import { StockBatch, StockMove } from '../../../db/models/index.js';
-import { writeMoves } from './queries.js';
+import { recordMoves } from './recordMoves.js';
 
 /** Two moves that bring a value into a batch for one reason, and take it out again for another. */
 const passThrough = (staff, batch, value, { comesAs, leavesAs, ...cause }) => {
@@ -28,7 +28,7 @@ export const bookCost = async (staff, parts, { refId, note, at }) => {
   const held = parts
     .filter(part => part.held && !part.held.eq(0))
     .map(part => ({ batchId: part.batch.id, value: part.held.toFixed() }));
-  await writeMoves(staff?.id, held, { reason: 'correction', kind: 'cost', refId, note, at });
+  await recordMoves(staff, held, { reason: 'correction', kind: 'cost', refId, note, at });
 
   const passing = parts
     .filter(({ gone }) => gone && !gone.eq(0))

@@ -13,14 +13,15 @@ import { forgetCounts } from '../stocktakes/forgetCounts.js';
 import { bookCost } from './bookCost.js';
 import { announceChanges } from './ledger.js';
 import { lockEverywhere } from './lockStock.js';
-import { readSameGoods, writeMoves } from './queries.js';
+import { readSameGoods } from './queries.js';
+import { recordMoves } from './recordMoves.js';
 
 const bookedValueOf = batches => sumOf(batches.map(batch => batch.bookedValue));
 
 const changePacks = async (staff, batchId, delta, cause) => {
   const batch = await StockBatch.findByPk(batchId, { raw: true });
   const move = delta > 0 ? { batchId, delta } : removalOf(batch, { qty: -delta });
-  await writeMoves(staff.id, [move], cause);
+  await recordMoves(staff, [move], cause);
 };
 
 const correctQuantity = async (staff, { originId, product }, { qty }, cause) => {
@@ -81,7 +82,7 @@ const correctLot = async (staff, { originId, product }, { batchNo, expiry }, cau
   }
   await StockBatch.update(after, { where: { originId } });
   const moves = batches.map(batch => ({ batchId: batch.id }));
-  await writeMoves(staff.id, moves, { ...cause, reason: 'correction', kind: 'lot' });
+  await recordMoves(staff, moves, { ...cause, reason: 'correction', kind: 'lot' });
   await forgetCounts(
     product.id,
     batches.map(batch => batch.branchId),

@@ -7,10 +7,12 @@ import { allocateLines } from './allocateLines.js';
 import { batchIdsFor } from './batchIdsFor.js';
 import { settleCosts } from './bookCost.js';
 import { lockStock } from './lockStock.js';
-import { lockProducts, writeMoves } from './queries.js';
+import { lockProducts } from './queries.js';
+import { recordMoves } from './recordMoves.js';
 
 // Only this folder changes a batch. Each function runs in the caller's transaction,
-// and `cause` is the moves' `{reason, kind, refId, note, at}`.
+// and `cause` is the moves' `{reason, kind, refId, note, at}`. For a controlled product's register it also has
+// what only the caller knows: `supplierId`, `otherBranchId`, `saleId`, a sale's `handover`, or the `entry`'s own fields.
 
 // These happen all day and never take what an order holds, so the till does not wait for any handler.
 const UNANNOUNCED_REASONS = ['sale', 'return'];
@@ -30,7 +32,7 @@ export const announceChanges = async (rows, { reason } = {}) => {
 };
 
 const applyMoves = async (staff, moves, cause) => {
-  const written = await writeMoves(staff?.id, moves, cause);
+  const written = await recordMoves(staff, moves, cause);
   await settleCosts(staff, moves, written, cause);
   return written;
 };
@@ -110,7 +112,7 @@ export const addStock = async (staff, branch, lines, cause) => {
     .filter(({ delta, looseDelta }) => delta < 0 || looseDelta < 0);
   const written = await applyMoves(staff, arrivals, cause);
   if (losses.length > 0) {
-    await writeMoves(staff?.id, losses, { ...cause, reason: 'adjust', kind: 'missing' });
+    await recordMoves(staff, losses, { ...cause, reason: 'adjust', kind: 'missing' });
   }
   // After the losses, so that nobody is told of units that never came.
   await announceChanges(written, cause);

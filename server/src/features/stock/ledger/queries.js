@@ -101,7 +101,8 @@ export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at 
         ${reason}, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at
       FROM moved
     )
-    SELECT batch_id, branch_id, product_id, value, brings_value AND cost_corrected AS may_have_old_cost
+    SELECT batch_id, branch_id, product_id, value, brings_value AND cost_corrected AS may_have_old_cost,
+      (delta * pack_size + loose_delta)::float8 AS units, (SELECT controlled FROM products WHERE id = product_id)
     FROM moved ORDER BY branch_id, product_id`),
   );
 

@@ -6,8 +6,10 @@ import { Product } from '../../../db/models/index.js';
 import {
   announceStockKeeping,
   auditedChanges,
+  changesRegister,
   changesStockKeeping,
   priceChangedAtAfter,
+  publishNewlyControlled,
 } from '../../catalogue/products/catalogueChanges.js';
 import { auditAll } from '../../identity/audit/audit.js';
 import { addStock, moveStock } from '../ledger/ledger.js';
@@ -34,6 +36,7 @@ const saveProducts = async (staff, { created, updated }) => {
     auditedChanges(before, after).map(change => ({ ...change, id: after.id })),
   );
   await auditAll(staff, changes);
+  await publishNewlyControlled(staff.tenantId, [...updated, ...created.map(after => ({ after }))]);
 };
 
 /** What each batch has on the open shelf, as a lot at its new cost. A batch's own cost never changes, so past valuations stand. */
@@ -75,7 +78,7 @@ const saveStock = async ({ id, staff, branch }, { lots, newCosts, reorderLevels 
 };
 
 const saveStockKeeping = async (staff, { rows, updated }) => {
-  if (updated.some(changesStockKeeping)) {
+  if (updated.some(changesStockKeeping) || updated.some(changesRegister)) {
     // Those whose stock is saved next are locked with them, for the same reason as there.
     await lockEverywhere(
       staff,

@@ -19,6 +19,7 @@ const closeTransfer = (staff, id, { side, status, unpack }) =>
     await addStock(staff, branch, await unpack(await linesOfTransfer(id)), {
       reason: 'transfer',
       refId: id,
+      otherBranchId: [transfer.fromBranchId, transfer.toBranchId].find(end => end !== branch.id),
     });
     await transfer.update({ status, closedBy: staff.id, closedAt: new Date() });
     return recordTransferStep(staff, branch, id);

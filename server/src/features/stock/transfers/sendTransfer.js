@@ -45,7 +45,11 @@ export const sendTransfer = async (staff, { id, fromBranchId, toBranchId, note, 
         { onHand: true },
       );
       checkSendable(stock, lines);
-      const taken = await takeLockedStock(staff, stock, lines, { reason: 'transfer', refId: id });
+      const taken = await takeLockedStock(staff, stock, lines, {
+        reason: 'transfer',
+        refId: id,
+        otherBranchId: to.id,
+      });
       const number = await nextNumber(tenantId, 'transfer');
 
       await Transfer.create({
