@@ -64,6 +64,8 @@ export const tenantChangesSchema = z
     programs: z.partialRecord(z.enum(PROGRAM_NAMES), z.boolean()),
     discountLimitPercent: percent,
     idleLockMinutes: wholeNumber(1, 240),
+    prescriptionMonths: wholeNumber(1, 36),
+    controlledPrescriptionDays: wholeNumber(1, 365),
   })
   .partial();
 

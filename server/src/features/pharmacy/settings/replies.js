@@ -7,7 +7,8 @@ export const tenantReply = z
     fieldsOf(
       Tenant,
       `id name country currency deliveryEnabled locationSecurity programsEnabled discountLimitPercent
-      idleLockMinutes approvedAt approvedName publicName closedAt createdAt`,
+      idleLockMinutes prescriptionMonths controlledPrescriptionDays
+      approvedAt approvedName publicName closedAt createdAt`,
     ),
   )
   .meta({ id: 'Tenant' });

@@ -19,6 +19,10 @@ const ENTRIES_FOR = {
     },
   ],
   idleLockMinutes: minutes => [{ action: 'tenant.idleLockSet', details: { minutes } }],
+  prescriptionMonths: count => [{ action: 'tenant.validitySet', details: { count } }],
+  controlledPrescriptionDays: count => [
+    { action: 'tenant.controlledValiditySet', details: { count } },
+  ],
   programsEnabled: (enabled, before) =>
     PROGRAM_NAMES.filter(program => enabled.includes(program) !== before.includes(program)).map(
       program => ({

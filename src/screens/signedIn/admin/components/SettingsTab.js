@@ -7,6 +7,7 @@ import MenuRow from '../../workspaces/components/MenuRow';
 import { countryName } from '../../workspaces/places';
 import Checklist from './Checklist';
 import ClosePharmacyDialog from './ClosePharmacyDialog';
+import DispensingSettings from './DispensingSettings';
 import ServiceToggles from './ServiceToggles';
 import SettingRow from './SettingRow';
 
@@ -66,6 +67,7 @@ const SettingsTab = () => {
       </Column>
       <Column gap={6}>
         <ServiceToggles disabled={!mayChange} />
+        <DispensingSettings />
         {mayChange && (
           <Card divided>
             <MenuRow
