@@ -27,7 +27,7 @@ export const drawPrescription = (patientName, date, items) =>
         <text x="52" y="440" font-size="56" font-weight="bold" ${PRINT}>Rx</text>
         ${items.map(itemAt).join('')}
         <path d="M440 855c30-90 50-70 30-10s50-70 55-25 30-35 45-5 60-10 110-15" fill="none" stroke="#1f3a68" stroke-width="3"/>
-        <text x="420" y="900" font-size="19" ${PRINT}>Dr A. Example</text>
+        <text x="420" y="900" font-size="19" ${PRINT}>Dr A. Sesay</text>
         <g transform="rotate(-9 190 850)">
           <rect x="60" y="810" width="260" height="70" rx="8" fill="none" stroke="#c0504d" stroke-width="4"/>
           <text x="190" y="858" text-anchor="middle" font-size="36" font-weight="bold" font-family="sans-serif" fill="#c0504d">SPECIMEN</text>

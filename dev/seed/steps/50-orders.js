@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { awaitsReview } from '@ambervial/domain/orders/offer';
-import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
 import { DAY_MS, inZone, MINUTE_MS } from '@ambervial/domain/time';
 import { Profile } from '../../../server/src/db/models/index.js';
-import { queryRows, sql } from '../../../server/src/db/query.js';
 import { createMedicine } from '../../../server/src/features/health/medicines/saveMedicine.js';
 import { cancelOrder } from '../../../server/src/features/orders/cancelling/cancelOrder.js';
 import { lockOrder } from '../../../server/src/features/orders/core/lockOrder.js';
-import { takeStep } from '../../../server/src/features/orders/core/takeStep.js';
 import {
   dispatchOrder,
   failDelivery,
@@ -25,27 +22,9 @@ import {
   previewHealthDetails,
   shareHealthDetails,
 } from '../../../server/src/features/orders/sharedHealthDetails/shareHealthDetails.js';
-import { recordSale } from '../../../server/src/features/sales/till/recordSale.js';
-import { takeStock } from '../../../server/src/features/stock/ledger/ledger.js';
 import { drawPrescription } from '../drawPrescription.js';
 import { SAMUEL, STORIES } from '../orderStories.js';
-
-const MINUTES_A_STEP = 35;
-
-// Past supplies are already counted in the medicines at home, so these sales leave that stock alone.
-const sell = async ({ order, cashier, at }, step, id, allocations) => {
-  await takeStep(order, step, { staff: cashier });
-  await recordSale(cashier, order.branch, {
-    id,
-    at,
-    allocations,
-    orderId: order.id,
-    customerId: order.profileId,
-    lines: suppliedLines(order),
-    payments: [{ method: 'card', amount: order.total }],
-    verifiedLocation: step === 'handOver',
-  });
-};
+import { backdate, collect, MINUTES_A_STEP, sell } from '../pastOrders.js';
 
 const decide = async ({ order, pharmacist }, review) => {
   for (const line of order.lines.filter(awaitsReview)) {
@@ -78,16 +57,7 @@ const ACTS = {
     failDelivery({ staff: cashier }, order.id, { reason: 'Nobody was home' }),
   deliver: async scene =>
     sell(scene, 'deliver', randomUUID(), await dispatchedAllocations(scene.order)),
-  collect: async scene => {
-    const { order, cashier, at } = scene;
-    const cause = { reason: 'sale', refId: randomUUID(), orderId: order.id, at };
-    await sell(
-      scene,
-      'handOver',
-      cause.refId,
-      await takeStock(cashier, order.branch, suppliedLines(order), cause),
-    );
-  },
+  collect,
 };
 
 // The same person ordering the same items sends the same photo, which shows the reviewer's warning.
@@ -123,20 +93,6 @@ const send = async (person, branch, items, { sentAt, to, isDraft }) => {
 const sendingTime = (agoMs, { timeZone }, who) => {
   const time = inZone(Date.now() - agoMs, timeZone);
   return (agoMs < DAY_MS ? time : time.set({ hour: 9 + who, minute: time.day })).toJSDate();
-};
-
-const backdate = (id, sentAt) => {
-  const afterSteps = steps =>
-    sql`${sentAt}::timestamptz + (${steps}) * make_interval(mins => ${MINUTES_A_STEP})`;
-  const atVersion = afterSteps(sql`version - 2`);
-  return queryRows(sql`
-    WITH events AS (UPDATE order_events SET at = ${atVersion} WHERE order_id = ${id}),
-      moves AS (UPDATE stock_moves SET at = ${afterSteps(sql`2 + (delta > 0)::int`)} WHERE ref_id = ${id}),
-      audits AS (UPDATE audit_logs SET at = ${afterSteps(1)} + (at - now()) WHERE entity_id = ${id}),
-      shared AS (UPDATE snapshots SET shared_at = ${sentAt} WHERE order_id = ${id}),
-      looks AS (UPDATE snapshot_views SET at = ${afterSteps(0.9)} WHERE order_id = ${id})
-    UPDATE orders SET created_at = ${sentAt}, submitted_at = ${sentAt}, status_at = ${atVersion}
-    WHERE id = ${id} AND status <> 'draft'`);
 };
 
 const giveHealthRecord = async person => {
