@@ -125,8 +125,8 @@ const recallByMistake = async ({ pharmacist }, { productId, batchNo }) => {
 };
 
 // A ready order holds this batch, and so has to be repacked.
-const spoilSalts = ({ inventory }, { id, qty }) =>
-  quarantineBatch(inventory, id, { id: randomUUID(), qty, note: 'The carton was damp' });
+const spoilSalts = ({ inventory }, { id, usableQty }) =>
+  quarantineBatch(inventory, id, { id: randomUUID(), qty: usableQty, note: 'The carton was damp' });
 
 export default async world => {
   const { staff, harbour, products, productNamed, customers } = world;
