@@ -1,10 +1,10 @@
-import { rejectedLines } from './suppliedLines.js';
+import { isDispensing } from './orderSteps.js';
+import { isShort, rejectedLines } from './suppliedLines.js';
 
 const CUSTOMER_STEPS = ['submit', 'accept', 'cancel'];
 
 const isBadNews = (order, step, status) =>
   ['rejected', 'cancelled'].includes(status) ||
-  step === 'reduce' ||
   (step === 'review' && rejectedLines(order).length > 0);
 
 /** Whether the customer still has bad news to see after a step. Their own steps show that they have looked. */
@@ -20,3 +20,7 @@ export const isNewsToCustomer = (order, step, status) => {
     (!isOnlyPacked || isBadNews(order, step, status))
   );
 };
+
+/** Whether an order goes on without something that the customer has not agreed to do without. */
+export const isOnlyInPart = order =>
+  rejectedLines(order).length > 0 || (isDispensing(order) && order.lines.some(isShort));

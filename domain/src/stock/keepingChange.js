@@ -5,6 +5,7 @@ import { isNothing } from './quantity.js';
 /**
  * Why a product's pack size or tracking cannot change from `before` to `after` yet, if anything.
  * Its `holdings` are quantities, each with a `branchName` and a `place`: 'shelf', 'order' or 'transfer'.
+ * One whose place is 'prescription' marks an order whose boxes were worked out from prescribed units.
  */
 export const obstacleTo = ({ before, after }, holdings) => {
   const refusalOf = (field, code, holding) =>
@@ -26,6 +27,11 @@ export const obstacleTo = ({ before, after }, holdings) => {
       'packSize',
       'stock.boxOpen',
       holdings.find(held => held.looseQty > 0),
+    ) ??
+    refusalOf(
+      'packSize',
+      'stock.countedOut',
+      holdings.find(held => held.place === 'prescription'),
     )
   );
 };

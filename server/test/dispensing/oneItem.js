@@ -1,4 +1,4 @@
-import { dispense, drawOf, reloadItem } from '../support/prescriptions.js';
+import { dispense, drawOf, itemOf, paperOf, reloadItem } from '../support/prescriptions.js';
 
 // Each takes what `openDispensary` gives.
 
@@ -7,6 +7,15 @@ export const supply = ({ pharmacist, patient, item }, units, extra) =>
 
 export const attemptSupply = (shop, ...request) =>
   supply({ ...shop, pharmacist: shop.pharmacist.attempt }, ...request);
+
+export const correct = (shop, itemChanges, extra) =>
+  shop.pharmacist.post(
+    `/filed-prescriptions/${shop.prescription.id}/corrections`,
+    paperOf(shop, [itemOf(shop.product, { id: shop.item.id, ...itemChanges })], {
+      reason: 'Misread',
+      ...extra,
+    }),
+  );
 
 export const leftOf = async shop => {
   const { unitsLeft, owedUnits, repeatsLeft } = await reloadItem(shop, shop.patient, shop.item);

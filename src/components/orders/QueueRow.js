@@ -4,6 +4,7 @@ import Badge from '../display/Badge';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import ListRow from '../lists/ListRow';
+import { describeKind } from './describeKind';
 
 /** An order in a staff list. `badge` stands under its total. */
 const QueueRow = ({ order, badge, ...row }) => {
@@ -13,7 +14,7 @@ const QueueRow = ({ order, badge, ...row }) => {
   return (
     <ListRow
       title={order.customerName ?? t('orderQueue.unnamed')}
-      subtitle={`${t('orderQueue.number', { number: order.number })} · ${t(`orders.fulfilment.${order.fulfilment}`)} · ${format.recent(order.submittedAt)}`}
+      subtitle={`${t('orderQueue.number', { number: order.number })} · ${describeKind(order, t)} · ${format.recent(order.submittedAt)}`}
       trailing={
         <Column gap={1} align="flex-end">
           <Text bold>{format.money(order.total)}</Text>

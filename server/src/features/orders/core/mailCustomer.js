@@ -1,5 +1,4 @@
-import { isNewsToCustomer } from '@ambervial/domain/orders/news';
-import { rejectedLines } from '@ambervial/domain/orders/suppliedLines';
+import { isNewsToCustomer, isOnlyInPart } from '@ambervial/domain/orders/news';
 import { Order } from '../../../db/models/index.js';
 import { enqueue } from '../../../jobs/queue.js';
 import { sendMail } from '../../../mail.js';
@@ -14,7 +13,7 @@ export const mailCustomerLater = async (order, step, { status, version }) => {
 };
 
 const templateFor = order =>
-  ['ready', 'out_for_delivery'].includes(order.status) && rejectedLines(order).length > 0
+  ['ready', 'out_for_delivery'].includes(order.status) && isOnlyInPart(order)
     ? `orders.mail.inPart.${order.status}`
     : `orders.mail.${order.status}`;
 

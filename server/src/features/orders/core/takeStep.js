@@ -10,12 +10,14 @@ import { publishOrder } from './publishOrder.js';
 
 // A review is audited line by line, and a handover is on record as its sale.
 const AUDITED_AS = {
+  dispense: 'order.dispensed',
   confirm: 'order.confirmed',
   reject: 'order.rejected',
   dispatch: 'order.dispatched',
   deliver: 'order.delivered',
   failDelivery: 'order.deliveryFailed',
   cancelByPharmacy: 'order.cancelled',
+  withdraw: 'order.cancelled',
 };
 
 /** Puts the step that made `moved` of an order on its timeline, and tells whoever should hear of it. */

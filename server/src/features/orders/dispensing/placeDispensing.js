@@ -1,7 +1,6 @@
 import { totalOf } from '@ambervial/domain/orders/suppliedLines';
 import { Order } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
-import { auditPatient } from '../../patients/records/recordChange.js';
 import { reserveBag } from '../../stock/ledger/reservations.js';
 import { addLines } from '../core/saveLines.js';
 import { recordStep } from '../core/takeStep.js';
@@ -35,8 +34,4 @@ export const placeDispensing = async (staff, { id, branch, patient, lines }) => 
     lines.flatMap(line => line.picks),
   );
   await recordStep({ ...order, lines }, 'dispense', order, { staff });
-  await auditPatient({ ...staff, branchId: branch.id }, 'patient.dispensedTo', patient, {
-    number: order.number,
-  });
-  return order;
 };

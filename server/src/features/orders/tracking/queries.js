@@ -1,25 +1,37 @@
-import { queryRow, sql, unseen, when } from '../../../db/query.js';
+import { join, queryRows, sql, unseen, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
+import { readNameWords, selectIdsByName } from '../../patients/records/queries.js';
 
 const FEW_PEOPLE = 30;
 
-/** A condition for the orders of people who have, for each typed word, a name that starts with it. */
-const customerIsNamed = async words => {
-  const people = sql`
-    SELECT id FROM profiles WHERE array_to_tsvector(search_words(full_name)) @@ (
-      SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery FROM unnest(search_words(${words})) word)`;
-  const { count } = await queryRow(sql`SELECT count(*)::int FROM (${people}) people`);
+const selectAccountsByName = name => sql`
+  SELECT id FROM profiles WHERE array_to_tsvector(search_words(full_name)) @@ (
+    SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery FROM unnest(search_words(${name})) word)`;
 
+const isAmong = async (column, people) => {
+  const first = await queryRows(sql`${people} LIMIT ${FEW_PEOPLE + 1}`);
   // The orders of many people soon fill a page in order of time, and IS TRUE keeps the planner from fetching them all.
-  return sql`(o.profile_id IN (${people})) ${when(count > FEW_PEOPLE, sql`IS TRUE`)}`;
+  return first.length > FEW_PEOPLE
+    ? sql`(${column} IN (${people})) IS TRUE`
+    : sql`${column} = ANY(${first.map(({ id }) => id)}::uuid[])`;
+};
+
+/** A condition for the orders whose customer or patient has, for each typed word, a name that starts with it. */
+const isForNamed = async (tenantId, name) => {
+  const words = await readNameWords(name);
+  const ways = await Promise.all([
+    isAmong(sql`o.profile_id`, selectAccountsByName(name)),
+    words.apart.length > 0 && isAmong(sql`o.patient_id`, selectIdsByName(tenantId, words)),
+  ]);
+  return sql`(${join(ways.filter(Boolean), ' OR ')})`;
 };
 
 /**
- * A page of the orders sent to these branches, each with its `profile`, `thread`, `heldLots` and `lines`.
+ * A page of the orders sent to these branches, each with its `profile`, `patient`, `thread`, `heldLots` and `lines`.
  * To meet its speed target it is one statement, which is prepared when there is no filter.
  */
 export const searchOrders = async ({ tenantId, branchIds, statuses, number, name }, query) => {
-  const isNamed = name && (await customerIsNamed(name));
+  const isNamed = name && (await isForNamed(tenantId, name));
   const isPrepared = !statuses && !number && !name;
   const ordersOf = branchId => sql`
     SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at,

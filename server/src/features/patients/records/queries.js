@@ -1,4 +1,4 @@
-import { prepared, queryRow, sql, unseen, when } from '../../../db/query.js';
+import { join, prepared, queryRow, sql, unseen, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 
 const LAST_LETTER = '\u{10FFFF}';
@@ -39,15 +39,14 @@ const selectNamed = (tenantId, words, listedAlready) => {
       ${when(listedAlready, sql`AND NOT ${hasAll(sql`w.words`, listedAlready ?? [])}`)}`;
 };
 
+const selectsByName = (tenantId, { apart, closed }) => [
+  selectNamed(tenantId, apart),
+  ...(closed.length < apart.length ? [selectNamed(tenantId, closed, apart)] : []),
+];
+
 /** Those with a word that starts with each typed one. A whole word comes before the longer ones that it starts. */
-export const pageByName = ({ tenantId }, { apart, closed }, page) =>
-  pageOf(
-    [
-      selectNamed(tenantId, apart),
-      ...(closed.length < apart.length ? [selectNamed(tenantId, closed, apart)] : []),
-    ],
-    page,
-  );
+export const pageByName = ({ tenantId }, words, page) =>
+  pageOf(selectsByName(tenantId, words), page);
 
 /** Those with the name who were born on one of the `dates`, or whose number has the `phoneStart` or the `phoneEnd`. */
 export const pageByNumber = (
@@ -73,3 +72,7 @@ export const pageByNumber = (
   });
   return pageOf(selects, page);
 };
+
+/** A subquery for the ids of all that `pageByName` lists. */
+export const selectIdsByName = (tenantId, words) =>
+  sql`SELECT id FROM (${join(selectsByName(tenantId, words), ' UNION ALL ')}) named`;

@@ -26,7 +26,7 @@ export const productsByRevenue = ({ branchIds, from, to }, limit) => {
 };
 
 /**
- * The lines that count, from orders placed in the period: those of completed orders, and the short ones of
+ * The lines that count, from orders that customers placed in the period: those of completed orders, and the short ones of
  * cancelled orders, since a customer who gives up over a shortfall was not supplied. Rejected lines never count.
  */
 const selectOrderFills = ({ branches, from, to }) => {
@@ -40,7 +40,7 @@ const selectOrderFills = ({ branches, from, to }) => {
       CASE WHEN o.status <> 'completed' THEN 0 WHEN is_filled THEN l.loose_qty ELSE l.supplied_loose_qty END AS supplied_loose
     FROM orders o JOIN order_lines l ON l.order_id = o.id,
       LATERAL (SELECT (l.supplied_qty - l.qty)::bigint * l.pack_size + l.supplied_loose_qty >= l.loose_qty AS is_filled) compared
-    WHERE (${join(inPeriodAtEachBranch, ' OR ')}) AND l.review_status <> 'rejected'
+    WHERE (${join(inPeriodAtEachBranch, ' OR ')}) AND o.dispenser_id IS NULL AND l.review_status <> 'rejected'
       AND (o.status = 'completed' OR o.status = 'cancelled' AND l.available IS NOT NULL)`;
 };
 

@@ -139,6 +139,9 @@ export const readHoldings = ({ tenantId }, productIds) =>
       SELECT 'transfer', to_branch_id, product_id, l.qty, l.loose_qty
       FROM transfers t JOIN transfer_lines l ON l.transfer_id = t.id JOIN stock_batches b ON b.id = l.batch_id
       WHERE status = 'sent'
+      UNION ALL
+      SELECT 'prescription', r.branch_id, r.product_id, 0, 0 FROM reservations r JOIN order_lines l USING (order_id)
+      WHERE l.prescription_item_id IS NOT NULL AND coalesce(l.substitute_product_id, l.product_id) = r.product_id
     ) held JOIN branches ON branches.id = branch_id
     WHERE tenant_id = ${tenantId} AND product_id = ANY(${productIds}::uuid[])
     ORDER BY place <> 'shelf', branch_name`);

@@ -1,10 +1,12 @@
+import { isDispensing } from '@ambervial/domain/orders/orderSteps';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import ReasonDialog from '../../../../components/orders/ReasonDialog';
 
 /** Asks for a reason, and ends the order as it stood when the button was pressed. */
-const CloseOrderButton = ({ step, order: { id, number, version }, onSubmit }) => {
+const CloseOrderButton = ({ step, order, onSubmit }) => {
+  const { id, number, version } = order;
   const { t } = useTranslation();
   const [seenVersion, setSeenVersion] = useState();
 
@@ -17,7 +19,7 @@ const CloseOrderButton = ({ step, order: { id, number, version }, onSubmit }) =>
       />
       {seenVersion && (
         <ReasonDialog
-          texts={`orderQueue.${step}`}
+          texts={`orderQueue.${isDispensing(order) ? 'cancelDispensing' : step}`}
           values={{ number }}
           onSubmit={reason => onSubmit({ id, version: seenVersion, reason })}
           onClose={() => setSeenVersion(undefined)}

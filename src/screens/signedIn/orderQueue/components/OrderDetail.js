@@ -2,6 +2,7 @@ import { blockingLine } from '@ambervial/domain/orders/offer';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, Row, Section, Text } from '../../../../components';
+import { describeKind } from '../../../../components/orders/describeKind';
 import MessageButton from '../../../../components/orders/MessageButton';
 import OrderLines from '../../../../components/orders/OrderLines';
 import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
@@ -11,12 +12,13 @@ import PrintLabelsButton from '../../labels/PrintLabelsButton';
 import SharedDetails from '../../review/components/SharedDetails';
 import DeliveryPlace from './DeliveryPlace';
 import PickList from './PickList';
+import RecordButton from './RecordButton';
 
 const OrderDetail = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { id, status, lapsesAt, saleId, needsRepack } = order;
+  const { id, status, lapsesAt, saleId, needsRepack, patientName } = order;
   const blocking = blockingLine(order);
 
   return (
@@ -24,15 +26,17 @@ const OrderDetail = ({ order }) => {
       <Row wrap justify="space-between">
         <Column gap={1} grow>
           <Text variant="title">{order.customerName ?? t('orderQueue.unnamed')}</Text>
+          {patientName && patientName !== order.customerName ? (
+            <Text bold>{t('patients.sale.for', { name: patientName })}</Text>
+          ) : null}
           <Row wrap gap={2}>
             <OrderStatusBadge order={order} />
             <Text selectable variant="secondary">
-              {[t(`orders.fulfilment.${order.fulfilment}`), order.customerPhone]
-                .filter(Boolean)
-                .join(' · ')}
+              {[describeKind(order, t), order.customerPhone].filter(Boolean).join(' · ')}
             </Text>
           </Row>
         </Column>
+        <RecordButton order={order} />
         <MessageButton order={order} />
       </Row>
       {blocking && (
