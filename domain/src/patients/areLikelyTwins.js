@@ -8,6 +8,12 @@ const isWithin = (words, others) =>
     ? words.every(word => others.some(other => other.startsWith(word)))
     : words.join() === others.join();
 
+const areOneName = (ours, theirs) => isWithin(ours, theirs) || isWithin(theirs, ours);
+
+/** Whether nothing in two `{words, dob}` tells them apart. */
+export const agreeOnNameAndBirth = (one, other) =>
+  areOneName(wordsOf(one), wordsOf(other)) && (!one.dob || !other.dob || one.dob === other.dob);
+
 /**
  * Whether two records, each `{words, dob, phoneDigits}`, may be of one person.
  * A family shares a phone and a surname, so birth dates that differ tell its members apart.
@@ -15,7 +21,7 @@ const isWithin = (words, others) =>
 export const areLikelyTwins = (one, other) => {
   const [ours, theirs] = [one, other].map(wordsOf);
   const agreeOn = field => Boolean(one[field]) && one[field] === other[field];
-  const haveOneName = isWithin(ours, theirs) || isWithin(theirs, ours);
+  const haveOneName = areOneName(ours, theirs);
   const shareAWord = ours.some(
     word => word.length >= SHORTEST_TELLING_WORD && theirs.includes(word),
   );

@@ -1,14 +1,15 @@
 import { joinAllergies, plainText } from './allergies.js';
 
 const FILLED_IN = ['dob', 'sex', 'phone', 'address', 'language'];
-const NOTED = ['fullName', 'dob', 'phone', 'address'];
+const COMPARED = ['fullName', 'dob', 'phoneDigits', 'address'];
 
 const differ = (one, other) => one && other && plainText(one) !== plainText(other);
 
 /** The details of the record that stays. Where the two disagree it keeps its own, and its notes get the other's. */
 export const mergeRecords = (kept, duplicate, { t, format }) => {
-  const others = NOTED.filter(field => differ(kept[field], duplicate[field])).map(field =>
-    field === 'dob' ? format.date(duplicate.dob) : duplicate[field],
+  const shown = { dob: duplicate.dob && format.date(duplicate.dob), phoneDigits: duplicate.phone };
+  const others = COMPARED.filter(field => differ(kept[field], duplicate[field])).map(
+    field => shown[field] ?? duplicate[field],
   );
   const notes = [
     kept.notes,

@@ -10,4 +10,6 @@ export const recallSchema = lotQuerySchema.extend({ id, reason });
 
 export const liftSchema = z.object({ reason });
 
+export const reachedSchema = z.object({ reached: z.boolean() });
+
 export const recallQuerySchema = pageQuery.extend({ productId: optional(id) });

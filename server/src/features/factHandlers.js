@@ -1,17 +1,20 @@
 import { afterCommit } from '../db/connection.js';
-import { Order, Prescription, Sale } from '../db/models/index.js';
+import { Order, Prescription, RecallCall, Sale } from '../db/models/index.js';
 import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
 import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
+import { hideDispensings, showDispensings } from './care/linkedRecords/followLink.js';
 import { tellOwingsInStock, withdrawOwingNotices } from './care/owedStock/owingNotices.js';
 import { applyRecallsToLot } from './care/recalls/applyRecallsToLot.js';
+import { hideRecalls, showRecalls } from './care/recalls/followLink.js';
 import { lockCatalogue } from './catalogue/products/queries.js';
 import { moveMedicines } from './health/medicines/saveMedicine.js';
 import { recountDays } from './health/readings/dayTotals.js';
 import { closePatientOrders } from './orders/cancelling/closePatientOrders.js';
 import { cancelWithdrawn } from './orders/dispensing/cancelWithdrawn.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
+import { mergeImported } from './patients/imports/pastImports.js';
 import { forgetPatient } from './patients/records/erasePatient.js';
 import { followMerge } from './patients/records/mergePatients.js';
 import { renameStaff } from './pharmacy/staff/renameStaff.js';
@@ -43,6 +46,8 @@ handleFacts({
     followMerge(Order),
     followMerge(Sale),
     followMerge(Prescription),
+    followMerge(RecallCall),
+    mergeImported,
   ],
   itemsWithdrawn: [cancelWithdrawn],
   patientErased: [
@@ -52,8 +57,8 @@ handleFacts({
     forgetPatient(Order),
     forgetPatient(Sale),
   ],
-  patientLinked: [],
-  patientUnlinked: [],
+  patientLinked: [showDispensings, showRecalls],
+  patientUnlinked: [hideDispensings, hideRecalls],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
   owingClosed: [({ patient, productId }) => withdrawOwingNotices(patient, [productId])],
   orderCompleted: [

@@ -1,5 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { z } from 'zod';
+import { plainDate } from '../../http/replies.js';
 
 export const sheetUpload = { field: 'file', megabytes: LIMITS.importMegabytes };
 
@@ -19,6 +20,14 @@ export const sheetPreview = z.object({
   samples: z.array(texts),
   withGaps: texts,
   rowCount: z.int(),
+});
+
+export const sheetQuestion = z.object({
+  name: z.string(),
+  line: z.int().optional(),
+  cell: z.string().optional(),
+  options: z.array(z.object({ value: z.string(), date: plainDate.optional() })),
+  answer: z.string().optional(),
 });
 
 export const rowProblem = z.object({

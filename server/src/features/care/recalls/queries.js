@@ -1,4 +1,4 @@
-import { queryRows, sql } from '../../../db/query.js';
+import { queryRows, sql, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 
 /**
@@ -19,26 +19,50 @@ export const quarantinedBy = ({ id, productId, batchNo }) =>
     FROM moves m JOIN stock_batches b ON b.id = batch_id
     WHERE is_own OR is_since AND leaves GROUP BY b.id`);
 
-/** Each app customer who was sold the lot, had it scanned, or has it on the way, with the branch that last supplied it. */
-export const holdersOfLot = ({ productId, batchNo }) =>
+/** Each time that the lot was sold, scanned or sent on its way, with the account and the record that it went to. */
+const suppliesOfLot = ({ productId, batchNo }) => sql`(
+  WITH batches AS (
+    SELECT * FROM stock_batches WHERE product_id = ${productId} AND is_same_lot(batch_no, ${batchNo})
+  )
+  SELECT s.customer_id AS profile_id, s.patient_id, s.branch_id, s.at
+  FROM batches b JOIN sale_allocations a ON a.batch_id = b.id JOIN sales s ON s.id = a.sale_id
+  UNION ALL
+  SELECT s.customer_id, s.patient_id, s.branch_id, s.at
+  FROM sale_lines l JOIN sales s ON s.id = l.sale_id, unnest(l.scanned_lots) scanned
+  WHERE l.product_id = ${productId} AND l.scanned_lots <> '{}' AND is_same_lot(scanned, ${batchNo})
+  UNION ALL
+  SELECT o.profile_id, o.patient_id, o.branch_id, m.at
+  FROM batches b
+  JOIN stock_moves m ON (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
+  JOIN orders o ON o.id = m.ref_id AND o.status = 'out_for_delivery')`;
+
+/** Each account that got the lot, itself or through its linked record, with the branch that last supplied it. */
+export const holdersOfLot = lot =>
   queryRows(sql`
-    WITH batches AS (
-      SELECT * FROM stock_batches WHERE product_id = ${productId} AND is_same_lot(batch_no, ${batchNo})
-    ), supplied AS (
-      SELECT s.customer_id AS profile_id, s.branch_id, s.at
-      FROM batches b JOIN sale_allocations a ON a.batch_id = b.id JOIN sales s ON s.id = a.sale_id
-      UNION ALL
-      SELECT s.customer_id, s.branch_id, s.at
-      FROM sale_lines l JOIN sales s ON s.id = l.sale_id, unnest(l.scanned_lots) scanned
-      WHERE l.product_id = ${productId} AND l.scanned_lots <> '{}' AND is_same_lot(scanned, ${batchNo})
-      UNION ALL
-      SELECT o.profile_id, o.branch_id, m.at
-      FROM batches b
-      JOIN stock_moves m ON (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
-      JOIN orders o ON o.id = m.ref_id AND o.status = 'out_for_delivery'
-    )
-    SELECT DISTINCT ON (profile_id) profile_id, branch_id FROM supplied
-    WHERE profile_id IS NOT NULL ORDER BY profile_id, at DESC`);
+    SELECT DISTINCT ON (holder) holder AS profile_id, s.branch_id
+    FROM ${suppliesOfLot(lot)} s LEFT JOIN patients p ON p.id = s.patient_id,
+      unnest(ARRAY[s.profile_id, p.profile_id]) holder
+    WHERE holder IS NOT NULL ORDER BY holder, s.at DESC`);
+
+/** A page of the patients whom no app tells of a recall. Its lifting concerns only those who were reached. */
+export const pageOfWalkIns = (recall, kind, branchIds, page) => {
+  const callsOf = kindOfCall =>
+    sql`recall_calls c WHERE c.patient_id = p.id AND c.recall_id = ${recall.id} AND c.kind = ${kindOfCall}`;
+  return queryPage(
+    sql`
+      SELECT p.id, p.words, p.full_name, p.phone, s.supplied_at, call.at AS reached_at, m.staff_name AS reached_by_name,
+        count(*) OVER ()::int AS total, count(call.at) OVER ()::int AS reached
+      FROM (
+        SELECT patient_id, max(at) AS supplied_at FROM ${suppliesOfLot(recall)} supplied
+        WHERE profile_id IS NULL AND branch_id = ANY(${branchIds}::uuid[]) GROUP BY patient_id) s
+      JOIN patients p ON p.id = s.patient_id AND p.profile_id IS NULL
+      LEFT JOIN LATERAL (SELECT * FROM ${callsOf(kind)} ORDER BY at LIMIT 1) call ON true
+      LEFT JOIN memberships m ON m.id = call.membership_id
+      ${when(recall.liftedAt, sql`WHERE EXISTS (SELECT FROM ${callsOf('recall')})`)}`,
+    { by: ['words', 'id'] },
+    page,
+  );
+};
 
 /** A page of the people who got a recall's notice, with those who have not read it first: they are the ones to call. */
 export const pageOfNotified = ({ recallId, kind }, branchIds, page) =>

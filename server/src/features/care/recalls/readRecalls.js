@@ -11,8 +11,8 @@ const include = [
   { association: 'lifter', attributes: ['staffName'] },
 ];
 
-// Staff follow who has read the latest news of a recall.
-const latestNoticesOf = recall => ({
+/** Staff follow who has had the latest news of a recall. */
+export const latestNoticesOf = recall => ({
   recallId: recall.id,
   kind: recall.liftedAt ? 'recall_lifted' : 'recall',
 });

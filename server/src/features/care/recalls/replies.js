@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { Branch, Notice, Product, Profile, Recall } from '../../../db/models/index.js';
-import { fieldsOf } from '../../../http/replies.js';
+import { Branch, Notice, Patient, Product, Profile, Recall } from '../../../db/models/index.js';
+import { fieldsOf, instant, pageOf } from '../../../http/replies.js';
 
 export const recall = z
   .object({
@@ -19,6 +19,15 @@ export const recallCustomer = z.object({
   name: z.string(),
   hasRead: z.boolean(),
 });
+
+export const recallWalkIns = pageOf(
+  z.object({
+    ...fieldsOf(Patient, 'id fullName phone'),
+    suppliedAt: instant,
+    reachedAt: instant.nullable(),
+    reachedByName: z.string().nullable(),
+  }),
+).extend({ total: z.int(), reached: z.int() });
 
 const lotAtBranch = z.object({
   ...fieldsOf(Branch, 'id name'),

@@ -2,15 +2,17 @@ import { pageQuery } from '@ambervial/domain/schemas/fields';
 import {
   liftSchema,
   lotQuerySchema,
+  reachedSchema,
   recallQuerySchema,
   recallSchema,
 } from '@ambervial/domain/schemas/recalls';
 import { canRead, canWrite } from '../../../http/access.js';
-import { pageOf } from '../../../http/replies.js';
+import { noContent, pageOf } from '../../../http/replies.js';
+import { listWalkIns, markReached } from './callWalkIns.js';
 import { liftRecall } from './liftRecall.js';
 import { listRecallCustomers, listRecalls } from './readRecalls.js';
 import { recallLot } from './recallLot.js';
-import { lotTrace, recall, recallCustomer } from './replies.js';
+import { lotTrace, recall, recallCustomer, recallWalkIns } from './replies.js';
 import { traceLot } from './traceLot.js';
 
 export default [
@@ -46,6 +48,22 @@ export default [
     query: pageQuery,
     reply: pageOf(recallCustomer),
     handle: ({ staff, params, query }) => listRecallCustomers(staff, params.id, query),
+  },
+  {
+    call: 'GET /recalls/:id/patients',
+    summary: 'The walk-in patients who got the lot, with their phones and who was reached',
+    access: canRead('patients'),
+    query: pageQuery,
+    reply: recallWalkIns,
+    handle: ({ staff, params, query }) => listWalkIns(staff, params.id, query),
+  },
+  {
+    call: 'PATCH /recalls/:id/patients/:patientId',
+    summary: 'Ticks a walk-in patient off as reached, or takes that back',
+    access: canWrite('quarantine'),
+    body: reachedSchema,
+    reply: noContent,
+    handle: ({ staff, params, body }) => markReached(staff, params, body),
   },
   {
     call: 'GET /lot-traces',

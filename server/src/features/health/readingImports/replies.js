@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Measurement, MeasurementImport } from '../../../db/models/index.js';
-import { rowProblem, sheetPreview } from '../../../documents/sheets/sheetRoutes.js';
-import { fieldsOf, instantText, plainDate } from '../../../http/replies.js';
+import { rowProblem, sheetPreview, sheetQuestion } from '../../../documents/sheets/sheetRoutes.js';
+import { fieldsOf, instantText } from '../../../http/replies.js';
 
 const outcome = {
   ...fieldsOf(MeasurementImport, 'saved duplicates refused skippedSheets'),
@@ -12,14 +12,6 @@ export const readingImport = z
   .object({ ...fieldsOf(MeasurementImport, 'id fileName at'), ...outcome })
   .meta({ id: 'MeasurementImport' });
 
-const question = z.object({
-  name: z.string(),
-  line: z.int().optional(),
-  cell: z.string().optional(),
-  options: z.array(z.object({ value: z.string(), date: plainDate.optional() })),
-  answer: z.string().optional(),
-});
-
 const reading = z.object({
   ...fieldsOf(Measurement, 'type value1 value2 unit untimed'),
   takenAt: instantText,
@@ -28,6 +20,6 @@ const reading = z.object({
 export const readingImportPreview = sheetPreview.extend({
   ...outcome,
   problem: rowProblem.optional(),
-  questions: z.array(question),
+  questions: z.array(sheetQuestion),
   types: z.array(z.object({ type: z.string(), count: z.int(), first: reading, last: reading })),
 });

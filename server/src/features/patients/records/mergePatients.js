@@ -46,6 +46,9 @@ export const mergePatients = ({ staff, t, language }, id, { duplicateId }) =>
 
     const details = mergeRecords(patient, duplicate, { t, format: createFormat({ language }) });
     await changePatient(staff.tenant, patient, { ...details, profileId });
+    if (profileId) {
+      await announce('patientLinked', { patient });
+    }
     await recordChange(staff, 'patient.merged', patient);
     return shownTo(staff, patient.get());
   });

@@ -14,5 +14,5 @@ export const publishPatient = patient =>
 
 export const recordChange = async (staff, action, patient) => {
   await auditPatient(staff, action, patient);
-  await publishPatients(staff);
+  await publishPatient(patient);
 };

@@ -1,0 +1,32 @@
+import { Op } from 'sequelize';
+import { HomeTopUp, Order, Sale, Thread } from '../../../db/models/index.js';
+import { publishToPeople } from '../../../realtime/publish.js';
+
+/** Puts a record's dispensings and their receipts under its account, or under none. Gives their ids. */
+const reassignDispensings = async ({ id: patientId, profileId }) => {
+  const [, orders] = await Order.update(
+    { profileId, unseenBadNews: false },
+    {
+      where: { patientId, dispenserId: { [Op.ne]: null }, ...(profileId && { profileId: null }) },
+      returning: ['id'],
+    },
+  );
+  const orderId = orders.map(({ id }) => id);
+  await Sale.update({ customerId: profileId }, { where: { orderId } });
+  return orderId;
+};
+
+export const showDispensings = async ({ patient }) => {
+  await reassignDispensings(patient);
+  await publishToPeople({ type: 'order.updated' }, [patient.profileId]);
+};
+
+/** The orders that the person sent themselves stay theirs. */
+export const hideDispensings = async ({ patient, profileId }) => {
+  const where = { orderId: await reassignDispensings(patient) };
+  await Thread.destroy({ where });
+  await HomeTopUp.destroy({ where });
+  for (const type of ['order.updated', 'medicine.updated', 'message.updated']) {
+    await publishToPeople({ type }, [profileId]);
+  }
+};

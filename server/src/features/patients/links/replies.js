@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { LinkCode, Patient } from '../../../db/models/index.js';
+import { fieldsOf } from '../../../http/replies.js';
+
+export const linkCodeReply = z.object({
+  code: z.string(),
+  minutes: z.int(),
+  ...fieldsOf(LinkCode, 'expiresAt'),
+});
+
+export const ownLinkReply = z
+  .object({ ...fieldsOf(Patient, 'id fullName'), pharmacyName: z.string() })
+  .meta({ id: 'PatientLink' });
