@@ -117,6 +117,7 @@ const SCREEN_FOLDERS = [
   'batches',
   'prices',
   'products',
+  'safety',
   'balances',
   'twins',
 ].map(folder => `./src/screens/signedIn/${folder}`);

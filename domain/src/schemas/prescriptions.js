@@ -11,6 +11,7 @@ import {
   wholeNumber,
 } from './fields.js';
 import { regimenSchema } from './regimens.js';
+import { overridesSchema } from './safety.js';
 import { scannedPacksSchema } from './sales.js';
 import { seenVersionSchema } from './versions.js';
 
@@ -87,10 +88,7 @@ export const dispensingSchema = branchChoice.extend({
     }),
     'prescriptionItemId',
   ),
-  overrides: z
-    .array(z.object({ key: text(1000), reason }))
-    .max(LIMITS.bulkItems)
-    .default([]),
+  overrides: overridesSchema,
   scanned: scannedPacksSchema,
 });
 

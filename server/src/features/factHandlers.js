@@ -1,5 +1,5 @@
 import { afterCommit } from '../db/connection.js';
-import { Order, Prescription, RecallCall, Sale } from '../db/models/index.js';
+import { AlertOverride, Order, Prescription, RecallCall, Sale } from '../db/models/index.js';
 import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
@@ -14,6 +14,7 @@ import { recountDays } from './health/readings/dayTotals.js';
 import { closePatientOrders } from './orders/cancelling/closePatientOrders.js';
 import { cancelWithdrawn } from './orders/dispensing/cancelWithdrawn.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
+import { recordViewByChecks } from './orders/sharedHealthDetails/recordView.js';
 import { mergeImported } from './patients/imports/pastImports.js';
 import { forgetPatient } from './patients/records/erasePatient.js';
 import { followMerge } from './patients/records/mergePatients.js';
@@ -46,6 +47,7 @@ handleFacts({
     followMerge(Order),
     followMerge(Sale),
     followMerge(Prescription),
+    followMerge(AlertOverride),
     followMerge(RecallCall),
     mergeImported,
   ],
@@ -59,6 +61,7 @@ handleFacts({
   ],
   patientLinked: [showDispensings, showRecalls],
   patientUnlinked: [hideDispensings, hideRecalls],
+  sharedDetailsRead: [recordViewByChecks],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
   owingClosed: [({ patient, productId }) => withdrawOwingNotices(patient, [productId])],
   orderCompleted: [

@@ -9,7 +9,14 @@ import Row from '../layout/Row';
 
 const ICONS = { good: 'check-circle', caution: 'alert', danger: 'alert-circle' };
 
-const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'information', title, message, action }) => {
+const Banner = ({
+  tone = 'info',
+  icon = ICONS[tone] ?? 'information',
+  title,
+  message,
+  action,
+  children,
+}) => {
   const { scaled } = useLayout();
   useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join('. '));
 
@@ -27,6 +34,7 @@ const Banner = ({ tone = 'info', icon = ICONS[tone] ?? 'information', title, mes
           </Text>
         )}
         {message && <Text tone={tone}>{message}</Text>}
+        {children}
       </Column>
       {action}
     </Row>

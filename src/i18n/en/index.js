@@ -2,6 +2,7 @@ import accountMessages from '@ambervial/domain/messages/en/account.json';
 import adminMessages from '@ambervial/domain/messages/en/admin.json';
 import authMessages from '@ambervial/domain/messages/en/auth.json';
 import balancesMessages from '@ambervial/domain/messages/en/balances.json';
+import checksMessages from '@ambervial/domain/messages/en/checks.json';
 import deliveriesMessages from '@ambervial/domain/messages/en/deliveries.json';
 import errorsMessages from '@ambervial/domain/messages/en/errors.json';
 import financeMessages from '@ambervial/domain/messages/en/finance.json';
@@ -33,6 +34,7 @@ import admin from './admin.json';
 import analytics from './analytics.json';
 import auth from './auth.json';
 import balances from './balances.json';
+import checks from './checks.json';
 import common from './common.json';
 import deliveries from './deliveries.json';
 import dispensing from './dispensing.json';
@@ -67,6 +69,7 @@ export default [
     admin: adminMessages,
     auth: authMessages,
     balances: balancesMessages,
+    checks: checksMessages,
     deliveries: deliveriesMessages,
     errors: errorsMessages,
     finance: financeMessages,
@@ -100,6 +103,7 @@ export default [
     analytics,
     auth,
     balances,
+    checks,
     common,
     deliveries,
     dispensing,

@@ -20,10 +20,13 @@ export { PartyPayment } from './balances/PartyPayment.js';
 export { Settlement } from './balances/Settlement.js';
 
 export { CostCeiling } from './catalogue/CostCeiling.js';
+export { DrugReference } from './catalogue/DrugReference.js';
+export { OwnPair } from './catalogue/OwnPair.js';
 export { Product } from './catalogue/Product.js';
 export { ProductWord } from './catalogue/ProductWord.js';
 export { Repricing } from './catalogue/Repricing.js';
 export { RepricingLine } from './catalogue/RepricingLine.js';
+export { SubstanceCorrection } from './catalogue/SubstanceCorrection.js';
 
 export { DailyStockChange } from './stock/DailyStockChange.js';
 export { HeldLot } from './stock/HeldLot.js';
@@ -50,6 +53,7 @@ export { MeasurementDay } from './health/MeasurementDay.js';
 export { MeasurementImport } from './health/MeasurementImport.js';
 export { Medicine } from './health/Medicine.js';
 
+export { AlertOverride } from './patients/AlertOverride.js';
 export { ImportedPatient } from './patients/ImportedPatient.js';
 export { LinkCode } from './patients/LinkCode.js';
 export { MergedPatient } from './patients/MergedPatient.js';

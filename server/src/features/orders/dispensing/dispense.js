@@ -5,6 +5,7 @@ import { drawOnItems } from '../../patients/prescriptions/drawOnItems.js';
 import { filePrescription } from '../../patients/prescriptions/filePrescription.js';
 import { promiseSupplies } from '../../patients/prescriptions/promiseSupplies.js';
 import { lockPatient } from '../../patients/records/findPatient.js';
+import { enforceChecks } from '../../patients/safety/enforceChecks.js';
 import { readLockedOrder, readOrder } from '../tracking/readOrder.js';
 import { fillDraws } from './fillDraws.js';
 import { placeDispensing } from './placeDispensing.js';
@@ -21,6 +22,12 @@ const supply = async (staff, branch, request) => {
     await filePrescription(staff, patient, prescription);
   }
   const draws = (await drawOnItems(patient, branch, request.lines)).map(withProduct);
+  await enforceChecks(staff, {
+    patient,
+    order: { id, branchId: branch.id },
+    lines: draws,
+    overrides: request.overrides,
+  });
 
   const filled = await fillDraws({ branch, currency: staff.tenant.currency }, draws, scanned);
   const lines = filled.filter(line => line.unitsNow > 0);

@@ -2,7 +2,7 @@ import { AUDIT_TOPICS } from '@ambervial/domain/admin/auditTopics';
 import { branchOf } from '@ambervial/domain/branchReach';
 import { findPage } from '../../../db/findPage.js';
 import { inPeriod } from '../../../db/inPeriod.js';
-import { AuditLog, MergedPatient, Patient } from '../../../db/models/index.js';
+import { AlertOverride, AuditLog, MergedPatient, Patient } from '../../../db/models/index.js';
 import { withinReach } from '../staff/reach.js';
 
 // The log stores no patient's name, so a record that was erased has none.
@@ -16,8 +16,19 @@ const patientNamesIn = async entries => {
   return new Map([...patients, ...merged].map(row => [row.id, (row.patient ?? row).fullName]));
 };
 
-const withNames = (entry, patientNames) => ({
+// Nor does it store a pharmacist's reason for overriding an alert.
+const reasonsIn = async entries => {
+  const id = entries.flatMap(({ details }) => details.overrideId ?? []);
+  const overrides = await AlertOverride.findAll({ attributes: ['id', 'reason'], where: { id } });
+  return new Map(overrides.map(override => [override.id, override.reason]));
+};
+
+const withReason = ({ overrideId, ...details }, reasons) =>
+  overrideId ? { ...details, reason: reasons.get(overrideId) ?? null } : details;
+
+const withNames = (entry, patientNames, reasons) => ({
   ...entry.get(),
+  details: withReason(entry.details, reasons),
   actorName: entry.actor.nameAt(entry.at),
   branchName: entry.branch?.name ?? null,
   patientName: patientNames.get(entry.entityId) ?? null,
@@ -51,6 +62,6 @@ export const listAuditLogs = async (
     },
     page,
   );
-  const patientNames = await patientNamesIn(items);
-  return { items: items.map(entry => withNames(entry, patientNames)), nextCursor };
+  const [patientNames, reasons] = await Promise.all([patientNamesIn(items), reasonsIn(items)]);
+  return { items: items.map(entry => withNames(entry, patientNames, reasons)), nextCursor };
 };

@@ -25,3 +25,7 @@ export const shopProduct = listedProduct
 
 /** A product as it is shown to staff at a branch, to a customer, or to staff who name no branch. */
 export const shownProduct = z.union([stockedProduct, shopProduct, product]);
+
+export const productWithSubstances = z.union(
+  shownProduct.options.map(shown => shown.extend({ substances: z.array(z.string()) })),
+);

@@ -3,8 +3,9 @@ import { productQuerySchema } from '@ambervial/domain/schemas/products';
 import { canRead, customerOr } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { catalogueFor } from '../../catalogue/products/catalogueFor.js';
+import { readSubstances } from '../../catalogue/substances/productSubstances.js';
 import { findProduct, listProducts } from './readProducts.js';
-import { shownProduct } from './replies.js';
+import { productWithSubstances, shownProduct } from './replies.js';
 
 const access = customerOr(canRead('pos', 'inventory'));
 
@@ -20,11 +21,13 @@ export default [
   },
   {
     call: 'GET /products/:id',
-    summary: 'One product, with its stock at a branch',
+    summary: 'One product, with its substances and its stock at a branch',
     access,
     query: branchChoice,
-    reply: shownProduct,
-    handle: async ({ query, params, ...caller }) =>
-      findProduct(await catalogueFor(caller, query.branchId), params.id),
+    reply: productWithSubstances,
+    handle: async ({ query, params, ...caller }) => {
+      const product = await findProduct(await catalogueFor(caller, query.branchId), params.id);
+      return { ...product, ...(await readSubstances(product)) };
+    },
   },
 ];

@@ -1,0 +1,15 @@
+import { safetyCheckSchema } from '@ambervial/domain/schemas/safety';
+import { canWrite } from '../../../http/access.js';
+import { checksReply } from './replies.js';
+import { showChecks } from './showChecks.js';
+
+export default [
+  {
+    call: 'POST /safety-checks',
+    summary: 'The alerts that supplying these products would raise, and what could not be checked',
+    access: canWrite('patients'),
+    body: safetyCheckSchema,
+    reply: checksReply,
+    handle: ({ staff, body }) => showChecks(staff, body),
+  },
+];

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { createPatient } from '../../support/patients.js';
+import { createProduct } from '../../support/products.js';
+
+const READERS = ['pharmacist', 'admin'];
+
+const pairWith = b => ({ id: randomUUID(), a: 'clopidogrel', b, severity: 'avoid' });
+
+const addPair = async ({ pharmacist }) => {
+  const [pair] = (await pharmacist.get('/own-pairs')).items;
+  return pair ?? pharmacist.post('/own-pairs', pairWith('omeprazole'));
+};
+
+const onSubstances = (allow, body) => ({
+  allow,
+  tenantWide: true,
+  prepare: async ({ pharmacy }) => ({
+    path: `/products/${(await createProduct(pharmacy)).id}/substances`,
+    body,
+  }),
+});
+
+export default {
+  'POST /safety-checks': {
+    allow: ['pharmacist'],
+    tenantWide: true,
+    prepare: async ({ pharmacy }) => ({
+      body: {
+        patientId: (await createPatient(pharmacy)).id,
+        productIds: [(await createProduct(pharmacy)).id],
+      },
+    }),
+  },
+  'GET /substances': { allow: READERS },
+  'GET /products/:id/substances': onSubstances(READERS),
+  'PUT /products/:id/substances': onSubstances(['pharmacist'], { substances: ['paracetamol'] }),
+  'DELETE /products/:id/substances': onSubstances(['pharmacist']),
+  'GET /own-pairs': {
+    allow: READERS,
+    tenantWide: true,
+    prepare: async ({ pharmacy }) => ({ hides: (await addPair(pharmacy)).id }),
+  },
+  'POST /own-pairs': { allow: ['pharmacist'], prepare: () => ({ body: pairWith('esomeprazole') }) },
+  'DELETE /own-pairs/:id': {
+    allow: ['pharmacist'],
+    tenantWide: true,
+    prepare: async ({ pharmacy }) => ({ path: `/own-pairs/${(await addPair(pharmacy)).id}` }),
+  },
+};

@@ -1,0 +1,36 @@
+import { api, pagedQuery, SAVES_NOTHING } from './api';
+
+const provides = { providesTags: ['product'] };
+
+const writing = request => ({ query: request, invalidatesTags: ['product'] });
+
+const substancesOf = productId => `/products/${productId}/substances`;
+
+export const {
+  useSafetyChecksQuery,
+  useSubstancesQuery,
+  useProductSubstancesQuery,
+  useCorrectSubstancesMutation,
+  useForgetCorrectionMutation,
+  useOwnPairsInfiniteQuery,
+  useAddOwnPairMutation,
+  useRemoveOwnPairMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    safetyChecks: build.query({
+      query: body => ({ url: '/safety-checks', method: 'POST', body }),
+      providesTags: ['patient', 'order', 'sale', 'product'],
+      keepUnusedDataFor: 0,
+      ...SAVES_NOTHING,
+    }),
+    substances: build.query({ query: () => '/substances' }),
+    productSubstances: build.query({ query: substancesOf, ...provides }),
+    correctSubstances: build.mutation(
+      writing(({ id, ...body }) => ({ url: substancesOf(id), method: 'PUT', body })),
+    ),
+    forgetCorrection: build.mutation(writing(id => ({ url: substancesOf(id), method: 'DELETE' }))),
+    ownPairs: pagedQuery(build, '/own-pairs', provides),
+    addOwnPair: build.mutation(writing(body => ({ url: '/own-pairs', method: 'POST', body }))),
+    removeOwnPair: build.mutation(writing(id => ({ url: `/own-pairs/${id}`, method: 'DELETE' }))),
+  }),
+});
