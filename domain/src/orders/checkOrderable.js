@@ -2,11 +2,13 @@ import { Refusal } from '../errors.js';
 import { isInShop } from '../products/kinds.js';
 import { productLabel } from '../products/productLabel.js';
 
-const obstacleTo = (product, { looseQty }) => {
+const obstacleTo = (product, { looseQty, prescriptionItemId }) => {
   if (!isInShop(product)) {
     return product.archived ? 'orders.refusal.notSold' : 'orders.refusal.counterOnly';
   }
-  return looseQty > 0 && !product.sellLoose && 'orders.refusal.wholePacksOnly';
+  // A dispensary opens any pack to give what is prescribed.
+  const maySplit = product.sellLoose || prescriptionItemId;
+  return looseQty > 0 && !maySplit && 'orders.refusal.wholePacksOnly';
 };
 
 /** Refuses what a customer may not order, or be offered, in the app. */

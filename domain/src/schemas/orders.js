@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { FULFILMENTS, ORDER_STATUSES } from '../orders/orderSteps.js';
+import { RECIPIENTS } from '../orders/recipient.js';
 import { quantitiesByProduct } from '../stock/quantity.js';
 import {
   because,
@@ -10,26 +11,46 @@ import {
   latitude,
   longitude,
   optional,
+  plainDate,
   text,
 } from './fields.js';
-import { quantityLines, withQuantity } from './quantityLines.js';
+import { patientDetailsSchema } from './patients.js';
+import { withQuantity } from './quantityLines.js';
 import { paymentsSchema } from './sales.js';
 import { unitCount } from './stock.js';
 import { seenVersionSchema } from './versions.js';
 
 const note = text(500);
 
-const lines = quantityLines
-  .transform(given =>
-    [...quantitiesByProduct(given)].map(([productId, quantity]) => ({ productId, ...quantity })),
-  )
-  .pipe(quantityLines);
+const givenLines = z
+  .array(withQuantity({ productId: id, prescriptionItemId: optional(id) }))
+  .min(1)
+  .max(LIMITS.cartLines);
+
+const oneLineEach = given =>
+  [...quantitiesByProduct(given)].map(([productId, quantity]) => ({
+    ...given.find(line => line.productId === productId && line.prescriptionItemId),
+    productId,
+    ...quantity,
+  }));
+
+const drawsOnceEach = merged => {
+  const itemIds = merged.flatMap(line => line.prescriptionItemId ?? []);
+  return new Set(itemIds).size === itemIds.length;
+};
+
+const lines = givenLines
+  .transform(oneLineEach)
+  .pipe(givenLines.refine(drawsOnceEach, because('prescriptions.refusal.listedTwice')));
 
 const draftSchema = z.object({
   fulfilment: z.enum(FULFILMENTS),
   deliveryLat: optional(latitude),
   deliveryLng: optional(longitude),
   deliveryNote: optional(note),
+  recipient: optional(z.enum(RECIPIENTS)),
+  recipientName: optional(patientDetailsSchema.shape.fullName),
+  recipientDob: optional(plainDate),
   lines,
 });
 
@@ -74,6 +95,7 @@ export const lineReviewSchema = seenVersionSchema
     substituteProductId: optional(id),
     substituteQty: optional(unitCount),
     substituteLooseQty: optional(unitCount),
+    prescriptionItemId: optional(id),
   })
   .refine(
     review => review.reviewStatus !== 'rejected' || review.reviewNote,

@@ -18,7 +18,9 @@ export const supplyProduct = async (
     total: '0',
   });
   await inTransaction(() =>
-    recordTopUps(order, [{ productId: substitute.id, orderedProductId: product.id, qty }]),
+    recordTopUps({ ...order.get(), lines: [] }, [
+      { productId: substitute.id, orderedProductId: product.id, qty },
+    ]),
   );
   return (await customer.get(`/supplies?orderId=${order.id}`)).items[0];
 };

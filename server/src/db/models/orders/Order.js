@@ -23,6 +23,10 @@ export const Order = defineModel('Order', {
   submittedAt: optional(DataTypes.DATE),
   statusAt: required(DataTypes.DATE, fn('now')),
   unseenBadNews: required(DataTypes.BOOLEAN, false),
+  // Whom the customer says it is for: `self`, or an `other` with this name and birth date.
+  recipient: optional(DataTypes.TEXT),
+  recipientName: optional(DataTypes.TEXT),
+  recipientDob: optional(DataTypes.DATEONLY),
 });
 
 /** A customer's own orders, or those sent to the staff's branches. */

@@ -1,10 +1,12 @@
 import { orderableQuantity } from '@ambervial/domain/orders/orderableQuantity';
 import { isQuantityChanged, isRejected, offeredFor } from '@ambervial/domain/orders/suppliedLines';
+import { nextQuantityOf, repeatOf } from '@ambervial/domain/prescriptions/repeats';
 import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { Medicine, OrderLine } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 import { IN_SHOP } from '../../catalogue/products/inShop.js';
 import { findListedBranches } from '../../pharmacy/directory/listedBranches.js';
+import { readOwnPrescriptions } from '../ownPrescriptions/readOwnPrescriptions.js';
 
 // The quantity may be mistyped on a draft, an order that was called off or a rejected line.
 const isReliable = line =>
@@ -38,8 +40,8 @@ const lastOrderOf = (productId, lines) => {
 };
 
 /**
- * How to order each medicine again whose confirmed product is still sold: as much as last time, from
- * the person's own pharmacy if that sells it, or else from the branch that they last asked.
+ * How to order each medicine again whose confirmed product is still sold: its next repeat on file, or as
+ * much as last time, from the person's own pharmacy if that sells it, or else from the branch that they last asked.
  */
 export const listRefills = async person => {
   const medicines = await Medicine.ofPerson(person).findAll({
@@ -56,8 +58,20 @@ export const listRefills = async person => {
   const branches = await findListedBranches({
     id: [person.homeBranchId, ...lines.map(line => line.order.branchId)].filter(Boolean),
   });
+  const prescriptions = await readOwnPrescriptions(person);
 
   const refills = medicines.map(({ id: medicineId, productId, product }) => {
+    const item = repeatOf(prescriptions, productId);
+    if (item) {
+      const { branchId } = item.prescription;
+      return {
+        medicineId,
+        productId,
+        branchId,
+        prescriptionItemId: item.id,
+        ...nextQuantityOf(item),
+      };
+    }
     const last = lastOrderOf(productId, lines);
     const sellsIt = id =>
       branches.some(branch => branch.id === id && branch.tenantId === product.tenantId);

@@ -1,9 +1,13 @@
+import { isForSomeoneElse } from '@ambervial/domain/orders/recipient';
 import { matchSupply } from '@ambervial/domain/refills/supplies';
 import { isPackOfPens } from '@ambervial/domain/regimens/forms';
 import { unitsOf } from '@ambervial/domain/stock/quantity';
-import { HomeTopUp, Product } from '../../../db/models/index.js';
+import { HomeTopUp, Patient, Product } from '../../../db/models/index.js';
 import { changeHomeStock } from '../../health/medicines/homeStock.js';
 import { currentMedicines } from '../../health/medicines/readMedicines.js';
+
+/** A product that was given no pack size has one of 1, so that says nothing of what a box holds. */
+export const hasPackSize = ({ packSize, form }) => packSize > 1 && !isPackOfPens(form);
 
 /** Saves a top-up for each line that has none, and gives the new ones. */
 const recordOnce = async ({ id: orderId, profileId }, lines) => {
@@ -13,25 +17,35 @@ const recordOnce = async ({ id: orderId, profileId }, lines) => {
   });
   const topUps = lines.map(({ productId, orderedProductId, ...quantity }) => {
     // Today's size, since one that was corrected after the order is what the boxes really hold.
-    const { packSize, form } = products.find(product => product.id === productId);
-    // A product that was given no pack size has one of 1, so that says nothing of what a box holds.
-    const hasPackSize = packSize > 1 && !isPackOfPens(form);
+    const product = products.find(({ id }) => id === productId);
     return {
       profileId,
       orderId,
       orderedProductId,
       productId,
-      units: unitsOf(quantity, packSize),
-      hasPackSize,
+      units: unitsOf(quantity, product.packSize),
+      hasPackSize: hasPackSize(product),
     };
   });
   const sent = await HomeTopUp.bulkCreate(topUps, { ignoreDuplicates: true, returning: false });
   return HomeTopUp.findAll({ where: { id: sent.map(({ id }) => id) } });
 };
 
-/** Records what a completed order brought home, in its transaction, and adds it to each medicine that clearly matches. */
-export const recordTopUps = async (order, lines) => {
-  if (!order.profileId) {
+const isForCustomer = async ({ profileId, patientId, ...order }) =>
+  profileId &&
+  !isForSomeoneElse(order) &&
+  (!patientId || Patient.count({ where: { id: patientId, profileId } }));
+
+const drawsOnFile = (order, { orderedProductId }) =>
+  order.lines.some(line => line.productId === orderedProductId && line.prescriptionItemId);
+
+/**
+ * Records what a completed order brought home, in its transaction, and adds it to each medicine that clearly matches.
+ * What has a label is offered instead, by medicineOffers.
+ */
+export const recordTopUps = async (order, supplied) => {
+  const lines = supplied.filter(line => !drawsOnFile(order, line));
+  if (lines.length === 0 || !(await isForCustomer(order))) {
     return;
   }
   const medicines = await currentMedicines(order.profileId);

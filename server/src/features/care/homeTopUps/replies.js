@@ -21,4 +21,5 @@ export const refill = z.object({
   branchId: id,
   qty: z.int(),
   looseQty: z.int(),
+  prescriptionItemId: id.optional(),
 });

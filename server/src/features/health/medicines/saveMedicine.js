@@ -9,15 +9,19 @@ import { dateIn } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
-import { Branch, Medicine, Product } from '../../../db/models/index.js';
+import { Branch, Medicine, Patient, Product } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { markMissed } from './markMissed.js';
 import { publishChange } from './publishChange.js';
 import { findMedicine, lockMedicine } from './readMedicines.js';
 
-const checkProductIsListed = async productId => {
+/** A person knows the products of listed pharmacies, and of those that keep their record. */
+const checkProductIsKnown = async ({ productId, profileId }) => {
   const { tenantId } = found(await Product.findByPk(productId, { attributes: ['tenantId'] }));
-  found(await Branch.scope('listed').findOne({ where: { tenantId } }));
+  found(
+    (await Branch.scope('listed').findOne({ where: { tenantId } })) ??
+      (await Patient.count({ where: { tenantId, profileId } })),
+  );
 };
 
 const checkMedicine = async (medicine, before) => {
@@ -26,7 +30,7 @@ const checkMedicine = async (medicine, before) => {
     throw new Refusal(problem.code, {}, { field: problem.field });
   }
   if (medicine.productId && medicine.productId !== before?.productId) {
-    await checkProductIsListed(medicine.productId);
+    await checkProductIsKnown(medicine);
   }
 };
 

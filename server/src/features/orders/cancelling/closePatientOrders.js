@@ -6,6 +6,7 @@ export const closePatientOrders = async ({ id: patientId }) => {
   await cancelOpenOrders({ patientId });
   const orders = await Order.findAll({ where: { patientId }, attributes: ['id'] });
   const where = { orderId: orders.map(({ id }) => id) };
+  await Order.update({ recipientName: null, recipientDob: null }, { where: { patientId } });
   await OrderLine.update({ reviewNote: null }, { where });
   await OrderEvent.update({ reason: null }, { where });
 };

@@ -23,7 +23,13 @@ export default [
     erase: async profileId => {
       await Order.destroy({ where: { profileId, submittedAt: null } });
       await Order.update(
-        { deliveryLat: null, deliveryLng: null, deliveryNote: null },
+        {
+          deliveryLat: null,
+          deliveryLng: null,
+          deliveryNote: null,
+          recipientName: null,
+          recipientDob: null,
+        },
         { where: { profileId } },
       );
     },

@@ -19,7 +19,8 @@ export const priceLines = async ({ tenantId, currency }, wanted) => {
       position,
       ...termsOf(product, currency),
       ...quantityOf(line),
-      reviewStatus: product.rxRequired ? 'pending' : 'not_needed',
+      prescriptionItemId: line.prescriptionItemId ?? null,
+      reviewStatus: product.rxRequired || line.prescriptionItemId ? 'pending' : 'not_needed',
     };
   });
 };

@@ -1,10 +1,12 @@
 import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
+import { recipientOf } from '@ambervial/domain/orders/recipient';
 import { createOnce } from '../../../db/createOnce.js';
 import { Order } from '../../../db/models/index.js';
 import { findListedBranch } from '../../pharmacy/directory/listedBranches.js';
 import { withOrder } from '../core/lockOrder.js';
 import { priceLines } from '../core/priceLines.js';
 import { saveLines } from '../core/saveLines.js';
+import { checkOwnItems } from '../repeats/checkOwnItems.js';
 import { branchOfDraft } from './branchOfDraft.js';
 
 /** A pickup keeps no trace of where the customer is. */
@@ -26,6 +28,7 @@ export const createDraft = (person, draft) =>
     create: async () => {
       const branch = await findListedBranch(draft.branchId);
       const lines = await priceLines(branch, draft.lines);
+      await checkOwnItems({ tenantId: branch.tenantId, profileId: person.id }, lines);
       await Order.create({
         id: draft.id,
         tenantId: branch.tenantId,
@@ -33,6 +36,7 @@ export const createDraft = (person, draft) =>
         profileId: person.id,
         total: 0,
         ...fulfilmentAt(branch, draft),
+        ...recipientOf(draft),
       });
       await saveLines({ id: draft.id, currency: branch.currency }, lines);
     },
@@ -41,8 +45,10 @@ export const createDraft = (person, draft) =>
 export const changeDraft = ({ person }, id, changes) =>
   withOrder({ person }, id, 'edit', async order => {
     const branch = await branchOfDraft(order);
+    const draft = { ...order, ...changes };
+    await checkOwnItems(order, changes.lines ?? []);
     await Order.update(
-      { ...fulfilmentAt(branch, { ...order, ...changes }), statusAt: new Date() },
+      { ...fulfilmentAt(branch, draft), ...recipientOf(draft), statusAt: new Date() },
       { where: { id } },
     );
     await saveLines(order, await priceLines(order, changes.lines ?? order.lines));

@@ -1,16 +1,22 @@
 import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { awaitsReview, outcomeOf, withReviewsDue } from '@ambervial/domain/orders/offer';
-import { isSubstituted, supplyOf, withSubstitute } from '@ambervial/domain/orders/suppliedLines';
+import {
+  isRejected,
+  isSubstituted,
+  supplyOf,
+  withSubstitute,
+} from '@ambervial/domain/orders/suppliedLines';
 import { covers, quantityOf, sellableOf } from '@ambervial/domain/stock/quantity';
 import { OrderLine } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { readStock } from '../../stock/ledger/readStock.js';
-import { withSeenOrder } from '../core/lockOrder.js';
 import { priceLines } from '../core/priceLines.js';
 import { publishOrder } from '../core/publishOrder.js';
 import { reserveOrder } from '../core/reserveOrder.js';
 import { saveLines } from '../core/saveLines.js';
 import { takeStep } from '../core/takeStep.js';
+import { checkSupply } from './checkSupply.js';
+import { withOrderInReview } from './withOrderInReview.js';
 
 const AUDITED_AS = {
   approved: 'order.lineApproved',
@@ -33,9 +39,13 @@ const substituteFor = async (order, line, review) => {
     substituteQty: qty,
     substituteLooseQty: looseQty,
   } = review;
-  const substitute = await priceOffer(order, line, { productId, ...quantityOf({ qty, looseQty }) });
+  const substitute = await priceOffer(order, line, {
+    productId,
+    prescriptionItemId: line.prescriptionItemId,
+    ...quantityOf({ qty, looseQty }),
+  });
   const { name, packSize } = substitute;
-  if (order.lines.some(other => other !== line && supplyOf(other).productId === productId)) {
+  if (order.lines.some(other => other.id !== line.id && supplyOf(other).productId === productId)) {
     throw new Refusal('orders.refusal.substituteOnOrder', { name });
   }
   const stock = (await readStock(order.branch, [productId], { onHand: true })).get(productId);
@@ -53,21 +63,23 @@ const substituteFor = async (order, line, review) => {
 
 /** Records a pharmacist's decision on one line; the last one settles the order. Gives the order's id. */
 export const reviewLine = async (staff, lineId, review) => {
-  const { version, reviewStatus, reviewNote } = review;
+  const { version, reviewStatus, reviewNote, prescriptionItemId } = review;
   const { orderId } = found(await OrderLine.findByPk(lineId, { raw: true }));
 
-  await withSeenOrder({ staff }, { id: orderId, version }, 'review', async order => {
+  await withOrderInReview(staff, { id: orderId, version }, async (order, patient) => {
     const line = found(order.lines.find(({ id }) => id === lineId));
-    if (order.profileId === staff.profileId) {
-      throw new Refusal('orders.refusal.ownOrder');
-    }
     if (!awaitsReview(line)) {
       throw new Conflict('orders.refusal.alreadyDecided');
     }
+    const drawn =
+      prescriptionItemId && !isRejected(review) ? { ...line, prescriptionItemId } : line;
     const offered = isSubstituted(review)
-      ? withSubstitute(line, await substituteFor(order, line, review))
-      : line;
+      ? withSubstitute(drawn, await substituteFor(order, drawn, review))
+      : drawn;
     const decided = { ...offered, reviewStatus, reviewNote, reviewerId: staff.id };
+    if (!isRejected(decided)) {
+      await checkSupply(staff, { order, patient, line: decided });
+    }
     const lines = withReviewsDue(order.lines.map(other => (other === line ? decided : other)));
 
     await saveLines(order, lines);

@@ -1,10 +1,14 @@
 import { lineReviewSchema, rejectionSchema } from '@ambervial/domain/schemas/orders';
+import { prescriptionSchema } from '@ambervial/domain/schemas/prescriptions';
+import { orderPatientSchema } from '@ambervial/domain/schemas/repeats';
 import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canWrite } from '../../../http/access.js';
 import { actOnOrder } from '../tracking/actOnOrder.js';
 import { readOrder } from '../tracking/readOrder.js';
 import { staffOrderReply } from '../tracking/replies.js';
 import { confirmOrder, rejectOrder } from './answerOrder.js';
+import { choosePatient } from './choosePatient.js';
+import { fileFromOrder } from './fileFromOrder.js';
 import { reviewLine } from './reviewLine.js';
 
 export default [
@@ -16,6 +20,23 @@ export default [
     reply: staffOrderReply,
     handle: async ({ staff, params, body }) =>
       readOrder({ staff }, await reviewLine(staff, params.id, body)),
+  },
+  {
+    call: 'PUT /orders/:id/patient',
+    summary: 'Puts an order in review on a patient’s record',
+    access: canWrite('review'),
+    body: orderPatientSchema,
+    reply: staffOrderReply,
+    handle: actOnOrder(choosePatient),
+  },
+  {
+    call: 'POST /orders/:id/filed-prescriptions',
+    summary: 'Puts an order’s prescription and its photos on file, for its lines to draw on',
+    access: canWrite('review'),
+    creates: true,
+    body: prescriptionSchema,
+    reply: staffOrderReply,
+    handle: actOnOrder(fileFromOrder),
   },
   {
     call: 'POST /orders/:id/confirm',

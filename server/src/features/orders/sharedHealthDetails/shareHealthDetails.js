@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { Conflict } from '@ambervial/domain/errors';
+import { Conflict, Refusal } from '@ambervial/domain/errors';
+import { isForSomeoneElse } from '@ambervial/domain/orders/recipient';
 import { inTransaction } from '../../../db/connection.js';
 import { Profile, SharedHealthDetails } from '../../../db/models/index.js';
 import { currentMedicines } from '../../health/medicines/readMedicines.js';
@@ -23,6 +24,9 @@ export const previewHealthDetails = async person => {
 
 export const shareHealthDetails = (person, orderId, consent) =>
   withOrder({ person }, orderId, 'share', async order => {
+    if (isForSomeoneElse(order) && order.submittedAt) {
+      throw new Refusal('repeats.refusal.notSharedForOthers');
+    }
     const { content, fingerprint } = await previewHealthDetails(person);
     if (fingerprint !== consent.fingerprint) {
       throw new Conflict('orders.refusal.snapshotChanged');

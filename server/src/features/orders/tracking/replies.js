@@ -37,6 +37,7 @@ const event = z.object(fieldsOf(OrderEvent, 'version step status reason at'));
 
 const detailFields = {
   ...orderFields,
+  ...fieldsOf(Order, 'recipient recipientName recipientDob'),
   saleId: id.nullable(),
   lapsesAt: instant.nullable(),
   lines: z.array(line),
