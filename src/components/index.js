@@ -29,6 +29,7 @@ export { default as ScanButton } from './camera/ScanButton';
 export { default as LineChart } from './charts/LineChart';
 export { default as BarList } from './charts/BarList';
 
+export { default as ActionCard } from './feedback/ActionCard';
 export { default as Banner } from './feedback/Banner';
 export { default as LocationProblem } from './feedback/LocationProblem';
 export { default as ProgressBar } from './feedback/ProgressBar';
@@ -38,6 +39,7 @@ export { default as DateFilter } from './filters/DateFilter';
 export { default as FilterBar } from './filters/FilterBar';
 export { default as PeriodFilter } from './filters/PeriodFilter';
 
+export { default as BirthDateInput } from './form/BirthDateInput';
 export { default as ChoiceInput } from './form/ChoiceInput';
 export { default as DateInput } from './form/DateInput';
 export { default as Field } from './form/Field';

@@ -21,6 +21,7 @@ import procurementMessages from '@ambervial/domain/messages/en/procurement.json'
 import productsMessages from '@ambervial/domain/messages/en/products.json';
 import recallsMessages from '@ambervial/domain/messages/en/recalls.json';
 import refundsMessages from '@ambervial/domain/messages/en/refunds.json';
+import repeatsMessages from '@ambervial/domain/messages/en/repeats.json';
 import reportsMessages from '@ambervial/domain/messages/en/reports.json';
 import salesMessages from '@ambervial/domain/messages/en/sales.json';
 import shopMessages from '@ambervial/domain/messages/en/shop.json';
@@ -56,6 +57,7 @@ import products from './products.json';
 import programs from './programs.json';
 import recalls from './recalls.json';
 import refunds from './refunds.json';
+import repeats from './repeats.json';
 import reports from './reports.json';
 import review from './review.json';
 import shop from './shop.json';
@@ -88,6 +90,7 @@ export default [
     products: productsMessages,
     recalls: recallsMessages,
     refunds: refundsMessages,
+    repeats: repeatsMessages,
     reports: reportsMessages,
     sales: salesMessages,
     shop: shopMessages,
@@ -125,6 +128,7 @@ export default [
     programs,
     recalls,
     refunds,
+    repeats,
     reports,
     review,
     shop,

@@ -1,22 +1,23 @@
 import { isCurrent } from '@ambervial/domain/medicines/schedule';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, QueryView, Row, Screen, Tabs, ToolButton } from '../../../components';
 import { useNow } from '../../../hooks/useNow';
 import { useOptions } from '../../../hooks/useOptions';
 import DoseHistory from './components/DoseHistory';
 import MedicineList from './components/MedicineList';
+import PrescriptionList from './components/PrescriptionList';
 import PrintListButton from './components/PrintListButton';
 import { useMedicines } from './useMedicines';
 
-const TABS = ['current', 'past', 'history'];
+const TABS = ['current', 'prescriptions', 'past', 'history'];
 
-const MedicinesScreen = ({ navigation }) => {
+const MedicinesScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const tabs = useOptions('medicines.tab', TABS);
   const now = useNow();
   const { medicines, query } = useMedicines();
-  const [tab, setTab] = useState('current');
+  const tab = route.params?.tab ?? 'current';
+  const setTab = next => navigation.setParams({ tab: next });
   const listed = medicines.filter(medicine => isCurrent(medicine, now) === (tab === 'current'));
 
   const add = () => {
@@ -27,6 +28,9 @@ const MedicinesScreen = ({ navigation }) => {
   const addButton = { icon: 'plus', label: t('medicines.add'), onPress: add };
 
   const renderTab = () => {
+    if (tab === 'prescriptions') {
+      return <PrescriptionList />;
+    }
     if (tab === 'history') {
       return <DoseHistory now={now} />;
     }
@@ -44,7 +48,7 @@ const MedicinesScreen = ({ navigation }) => {
 
   return (
     <Screen
-      fixed={tab !== 'history'}
+      fixed={['current', 'past'].includes(tab)}
       title={t('common.section.Medicines')}
       action={
         !isBare && (

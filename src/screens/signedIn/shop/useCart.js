@@ -1,21 +1,29 @@
+import { isForSomeoneElse } from '@ambervial/domain/orders/recipient';
 import { totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { repeatForLine } from '@ambervial/domain/prescriptions/repeats';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { termsOf } from '@ambervial/domain/sales/termsOf';
 import { isNothing, quantityOf } from '@ambervial/domain/stock/quantity';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { ANSWER_ONLY } from '../../../api/api';
+import { useMyPrescriptionsQuery } from '../../../api/repeats';
 import { useFormat } from '../../../hooks/useFormat';
 import { putInCart } from '../../../redux/cartActions';
 import { checkoutChanged, selectCart } from '../../../redux/slices/shopSlice';
 import { toast } from '../../../utils/toast';
 
-/** The cart at a pharmacy. `priceOf` gives the cost of some of its lines, ready to show. */
+/**
+ * The cart at a pharmacy. `priceOf` gives the cost of some of its lines, ready to show, and `repeatFor` the item
+ * on file that covers a line.
+ */
 export const useCart = ({ id: branchId, currency }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
   const { lines, ...checkout } = useSelector(state => selectCart(state, branchId));
+  const { data: prescriptions = [] } = useMyPrescriptionsQuery(undefined, ANSWER_ONLY);
 
   const quantityIn = useCallback(
     product => quantityOf(lines.find(line => line.product.id === product.id) ?? {}),
@@ -46,11 +54,14 @@ export const useCart = ({ id: branchId, currency }) => {
     });
 
   return {
+    recipient: 'self',
     ...checkout,
     lines,
     quantityIn,
     total: costOf(lines),
     priceOf: some => format.money(costOf(some), currency),
+    repeatFor: line =>
+      isForSomeoneElse(checkout) ? undefined : repeatForLine(prescriptions, line),
     put,
     remove: product => put(product, {}),
     change,

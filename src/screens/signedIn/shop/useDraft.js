@@ -1,4 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
+import { recipientOf } from '@ambervial/domain/orders/recipient';
+import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useEffectEvent, useRef } from 'react';
@@ -30,7 +32,11 @@ export const useDraft = (branchId, cart) => {
     const { draftId, lines } = selectCart(store.getState(), branchId);
     const details = {
       ...handover,
-      lines: lines.map(({ product, ...quantity }) => ({ productId: product.id, ...quantity })),
+      lines: lines.map(line => ({
+        productId: line.product.id,
+        ...quantityOf(line),
+        prescriptionItemId: cart.repeatFor(line)?.id,
+      })),
     };
     const start = () => {
       const id = newId();
@@ -66,7 +72,8 @@ export const useDraft = (branchId, cart) => {
       deliveryLng: point?.lng,
       deliveryNote: note,
     };
-    const { id, total } = await write({ fulfilment, ...address }).catch(failure => {
+    const details = { fulfilment, ...address, ...recipientOf(cart) };
+    const { id, total } = await write(details).catch(failure => {
       // Whether or not the draft was saved, the order has not gone.
       throw failure.unconfirmed ? new Refusal('shop.checkout.notSent') : failure;
     });

@@ -14,6 +14,9 @@ export const useSubmission = (cart, draft, prescription) => {
     cart.fulfilment,
     cart.point,
     cart.note,
+    cart.recipient,
+    cart.recipientName,
+    cart.recipientDob,
     prescription.pages.length,
   ]);
 

@@ -9,6 +9,7 @@ import { useNow } from '../../../hooks/useNow';
 import { useHealthCards } from '../health/useHealthCards';
 import OpenedDialog from '../medicines/components/OpenedDialog';
 import { useMedicines } from '../medicines/useMedicines';
+import { useOfferCards } from '../medicines/useOfferCards';
 import { useNoticeCards } from '../notices/useNoticeCards';
 import { useOrderCards } from '../orders/useOrderCards';
 import ProgramSummaries from '../programs/components/ProgramSummaries';
@@ -23,6 +24,7 @@ import NotSavedNotices from './components/NotSavedNotices';
 import ZoneQuestion from './components/ZoneQuestion';
 import { useDoseCards } from './useDoseCards';
 import { useRefillCards } from './useRefillCards';
+import { useRenewalCards } from './useRenewalCards';
 
 const TodayScreen = () => {
   const { t } = useTranslation();
@@ -43,6 +45,8 @@ const TodayScreen = () => {
   const notices = useNoticeCards();
   const health = useHealthCards({ onLog: logReading });
   const orders = useOrderCards();
+  const offers = useOfferCards();
+  const renewals = useRenewalCards(medicines, now);
   const doses = useDoseCards(unlogged, now);
   const refills = useRefillCards({
     medicines,
@@ -54,14 +58,20 @@ const TodayScreen = () => {
   const cards = [
     health.pressing,
     notices.recalls,
+    // A new label may change the doses and the refills below it.
+    offers.cards,
     doses,
     health.readingDue,
     refills,
     orders.cards,
+    renewals.cards,
     health.outOfRange,
     notices.backInStock,
   ].flat();
-  const queries = [query, ...[notices, health, orders].flatMap(source => source.queries)];
+  const queries = [
+    query,
+    ...[notices, health, orders, offers, renewals].flatMap(source => source.queries),
+  ];
   const failed = queries.filter(source => source.error);
   const isLoading = queries.some(source => source.isLoading);
   const isCalm = cards.length === 0 && failed.length === 0 && !isLoading && !isUrgent;

@@ -1,4 +1,4 @@
-import ActionCard from '../../../../components/feedback/ActionCard';
+import { ActionCard } from '../../../../components';
 import { useOfferCards } from '../useOfferCards';
 
 const OfferList = () =>

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Row } from '../../../../components';
 import OrderLines from '../../../../components/orders/OrderLines';
+import RecipientLine from '../../../../components/orders/RecipientLine';
 import UnreadBanner from '../../../../components/orders/UnreadBanner';
 import { useMarkSeen } from '../useMarkSeen';
 import NextStep from './NextStep';
@@ -19,6 +20,7 @@ const OrderContents = ({ order }) => {
     <Column gap={4}>
       {canTake(order, 'accept') && <UnreadBanner order={order} />}
       <NextStep order={order} />
+      <RecipientLine order={order} />
       <OrderLines order={order} />
       {order.prescriptions.length > 0 && (
         <Row>

@@ -8,7 +8,7 @@ import {
   useAddPatientMutation,
   useChangePatientMutation,
 } from '../../../../api/patients';
-import { Field, FormDialog, Panes, SelectInput } from '../../../../components';
+import { BirthDateInput, Field, FormDialog, Panes, SelectInput } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
@@ -16,7 +16,6 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import TwinDialog from '../../twins/components/TwinDialog';
 import { useTwinCheck } from '../../twins/useTwinCheck';
 import { usePatientLine } from '../usePatientLine';
-import BirthDateInput from './BirthDateInput';
 
 const BLANK = { address: '', sex: null, language: null };
 

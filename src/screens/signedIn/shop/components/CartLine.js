@@ -1,6 +1,7 @@
 import { orderableQuantity } from '@ambervial/domain/orders/orderableQuantity';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Button, Column, Row, Stepper, Text } from '../../../../components';
@@ -13,11 +14,13 @@ const CartLine = ({ cart, product, isOnOrder }) => {
   const { t } = useTranslation();
   const quantity = cart.quantityIn(product);
   const isUnsold = product.availability === 'unsold';
-  const needsWholePacks = !isUnsold && quantity.looseQty > 0 && !product.sellLoose;
+  const splitsPack = !isUnsold && quantity.looseQty > 0 && !product.sellLoose;
+  const isAsPrescribed = splitsPack && Boolean(cart.repeatFor({ product, ...quantity }));
+  const needsWholePacks = splitsPack && !isAsPrescribed;
   const put = next => cart.put(product, next);
 
   const renderControl = () => {
-    if (isUnsold) {
+    if (isUnsold || isAsPrescribed) {
       return (
         <Button kind="danger" label={t('common.remove')} onPress={() => cart.remove(product)} />
       );
@@ -46,6 +49,7 @@ const CartLine = ({ cart, product, isOnOrder }) => {
           <Text bold>{productLabel(product)}</Text>
           <Row wrap gap={2}>
             <Text variant="secondary">{packLabel(product)}</Text>
+            {isAsPrescribed && <Text bold>{describeQuantity(quantity, t)}</Text>}
             {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
             {product.availability !== 'in_stock' && <AvailabilityBadge product={product} />}
             {needsWholePacks && <Badge tone="caution" label={t('shop.loose.ended')} />}

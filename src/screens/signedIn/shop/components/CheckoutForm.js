@@ -2,16 +2,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShopProductsByIdQuery } from '../../../../api/shop';
-import { Card, Column, ConfirmDialog, Panes, Screen, Section } from '../../../../components';
+import { Column, ConfirmDialog, Panes, Screen, Section } from '../../../../components';
 import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
-import SnapshotSharing from '../../orders/components/SnapshotSharing';
 import { useCart } from '../useCart';
 import { useDraft } from '../useDraft';
 import { usePrescriptionPages } from '../usePrescriptionPages';
 import { useSubmission } from '../useSubmission';
 import CartLines from './CartLines';
 import FulfilmentCard from './FulfilmentCard';
-import PrescriptionCard from './PrescriptionCard';
+import PrescriptionSection from './PrescriptionSection';
+import RecipientCard from './RecipientCard';
 import RematchButton from './RematchButton';
 import RunningLow from './RunningLow';
 import SubmitBar from './SubmitBar';
@@ -25,8 +25,6 @@ const CheckoutForm = ({ pharmacy, medicineId }) => {
   const submission = useSubmission(cart, draft, prescription);
   const [leaving, setLeaving] = useState();
   const products = cart.lines.map(line => line.product);
-  const showsPrescription =
-    products.some(product => product.rxRequired) || prescription.pages.length > 0;
 
   // The cart takes today's prices and availability from this answer.
   useShopProductsByIdQuery({ branchId: pharmacy.id, ids: products.map(product => product.id) });
@@ -44,22 +42,16 @@ const CheckoutForm = ({ pharmacy, medicineId }) => {
             <CartLines cart={cart} />
             {medicineId && <RematchButton {...{ medicineId, pharmacy, cart }} />}
           </Section>
+          <RecipientCard cart={cart} draft={draft} errors={submission.refusal?.fields} />
           <RunningLow pharmacy={pharmacy} cart={cart} />
         </Column>
         <Column gap={6}>
-          {showsPrescription && (
-            <Section title={t('shop.prescription.title')}>
-              <PrescriptionCard prescription={prescription} />
-            </Section>
-          )}
+          <PrescriptionSection cart={cart} prescription={prescription} />
           <FulfilmentCard
             pharmacy={pharmacy}
             cart={cart}
             addressError={submission.refusal?.fields?.deliveryNote}
           />
-          <Card>
-            <SnapshotSharing order={draft.order} saveOrder={draft.save} />
-          </Card>
         </Column>
       </Panes>
       {leaving && (

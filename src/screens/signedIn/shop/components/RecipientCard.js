@@ -1,4 +1,5 @@
 import { isForSomeoneElse, RECIPIENTS } from '@ambervial/domain/orders/recipient';
+import { plainDate } from '@ambervial/domain/schemas/fields';
 import { useTranslation } from 'react-i18next';
 import { BirthDateInput, Card, Chips, Section, Text, TextInput } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
@@ -33,7 +34,7 @@ const RecipientCard = ({ cart, draft, errors }) => {
               label={t('repeats.recipient.dob')}
               error={errors?.recipientDob}
               value={cart.recipientDob}
-              onChange={recipientDob => cart.change({ recipientDob })}
+              onChange={typed => cart.change({ recipientDob: plainDate.safeParse(typed).data })}
             />
           </>
         ) : (

@@ -1,9 +1,16 @@
 import { dateIn } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, EmptyState, Section, Skeleton } from '../../../../components';
+import {
+  ActionCard,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  Section,
+  Skeleton,
+} from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import DoseList from '../../medicines/components/DoseList';
-import ActionCard from './ActionCard';
 import TakeAllButton from './TakeAllButton';
 
 /** What needs attention, then the rest of the day's doses, with `asNeeded` before those that are done. */

@@ -2,8 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Button, Card, Column, IconButton, IconTile, Row, Text } from '../../../../components';
-import { useLayout } from '../../../../hooks/useLayout';
+import { useLayout } from '../../hooks/useLayout';
+import Button from '../controls/Button';
+import IconButton from '../controls/IconButton';
+import IconTile from '../display/IconTile';
+import Text from '../display/Text';
+import Card from '../layout/Card';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
 
 const Face = memo(
   ({ icon, tone, title, figure, subtitle, label, otherLabel, onPress, onOther, onDismiss }) => {

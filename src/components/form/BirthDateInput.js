@@ -1,9 +1,11 @@
 import { birthDatesOf } from '@ambervial/domain/patients/birthDates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chips, Column, TextInput } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
-import { useToday } from '../../../../hooks/useToday';
+import { useFormat } from '../../hooks/useFormat';
+import { useToday } from '../../hooks/useToday';
+import Chips from '../controls/Chips';
+import Column from '../layout/Column';
+import TextInput from './TextInput';
 
 /** A birth date is typed, since a calendar is decades away from it. Until it is one date, the form holds the text. */
 const BirthDateInput = ({ value, onChange, error, ...input }) => {
