@@ -61,7 +61,7 @@ test('a cashier is told nothing of the prescription, and the dispensing is audit
   );
 });
 
-test('a recalled bag is repacked from another lot before it leaves', async () => {
+test('a recalled bag is repacked by a pharmacist before it leaves', async () => {
   const shop = await openDispensary();
   await createBatch(shop, shop.product, { batchNo: 'B2', expiresInDays: 700 });
   const order = await supply(shop);
@@ -69,6 +69,8 @@ test('a recalled bag is repacked from another lot before it leaves', async () =>
 
   const { body } = await handOver(shop.cashier.attempt, order);
   assert.equal(body.code, 'orders.refusal.repackFirst');
+  const byCashier = await shop.cashier.attempt.post(`/orders/${order.id}/repack`);
+  assert.equal(byCashier.body.code, 'prescriptions.refusal.pharmacistRepacks');
   await shop.pharmacist.post(`/orders/${order.id}/repack`);
   assert.deepEqual(lotsIn((await handOver(shop.cashier, order)).allocations), ['1 of B2']);
 });

@@ -1,5 +1,6 @@
-import { Conflict } from '@ambervial/domain/errors';
+import { Conflict, Refusal } from '@ambervial/domain/errors';
 import { areSamePicks, needsRepack } from '@ambervial/domain/orders/heldLots';
+import { mayRepack } from '@ambervial/domain/orders/mayRepack';
 import { audit } from '../../identity/audit/audit.js';
 import { heldLotsOf } from '../../stock/ledger/reservations.js';
 import { markRepacked } from '../core/bag.js';
@@ -13,6 +14,9 @@ export const repackOrder = async ({ staff }, id, { version, picks } = {}) => {
   await reworkOrder(staff, id);
 
   await withSeenOrder({ staff }, { id, version }, 'repack', async order => {
+    if (!mayRepack(staff.role, order)) {
+      throw new Refusal('prescriptions.refusal.pharmacistRepacks');
+    }
     const lots = await heldLotsOf(id);
     if (!areSamePicks(seen, lots)) {
       throw new Conflict('orders.refusal.picksChanged');

@@ -1,3 +1,4 @@
+import { mayRepack } from '@ambervial/domain/orders/mayRepack';
 import { blockingLine, canGoOn } from '@ambervial/domain/orders/offer';
 import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { useNavigation } from '@react-navigation/native';
@@ -22,7 +23,7 @@ const OrderActions = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSection = useOpenSection();
-  const { can } = useWorkspace();
+  const { can, membership } = useWorkspace();
   const [confirm] = useConfirmOrderMutation();
   const [dispatch] = useDispatchOrderMutation();
   const [reject] = useRejectOrderMutation();
@@ -54,7 +55,9 @@ const OrderActions = ({ order }) => {
       {canGoOn(order, 'confirm') && (
         <Button grow icon="check" label={t('orderQueue.confirm')} onPress={confirmOrder} />
       )}
-      {needsRepack && !blockingLine(order) && <RepackButton order={order} />}
+      {needsRepack && !blockingLine(order) && mayRepack(membership.role, order) && (
+        <RepackButton order={order} />
+      )}
       {!needsRepack && canGoOn(order, 'handOver') && (
         <Button
           grow

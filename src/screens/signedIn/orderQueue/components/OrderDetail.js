@@ -1,4 +1,5 @@
 import { blockingLine } from '@ambervial/domain/orders/offer';
+import { isDispensing } from '@ambervial/domain/orders/orderSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Column, Row, Section, Text } from '../../../../components';
@@ -48,6 +49,9 @@ const OrderDetail = ({ order }) => {
           title={t('orderQueue.repack.label')}
           message={t('orderQueue.repack.why')}
         />
+      )}
+      {needsRepack && isDispensing(order) && (
+        <Banner message={t('prescriptions.refusal.pharmacistRepacks')} />
       )}
       {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
       {lapsesAt && !blocking && !needsRepack && (
