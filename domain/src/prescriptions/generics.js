@@ -1,7 +1,16 @@
 import { unitOfForm } from '../regimens/forms.js';
 
 const DOSES = /\d+([.,]\d+)?\s*(mg|g|mcg|µg|ml|%|iu|ui)/gi;
-const SWALLOWED_WHOLE = ['tablet', 'capsule'];
+const PILLS = ['tablet', 'capsule'];
+
+// Pills that differ in one of these do not act alike. It may be in the name or in the form.
+const RELEASES = [
+  /prolong|modifi|extended|sustained|slow|retard|\b(mr|sr|xr|xl|er|cr|la|lp)\b/i,
+  /gastro|enteric|delayed|\b(ec|gr)\b/i,
+  /sublingual|buccal/i,
+  /vaginal|rectal/i,
+  /inhal/i,
+];
 
 const plain = words =>
   words
@@ -14,8 +23,11 @@ const ingredientOf = ({ genericName, name }) => plain((genericName ?? name).repl
 
 const strengthOf = ({ strength, name }) => plain(strength ?? name.match(DOSES)?.join('') ?? '');
 
-const formOf = ({ form }) =>
-  SWALLOWED_WHOLE.includes(unitOfForm(form)) ? 'pill' : plain(form ?? '');
+const formOf = ({ name, form }) =>
+  [
+    PILLS.includes(unitOfForm(form)) ? 'pill' : plain(form ?? ''),
+    ...RELEASES.map(release => release.test(`${name} ${form}`)),
+  ].join();
 
 const TRAITS = { otherMedicine: ingredientOf, otherStrength: strengthOf, otherForm: formOf };
 
