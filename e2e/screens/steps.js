@@ -30,3 +30,11 @@ export const see =
 export const back = press('common.back');
 export const close = press('common.close');
 export const discard = press('common.discard.confirm');
+
+export const chooseFile = (name, text) => async guide => {
+  const [chooser] = await Promise.all([
+    guide.page.waitForEvent('filechooser'),
+    press('imports.chooseFile')(guide),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+};

@@ -17,6 +17,7 @@ export const {
   useAddPatientMutation,
   useChangePatientMutation,
   useMergePatientsMutation,
+  useErasePatientMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     patients: pagedQuery(build, '/patients', provides),
@@ -30,6 +31,9 @@ export const {
     addPatient: build.mutation(writing(body => ({ url: '/patients', method: 'POST', body }))),
     changePatient: build.mutation(
       writing(({ id, ...body }) => ({ url: `/patients/${id}`, method: 'PATCH', body })),
+    ),
+    erasePatient: build.mutation(
+      writing(({ id, ...body }) => ({ url: `/patients/${id}/erasure`, method: 'POST', body })),
     ),
     mergePatients: build.mutation(
       writing(({ id, ...body }) => ({ url: `/patients/${id}/merges`, method: 'POST', body })),

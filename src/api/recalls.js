@@ -5,6 +5,8 @@ const tags = ['recall', 'stock'];
 export const {
   useRecallsInfiniteQuery,
   useRecallCustomersInfiniteQuery,
+  useRecallWalkInsInfiniteQuery,
+  useMarkReachedMutation,
   useLotTraceQuery,
   useRecallLotMutation,
   useLiftRecallMutation,
@@ -13,6 +15,17 @@ export const {
     recalls: pagedQuery(build, '/recalls', { providesTags: ['recall'] }),
     recallCustomers: pagedQuery(build, id => ({ url: `/recalls/${id}/customers` }), {
       providesTags: ['recall'],
+    }),
+    recallWalkIns: pagedQuery(build, id => ({ url: `/recalls/${id}/patients` }), {
+      providesTags: ['recall', 'patient'],
+    }),
+    markReached: build.mutation({
+      query: ({ recallId, patientId, ...body }) => ({
+        url: `/recalls/${recallId}/patients/${patientId}`,
+        method: 'PATCH',
+        body,
+      }),
+      invalidatesTags: ['recall'],
     }),
     lotTrace: build.query({
       query: params => ({ url: '/lot-traces', params }),

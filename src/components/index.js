@@ -70,16 +70,20 @@ export { default as ListRow } from './lists/ListRow';
 export { default as PagedGrid } from './lists/PagedGrid';
 export { default as PagedList } from './lists/PagedList';
 export { default as PagedTable } from './lists/PagedTable';
+export { default as Tips } from './lists/Tips';
 
 export { default as ConfirmButton } from './modals/ConfirmButton';
 export { default as ConfirmDialog } from './modals/ConfirmDialog';
 export { default as Dialog } from './modals/Dialog';
 export { default as FormDialog } from './modals/FormDialog';
+export { default as PasswordDialog } from './modals/PasswordDialog';
 export { default as OptionsDialog } from './modals/OptionsDialog';
 
 export { default as HeaderToggle } from './sheets/HeaderToggle';
 export { default as SheetColumns } from './sheets/SheetColumns';
+export { default as SheetImport } from './sheets/SheetImport';
 export { default as SheetInvitation } from './sheets/SheetInvitation';
+export { default as SheetReview } from './sheets/SheetReview';
 
 export { default as EmptyState } from './states/EmptyState';
 export { default as LoadedScreen } from './states/LoadedScreen';

@@ -2,7 +2,7 @@
 export const AUDIT_TOPICS = {
   sales: ['sale'],
   orders: ['order', 'prescription'],
-  patients: ['patient', 'ownPair'],
+  patients: ['patient', 'patientImport', 'ownPair'],
   stock: [
     'product',
     'productImport',

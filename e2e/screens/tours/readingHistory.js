@@ -1,5 +1,5 @@
 import { createPerson } from '../../../server/test/support/people.js';
-import { back, choose, close, open, press, section, see } from '../steps.js';
+import { back, choose, chooseFile, close, open, press, section, see } from '../steps.js';
 
 const DIARY = [
   'Date,Time,BP,Pulse,Weight,Arm,Note',
@@ -17,16 +17,8 @@ const DIARY = [
   '03/12/2025,07:10,1280/82,,,,',
 ].join('\n');
 
-const chooseFile = async guide => {
-  const [chooser] = await Promise.all([
-    guide.page.waitForEvent('filechooser'),
-    press('imports.chooseFile')(guide),
-  ]);
-  await chooser.setFiles({ name: 'diary.csv', mimeType: 'text/csv', buffer: Buffer.from(DIARY) });
-};
-
 const answer = async guide => {
-  await guide.click('radio', guide.pattern('health.import.dayFirst', ''));
+  await guide.click('radio', guide.pattern('imports.sheet.dayFirst', ''));
   await guide.click('radio', /^lb$/);
 };
 
@@ -38,16 +30,19 @@ export default [
     largeText: true,
     stops: {
       ReadingImport: [section('Health'), press('health.import.title')],
-      'ReadingImportReview: questions': [chooseFile, see('health.import.questions')],
+      'ReadingImportReview: questions': [
+        chooseFile('diary.csv', DIARY),
+        see('imports.sheet.questions'),
+      ],
       'ReadingImportReview: columns': [press('imports.changeColumns')],
       ReadingImportReview: [
-        press('health.import.preview'),
-        see('health.import.questions'),
+        press('imports.sheet.preview'),
+        see('imports.sheet.questions'),
         answer,
         see('health.import.ready'),
       ],
-      'ReadingImport: done': [press('imports.confirm'), see('health.import.past')],
-      'ReadingImport: undo': [press('health.import.undoNamed')],
+      'ReadingImport: done': [press('imports.confirm'), see('imports.sheet.past')],
+      'ReadingImport: undo': [press('imports.sheet.undoNamed')],
       'Health: add glucose': [close, back, press('health.add'), choose('health.type.glucose')],
       'Health: all time': [
         close,

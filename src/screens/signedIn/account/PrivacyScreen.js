@@ -5,6 +5,7 @@ const TOPICS = {
   kept: 'folder',
   health: 'heart',
   orders: 'mortar-pestle-plus',
+  records: 'card-account-details',
   tablet: 'map-marker',
   work: 'badge-account-horizontal',
   safety: 'lock',

@@ -53,7 +53,14 @@ const PatientsScreen = ({ navigation, route }) => {
       tabs={tabs}
       action={
         can('write', 'patients') && (
-          <ToolButton icon="plus" label={t('patients.add')} onPress={() => setAdding(true)} />
+          <>
+            <ToolButton
+              icon="file-upload"
+              label={t('patients.import.open')}
+              onPress={() => navigation.navigate('PatientImport')}
+            />
+            <ToolButton icon="plus" label={t('patients.add')} onPress={() => setAdding(true)} />
+          </>
         )
       }
     >

@@ -1,3 +1,9 @@
+import PatientImportReviewScreen from './PatientImportReviewScreen';
+import PatientImportScreen from './PatientImportScreen';
 import PatientsScreen from './PatientsScreen';
 
-export default { Patients: PatientsScreen };
+export default {
+  Patients: PatientsScreen,
+  PatientImport: PatientImportScreen,
+  PatientImportReview: PatientImportReviewScreen,
+};

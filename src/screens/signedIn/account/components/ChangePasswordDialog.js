@@ -1,8 +1,7 @@
 import { passwordChangeSchema } from '@ambervial/domain/schemas/account';
 import { useTranslation } from 'react-i18next';
 import { useChangePasswordMutation } from '../../../../api/account';
-import { Field } from '../../../../components';
-import PasswordDialog from './PasswordDialog';
+import { Field, PasswordDialog } from '../../../../components';
 
 const ChangePasswordDialog = ({ onClose }) => {
   const { t } = useTranslation();

@@ -12,6 +12,14 @@ const DataSection = ({ isPersonal }) => {
   return (
     <Section title={t('account.data')}>
       <Card divided>
+        {isPersonal && (
+          <MenuRow
+            icon="link-variant"
+            title={t('patients.own.title')}
+            subtitle={t('patients.own.menuHint')}
+            onPress={() => navigation.navigate('PharmacyRecords')}
+          />
+        )}
         <MenuRow
           icon="shield-lock"
           title={t('account.privacy.title')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestDeletionMutation } from '../../../../api/account';
+import { PasswordDialog } from '../../../../components';
 import { useSession } from '../../../../hooks/useSession';
-import PasswordDialog from './PasswordDialog';
 
 const DeleteAccountDialog = ({ onClose }) => {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useUnlockMutation } from '../../../../api/account';
 import { useShareFileMutation } from '../../../../api/files';
-import PasswordDialog from './PasswordDialog';
+import { PasswordDialog } from '../../../../components';
 
 const DownloadDialog = ({ onClose }) => {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
 import { pinChangeSchema } from '@ambervial/domain/schemas/account';
 import { useTranslation } from 'react-i18next';
 import { useSetPinMutation } from '../../../../api/account';
-import { Field } from '../../../../components';
-import PasswordDialog from './PasswordDialog';
+import { Field, PasswordDialog } from '../../../../components';
 
 const PinDialog = ({ onClose }) => {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCloseTenantMutation } from '../../../../api/tenant';
+import { PasswordDialog } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import PasswordDialog from '../../account/components/PasswordDialog';
 
 const ClosePharmacyDialog = ({ onClose }) => {
   const { t } = useTranslation();

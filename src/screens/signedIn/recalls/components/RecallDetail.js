@@ -4,6 +4,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import LotTrace from './LotTrace';
 import RecallCustomers from './RecallCustomers';
+import RecallWalkIns from './RecallWalkIns';
 
 const RecallDetail = ({ recall }) => {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ const RecallDetail = ({ recall }) => {
           <LotTrace productId={productId} batchNo={batchNo} />
         </>
       )}
+      {can('read', 'patients') && <RecallWalkIns recall={recall} />}
       {can('write', 'quarantine') && recall.notified > 0 && <RecallCustomers recallId={id} />}
     </>
   );

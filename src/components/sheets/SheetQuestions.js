@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Chips, Column, Section, Text } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import Chips from '../controls/Chips';
+import Text from '../display/Text';
+import Card from '../layout/Card';
+import Column from '../layout/Column';
+import Section from '../layout/Section';
 
-const FileQuestions = ({ questions, answers, onAnswer }) => {
+const SheetQuestions = ({ texts, questions, answers, onAnswer }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const orderLabel = ({ value, date }) =>
-    [t(`health.import.${value}`), date && format.date(date)].filter(Boolean).join(' · ');
+    [t(`imports.sheet.${value}`), date && format.date(date)].filter(Boolean).join(' · ');
 
   return (
-    <Section title={t('health.import.questions')}>
+    <Section title={t('imports.sheet.questions')}>
       <Card>
         {questions.map(({ name, line, cell, options }) => {
-          const question = t(`health.file.ask.${name}`, { line, cell });
+          const question = t(`${texts}.${name}`, { line, cell });
           return (
             <Column key={name} gap={2}>
               <Text>{question}</Text>
@@ -33,4 +37,4 @@ const FileQuestions = ({ questions, answers, onAnswer }) => {
   );
 };
 
-export default FileQuestions;
+export default SheetQuestions;

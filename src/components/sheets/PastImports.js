@@ -1,27 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { itemsOf } from '../../../../api/api';
-import {
-  useReadingImportsInfiniteQuery,
-  useUndoReadingImportMutation,
-} from '../../../../api/readingImports';
-import {
-  Badge,
-  Button,
-  Card,
-  ConfirmDialog,
-  Dialog,
-  ListRow,
-  Section,
-} from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
+import { itemsOf } from '../../api/api';
+import { useFormat } from '../../hooks/useFormat';
+import Button from '../controls/Button';
+import Badge from '../display/Badge';
+import Card from '../layout/Card';
+import Section from '../layout/Section';
+import ListRow from '../lists/ListRow';
+import ConfirmDialog from '../modals/ConfirmDialog';
+import Dialog from '../modals/Dialog';
 import RefusedRows from './RefusedRows';
 
-const PastImports = () => {
+/** The imports of the paged query `runs`, each with Undo. One that kept its `refusals` opens them. */
+const PastImports = ({ texts, runs: query, describeRun, onUndo }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data, hasNextPage, fetchNextPage } = useReadingImportsInfiniteQuery({ limit: 5 });
-  const [undo] = useUndoReadingImportMutation();
+  const { data, hasNextPage, fetchNextPage } = query;
   const [undoing, setUndoing] = useState();
   const [opened, setOpened] = useState();
   const runs = itemsOf(data);
@@ -29,14 +23,14 @@ const PastImports = () => {
   return (
     <>
       {runs.length > 0 && (
-        <Section title={t('health.import.past')}>
+        <Section title={t('imports.sheet.past')}>
           <Card divided>
             {runs.map(run => (
               <ListRow
                 key={run.id}
                 title={run.fileName}
-                subtitle={`${format.recent(run.at)} · ${t('health.import.added', { count: run.saved })}`}
-                onPress={run.refused > 0 ? () => setOpened(run) : undefined}
+                subtitle={`${format.recent(run.at)} · ${describeRun(run)}`}
+                onPress={run.refusals?.length ? () => setOpened(run) : undefined}
                 trailing={
                   run.refused > 0 && (
                     <Badge
@@ -48,8 +42,8 @@ const PastImports = () => {
                 action={
                   <Button
                     kind="secondary"
-                    label={t('health.import.undo')}
-                    accessibleName={t('health.import.undoNamed', { fileName: run.fileName })}
+                    label={t('imports.sheet.undo')}
+                    accessibleName={t('imports.sheet.undoNamed', { fileName: run.fileName })}
                     onPress={() => setUndoing(run)}
                   />
                 }
@@ -59,7 +53,7 @@ const PastImports = () => {
           {hasNextPage && (
             <Button
               kind="link"
-              label={t('health.import.earlier')}
+              label={t('imports.sheet.earlier')}
               onPress={() => fetchNextPage()}
             />
           )}
@@ -75,10 +69,10 @@ const PastImports = () => {
       )}
       {undoing && (
         <ConfirmDialog
-          title={t('health.import.undoTitle')}
-          message={t('health.import.undoMessage', { fileName: undoing.fileName })}
-          confirmLabel={t('health.import.undoConfirm')}
-          onConfirm={() => undo(undoing.id)}
+          title={t('imports.sheet.undoTitle')}
+          message={t(`${texts}.undoMessage`, { fileName: undoing.fileName })}
+          confirmLabel={t(`${texts}.undoConfirm`)}
+          onConfirm={() => onUndo(undoing.id)}
           onClose={() => setUndoing(undefined)}
         />
       )}

@@ -1,20 +1,20 @@
-import { READING_FIELDS } from '@ambervial/domain/schemas/readingImports';
 import { useRef, useState } from 'react';
-import { usePreviewReadingsMutation } from '../../../../api/readingImports';
-import { newId } from '../../../../utils/newId';
-
-// The server guesses any field that is left out, so those without a column are sent as null.
-const NO_COLUMNS = Object.fromEntries(READING_FIELDS.map(field => [field, null]));
+import { newId } from '../../utils/newId';
 
 /**
  * The `choices` made about a file, and its latest `preview`, which `isCurrent` once it was read with them.
  * Each preview has an `id` for the import that saves it.
  */
-export const useFilePreview = (file, firstPreview) => {
-  const [readPreview, { isLoading }] = usePreviewReadingsMutation();
+export const useSheetPreview = (
+  { file, preview: firstPreview },
+  fields,
+  [readPreview, { isLoading }],
+) => {
   const [choices, setChoices] = useState({ answers: {} });
   const [read, setRead] = useState(() => ({ choices, preview: firstPreview, id: newId() }));
   const asked = useRef();
+  // The server guesses any field that is left out, so those without a column are sent as null.
+  const noColumns = Object.fromEntries(fields.map(({ value }) => [value, null]));
 
   const readWith = async next => {
     asked.current = next;
@@ -29,7 +29,7 @@ export const useFilePreview = (file, firstPreview) => {
     id: read.id,
     preview: read.preview,
     choices,
-    columns: choices.columns ?? { ...NO_COLUMNS, ...read.preview.columns },
+    columns: choices.columns ?? { ...noColumns, ...read.preview.columns },
     isCurrent: read.choices === choices,
     isLoading,
     setChoices,

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, Text } from '../../../../components';
+import Text from '../display/Text';
+import Card from '../layout/Card';
+import ListRow from '../lists/ListRow';
 
 const RefusedRows = ({ refusals, refused }) => {
   const { t } = useTranslation();
@@ -13,7 +15,7 @@ const RefusedRows = ({ refusals, refused }) => {
       </Card>
       {refused > refusals.length && (
         <Text variant="secondary">
-          {t('health.import.firstRefusals', { shown: refusals.length })}
+          {t('imports.sheet.firstRefusals', { shown: refusals.length })}
         </Text>
       )}
       <Text variant="secondary">{t('imports.fixAndRepeat')}</Text>

@@ -1,9 +1,11 @@
 import { passwordCheckSchema } from '@ambervial/domain/schemas/account';
 import { useTranslation } from 'react-i18next';
-import { Field, FormDialog, Text } from '../../../../components';
-import { useSchemaForm } from '../../../../hooks/useSchemaForm';
-import { settled } from '../../../../utils/settled';
-import { toast } from '../../../../utils/toast';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { settled } from '../../utils/settled';
+import { toast } from '../../utils/toast';
+import Text from '../display/Text';
+import Field from '../form/Field';
+import FormDialog from './FormDialog';
 
 /** A form for what needs the person's password. The children are the `schema`'s other fields, and any `done` is said at the end. */
 const PasswordDialog = ({
