@@ -101,6 +101,7 @@ const SCREEN_FOLDERS = [
   'orderQueue',
   'review',
   'dispensing',
+  'register',
   'pos',
   'patients',
   'prescriptions',

@@ -10,6 +10,7 @@ import patientScreens from '../screens/signedIn/patients/screens';
 import posScreens from '../screens/signedIn/pos/screens';
 import procurementScreens from '../screens/signedIn/procurement/screens';
 import productScreens from '../screens/signedIn/products/screens';
+import registerScreens from '../screens/signedIn/register/screens';
 import reportScreens from '../screens/signedIn/reports/screens';
 import repricingScreens from '../screens/signedIn/repricing/screens';
 import reviewScreens from '../screens/signedIn/review/screens';
@@ -24,6 +25,7 @@ const SCREENS = {
   ...reviewScreens,
   ...orderQueueScreens,
   ...inventoryScreens,
+  ...registerScreens,
   ...productScreens,
   ...repricingScreens,
   ...procurementScreens,
@@ -37,8 +39,11 @@ const SCREENS = {
 };
 
 const StaffNavigator = () => {
-  const { can, tenant } = useWorkspace();
-  const sections = STAFF_SECTIONS.filter(({ modules }) => !modules || can('read', ...modules));
+  const { can, tenant, membership } = useWorkspace();
+  const sections = STAFF_SECTIONS.filter(
+    ({ modules, isShown }) =>
+      (!modules || can('read', ...modules)) && (!isShown || isShown(membership)),
+  );
   // A new pharmacy's checklist, and where its approval stands, are in Admin.
   const first = !tenant.approvedAt && can('write', 'admin') ? 'Admin' : undefined;
 

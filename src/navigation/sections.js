@@ -1,4 +1,5 @@
 // Each section opens on the screen of the same name. `modules` are those in the role table that show it.
+// One that only some pharmacies need also asks `isShown(membership)`.
 
 export const PERSONAL_SECTIONS = [
   { name: 'Today', icon: 'calendar-today' },
@@ -14,6 +15,12 @@ export const STAFF_SECTIONS = [
   { name: 'Review', icon: 'clipboard-check', modules: ['review'] },
   { name: 'OrderQueue', icon: 'shopping', modules: ['orders'] },
   { name: 'Inventory', icon: 'archive', modules: ['inventory'] },
+  {
+    name: 'Register',
+    icon: 'book-lock',
+    modules: ['register'],
+    isShown: ({ hasRegister }) => hasRegister,
+  },
   { name: 'Procurement', icon: 'truck', modules: ['procurement'] },
   { name: 'Suppliers', icon: 'storefront', modules: ['procurement'] },
   { name: 'Finance', icon: 'wallet', modules: ['finance'] },

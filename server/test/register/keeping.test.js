@@ -61,6 +61,7 @@ test('an import makes products controlled and enters their stock, and the export
     inventory,
     csv(
       header,
+      'M1,Morphine,14,yes,28,2,A,2099-01-31,5,yes',
       'M1,Morphine,14,yes,28,1,B,2099-01-31,5,yes',
       'O1,Oxycodone,9,no,10,3,C,2099-01-31,5,yes',
     ),

@@ -21,6 +21,7 @@ import procurementMessages from '@ambervial/domain/messages/fr/procurement.json'
 import productsMessages from '@ambervial/domain/messages/fr/products.json';
 import recallsMessages from '@ambervial/domain/messages/fr/recalls.json';
 import refundsMessages from '@ambervial/domain/messages/fr/refunds.json';
+import registerMessages from '@ambervial/domain/messages/fr/register.json';
 import repeatsMessages from '@ambervial/domain/messages/fr/repeats.json';
 import reportsMessages from '@ambervial/domain/messages/fr/reports.json';
 import salesMessages from '@ambervial/domain/messages/fr/sales.json';
@@ -57,6 +58,7 @@ import products from './products.json';
 import programs from './programs.json';
 import recalls from './recalls.json';
 import refunds from './refunds.json';
+import register from './register.json';
 import repeats from './repeats.json';
 import reports from './reports.json';
 import review from './review.json';
@@ -90,6 +92,7 @@ export default [
     products: productsMessages,
     recalls: recallsMessages,
     refunds: refundsMessages,
+    register: registerMessages,
     repeats: repeatsMessages,
     reports: reportsMessages,
     sales: salesMessages,
@@ -128,6 +131,7 @@ export default [
     programs,
     recalls,
     refunds,
+    register,
     repeats,
     reports,
     review,

@@ -16,10 +16,11 @@ const SIGN_OFF_REFUSAL = /^sales\.(needsApproval|needsReference|notAnApprover|wr
 const isUnsold = (cart, { status }) =>
   REFUSALS.includes(status) || (!cart.sentPayments && status < 500);
 
-const saleOf = ({ id, branchId, order, patient, lines }) => ({
+const saleOf = ({ id, branchId, order, patient, collector, lines }) => ({
   id,
   branchId,
   patientId: patient?.id,
+  ...collector,
   ...(order ? { orderId: order.id } : { lines: lines.map(askedFor) }),
   scanned: lines.flatMap(line =>
     packsOf(line).map(pack => ({ ...pack, productId: line.productId })),
@@ -53,6 +54,9 @@ export const useSaleSender = ({ position, signOffOf, onSold, onSignOffDue, onBac
     }
     if (error.code === 'stock.short') {
       till.change(cart, { lines: markedShort(cart, error) });
+    }
+    if (error.code === 'register.refusal.needsCollector') {
+      till.change(cart, { order: { ...cart.order, asksCollector: true } });
     }
     if (SIGN_OFF_REFUSAL.test(error.code)) {
       signOffOf(cart).forget();

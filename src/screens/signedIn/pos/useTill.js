@@ -1,4 +1,4 @@
-import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
+import { isSupplied, suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { linesWith, linesWithQuantity } from '@ambervial/domain/sales/cart';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
@@ -14,6 +14,9 @@ import { branchChosen } from '../../../redux/slices/workspaceSlice';
 import { newId } from '../../../utils/newId';
 
 const newCart = branchId => ({ id: newId(), branchId, startedAt: Date.now(), lines: [] });
+
+const collectorQuestionOf = ({ lines, patientName }) =>
+  lines.some(line => line.controlled && isSupplied(line)) && { asksCollector: true, patientName };
 
 // These read the store when they run, since the next scan may come before the last one has been drawn.
 const actionsOn = ({ dispatch, getState }, branchId) => ({
@@ -46,7 +49,13 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
     const cart =
       selectCarts(getState()).find(other => other.order?.id === id) ?? newCart(order.branchId);
     dispatch(branchChosen(order.branchId));
-    dispatch(cartOpened({ ...cart, order: { id, number }, lines: suppliedLines(order) }));
+    dispatch(
+      cartOpened({
+        ...cart,
+        order: { id, number, ...collectorQuestionOf(order) },
+        lines: suppliedLines(order),
+      }),
+    );
   },
 });
 

@@ -15,9 +15,9 @@ export const toPlainOrder = row => {
   };
 };
 
-/** `form`, `shelf` and `rxRequired` are today's, of the product supplied. */
+/** `form`, `shelf`, `rxRequired` and `controlled` are today's, of the product supplied. */
 const linesOf = async orderId => {
-  const attributes = ['form', 'shelf', 'rxRequired'];
+  const attributes = ['form', 'shelf', 'rxRequired', 'controlled'];
   const lines = await OrderLine.findAll({
     where: { orderId },
     include: [

@@ -28,7 +28,7 @@ const line = briefLine
       OrderLine,
       'substituteName substituteUnitPrice substituteLoosePrice substituteTaxRate',
     ),
-    ...fieldsOf(Product, 'form rxRequired'),
+    ...fieldsOf(Product, 'form rxRequired controlled'),
     total: decimal,
   })
   .partial({ reviewNote: true });

@@ -20,7 +20,7 @@ const refundUnsupplied = async (staff, { entry, unitsBack, correction }) => {
     id: randomUUID(),
     lines: [neverSupplied(sale, productId, unitsBack)],
     reason: correction.reason,
-    correction,
+    correction: { address: entry.asCorrected.address, ...correction },
   });
 };
 

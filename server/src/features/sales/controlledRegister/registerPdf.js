@@ -3,6 +3,7 @@ import { createFormat } from '@ambervial/domain/format';
 import { LIMITS } from '@ambervial/domain/limits';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { particularsOf, titleOfEntry } from '@ambervial/domain/register/describeEntry';
+import { dateIn } from '@ambervial/domain/time';
 import { PDF_COLORS, pdfReply } from '../../../documents/pdfReply.js';
 
 const MARGIN = 36;
@@ -67,11 +68,12 @@ export const registerPdf = async (register, { staff, query, t, language }) => {
   const format = formatIn(branch.timeZone);
   const now = Date.now();
   const [first] = entries;
-  const to = query.to ?? now;
+  const to = query.to ?? dateIn(now, branch.timeZone);
+  const from = query.from ?? (first ? dateIn(first.at, zoneOf(first)) : to);
   const summary = [
-    format.period({ from: query.from ?? first?.at ?? to, to }),
+    format.period({ from, to }),
     first
-      ? t('register.broughtForward', { units: first.balance - first.units })
+      ? t('register.broughtForward', { number: first.number, units: first.balance - first.units })
       : t('register.noEntries'),
   ];
   const titles = Object.keys(WIDTHS).map(name => ({

@@ -1,6 +1,7 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { PARTICULARS, titleOfEntry } from '@ambervial/domain/register/describeEntry';
 import { inZone } from '@ambervial/domain/time';
+import { Branch } from '../../../db/models/index.js';
 import { csvReply } from '../../../documents/csvReply.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { readZoneHistory } from '../../pharmacy/branches/zoneHistory.js';
@@ -41,7 +42,7 @@ export const serveRegister = async call => {
 
   const zoneAt = await readZoneHistory([branch]);
   const register = {
-    branch,
+    branch: await Branch.findByPk(branch.id),
     product,
     readPage: page => listEntries(branch, { ...query, latestFirst: false, cursor: null, ...page }),
     zoneOf: entry => zoneAt(branch.id, entry.at),

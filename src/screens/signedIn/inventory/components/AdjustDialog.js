@@ -1,7 +1,7 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { id } from '@ambervial/domain/schemas/fields';
 import { adjustmentSchema } from '@ambervial/domain/schemas/stock';
-import { ADJUSTMENT_KINDS } from '@ambervial/domain/stock/adjustments';
+import { ADJUSTMENT_KINDS, correctsBooks } from '@ambervial/domain/stock/adjustments';
 import { quarantinedOf, unquarantinedOf } from '@ambervial/domain/stock/batchParts';
 import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
@@ -20,7 +20,10 @@ const KINDS = ADJUSTMENT_KINDS.filter(kind => kind !== 'sent_back');
 const AdjustDialog = ({ product, batches, prefill, onClose }) => {
   const { t } = useTranslation();
   const lotLabel = useLotLabel();
-  const kinds = useOptions('inventory.kind', KINDS);
+  const kinds = useOptions(
+    'inventory.kind',
+    product.controlled ? KINDS.filter(correctsBooks) : KINDS,
+  );
   const [adjust] = useAdjustBatchMutation();
   const form = useSchemaForm({
     schema,
@@ -57,7 +60,13 @@ const AdjustDialog = ({ product, batches, prefill, onClose }) => {
           hint: onHandIn(option),
         }))}
       />
-      <Field name="kind" as={ChoiceInput} label={t('inventory.reason')} options={kinds} />
+      <Field
+        name="kind"
+        as={ChoiceInput}
+        label={t('inventory.reason')}
+        hint={product.controlled ? t('register.destroyedInRegister') : undefined}
+        options={kinds}
+      />
       <QuantityFields
         product={product}
         held={batch}

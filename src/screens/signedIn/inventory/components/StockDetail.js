@@ -47,7 +47,12 @@ const StockDetail = ({ product }) => {
           figure={format.money(product.price)}
           {...detailsEditor}
         >
-          {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
+          {product.rxRequired && (
+            <Badge
+              tone="info"
+              label={t(product.controlled ? 'products.field.controlled' : 'products.rx')}
+            />
+          )}
         </FigureRow>
         {hasStock && (
           <FigureRow

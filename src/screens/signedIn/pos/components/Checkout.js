@@ -1,15 +1,32 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
+import { useState } from 'react';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
+import CollectorDialog from './CollectorDialog';
 import PaymentDialog from './PaymentDialog';
 import SignOffDialog from './SignOffDialog';
 
-/** Any sign-off that the open cart lacks, then its payment. */
+/** Who collects a controlled drug, any sign-off that the open cart lacks, then its payment. */
 const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const till = useTill();
   const { cart, totals } = useOpenCart();
   const { isDue, matters, forColleague, give } = signOffOf(cart);
+  // Asked at every Charge, so that a wrong name can be changed by going back.
+  const [isCollectorNoted, setCollectorNoted] = useState(false);
 
+  if (cart.order?.asksCollector && !isCollectorNoted) {
+    return (
+      <CollectorDialog
+        patientName={cart.order.patientName}
+        collector={cart.collector}
+        onNoted={collector => {
+          till.change(cart, { collector });
+          setCollectorNoted(true);
+        }}
+        onClose={onClose}
+      />
+    );
+  }
   return isDue ? (
     <SignOffDialog
       {...{ totals, matters, forColleague, onClose }}

@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { Column, Icon, Row, Text } from '../../../../components';
 
-const SupplierContact = ({ supplier: { contact, phone, email, daysToPay, terms } }) => {
+const SupplierContact = ({ supplier: { contact, phone, email, address, daysToPay, terms } }) => {
   const { t } = useTranslation();
   const lines = Object.entries({
     [phone ? 'phone-outline' : 'account-outline']: [phone, contact],
     'email-outline': [email],
-    'calendar-clock-outline': [daysToPay !== null && t('suppliers.payWithin', { count: daysToPay }), terms],
+    'map-marker-outline': [address],
+    'calendar-clock-outline': [
+      daysToPay !== null && t('suppliers.payWithin', { count: daysToPay }),
+      terms,
+    ],
   })
     .map(([icon, parts]) => ({ icon, words: parts.filter(Boolean).join(' · ') }))
     .filter(line => line.words);

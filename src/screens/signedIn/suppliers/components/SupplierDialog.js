@@ -8,7 +8,15 @@ import TwinDialog from '../../twins/components/TwinDialog';
 import { useTwinCheck } from '../../twins/useTwinCheck';
 import { contactOf } from '../contactOf';
 
-const BLANK = { name: '', phone: '', email: '', contact: '', daysToPay: '', terms: '' };
+const BLANK = {
+  name: '',
+  phone: '',
+  email: '',
+  contact: '',
+  address: '',
+  daysToPay: '',
+  terms: '',
+};
 
 /** `onChosen` gets the supplier that was saved, or the twin that was picked in its place. */
 const SupplierDialog = ({ supplier, onChosen, onClose }) => {
@@ -49,6 +57,7 @@ const SupplierDialog = ({ supplier, onChosen, onClose }) => {
         label={t('suppliers.contact')}
         hint={t('suppliers.contactHint')}
       />
+      <Field name="address" label={t('suppliers.address')} />
       <Field
         name="daysToPay"
         kind="whole"

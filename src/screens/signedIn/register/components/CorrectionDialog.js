@@ -1,0 +1,51 @@
+import { correctableIn } from '@ambervial/domain/register/corrections';
+import { entryCorrectionSchema } from '@ambervial/domain/schemas/register';
+import { useTranslation } from 'react-i18next';
+import { useCorrectEntryMutation } from '../../../../api/register';
+import { Field, FormDialog, Text, Toggle } from '../../../../components';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import RefundNote from './RefundNote';
+
+const CorrectionDialog = ({ entry, onClose }) => {
+  const { t } = useTranslation();
+  const [correct] = useCorrectEntryMutation();
+  const fields = correctableIn(entry);
+  const form = useSchemaForm({
+    schema: entryCorrectionSchema,
+    defaultValues: {
+      ...Object.fromEntries(fields.map(name => [name, entry.asCorrected[name] ?? ''])),
+      reason: '',
+    },
+    onSubmit: (_, { id, changes }) =>
+      correct({ ...changes, id, entryId: entry.id })
+        .unwrap()
+        .then(onClose),
+  });
+  const inputs = {
+    units: { kind: 'whole', label: t(`register.reallyLeft.${entry.kind}`) },
+    idChecked: { as: Toggle },
+  };
+  const unitsBack = entry.asCorrected.units - Number.parseInt(form.watch('units'), 10);
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('register.corrects', { number: entry.number })}
+      submitLabel={t('register.addCorrection')}
+      onClose={onClose}
+    >
+      <Text tone="muted">
+        {t(fields.includes('units') ? 'register.correctionHint' : 'register.noteHint')}
+      </Text>
+      <Field name="reason" label={t('register.field.reason')} />
+      {fields.map(name => [
+        <Field key={name} name={name} label={t(`register.field.${name}`)} {...inputs[name]} />,
+        name === 'units' && entry.saleId && unitsBack > 0 && (
+          <RefundNote key="refund" entry={entry} units={unitsBack} />
+        ),
+      ])}
+    </FormDialog>
+  );
+};
+
+export default CorrectionDialog;
