@@ -20,7 +20,7 @@ test('ten tablets are sold from the open box first, beside a service, and four c
 
   await addToCart(page, 'Pressure check');
   await addToCart(page, 'Paracetamol');
-  await press(page, /Sell loose$/);
+  await press(page, 'Sell loose');
   await press(dialog(page), /^10\s*\$2\.32/);
   await expect(cartLine(page, 'Paracetamol')).toContainText('3 from the open box · A1');
   await expect(cartLine(page, 'Paracetamol')).toContainText('7 from a new box · A1');
@@ -67,4 +67,7 @@ test('six lines with long prices are in view, with their steppers in one column'
     places.add((await button(page, `One more ${name} 500 mg`).boundingBox()).x);
   }
   expect(places.size).toBe(1);
+  expect((await button(page, 'Sell loose').first().boundingBox()).height).toBeGreaterThanOrEqual(
+    44,
+  );
 });

@@ -8,6 +8,7 @@ import { useLineLots } from '../useLineLots';
 import CartLinePart from './CartLinePart';
 import LotChoice from './LotChoice';
 import OtherBranches from './OtherBranches';
+import SellLooseButton from './SellLooseButton';
 
 const CartLine = ({ line, orderId, qtyRef, isChecked, onLotChosen, onSellLoose, ...controls }) => {
   const { t } = useTranslation();
@@ -23,9 +24,10 @@ const CartLine = ({ line, orderId, qtyRef, isChecked, onLotChosen, onSellLoose, 
           part={part}
           picks={lots.picks}
           qtyRef={part === parts.at(-1) ? qtyRef : undefined}
-          onSellLoose={offersLoose ? () => onSellLoose(line) : undefined}
           {...controls}
-        />
+        >
+          {offersLoose && <SellLooseButton onPress={() => onSellLoose(line)} />}
+        </CartLinePart>
       ))}
       {line.lowered && <Badge tone="caution" label={t('pos.cart.lowered', line.lowered)} />}
       {(line.lowered || line.isShort) && <OtherBranches productId={line.productId} />}
@@ -44,7 +46,7 @@ const CartLine = ({ line, orderId, qtyRef, isChecked, onLotChosen, onSellLoose, 
 };
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: space(1.25), borderBottomWidth: 1, borderColor: colors.divider },
+  line: { paddingVertical: space(1.5), borderBottomWidth: 1, borderColor: colors.divider },
 });
 
 export default memo(CartLine);

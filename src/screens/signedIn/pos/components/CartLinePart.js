@@ -2,11 +2,11 @@ import { describePrice } from '@ambervial/domain/sales/lineParts';
 import { grossOf } from '@ambervial/domain/sales/priceSale';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Row, Stepper, Text, Touchable } from '../../../../components';
+import { Row, Stepper, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import { colors, radii, space } from '../../../../styles/theme';
+import { space } from '../../../../styles/theme';
 import { withUnbrokenStrengths } from '../../../../utils/withUnbrokenStrengths';
 import PickNotes from './PickNotes';
 
@@ -15,13 +15,12 @@ const GAP = '\u00a0\u00a0';
 const HEIGHT = 60;
 
 /** A line's packs, or its loose units. The stepper comes first, so that no name or price can move it. */
-const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, onSellLoose, ...stepper }) => {
+const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, children, ...stepper }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { scaled } = useLayout();
   const { currency } = useWorkspace().tenant;
   const { productId, name, field, count, isLoose } = part;
-  const Words = onSellLoose ? Touchable : View;
 
   return (
     <Row wrap gap={3} align="flex-start">
@@ -38,35 +37,33 @@ const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, onSellLoose, .
           />
         )}
       </View>
-      <Words style={[styles.words, { flexBasis: scaled(150) }]} onPress={onSellLoose}>
-        <Text bold>
-          {withUnbrokenStrengths(name)}
-          {part.rxRequired && (
-            <Text variant="badge" tone="info">
-              {GAP + t('products.rx')}
-            </Text>
-          )}
-          {isLoose && (
-            <Text variant="badge" tone="brand">
-              {GAP + t('pos.loose.badge')}
-            </Text>
-          )}
-        </Text>
-        <Row wrap gap={0} justify="space-between" style={styles.pair}>
-          <Text variant="secondary">{describePrice(part, { t, format })}</Text>
+      <View style={[styles.words, { flexBasis: scaled(150) }]}>
+        <Row wrap gap={0} align="flex-start" style={styles.pair}>
+          <Text bold grow style={{ minWidth: scaled(120) }}>
+            {withUnbrokenStrengths(name)}
+            {part.rxRequired && (
+              <Text variant="badge" tone="info">
+                {GAP + t('products.rx')}
+              </Text>
+            )}
+            {isLoose && (
+              <Text variant="badge" tone="brand">
+                {GAP + t('pos.loose.badge')}
+              </Text>
+            )}
+          </Text>
           <Text bold style={styles.amount}>
             {format.money(grossOf(part, currency))}
           </Text>
         </Row>
-        <Row wrap gap={0} justify="space-between" style={styles.pair}>
-          <PickNotes picks={picks} isLoose={isLoose} />
-          {onSellLoose && (
-            <Text bold variant="secondary" tone="brand" style={styles.offer}>
-              {t('pos.loose.sell')}
-            </Text>
-          )}
+        <Row wrap gap={0} align="flex-start" style={styles.pair}>
+          <View style={styles.details}>
+            <Text variant="secondary">{describePrice(part, { t, format })}</Text>
+            <PickNotes picks={picks} isLoose={isLoose} />
+          </View>
+          {children}
         </Row>
-      </Words>
+      </View>
     </Row>
   );
 };
@@ -75,15 +72,8 @@ const styles = StyleSheet.create({
   count: { minHeight: HEIGHT, justifyContent: 'center' },
   amount: { marginLeft: 'auto' },
   words: { flexGrow: 1, maxWidth: '100%', minHeight: HEIGHT },
-  pair: { columnGap: space(2) },
-  offer: {
-    marginLeft: 'auto',
-    paddingHorizontal: space(2),
-    borderWidth: 1,
-    borderRadius: radii.badge,
-    borderColor: colors.brand,
-    backgroundColor: colors.brandTint,
-  },
+  details: { maxWidth: '100%' },
+  pair: { columnGap: space(1) },
 });
 
 export default CartLinePart;

@@ -1,6 +1,5 @@
 import { describePicks } from '@ambervial/domain/sales/describePicks';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Column, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
@@ -9,7 +8,7 @@ const PickNotes = ({ picks, isLoose }) => {
   const format = useFormat();
 
   return (
-    <Column gap={0} style={styles.notes}>
+    <Column gap={0}>
       {describePicks(picks, { isLoose, t, format }).map((note, index) => (
         <Text key={index} variant="secondary">
           {note}
@@ -18,9 +17,5 @@ const PickNotes = ({ picks, isLoose }) => {
     </Column>
   );
 };
-
-const styles = StyleSheet.create({
-  notes: { maxWidth: '100%' },
-});
 
 export default PickNotes;

@@ -61,7 +61,7 @@ const ProductShelf = ({ q: searched, onPick }) => {
         query={products}
         // More come on request, so that Tab gets past the tiles.
         onEndReached={undefined}
-        minTileWidth={isPhone ? 136 : undefined}
+        minTileWidth={isPhone ? 136 : 176}
         empty={
           <EmptyState
             icon="magnify"

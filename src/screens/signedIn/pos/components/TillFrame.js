@@ -1,10 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Card, Column, Screen, Scroll, Tabs } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 import { colors, space } from '../../../../styles/theme';
 import { useCartFact } from '../useOpenCart';
+
+// From this height, a cart in portrait has room for its payment under its lines.
+const TALL = 1100;
 
 /** Lays the till out: the cart is beside the products in landscape, under them in portrait, and a tab on a phone. */
 const TillFrame = ({
@@ -19,7 +22,8 @@ const TillFrame = ({
   ...titleBar
 }) => {
   const { t } = useTranslation();
-  const { isWide, isPhone } = useLayout();
+  const { isWide, isPhone, scaled } = useLayout();
+  const isTall = useWindowDimensions().height >= scaled(TALL);
   const lineCount = useCartFact(cart => isPhone && cart?.lines.length);
   const [tab, setTab] = useState('products');
   useEffect(() => setTab(lastSaleId ? 'cart' : 'products'), [lastSaleId]);
@@ -43,7 +47,7 @@ const TillFrame = ({
       footer={isPhone && chargeButton}
       aside={
         isWide && (
-          <Column gap={2} style={styles.beside}>
+          <Column gap={1} style={styles.beside}>
             {lines}
             {payment}
           </Column>
@@ -63,10 +67,13 @@ const TillFrame = ({
         finder
       )}
       {!isWide && !isPhone && (
-        <Card gap={5} style={styles.below}>
+        <Card gap={isTall ? 1 : 5} style={[styles.below, !isTall && styles.abreast]}>
           {lines}
           {payment && (
-            <Scroll style={styles.payment} contentStyle={styles.atFoot}>
+            <Scroll
+              style={isTall ? styles.paymentUnder : styles.paymentBeside}
+              contentStyle={styles.atFoot}
+            >
               {payment}
             </Scroll>
           )}
@@ -79,14 +86,16 @@ const TillFrame = ({
 
 const styles = StyleSheet.create({
   beside: {
-    width: 420,
+    width: 456,
     padding: space(4),
     paddingTop: space(2.5),
     borderLeftWidth: 1,
     borderColor: colors.outline,
   },
-  below: { flexDirection: 'row', height: 420, maxHeight: '50%', paddingTop: space(1) },
-  payment: { flexGrow: 0, flexShrink: 0, width: 296 },
+  below: { height: '58%', paddingTop: space(1) },
+  abreast: { flexDirection: 'row', height: 420, maxHeight: '50%' },
+  paymentUnder: { flexGrow: 0, flexShrink: 0, maxHeight: '70%' },
+  paymentBeside: { flexGrow: 0, flexShrink: 0, width: 296 },
   atFoot: { justifyContent: 'flex-end' },
   tab: { paddingTop: space(1) },
 });
