@@ -31,8 +31,8 @@ export const exactMoney = (amount, currency, field) => {
   return money;
 };
 
+export const withAtLeastPlaces = (amount, places) =>
+  Big(amount).round(places).eq(amount) ? Big(amount).toFixed(places) : Big(amount).toFixed();
+
 /** A cost keeps any places finer than the currency's, so that a column of them adds up to its total. */
-export const toCost = (amount, currency) => {
-  const money = toMoney(amount, currency);
-  return Big(money).eq(amount) ? money : Big(amount).toFixed();
-};
+export const toCost = (amount, currency) => withAtLeastPlaces(amount, placesOf(currency));

@@ -1,6 +1,8 @@
+import { withAtLeastPlaces } from '../money.js';
 import { numberReadings } from './numberReadings.js';
 
 const DECIMAL_MARKS = { en: '.', fr: ',' };
+const PLAIN = /^-?\d+(\.\d+)?$/;
 const DIGITS_AND_MARKS = /^-?[\d\s.,]{1,40}$/;
 
 /** Both values of a number whose one mark may stand for thousands or for decimals, as in "1,200". */
@@ -28,6 +30,9 @@ export const toPlainNumber = (typed, { language, places }) => {
   return text.includes(',') ? readings.thousands : unsettled;
 };
 
-/** A plain number as someone would type it in this language. */
-export const toTypedNumber = (plain, language) =>
-  String(plain ?? '').replace('.', DECIMAL_MARKS[language]);
+const withPlaces = (text, places) =>
+  places === undefined || !PLAIN.test(text) ? text : withAtLeastPlaces(text, places);
+
+/** A plain number as someone would type it in this language. An amount has at least its currency's `places`. */
+export const toTypedNumber = (plain, language, places) =>
+  withPlaces(String(plain ?? ''), places).replace('.', DECIMAL_MARKS[language]);

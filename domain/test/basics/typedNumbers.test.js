@@ -79,3 +79,10 @@ test('every amount and number that the app prints or offers to edit reads back a
       }
     },
   ));
+
+test('an amount is offered with its currency’s places, and loses no finer ones', () => {
+  assert.deepEqual(
+    ['1.3', '1.3000', '1.2345', 7, '', '1x'].map(plain => toTypedNumber(plain, 'fr', 2)),
+    ['1,30', '1,30', '1,2345', '7,00', '', '1x'],
+  );
+});

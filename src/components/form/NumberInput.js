@@ -17,7 +17,7 @@ const NumberInput = ({ value, onChange, places, ...props }) => {
   return (
     <TextInput
       kind="decimal"
-      value={entry && entry.plain === value ? entry.typed : toTypedNumber(value, language)}
+      value={entry && entry.plain === value ? entry.typed : toTypedNumber(value, language, places)}
       onChange={type}
       {...props}
     />

@@ -1,10 +1,29 @@
 import { expiry } from '@ambervial/domain/schemas/stock';
 import { doubtExpiry } from '@ambervial/domain/stock/doubtExpiry';
+import { typedExpiry } from '@ambervial/domain/stock/typedExpiry';
+import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, Field, Text } from '../../../../components';
+import { Button, Column, Field, Text, TextInput } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useToday';
+
+/** Rewords a date that was scanned, stored or read from a file, but never what is being typed. */
+const ExpiryInput = ({ value, onChange, ...props }) => {
+  const [typed, setTyped] = useState();
+  const type = text => {
+    setTyped(text);
+    onChange(text);
+  };
+
+  return (
+    <TextInput
+      value={value === typed ? typed : typedExpiry(value ?? '')}
+      onChange={type}
+      {...props}
+    />
+  );
+};
 
 /** An expiry typed as the pack prints it. The hint says which date that was read as, and an unlikely one is questioned. */
 const ExpiryField = ({ name, ...props }) => {
@@ -23,6 +42,7 @@ const ExpiryField = ({ name, ...props }) => {
   return (
     <Column gap={1}>
       <Field
+        as={ExpiryInput}
         name={name}
         kind="code"
         keyboardType="numbers-and-punctuation"

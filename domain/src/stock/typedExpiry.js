@@ -1,0 +1,15 @@
+import { DateTime } from 'luxon';
+
+const MONTHS = 12;
+
+/** An ISO date as a pack would print it, in a way that `readExpiry` reads back. Other text stays as it is. */
+export const typedExpiry = text => {
+  const date = DateTime.fromFormat(text, 'yyyy-MM-dd', { zone: 'utc', locale: 'en-US' });
+  if (!date.isValid) {
+    return text;
+  }
+  if (date.day === date.daysInMonth) {
+    return date.toFormat('MM/yyyy');
+  }
+  return date.toFormat(date.day > MONTHS ? 'dd/MM/yyyy' : 'd MMM yyyy').toUpperCase();
+};
