@@ -1,5 +1,6 @@
 import { createPharmacy } from '../server/test/support/people.js';
-import { createProduct } from '../server/test/support/products.js';
+import { createBatch, createProduct } from '../server/test/support/products.js';
+import { openCounter, sell, units } from '../server/test/support/sales.js';
 import { button, choose, dialog, field, fillIn, openTab, press, words } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -30,6 +31,7 @@ test('an open box is booked with slips, corrected and adjusted, and a walking st
 
   await press(page, /^V8/);
   await press(page, 'Correct');
+  await expect(field(page, 'Expiry')).toHaveValue('06/2092');
   await fillIn(page, { Lot: 'V3', Expiry: '06/2029', 'Cost of a box': 5, Reason: 'Misread' });
   await press(page, 'Save');
   await expect(button(page, /^V3/)).toContainText('30 Jun 2029');
@@ -46,4 +48,19 @@ test('an open box is booked with slips, corrected and adjusted, and a walking st
   await expect(field(page, 'Expiry')).toHaveCount(0);
   await press(dialog(page), 'Add stock');
   await expect(button(page, /^Received /)).toBeVisible();
+});
+
+test('the lot of a batch that has sold out is corrected', async ({ openTablet }) => {
+  const pharmacy = await openCounter({ qty: 1 });
+  await sell(pharmacy.cashier, [units(pharmacy.product, 1)]);
+  await createBatch(pharmacy, pharmacy.product, { batchNo: 'B2' });
+  const page = await openTablet(pharmacy.inventory);
+
+  await press(page, 'Sold-out batches');
+  await press(dialog(page), /^A1/);
+  await expect(button(dialog(page), /^(B2|Send back)/)).toHaveCount(0);
+  await press(dialog(page), 'Correct');
+  await fillIn(page, { Lot: 'A7', Reason: 'Misread' });
+  await press(page, 'Save');
+  await expect(button(dialog(page), /^A7/)).toBeVisible();
 });

@@ -19,6 +19,7 @@ export const {
   useLazyStockLevelQuery,
   useStockCountsQuery,
   useBatchesOnHandQuery,
+  useBatchesInfiniteQuery,
   useStockMovesInfiniteQuery,
   useExpiredStockQuery,
   useChangeReorderLevelMutation,
@@ -47,6 +48,7 @@ export const {
       transformResponse: page => page.items,
       providesTags,
     }),
+    batches: pagedQuery(build, '/stock-batches', { providesTags }),
     stockMoves: pagedQuery(build, '/stock-moves', { providesTags }),
     expiredStock: build.query({
       query: params => ({ url: '/expired-batches/total', params }),

@@ -53,6 +53,7 @@ export const batchCorrectionSchema = z.object({
 export const batchQuerySchema = branchPageQuery.extend({
   productId: optional(id),
   inStock: optional(flag),
+  soldOut: optional(flag),
 });
 
 export const moveQuerySchema = branchPageQuery.extend({ productId: id });

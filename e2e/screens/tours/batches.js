@@ -10,6 +10,7 @@ export default [
       'Inventory: add loose units': [close, press('inventory.opening.open')],
       'Inventory: corrected moves': [close, press('inventory.allMoves')],
       'Inventory: correct a batch': [close, item('V3104'), press('inventory.batchAction.correct')],
+      'Inventory: sold-out batches': [close, press('inventory.soldOutBatches')],
     },
   },
 ];

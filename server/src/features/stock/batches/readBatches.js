@@ -9,6 +9,8 @@ import { readStock } from '../ledger/readStock.js';
 import { hasUsableUnits } from './queries.js';
 
 const SUPPLIER = { association: 'supplier', attributes: ['name'] };
+const BY_EXPIRY = { order: ['productId', 'sellsUntil', 'id'] };
+const LATEST_FIRST = { order: ['productId', 'receivedAt', 'id'], descending: true };
 
 // The counter sees only what it may sell, and not where it came from or what it cost.
 const seesAll = staff => roleCan(staff.role, 'read', 'inventory');
@@ -55,15 +57,16 @@ export const findBatch = async (staff, id) => {
   return described;
 };
 
-export const listBatches = async (staff, { branchId, productId, inStock, ...page }) => {
+export const listBatches = async (staff, { branchId, productId, inStock, soldOut, ...page }) => {
   const where = {
     ...(productId && { productId }),
+    ...(soldOut && { hasUnits: false }),
     ...(inStock && { hasUnits: true }),
     ...(!seesAll(staff) && usableAt(branchesOf(staff, branchId))),
   };
   const { items, nextCursor } = await findPage(
     StockBatch.ofBranches(staff, branchId),
-    { where, include: SUPPLIER, order: ['productId', 'sellsUntil', 'id'] },
+    { where, include: SUPPLIER, ...(soldOut ? LATEST_FIRST : BY_EXPIRY) },
     page,
   );
   return { items: await describeBatches(staff, items), nextCursor };

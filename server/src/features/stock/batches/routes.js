@@ -21,7 +21,7 @@ import { batchReply, expiredStockReply, moveReply } from './replies.js';
 export default [
   {
     call: 'GET /stock-batches',
-    summary: 'Each product’s batches, earliest expiry first',
+    summary: 'Each product’s batches, earliest expiry first, or its sold-out ones, latest first',
     access: canRead('inventory', 'pos'),
     query: batchQuerySchema,
     reply: pageOf(batchReply),

@@ -15,6 +15,7 @@ const BatchActions = ({ product, batch, isExpired }) => {
   const navigation = useNavigation();
   const { can } = useWorkspace();
   const [chosen, choose] = useState();
+  const hasUnits = !isNothing(batch);
   const dialog = { product, onClose: () => choose(undefined) };
   const sendBack = () =>
     navigation.navigate('SupplierReturnForm', {
@@ -25,14 +26,14 @@ const BatchActions = ({ product, batch, isExpired }) => {
 
   // Each action that this role may take on this batch, as the dialog that it opens. Sending back has a screen.
   const actions = {
-    writeOff: can('write', 'inventory') && isExpired && (
+    writeOff: can('write', 'inventory') && isExpired && hasUnits && (
       <AdjustDialog
         {...dialog}
         batches={[batch]}
         prefill={{ kind: 'expired', ...quantityOf(batch) }}
       />
     ),
-    sendBack: can('write', 'procurement'),
+    sendBack: can('write', 'procurement') && hasUnits,
     quarantine: !isNothing(usableOf(batch)) && <QuarantineDialog {...dialog} batch={batch} />,
     release: can('write', 'quarantine') && !isNothing(quarantinedOf(batch)) && !batch.recalled && (
       <QuarantineDialog releases {...dialog} batch={batch} />

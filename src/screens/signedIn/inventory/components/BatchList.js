@@ -5,6 +5,7 @@ import { Button, FigureGroup, QueryView, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import BatchRow from './BatchRow';
 import OpeningStockDialog from './OpeningStockDialog';
+import SoldOutBatches from './SoldOutBatches';
 
 const BatchList = ({ product }) => {
   const { t } = useTranslation();
@@ -30,6 +31,7 @@ const BatchList = ({ product }) => {
           )
         }
       </QueryView>
+      <SoldOutBatches product={product} />
       {isAdding && <OpeningStockDialog product={product} onClose={() => setAdding(false)} />}
     </FigureGroup>
   );
