@@ -147,10 +147,11 @@ test('expired stock is a stock-out, and a shortfall lowers the fill rate whether
     await createProduct(pharmacy),
     await createStockedProduct(pharmacy, { name: 'Zinc', qty: 6 }),
   ];
-  await createBatch(pharmacy, expired, { qty: 40, expiresInDays: -1 });
+  await createBatch(pharmacy, expired, { qty: 40, looseQty: 3, expiresInDays: -1 });
+  const { items: unsellable } = await pharmacy.finance.get('/analytics/stock-outs');
   assert.deepEqual(
-    (await pharmacy.finance.get('/analytics/stock-outs')).items.map(({ id }) => id),
-    [expired.id],
+    unsellable.map(({ id, onHand, onHandLoose }) => [id, onHand, onHandLoose]),
+    [[expired.id, 40, 3]],
   );
 
   const abandoned = await readyOrder(customer, pharmacy, [units(expired, 2)]);
