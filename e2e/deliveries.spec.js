@@ -3,12 +3,47 @@ import { expectDelivery } from '../server/test/support/deliveries.js';
 import { createPharmacy } from '../server/test/support/people.js';
 import { createSupplier } from '../server/test/support/procurement.js';
 import { createProduct } from '../server/test/support/products.js';
-import { dialog, field, fillIn, heading, openTab, press, words } from './support/actions.js';
+import {
+  button,
+  dialog,
+  field,
+  fillIn,
+  heading,
+  openTab,
+  press,
+  words,
+} from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
 
 const EXPIRY = `06/${new Date().getFullYear() + 2}`;
 
 const row = (page, name) => page.getByRole('group', { name });
+
+// In a browser, a field selects its text on a timer after it takes the focus.
+const expectReadyToType = async input => {
+  await expect(input).toBeFocused();
+  await input.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+};
+
+const openForm = async page => {
+  await press(page, 'New delivery');
+  await press(page, 'Supplier: Choose');
+  await press(page, /^Northline Wholesale/);
+};
+
+const readFile = async (page, invoice) => {
+  await press(page, 'From a file');
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles({
+    name: 'invoice.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(invoice),
+  });
+  await press(page, 'Read 62 rows');
+};
 
 const startDelivery = async (openTablet, productCount) => {
   const pharmacy = await createPharmacy();
@@ -25,9 +60,7 @@ const startDelivery = async (openTablet, productCount) => {
   }
   const page = await openTablet(pharmacy.procurement);
   await openTab(page, 'Procurement');
-  await press(page, 'New delivery');
-  await press(page, 'Supplier: Choose');
-  await press(page, /^Northline Wholesale/);
+  await openForm(page);
   const booked = async () => {
     await expect(heading(page, 'Delivery 1')).toBeVisible();
     const { items } = await pharmacy.procurement.get('/deliveries');
@@ -41,9 +74,9 @@ test('five lines are booked by scanning, with no tap between them', async ({ ope
   await field(page, 'Scan or type a product').click();
   for (const [index, { name, barcode }] of products.entries()) {
     await page.keyboard.type(`010${barcode}1740063010K${index}\n`);
-    await expect(field(row(page, name), 'Quantity')).toBeFocused();
+    await expectReadyToType(field(row(page, name), 'Quantity'));
     await page.keyboard.type('10\n');
-    await expect(field(row(page, name), 'Unit cost')).toBeFocused();
+    await expectReadyToType(field(row(page, name), 'Unit cost'));
     await page.keyboard.type('1.1', { delay: 100 });
   }
   await press(page, 'Free goods, discount and tax');
@@ -68,17 +101,7 @@ test('a 60-line invoice is booked from a file, once its unknown rows are matched
     ',Carrier bags,1,4.00,,',
     'Total,,,184.00,,',
   ].join('\n');
-  await press(page, 'From a file');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, 'Choose a file'),
-  ]);
-  await chooser.setFiles({
-    name: 'invoice.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(invoice),
-  });
-  await press(page, 'Read 62 rows');
+  await readFile(page, invoice);
   await expect(words(page, /Line 63 .* was left out/)).toBeVisible();
   await expect(words(page, '$184.00')).toBeVisible();
 
@@ -95,6 +118,12 @@ test('a 60-line invoice is booked from a file, once its unknown rows are matched
   const { lines, total } = await booked();
   expect(lines.map(line => line.productId)).toEqual(products.map(({ id }) => id));
   expect(total).toBe('183.00');
+
+  await press(page, 'Back');
+  await openForm(page);
+  await readFile(page, invoice);
+  await expect(button(page, 'Choose a product')).toHaveCount(1);
+  await expect(button(page, /^Remedy 69 /)).toBeVisible();
 });
 
 test('too many at a higher cost are questioned, priced anew, and corrected afterwards', async ({

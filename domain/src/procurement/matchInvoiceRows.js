@@ -11,6 +11,7 @@ const TELLING_LETTERS = 4;
 const nameKey = name => `name ${bareWord(name.replace(/(\d)[.,/](?=\d)/g, '$1point'))}`;
 const barcodeKey = code => `barcode ${toGtin(code)}`;
 const skuKey = sku => `sku ${sku.toUpperCase()}`;
+const idKey = id => `id ${id}`;
 
 /** Suppliers write a product with or without its form and pack size. */
 const namesOf = product => {
@@ -23,6 +24,7 @@ const indexOf = products => {
   const byKey = new Map();
   for (const product of products) {
     const keys = [
+      idKey(product.id),
       ...barcodesOf(product).map(barcodeKey),
       ...(product.sku ? [skuKey(product.sku)] : []),
       ...namesOf(product).map(nameKey),
@@ -34,7 +36,7 @@ const indexOf = products => {
 
 const startOf = name => bareWord(name).slice(0, TELLING_LETTERS);
 
-const productFor = ({ barcode, sku, name }, onlyOne) => {
+const productFor = ({ barcode, sku, name, chosenProductId }, onlyOne) => {
   // The supplier's own code may happen to be ours for something else.
   const bySku = onlyOne(skuKey, sku);
   const isBelievable = bySku && (!name || startOf(name) === startOf(bySku.name));
@@ -42,11 +44,15 @@ const productFor = ({ barcode, sku, name }, onlyOne) => {
     onlyOne(barcodeKey, barcode) ??
     onlyOne(barcodeKey, sku) ??
     onlyOne(nameKey, name) ??
+    onlyOne(idKey, chosenProductId) ??
     (isBelievable ? bySku : null)
   );
 };
 
-/** Gives each row the one `product` that its barcode, name or code means, or null. Goods without lots ignore those cells. */
+/**
+ * Gives each row the one `product` that its barcode, name, `chosenProductId` or code means, or null.
+ * Goods without lots ignore those cells.
+ */
 export const matchInvoiceRows = (rows, products) => {
   const onlyOne = indexOf(products.filter(product => !isService(product)));
   return rows.map(row => {

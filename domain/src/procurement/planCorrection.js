@@ -14,8 +14,8 @@ const keptFrom = (booked, given) => ({
 /** A quantity that is left out is 0. Anything else that is left out stays as it was booked. */
 const correctedLines = (delivery, given, products) =>
   pairLines(delivery.lines, given).flatMap((booked, index) => {
-    const { discountPercent, taxRate } = booked ?? {};
-    const line = { discountPercent, taxRate, ...given[index], id: undefined };
+    const { discountPercent, taxRate, supplierWording } = booked ?? {};
+    const line = { discountPercent, taxRate, supplierWording, ...given[index], id: undefined };
     return packsOf(line) > 0
       ? completeLine({ ...line, ...(booked && keptFrom(booked, line)) }, index, products)
       : [];

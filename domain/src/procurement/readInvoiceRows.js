@@ -57,12 +57,14 @@ const rowReader = (table, currency) => {
       throw new Refusal('deliveries.nothingCame');
     }
     const name = row.name && productLabel(row);
+    const wording = [name, row.barcode, row.sku].filter(Boolean).join(' · ');
     const problems = [...new Map(refused.map(({ problem }) => [problem.field, problem])).values()];
     return {
       ...row,
       line,
       name,
-      text: textOf([name, row.barcode, row.sku]) || textOf(cells),
+      wording,
+      text: cellExcerpt(wording) || textOf(cells),
       problems: problems.length > 0 ? problems : checkAmount(row, currency),
     };
   };

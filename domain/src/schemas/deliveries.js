@@ -32,6 +32,7 @@ const lineSchema = z.object({
   expiry: optional(expiry),
   ...lineTermsSchema.shape,
   productId: id,
+  supplierWording: optional(text(1000)),
 });
 
 export const correctedLineSchema = lineSchema.extend({ id: optional(id) });
@@ -90,5 +91,6 @@ export const INVOICE_FIELDS = {
 };
 
 export const deliveryFileSchema = sheetSchema.extend({
+  supplierId: optional(id),
   columns: inJson(columnsSchema(Object.keys(INVOICE_FIELDS))),
 });

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertRefused } from '../support/client.js';
-import { invoiceFile } from '../support/deliveries.js';
+import writeWorkbook from 'write-excel-file/node';
+import { assertRefused, fileForm } from '../support/client.js';
+import { expectDelivery, invoiceFile } from '../support/deliveries.js';
 import { createPharmacy } from '../support/people.js';
+import { createSupplier } from '../support/procurement.js';
 import { createProduct } from '../support/products.js';
 import { withServer } from '../support/withServer.js';
 
@@ -69,4 +71,55 @@ test('a discount that is really an amount is noticed, and a file needs its quant
   );
   const { rows } = await officer.post('/delivery-files/rows', invoiceFile(file, { columns }));
   assert.match(rows[0].problems[0].message, /amount is 45, .* make 47\.5/);
+});
+
+test('a workbook’s numeric barcode, date, percent and hidden decimals are read', async () => {
+  const { officer, product } = await expectDelivery({ barcode: '9506000111117' });
+  const workbook = await writeWorkbook([
+    ['Northline, invoice 77'],
+    ['EAN', 'Qty', 'Unit price', 'Discount', 'Batch', 'Expiry'],
+    [
+      9506000111117,
+      10,
+      { value: 1.2345, format: '0.00' },
+      { value: 0.05, format: '0%' },
+      { value: 4512, format: '000000' },
+      { value: new Date('2040-06-05'), format: 'dd/mm/yyyy' },
+    ],
+  ]).toBuffer();
+  const { rows } = await officer.post(
+    '/delivery-files/rows',
+    fileForm('file', 'invoice.xlsx', workbook),
+  );
+
+  assert.deepEqual(
+    rows.map(row => [
+      row.productId,
+      row.qty,
+      row.costPrice,
+      row.discountPercent,
+      row.batchNo,
+      row.expiry,
+    ]),
+    [[product.id, 10, '1.2345', '5', '004512', '2040-06-05']],
+  );
+});
+
+test('the product chosen for a row is remembered for that supplier, until the choice is corrected', async () => {
+  const { pharmacy, officer, product, supplierId, book, correct } = await expectDelivery();
+  const read = async from => {
+    const file = invoiceFile(['Code,Item,Qty', 'X9,PCM tabs,2'], { supplierId: from });
+    return (await officer.post('/delivery-files/rows', file)).rows[0];
+  };
+  const { productId, wording } = await read(supplierId);
+  assert.equal(productId, null);
+
+  const delivery = await book([{ qty: 2, costPrice: '1', supplierWording: wording }]);
+  await correct(delivery, [{ qty: 3 }]);
+  assert.equal((await read(supplierId)).productId, product.id);
+  assert.equal((await read((await createSupplier(pharmacy, 'Southgate')).id)).productId, null);
+
+  const zinc = await createProduct(pharmacy, { name: 'Zinc' });
+  await correct(delivery, [{ productId: zinc.id, qty: 3, costPrice: '1' }]);
+  assert.equal((await read(supplierId)).productId, null);
 });

@@ -100,9 +100,9 @@ export const useDeliveryRows = (form, { order, branchId }) => {
 
   /** A file's rows replace those of an earlier one, so that reading it again doubles nothing. */
   const addFromFile = fileRows => {
-    const added = fileRows.map(({ line, text, problems, ...row }) => {
+    const added = fileRows.map(({ line, text, wording, problems, ...row }) => {
       const costPrice = problems.length === 0 ? orderedLine(row.productId)?.unitCost : null;
-      return keyed(rowOf({ costPrice, ...row, source: { line, text, problems } }));
+      return keyed(rowOf({ costPrice, ...row, source: { line, text, wording, problems } }));
     });
     const all = [
       ...rows().filter(row => isRowEntered(row) && !row.source),
@@ -114,7 +114,9 @@ export const useDeliveryRows = (form, { order, branchId }) => {
 
   const changeProduct = (index, product) => {
     const noLot = !hasLots(product) && { batchNo: '', expiry: '' };
-    list.update(index, { ...rows()[index], ...noLot, productId: product.id, product });
+    const row = rows()[index];
+    const supplierWording = row.source?.wording;
+    list.update(index, { ...row, ...noLot, productId: product.id, product, supplierWording });
     form.clearErrors(`lines.${index}`);
   };
 

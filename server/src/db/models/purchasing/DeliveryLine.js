@@ -15,6 +15,7 @@ export const DeliveryLine = defineModel('DeliveryLine', {
   taxRate: required(DataTypes.DECIMAL, 0),
   value: required(DataTypes.DECIMAL),
   formerCost: optional(DataTypes.DECIMAL(16, 4)),
+  supplierWording: optional(DataTypes.TEXT),
 });
 
 DeliveryLine.associate = ({ Delivery, Product, StockBatch }) => {

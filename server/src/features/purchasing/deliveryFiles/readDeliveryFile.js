@@ -1,7 +1,7 @@
 import { matchInvoiceRows } from '@ambervial/domain/procurement/matchInvoiceRows';
 import { wordProblem } from '@ambervial/domain/sheets/problemOf';
 import { col, fn, Op, where } from 'sequelize';
-import { Product } from '../../../db/models/index.js';
+import { DeliveryLine, Product } from '../../../db/models/index.js';
 import { readInChildProcess } from '../../../documents/sheets/readInChildProcess.js';
 import { sheetFile } from '../../../documents/sheets/sheetRoutes.js';
 import { withBarcode } from '../../catalogue/products/withBarcode.js';
@@ -13,6 +13,18 @@ const read = (task, file, input) =>
     ...input,
   });
 
+/** Gives each row the `chosenProductId` that staff last chose for its wording in a file from this supplier. */
+const withEarlierChoices = async ({ tenantId }, supplierId, rows) => {
+  const lines = await DeliveryLine.findAll({
+    attributes: ['supplierWording', 'productId'],
+    where: { supplierWording: rows.map(row => row.wording) },
+    include: { association: 'delivery', attributes: [], where: { tenantId, supplierId } },
+    order: [['delivery', 'number']],
+  });
+  const chosen = new Map(lines.map(line => [line.supplierWording, line.productId]));
+  return rows.map(row => ({ ...row, chosenProductId: chosen.get(row.wording) }));
+};
+
 const findCandidates = async (staff, rows) => {
   const all = field => rows.flatMap(row => row[field] ?? []);
   const skus = all('sku').map(sku => sku.toUpperCase());
@@ -22,6 +34,7 @@ const findCandidates = async (staff, rows) => {
       [Op.or]: [
         withBarcode(...all('barcode'), ...skus),
         where(fn('upper', col('sku')), { [Op.in]: skus }),
+        { id: all('chosenProductId') },
         { id: await productIdsBeginning(staff.tenantId, all('name')) },
       ],
     },
@@ -32,9 +45,10 @@ const findCandidates = async (staff, rows) => {
 export const previewDeliveryFile = (file, choices) => read('preview', file, { choices });
 
 /** Accounts for every row of a supplier's file: among the `rows`, matched to a product or not, or those `leftOut`. */
-export const readDeliveryFile = async (staff, file, choices, t) => {
+export const readDeliveryFile = async (staff, file, { supplierId, ...choices }, t) => {
   const { currency } = staff.tenant;
-  const { rows, leftOut, skippedSheets } = await read('rows', file, { choices, currency });
+  const { rows: asRead, leftOut, skippedSheets } = await read('rows', file, { choices, currency });
+  const rows = supplierId ? await withEarlierChoices(staff, supplierId, asRead) : asRead;
   const word = problem => wordProblem(problem, t, 'deliveries.field');
 
   return {

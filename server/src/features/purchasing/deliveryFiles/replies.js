@@ -14,6 +14,7 @@ const row = z
   .partial()
   .extend({
     ...place,
+    wording: z.string(),
     productId: id.nullable(),
     product: deliveredProduct.nullable(),
     problems: z.array(rowProblem),

@@ -19,7 +19,7 @@ const FIELDS = Object.keys(INVOICE_FIELDS);
 // The server guesses any field that is left out, so those without a column are sent as null.
 const NO_COLUMNS = Object.fromEntries(FIELDS.map(field => [field, null]));
 
-const DeliveryFileDialog = ({ onRead, onClose }) => {
+const DeliveryFileDialog = ({ supplierId, onRead, onClose }) => {
   const { t } = useTranslation();
   const options = useOptions('deliveries.field', FIELDS);
   const [readPreview] = usePreviewDeliveryFileMutation();
@@ -31,7 +31,12 @@ const DeliveryFileDialog = ({ onRead, onClose }) => {
     setSheet({ file: picked, preview: seen, columns: { ...NO_COLUMNS, ...seen.columns } });
   };
   const read = async () => {
-    const outcome = await readRows({ file, hasHeader: preview.hasHeader, columns }).unwrap();
+    const outcome = await readRows({
+      file,
+      supplierId,
+      hasHeader: preview.hasHeader,
+      columns,
+    }).unwrap();
     onRead({ ...outcome, name: file.name });
   };
 

@@ -30,7 +30,7 @@ const RowHeading = ({ row: { index, productId, product, source }, rows, order, n
   return (
     <>
       {product ? (
-        <Panes compact gap={2}>
+        <Panes compact gap={2} weights={[2, 3]}>
           <LineHeading
             line={product}
             note={ordered ? t('procurement.toCome', { units: outstandingOf(ordered) }) : fileLine}

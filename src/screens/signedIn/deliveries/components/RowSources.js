@@ -1,5 +1,6 @@
 import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, FieldNote, Row, ScanButton, SearchBar, ToolButton } from '../../../../components';
@@ -16,6 +17,7 @@ const RowSources = ({ rows, hint, onScan }) => {
   const { t } = useTranslation();
   const today = useToday();
   const quietFocus = useQuietFocus();
+  const supplierId = useWatch({ name: 'supplierId' });
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState();
   const [isFileOpen, setFileOpen] = useState(false);
@@ -64,13 +66,19 @@ const RowSources = ({ rows, hint, onScan }) => {
           onClose={() => setSearch(undefined)}
         />
       )}
-      {isFileOpen && <DeliveryFileDialog onRead={takeFile} onClose={() => setFileOpen(false)} />}
+      {isFileOpen && (
+        <DeliveryFileDialog
+          supplierId={supplierId}
+          onRead={takeFile}
+          onClose={() => setFileOpen(false)}
+        />
+      )}
     </Column>
   );
 };
 
 const styles = StyleSheet.create({
-  search: { flexGrow: 1, flexBasis: 360, maxWidth: '100%' },
+  search: { flexGrow: 1, flexBasis: 300, maxWidth: '100%' },
 });
 
 export default RowSources;
