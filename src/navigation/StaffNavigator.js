@@ -2,12 +2,14 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import accountScreens from '../screens/signedIn/account/screens';
 import adminScreens from '../screens/signedIn/admin/screens';
 import analyticsScreens from '../screens/signedIn/analytics/screens';
+import dispensingScreens from '../screens/signedIn/dispensing/screens';
 import financeScreens from '../screens/signedIn/finance/screens';
 import inventoryScreens from '../screens/signedIn/inventory/screens';
 import messagingScreens from '../screens/signedIn/messaging/screens';
 import orderQueueScreens from '../screens/signedIn/orderQueue/screens';
 import patientScreens from '../screens/signedIn/patients/screens';
 import posScreens from '../screens/signedIn/pos/screens';
+import prescriptionScreens from '../screens/signedIn/prescriptions/screens';
 import procurementScreens from '../screens/signedIn/procurement/screens';
 import productScreens from '../screens/signedIn/products/screens';
 import registerScreens from '../screens/signedIn/register/screens';
@@ -22,6 +24,8 @@ import { STAFF_SECTIONS } from './sections';
 const SCREENS = {
   ...posScreens,
   ...patientScreens,
+  ...prescriptionScreens,
+  ...dispensingScreens,
   ...reviewScreens,
   ...orderQueueScreens,
   ...inventoryScreens,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import PatientPrescriptions from '../../prescriptions/components/PatientPrescriptions';
 import AllergyBanner from './AllergyBanner';
 import MergeDialog from './MergeDialog';
 import PatientDetails from './PatientDetails';
@@ -19,6 +20,7 @@ const PatientRecord = ({ patient }) => {
       <AllergyBanner patient={patient} />
       {writes && <SimilarRecords patient={patient} onCompare={compare} />}
       <PatientNotes patient={patient} />
+      <PatientPrescriptions patientId={patient.id} />
       <PatientHistory patientId={patient.id} />
       <RecordActions patient={patient} onCompare={compare} />
       {pair && <MergeDialog ids={pair} onClose={() => setPair(undefined)} />}

@@ -1,0 +1,77 @@
+import { sumOf } from '@ambervial/domain/money';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Row, Text } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
+import { useLayout } from '../../../../hooks/useLayout';
+import OverrideDialog from '../../safety/components/OverrideDialog';
+import BarNotices from './BarNotices';
+
+const isSettled = plan =>
+  plan.quantity && !plan.drawRefusal && !plan.packRefusal && !plan.hasChanged;
+
+/** The total, and the ways to finish. */
+const DispenseBar = ({ dispensing, isCreated }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isPhone } = useLayout();
+  const [asked, setAsked] = useState();
+  const { plans, checks, scans, isFrozen, end } = dispensing;
+  const count = plans.filter(plan => plan.quantity?.unitsNow > 0).length;
+  const isAllOwed =
+    count === 0 && plans.length > 0 && plans.every(plan => plan.isShort && plan.owed > 0);
+  const isReady =
+    plans.length > 0 && plans.every(isSettled) && checks.isChecked && !scans.refusal && !isCreated;
+  const Total = isPhone ? Row : Column;
+
+  const ending = name => ({
+    label: t(`dispensing.${name}`),
+    grow: isPhone,
+    disabled: !isReady && !isFrozen,
+    onPress: () =>
+      checks.unanswered.length > 0 && !isFrozen ? setAsked(checks.unanswered[0]) : end(name),
+  });
+
+  return (
+    <Card padding={isPhone ? 3 : 4}>
+      <BarNotices dispensing={dispensing} />
+      <Row wrap gap={isPhone ? 2 : 3} justify="flex-end">
+        <Total
+          accessible
+          gap={0}
+          justify="space-between"
+          style={isPhone ? styles.line : styles.total}
+        >
+          <Text variant="secondary">{t('dispensing.itemsNow', { count })}</Text>
+          <Text variant="title">
+            {format.money(sumOf(plans.map(plan => plan.price ?? 0)).toFixed())}
+          </Text>
+        </Total>
+        {isAllOwed ? (
+          <Button
+            icon="printer"
+            {...ending('owe')}
+            label={t('owings.oweAll')}
+            onPress={() => end('owe')}
+          />
+        ) : (
+          <>
+            <Button kind="secondary" {...ending('setAside')} />
+            <Button icon="printer" {...ending('pay')} />
+          </>
+        )}
+      </Row>
+      {asked && (
+        <OverrideDialog checks={checks} alert={asked} onClose={() => setAsked(undefined)} />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1 },
+  line: { width: '100%' },
+});
+
+export default DispenseBar;

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePatientQuery } from '../../../../api/patients';
+import { BranchPicker, Screen } from '../../../../components';
+import { useLeaveGuard } from '../../../../components/form/useLeaveGuard';
+import { useFormat } from '../../../../hooks/useFormat';
+import LabelPreview from '../../labels/LabelPreview';
+import PatientCard from '../../patients/components/PatientCard';
+import { describePaper } from '../../prescriptions/describePaper';
+import TakesNow from '../../safety/components/TakesNow';
+import { useDispensing } from '../useDispensing';
+import AddLines from './AddLines';
+import DispenseBar from './DispenseBar';
+import DispenseLayout from './DispenseLayout';
+import LineCard from './LineCard';
+import NewPaperCard from './NewPaperCard';
+import PaperActions from './PaperActions';
+
+const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data: patient } = usePatientQuery(patientId);
+  const dispensing = useDispensing({ patientId, itemIds, prescriptions });
+  const { form, plans, checks, isNewPaper } = dispensing;
+  const guard = useLeaveGuard(form, {
+    title: t('dispensing.forPatient', { name: patient?.fullName }),
+    hasMore: checks.overrides.length > 0,
+  });
+
+  const papers = [...new Set(plans.map(({ item }) => item.prescription))];
+  const onlyPaper = papers.length === 1 ? papers[0] : undefined;
+
+  // The label is that of the line touched last, until another is added.
+  const [touched, setTouched] = useState();
+  const previewed = touched?.among === plans.length ? plans[touched.index] : plans.at(-1);
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        fixed
+        title={t('dispensing.title')}
+        subtitle={onlyPaper && describePaper(onlyPaper, t, format)}
+        badge={<BranchPicker />}
+        action={<PaperActions dispensing={dispensing} filed={onlyPaper} />}
+      >
+        <DispenseLayout
+          isFrozen={dispensing.isFrozen}
+          patient={<PatientCard patientId={patientId} />}
+          medicines={<TakesNow checks={checks} />}
+          label={
+            patient &&
+            previewed?.quantity && (
+              <LabelPreview
+                patient={patient}
+                product={previewed.product}
+                item={previewed.item}
+                quantity={previewed.quantity}
+              />
+            )
+          }
+          bar={<DispenseBar dispensing={dispensing} isCreated={guard.isCreated} />}
+        >
+          {isNewPaper && <NewPaperCard {...{ dispensing, prescriptions }} />}
+          {plans.map((plan, index) => (
+            <LineCard
+              key={plan.line.itemId}
+              {...{ dispensing, plan, index }}
+              namesPaper={!onlyPaper}
+              onTouch={() => setTouched({ index, among: plans.length })}
+            />
+          ))}
+          <AddLines dispensing={dispensing} />
+        </DispenseLayout>
+        {guard.question}
+      </Screen>
+    </FormProvider>
+  );
+};
+
+export default DispenseForm;

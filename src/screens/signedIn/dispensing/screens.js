@@ -1,0 +1,3 @@
+import DispenseScreen from './DispenseScreen';
+
+export default { Dispense: DispenseScreen };

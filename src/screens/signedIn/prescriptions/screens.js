@@ -1,0 +1,3 @@
+import CorrectPrescriptionScreen from './CorrectPrescriptionScreen';
+
+export default { CorrectPrescription: CorrectPrescriptionScreen };
