@@ -1,10 +1,10 @@
 import { Refusal } from '../errors.js';
-import { isInShop } from '../products/kinds.js';
+import { isService } from '../products/kinds.js';
 import { productLabel } from '../products/productLabel.js';
 
 const obstacleTo = (product, { looseQty, prescriptionItemId }) => {
-  if (!isInShop(product)) {
-    return product.archived ? 'orders.refusal.notSold' : 'orders.refusal.counterOnly';
+  if (product.archived) {
+    return 'orders.refusal.notSold';
   }
   // A dispensary opens any pack to give what is prescribed.
   const maySplit = product.sellLoose || prescriptionItemId;
@@ -13,12 +13,13 @@ const obstacleTo = (product, { looseQty, prescriptionItemId }) => {
 
 /** Refuses what a customer may not order, or be offered, in the app. */
 export const checkOrderable = (product, quantity) => {
+  const details = { productId: product.id };
+  // The shop never shows these, so the refusal does not name them.
+  if (product.counterOnly || isService(product)) {
+    throw new Refusal('orders.refusal.counterOnly', {}, { details });
+  }
   const obstacle = obstacleTo(product, quantity);
   if (obstacle) {
-    throw new Refusal(
-      obstacle,
-      { name: productLabel(product) },
-      { details: { productId: product.id } },
-    );
+    throw new Refusal(obstacle, { name: productLabel(product) }, { details });
   }
 };

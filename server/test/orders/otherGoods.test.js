@@ -38,6 +38,15 @@ for (const [kind, change, refusal] of [
   });
 }
 
+test('ordering a counter-only product by its id does not tell its name', async () => {
+  const { customer, ...shop } = await openShop();
+  for (const archived of [false, true]) {
+    const product = await createProduct(shop, { name: 'Methadone', counterOnly: true, archived });
+    const refusal = await assertRefused(draftOrder(customer.attempt, shop, [units(product)]), 422);
+    assert.doesNotMatch(JSON.stringify(refusal), /Methadone/);
+  }
+});
+
 test('a counter-only product has no refill and no alert', async () => {
   const { customer, plain, branch } = await openShop();
   await addMedicine(customer, { productId: plain.id });
