@@ -1,6 +1,6 @@
 import { id } from '@ambervial/domain/schemas/fields';
-import { connectDatabase, sequelize } from './db/connection.js';
 import { listOpenTenants, setListed } from './features/pharmacy/directory/listing.js';
+import { runCommand } from './runCommand.js';
 
 const USAGE = 'Usage: npm run pharmacies -w server -- list | approve <id> | unlist <id>';
 
@@ -23,19 +23,4 @@ const COMMANDS = new Map([
   ['unlist', changeListing(false)],
 ]);
 
-try {
-  const [name, tenantId] = process.argv.slice(2);
-  if (!COMMANDS.has(name)) {
-    throw new Error(USAGE);
-  }
-  if (!process.env.DATABASE_URL) {
-    throw new Error('DATABASE_URL is not set');
-  }
-  await connectDatabase(process.env.DATABASE_URL);
-  await COMMANDS.get(name)(tenantId);
-} catch (error) {
-  console.error(error.message || error.name);
-  process.exitCode = 1;
-} finally {
-  await sequelize.close();
-}
+await runCommand(COMMANDS, USAGE);

@@ -25,8 +25,8 @@ const tiesBySubstance = (reference, allergy, item) =>
 
 /** A medicine that the reference lacks is still caught where the allergy has its very name. */
 const tiesByName = (allergy, { product }, ownSource) =>
-  wordsOf(allergy.unknownNames.length > 0 ? `${product.name} ${product.genericName ?? ''}` : '')
-    .filter(word => allergy.unknownNames.includes(word.stem))
+  wordsOf(allergy.names.length > 0 ? `${product.name} ${product.genericName ?? ''}` : '')
+    .filter(word => allergy.names.includes(word.stem))
     .slice(0, 1)
     .map(word => ({ severity: 'avoid', by: 'name', substance: word.plain, sources: [ownSource] }));
 

@@ -1,4 +1,4 @@
-import { isFlavour, isSaltBase, isSaltOnly } from './vocabulary.js';
+import { isFlavour, isSaltBase, isSaltOnly, isWithout } from './vocabulary.js';
 
 const isSupplement = ({ entries: [substance], words }) =>
   isSaltBase(words[0]) ||
@@ -22,6 +22,7 @@ export const findSubstances = (reference, words) => {
   };
   const isIncidental = word =>
     (isSaltOnly(word) && words.length > 1) ||
+    isWithout(beside(word, -1)) ||
     (isFlavour(word) && beside(word, -1)) ||
     (isSaltBase(word) && isSaltOfNeighbour(word));
 

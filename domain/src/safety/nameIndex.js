@@ -4,11 +4,14 @@ import { wordsOf } from './words.js';
 const keyOf = words =>
   [words.at(-1).part - words[0].part, ...words.map(word => word.stem).sort()].join(' ');
 
+const isLong = word => word.plain.length > 2;
+
+// "Beta blockers" may be one word, but "vitamin E" is not "vitamine". Initials alone would be found in "S.p.A.".
 const spellingsOf = name => {
   const words = wordsOf(name);
-  const closedUp = wordsOf(words.map(word => word.plain).join(''));
-  // A name of initials alone would be found in "S.p.A.".
-  return words.some(word => word.plain.length > 2) ? [words, closedUp] : [];
+  const closedUp =
+    words.length > 1 && words.every(isLong) && wordsOf(words.map(word => word.plain).join(''));
+  return [words.some(isLong) && words, closedUp].filter(Boolean);
 };
 
 /** Gives a function that finds `{name, otherNames}` entries among words, as `{entries, words}`. The longest name wins. */

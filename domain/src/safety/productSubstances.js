@@ -32,9 +32,13 @@ export const substancesInNames = (reference, product) => {
   // After a comma, a name goes on to describe the form.
   const isWhole =
     substances.length >= countStrengths(product) &&
-    namesOnlySubstances(reference, genericName || name.split(', ')[0]);
+    namesOnlySubstances(reference, genericName || name.split(/,(?!\d)/)[0]);
   return { substances, isPartial: !isWhole };
 };
+
+/** When these change, the product may have become another medicine. */
+export const firstWordsOf = ({ name, genericName }) =>
+  [name, genericName ?? ''].map(text => wordsOf(text)[0]?.stem).join();
 
 /**
  * A product's `{substances, isPartial}`. A pharmacist's `correction` has what was `chosen`, and what the names had
@@ -51,7 +55,10 @@ export const substancesOf = (reference, { correction, ...product }) => {
   const kept = chosen.filter(one => one && (now.substances.includes(one) || !shown.includes(one)));
   const gained = now.substances.filter(one => !shown.includes(one) && !kept.includes(one));
   const substances = [...kept, ...gained];
-  const hasChanged = gained.length > 0 || kept.length < chosen.length;
+  const hasChanged =
+    gained.length > 0 ||
+    kept.length < chosen.length ||
+    correction.firstWords !== firstWordsOf(product);
 
   return {
     substances,

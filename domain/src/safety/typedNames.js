@@ -23,7 +23,7 @@ const findBrands = (reference, words, matches, catalogue) =>
       const most = Math.max(...brands.map(brand => brand.words.length));
       return brands
         .filter(brand => brand.words.length === most)
-        .map(brand => ({ ...substancesOf(reference, brand.product), words: brand.words }));
+        .map(brand => ({ ...substancesOf(reference, brand.product), words: brand.words, first }));
     });
 
 /** The words of these texts to look for in the catalogue. */
@@ -62,7 +62,7 @@ export const readOwnMedicine = (reference, medicine, catalogue) => {
 
 /**
  * The `substances` and `classes` that an allergy names. `notChecked` is the text that was not understood,
- * and `unknownNames` are its stems, which a product's own name may still have.
+ * and `names` are its stems and those of any brand, which a product's own name may still have.
  */
 export const readAllergy = (reference, text, catalogue) => {
   // People say "sulphur" for the sulfa antibiotics, and the reference knows it only as the element.
@@ -80,6 +80,7 @@ export const readAllergy = (reference, text, catalogue) => {
     })
     .filter(part => part.length > 0);
   const unknownText = unknownParts.map(part => part.map(word => word.typed).join(' ')).join(', ');
+  const names = [...unknownParts.flat(), ...brands.map(brand => brand.first)];
   const saysNone = words.every(isAboutNone) && /^(n|aucun|pas)/.test(words[0]?.plain ?? '');
 
   return {
@@ -88,12 +89,7 @@ export const readAllergy = (reference, text, catalogue) => {
       ...brands.flatMap(brand => brand.substances),
     ],
     classes: classes.flatMap(match => match.entries.map(entry => entry.name)),
-    unknownNames: saysNone
-      ? []
-      : unknownParts
-          .flat()
-          .filter(mayBeName)
-          .map(word => word.stem),
+    names: saysNone ? [] : names.filter(mayBeName).map(word => word.stem),
     notChecked: !saysNone && (understood.length > 0 ? unknownText : text),
   };
 };

@@ -5,11 +5,15 @@ export const isSaltBase = oneOf(`
   sodium potassium calcium magnesium zinc lysine arginine choline meglumine trometamol tromethamine`);
 
 export const isSaltOnly = oneOf(`
-  acetate besilate bicarbonate bromide bromhydrate calcique carbonate chloride chlorhydrate citrate dihydrate
+  acetate benzathine besilate bicarbonate bromide bromhydrate calcique carbonate chloride chlorhydrate citrate dihydrate
   dipropionate fumarate gluconate hcl hydrobromide hydrochloride magnésique maleate mesilate monohydrate nitrate
   oxide phosphate potassique propionate sodique succinate sulfate tartrate trihydrate valerate`);
 
-export const isFlavour = oneOf('menthe réglisse sorbitol alcohol cocoa grapefruit');
+export const isFlavour = oneOf(
+  'menthe réglisse eucalyptus mannitol sorbitol alcohol cocoa grapefruit',
+);
+
+export const isWithout = oneOf('without sans');
 
 const isUnit = oneOf(`
   mg g mcg μg microgram microgramme ml l mmol iu ui unit dose h hour heure actuation puff`);
@@ -18,7 +22,7 @@ export const isAmount = word => isNumber(word) || isUnit(word);
 
 const isKindOfMedicine = oneOf(`
   tablet capsule syrup cream gel ointment drops injection spray solution suspension oral drug medicine medication
-  antibiotic comprimé gélule sirop crème pommade gouttes médicament`);
+  antibiotic comprimé gélule sirop crème pommade gouttes médicament adult infant nourrisson`);
 
 /** A word that says more about a name beside it, and names nothing itself. */
 export const isQualifier = word =>

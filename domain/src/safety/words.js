@@ -42,6 +42,7 @@ export const wordsOf = text => {
   const tokens = text
     .normalize('NFKC')
     .replace(/[\u00ad\u200b]|['’]s\b|\b[dl]['’]/gi, '')
+    .replace(/β/g, 'beta')
     .replace(COMBINATION, (_, name) => COMBINATIONS[name.toLowerCase()])
     .match(TOKEN);
   const words = [];

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { kindsOf, openChecks, reasonsFor, serving } from '../support/checks.js';
-import { assertRefused } from '../support/client.js';
+import { assertNeedsReason, kindsOf, openChecks, reasonsFor, serving } from '../support/checks.js';
 import { createBranch, createStaff } from '../support/people.js';
 import { backdateSupply, dispense, drawOf, handOver } from '../support/prescriptions.js';
 import { createBatch } from '../support/products.js';
@@ -9,8 +8,6 @@ import { refund, sell, units } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
-
-const assertNeedsReason = attempt => assertRefused(attempt, 409, 'checks.refusal.needsReason');
 
 test('"Penicilline" stops co-amoxiclav until there is a reason, and makes cefalexin a caution', async () => {
   const { stock, check, file, attempt } = await openChecks(['Penicilline']);

@@ -1,7 +1,11 @@
+import { assertRefused } from './client.js';
 import { createPatient } from './patients.js';
 import { createPharmacy } from './people.js';
 import { backdateSupply, dispense, drawOf, handOver, itemOf, prescribe } from './prescriptions.js';
 import { createStockedProduct } from './products.js';
+
+export const assertNeedsReason = attempt =>
+  assertRefused(attempt, 409, 'checks.refusal.needsReason');
 
 export const kindsOf = ({ alerts }) => alerts.map(({ kind, severity }) => `${kind} ${severity}`);
 
@@ -38,8 +42,6 @@ export const serving = (pharmacy, patient) => {
 };
 
 export const openChecks = async (allergies = []) => {
-  // A supply that is moved back by whole days must not meet a change of the clocks.
   const pharmacy = await createPharmacy();
-  await pharmacy.branch.update({ timeZone: 'Africa/Accra' });
   return serving(pharmacy, await createPatient(pharmacy, { allergies }));
 };

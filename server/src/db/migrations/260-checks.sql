@@ -10,6 +10,7 @@ CREATE TABLE substance_corrections (
   product_id uuid PRIMARY KEY REFERENCES products ON DELETE CASCADE,
   chosen text[] NOT NULL,
   shown text[] NOT NULL,
+  first_words text NOT NULL,
   is_partial boolean NOT NULL
 );
 

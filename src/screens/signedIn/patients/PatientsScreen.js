@@ -13,6 +13,7 @@ import {
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import OwingsTab from '../owings/OwingsTab';
+import OwnPairsTab from '../safety/OwnPairsTab';
 import PatientDialog from './components/PatientDialog';
 import PatientFinder from './components/PatientFinder';
 import PatientRecord from './components/PatientRecord';
@@ -39,6 +40,13 @@ const PatientsScreen = ({ navigation, route }) => {
     <PatientsTabs value={tab} onChange={chosen => navigation.setParams({ tab: chosen })} />
   );
 
+  if (tab === 'pairs') {
+    return (
+      <Screen fixed title={t('patients.title')} tabs={tabs}>
+        <OwnPairsTab />
+      </Screen>
+    );
+  }
   if (tab === 'owings') {
     return (
       <Screen fixed title={t('patients.title')} badge={<BranchPicker />} tabs={tabs}>

@@ -2,8 +2,6 @@ import { isUtf8 } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pairKey, SEVERITIES } from '@ambervial/domain/safety/reference';
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
 const MOST_PROBLEMS = 20;
@@ -60,7 +58,10 @@ const TABLES = {
 const readLines = async (folder, table) => {
   const { columns, read } = TABLES[table];
   const bytes = await readFile(join(folder, `${table}.csv`));
-  const text = iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : chardet.detect(bytes));
+  if (!isUtf8(bytes)) {
+    throw new Error(`${table}.csv must be saved as UTF-8`);
+  }
+  const text = bytes.toString();
   const { data, errors } = Papa.parse(text.replace(/\r\n?/g, '\n'), {
     delimiter: text.match(/[,;\t]/)?.[0] ?? ',',
   });

@@ -1,6 +1,10 @@
 import { Conflict } from '@ambervial/domain/errors';
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { substancesInNames, substancesOf } from '@ambervial/domain/safety/productSubstances';
+import {
+  firstWordsOf,
+  substancesInNames,
+  substancesOf,
+} from '@ambervial/domain/safety/productSubstances';
 import { namesOf } from '@ambervial/domain/safety/reference';
 import { inTransaction } from '../../../db/connection.js';
 import { SubstanceCorrection } from '../../../db/models/index.js';
@@ -49,7 +53,8 @@ export const correctSubstances = (staff, id, { substances, isPartial, seenSubsta
       throw new Conflict('checks.refusal.substanceAdded', { name: unseen });
     }
     const shown = namesOf(substancesInNames(reference, product).substances);
-    await SubstanceCorrection.upsert({ productId: id, chosen, shown, isPartial });
+    const firstWords = firstWordsOf(product);
+    await SubstanceCorrection.upsert({ productId: id, chosen, shown, firstWords, isPartial });
   });
 
 export const forgetCorrection = (staff, productId) =>

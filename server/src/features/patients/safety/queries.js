@@ -9,7 +9,7 @@ const PRODUCT = sql`
     'id', p.id, 'name', p.name, 'genericName', p.generic_name, 'strength', p.strength, 'form', p.form,
     'tracking', p.tracking, 'rxRequired', p.rx_required,
     'correction', (
-      SELECT json_build_object('chosen', chosen, 'shown', shown, 'isPartial', is_partial)
+      SELECT json_build_object('chosen', chosen, 'shown', shown, 'firstWords', first_words, 'isPartial', is_partial)
       FROM substance_corrections WHERE product_id = p.id))`;
 
 /** All that the checks read of the pharmacy's own records, in one round trip. The order's own lines are left out. */

@@ -9,6 +9,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PrescriptionSettingDialog from '../../products/components/PrescriptionSettingDialog';
 import RecallButton from '../../recalls/components/RecallButton';
+import SubstancesRow from '../../safety/components/SubstancesRow';
 import BatchList from './BatchList';
 import LatestMoves from './LatestMoves';
 import ReorderLevelDialog from './ReorderLevelDialog';
@@ -54,6 +55,7 @@ const StockDetail = ({ product }) => {
             />
           )}
         </FigureRow>
+        {can('read', 'patients') && !isService(product) && <SubstancesRow product={product} />}
         {hasStock && (
           <FigureRow
             title={t('inventory.reorderLevel')}

@@ -8,6 +8,7 @@ const PatientsTabs = tabs => {
   const options = [
     { value: 'records', label: t('owings.recordsTab') },
     { value: 'owings', label: t(inStock ? 'owings.titleWithStock' : 'owings.title', { inStock }) },
+    { value: 'pairs', label: t('checks.pairs.title') },
   ];
 
   return <Tabs options={options} {...tabs} />;

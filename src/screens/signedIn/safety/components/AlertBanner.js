@@ -2,19 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { describeAlert } from '../describeAlert';
-
-const LOOKS = {
-  avoid: { tone: 'danger', icon: 'alert' },
-  caution: { tone: 'caution', icon: 'alert-circle-outline' },
-  note: { tone: 'muted', icon: 'information-outline' },
-};
+import { SEVERITY_LOOKS } from '../severityLooks';
 
 const AlertBanner = ({ alert, action }) => {
   const { t } = useTranslation();
   const { title, message } = describeAlert(alert, t, useFormat());
 
   return (
-    <Banner {...LOOKS[alert.severity]} title={title} action={action}>
+    <Banner {...SEVERITY_LOOKS[alert.severity]} title={title} action={action}>
       <Text variant="secondary" tone="plain">
         {message}
       </Text>
