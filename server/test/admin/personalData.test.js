@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { DAY_MS } from '@ambervial/domain/time';
 import { sequelize } from '../../src/db/connection.js';
 import { Order, Profile } from '../../src/db/models/index.js';
-import { queryRow, queryRows, raw, sql } from '../../src/db/query.js';
+import { queryRows, sql } from '../../src/db/query.js';
 import { downloadData } from '../../src/features/privacy/download/downloadData.js';
 import { assertRefused, createClient } from '../support/client.js';
 import { createLongtimeCustomer } from '../support/longtimeCustomer.js';
@@ -12,6 +12,7 @@ import { deliveryNear, readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { createStockedProduct } from '../support/products.js';
 import { sell, units } from '../support/sales.js';
+import { tablesThatHold } from '../support/tablesThatHold.js';
 import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
@@ -27,23 +28,6 @@ const tablesThatReferenceProfiles = async () => {
   const rows = await queryRows(sql`
     SELECT DISTINCT conrelid::regclass::text AS name FROM pg_constraint WHERE confrelid = 'profiles'::regclass`);
   return rows.map(({ name }) => name);
-};
-
-/** Searches every column of every table, the job queue's included. */
-const tablesThatHold = async words => {
-  const tables = await queryRows(
-    sql`SELECT relid::regclass::text AS name FROM pg_stat_user_tables`,
-  );
-  assert.ok(tables.some(({ name }) => name.startsWith('pgboss.')));
-  const patterns = words.map(word => `%${word}%`);
-  const hits = await Promise.all(
-    tables.map(({ name }) =>
-      queryRow(
-        sql`SELECT ${name}::text AS name FROM ${raw(name)} whole WHERE whole::text ILIKE ANY(${patterns}) LIMIT 1`,
-      ),
-    ),
-  );
-  return hits.filter(Boolean).map(({ name }) => name);
 };
 
 // The transaction tells the download's statements from those of jobs that run meanwhile.

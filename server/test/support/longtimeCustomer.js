@@ -1,9 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { addDays, dateIn, DAY_MS } from '@ambervial/domain/time';
+import { createLongtimePatient } from './longtimePatient.js';
 import { addMedicine } from './medicines.js';
 import { deliveryNear, draftOrder, placeOrder, readyOrder, shareSnapshot } from './orders.js';
 import { linkByCode } from './patientLinks.js';
-import { createPatient } from './patients.js';
 import { createPerson } from './people.js';
 import { createProduct, createStockedProduct } from './products.js';
 import { importReadings } from './readingImports.js';
@@ -79,11 +79,7 @@ export const createLongtimeCustomer = async pharmacy => {
   const product = await createStockedProduct(pharmacy, { rxRequired: true });
 
   await keepHealthRecord(customer, product);
-  await linkByCode(
-    pharmacy,
-    await createPatient(pharmacy, { fullName, phone, notes: email }),
-    customer,
-  );
+  await linkByCode(pharmacy, await createLongtimePatient(pharmacy, customer.profile), customer);
   await orderAndReturn(customer, pharmacy, [units(product, 2)], `${fullName}, ${email}, ${phone}`);
   await admin.post('/recalls', { productId: product.id, batchNo: 'A1', reason: 'Wrong label' });
   await customer.post('/stock-alerts', {

@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { HomeTopUp, Order, Sale, Thread } from '../../../db/models/index.js';
+import { Branch, HomeTopUp, Notice, Order, Sale, Thread } from '../../../db/models/index.js';
 import { publishToPeople } from '../../../realtime/publish.js';
 
 /** Puts a record's dispensings and their receipts under its account, or under none. Gives their ids. */
@@ -26,7 +26,11 @@ export const hideDispensings = async ({ patient, profileId }) => {
   const where = { orderId: await reassignDispensings(patient) };
   await Thread.destroy({ where });
   await HomeTopUp.destroy({ where });
-  for (const type of ['order.updated', 'medicine.updated', 'message.updated']) {
+  const branches = await Branch.ofTenant(patient).findAll({ attributes: ['id'] });
+  await Notice.destroy({
+    where: { profileId, kind: 'owing_in_stock', branchId: branches.map(({ id }) => id) },
+  });
+  for (const type of ['notice.updated', 'order.updated', 'medicine.updated', 'message.updated']) {
     await publishToPeople({ type }, [profileId]);
   }
 };

@@ -1,0 +1,49 @@
+import { reasonsFor } from './checks.js';
+import { importPatients } from './patientImports.js';
+import { createPatient } from './patients.js';
+import { dispense, drawOf, handOver, itemOf, prescribe } from './prescriptions.js';
+import { createStockedProduct } from './products.js';
+import { refund, sell, units } from './sales.js';
+import { recall } from './stock.js';
+
+/** A walk-in with rows in every part of the dispensary, who is named wherever someone can type. */
+export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
+  const { pharmacist } = pharmacy;
+  const mention = `${fullName}, ${phone}`;
+  const stock = name => createStockedProduct(pharmacy, { name, packSize: 28, rxRequired: true });
+
+  await importPatients(
+    pharmacist,
+    `Name,Phone,Allergies\n${fullName},${phone},Penicillin\n${fullName},${fullName},`,
+  );
+  const [imported] = (await pharmacist.get(`/patients?q=${encodeURIComponent(phone)}`)).items;
+  const patient = await createPatient(pharmacy, {
+    fullName,
+    notes: mention,
+    address: '31 Spring Street',
+  });
+  await pharmacist.post(`/patients/${patient.id}/merges`, { duplicateId: imported.id });
+
+  const [amoxicillin, other] = [await stock('Amoxicillin'), await stock('Metformin')];
+  const { items } = await prescribe(
+    pharmacy,
+    patient,
+    [amoxicillin, other].map(product => itemOf(product, { directions: mention })),
+  );
+  const alerts = await pharmacist.post('/safety-checks', {
+    patientId: patient.id,
+    productIds: [amoxicillin.id],
+  });
+  await handOver(
+    pharmacist,
+    await dispense(pharmacist, patient, [drawOf(items[0])], reasonsFor(alerts, mention)),
+  );
+  const waiting = await dispense(pharmacist, patient, [drawOf(items[1])]);
+
+  const lines = [units(amoxicillin)];
+  const sale = await sell(pharmacist, lines, { patientId: patient.id, prescriptionRef: mention });
+  await refund(pharmacist, sale, lines, { reason: mention });
+  const { id } = await recall(pharmacist, { productId: amoxicillin.id, batchNo: 'A1' });
+  await pharmacist.patch(`/recalls/${id}/patients/${patient.id}`, { reached: true });
+  return { ...patient, waiting };
+};
