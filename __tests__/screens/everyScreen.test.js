@@ -43,6 +43,7 @@ const PERSONAL = {
   RecallNotice: ({ notice }) => [notice.batchNo, { notice }],
   Thread: ({ order }) => [`Order ${order.number}`, { orderId: order.id }],
   Account: () => ['patient@ambervial.test'],
+  PharmacyRecords: () => ['Harbour Pharmacy'],
   Devices: () => ['This device'],
   Privacy: () => ['What we keep'],
 };
@@ -50,6 +51,12 @@ const STAFF = {
   Pos: () => ['Paracetamol'],
   SalesHistory: ({ sale }) => [sale.total],
   Receipt: ({ sale }) => [sale.total, { saleId: sale.id }],
+  Patients: () => ['Joseph Mwangi'],
+  PatientImport: () => ['NKDA'],
+  PatientImportReview: ({ patientsPreview: preview }) => [
+    'Anne Baptiste',
+    { preview, file: { name: 'patients.csv' } },
+  ],
   Review: () => ['Waiting'],
   OrderReview: ({ order }) => [`Order ${order.number}`, { id: order.id }],
   OrderQueue: () => ['Pickup'],

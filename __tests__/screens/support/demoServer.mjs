@@ -19,7 +19,9 @@ const first = async (client, path, matches = Boolean) =>
   (await client.get(path)).items.find(matches);
 
 const describeDemo = async () => {
-  const [patient, admin] = await Promise.all([LOGINS.patient, LOGINS.admin].map(signIn));
+  const [patient, admin, pharmacist] = await Promise.all(
+    [LOGINS.patient, LOGINS.admin, LOGINS.pharmacist].map(signIn),
+  );
   const order = await first(patient, '/orders?awaitingReply=true');
   const { branchId } = order;
   const atBranch = `?branchId=${branchId}`;
@@ -40,6 +42,10 @@ const describeDemo = async () => {
     repricing: await first(admin, '/repricings'),
     stocktake: await admin.post('/stocktakes', { id: randomUUID(), branchId }),
     preview: await admin.post('/product-imports/preview', importForm(PRICE_LIST)),
+    patientsPreview: await pharmacist.post(
+      '/patient-imports/preview',
+      importForm('Name,Allergies\nAnne Baptiste,Latex'),
+    ),
     readingsPreview: await patient.post(
       '/measurement-imports/preview',
       importForm('Date,kg\n2020-03-02,81.4\n2020-03-03,814'),

@@ -14,6 +14,7 @@ export default [
       const orders = await Order.findAll({
         where: { profileId },
         include: { association: 'lines', attributes, separate: true, order: ['position'] },
+        order: ['createdAt'],
       });
       return orders.map(row => {
         const { lines, ...order } = row.toJSON();
@@ -40,13 +41,15 @@ export default [
       OrderLine.findAll({
         where: await ofOwnOrders(profileId),
         attributes: { exclude: ['suppliedQty', 'suppliedLooseQty'] },
+        order: ['orderId', 'position'],
       }),
     erase: async profileId =>
       OrderLine.update({ reviewNote: null }, { where: await ofOwnOrders(profileId) }),
   },
   {
     name: 'orderEvents',
-    read: async profileId => OrderEvent.findAll({ where: await ofOwnOrders(profileId) }),
+    read: async profileId =>
+      OrderEvent.findAll({ where: await ofOwnOrders(profileId), order: ['orderId', 'version'] }),
     erase: async profileId =>
       OrderEvent.update({ reason: null }, { where: await ofOwnOrders(profileId) }),
   },
