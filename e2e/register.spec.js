@@ -33,7 +33,8 @@ test('a product becomes controlled, is handed over, destroyed, counted and corre
 
   await prepare(14);
   await openTab(page, 'Orders');
-  await press(page, /^Hand over/);
+  await openTab(page, 'Ready');
+  await press(page, 'Hand over');
   await charge(page);
   await choose(page, 'Samuel O’Connor, in person');
   await page.getByRole('switch', { name: 'Identity checked' }).click();

@@ -36,6 +36,7 @@ export const kindNotes = (entry, product, arriving, before) =>
   [
     !entry.details.tracking && product.tracking !== (before.tracking ?? 'lot') && 'neverExpires',
     product.tracking === 'count' && entry.lots.some(lot => !lot.hasMadeUpLot) && 'lotLeftOut',
+    product.controlled && !before.controlled && 'controlled',
     isService(product) && entry.lots.length > 0 && 'serviceStock',
     !product.sellLoose && arriving.some(lot => lot.looseQty) && 'notSoldLoose',
   ]
