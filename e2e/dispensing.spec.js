@@ -247,6 +247,8 @@ test('a prescription is put on file, corrected and cancelled, and an admin only 
   const page = await openTablet(pharmacy.pharmacist);
   await openRecord(page);
   await press(page, 'New prescription');
+  await press(page, 'None known');
+  await expect(words(page, 'No known allergies')).toBeVisible();
   await fillIn(page, { Prescriber: 'Dr Okoye' });
   await addMedicine(page, 'Ramipril');
   await choose(page, 'One in the morning');

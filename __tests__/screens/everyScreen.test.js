@@ -93,6 +93,16 @@ const STAFF = {
   Admin: () => ['Harbour Pharmacy'],
   BranchForm: ({ branchId }) => ['Latitude', { id: branchId }],
 };
+const PHARMACIST = {
+  Dispense: ({ prescription: { patientId, items } }) => [
+    'Serious interaction',
+    { patientId, itemIds: items.map(item => item.id) },
+  ],
+  CorrectPrescription: ({ prescription: { id, patientId, items } }) => [
+    items[0].name,
+    { id, patientId },
+  ],
+};
 
 const REGISTERED = Object.assign(
   {},
@@ -124,6 +134,12 @@ const stringsIn = matches =>
   hostViews(matches).flatMap(view => view.children.filter(child => typeof child === 'string'));
 const wordsShown = () => stringsIn(view => view.type === 'Text').join(' ');
 
+const openWorkspace = async name => {
+  await showScreen('Workspaces');
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+};
+
 const testScreens = cases =>
   test.each(Object.keys(cases))('%s renders', async name => {
     const [words, params] = cases[name](demo);
@@ -138,7 +154,13 @@ const testScreens = cases =>
 
 test('every registered screen has a case here', () => {
   expect(
-    Object.keys({ ...SIGNED_OUT, ...BEFORE_A_WORKSPACE, ...PERSONAL, ...STAFF }).sort(),
+    Object.keys({
+      ...SIGNED_OUT,
+      ...BEFORE_A_WORKSPACE,
+      ...PERSONAL,
+      ...STAFF,
+      ...PHARMACIST,
+    }).sort(),
   ).toEqual(Object.keys(REGISTERED).sort());
 });
 
@@ -179,11 +201,16 @@ describe('an admin', () => {
   testScreens(BEFORE_A_WORKSPACE);
 
   describe('at the pharmacy', () => {
-    beforeAll(async () => {
-      await showScreen('Workspaces');
-      fireEvent.press(screen.getByRole('button', { name: /Admin/ }));
-      await settle();
-    });
+    beforeAll(() => openWorkspace(/Admin/));
     testScreens(STAFF);
   });
+});
+
+describe('a pharmacist', () => {
+  beforeAll(async () => {
+    await openApp(demo.apiUrl, demo.sessions.pharmacist);
+    await openWorkspace(/Pharmacist/);
+  });
+  afterAll(cleanupAsync);
+  testScreens(PHARMACIST);
 });

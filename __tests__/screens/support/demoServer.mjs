@@ -24,13 +24,15 @@ const describeDemo = async () => {
   );
   const order = await first(patient, '/orders?awaitingReply=true');
   const { branchId } = order;
+  const record = await first(pharmacist, '/patients?q=oconnor');
   const atBranch = `?branchId=${branchId}`;
 
   return {
     apiUrl: server.url,
-    sessions: { patient, admin },
+    sessions: { patient, admin, pharmacist },
     branchId,
     order,
+    prescription: await first(pharmacist, `/patients/${record.id}/prescriptions`),
     medicine: await first(patient, '/medicines'),
     notice: await first(patient, '/notices', ({ batchNo }) => batchNo),
     product: await first(admin, `/products${atBranch}`),

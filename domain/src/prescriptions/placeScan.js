@@ -26,8 +26,8 @@ export const placeScan = (lines, product) => {
       mayBeNext: unscanned.length === 0,
     };
   }
-  const code = mismatch(near)
-    ? `prescriptions.refusal.${mismatch(near)}`
-    : 'dispensing.scan.otherBrand';
-  return { refusal: { code, values: { name, prescribed: productLabel(givenProductOf(near)) } } };
+  const values = { name, prescribed: productLabel(givenProductOf(near)) };
+  return mismatch(near)
+    ? { refusal: { code: `prescriptions.refusal.${mismatch(near)}`, values } }
+    : { refusal: { code: 'dispensing.scan.otherBrand', values }, isListed: true };
 };

@@ -4,6 +4,7 @@ export default [
   {
     name: 'Dispensing',
     login: 'pharmacist',
+    largeText: true,
     stops: {
       'Patients: prescriptions': [
         section('Patients'),
@@ -33,7 +34,6 @@ export default [
         choose('dispensing.timing.twice'),
       ],
       Dispense: [press('common.done')],
-      'Dispense: leaving': [back, see('common.discard.title')],
     },
   },
 ];

@@ -14,9 +14,10 @@ export const usePackScans = ({ lines, otherItems, isNewPaper, isFrozen }) => {
   const { t } = useTranslation();
   const read = useScanner();
   const [refusal, setRefusal] = useState();
+  const [lookUps, setLookUps] = useState(0);
 
   const place = useLatestCallback((product, pack) => {
-    const { line, mayBeNext, refusal: cause } = placeScan(lines.current(), product);
+    const { line, mayBeNext, isListed, refusal: cause } = placeScan(lines.current(), product);
     const onFile = otherItems.find(item => item.productId === product.id);
     const add = () =>
       isNewPaper ? lines.addNew(product, [pack]) : lines.addRepeat(onFile, [pack]);
@@ -26,11 +27,15 @@ export const usePackScans = ({ lines, otherItems, isNewPaper, isFrozen }) => {
     } else if (isNewPaper && mayBeNext) {
       add();
     } else {
-      setRefusal({ message: t(cause.code, cause.values), add: (isNewPaper || onFile) && add });
+      setRefusal({
+        message: t(cause.code, cause.values),
+        add: !isListed && (isNewPaper || onFile) && add,
+      });
     }
   });
 
   const scan = async code => {
+    setLookUps(count => count + 1);
     try {
       if (isFrozen) {
         throw new Refusal('dispensing.scan.tooLate');
@@ -44,9 +49,16 @@ export const usePackScans = ({ lines, otherItems, isNewPaper, isFrozen }) => {
       setRefusal({
         message: error instanceof Refusal ? t(error.code, error.values) : error.message,
       });
+    } finally {
+      setLookUps(count => count - 1);
     }
   };
   useStrayScans(scan);
 
-  return { scan, refusal, dismiss: () => setRefusal(undefined) };
+  return {
+    scan,
+    refusal,
+    isClear: !refusal && lookUps === 0,
+    dismiss: () => setRefusal(undefined),
+  };
 };

@@ -19,10 +19,12 @@ const DispenseBar = ({ dispensing, isCreated }) => {
   const [asked, setAsked] = useState();
   const { plans, checks, scans, isFrozen, end } = dispensing;
   const count = plans.filter(plan => plan.quantity?.unitsNow > 0).length;
+  // Some may be scrolled out of view.
+  const alerts = checks.alerts.filter(alert => alert.severity !== 'note').length;
   const isAllOwed =
     count === 0 && plans.length > 0 && plans.every(plan => plan.isShort && plan.owed > 0);
   const isReady =
-    plans.length > 0 && plans.every(isSettled) && checks.isChecked && !scans.refusal && !isCreated;
+    plans.length > 0 && plans.every(isSettled) && checks.isChecked && scans.isClear && !isCreated;
   const Total = isPhone ? Row : Column;
 
   const ending = name => ({
@@ -43,7 +45,16 @@ const DispenseBar = ({ dispensing, isCreated }) => {
           justify="space-between"
           style={isPhone ? styles.line : styles.total}
         >
-          <Text variant="secondary">{t('dispensing.itemsNow', { count })}</Text>
+          <Text variant="secondary">
+            {t('dispensing.itemsNow', { count })}
+            {alerts > 0 && (
+              <Text
+                bold
+                variant="secondary"
+                tone="caution"
+              >{` · ${t('dispensing.alerts', { count: alerts })}`}</Text>
+            )}
+          </Text>
           <Text variant="title">
             {format.money(sumOf(plans.map(plan => plan.price ?? 0)).toFixed())}
           </Text>

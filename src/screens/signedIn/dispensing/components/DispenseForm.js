@@ -11,6 +11,7 @@ import { describePaper } from '../../prescriptions/describePaper';
 import TakesNow from '../../safety/components/TakesNow';
 import { useDispensing } from '../useDispensing';
 import AddLines from './AddLines';
+import AllergyQuestion from './AllergyQuestion';
 import DispenseBar from './DispenseBar';
 import DispenseLayout from './DispenseLayout';
 import LineCard from './LineCard';
@@ -32,8 +33,8 @@ const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
   const onlyPaper = papers.length === 1 ? papers[0] : undefined;
 
   // The label is that of the line touched last, until another is added.
-  const [touched, setTouched] = useState();
-  const previewed = touched?.among === plans.length ? plans[touched.index] : plans.at(-1);
+  const [touched, setTouched] = useState({ index: 0, among: plans.length });
+  const previewed = touched.among === plans.length ? plans[touched.index] : plans.at(-1);
 
   return (
     <FormProvider {...form}>
@@ -46,7 +47,11 @@ const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
       >
         <DispenseLayout
           isFrozen={dispensing.isFrozen}
-          patient={<PatientCard patientId={patientId} />}
+          patient={
+            <PatientCard patientId={patientId}>
+              {patient && <AllergyQuestion patient={patient} />}
+            </PatientCard>
+          }
           medicines={<TakesNow checks={checks} />}
           label={
             patient &&
@@ -67,7 +72,7 @@ const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
               key={plan.line.itemId}
               {...{ dispensing, plan, index }}
               namesPaper={!onlyPaper}
-              onTouch={() => setTouched({ index, among: plans.length })}
+              onTouch={() => plan !== previewed && setTouched({ index, among: plans.length })}
             />
           ))}
           <AddLines dispensing={dispensing} />

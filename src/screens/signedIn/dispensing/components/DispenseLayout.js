@@ -17,14 +17,14 @@ const DispenseLayout = ({ patient, medicines, label, bar, isFrozen, children }) 
       )}
       <Column grow>
         <Scroll gap={3}>
+          {!isWide && patient}
+          <Column style={isFrozen && styles.frozen}>{children}</Column>
           {!isWide && (
             <Panes compact gap={3}>
-              {patient}
               {medicines}
+              {label}
             </Panes>
           )}
-          <Column style={isFrozen && styles.frozen}>{children}</Column>
-          {!isWide && label}
         </Scroll>
         {bar}
       </Column>

@@ -1,9 +1,10 @@
 import { describeDirections } from '@ambervial/domain/prescriptions/describeDirections';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, Row, Text } from '../../../../components';
+import { Column, IconButton, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { colors, radii } from '../../../../styles/theme';
+import FiledPhotosButton from '../../prescriptions/components/FiledPhotosButton';
 import { describePaper } from '../../prescriptions/describePaper';
 import { describeSupplies } from '../../prescriptions/describeSupplies';
 import { quantityLabel } from '../../prescriptions/quantityLabel';
@@ -23,6 +24,9 @@ const RepeatSummary = ({ plan: { item, due }, namesPaper }) => {
           <Text variant="secondary">{describePaper(item.prescription, t, format)}</Text>
         )}
       </Column>
+      {namesPaper && item.prescription.photos.length > 0 && (
+        <FiledPhotosButton as={IconButton} prescription={item.prescription} />
+      )}
       <Column accessible gap={0} align="flex-end">
         <Text variant="heading">{format.number(due)}</Text>
         <Text variant="secondary">

@@ -1,8 +1,11 @@
 import { allergyAnswer } from '@ambervial/domain/patients/allergies';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button } from '../../../../components';
+import { StyleSheet } from 'react-native';
+import { Icon, IconButton, Row, Text } from '../../../../components';
+import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { radii, space, tones } from '../../../../styles/theme';
 import AllergyDialog from './AllergyDialog';
 
 const LOOKS = {
@@ -11,32 +14,46 @@ const LOOKS = {
   notAsked: { tone: 'caution', icon: 'help-circle' },
 };
 
+/** Unlike a Banner, it stays on one row in a narrow card. */
 const AllergyBanner = ({ patient, readOnly }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
   const [isEditing, setEditing] = useState(false);
   const answer = allergyAnswer(patient.allergies);
+  const { tone, icon } = LOOKS[answer];
+  const words = t(`patients.allergies.${answer}`, { allergies: patient.allergies?.join(', ') });
+  useAnnouncement(answer === 'some' && words);
 
   return (
     <>
-      <Banner
-        {...LOOKS[answer]}
-        title={t(`patients.allergies.${answer}`, { allergies: patient.allergies?.join(', ') })}
-        action={
-          !readOnly &&
-          can('write', 'patients') && (
-            <Button
-              kind="link"
-              label={t('common.edit')}
-              accessibleName={t('patients.allergies.edit')}
-              onPress={() => setEditing(true)}
-            />
-          )
-        }
-      />
+      <Row
+        gap={2}
+        role={answer === 'some' ? 'alert' : 'status'}
+        style={[styles.banner, { backgroundColor: tones[tone].tint }]}
+      >
+        <Icon name={icon} size={20} tone={tone} />
+        <Text grow bold tone={tone} style={styles.words}>
+          {words}
+        </Text>
+        {!readOnly && can('write', 'patients') && (
+          <IconButton
+            icon="pencil-outline"
+            tone={tone}
+            label={t('patients.allergies.edit')}
+            onPress={() => setEditing(true)}
+            style={styles.edit}
+          />
+        )}
+      </Row>
       {isEditing && <AllergyDialog patient={patient} onClose={() => setEditing(false)} />}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: space(3), borderRadius: radii.card },
+  words: { paddingVertical: space(3) },
+  edit: { marginLeft: -space(2), marginRight: -space(3) },
+});
 
 export default AllergyBanner;

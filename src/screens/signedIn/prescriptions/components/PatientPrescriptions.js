@@ -30,6 +30,7 @@ const PatientPrescriptions = ({ patientId }) => {
   const buttons = (
     <Row wrap>
       <Button
+        grow
         kind={repeat.items.length > 0 ? 'secondary' : 'primary'}
         icon="plus"
         label={t('dispensing.file.add')}
@@ -37,6 +38,7 @@ const PatientPrescriptions = ({ patientId }) => {
       />
       {repeat.items.length > 0 && (
         <Button
+          grow
           icon={isFirstSupply ? 'pill' : 'repeat'}
           label={t(isFirstSupply ? 'dispensing.title' : 'dispensing.file.repeat')}
           onPress={() => dispense(repeat.items)}
