@@ -64,10 +64,12 @@ export const patientReader = (table, readBirthDate) => {
   const furtherReaders = table.furtherAllergies.map(allergies =>
     valuesReader({ ...table, columns: { allergies } }, readerOf),
   );
-  const headers = table.headers.map(bareWord).join();
+  const headers = table.headers.map(bareWord);
+  const repeatsHeader = cells =>
+    headers.every((header, index) => header === bareWord(cells[index]));
 
   return cells => {
-    if (TOTAL.test(bareWord(cells.find(bareWord))) || cells.map(bareWord).join() === headers) {
+    if (TOTAL.test(bareWord(cells.find(bareWord))) || repeatsHeader(cells)) {
       throw new Refusal('patients.file.notAPerson');
     }
     const values = readValues(cells);

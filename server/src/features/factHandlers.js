@@ -4,7 +4,11 @@ import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
 import { settleTopUps } from './care/homeTopUps/settleTopUps.js';
-import { hideDispensings, showDispensings } from './care/linkedRecords/followLink.js';
+import {
+  cancelOrdersOfWrongLink,
+  hideDispensings,
+  showDispensings,
+} from './care/linkedRecords/followLink.js';
 import { tellOwingsInStock, withdrawOwingNotices } from './care/owedStock/owingNotices.js';
 import { applyRecallsToLot } from './care/recalls/applyRecallsToLot.js';
 import { hideRecalls, showRecalls } from './care/recalls/followLink.js';
@@ -60,7 +64,7 @@ handleFacts({
     forgetPatient(Sale),
   ],
   patientLinked: [showDispensings, showRecalls],
-  patientUnlinked: [hideDispensings, hideRecalls],
+  patientUnlinked: [cancelOrdersOfWrongLink, hideDispensings, hideRecalls],
   sharedDetailsRead: [recordViewByChecks],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
   owingClosed: [({ patient, productId }) => withdrawOwingNotices(patient, [productId])],

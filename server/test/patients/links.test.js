@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LinkCode } from '../../src/db/models/index.js';
 import { assertRefused } from '../support/client.js';
+import { placeOrder } from '../support/orders.js';
 import { enterCode, linkByCode, linkCodeOf } from '../support/patientLinks.js';
 import { createPatient } from '../support/patients.js';
 import { createPerson, createPharmacy } from '../support/people.js';
@@ -110,4 +111,19 @@ test('a merge shows the account what was dispensed on the other record', async (
 
   await pharmacist.post(`/patients/${patient.id}/merges`, { duplicateId: own.id });
   assert.deepEqual(await idsAt(person, '/orders'), [order.id]);
+});
+
+test('unlinking a wrong account cancels what it ordered on the patient’s prescription', async () => {
+  const dispensary = await openDispensary();
+  const { pharmacist, patient, product, item } = dispensary;
+  const stranger = await createPerson();
+  await linkByCode(dispensary, patient, stranger);
+  const { id } = await placeOrder(stranger, dispensary, [
+    { productId: product.id, qty: 1, prescriptionItemId: item.id },
+  ]);
+
+  await pharmacist.delete(`/patients/${patient.id}/link`);
+  const order = await stranger.get(`/orders/${id}`);
+  assert.equal(order.status, 'cancelled');
+  assert.doesNotMatch(JSON.stringify(order), /Connor|Sesay|in the morning/);
 });

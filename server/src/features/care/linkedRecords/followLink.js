@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { Branch, HomeTopUp, Notice, Order, Sale, Thread } from '../../../db/models/index.js';
 import { publishToPeople } from '../../../realtime/publish.js';
+import { cancelOpenOrders } from '../../orders/cancelling/cancelOpenOrders.js';
 
 /** Puts a record's dispensings and their receipts under its account, or under none. Gives their ids. */
 const reassignDispensings = async ({ id: patientId, profileId }) => {
@@ -32,5 +33,14 @@ export const hideDispensings = async ({ patient, profileId }) => {
   });
   for (const type of ['notice.updated', 'order.updated', 'medicine.updated', 'message.updated']) {
     await publishToPeople({ type }, [profileId]);
+  }
+};
+
+/** Staff unlink the wrong person, who must not be handed what they ordered as that patient. */
+export const cancelOrdersOfWrongLink = async ({ patient, profileId, staff }) => {
+  if (staff) {
+    const where = { patientId: patient.id, profileId, dispenserId: null };
+    const orders = await Order.findAll({ attributes: ['id'], where });
+    await cancelOpenOrders({ id: orders.map(({ id }) => id) });
   }
 };
