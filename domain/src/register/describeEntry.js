@@ -23,5 +23,9 @@ export const PARTICULARS = {
 /** Those that an entry has, as `{name, label, value}`. */
 export const particularsOf = (entry, t) =>
   Object.entries(PARTICULARS)
-    .map(([name, words]) => ({ name, label: t(`register.field.${name}`), value: words(entry, t) }))
+    .map(([name, words]) => ({
+      name,
+      label: t(`register.field.${name}`, { context: entry.kind }),
+      value: words(entry, t),
+    }))
     .filter(({ value }) => value);

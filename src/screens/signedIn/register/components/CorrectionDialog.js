@@ -39,7 +39,12 @@ const CorrectionDialog = ({ entry, onClose }) => {
       </Text>
       <Field name="reason" label={t('register.field.reason')} />
       {fields.map(name => [
-        <Field key={name} name={name} label={t(`register.field.${name}`)} {...inputs[name]} />,
+        <Field
+          key={name}
+          name={name}
+          label={t(`register.field.${name}`, { context: entry.kind })}
+          {...inputs[name]}
+        />,
         name === 'units' && entry.saleId && unitsBack > 0 && (
           <RefundNote key="refund" entry={entry} units={unitsBack} />
         ),
