@@ -5,6 +5,7 @@ import { supplyOf } from './suppliedLines.js';
 export const drawOf = line => {
   const supply = supplyOf(line);
   return {
+    orderLineId: line.id,
     productId: supply.productId,
     prescriptionItemId: line.prescriptionItemId ?? undefined,
     units: unitsOf(supply, supply.packSize),

@@ -16,6 +16,7 @@ import {
 } from './fields.js';
 import { patientDetailsSchema } from './patients.js';
 import { withQuantity } from './quantityLines.js';
+import { overridesSchema } from './safety.js';
 import { paymentsSchema } from './sales.js';
 import { unitCount } from './stock.js';
 import { seenVersionSchema } from './versions.js';
@@ -96,6 +97,7 @@ export const lineReviewSchema = seenVersionSchema
     substituteQty: optional(unitCount),
     substituteLooseQty: optional(unitCount),
     prescriptionItemId: optional(id),
+    overrides: overridesSchema,
   })
   .refine(
     review => review.reviewStatus !== 'rejected' || review.reviewNote,

@@ -63,7 +63,7 @@ const substituteFor = async (order, line, review) => {
 
 /** Records a pharmacist's decision on one line; the last one settles the order. Gives the order's id. */
 export const reviewLine = async (staff, lineId, review) => {
-  const { version, reviewStatus, reviewNote, prescriptionItemId } = review;
+  const { version, reviewStatus, reviewNote, prescriptionItemId, overrides } = review;
   const { orderId } = found(await OrderLine.findByPk(lineId, { raw: true }));
 
   await withOrderInReview(staff, { id: orderId, version }, async (order, patient) => {
@@ -78,7 +78,7 @@ export const reviewLine = async (staff, lineId, review) => {
       : drawn;
     const decided = { ...offered, reviewStatus, reviewNote, reviewerId: staff.id };
     if (!isRejected(decided)) {
-      await checkSupply(staff, { order, patient, line: decided });
+      await checkSupply(staff, { order, patient, line: decided, overrides });
     }
     const lines = withReviewsDue(order.lines.map(other => (other === line ? decided : other)));
 

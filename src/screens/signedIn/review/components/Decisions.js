@@ -1,12 +1,20 @@
 import { awaitsReview } from '@ambervial/domain/orders/offer';
 import { canTake } from '@ambervial/domain/orders/orderSteps';
+import { isRejected, supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Row, Text } from '../../../../components';
 import OrderLine from '../../../../components/orders/OrderLine';
 import OrderStatusBadge from '../../../../components/orders/OrderStatusBadge';
 import WaitingBadge from '../../../../components/orders/WaitingBadge';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import PrintLabelsButton from '../../labels/PrintLabelsButton';
+import AlertList from '../../safety/components/AlertList';
+import NotChecked from '../../safety/components/NotChecked';
+import TakesNow from '../../safety/components/TakesNow';
+import { useReviewLines } from '../useReviewLines';
+import FileButton from './FileButton';
 import LineDecision from './LineDecision';
+import OrderPatient from './OrderPatient';
 import ReuseWarning from './ReuseWarning';
 import SharedDetails from './SharedDetails';
 
@@ -16,6 +24,8 @@ const Decisions = ({ order }) => {
   const isWaiting = canTake(order, 'review');
   const isPharmacist = can('write', 'review');
   const mayDecide = isPharmacist && order.profileId !== profile.id;
+  const isDeciding = isWaiting && mayDecide;
+  const { lines, checks } = useReviewLines(order, isDeciding);
 
   return (
     <>
@@ -32,17 +42,19 @@ const Decisions = ({ order }) => {
       {isWaiting && !mayDecide && (
         <Banner message={t(isPharmacist ? 'orders.refusal.ownOrder' : 'review.readOnly')} />
       )}
+      <OrderPatient order={order} mayChoose={isDeciding} action={<FileButton order={order} lines={lines} />} />
       <ReuseWarning prescriptions={order.prescriptions} />
       {order.snapshotSharedAt && <SharedDetails key={order.snapshotSharedAt} orderId={order.id} />}
-      {order.lines.map(line => (
+      {lines.map(line => (
         <Card key={line.id}>
           <OrderLine line={line} currency={order.currency} />
-          {isWaiting && mayDecide && awaitsReview(line) && (
-            <LineDecision line={line} order={order} />
-          )}
-        </Card>
-      ))}
+          {isDeciding && !isRejected(line) && <AlertList checks={checks} productId={supplyOf(line).productId} />}
+{isDeciding && awaitsReview(line) && <LineDecision {...{ line, order, checks }} />}
+</Card>))}
+{isDeciding && <NotChecked checks={checks} />}
+{isDeciding && order.patientId && <TakesNow checks={checks} />}
       {!isWaiting && <Banner message={t('review.finished')} />}
+      <PrintLabelsButton order={order} />
     </>
   );
 };

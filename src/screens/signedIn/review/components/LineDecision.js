@@ -1,3 +1,4 @@
+import { isForSomeoneElse } from '@ambervial/domain/orders/recipient';
 import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { isInShop } from '@ambervial/domain/products/kinds';
 import { useState } from 'react';
@@ -5,25 +6,36 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReviewOrderLineMutation } from '../../../../api/orders';
 import { useProductQuery } from '../../../../api/products';
-import { Button, Row } from '../../../../components';
+import { Button, Row, Toggle } from '../../../../components';
 import ReasonDialog from '../../../../components/orders/ReasonDialog';
 import { space } from '../../../../styles/theme';
 import ProductPicker from '../../products/components/ProductPicker';
 import StockNote from '../../products/components/StockNote';
+import AlertList from '../../safety/components/AlertList';
+import OverrideDialog from '../../safety/components/OverrideDialog';
+import ItemOnFile from './ItemOnFile';
 import SubstituteDialog from './SubstituteDialog';
 
-const LineDecision = ({ line, order: { branchId, lines, version } }) => {
+const LineDecision = ({ line, order, checks }) => {
+  const { branchId, lines, version, patientId } = order;
+  const { item, spare, substitute, plan } = line;
   const { t } = useTranslation();
   const { data: ordered } = useProductQuery({ id: line.productId, branchId });
   const [review] = useReviewOrderLineMutation();
   const [isRejecting, setRejecting] = useState(false);
   const [isPicking, setPicking] = useState(false);
-  const [substitute, setSubstitute] = useState();
+  const [answering, setAnswering] = useState();
   const named = { name: line.name };
-  const decide = decision => review({ id: line.id, version, ...decision });
+  const lacksRecord = isForSomeoneElse(order) && !patientId;
+  const unanswered = patientId && checks.unanswered.find(alert => alert.productIds.includes(line.productId));
+
+  const decide = decision =>
+    review({ id: line.id, version, ...decision, prescriptionItemId: item?.id, overrides: checks.overrides });
 
   return (
     <>
+{spare && <Toggle label={t('repeats.review.drawOn')} value={item === spare} onChange={drawsOnSpare => plan({ drawsOnSpare })} />}
+{item && <ItemOnFile item={item} />}
       <Row style={styles.stock}>
         {ordered && <StockNote units={ordered.sellable} looseUnits={ordered.sellableLoose} />}
       </Row>
@@ -38,7 +50,7 @@ const LineDecision = ({ line, order: { branchId, lines, version } }) => {
           kind="secondary"
           label={t('review.substitute')}
           accessibleName={t('review.substituteNamed', named)}
-          disabled={!ordered}
+          disabled={!ordered || lacksRecord}
           onPress={() => setPicking(true)}
         />
         <Button
@@ -46,7 +58,8 @@ const LineDecision = ({ line, order: { branchId, lines, version } }) => {
           icon="check"
           label={t('review.approve')}
           accessibleName={t('review.approveNamed', named)}
-          onPress={() => decide({ reviewStatus: 'approved' })}
+          disabled={lacksRecord}
+onPress={() => unanswered ? setAnswering(unanswered) : decide({ reviewStatus: 'approved' })}
         />
       </Row>
       {isRejecting && (
@@ -64,17 +77,19 @@ const LineDecision = ({ line, order: { branchId, lines, version } }) => {
           lines={lines.filter(({ id }) => id !== line.id).map(supplyOf)}
           whyNot={product => !isInShop(product) && t('review.counterOnly')}
           initialSearch={ordered.genericName ?? ordered.name}
-          onPick={setSubstitute}
+          onPick={product => plan({ substitute: product })}
           onClose={() => setPicking(false)}
         />
       )}
       {substitute && (
         <SubstituteDialog
-          {...{ line, ordered, substitute }}
-          onSubmit={decide}
-          onClose={() => setSubstitute(undefined)}
-        />
-      )}
+          {...{ line, ordered }}
+substitute={item && substitute.packSize > 1 ? { ...substitute, sellLoose: true } : substitute}
+onSubmit={decide}
+onClose={() => plan({ substitute: undefined })}>
+<AlertList checks={checks} productId={substitute.id} />
+</SubstituteDialog>)}
+{answering && <OverrideDialog checks={checks} alert={answering} onClose={() => setAnswering(undefined)} />}
     </>
   );
 };

@@ -20,7 +20,7 @@ const quantityChangeSchema = line =>
   );
 
 /** Offers another product for a line or, where `substitute` is the one ordered, another quantity. */
-const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
+const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose, children }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const isSameProduct = substitute.id === ordered.id;
@@ -65,6 +65,7 @@ const SubstituteDialog = ({ line, ordered, substitute, onSubmit, onClose }) => {
         {!isSameProduct && side(t('review.offered'), substitute, substitute.price)}
       </Panes>
       {caution && <Banner tone="caution" message={t(`review.${caution}`)} />}
+      {children}
       <QuantityFields
         product={substitute}
         names={['substituteQty', 'substituteLooseQty']}
