@@ -12,15 +12,7 @@ import {
 } from './support/actions.js';
 import { group, patientAtNoon, savedFor } from './support/doses.js';
 import { expect, test } from './support/fixtures.js';
-
-const expectRemindersAt = (page, { profile }, times) =>
-  expect
-    .poll(async () => {
-      const { reminders = [] } = await getSurroundings(page);
-      const forDoses = reminders.filter(reminder => reminder.actions);
-      return [...new Set(forDoses.map(({ at }) => inZone(at, profile.timeZone).toFormat('HH:mm')))];
-    })
-    .toEqual(times);
+import { expectRemindersAt } from './support/reminders.js';
 
 test('saving a first medicine asks to remind, and its reminders are then set', async ({
   openTablet,

@@ -4,9 +4,17 @@ import { pdfText } from '../server/test/support/pdfText.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
 import { medicinesOf, stockTablets } from '../server/test/support/repeats.js';
 import { button, choose, dialog, fillIn, openTab, press, words } from './support/actions.js';
-import { expectRemindersAt } from './support/reminders.js';
 import { expect, test } from './support/fixtures.js';
-import { addToCart, handOver, item, openAsStaff, photographPrescription, submitOrder, todayCard } from './support/shopping.js';
+import { expectRemindersAt } from './support/reminders.js';
+import {
+  addToCart,
+  handOver,
+  item,
+  openAsStaff,
+  photographPrescription,
+  submitOrder,
+  todayCard,
+} from './support/shopping.js';
 import { charge, pay } from './support/till.js';
 
 const approveWithReason = async (desk, reason) => {
@@ -17,10 +25,16 @@ const approveWithReason = async (desk, reason) => {
   await press(desk, /^Approve/);
 };
 
-test('a mother’s order is checked against her child’s record, and its photo goes on that file', async ({ openTablet }) => {
+test('a mother’s order is checked against her child’s record, and its photo goes on that file', async ({
+  openTablet,
+}) => {
   const pharmacy = await createPharmacy();
   const mother = await createPerson({ homeBranchId: pharmacy.branch.id });
-  const child = await createPatient(pharmacy, { fullName: 'Mateo Cruz', dob: '2019-05-30', allergies: ['Penicillin'] });
+  const child = await createPatient(pharmacy, {
+    fullName: 'Mateo Cruz',
+    dob: '2019-05-30',
+    allergies: ['Penicillin'],
+  });
   await stockTablets(pharmacy, { name: 'Amoxicillin', strength: '250 mg', packSize: 14 });
   const [home, desk] = await Promise.all([openTablet(mother), openTablet(pharmacy.pharmacist)]);
 
@@ -44,17 +58,18 @@ test('a mother’s order is checked against her child’s record, and its photo 
   await choose(desk, 'One twice a day');
   await press(desk, 'Save');
   await expect(words(desk, /^On file: Dr Priya Raman/)).toBeVisible();
-  await desk.screenshot({ path: '/tmp/team/shots/repeats/filed.png' }); // SHOT
   await approveWithReason(desk, 'The rash was viral');
 
   await expect(words(home, 'Ready for pickup')).toBeVisible();
-  expect((await pharmacy.pharmacist.get(`/patients/${child.id}/prescriptions`)).items).toMatchObject([
-    { photos: [{}], items: [{ units: 14, daysSupply: 7, status: 'used_up' }] },
-  ]);
+  expect(
+    (await pharmacy.pharmacist.get(`/patients/${child.id}/prescriptions`)).items,
+  ).toMatchObject([{ photos: [{}], items: [{ units: 14, daysSupply: 7, status: 'used_up' }] }]);
   expect((await mother.get('/me/prescriptions')).items).toEqual([]);
 });
 
-test('a walk-in’s paper leads to a label, a sale, a linked app, a reminder and a repeat', async ({ openTablet }) => {
+test('a walk-in’s paper leads to a label, a sale, a linked app, a reminder and a repeat', async ({
+  openTablet,
+}) => {
   test.slow();
   const pharmacy = await createPharmacy();
   const person = await createPerson();
@@ -72,8 +87,13 @@ test('a walk-in’s paper leads to a label, a sale, a linked app, a reminder and
     await press(dialog(desk), /^Amlodipine/);
     await choose(desk, 'One in the morning');
     await fillIn(desk, { Repeats: 1 });
-    const [labels] = await Promise.all([desk.waitForEvent('download'), press(desk, 'Label and take payment')]);
-    expect(await pdfText(await readFile(await labels.path()))).toMatch(/1\s+tablet\s+in\s+the\s+morning/i);
+    const [labels] = await Promise.all([
+      desk.waitForEvent('download'),
+      press(desk, 'Label and take payment'),
+    ]);
+    expect(await pdfText(await readFile(await labels.path()))).toMatch(
+      /1\s+tablet\s+in\s+the\s+morning/i,
+    );
     await charge(desk);
     await pay(desk, ['Cash']);
   });

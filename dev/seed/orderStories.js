@@ -6,6 +6,7 @@ export const [PATIENT, JOSEPH, MEI_LING, SAMUEL, FATIMA] = [0, 1, 2, 3, 4];
 
 const SAMUELS_HOME = '31 Pine Street, ground floor. Ring twice.';
 const FATIMAS_HOME = '9 Ferry Lane, flat 4';
+const FOR_LAN = { recipient: 'other', recipientName: 'Nguyễn Thị Lan', recipientDob: '1967-03-08' };
 
 /** The demo's orders, oldest first: [minutes ago, who, packs or a quantity by product, what happened after it was sent, extras]. */
 export const STORIES = [
@@ -51,10 +52,16 @@ export const STORIES = [
     'confirm',
     { to: FATIMAS_HOME },
   ],
-  [95, SAMUEL, { Apixaban: 1, Salbutamol: 2, Paracetamol: 1 }, 'share'],
+  [
+    95,
+    SAMUEL,
+    { Apixaban: 1, Salbutamol: 2, Paracetamol: 1 },
+    'share',
+    { forWhom: { recipient: 'self' } },
+  ],
   [40, JOSEPH, { Tramadol: 1 }, ''],
   [25, MEI_LING, { Ibuprofen: 1, 'Vitamin C': 2, Zinc: 1 }, ''],
-  [12, MEI_LING, { Levothyroxine: 2 }, ''],
+  [12, MEI_LING, { Levothyroxine: 2 }, '', { forWhom: FOR_LAN }],
   [6, FATIMA, { Hydrocortisone: 1, Melatonin: 1 }, ''],
   [2, JOSEPH, { Loperamide: 1 }, '', { isDraft: true }],
 ];

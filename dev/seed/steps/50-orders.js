@@ -63,7 +63,7 @@ const ACTS = {
 // The same person ordering the same items sends the same photo, which shows the reviewer's warning.
 const photos = new Map();
 
-const send = async (person, branch, items, { sentAt, to, isDraft }) => {
+const send = async (person, branch, items, { sentAt, to, isDraft, forWhom }) => {
   const id = randomUUID();
   await createDraft(person, {
     id,
@@ -73,14 +73,13 @@ const send = async (person, branch, items, { sentAt, to, isDraft }) => {
     deliveryLat: branch.lat + 0.006,
     deliveryLng: branch.lng - 0.011,
     deliveryNote: to,
+    ...forWhom,
   });
   const prescribed = items.filter(({ product }) => product.rxRequired);
   if (prescribed.length > 0) {
     const key = [person.id, ...prescribed.map(({ product }) => product.id)].join();
-    photos.set(
-      key,
-      photos.get(key) ?? (await drawPrescription(person.fullName, sentAt, prescribed)),
-    );
+    const patientName = forWhom?.recipientName ?? person.fullName;
+    photos.set(key, photos.get(key) ?? (await drawPrescription(patientName, sentAt, prescribed)));
     await addPhoto(person, id, { id: randomUUID(), bytes: photos.get(key) });
   }
   if (!isDraft) {

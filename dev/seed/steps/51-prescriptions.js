@@ -53,6 +53,30 @@ const PAPERS = [
     items: [item('Amoxicillin', 15, 'thrice', { unit: 'capsule', isCourse: true })],
   },
   {
+    patient: 'Hélène Moreau',
+    prescriber: 'Dr Amara Sesay',
+    writtenAgo: 174,
+    collectedAgo: [10],
+    hasPhoto: true,
+    items: [
+      {
+        name: 'Alendronic acid',
+        units: 4,
+        repeats: 2,
+        directions: 'before breakfast',
+        regimen: { schedule: 'weekdays', weekdays: [7], times: ['07:00'] },
+      },
+    ],
+  },
+  {
+    patient: 'Hélène Moreau',
+    prescriber: 'Dr Priya Raman',
+    writtenAgo: 2,
+    collectedAgo: [1],
+    hasPhoto: true,
+    items: [item('Indapamide', 28, 'morning', { repeats: 5 })],
+  },
+  {
     patient: 'Walter Kowalski',
     prescriber: 'Dr Priya Raman',
     writtenAgo: 1,

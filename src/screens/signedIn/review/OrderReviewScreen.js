@@ -12,7 +12,9 @@ const describeCustomer = (order, t) => {
   if (isForSomeoneElse(order)) {
     return t('repeats.review.forSomeoneElse');
   }
-  return order.customerAge === null ? t('review.noAge') : t('review.age', { count: order.customerAge });
+  return order.customerAge === null
+    ? t('review.noAge')
+    : t('review.age', { count: order.customerAge });
 };
 
 /** The prescription stays in view while the lines to decide scroll beside or under it. */
@@ -33,10 +35,13 @@ const OrderReviewScreen = ({ route }) => {
     <Screen fixed title={t('review.title')} {...frame}>
       <QueryView query={query}>
         {() => (
-<BesidePaper key={order.id} order={order}>
-{mustReadFirst && <UnreadBanner order={order} />}
-<Scroll gap={3}><Decisions order={order} /></Scroll>
-</BesidePaper>)}
+          <BesidePaper key={order.id} order={order}>
+            {mustReadFirst && <UnreadBanner order={order} />}
+            <Scroll gap={3}>
+              <Decisions order={order} />
+            </Scroll>
+          </BesidePaper>
+        )}
       </QueryView>
     </Screen>
   );

@@ -42,17 +42,24 @@ const Decisions = ({ order }) => {
       {isWaiting && !mayDecide && (
         <Banner message={t(isPharmacist ? 'orders.refusal.ownOrder' : 'review.readOnly')} />
       )}
-      <OrderPatient order={order} mayChoose={isDeciding} action={<FileButton order={order} lines={lines} />} />
+      <OrderPatient
+        order={order}
+        mayChoose={isDeciding}
+        action={<FileButton order={order} lines={lines} />}
+      />
       <ReuseWarning prescriptions={order.prescriptions} />
       {order.snapshotSharedAt && <SharedDetails key={order.snapshotSharedAt} orderId={order.id} />}
       {lines.map(line => (
         <Card key={line.id}>
           <OrderLine line={line} currency={order.currency} />
-          {isDeciding && !isRejected(line) && <AlertList checks={checks} productId={supplyOf(line).productId} />}
-{isDeciding && awaitsReview(line) && <LineDecision {...{ line, order, checks }} />}
-</Card>))}
-{isDeciding && <NotChecked checks={checks} />}
-{isDeciding && order.patientId && <TakesNow checks={checks} />}
+          {isDeciding && !isRejected(line) && (
+            <AlertList checks={checks} productId={supplyOf(line).productId} />
+          )}
+          {isDeciding && awaitsReview(line) && <LineDecision {...{ line, order, checks }} />}
+        </Card>
+      ))}
+      {isDeciding && <NotChecked checks={checks} />}
+      {isDeciding && order.patientId && <TakesNow checks={checks} />}
       {!isWaiting && <Banner message={t('review.finished')} />}
       <PrintLabelsButton order={order} />
     </>

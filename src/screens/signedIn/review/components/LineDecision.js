@@ -27,15 +27,28 @@ const LineDecision = ({ line, order, checks }) => {
   const [answering, setAnswering] = useState();
   const named = { name: line.name };
   const lacksRecord = isForSomeoneElse(order) && !patientId;
-  const unanswered = patientId && checks.unanswered.find(alert => alert.productIds.includes(line.productId));
+  const unanswered =
+    patientId && checks.unanswered.find(alert => alert.productIds.includes(line.productId));
 
   const decide = decision =>
-    review({ id: line.id, version, ...decision, prescriptionItemId: item?.id, overrides: checks.overrides });
+    review({
+      id: line.id,
+      version,
+      ...decision,
+      prescriptionItemId: item?.id,
+      overrides: checks.overrides,
+    });
 
   return (
     <>
-{spare && <Toggle label={t('repeats.review.drawOn')} value={item === spare} onChange={drawsOnSpare => plan({ drawsOnSpare })} />}
-{item && <ItemOnFile item={item} />}
+      {spare && (
+        <Toggle
+          label={t('repeats.review.drawOn')}
+          value={item === spare}
+          onChange={drawsOnSpare => plan({ drawsOnSpare })}
+        />
+      )}
+      {item && <ItemOnFile item={item} />}
       <Row style={styles.stock}>
         {ordered && <StockNote units={ordered.sellable} looseUnits={ordered.sellableLoose} />}
       </Row>
@@ -59,7 +72,9 @@ const LineDecision = ({ line, order, checks }) => {
           label={t('review.approve')}
           accessibleName={t('review.approveNamed', named)}
           disabled={lacksRecord}
-onPress={() => unanswered ? setAnswering(unanswered) : decide({ reviewStatus: 'approved' })}
+          onPress={() =>
+            unanswered ? setAnswering(unanswered) : decide({ reviewStatus: 'approved' })
+          }
         />
       </Row>
       {isRejecting && (
@@ -84,12 +99,18 @@ onPress={() => unanswered ? setAnswering(unanswered) : decide({ reviewStatus: 'a
       {substitute && (
         <SubstituteDialog
           {...{ line, ordered }}
-substitute={item && substitute.packSize > 1 ? { ...substitute, sellLoose: true } : substitute}
-onSubmit={decide}
-onClose={() => plan({ substitute: undefined })}>
-<AlertList checks={checks} productId={substitute.id} />
-</SubstituteDialog>)}
-{answering && <OverrideDialog checks={checks} alert={answering} onClose={() => setAnswering(undefined)} />}
+          substitute={
+            item && substitute.packSize > 1 ? { ...substitute, sellLoose: true } : substitute
+          }
+          onSubmit={decide}
+          onClose={() => plan({ substitute: undefined })}
+        >
+          <AlertList checks={checks} productId={substitute.id} />
+        </SubstituteDialog>
+      )}
+      {answering && (
+        <OverrideDialog checks={checks} alert={answering} onClose={() => setAnswering(undefined)} />
+      )}
     </>
   );
 };
