@@ -5,6 +5,7 @@ import { assertRefused } from '../support/client.js';
 import { pdfText } from '../support/pdfText.js';
 import { dispense, drawOf, handOver, openDispensary } from '../support/prescriptions.js';
 import { createBatch, createStockedProduct } from '../support/products.js';
+import { openRepeats, orderRepeat, review } from '../support/repeats.js';
 import { withServer } from '../support/withServer.js';
 import { leftOf, supply } from './oneItem.js';
 
@@ -162,4 +163,17 @@ test('a label’s barcode finds its order, and a cancelled order has no labels',
     409,
     'labels.refusal.notSupplied',
   );
+});
+
+test('a repeat that was ordered in the app has its label once it is reviewed', async () => {
+  const shop = await openRepeats();
+  const order = await orderRepeat(shop);
+  await assertRefused(shop.pharmacist.attempt.get(`/orders/${order.id}/labels`), 409);
+
+  await review(shop.pharmacist, order);
+
+  assertShows((await labelsOf(shop, order))[0], [
+    '28 × Amlodipine 5 mg',
+    '1 tablet in the morning, with food.',
+  ]);
 });
