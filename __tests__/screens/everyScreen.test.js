@@ -59,6 +59,10 @@ const STAFF = {
   ],
   Review: () => ['Waiting'],
   OrderReview: ({ order }) => [`Order ${order.number}`, { id: order.id }],
+  FileFromOrder: ({ order: { id, branchId, lines } }) => [
+    'Prescriber',
+    { id, branchId, productIds: [lines[0].productId] },
+  ],
   OrderQueue: () => ['Pickup'],
   QueuedOrder: ({ order }) => [`Order ${order.number}`, { id: order.id }],
   Inventory: ({ product }) => [product.name, { productId: product.id }],

@@ -25,9 +25,11 @@ const isSameMedicine = (supply, medicine) =>
     isSameWords(productLabel({ ...supply, name }), productLabel(medicine)),
   );
 
-/** Two strengths on one prescription are taken together. */
+/** Two strengths on one prescription are taken together, and so are tablets and a gel. */
 const isOtherStrength = (supply, medicine) =>
-  isNamed(supply, medicine.name) && !supply.productIdsOnPaper.includes(medicine.productId);
+  isNamed(supply, medicine.name) &&
+  isPackOfDoses(supply.regimen.unit) === isPackOfDoses(medicine.unit) &&
+  !supply.productIdsOnPaper.includes(medicine.productId);
 
 /** How much is taken and how often, whatever the clock times, which are the person's to choose. */
 const dosingOf = regimen =>

@@ -9,6 +9,7 @@ import { dateIn } from '@ambervial/domain/time';
 import { createOnce } from '../../../db/createOnce.js';
 import { Refund, RefundLine, RefundPayment, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
+import { publishPrescriptions } from '../../patients/prescriptions/recordPrescriptionChange.js';
 import { approverOf, colleagueFor } from '../approvals/approvers.js';
 import { findSale } from '../receipts/findSale.js';
 import { addRefundToTotals } from '../runningTotals/runningTotals.js';
@@ -79,6 +80,9 @@ export const refundSale = async (
     await audit(approver, 'sale.refunded', sale, { ...details, refundAmount: refund.total });
     if (Number(cashInstead) > 0) {
       await audit(approver, 'sale.refundedInCash', sale, { ...details, cashAmount: cashInstead });
+    }
+    if (locked.orderId && locked.patientId) {
+      await publishPrescriptions(await locked.getPatient());
     }
     return find();
   };

@@ -110,7 +110,7 @@ const FilingForm = ({ title, order, ordered }) => {
       <BesidePaper order={order}>
         <Scroll>
           <Form form={form} hidesError>
-            <Card padding={5}>
+            <Card>
               <PaperFields products={fields.map(productOf)} />
               {findSamePaper(form.watch(), filed) && (
                 <Banner tone="caution" message={t('repeats.review.samePaper')} />
