@@ -26,7 +26,7 @@ const BatchActions = ({ product, batch, isExpired }) => {
 
   // Each action that this role may take on this batch, as the dialog that it opens. Sending back has a screen.
   const actions = {
-    writeOff: can('write', 'inventory') && isExpired && hasUnits && (
+    writeOff: can('write', 'inventory') && isExpired && hasUnits && !product.controlled && (
       <AdjustDialog
         {...dialog}
         batches={[batch]}
