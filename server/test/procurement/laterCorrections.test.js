@@ -118,6 +118,29 @@ for (const [booked, counted, came] of [
   });
 }
 
+for (const came of [1, 30]) {
+  test(`a lot that two deliveries brought stays as counted when one is corrected to ${came}`, async () => {
+    const { admin, buy, count, correct, held, valueAdjusted } = await deliver();
+    const { id, lines } = await buy();
+    const correctSecond = qty =>
+      admin.post(`/deliveries/${id}/corrections`, {
+        lines: [{ ...lines[0], qty }],
+        reason: 'Mistyped',
+      });
+
+    // The count's difference goes to either batch, so each delivery has its turn.
+    await count(10 + came);
+    await correct({ qty: came });
+    assert.equal(await valueAdjusted(), 0);
+    await count(2 * came);
+    await correctSecond(came);
+    assert.deepEqual(
+      [await held(), await valueAdjusted()],
+      [`${2 * came} worth ${20 * came}.00`, 0],
+    );
+  });
+}
+
 test('packs booked as missing are taken back by the correction that matches them, and only once', async () => {
   const { inventory, batchId, correct, held, valueAdjusted } = await deliver();
   await inventory.post(`/stock-batches/${batchId}/adjustments`, { kind: 'missing', qty: 2 });

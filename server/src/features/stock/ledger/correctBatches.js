@@ -1,56 +1,20 @@
-import { found, Refusal } from '@ambervial/domain/errors';
+import { found } from '@ambervial/domain/errors';
 import { COST_PLACES, sumOf } from '@ambervial/domain/money';
 import { hasLots } from '@ambervial/domain/products/kinds';
-import { productLabel } from '@ambervial/domain/products/productLabel';
-import { removalOf } from '@ambervial/domain/stock/adjustments';
 import { lotOf } from '@ambervial/domain/stock/lotOf';
-import { packsAlreadyAdjusted } from '@ambervial/domain/stock/packsAlreadyAdjusted';
 import { planCost } from '@ambervial/domain/stock/planCost';
 import Big from 'big.js';
-import { StockBatch, StockMove } from '../../../db/models/index.js';
+import { StockBatch } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { forgetCounts } from '../stocktakes/forgetCounts.js';
 import { bookCost } from './bookCost.js';
+import { correctQuantity } from './correctQuantity.js';
 import { announceChanges } from './ledger.js';
 import { lockEverywhere } from './lockStock.js';
 import { readSameGoods } from './queries.js';
 import { recordMoves } from './recordMoves.js';
 
 const bookedValueOf = batches => sumOf(batches.map(batch => batch.bookedValue));
-
-const changePacks = async (staff, batchId, delta, cause) => {
-  const batch = await StockBatch.findByPk(batchId, { raw: true });
-  const move = delta > 0 ? { batchId, delta } : removalOf(batch, { qty: -delta });
-  await recordMoves(staff, [move], cause);
-};
-
-const correctQuantity = async (staff, { originId, product }, { qty }, cause) => {
-  const [batch] = await readSameGoods(originId);
-  const delta = (qty ?? batch.bookedQty) - batch.bookedQty;
-  if (delta === 0) {
-    return;
-  }
-  const { id: batchId, branchId, productId } = batch;
-  const adjustments = await StockMove.findAll({
-    where: { branchId, productId, batchId, reason: 'adjust' },
-  });
-  const adjusted = packsAlreadyAdjusted(delta, adjustments, batch.packSize);
-  if (batch.qty + delta - adjusted.packs < 0) {
-    throw new Refusal('stock.alreadyGone', {
-      name: productLabel(product),
-      gone: batch.bookedQty - batch.qty + adjusted.packs,
-    });
-  }
-
-  // The adjustment is taken back, since the slip explains it. What comes in goes first, so the batch never runs short.
-  const changes = [
-    { packs: delta, reason: 'correction', kind: 'quantity' },
-    { packs: -adjusted.packs, reason: 'adjust', kind: adjusted.kind },
-  ].filter(change => change.packs !== 0);
-  for (const { packs, ...why } of changes.sort((one, other) => other.packs - one.packs)) {
-    await changePacks(staff, batchId, packs, { ...cause, ...why });
-  }
-};
 
 const correctCost = async (staff, { originId }, { value, costPrice }, cause) => {
   const batches = await readSameGoods(originId);
