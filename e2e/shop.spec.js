@@ -154,8 +154,9 @@ test('health details are shared only after a preview, show who looked, and can b
   await press(page, 'Share for this order');
   await photographPrescription(page);
 
-  await openAsStaff(desk, ['Rx review'], await submitOrder(page));
+  const orderTitle = await submitOrder(page);
   await expect(words(page, 'Nobody has looked yet.')).toBeVisible();
+  await openAsStaff(desk, ['Rx review'], orderTitle);
   await press(desk, 'View shared health details');
   await expect(words(desk, 'Latex')).toBeVisible();
   await expect(words(page, 'Sam the pharmacist')).toBeVisible();
