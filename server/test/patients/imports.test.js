@@ -69,6 +69,17 @@ test('a later import undoes no correction, and drops no allergy', async () => {
   assert.deepEqual(await detailsOf(pharmacy), corrected);
 });
 
+test('a father and son with one name and phone do not both complete one record', async () => {
+  const pharmacy = await createPharmacy();
+  await createPatient(pharmacy, { fullName: 'John Okello', dob: null, phone: '207 555 0113' });
+  const rows = ['1950', '1980'].map(year => `Okello,John,01/01/${year},207 555 0113,`);
+
+  assert.deepEqual(
+    countsOf(await importPatients(pharmacy.pharmacist, csv(HEADER, ...rows))),
+    [1, 1, 0, 0],
+  );
+});
+
 test('dates that could be read either way wait for an answer', async () => {
   const pharmacy = await createPharmacy();
   const file = csv('Name,Born', 'Ruth Adeyemi,03/04/54');

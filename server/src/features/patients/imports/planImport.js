@@ -23,11 +23,13 @@ export const planImport = async (staff, file) => {
 
   for (const part of file.parts) {
     const entries = await notYetImported(JSON.parse(part));
+    const candidates = await findCandidates(
+      staff,
+      entries.map(entry => entry.details),
+    );
+    // Rows meet a record as earlier ones leave it: once it has the father's birth date, it is not his son's.
     const records = peopleIndex(
-      await findCandidates(
-        staff,
-        entries.map(entry => entry.details),
-      ),
+      candidates.map(stored => ({ ...stored, ...completions.get(stored.id)?.additions, stored })),
     );
 
     for (const entry of entries) {
@@ -38,10 +40,11 @@ export const planImport = async (staff, file) => {
         );
         refusals.push({ line: entry.line, problem });
       } else if (record) {
-        const earlier = completions.get(record.id)?.additions;
-        const additions = { ...earlier, ...additionsTo({ ...record, ...earlier }, entry.details) };
-        if (Object.keys(additions).length > 0) {
-          completions.set(record.id, { ...entry, record, additions });
+        const further = additionsTo(record, entry.details);
+        if (Object.keys(further).length > 0) {
+          const additions = { ...completions.get(record.id)?.additions, ...further };
+          completions.set(record.id, { ...entry, record: record.stored, additions });
+          Object.assign(record, further);
         }
       } else {
         newcomers.push(entry);
