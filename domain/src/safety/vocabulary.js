@@ -33,8 +33,13 @@ export const isAboutAllergy = oneOf(`
   allergy allergic intolerance intolerant sensitive reaction i am is a an the to in on me my it all any since after
   from get got give gave cause caused had has have severe mild bad possible suspected child children childhood
   rash hives itching swelling anaphylaxis anaphylactic shock nausea vomiting cough
+  wheeze wheezing asthma breathless breathlessness breath breathing shortness difficulty trouble angioedema urticaria
+  itch itchy swollen blisters redness fever dizzy dizziness drowsiness confusion headache sick sickness diarrhoea
+  diarrhea upset pain ache bleeding skin face lips tongue throat stomach muscle
   je suis au aux les un une en depuis tous toutes sévère grave légère enfant enfance
-  éruption urticaire démangeaisons œdème oedème quincke anaphylaxie choc nausées vomissements toux`);
+  éruption urticaire démangeaisons œdème oedème quincke anaphylaxie choc nausées vomissements toux
+  asthme sifflements essoufflement gonflement rougeurs boutons cutanée fièvre vertiges malaise diarrhée douleurs
+  visage lèvres gorge ventre`);
 
 export const isAboutNone = oneOf(`
   no none nil known nka nkda drug allergy aucun connu pas néant`);

@@ -56,7 +56,7 @@ for (const [allergy, product, notChecked = []] of [
   ['Sulphur drugs', 'Sulfamethoxazole and trimethoprim'],
   ['Allergie à la pénicilline et aux AINS', 'Naproxen'],
   ['β-lactams', 'Cefalexin'],
-  ['aspirin', 'Ibuprofen'],
+  ['Aspirin (wheezing, swollen lips)', 'Ibuprofen'],
   ['peanuts and amoxycillin (hives, 1998)', 'Flucloxacillin', ['peanuts']],
   ['Empagliflozine', 'Empagliflozin', ['Empagliflozine', 'Empagliflozin']],
 ]) {
