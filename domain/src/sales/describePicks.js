@@ -2,10 +2,14 @@ const packNotes = picks =>
   picks.filter(pick => pick.batchNo).map(pick => ({ ...pick, source: 'lot', units: pick.qty }));
 
 const looseNotes = picks =>
-  picks.flatMap(pick => [
-    { ...pick, source: 'openBox', units: pick.fromOpenBox },
-    { ...pick, source: 'newBox', units: pick.looseQty - pick.fromOpenBox },
-  ]);
+  picks.flatMap(pick =>
+    pick.isBagged
+      ? { ...pick, source: 'bag', units: pick.looseQty }
+      : [
+          { ...pick, source: 'openBox', units: pick.fromOpenBox },
+          { ...pick, source: 'newBox', units: pick.looseQty - pick.fromOpenBox },
+        ],
+  );
 
 /** Tells a cashier which lots to take a line's packs from, or which boxes its loose units. */
 export const describePicks = (picks, { isLoose, t, format }) => {

@@ -16,6 +16,7 @@ const picksFor = (batches, line) =>
     qty,
     looseQty,
     fromOpenBox: Math.min(looseQty, freeOf(batch).looseQty),
+    isBagged: line.held.some(lot => lot.batchId === batch.id && lot.isBagged),
   }));
 
 const ofLot = (rows, lot) => sumQuantities(rows.filter(row => isSameLot(row, lot)));

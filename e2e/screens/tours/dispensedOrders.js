@@ -23,7 +23,7 @@ export default [
     name: 'A dispensed order at the counter',
     login: async () => (await withBag()).cashier,
     stops: {
-      'Orders: a dispensing': [...openBag, see('orderQueue.openPacks')],
+      'Orders: a dispensing': [...openBag, see('orderQueue.inBag')],
       'Orders: cancelling a dispensing': [press('orderQueue.cancelByPharmacy.button')],
       'Pos: a dispensing': [close, press('orderQueue.handOver'), see('pos.cart.order')],
     },

@@ -107,6 +107,29 @@ test('a photo on file is shown to the pharmacy’s pharmacists and admins alone,
   assert.equal((await pharmacist.attempt.get(path)).status, 404);
 });
 
+test('an export has a patient’s prescriptions and photos, and erasure leaves neither', async () => {
+  const shop = await openDispensary();
+  const { admin, pharmacist, patient, prescription } = shop;
+  const photo = await pharmacist.post(
+    `/filed-prescriptions/${prescription.id}/photos`,
+    await prescriptionForm(),
+  );
+  const order = await supply(shop);
+  await handOver(shop.cashier, order);
+
+  const { prescriptions, prescriptionPhotos } = await admin.get(`/patients/${patient.id}/data`);
+  assert.equal(prescriptions[0].items[0].directions, 'One tablet in the morning');
+  assert.deepEqual(
+    Buffer.from(prescriptionPhotos[0].jpegBase64, 'base64'),
+    await admin.get(photo.path),
+  );
+
+  await admin.post(`/patients/${patient.id}/erasure`, { password: admin.password });
+  assert.equal((await admin.attempt.get(photo.path)).status, 404);
+  const { customerName, lines } = await admin.get(`/orders/${order.id}`);
+  assert.deepEqual([customerName, lines[0].prescriptionItemId], [null, null]);
+});
+
 test('a cancelled prescription supplies nothing, and its waiting bag goes back to stock', async () => {
   const shop = await openDispensary({ units: 84 });
   const collected = await supply(shop, 28);

@@ -108,7 +108,7 @@ test('a box that is not sold loose is split for a prescription, and the units ca
   const shop = await openDispensary({ units: 35 });
   const order = await supply(shop);
   const { items } = await shop.cashier.get(`/orders/${order.id}/pick-list`);
-  assert.deepEqual([items[0].qty, items[0].looseQty, items[0].toOpen], [1, 7, 1]);
+  assert.deepEqual([items[0].qty, items[0].looseQty, items[0].isBagged], [1, 7, true]);
 
   const sale = await handOver(shop.cashier, order);
   assert.equal(sale.total, '7.00');

@@ -1,5 +1,6 @@
 import { found } from '@ambervial/domain/errors';
 import { packedOf } from '@ambervial/domain/orders/heldLots';
+import { isDispensing } from '@ambervial/domain/orders/orderSteps';
 import { packsToOpen } from '@ambervial/domain/orders/packsToOpen';
 import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
 import { isNothing } from '@ambervial/domain/stock/quantity';
@@ -32,11 +33,13 @@ const countPacksToOpen = async (order, { batchId, looseQty }) => {
 
 const withDirections = async (order, lot) => {
   const toAdd = beyond(lot, packedOf(lot));
+  const isBagged = isDispensing(order) && toAdd.looseQty === 0;
   return {
     ...lot,
     ...(toAdd.qty > 0 && { toAdd: toAdd.qty }),
     ...(toAdd.looseQty > 0 && { toAddLoose: toAdd.looseQty }),
-    ...(lot.looseQty > 0 && { toOpen: await countPacksToOpen(order, lot) }),
+    ...(lot.looseQty > 0 &&
+      (isBagged ? { isBagged } : { toOpen: await countPacksToOpen(order, lot) })),
   };
 };
 
@@ -50,7 +53,8 @@ const inOrderOfLines = ({ lines }, lots) =>
 
 /**
  * The batches that a ready order holds, or that a delivery took. `toOpen` is how many packs to open for an item's loose
- * units. Where the bag must be repacked, `takeOut` lists what has to leave it, and `toAdd` what has to go in.
+ * units, unless it `isBagged`: a pharmacist counted them out when dispensing.
+ * Where the bag must be repacked, `takeOut` lists what has to leave it, and `toAdd` what has to go in.
  */
 export const readPickList = async (staff, id) => {
   await reworkOrder(staff, id);

@@ -10,7 +10,9 @@ const pick = z.object({
   recalled: z.boolean(),
 });
 
-const directions = z.object({ toAdd: z.int(), toAddLoose: z.int(), toOpen: z.int() }).partial();
+const directions = z
+  .object({ toAdd: z.int(), toAddLoose: z.int(), toOpen: z.int(), isBagged: z.boolean() })
+  .partial();
 
 export const pickListReply = pageOf(pick.extend(directions.shape))
   .extend({ takeOut: z.array(pick) })

@@ -31,7 +31,7 @@ export const prescriptionItemReply = z
       'id prescriptionId productId units repeats daysSupply isCourse directions cancelled',
     ),
     name: z.string(),
-    product: z.object(fieldsOf(Product, 'id name genericName strength form packSize')),
+    product: z.object(fieldsOf(Product, 'id name genericName strength form packSize controlled')),
     regimen: regimen.nullable(),
     status,
     suppliedUnits: z.int(),

@@ -64,10 +64,10 @@ const SettingsTab = () => {
             />
           </Card>
         </Section>
+        <DispensingSettings />
       </Column>
       <Column gap={6}>
         <ServiceToggles disabled={!mayChange} />
-        <DispensingSettings />
         {mayChange && (
           <Card divided>
             <MenuRow

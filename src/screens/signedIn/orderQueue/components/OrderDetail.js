@@ -63,7 +63,12 @@ const OrderDetail = ({ order }) => {
         />
       )}
       {['ready', 'partially_available'].includes(status) && (
-        <PickList orderId={id} title={t('orderQueue.pickList')} />
+        <PickList
+          orderId={id}
+          title={t(
+            isDispensing(order) && !needsRepack ? 'orderQueue.inBag' : 'orderQueue.pickList',
+          )}
+        />
       )}
       {status === 'out_for_delivery' && (
         <PickList orderId={id} title={t('orderQueue.withCourier')} />
