@@ -75,13 +75,14 @@ test('the days of supply follow from the regimen', async () => {
 
 test('prescribers are remembered, the last used first, and found by any word', async () => {
   const shop = await openDispensary();
-  for (const prescriber of ['Dr Hélène Roux', 'Dr Hélène Roux']) {
+  for (const prescriber of ['Dr Hélène Roux', 'J.O’Neill', 'Dr Hélène Roux']) {
     await fileAnother(shop, { prescriber });
   }
   const namesFor = async query =>
     (await shop.pharmacist.get(`/prescribers${query}`)).items.map(({ name }) => name);
 
-  assert.deepEqual(await namesFor(''), ['Dr Hélène Roux', 'Dr Amara Sesay']);
+  assert.deepEqual(await namesFor(''), ['Dr Hélène Roux', 'J.O’Neill', 'Dr Amara Sesay']);
+  assert.deepEqual(await namesFor('?q=oneill'), ['J.O’Neill']);
   assert.deepEqual(await namesFor('?q=hele'), ['Dr Hélène Roux']);
 });
 

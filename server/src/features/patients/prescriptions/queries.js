@@ -20,6 +20,9 @@ export const queryItems = (ids, today) =>
 export const queryItemsOf = (prescriptionIds, today) =>
   itemsWhere(sql`s.prescription_id = ANY(${unseen(prescriptionIds, 'uuid[]')}::uuid[])`, today);
 
+// Dots and hyphens part words, and an apostrophe does not.
+const spaced = name => sql`translate(folded(${name}), '.-''', '  ')`;
+
 /** The prescribers with a word that starts with each typed one, the last used first. It hops along the index, from name to name. */
 export const searchPrescribers = ({ tenantId }, typed) => {
   const firstAfter = name => sql`
@@ -29,6 +32,7 @@ export const searchPrescribers = ({ tenantId }, typed) => {
     WITH RECURSIVE known AS (
       (${firstAfter('')}) UNION ALL SELECT next.* FROM known, LATERAL (${firstAfter(sql`known.prescriber`)}) next)
     SELECT prescriber AS name FROM (SELECT * FROM known ORDER BY created_at DESC OFFSET 0) latest
-    WHERE all_name_words(prescriber) LIKE ALL(ARRAY(SELECT '% ' || word || '%' FROM unnest(name_words(${typed ?? ''})) word))
+    WHERE ' ' || ${spaced(sql`prescriber`)} LIKE ALL(
+      ARRAY(SELECT '% ' || word || '%' FROM unnest(name_words(${spaced(typed ?? '')})) word))
     ORDER BY created_at DESC LIMIT ${MOST_PRESCRIBERS}`);
 };
