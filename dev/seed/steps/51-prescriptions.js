@@ -56,7 +56,7 @@ const PAPERS = [
     patient: 'Hélène Moreau',
     prescriber: 'Dr Amara Sesay',
     writtenAgo: 174,
-    collectedAgo: [10],
+    collectedAgo: [22],
     hasPhoto: true,
     items: [
       {

@@ -15,21 +15,19 @@ const PrescriptionSection = ({ cart, prescription }) => {
 
   return (
     (takesPhotos || onFile.length > 0) && (
-      <Section
-        title={t('shop.prescription.title')}
-        action={
-          !takesPhotos && (
-            <Button
-              kind="link"
-              label={t('repeats.checkout.newPaper')}
-              onPress={() => setHasNewPaper(true)}
-            />
-          )
-        }
-      >
+      <Section title={t('shop.prescription.title')}>
         {onFile.length > 0 && (
           <Banner
             tone="good"
+            action={
+              !takesPhotos && (
+                <Button
+                  kind="link"
+                  label={t('repeats.checkout.newPaper')}
+                  onPress={() => setHasNewPaper(true)}
+                />
+              )
+            }
             message={t('repeats.checkout.onFile', {
               names: onFile.map(line => productLabel(line.product)).join(', '),
             })}
