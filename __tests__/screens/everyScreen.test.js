@@ -52,11 +52,6 @@ const STAFF = {
   SalesHistory: ({ sale }) => [sale.total],
   Receipt: ({ sale }) => [sale.total, { saleId: sale.id }],
   Patients: () => ['Joseph Mwangi'],
-  PatientImport: () => ['NKDA'],
-  PatientImportReview: ({ patientsPreview: preview }) => [
-    'Anne Baptiste',
-    { preview, file: { name: 'patients.csv' } },
-  ],
   Review: () => ['Waiting'],
   OrderReview: ({ order }) => [`Order ${order.number}`, { id: order.id }],
   FileFromOrder: ({ order: { id, branchId, lines } }) => [
@@ -98,6 +93,11 @@ const STAFF = {
   BranchForm: ({ branchId }) => ['Latitude', { id: branchId }],
 };
 const PHARMACIST = {
+  PatientImport: () => ['NKDA'],
+  PatientImportReview: ({ patientsPreview: preview }) => [
+    'Anne Baptiste',
+    { preview, file: { name: 'patients.csv' } },
+  ],
   Dispense: ({ prescription: { patientId, items } }) => [
     'Serious interaction',
     { patientId, itemIds: items.map(item => item.id) },
