@@ -19,6 +19,8 @@ export const Order = defineModel('Order', {
   deliveryLng: optional(DataTypes.DOUBLE),
   deliveryNote: optional(DataTypes.TEXT),
   total: required(DataTypes.DECIMAL),
+  // As it was when the order was sent. The total includes tax either way.
+  pricesIncludeTax: required(DataTypes.BOOLEAN, true),
   createdAt: required(DataTypes.DATE, fn('now')),
   submittedAt: optional(DataTypes.DATE),
   statusAt: required(DataTypes.DATE, fn('now')),

@@ -7,6 +7,9 @@ export const Tenant = defineModel('Tenant', {
   name: required(DataTypes.TEXT),
   country: required(DataTypes.TEXT),
   currency: required(DataTypes.TEXT),
+  pricesIncludeTax: required(DataTypes.BOOLEAN, true),
+  // The smallest coin, or null if cash is not rounded.
+  cashRounding: optional(DataTypes.DECIMAL),
   deliveryEnabled: required(DataTypes.BOOLEAN, false),
   locationSecurity: required(DataTypes.BOOLEAN, false),
   programsEnabled: required(DataTypes.ARRAY(DataTypes.TEXT), []),

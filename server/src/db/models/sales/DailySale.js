@@ -9,6 +9,7 @@ export const DailySale = defineModel('DailySale', {
   discount: required(DataTypes.DECIMAL),
   refunded: required(DataTypes.DECIMAL),
   total: required(DataTypes.DECIMAL),
+  rounding: required(DataTypes.DECIMAL, 0),
   tax: required(DataTypes.DECIMAL),
   cost: required(DataTypes.DECIMAL),
 });

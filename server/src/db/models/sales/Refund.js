@@ -10,6 +10,8 @@ export const Refund = defineModel('Refund', {
   reason: required(DataTypes.TEXT),
   tax: required(DataTypes.DECIMAL),
   total: required(DataTypes.DECIMAL),
+  // What rounding the cash added to the total paid back, signed.
+  rounding: required(DataTypes.DECIMAL, 0),
   cost: required(DataTypes.DECIMAL),
   businessDate: required(DataTypes.DATEONLY),
   tillDate: required(DataTypes.DATEONLY),

@@ -13,6 +13,11 @@ export const Sale = defineModel('Sale', {
   discount: required(DataTypes.DECIMAL),
   tax: required(DataTypes.DECIMAL),
   total: required(DataTypes.DECIMAL),
+  // The pharmacy's settings at the time. The total includes tax either way.
+  pricesIncludeTax: required(DataTypes.BOOLEAN, true),
+  cashRounding: optional(DataTypes.DECIMAL),
+  // What rounding the cash added to the total, signed.
+  rounding: required(DataTypes.DECIMAL, 0),
   cost: required(DataTypes.DECIMAL),
   change: required(DataTypes.DECIMAL),
   // These two are those of its largest payment.
