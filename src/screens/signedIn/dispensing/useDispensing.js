@@ -32,7 +32,8 @@ export const useDispensing = ({ patientId, itemIds, prescriptions }) => {
     onSubmit: (values, { id }) =>
       finish(values, { id, plans, overrides: checks.overrides }).catch(error => {
         checks.refetch();
-        throw error;
+        const issuedOn = error.fields?.issuedOn;
+        throw issuedOn ? { ...error, fields: { 'paper.issuedOn': issuedOn } } : error;
       }),
   });
   const lines = useLines(form);

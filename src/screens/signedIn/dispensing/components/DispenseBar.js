@@ -55,7 +55,7 @@ const DispenseBar = ({ dispensing, isCreated }) => {
               >{` · ${t('dispensing.alerts', { count: alerts })}`}</Text>
             )}
           </Text>
-          <Text variant="title">
+          <Text variant="title" style={styles.amount}>
             {format.money(sumOf(plans.map(plan => plan.price ?? 0)).toFixed())}
           </Text>
         </Total>
@@ -82,6 +82,7 @@ const DispenseBar = ({ dispensing, isCreated }) => {
 
 const styles = StyleSheet.create({
   total: { flexGrow: 1 },
+  amount: { flexShrink: 0 },
   line: { width: '100%' },
 });
 

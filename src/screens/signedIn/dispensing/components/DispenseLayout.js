@@ -9,11 +9,13 @@ const DispenseLayout = ({ patient, medicines, label, bar, isFrozen, children }) 
   return (
     <Row grow gap={4} align="stretch">
       {isWide && (
-        <Scroll gap={3} style={[styles.side, { width: scaled(300) }]}>
-          {patient}
-          {medicines}
-          {label}
-        </Scroll>
+        <Column style={{ width: scaled(300) }}>
+          <Scroll gap={3} style={styles.patient}>
+            {patient}
+            {medicines}
+          </Scroll>
+          {label && <Scroll style={styles.label}>{label}</Scroll>}
+        </Column>
       )}
       <Column grow>
         <Scroll gap={3}>
@@ -33,7 +35,8 @@ const DispenseLayout = ({ patient, medicines, label, bar, isFrozen, children }) 
 };
 
 const styles = StyleSheet.create({
-  side: { flexGrow: 0, flexShrink: 0 },
+  patient: { flexGrow: 0 },
+  label: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   frozen: { pointerEvents: 'none' },
 });
 

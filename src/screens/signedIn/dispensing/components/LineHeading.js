@@ -23,6 +23,7 @@ const LineHeading = ({ plan, lines }) => {
     .map(({ batchNo, expiry }) =>
       t('dispensing.line.lot', { batchNo, expiry: format.monthYear(expiry) }),
     );
+  const cost = price && <Text bold>{format.money(price)}</Text>;
 
   const remove = () => {
     const undo = lines.remove(line);
@@ -49,9 +50,10 @@ const LineHeading = ({ plan, lines }) => {
         <Text variant="secondary">
           {[packLabel(product), ...new Set(lotWords)].filter(Boolean).join(' · ')}
         </Text>
+        {isPhone && cost}
       </Column>
       <Row gap={0} style={styles.tools}>
-        {price && <Text bold>{format.money(price)}</Text>}
+        {!isPhone && cost}
         <LineMenu {...{ plan, lines }} />
         <IconButton
           icon="close"

@@ -2,10 +2,10 @@ import { allergyAnswer } from '@ambervial/domain/patients/allergies';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, IconButton, Row, Text } from '../../../../components';
+import { Icon, Row, Text, Touchable } from '../../../../components';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import { radii, space, tones } from '../../../../styles/theme';
+import { radii, space, tones, TOUCH_TARGET } from '../../../../styles/theme';
 import AllergyDialog from './AllergyDialog';
 
 const LOOKS = {
@@ -36,13 +36,13 @@ const AllergyBanner = ({ patient, readOnly }) => {
           {words}
         </Text>
         {!readOnly && can('write', 'patients') && (
-          <IconButton
-            icon="pencil-outline"
-            tone={tone}
+          <Touchable
             label={t('patients.allergies.edit')}
             onPress={() => setEditing(true)}
-            style={styles.edit}
-          />
+            style={[StyleSheet.absoluteFill, styles.edit]}
+          >
+            <Icon name="pencil-outline" size={20} tone={tone} />
+          </Touchable>
         )}
       </Row>
       {isEditing && <AllergyDialog patient={patient} onClose={() => setEditing(false)} />}
@@ -51,9 +51,9 @@ const AllergyBanner = ({ patient, readOnly }) => {
 };
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space(3), borderRadius: radii.card },
-  words: { paddingVertical: space(3) },
-  edit: { marginLeft: -space(2), marginRight: -space(3) },
+  banner: { minHeight: TOUCH_TARGET, paddingHorizontal: space(3), borderRadius: radii.card },
+  words: { paddingVertical: space(3), paddingRight: space(6) },
+  edit: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: space(3) },
 });
 
 export default AllergyBanner;
