@@ -1,4 +1,4 @@
-import { close, item, open, press, section, tab } from '../steps.js';
+import { close, item, open, press, section, see, tab, type } from '../steps.js';
 
 export default [
   {
@@ -13,6 +13,16 @@ export default [
         item('Amlodipine'),
         open('checks.substances.title'),
       ],
+      'Dispense: alerts': [
+        close,
+        section('Patients'),
+        tab('owings.recordsTab'),
+        type('patients.search', 'oconnor'),
+        item('Samuel'),
+        item('Clarithromycin'),
+        see('checks.giveReason'),
+      ],
+      'Dispense: a reason': [press('checks.giveReason')],
     },
   },
 ];
