@@ -94,7 +94,13 @@ const PatientsScreen = ({ navigation, route }) => {
       >
         <PatientFinder {...{ q, search }} selectedId={patient?.id ?? openId} onPress={open} />
       </SplitView>
-      {isAdding && <PatientDialog searched={q} onChosen={open} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <PatientDialog
+          searched={search.value.trim()}
+          onChosen={open}
+          onClose={() => setAdding(false)}
+        />
+      )}
     </Screen>
   );
 };

@@ -38,7 +38,7 @@ const PatientPicker = ({ title, suggested, otherThan, onPick, onClose }) => {
       <PatientFinder autoFocus {...{ q, search }} disabledId={otherThan} onPress={pick} />
       {isAdding && (
         <PatientDialog
-          searched={q}
+          searched={search.value.trim()}
           suggested={suggested}
           onChosen={pick}
           onClose={() => setAdding(false)}
