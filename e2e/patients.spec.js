@@ -73,7 +73,7 @@ test('a cashier’s patient stays on a sale through a hold and a restart', async
   await press(page, /^Held/);
   await press(page, /For Omar Siddiqui/);
   await charge(page);
-  await pay(page);
+  await pay(page, ['Cash']);
   await press(page, 'View receipt');
   await expect(words(page, 'For Omar Siddiqui')).toBeVisible();
 
