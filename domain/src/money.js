@@ -4,6 +4,8 @@ import { Refusal } from './errors.js';
 
 export const COST_PLACES = 4;
 export const PAYMENT_METHODS = ['cash', 'mobile_money', 'card', 'insurance'];
+/** A sale to a patient may also be left on their account. */
+export const SALE_METHODS = [...PAYMENT_METHODS, 'account'];
 
 // ISO 4217, not Intl, whose places differ between platforms.
 const PLACES = new Map(currencies.data.map(({ code, digits }) => [code, digits]));
@@ -17,6 +19,9 @@ export const toMoney = (amount, currency) =>
   Big(amount).round(placesOf(currency), Big.roundHalfUp).toFixed(placesOf(currency));
 
 export const sumOf = amounts => amounts.reduce((sum, amount) => sum.plus(amount), Big(0));
+
+export const leastOf = (...amounts) =>
+  amounts.reduce((least, amount) => (least.lte(amount) ? least : Big(amount)), Big(amounts[0]));
 
 /** For an amount that someone entered: one finer than the currency is refused, never rounded. */
 export const exactMoney = (amount, currency, field) => {

@@ -8,6 +8,7 @@ const ACCESS = {
   orders: { write: ['pharmacist', 'cashier', 'admin'] },
   patients: { write: ['pharmacist'], read: ['admin'] },
   patientLookup: { write: ['pharmacist', 'cashier', 'admin'] },
+  credit: { write: ['pharmacist', 'finance', 'admin'], read: ['cashier'] },
   register: { write: ['pharmacist'], read: ['admin'] },
   review: { write: ['pharmacist'], read: ['admin'] },
   inventory: { write: [...STOCK_ROLES, 'admin'], read: ['pharmacist'] },

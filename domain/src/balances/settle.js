@@ -1,6 +1,5 @@
 import Big from 'big.js';
-
-const least = (...amounts) => amounts.reduce((one, other) => (one.lte(other) ? one : other));
+import { leastOf } from '../money.js';
 
 const byDueDate = (one, other) => one.dueDate.localeCompare(other.dueDate) || one.id - other.id;
 
@@ -16,7 +15,7 @@ export const settle = (entries, wishes = []) => {
 
   const match = ({ creditId, chargeId, amount: most }) => {
     const owed = openOf(chargeId);
-    const amount = least(owed, openOf(creditId).neg(), Big(most ?? owed));
+    const amount = leastOf(owed, openOf(creditId).neg(), most ?? owed);
     if (amount.gt(0)) {
       open.set(chargeId, owed.minus(amount));
       open.set(creditId, openOf(creditId).plus(amount));
@@ -45,7 +44,7 @@ export const shareAmongBranches = ({ amount, branchId, documentIds = [] }, charg
   let left = Big(amount);
 
   for (const charge of [...queue, { branchId, openAmount: amount }]) {
-    const share = least(left, Big(charge.openAmount));
+    const share = leastOf(left, charge.openAmount);
     if (share.gt(0)) {
       shares.set(charge.branchId, share.plus(shares.get(charge.branchId) ?? 0));
       left = left.minus(share);

@@ -2,25 +2,20 @@ import Big from 'big.js';
 import { PAYMENT_METHODS, toMoney } from '../money.js';
 import { EXPENSE_METHODS } from './till.js';
 
-const METHODS = [...new Set([...PAYMENT_METHODS, ...EXPENSE_METHODS])];
+const METHODS = [...PAYMENT_METHODS, ...EXPENSE_METHODS];
+const FLOWS = ['taken', 'refunded', 'spent'];
+const RARER_FLOWS = ['repaid', 'paidToSuppliers'];
 
 /**
  * What was taken, refunded and spent by every method, given the sums of those that were used.
- * Only a method that paid suppliers has `paidToSuppliers`.
+ * The method `account` is listed only where it was used, and so are the rarer flows.
  */
 export const flowsByMethod = (sums, currency) =>
-  METHODS.map(method => {
-    const {
-      taken = 0,
-      refunded = 0,
-      spent = 0,
-      paidToSuppliers = 0,
-    } = sums.find(sum => sum.method === method) ?? {};
+  [...new Set([...METHODS, ...sums.map(sum => sum.method)])].map(method => {
+    const amounts = sums.find(sum => sum.method === method) ?? {};
+    const flows = [...FLOWS, ...RARER_FLOWS.filter(flow => !Big(amounts[flow] ?? 0).eq(0))];
     return {
       method,
-      taken: toMoney(taken, currency),
-      refunded: toMoney(refunded, currency),
-      spent: toMoney(spent, currency),
-      ...(!Big(paidToSuppliers).eq(0) && { paidToSuppliers: toMoney(paidToSuppliers, currency) }),
+      ...Object.fromEntries(flows.map(flow => [flow, toMoney(amounts[flow] ?? 0, currency)])),
     };
   });

@@ -17,11 +17,12 @@ export const EXPENSE_METHODS = ['cash', 'mobile_money', 'card', 'bank'];
 const cashOf = ({ methods }) => methods.find(({ method }) => method === 'cash');
 
 const cashMoves = till => {
-  const { taken, refunded, spent, paidToSuppliers } = cashOf(till);
+  const { taken, repaid, refunded, spent, paidToSuppliers } = cashOf(till);
   const paidOut = (name, amount) => ({ name, amount: Big(0).minus(amount) });
   return [
     { name: 'openingFloat', amount: till.openingFloat },
     { name: 'cashTaken', amount: taken },
+    ...(repaid ? [{ name: 'cashRepaid', amount: repaid }] : []),
     paidOut('cashRefunded', refunded),
     paidOut('cashSpent', spent),
     ...(paidToSuppliers ? [paidOut('cashToSuppliers', paidToSuppliers)] : []),

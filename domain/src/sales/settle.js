@@ -36,10 +36,11 @@ export const withoutOverpayment = (total, payments, currency) => {
 
 /** Checks what was handed over. Gives the change, and the payments net of it, largest first. */
 export const settle = (total, tendered, currency) => {
-  const given = tendered.map(({ method, amount, paymentRef = null }, index) => ({
+  const given = tendered.map(({ method, amount, paymentRef = null, insurerId }, index) => ({
     method,
     amount: exactMoney(amount, currency, `payments.${index}.amount`),
     paymentRef,
+    ...(insurerId && { insurerId }),
   }));
   const owed = owedAfter(total, given);
   const references = given.filter(payment => !isCash(payment));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { PAYMENT_METHODS } from '../money.js';
+import { SALE_METHODS } from '../money.js';
 import {
   amount,
   because,
@@ -22,7 +22,7 @@ import { quantityLines } from './quantityLines.js';
 const MOST_PAYMENTS = 10;
 const LAST_RECEIPT_NO = 2 ** 31 - 1;
 
-const method = z.enum(PAYMENT_METHODS);
+const method = z.enum(SALE_METHODS);
 
 const pack = z.object({ batchNo: optional(text(100)), expiry: optional(plainDate) });
 
@@ -31,9 +31,14 @@ export const scannedPacksSchema = z
   .max(LIMITS.bulkItems)
   .default([]);
 
-export const paymentsSchema = z
-  .array(z.object({ method, amount, paymentRef: optional(text(100)) }))
-  .max(MOST_PAYMENTS);
+const payment = z
+  .object({ method, amount, paymentRef: optional(text(100)), insurerId: optional(id) })
+  .refine(
+    given => !given.insurerId || given.method === 'insurance',
+    because('balances.insurerPaysInsurance', {}, 'insurerId'),
+  );
+
+export const paymentsSchema = z.array(payment).max(MOST_PAYMENTS);
 
 export const approvalSchema = z.object({ membershipId: id, pin: text(32) });
 

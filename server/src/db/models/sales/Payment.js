@@ -8,6 +8,8 @@ export const Payment = defineModel('Payment', {
   method: required(DataTypes.TEXT),
   amount: required(DataTypes.DECIMAL),
   paymentRef: optional(DataTypes.TEXT),
+  // The insurer that owes it. An insurance payment without one is only a reference.
+  insurerId: optional(DataTypes.UUID),
 });
 
 Payment.associate = ({ Sale }) => {

@@ -1,6 +1,7 @@
 import { PARTIES } from '@ambervial/domain/balances/parties';
 import { branchOf } from '@ambervial/domain/branchReach';
 import { sumOf, toMoney } from '@ambervial/domain/money';
+import { addDays } from '@ambervial/domain/time';
 import Big from 'big.js';
 import { BalanceEntry } from '../../../db/models/index.js';
 import { publish } from '../../../realtime/publish.js';
@@ -10,8 +11,13 @@ import { settleBalance, unsettle } from './settleBalance.js';
 
 // The only module that changes a balance. Each function runs in the caller's transaction, after its other locks.
 
-const publishBalance = ({ party, branchId }) =>
-  publish({ type: `${party}.updated` }, { branchId, modules: PARTIES[party].modules });
+const publishBalance = ({ tenantId }, { party, branchId }) => {
+  const { modules, spansBranches } = PARTIES[party];
+  return publish(
+    { type: `${party}.updated` },
+    { modules, ...(spansBranches ? { tenantId } : { branchId }) },
+  );
+};
 
 const findFirstEntries = documentId =>
   BalanceEntry.findAll({ where: { documentId, isCorrection: false }, order: ['dueDate', 'id'] });
@@ -33,37 +39,51 @@ const wishesOf = async (credit, against) => {
 export const postEntry = async (staff, { against = [], ...details }) => {
   const date = details.date ?? todayAt(branchOf(staff, details.branchId));
   const amount = toMoney(details.amount, staff.tenant.currency);
+  const { termDays = 0 } = PARTIES[details.party];
   await lockBalance(details.partyId);
 
   const entry = await BalanceEntry.create({
     ...details,
     date,
-    dueDate: details.dueDate ?? date,
+    dueDate: details.dueDate ?? addDays(date, Big(amount).gt(0) ? termDays : 0),
     amount,
     openAmount: amount,
     membershipId: staff.id,
   });
   await settleBalance(entry, await wishesOf(entry, against));
-  await publishBalance(entry);
+  await publishBalance(staff, entry);
+};
+
+const addCorrection = async (staff, first, { difference, note, reference }) => {
+  const { party, partyId, branchId, kind, documentId } = first;
+  const today = todayAt(await first.getBranch());
+  await BalanceEntry.create({
+    ...{ party, partyId, branchId, kind, documentId, note },
+    isCorrection: true,
+    reference: reference ?? first.reference,
+    date: today,
+    dueDate: today,
+    amount: toMoney(difference, staff.tenant.currency),
+    openAmount: 0,
+    membershipId: staff.id,
+  });
+};
+
+/** Lowers a settlement, which includes its `credit`, and that credit by `part`. Its charge is open for as much again. */
+export const takeBackSettlement = async (staff, settlement, part) => {
+  const kept = Big(settlement.amount).minus(part);
+  await (kept.gt(0) ? settlement.update({ amount: kept.toFixed() }) : settlement.destroy());
+  const charge = await settlement.getCharge();
+  await charge.update({ openAmount: part.plus(charge.openAmount).toFixed() });
+  await addCorrection(staff, settlement.credit, { difference: part });
 };
 
 const amendEntry = async (staff, first, { amount, note, against, ...heading }) => {
-  const { party, partyId, branchId, kind, documentId } = first;
-  const today = todayAt(await first.getBranch());
-
+  const { partyId, branchId, documentId } = first;
   const entries = await BalanceEntry.findAll({ where: { documentId, partyId, branchId } });
   const difference = Big(amount).minus(sumOf(entries.map(entry => entry.amount)));
   if (!difference.eq(0)) {
-    await BalanceEntry.create({
-      ...{ party, partyId, branchId, kind, documentId, note },
-      isCorrection: true,
-      reference: heading.reference ?? first.reference,
-      date: today,
-      dueDate: today,
-      amount: toMoney(difference, staff.tenant.currency),
-      openAmount: 0,
-      membershipId: staff.id,
-    });
+    await addCorrection(staff, first, { difference, note, reference: heading.reference });
   }
   const formerSettlements = await unsettle(first);
   await BalanceEntry.update({ ...heading, openAmount: amount }, { where: { id: first.id } });
@@ -71,7 +91,7 @@ const amendEntry = async (staff, first, { amount, note, against, ...heading }) =
     first,
     against && !difference.eq(0) ? await wishesOf(first, against) : formerSettlements,
   );
-  await publishBalance(first);
+  await publishBalance(staff, first);
 };
 
 /**

@@ -1,29 +1,16 @@
-import { shareAmongBranches } from '@ambervial/domain/balances/settle';
-import { Conflict } from '@ambervial/domain/errors';
-import Big from 'big.js';
-import { postEntry } from './postEntry.js';
-import { lockBalance } from './queries.js';
-import { findOpenCharges, readBalance } from './readBalances.js';
+import { postCredit } from './postCredit.js';
+import { reachFor } from './reachFor.js';
 
-/**
- * Settles the charges of `documentIds`, and then those that fall due first, at every branch that the caller reaches.
- * It is refused if the balance is no longer the `expectedBalance`, as when a colleague has just paid.
- */
-export const postPayment = async (staff, payment, { documentIds = [], expectedBalance }) => {
-  const { id: documentId, party, partyId, reference, note, businessDate: date } = payment;
-  await lockBalance(partyId);
-  const { balance } = await readBalance(staff, { partyId });
-  if (!Big(expectedBalance ?? balance).eq(balance)) {
-    throw new Conflict('balances.moved', {}, { details: { balance } });
-  }
-
-  const charges = await findOpenCharges(staff, partyId);
-  for (const { branchId, amount } of shareAmongBranches({ ...payment, documentIds }, charges)) {
-    await postEntry(staff, {
-      ...{ party, partyId, branchId, documentId, reference, note, date },
+/** Puts a row of `party_payments` on its party's statement. `settling` is the last argument of `postCredit`. */
+export const postPayment = async (staff, payment, settling) => {
+  const { id: documentId, party, partyId, branchId, amount, reference, note } = payment;
+  await postCredit(
+    await reachFor(staff, party),
+    {
+      ...{ party, partyId, branchId, documentId, amount, reference, note },
       kind: 'payment',
-      amount: Big(amount).neg(),
-      against: documentIds.map(id => ({ documentId: id })),
-    });
-  }
+      date: payment.businessDate,
+    },
+    settling,
+  );
 };

@@ -1,24 +1,18 @@
-import { branchOf } from '@ambervial/domain/branchReach';
-import { checkDrawerHolds, tillDateOf } from '@ambervial/domain/finance/till';
-import { exactMoney } from '@ambervial/domain/money';
-import { todayAt } from '../../pharmacy/branches/todayAt.js';
-import { holdTill, readOpenTill } from './openTill.js';
+import { checkDrawerHolds } from '@ambervial/domain/finance/till';
+import { moveMoney } from './moveMoney.js';
+import { readOpenTill } from './openTill.js';
 
-/** Holds the till for money that leaves a branch, and gives the fields that its record needs. */
+/** `moveMoney` for money that leaves a branch. Cash `fromDrawer` must be there. */
 export const payOut = async (staff, details) => {
-  const branch = branchOf(staff, details.branchId);
-  const { currency } = staff.tenant;
-  const amount = exactMoney(details.amount, currency, 'amount');
-  const today = todayAt(branch);
-  const businessDate = details.date ?? today;
-  const days = await holdTill(branch);
-  const tillDate = tillDateOf({ ...details, date: businessDate }, days, today);
+  const { openDate, ...fields } = await moveMoney(staff, details);
+  const { amount, branchId, tillDate } = fields;
 
   if (tillDate && details.method === 'cash' && details.fromDrawer) {
     // An earlier day's cash may have been spent since.
-    for (const date of new Set([tillDate, days.openDate])) {
-      checkDrawerHolds(amount, await readOpenTill(staff, { branchId: branch.id, date }), currency);
+    for (const date of new Set([tillDate, openDate])) {
+      const till = await readOpenTill(staff, { branchId, date });
+      checkDrawerHolds(amount, till, staff.tenant.currency);
     }
   }
-  return { amount, businessDate, tillDate, branchId: branch.id, membershipId: staff.id };
+  return fields;
 };

@@ -4,7 +4,7 @@ import { createFormat } from '@ambervial/domain/format';
 import { pdfReply } from '../../../documents/pdfReply.js';
 import { pdfTable } from '../../../documents/pdfTable.js';
 
-const FLOWS = ['taken', 'refunded', 'spent', 'paidToSuppliers'];
+const FLOWS = ['taken', 'repaid', 'refunded', 'spent', 'paidToSuppliers'];
 
 export const dayClosePdf = (staff, close, { t, language }) => {
   const branch = branchOf(staff, close.branchId);

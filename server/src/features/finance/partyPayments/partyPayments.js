@@ -1,10 +1,25 @@
+import { PARTIES } from '@ambervial/domain/balances/parties';
 import { branchOf } from '@ambervial/domain/branchReach';
 import { Conflict, found } from '@ambervial/domain/errors';
 import { isInOpenTill, tillDateOfCancellation } from '@ambervial/domain/finance/till';
 import { PartyPayment, Till } from '../../../db/models/index.js';
 import { cancelDocument } from '../../balances/entries/postEntry.js';
+import { postPayment } from '../../balances/entries/postPayment.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
+import { moveMoney } from '../cashDrawer/moveMoney.js';
 import { holdTill } from '../cashDrawer/openTill.js';
+import { payOut } from '../cashDrawer/payOut.js';
+
+/**
+ * Records a payment to or from a party, in the till and on its balance, in the caller's transaction.
+ * `settling` is the last argument of `postPayment`.
+ */
+export const recordPayment = async (staff, details, settling) => {
+  const enterInTill = PARTIES[details.party].owe ? moveMoney : payOut;
+  const payment = await PartyPayment.create({ ...details, ...(await enterInTill(staff, details)) });
+  await postPayment(staff, payment.get(), settling);
+  return payment;
+};
 
 export const findPayment = async (staff, party, id) => {
   const payment = found(

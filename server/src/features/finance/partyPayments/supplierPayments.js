@@ -1,11 +1,8 @@
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
-import { PartyPayment } from '../../../db/models/index.js';
-import { postPayment } from '../../balances/entries/postPayment.js';
 import { audit } from '../../identity/audit/audit.js';
 import { findSupplier } from '../../purchasing/suppliers/readSuppliers.js';
-import { payOut } from '../cashDrawer/payOut.js';
-import { cancelPayment, findPayment } from './partyPayments.js';
+import { cancelPayment, findPayment, recordPayment } from './partyPayments.js';
 
 export const findSupplierPayment = async (staff, id) => {
   const payment = await findPayment(staff, 'supplier', id);
@@ -16,13 +13,11 @@ export const paySupplier = (staff, { expectedBalance, ...details }) => {
   const find = () => findSupplierPayment(staff, details.id);
   const create = async () => {
     const { id: partyId, name } = await findSupplier(staff, details.supplierId);
-    const payment = await PartyPayment.create({
-      ...details,
-      ...(await payOut(staff, details)),
-      party: 'supplier',
-      partyId,
-    });
-    await postPayment(staff, payment.get(), { documentIds: details.deliveryIds, expectedBalance });
+    const payment = await recordPayment(
+      staff,
+      { ...details, party: 'supplier', partyId },
+      { documentIds: details.deliveryIds, expectedBalance },
+    );
     await audit(staff, 'supplierPayment.made', payment, { name, paidAmount: payment.amount });
     return find();
   };

@@ -4,7 +4,7 @@ import { queryRow, queryRows, sql } from '../../../db/query.js';
 export const sumPeriodFlows = ({ branchIds, from, to }) =>
   queryRows(sql`
     SELECT method, sum(taken) AS taken, sum(refunded) AS refunded, sum(spent) AS spent,
-      sum(paid_to_suppliers) AS paid_to_suppliers
+      sum(paid_to_suppliers) AS paid_to_suppliers, sum(repaid) AS repaid
     FROM money_flows WHERE branch_id = ANY(${branchIds}) AND date BETWEEN ${from} AND ${to} GROUP BY method`);
 
 export const sumDailySales = ({ branchIds, from, to }) =>

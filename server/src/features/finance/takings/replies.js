@@ -7,6 +7,7 @@ export const methodFlows = z.array(
     taken: decimal,
     refunded: decimal,
     spent: decimal,
+    repaid: decimal.optional(),
     paidToSuppliers: decimal.optional(),
   }),
 );

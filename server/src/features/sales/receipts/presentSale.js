@@ -12,5 +12,9 @@ export const presentSale = (sale, { cashierName, zoneAt }) => ({
   allocations: sale.allocations.toSorted((one, other) =>
     one.productId.localeCompare(other.productId),
   ),
+  payments: sale.payments.map(payment => ({
+    ...payment,
+    insurerId: payment.insurerId ?? undefined,
+  })),
   refunds: sale.refunds.map(refund => ({ ...refund, time: clockTimeOf(refund, zoneAt) })),
 });

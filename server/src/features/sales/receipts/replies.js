@@ -9,7 +9,7 @@ import {
   SaleLine,
   StockBatch,
 } from '../../../db/models/index.js';
-import { fieldsOf } from '../../../http/replies.js';
+import { fieldsOf, id } from '../../../http/replies.js';
 
 // Costs stay out of all of these, since cashiers read them.
 
@@ -53,7 +53,9 @@ export const saleReply = z
         ...fieldsOf(StockBatch, 'batchNo expiry'),
       }),
     ),
-    payments: z.array(z.object(fieldsOf(Payment, 'method amount paymentRef'))),
+    payments: z.array(
+      z.object({ ...fieldsOf(Payment, 'method amount paymentRef'), insurerId: id.optional() }),
+    ),
     refunds: z.array(refundReply),
   })
   .meta({ id: 'Sale' });

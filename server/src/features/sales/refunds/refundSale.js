@@ -11,12 +11,13 @@ import { Refund, RefundLine, RefundPayment, Sale } from '../../../db/models/inde
 import { audit } from '../../identity/audit/audit.js';
 import { publishPrescriptions } from '../../patients/prescriptions/recordPrescriptionChange.js';
 import { approverOf, colleagueFor } from '../approvals/approvers.js';
+import { lockSaleDebts, postRefundDebts } from '../debts/postDebts.js';
 import { findSale } from '../receipts/findSale.js';
 import { addRefundToTotals } from '../runningTotals/runningTotals.js';
 import { lockTill } from '../till/queries.js';
 import { returnToStock } from './returnToStock.js';
 
-const recordRefund = async (staff, branch, { payments, ...details }, returns) => {
+const recordRefund = async (staff, branch, sale, { payments, ...details }, returns) => {
   const refundId = details.id;
   const businessDate = dateIn(details.at, branch.timeZone);
   const lines = details.lines.map(line => ({
@@ -26,6 +27,7 @@ const recordRefund = async (staff, branch, { payments, ...details }, returns) =>
   }));
 
   const { tillDate } = await lockTill(branch, businessDate);
+  await lockSaleDebts(sale);
   const refund = await Refund.create({
     ...details,
     branchId: branch.id,
@@ -39,6 +41,7 @@ const recordRefund = async (staff, branch, { payments, ...details }, returns) =>
     payments.map((payment, position) => ({ ...payment, refundId, position })),
   );
   await addRefundToTotals(refund, lines, payments);
+  await postRefundDebts(staff, sale, refund, payments);
 };
 
 /** A `correction` is the register's entry for controlled units that were charged and never left. */
@@ -74,7 +77,7 @@ export const refundSale = async (
       refunded: toMoney(sumOf([sale.refunded ?? 0, refund.total]), currency),
       allReturned: returnableOf({ ...sale, refunds: [...sale.refunds, refund] }).length === 0,
     });
-    await recordRefund(staff, branch, refund, returns);
+    await recordRefund(staff, branch, sale, refund, returns);
 
     const details = { receiptNo: sale.receiptNo, cashier: staff.name };
     await audit(approver, 'sale.refunded', sale, { ...details, refundAmount: refund.total });

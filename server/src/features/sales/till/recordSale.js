@@ -4,6 +4,7 @@ import { settle } from '@ambervial/domain/sales/settle';
 import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { dateIn } from '@ambervial/domain/time';
 import { Payment, Sale, SaleAllocation, SaleLine } from '../../../db/models/index.js';
+import { postSaleDebts } from '../debts/postDebts.js';
 import { presentSale } from '../receipts/presentSale.js';
 import { addSaleToTotals } from '../runningTotals/runningTotals.js';
 import { lockTill } from './queries.js';
@@ -60,6 +61,7 @@ export const recordSale = async (staff, branch, details) => {
   await insert(SaleAllocation, partsOf(sale, allocations));
   await insert(Payment, partsOf(sale, payments));
   await addSaleToTotals(sale, items, payments);
+  await postSaleDebts(staff, sale, payments);
 
   return presentSale(
     {

@@ -1,15 +1,15 @@
-import { PAYMENT_METHODS } from '@ambervial/domain/money';
+import { SALE_METHODS } from '@ambervial/domain/money';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Section, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
-const OUTFLOWS = ['refunded', 'spent', 'paidToSuppliers'];
+const OTHER_FLOWS = ['repaid', 'refunded', 'spent', 'paidToSuppliers'];
 
 const MethodTotals = ({ title, methods }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const outflowsOf = sums =>
-    OUTFLOWS.filter(flow => Number(sums[flow]))
+  const otherFlowsOf = sums =>
+    OTHER_FLOWS.filter(flow => Number(sums[flow]))
       .map(flow => `${t(`finance.field.${flow}`)} ${format.money(sums[flow])}`)
       .join(' · ');
 
@@ -17,12 +17,12 @@ const MethodTotals = ({ title, methods }) => {
     <Section title={title}>
       <Card divided>
         {methods
-          .filter(sums => PAYMENT_METHODS.includes(sums.method) || outflowsOf(sums))
+          .filter(sums => SALE_METHODS.includes(sums.method) || otherFlowsOf(sums))
           .map(sums => (
             <ListRow
               key={sums.method}
               title={t(`terms.method.${sums.method}`)}
-              subtitle={outflowsOf(sums)}
+              subtitle={otherFlowsOf(sums)}
               trailing={<Text variant="heading">{format.money(sums.taken)}</Text>}
             />
           ))}

@@ -1,0 +1,23 @@
+import { branchOf } from '@ambervial/domain/branchReach';
+import { tillDateOf } from '@ambervial/domain/finance/till';
+import { exactMoney } from '@ambervial/domain/money';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
+import { holdTill } from './openTill.js';
+
+/** Holds the till for money that comes or goes outside a sale. Gives its record's fields, and the till's `openDate`. */
+export const moveMoney = async (staff, details) => {
+  const branch = branchOf(staff, details.branchId);
+  const amount = exactMoney(details.amount, staff.tenant.currency, 'amount');
+  const today = todayAt(branch);
+  const businessDate = details.date ?? today;
+  const days = await holdTill(branch);
+
+  return {
+    amount,
+    businessDate,
+    tillDate: tillDateOf({ ...details, date: businessDate }, days, today),
+    openDate: days.openDate,
+    branchId: branch.id,
+    membershipId: staff.id,
+  };
+};

@@ -1,0 +1,62 @@
+import { debtsOf, isOnAccount } from '@ambervial/domain/balances/debtsOf';
+import { Refusal } from '@ambervial/domain/errors';
+import { BalanceEntry } from '../../../db/models/index.js';
+import { postEntry } from '../../balances/entries/postEntry.js';
+import { lockBalance } from '../../balances/entries/queries.js';
+import { reopenWrittenOff } from '../../balances/entries/writeOffs.js';
+
+// The one place where a sale or a refund changes a balance. For one that was simply paid, it runs no statement.
+
+const lockBalances = async debts => {
+  for (const partyId of debts.map(debt => debt.partyId).sort()) {
+    await lockBalance(partyId);
+  }
+};
+
+const entryFor = ({ id, branchId, businessDate }, { receiptNo }) => ({
+  branchId,
+  documentId: id,
+  date: businessDate,
+  reference: String(receiptNo),
+});
+
+/** Charges the patient with what a sale left on account, and each insurer that it names with its share. */
+export const postSaleDebts = async (staff, sale, payments) => {
+  if (payments.some(isOnAccount) && !sale.patientId) {
+    throw new Refusal('balances.needsPatient', {}, { field: 'patientId' });
+  }
+  const debts = debtsOf(payments, sale.patientId);
+  await lockBalances(debts);
+  for (const debt of debts) {
+    await postEntry(staff, { ...debt, ...entryFor(sale, sale), kind: 'sale' });
+  }
+};
+
+/** A sale's charges. They say who owes it even after its patient's record is erased. */
+export const findSaleCharges = async ({ id, payments }) =>
+  payments.some(payment => isOnAccount(payment) || payment.insurerId)
+    ? BalanceEntry.findAll({ where: { documentId: id, kind: 'sale' } })
+    : [];
+
+/** Holds the balances that a refund of a locked sale would change. Call it after locking the till. */
+export const lockSaleDebts = async sale => lockBalances(await findSaleCharges(sale));
+
+/** Credits each of them with its share of a refund. What was written off is taken back first, so it never becomes credit. */
+export const postRefundDebts = async (staff, sale, refund, shares) => {
+  const charges = await findSaleCharges(sale);
+  const debts = debtsOf(
+    shares.map(share => ({ ...sale.payments[share.paymentIndex], ...share })),
+    charges.find(charge => charge.party === 'patient')?.partyId,
+  );
+  for (const { amount, ...debtor } of debts) {
+    const charge = charges.find(({ partyId }) => partyId === debtor.partyId);
+    await reopenWrittenOff(staff, charge, amount);
+    await postEntry(staff, {
+      ...debtor,
+      ...entryFor(refund, sale),
+      kind: 'refund',
+      amount: amount.neg(),
+      against: [{ documentId: sale.id }],
+    });
+  }
+};
