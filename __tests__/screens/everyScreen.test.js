@@ -54,10 +54,6 @@ const STAFF = {
   Patients: () => ['Joseph Mwangi'],
   Review: () => ['Waiting'],
   OrderReview: ({ order }) => [`Order ${order.number}`, { id: order.id }],
-  FileFromOrder: ({ order: { id, branchId, lines } }) => [
-    'Prescriber',
-    { id, branchId, productIds: [lines[0].productId] },
-  ],
   OrderQueue: () => ['Pickup'],
   QueuedOrder: ({ order }) => [`Order ${order.number}`, { id: order.id }],
   Inventory: ({ product }) => [product.name, { productId: product.id }],
@@ -93,6 +89,10 @@ const STAFF = {
   BranchForm: ({ branchId }) => ['Latitude', { id: branchId }],
 };
 const PHARMACIST = {
+  FileFromOrder: ({ order: { id, branchId, lines } }) => [
+    'Prescriber',
+    { id, branchId, productIds: [lines[0].productId] },
+  ],
   PatientImport: () => ['NKDA'],
   PatientImportReview: ({ patientsPreview: preview }) => [
     'Anne Baptiste',
