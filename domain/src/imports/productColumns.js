@@ -2,6 +2,14 @@ import { cellText } from '../sheets/cellText.js';
 import { findTable } from '../sheets/findTable.js';
 import { isMeasure } from './doses.js';
 
+const WITH_TAX = 'priceincltax priceinclvat prixdeventettc prixventettc prixttc pvttc';
+const WITHOUT_TAX =
+  'priceexcltax priceexclvat pricebeforetax prixdeventeht prixventeht prixht pvht prixavanttaxes';
+
+// A header that says the opposite of the pharmacy's setting is never taken for the price.
+const priceWords = byTax =>
+  `sellingprice saleprice salesprice retailprice ${byTax} prixdevente prixvente prixpublic price prix unitprice prixunitaire retail mrp sellingrate salerate salesrate tarif pv`;
+
 const WORDS = {
   name: 'name productname itemname drugname medicinename brandname tradename nom nomduproduit nomproduit nomcommercial designation libelle denomination product produit item article medicine medicament drug description itemdescription productdescription',
   genericName:
@@ -9,8 +17,7 @@ const WORDS = {
   strength: 'strength dosage dose concentration',
   form: 'form dosageform forme formegalenique formepharmaceutique',
   category: 'category categorie department famille rayon group groupe',
-  price:
-    'sellingprice saleprice salesprice retailprice priceincltax priceinclvat prixdeventettc prixventettc prixttc pvttc prixdevente prixvente prixpublic price prix unitprice prixunitaire retail mrp sellingrate salerate salesrate tarif pv',
+  price: priceWords(WITH_TAX),
   taxRate: 'taxrate vatrate tauxdetaxe tauxdetva tauxtva vat tva gst tax taxe',
   rxRequired:
     'rxrequired prescriptionrequired requiresprescription prescriptiononly prescription rxonly rx pom ordonnance surordonnance ordonnancerequise ordonnanceobligatoire',
@@ -66,8 +73,9 @@ const guessUnitColumn = ({ headers, rows, columns }) => {
 };
 
 /** The table of products in a sheet, with the `priceColumns` to choose from. */
-export const findProductTable = (sheet, choices) => {
-  const table = findTable(sheet, PRODUCT_VOCABULARY, choices);
+export const findProductTable = (sheet, choices, pricesIncludeTax = true) => {
+  const words = pricesIncludeTax ? WORDS : { ...WORDS, price: priceWords(WITHOUT_TAX) };
+  const table = findTable(sheet, { ...PRODUCT_VOCABULARY, words }, choices);
   const strengthUnit = table.columns.strength && guessUnitColumn(table);
   return {
     ...table,

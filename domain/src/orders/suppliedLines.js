@@ -1,5 +1,4 @@
-import { toMoney } from '../money.js';
-import { subtotalOf } from '../sales/priceSale.js';
+import { priceSale } from '../sales/priceSale.js';
 import { isNothing, quantityOf } from '../stock/quantity.js';
 
 export const isSubstituted = line => line.reviewStatus === 'substitute_offered';
@@ -71,5 +70,7 @@ export const suppliedLines = ({ lines }) => lines.filter(isSupplied).map(supplyO
 
 export const suppliedProductIds = order => suppliedLines(order).map(line => line.productId);
 
-export const totalOf = ({ lines, currency }) =>
-  toMoney(subtotalOf(suppliedLines({ lines }), currency), currency);
+export const priceSupplied = ({ lines, currency, pricesIncludeTax, cashRounding }) =>
+  priceSale({ lines: suppliedLines({ lines }), pricesIncludeTax, cashRounding }, currency);
+
+export const totalOf = order => priceSupplied(order).total;

@@ -1,5 +1,6 @@
 import { Refusal } from '../errors.js';
-import { grossOf } from '../sales/priceSale.js';
+import { grossOf, priceSale } from '../sales/priceSale.js';
+import { pricingOf } from '../sales/pricingOf.js';
 import { termsOf } from '../sales/termsOf.js';
 import { countIn } from './changeItem.js';
 import { checkDraw, nextUnitsOf } from './draws.js';
@@ -66,13 +67,22 @@ export const planSupply = (line, { onFile, shelf, currency }) => {
     return draw;
   }
   const quantity = supplyFromShelf(shelf, draw.drawRefusal ? 0 : draw.units);
+  const charged = { ...termsOf(shelf.product, currency), ...quantity };
   return {
     ...draw,
     quantity,
+    charged,
     isShort: quantity.unitsNow < draw.units,
     owed: draw.drawRefusal ? 0 : owedAfter(draw, quantity.unitsNow),
-    price: grossOf({ ...termsOf(shelf.product, currency), ...quantity }, currency),
+    price: grossOf(charged, currency),
     lots: lotsToDispense(shelf, quantity, line.packs).map(({ batch }) => batch),
     packRefusal: refusalOf(() => checkScannedLots(shelf, quantity, line.packs)),
   };
 };
+
+/** What the order made from these plans will come to, at the pharmacy's settings. */
+export const pricePlans = (plans, pharmacy) =>
+  priceSale(
+    { lines: plans.flatMap(plan => plan.charged ?? []), ...pricingOf(pharmacy) },
+    pharmacy.currency,
+  );

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { toMoney } from '../money.js';
-import { isBelowCost, withTax } from './belowCost.js';
+import { isBelowCost, priceFor } from './belowCost.js';
 import { roundingSteps, roundUpTo } from './rounding.js';
 
 const plusPercent = (amount, percent) => Big(amount).times(Big(percent).plus(100)).div(100);
@@ -8,7 +8,7 @@ const plusPercent = (amount, percent) => Big(amount).times(Big(percent).plus(100
 const EXACT_PRICE = {
   raise: ({ price }, percent) => plusPercent(price, percent),
   lower: ({ price }, percent) => plusPercent(price, Big(percent).neg()),
-  markup: (product, percent) => withTax(plusPercent(product.costPrice, percent), product),
+  markup: (product, percent) => priceFor(plusPercent(product.costPrice, percent), product),
 };
 
 export const REPRICING_METHODS = Object.keys(EXACT_PRICE);

@@ -1,5 +1,6 @@
-import { sumOf } from '../money.js';
 import { describeQuantity } from '../stock/quantity.js';
+import { roundedTotalOf } from './cashRounding.js';
+import { describeRounding, describeTotals } from './describeTotals.js';
 import { describePrice, partsOfLine } from './lineParts.js';
 import { grossOf } from './priceSale.js';
 import { tenderedFor } from './settle.js';
@@ -36,27 +37,12 @@ export const describeReceipt = (sale, { t, format, currency }) => {
   const methodOf = ({ method }) => t(`terms.method.${method}`);
   const whenOf = ({ businessDate, time }) => `${format.date(businessDate)}, ${time}`;
   const nameOf = productId => sale.items.find(item => item.productId === productId).name;
-  const taxRates = [...new Set(sale.items.map(item => Number(item.taxRate)))].filter(isAboveZero);
 
   const items = sale.items
     .flatMap(partsOfLine)
     .map(part => describeItem(part, sale.allocations, { t, format, currency }));
 
-  const totals = [
-    ...(isAboveZero(sale.discount)
-      ? [
-          { label: t('sales.receipt.subtotal'), value: money(sale.subtotal) },
-          { label: t('sales.receipt.discount'), value: less(sale.discount) },
-        ]
-      : []),
-    { label: t('sales.receipt.total'), value: money(sale.total), strong: true },
-    ...taxRates.map(rate => ({
-      label: t('sales.receipt.tax', { rate: format.percent(rate / 100, 4) }),
-      value: money(
-        sumOf(sale.items.filter(item => Number(item.taxRate) === rate).map(item => item.tax)),
-      ),
-    })),
-  ];
+  const totals = describeTotals(sale, { t, format });
 
   const payments = [
     ...tenderedFor(sale).map(payment => ({
@@ -77,10 +63,11 @@ export const describeReceipt = (sale, { t, format, currency }) => {
     label: [t('sales.receipt.refund'), refund.payments.length === 1 && methodOf(refund)]
       .filter(Boolean)
       .join(' · '),
-    value: less(refund.total),
+    value: less(roundedTotalOf(refund)),
     notes: [
       ...refund.lines.map(line => `${describeQuantity(line, t)} × ${nameOf(line.productId)}`),
       ...(refund.payments.length > 1 ? refund.payments.map(shareOf) : []),
+      ...describeRounding(refund.rounding, { t, format }).map(row => `${row.label} ${row.value}`),
       [whenOf(refund), refund.reason].filter(Boolean).join(' · '),
     ],
   }));

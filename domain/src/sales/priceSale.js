@@ -1,6 +1,8 @@
 import Big from 'big.js';
 import { placesOf, sumOf, toMoney } from '../money.js';
 import { partOf } from './partOf.js';
+import { pricingOf } from './pricingOf.js';
+import { withAddedTax, withIncludedTax } from './taxLines.js';
 
 const priceOfLoose = ({ looseQty, loosePrice, unitPrice, packSize }) =>
   loosePrice ? Big(loosePrice).times(looseQty) : Big(unitPrice).times(looseQty).div(packSize);
@@ -14,35 +16,40 @@ export const exactGrossOf = line =>
 /** What a `{qty, looseQty, packSize, unitPrice, loosePrice}` line costs, rounded once. */
 export const grossOf = (line, currency) => toMoney(exactGrossOf(line), currency);
 
-/** What lines cost before any discount, in a sale or an order. */
+/** What lines cost before any discount or added tax. */
 export const subtotalOf = (lines, currency) => sumOf(lines.map(line => grossOf(line, currency)));
 
-const payable = (subtotal, { discount, discountPercent }) => {
+const afterDiscount = (subtotal, { discount, discountPercent }) => {
   const rest = subtotal.minus(subtotal.times(discountPercent ?? 0).div(100)).minus(discount ?? 0);
   return rest.lt(0) ? 0 : rest;
 };
 
-/** Totals for such lines, each with its `taxRate`. Prices include tax, and the amount payable is rounded once. */
-export const priceSale = ({ lines, ...reduction }, currency) => {
+/**
+ * Prices a cart, an order or a dispensing from such lines, each with its `taxRate`. A refund pays back parts of these.
+ * Every `total` includes tax. The subtotal and the discount include it only where `pricesIncludeTax`.
+ */
+export const priceSale = ({ lines, ...terms }, currency) => {
   const subtotal = subtotalOf(lines, currency);
-  const total = toMoney(payable(subtotal, reduction), currency);
-  const discount = toMoney(subtotal.minus(total), currency);
+  const discounted = toMoney(afterDiscount(subtotal, terms), currency);
+  const discount = toMoney(subtotal.minus(discounted), currency);
+  const pricing = pricingOf(terms);
 
   let before = Big(0);
-  const priced = lines.map(line => {
+  const reduced = lines.map(line => {
     const size = grossOf(line, currency);
     const off = partOf(discount, { before, size, whole: subtotal }, placesOf(currency));
-    const paid = Big(size).minus(off);
-    const tax = paid.times(line.taxRate).div(Big(line.taxRate).plus(100));
     before = before.plus(size);
-    return { ...line, discount: off, tax: toMoney(tax, currency), total: toMoney(paid, currency) };
+    return { ...line, discount: off, total: toMoney(Big(size).minus(off), currency) };
   });
+  const priced = (pricing.pricesIncludeTax ? withIncludedTax : withAddedTax)(reduced, currency);
+  const sum = field => toMoney(sumOf(priced.map(line => line[field])), currency);
 
   return {
+    ...pricing,
     lines: priced,
     subtotal: toMoney(subtotal, currency),
     discount,
-    tax: toMoney(sumOf(priced.map(line => line.tax)), currency),
-    total,
+    tax: sum('tax'),
+    total: sum('total'),
   };
 };

@@ -6,6 +6,7 @@ import { CURRENCIES } from '../money.js';
 import { PROGRAM_NAMES } from '../programs/programs.js';
 import { ROLES } from '../roles.js';
 import {
+  amount,
   because,
   branchPageQuery,
   dateRange,
@@ -63,6 +64,8 @@ export const tenantChangesSchema = z
     // Turns single programs on or off, and leaves the others as they are.
     programs: z.partialRecord(z.enum(PROGRAM_NAMES), z.boolean()),
     discountLimitPercent: percent,
+    pricesIncludeTax: z.boolean(),
+    cashRounding: optional(amount),
     idleLockMinutes: wholeNumber(1, 240),
     prescriptionMonths: wholeNumber(1, 36),
     controlledPrescriptionDays: wholeNumber(1, 365),

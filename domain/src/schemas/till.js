@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { placesOf } from '../money.js';
+import { roundCash } from '../sales/cashRounding.js';
 import { because, amount as enteredAmount, quantity, wholeNumber } from './fields.js';
 import { approvalSchema, paymentsSchema, prescriptionRef, refundSchema } from './sales.js';
 
@@ -17,16 +18,21 @@ const tooFine = currency =>
     because('validation.currencyPlaces', { currency, places: placesOf(currency) }, 'amount'),
   );
 
-export const paymentFormSchema = (owed, currency) =>
+export const paymentFormSchema = (owed, currency, { cashRounding: coin, owedInCash = owed } = {}) =>
   paymentsSchema.element
     .refine(({ amount }) => fits(amount, currency), tooFine(currency))
     .refine(
-      ({ amount }) => Big(amount).gt(0) || Big(owed).eq(0),
+      ({ method, amount }) => Big(amount).gt(0) || Big(method === 'cash' ? owedInCash : owed).eq(0),
       onceParsed(because('validation.moreThan', { minimum: 0 }, 'amount')),
     )
     .refine(
       ({ method, amount }) => method === 'cash' || Big(amount).lte(owed),
       onceParsed(because('sales.overpaid', {}, 'amount')),
+    )
+    .refine(
+      ({ method, amount }) =>
+        method !== 'cash' || Big(amount).gte(owedInCash) || roundCash(amount, coin).eq(amount),
+      onceParsed(because('pricing.wholeCoins', { coin, currency }, 'amount')),
     )
     .refine(
       ({ amount }) => Big(owed).times(MOST_CASH_MULTIPLE).gte(amount),

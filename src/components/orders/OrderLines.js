@@ -6,8 +6,10 @@ import Column from '../layout/Column';
 import Divider from '../layout/Divider';
 import Row from '../layout/Row';
 import OrderLine from './OrderLine';
+import TotalNote from './TotalNote';
 
-const OrderLines = ({ order: { lines, total, currency } }) => {
+const OrderLines = ({ order }) => {
+  const { lines, total, currency } = order;
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -23,6 +25,7 @@ const OrderLines = ({ order: { lines, total, currency } }) => {
         <Text variant="heading">{t('orderQueue.total')}</Text>
         <Text variant="title">{format.money(total, currency)}</Text>
       </Row>
+      <TotalNote totals={order} align="right" />
     </Column>
   );
 };

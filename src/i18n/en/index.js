@@ -17,6 +17,7 @@ import owingsMessages from '@ambervial/domain/messages/en/owings.json';
 import patientsMessages from '@ambervial/domain/messages/en/patients.json';
 import prescriptionsMessages from '@ambervial/domain/messages/en/prescriptions.json';
 import pricesMessages from '@ambervial/domain/messages/en/prices.json';
+import pricingMessages from '@ambervial/domain/messages/en/pricing.json';
 import procurementMessages from '@ambervial/domain/messages/en/procurement.json';
 import productsMessages from '@ambervial/domain/messages/en/products.json';
 import recallsMessages from '@ambervial/domain/messages/en/recalls.json';
@@ -88,6 +89,7 @@ export default [
     patients: patientsMessages,
     prescriptions: prescriptionsMessages,
     prices: pricesMessages,
+    pricing: pricingMessages,
     procurement: procurementMessages,
     products: productsMessages,
     recalls: recallsMessages,

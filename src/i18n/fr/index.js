@@ -17,6 +17,7 @@ import owingsMessages from '@ambervial/domain/messages/fr/owings.json';
 import patientsMessages from '@ambervial/domain/messages/fr/patients.json';
 import prescriptionsMessages from '@ambervial/domain/messages/fr/prescriptions.json';
 import pricesMessages from '@ambervial/domain/messages/fr/prices.json';
+import pricingMessages from '@ambervial/domain/messages/fr/pricing.json';
 import procurementMessages from '@ambervial/domain/messages/fr/procurement.json';
 import productsMessages from '@ambervial/domain/messages/fr/products.json';
 import recallsMessages from '@ambervial/domain/messages/fr/recalls.json';
@@ -88,6 +89,7 @@ export default [
     patients: patientsMessages,
     prescriptions: prescriptionsMessages,
     prices: pricesMessages,
+    pricing: pricingMessages,
     procurement: procurementMessages,
     products: productsMessages,
     recalls: recallsMessages,

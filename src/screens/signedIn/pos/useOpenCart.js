@@ -1,5 +1,6 @@
 import { discountOf } from '@ambervial/domain/sales/discountOf';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useSelector } from 'react-redux';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -7,7 +8,7 @@ import { selectOpenCart } from '../../../redux/slices/tillSlice';
 
 // Every part of the till asks for the same cart's totals.
 export const totalsOf = weakMapMemoize((cart = { lines: [] }, currency) =>
-  priceSale({ lines: cart.lines, ...discountOf(cart, currency) }, currency),
+  priceSale({ lines: cart.lines, ...pricingOf(cart), ...discountOf(cart, currency) }, currency),
 );
 
 /** One fact about the branch's open cart, for a view that need not be drawn again at every scan. */

@@ -1,4 +1,5 @@
 import { toMoney } from '@ambervial/domain/money';
+import { dueBy, payableWith } from '@ambervial/domain/sales/cashRounding';
 import {
   isPaidUp,
   overpaidBy,
@@ -14,26 +15,33 @@ const isCash = payment => payment.method === 'cash';
 const paymentFrom = ({ paymentRef, ...payment }) =>
   isCash(payment) ? payment : { ...payment, paymentRef };
 
+/** The method that is offered for the next payment. A split is usually between cash and something else. */
+export const methodAfter = (payments, first = 'cash') => {
+  const otherMethod = payments.some(isCash) ? 'card' : 'cash';
+  return payments.length > 0 ? otherMethod : first;
+};
+
 /**
  * The form for the next payment towards `total`, after those already `entered`. `onEnter` gets each change to them,
  * to keep, and `onPay` gets them once they cover the total.
  */
-export const usePaymentForm = ({ total, method = 'cash', entered, onEnter, onPay }) => {
+export const usePaymentForm = ({ total, cashRounding, method, entered, onEnter, onPay }) => {
   const { currency } = useWorkspace().tenant;
   // The last payment joins these only after `onPay`, so that nothing moves while a sale is sent.
   const [taken, setTaken] = useState(entered);
-  const isPaid = isPaidUp(total, taken);
+  const bill = { total, cashRounding };
+  const isPaidBy = payments => isPaidUp(payableWith(bill, payments), payments);
+  const owedBy = (next, payments = taken) =>
+    toMoney(isPaidBy(payments) ? 0 : dueBy(next, bill, payments), currency);
+  const isPaid = isPaidBy(taken);
   const overpaid = overpaidBy(total, taken);
-  const owed = toMoney(isPaid ? 0 : owedAfter(total, taken), currency);
-  const schema = isPaid ? noPaymentSchema : paymentFormSchema(owed, currency);
+  const schema = isPaid
+    ? noPaymentSchema
+    : paymentFormSchema(owedBy('card'), currency, { cashRounding, owedInCash: owedBy('cash') });
 
   const offerAfter = payments => {
-    const otherMethod = payments.some(isCash) ? 'card' : 'cash';
-    return {
-      method: payments.length > 0 ? otherMethod : method,
-      amount: toMoney(owedAfter(total, payments), currency),
-      paymentRef: '',
-    };
+    const next = methodAfter(payments, method);
+    return { method: next, amount: owedBy(next, payments), paymentRef: '' };
   };
   const show = payments => {
     setTaken(payments);
@@ -60,26 +68,35 @@ export const usePaymentForm = ({ total, method = 'cash', entered, onEnter, onPay
         return continueWith(withoutOverpayment(total, taken, currency));
       }
       const payments = isPaid ? taken : [...taken, paymentFrom(values)];
-      return isPaidUp(total, payments) ? payWith(payments) : continueWith(payments);
+      return isPaidBy(payments) ? payWith(payments) : continueWith(payments);
     },
   });
 
-  // A scan changes the total under the dialog. An amount that was typed stays.
+  const chosen = form.watch('method');
+  const owed = owedBy(chosen);
+
+  // A scan changes the total under the dialog, and only cash is rounded. An amount that was typed stays.
   const offerNewTotal = useEffectEvent(() => {
     if (!form.getFieldState('amount').isDirty) {
       form.resetField('amount', { defaultValue: owed });
     }
   });
-  useEffect(() => offerNewTotal(), [total]);
+  useEffect(() => offerNewTotal(), [owed]);
 
-  const typed = (!isPaid && schema.safeParse(form.watch()).data) || { amount: owed };
+  const typed = (!isPaid && schema.safeParse(form.watch()).data) || {
+    method: chosen,
+    amount: owed,
+  };
+  const planned = isPaid ? taken : [...taken, typed];
+  const payable = payableWith(bill, planned);
   return {
     form,
     taken,
     owed,
     isPaid,
     overpaid,
-    rest: owedAfter(total, [...taken, typed]).plus(overpaid),
+    rounding: payable.minus(total),
+    rest: owedAfter(payable, planned).plus(overpaid),
     remove: index => continueWith(taken.toSpliced(index, 1)),
   };
 };

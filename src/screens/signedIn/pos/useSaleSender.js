@@ -1,5 +1,6 @@
 import { askedFor } from '@ambervial/domain/sales/askedFor';
 import { discountOf } from '@ambervial/domain/sales/discountOf';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { packsOf } from '@ambervial/domain/sales/scannedPacks';
 import { useState } from 'react';
 import { useMakeSaleMutation } from '../../../api/sales';
@@ -64,6 +65,9 @@ export const useSaleSender = ({ position, signOffOf, onSold, onSignOffDue, onBac
     } else if (error.code === 'sales.priceChanged') {
       till.change(cart, { lines: repriced(cart, error.lines) });
       onBackToCart();
+    } else if (error.code === 'pricing.changedAtTill') {
+      till.change(cart, error.pricing);
+      onBackToCart();
     } else if (isUnsold(cart, error)) {
       throw error;
     } else {
@@ -85,6 +89,7 @@ export const useSaleSender = ({ position, signOffOf, onSold, onSignOffDue, onBac
         ...signOff.fields,
         payments,
         expectedTotal: totalsOf(cart, currency).total,
+        expectedPricing: pricingOf(cart),
         position: await position(),
       }).unwrap();
       till.close(cart);

@@ -1,5 +1,6 @@
 import { isSupplied, suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { linesWith, linesWithQuantity } from '@ambervial/domain/sales/cart';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -19,13 +20,13 @@ const collectorQuestionOf = ({ lines, patientName }) =>
   lines.some(line => line.controlled && isSupplied(line)) && { asksCollector: true, patientName };
 
 // These read the store when they run, since the next scan may come before the last one has been drawn.
-const actionsOn = ({ dispatch, getState }, branchId) => ({
+const actionsOn = ({ dispatch, getState }, branchId, pricing) => ({
   openCart: () => selectOpenCart(getState(), branchId),
   open: cart => dispatch(cartOpened(cart)),
   change: ({ id }, changes) => dispatch(cartChanged({ id, ...changes })),
   close: ({ id }) => dispatch(cartClosed(id)),
   add: (product, pack) => {
-    const cart = selectOpenCart(getState(), branchId) ?? newCart(branchId);
+    const cart = selectOpenCart(getState(), branchId) ?? { ...newCart(branchId), ...pricing };
     dispatch(cartOpened({ ...cart, lines: linesWith(cart, product, pack) }));
   },
   setQuantity: (productId, quantity) => {
@@ -54,6 +55,7 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
         ...cart,
         order: { id, number, ...collectorQuestionOf(order) },
         lines: suppliedLines(order),
+        ...pricingOf(order),
       }),
     );
   },
@@ -62,6 +64,10 @@ const actionsOn = ({ dispatch, getState }, branchId) => ({
 /** What can be done at the branch's till. */
 export const useTill = () => {
   const store = useStore();
-  const { branch } = useWorkspace();
-  return useMemo(() => actionsOn(store, branch.id), [store, branch.id]);
+  const { branch, tenant } = useWorkspace();
+  const { pricesIncludeTax, cashRounding } = tenant;
+  return useMemo(
+    () => actionsOn(store, branch.id, { pricesIncludeTax, cashRounding }),
+    [store, branch.id, pricesIncludeTax, cashRounding],
+  );
 };

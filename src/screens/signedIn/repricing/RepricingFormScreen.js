@@ -8,6 +8,7 @@ import { useProductCategoriesQuery } from '../../../api/products';
 import { ChoiceInput, Field, FormScreen, Panes, SelectInput } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOptions } from '../../../hooks/useOptions';
+import { usePriceWording } from '../../../hooks/usePriceWording';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import SupplierInput from '../suppliers/components/SupplierInput';
@@ -15,6 +16,7 @@ import SupplierInput from '../suppliers/components/SupplierInput';
 /** The route's `rule` is that of a preview which is being changed. */
 const RepricingFormScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const wording = usePriceWording();
   const format = useFormat();
   const steps = roundingSteps(useWorkspace().tenant.currency);
   const { data: categories = [] } = useProductCategoriesQuery();
@@ -63,7 +65,7 @@ const RepricingFormScreen = ({ navigation, route }) => {
           kind="decimal"
           suffix="%"
           label={t('prices.percent')}
-          hint={t(`prices.hint.${method}`)}
+          hint={t(`prices.hint.${method}`, wording)}
         />
         <Field
           name="roundTo"

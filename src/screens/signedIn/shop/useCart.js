@@ -1,7 +1,8 @@
 import { isForSomeoneElse } from '@ambervial/domain/orders/recipient';
-import { totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { priceSupplied } from '@ambervial/domain/orders/suppliedLines';
 import { repeatForLine } from '@ambervial/domain/prescriptions/repeats';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { termsOf } from '@ambervial/domain/sales/termsOf';
 import { isNothing, quantityOf } from '@ambervial/domain/stock/quantity';
 import { useCallback } from 'react';
@@ -15,10 +16,11 @@ import { checkoutChanged, selectCart } from '../../../redux/slices/shopSlice';
 import { toast } from '../../../utils/toast';
 
 /**
- * The cart at a pharmacy. `priceOf` gives the cost of some of its lines, ready to show, and `repeatFor` the item
- * on file that covers a line.
+ * The cart at a pharmacy. `priceOf` gives the price of a line before any added tax, ready to show, and `repeatFor`
+ * the item on file that covers a line.
  */
-export const useCart = ({ id: branchId, currency }) => {
+export const useCart = pharmacy => {
+  const { id: branchId, currency } = pharmacy;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const format = useFormat();
@@ -44,8 +46,9 @@ export const useCart = ({ id: branchId, currency }) => {
       });
     }
   };
-  const costOf = some =>
-    totalOf({
+  const totalsOf = some =>
+    priceSupplied({
+      ...pricingOf(pharmacy),
       lines: some.map(({ product, ...quantity }) => ({
         ...termsOf(product, currency),
         ...quantity,
@@ -58,8 +61,8 @@ export const useCart = ({ id: branchId, currency }) => {
     ...checkout,
     lines,
     quantityIn,
-    total: costOf(lines),
-    priceOf: some => format.money(costOf(some), currency),
+    totals: { ...totalsOf(lines), currency },
+    priceOf: line => format.money(totalsOf([line]).subtotal, currency),
     repeatFor: line =>
       isForSomeoneElse(checkout) ? undefined : repeatForLine(prescriptions, line),
     put,

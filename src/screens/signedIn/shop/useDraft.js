@@ -1,5 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { recipientOf } from '@ambervial/domain/orders/recipient';
+import { isSamePricing } from '@ambervial/domain/sales/pricingOf';
 import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
@@ -73,14 +74,14 @@ export const useDraft = (branchId, cart) => {
       deliveryNote: note,
     };
     const details = { fulfilment, ...address, ...recipientOf(cart) };
-    const { id, total } = await write(details).catch(failure => {
+    const draft = await write(details).catch(failure => {
       // Whether or not the draft was saved, the order has not gone.
       throw failure.unconfirmed ? new Refusal('shop.checkout.notSent') : failure;
     });
-    if (total !== cart.total) {
+    if (draft.total !== cart.totals.total || !isSamePricing(draft, cart.totals)) {
       throw new Refusal('shop.checkout.repriced');
     }
-    finish(await send(id).unwrap());
+    finish(await send(draft.id).unwrap());
   };
 
   // If this first save fails, the next thing that the person does saves again and says why.

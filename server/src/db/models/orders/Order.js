@@ -19,8 +19,9 @@ export const Order = defineModel('Order', {
   deliveryLng: optional(DataTypes.DOUBLE),
   deliveryNote: optional(DataTypes.TEXT),
   total: required(DataTypes.DECIMAL),
-  // As it was when the order was sent. The total includes tax either way.
+  // The pharmacy's settings when the order was sent. The total includes tax either way.
   pricesIncludeTax: required(DataTypes.BOOLEAN, true),
+  cashRounding: optional(DataTypes.DECIMAL),
   createdAt: required(DataTypes.DATE, fn('now')),
   submittedAt: optional(DataTypes.DATE),
   statusAt: required(DataTypes.DATE, fn('now')),

@@ -8,7 +8,8 @@ const staffColumn = membershipId => sql`, (
     'tenant', (
       SELECT json_build_object(
         'id', t.id, 'name', t.name, 'country', t.country, 'currency', t.currency, 'deliveryEnabled', t.delivery_enabled,
-        'locationSecurity', t.location_security, 'discountLimitPercent', t.discount_limit_percent::text)
+        'locationSecurity', t.location_security, 'discountLimitPercent', t.discount_limit_percent::text,
+        'pricesIncludeTax', t.prices_include_tax, 'cashRounding', t.cash_rounding::text)
       FROM tenants t WHERE t.id = m.tenant_id),
     'branches', (
       SELECT json_agg(json_build_object(

@@ -1,4 +1,5 @@
 import { supplyOf, totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { Op } from 'sequelize';
 import { Order, OrderLine } from '../../../db/models/index.js';
 
@@ -14,11 +15,15 @@ export const addLines = (orderId, lines, options) =>
     { ...options, returning: false },
   );
 
-/** The only code that changes an order's lines. It keeps their supplied quantities and the order's total in step. */
-export const saveLines = async ({ id: orderId, currency }, lines) => {
+/** The only code that changes an order's lines. It keeps their supplied quantities, its pricing and its total in step. */
+export const saveLines = async (order, lines) => {
+  const orderId = order.id;
   await OrderLine.destroy({
     where: { orderId, id: { [Op.notIn]: lines.flatMap(line => line.id ?? []) } },
   });
   await addLines(orderId, lines, { updateOnDuplicate: Object.keys(OrderLine.getAttributes()) });
-  await Order.update({ total: totalOf({ lines, currency }) }, { where: { id: orderId } });
+  await Order.update(
+    { ...pricingOf(order), total: totalOf({ ...order, lines }) },
+    { where: { id: orderId } },
+  );
 };

@@ -1,4 +1,5 @@
 import { totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { Order } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
 import { reserveBag } from '../../stock/ledger/reservations.js';
@@ -19,7 +20,8 @@ export const placeDispensing = async (staff, { id, branch, patient, lines }) => 
     status: 'ready',
     version: 1,
     fulfilment: 'pickup',
-    total: totalOf({ lines, currency: staff.tenant.currency }),
+    ...pricingOf(staff.tenant),
+    total: totalOf({ ...staff.tenant, lines }),
     submittedAt: now,
     statusAt: now,
   };

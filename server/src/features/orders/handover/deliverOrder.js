@@ -1,6 +1,7 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
 import { DispatchedLot, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
@@ -61,6 +62,7 @@ export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }
           orderId,
           payments,
           lines,
+          ...pricingOf(order),
           allocations,
           customerId: order.profileId,
           patientId: order.patientId,

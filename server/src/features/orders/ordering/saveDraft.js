@@ -1,5 +1,6 @@
 import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
 import { recipientOf } from '@ambervial/domain/orders/recipient';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
 import { Order } from '../../../db/models/index.js';
 import { findListedBranch } from '../../pharmacy/directory/listedBranches.js';
@@ -38,7 +39,7 @@ export const createDraft = (person, draft) =>
         ...fulfilmentAt(branch, draft),
         ...recipientOf(draft),
       });
-      await saveLines({ id: draft.id, currency: branch.currency }, lines);
+      await saveLines({ id: draft.id, currency: branch.currency, ...pricingOf(branch) }, lines);
     },
   });
 
@@ -51,7 +52,8 @@ export const changeDraft = ({ person }, id, changes) =>
       { ...fulfilmentAt(branch, draft), ...recipientOf(draft), statusAt: new Date() },
       { where: { id } },
     );
-    await saveLines(order, await priceLines(order, changes.lines ?? order.lines));
+    const lines = await priceLines(order, changes.lines ?? order.lines);
+    await saveLines({ ...order, ...pricingOf(branch) }, lines);
   });
 
 export const deleteDraft = (person, id) =>

@@ -2,6 +2,7 @@ import { Conflict, found, Refusal } from '@ambervial/domain/errors';
 import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
 import { awaitsReview } from '@ambervial/domain/orders/offer';
 import { checkRecipient, isForSomeoneElse } from '@ambervial/domain/orders/recipient';
+import { isSamePricing } from '@ambervial/domain/sales/pricingOf';
 import { inTransaction } from '../../../db/connection.js';
 import {
   Order,
@@ -43,7 +44,11 @@ const send = (person, { id, recipient }, patient) =>
     if (order.recipient !== recipient) {
       throw new Conflict('orders.refusal.changed');
     }
-    checkDelivery(await branchOfDraft(order), order, { isBeingSent: true });
+    const branch = await branchOfDraft(order);
+    if (!isSamePricing(order, branch)) {
+      throw new Conflict('pricing.changedInShop');
+    }
+    checkDelivery(branch, order, { isBeingSent: true });
     checkRecipient(order, todayAt(order.branch));
     const lines = await priceLines(order, order.lines);
     await checkRepeats(patient, order, lines);

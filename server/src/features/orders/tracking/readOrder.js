@@ -1,7 +1,7 @@
 import { ageOn } from '@ambervial/domain/ageOn';
 import { found } from '@ambervial/domain/errors';
 import { isDispensing, lapsesAt } from '@ambervial/domain/orders/orderSteps';
-import { totalOf } from '@ambervial/domain/orders/suppliedLines';
+import { priceSupplied } from '@ambervial/domain/orders/suppliedLines';
 import { roleCan } from '@ambervial/domain/roles';
 import { dateIn } from '@ambervial/domain/time';
 import { unreadByMember } from '@ambervial/domain/unreadMessages';
@@ -65,7 +65,7 @@ const staffDetails = (staff, order) => ({
 const shownLine = ({ reviewNote, ...line }, { currency }, staff) => ({
   ...line,
   ...((!staff || roleCan(staff.role, 'read', 'review')) && { reviewNote }),
-  total: totalOf({ lines: [line], currency }),
+  total: priceSupplied({ lines: [line], currency }).subtotal,
 });
 
 const shownEvent = ({ membership, ...event }) => ({
@@ -77,9 +77,12 @@ const shownEvent = ({ membership, ...event }) => ({
 export const readLockedOrder = async (id, staff) => {
   const order = await loadOrder(id, staff ? FOR_STAFF : FOR_CUSTOMER);
   const prescriptions = isDispensing(order) ? [] : await photosOf(order, staff);
+  const { subtotal, tax } = priceSupplied(order);
 
   return {
     ...order,
+    subtotal,
+    tax,
     ...(staff ? staffDetails(staff, order) : customerDetails(order)),
     saleId: order.sale?.id ?? null,
     lapsesAt: lapsesAt(order),

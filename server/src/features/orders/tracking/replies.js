@@ -8,13 +8,15 @@ import { photoReply, reviewedPhotoReply } from '../prescriptionPhotos/replies.js
 const orderFields = {
   ...fieldsOf(Order, 'id tenantId branchId profileId number status version total unseenBadNews'),
   ...fieldsOf(Order, 'fulfilment deliveryLat deliveryLng deliveryNote'),
-  ...fieldsOf(Order, 'dispenserId createdAt submittedAt statusAt'),
+  ...fieldsOf(Order, 'dispenserId createdAt submittedAt statusAt pricesIncludeTax cashRounding'),
   currency: z.string(),
   branch: listedBranchReply.omit({
     participating: true,
     deliveryEnabled: true,
     currency: true,
     programsEnabled: true,
+    pricesIncludeTax: true,
+    cashRounding: true,
   }),
 };
 
@@ -38,6 +40,8 @@ const event = z.object(fieldsOf(OrderEvent, 'version step status reason at'));
 const detailFields = {
   ...orderFields,
   ...fieldsOf(Order, 'recipient recipientName recipientDob'),
+  subtotal: decimal,
+  tax: decimal,
   saleId: id.nullable(),
   lapsesAt: instant.nullable(),
   lines: z.array(line),

@@ -1,4 +1,5 @@
 import { found } from '@ambervial/domain/errors';
+import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { Branch } from '../../../db/models/index.js';
 import { listedBranchReply } from './replies.js';
 
@@ -11,6 +12,7 @@ const toListedBranch = branch => {
     deliveryEnabled,
     currency,
     programsEnabled,
+    ...pricingOf(branch.tenant),
   });
 };
 

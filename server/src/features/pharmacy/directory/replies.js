@@ -9,6 +9,6 @@ export const listedBranchReply = z
       'id tenantId name address phone hours timeZone lat lng deliveryRadiusM participating',
     ),
     tenantName: z.string(),
-    ...fieldsOf(Tenant, 'deliveryEnabled currency programsEnabled'),
+    ...fieldsOf(Tenant, 'deliveryEnabled currency programsEnabled pricesIncludeTax cashRounding'),
   })
   .meta({ id: 'ListedBranch' });

@@ -7,7 +7,7 @@ export const tenantReply = z
     fieldsOf(
       Tenant,
       `id name country currency deliveryEnabled locationSecurity programsEnabled discountLimitPercent
-      idleLockMinutes prescriptionMonths controlledPrescriptionDays
+      idleLockMinutes prescriptionMonths controlledPrescriptionDays pricesIncludeTax cashRounding
       approvedAt approvedName publicName closedAt createdAt`,
     ),
   )

@@ -1,5 +1,6 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { PROGRAM_NAMES } from '@ambervial/domain/programs/programs';
+import { checkedCoin } from '@ambervial/domain/sales/cashRounding';
 import { inTransaction } from '../../../db/connection.js';
 import { Branch } from '../../../db/models/index.js';
 import { auditAll } from '../../identity/audit/audit.js';
@@ -17,6 +18,12 @@ const ENTRIES_FOR = {
       action: 'tenant.discountLimitSet',
       details: { percent: Number(percent), before: Number(before) },
     },
+  ],
+  pricesIncludeTax: isOn => [{ action: isOn ? 'tenant.taxIncluded' : 'tenant.taxAdded' }],
+  cashRounding: coinAmount => [
+    coinAmount
+      ? { action: 'tenant.roundingSet', details: { coinAmount } }
+      : { action: 'tenant.roundingOff' },
   ],
   idleLockMinutes: minutes => [{ action: 'tenant.idleLockSet', details: { minutes } }],
   prescriptionMonths: count => [{ action: 'tenant.validitySet', details: { count } }],
@@ -51,6 +58,9 @@ export const updateTenant = (staff, { programs, ...changes }) =>
       await requirePositions(tenant.id);
     }
 
+    if (changes.cashRounding) {
+      changes.cashRounding = checkedCoin(changes.cashRounding, tenant.currency);
+    }
     tenant.set(changes);
     if (programs) {
       tenant.programsEnabled = PROGRAM_NAMES.filter(

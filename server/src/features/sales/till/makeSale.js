@@ -5,6 +5,7 @@ import { exactMoney } from '@ambervial/domain/money';
 import { mattersToApprove } from '@ambervial/domain/sales/approvals';
 import { askedFor } from '@ambervial/domain/sales/askedFor';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
+import { isSamePricing, pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { quantitiesByProduct } from '@ambervial/domain/stock/quantity';
 import Big from 'big.js';
 import { createOnce } from '../../../db/createOnce.js';
@@ -29,6 +30,15 @@ const checkPosition = ({ tenant }, branch, position) => {
   if (problem) {
     throw new Refusal(problem.code, {}, { details: problem });
   }
+};
+
+/** An order is priced as it was when sent, and a cart as the pharmacy prices now. */
+const pricingFor = ({ tenant }, order, expected) => {
+  const pricing = pricingOf(order ?? tenant);
+  if (expected && !isSamePricing(pricing, expected)) {
+    throw new Conflict('pricing.changedAtTill', {}, { details: { pricing } });
+  }
+  return pricing;
 };
 
 const checkTotals = ({ lines, subtotal, total }, { discount, expectedTotal }, currency) => {
@@ -63,7 +73,8 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
   const stock = await lockStock(branch, [...wanted.keys()], { orderId, onHand: true });
   const lines = handedOver?.lines ?? cartLines(wanted, stock, currency);
   checkPosition(staff, branch, request.position);
-  const priced = priceSale({ ...request, lines }, currency);
+  const pricing = pricingFor(staff, handedOver?.order, request.expectedPricing);
+  const priced = priceSale({ ...request, ...pricing, lines }, currency);
   checkTotals(priced, request, currency);
 
   const matters = mattersToApprove({ ...priced, discountPercent }, discountLimitPercent);

@@ -20,13 +20,17 @@ export const previewRepricing = (staff, rule) =>
     sameAs: [staff.tenantId, rule],
     find: () => findRepricing(staff, rule.id),
     create: async () => {
-      const { currency } = staff.tenant;
+      const { currency, pricesIncludeTax } = staff.tenant;
       const roundTo = rule.roundTo && exactMoney(rule.roundTo, currency, 'roundTo');
       if (rule.supplierId) {
         found(await Supplier.ofTenant(staff).findByPk(rule.supplierId));
       }
       const products = await readProductsWithCost(staff, rule);
-      const { lines, ...counts } = planRepricing(products, rule, currency);
+      const { lines, ...counts } = planRepricing(
+        products.map(product => ({ ...product, pricesIncludeTax })),
+        rule,
+        currency,
+      );
 
       await forgetOldPreviews(staff);
       await Repricing.create({

@@ -26,20 +26,21 @@ export const readProductsWithCost = (staff, { category, supplierId }) =>
     ORDER BY sort_name, id`);
 
 // `isBelowCost` in domain/, for a product and a cost_price.
-const IS_BELOW_COST = sql`
-  cost_price * (100 + tax_rate) > 100 * least(price, CASE WHEN sell_loose THEN loose_price * product.pack_size END)`;
+const isBelowCost = ({ tenant }) => sql`
+  cost_price * (100 ${when(tenant.pricesIncludeTax, sql`+ tax_rate`)})
+    > 100 * least(price, CASE WHEN sell_loose THEN loose_price * product.pack_size END)`;
 
 /** The products that sell for less than some of their stock cost. `old_cost` is the last cost that the price covered. */
 export const pageBelowCost = (staff, page) =>
   queryPage(
     sql`
       SELECT product.*, ${costOfProduct(staff)}, (
-        SELECT cost_price FROM ${batchesOfProduct(staff)} AND cost_price > 0 AND NOT ${IS_BELOW_COST}
+        SELECT cost_price FROM ${batchesOfProduct(staff)} AND cost_price > 0 AND NOT ${isBelowCost(staff)}
         ORDER BY received_at DESC LIMIT 1) AS old_cost
       FROM products product WHERE id = ANY(ARRAY(
         SELECT product_id FROM cost_ceilings JOIN products product ON product.id = product_id
-        WHERE tenant_id = ${staff.tenantId} AND NOT archived AND ${IS_BELOW_COST}))
-      AND (SELECT bool_or(${IS_BELOW_COST}) FROM ${batchesOfProduct(staff)} AND has_units)`,
+        WHERE tenant_id = ${staff.tenantId} AND NOT archived AND ${isBelowCost(staff)}))
+      AND (SELECT bool_or(${isBelowCost(staff)}) FROM ${batchesOfProduct(staff)} AND has_units)`,
     { by: ['sort_name', 'id'] },
     page,
   );

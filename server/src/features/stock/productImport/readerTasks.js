@@ -35,9 +35,9 @@ const inParts = entries => {
   return parts.map(part => JSON.stringify(part));
 };
 
-const readTable = async (file, choices) => {
+const readTable = async ({ pricesIncludeTax, ...file }, choices) => {
   const { rows, skippedSheets } = await readSheet(file, PRODUCT_VOCABULARY, choices);
-  return { ...findProductTable(rows, choices), skippedSheets };
+  return { ...findProductTable(rows, choices, pricesIncludeTax), skippedSheets };
 };
 
 export const TASKS = {

@@ -23,7 +23,12 @@ export default [
     upload: sheetUpload,
     body: sheetSchema,
     reply: importPreview,
-    handle: ({ file, body }) => readProductFile('preview', { ...sheetFile(file), choices: body }),
+    handle: ({ staff, file, body }) =>
+      readProductFile('preview', {
+        ...sheetFile(file),
+        choices: body,
+        pricesIncludeTax: staff.tenant.pricesIncludeTax,
+      }),
   },
   {
     call: 'POST /product-imports',

@@ -19,7 +19,7 @@ const begin = id =>
       where: { id, status: OPEN },
       include: [
         'branch',
-        { association: 'tenant', attributes: ['currency'] },
+        { association: 'tenant', attributes: ['currency', 'pricesIncludeTax'] },
         { association: 'membership', attributes: ['id', 'tenantId', 'role'] },
       ],
       lock: { level: 'NO KEY UPDATE', of: ProductImport },
@@ -41,6 +41,7 @@ const runFile = async run => {
     content,
     choices,
     currency,
+    pricesIncludeTax: run.tenant.pricesIncludeTax,
   });
   if ((columns.qty || columns.looseQty || columns.reorderLevel) && !run.branch) {
     throw new Refusal('imports.needs.branch');

@@ -9,7 +9,7 @@ const SettingDialog = ({ onClose, ...field }) => {
   const [change] = useChangeTenantMutation();
   const form = useSchemaForm({
     schema: tenantChangesSchema,
-    defaultValues: { [field.name]: String(tenant[field.name]) },
+    defaultValues: { [field.name]: String(tenant[field.name] ?? '') },
     onSubmit: (values, { changes }) => change(changes).unwrap().then(onClose),
   });
 

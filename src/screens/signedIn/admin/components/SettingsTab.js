@@ -8,6 +8,7 @@ import { countryName } from '../../workspaces/places';
 import Checklist from './Checklist';
 import ClosePharmacyDialog from './ClosePharmacyDialog';
 import DispensingSettings from './DispensingSettings';
+import PricingSettings from './PricingSettings';
 import ServiceToggles from './ServiceToggles';
 import SettingRow from './SettingRow';
 
@@ -64,6 +65,7 @@ const SettingsTab = () => {
             />
           </Card>
         </Section>
+        <PricingSettings disabled={!mayChange} />
         <DispensingSettings />
       </Column>
       <Column gap={6}>

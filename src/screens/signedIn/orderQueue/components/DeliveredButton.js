@@ -58,6 +58,7 @@ const DeliveredButton = ({ order }) => {
       {step === 'payment' && (
         <PaymentDialog
           total={order.total}
+          cashRounding={order.cashRounding}
           entered={entered}
           onEnter={keep}
           onPay={pay}

@@ -1,5 +1,7 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
+import { describeCashTotal, hasAddedTax } from '@ambervial/domain/sales/describeTotals';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Badge,
   Banner,
@@ -13,6 +15,7 @@ import {
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
+import { space } from '../../../../styles/theme';
 import { useMethodOptions } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
@@ -28,6 +31,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
   const till = useTill();
   const payments = paymentsOf(cart);
   const hasDiscount = Number(totals.discount) > 0;
+  const cashTotal = payments.length === 0 && describeCashTotal(totals, { t, format });
   const discountLabel = cart.discountPercent
     ? t('pos.discount.ofPercent', { percent: format.percent(cart.discountPercent / 100, 4) })
     : t('sales.receipt.discount');
@@ -36,7 +40,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
     <Column gap={2}>
       <Column gap={0}>
         {cart.patient && <CartPatient cart={cart} disabled={isUnanswered} />}
-        {hasDiscount && (
+        {(hasDiscount || hasAddedTax(totals)) && (
           <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
         )}
         <Row wrap gap={1} justify="space-between">
@@ -62,10 +66,19 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
             />
           )}
         </Row>
+        {hasAddedTax(totals) && (
+          <Column style={styles.tax}>
+            <DetailRow label={t('pricing.tax')} value={format.money(totals.tax)} />
+          </Column>
+        )}
         <Divider />
       </Column>
       <Row wrap accessible gap={1} justify="space-between" aria-live="polite">
-        <Text variant="heading">{t('sales.receipt.total')}</Text>
+        <Column gap={0}>
+          {' '}
+          <Text variant="heading">{t('sales.receipt.total')}</Text>
+          {cashTotal && <Text variant="secondary">{cashTotal}</Text>}
+        </Column>
         <Text variant="figure">{format.money(totals.total)}</Text>
       </Row>
       {!isUnanswered &&
@@ -90,5 +103,9 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
     </Column>
   );
 };
+
+const styles = StyleSheet.create({
+  tax: { paddingBottom: space(2) },
+});
 
 export default CartSummary;

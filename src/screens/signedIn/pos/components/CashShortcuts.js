@@ -1,3 +1,4 @@
+import { roundCash } from '@ambervial/domain/sales/cashRounding';
 import { likelyNotes, owedAfter } from '@ambervial/domain/sales/settle';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../../../components';
@@ -6,14 +7,15 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import Shortcut from './Shortcut';
 
 /** Round sums, each of which pays with one tap. */
-const CashShortcuts = ({ owed, onPay }) => {
+const CashShortcuts = ({ owed, coin, onPay }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { currency } = useWorkspace().tenant;
+  const notes = likelyNotes(owed, currency).filter(note => roundCash(note, coin).eq(note));
 
   return (
     <Row wrap gap={2}>
-      {likelyNotes(owed, currency).map(amount => (
+      {notes.map(amount => (
         <Shortcut
           key={amount}
           label={format.money(amount)}

@@ -1,18 +1,21 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
-import { isPaidUp, owedAfter } from '@ambervial/domain/sales/settle';
+import { dueBy, payableWith } from '@ambervial/domain/sales/cashRounding';
+import { isPaidUp } from '@ambervial/domain/sales/settle';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useOpenCart } from '../useOpenCart';
+import { methodAfter } from '../usePaymentForm';
 
 const ChargeButton = ({ isUnanswered, ...props }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { cart, totals } = useOpenCart();
   const payments = paymentsOf(cart);
-  const label = isPaidUp(totals.total, payments)
+  const due = dueBy(methodAfter(payments, cart.method), totals, payments);
+  const label = isPaidUp(payableWith(totals, payments), payments)
     ? t('pos.finish')
-    : t('pos.charge', { total: format.money(owedAfter(totals.total, payments)) });
+    : t('pos.charge', { total: format.money(due) });
 
   return <Button large grow label={isUnanswered ? t('common.retry') : label} {...props} />;
 };

@@ -37,6 +37,7 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
     <PaymentDialog
       {...{ onScan, onClose }}
       total={totals.total}
+      cashRounding={totals.cashRounding}
       method={cart.method}
       entered={paymentsOf(cart)}
       onEnter={payments => till.change(cart, { payments })}

@@ -1,5 +1,6 @@
+import { describeRounding } from '@ambervial/domain/sales/describeTotals';
 import { useTranslation } from 'react-i18next';
-import { Banner, FormDialog, Row, Stat } from '../../../../components';
+import { Banner, DetailRow, FormDialog, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePaymentForm } from '../usePaymentForm';
 import PaymentFields from './PaymentFields';
@@ -9,7 +10,7 @@ import PaymentRow from './PaymentRow';
 const PaymentDialog = ({ onScan, onClose, ...sale }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { form, taken, owed, isPaid, overpaid, rest, remove } = usePaymentForm(sale);
+  const { form, taken, owed, isPaid, overpaid, rounding, rest, remove } = usePaymentForm(sale);
   const submitLabel = overpaid.gt(0)
     ? t('pos.payment.paidBack', { amount: format.money(overpaid) })
     : t(rest.gt(0) ? 'pos.payment.addPart' : 'pos.payment.complete');
@@ -24,6 +25,9 @@ const PaymentDialog = ({ onScan, onClose, ...sale }) => {
           tone={rest.gt(0) ? 'caution' : 'good'}
         />
       </Row>
+      {describeRounding(rounding, { t, format }).map(row => (
+        <DetailRow key={row.label} {...row} />
+      ))}
       {taken.map((payment, index) => (
         <PaymentRow
           key={index}
@@ -38,7 +42,7 @@ const PaymentDialog = ({ onScan, onClose, ...sale }) => {
           message={t('pos.payment.payBackHint')}
         />
       )}
-      {!isPaid && <PaymentFields {...{ form, owed, onScan }} />}
+      {!isPaid && <PaymentFields {...{ form, owed, onScan }} cashRounding={sale.cashRounding} />}
     </FormDialog>
   );
 };

@@ -4,7 +4,7 @@ import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useMethodOptions } from '../useMethodOptions';
 import CashShortcuts from './CashShortcuts';
 
-const PaymentFields = ({ form, owed, onScan }) => {
+const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
   const { t } = useTranslation();
   const methods = useMethodOptions();
   const quietFocus = useQuietFocus();
@@ -44,7 +44,7 @@ const PaymentFields = ({ form, owed, onScan }) => {
           />
         )}
       </Panes>
-      {isCash && <CashShortcuts owed={owed} onPay={payCash} />}
+      {isCash && <CashShortcuts owed={owed} coin={cashRounding} onPay={payCash} />}
     </>
   );
 };

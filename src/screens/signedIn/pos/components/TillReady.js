@@ -1,3 +1,4 @@
+import { roundedTotalOf } from '@ambervial/domain/sales/cashRounding';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, EmptyState, Row, Scroll, Text } from '../../../../components';
@@ -20,7 +21,7 @@ const TillReady = ({ lastSale: sale }) => {
             title={t('pos.sold.title')}
             message={t('pos.sold.summary', {
               receiptNo: sale.receiptNo,
-              total: format.money(sale.total),
+              total: format.money(roundedTotalOf(sale)),
             })}
             action={
               <>

@@ -8,12 +8,12 @@ import PriceRow from './PriceRow';
 
 const BelowCostList = () => {
   const { t } = useTranslation();
-  const { currency } = useWorkspace().tenant;
+  const { currency, pricesIncludeTax } = useWorkspace().tenant;
   const query = useBelowCostInfiniteQuery();
 
   const rowOf = product => {
     const costs = { oldCost: product.oldCost, newCost: product.costPrice };
-    const offer = priceOffer(product, costs, currency);
+    const offer = priceOffer({ ...product, pricesIncludeTax }, costs, currency);
     return <PriceRow key={product.id} {...costs} product={product} offer={offer} />;
   };
 

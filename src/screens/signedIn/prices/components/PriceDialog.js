@@ -3,6 +3,7 @@ import { productSchema } from '@ambervial/domain/schemas/products';
 import { useTranslation } from 'react-i18next';
 import { useChangeProductMutation } from '../../../../api/products';
 import { Field, FormDialog, MoneyInput } from '../../../../components';
+import { usePriceWording } from '../../../../hooks/usePriceWording';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import BelowCostNote from '../../products/components/BelowCostNote';
 import LoosePriceField from '../../products/components/LoosePriceField';
@@ -11,6 +12,7 @@ const schema = productSchema.pick({ price: true, loosePrice: true });
 
 const PriceDialog = ({ product, onClose }) => {
   const { t } = useTranslation();
+  const wording = usePriceWording();
   const [change] = useChangeProductMutation();
   const form = useSchemaForm({
     schema,
@@ -28,7 +30,7 @@ const PriceDialog = ({ product, onClose }) => {
         name="price"
         as={MoneyInput}
         label={t('products.field.price')}
-        hint={t('products.hint.price')}
+        hint={t('products.hint.price', wording)}
       />
       <BelowCostNote product={product} field="price" />
       {product.sellLoose && <LoosePriceField />}

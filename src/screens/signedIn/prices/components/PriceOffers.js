@@ -13,7 +13,12 @@ const PriceOffers = ({ costs, since }) => {
     [...new Set(costs.map(cost => cost.productId))],
     { skip: costs.length === 0 || !can('write', 'inventory') },
   );
-  const prices = pricesToReview(products, costs, { since, currency: tenant.currency });
+  const { currency, pricesIncludeTax } = tenant;
+  const prices = pricesToReview(
+    products.map(product => ({ ...product, pricesIncludeTax })),
+    costs,
+    { since, currency },
+  );
 
   return (
     prices.length > 0 && (

@@ -15,10 +15,11 @@ import PriceDialog from './PriceDialog';
 const PriceRow = ({ product, oldCost, newCost, offer }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { can } = useWorkspace();
+  const { can, tenant } = useWorkspace();
   const [change] = useChangeProductMutation();
   const [isEditing, setEditing] = useState(false);
   const name = productLabel(product);
+  const isLoss = isBelowCost({ ...product, pricesIncludeTax: tenant.pricesIncludeTax }, newCost);
 
   const describe = ({ price, loosePrice }) =>
     product.sellLoose && loosePrice
@@ -42,7 +43,7 @@ const PriceRow = ({ product, oldCost, newCost, offer }) => {
     >
       <Row wrap gap={2}>
         <Text variant="secondary">{t('prices.sellsAt', { price: describe(product) })}</Text>
-        {isBelowCost(product, newCost) && <Badge tone="danger" label={t('prices.belowCost')} />}
+        {isLoss && <Badge tone="danger" label={t('prices.belowCost')} />}
       </Row>
       {can('write', 'inventory') && (
         <Row wrap gap={4} style={styles.buttons}>

@@ -3,13 +3,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner, ChoiceInput, Field, MoneyInput, Section } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
+import { usePriceWording } from '../../../../hooks/usePriceWording';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PrescriptionInput from './PrescriptionInput';
 
 /** Asks for what the file leaves out, and says where its stock will go. */
 const ImportDefaults = ({ columns, withGaps }) => {
   const { t } = useTranslation();
-  const { branch } = useWorkspace();
+  const wording = usePriceWording();
+  const { branch, tenant } = useWorkspace();
   const tracking = useWatch({ name: 'defaults.tracking' });
   const fields = fieldsToAskFor(columns, { tracking }, withGaps);
   const inputs = {
@@ -31,12 +33,16 @@ const ImportDefaults = ({ columns, withGaps }) => {
               name={`defaults.${field}`}
               label={t(`products.field.${field}`)}
               hint={t(columns[field] ? 'imports.forEmptyCells' : `imports.defaultHint.${field}`, {
+                ...wording,
                 header: columns[field],
               })}
               {...inputs[field]}
             />
           ))}
         </Section>
+      )}
+      {columns.price && !tenant.pricesIncludeTax && (
+        <Banner icon="percent" message={t('pricing.importNote')} />
       )}
       <Banner
         icon="package-variant-closed"

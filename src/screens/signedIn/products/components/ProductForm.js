@@ -14,6 +14,7 @@ import {
   Row,
   ScanButton,
 } from '../../../../components';
+import { usePriceWording } from '../../../../hooks/usePriceWording';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { toast } from '../../../../utils/toast';
 import { useTwinCheck } from '../../twins/useTwinCheck';
@@ -33,6 +34,7 @@ const valuesOf = product => ({
 
 const ProductForm = ({ product }) => {
   const { t } = useTranslation();
+  const wording = usePriceWording();
   const navigation = useNavigation();
   const [add] = useAddProductMutation();
   const [change] = useChangeProductMutation();
@@ -70,7 +72,7 @@ const ProductForm = ({ product }) => {
       </Panes>
       <PrescriptionFields product={product} />
       <Panes compact>
-        <Field {...named('price')} as={MoneyInput} hint={t('products.hint.price')} />
+        <Field {...named('price')} as={MoneyInput} hint={t('products.hint.price', wording)} />
         <Field {...named('taxRate')} kind="decimal" suffix="%" />
       </Panes>
       {product && <BelowCostNote product={product} field="price" />}

@@ -59,7 +59,7 @@ const CartLine = ({ cart, product, isOnOrder }) => {
         <Row justify={control ? 'space-between' : 'flex-end'} style={styles.amounts}>
           {control}
           <Text bold align="right" style={styles.price}>
-            {cart.priceOf([{ product, ...quantity }])}
+            {cart.priceOf({ product, ...quantity })}
           </Text>
         </Row>
       </Row>

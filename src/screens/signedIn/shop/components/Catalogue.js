@@ -9,6 +9,7 @@ import {
   PagedGrid,
   ProductTile,
   SearchBar,
+  Text,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -62,6 +63,9 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
     <>
       <SearchBar label={t('shop.catalogue.search')} {...search} />
       {!q && <CategoryChips branchId={pharmacy.id} value={category} onChange={setCategory} />}
+      {pharmacy.pricesIncludeTax === false && (
+        <Text variant="secondary">{t('pricing.shopNote')}</Text>
+      )}
       {!isOnline && products.isSuccess && (
         <Banner tone="caution" icon="cloud-off-outline" message={t('shop.catalogue.stale')} />
       )}

@@ -17,6 +17,7 @@ const ProductDetail = ({ product, pharmacy }) => {
       price: format.money(price, pharmacy.currency),
     });
   };
+  const packPrice = format.money(product.price, pharmacy.currency);
   const facts = [
     [t('shop.product.pack'), packLabel(product)],
     [t('shop.loose.sold'), product.sellLoose && describeLoosePrice()],
@@ -27,7 +28,11 @@ const ProductDetail = ({ product, pharmacy }) => {
   return (
     <>
       <Row wrap justify="space-between">
-        <Text variant="figure">{format.money(product.price, pharmacy.currency)}</Text>
+        <Text variant="figure">
+          {pharmacy.pricesIncludeTax === false
+            ? t('pricing.plusTax', { price: packPrice })
+            : packPrice}
+        </Text>
         <AvailabilityBadge product={product} />
       </Row>
       <Column gap={2}>

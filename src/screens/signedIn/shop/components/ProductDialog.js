@@ -33,7 +33,7 @@ const ProductDialog = ({ product, pharmacy, addLabel, beforeAdding, onAdded, onC
         <>
           {product.sellLoose ? (
             <Text variant="title" aria-live="polite">
-              {cart.priceOf([{ product, ...quantity }])}
+              {cart.priceOf({ product, ...quantity })}
             </Text>
           ) : (
             <Stepper
