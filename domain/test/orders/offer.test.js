@@ -21,7 +21,7 @@ const wishes = fc.array(
 
 const lineOf = ({ qty, cents, reviewStatus }, productId) => {
   const unitPrice = (cents / 100).toFixed(2);
-  const line = { productId, qty, unitPrice, reviewStatus, available: null };
+  const line = { productId, qty, unitPrice, taxRate: '5', reviewStatus, available: null };
   return reviewStatus === 'substitute_offered'
     ? {
         ...line,
@@ -31,6 +31,7 @@ const lineOf = ({ qty, cents, reviewStatus }, productId) => {
         substituteProductId: productId,
         substituteQty: qty,
         substituteUnitPrice: unitPrice,
+        substituteTaxRate: '5',
       }
     : line;
 };

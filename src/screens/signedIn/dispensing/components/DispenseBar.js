@@ -1,10 +1,12 @@
-import { sumOf } from '@ambervial/domain/money';
+import { pricePlans } from '@ambervial/domain/prescriptions/planSupply';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Row, Text } from '../../../../components';
+import TotalNote from '../../../../components/orders/TotalNote';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
 import OverrideDialog from '../../safety/components/OverrideDialog';
 import BarNotices from './BarNotices';
 
@@ -18,6 +20,7 @@ const DispenseBar = ({ dispensing, isCreated }) => {
   const { isPhone } = useLayout();
   const [asked, setAsked] = useState();
   const { plans, checks, scans, isFrozen, end } = dispensing;
+  const totals = pricePlans(plans, useWorkspace().tenant);
   const count = plans.filter(plan => plan.quantity?.unitsNow > 0).length;
   // Some may be scrolled out of view.
   const alerts = checks.alerts.filter(alert => alert.severity !== 'note').length;
@@ -41,6 +44,7 @@ const DispenseBar = ({ dispensing, isCreated }) => {
       <Row wrap gap={isPhone ? 2 : 3} justify="flex-end">
         <Total
           accessible
+          wrap={isPhone}
           gap={0}
           justify="space-between"
           style={isPhone ? styles.line : styles.total}
@@ -56,8 +60,9 @@ const DispenseBar = ({ dispensing, isCreated }) => {
             )}
           </Text>
           <Text variant="title" style={styles.amount}>
-            {format.money(sumOf(plans.map(plan => plan.price ?? 0)).toFixed())}
+            {format.money(totals.total)}
           </Text>
+          <TotalNote totals={totals} />
         </Total>
         {isAllOwed ? (
           <Button
