@@ -23,7 +23,7 @@ const weightOf = (item, { qty, looseQty }) =>
   exactGrossOf({ ...item, qty: qty * item.packSize, looseQty: looseQty * item.packSize });
 
 const priceReturn = (item, wanted, currency) => {
-  const { productId, name, left, returned } = item;
+  const { productId, name, taxRate, left, returned } = item;
   if (wanted.qty > left.qty) {
     throw new Refusal('sales.tooManyReturned', { name, left: left.qty });
   }
@@ -32,7 +32,7 @@ const priceReturn = (item, wanted, currency) => {
   }
   const [before, size, whole] = [returned, wanted, item].map(part => weightOf(item, part));
   const part = amount => partOf(amount, { before, size, whole }, placesOf(currency));
-  return { productId, ...wanted, tax: part(item.tax), total: part(item.total) };
+  return { productId, ...wanted, taxRate, tax: part(item.tax), total: part(item.total) };
 };
 
 /**

@@ -28,6 +28,7 @@ export { Repricing } from './catalogue/Repricing.js';
 export { RepricingLine } from './catalogue/RepricingLine.js';
 export { SubstanceCorrection } from './catalogue/SubstanceCorrection.js';
 
+export { DailyMoveValue } from './stock/DailyMoveValue.js';
 export { DailyStockChange } from './stock/DailyStockChange.js';
 export { HeldLot } from './stock/HeldLot.js';
 export { ImportRefusal } from './stock/ImportRefusal.js';
@@ -63,8 +64,10 @@ export { PatientWord } from './patients/PatientWord.js';
 export { Prescription } from './patients/Prescription.js';
 export { PrescriptionItem } from './patients/PrescriptionItem.js';
 
+export { DailyCashierSale } from './sales/DailyCashierSale.js';
 export { DailyPayment } from './sales/DailyPayment.js';
 export { DailyProductSale } from './sales/DailyProductSale.js';
+export { DailyRateSale } from './sales/DailyRateSale.js';
 export { DailySale } from './sales/DailySale.js';
 export { MonthlyProductSale } from './sales/MonthlyProductSale.js';
 export { Payment } from './sales/Payment.js';
@@ -83,6 +86,7 @@ export { DeliveryLine } from './purchasing/DeliveryLine.js';
 export { PurchaseOrder } from './purchasing/PurchaseOrder.js';
 export { PurchaseOrderLine } from './purchasing/PurchaseOrderLine.js';
 export { Supplier } from './purchasing/Supplier.js';
+export { ReturnCredit } from './purchasing/ReturnCredit.js';
 export { SupplierReturn } from './purchasing/SupplierReturn.js';
 export { SupplierReturnLine } from './purchasing/SupplierReturnLine.js';
 
@@ -96,6 +100,7 @@ export { SharedHealthDetails } from './orders/SharedHealthDetails.js';
 
 export { DayClose } from './finance/DayClose.js';
 export { Expense } from './finance/Expense.js';
+export { RemovedExpense } from './finance/RemovedExpense.js';
 export { OpeningFloat } from './finance/OpeningFloat.js';
 
 export { HomeTopUp } from './care/HomeTopUp.js';

@@ -10,6 +10,7 @@ import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { moveStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 import { findReturn } from './findReturn.js';
+import { recordCredit } from './recordCredit.js';
 
 const putBack = async (staff, stock, { id: refId, supplierId, branchId, lines }, note) => {
   const cause = { reason: 'supplier_return', refId };
@@ -46,6 +47,7 @@ export const cancelReturn = (staff, id, { reason }) =>
     const cancelled = await findReturn(staff, id);
 
     await putBack(staff, stock, cancelled, reason);
+    await recordCredit(sent, []);
     await cancelDocument(staff, id, reason);
     await audit(staff, 'supplierReturn.cancelled', sent, {
       name: cancelled.supplierName,

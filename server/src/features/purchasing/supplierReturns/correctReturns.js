@@ -5,6 +5,7 @@ import Big from 'big.js';
 import { SupplierReturn, SupplierReturnLine } from '../../../db/models/index.js';
 import { amendCredit } from '../../balances/entries/postEntry.js';
 import { bookReturnedCost } from '../../stock/ledger/bookCost.js';
+import { recordCredit } from './recordCredit.js';
 
 /** Locks and gives the returns that sent goods of a delivery back. */
 export const lockReturnsOf = async ({ id: deliveryId }) => {
@@ -40,6 +41,7 @@ const correctReturn = async (staff, sent, { supplierId, pairs }, note) => {
     await line.update({ value, taxRate, net, tax });
   }
   await sent.update(figures);
+  await recordCredit(sent, lines);
   for (const credit of creditsByBranch(lines, sent.branchId)) {
     await amendCredit(staff, sent.id, { ...credit, note });
   }

@@ -14,6 +14,7 @@ import { moveStock } from '../../stock/ledger/ledger.js';
 import { lockProducts } from '../../stock/ledger/queries.js';
 import { findSupplier } from '../suppliers/readSuppliers.js';
 import { findReturn } from './findReturn.js';
+import { recordCredit } from './recordCredit.js';
 import { findBatchesAsBought } from './returnableBatches.js';
 
 /** Takes the lines out of stock, and gives each with its `value`, and the invoice that it came on. */
@@ -87,6 +88,7 @@ export const returnGoods = (staff, details) => {
       membershipId: staff.id,
     });
     await SupplierReturnLine.bulkCreate(lines.map(line => ({ ...line, supplierReturnId: id })));
+    await recordCredit(sent, lines);
     await postCreditNote(staff, sent, lines);
     await audit(staff, 'supplierReturn.made', sent, {
       name,

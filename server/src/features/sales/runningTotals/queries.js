@@ -5,15 +5,21 @@ const LINE_TYPES = {
   productId: 'uuid',
   qty: 'int',
   looseQty: 'int',
+  taxRate: 'numeric',
   total: 'numeric',
   tax: 'numeric',
   cost: 'numeric',
 };
 const PAYMENT_TYPES = { method: 'text', taken: 'numeric', refunded: 'numeric' };
 
-/** Adds to a branch's totals by day, by method and by product. It is one statement, since the till is locked meanwhile. */
+const ADD_RECEIPT = sql`
+  sale_count = t.sale_count + excluded.sale_count, discount = t.discount + excluded.discount,
+  refunded = t.refunded + excluded.refunded,
+  total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost`;
+
+/** Adds to a branch's totals by day, cashier, tax rate, method and product. It is one statement, since the till is locked meanwhile. */
 export const addToRunningTotals = (
-  { branchId, businessDate, tillDate },
+  { branchId, cashierId, businessDate, tillDate },
   { saleCount = 0, discount = 0, refunded = 0, lines, payments },
 ) =>
   run(
@@ -22,10 +28,15 @@ export const addToRunningTotals = (
     by_day AS (
       INSERT INTO daily_sales AS t (branch_id, date, sale_count, discount, refunded, total, tax, cost)
       SELECT ${branchId}, ${businessDate}, ${saleCount}, ${discount}, ${refunded}, sum(total), sum(tax), sum(cost) FROM lines
-      ON CONFLICT (branch_id, date) DO UPDATE SET
-        sale_count = t.sale_count + excluded.sale_count, discount = t.discount + excluded.discount,
-        refunded = t.refunded + excluded.refunded,
-        total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost
+      ON CONFLICT (branch_id, date) DO UPDATE SET ${ADD_RECEIPT}
+    ), by_cashier AS (
+      INSERT INTO daily_cashier_sales AS t (branch_id, date, cashier_id, sale_count, discount, refunded, total, tax, cost)
+      SELECT ${branchId}, ${businessDate}, ${cashierId}, ${saleCount}, ${discount}, ${refunded}, sum(total), sum(tax), sum(cost) FROM lines
+      ON CONFLICT (branch_id, date, cashier_id) DO UPDATE SET ${ADD_RECEIPT}
+    ), by_rate AS (
+      INSERT INTO daily_rate_sales AS t (branch_id, date, tax_rate, total, tax)
+      SELECT ${branchId}, ${businessDate}, tax_rate, sum(total), sum(tax) FROM lines GROUP BY tax_rate
+      ON CONFLICT (branch_id, date, tax_rate) DO UPDATE SET total = t.total + excluded.total, tax = t.tax + excluded.tax
     ), by_method AS (
       INSERT INTO daily_payments AS t (branch_id, date, till_date, method, taken, refunded)
       SELECT ${branchId}, ${businessDate}, ${tillDate}, method, sum(taken), sum(refunded)

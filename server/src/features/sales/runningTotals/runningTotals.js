@@ -16,8 +16,9 @@ export const addSaleToTotals = (sale, items, payments) =>
 export const addRefundToTotals = (refund, lines, payments) =>
   addToRunningTotals(refund, {
     refunded: refund.total,
-    lines: lines.map(({ productId, qty, looseQty, total, tax, cost }) => ({
+    lines: lines.map(({ productId, qty, looseQty, taxRate, total, tax, cost }) => ({
       productId,
+      taxRate,
       qty: -qty,
       looseQty: -looseQty,
       total: negative(total),

@@ -1,5 +1,6 @@
 import { costGapOf } from '@ambervial/domain/stock/planCost';
 import { StockBatch, StockMove } from '../../../db/models/index.js';
+import { addToMoveValues } from './queries.js';
 import { recordMoves } from './recordMoves.js';
 
 /** Two moves that bring a value into a batch for one reason, and take it out again for another. */
@@ -19,6 +20,8 @@ const passThrough = (staff, batch, value, { comesAs, leavesAs, ...cause }) => {
     { ...move, reason: leavesAs, value: value.neg().toFixed() },
   ];
 };
+
+const recordPassing = async moves => addToMoveValues(await StockMove.bulkCreate(moves));
 
 /**
  * Books the `{batch, held, gone}` parts of a corrected cost. The part for units that are gone comes in with the
@@ -41,13 +44,13 @@ export const bookCost = async (staff, parts, { refId, note, at }) => {
         at,
       }),
     );
-  await StockMove.bulkCreate(passing);
+  await recordPassing(passing);
 };
 
 /** A corrected cost of goods that went back is their supplier's affair, so its `value` is taken out of the 'recost'. */
 export const bookReturnedCost = async (staff, batch, value, cause) => {
   if (!value.eq(0)) {
-    await StockMove.bulkCreate(
+    await recordPassing(
       passThrough(staff, batch, value, {
         ...cause,
         comesAs: 'recost',

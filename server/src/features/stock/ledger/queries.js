@@ -1,4 +1,4 @@
-import { prepared, queryRows, sql, unseen, when } from '../../../db/query.js';
+import { prepared, queryRows, run, sql, unseen, when } from '../../../db/query.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 
 /** Locks the products' levels at a branch, in the order of their ids, and gives the products. */
@@ -51,6 +51,25 @@ const withAllParts = move => ({
   value: move.value?.toString(),
 });
 
+const ADD_MOVED_VALUES = sql`
+  INSERT INTO daily_move_values AS running (id, branch_id, date, reason, value)
+  SELECT coalesce((
+    SELECT id FROM daily_move_values WHERE (branch_id, date, reason) = (change.branch_id, change.date, change.reason)
+    LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED), gen_random_uuid()), change.*
+  FROM (
+    SELECT branch_id, (at AT TIME ZONE (SELECT time_zone FROM branches WHERE id = branch_id))::date AS date, reason, sum(value)
+    FROM moved GROUP BY 1, 2, 3
+  ) change
+  ON CONFLICT (id) DO UPDATE SET value = running.value + excluded.value`;
+
+const VALUE_TYPES = { branchId: 'uuid', at: 'timestamptz', reason: 'text', value: 'numeric' };
+
+/** Counts moves that changed no batch in the totals by reason. */
+export const addToMoveValues = moves =>
+  run(
+    sql`WITH moved AS (SELECT * FROM ${rowsAsTable('move', moves, VALUE_TYPES)}) ${ADD_MOVED_VALUES}`,
+  );
+
 /**
  * Applies moves to the batches and their running totals, and logs and gives one move for each batch.
  * What leaves takes its share of the value that is left, so the last unit takes all of it.
@@ -74,7 +93,8 @@ export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at 
       UPDATE stock_batches b SET qty = qty + delta, loose_qty = loose_qty + loose_delta, value = b.value + m.value,
         quarantined_qty = quarantined_qty + quarantine_delta, quarantined_loose_qty = quarantined_loose_qty + quarantine_loose_delta
       FROM moves m WHERE b.id = m.batch_id
-      RETURNING m.*, b.branch_id, b.product_id, b.pack_size, b.cost_corrected, coalesce(${at}::timestamptz, clock_timestamp()) AS at
+      RETURNING m.*, b.branch_id, b.product_id, b.pack_size, b.cost_corrected,
+        ${reason}::text AS reason, coalesce(${at}::timestamptz, clock_timestamp()) AS at
     ), levels AS (
       UPDATE stock_levels l SET open_qty = open_qty + qty, open_loose_qty = open_loose_qty + loose_qty
       FROM (
@@ -93,12 +113,13 @@ export const writeMoves = (membershipId, moves, { reason, kind, refId, note, at 
       ) change
       ON CONFLICT (id) DO UPDATE SET qty = running.qty + excluded.qty, loose_qty = running.loose_qty + excluded.loose_qty,
         value = running.value + excluded.value
+    ), values_by_reason AS (${ADD_MOVED_VALUES}
     ), logged AS (
       INSERT INTO stock_moves (batch_id, branch_id, product_id, delta, loose_delta, quarantine_delta, quarantine_loose_delta, value,
         pack_size, reason, kind, ref_id, note, membership_id, at)
       SELECT batch_id, branch_id, product_id, delta, loose_delta, quarantine_delta, quarantine_loose_delta, value,
         CASE WHEN loose_delta <> 0 OR quarantine_loose_delta <> 0 THEN pack_size END,
-        ${reason}, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at
+        reason, ${kind}, ${refId}::uuid, ${note}, ${membershipId}::uuid, at
       FROM moved
     )
     SELECT batch_id, branch_id, product_id, value, brings_value AND cost_corrected AS may_have_old_cost,
