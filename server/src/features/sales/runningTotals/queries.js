@@ -20,15 +20,15 @@ const ADD_RECEIPT = sql`
 /** Adds to a branch's totals by day, cashier, tax rate, method and product. It is one statement, since the till is locked meanwhile. */
 export const addToRunningTotals = (
   { branchId, cashierId, businessDate, tillDate },
-  { saleCount = 0, discount = 0, refunded = 0, lines, payments },
+  { saleCount = 0, discount = 0, refunded = 0, rounding = 0, lines, payments },
 ) =>
   run(
     prepared(sql`
     WITH lines AS (SELECT * FROM ${rowsAsTable('line', lines, LINE_TYPES)}),
     by_day AS (
-      INSERT INTO daily_sales AS t (branch_id, date, sale_count, discount, refunded, total, tax, cost)
-      SELECT ${branchId}, ${businessDate}, ${saleCount}, ${discount}, ${refunded}, sum(total), sum(tax), sum(cost) FROM lines
-      ON CONFLICT (branch_id, date) DO UPDATE SET ${ADD_RECEIPT}
+      INSERT INTO daily_sales AS t (branch_id, date, sale_count, discount, refunded, rounding, total, tax, cost)
+      SELECT ${branchId}, ${businessDate}, ${saleCount}, ${discount}, ${refunded}, ${rounding}, sum(total), sum(tax), sum(cost) FROM lines
+      ON CONFLICT (branch_id, date) DO UPDATE SET ${ADD_RECEIPT}, rounding = t.rounding + excluded.rounding
     ), by_cashier AS (
       INSERT INTO daily_cashier_sales AS t (branch_id, date, cashier_id, sale_count, discount, refunded, total, tax, cost)
       SELECT ${branchId}, ${businessDate}, ${cashierId}, ${saleCount}, ${discount}, ${refunded}, sum(total), sum(tax), sum(cost) FROM lines

@@ -9,6 +9,7 @@ export const addSaleToTotals = (sale, items, payments) =>
   addToRunningTotals(sale, {
     saleCount: 1,
     discount: sale.discount,
+    rounding: sale.rounding,
     lines: items,
     payments: payments.map(({ method, amount }) => ({ method, taken: amount, refunded: 0 })),
   });
@@ -16,6 +17,7 @@ export const addSaleToTotals = (sale, items, payments) =>
 export const addRefundToTotals = (refund, lines, payments) =>
   addToRunningTotals(refund, {
     refunded: refund.total,
+    rounding: negative(refund.rounding),
     lines: lines.map(({ productId, qty, looseQty, taxRate, total, tax, cost }) => ({
       productId,
       taxRate,
