@@ -57,6 +57,9 @@ export const saleSchema = z
     discount: optional(amount),
     discountPercent: optional(percent),
     expectedTotal: optional(amount),
+    expectedPricing: optional(
+      z.object({ pricesIncludeTax: z.boolean(), cashRounding: amount.nullable() }),
+    ),
     payments: paymentsSchema,
     position: optional(z.object({ lat: latitude, lng: longitude, mocked: optional(z.boolean()) })),
     prescriptionRef: optional(prescriptionRef),

@@ -11,5 +11,5 @@ export const sumDailySales = ({ branchIds, from, to }) =>
   queryRow(sql`
     SELECT coalesce(sum(sale_count), 0)::int AS sale_count, coalesce(sum(discount), 0) AS discount,
       coalesce(sum(refunded), 0) AS refunded, coalesce(sum(total), 0) AS total,
-      coalesce(sum(tax), 0) AS tax, coalesce(sum(cost), 0) AS cost
+      coalesce(sum(rounding), 0) AS rounding, coalesce(sum(tax), 0) AS tax, coalesce(sum(cost), 0) AS cost
     FROM daily_sales WHERE branch_id = ANY(${branchIds}) AND date BETWEEN ${from} AND ${to}`);

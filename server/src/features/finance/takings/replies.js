@@ -17,6 +17,7 @@ export const salesTotals = z.object({
   discount: decimal,
   refunded: decimal,
   total: decimal,
+  rounding: decimal,
   tax: decimal,
   revenue: decimal,
   cost: decimal,

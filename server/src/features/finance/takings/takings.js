@@ -7,11 +7,15 @@ import { sumDailySales, sumPeriodFlows } from './queries.js';
 
 /** A period's sales from the running totals, with its cost corrections. Finance, Reports and Analytics all read this. */
 export const sumSales = async ({ currency, ...period }) => {
-  const [{ saleCount, discount, refunded, ...takings }, corrections] = await Promise.all([sumDailySales(period), sumCostCorrections(period)]);
+  const [{ saleCount, discount, refunded, rounding, ...takings }, corrections] = await Promise.all([
+    sumDailySales(period),
+    sumCostCorrections(period),
+  ]);
   return {
     saleCount,
     discount: toMoney(discount, currency),
     refunded: toMoney(refunded, currency),
+    rounding: toMoney(rounding, currency),
     ...splitTakings({ ...takings, cost: sumOf([takings.cost, corrections.cost]) }, currency),
   };
 };

@@ -11,21 +11,21 @@ export const pageOfSalesAndRefunds = ({ branches, branchIds, from, to }, toItem,
 
   const salesAt = branchId => sql`
     SELECT 'sale' AS kind, id, branch_id, at, business_date AS date, id AS sale_id, receipt_no,
-      discount, total, tax, cost,
+      discount, total, rounding, tax, cost,
       ARRAY(SELECT method FROM payments WHERE sale_id = sales.id ORDER BY position) AS methods, NULL::text AS product_name
     FROM sales
     WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
 
   const refundsAt = branchId => sql`
     SELECT 'refund' AS kind, id, branch_id, at, business_date AS date, sale_id, (SELECT receipt_no FROM sales WHERE id = sale_id),
-      0 * total AS discount, -total AS total, -tax AS tax, -cost AS cost,
+      0 * total AS discount, -total AS total, -rounding AS rounding, -tax AS tax, -cost AS cost,
       ARRAY(SELECT method FROM refund_payments WHERE refund_id = refunds.id ORDER BY position) AS methods, NULL::text AS product_name
     FROM refunds
     WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
 
   const correctionsAt = branch => sql`
     SELECT 'cost_correction' AS kind, md5(id::text)::uuid AS id, branch_id, at, date, NULL::uuid AS sale_id, NULL::int AS receipt_no,
-      0 AS discount, 0 AS total, 0 AS tax, cost, '{}'::text[] AS methods,
+      0 AS discount, 0 AS total, 0 AS rounding, 0 AS tax, cost, '{}'::text[] AS methods,
       (SELECT name FROM products WHERE id = product_id) AS product_name
     FROM (${selectCostCorrections(branch, { from, to })}) correction`;
 

@@ -1,9 +1,10 @@
 import { Payment, Refund, Sale } from '../../../db/models/index.js';
 
-const toRefund = ({ at, reason, total, payments }) => ({
+const toRefund = ({ at, reason, total, rounding, payments }) => ({
   at,
   reason,
   total,
+  ...(Number(rounding) !== 0 && { rounding }),
   payments: payments.map(({ method, amount }) => ({ method, amount })),
 });
 
@@ -17,6 +18,7 @@ const toPurchase = ({ branch, items, payments, refunds, ...sale }) => ({
   discount: sale.discount,
   tax: sale.tax,
   total: sale.total,
+  ...(Number(sale.rounding) !== 0 && { rounding: sale.rounding }),
   items: items.map(({ name, qty, looseQty, total }) => ({ name, qty, looseQty, total })),
   payments: payments.map(({ method, amount, paymentRef }) => ({ method, amount, paymentRef })),
   refunds: refunds.length > 0 ? refunds.map(toRefund) : null,

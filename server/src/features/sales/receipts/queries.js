@@ -11,7 +11,7 @@ export const clockAt = (branch, instant) => sql`(${instant} AT TIME ZONE coalesc
 
 // The business date decides, as it does in the totals. The wider span of instants lets the index find those days.
 const salesAtBranch = ({ branch, from, to, receiptNo, method, batchIds, serviceId }) => sql`
-  SELECT id, branch_id, receipt_no, cashier_id, customer_id, order_id, subtotal, discount, tax, total, change,
+  SELECT id, branch_id, receipt_no, cashier_id, customer_id, order_id, subtotal, discount, tax, total, rounding, change,
     method, payment_ref, verified_location, prescription_ref, business_date, at, refunded, all_returned,
     to_char(${clockAt(branch, sql`s.at`)}, 'HH24:MI') AS time,
     to_json(ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position)) AS item_names,

@@ -17,7 +17,7 @@ const time = z.string().meta({ description: 'What the branch’s clock showed, a
 
 export const refundReply = z
   .object({
-    ...fieldsOf(Refund, 'id saleId method reason tax total at businessDate'),
+    ...fieldsOf(Refund, 'id saleId method reason tax total rounding at businessDate'),
     time,
     payments: z.array(z.object(fieldsOf(RefundPayment, 'method amount paymentIndex'))),
     lines: z.array(z.object(fieldsOf(RefundLine, 'productId qty looseQty tax total'))),
@@ -27,7 +27,7 @@ export const refundReply = z
 const saleFields = {
   ...fieldsOf(
     Sale,
-    `id branchId receiptNo cashierId customerId orderId subtotal discount tax total change
+    `id branchId receiptNo cashierId customerId orderId subtotal discount tax total rounding change
     method paymentRef verifiedLocation prescriptionRef businessDate at`,
   ),
   time,
@@ -37,7 +37,7 @@ export const saleReply = z
   .object({
     ...saleFields,
     cashierName: z.string(),
-    ...fieldsOf(Sale, 'patientId'),
+    ...fieldsOf(Sale, 'patientId pricesIncludeTax cashRounding'),
     patientName: z.string().nullable().meta({ description: 'For counter staff only' }),
     items: z.array(
       z.object(

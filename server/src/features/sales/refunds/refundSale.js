@@ -2,9 +2,10 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
 import { sumOf, toMoney } from '@ambervial/domain/money';
 import { askedFor } from '@ambervial/domain/sales/askedFor';
+import { roundedTotalOf } from '@ambervial/domain/sales/cashRounding';
 import { costOf } from '@ambervial/domain/sales/costOf';
+import { payBack } from '@ambervial/domain/sales/payBack';
 import { priceRefund, returnableOf } from '@ambervial/domain/sales/priceRefund';
-import { shareRefund } from '@ambervial/domain/sales/shareRefund';
 import { dateIn } from '@ambervial/domain/time';
 import { createOnce } from '../../../db/createOnce.js';
 import { Refund, RefundLine, RefundPayment, Sale } from '../../../db/models/index.js';
@@ -61,7 +62,11 @@ export const refundSale = async (
     const sale = await findSale(staff, saleId);
     const { currency } = staff.tenant;
     const priced = priceRefund(sale, lines, currency);
-    const { payments, cashInstead } = shareRefund(sale, { ...priced, method, inCash }, currency);
+    const { payments, cashInstead, rounding } = payBack(
+      sale,
+      { ...priced, method, inCash },
+      currency,
+    );
     const refund = {
       id,
       saleId,
@@ -69,6 +74,7 @@ export const refundSale = async (
       at,
       ...priced,
       payments,
+      rounding,
       method: (payments[0] ?? sale).method,
     };
 
@@ -80,7 +86,8 @@ export const refundSale = async (
     await recordRefund(staff, branch, sale, refund, returns);
 
     const details = { receiptNo: sale.receiptNo, cashier: staff.name };
-    await audit(approver, 'sale.refunded', sale, { ...details, refundAmount: refund.total });
+    const refundAmount = toMoney(roundedTotalOf(refund), currency);
+    await audit(approver, 'sale.refunded', sale, { ...details, refundAmount });
     if (Number(cashInstead) > 0) {
       await audit(approver, 'sale.refundedInCash', sale, { ...details, cashAmount: cashInstead });
     }

@@ -1,6 +1,6 @@
+import { settleBill } from '@ambervial/domain/sales/cashRounding';
 import { costOf } from '@ambervial/domain/sales/costOf';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
-import { settle } from '@ambervial/domain/sales/settle';
 import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { dateIn } from '@ambervial/domain/time';
 import { Payment, Sale, SaleAllocation, SaleLine } from '../../../db/models/index.js';
@@ -26,7 +26,7 @@ export const recordSale = async (staff, branch, details) => {
   const { id, allocations } = details;
   const { currency } = staff.tenant;
   const { lines, ...totals } = details.priced ?? priceSale(details, currency);
-  const { payments, change } = settle(totals.total, details.payments, currency);
+  const { payments, change, rounding } = settleBill(totals, details.payments, currency);
   const at = new Date(details.at ?? Date.now());
   const businessDate = dateIn(at, branch.timeZone);
   const items = lines.map(line => ({
@@ -48,6 +48,7 @@ export const recordSale = async (staff, branch, details) => {
     ...totals,
     cost: costOf(allocations),
     change,
+    rounding,
     method: payments[0].method,
     paymentRef: payments[0].paymentRef,
     verifiedLocation: details.verifiedLocation,

@@ -1,3 +1,4 @@
+import { describeRounding } from '@ambervial/domain/sales/describeTotals';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useTakingsQuery } from '../../../../api/finance';
@@ -51,6 +52,9 @@ const Takings = ({ branchId }) => {
                   label={t('reports.column.total')}
                   value={format.money(totals.total)}
                 />
+                {describeRounding(totals.rounding, { t, format }).map(row => (
+                  <DetailRow key={row.label} {...row} />
+                ))}
                 <Divider />
                 <DetailRow label={t('reports.tab.sales')} value={format.number(totals.saleCount)} />
                 <DetailRow label={t('finance.discounts')} value={format.money(totals.discount)} />

@@ -1,6 +1,8 @@
 import { mayApprove } from '@ambervial/domain/sales/approvals';
+import { roundedTotalOf } from '@ambervial/domain/sales/cashRounding';
+import { leftToPayBack, payBack } from '@ambervial/domain/sales/payBack';
 import { priceRefund, returnableOf } from '@ambervial/domain/sales/priceRefund';
-import { isCardOrWallet, refundableOf, shareRefund } from '@ambervial/domain/sales/shareRefund';
+import { isCardOrWallet } from '@ambervial/domain/sales/shareRefund';
 import { refundFormSchema } from '@ambervial/domain/schemas/till';
 import { useTranslation } from 'react-i18next';
 import { useRefundSaleMutation } from '../../../../api/sales';
@@ -19,7 +21,7 @@ const RefundDialog = ({ sale, onClose }) => {
   const { tenant, membership } = useWorkspace();
   const [refundSale] = useRefundSaleMutation();
   const returnable = returnableOf(sale);
-  const refundable = refundableOf(sale, tenant.currency);
+  const refundable = leftToPayBack(sale, tenant.currency);
   const offersCash = refundable.some(
     payment => isCardOrWallet(payment) && Number(payment.left) > 0,
   );
@@ -44,14 +46,20 @@ const RefundDialog = ({ sale, onClose }) => {
     },
   });
   const { total } = priceRefund(sale, form.watch('lines'), tenant.currency);
-  const { payments } = shareRefund(sale, { total, inCash: form.watch('inCash') }, tenant.currency);
+  const { payments, rounding } = payBack(
+    sale,
+    { total, inCash: form.watch('inCash') },
+    tenant.currency,
+  );
 
   return (
     <FormDialog
       wide
       form={form}
       title={t('refunds.title', { receiptNo: sale.receiptNo })}
-      submitLabel={t('refunds.submit', { total: format.money(total) })}
+      submitLabel={t('refunds.submit', {
+        total: format.money(roundedTotalOf({ total, rounding })),
+      })}
       onClose={onClose}
     >
       <Panes gap={8}>
@@ -65,7 +73,7 @@ const RefundDialog = ({ sale, onClose }) => {
           />
         </Column>
         <Column gap={5}>
-          <RefundShares refundable={refundable} payments={payments} />
+          <RefundShares refundable={refundable} payments={payments} rounding={rounding} />
           {offersCash && (
             <Field
               as={Toggle}

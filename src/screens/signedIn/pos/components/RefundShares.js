@@ -1,15 +1,17 @@
+import { describeRounding } from '@ambervial/domain/sales/describeTotals';
 import { isInsurer } from '@ambervial/domain/sales/shareRefund';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Section } from '../../../../components';
+import { Section, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { space } from '../../../../styles/theme';
 import ReceiptRow from './ReceiptRow';
 
 /** What each of a sale's `refundable` payments has left, beside what the refund's `payments` give it. */
-const RefundShares = ({ refundable, payments }) => {
+const RefundShares = ({ refundable, payments, rounding }) => {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const format = useFormat();
+  const { money } = format;
   const amountFor = index => payments.find(payment => payment.paymentIndex === index)?.amount;
   const cashInstead = amountFor(null);
 
@@ -32,6 +34,9 @@ const RefundShares = ({ refundable, payments }) => {
       {cashInstead && (
         <ReceiptRow strong label={t('terms.method.cash')} value={money(cashInstead)} />
       )}
+      {describeRounding(rounding, { t, format }).map(({ label, value }) => (
+        <Text key={label} variant="secondary">{`${label} ${value}`}</Text>
+      ))}
     </Section>
   );
 };

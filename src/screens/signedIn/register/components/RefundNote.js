@@ -1,7 +1,7 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { neverSupplied } from '@ambervial/domain/register/corrections';
+import { payBack } from '@ambervial/domain/sales/payBack';
 import { priceRefund } from '@ambervial/domain/sales/priceRefund';
-import { shareRefund } from '@ambervial/domain/sales/shareRefund';
 import { useTranslation } from 'react-i18next';
 import { useSaleQuery } from '../../../../api/sales';
 import { Banner } from '../../../../components';
@@ -11,7 +11,7 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 const paymentsBack = (sale, productId, units, currency) => {
   try {
     const priced = priceRefund(sale, [neverSupplied(sale, productId, units)], currency);
-    return shareRefund(sale, priced, currency).payments;
+    return payBack(sale, priced, currency).payments;
   } catch (error) {
     // The form shows the refusal when it is sent.
     if (error instanceof Refusal) {
