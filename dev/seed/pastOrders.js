@@ -44,8 +44,8 @@ export const backdate = (id, sentAt) => {
     WITH events AS (UPDATE order_events SET at = ${atVersion} WHERE order_id = ${id}),
       moves AS (UPDATE stock_moves SET at = ${afterSteps(sql`2 + (delta > 0)::int`)} WHERE ref_id = ${id}),
       audits AS (UPDATE audit_logs SET at = ${afterSteps(1)} + (at - now()) WHERE entity_id = ${id}),
-      shared AS (UPDATE snapshots SET shared_at = ${sentAt} WHERE order_id = ${id}),
-      looks AS (UPDATE snapshot_views SET at = ${afterSteps(0.9)} WHERE order_id = ${id})
+      shared AS (UPDATE consents SET shared_at = ${sentAt} WHERE order_id = ${id}),
+      seen AS (UPDATE looks SET at = ${afterSteps(0.9)} WHERE order_id = ${id})
     UPDATE orders SET created_at = ${sentAt}, submitted_at = ${sentAt}, status_at = ${atVersion}
     WHERE id = ${id} AND status <> 'draft'`);
 };

@@ -7,6 +7,7 @@ const ACCESS = {
   pos: { write: ['pharmacist', 'cashier', 'admin'] },
   orders: { write: ['pharmacist', 'cashier', 'admin'] },
   patients: { write: ['pharmacist'], read: ['admin'] },
+  followUp: { write: ['pharmacist'] },
   patientLookup: { write: ['pharmacist', 'cashier', 'admin'] },
   credit: { write: ['pharmacist', 'finance', 'admin'], read: ['cashier'] },
   register: { write: ['pharmacist'], read: ['admin'] },

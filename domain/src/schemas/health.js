@@ -115,5 +115,11 @@ export const newEnrollmentSchema = z.discriminatedUnion(
 );
 
 export const enrollmentChangesSchema = z
-  .object({ targets: z.looseObject({}), status: z.literal('left') })
+  .object({
+    targets: z.looseObject({}),
+    status: z.literal('left'),
+    sharedWithPharmacy: z.boolean(),
+    medicinesShared: z.boolean(),
+    homeBranchId: id,
+  })
   .partial();

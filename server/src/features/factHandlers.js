@@ -1,5 +1,13 @@
 import { afterCommit } from '../db/connection.js';
-import { AlertOverride, Order, Prescription, RecallCall, Sale } from '../db/models/index.js';
+import {
+  AlertOverride,
+  Consent,
+  CounterReading,
+  Order,
+  Prescription,
+  RecallCall,
+  Sale,
+} from '../db/models/index.js';
 import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
 import { recordTopUps } from './care/homeTopUps/recordTopUps.js';
@@ -18,7 +26,12 @@ import { recountDays } from './health/readings/dayTotals.js';
 import { closePatientOrders } from './orders/cancelling/closePatientOrders.js';
 import { cancelWithdrawn } from './orders/dispensing/cancelWithdrawn.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
-import { recordViewByChecks } from './orders/sharedHealthDetails/recordView.js';
+import { endConsents } from './patients/consents/consents.js';
+import {
+  endSharingElsewhere,
+  endSharingOfRecord,
+  shareProgram,
+} from './patients/consents/shareProgram.js';
 import { mergeImported } from './patients/imports/pastImports.js';
 import { forgetPatient } from './patients/records/erasePatient.js';
 import { followMerge } from './patients/records/mergePatients.js';
@@ -35,6 +48,7 @@ handleFacts({
     ({ person }) => recountDays(person.id),
     ({ person, timeZone }) => moveMedicines(person, timeZone),
   ],
+  homePharmacyChosen: [endSharingElsewhere],
   branchOpening: [({ tenantId }) => lockCatalogue(tenantId)],
   stockKeepingChanged: [({ staff, changes }) => followStockKeeping(staff, changes)],
   controlChanged: [({ staff, changes }) => followControl(staff, changes)],
@@ -53,19 +67,23 @@ handleFacts({
     followMerge(Prescription),
     followMerge(AlertOverride),
     followMerge(RecallCall),
+    followMerge(Consent),
+    followMerge(CounterReading),
     mergeImported,
   ],
   itemsWithdrawn: [cancelWithdrawn],
   patientErased: [
     ({ patient }) => closePatientOrders(patient),
     ({ patient }) => clearSaleTexts({ patientId: patient.id }),
+    endSharingOfRecord,
     // These two go last, since the others find their rows through them.
     forgetPatient(Order),
     forgetPatient(Sale),
   ],
   patientLinked: [showDispensings, showRecalls],
-  patientUnlinked: [cancelOrdersOfWrongLink, hideDispensings, hideRecalls],
-  sharedDetailsRead: [recordViewByChecks],
+  patientUnlinked: [cancelOrdersOfWrongLink, hideDispensings, hideRecalls, endSharingOfRecord],
+  sharingChosen: [shareProgram],
+  programLeft: [({ enrollment }) => endConsents({ enrollmentId: enrollment.id })],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],
   owingClosed: [({ patient, productId }) => withdrawOwingNotices(patient, [productId])],
   orderCompleted: [

@@ -55,8 +55,11 @@ export { MeasurementImport } from './health/MeasurementImport.js';
 export { Medicine } from './health/Medicine.js';
 
 export { AlertOverride } from './patients/AlertOverride.js';
+export { Consent } from './patients/Consent.js';
+export { CounterReading } from './patients/CounterReading.js';
 export { ImportedPatient } from './patients/ImportedPatient.js';
 export { LinkCode } from './patients/LinkCode.js';
+export { Look } from './patients/Look.js';
 export { MergedPatient } from './patients/MergedPatient.js';
 export { Patient } from './patients/Patient.js';
 export { PatientImport } from './patients/PatientImport.js';
@@ -91,12 +94,10 @@ export { SupplierReturn } from './purchasing/SupplierReturn.js';
 export { SupplierReturnLine } from './purchasing/SupplierReturnLine.js';
 
 export { DispatchedLot } from './orders/DispatchedLot.js';
-export { HealthDetailsView } from './orders/HealthDetailsView.js';
 export { Order } from './orders/Order.js';
 export { OrderEvent } from './orders/OrderEvent.js';
 export { OrderLine } from './orders/OrderLine.js';
 export { PrescriptionPhoto } from './orders/PrescriptionPhoto.js';
-export { SharedHealthDetails } from './orders/SharedHealthDetails.js';
 
 export { DayClose } from './finance/DayClose.js';
 export { Expense } from './finance/Expense.js';

@@ -20,6 +20,8 @@ export const Measurement = defineModel('Measurement', {
   note: optional(DataTypes.TEXT),
   importId: optional(DataTypes.UUID),
   untimed: required(DataTypes.BOOLEAN, false),
+  // Who took it, when its source is `pharmacy`.
+  pharmacyName: optional(DataTypes.TEXT),
 });
 
 Measurement.associate = ({ MeasurementImport, Profile }) => {

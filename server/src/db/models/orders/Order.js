@@ -49,8 +49,8 @@ Order.associate = models => {
   Order.hasMany(models.OrderEvent, { as: 'timeline', foreignKey });
   Order.hasMany(models.PrescriptionPhoto, { as: 'prescriptions', foreignKey });
   Order.hasMany(models.HeldLot, { as: 'heldLots', foreignKey });
-  Order.hasMany(models.HealthDetailsView, { as: 'healthDetailsViews', foreignKey });
-  Order.hasOne(models.SharedHealthDetails, { as: 'healthDetails', foreignKey });
+  Order.hasMany(models.Look, { as: 'healthDetailsViews', foreignKey });
+  Order.hasOne(models.Consent, { as: 'healthDetails', foreignKey });
   Order.hasOne(models.Thread, { as: 'thread', foreignKey });
   Order.hasOne(models.Sale, { as: 'sale', foreignKey });
 };

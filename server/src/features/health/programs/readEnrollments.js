@@ -1,13 +1,32 @@
 import { found } from '@ambervial/domain/errors';
 import { PROGRAM_NAMES, PROGRAMS } from '@ambervial/domain/programs/programs';
+import { SHARING_FLAGS } from '@ambervial/domain/programs/sharing';
 import { findPage } from '../../../db/findPage.js';
-import { Branch, Enrollment } from '../../../db/models/index.js';
+import { Branch, Consent, Enrollment } from '../../../db/models/index.js';
 
 export const findEnrollment = async (person, id) =>
   found(await Enrollment.ofPerson(person).findByPk(id));
 
-export const listEnrollments = (person, page) =>
-  findPage(Enrollment.ofPerson(person), { order: ['startedAt', 'id'], descending: true }, page);
+const withSharing = async enrollments => {
+  const where = { enrollmentId: enrollments.map(({ id }) => id) };
+  const consents = await Consent.findAll({ attributes: ['enrollmentId', 'subject'], where });
+  return enrollments.map(enrollment => {
+    const flags = Object.entries(SHARING_FLAGS).map(([subject, flag]) => [
+      flag,
+      consents.some(one => one.enrollmentId === enrollment.id && one.subject === subject),
+    ]);
+    return { ...enrollment.get(), ...Object.fromEntries(flags) };
+  });
+};
+
+export const readEnrollment = async (person, id) =>
+  (await withSharing([await findEnrollment(person, id)]))[0];
+
+export const listEnrollments = async (person, page) => {
+  const newestFirst = { order: ['startedAt', 'id'], descending: true };
+  const { items, nextCursor } = await findPage(Enrollment.ofPerson(person), newestFirst, page);
+  return { items: await withSharing(items), nextCursor };
+};
 
 /** For each program: whether the person's pharmacy offers it, their active or else latest enrolment, and the targets that apply. */
 export const readPrograms = async person => {

@@ -7,6 +7,8 @@ export const enrollmentReply = z
   .object({
     ...fieldsOf(Enrollment, 'id profileId program status startedAt'),
     targets: z.object({ systolic: z.int(), diastolic: z.int(), weeklyMinutes: z.int() }).partial(),
+    sharedWithPharmacy: z.boolean(),
+    medicinesShared: z.boolean(),
   })
   .meta({ id: 'Enrollment' });
 

@@ -2,7 +2,7 @@ import { pageQuery } from '@ambervial/domain/schemas/fields';
 import { enrollmentChangesSchema, newEnrollmentSchema } from '@ambervial/domain/schemas/health';
 import { signedIn } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
-import { findEnrollment, listEnrollments } from './readEnrollments.js';
+import { listEnrollments, readEnrollment } from './readEnrollments.js';
 import { enrollmentReply } from './replies.js';
 import { joinProgram, updateEnrollment } from './saveEnrollment.js';
 
@@ -20,7 +20,7 @@ export default [
     summary: 'One enrolment',
     access: signedIn,
     reply: enrollmentReply,
-    handle: ({ person, params }) => findEnrollment(person, params.id),
+    handle: ({ person, params }) => readEnrollment(person, params.id),
   },
   {
     call: 'POST /enrollments',
@@ -33,7 +33,7 @@ export default [
   },
   {
     call: 'PATCH /enrollments/:id',
-    summary: 'Changes the targets, or leaves the program',
+    summary: 'Changes the targets or what is shared with the pharmacy, or leaves the program',
     access: signedIn,
     body: enrollmentChangesSchema,
     reply: enrollmentReply,

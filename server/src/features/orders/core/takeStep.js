@@ -1,8 +1,9 @@
 import { leavesUnseenBadNews } from '@ambervial/domain/orders/news';
 import { CLOSED_STATUSES, statusAfter } from '@ambervial/domain/orders/orderSteps';
 import { fn } from 'sequelize';
-import { Order, OrderEvent, SharedHealthDetails } from '../../../db/models/index.js';
+import { Order, OrderEvent } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
+import { endConsents } from '../../patients/consents/consents.js';
 import { releaseStock } from '../../stock/ledger/reservations.js';
 import { startBag } from './bag.js';
 import { mailCustomerLater } from './mailCustomer.js';
@@ -54,7 +55,7 @@ export const takeStep = async (order, step, { outcome, staff, reason } = {}) => 
   }
   if (CLOSED_STATUSES.includes(status)) {
     await releaseStock(order.id);
-    await SharedHealthDetails.destroy({ where: { orderId: order.id } });
+    await endConsents({ orderId: order.id });
   }
   await recordStep(order, step, moved, { staff, reason });
 };

@@ -4,15 +4,10 @@ import { awaitsReview } from '@ambervial/domain/orders/offer';
 import { checkRecipient, isForSomeoneElse } from '@ambervial/domain/orders/recipient';
 import { isSamePricing } from '@ambervial/domain/sales/pricingOf';
 import { inTransaction } from '../../../db/connection.js';
-import {
-  Order,
-  PrescriptionPhoto,
-  Profile,
-  SharedHealthDetails,
-  Tenant,
-} from '../../../db/models/index.js';
+import { Order, PrescriptionPhoto, Profile, Tenant } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
 import { refreshAccounts } from '../../identity/profiles/refreshAccounts.js';
+import { endConsents } from '../../patients/consents/consents.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { withOrder } from '../core/lockOrder.js';
 import { priceLines } from '../core/priceLines.js';
@@ -56,7 +51,7 @@ const send = (person, { id, recipient }, patient) =>
 
     await saveLines(order, lines);
     if (isForSomeoneElse(order)) {
-      await SharedHealthDetails.destroy({ where: { orderId: id } });
+      await endConsents({ orderId: id });
     }
     await adoptPharmacyIfNone(order);
     const placing = {

@@ -1,16 +1,14 @@
 import { found } from '@ambervial/domain/errors';
-import { Order, SharedHealthDetails } from '../../../db/models/index.js';
-import { recordView } from './recordView.js';
+import { Consent } from '../../../db/models/index.js';
+import { recordLooks } from '../../patients/consents/looks.js';
+import { sharedWith } from '../../patients/consents/sharedWith.js';
 
 /** A pharmacist's look is recorded for the patient before anything is given out. */
 export const readHealthDetails = async ({ person, staff }, orderId) => {
-  const copy = found(
-    await SharedHealthDetails.findByPk(orderId, {
-      include: { model: Order.visibleTo({ person, staff }), as: 'order', required: true },
-    }),
-  );
-  if (staff) {
-    await recordView(staff, copy);
+  if (!staff) {
+    return found(await Consent.ofPerson(person).findOne({ where: { orderId } }));
   }
+  const [copy] = await sharedWith(staff, { orderId });
+  await recordLooks(staff, [found(copy).id], 'order');
   return copy;
 };

@@ -54,6 +54,6 @@ export const checkPatient = async (staff, { patient, order, branchId, lines }) =
     ...result,
     alerts: result.alerts.map(alert => withReasons(alert, lastOverrides, order)),
     allergiesAsked: Boolean(patient?.allergies) || shared.allergies.length > 0,
-    sharedCopy: shared.copy,
+    consentIds: shared.consentIds,
   };
 };

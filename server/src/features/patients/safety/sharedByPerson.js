@@ -1,34 +1,29 @@
-import { Order, SharedHealthDetails } from '../../../db/models/index.js';
-
-const findLatestCopy = (staff, where) =>
-  SharedHealthDetails.findOne({
-    where,
-    include: {
-      model: Order.visibleTo({ staff }),
-      as: 'order',
-      attributes: ['status'],
-      required: true,
-    },
-    order: [['sharedAt', 'DESC']],
-    raw: true,
-    nest: true,
-  });
+import { currentMedicines } from '../../health/medicines/readMedicines.js';
+import { readLatest } from '../../health/readings/readMeasurements.js';
+import { sharedWith } from '../consents/sharedWith.js';
 
 /**
- * All that a patient shares from their own app with this pharmacist: `{allergies, medicines, egfr}`, and the `copy`
- * that it was read from. An account's details count for its own record alone, never for someone it orders for.
+ * All that a patient shares from their own app with this pharmacist: `{allergies, medicines, egfr}`, and the
+ * `consentIds` that it was read under. What a program shares is up to date, so it comes before an order's copy.
+ * An account's details count for its own record alone, never for someone it orders for.
  */
 export const sharedByPerson = async (staff, { patient, order }, today) => {
   const where = patient
     ? patient.profileId && { profileId: patient.profileId }
     : { orderId: order.id };
-  const copy = where && (await findLatestCopy(staff, where));
-  const { allergies, medicines = [], results } = copy?.content ?? {};
+  const consents = where ? await sharedWith(staff, where) : [];
+  const copy = consents.find(({ subject }) => subject === 'order_details');
+  const list = consents.find(({ subject }) => subject === 'medicines');
+  const kidney = consents.find(({ types }) => types.includes('egfr'));
+
+  const { allergies, ...copied } = copy?.content ?? { medicines: [], results: {} };
+  const medicines = list ? await currentMedicines(list.profileId) : copied.medicines;
+  const { egfr } = kidney ? await readLatest(kidney.profileId, ['egfr']) : copied.results;
 
   return {
-    copy,
+    consentIds: [copy, list, kidney].filter(Boolean).map(({ id }) => id),
     allergies: allergies ? [allergies] : [],
     medicines: medicines.filter(({ endDate }) => !endDate || endDate >= today),
-    egfr: results?.egfr && { value: results.egfr.value1, takenAt: results.egfr.takenAt },
+    egfr: egfr && { value: egfr.value1, takenAt: new Date(egfr.takenAt).toISOString() },
   };
 };

@@ -1,6 +1,6 @@
 import { found } from '@ambervial/domain/errors';
 import { Order } from '../../../db/models/index.js';
-import { announce } from '../../../facts.js';
+import { recordLooks } from '../consents/looks.js';
 import { openPatient } from '../records/openPatient.js';
 import { checkPatient } from './checkPatient.js';
 import { withRestOfOrder } from './withRestOfOrder.js';
@@ -11,14 +11,12 @@ export const showChecks = async (staff, { productIds = [], lines = [], orderId, 
   const patientId = request.patientId ?? order.patientId;
   const asked = [...lines, ...productIds.map(productId => ({ productId, mayBeOwed: true }))];
 
-  const { sharedCopy, ...checks } = await checkPatient(staff, {
+  const { consentIds, ...checks } = await checkPatient(staff, {
     patient: patientId && (await openPatient(staff, patientId)),
     order,
     branchId: order?.branchId ?? request.branchId,
     lines: order ? await withRestOfOrder(asked, order.id) : asked,
   });
-  if (sharedCopy) {
-    await announce('sharedDetailsRead', { staff, copy: sharedCopy });
-  }
+  await recordLooks(staff, consentIds, 'checks');
   return checks;
 };

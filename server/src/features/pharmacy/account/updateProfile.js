@@ -22,6 +22,9 @@ export const updateProfile = async (person, changes) => {
     if (changes.timeZone && changes.timeZone !== person.timeZone) {
       await announce('timeZoneChanged', { person, timeZone: changes.timeZone });
     }
+    if (changes.homeBranchId !== undefined) {
+      await announce('homePharmacyChosen', { person, branchId: changes.homeBranchId });
+    }
     await refreshAccounts([person.id]);
   });
   return readMe(person);

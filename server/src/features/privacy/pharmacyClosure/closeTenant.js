@@ -5,6 +5,7 @@ import { Invite, Membership, Order, Profile } from '../../../db/models/index.js'
 import { audit } from '../../identity/audit/audit.js';
 import { confirmPassword } from '../../identity/credentials/credentials.js';
 import { cancelOpenOrders } from '../../orders/cancelling/cancelOpenOrders.js';
+import { endConsents } from '../../patients/consents/consents.js';
 import { lockWholePharmacy } from '../../pharmacy/settings/lockTenant.js';
 import { publishPharmacyChange } from '../../pharmacy/settings/publishPharmacyChange.js';
 
@@ -27,5 +28,6 @@ export const closeTenant = async (person, staff, { password }) => {
     await Membership.update({ active: false }, { where: { tenantId } });
     await Invite.destroy({ where: { tenantId } });
     await Profile.update({ homeBranchId: null }, { where: { homeBranchId: branchIds } });
+    await endConsents({ branchId: branchIds });
   });
 };
