@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HealthDetailsView } from '../../src/db/models/index.js';
+import { Look } from '../../src/db/models/index.js';
 import { assertNeedsReason, kindsOf, serving } from '../support/checks.js';
 import { addMedicine } from '../support/medicines.js';
 import { placeOrder, shareSnapshot } from '../support/orders.js';
@@ -41,7 +41,7 @@ test('a person’s allergies, medicines and eGFR count while they share them, an
   assert.deepEqual(checks.unchecked, [
     { kind: 'medicine', name: 'Herbal sleep drops', apartFrom: [] },
   ]);
-  assert.equal(await HealthDetailsView.count({ where: { orderId: order.id } }), 1);
+  assert.equal(await Look.count({ where: { orderId: order.id } }), 1);
   await assertNeedsReason(attempt(await file(products[1])));
 
   await person.delete(`/orders/${order.id}/snapshot`);
