@@ -109,7 +109,7 @@ test('the shared copy is deleted when the order closes', async () => {
 
   await assertRefused(pharmacist.attempt.get(path), 404);
   assert.deepEqual(
-    await queryRows(sql`SELECT order_id FROM snapshots WHERE order_id = ${order.id}`),
+    await queryRows(sql`SELECT order_id FROM consents WHERE order_id = ${order.id}`),
     [],
   );
 });
