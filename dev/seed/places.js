@@ -4,4 +4,5 @@ export const PLACES = {
   Hillside: { lat: 43.6668, lng: -70.2911 },
   Riverside: { lat: 43.6385, lng: -70.2495 },
   'Cedar Square': { lat: 43.6771, lng: -70.2712 },
+  'King Street': { lat: 45.2733, lng: -66.0633 },
 };

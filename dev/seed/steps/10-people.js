@@ -103,6 +103,23 @@ export default async () => {
   const cedarOwner = await addLogin('otherAdmin', { fullName: 'Karim Nassar' });
   staff.otherAdmin = await employ(cedarOwner, 'admin', cedar);
 
+  const maple = await openPharmacy(
+    {
+      name: 'Maple Drugs',
+      country: 'CA',
+      currency: 'CAD',
+      pricesIncludeTax: false,
+      cashRounding: '0.05',
+      approvedAt: null,
+    },
+    { 'King Street': '61 King Street' },
+  );
+  maple.admin = await employ(
+    await addLogin('canadianAdmin', { fullName: 'Renée LeBlanc' }),
+    'admin',
+    maple,
+  );
+
   await addLogin('newcomer', { fullName: 'Noah Bennett' });
   const patient = await addLogin('patient', {
     fullName: 'Hélène Moreau',
@@ -125,5 +142,5 @@ export default async () => {
     });
     customers.push((await callerFor(profile)).person);
   }
-  return { harbour, cedar, staff, customers, patient: (await callerFor(patient)).person };
+  return { harbour, cedar, maple, staff, customers, patient: (await callerFor(patient)).person };
 };

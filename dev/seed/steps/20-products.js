@@ -60,7 +60,7 @@ const barcodeOf = index => {
 const shelfOf = ({ category }, index) =>
   `${'ABCDEFGHJKLMN'[CATEGORIES.indexOf(category)]}${(index % 4) + 1}`;
 
-const addProducts = ({ tenant }, rows) =>
+const addProducts = ({ tenant }, rows, taxRate = '5.5') =>
   Product.bulkCreate(
     rows.map((row, index) => ({
       ...row,
@@ -68,7 +68,7 @@ const addProducts = ({ tenant }, rows) =>
       genericName: row.genericName || row.name,
       strength: row.strength || null,
       rxRequired: row.rx === 'yes',
-      taxRate: row.rx === 'yes' ? '0' : '5.5',
+      taxRate: row.rx === 'yes' ? '0' : taxRate,
       sku: `P${1001 + index}`,
       barcode: barcodeOf(index),
       shelf: shelfOf(row, index),
@@ -103,13 +103,14 @@ const stockUp = async (staff, { branches }, products, suppliers = []) => {
   }
 };
 
-export default async ({ harbour, cedar, staff }) => {
+export default async ({ harbour, cedar, maple, staff }) => {
   const suppliers = await Supplier.bulkCreate(
     SUPPLIERS.map(supplier => ({ ...supplier, tenantId: harbour.tenant.id })),
   );
   const products = await addProducts(harbour, CATALOGUE);
   await stockUp(staff.admin, harbour, products, suppliers);
   await stockUp(staff.otherAdmin, cedar, await addProducts(cedar, CATALOGUE.slice(0, 70)));
+  await stockUp(maple.admin, maple, await addProducts(maple, CATALOGUE.slice(0, 12), '15'));
 
   return {
     suppliers,
