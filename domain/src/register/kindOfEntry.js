@@ -5,12 +5,12 @@ const KINDS = {
   receive: ['correction', 'received'],
   transfer: ['transfer_out', 'transfer_in'],
   supplier_return: ['sent_back', 'correction'],
-  expire: ['destroyed'],
+  expire: ['expired'],
   adjust: ['missing', 'found'],
 };
 
-const WRITE_OFFS = { damaged: 'destroyed', sent_back: 'sent_back' };
+const NAMED_ADJUSTMENTS = ['damaged', 'sent_back'];
 
 /** What the register calls a move of so many signed `units`, for the ledger's `reason` and `kind`. */
 export const kindOfEntry = ({ reason, kind }, units) =>
-  WRITE_OFFS[kind] ?? KINDS[reason]?.[units < 0 ? 0 : 1] ?? 'correction';
+  NAMED_ADJUSTMENTS.includes(kind) ? kind : (KINDS[reason]?.[units < 0 ? 0 : 1] ?? 'correction');

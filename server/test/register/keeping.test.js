@@ -82,16 +82,22 @@ test('an import makes products controlled and enters their stock, and the export
   );
 });
 
-test('no write-off gets round the witness', async () => {
-  const cabinet = await openCabinet();
-  const { inventory, pharmacist, cashier, product, batchId, destroy, entries } = cabinet;
+test('a write-off without a witness is an entry that says so', async () => {
+  const { inventory, pharmacist, product, batchId, lines } = await openCabinet();
   for (const kind of ['damaged', 'expired']) {
-    const adjustment = inventory.attempt.post(`/stock-batches/${batchId}/adjustments`, {
-      kind,
-      qty: 1,
-    });
-    await assertRefused(adjustment, 422, 'register.refusal.needsWitness');
+    await inventory.post(`/stock-batches/${batchId}/adjustments`, { kind, qty: 1 });
   }
+
+  assert.deepEqual((await lines()).slice(1), ['damaged -28 28', 'expired -28 0']);
+  assert.match(
+    String(await pharmacist.get(`/controlled-register?productId=${product.id}&format=csv`)),
+    /Damaged, not witnessed[^]*Expired, not witnessed/,
+  );
+});
+
+test('a destruction needs a real witness, and is no part of writing off all expired stock', async () => {
+  const cabinet = await openCabinet();
+  const { inventory, pharmacist, cashier, product, destroy, entries } = cabinet;
   await createBatch(cabinet, product, { qty: 1, expiresInDays: -1 });
   await createBatch(cabinet, await createProduct(cabinet), { qty: 5, expiresInDays: -1 });
   assert.equal((await inventory.post('/expired-batches/write-off')).qty, 5);

@@ -29,7 +29,7 @@ export const destroyUnits = async (
       ...(batch.expiry && batch.expiry < todayAt(branch) ? EXPIRED : DAMAGED),
       refId: id,
       note: reason,
-      entry: { id, ...witness },
+      entry: { id, kind: 'destroyed', ...witness },
     });
     await auditRegister(staff, 'destroyed', register);
     return find();

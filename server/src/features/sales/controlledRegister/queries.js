@@ -17,7 +17,7 @@ export const readRegisters = ({ id: branchId, tenantId }) =>
     LEFT JOIN LATERAL (
       SELECT coalesce(sum(abs(units)), 0) AS units FROM register_entries
       WHERE counted.difference <> 0 AND branch_id = ${branchId} AND product_id = p.id AND number > counted.number
-        AND kind IN ('correction', 'missing', 'found') AND sign(units) = sign(counted.difference)
+        AND kind IN ('correction', 'damaged', 'expired', 'missing', 'found') AND sign(units) = sign(counted.difference)
     ) explained ON true
     WHERE p.id IN (SELECT product_id FROM registered_products(${tenantId}))
       AND (p.controlled AND NOT p.archived OR latest.balance IS NOT NULL)

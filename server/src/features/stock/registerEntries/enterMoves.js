@@ -1,5 +1,3 @@
-import { Refusal } from '@ambervial/domain/errors';
-import { productLabel } from '@ambervial/domain/products/productLabel';
 import { kindOfEntry } from '@ambervial/domain/register/kindOfEntry';
 import { Branch, RegisterEntry, StockBatch, Supplier } from '../../../db/models/index.js';
 import { addEntry } from './addEntry.js';
@@ -19,12 +17,6 @@ const patientOfRefund = async ({ cause: { saleId = null }, product }) => {
   return { saleId, party: supply?.party, address: supply?.address };
 };
 
-const refuseUnwitnessed = ({ cause, product }) => {
-  if (!cause.entry?.witnessName) {
-    throw new Refusal('register.refusal.needsWitness', { name: productLabel(product) });
-  }
-};
-
 // Each gives an entry's particulars, or refuses the move for lack of them.
 const PARTICULARS = {
   received: supplier,
@@ -34,7 +26,6 @@ const PARTICULARS = {
   transfer_out: otherBranch,
   supplied: supplyParticulars,
   refunded: patientOfRefund,
-  destroyed: refuseUnwitnessed,
 };
 
 const enterTogether = async (staff, moves, cause) => {

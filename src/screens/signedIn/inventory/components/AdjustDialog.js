@@ -1,7 +1,7 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { id } from '@ambervial/domain/schemas/fields';
 import { adjustmentSchema } from '@ambervial/domain/schemas/stock';
-import { ADJUSTMENT_KINDS, correctsBooks } from '@ambervial/domain/stock/adjustments';
+import { ADJUSTMENT_KINDS } from '@ambervial/domain/stock/adjustments';
 import { quarantinedOf, unquarantinedOf } from '@ambervial/domain/stock/batchParts';
 import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
@@ -16,14 +16,12 @@ const schema = adjustmentSchema.safeExtend({ batchId: id });
 
 // Goods go back to their supplier on a return, which also credits them.
 const KINDS = ADJUSTMENT_KINDS.filter(kind => kind !== 'sent_back');
+const CONTROLLED_KINDS = KINDS.filter(kind => kind !== 'expired');
 
 const AdjustDialog = ({ product, batches, prefill, onClose }) => {
   const { t } = useTranslation();
   const lotLabel = useLotLabel();
-  const kinds = useOptions(
-    'inventory.kind',
-    product.controlled ? KINDS.filter(correctsBooks) : KINDS,
-  );
+  const kinds = useOptions('inventory.kind', product.controlled ? CONTROLLED_KINDS : KINDS);
   const [adjust] = useAdjustBatchMutation();
   const form = useSchemaForm({
     schema,
