@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY_MS } from '@ambervial/domain/time';
+import { Tenant } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import { createLongtimePatient } from '../support/longtimePatient.js';
+import { placeOrder } from '../support/orders.js';
 import { linkByCode } from '../support/patientLinks.js';
+import { createLinkedPatient, createPatient } from '../support/patients.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { openCabinet } from '../support/register.js';
+import { stockTablets } from '../support/repeats.js';
+import { units } from '../support/sales.js';
 import { tablesThatHold } from '../support/tablesThatHold.js';
 import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
@@ -63,4 +69,66 @@ test('a linked record is its owner’s to erase, also once the pharmacy has clos
   await person.post('/me/deletion-request', { password: person.password });
   await runJob('erase-accounts');
   assert.deepEqual(await tablesThatHold(['Wrenfield']), ['register_entries']);
+});
+
+test('a closed pharmacy’s walk-ins are erased after 90 days, and no other record is', async () => {
+  const [pharmacy, open, person] = [
+    await createPharmacy(),
+    await createPharmacy(),
+    await createPerson(),
+  ];
+  const { admin, tenant } = pharmacy;
+  await createLongtimePatient(pharmacy, { fullName: 'Odile Marchetti', phone: '+256 772 271828' });
+  await createLinkedPatient(pharmacy, person);
+  await createPatient(open);
+  await admin.post('/tenant/closure', { password: admin.password });
+  const holdersAfter = async days => {
+    await Tenant.update(
+      { closedAt: new Date(Date.now() - days * DAY_MS) },
+      { where: { id: tenant.id } },
+    );
+    await runJob('erase-closed-records');
+    return tablesThatHold(['Marchetti']);
+  };
+
+  assert.ok((await holdersAfter(89)).includes('patients'));
+  assert.deepEqual(await holdersAfter(91), []);
+  assert.equal((await person.get('/me/patient-links')).items.length, 1);
+  assert.equal((await open.pharmacist.get('/patients')).items.length, 1);
+});
+
+const ERASURES_OF_A_RECIPIENT = {
+  'their record': async ({ pharmacy, order }) => {
+    const child = await createPatient(pharmacy);
+    await pharmacy.pharmacist.put(`/orders/${order.id}/patient`, { patientId: child.id });
+    await erase(pharmacy.admin, child, pharmacy.admin.password);
+  },
+  'the account that sent it': async ({ mother }) => {
+    await mother.post('/me/deletion-request', { password: mother.password });
+    await runJob('erase-accounts');
+  },
+};
+
+for (const [what, eraseIt] of Object.entries(ERASURES_OF_A_RECIPIENT)) {
+  test(`the name of whom an order is for goes with ${what}`, async () => {
+    const [pharmacy, mother] = [await createPharmacy(), await createPerson()];
+    const order = await placeOrder(mother, pharmacy, [units(await stockTablets(pharmacy))], {
+      recipient: 'other',
+      recipientName: 'Mateo Quillfeather',
+      recipientDob: '2019-05-30',
+    });
+    assert.deepEqual(await tablesThatHold(['Quillfeather']), ['orders']);
+
+    await eraseIt({ pharmacy, mother, order });
+    assert.deepEqual(await tablesThatHold(['Quillfeather', '2019-05-30']), []);
+  });
+}
+
+test('a linked person’s download has the reasons for which alerts were overridden', async () => {
+  const [pharmacy, person] = [await createPharmacy(), await createPerson()];
+  const details = { fullName: 'Noor Haddad', phone: '+256 772 161803' };
+  await linkByCode(pharmacy, await createLongtimePatient(pharmacy, details), person);
+
+  const [{ kind, reason }] = (await person.get('/me/data')).patientRecords[0].overriddenAlerts;
+  assert.deepEqual([kind, reason], ['allergy', 'Noor Haddad, +256 772 161803']);
 });
