@@ -4,6 +4,7 @@ import { pricingOf } from '../sales/pricingOf.js';
 import { termsOf } from '../sales/termsOf.js';
 import { countIn } from './changeItem.js';
 import { checkDraw, nextUnitsOf } from './draws.js';
+import { mismatchOf } from './generics.js';
 import { checkScannedLots, lotsToDispense } from './lotsToDispense.js';
 import { supplyFromShelf } from './supplyFromShelf.js';
 
@@ -11,6 +12,10 @@ import { supplyFromShelf } from './supplyFromShelf.js';
 // paper, or else what was `seen` of the item on file.
 
 export const givenProductOf = line => line.substitute ?? line.product;
+
+/** A patient stays on the generic that they had last time, for as long as it can stand in. */
+export const usualSubstituteOf = ({ product, lastSubstitute }) =>
+  lastSubstitute && !mismatchOf(product, lastSubstitute) ? lastSubstitute : null;
 
 export const seenOf = ({ unitsLeft, prescription }) => ({
   unitsLeft,

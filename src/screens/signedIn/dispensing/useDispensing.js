@@ -49,6 +49,11 @@ export const useDispensing = ({ patientId, itemIds, prescriptions }) => {
   const isFrozen = isUnconfirmed || form.isBusy;
   const scans = usePackScans({ lines, otherItems, isNewPaper, isFrozen });
 
+  const wouldDropPaper = () => {
+    const { paper, photos } = form.getValues();
+    return !isNewPaper && (paper.prescriber.trim() !== '' || photos.length > 0);
+  };
+
   const end = ending => {
     if (!isUnconfirmed && !form.isSending()) {
       form.setValue('ending', ending);
@@ -57,5 +62,17 @@ export const useDispensing = ({ patientId, itemIds, prescriptions }) => {
     return form.submit();
   };
 
-  return { form, lines, plans, shelves, checks, scans, otherItems, isNewPaper, isFrozen, end };
+  return {
+    form,
+    lines,
+    plans,
+    shelves,
+    checks,
+    scans,
+    otherItems,
+    isNewPaper,
+    isFrozen,
+    wouldDropPaper,
+    end,
+  };
 };

@@ -1,4 +1,8 @@
-import { givenProductOf, seenOf } from '@ambervial/domain/prescriptions/planSupply';
+import {
+  givenProductOf,
+  seenOf,
+  usualSubstituteOf,
+} from '@ambervial/domain/prescriptions/planSupply';
 import { useFieldArray } from 'react-hook-form';
 import { blankItem } from '../prescriptions/formValues';
 
@@ -10,7 +14,11 @@ const lineOf = (itemId, product) => ({
   packs: [],
 });
 
-export const repeatLineOf = item => ({ ...lineOf(item.id, item.product), seen: seenOf(item) });
+export const repeatLineOf = item => ({
+  ...lineOf(item.id, item.product),
+  substitute: usualSubstituteOf(item),
+  seen: seenOf(item),
+});
 
 /** The lines of the Dispense form, and the ways to change them. */
 export const useLines = ({ control, getValues, setValue, watch }) => {

@@ -2,13 +2,17 @@ import { prepared, queryRows, sql, unseen } from '../../../db/query.js';
 
 const MOST_PRESCRIBERS = 8;
 
+const PRODUCT = sql`to_jsonb(p) - 'search' || jsonb_build_object('genericName', generic_name, 'packSize', pack_size)`;
+
 const itemsWhere = (condition, today) =>
   queryRows(
     prepared(sql`
     SELECT s.*, i.position, i.units, i.repeats, i.days_supply, i.regimen, i.is_course, i.directions, i.cancelled,
       f.prescriber, f.issued_on, f.valid_until, f.version,
-      (SELECT to_jsonb(p) - 'search' || jsonb_build_object('genericName', generic_name, 'packSize', pack_size)
-       FROM products p WHERE id = s.product_id) AS product
+      (SELECT ${PRODUCT} FROM products p WHERE id = s.product_id) AS product,
+      (SELECT ${PRODUCT} FROM products p WHERE NOT archived AND id = (
+        SELECT nullif(product_id, s.product_id) FROM order_supplies() WHERE prescription_item_id = s.id
+        ORDER BY ordered_at DESC LIMIT 1)) AS last_substitute
     FROM prescription_item_states(${today}) s
       JOIN prescription_items i ON i.id = s.id JOIN filed_prescriptions f ON f.id = s.prescription_id
     WHERE ${condition} ORDER BY i.cancelled, i.position`),

@@ -24,6 +24,10 @@ const regimen = z.object({
   daysOff: z.int().nullish(),
 });
 
+const product = z.object(
+  fieldsOf(Product, 'id name genericName strength form packSize controlled'),
+);
+
 export const prescriptionItemReply = z
   .object({
     ...fieldsOf(
@@ -31,7 +35,8 @@ export const prescriptionItemReply = z
       'id prescriptionId productId units repeats daysSupply isCourse directions cancelled',
     ),
     name: z.string(),
-    product: z.object(fieldsOf(Product, 'id name genericName strength form packSize controlled')),
+    product,
+    lastSubstitute: product.nullable(),
     regimen: regimen.nullable(),
     status,
     suppliedUnits: z.int(),

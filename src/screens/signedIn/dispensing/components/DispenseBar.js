@@ -2,7 +2,7 @@ import { pricePlans } from '@ambervial/domain/prescriptions/planSupply';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Row, Text } from '../../../../components';
+import { Button, Card, Column, ConfirmDialog, Row, Text } from '../../../../components';
 import TotalNote from '../../../../components/orders/TotalNote';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -19,7 +19,8 @@ const DispenseBar = ({ dispensing, isCreated }) => {
   const format = useFormat();
   const { isPhone } = useLayout();
   const [asked, setAsked] = useState();
-  const { plans, checks, scans, isFrozen, end } = dispensing;
+  const [endingToConfirm, setEndingToConfirm] = useState();
+  const { plans, checks, scans, isFrozen, wouldDropPaper, end } = dispensing;
   const totals = pricePlans(plans, useWorkspace().tenant);
   const count = plans.filter(plan => plan.quantity?.unitsNow > 0).length;
   // Some may be scrolled out of view.
@@ -30,12 +31,13 @@ const DispenseBar = ({ dispensing, isCreated }) => {
     plans.length > 0 && plans.every(isSettled) && checks.isChecked && scans.isClear && !isCreated;
   const Total = isPhone ? Row : Column;
 
+  const finish = name => (wouldDropPaper() && !isFrozen ? setEndingToConfirm(name) : end(name));
   const ending = name => ({
     label: t(`dispensing.${name}`),
     grow: isPhone,
     disabled: !isReady && !isFrozen,
     onPress: () =>
-      checks.unanswered.length > 0 && !isFrozen ? setAsked(checks.unanswered[0]) : end(name),
+      checks.unanswered.length > 0 && !isFrozen ? setAsked(checks.unanswered[0]) : finish(name),
   });
 
   return (
@@ -69,7 +71,7 @@ const DispenseBar = ({ dispensing, isCreated }) => {
             icon="printer"
             {...ending('owe')}
             label={t('owings.oweAll')}
-            onPress={() => end('owe')}
+            onPress={() => finish('owe')}
           />
         ) : (
           <>
@@ -80,6 +82,15 @@ const DispenseBar = ({ dispensing, isCreated }) => {
       </Row>
       {asked && (
         <OverrideDialog checks={checks} alert={asked} onClose={() => setAsked(undefined)} />
+      )}
+      {endingToConfirm && (
+        <ConfirmDialog
+          title={t('dispensing.dropPaper.title')}
+          message={t('dispensing.dropPaper.message')}
+          confirmLabel={t('dispensing.dropPaper.confirm')}
+          onConfirm={() => end(endingToConfirm)}
+          onClose={() => setEndingToConfirm(undefined)}
+        />
       )}
     </Card>
   );

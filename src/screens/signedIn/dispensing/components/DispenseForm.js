@@ -6,6 +6,7 @@ import { BranchPicker, Screen } from '../../../../components';
 import { useLeaveGuard } from '../../../../components/form/useLeaveGuard';
 import { useFormat } from '../../../../hooks/useFormat';
 import LabelPreview from '../../labels/LabelPreview';
+import AllergyDialog from '../../patients/components/AllergyDialog';
 import PatientCard from '../../patients/components/PatientCard';
 import { describePaper } from '../../prescriptions/describePaper';
 import TakesNow from '../../safety/components/TakesNow';
@@ -29,6 +30,10 @@ const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
     hasMore: checks.overrides.length > 0,
   });
 
+  // Held here, since turning the tablet draws the patient's card anew.
+  const [isEditingAllergies, setEditingAllergies] = useState(false);
+  const editAllergies = () => setEditingAllergies(true);
+
   const papers = [...new Set(plans.map(({ item }) => item.prescription))];
   const onlyPaper = papers.length === 1 ? papers[0] : undefined;
 
@@ -48,8 +53,10 @@ const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
         <DispenseLayout
           isFrozen={dispensing.isFrozen}
           patient={
-            <PatientCard patientId={patientId}>
-              {patient && <AllergyQuestion patient={patient} />}
+            <PatientCard patientId={patientId} onEditAllergies={editAllergies}>
+              {patient?.allergies === null && (
+                <AllergyQuestion patientId={patientId} onYes={editAllergies} />
+              )}
             </PatientCard>
           }
           medicines={<TakesNow checks={checks} />}
@@ -77,6 +84,9 @@ const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
           ))}
           <AddLines dispensing={dispensing} />
         </DispenseLayout>
+        {isEditingAllergies && (
+          <AllergyDialog patient={patient} onClose={() => setEditingAllergies(false)} />
+        )}
         {guard.question}
       </Screen>
     </FormProvider>

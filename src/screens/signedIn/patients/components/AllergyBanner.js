@@ -14,8 +14,8 @@ const LOOKS = {
   notAsked: { tone: 'caution', icon: 'help-circle' },
 };
 
-/** Unlike a Banner, it stays on one row in a narrow card. */
-const AllergyBanner = ({ patient, readOnly }) => {
+/** Unlike a Banner, it stays on one row in a narrow card. A screen that moves it about opens the dialog itself, in `onEdit`. */
+const AllergyBanner = ({ patient, readOnly, onEdit }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
   const [isEditing, setEditing] = useState(false);
@@ -38,7 +38,7 @@ const AllergyBanner = ({ patient, readOnly }) => {
         {!readOnly && can('write', 'patients') && (
           <Touchable
             label={t('patients.allergies.edit')}
-            onPress={() => setEditing(true)}
+            onPress={onEdit ?? (() => setEditing(true))}
             style={[StyleSheet.absoluteFill, styles.edit]}
           >
             <Icon name="pencil-outline" size={20} tone={tone} />

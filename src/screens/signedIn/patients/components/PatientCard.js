@@ -5,7 +5,7 @@ import AllergyBanner from './AllergyBanner';
 import UsesAppBadge from './UsesAppBadge';
 
 /** Who a patient is and what they are allergic to, for the side of a pharmacist's screen. */
-const PatientCard = ({ patientId, children }) => {
+const PatientCard = ({ patientId, onEditAllergies, children }) => {
   const lineOf = usePatientLine();
 
   return (
@@ -22,7 +22,7 @@ const PatientCard = ({ patientId, children }) => {
               </Row>
               {lineOf(patient) ? <Text variant="secondary">{lineOf(patient)}</Text> : null}
             </Column>
-            <AllergyBanner patient={patient} />
+            <AllergyBanner patient={patient} onEdit={onEditAllergies} />
           </>
         )}
       </QueryView>
