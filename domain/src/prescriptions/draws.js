@@ -9,7 +9,8 @@ export const statusOfItems = items =>
   ITEM_STATUSES.find(status => items.some(item => item.status === status));
 
 /** What an item gives next: the rest of a supply that was begun, or else a whole one. */
-export const nextUnitsOf = item => item.owedUnits || Math.min(item.units, item.unitsLeft);
+export const nextUnitsOf = ({ units, unitsLeft }) =>
+  unitsLeft % units || Math.min(units, unitsLeft);
 
 /** Whether so many units only finish a supply that was begun, and so are no repeat. */
 export const isRemainder = (item, units) => item.owedUnits < item.units && units <= item.owedUnits;

@@ -70,9 +70,10 @@ test('the next refill is always covered, and never more than is left', () => {
     fc.property(count, count, count, fc.nat(200), (units, packSize, free, orderedUnits) => {
       const product = { id: 'amlodipine', packSize };
       const held = paper(90, { units, product, orderedUnits, unitsLeft: free + orderedUnits });
+      const restOfSupply = (free + orderedUnits) % units;
       const quantity = nextQuantityOf(held.items[0]);
 
-      assert.equal(unitsOf(quantity, packSize), Math.min(units, free));
+      assert.equal(unitsOf(quantity, packSize), Math.min(restOfSupply || units, free));
       assert.ok(repeatForLine([held], { product, ...quantity }));
       assert.equal(repeatForLine([held], { product, looseQty: free + 1 }), undefined);
     }),

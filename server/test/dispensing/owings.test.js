@@ -6,8 +6,17 @@ import { assertRefused } from '../support/client.js';
 import { createLinkedPatient } from '../support/patients.js';
 import { pdfText } from '../support/pdfText.js';
 import { createPerson } from '../support/people.js';
-import { drawOf, handOver, itemOf, openDispensary, paperOf } from '../support/prescriptions.js';
+import {
+  backdateSupply,
+  drawOf,
+  handOver,
+  itemOf,
+  openDispensary,
+  paperOf,
+} from '../support/prescriptions.js';
 import { createBatch } from '../support/products.js';
+import { openRepeats } from '../support/repeats.js';
+import { refund, units as boxes } from '../support/sales.js';
 import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 import { leftOf, supply } from './oneItem.js';
@@ -136,4 +145,27 @@ test('closing an owing that was never begun leaves the prescription whole, and w
 
   assert.deepEqual(await leftOf(shop), { unitsLeft: 20, owedUnits: 0, repeatsLeft: 0 });
   assert.deepEqual(await noticesOf(shop), []);
+});
+
+test('tablets that a patient brings back are not owed, and may be supplied again', async () => {
+  const shop = await openRepeats({ units: 56, repeats: 1 });
+  const order = await supply(shop);
+  await refund(shop.pharmacist, await handOver(shop.cashier, order), [boxes(shop.product)]);
+  await runJob('announce-owed-stock');
+
+  assert.deepEqual(await leftOf(shop), { unitsLeft: 84, owedUnits: 0, repeatsLeft: 1 });
+  assert.deepEqual(await owingsOf(shop), []);
+  assert.deepEqual(await noticesOf({ person: shop.customer }), []);
+
+  await backdateSupply(order, 30);
+  await supply(shop);
+  assert.deepEqual(await leftOf(shop), { unitsLeft: 56, owedUnits: 0, repeatsLeft: 1 });
+});
+
+test('what was owed before a refund stays owed', async () => {
+  const shop = await oweSixteen();
+  const [sale] = (await shop.pharmacist.get('/sales')).items;
+  await refund(shop.pharmacist, sale, [boxes(shop.product)]);
+
+  assert.equal((await owingsOf(shop))[0].owedUnits, 16);
 });

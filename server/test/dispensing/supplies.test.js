@@ -115,7 +115,7 @@ test('a box that is not sold loose is split for a prescription, and the units ca
   assert.deepEqual(await sellableOf(shop), [48, 21]);
 
   await refund(shop.pharmacist, sale, [loose(shop.product, 7)]);
-  assert.deepEqual(await leftOf(shop), { unitsLeft: 7, owedUnits: 7, repeatsLeft: 0 });
+  assert.deepEqual(await leftOf(shop), { unitsLeft: 7, owedUnits: 0, repeatsLeft: 0 });
 });
 
 test('an item with no stock is owed whole beside the others, and refused alone', async () => {
