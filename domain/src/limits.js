@@ -23,6 +23,7 @@ export const LIMITS = {
   quantity: 99999,
   messageLength: 4000,
   statementPdfLines: 500,
+  claimSales: 500,
   analyticsDays: 1100,
   socketsPerPerson: 10,
   socketFrameBytes: 16 * 1024,

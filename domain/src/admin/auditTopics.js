@@ -15,7 +15,7 @@ export const AUDIT_TOPICS = {
     'register',
   ],
   purchasing: ['supplier', 'supplierReturn', 'purchaseOrder', 'delivery'],
-  finance: ['till', 'expense', 'supplierPayment', 'dayClose'],
+  finance: ['till', 'expense', 'supplierPayment', 'dayClose', 'insurer', 'claim', 'insurerPayment'],
   staff: ['membership', 'invite'],
   settings: ['tenant', 'branch'],
 };

@@ -25,8 +25,13 @@ export const settle = (entries, wishes = []) => {
 
   wishes.forEach(match);
   const ids = [...entries].sort(byDueDate).map(entry => entry.id);
-  for (const creditId of ids.filter(id => openOf(id).lt(0))) {
-    ids.forEach(chargeId => match({ creditId, chargeId }));
+  const chargeIds = ids.filter(id => openOf(id).gt(0));
+  let next = 0;
+  for (const creditId of ids) {
+    while (openOf(creditId).lt(0) && next < chargeIds.length) {
+      match({ creditId, chargeId: chargeIds[next] });
+      next += openOf(chargeIds[next]).eq(0) ? 1 : 0;
+    }
   }
   return { settlements, openAmounts: new Map(ids.map(id => [id, openOf(id).toFixed()])) };
 };
@@ -36,7 +41,8 @@ export const settle = (entries, wishes = []) => {
  * The charges of `documentIds` go first. What is left over stays with the branch that paid.
  */
 export const shareAmongBranches = ({ amount, branchId, documentIds = [] }, charges) => {
-  const isChosen = charge => documentIds.includes(charge.documentId);
+  const chosen = new Set(documentIds);
+  const isChosen = charge => chosen.has(charge.documentId);
   const queue = [...charges].sort(
     (one, other) => isChosen(other) - isChosen(one) || byDueDate(one, other),
   );

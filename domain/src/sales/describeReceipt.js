@@ -1,11 +1,9 @@
 import { describeQuantity } from '../stock/quantity.js';
 import { roundedTotalOf } from './cashRounding.js';
+import { describePayments } from './describePayments.js';
 import { describeRounding, describeTotals } from './describeTotals.js';
 import { describePrice, partsOfLine } from './lineParts.js';
 import { grossOf } from './priceSale.js';
-import { tenderedFor } from './settle.js';
-
-const isAboveZero = amount => Number(amount) > 0;
 
 const describeItem = (part, allocations, { t, format, currency }) => {
   const { productId, field, count } = part;
@@ -26,6 +24,7 @@ const describeItem = (part, allocations, { t, format, currency }) => {
       ...allocations
         .filter(lot => lot.productId === productId && lot.batchNo && lot[field] > 0)
         .map(describeLot),
+      ...(part.insured && !Number(part.insured) ? [t('insurers.notCovered')] : []),
     ],
   };
 };
@@ -44,16 +43,7 @@ export const describeReceipt = (sale, { t, format, currency }) => {
 
   const totals = describeTotals(sale, { t, format });
 
-  const payments = [
-    ...tenderedFor(sale).map(payment => ({
-      label: methodOf(payment),
-      value: money(payment.amount),
-      notes: payment.paymentRef ? [t('sales.receipt.reference', payment)] : [],
-    })),
-    ...(isAboveZero(sale.change)
-      ? [{ label: t('sales.receipt.change'), value: money(sale.change) }]
-      : []),
-  ];
+  const payments = describePayments(sale, { t, format });
 
   const shareOf = share =>
     [methodOf(share), sale.payments[share.paymentIndex]?.paymentRef, money(share.amount)]

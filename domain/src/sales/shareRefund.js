@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
-import { placesOf, sumOf, toMoney } from '../money.js';
+import { insuredPartOf, isSplitByLine } from '../insurance/insuredLines.js';
+import { leastOf, placesOf, sumOf, toMoney } from '../money.js';
 import { partOf } from './partOf.js';
 
 const paidBy = method => payment => payment.method === method;
@@ -47,6 +48,18 @@ export const refundableOf = ({ total, payments, refunds }, currency) => {
   ].map(({ amount, ...payment }) => ({ ...payment, left: amount }));
 };
 
+/** Insurance gets what it paid for the lines, as far as an earlier refund by one method has left room for that. */
+const spreadAsSplit = (sale, { total, lines }, currency) => {
+  const payments = refundableOf(sale, currency);
+  const [insurers, customers] = [payments.filter(isInsurer), payments.filter(isCustomer)];
+  const insured = leastOf(insuredPartOf(sale, lines, currency), sum(insurers, 'left'));
+  const toCustomer = leastOf(Big(total).minus(insured), sum(customers, 'left'));
+  return [
+    ...spread(Big(total).minus(toCustomer), insurers, currency),
+    ...spread(toCustomer, customers, currency),
+  ];
+};
+
 const customerInCash = (shares, currency) => [
   ...shares.filter(isInsurer),
   {
@@ -78,8 +91,10 @@ const asPayments = shares =>
  * Shares a refund's `total` over the sale's payments, as `payments`, largest first. With a `method` it all goes that way,
  * and with `inCash` the customer's share is all cash. `cashInstead` is the cash that replaces cards' and wallets' shares.
  */
-export const shareRefund = (sale, { total, method, inCash }, currency) => {
-  const shares = spread(total, refundableOf(sale, currency), currency);
+export const shareRefund = (sale, { total, lines, method, inCash }, currency) => {
+  const shares = isSplitByLine(sale)
+    ? spreadAsSplit(sale, { total, lines }, currency)
+    : spread(total, refundableOf(sale, currency), currency);
   if (method) {
     checkMethod(method, shares, currency);
   }

@@ -61,6 +61,7 @@ export const saleSchema = z
       z.object({ pricesIncludeTax: z.boolean(), cashRounding: amount.nullable() }),
     ),
     payments: paymentsSchema,
+    uncovered: optional(z.array(id).max(LIMITS.cartLines)),
     position: optional(z.object({ lat: latitude, lng: longitude, mocked: optional(z.boolean()) })),
     prescriptionRef: optional(prescriptionRef),
     collectedBy: optional(collectorSchema.shape.collectedBy),

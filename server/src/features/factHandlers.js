@@ -32,6 +32,7 @@ import {
   endSharingOfRecord,
   shareProgram,
 } from './patients/consents/shareProgram.js';
+import { mergeCovers } from './patients/cover/cover.js';
 import { mergeImported } from './patients/imports/pastImports.js';
 import { forgetPatient } from './patients/records/erasePatient.js';
 import { followMerge } from './patients/records/mergePatients.js';
@@ -70,6 +71,7 @@ handleFacts({
     followMerge(Consent),
     followMerge(CounterReading),
     mergeImported,
+    mergeCovers,
   ],
   itemsWithdrawn: [cancelWithdrawn],
   patientErased: [

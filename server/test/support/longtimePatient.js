@@ -1,4 +1,5 @@
 import { reasonsFor } from './checks.js';
+import { openInsurance } from './insurers.js';
 import { importPatients } from './patientImports.js';
 import { createPatient } from './patients.js';
 import { dispense, drawOf, handOver, itemOf, prescribe } from './prescriptions.js';
@@ -45,5 +46,12 @@ export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
   await refund(pharmacist, sale, lines, { reason: mention });
   const { id } = await recall(pharmacist, { productId: amoxicillin.id, batchNo: 'A1' });
   await pharmacist.patch(`/recalls/${id}/patients/${patient.id}`, { reached: true });
+
+  const { cover, sellInsured, claim, answer } = await openInsurance(pharmacy);
+  await cover({ memberNo: mention, percent: '80' }, patient);
+  const { id: saleId } = await sellInsured({ patientId: patient.id });
+  await answer(await claim(), [
+    { saleId, outcome: 'rejected', rest: 'write_off', reason: mention },
+  ]);
   return { ...patient, waiting };
 };

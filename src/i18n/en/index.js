@@ -8,6 +8,7 @@ import errorsMessages from '@ambervial/domain/messages/en/errors.json';
 import financeMessages from '@ambervial/domain/messages/en/finance.json';
 import healthMessages from '@ambervial/domain/messages/en/health.json';
 import importsMessages from '@ambervial/domain/messages/en/imports.json';
+import insurersMessages from '@ambervial/domain/messages/en/insurers.json';
 import inventoryMessages from '@ambervial/domain/messages/en/inventory.json';
 import labelsMessages from '@ambervial/domain/messages/en/labels.json';
 import medicinesMessages from '@ambervial/domain/messages/en/medicines.json';
@@ -44,6 +45,7 @@ import dispensing from './dispensing.json';
 import finance from './finance.json';
 import health from './health.json';
 import imports from './imports.json';
+import insurers from './insurers.json';
 import inventory from './inventory.json';
 import labels from './labels.json';
 import medicines from './medicines.json';
@@ -80,6 +82,7 @@ export default [
     finance: financeMessages,
     health: healthMessages,
     imports: importsMessages,
+    insurers: insurersMessages,
     inventory: inventoryMessages,
     labels: labelsMessages,
     medicines: medicinesMessages,
@@ -118,6 +121,7 @@ export default [
     finance,
     health,
     imports,
+    insurers,
     inventory,
     labels,
     medicines,

@@ -8,6 +8,7 @@ import errorsMessages from '@ambervial/domain/messages/fr/errors.json';
 import financeMessages from '@ambervial/domain/messages/fr/finance.json';
 import healthMessages from '@ambervial/domain/messages/fr/health.json';
 import importsMessages from '@ambervial/domain/messages/fr/imports.json';
+import insurersMessages from '@ambervial/domain/messages/fr/insurers.json';
 import inventoryMessages from '@ambervial/domain/messages/fr/inventory.json';
 import labelsMessages from '@ambervial/domain/messages/fr/labels.json';
 import medicinesMessages from '@ambervial/domain/messages/fr/medicines.json';
@@ -44,6 +45,7 @@ import dispensing from './dispensing.json';
 import finance from './finance.json';
 import health from './health.json';
 import imports from './imports.json';
+import insurers from './insurers.json';
 import inventory from './inventory.json';
 import labels from './labels.json';
 import medicines from './medicines.json';
@@ -80,6 +82,7 @@ export default [
     finance: financeMessages,
     health: healthMessages,
     imports: importsMessages,
+    insurers: insurersMessages,
     inventory: inventoryMessages,
     labels: labelsMessages,
     medicines: medicinesMessages,
@@ -118,6 +121,7 @@ export default [
     finance,
     health,
     imports,
+    insurers,
     inventory,
     labels,
     medicines,

@@ -16,6 +16,7 @@ export { Membership } from './pharmacy/Membership.js';
 export { Tenant } from './pharmacy/Tenant.js';
 
 export { BalanceEntry } from './balances/BalanceEntry.js';
+export { Insurer } from './balances/Insurer.js';
 export { PartyPayment } from './balances/PartyPayment.js';
 export { Settlement } from './balances/Settlement.js';
 
@@ -57,6 +58,7 @@ export { Medicine } from './health/Medicine.js';
 export { AlertOverride } from './patients/AlertOverride.js';
 export { Consent } from './patients/Consent.js';
 export { CounterReading } from './patients/CounterReading.js';
+export { Cover } from './patients/Cover.js';
 export { ImportedPatient } from './patients/ImportedPatient.js';
 export { LinkCode } from './patients/LinkCode.js';
 export { Look } from './patients/Look.js';
@@ -67,6 +69,7 @@ export { PatientWord } from './patients/PatientWord.js';
 export { Prescription } from './patients/Prescription.js';
 export { PrescriptionItem } from './patients/PrescriptionItem.js';
 
+export { ClaimLine } from './sales/ClaimLine.js';
 export { DailyCashierSale } from './sales/DailyCashierSale.js';
 export { DailyPayment } from './sales/DailyPayment.js';
 export { DailyProductSale } from './sales/DailyProductSale.js';
@@ -99,6 +102,7 @@ export { OrderEvent } from './orders/OrderEvent.js';
 export { OrderLine } from './orders/OrderLine.js';
 export { PrescriptionPhoto } from './orders/PrescriptionPhoto.js';
 
+export { Claim } from './finance/Claim.js';
 export { DayClose } from './finance/DayClose.js';
 export { Expense } from './finance/Expense.js';
 export { RemovedExpense } from './finance/RemovedExpense.js';

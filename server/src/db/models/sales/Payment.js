@@ -10,6 +10,7 @@ export const Payment = defineModel('Payment', {
   paymentRef: optional(DataTypes.TEXT),
   // The insurer that owes it. An insurance payment without one is only a reference.
   insurerId: optional(DataTypes.UUID),
+  insurerName: optional(DataTypes.TEXT),
 });
 
 Payment.associate = ({ Sale }) => {

@@ -15,6 +15,8 @@ export const SaleLine = defineModel('SaleLine', {
   discount: required(DataTypes.DECIMAL),
   tax: required(DataTypes.DECIMAL),
   total: required(DataTypes.DECIMAL),
+  // What insurance pays of the total, in a sale that names an insurer.
+  insured: optional(DataTypes.DECIMAL),
   cost: required(DataTypes.DECIMAL),
   scannedLots: required(DataTypes.ARRAY(DataTypes.TEXT), []),
 });

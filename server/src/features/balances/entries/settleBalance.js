@@ -5,6 +5,10 @@ import { BalanceEntry, Settlement } from '../../../db/models/index.js';
 
 /** Sets a party's open credits at a branch against its open charges there. */
 export const settleBalance = async ({ partyId, branchId }, wishes) => {
+  const credits = { partyId, branchId, openAmount: { [Op.lt]: 0 } };
+  if (!(await BalanceEntry.findOne({ attributes: ['id'], where: credits, raw: true }))) {
+    return;
+  }
   const entries = await BalanceEntry.findAll({
     attributes: ['id', 'dueDate', 'openAmount'],
     where: { partyId, branchId, openAmount: { [Op.ne]: 0 } },

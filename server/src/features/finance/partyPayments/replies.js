@@ -13,3 +13,5 @@ const payment = z.object({
 export const supplierPaymentReply = payment
   .extend({ supplierId: id })
   .meta({ id: 'SupplierPayment' });
+
+export const insurerPaymentReply = payment.extend({ insurerId: id }).meta({ id: 'InsurerPayment' });

@@ -87,6 +87,7 @@ export const removeAdded = importId =>
     WITH removed AS (
       DELETE FROM patients p USING imported_patients i WHERE ${isAsImported(importId)} AND i.before IS NULL
         AND NOT EXISTS (SELECT FROM sales WHERE patient_id = p.id)
+        AND NOT EXISTS (SELECT FROM covers WHERE patient_id = p.id)
         AND NOT EXISTS (SELECT FROM orders WHERE patient_id = p.id)
         AND NOT EXISTS (SELECT FROM filed_prescriptions WHERE patient_id = p.id)
       RETURNING p.id

@@ -4,14 +4,17 @@ import { BalanceEntry } from '../../../db/models/index.js';
 import { postEntry } from '../../balances/entries/postEntry.js';
 import { lockBalance } from '../../balances/entries/queries.js';
 import { reopenWrittenOff } from '../../balances/entries/writeOffs.js';
+import { addClaimLine, refundClaimLine } from '../insuredSales/claimLines.js';
 
 // The one place where a sale or a refund changes a balance. For one that was simply paid, it runs no statement.
 
-const lockBalances = async debts => {
+export const lockBalances = async debts => {
   for (const partyId of debts.map(debt => debt.partyId).sort()) {
     await lockBalance(partyId);
   }
 };
+
+const MAKES_ROOM_FOR_REFUND = { patient: reopenWrittenOff, insurer: refundClaimLine };
 
 const entryFor = ({ id, branchId, businessDate }, { receiptNo }) => ({
   branchId,
@@ -29,6 +32,9 @@ export const postSaleDebts = async (staff, sale, payments) => {
   await lockBalances(debts);
   for (const debt of debts) {
     await postEntry(staff, { ...debt, ...entryFor(sale, sale), kind: 'sale' });
+    if (debt.party === 'insurer') {
+      await addClaimLine(staff, sale, debt);
+    }
   }
 };
 
@@ -50,7 +56,7 @@ export const postRefundDebts = async (staff, sale, refund, shares) => {
   );
   for (const { amount, ...debtor } of debts) {
     const charge = charges.find(({ partyId }) => partyId === debtor.partyId);
-    await reopenWrittenOff(staff, charge, amount);
+    await MAKES_ROOM_FOR_REFUND[debtor.party](staff, charge, amount);
     await postEntry(staff, {
       ...debtor,
       ...entryFor(refund, sale),

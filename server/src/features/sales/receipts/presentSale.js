@@ -9,12 +9,14 @@ export const presentSale = (sale, { cashierName, zoneAt }) => ({
   ...sale,
   cashierName,
   time: clockTimeOf(sale, zoneAt),
+  items: sale.items.map(item => ({ ...item, insured: item.insured ?? undefined })),
   allocations: sale.allocations.toSorted((one, other) =>
     one.productId.localeCompare(other.productId),
   ),
   payments: sale.payments.map(payment => ({
     ...payment,
     insurerId: payment.insurerId ?? undefined,
+    insurerName: payment.insurerName ?? undefined,
   })),
   refunds: sale.refunds.map(refund => ({ ...refund, time: clockTimeOf(refund, zoneAt) })),
 });

@@ -1,4 +1,4 @@
-import { Payment, Refund, Sale } from '../../../db/models/index.js';
+import { ClaimLine, Payment, Refund, Sale } from '../../../db/models/index.js';
 
 const toRefund = ({ at, reason, total, rounding, payments }) => ({
   at,
@@ -42,4 +42,5 @@ export const clearSaleTexts = async ofCustomer => {
   const where = { saleId: sales.map(({ id }) => id) };
   await Payment.update({ paymentRef: null }, { where });
   await Refund.update({ reason: '' }, { where });
+  await ClaimLine.update({ reason: null }, { where });
 };

@@ -9,7 +9,7 @@ import {
   SaleLine,
   StockBatch,
 } from '../../../db/models/index.js';
-import { fieldsOf, id } from '../../../http/replies.js';
+import { decimal, fieldsOf, id } from '../../../http/replies.js';
 
 // Costs stay out of all of these, since cashiers read them.
 
@@ -40,12 +40,13 @@ export const saleReply = z
     ...fieldsOf(Sale, 'patientId pricesIncludeTax cashRounding'),
     patientName: z.string().nullable().meta({ description: 'For counter staff only' }),
     items: z.array(
-      z.object(
-        fieldsOf(
+      z.object({
+        ...fieldsOf(
           SaleLine,
           'productId name qty looseQty packSize unitPrice loosePrice taxRate discount tax total scannedLots',
         ),
-      ),
+        insured: decimal.optional(),
+      }),
     ),
     allocations: z.array(
       z.object({
@@ -54,7 +55,11 @@ export const saleReply = z
       }),
     ),
     payments: z.array(
-      z.object({ ...fieldsOf(Payment, 'method amount paymentRef'), insurerId: id.optional() }),
+      z.object({
+        ...fieldsOf(Payment, 'method amount paymentRef'),
+        insurerId: id.optional(),
+        insurerName: z.string().optional(),
+      }),
     ),
     refunds: z.array(refundReply),
   })

@@ -5,6 +5,7 @@ import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { dateIn } from '@ambervial/domain/time';
 import { Payment, Sale, SaleAllocation, SaleLine } from '../../../db/models/index.js';
 import { postSaleDebts } from '../debts/postDebts.js';
+import { insureSale } from '../insuredSales/insureSale.js';
 import { presentSale } from '../receipts/presentSale.js';
 import { addSaleToTotals } from '../runningTotals/runningTotals.js';
 import { lockTill } from './queries.js';
@@ -25,8 +26,9 @@ const partsOf = (sale, rows) =>
 export const recordSale = async (staff, branch, details) => {
   const { id, allocations } = details;
   const { currency } = staff.tenant;
-  const { lines, ...totals } = details.priced ?? priceSale(details, currency);
-  const { payments, change, rounding } = settleBill(totals, details.payments, currency);
+  const { lines: pricedLines, ...totals } = details.priced ?? priceSale(details, currency);
+  const { change, rounding, ...paid } = settleBill(totals, details.payments, currency);
+  const { lines, payments } = await insureSale(staff, pricedLines, paid.payments, details);
   const at = new Date(details.at ?? Date.now());
   const businessDate = dateIn(at, branch.timeZone);
   const items = lines.map(line => ({

@@ -45,10 +45,10 @@ const RefundDialog = ({ sale, onClose }) => {
       toast([t('refunds.done'), ...toDo].join(' '));
     },
   });
-  const { total } = priceRefund(sale, form.watch('lines'), tenant.currency);
+  const { total, lines } = priceRefund(sale, form.watch('lines'), tenant.currency);
   const { payments, rounding } = payBack(
     sale,
-    { total, inCash: form.watch('inCash') },
+    { total, lines, inCash: form.watch('inCash') },
     tenant.currency,
   );
 
