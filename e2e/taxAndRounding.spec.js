@@ -24,6 +24,7 @@ test('cash is rounded once an admin chooses the coin, and a card is not', async 
   await addToCart(page, 'Paracetamol');
   await press(page, 'Charge $7.40');
   await expect(field(page, 'Cash received')).toHaveValue('7.40');
+  await expect(words(page, 'To pay, rounded from $7.42')).toBeVisible();
   await choose(dialog(page), 'Card');
   await expect(field(page, 'Amount')).toHaveValue('7.42');
   await choose(dialog(page), 'Cash');

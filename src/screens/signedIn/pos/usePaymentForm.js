@@ -88,15 +88,15 @@ export const usePaymentForm = ({ total, cashRounding, method, entered, onEnter, 
     amount: owed,
   };
   const planned = isPaid ? taken : [...taken, typed];
-  const payable = payableWith(bill, planned);
+  const exact = owedAfter(total, taken);
   return {
     form,
     taken,
     owed,
     isPaid,
     overpaid,
-    rounding: payable.minus(total),
-    rest: owedAfter(payable, planned).plus(overpaid),
+    roundedFrom: isPaid || exact.lte(0) || exact.eq(owed) ? undefined : exact,
+    rest: owedAfter(payableWith(bill, planned), planned).plus(overpaid),
     remove: index => continueWith(taken.toSpliced(index, 1)),
   };
 };

@@ -65,10 +65,10 @@ const SettingsTab = () => {
             />
           </Card>
         </Section>
-        <PricingSettings disabled={!mayChange} />
         <DispensingSettings />
       </Column>
       <Column gap={6}>
+        <PricingSettings disabled={!mayChange} />
         <ServiceToggles disabled={!mayChange} />
         {mayChange && (
           <Card divided>

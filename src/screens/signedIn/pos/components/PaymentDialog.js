@@ -1,6 +1,5 @@
-import { describeRounding } from '@ambervial/domain/sales/describeTotals';
 import { useTranslation } from 'react-i18next';
-import { Banner, DetailRow, FormDialog, Row, Stat } from '../../../../components';
+import { Banner, FormDialog, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { usePaymentForm } from '../usePaymentForm';
 import PaymentFields from './PaymentFields';
@@ -10,7 +9,10 @@ import PaymentRow from './PaymentRow';
 const PaymentDialog = ({ onScan, onClose, ...sale }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { form, taken, owed, isPaid, overpaid, rounding, rest, remove } = usePaymentForm(sale);
+  const { form, taken, owed, isPaid, overpaid, roundedFrom, rest, remove } = usePaymentForm(sale);
+  const dueLabel = roundedFrom
+    ? t('pricing.dueRoundedFrom', { amount: format.money(roundedFrom) })
+    : t('pos.payment.due');
   const submitLabel = overpaid.gt(0)
     ? t('pos.payment.paidBack', { amount: format.money(overpaid) })
     : t(rest.gt(0) ? 'pos.payment.addPart' : 'pos.payment.complete');
@@ -18,16 +20,13 @@ const PaymentDialog = ({ onScan, onClose, ...sale }) => {
   return (
     <FormDialog {...{ form, submitLabel, onClose }} title={t('pos.payment.title')}>
       <Row wrap>
-        <Stat label={t('pos.payment.due')} value={format.money(owed)} />
+        <Stat label={dueLabel} value={format.money(owed)} />
         <Stat
           label={t(rest.gt(0) ? 'pos.payment.left' : 'pos.payment.change')}
           value={format.money(rest.abs())}
           tone={rest.gt(0) ? 'caution' : 'good'}
         />
       </Row>
-      {describeRounding(rounding, { t, format }).map(row => (
-        <DetailRow key={row.label} {...row} />
-      ))}
       {taken.map((payment, index) => (
         <PaymentRow
           key={index}
