@@ -1,7 +1,7 @@
 import { describeQuantity } from '../stock/quantity.js';
 import { roundedTotalOf } from './cashRounding.js';
 import { describePayments } from './describePayments.js';
-import { describeRounding, describeTotals } from './describeTotals.js';
+import { describeTotals, roundingNotes } from './describeTotals.js';
 import { describePrice, partsOfLine } from './lineParts.js';
 import { grossOf } from './priceSale.js';
 
@@ -57,7 +57,7 @@ export const describeReceipt = (sale, { t, format, currency }) => {
     notes: [
       ...refund.lines.map(line => `${describeQuantity(line, t)} × ${nameOf(line.productId)}`),
       ...(refund.payments.length > 1 ? refund.payments.map(shareOf) : []),
-      ...describeRounding(refund.rounding, { t, format }).map(row => `${row.label} ${row.value}`),
+      ...roundingNotes(refund, { t, format }),
       [whenOf(refund), refund.reason].filter(Boolean).join(' · '),
     ],
   }));

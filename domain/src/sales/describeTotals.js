@@ -9,6 +9,10 @@ export const describeRounding = (rounding, { t, format }) => {
   return amount.eq(0) ? [] : [{ label: t('pricing.rounding'), value }];
 };
 
+/** "Rounded from $2.48", in a list that is empty for a refund that was not rounded. */
+export const roundingNotes = ({ total, rounding }, { t, format }) =>
+  Number(rounding) ? [t('pricing.roundedFrom', { amount: format.money(total) })] : [];
+
 /** "$7.40 in cash", for a `{total, cashRounding, currency}` that cash would round. */
 export const describeCashTotal = ({ total, cashRounding, currency }, { t, format }) => {
   const rounded = roundCash(total, cashRounding);
