@@ -5,6 +5,7 @@ import { LIMITS } from '../limits.js';
 import { CURRENCIES } from '../money.js';
 import { PROGRAM_NAMES } from '../programs/programs.js';
 import { ROLES } from '../roles.js';
+import { accountCodesSchema } from './books.js';
 import {
   amount,
   because,
@@ -69,6 +70,7 @@ export const tenantChangesSchema = z
     idleLockMinutes: wholeNumber(1, 240),
     prescriptionMonths: wholeNumber(1, 36),
     controlledPrescriptionDays: wholeNumber(1, 365),
+    accountCodes: accountCodesSchema,
   })
   .partial();
 

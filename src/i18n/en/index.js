@@ -2,6 +2,7 @@ import accountMessages from '@ambervial/domain/messages/en/account.json';
 import adminMessages from '@ambervial/domain/messages/en/admin.json';
 import authMessages from '@ambervial/domain/messages/en/auth.json';
 import balancesMessages from '@ambervial/domain/messages/en/balances.json';
+import booksMessages from '@ambervial/domain/messages/en/books.json';
 import checksMessages from '@ambervial/domain/messages/en/checks.json';
 import deliveriesMessages from '@ambervial/domain/messages/en/deliveries.json';
 import errorsMessages from '@ambervial/domain/messages/en/errors.json';
@@ -38,6 +39,7 @@ import admin from './admin.json';
 import analytics from './analytics.json';
 import auth from './auth.json';
 import balances from './balances.json';
+import books from './books.json';
 import checks from './checks.json';
 import common from './common.json';
 import deliveries from './deliveries.json';
@@ -76,6 +78,7 @@ export default [
     admin: adminMessages,
     auth: authMessages,
     balances: balancesMessages,
+    books: booksMessages,
     checks: checksMessages,
     deliveries: deliveriesMessages,
     errors: errorsMessages,
@@ -114,6 +117,7 @@ export default [
     analytics,
     auth,
     balances,
+    books,
     checks,
     common,
     deliveries,

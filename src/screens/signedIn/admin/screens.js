@@ -1,4 +1,9 @@
+import AccountCodesScreen from './AccountCodesScreen';
 import AdminScreen from './AdminScreen';
 import BranchFormScreen from './BranchFormScreen';
 
-export default { Admin: AdminScreen, BranchForm: BranchFormScreen };
+export default {
+  AccountCodes: AccountCodesScreen,
+  Admin: AdminScreen,
+  BranchForm: BranchFormScreen,
+};

@@ -17,6 +17,7 @@ export const Tenant = defineModel('Tenant', {
   idleLockMinutes: required(DataTypes.INTEGER, 10),
   prescriptionMonths: required(DataTypes.INTEGER, 6),
   controlledPrescriptionDays: required(DataTypes.INTEGER, 28),
+  accountCodes: required(DataTypes.JSONB, {}),
   approvedAt: optional(DataTypes.DATE),
   approvedName: optional(DataTypes.TEXT),
   publicName: generated(DataTypes.TEXT),

@@ -1,4 +1,5 @@
 import { branchOf } from '@ambervial/domain/branchReach';
+import { isInClosedCount } from '@ambervial/domain/finance/isInClosedCount';
 import { tillDateOf } from '@ambervial/domain/finance/till';
 import { exactMoney } from '@ambervial/domain/money';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
@@ -10,12 +11,14 @@ export const moveMoney = async (staff, details) => {
   const amount = exactMoney(details.amount, staff.tenant.currency, 'amount');
   const today = todayAt(branch);
   const businessDate = details.date ?? today;
+  const dated = { ...details, date: businessDate };
   const days = await holdTill(branch);
 
   return {
     amount,
     businessDate,
-    tillDate: tillDateOf({ ...details, date: businessDate }, days, today),
+    tillDate: tillDateOf(dated, days, today),
+    inClosedCount: isInClosedCount(dated, days, today),
     openDate: days.openDate,
     branchId: branch.id,
     membershipId: staff.id,

@@ -35,9 +35,9 @@ const listExpenses = async (scope, page) => {
   return { items: items.map(item => presentExpense(item, lastCloseAt(item))), nextCursor };
 };
 
-const sumExpenses = async scope => {
+export const sumExpenses = async (scope, where) => {
   // As text, since Sequelize would turn the sum into a float.
-  const amount = await inPeriod(scope).sum('amount', { dataType: DataTypes.TEXT });
+  const amount = await inPeriod(scope).sum('amount', { where, dataType: DataTypes.TEXT });
   return { amount: toMoney(amount ?? 0, scope.currency) };
 };
 

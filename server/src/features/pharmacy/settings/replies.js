@@ -11,6 +11,7 @@ export const tenantReply = z
       approvedAt approvedName publicName closedAt createdAt`,
     ),
   )
+  .extend({ accountCodes: z.record(z.string(), z.string()) })
   .meta({ id: 'Tenant' });
 
 export const settingsReply = tenantReply.extend({

@@ -4,7 +4,8 @@ import { decimal, fieldsOf, id, pageOf, plainDate } from '../../../http/replies.
 import { salesTotals } from '../../finance/takings/replies.js';
 
 // Only the first page has the totals.
-const reportOf = (row, totals) => pageOf(z.object(row)).extend({ totals: totals.optional() });
+export const reportOf = (row, totals) =>
+  pageOf(z.object(row)).extend({ totals: totals.optional() });
 
 const stock = { qty: z.int(), looseQty: z.int(), value: decimal };
 

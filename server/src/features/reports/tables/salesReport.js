@@ -8,7 +8,7 @@ import { periodScope } from '../../finance/periods/periodScope.js';
 import { sumSales } from '../../finance/takings/takings.js';
 import { readZoneHistory } from '../../pharmacy/branches/zoneHistory.js';
 import { pageOfSalesAndRefunds } from './queries.js';
-import { reportColumns } from './reportColumns.js';
+import { receiptColumns, reportColumns } from './reportColumns.js';
 
 const roundsCash = async ({ tenant }, { branchIds, from, to }) =>
   tenant.cashRounding ??
@@ -29,21 +29,14 @@ export const salesReport = async (staff, query, t) => {
     });
   const showsRounding = query.format === 'csv' && (await roundsCash(staff, scope));
   const { words, figures } = reportColumns(t);
-  // Looked up once, since an export may have a million rows.
-  const [kinds, methods] = ['reports.kind', 'terms.method'].map(key =>
-    t(key, { returnObjects: true }),
-  );
+  const methods = t('terms.method', { returnObjects: true });
 
   return {
     fileName: t('reports.file.sales', { from: scope.from, to: scope.to }),
     readTotals: () => sumSales(scope),
     readPage: page => pageOfSalesAndRefunds(scope, toItem, page),
     columns: [
-      words('date'),
-      words('time'),
-      words('branchName'),
-      words('kind', entry => kinds[entry.kind]),
-      words('receiptNo'),
+      ...receiptColumns(t),
       words('methods', entry => entry.methods.map(method => methods[method]).join(' + ')),
       ...figures('discount', 'total', 'tax', 'revenue', 'cost', 'margin'),
       ...(showsRounding ? figures('rounding') : []),

@@ -1,4 +1,5 @@
 import { runsWholePharmacy } from '@ambervial/domain/admin/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, Column, Panes, Section } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -15,6 +16,7 @@ import SettingRow from './SettingRow';
 const SettingsTab = () => {
   const { t, i18n } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const { tenant, membership } = useWorkspace();
   const mayChange = runsWholePharmacy(membership);
   const listing = tenant.approvedAt ? 'listed' : 'waiting';
@@ -63,6 +65,14 @@ const SettingsTab = () => {
               suffix={t('admin.idle.unit')}
               hint={t('admin.idle.hint')}
             />
+            {mayChange && (
+              <MenuRow
+                icon="book-open-variant"
+                title={t('books.codes.title')}
+                subtitle={t('books.codes.summary')}
+                onPress={() => navigation.navigate('AccountCodes')}
+              />
+            )}
           </Card>
         </Section>
         <DispensingSettings />

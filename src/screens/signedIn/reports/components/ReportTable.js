@@ -1,28 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { useReportInfiniteQuery } from '../../../../api/reports';
-import { FilterBar, PagedTable, Row, ShareButton, Stat } from '../../../../components';
+import { PagedTable, Row, Stat } from '../../../../components';
 import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
+import ReportBar from './ReportBar';
 
 /** A report's filters (the children), export, totals and rows. `statsOf` turns its totals into Stat props. */
 const ReportTable = ({ report, params, statsOf, children, ...table }) => {
-  const { t } = useTranslation();
   const rows = useFreshOnFocus(useReportInfiniteQuery({ report, ...params }));
   const totals = rows.currentData?.pages[0].totals;
 
   return (
     <>
-      <FilterBar
-        action={
-          <ShareButton
-            format="csv"
-            url={`/reports/${report}`}
-            params={params}
-            fileName={t(`reports.file.${report}`, params)}
-          />
-        }
-      >
+      <ReportBar report={report} params={params}>
         {children}
-      </FilterBar>
+      </ReportBar>
       <PagedTable
         {...table}
         query={rows}
