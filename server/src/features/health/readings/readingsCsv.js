@@ -1,11 +1,10 @@
 import { roundHalfUp } from '@ambervial/domain/health/measurementTypes';
 import { inZone } from '@ambervial/domain/time';
 import { csvReply } from '../../../documents/csvReply.js';
-import { listMeasurements } from './readMeasurements.js';
 
 /** A row for each reading, in a form that the import reads back. */
-export const readingsCsv = (person, query, { t, language }) => {
-  const local = ({ takenAt }) => inZone(takenAt, person.timeZone);
+export const readingsCsv = (readPage, zone, { t, language }) => {
+  const local = ({ takenAt }) => inZone(takenAt, zone);
   const column = (field, value) => ({ title: t(`health.column.${field}`), value });
   // A third decimal could be taken for thousands.
   const amount = (field, name) => ({
@@ -16,7 +15,7 @@ export const readingsCsv = (person, query, { t, language }) => {
   return csvReply({
     name: 'readings.csv',
     language,
-    readPage: page => listMeasurements(person, { ...query, ...page }),
+    readPage,
     columns: [
       column('date', row => local(row).toISODate()),
       column('time', row => (row.untimed ? '' : local(row).toISOTime().slice(0, 8))),

@@ -8,7 +8,7 @@ export const readingReply = z
   .object(
     fieldsOf(
       Measurement,
-      'id profileId type value1 value2 unit takenAt recordedAt source externalId viewed pulse meal note importId untimed',
+      'id profileId type value1 value2 unit takenAt recordedAt source externalId viewed pulse meal note importId untimed pharmacyName',
     ),
   )
   .meta({ id: 'Measurement' });

@@ -28,7 +28,13 @@ export default [
     reply: pageOf(readingReply),
     file: 'text/csv',
     handle: ({ person, query, ...reader }) =>
-      query.format === 'csv' ? readingsCsv(person, query, reader) : listMeasurements(person, query),
+      query.format === 'csv'
+        ? readingsCsv(
+            page => listMeasurements(person, { ...query, ...page }),
+            person.timeZone,
+            reader,
+          )
+        : listMeasurements(person, query),
   },
   {
     call: 'GET /measurements/trends',

@@ -1,3 +1,4 @@
+import { Conflict } from '@ambervial/domain/errors';
 import { checkReading } from '@ambervial/domain/health/checkReading';
 import { isRunningDay } from '@ambervial/domain/health/deviceRecords';
 import { dateIn } from '@ambervial/domain/time';
@@ -6,10 +7,22 @@ import { DiscardedRecord, Measurement } from '../../../db/models/index.js';
 import { changeReadings } from './dayTotals.js';
 import { findMeasurement } from './readMeasurements.js';
 
-// Only a change of these brings a reading's card and banner back. Adding a note does not.
-const JUDGED_FIELDS = ['value1', 'value2', 'unit', 'takenAt'];
+/** Only such a change brings a reading's card and banner back. Adding a note does not. */
+export const changesVerdict = changes =>
+  ['value1', 'value2', 'unit', 'takenAt'].some(field => field in changes);
 
-const enteredNow = reading => ({ ...checkReading(reading, Date.now()), recordedAt: new Date() });
+export const enteredNow = reading => ({
+  ...checkReading(reading, Date.now()),
+  recordedAt: new Date(),
+});
+
+const findChangeable = async (person, id) => {
+  const reading = await findMeasurement(person, id);
+  if (reading.source === 'pharmacy') {
+    throw new Conflict('consents.pharmacyReading');
+  }
+  return reading;
+};
 
 export const createMeasurement = (person, details) =>
   createOnce({
@@ -26,9 +39,9 @@ export const createMeasurement = (person, details) =>
 
 export const updateMeasurement = (person, id, changes) =>
   changeReadings(person, async touch => {
-    const reading = await findMeasurement(person, id);
+    const reading = await findChangeable(person, id);
     const edited = { ...reading.get(), ...changes, ...(changes.takenAt && { untimed: false }) };
-    const corrected = JUDGED_FIELDS.some(field => field in changes)
+    const corrected = changesVerdict(changes)
       ? enteredNow({ ...edited, viewed: false })
       : checkReading(edited, Date.now());
     [reading, corrected].forEach(touch);
@@ -44,7 +57,7 @@ export const markViewed = (person, id) =>
 
 export const deleteMeasurement = (person, id) =>
   changeReadings(person, async touch => {
-    const reading = await findMeasurement(person, id);
+    const reading = await findChangeable(person, id);
     await reading.destroy();
     touch(reading);
     if (reading.externalId && !reading.importId) {

@@ -16,3 +16,12 @@ export const findPatient = async (owner, id, options) =>
 
 /** `findPatient`, and nobody else changes or merges the record until the commit. */
 export const lockPatient = (owner, id) => findPatient(owner, id, { lock: 'NO KEY UPDATE' });
+
+/** Locks by id, so that two calls for one pair take turns whichever record each names first. */
+export const lockPatients = async (owner, ids) => {
+  const findAll = () => Promise.all(ids.map(id => findPatient(owner, id)));
+  for (const id of (await findAll()).map(patient => patient.id).sort()) {
+    await lockPatient(owner, id);
+  }
+  return findAll();
+};

@@ -6,7 +6,7 @@ export default [
     name: 'patientRecords',
     read: async profileId => {
       const records = await Patient.findAll({ where: { profileId }, order: ['createdAt'] });
-      return Promise.all(records.map(describeRecord));
+      return Promise.all(records.map(record => describeRecord(record, { isForAdmin: false })));
     },
   },
 ];

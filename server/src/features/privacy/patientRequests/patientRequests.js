@@ -10,7 +10,10 @@ import { describeRecord } from '../download/describeRecord.js';
 export const exportRecord = async (staff, id) => {
   const patient = await findPatient(staff, id);
   await auditPatient(staff, 'patient.exported', patient);
-  const record = { exportedAt: new Date(), ...(await describeRecord(patient)) };
+  const record = {
+    exportedAt: new Date(),
+    ...(await describeRecord(patient, { isForAdmin: true })),
+  };
   return new FileReply({
     name: 'patient-record.json',
     content: Buffer.from(JSON.stringify(record, null, 1)),
