@@ -8,6 +8,8 @@ export const TAGS = [
   'session',
   'measurement',
   'enrollment',
+  'consent',
+  'counterReading',
   'medicine',
   'pharmacy',
   'product',
@@ -36,6 +38,9 @@ export const SAVES_NOTHING = { extraOptions: { asksOutcome: false } };
 
 /** Endpoint options for a write whose screen sends it again until it is answered. */
 export const CONFIRMS_ITSELF = SAVES_NOTHING;
+
+/** Endpoint options for a read that goes on record, and that must not outlast the view that shows it. */
+export const UNCACHED = { keepUnusedDataFor: 0 };
 
 const baseQuery = async (given, { extra, getState, dispatch }, { asksOutcome = true } = {}) => {
   const request = {

@@ -43,7 +43,7 @@ export const {
     }),
     changeEnrollment: build.mutation({
       query: ({ id, ...body }) => ({ url: `/enrollments/${id}`, method: 'PATCH', body }),
-      invalidatesTags: ['enrollment'],
+      invalidatesTags: ['enrollment', 'consent'],
     }),
   }),
 });

@@ -1,6 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { isOpen } from '@ambervial/domain/orders/orderSteps';
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, UNCACHED } from './api';
 import { keptOffline } from './offlineCache';
 
 const tags = ['order'];
@@ -13,9 +13,6 @@ const step =
   ({ id, ...body }) => ({ url: `/orders/${id}/${name}`, method: 'POST', body });
 
 const STOCK = ['stock', 'product'];
-
-// Each read of these goes on record, and none should outlast the view that shows it.
-const UNCACHED = { keepUnusedDataFor: 0 };
 
 const replaceCachedOrder = order =>
   api.util.upsertQueryEntries([{ endpointName: 'order', arg: order.id, value: order }], {
@@ -63,7 +60,7 @@ export const {
     }),
     order: build.query({
       query: id => `/orders/${id}`,
-      providesTags: [...tags, 'message', 'product'],
+      providesTags: [...tags, 'message', 'product', 'consent'],
     }),
     orderCounts: build.query({
       query: params => ({ url: '/orders/counts', params }),

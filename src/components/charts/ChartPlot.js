@@ -1,11 +1,12 @@
 import Svg, { G, Line, Text } from 'react-native-svg';
 import { colors, fonts, tones } from '../../styles/theme';
+import ChartMark from './ChartMark';
 import ChartSeries from './ChartSeries';
 
 const MOST_DOTS = 45;
 
 /** Draws the axes and lines of a LineChart, and marks the points at `chosenX`. */
-const ChartPlot = ({ series, layout, size: { width, height, fontSize }, chosenX }) => {
+const ChartPlot = ({ series, marks, layout, size: { width, height, fontSize }, chosenX }) => {
   const { xAt, yAt, left, top, bottom, xLabels, yLabels } = layout;
   const lettering = { fontSize, fontFamily: fonts.regular, fill: colors.muted };
 
@@ -36,6 +37,12 @@ const ChartPlot = ({ series, layout, size: { width, height, fontSize }, chosenX 
         <Text key={at} {...lettering} x={at} y={height - fontSize / 3} textAnchor="middle">
           {text}
         </Text>
+      ))}
+      {marks.xs.map(x => (
+        <G key={x}>
+          <Line x1={xAt(x)} x2={xAt(x)} y1={top} y2={bottom} stroke={colors.outline} />
+          <ChartMark x={xAt(x)} y={bottom + 5} />
+        </G>
       ))}
       {chosenX !== undefined && (
         <Line

@@ -6,6 +6,7 @@ import { typography } from '../../styles/theme';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
+import ChartMark from './ChartMark';
 import ChartPlot from './ChartPlot';
 import ChartSeries from './ChartSeries';
 import { layOutChart } from './layOutChart';
@@ -20,10 +21,12 @@ const SWATCH = [
  * One or two `series` of `{label, points: [{x, y}]}` in x order, where x is a number, a date or an instant.
  * `targets` are y values, drawn dashed. `xTicks` are the x values to label where there is room, which also stretch
  * the axis. A tap shows the nearest point, in the words of `describePoint` if given. A screen reader hears `summary`.
+ * `marks`, as `{label, xs}`, are events that stand along the foot.
  */
 const LineChart = ({
   series,
   targets = [],
+  marks = { xs: [] },
   summary,
   height: plainHeight = 220,
   describePoint,
@@ -36,7 +39,8 @@ const LineChart = ({
   const { points } = series[0];
   const height = plainHeight * Math.sqrt(fontScale);
   const size = { width, height, fontSize: typography.badge.fontSize * fontScale };
-  const layout = width > 0 && points.length > 0 && layOutChart({ series, targets, ...axes }, size);
+  const layout =
+    width > 0 && points.length > 0 && layOutChart({ series, targets, marks, ...axes }, size);
   const chosen = series.flatMap(line => line.points.find(point => point.x === chosenX) ?? []);
 
   const chooseNearest = ({ nativeEvent }) => {
@@ -64,6 +68,14 @@ const LineChart = ({
               <Text variant="secondary">{label}</Text>
             </Row>
           ))}
+          {marks.xs.length > 0 && (
+            <Row gap={1.5}>
+              <Svg aria-hidden width={12} height={10}>
+                <ChartMark x={6} y={10} />
+              </Svg>
+              <Text variant="secondary">{marks.label}</Text>
+            </Row>
+          )}
         </Row>
         {chosen.length > 0 && (
           <Text bold variant="secondary" tone="plain" role="status">
@@ -82,7 +94,7 @@ const LineChart = ({
         onResponderMove={chooseNearest}
         onResponderRelease={press}
       >
-        {layout && <ChartPlot {...{ series, layout, size }} chosenX={chosen[0]?.x} />}
+        {layout && <ChartPlot {...{ series, marks, layout, size }} chosenX={chosen[0]?.x} />}
       </View>
     </Column>
   );

@@ -21,7 +21,7 @@ const spacedOut = labels =>
 
 /** Where everything goes in a chart of this size: the scales `xAt` and `yAt`, the plot's edges and the axes' labels. */
 export const layOutChart = (
-  { series, targets, xTicks, fromZero, formatX, formatY },
+  { series, targets, marks, xTicks, fromZero, formatX, formatY },
   { width, height, fontSize },
 ) => {
   const points = series.flatMap(line => line.points);
@@ -48,7 +48,7 @@ export const layOutChart = (
     x,
     text: formatX(x),
   }));
-  const positions = [...ticks, ...points].map(({ x }) => positionOf(x));
+  const positions = [...[...ticks, ...points].map(({ x }) => x), ...marks.xs].map(positionOf);
   const left = Math.max(...yLabels.map(label => widthOf(label.text))) + EDGE;
   const overhangOf = tick => widthOf(tick.text) / 2;
   const scale = scaleLinear(

@@ -18,6 +18,7 @@ const ConfirmDialog = ({
   kind = 'danger',
   onConfirm,
   onClose,
+  children = <Text>{message}</Text>,
 }) => {
   const { t } = useTranslation();
   const [error, setError] = useState();
@@ -45,7 +46,7 @@ const ConfirmDialog = ({
         </>
       }
     >
-      <Text>{message}</Text>
+      {children}
       {writes.news && <WriteNews news={writes.news} />}
       {error && <Banner tone="danger" message={error.message} />}
     </Dialog>

@@ -1,18 +1,15 @@
 import { readingWords } from '@ambervial/domain/health/readingWords';
-import { describeCourse, describeUse } from '@ambervial/domain/medicines/describe';
-import { productLabel } from '@ambervial/domain/products/productLabel';
-import { dateIn } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import Section from '../layout/Section';
+import MedicineUses from '../regimens/MedicineUses';
 
 /** Shared health details. The patient's preview and the pharmacist's view are both this. */
 const SnapshotView = ({ content: { allergies, medicines, results } }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = dateIn(Date.now(), format.timeZone);
   const words = readingWords({ t, format, profile: { acrUnit: results.acr?.unit } });
   const readings = Object.entries(results).flatMap(([type, result]) =>
     result ? [{ ...result, type }] : [],
@@ -31,17 +28,7 @@ const SnapshotView = ({ content: { allergies, medicines, results } }) => {
         )}
       </Section>
       <Section gap={2} title={t('review.snapshot.medicines')}>
-        {medicines.map((medicine, index) => (
-          <Column key={index} accessible gap={0.5}>
-            <Text>{productLabel(medicine)}</Text>
-            <Text variant="secondary">
-              {[describeUse(medicine, t, format), describeCourse(medicine, today, t, format)]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-          </Column>
-        ))}
-        {medicines.length === 0 && none}
+        <MedicineUses medicines={medicines} />
       </Section>
       <Section gap={2} title={t('review.snapshot.results')}>
         {readings.map(reading => (

@@ -67,6 +67,7 @@ import register from './register.json';
 import repeats from './repeats.json';
 import reports from './reports.json';
 import review from './review.json';
+import sharing from './sharing.json';
 import shop from './shop.json';
 import suppliers from './suppliers.json';
 import today from './today.json';
@@ -145,6 +146,7 @@ export default [
     repeats,
     reports,
     review,
+    sharing,
     shop,
     suppliers,
     today,

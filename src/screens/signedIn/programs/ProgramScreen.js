@@ -17,6 +17,7 @@ import { TYPE_ICONS } from '../readings/typeIcons';
 import EnrollmentCard from './components/EnrollmentCard';
 import NextTask from './components/NextTask';
 import ResultCard from './components/ResultCard';
+import SharingCard from './components/SharingCard';
 import { usePrograms } from './usePrograms';
 
 const ProgramScreen = ({ route, navigation }) => {
@@ -42,6 +43,7 @@ const ProgramScreen = ({ route, navigation }) => {
               </Section>
               <Column gap={4}>
                 {isActive(result) && <EnrollmentCard result={result} onLeft={navigation.goBack} />}
+                <SharingCard result={result} />
                 <Section title={t('health.tab.readings')}>
                   <Card divided>
                     {PROGRAMS[program].types.map(type => (

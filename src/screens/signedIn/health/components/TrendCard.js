@@ -1,16 +1,18 @@
-import { YEAR_DAYS } from '@ambervial/domain/health/longTrend';
 import { unitFor } from '@ambervial/domain/health/measurementTypes';
 import { TREND_DAYS, trendOf } from '@ambervial/domain/health/trends';
+import { targetLines } from '@ambervial/domain/programs/targetLines';
 import { lastDays } from '@ambervial/domain/time';
 import { useState } from 'react';
 import { useLongTrendQuery } from '../../../../api/health';
-import { Card, Chips, Column, QueryView, Row, Text } from '../../../../components';
+import { Card, Column, QueryView, Row, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { usePrograms } from '../../programs/usePrograms';
 import Figure from '../../readings/components/Figure';
+import PeriodChips from '../../readings/components/PeriodChips';
+import TrendFigures from '../../readings/components/TrendFigures';
 import { describeLatest } from '../../readings/describeLatest';
 import { useReadings } from '../../readings/useReadings';
 import { useReadingWords } from '../../readings/useReadingWords';
-import TrendFigures from './TrendFigures';
 
 const TrendCard = ({ type }) => {
   const words = useReadingWords();
@@ -22,11 +24,7 @@ const TrendCard = ({ type }) => {
   const isOnTablet = TREND_DAYS.includes(dayCount);
   const longTrend = useLongTrendQuery({ type, from: period?.from }, { skip: isOnTablet });
   const latest = describeLatest(byType[type], words);
-  const periods = [
-    ...TREND_DAYS.map(count => ({ value: count, label: t('health.days', { count }) })),
-    { value: YEAR_DAYS, label: t('health.year') },
-    { value: null, label: t('health.allTime') },
-  ];
+  const targets = targetLines(type, unit, usePrograms().active);
 
   return (
     <Card>
@@ -37,20 +35,17 @@ const TrendCard = ({ type }) => {
           </Text>
           <Figure value={latest.value} caption={words.unit(type)} />
         </Column>
-        <Chips
-          label={t('health.period')}
-          options={periods}
-          value={dayCount}
-          onChange={setDayCount}
-        />
+        <PeriodChips value={dayCount} onChange={setDayCount} />
       </Row>
       {isOnTablet ? (
         <TrendFigures
-          {...{ type, period }}
+          {...{ type, period, targets }}
           trend={trendOf(type, byType[type].days, { ...period, unit })}
         />
       ) : (
-        <QueryView query={longTrend}>{data => <TrendFigures type={type} {...data} />}</QueryView>
+        <QueryView query={longTrend}>
+          {data => <TrendFigures {...{ type, targets }} {...data} />}
+        </QueryView>
       )}
     </Card>
   );

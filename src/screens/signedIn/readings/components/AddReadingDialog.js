@@ -6,6 +6,7 @@ import { useNewId } from '../../../../hooks/useNewId';
 import { useOnline } from '../../../../hooks/useOnline';
 import { queueRequest } from '../../../../redux/queueActions';
 import { toast } from '../../../../utils/toast';
+import { blankReading } from '../blankReading';
 import { useReadingWords } from '../useReadingWords';
 import ReadingDialog from './ReadingDialog';
 
@@ -14,15 +15,7 @@ const AddReadingDialog = ({ type, onSaved, onClose }) => {
   const dispatch = useDispatch();
   const id = useNewId();
   const isOnline = useOnline();
-  const [blank] = useState(() => ({
-    type: type ?? 'bp',
-    value1: '',
-    value2: '',
-    pulse: '',
-    meal: null,
-    note: '',
-    takenAt: new Date().toISOString(),
-  }));
+  const [blank] = useState(() => blankReading(type));
 
   const save = async reading => {
     const label = `${t(`health.type.${reading.type}`)} ${valueWithUnit(reading)}`;

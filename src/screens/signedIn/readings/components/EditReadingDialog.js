@@ -9,7 +9,7 @@ const EditReadingDialog = ({ reading, onClose }) => {
   const { t } = useTranslation();
   const [change] = useChangeReadingMutation();
 
-  const save = async (_, changes) => {
+  const save = async (_, { changes }) => {
     if (isUrgent(await change({ ...changes, id: reading.id }).unwrap())) {
       toast(t('health.urgent.saved'), { isError: true });
     }

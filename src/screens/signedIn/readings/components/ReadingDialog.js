@@ -6,6 +6,7 @@ import {
   unitFor,
 } from '@ambervial/domain/health/measurementTypes';
 import { readingSchema } from '@ambervial/domain/schemas/health';
+import { COUNTER_TYPES } from '@ambervial/domain/schemas/patientReadings';
 import { useState } from 'react';
 import {
   Banner,
@@ -23,19 +24,22 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useReadingWords } from '../useReadingWords';
 import MealInput from './MealInput';
 
-/** The form for a new `reading` or a saved one, which keeps its type and the unit that it was entered in. */
-const ReadingDialog = ({ title, reading, onSave, onClose }) => {
+/**
+ * The form for a new `reading` or a saved one, which keeps its type and the unit that it was entered in.
+ * `atCounter`, a pharmacist fills it in for a patient.
+ */
+const ReadingDialog = ({ title, reading, atCounter, onSave, onClose, children }) => {
   const { t, unitName } = useReadingWords();
   const { profile } = useWorkspace();
   const today = useToday();
-  const types = useOptions('health.type', MEASUREMENT_TYPES);
+  const types = useOptions('health.type', atCounter ? COUNTER_TYPES : MEASUREMENT_TYPES);
   const [isExtreme, setExtreme] = useState(false);
   const form = useSchemaForm({
     schema: readingSchema,
     defaultValues: reading,
-    onSubmit: async (values, { changes }) => {
+    onSubmit: async (values, details) => {
       try {
-        await onSave(checkReading({ ...values, unit }, Date.now()), changes);
+        await onSave(checkReading({ ...values, unit }, Date.now()), details);
         onClose();
       } catch (error) {
         setExtreme(Boolean(error.details?.urgent));
@@ -94,8 +98,10 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
       {isExtreme && (
         <Banner
           tone="danger"
-          title={t('health.urgent.ifRight', { context: type })}
-          message={t('health.urgent.advice', { context: type })}
+          title={!atCounter && t('health.urgent.ifRight', { context: type })}
+          message={t(atCounter ? 'sharing.counter.extreme' : 'health.urgent.advice', {
+            context: type,
+          })}
         />
       )}
       {isRunningDay(reading, today) && (
@@ -114,7 +120,8 @@ const ReadingDialog = ({ title, reading, onSave, onClose }) => {
         )}
         <Field as={DateInput} mode="datetime" name="takenAt" label={t('health.form.takenAt')} />
       </Panes>
-      <Field submits name="note" label={t('health.form.note')} />
+      {!atCounter && <Field submits name="note" label={t('health.form.note')} />}
+      {children}
     </FormDialog>
   );
 };

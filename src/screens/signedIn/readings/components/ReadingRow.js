@@ -15,7 +15,7 @@ const ReadingRow = ({ reading }) => {
   const dispatch = useDispatch();
   const [deleteReading] = useDeleteReadingMutation();
   const [dialog, setDialog] = useState();
-  const { queueKey, refusal } = reading;
+  const { queueKey, refusal, pharmacyName } = reading;
   const named = { value: valueWithUnit(reading), when: whenTaken(reading, format) };
   const close = () => setDialog(undefined);
 
@@ -28,27 +28,30 @@ const ReadingRow = ({ reading }) => {
           pulseOrMeal(reading),
           reading.source === 'device' && t('health.reading.synced'),
           reading.importId && t('health.reading.imported'),
+          pharmacyName && t('sharing.counter.takenBy', { name: pharmacyName }),
         ]
           .filter(Boolean)
           .join(' · ')}
         trailing={<RangeBadge reading={reading} />}
         action={
-          <>
-            {!queueKey && (
+          !pharmacyName && (
+            <>
+              {!queueKey && (
+                <IconButton
+                  icon="pencil"
+                  tone="muted"
+                  label={t('health.reading.editNamed', named)}
+                  onPress={() => setDialog('edit')}
+                />
+              )}
               <IconButton
-                icon="pencil"
+                icon="delete-outline"
                 tone="muted"
-                label={t('health.reading.editNamed', named)}
-                onPress={() => setDialog('edit')}
+                label={t('health.reading.deleteNamed', named)}
+                onPress={() => setDialog('delete')}
               />
-            )}
-            <IconButton
-              icon="delete-outline"
-              tone="muted"
-              label={t('health.reading.deleteNamed', named)}
-              onPress={() => setDialog('delete')}
-            />
-          </>
+            </>
+          )
         }
       >
         {reading.note && (

@@ -1,16 +1,13 @@
 import { MEASUREMENTS } from '@ambervial/domain/health/measurementTypes';
-import { targetLines } from '@ambervial/domain/programs/targetLines';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, Row, Stat } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
-import { usePrograms } from '../../programs/usePrograms';
-import TrendChart from '../../readings/components/TrendChart';
-import { useReadingWords } from '../../readings/useReadingWords';
+import { useReadingWords } from '../useReadingWords';
+import TrendChart from './TrendChart';
 
 /** A period's chart, with its averages and extremes. */
-const TrendFigures = ({ type, trend, period }) => {
+const TrendFigures = ({ type, trend, ...chart }) => {
   const { t, value } = useReadingWords();
-  const { active } = usePrograms();
   const { scaled } = useLayout();
   const context = MEASUREMENTS[type].addsUp ? 'day' : type;
   const stat = (name, figure) => (
@@ -21,11 +18,7 @@ const TrendFigures = ({ type, trend, period }) => {
 
   return trend ? (
     <>
-      <TrendChart
-        key={type}
-        {...{ type, trend, period }}
-        targets={targetLines(type, trend.average.unit, active)}
-      />
+      <TrendChart key={type} type={type} trend={trend} {...chart} />
       <Row wrap gap={2} align="stretch">
         {['average', 'lowest', 'highest'].map(name => stat(name, trend[name]))}
         {trend.groups.map(({ name, average }) => stat(name, average))}
