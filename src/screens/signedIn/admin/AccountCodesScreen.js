@@ -29,7 +29,7 @@ const AccountCodesScreen = ({ navigation }) => {
     <FormScreen form={form} title={t('books.codes.title')}>
       <Text tone="muted">{t('books.codes.hint')}</Text>
       {Object.entries(ACCOUNT_GROUPS).map(([group, accounts]) => (
-        <Section key={group} title={t(`books.group.${group}`)}>
+        <Section key={group} gap={4} title={t(`books.group.${group}`)}>
           {inPairs(accounts).map(([left, right]) => (
             <Panes compact key={left}>
               {fieldOf(left)}

@@ -66,6 +66,17 @@ const ReportsScreen = () => {
       fixed
       title={t('common.section.Reports')}
       tabs={<Tabs options={tabs} value={tab} onChange={setTab} />}
+      action={
+        viewOptions.length > 0 && (
+          <MenuButton
+            icon="format-list-bulleted"
+            title={t('reports.show')}
+            options={viewOptions}
+            value={view}
+            onChange={chosen => setChosenViews({ ...chosenViews, [tab]: chosen })}
+          />
+        )
+      }
     >
       <Report params={{ branchId, ...(date ? { to: date } : period) }}>
         {date ? (
@@ -78,15 +89,6 @@ const ReportsScreen = () => {
           <PeriodFilter {...periodFilter} />
         )}
         <BranchFilter value={branchId} onChange={setBranchId} />
-        {viewOptions.length > 0 && (
-          <MenuButton
-            icon="format-list-bulleted"
-            title={t('reports.show')}
-            options={viewOptions}
-            value={view}
-            onChange={chosen => setChosenViews({ ...chosenViews, [tab]: chosen })}
-          />
-        )}
       </Report>
     </Screen>
   );

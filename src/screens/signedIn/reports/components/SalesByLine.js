@@ -8,9 +8,15 @@ const SalesByLine = props => {
   const { table, receipt, amounts, openReceipt } = useSalesTable();
   const product = {
     title: t('reports.column.product'),
-    weight: 2,
+    weight: 1.5,
     render: line => line.name,
-    detail: ({ qty, looseQty }) =>
+  };
+  const units = {
+    title: t('reports.column.qty'),
+    isNumber: true,
+    isMinor: true,
+    weight: 0.7,
+    render: ({ qty, looseQty }) =>
       describeQuantity({ qty: Math.abs(qty), looseQty: Math.abs(looseQty) }, t),
   };
 
@@ -19,7 +25,7 @@ const SalesByLine = props => {
       {...props}
       {...table}
       report="sales-by-line"
-      columns={[product, { ...receipt, isMinor: true }, ...amounts('revenue', 'margin')]}
+      columns={[{ ...receipt, isMinor: true }, product, units, ...amounts('revenue', 'margin')]}
       onPress={openReceipt}
     />
   );
