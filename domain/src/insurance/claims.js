@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
 import { exactMoney, leastOf } from '../money.js';
+import { bareWord } from '../sheets/cellText.js';
 
 export const ANSWERS = ['paid', 'short', 'rejected'];
 
@@ -58,4 +59,31 @@ export const planAnswer = (line, { outcome, paid, rest, reason = null }, currenc
     throw new Refusal('insurers.nobodyToBill', { receiptNo }, { field: 'rest' });
   }
   return { paid: outcome === 'short' ? paidShort(line, paid, currency) : '0', rest, reason };
+};
+
+/** The outcomes that one answer to these lines may have. */
+export const choicesFor = ([{ outcome }, ...others]) => {
+  if (others.length > 0) {
+    return ['paid', 'rejected', 'removed'];
+  }
+  return (
+    { refunded: ['removed'], waiting: [...ANSWERS, 'removed'] }[outcome] ?? [
+      ...ANSWERS,
+      'waiting',
+      'removed',
+    ]
+  );
+};
+
+/** One answer for each of the lines, as they were seen. */
+export const answersFor = (lines, answer) =>
+  lines.map(({ saleId, version }) => ({ ...answer, saleId, version }));
+
+/** A claim's lines with an `outcome`, and with `q` as their receipt's number, or else in the name or member number. */
+export const linesMatching = (lines, { q = '', outcome }) => {
+  const chosen = lines.filter(line => !outcome || line.outcome === outcome);
+  const byReceipt = chosen.filter(line => String(line.receiptNo) === q);
+  const wanted = bareWord(q);
+  const isNamed = line => bareWord([line.patientName, line.memberNo].join(' ')).includes(wanted);
+  return byReceipt.length > 0 ? byReceipt : chosen.filter(isNamed);
 };

@@ -23,32 +23,33 @@ export const findAcceptedInsurer = async (staff, id) => {
   return insurer;
 };
 
-/** Where a balance stands. The three parts add up to it, and `toReceive` is below zero for money that came first. */
-const readStages = async (staff, { id: insurerId, balance }) => {
+/** Adds each balance, and three parts that add up to it. `toReceive` is below zero for money that came first. */
+const withAccounts = async (staff, insurers) => {
   const sums = await ClaimLine.ofBranches(staff).findAll({
-    attributes: ['claimId', [fn('sum', col('amount')), 'amount']],
-    where: { insurerId, ...UNANSWERED },
-    group: ['claimId'],
+    attributes: ['insurerId', 'claimId', [fn('sum', col('amount')), 'amount']],
+    where: { insurerId: insurers.map(insurer => insurer.id), ...UNANSWERED },
+    group: ['insurerId', 'claimId'],
     raw: true,
   });
   const money = amount => toMoney(amount, staff.tenant.currency);
   const totalOf = rows => money(sumOf(rows.map(row => row.amount)));
 
-  return {
-    unclaimed: totalOf(sums.filter(row => !row.claimId)),
-    waiting: totalOf(sums.filter(row => row.claimId)),
-    toReceive: money(Big(balance).minus(totalOf(sums))),
-  };
+  return (await withBalances(staff, insurers)).map(insurer => {
+    const own = sums.filter(row => row.insurerId === insurer.id);
+    return {
+      ...insurer,
+      unclaimed: totalOf(own.filter(row => !row.claimId)),
+      waiting: totalOf(own.filter(row => row.claimId)),
+      toReceive: money(Big(insurer.balance).minus(totalOf(own))),
+    };
+  });
 };
 
-export const readInsurer = async (staff, id) => {
-  const row = await findInsurer(staff, id);
-  if (!readsBalances(staff)) {
-    return row.get();
-  }
-  const [insurer] = await withBalances(staff, [row]);
-  return { ...insurer, ...(await readStages(staff, insurer)) };
-};
+const shownTo = (staff, insurers) =>
+  readsBalances(staff) ? withAccounts(staff, insurers) : insurers.map(insurer => insurer.get());
+
+export const readInsurer = async (staff, id) =>
+  (await shownTo(staff, [await findInsurer(staff, id)]))[0];
 
 /** All of them, or those with a `name` however it is written. The archived come last. */
 export const listInsurers = async (staff, { name }) => {
@@ -56,12 +57,9 @@ export const listInsurers = async (staff, { name }) => {
     where: name ? { [Op.and]: where(fn('name_key', col('name')), fn('name_key', name)) } : {},
     order: ['archived', 'name', 'id'],
   });
-  if (!readsBalances(staff)) {
-    return wholeList(insurers.map(insurer => insurer.get()));
-  }
   const [items, totals] = await Promise.all([
-    withBalances(staff, insurers),
-    readBalance(staff, { party: 'insurer' }),
+    shownTo(staff, insurers),
+    readsBalances(staff) ? readBalance(staff, { party: 'insurer' }) : undefined,
   ]);
   return { ...wholeList(items), totals };
 };

@@ -5,13 +5,16 @@ import { balanceReply } from '../entries/replies.js';
 
 const forFinanceOnly = shape => z.object(shape).partial().shape;
 
-const listedInsurer = z.object({
-  ...fieldsOf(Insurer, 'id name providerNo phone email address archived'),
-  ...forFinanceOnly(balanceReply.shape),
-});
-
-export const insurerList = pageOf(listedInsurer).extend(forFinanceOnly({ totals: balanceReply }));
-
-export const insurerReply = listedInsurer
-  .extend(forFinanceOnly({ unclaimed: decimal, waiting: decimal, toReceive: decimal }))
+export const insurerReply = z
+  .object({
+    ...fieldsOf(Insurer, 'id name providerNo phone email address archived'),
+    ...forFinanceOnly({
+      ...balanceReply.shape,
+      unclaimed: decimal,
+      waiting: decimal,
+      toReceive: decimal,
+    }),
+  })
   .meta({ id: 'Insurer' });
+
+export const insurerList = pageOf(insurerReply).extend(forFinanceOnly({ totals: balanceReply }));
