@@ -1,9 +1,9 @@
-import { branchOf } from '@ambervial/domain/branchReach';
 import { createFormat } from '@ambervial/domain/format';
+import { Branch } from '../../../db/models/index.js';
 import { pdfReply } from '../../../documents/pdfReply.js';
 import { pdfTable } from '../../../documents/pdfTable.js';
 
-const COLUMNS = ['patientName', 'date', 'receiptNo', 'saleTotal', 'amount'];
+const COLUMNS = ['patientName', 'date', 'receiptNo', 'price', 'amount'];
 
 const partyBlock = (heading, name, details) => [
   { text: heading, style: 'heading' },
@@ -11,9 +11,9 @@ const partyBlock = (heading, name, details) => [
   ...details.filter(Boolean),
 ];
 
-export const claimPdf = ({ staff, t, language }, { claim, name, sales }) => {
+export const claimPdf = async ({ staff, t, language }, { claim, name, sales }) => {
   const { insurer, reference } = claim;
-  const branches = claim.branchIds.map(id => branchOf(staff, id));
+  const branches = await Branch.findAll({ where: { id: claim.branchIds }, order: ['name'] });
   const format = createFormat({ language, currency: staff.tenant.currency });
   const labelled = (field, value) =>
     value && t('insurers.labelled', { label: t(`insurers.column.${field}`), value });
@@ -28,12 +28,12 @@ export const claimPdf = ({ staff, t, language }, { claim, name, sales }) => {
     return [
       [
         who && { text: `${who}\n`, bold: true },
-        sale.items,
+        sale.items.join('\n'),
         notes && { text: `\n${notes}`, style: 'muted' },
       ].filter(Boolean),
       format.date(sale.date),
       String(sale.receiptNo),
-      format.money(sale.saleTotal),
+      format.money(sale.price),
       format.money(sale.amount),
     ];
   };
@@ -61,16 +61,19 @@ export const claimPdf = ({ staff, t, language }, { claim, name, sales }) => {
         columns: [
           partyBlock(t('insurers.insurer'), insurer.name, [insurer.address, insurer.email]),
           partyBlock(t('insurers.pharmacy'), staff.tenant.name, [
-            ...branches.map(branch => `${branch.name}, ${branch.address}`),
+            ...branches.map(branch => branch.address ?? branch.name),
             labelled('providerNo', insurer.providerNo),
           ]),
         ],
       },
-      pdfTable(
-        COLUMNS.map(field => t(`insurers.column.${field}`)),
-        [...sales.map(rowOf), [count, '', '', '', format.money(claim.total)]],
-        { hasTotal: true },
-      ),
+      {
+        fontSize: 9,
+        ...pdfTable(
+          COLUMNS.map(field => t(`insurers.column.${field}`)),
+          [...sales.map(rowOf), [count, '', '', '', format.money(claim.total)]],
+          { hasTotal: true },
+        ),
+      },
     ],
   });
 };

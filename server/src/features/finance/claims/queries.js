@@ -27,17 +27,20 @@ export const readClaimLines = claimId =>
     LEFT JOIN covers c ON c.patient_id = s.patient_id AND c.insurer_id = l.insurer_id
     WHERE l.claim_id = ${claimId} ORDER BY s.at, s.id`);
 
-/** For a claim's files: each sale's total net of refunds, its prescription, its insured `items` and what came back. */
+const QUANTITY_AND_TOTAL = sql`'productId', product_id, 'qty', qty, 'looseQty', loose_qty, 'total', line.total::text`;
+
+/** For a claim's files: each sale's prescription, its insured `items`, and what of those was `returned`. */
 export const readClaimedGoods = claimId =>
   queryRows(sql`
-    SELECT s.id AS sale_id, s.total - coalesce(s.refunded, 0) AS sale_total, s.prescription_ref,
+    SELECT s.id AS sale_id, s.prescription_ref,
       (SELECT string_agg(DISTINCT rx.prescriber, ', ')
         FROM order_lines o JOIN prescription_items i ON i.id = o.prescription_item_id
         JOIN filed_prescriptions rx ON rx.id = i.prescription_id WHERE o.order_id = s.order_id) AS prescriber,
-      ARRAY(SELECT json_build_object('productId', product_id, 'name', name, 'qty', qty, 'looseQty', loose_qty)
-        FROM sale_lines WHERE sale_id = s.id AND insured > 0 ORDER BY position) AS items,
-      ARRAY(SELECT json_build_object('productId', product_id, 'qty', qty, 'looseQty', loose_qty)
-        FROM refunds r JOIN refund_lines ON refund_id = r.id WHERE r.sale_id = s.id) AS returned
+      ARRAY(SELECT json_build_object(${QUANTITY_AND_TOTAL}, 'name', name)
+        FROM sale_lines line WHERE sale_id = s.id AND insured > 0 ORDER BY position) AS items,
+      ARRAY(SELECT json_build_object(${QUANTITY_AND_TOTAL})
+        FROM refunds r JOIN refund_lines line ON refund_id = r.id WHERE r.sale_id = s.id
+          AND product_id IN (SELECT product_id FROM sale_lines WHERE sale_id = s.id AND insured > 0)) AS returned
     FROM claim_lines l JOIN sales s ON s.id = l.sale_id WHERE l.claim_id = ${claimId}`);
 
 const ANSWER_TYPES = {

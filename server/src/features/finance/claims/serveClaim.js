@@ -1,5 +1,6 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { Conflict } from '@ambervial/domain/errors';
+import { sumOf, toMoney } from '@ambervial/domain/money';
 import { returnableOf } from '@ambervial/domain/sales/priceRefund';
 import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { wholeList } from '../../../db/wholeList.js';
@@ -22,7 +23,9 @@ const TEXT_COLUMNS = [
   'prescriber',
   'items',
 ];
-const NUMBER_COLUMNS = ['saleTotal', 'amount'];
+const NUMBER_COLUMNS = ['price', 'amount'];
+
+const totalOf = lines => sumOf(lines.map(line => line.total));
 
 /** What the insurer is told of each sale. It learns nothing of lines that were left out or came back. */
 const describeSales = async ({ staff, t }, claim) => {
@@ -38,13 +41,14 @@ const describeSales = async ({ staff, t }, claim) => {
       return {
         ...line,
         ...sale,
+        price: toMoney(totalOf(items).minus(totalOf(returned)), staff.tenant.currency),
         claim: claim.reference,
         providerNo: claim.insurer.providerNo,
         branch: branchOf(staff, line.branchId).name,
         paymentRef: line.paymentRef === line.memberNo ? null : line.paymentRef,
-        items: returnableOf({ items, refunds: [{ lines: returned }] })
-          .map(item => `${describeQuantity(item, t)} × ${item.name}`)
-          .join(', '),
+        items: returnableOf({ items, refunds: [{ lines: returned }] }).map(
+          item => `${describeQuantity(item, t)} × ${item.name}`,
+        ),
       };
     });
 };
@@ -56,7 +60,7 @@ const claimCsv = ({ t, language }, { name, sales }) =>
     readPage: () => wholeList(sales),
     columns: [...TEXT_COLUMNS, ...NUMBER_COLUMNS].map(field => ({
       title: t(`insurers.column.${field}`),
-      value: sale => sale[field],
+      value: sale => (field === 'items' ? sale.items.join(', ') : sale[field]),
       isNumber: NUMBER_COLUMNS.includes(field),
     })),
   });
