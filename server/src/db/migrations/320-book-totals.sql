@@ -63,6 +63,7 @@ GROUP BY 2, 3, 4;
 CREATE INDEX ON daily_move_values (branch_id, date);
 
 CREATE INDEX ON stock_moves (branch_id, at) WHERE reason = 'correction';
-CREATE INDEX ON balance_entries (branch_id, kind, date) INCLUDE (party, amount);
+CREATE INDEX ON balance_entries (branch_id, date) INCLUDE (amount) WHERE party = 'insurer' AND kind IN ('sale', 'refund');
+CREATE INDEX ON balance_entries (branch_id, kind, date) INCLUDE (party, amount) WHERE kind IN ('payment', 'write_off', 'rebill');
 
 ANALYZE daily_rate_sales, daily_cashier_sales, daily_move_values;

@@ -21,16 +21,16 @@ const readEntries = async (scope, page) => {
 export const journalReport = async (staff, query, t) => {
   const scope = periodScope(staff, query);
   const codes = await readAccountCodes(staff);
+  // In place, which keeps an export's garbage out of the old heap.
   const linesOf = rows =>
-    asLines(rows, scope.currency).map(line => ({ ...line, code: codes[line.account] ?? null }));
+    asLines(rows, scope.currency).map(line =>
+      Object.assign(line, { code: codes[line.account] ?? null }),
+    );
   const itemsOf = ({ lines, ...entry }) => {
     const branchName = branchOf(staff, entry.branchId).name;
-    return debitsFirst(linesOf(lines)).map((line, position) => ({
-      ...entry,
-      branchName,
-      position,
-      ...line,
-    }));
+    return debitsFirst(linesOf(lines)).map((line, position) =>
+      Object.assign(line, entry, { branchName, position }),
+    );
   };
   const { words, figures } = reportColumns(t);
   const [kinds, accounts] = ['books.kind', 'books.account'].map(key =>

@@ -1,3 +1,4 @@
+import { PROFIT_ACCOUNTS } from '@ambervial/domain/books/accounts';
 import { profitOf, profitSteps } from '@ambervial/domain/books/profit';
 import { sumExpenses } from '../../finance/expenses/readExpenses.js';
 import { periodScope } from '../../finance/periods/periodScope.js';
@@ -8,7 +9,7 @@ import { sumAccounts } from './queries.js';
 export const profitReport = async (staff, query, t) => {
   const scope = periodScope(staff, query);
   const [changes, stockBought, codes] = await Promise.all([
-    sumAccounts(scope),
+    sumAccounts(scope, PROFIT_ACCOUNTS),
     sumExpenses(scope, { category: 'stock' }),
     readAccountCodes(staff),
   ]);

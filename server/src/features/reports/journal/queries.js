@@ -1,21 +1,23 @@
-import { ENTRY_KINDS } from '@ambervial/domain/books/accounts';
+import { ACCOUNTS, ENTRY_KINDS } from '@ambervial/domain/books/accounts';
 import { join, queryRows, sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 import { MONEY_RULES } from './moneyPostings/queries.js';
-import { postings } from './postings/queries.js';
+import { mayPostTo, postings } from './postings/queries.js';
 import { stockRules } from './stockPostings/queries.js';
 
-const allPostings = scope =>
+const allPostings = (scope, accounts = ACCOUNTS) =>
   join(
-    [...MONEY_RULES, ...stockRules(scope)].map(rule => postings(scope, rule)),
+    [...MONEY_RULES, ...stockRules(scope)]
+      .filter(rule => mayPostTo(accounts, rule))
+      .map(rule => postings(scope, rule)),
     ' UNION ALL ',
   );
 
-/** By what `amount` a period changed each `account`. A debit is positive. */
-export const sumAccounts = scope =>
+/** By what `amount` a period changed each `account` of those asked for. A debit is positive. */
+export const sumAccounts = (scope, accounts = ACCOUNTS) =>
   queryRows(sql`
-    SELECT account, sum(amount) AS amount FROM (${allPostings(scope)}) posted
-    GROUP BY account HAVING sum(amount) <> 0`);
+    SELECT account, sum(amount) AS amount FROM (${allPostings(scope, accounts)}) posted
+    WHERE account = ANY(${accounts}) GROUP BY account HAVING sum(amount) <> 0`);
 
 /** Entries with their `{account, amount}` lines, the earliest first. The cursor's first key is a date. */
 export const pageOfEntries = (scope, page) =>
