@@ -1,4 +1,4 @@
-import { api, pagedQuery, SAVES_NOTHING } from './api';
+import { api, ask, pagedQuery, SAVES_NOTHING } from './api';
 
 const provides = { providesTags: ['product'] };
 
@@ -6,8 +6,12 @@ const writing = request => ({ query: request, invalidatesTags: ['product'] });
 
 const substancesOf = productId => `/products/${productId}/substances`;
 
+export const checkBag = params => ask({ url: '/bag-checks', params });
+
 export const {
   useSafetyChecksQuery,
+  useNewAlertsQuery,
+  useAnswerNewAlertsMutation,
   useSubstancesQuery,
   useProductSubstancesQuery,
   useCorrectSubstancesMutation,
@@ -22,6 +26,20 @@ export const {
       providesTags: ['patient', 'order', 'sale', 'product'],
       keepUnusedDataFor: 0,
       ...SAVES_NOTHING,
+    }),
+    newAlerts: build.query({
+      query: orderId => `/orders/${orderId}/new-alerts`,
+      transformResponse: ({ items }) => items,
+      providesTags: ['patient', 'order', 'sale', 'product'],
+      keepUnusedDataFor: 0,
+    }),
+    answerNewAlerts: build.mutation({
+      query: ({ orderId, ...body }) => ({
+        url: `/orders/${orderId}/overrides`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: ['order'],
     }),
     substances: build.query({ query: () => '/substances' }),
     productSubstances: build.query({ query: substancesOf, ...provides }),

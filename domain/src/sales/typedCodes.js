@@ -1,4 +1,5 @@
 import { readBarcode } from '../barcodes/readBarcode.js';
+import { isOrderCode } from '../labels/orderCode.js';
 
 // Today's date only decides the century of a pack's expiry, which is not read here.
 const ANY_DATE = '2000-01-01';
@@ -7,7 +8,7 @@ const SHORTEST_SURE_CODE = 12;
 const OWN_CODE = /^(?=.*\d{3})[\w/-]{5,}$/;
 
 /** Whether a search can only be a barcode. A strength may have many digits, but never twelve. */
-export const isOnlyACode = text => /^\]|^[\d\s]{5,}$|\d{12}/.test(text);
+export const isOnlyACode = text => /^\]|^[\d\s]{5,}$|\d{12}/.test(text) || isOrderCode(text);
 
 const upTo = last => Array.from({ length: last + 1 }, (_, index) => index);
 
@@ -40,6 +41,6 @@ export const findScan = (text, typing) => {
   const readings = [...byTiming, ...readingsByShape(text, typing)];
   return (
     readings.find(({ code }) => readBarcode(code, ANY_DATE)) ??
-    byTiming.find(({ code }) => OWN_CODE.test(code))
+    byTiming.find(({ code }) => OWN_CODE.test(code) || isOrderCode(code))
   );
 };

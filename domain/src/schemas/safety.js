@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { SEVERITIES } from '../safety/reference.js';
-import { because, branchChoice, id, optional, quantity, text } from './fields.js';
+import { because, branchChoice, id, optional, quantity, text, wholeNumber } from './fields.js';
 
 const MOST_SUBSTANCES = 30;
+const LAST_ORDER_NUMBER = 2 ** 31 - 1;
 
 export const overrideFormSchema = z.object({ reason: text(300) });
 
@@ -11,6 +12,12 @@ export const overridesSchema = z
   .array(overrideFormSchema.extend({ key: text(1000) }))
   .max(LIMITS.bulkItems)
   .default([]);
+
+export const orderOverridesSchema = z.object({ overrides: overridesSchema });
+
+export const bagQuerySchema = z
+  .object({ orderId: optional(id), number: optional(wholeNumber(1, LAST_ORDER_NUMBER)) })
+  .refine(bag => bag.orderId || bag.number, because('validation.required', {}, 'orderId'));
 
 export const safetyCheckSchema = branchChoice
   .extend({

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { kindsOf, openChecks } from '../support/checks.js';
 import { assertRefused } from '../support/client.js';
+import { csv, importFile } from '../support/imports.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -27,6 +28,23 @@ test('a product’s substances follow its names', async () => {
   assert.deepEqual(await read(), []);
   await rename({ genericName: 'Atorvastatine calcique' });
   assert.deepEqual(await read(), ['atorvastatin']);
+});
+
+test('substances follow an import, and a correction outlasts it', async () => {
+  const { admin, pharmacist, check } = await openChecks(['Penicillin']);
+  const load = generic =>
+    importFile(admin, csv('sku,name,generic name,price,rx', `A1,Augmentin,${generic},5,yes`));
+  await load('');
+  const [product] = (await admin.get('/products')).items;
+  assert.deepEqual(kindsOf(await check(product)), []);
+  await pharmacist.put(`/products/${product.id}/substances`, { substances: ['paracetamol'] });
+
+  await load('Amoxicilline');
+  assert.deepEqual(kindsOf(await check(product)), ['allergy avoid']);
+  assert.deepEqual((await pharmacist.get(`/products/${product.id}`)).substances, [
+    'paracetamol',
+    'amoxicillin',
+  ]);
 });
 
 test('a correction is checked, outlasts a renaming, gains what a new name adds, and can be undone', async () => {

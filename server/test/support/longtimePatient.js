@@ -1,4 +1,4 @@
-import { reasonsFor } from './checks.js';
+import { reasonsFor, serving } from './checks.js';
 import { openInsurance } from './insurers.js';
 import { importPatients } from './patientImports.js';
 import { createPatient } from './patients.js';
@@ -31,18 +31,20 @@ export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
     patient,
     [amoxicillin, other].map(product => itemOf(product, { directions: mention })),
   );
-  const alerts = await pharmacist.post('/safety-checks', {
-    patientId: patient.id,
-    productIds: [amoxicillin.id],
-  });
+  const reasons = async () =>
+    reasonsFor(await serving(pharmacy, patient).check(amoxicillin), mention);
   await handOver(
     pharmacist,
-    await dispense(pharmacist, patient, [drawOf(items[0])], reasonsFor(alerts, mention)),
+    await dispense(pharmacist, patient, [drawOf(items[0])], await reasons()),
   );
   const waiting = await dispense(pharmacist, patient, [drawOf(items[1])]);
 
   const lines = [units(amoxicillin)];
-  const sale = await sell(pharmacist, lines, { patientId: patient.id, prescriptionRef: mention });
+  const sale = await sell(pharmacist, lines, {
+    patientId: patient.id,
+    prescriptionRef: mention,
+    ...(await reasons()),
+  });
   await refund(pharmacist, sale, lines, { reason: mention });
   const { id } = await recall(pharmacist, { productId: amoxicillin.id, batchNo: 'A1' });
   await pharmacist.patch(`/recalls/${id}/patients/${patient.id}`, { reached: true });

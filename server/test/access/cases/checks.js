@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createPatient } from '../../support/patients.js';
+import { dispense, drawOf, fileOneItem } from '../../support/prescriptions.js';
 import { createProduct } from '../../support/products.js';
+import { COUNTER_STAFF } from '../who.js';
 
 const READERS = ['pharmacist', 'admin'];
 
@@ -20,7 +22,18 @@ const onSubstances = (allow, body) => ({
   }),
 });
 
+const onBag = (allow, pathOf, body) => ({
+  allow,
+  prepare: async ({ pharmacy }) => {
+    const { patient, item } = await fileOneItem(pharmacy);
+    return { path: pathOf(await dispense(pharmacy.pharmacist, patient, [drawOf(item)])), body };
+  },
+});
+
 export default {
+  'GET /bag-checks': onBag(COUNTER_STAFF, ({ id }) => `/bag-checks?orderId=${id}`),
+  'GET /orders/:id/new-alerts': onBag(['pharmacist'], ({ id }) => `/orders/${id}/new-alerts`),
+  'POST /orders/:id/overrides': onBag(['pharmacist'], ({ id }) => `/orders/${id}/overrides`, {}),
   'POST /safety-checks': {
     allow: ['pharmacist'],
     tenantWide: true,

@@ -1,17 +1,20 @@
 import { Refusal } from '@ambervial/domain/errors';
+import { isOrderCode, orderNumberIn } from '@ambervial/domain/labels/orderCode';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { toast } from '../../../utils/toast';
+import { useOpenOrder } from './useOpenOrder';
 import { useScanner } from './useScanner';
 import { useTill } from './useTill';
 
-/** Adds to the open cart by product or by code. While a dialog hides the cart, toasts say what happened. */
+/** Adds to the open cart by product or by code, or opens a label's order. While a dialog hides the cart, toasts say what happened. */
 export const useProductAdder = ({ isCartHidden }) => {
   const { t } = useTranslation();
   const till = useTill();
   const read = useScanner();
+  const openOrder = useOpenOrder();
   const lookUps = useRef(0);
   // A refusal outlasts the scans that follow it, since a cashier looks at the packs and not at the screen.
   const [refusal, setRefusal] = useState();
@@ -37,6 +40,11 @@ export const useProductAdder = ({ isCartHidden }) => {
   const addByCode = async (code, { mayBeName } = {}) => {
     lookUps.current += 1;
     try {
+      if (isOrderCode(code)) {
+        await openOrder({ number: orderNumberIn(code) });
+        setRefusal(undefined);
+        return true;
+      }
       const { product, pack } = await read(code);
       if (!product && !mayBeName) {
         throw new Refusal('sales.unknownBarcode', { code });

@@ -5,7 +5,8 @@ import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 export const AlertOverride = defineModel('AlertOverride', {
   id: uuidKey(),
   patientId: required(DataTypes.UUID),
-  orderId: required(DataTypes.UUID),
+  orderId: optional(DataTypes.UUID),
+  saleId: optional(DataTypes.UUID),
   key: required(DataTypes.TEXT),
   kind: required(DataTypes.TEXT),
   name: required(DataTypes.TEXT),
@@ -14,7 +15,8 @@ export const AlertOverride = defineModel('AlertOverride', {
   at: required(DataTypes.DATE, fn('now')),
 });
 
-AlertOverride.associate = ({ Order, Patient }) => {
+AlertOverride.associate = ({ Order, Patient, Sale }) => {
   AlertOverride.belongsTo(Patient, { as: 'patient' });
   AlertOverride.belongsTo(Order, { as: 'order' });
+  AlertOverride.belongsTo(Sale, { as: 'sale' });
 };

@@ -5,6 +5,7 @@ import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
 import { DispatchedLot, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
+import { refuseNewAlerts } from '../../patients/safety/recheckOrder.js';
 import { recordSale } from '../../sales/till/recordSale.js';
 import { moveStock, takeStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
@@ -20,6 +21,7 @@ export const dispatchOrder = async ({ staff }, id, { version } = {}) => {
   await reworkOrder(staff, id);
   await withSeenOrder({ staff }, { id, version }, 'dispatch', async order => {
     checkReviewed(order);
+    await refuseNewAlerts(staff, order);
     const taken = await takeStock(staff, order.branch, suppliedLines(order), {
       reason: 'sale',
       refId: id,

@@ -1,11 +1,16 @@
 import { deliverySchema, reasonSchema } from '@ambervial/domain/schemas/orders';
+import { bagQuerySchema, orderOverridesSchema } from '@ambervial/domain/schemas/safety';
 import { saleSchema } from '@ambervial/domain/schemas/sales';
 import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canWrite } from '../../../http/access.js';
+import { noContent, pageOf } from '../../../http/replies.js';
+import { alertReply } from '../../patients/safety/replies.js';
 import { saleReply } from '../../sales/receipts/replies.js';
 import { actOnOrder } from '../tracking/actOnOrder.js';
 import { staffOrderReply } from '../tracking/replies.js';
+import { checkBag } from './checkBag.js';
 import { deliverOrder, dispatchOrder, failDelivery } from './deliverOrder.js';
+import { answerNewAlerts, listNewAlerts } from './newAlerts.js';
 import { sellCartOrOrder } from './sellCartOrOrder.js';
 
 export default [
@@ -17,6 +22,29 @@ export default [
     body: saleSchema,
     reply: saleReply,
     handle: ({ staff, body }) => sellCartOrOrder(staff, body),
+  },
+  {
+    call: 'GET /bag-checks',
+    summary: 'The order with this id or number, unless it may not be handed over',
+    access: canWrite('pos'),
+    query: bagQuerySchema,
+    reply: staffOrderReply,
+    handle: ({ staff, query }) => checkBag(staff, query),
+  },
+  {
+    call: 'GET /orders/:id/new-alerts',
+    summary: 'The alerts that have come up while an order waited, and keep it from leaving',
+    access: canWrite('patients'),
+    reply: pageOf(alertReply),
+    handle: ({ staff, params }) => listNewAlerts(staff, params.id),
+  },
+  {
+    call: 'POST /orders/:id/overrides',
+    summary: 'Gives reasons for a waiting order’s new alerts',
+    access: canWrite('patients'),
+    body: orderOverridesSchema,
+    reply: noContent,
+    handle: ({ staff, params, body }) => answerNewAlerts(staff, params.id, body),
   },
   {
     call: 'POST /orders/:id/dispatch',

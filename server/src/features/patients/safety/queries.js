@@ -47,7 +47,7 @@ export const queryCheckFacts = ({ tenantId, patientId, orderId, productIds, toda
       to_json(ARRAY(
         SELECT DISTINCT ON (key) json_build_object('key', key, 'reason', reason, 'orderId', order_id)
         FROM alert_overrides WHERE patient_id = ${unseen(patientId)}
-        ORDER BY key, order_id = ${unseen(orderId)} DESC, at DESC)) AS last_overrides`),
+        ORDER BY key, (order_id = ${unseen(orderId)}) IS TRUE DESC, at DESC)) AS last_overrides`),
   );
 
 /** The products, archived ones too, whose name starts with one of the words. */

@@ -29,7 +29,7 @@ const particulars = z.object({
   lastReason: z.string(),
 });
 
-const alert = z
+export const alertReply = z
   .object({
     key: z.string(),
     kind: z.enum(ALERT_KINDS),
@@ -43,7 +43,7 @@ const alert = z
   .meta({ id: 'Alert' });
 
 export const checksReply = z.object({
-  alerts: z.array(alert),
+  alerts: z.array(alertReply),
   unchecked: z.array(
     z.object({
       kind: z.enum(['allergy', 'product', 'medicine']),

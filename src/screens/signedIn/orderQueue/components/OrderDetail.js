@@ -11,6 +11,7 @@ import OrderTimeline from '../../../../components/orders/OrderTimeline';
 import { useFormat } from '../../../../hooks/useFormat';
 import PrintLabelsButton from '../../labels/PrintLabelsButton';
 import SharedDetails from '../../review/components/SharedDetails';
+import NewAlerts from '../../safety/components/NewAlerts';
 import DeliveryPlace from './DeliveryPlace';
 import PickList from './PickList';
 import RecordButton from './RecordButton';
@@ -40,6 +41,7 @@ const OrderDetail = ({ order }) => {
         <RecordButton order={order} />
         <MessageButton order={order} />
       </Row>
+      <NewAlerts order={order} />
       {blocking && (
         <Banner tone="danger" message={t('orders.refusal.unreviewed', { name: blocking.name })} />
       )}

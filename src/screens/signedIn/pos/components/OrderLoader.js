@@ -1,31 +1,15 @@
-import { canTake } from '@ambervial/domain/orders/orderSteps';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useOrderQuery } from '../../../../api/orders';
-import { toast } from '../../../../utils/toast';
-import { useTill } from '../useTill';
+import { toastError } from '../../../../utils/toast';
+import { useOpenOrder } from '../useOpenOrder';
 
-/** Brings a ready order to the till. A sale that was under way is held. */
+/** Opens the order that another screen has sent to the till. */
 const OrderLoader = ({ orderId, onDone }) => {
-  const { t } = useTranslation();
-  const till = useTill();
-  const { currentData: order, error, isFetching } = useOrderQuery(orderId);
+  const openOrder = useOpenOrder();
 
-  const finish = useEffectEvent(() => {
-    if (order?.needsRepack) {
-      toast(t('orders.refusal.repackFirst'), { isError: true });
-    } else if (order && canTake(order, 'handOver')) {
-      till.openOrder(order);
-    } else {
-      toast(error?.message ?? t('pos.orderNotReady'), { isError: true });
-    }
-    onDone();
-  });
+  const load = useEffectEvent(() => openOrder({ orderId }).catch(toastError).then(onDone));
   useEffect(() => {
-    if (!isFetching) {
-      finish();
-    }
-  }, [isFetching]);
+    load();
+  }, [orderId]);
 
   return null;
 };

@@ -9,8 +9,8 @@ const OverrideDialog = ({ checks, alert, onClose }) => {
   const form = useSchemaForm({
     schema: overrideFormSchema,
     defaultValues: { reason: alert.reason ?? '' },
-    onSubmit: ({ reason }) => {
-      checks.giveReason(alert, reason);
+    onSubmit: async ({ reason }) => {
+      await checks.giveReason(alert, reason);
       onClose();
     },
   });
