@@ -37,6 +37,8 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
       : inZone(value, timeZone)
     ).toLocaleString(options, { locale });
   const date = timeAs(DateTime.DATE_MED);
+  const time = timeAs({ hour: '2-digit', minute: '2-digit' });
+  const dateTime = timeAs({ ...DateTime.DATE_MED, hour: '2-digit', minute: '2-digit' });
 
   return {
     number: (value, places = 2) => formatNumber(value, { maximumFractionDigits: places }),
@@ -51,7 +53,9 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     monthYear: timeAs({ month: 'short', year: 'numeric' }),
     weekday: timeAs({ weekday: 'short' }),
     longDay: timeAs({ weekday: 'long', day: 'numeric', month: 'long' }),
-    time: timeAs({ hour: '2-digit', minute: '2-digit' }),
-    dateTime: timeAs({ ...DateTime.DATE_MED, hour: '2-digit', minute: '2-digit' }),
+    time,
+    dateTime,
+    timeSpan: (from, to) =>
+      `${dateTime(from)} – ${(date(from) === date(to) ? time : dateTime)(to)}`,
   };
 };

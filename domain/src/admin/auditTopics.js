@@ -15,7 +15,17 @@ export const AUDIT_TOPICS = {
     'register',
   ],
   purchasing: ['supplier', 'supplierReturn', 'purchaseOrder', 'delivery'],
-  finance: ['till', 'expense', 'supplierPayment', 'dayClose', 'insurer', 'claim', 'insurerPayment'],
+  finance: [
+    'till',
+    'shift',
+    'cashMove',
+    'expense',
+    'supplierPayment',
+    'dayClose',
+    'insurer',
+    'claim',
+    'insurerPayment',
+  ],
   staff: ['membership', 'invite'],
   settings: ['tenant', 'branch'],
 };

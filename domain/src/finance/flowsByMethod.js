@@ -4,7 +4,7 @@ import { EXPENSE_METHODS } from './till.js';
 
 const METHODS = [...PAYMENT_METHODS, ...EXPENSE_METHODS];
 const FLOWS = ['taken', 'refunded', 'spent'];
-const RARER_FLOWS = ['repaid', 'paidToSuppliers'];
+const RARER_FLOWS = ['repaid', 'paidToSuppliers', 'putIn', 'takenOut'];
 
 /**
  * What was taken, refunded and spent by every method, given the sums of those that were used.

@@ -14,18 +14,22 @@ export const EXPENSE_CATEGORIES = [
 ];
 export const EXPENSE_METHODS = ['cash', 'mobile_money', 'card', 'bank'];
 
-const cashOf = ({ methods }) => methods.find(({ method }) => method === 'cash');
+const cashOf = ({ cash, methods }) => cash ?? methods.find(({ method }) => method === 'cash');
 
 const cashMoves = till => {
-  const { taken, repaid, refunded, spent, paidToSuppliers } = cashOf(till);
+  const { taken, repaid, refunded, spent, paidToSuppliers, putIn, takenOut } = cashOf(till);
+  const furtherFloats = till.shifts?.furtherFloats ?? 0;
   const paidOut = (name, amount) => ({ name, amount: Big(0).minus(amount) });
   return [
     { name: 'openingFloat', amount: till.openingFloat },
+    ...(Big(furtherFloats).gt(0) ? [{ name: 'furtherFloats', amount: furtherFloats }] : []),
     { name: 'cashTaken', amount: taken },
     ...(repaid ? [{ name: 'cashRepaid', amount: repaid }] : []),
+    ...(putIn ? [{ name: 'cashPutIn', amount: putIn }] : []),
     paidOut('cashRefunded', refunded),
     paidOut('cashSpent', spent),
     ...(paidToSuppliers ? [paidOut('cashToSuppliers', paidToSuppliers)] : []),
+    ...(takenOut ? [paidOut('cashTakenOut', takenOut)] : []),
   ];
 };
 
@@ -94,12 +98,18 @@ export const checkDrawerHolds = (amount, { expectedCash }, currency) => {
   }
 };
 
+export const openShiftOf = till => till.shifts?.items.find(shift => !shift.endedAt);
+
 /** The figures of a close. `seenCash`, if given, is the expected cash that the person counted against. */
 export const planClose = (till, { countedCash, expectedCash: seenCash }, { days, currency }) => {
   if (till.date > days.lastDay) {
     throw new Refusal('finance.futureClose', {}, { field: 'date' });
   }
   checkOpen(till.date, days);
+  const openShift = openShiftOf(till);
+  if (openShift) {
+    throw new Conflict('shifts.stillOpen', { name: openShift.staffName });
+  }
   if (seenCash && !Big(seenCash).eq(till.expectedCash)) {
     throw new Conflict('finance.cashMoved');
   }

@@ -58,6 +58,7 @@ export const tenantChangesSchema = z
     name: tenantSchema.shape.name,
     deliveryEnabled: z.boolean(),
     locationSecurity: z.boolean(),
+    shiftsEnabled: z.boolean(),
     programsEnabled: z
       .array(z.enum(PROGRAM_NAMES))
       .max(LIMITS.bulkItems)

@@ -35,6 +35,7 @@ export const payOutSchema = tillQuerySchema.extend({
   amount: amount.refine(value => Big(value).gt(0), because('validation.moreThan', { minimum: 0 })),
   method: z.enum(EXPENSE_METHODS).default('cash'),
   fromDrawer: optional(z.boolean()),
+  shiftId: optional(id),
   note: optional(text(300)),
 });
 

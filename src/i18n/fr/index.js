@@ -28,6 +28,7 @@ import registerMessages from '@ambervial/domain/messages/fr/register.json';
 import repeatsMessages from '@ambervial/domain/messages/fr/repeats.json';
 import reportsMessages from '@ambervial/domain/messages/fr/reports.json';
 import salesMessages from '@ambervial/domain/messages/fr/sales.json';
+import shiftsMessages from '@ambervial/domain/messages/fr/shifts.json';
 import shopMessages from '@ambervial/domain/messages/fr/shop.json';
 import stockMessages from '@ambervial/domain/messages/fr/stock.json';
 import summaryMessages from '@ambervial/domain/messages/fr/summary.json';
@@ -68,6 +69,7 @@ import repeats from './repeats.json';
 import reports from './reports.json';
 import review from './review.json';
 import sharing from './sharing.json';
+import shifts from './shifts.json';
 import shop from './shop.json';
 import suppliers from './suppliers.json';
 import today from './today.json';
@@ -105,6 +107,7 @@ export default [
     repeats: repeatsMessages,
     reports: reportsMessages,
     sales: salesMessages,
+    shifts: shiftsMessages,
     shop: shopMessages,
     stock: stockMessages,
     summary: summaryMessages,
@@ -147,6 +150,7 @@ export default [
     reports,
     review,
     sharing,
+    shifts,
     shop,
     suppliers,
     today,
