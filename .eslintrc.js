@@ -98,6 +98,7 @@ const SCREEN_FOLDERS = [
   'analytics',
   'reports',
   'finance',
+  'credit',
   'orderQueue',
   'review',
   'dispensing',

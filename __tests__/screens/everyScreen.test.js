@@ -78,6 +78,8 @@ const STAFF = {
     supplierName,
     { supplierId },
   ],
+  PatientAccounts: () => ['Ruth Adeyemi'],
+  PatientAccount: ({ debtor }) => [debtor.fullName, { id: debtor.id }],
   Finance: () => ['Cash'],
   Reports: () => ['$'],
   SalesRows: () => ['$', lastMonth],

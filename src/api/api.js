@@ -26,6 +26,7 @@ export const TAGS = [
   'message',
   'sale',
   'finance',
+  'insurer',
   'supplier',
   'purchaseOrder',
   'delivery',

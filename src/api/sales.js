@@ -19,7 +19,7 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     sales: pagedQuery(build, '/sales', { providesTags: ['sale'] }),
-    sale: build.query({ query: id => `/sales/${id}`, providesTags: ['sale'] }),
+    sale: build.query({ query: id => `/sales/${id}`, providesTags: ['sale', 'patient'] }),
     batchesToSell: build.query({
       query: params => ({ url: '/stock-batches', params: { ...params, inStock: true } }),
       transformResponse: ({ items }) => items,

@@ -2,6 +2,7 @@ import { useWorkspace } from '../hooks/useWorkspace';
 import accountScreens from '../screens/signedIn/account/screens';
 import adminScreens from '../screens/signedIn/admin/screens';
 import analyticsScreens from '../screens/signedIn/analytics/screens';
+import creditScreens from '../screens/signedIn/credit/screens';
 import dispensingScreens from '../screens/signedIn/dispensing/screens';
 import financeScreens from '../screens/signedIn/finance/screens';
 import inventoryScreens from '../screens/signedIn/inventory/screens';
@@ -34,6 +35,7 @@ const SCREENS = {
   ...repricingScreens,
   ...procurementScreens,
   ...supplierScreens,
+  ...creditScreens,
   ...financeScreens,
   ...reportScreens,
   ...messagingScreens,

@@ -41,6 +41,7 @@ const describeDemo = async () => {
       ['submitted', 'partially_received'].includes(status),
     ),
     delivery: await first(admin, `/deliveries${atBranch}`),
+    debtor: await first(admin, '/patient-accounts'),
     repricing: await first(admin, '/repricings'),
     stocktake: await admin.post('/stocktakes', { id: randomUUID(), branchId }),
     preview: await admin.post('/product-imports/preview', importForm(PRICE_LIST)),

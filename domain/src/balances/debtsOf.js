@@ -2,6 +2,9 @@ import { sumOf } from '../money.js';
 
 export const isOnAccount = payment => payment.method === 'account';
 
+export const onAccountIn = payments =>
+  sumOf(payments.filter(isOnAccount).map(({ amount }) => amount));
+
 /** What a sale's payments leave owed, as one `{party, partyId, amount}` for its patient and for each insurer. */
 export const debtsOf = (payments, patientId) => {
   const debtorOf = payment => (isOnAccount(payment) ? patientId : payment.insurerId);

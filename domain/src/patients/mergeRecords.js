@@ -1,6 +1,6 @@
 import { joinAllergies, plainText } from './allergies.js';
 
-const FILLED_IN = ['dob', 'sex', 'phone', 'address', 'language'];
+const FILLED_IN = ['dob', 'sex', 'phone', 'address', 'language', 'creditLimit'];
 const COMPARED = ['fullName', 'dob', 'phoneDigits', 'address'];
 
 const differ = (one, other) => one && other && plainText(one) !== plainText(other);

@@ -2,9 +2,13 @@ import Big from 'big.js';
 
 export const APPROVER_ROLES = ['pharmacist', 'admin'];
 
-/** Whether a role may approve 'prescription', 'discount' or 'refund'. */
-export const mayApprove = (role, matter) =>
-  matter === 'prescription' ? role === 'pharmacist' : APPROVER_ROLES.includes(role);
+const ROLES_FOR = {
+  prescription: ['pharmacist'],
+  cancellation: [...APPROVER_ROLES, 'finance'],
+};
+
+/** Whether a role may approve 'prescription', 'discount', 'credit', 'refund' or a payment's 'cancellation'. */
+export const mayApprove = (role, matter) => (ROLES_FOR[matter] ?? APPROVER_ROLES).includes(role);
 
 /** A percent is judged as it was asked for, so that rounding never tips it over the limit. */
 export const isOverLimit = ({ subtotal, discount, discountPercent }, limitPercent) =>

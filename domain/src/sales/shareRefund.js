@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { isOnAccount } from '../balances/debtsOf.js';
 import { Refusal } from '../errors.js';
 import { insuredPartOf, isSplitByLine } from '../insurance/insuredLines.js';
 import { leastOf, placesOf, sumOf, toMoney } from '../money.js';
@@ -8,7 +9,8 @@ const paidBy = method => payment => payment.method === method;
 const isCash = paidBy('cash');
 export const isInsurer = paidBy('insurance');
 const isCustomer = payment => !isInsurer(payment);
-export const isCardOrWallet = payment => isCustomer(payment) && !isCash(payment);
+const isHandedOver = payment => isCustomer(payment) && !isOnAccount(payment);
+export const isCardOrWallet = payment => isHandedOver(payment) && !isCash(payment);
 
 const sum = (rows, field = 'amount') => sumOf(rows.map(row => row[field]));
 
@@ -60,19 +62,42 @@ const spreadAsSplit = (sale, { total, lines }, currency) => {
   ];
 };
 
+const cashShare = (shares, amount, currency) => ({
+  ...(shares.find(isCash) ?? { method: 'cash', paymentIndex: null, left: 0 }),
+  amount: toMoney(amount, currency),
+});
+
+/** Takes the customer's share off their `debt` first. What they put on account and have since repaid goes back in cash. */
+const debtFirst = (shares, debt, currency) => {
+  const [onAccount, handedOver] = [isOnAccount, isHandedOver].map(test => shares.filter(test));
+  const theirs = sum(shares.filter(isCustomer));
+  const offDebt = leastOf(theirs, sum(onAccount, 'left'), debt);
+  const paidOut = theirs.minus(offDebt);
+  const toCards = spread(leastOf(paidOut, sum(handedOver, 'left')), handedOver, currency).filter(
+    isCardOrWallet,
+  );
+
+  return [
+    ...shares.filter(isInsurer),
+    ...spread(offDebt, onAccount, currency).map(share => ({ ...share, left: share.amount })),
+    ...toCards,
+    cashShare(shares, paidOut.minus(sum(toCards)), currency),
+  ];
+};
+
 const customerInCash = (shares, currency) => [
-  ...shares.filter(isInsurer),
-  {
-    method: 'cash',
-    paymentIndex: shares.find(isCash)?.paymentIndex ?? null,
-    amount: toMoney(sum(shares.filter(isCustomer)), currency),
-  },
+  ...shares.filter(share => !isHandedOver(share)),
+  cashShare(shares, sum(shares.filter(isHandedOver)), currency),
 ];
 
 /** Refuses to send the whole of a refund by a method that may not have it. */
 const checkMethod = (method, shares, currency) => {
   const left = toMoney(sum(shares.filter(paidBy(method)), 'left'), currency);
   const share = toMoney(sum(shares.filter(isInsurer)), currency);
+  const offDebt = toMoney(sum(shares.filter(isOnAccount)), currency);
+  if (isHandedOver({ method }) && Big(offDebt).gt(0)) {
+    throw new Refusal('refunds.lowersDebt', { share: offDebt, currency }, { field: 'method' });
+  }
   if (method !== 'cash' && sum(shares).gt(left)) {
     throw new Refusal('refunds.moreThanPaid', { left, currency }, { field: 'method' });
   }
@@ -90,11 +115,13 @@ const asPayments = shares =>
 /**
  * Shares a refund's `total` over the sale's payments, as `payments`, largest first. With a `method` it all goes that way,
  * and with `inCash` the customer's share is all cash. `cashInstead` is the cash that replaces cards' and wallets' shares.
+ * A sale on account comes with the `debt` that is still unpaid.
  */
 export const shareRefund = (sale, { total, lines, method, inCash }, currency) => {
-  const shares = isSplitByLine(sale)
+  const asPaid = isSplitByLine(sale)
     ? spreadAsSplit(sale, { total, lines }, currency)
     : spread(total, refundableOf(sale, currency), currency);
+  const shares = sale.payments.some(isOnAccount) ? debtFirst(asPaid, sale.debt, currency) : asPaid;
   if (method) {
     checkMethod(method, shares, currency);
   }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../languages.js';
 import { SEXES } from './account.js';
+import { creditLimitSchema } from './credit.js';
 import { because, id, optional, phone, plainDate, text } from './fields.js';
 import { seenVersionSchema } from './versions.js';
 
@@ -24,6 +25,7 @@ export const patientNotesSchema = z.object({ notes: optional(text(4000)) });
 
 export const patientSchema = patientDetailsSchema.extend({
   ...patientNotesSchema.shape,
+  ...creditLimitSchema.shape,
   allergies: allergies.optional(),
 });
 

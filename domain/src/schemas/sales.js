@@ -67,6 +67,7 @@ export const saleSchema = z
     collectedBy: optional(collectorSchema.shape.collectedBy),
     idChecked: optional(collectorSchema.shape.idChecked),
     approval: optional(approvalSchema),
+    withinLimit: optional(z.boolean()),
   })
   .refine(sale => Boolean(sale.lines) !== Boolean(sale.orderId), because('sales.linesOrOrder'))
   .refine(

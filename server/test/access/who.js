@@ -4,4 +4,5 @@ export const STOCK_KEEPERS = ['inventory', 'procurement', 'admin'];
 export const STOCK_READERS = [...STOCK_KEEPERS, 'pharmacist'];
 export const PROCUREMENT_READERS = [...STOCK_KEEPERS, 'finance'];
 export const BOOKKEEPERS = ['finance', 'admin'];
+export const CREDIT_READERS = [...COUNTER_STAFF, 'finance'];
 export const ALL_STAFF = ['pharmacist', 'cashier', 'inventory', 'procurement', 'finance', 'admin'];

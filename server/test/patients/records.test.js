@@ -55,13 +55,14 @@ test('a cashier finds and adds a name and a phone, and gets nothing else', async
   const { cashier } = pharmacy;
   const { id, fullName } = await createPatient(pharmacy, CLINICAL);
   const shown = { id, fullName, phone: null };
+  const noCredit = { creditLimit: null, balance: '0.00' };
 
-  assert.deepEqual(await cashier.get(`/patients/${id}`), shown);
+  assert.deepEqual(await cashier.get(`/patients/${id}`), { ...shown, ...noCredit });
   for (const path of ['/patients', '/patients?q=sam', '/patient-twins?fullName=Sam+Connor']) {
     assert.deepEqual((await cashier.get(path)).items, [shown]);
   }
   const ruth = { id: randomUUID(), fullName: 'Ruth Adeyemi', phone: '207 555 0142' };
-  assert.deepEqual(await cashier.post('/patients', ruth), ruth);
+  assert.deepEqual(await cashier.post('/patients', ruth), { ...ruth, ...noCredit });
   await assertRefused(cashier.attempt.post('/patients', { fullName, ...CLINICAL }), 403);
 });
 

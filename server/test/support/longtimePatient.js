@@ -22,6 +22,7 @@ export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
     fullName,
     notes: mention,
     address: '31 Spring Street',
+    creditLimit: '50',
   });
   await pharmacist.post(`/patients/${patient.id}/merges`, { duplicateId: imported.id });
 

@@ -1,3 +1,4 @@
+import { createFormat } from '@ambervial/domain/format';
 import { useTranslation } from 'react-i18next';
 import { useEndOwnLinkMutation, useOwnLinksQuery } from '../../../api/patientLinks';
 import {
@@ -10,6 +11,7 @@ import {
   QueryView,
   Screen,
   Section,
+  Text,
   Tips,
 } from '../../../components';
 import LinkCodeCard from './components/LinkCodeCard';
@@ -17,7 +19,8 @@ import LinkCodeCard from './components/LinkCodeCard';
 const TIPS = { see: 'pill', share: 'lock', end: 'link-variant-off' };
 
 const LinkedRecord = ({ link }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { money } = createFormat({ language: i18n.resolvedLanguage, currency: link.currency });
   const [endLink] = useEndOwnLinkMutation();
 
   return (
@@ -34,7 +37,9 @@ const LinkedRecord = ({ link }) => {
           onConfirm={() => endLink(link.id)}
         />
       }
-    />
+    >
+      {link.balance > 0 && <Text>{t('credit.youOwe', { amount: money(link.balance) })}</Text>}
+    </ListRow>
   );
 };
 

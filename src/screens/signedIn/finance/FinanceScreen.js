@@ -8,6 +8,7 @@ import DayCloses from './components/DayCloses';
 import ExpenseDialog from './components/ExpenseDialog';
 import Expenses from './components/Expenses';
 import OpenTill from './components/OpenTill';
+import Owed, { useOwedParts } from './components/Owed';
 import Takings from './components/Takings';
 
 const TABS = {
@@ -15,12 +16,17 @@ const TABS = {
   takings: { Content: Takings },
   expenses: { Content: Expenses, fixed: true },
   closes: { Content: DayCloses, fixed: true },
+  owed: { Content: Owed, fixed: true },
 };
 
 const FinanceScreen = () => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
-  const tabs = useOptions('finance.tab', Object.keys(TABS));
+  const isOwed = useOwedParts().length > 0;
+  const tabs = useOptions(
+    'finance.tab',
+    Object.keys(TABS).filter(name => name !== 'owed' || isOwed),
+  );
   const [tab, setTab] = useState('till');
   const [openClose, setOpenClose] = useOpenRow(branch.id);
   const [isAddingExpense, setAddingExpense] = useState(false);

@@ -7,6 +7,7 @@ import { BranchPicker, ToolButton } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
 import { useStrayScans } from '../../../hooks/useStrayScans';
 import PatientPicker from '../patients/components/PatientPicker';
+import AccountsButton from './components/AccountsButton';
 import BranchCheckBadge from './components/BranchCheckBadge';
 import BranchCheckBanner from './components/BranchCheckBanner';
 import CartLines from './components/CartLines';
@@ -110,6 +111,7 @@ const PosScreen = ({ navigation, route }) => {
       action={
         <>
           <HeldSalesButton />
+          <AccountsButton />
           <ToolButton
             icon="receipt-text-outline"
             label={t('pos.history.open')}

@@ -1,4 +1,4 @@
-import { PAYMENT_METHODS } from '@ambervial/domain/money';
+import { SALE_METHODS } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,7 @@ const SalesHistoryScreen = ({ route }) => {
   const { t } = useTranslation();
   const { branch, branches } = useWorkspace();
   const { branchId, allBranches, product, period: asked } = route.params ?? {};
-  const methods = useOptions('terms.method', PAYMENT_METHODS);
+  const methods = useOptions('terms.method', SALE_METHODS);
   const [period, periodFilter] = usePeriod(asked);
   const [method, setMethod] = useState();
   const [receiptNo, search] = useSearch();

@@ -1,4 +1,5 @@
 import { askedFor } from '@ambervial/domain/sales/askedFor';
+import { patientIdOf } from '@ambervial/domain/sales/cartCredit';
 import { discountOf } from '@ambervial/domain/sales/discountOf';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { packsOf } from '@ambervial/domain/sales/scannedPacks';
@@ -59,6 +60,9 @@ export const useSaleSender = ({ position, signOffOf, onSold, onSignOffDue, onBac
     if (error.code === 'register.refusal.needsCollector') {
       till.change(cart, { order: { ...cart.order, asksCollector: true } });
     }
+    if (error.overLimit) {
+      till.change(cart, { overLimit: { ...error.overLimit, patientId: patientIdOf(cart) } });
+    }
     if (SIGN_OFF_REFUSAL.test(error.code)) {
       signOffOf(cart).forget();
       onSignOffDue();
@@ -87,6 +91,7 @@ export const useSaleSender = ({ position, signOffOf, onSold, onSignOffDue, onBac
         ...saleOf(cart),
         ...discountOf(cart, currency),
         ...signOff.fields,
+        withinLimit: !signOff.overLimit,
         payments,
         expectedTotal: totalsOf(cart, currency).total,
         expectedPricing: pricingOf(cart),

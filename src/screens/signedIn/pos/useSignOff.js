@@ -1,9 +1,13 @@
 import { mattersToApprove, mayApprove } from '@ambervial/domain/sales/approvals';
 import { askedFor } from '@ambervial/domain/sales/askedFor';
+import { overLimitOf } from '@ambervial/domain/sales/cartCredit';
 import { useState } from 'react';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { totalsOf } from './useOpenCart';
 import { useTill } from './useTill';
+
+// Even someone who may approve these is asked first.
+const isAlwaysAsked = matter => ['prescription', 'credit'].includes(matter);
 
 // What the approver was shown. A sign-off holds for as long as this stays the same.
 const subjectOf = (cart, { lines, subtotal, discount }, matters) =>
@@ -11,6 +15,7 @@ const subjectOf = (cart, { lines, subtotal, discount }, matters) =>
     cart.id,
     lines.filter(line => line.rxRequired).map(askedFor),
     matters.includes('discount') && [subtotal, discount],
+    overLimitOf(cart),
   ]);
 
 /** Gives a function from a cart to its sign-off. The reference is saved with the cart, and the PIN stays in memory. */
@@ -21,10 +26,11 @@ export const useSignOff = () => {
 
   return cart => {
     const totals = totalsOf(cart, tenant.currency);
+    const overLimit = overLimitOf(cart);
     const matters = mattersToApprove(
       { ...totals, discountPercent: cart.discountPercent },
       tenant.discountLimitPercent,
-    );
+    ).concat(overLimit ? 'credit' : []);
     const forColleague = matters.filter(matter => !mayApprove(membership.role, matter));
     const subject = subjectOf(cart, totals, matters);
     const isGiven = given?.subject === subject;
@@ -32,7 +38,8 @@ export const useSignOff = () => {
     return {
       matters,
       forColleague,
-      isDue: !isGiven && (matters.includes('prescription') || forColleague.length > 0),
+      overLimit,
+      isDue: !isGiven && (matters.some(isAlwaysAsked) || forColleague.length > 0),
       fields: isGiven ? given.fields : undefined,
       give: fields => {
         till.change(cart, { prescriptionRef: fields.prescriptionRef });

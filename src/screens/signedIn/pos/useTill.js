@@ -46,14 +46,14 @@ const actionsOn = ({ dispatch, getState }, branchId, pricing) => ({
       cartChanged({ id: selectOpenCart(getState(), branchId).id, patient: { id, fullName } }),
     ),
   openOrder: order => {
-    const { id, number } = order;
+    const { id, number, patientId } = order;
     const cart =
       selectCarts(getState()).find(other => other.order?.id === id) ?? newCart(order.branchId);
     dispatch(branchChosen(order.branchId));
     dispatch(
       cartOpened({
         ...cart,
-        order: { id, number, ...collectorQuestionOf(order) },
+        order: { id, number, patientId, ...collectorQuestionOf(order) },
         lines: suppliedLines(order),
         ...pricingOf(order),
       }),

@@ -17,6 +17,8 @@ export const Patient = defineModel('Patient', {
   // Null until someone has asked, and empty if none is known.
   allergies: optional(DataTypes.ARRAY(DataTypes.TEXT)),
   notes: optional(DataTypes.TEXT),
+  // Null allows no credit, and zero only with approval.
+  creditLimit: optional(DataTypes.DECIMAL),
   version: required(DataTypes.INTEGER, 1),
   createdAt: required(DataTypes.DATE, fn('now')),
   words: generated(DataTypes.TEXT),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PartyPayment } from '../../../db/models/index.js';
 import { fieldsOf, id, instant } from '../../../http/replies.js';
 
-const payment = z.object({
+export const partyPaymentReply = z.object({
   ...fieldsOf(PartyPayment, 'id branchId amount method reference note businessDate tillDate at'),
   staffName: z.string(),
   inOpenTill: z.boolean(),
@@ -10,8 +10,10 @@ const payment = z.object({
   cancelReason: z.string().nullable(),
 });
 
-export const supplierPaymentReply = payment
+export const supplierPaymentReply = partyPaymentReply
   .extend({ supplierId: id })
   .meta({ id: 'SupplierPayment' });
 
-export const insurerPaymentReply = payment.extend({ insurerId: id }).meta({ id: 'InsurerPayment' });
+export const insurerPaymentReply = partyPaymentReply
+  .extend({ insurerId: id })
+  .meta({ id: 'InsurerPayment' });

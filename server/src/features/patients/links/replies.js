@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LinkCode, Patient } from '../../../db/models/index.js';
-import { fieldsOf } from '../../../http/replies.js';
+import { decimal, fieldsOf } from '../../../http/replies.js';
 
 export const linkCodeReply = z.object({
   code: z.string(),
@@ -9,5 +9,10 @@ export const linkCodeReply = z.object({
 });
 
 export const ownLinkReply = z
-  .object({ ...fieldsOf(Patient, 'id fullName'), pharmacyName: z.string() })
+  .object({
+    ...fieldsOf(Patient, 'id fullName'),
+    pharmacyName: z.string(),
+    balance: decimal,
+    currency: z.string(),
+  })
   .meta({ id: 'PatientLink' });

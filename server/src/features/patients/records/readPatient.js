@@ -5,10 +5,11 @@ import { openPatient } from './openPatient.js';
 const readsRecords = staff => roleCan(staff.role, 'read', 'patients');
 
 /** As much of a record's plain values as the role may see. */
-export const shownTo = (staff, { id, fullName, phone, ...record }) => ({
+export const shownTo = (staff, { id, fullName, phone, creditLimit, ...record }) => ({
   id,
   fullName,
   phone,
+  creditLimit,
   ...(readsRecords(staff) && { ...record, usesApp: Boolean(record.profileId) }),
 });
 

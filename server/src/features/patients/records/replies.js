@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { Patient, Sale, SaleLine } from '../../../db/models/index.js';
-import { fieldsOf } from '../../../http/replies.js';
+import { decimal, fieldsOf } from '../../../http/replies.js';
 
 const nameAndPhone = z.object(fieldsOf(Patient, 'id fullName phone'));
 
@@ -15,6 +15,7 @@ export const patientReply = listedPatient
   .extend(
     leftOutForCashiers(fieldsOf(Patient, 'profileId language allergies notes version createdAt')),
   )
+  .extend({ ...fieldsOf(Patient, 'creditLimit'), balance: decimal.optional() })
   .meta({ id: 'Patient' });
 
 export const visitReply = z

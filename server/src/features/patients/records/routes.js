@@ -7,6 +7,7 @@ import {
 } from '@ambervial/domain/schemas/patients';
 import { canRead, canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
+import { withBalance } from '../accounts/readAccount.js';
 import { findPatientTwins } from './findPatientTwins.js';
 import { mergePatients } from './mergePatients.js';
 import { readHistory } from './readHistory.js';
@@ -19,17 +20,17 @@ export default [
   {
     call: 'GET /patients',
     summary: 'The pharmacy’s patients, or those with a name, phone number or birth date',
-    access: canRead('patientLookup'),
+    access: canRead('patientLookup', 'credit'),
     query: searchQuery,
     reply: pageOf(listedPatient),
     handle: ({ staff, query }) => searchPatients(staff, query),
   },
   {
     call: 'GET /patients/:id',
-    summary: 'Opens a record, which is audited. A cashier gets the name and phone alone',
-    access: canRead('patientLookup'),
+    summary: 'Opens a record, which is audited. Cashiers and finance officers get nothing clinical',
+    access: canRead('patientLookup', 'credit'),
     reply: patientReply,
-    handle: ({ staff, params }) => readPatient(staff, params.id),
+    handle: async ({ staff, params }) => withBalance(staff, await readPatient(staff, params.id)),
   },
   {
     call: 'GET /patients/:id/history',
@@ -54,15 +55,17 @@ export default [
     creates: true,
     body: newPatientSchema,
     reply: patientReply,
-    handle: ({ staff, body }) => createPatient(staff, body),
+    handle: async ({ staff, body }) => withBalance(staff, await createPatient(staff, body)),
   },
   {
     call: 'PATCH /patients/:id',
-    summary: 'Changes a patient’s details, allergies or notes',
-    access: canWrite('patients'),
+    summary:
+      'Changes a patient’s details, allergies or notes. Admins and finance officers change only the credit limit',
+    access: canWrite('patients', 'credit'),
     body: patientChangesSchema,
     reply: patientReply,
-    handle: ({ staff, params, body }) => updatePatient(staff, params.id, body),
+    handle: async ({ staff, params, body }) =>
+      withBalance(staff, await updatePatient(staff, params.id, body)),
   },
   {
     call: 'POST /patients/:id/merges',
@@ -70,6 +73,7 @@ export default [
     access: canWrite('patients'),
     body: patientMergeSchema,
     reply: patientReply,
-    handle: call => mergePatients(call, call.params.id, call.body),
+    handle: async call =>
+      withBalance(call.staff, await mergePatients(call, call.params.id, call.body)),
   },
 ];

@@ -48,13 +48,15 @@ export const verifyApproval = async (staff, branch, { membershipId, pin }, among
 export const colleagueFor = async (staff, branch, { id, approval }) =>
   approval && !(await isRepeat(id)) ? verifyApproval(staff, branch, approval) : undefined;
 
-/** Who answers for a matter: the person at the till if their own role may, or else the colleague. */
-export const approverOf = (matter, staff, colleague) => {
+/** Who answers for a matter: the person at the till if their own role may, or else the colleague. A refusal carries the `details`. */
+export const approverOf = (matter, staff, colleague, details) => {
   const approver = [staff, colleague].find(person => mayApprove(person?.role, matter));
   if (!approver) {
-    throw new Refusal(`sales.needsApproval.${matter}`, {
-      limit: staff.tenant.discountLimitPercent,
-    });
+    throw new Refusal(
+      `sales.needsApproval.${matter}`,
+      { limit: staff.tenant.discountLimitPercent },
+      { details },
+    );
   }
   return approver;
 };

@@ -23,7 +23,7 @@ export const findSale = async (staff, id) => {
       where: { id, branchId: branchIdsOf(staff) },
       include: [
         { association: 'cashier', include: 'formerNames' },
-        { association: 'patient', attributes: ['fullName'] },
+        { association: 'patient', attributes: ['id', 'fullName'] },
       ],
     }),
   );
@@ -31,6 +31,7 @@ export const findSale = async (staff, id) => {
   return presentSale(
     {
       ...sale.get({ plain: true }),
+      patientId: patient?.id ?? null,
       patientName: patient?.fullName ?? null,
       allocations: await findAllocations(id),
     },

@@ -62,6 +62,9 @@ export const saleReply = z
       }),
     ),
     refunds: z.array(refundReply),
+    debt: decimal
+      .optional()
+      .meta({ description: 'What a refund would take off the patient’s account, at most' }),
   })
   .meta({ id: 'Sale' });
 

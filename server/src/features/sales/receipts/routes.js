@@ -2,6 +2,7 @@ import { formatQuery } from '@ambervial/domain/schemas/fields';
 import { salesQuerySchema } from '@ambervial/domain/schemas/sales';
 import { canRead } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
+import { withDebt } from '../debts/withDebt.js';
 import { findSale } from './findSale.js';
 import { listSales } from './listSales.js';
 import { receiptPdf } from './receiptPdf.js';
@@ -25,7 +26,9 @@ export default [
     file: 'application/pdf',
     handle: async ({ staff, params, query, ...reader }) => {
       const sale = await findSale(staff, params.id);
-      return query.format === 'pdf' ? receiptPdf(staff, sale, reader) : sale;
+      return query.format === 'pdf'
+        ? receiptPdf(staff, sale, reader)
+        : withDebt(sale, staff.tenant.currency);
     },
   },
 ];

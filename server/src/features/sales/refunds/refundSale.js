@@ -13,29 +13,33 @@ import { audit } from '../../identity/audit/audit.js';
 import { publishPrescriptions } from '../../patients/prescriptions/recordPrescriptionChange.js';
 import { approverOf, colleagueFor } from '../approvals/approvers.js';
 import { lockSaleDebts, postRefundDebts } from '../debts/postDebts.js';
+import { withDebt } from '../debts/withDebt.js';
 import { findSale } from '../receipts/findSale.js';
 import { addRefundToTotals } from '../runningTotals/runningTotals.js';
 import { lockTill } from '../till/queries.js';
 import { returnToStock } from './returnToStock.js';
 
+/** Locks the till and then what is owed on the sale, so that no repayment comes between. Gives the refund's dates. */
+const holdMoney = async (branch, sale, at) => {
+  const businessDate = dateIn(at, branch.timeZone);
+  const { tillDate } = await lockTill(branch, businessDate);
+  await lockSaleDebts(sale);
+  return { businessDate, tillDate };
+};
+
 const recordRefund = async (staff, branch, sale, { payments, ...details }, returns) => {
   const refundId = details.id;
-  const businessDate = dateIn(details.at, branch.timeZone);
   const lines = details.lines.map(line => ({
     ...line,
     refundId,
     cost: costOf(returns, line.productId),
   }));
 
-  const { tillDate } = await lockTill(branch, businessDate);
-  await lockSaleDebts(sale);
   const refund = await Refund.create({
     ...details,
     branchId: branch.id,
     cashierId: staff.id,
     cost: costOf(returns),
-    businessDate,
-    tillDate,
   });
   await RefundLine.bulkCreate(lines);
   await RefundPayment.bulkCreate(
@@ -62,23 +66,23 @@ export const refundSale = async (
     const sale = await findSale(staff, saleId);
     const { currency } = staff.tenant;
     const priced = priceRefund(sale, lines, currency);
+    const goods = { id, saleId, reason, at, ...priced };
+    const returns = await returnToStock(staff, branch, sale, goods, correction);
+
+    const dates = await holdMoney(branch, sale, at);
     const { payments, cashInstead, rounding } = payBack(
-      sale,
+      await withDebt(sale, currency),
       { ...priced, method, inCash },
       currency,
     );
     const refund = {
-      id,
-      saleId,
-      reason,
-      at,
-      ...priced,
+      ...goods,
+      ...dates,
       payments,
       rounding,
       method: (payments[0] ?? sale).method,
     };
 
-    const returns = await returnToStock(staff, branch, sale, refund, correction);
     await locked.update({
       refunded: toMoney(sumOf([sale.refunded ?? 0, refund.total]), currency),
       allReturned: returnableOf({ ...sale, refunds: [...sale.refunds, refund] }).length === 0,

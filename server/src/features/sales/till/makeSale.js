@@ -14,6 +14,7 @@ import { lockPatient } from '../../patients/records/findPatient.js';
 import { takeLockedStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 import { approverOf, colleagueFor } from '../approvals/approvers.js';
+import { approveCredit } from '../debts/approveCredit.js';
 import { checkPacks } from '../packChecks/checkPacks.js';
 import { findSale } from '../receipts/findSale.js';
 import { cartLines } from './cartLines.js';
@@ -107,6 +108,7 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
     patientName: patient?.fullName,
     verifiedLocation: locationSecurity,
   });
+  await approveCredit(staff, sale, { patient, colleague, withinLimit: request.withinLimit });
   await auditApprovals(staff, sale, approvals);
   return sale;
 };

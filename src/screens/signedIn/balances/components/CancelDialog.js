@@ -3,12 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { Field, FormDialog, Text, Toggle } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
-/** Asks why a document is undone, and with `asksDrawer` whether its cash comes back. */
-const CancelDialog = ({ title, message, asksDrawer, onSubmit, onClose }) => {
+/** Asks why a document is undone, and with `asksDrawer` whether its cash moves back. Further fields need a `schema`. */
+const CancelDialog = ({
+  title,
+  message,
+  asksDrawer,
+  drawerLabel,
+  schema = paymentCancellationSchema,
+  defaultValues,
+  onSubmit,
+  onClose,
+  children,
+}) => {
   const { t } = useTranslation();
   const form = useSchemaForm({
-    schema: paymentCancellationSchema,
-    defaultValues: { reason: '', toDrawer: false },
+    schema,
+    defaultValues: { reason: '', toDrawer: false, ...defaultValues },
     onSubmit: values => onSubmit(values).unwrap().then(onClose),
   });
 
@@ -23,7 +33,10 @@ const CancelDialog = ({ title, message, asksDrawer, onSubmit, onClose }) => {
     >
       <Text>{message}</Text>
       <Field autoFocus submits name="reason" label={t('balances.reason')} />
-      {asksDrawer && <Field as={Toggle} name="toDrawer" label={t('balances.toDrawer')} />}
+      {asksDrawer && (
+        <Field as={Toggle} name="toDrawer" label={drawerLabel ?? t('balances.toDrawer')} />
+      )}
+      {children}
     </FormDialog>
   );
 };

@@ -90,6 +90,7 @@ const Statement = ({ party, partyId, onPress }) => {
             icon="file-document-outline"
             title={t('balances.noEntries')}
             message={t('balances.noEntriesHint', {
+              context: party,
               amount: format.money(totals?.closingBalance ?? 0),
             })}
           />

@@ -7,6 +7,7 @@ import { useErasePatientMutation } from '../../../../api/patients';
 import { Column, ConfirmDialog, FigureRow, PasswordDialog } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import LinkDialog from './LinkDialog';
+import PatientCredit from './PatientCredit';
 import PatientPicker from './PatientPicker';
 
 const UnlinkDialog = ({ patient, onClose }) => {
@@ -91,6 +92,7 @@ const RecordActions = ({ patient, onCompare }) => {
 
   return (
     <Column gap={0}>
+      <PatientCredit patient={patient} />
       {actions.map(action => (
         <FigureRow
           key={action.name}

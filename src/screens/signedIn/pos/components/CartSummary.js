@@ -1,4 +1,5 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
+import { patientIdOf } from '@ambervial/domain/sales/cartCredit';
 import { describeCashTotal, hasAddedTax } from '@ambervial/domain/sales/describeTotals';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,7 +17,7 @@ import {
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { space } from '../../../../styles/theme';
-import { useMethodOptions } from '../useMethodOptions';
+import { useCartMethod, useMethodOptions } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
 import CartPatient from './CartPatient';
@@ -28,6 +29,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
   const { isPhone } = useLayout();
   const methods = useMethodOptions();
   const { cart, totals } = useOpenCart();
+  const method = useCartMethod(cart);
   const till = useTill();
   const payments = paymentsOf(cart);
   const hasDiscount = Number(totals.discount) > 0;
@@ -57,7 +59,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
               label={t('pos.discount.lapsed', { amount: format.money(cart.discount) })}
             />
           )}
-          {!cart.order && !cart.patient && (
+          {!patientIdOf(cart) && (
             <Button
               kind="link"
               label={t('patients.sale.add')}
@@ -75,7 +77,6 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
       </Column>
       <Row wrap accessible gap={1} justify="space-between" aria-live="polite">
         <Column gap={0}>
-          {' '}
           <Text variant="heading">{t('sales.receipt.total')}</Text>
           {cashTotal && <Text variant="secondary">{cashTotal}</Text>}
         </Column>
@@ -96,7 +97,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
           fill
           label={t('pos.payment.method')}
           options={methods}
-          value={cart.method ?? 'cash'}
+          value={method}
           onChange={till.setMethod}
         />
       )}

@@ -1,5 +1,6 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { useState } from 'react';
+import { useCartMethod } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
 import CollectorDialog from './CollectorDialog';
@@ -10,7 +11,8 @@ import SignOffDialog from './SignOffDialog';
 const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const till = useTill();
   const { cart, totals } = useOpenCart();
-  const { isDue, matters, forColleague, give } = signOffOf(cart);
+  const method = useCartMethod(cart);
+  const { isDue, matters, forColleague, overLimit, give } = signOffOf(cart);
   // Asked at every Charge, so that a wrong name can be changed by going back.
   const [isCollectorNoted, setCollectorNoted] = useState(false);
 
@@ -29,16 +31,18 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   }
   return isDue ? (
     <SignOffDialog
-      {...{ totals, matters, forColleague, onClose }}
+      {...{ totals, matters, forColleague, overLimit }}
       prescriptionRef={cart.prescriptionRef}
       onSigned={give}
+      // Credit that is declined leads back to the payments, to be paid another way.
+      onClose={overLimit ? () => till.change(cart, { overLimit: undefined }) : onClose}
     />
   ) : (
     <PaymentDialog
       {...{ onScan, onClose }}
       total={totals.total}
       cashRounding={totals.cashRounding}
-      method={cart.method}
+      method={method}
       entered={paymentsOf(cart)}
       onEnter={payments => till.change(cart, { payments })}
       onPay={send}

@@ -1,3 +1,4 @@
+import { onAccountIn } from '@ambervial/domain/balances/debtsOf';
 import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { paidIn } from '@ambervial/domain/sales/settle';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,14 @@ import { toast } from '../../../../utils/toast';
 import { useCartFact } from '../useOpenCart';
 import { useTill } from '../useTill';
 
+const handedOverIn = payments => paidIn(payments).minus(onAccountIn(payments));
+
 /** Drops the open cart, once any money that was entered for it has been paid back. */
 const ClearButton = ({ disabled }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const till = useTill();
-  const paid = useCartFact(cart => cart && paidIn(paymentsOf(cart)).toFixed());
+  const paid = useCartFact(cart => cart && handedOverIn(paymentsOf(cart)).toFixed());
   const button = { kind: 'link', label: t('pos.cart.clear'), disabled };
 
   const clear = () => {

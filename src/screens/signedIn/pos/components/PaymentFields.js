@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Chips, Field, MoneyInput, Panes } from '../../../../components';
 import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useMethodOptions } from '../useMethodOptions';
+import AccountNote from './AccountNote';
 import CashShortcuts from './CashShortcuts';
 
 const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
@@ -10,6 +11,7 @@ const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
   const quietFocus = useQuietFocus();
   const method = form.watch('method');
   const isCash = method === 'cash';
+  const isOnAccount = method === 'account';
 
   const payCash = amount => {
     form.setValue('amount', amount);
@@ -33,7 +35,7 @@ const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
           hint={t('pos.payment.splitHint')}
           onScan={onScan}
         />
-        {!isCash && (
+        {!isCash && !isOnAccount && (
           <Field
             submits
             followsEnter
@@ -44,6 +46,7 @@ const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
           />
         )}
       </Panes>
+      {isOnAccount && <AccountNote />}
       {isCash && <CashShortcuts owed={owed} coin={cashRounding} onPay={payCash} />}
     </>
   );

@@ -1,3 +1,4 @@
+import { isOnAccount } from '@ambervial/domain/balances/debtsOf';
 import { describeRounding } from '@ambervial/domain/sales/describeTotals';
 import { isInsurer } from '@ambervial/domain/sales/shareRefund';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +29,7 @@ const RefundShares = ({ refundable, payments, rounding }) => {
           notes={[
             t('refunds.left', { left: money(payment.left), paid: money(payment.paid) }),
             ...(isInsurer(payment) ? [t('refunds.toInsurer')] : []),
+            ...(isOnAccount(payment) ? [t('refunds.offDebt')] : []),
           ]}
         />
       ))}

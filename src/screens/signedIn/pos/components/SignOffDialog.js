@@ -11,13 +11,21 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ApproverFields, { NO_APPROVAL } from './ApproverFields';
+import OverLimitBanner from './OverLimitBanner';
 import UsedReferenceBanner from './UsedReferenceBanner';
+
+const TITLES = {
+  prescription: 'pos.approval.prescriptionTitle',
+  discount: 'pos.approval.discountTitle',
+  credit: 'credit.till.approveTitle',
+};
 
 /** Shows the approver what they answer for. The PIN is checked now, while they are still at the counter. */
 const SignOffDialog = ({
   totals,
   matters,
   forColleague,
+  overLimit,
   prescriptionRef = '',
   onSigned,
   onClose,
@@ -59,7 +67,7 @@ const SignOffDialog = ({
   return (
     <FormDialog
       form={form}
-      title={t(needsReference ? 'pos.approval.prescriptionTitle' : 'pos.approval.discountTitle')}
+      title={t(TITLES[matters[0]])}
       submitLabel={t(isWarned ? 'pos.approval.approveAnyway' : 'pos.approval.approve')}
       onClose={onClose}
     >
@@ -75,6 +83,7 @@ const SignOffDialog = ({
           })}
         />
       )}
+      {overLimit && <OverLimitBanner overLimit={overLimit} />}
       {needsReference && (
         <>
           <Banner

@@ -1,6 +1,5 @@
 import { sumOf, toMoney } from '@ambervial/domain/money';
 import { supplierPaymentSchema } from '@ambervial/domain/schemas/suppliers';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { useOpenInvoicesInfiniteQuery, usePaySupplierMutation } from '../../../../api/suppliers';
@@ -11,6 +10,7 @@ import { useToday } from '../../../../hooks/useToday';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import PayOutFields from '../../balances/components/PayOutFields';
+import { useSeenBalance } from '../../balances/useSeenBalance';
 import { invoiceTitle } from '../invoiceTitle';
 
 /** Records a payment, which starts as all that is open on an `invoice`, if one is given. */
@@ -19,8 +19,8 @@ const PayDialog = ({ supplier, invoice, onClose }) => {
   const format = useFormat();
   const { tenant, branch, branches } = useWorkspace();
   const invoices = itemsOf(useOpenInvoicesInfiniteQuery({ supplierId: supplier.id }).data);
-  const [seenBalance, setSeenBalance] = useState(supplier.balance);
-  const [pay] = usePaySupplierMutation();
+  const [paySupplier] = usePaySupplierMutation();
+  const [seenBalance, pay] = useSeenBalance(supplier.balance, paySupplier);
   const form = useSchemaForm({
     schema: supplierPaymentSchema,
     defaultValues: {
@@ -34,11 +34,7 @@ const PayDialog = ({ supplier, invoice, onClose }) => {
       reference: '',
     },
     onSubmit: async payment => {
-      const { error } = await pay({ ...payment, expectedBalance: seenBalance });
-      if (error) {
-        setSeenBalance(error.balance ?? seenBalance);
-        throw error;
-      }
+      await pay(payment);
       toast(t('suppliers.paid'));
       onClose();
     },

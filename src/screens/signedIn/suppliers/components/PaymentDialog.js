@@ -3,14 +3,12 @@ import {
   useCancelSupplierPaymentMutation,
   useSupplierPaymentQuery,
 } from '../../../../api/suppliers';
-import { DetailRow, Text } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import DocumentDialog from '../../balances/components/DocumentDialog';
+import PaymentFacts from '../../balances/components/PaymentFacts';
 
 const PaymentDialog = dialog => {
   const { t } = useTranslation();
-  const format = useFormat();
   const { can } = useWorkspace();
   const id = dialog.line.documentId;
   const query = useSupplierPaymentQuery(id);
@@ -25,18 +23,7 @@ const PaymentDialog = dialog => {
 
   return (
     <DocumentDialog {...dialog} query={query} cancelling={cancelling}>
-      {payment => (
-        <>
-          <Text variant="figure">{format.money(payment.amount)}</Text>
-          <DetailRow
-            label={t('finance.field.method')}
-            value={t(`terms.method.${payment.method}`)}
-          />
-          <DetailRow label={t('finance.paidOn')} value={format.date(payment.businessDate)} />
-          <DetailRow label={t('finance.field.staffName')} value={payment.staffName} />
-          {payment.note && <DetailRow label={t('finance.field.note')} value={payment.note} />}
-        </>
-      )}
+      {payment => <PaymentFacts payment={payment} />}
     </DocumentDialog>
   );
 };

@@ -1,0 +1,29 @@
+import { Op } from 'sequelize';
+import { BalanceEntry } from '../../../db/models/index.js';
+import { ErasedDebtor } from '../../../db/models/patients/ErasedDebtor.js';
+import { clearAccountTexts, mergeAccounts } from '../../balances/entries/accountHolder.js';
+import { lockBalance } from '../../balances/entries/queries.js';
+
+// What becomes of an account when its record is merged or erased.
+
+const hasEntry = async where => Boolean(await BalanceEntry.findOne({ attributes: ['id'], where }));
+
+const isOpen = partyId => hasEntry({ partyId, openAmount: { [Op.ne]: 0 } });
+
+export const moveDebt = ({ patient, duplicate }) => mergeAccounts(patient.id, duplicate.id);
+
+export const keepDebtor = async ({ patient: { id, tenantId, fullName } }) => {
+  await lockBalance(id);
+  if (await hasEntry({ partyId: id })) {
+    await ErasedDebtor.create({ id, tenantId, fullName: (await isOpen(id)) ? fullName : null });
+    await clearAccountTexts(id);
+  }
+};
+
+export const forgetSettledDebtor = async ({ party, partyId }) => {
+  const erased = party === 'patient' && (await ErasedDebtor.findByPk(partyId));
+  if (erased && !(await isOpen(partyId))) {
+    await erased.update({ fullName: null });
+    await clearAccountTexts(partyId);
+  }
+};

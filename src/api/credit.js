@@ -1,0 +1,38 @@
+import { api, pagedQuery } from './api';
+
+const provides = { providesTags: ['patient'] };
+
+const posting = request => ({
+  query: values => ({ ...request(values), method: 'POST' }),
+  invalidatesTags: ['patient', 'finance'],
+});
+const creatingAt = url => posting(body => ({ url, body }));
+const cancellingAt = url => posting(({ id, ...body }) => ({ url: `${url}/${id}/cancel`, body }));
+
+export const {
+  useOwingPartiesQuery,
+  usePatientAccountsInfiniteQuery,
+  usePatientAccountQuery,
+  useRepaymentQuery,
+  useDebtWriteOffQuery,
+  useTakeRepaymentMutation,
+  useCancelRepaymentMutation,
+  useWriteDebtOffMutation,
+  useCancelDebtWriteOffMutation,
+} = api.injectEndpoints({
+  endpoints: build => ({
+    owingParties: build.query({
+      query: () => '/owing-parties',
+      transformResponse: ({ items }) => items.map(({ party }) => party),
+      providesTags: ['patient', 'insurer'],
+    }),
+    patientAccounts: pagedQuery(build, '/patient-accounts', provides),
+    patientAccount: build.query({ query: id => `/patient-accounts/${id}`, ...provides }),
+    repayment: build.query({ query: id => `/patient-payments/${id}`, ...provides }),
+    debtWriteOff: build.query({ query: id => `/patient-write-offs/${id}`, ...provides }),
+    takeRepayment: build.mutation(creatingAt('/patient-payments')),
+    cancelRepayment: build.mutation(cancellingAt('/patient-payments')),
+    writeDebtOff: build.mutation(creatingAt('/patient-write-offs')),
+    cancelDebtWriteOff: build.mutation(cancellingAt('/patient-write-offs')),
+  }),
+});

@@ -1,0 +1,1 @@
+export const holderOf = ({ fullName }, t) => fullName ?? t('credit.erased');
