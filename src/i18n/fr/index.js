@@ -4,6 +4,7 @@ import authMessages from '@ambervial/domain/messages/fr/auth.json';
 import balancesMessages from '@ambervial/domain/messages/fr/balances.json';
 import booksMessages from '@ambervial/domain/messages/fr/books.json';
 import checksMessages from '@ambervial/domain/messages/fr/checks.json';
+import creditMessages from '@ambervial/domain/messages/fr/credit.json';
 import deliveriesMessages from '@ambervial/domain/messages/fr/deliveries.json';
 import errorsMessages from '@ambervial/domain/messages/fr/errors.json';
 import financeMessages from '@ambervial/domain/messages/fr/finance.json';
@@ -43,6 +44,7 @@ import balances from './balances.json';
 import books from './books.json';
 import checks from './checks.json';
 import common from './common.json';
+import credit from './credit.json';
 import deliveries from './deliveries.json';
 import dispensing from './dispensing.json';
 import finance from './finance.json';
@@ -83,6 +85,7 @@ export default [
     balances: balancesMessages,
     books: booksMessages,
     checks: checksMessages,
+    credit: creditMessages,
     deliveries: deliveriesMessages,
     errors: errorsMessages,
     finance: financeMessages,
@@ -124,6 +127,7 @@ export default [
     books,
     checks,
     common,
+    credit,
     deliveries,
     dispensing,
     finance,

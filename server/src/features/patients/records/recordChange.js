@@ -6,7 +6,10 @@ export const auditPatient = (staff, action, { id }, details) =>
   audit(staff, action, { id, branchId: staff.branchId }, details);
 
 export const publishPatients = ({ tenantId }, profileIds) =>
-  publish({ type: 'patient.updated' }, { tenantId, modules: ['patientLookup'], profileIds });
+  publish(
+    { type: 'patient.updated' },
+    { tenantId, modules: ['patientLookup', 'credit'], profileIds },
+  );
 
 /** Tells the staff, and the person whose account the record is linked to. */
 export const publishPatient = patient =>
