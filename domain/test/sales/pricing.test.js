@@ -141,6 +141,13 @@ const assertAddsUp = ({ total, rounding, payments }, coin) => {
   assert.ok(coin ? paidBy('cash', payments).mod(coin).eq(0) : Big(rounding).eq(0));
 };
 
+/** All that was paid has come back, but for less than a coin. */
+const assertPaidBack = (sale, refunds) => {
+  refunds.forEach(refund => assertAddsUp(refund, sale.cashRounding));
+  const kept = paidIn(sale.payments).minus(paidIn(refunds.flatMap(refund => refund.payments)));
+  assert.ok(kept.eq(0) || (kept.gt(0) && kept.lt(sale.cashRounding)));
+};
+
 for (const currency of ['UGX', 'CAD', 'TND']) {
   test(`${currency}: added tax is rounded once for each rate, and the lines add up`, () => {
     checkProperty(anyBill(currency), bill => {
@@ -179,12 +186,24 @@ for (const currency of ['UGX', 'CAD', 'TND']) {
     });
   });
 
+  test(`${currency}: a sale on account, repaid or not, never gives back more than it took`, () => {
+    checkProperty(anySale(currency), fc.boolean(), (sale, isRepaid) => {
+      const payments = sale.payments.map(one =>
+        one.method === 'card' ? { ...one, method: 'account' } : one,
+      );
+      const { refunds } = refundInParts(
+        { ...sale, payments, debt: isRepaid ? '0' : sale.total },
+        currency,
+        () => false,
+      );
+      assertPaidBack(sale, refunds);
+    });
+  });
+
   test(`${currency}: with some parts in cash instead, never more comes back than was paid`, () => {
     checkProperty(anySale(currency), fc.array(fc.boolean()), (sale, inCash) => {
       const { refunds } = refundInParts(sale, currency, place => inCash[place]);
-      refunds.forEach(refund => assertAddsUp(refund, sale.cashRounding));
-      const kept = paidIn(sale.payments).minus(paidIn(refunds.flatMap(refund => refund.payments)));
-      assert.ok(kept.eq(0) || (kept.gt(0) && kept.lt(sale.cashRounding)));
+      assertPaidBack(sale, refunds);
     });
   });
 }
