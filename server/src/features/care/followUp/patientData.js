@@ -1,0 +1,3 @@
+import { outcomesOf } from './outcomes.js';
+
+export default [{ name: 'followUpCalls', read: outcomesOf }];
