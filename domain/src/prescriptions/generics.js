@@ -19,9 +19,11 @@ const plain = words =>
     .replace(/,/g, '.')
     .toLowerCase();
 
-const ingredientOf = ({ genericName, name }) => plain((genericName ?? name).replace(DOSES, ''));
+export const ingredientOf = ({ genericName, name }) =>
+  plain((genericName ?? name).replace(DOSES, ''));
 
-const strengthOf = ({ strength, name }) => plain(strength ?? name.match(DOSES)?.join('') ?? '');
+export const strengthOf = ({ strength, name }) =>
+  plain(strength ?? name.match(DOSES)?.join('') ?? '');
 
 const formOf = ({ name, form }) =>
   [

@@ -1,5 +1,5 @@
 import { splitUnits, unitsOf } from '../stock/quantity.js';
-import { DAY_MS, daysBetween } from '../time.js';
+import { addDays, DAY_MS } from '../time.js';
 import { isActive, nextUnitsOf } from './draws.js';
 
 // These rules take a person's own prescriptions. An item's `orderedUnits` wait for a pharmacist's review.
@@ -28,13 +28,16 @@ export const repeatOf = (prescriptions, productId, units = 1) =>
 export const repeatForLine = (prescriptions, line) =>
   repeatOf(prescriptions, line.product.id, unitsOf(line, line.product.packSize));
 
+export const firstWarningDate = ({ validUntil }) => addDays(validUntil, -WARNING_DAYS);
+
+export const lastSupplyEnd = ({ lastSuppliedAt, daysSupply }) =>
+  Date.parse(lastSuppliedAt) + (daysSupply ?? USUAL_DAYS_SUPPLY) * DAY_MS;
+
 const endingOf = (item, today, now) => {
   if (item.status === 'used_up') {
-    const lastsMs = (item.daysSupply ?? USUAL_DAYS_SUPPLY) * DAY_MS;
-    return item.repeats > 0 && now < Date.parse(item.lastSuppliedAt) + lastsMs && 'lastRepeat';
+    return item.repeats > 0 && now < lastSupplyEnd(item) && 'lastRepeat';
   }
-  const daysLeft = daysBetween(today, item.prescription.validUntil);
-  return isActive(item) && daysLeft <= WARNING_DAYS && 'endsSoon';
+  return isActive(item) && today >= firstWarningDate(item.prescription) && 'endsSoon';
 };
 
 /** The items that the person should have renewed, one for each product, with their `ending`: `lastRepeat` or `endsSoon`. */

@@ -1,5 +1,6 @@
 import { reasonsFor, serving } from './checks.js';
 import { openInsurance } from './insurers.js';
+import { recordOutcome } from './followUps.js';
 import { importPatients } from './patientImports.js';
 import { createPatient } from './patients.js';
 import { dispense, drawOf, handOver, itemOf, prescribe } from './prescriptions.js';
@@ -56,5 +57,6 @@ export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
   await answer(await claim(), [
     { saleId, outcome: 'rejected', rest: 'write_off', reason: mention },
   ]);
+  await recordOutcome(pharmacist, patient.id, { note: mention });
   return { ...patient, waiting };
 };

@@ -108,9 +108,14 @@ export { Expense } from './finance/Expense.js';
 export { RemovedExpense } from './finance/RemovedExpense.js';
 export { OpeningFloat } from './finance/OpeningFloat.js';
 
+export { FollowUpCheck } from './care/FollowUpCheck.js';
+export { FollowUpOutcome } from './care/FollowUpOutcome.js';
+export { FollowUpReason } from './care/FollowUpReason.js';
 export { HomeTopUp } from './care/HomeTopUp.js';
 export { Message } from './care/Message.js';
 export { Notice } from './care/Notice.js';
+export { ProgramMonth } from './care/ProgramMonth.js';
+export { ProgramStanding } from './care/ProgramStanding.js';
 export { Recall } from './care/Recall.js';
 export { RecallCall } from './care/RecallCall.js';
 export { StockAlert } from './care/StockAlert.js';
