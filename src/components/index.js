@@ -75,6 +75,7 @@ export { default as Tips } from './lists/Tips';
 export { default as ConfirmButton } from './modals/ConfirmButton';
 export { default as ConfirmDialog } from './modals/ConfirmDialog';
 export { default as Dialog } from './modals/Dialog';
+export { default as EvidenceDialog } from './modals/EvidenceDialog';
 export { default as FormDialog } from './modals/FormDialog';
 export { default as PasswordDialog } from './modals/PasswordDialog';
 export { default as OptionsDialog } from './modals/OptionsDialog';

@@ -1,6 +1,6 @@
 import { reasonsFor, serving } from './checks.js';
-import { openInsurance } from './insurers.js';
 import { recordOutcome } from './followUps.js';
+import { openInsurance } from './insurers.js';
 import { importPatients } from './patientImports.js';
 import { createPatient } from './patients.js';
 import { dispense, drawOf, handOver, itemOf, prescribe } from './prescriptions.js';

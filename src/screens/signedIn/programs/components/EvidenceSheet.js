@@ -1,14 +1,5 @@
 import { describeResult } from '@ambervial/domain/programs/describeResult';
-import {
-  Banner,
-  Column,
-  DetailRow,
-  Dialog,
-  Panes,
-  Row,
-  Section,
-  Text,
-} from '../../../../components';
+import { DetailRow, EvidenceDialog, Text } from '../../../../components';
 import Figure from '../../readings/components/Figure';
 import { useReadingWords } from '../../readings/useReadingWords';
 import StatusBadge from './StatusBadge';
@@ -34,44 +25,27 @@ const EvidenceSheet = ({ result, onClose }) => {
   const used = readingsUsed(result, words);
 
   return (
-    <Dialog wide title={t('programs.evidence.title', { name })} onClose={onClose}>
-      <Row wrap>
-        {figure && <Figure value={figure} caption={caption} />}
-        <StatusBadge status={result.status} />
-      </Row>
-      <Panes compact gap={8} weights={[3, 2]}>
-        <Column gap={5}>
-          <Section gap={2} title={t('programs.target')}>
-            <Text>{target}</Text>
-          </Section>
-          <Section gap={2} title={t('programs.evidence.method')}>
-            <Text>{rule}</Text>
-            {steps.map(step => (
-              <Text key={step} bold>
-                {step}
-              </Text>
-            ))}
-          </Section>
-          <Section gap={2} title={t('programs.evidence.source', { count: sources.length })}>
-            {sources.map(source => (
-              <Text key={source}>{source}</Text>
-            ))}
-          </Section>
-        </Column>
-        <Section gap={2} title={t('programs.evidence.readings')}>
-          {used.length === 0 && <Text tone="muted">{t('health.status.no_readings')}</Text>}
-          {used.map((row, index) => (
-            <DetailRow key={index} {...row} />
-          ))}
-          {result.count > used.length && (
-            <Text variant="secondary">
-              {t('programs.evidence.more', { count: result.count - used.length })}
-            </Text>
-          )}
-        </Section>
-      </Panes>
-      <Banner message={t('common.notMedicalAdvice')} />
-    </Dialog>
+    <EvidenceDialog
+      {...{ name, target, rule, steps, sources, onClose }}
+      headline={
+        <>
+          {figure && <Figure value={figure} caption={caption} />}
+          <StatusBadge status={result.status} />
+        </>
+      }
+      usedTitle={t('programs.evidence.readings')}
+      caveat={t('common.notMedicalAdvice')}
+    >
+      {used.length === 0 && <Text tone="muted">{t('health.status.no_readings')}</Text>}
+      {used.map((row, index) => (
+        <DetailRow key={index} {...row} />
+      ))}
+      {result.count > used.length && (
+        <Text variant="secondary">
+          {t('programs.evidence.more', { count: result.count - used.length })}
+        </Text>
+      )}
+    </EvidenceDialog>
   );
 };
 
