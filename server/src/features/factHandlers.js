@@ -27,6 +27,7 @@ import { recountDays } from './health/readings/dayTotals.js';
 import { closePatientOrders } from './orders/cancelling/closePatientOrders.js';
 import { cancelWithdrawn } from './orders/dispensing/cancelWithdrawn.js';
 import { reworkOrders } from './orders/packing/reworkOrders.js';
+import { forgetSettledDebtor, keepDebtor, moveDebt } from './patients/accounts/followRecord.js';
 import { endConsents } from './patients/consents/consents.js';
 import {
   endSharingElsewhere,
@@ -73,6 +74,7 @@ handleFacts({
     followMerge(Consent),
     followMerge(CounterReading),
     mergeImported,
+    moveDebt,
     mergeCovers,
   ],
   itemsWithdrawn: [cancelWithdrawn],
@@ -80,10 +82,12 @@ handleFacts({
     ({ patient }) => closePatientOrders(patient),
     ({ patient }) => clearSaleTexts({ patientId: patient.id }),
     endSharingOfRecord,
-    // These two go last, since the others find their rows through them.
+    // These two go after those that find their rows through them.
     forgetPatient(Order),
     forgetPatient(Sale),
+    keepDebtor,
   ],
+  balanceChanged: [forgetSettledDebtor],
   patientLinked: [showDispensings, showRecalls],
   patientUnlinked: [cancelOrdersOfWrongLink, hideDispensings, hideRecalls, endSharingOfRecord],
   sharingChosen: [shareProgram],

@@ -4,6 +4,7 @@ import { sumOf, toMoney } from '@ambervial/domain/money';
 import { addDays } from '@ambervial/domain/time';
 import Big from 'big.js';
 import { BalanceEntry } from '../../../db/models/index.js';
+import { announce } from '../../../facts.js';
 import { publish } from '../../../realtime/publish.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { lockBalance } from './queries.js';
@@ -11,9 +12,10 @@ import { settleBalance, unsettle } from './settleBalance.js';
 
 // The only module that changes a balance. Each function runs in the caller's transaction, after its other locks.
 
-const publishBalance = ({ tenantId }, { party, branchId }) => {
+const publishBalance = async ({ tenantId }, { party, partyId, branchId }) => {
   const { modules, spansBranches } = PARTIES[party];
-  return publish(
+  await announce('balanceChanged', { party, partyId });
+  await publish(
     { type: `${party}.updated` },
     { modules, ...(spansBranches ? { tenantId } : { branchId }) },
   );
