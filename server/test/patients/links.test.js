@@ -127,3 +127,18 @@ test('unlinking a wrong account cancels what it ordered on the patient’s presc
   assert.equal(order.status, 'cancelled');
   assert.doesNotMatch(JSON.stringify(order), /Connor|Sesay|in the morning/);
 });
+
+test('a record names its account and says if that looks like someone else’s, but not to a cashier', async () => {
+  const pharmacy = await createPharmacy();
+  const { pharmacist, admin, cashier } = pharmacy;
+  const patient = await createPatient(pharmacy);
+  const accountFor = async client => (await client.get(`/patients/${patient.id}`)).account;
+  assert.equal(await accountFor(pharmacist), null);
+
+  await linkByCode(pharmacy, patient, await createPerson({ fullName: 'Ruth Adeyemi' }));
+  assert.deepEqual(await accountFor(admin), { name: 'Ruth Adeyemi', differs: true });
+  assert.equal(await accountFor(cashier), undefined);
+
+  await pharmacist.patch(`/patients/${patient.id}`, { fullName: 'Adeyemi, Ruth', dob: null });
+  assert.equal((await accountFor(pharmacist)).differs, false);
+});

@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import { Conflict, Refusal } from '@ambervial/domain/errors';
-import { agreeOnNameAndBirth } from '@ambervial/domain/patients/areLikelyTwins';
 import { LINK_CODE_DIGITS } from '@ambervial/domain/schemas/patientLinks';
 import { MINUTE_MS } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
@@ -8,8 +7,8 @@ import { inTransaction } from '../../../db/connection.js';
 import { LinkCode } from '../../../db/models/index.js';
 import { attemptCounter } from '../../identity/signIn/attempts.js';
 import { keyedHash } from '../../identity/signIn/keyedHash.js';
+import { describeAccount } from '../records/describeAccount.js';
 import { lockPatient } from '../records/findPatient.js';
-import { readNameWords } from '../records/queries.js';
 import { shownTo } from '../records/readPatient.js';
 import { auditPatient } from '../records/recordChange.js';
 import { linkPatient } from './linkPatient.js';
@@ -54,9 +53,9 @@ const ownerOfCode = async (staff, codeHash) => {
   return code.profile;
 };
 
-const refuseUnlike = async (patient, { fullName, email, dob }) => {
-  const name = fullName ?? email;
-  if (!agreeOnNameAndBirth(patient, { ...(await readNameWords(name)), dob })) {
+const refuseUnlike = async (patient, profile) => {
+  const { name, differs } = await describeAccount(profile, patient);
+  if (differs) {
     throw new Conflict('patients.accountDiffers', { name });
   }
 };

@@ -1,4 +1,5 @@
 import { roleCan } from '@ambervial/domain/roles';
+import { describeAccount } from './describeAccount.js';
 import { findPatient } from './findPatient.js';
 import { openPatient } from './openPatient.js';
 
@@ -15,5 +16,7 @@ export const shownTo = (staff, { id, fullName, phone, creditLimit, ...record }) 
 
 export const readPatient = async (staff, id) => {
   const patient = await (readsRecords(staff) ? openPatient : findPatient)(staff, id);
-  return shownTo(staff, patient.get());
+  const profile = patient.profileId && (await patient.getProfile());
+  const account = profile && (await describeAccount(profile, patient));
+  return shownTo(staff, { ...patient.get(), account });
 };

@@ -16,6 +16,11 @@ export const patientReply = listedPatient
     leftOutForCashiers(fieldsOf(Patient, 'profileId language allergies notes version createdAt')),
   )
   .extend({ ...fieldsOf(Patient, 'creditLimit'), balance: decimal.optional() })
+  .extend(
+    leftOutForCashiers({
+      account: z.object({ name: z.string(), differs: z.boolean() }).nullable(),
+    }),
+  )
   .meta({ id: 'Patient' });
 
 export const visitReply = z
