@@ -18,6 +18,7 @@ import {
   wholeNumber,
 } from './fields.js';
 import { quantityLines } from './quantityLines.js';
+import { overridesSchema } from './safety.js';
 
 const MOST_PAYMENTS = 10;
 const LAST_RECEIPT_NO = 2 ** 31 - 1;
@@ -64,6 +65,7 @@ export const saleSchema = z
     uncovered: optional(z.array(id).max(LIMITS.cartLines)),
     position: optional(z.object({ lat: latitude, lng: longitude, mocked: optional(z.boolean()) })),
     prescriptionRef: optional(prescriptionRef),
+    overrides: overridesSchema,
     collectedBy: optional(collectorSchema.shape.collectedBy),
     idChecked: optional(collectorSchema.shape.idChecked),
     approval: optional(approvalSchema),
@@ -84,7 +86,10 @@ export const refundSchema = z.object({
   approval: optional(approvalSchema),
 });
 
-export const approvalCheckSchema = branchChoice.extend({ approval: approvalSchema });
+export const approvalCheckSchema = branchChoice.extend({
+  approval: approvalSchema,
+  cart: optional(z.object({ patientId: id, productIds: z.array(id).max(LIMITS.cartLines) })),
+});
 
 export const packQuerySchema = branchChoice.extend({
   barcode: text(14),

@@ -13,6 +13,7 @@ const isAlwaysAsked = matter => ['prescription', 'credit'].includes(matter);
 const subjectOf = (cart, { lines, subtotal, discount }, matters) =>
   JSON.stringify([
     cart.id,
+    matters.includes('prescription') && cart.patient?.id,
     lines.filter(line => line.rxRequired).map(askedFor),
     matters.includes('discount') && [subtotal, discount],
     overLimitOf(cart),

@@ -3,7 +3,8 @@ import { branchChoice } from '@ambervial/domain/schemas/fields';
 import { approvalCheckSchema } from '@ambervial/domain/schemas/sales';
 import { canRead, canWrite } from '../../../http/access.js';
 import { noContent, pageOf } from '../../../http/replies.js';
-import { listApprovers, verifyApproval } from './approvers.js';
+import { listApprovers } from './approvers.js';
+import { checkApproval } from './checkApproval.js';
 import { approverReply } from './replies.js';
 
 export default [
@@ -17,12 +18,11 @@ export default [
   },
   {
     call: 'POST /approval-checks',
-    summary: 'Refuses an approver’s PIN if it is wrong, before the customer is asked to pay',
+    summary:
+      'Refuses an approver’s PIN if it is wrong or not enough, before the customer is asked to pay',
     access: canWrite('pos'),
     body: approvalCheckSchema,
     reply: noContent,
-    handle: async ({ staff, body }) => {
-      await verifyApproval(staff, branchOf(staff, body.branchId), body.approval);
-    },
+    handle: ({ staff, body }) => checkApproval(staff, body),
   },
 ];

@@ -18,6 +18,7 @@ import { approveCredit } from '../debts/approveCredit.js';
 import { checkPacks } from '../packChecks/checkPacks.js';
 import { findSale } from '../receipts/findSale.js';
 import { cartLines } from './cartLines.js';
+import { checkSafety } from './checkSafety.js';
 import { patientOfSale } from './patientOfSale.js';
 import { recordSale } from './recordSale.js';
 
@@ -86,6 +87,7 @@ const sell = async (staff, branch, request, { colleague, handOver }) => {
   if (matters.includes('prescription') && !prescriptionRef) {
     throw new Refusal('sales.needsReference', {}, { field: 'prescriptionRef' });
   }
+  await checkSafety(staff, { branch, patient, order: handedOver?.order, lines }, request);
 
   // Checked under the products' lock, so that a recall made while we waited for it counts.
   if (scanned.length > 0) {

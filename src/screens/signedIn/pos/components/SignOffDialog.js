@@ -1,3 +1,4 @@
+import { Refusal } from '@ambervial/domain/errors';
 import { signOffFormSchema } from '@ambervial/domain/schemas/till';
 import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useState } from 'react';
@@ -10,6 +11,10 @@ import { Banner, Field, FormDialog } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import AlertList from '../../safety/components/AlertList';
+import NotChecked from '../../safety/components/NotChecked';
+import { useSafetyChecks } from '../../safety/useSafetyChecks';
+import { useCartFact } from '../useOpenCart';
 import ApproverFields, { NO_APPROVAL } from './ApproverFields';
 import OverLimitBanner from './OverLimitBanner';
 import UsedReferenceBanner from './UsedReferenceBanner';
@@ -38,6 +43,9 @@ const SignOffDialog = ({
   const [warning, setWarning] = useState();
   const needsReference = matters.includes('prescription');
   const needsPin = forColleague.length > 0;
+  const patientId = useCartFact(open => (needsReference ? open?.patient?.id : undefined));
+  const cart = patientId && { patientId, productIds: totals.lines.map(line => line.productId) };
+  const checks = useSafetyChecks({ patientId, lines: totals.lines });
 
   const unseenUsesOf = async reference =>
     needsReference && reference !== warning?.reference
@@ -48,12 +56,17 @@ const SignOffDialog = ({
     schema: signOffFormSchema({ needsReference, needsPin }),
     defaultValues: { prescriptionRef, approval: NO_APPROVAL },
     onSubmit: async signOff => {
+      const [alert] = checks.unanswered;
+      if (alert) {
+        throw new Refusal('checks.refusal.needsReason', { name: alert.name, context: alert.kind });
+      }
       const [uses] = await Promise.all([
         unseenUsesOf(signOff.prescriptionRef),
-        needsPin && checkApproval({ branchId: branch.id, approval: signOff.approval }).unwrap(),
+        needsPin &&
+          checkApproval({ branchId: branch.id, approval: signOff.approval, cart }).unwrap(),
       ]);
       if (uses.length === 0) {
-        onSigned(signOff);
+        onSigned({ ...signOff, overrides: checks.overrides });
       } else {
         // A second Enter must not answer a warning that nobody has read.
         Keyboard.dismiss();
@@ -94,6 +107,8 @@ const SignOffDialog = ({
               .map(line => `${describeQuantity(line, t)} × ${line.name}`)
               .join('\n')}
           />
+          <AlertList checks={checks} />
+          <NotChecked checks={checks} />
           <Field
             autoFocus
             submits
