@@ -120,6 +120,8 @@ const SCREEN_FOLDERS = [
   'prices',
   'products',
   'safety',
+  'cover',
+  'insurers',
   'balances',
   'twins',
 ].map(folder => `./src/screens/signedIn/${folder}`);

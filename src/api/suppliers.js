@@ -20,13 +20,11 @@ export const {
   useSuppliedProductsInfiniteQuery,
   useReturnableBatchesQuery,
   useSupplierReturnQuery,
-  useSupplierPaymentQuery,
   useAddSupplierMutation,
   useChangeSupplierMutation,
   useReturnGoodsMutation,
   useCancelSupplierReturnMutation,
   usePaySupplierMutation,
-  useCancelSupplierPaymentMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     suppliers: pagedQuery(build, '/suppliers', provides),
@@ -38,7 +36,6 @@ export const {
       providesTags: ['stock'],
     }),
     supplierReturn: build.query({ query: id => `/supplier-returns/${id}`, ...provides }),
-    supplierPayment: build.query({ query: id => `/supplier-payments/${id}`, ...provides }),
     addSupplier: build.mutation(creating('/suppliers')),
     changeSupplier: build.mutation({
       query: ({ id, ...body }) => ({ url: `/suppliers/${id}`, method: 'PATCH', body }),
@@ -47,6 +44,5 @@ export const {
     returnGoods: build.mutation(creating('/supplier-returns', 'stock')),
     cancelSupplierReturn: build.mutation(cancelling('/supplier-returns', 'stock')),
     paySupplier: build.mutation(creating('/supplier-payments', 'finance')),
-    cancelSupplierPayment: build.mutation(cancelling('/supplier-payments', 'finance')),
   }),
 });

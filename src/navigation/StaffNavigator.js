@@ -5,6 +5,7 @@ import analyticsScreens from '../screens/signedIn/analytics/screens';
 import creditScreens from '../screens/signedIn/credit/screens';
 import dispensingScreens from '../screens/signedIn/dispensing/screens';
 import financeScreens from '../screens/signedIn/finance/screens';
+import insurerScreens from '../screens/signedIn/insurers/screens';
 import inventoryScreens from '../screens/signedIn/inventory/screens';
 import messagingScreens from '../screens/signedIn/messaging/screens';
 import orderQueueScreens from '../screens/signedIn/orderQueue/screens';
@@ -37,6 +38,7 @@ const SCREENS = {
   ...supplierScreens,
   ...creditScreens,
   ...financeScreens,
+  ...insurerScreens,
   ...reportScreens,
   ...messagingScreens,
   ...analyticsScreens,

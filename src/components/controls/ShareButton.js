@@ -4,7 +4,7 @@ import Button from './Button';
 import ToolButton from './ToolButton';
 
 /** Fetches `url` as a 'pdf' or 'csv' `format` and hands it to the share sheet as `fileName`. */
-const ShareButton = ({ format, url, params, fileName, ...button }) => {
+const ShareButton = ({ format, url, params, fileName, as: PdfButton = Button, ...button }) => {
   const { t } = useTranslation();
   const [shareFile] = useShareFileMutation();
   const share = () => shareFile({ url, params: { ...params, format }, name: fileName });
@@ -12,7 +12,7 @@ const ShareButton = ({ format, url, params, fileName, ...button }) => {
   return format === 'csv' ? (
     <ToolButton icon="download" label={t('common.exportCsv')} {...button} onPress={share} />
   ) : (
-    <Button
+    <PdfButton
       kind="secondary"
       icon="share-variant"
       label={t('common.sharePdf')}

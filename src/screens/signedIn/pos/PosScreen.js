@@ -14,6 +14,7 @@ import CartLines from './components/CartLines';
 import CartSummary from './components/CartSummary';
 import ChargeButton from './components/ChargeButton';
 import Checkout from './components/Checkout';
+import CoveredLinesDialog from './components/CoveredLinesDialog';
 import DiscountDialog from './components/DiscountDialog';
 import HeldSalesButton from './components/HeldSalesButton';
 import LooseDialog from './components/LooseDialog';
@@ -148,6 +149,7 @@ const PosScreen = ({ navigation, route }) => {
           <CartSummary
             isUnanswered={isUnanswered}
             onDiscount={() => openDialog('discount')}
+            onChangeCover={() => openDialog('cover')}
             onChoosePatient={() => openDialog('patient')}
           />
         )
@@ -162,6 +164,7 @@ const PosScreen = ({ navigation, route }) => {
       {dialog?.name === 'patient' && (
         <PatientPicker onPick={till.setPatient} onClose={closeDialog} />
       )}
+      {dialog?.name === 'cover' && <CoveredLinesDialog onClose={closeDialog} />}
       {dialog?.name === 'loose' && (
         <LooseDialog line={dialog.line} onScan={scan} onClose={closeDialog} />
       )}

@@ -65,6 +65,12 @@ const SettingsTab = () => {
               suffix={t('admin.idle.unit')}
               hint={t('admin.idle.hint')}
             />
+            <MenuRow
+              icon="shield-plus"
+              title={t('insurers.title')}
+              subtitle={t('insurers.setUpHint')}
+              onPress={() => navigation.navigate('Insurers')}
+            />
             {mayChange && (
               <MenuRow
                 icon="book-open-variant"

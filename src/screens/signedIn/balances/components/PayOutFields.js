@@ -5,8 +5,8 @@ import { ChoiceInput, DateInput, Field, Toggle } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useToday } from '../../../../hooks/useToday';
 
-/** How and when money left a branch: `method`, `fromDrawer` and `date`. */
-const PayOutFields = () => {
+/** How and when money left a branch, or with a `drawerLabel` came in: `method`, `fromDrawer` and `date`. */
+const PayOutFields = ({ drawerLabel }) => {
   const { t } = useTranslation();
   const methods = useOptions('terms.method', EXPENSE_METHODS);
   const today = useToday();
@@ -15,7 +15,9 @@ const PayOutFields = () => {
   return (
     <>
       <Field as={ChoiceInput} name="method" label={t('reports.column.methods')} options={methods} />
-      {method === 'cash' && <Field as={Toggle} name="fromDrawer" label={t('finance.fromDrawer')} />}
+      {method === 'cash' && (
+        <Field as={Toggle} name="fromDrawer" label={drawerLabel ?? t('finance.fromDrawer')} />
+      )}
       <Field
         as={DateInput}
         name="date"

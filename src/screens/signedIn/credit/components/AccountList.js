@@ -1,41 +1,13 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePatientAccountQuery, usePatientAccountsInfiniteQuery } from '../../../../api/credit';
 import { EmptyState, PagedTable, QueryView, SearchBar, SplitView } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
-import { useLayout } from '../../../../hooks/useLayout';
 import { useOpenRow } from '../../../../hooks/useOpenRow';
 import { useSearch } from '../../../../hooks/useSearch';
-import BalanceBadge from '../../balances/components/BalanceBadge';
 import BalanceStats from '../../balances/components/BalanceStats';
+import { useBalanceColumns } from '../../balances/useBalanceColumns';
 import { holderOf } from '../holderOf';
 import AccountDetail from './AccountDetail';
 import TakePaymentButton from './TakePaymentButton';
-
-const useColumns = () => {
-  const { t } = useTranslation();
-  const { money } = useFormat();
-  const { isPhone } = useLayout();
-
-  return useMemo(
-    () => [
-      {
-        title: t('credit.patient'),
-        weight: isPhone ? 1.3 : 2,
-        render: account => holderOf(account, t),
-        detail: ({ isErased, fullName, phone }) =>
-          isErased && fullName ? t('credit.erased') : phone,
-      },
-      { title: t('balances.owed'), isNumber: true, render: ({ balance }) => money(balance) },
-      {
-        title: t('credit.status'),
-        isMinor: true,
-        render: account => <BalanceBadge of={account} />,
-      },
-    ],
-    [t, money, isPhone],
-  );
-};
 
 /** Who owes what, at one `branchId` or at any. An open account always shows the whole of its debt. */
 const AccountList = ({ branchId }) => {
@@ -46,6 +18,11 @@ const AccountList = ({ branchId }) => {
   const [open, setOpen] = useOpenRow({ q, branchId });
   const opened = usePatientAccountQuery(open?.id, { skip: !open });
   const account = opened.currentData;
+  const columns = useBalanceColumns({
+    title: t('credit.patient'),
+    render: holder => holderOf(holder, t),
+    detail: ({ isErased, fullName, phone }) => (isErased && fullName ? t('credit.erased') : phone),
+  });
 
   return (
     <SplitView
@@ -66,7 +43,7 @@ const AccountList = ({ branchId }) => {
       <SearchBar label={t('credit.search')} {...search} />
       <PagedTable
         query={accounts}
-        columns={useColumns()}
+        columns={columns}
         summary={totals && <BalanceStats of={totals} padding={4} />}
         selectedId={open?.id}
         onPress={setOpen}

@@ -7,6 +7,8 @@ import TotalNote from '../../../../components/orders/TotalNote';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { describeSplit } from '../../cover/describeCover';
+import { useSplit } from '../../cover/useSplit';
 import OverrideDialog from '../../safety/components/OverrideDialog';
 import BarNotices from './BarNotices';
 
@@ -14,7 +16,7 @@ const isSettled = plan =>
   plan.quantity && !plan.drawRefusal && !plan.packRefusal && !plan.hasChanged;
 
 /** The total, and the ways to finish. */
-const DispenseBar = ({ dispensing, isCreated }) => {
+const DispenseBar = ({ dispensing, patientId, isCreated }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
@@ -22,6 +24,8 @@ const DispenseBar = ({ dispensing, isCreated }) => {
   const [endingToConfirm, setEndingToConfirm] = useState();
   const { plans, checks, scans, isFrozen, wouldDropPaper, end } = dispensing;
   const totals = pricePlans(plans, useWorkspace().tenant);
+  const { split, lapse } = useSplit(patientId, totals);
+  const isInsured = split?.insurer > 0;
   const count = plans.filter(plan => plan.quantity?.unitsNow > 0).length;
   // Some may be scrolled out of view.
   const alerts = checks.alerts.filter(alert => alert.severity !== 'note').length;
@@ -43,6 +47,11 @@ const DispenseBar = ({ dispensing, isCreated }) => {
   return (
     <Card padding={isPhone ? 3 : 4}>
       <BarNotices dispensing={dispensing} />
+      {lapse && (
+        <Text variant="secondary" tone="caution">
+          {lapse}
+        </Text>
+      )}
       <Row wrap gap={isPhone ? 2 : 3} justify="flex-end">
         <Total
           accessible
@@ -52,7 +61,7 @@ const DispenseBar = ({ dispensing, isCreated }) => {
           style={isPhone ? styles.line : styles.total}
         >
           <Text variant="secondary">
-            {t('dispensing.itemsNow', { count })}
+            {isInsured ? describeSplit(split, t, format) : t('dispensing.itemsNow', { count })}
             {alerts > 0 && (
               <Text
                 bold
@@ -64,7 +73,7 @@ const DispenseBar = ({ dispensing, isCreated }) => {
           <Text variant="title" style={styles.amount}>
             {format.money(totals.total)}
           </Text>
-          <TotalNote totals={totals} />
+          <TotalNote totals={isInsured ? { ...totals, cashRounding: null } : totals} />
         </Total>
         {isAllOwed ? (
           <Button

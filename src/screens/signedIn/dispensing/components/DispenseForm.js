@@ -71,7 +71,7 @@ const DispenseForm = ({ patientId, itemIds, prescriptions }) => {
               />
             )
           }
-          bar={<DispenseBar dispensing={dispensing} isCreated={guard.isCreated} />}
+          bar={<DispenseBar {...{ dispensing, patientId }} isCreated={guard.isCreated} />}
         >
           {isNewPaper && <NewPaperCard {...{ dispensing, prescriptions }} />}
           {plans.map((plan, index) => (

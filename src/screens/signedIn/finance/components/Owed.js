@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useOwingPartiesQuery } from '../../../../api/credit';
 import { Chips } from '../../../../components';
 import AccountList from '../../credit/components/AccountList';
+import InsurerList from '../../insurers/components/InsurerList';
 
-const PART_OF_PARTY = { patient: AccountList };
+const PART_OF_PARTY = { patient: AccountList, insurer: InsurerList };
 
 /** The kinds of party that have ever owed the pharmacy something. With none, Finance has no Owed tab. */
 export const useOwedParts = () => {

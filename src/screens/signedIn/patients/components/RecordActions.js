@@ -6,6 +6,7 @@ import { useUnlinkPatientMutation } from '../../../../api/patientLinks';
 import { useErasePatientMutation } from '../../../../api/patients';
 import { Column, ConfirmDialog, FigureRow, PasswordDialog } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import PatientCover from '../../cover/components/PatientCover';
 import LinkDialog from './LinkDialog';
 import PatientCredit from './PatientCredit';
 import PatientPicker from './PatientPicker';
@@ -92,6 +93,7 @@ const RecordActions = ({ patient, onCompare }) => {
 
   return (
     <Column gap={0}>
+      <PatientCover patientId={patient.id} />
       <PatientCredit patient={patient} />
       {actions.map(action => (
         <FigureRow

@@ -17,13 +17,15 @@ import {
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { space } from '../../../../styles/theme';
+import { useBill } from '../useBill';
 import { useCartMethod, useMethodOptions } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
+import CartCover from './CartCover';
 import CartPatient from './CartPatient';
 import PaymentRow from './PaymentRow';
 
-const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
+const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient, onChangeCover }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
@@ -33,7 +35,8 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
   const till = useTill();
   const payments = paymentsOf(cart);
   const hasDiscount = Number(totals.discount) > 0;
-  const cashTotal = payments.length === 0 && describeCashTotal(totals, { t, format });
+  const isPaidInPart = Boolean(useBill().insurerPayment) || payments.length > 0;
+  const cashTotal = !isPaidInPart && describeCashTotal(totals, { t, format });
   const discountLabel = cart.discountPercent
     ? t('pos.discount.ofPercent', { percent: format.percent(cart.discountPercent / 100, 4) })
     : t('sales.receipt.discount');
@@ -82,6 +85,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient }) => {
         </Column>
         <Text variant="figure">{format.money(totals.total)}</Text>
       </Row>
+      <CartCover disabled={isUnanswered} onChange={onChangeCover} />
       {!isUnanswered &&
         payments.map((payment, index) => <PaymentRow key={index} payment={payment} />)}
       {isUnanswered && (

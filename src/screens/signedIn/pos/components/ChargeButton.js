@@ -4,16 +4,18 @@ import { isPaidUp } from '@ambervial/domain/sales/settle';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { useBill } from '../useBill';
 import { useOpenCart } from '../useOpenCart';
 import { methodAfter } from '../usePaymentForm';
 
 const ChargeButton = ({ isUnanswered, ...props }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { cart, totals } = useOpenCart();
+  const { cart } = useOpenCart();
+  const { bill } = useBill();
   const payments = paymentsOf(cart);
-  const due = dueBy(methodAfter(payments, cart.method), totals, payments);
-  const label = isPaidUp(payableWith(totals, payments), payments)
+  const due = dueBy(methodAfter(payments, cart.method), bill, payments);
+  const label = isPaidUp(payableWith(bill, payments), payments)
     ? t('pos.finish')
     : t('pos.charge', { total: format.money(due) });
 

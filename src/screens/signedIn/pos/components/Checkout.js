@@ -1,5 +1,6 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { useState } from 'react';
+import { useBill } from '../useBill';
 import { useCartMethod } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
@@ -11,11 +12,21 @@ import SignOffDialog from './SignOffDialog';
 const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const till = useTill();
   const { cart, totals } = useOpenCart();
+  const { bill, insurerPayment, isLoading } = useBill();
   const method = useCartMethod(cart);
   const { isDue, matters, forColleague, overLimit, give } = signOffOf(cart);
   // Asked at every Charge, so that a wrong name can be changed by going back.
   const [isCollectorNoted, setCollectorNoted] = useState(false);
 
+  // The insurer's share stays with the cart, so that a sale without an answer is sent again as it was.
+  const pay = payments => {
+    till.change(cart, { insurerPayment });
+    return send(payments);
+  };
+
+  if (isLoading) {
+    return null;
+  }
   if (cart.order?.asksCollector && !isCollectorNoted) {
     return (
       <CollectorDialog
@@ -40,12 +51,12 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   ) : (
     <PaymentDialog
       {...{ onScan, onClose }}
-      total={totals.total}
-      cashRounding={totals.cashRounding}
+      total={bill.total}
+      cashRounding={bill.cashRounding}
       method={method}
       entered={paymentsOf(cart)}
       onEnter={payments => till.change(cart, { payments })}
-      onPay={send}
+      onPay={pay}
     />
   );
 };

@@ -4,6 +4,7 @@ import { useQuietFocus } from '../../../../hooks/useQuietFocus';
 import { useMethodOptions } from '../useMethodOptions';
 import AccountNote from './AccountNote';
 import CashShortcuts from './CashShortcuts';
+import InsurerField from './InsurerField';
 
 const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
           />
         )}
       </Panes>
+      {method === 'insurance' && <InsurerField />}
       {isOnAccount && <AccountNote />}
       {isCash && <CashShortcuts owed={owed} coin={cashRounding} onPay={payCash} />}
     </>

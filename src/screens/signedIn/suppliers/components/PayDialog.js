@@ -3,12 +3,13 @@ import { supplierPaymentSchema } from '@ambervial/domain/schemas/suppliers';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { useOpenInvoicesInfiniteQuery, usePaySupplierMutation } from '../../../../api/suppliers';
-import { ChoiceInput, Field, FormDialog, MoneyInput, SelectInput } from '../../../../components';
+import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
+import BranchField from '../../balances/components/BranchField';
 import PayOutFields from '../../balances/components/PayOutFields';
 import { useSeenBalance } from '../../balances/useSeenBalance';
 import { invoiceTitle } from '../invoiceTitle';
@@ -17,7 +18,7 @@ import { invoiceTitle } from '../invoiceTitle';
 const PayDialog = ({ supplier, invoice, onClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tenant, branch, branches } = useWorkspace();
+  const { tenant, branch } = useWorkspace();
   const invoices = itemsOf(useOpenInvoicesInfiniteQuery({ supplierId: supplier.id }).data);
   const [paySupplier] = usePaySupplierMutation();
   const [seenBalance, pay] = useSeenBalance(supplier.balance, paySupplier);
@@ -80,14 +81,7 @@ const PayDialog = ({ supplier, invoice, onClose }) => {
           owed,
         )}
       />
-      {branches.length > 1 && (
-        <Field
-          as={SelectInput}
-          name="branchId"
-          label={t('suppliers.payingBranch')}
-          options={branches.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
+      <BranchField label={t('suppliers.payingBranch')} />
       <PayOutFields />
       <Field submits name="reference" kind="code" label={t('balances.column.reference')} />
     </FormDialog>

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import PaymentDialog from '../../balances/components/PaymentDialog';
 import Statement from '../../balances/components/Statement';
 import CreditNoteDialog from './CreditNoteDialog';
-import PaymentDialog from './PaymentDialog';
-
-const DIALOG_OF_KIND = { credit_note: CreditNoteDialog, payment: PaymentDialog };
 
 const SupplierStatement = ({ supplierId }) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [line, setLine] = useState();
-  const LineDialog = DIALOG_OF_KIND[line?.kind];
+  const dialog = { line, onClose: () => setLine(undefined) };
 
   const open = tapped =>
     tapped.kind === 'invoice'
@@ -19,7 +19,10 @@ const SupplierStatement = ({ supplierId }) => {
   return (
     <>
       <Statement party="supplier" partyId={supplierId} onPress={open} />
-      {line && <LineDialog line={line} onClose={() => setLine(undefined)} />}
+      {line?.kind === 'credit_note' && <CreditNoteDialog {...dialog} />}
+      {line?.kind === 'payment' && (
+        <PaymentDialog {...dialog} party="supplier" cancelHint={t('suppliers.cancelPaymentHint')} />
+      )}
     </>
   );
 };

@@ -1,0 +1,27 @@
+import { splitSale } from '@ambervial/domain/insurance/splitSale';
+import { useTranslation } from 'react-i18next';
+import { useCoverQuery } from '../../../api/insurers';
+import { useFormat } from '../../../hooks/useFormat';
+import { useToday } from '../../../hooks/useToday';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { describeLapse } from './describeCover';
+
+/** The `query` for a patient's cover. If they have one, also the `cover`, any `lapse` in words, and the `split` of priced lines. */
+export const useSplit = (patientId, { lines, uncovered }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { currency } = useWorkspace().tenant;
+  const query = useCoverQuery(patientId, { skip: !patientId });
+  const cover = query.currentData?.cover;
+
+  return {
+    query,
+    isLoading: query.isFetching && !query.currentData && !query.error,
+    ...(cover && {
+      cover,
+      lapse: describeLapse(cover, today, t, format),
+      split: splitSale({ lines, cover, uncovered, today }, currency),
+    }),
+  };
+};
