@@ -17,6 +17,8 @@ const DERIVED_COLUMNS = {
   stock_levels: ['use_ceiling', 'use_days', 'lasts_days'],
 };
 
+const RENAMED_TABLES = { snapshot_views: 'looks' };
+
 const rowsOf = table => sql`(
   SELECT jsonb_agg(to_jsonb(stored) - ${DERIVED_COLUMNS[table] ?? []}::text[]) FROM ${raw(table)} stored)`;
 
@@ -40,7 +42,8 @@ export const withRelease = (release, beforeUpgrade) => {
     }
     await migrate();
     for (const { name, rows } of tables.filter(table => table.rows)) {
-      const { kept } = await queryRow(sql`SELECT ${rowsOf(name)} @> ${rows}::jsonb AS kept`);
+      const rowsNow = rowsOf(RENAMED_TABLES[name] ?? name);
+      const { kept } = await queryRow(sql`SELECT ${rowsNow} @> ${rows}::jsonb AS kept`);
       outcome[kept ? 'kept' : 'changed'].push(name);
     }
   };
