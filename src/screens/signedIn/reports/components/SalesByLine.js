@@ -15,7 +15,6 @@ const SalesByLine = props => {
     title: t('reports.column.qty'),
     isNumber: true,
     isMinor: true,
-    weight: 0.7,
     render: ({ qty, looseQty }) =>
       describeQuantity({ qty: Math.abs(qty), looseQty: Math.abs(looseQty) }, t),
   };
