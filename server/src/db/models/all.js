@@ -103,10 +103,14 @@ export { OrderLine } from './orders/OrderLine.js';
 export { PrescriptionPhoto } from './orders/PrescriptionPhoto.js';
 
 export { Claim } from './finance/Claim.js';
+export { CashMove } from './finance/CashMove.js';
 export { DayClose } from './finance/DayClose.js';
 export { Expense } from './finance/Expense.js';
 export { RemovedExpense } from './finance/RemovedExpense.js';
 export { OpeningFloat } from './finance/OpeningFloat.js';
+export { Shift } from './finance/Shift.js';
+export { ShiftCorrection } from './finance/ShiftCorrection.js';
+export { ShiftSale } from './finance/ShiftSale.js';
 
 export { FollowUpCheck } from './care/FollowUpCheck.js';
 export { FollowUpOutcome } from './care/FollowUpOutcome.js';

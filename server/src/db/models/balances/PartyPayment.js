@@ -14,6 +14,7 @@ export const PartyPayment = defineModel('PartyPayment', {
   cancelsId: optional(DataTypes.UUID),
   businessDate: required(DataTypes.DATEONLY),
   tillDate: optional(DataTypes.DATEONLY),
+  shiftId: optional(DataTypes.UUID),
   inClosedCount: required(DataTypes.BOOLEAN, false),
   membershipId: required(DataTypes.UUID),
   at: required(DataTypes.DATE, fn('clock_timestamp')),

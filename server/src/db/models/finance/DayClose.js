@@ -9,6 +9,7 @@ export const DayClose = defineModel('DayClose', {
   firstDate: required(DataTypes.DATEONLY),
   openingFloat: required(DataTypes.DECIMAL),
   methods: required(DataTypes.JSONB),
+  shifts: optional(DataTypes.JSONB),
   expectedCash: required(DataTypes.DECIMAL),
   countedCash: required(DataTypes.DECIMAL),
   diff: required(DataTypes.DECIMAL),

@@ -11,6 +11,7 @@ export const Expense = defineModel('Expense', {
   membershipId: required(DataTypes.UUID),
   businessDate: required(DataTypes.DATEONLY),
   tillDate: optional(DataTypes.DATEONLY),
+  shiftId: optional(DataTypes.UUID),
   inClosedCount: required(DataTypes.BOOLEAN, false),
   at: required(DataTypes.DATE, fn('clock_timestamp')),
 });

@@ -12,6 +12,7 @@ export const Tenant = defineModel('Tenant', {
   cashRounding: optional(DataTypes.DECIMAL),
   deliveryEnabled: required(DataTypes.BOOLEAN, false),
   locationSecurity: required(DataTypes.BOOLEAN, false),
+  shiftsEnabled: required(DataTypes.BOOLEAN, false),
   programsEnabled: required(DataTypes.ARRAY(DataTypes.TEXT), []),
   discountLimitPercent: required(DataTypes.DECIMAL, 10),
   idleLockMinutes: required(DataTypes.INTEGER, 10),
