@@ -13,7 +13,8 @@ import { useTill } from './useTill';
 
 // The server looks the id up before it gives these, so they prove that no earlier try sold anything.
 const REFUSALS = [404, 409, 422];
-const SIGN_OFF_REFUSAL = /^sales\.(needsApproval|needsReference|notAnApprover|wrongPin)/;
+const SIGN_OFF_REFUSAL =
+  /^sales\.(needsApproval|needsReference|notAnApprover|wrongPin)|^checks\.refusal\.needsReason/;
 
 const isUnsold = (cart, { status }) =>
   REFUSALS.includes(status) || (!cart.sentPayments && status < 500);
