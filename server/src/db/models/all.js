@@ -59,6 +59,7 @@ export { AlertOverride } from './patients/AlertOverride.js';
 export { Consent } from './patients/Consent.js';
 export { CounterReading } from './patients/CounterReading.js';
 export { Cover } from './patients/Cover.js';
+export { ErasedDebtor } from './patients/ErasedDebtor.js';
 export { ImportedPatient } from './patients/ImportedPatient.js';
 export { LinkCode } from './patients/LinkCode.js';
 export { Look } from './patients/Look.js';
