@@ -1,4 +1,4 @@
-import { ErasedDebtor } from '../../../db/models/patients/ErasedDebtor.js';
+import { ErasedDebtor } from '../../../db/models/index.js';
 import { findPatient } from '../records/findPatient.js';
 
 /** Whose account an id leads to: a record, or what is left of an erased one. */

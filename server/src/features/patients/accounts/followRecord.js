@@ -1,6 +1,5 @@
 import { Op } from 'sequelize';
-import { BalanceEntry } from '../../../db/models/index.js';
-import { ErasedDebtor } from '../../../db/models/patients/ErasedDebtor.js';
+import { BalanceEntry, ErasedDebtor } from '../../../db/models/index.js';
 import { clearAccountTexts, mergeAccounts } from '../../balances/entries/accountHolder.js';
 import { lockBalance } from '../../balances/entries/queries.js';
 

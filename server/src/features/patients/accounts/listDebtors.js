@@ -1,6 +1,5 @@
 import { roleCan } from '@ambervial/domain/roles';
-import { Patient } from '../../../db/models/index.js';
-import { ErasedDebtor } from '../../../db/models/patients/ErasedDebtor.js';
+import { ErasedDebtor, Patient } from '../../../db/models/index.js';
 import { readBalance, withBalances } from '../../balances/entries/readBalances.js';
 import { searchPatients } from '../records/searchPatients.js';
 import { presentDebtor } from './findDebtor.js';

@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { Patient } from '../../../db/models/index.js';
-import { ErasedDebtor } from '../../../db/models/patients/ErasedDebtor.js';
+import { ErasedDebtor, Patient } from '../../../db/models/index.js';
 import { decimal, fieldsOf, pageOf } from '../../../http/replies.js';
 import { balanceReply } from '../../balances/entries/replies.js';
 
