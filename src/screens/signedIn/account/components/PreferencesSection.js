@@ -11,7 +11,8 @@ import UnitsDialog from './UnitsDialog';
 
 const PreferencesSection = ({ isPersonal }) => {
   const { t } = useTranslation();
-  const { language, timeZone, glucoseUnit, acrUnit } = useWorkspace().profile;
+  const { profile, can } = useWorkspace();
+  const { language, timeZone, glucoseUnit, acrUnit } = profile;
 
   return (
     <Section title={t('account.preferences')}>
@@ -30,7 +31,7 @@ const PreferencesSection = ({ isPersonal }) => {
             opens={TimeZoneDialog}
           />
         )}
-        {isPersonal && (
+        {(isPersonal || can('read', 'followUp')) && (
           <MenuRow
             icon="ruler"
             title={t('account.units.title')}
