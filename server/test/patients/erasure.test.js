@@ -34,7 +34,8 @@ test('a walk-in’s export is whole, and after erasure no table holds them while
   const [held, before] = [await tablesThatHold([patient.id]), await totals()];
   assert.deepEqual(
     (await tablesThatReferencePatients()).filter(({ name }) => !held.includes(name)),
-    [],
+    // Only someone with an account can share.
+    [{ name: 'consents' }],
   );
 
   const file = await admin.get(`/patients/${patient.id}/data`);

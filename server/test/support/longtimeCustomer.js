@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { addDays, dateIn, DAY_MS } from '@ambervial/domain/time';
+import { joinAndShare } from './consents.js';
 import { createLongtimePatient } from './longtimePatient.js';
 import { addMedicine } from './medicines.js';
 import { deliveryNear, draftOrder, placeOrder, readyOrder, shareSnapshot } from './orders.js';
@@ -21,7 +22,6 @@ const keepHealthRecord = async (customer, product) => {
   const { items } = await customer.get('/measurements?type=weight');
   await customer.delete(`/measurements/${items[0].id}`);
   await importReadings(customer, 'Date,kg\n2020-03-02,81.4');
-  await customer.post('/enrollments', { program: 'bp' });
 
   const medicine = await addMedicine(customer, {
     productId: product.id,
@@ -80,6 +80,8 @@ export const createLongtimeCustomer = async pharmacy => {
 
   await keepHealthRecord(customer, product);
   await linkByCode(pharmacy, await createLongtimePatient(pharmacy, customer.profile), customer);
+  const { patientId } = await joinAndShare(customer, 'bp');
+  await pharmacy.pharmacist.get(`/patients/${patientId}/shared-readings?type=bp`);
   await orderAndReturn(customer, pharmacy, [units(product, 2)], `${fullName}, ${email}, ${phone}`);
   await admin.post('/recalls', { productId: product.id, batchNo: 'A1', reason: 'Wrong label' });
   await customer.post('/stock-alerts', {

@@ -1,4 +1,5 @@
 import { reasonsFor, serving } from './checks.js';
+import { takeReading } from './consents.js';
 import { recordOutcome } from './followUps.js';
 import { openInsurance } from './insurers.js';
 import { importPatients } from './patientImports.js';
@@ -26,6 +27,7 @@ export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
     creditLimit: '50',
   });
   await pharmacist.post(`/patients/${patient.id}/merges`, { duplicateId: imported.id });
+  await takeReading(pharmacist, patient);
 
   const [amoxicillin, other] = [await stock('Amoxicillin'), await stock('Metformin')];
   const { items } = await prescribe(
