@@ -6,6 +6,7 @@ import MergeDialog from './MergeDialog';
 import PatientDetails from './PatientDetails';
 import PatientHistory from './PatientHistory';
 import PatientNotes from './PatientNotes';
+import PatientReadings from './readings/PatientReadings';
 import RecordActions from './RecordActions';
 import SimilarRecords from './SimilarRecords';
 
@@ -21,6 +22,7 @@ const PatientRecord = ({ patient }) => {
       {writes && <SimilarRecords patient={patient} onCompare={compare} />}
       <PatientNotes patient={patient} />
       <PatientPrescriptions patientId={patient.id} />
+      {writes && <PatientReadings patient={patient} />}
       <PatientHistory patientId={patient.id} />
       <RecordActions patient={patient} onCompare={compare} />
       {pair && <MergeDialog ids={pair} onClose={() => setPair(undefined)} />}
