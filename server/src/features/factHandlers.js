@@ -35,6 +35,11 @@ import {
   shareProgram,
 } from './patients/consents/shareProgram.js';
 import { mergeCovers } from './patients/cover/cover.js';
+import {
+  hideCounterReadings,
+  showCounterReadings,
+} from './patients/counterReadings/accountCopies.js';
+import { eraseCounterReadings } from './patients/counterReadings/saveCounterReading.js';
 import { mergeImported } from './patients/imports/pastImports.js';
 import { forgetPatient } from './patients/records/erasePatient.js';
 import { followMerge } from './patients/records/mergePatients.js';
@@ -88,8 +93,14 @@ handleFacts({
     keepDebtor,
   ],
   balanceChanged: [forgetSettledDebtor],
-  patientLinked: [showDispensings, showRecalls],
-  patientUnlinked: [cancelOrdersOfWrongLink, hideDispensings, hideRecalls, endSharingOfRecord],
+  patientLinked: [showDispensings, showRecalls, showCounterReadings],
+  patientUnlinked: [
+    cancelOrdersOfWrongLink,
+    hideDispensings,
+    hideRecalls,
+    endSharingOfRecord,
+    hideCounterReadings,
+  ],
   sharingChosen: [shareProgram],
   programLeft: [({ enrollment }) => endConsents({ enrollmentId: enrollment.id })],
   medicineAdded: [({ medicine }) => settleTopUps(medicine)],

@@ -75,3 +75,7 @@ export const removeCounterReading = (staff, id) =>
     await reading.destroy();
     await recordChange(staff, 'patient.readingRemoved', from, reading);
   });
+
+/** A linked record is erased only with its account, which takes the copies with it. */
+export const eraseCounterReadings = ({ patient }) =>
+  CounterReading.destroy({ where: { patientId: patient.id } });
