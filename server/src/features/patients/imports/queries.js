@@ -90,6 +90,7 @@ export const removeAdded = importId =>
         AND NOT EXISTS (SELECT FROM covers WHERE patient_id = p.id)
         AND NOT EXISTS (SELECT FROM orders WHERE patient_id = p.id)
         AND NOT EXISTS (SELECT FROM filed_prescriptions WHERE patient_id = p.id)
+        AND NOT EXISTS (SELECT FROM counter_readings WHERE patient_id = p.id)
         AND NOT EXISTS (SELECT FROM follow_up_outcomes WHERE patient_id = p.id)
       RETURNING p.id
     ) SELECT count(*)::int FROM removed`);
