@@ -87,6 +87,7 @@ handleFacts({
     ({ patient }) => closePatientOrders(patient),
     ({ patient }) => clearSaleTexts({ patientId: patient.id }),
     endSharingOfRecord,
+    eraseCounterReadings,
     // These two go after those that find their rows through them.
     forgetPatient(Order),
     forgetPatient(Sale),
