@@ -99,7 +99,7 @@ test('a shared chart counts a reading from the counter once', async () => {
 
 test('undoing an import keeps a record that has since had a reading', async () => {
   const { pharmacist } = await createPharmacy();
-  const { id } = await importPatients(pharmacist, 'Name\nRuth Adeyemi');
+  const { id } = await importPatients(pharmacist, 'Name,Allergies\nRuth Adeyemi,Latex');
   const [patient] = (await pharmacist.get('/patients')).items;
   await takeReading(pharmacist, patient);
   await pharmacist.delete(`/patient-imports/${id}`);
