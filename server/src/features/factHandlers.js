@@ -34,12 +34,12 @@ import {
   endSharingOfRecord,
   shareProgram,
 } from './patients/consents/shareProgram.js';
-import { mergeCovers } from './patients/cover/cover.js';
 import {
   hideCounterReadings,
   showCounterReadings,
 } from './patients/counterReadings/accountCopies.js';
 import { eraseCounterReadings } from './patients/counterReadings/saveCounterReading.js';
+import { mergeCovers } from './patients/cover/cover.js';
 import { mergeImported } from './patients/imports/pastImports.js';
 import { forgetPatient } from './patients/records/erasePatient.js';
 import { followMerge } from './patients/records/mergePatients.js';
