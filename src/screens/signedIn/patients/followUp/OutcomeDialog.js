@@ -5,7 +5,6 @@ import { ChoiceInput, Field, FormDialog } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { toast } from '../../../../utils/toast';
-import CallBanner from './CallBanner';
 import { useUndoOutcome } from './useUndoOutcome';
 
 const OutcomeDialog = ({ row, onClose }) => {
@@ -32,7 +31,6 @@ const OutcomeDialog = ({ row, onClose }) => {
       title={t('followUp.outcomeTitle', { name: row.fullName })}
       onClose={onClose}
     >
-      <CallBanner row={row} />
       <Field
         name="outcome"
         as={ChoiceInput}

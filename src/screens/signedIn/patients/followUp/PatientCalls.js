@@ -28,6 +28,7 @@ const Call = ({ call: { id, outcome, note, at, hiddenUntil, staffName } }) => {
         <ConfirmButton
           kind="link"
           label={t('common.undo')}
+          accessibleName={t('followUp.undo')}
           title={t('followUp.undoTitle')}
           message={t('followUp.undoMessage')}
           confirmLabel={t('followUp.confirmUndo')}
