@@ -48,6 +48,7 @@ import credit from './credit.json';
 import deliveries from './deliveries.json';
 import dispensing from './dispensing.json';
 import finance from './finance.json';
+import followUp from './followUp.json';
 import health from './health.json';
 import imports from './imports.json';
 import insurers from './insurers.json';
@@ -131,6 +132,7 @@ export default [
     deliveries,
     dispensing,
     finance,
+    followUp,
     health,
     imports,
     insurers,

@@ -2,23 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { usePatientQuery } from '../../../api/patients';
-import {
-  BranchPicker,
-  EmptyState,
-  QueryView,
-  Screen,
-  SplitView,
-  ToolButton,
-} from '../../../components';
+import { BranchPicker, Screen, ToolButton } from '../../../components';
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import OwingsTab from '../owings/OwingsTab';
 import OwnPairsTab from '../safety/OwnPairsTab';
 import PatientDialog from './components/PatientDialog';
 import PatientFinder from './components/PatientFinder';
-import PatientRecord from './components/PatientRecord';
 import PatientsTabs from './components/PatientsTabs';
-import UsesAppBadge from './components/UsesAppBadge';
+import RecordSplitView from './components/RecordSplitView';
+import FollowUpTab from './followUp/FollowUpTab';
+import ProgramFiguresTab from './followUp/ProgramFiguresTab';
+
+const TABS_OF_A_BRANCH = ['followUp', 'owings'];
 
 const PatientsScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -26,9 +22,8 @@ const PatientsScreen = ({ navigation, route }) => {
   const [q, search] = useSearch();
   const [isAdding, setAdding] = useState(false);
   const openId = route.params?.openId;
-  const record = usePatientQuery(openId, { skip: !openId });
-  // A record that has been erased must not stay on screen as the last answer.
-  const patient = record.error?.status === 404 ? undefined : record.currentData;
+  // After a merge, the open id leads to another record.
+  const patient = usePatientQuery(openId, { skip: !openId }).currentData;
 
   const open = chosen => {
     Keyboard.dismiss();
@@ -40,17 +35,22 @@ const PatientsScreen = ({ navigation, route }) => {
     <PatientsTabs value={tab} onChange={chosen => navigation.setParams({ tab: chosen })} />
   );
 
-  if (tab === 'pairs') {
+  const otherTab = {
+    followUp: <FollowUpTab openId={patient?.id ?? openId} onOpen={open} />,
+    owings: <OwingsTab />,
+    programs: <ProgramFiguresTab />,
+    pairs: <OwnPairsTab />,
+  }[tab];
+
+  if (otherTab) {
     return (
-      <Screen fixed title={t('patients.title')} tabs={tabs}>
-        <OwnPairsTab />
-      </Screen>
-    );
-  }
-  if (tab === 'owings') {
-    return (
-      <Screen fixed title={t('patients.title')} badge={<BranchPicker />} tabs={tabs}>
-        <OwingsTab />
+      <Screen
+        fixed
+        title={t('patients.title')}
+        badge={TABS_OF_A_BRANCH.includes(tab) && <BranchPicker />}
+        tabs={tabs}
+      >
+        {otherTab}
       </Screen>
     );
   }
@@ -72,28 +72,13 @@ const PatientsScreen = ({ navigation, route }) => {
         )
       }
     >
-      <SplitView
-        detailWidth="60%"
-        detailTitle={patient?.fullName ?? t('patients.title')}
-        detailAction={patient && <UsesAppBadge patient={patient} />}
-        detail={
-          openId && (
-            <QueryView query={{ ...record, currentData: patient }}>
-              {() => <PatientRecord key={openId} patient={patient} />}
-            </QueryView>
-          )
-        }
-        placeholder={
-          <EmptyState
-            icon="card-account-details-outline"
-            title={t('patients.noneOpen')}
-            message={t('patients.noneOpenHint')}
-          />
-        }
+      <RecordSplitView
+        openId={openId}
+        hint={t('patients.noneOpenHint')}
         onClose={() => open(undefined)}
       >
         <PatientFinder {...{ q, search }} selectedId={patient?.id ?? openId} onPress={open} />
-      </SplitView>
+      </RecordSplitView>
       {isAdding && (
         <PatientDialog
           searched={search.value.trim()}

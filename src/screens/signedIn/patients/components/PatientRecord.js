@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import PatientPrescriptions from '../../prescriptions/components/PatientPrescriptions';
+import DaysCovered from '../followUp/DaysCovered';
+import PatientCalls from '../followUp/PatientCalls';
 import AllergyBanner from './AllergyBanner';
 import MergeDialog from './MergeDialog';
 import PatientDetails from './PatientDetails';
@@ -21,8 +23,10 @@ const PatientRecord = ({ patient }) => {
       <AllergyBanner patient={patient} />
       {writes && <SimilarRecords patient={patient} onCompare={compare} />}
       <PatientNotes patient={patient} />
+      <PatientCalls patientId={patient.id} />
       <PatientPrescriptions patientId={patient.id} />
       {writes && <PatientReadings patient={patient} />}
+      <DaysCovered patientId={patient.id} />
       <PatientHistory patientId={patient.id} />
       <RecordActions patient={patient} onCompare={compare} />
       {pair && <MergeDialog ids={pair} onClose={() => setPair(undefined)} />}
