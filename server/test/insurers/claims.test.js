@@ -6,6 +6,7 @@ import { addDays } from '@ambervial/domain/time';
 import { BalanceEntry } from '../../src/db/models/index.js';
 import { assertRefused } from '../support/client.js';
 import { openInsurance } from '../support/insurers.js';
+import { createPatient } from '../support/patients.js';
 import { pdfText } from '../support/pdfText.js';
 import { withServer } from '../support/withServer.js';
 
@@ -126,11 +127,14 @@ test('a refund after the answer first lowers the rest, and then what the insurer
 });
 
 test('an answer is changed or taken back, a sale taken out, and a claim cancelled', async () => {
-  const { sellInsured, claim, answer, account, patient, finance } = await openInsurance();
+  const desk = await openInsurance();
+  const { sellInsured, claim, answer, account, patient, finance } = desk;
   const [one, other] = [await sellInsured(), await sellInsured()];
   const made = await claim();
   await answer(made, [short(one, '300', 'rebill'), short(other, '390', 'rebill')]);
-  const standing = async () => [...stagesOf(await account()), Number(await debtOf(patient))];
+  const kept = await createPatient(desk);
+  await desk.pharmacist.post(`/patients/${kept.id}/merges`, { duplicateId: patient.id });
+  const standing = async () => [...stagesOf(await account()), Number(await debtOf(kept))];
 
   await answer(made, [{ saleId: one.id, outcome: 'rejected', rest: 'write_off' }]);
   assert.deepEqual(await standing(), [390, 0, 0, 390, 6]);
