@@ -17,7 +17,7 @@ const DERIVED_COLUMNS = {
   stock_levels: ['use_ceiling', 'use_days', 'lasts_days'],
 };
 
-const RENAMED_TABLES = { snapshot_views: 'looks' };
+const RENAMED_TABLES = { snapshots: 'consents', snapshot_views: 'looks' };
 
 const rowsOf = table => sql`(
   SELECT jsonb_agg(to_jsonb(stored) - ${DERIVED_COLUMNS[table] ?? []}::text[]) FROM ${raw(table)} stored)`;
