@@ -12,7 +12,7 @@ const PatientDetails = ({ patient }) => {
   const navigation = useNavigation();
   const lineOf = usePatientLine();
   const [isEditing, setEditing] = useState(false);
-  const { sex, address, language } = patient;
+  const { sex, address, language, account } = patient;
   const further = [
     sex && t(`account.sexes.${sex}`),
     address,
@@ -27,6 +27,11 @@ const PatientDetails = ({ patient }) => {
             {line}
           </Text>
         ))}
+        {account && (
+          <Text bold={account.differs} tone={account.differs ? 'caution' : 'muted'}>
+            {t(account.differs ? 'patients.linkedToUnlike' : 'patients.linkedTo', account)}
+          </Text>
+        )}
       </Column>
       {can('write', 'patients') && (
         <IconButton icon="pencil" label={t('patients.edit')} onPress={() => setEditing(true)} />
