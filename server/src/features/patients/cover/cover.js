@@ -56,8 +56,12 @@ const outlasts = (cover, other) => other.endsOn && (!cover.endsOn || cover.endsO
 /** A handler of `patientsMerged`. Of two covers, the one that runs longer stays. */
 export const mergeCovers = async ({ patient, duplicate }) => {
   const own = await Cover.findByPk(patient.id);
-  const other = await Cover.findByPk(duplicate.id, { raw: true });
-  if (other && (!own || outlasts(other, own))) {
-    await Cover.upsert({ ...other, patientId: patient.id, version: (own ?? NO_COVER).version + 1 });
+  const other = await Cover.findByPk(duplicate.id);
+  if (own && other) {
+    await (outlasts(other, own) ? own : other).destroy();
   }
+  await Cover.update(
+    { patientId: patient.id, version: (own ?? NO_COVER).version + 1 },
+    { where: { patientId: duplicate.id } },
+  );
 };

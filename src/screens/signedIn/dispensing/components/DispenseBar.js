@@ -19,7 +19,7 @@ const isSettled = plan =>
 const DispenseBar = ({ dispensing, patientId, isCreated }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isPhone } = useLayout();
+  const { isPhone, scaled } = useLayout();
   const [asked, setAsked] = useState();
   const [endingToConfirm, setEndingToConfirm] = useState();
   const { plans, checks, scans, isFrozen, wouldDropPaper, end } = dispensing;
@@ -58,7 +58,7 @@ const DispenseBar = ({ dispensing, patientId, isCreated }) => {
           wrap={isPhone}
           gap={0}
           justify="space-between"
-          style={isPhone ? styles.line : styles.total}
+          style={isPhone ? styles.line : [styles.total, { flexBasis: scaled(180) }]}
         >
           <Text variant="secondary">
             {isInsured ? describeSplit(split, t, format) : t('dispensing.itemsNow', { count })}
