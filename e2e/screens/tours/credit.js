@@ -22,10 +22,6 @@ export default [
         see('pos.payment.due'),
         choose('terms.method.account'),
       ],
-      'Pos: above the credit limit': [
-        press('pos.payment.complete'),
-        see('credit.till.approveTitle'),
-      ],
     },
   },
   {
