@@ -1,4 +1,5 @@
 import { assertRefused } from '../server/test/support/client.js';
+import { openWithSharing } from '../server/test/support/consents.js';
 import { addPressure } from '../server/test/support/health.js';
 import { createLinkedPatient, createPatient } from '../server/test/support/patients.js';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
@@ -60,6 +61,19 @@ test('turning sharing off closes the chart that a pharmacist has open, and the t
   await expect.poll(() => memoryOf(counter)).not.toContain('"value1":163');
   const [{ id }] = (await pharmacist.get('/patients')).items;
   await assertRefused(pharmacist.attempt.get(`/patients/${id}/shared-readings?type=bp`), 404);
+});
+
+test('a shared medicine list closes when its owner leaves the program', async ({ openTablet }) => {
+  const { pharmacist, person, enrollment } = await openWithSharing();
+  const counter = await openTablet(pharmacist);
+  await openTab(counter, 'Patients');
+  await press(counter, /Maya Lindgren/);
+  await press(counter, /^Their own medicine list/);
+  await expect(words(dialog(counter), 'Warfarin')).toBeVisible();
+
+  await person.delete(enrollment);
+  await expect(counter.getByRole('dialog')).toHaveCount(0);
+  await expect.poll(() => memoryOf(counter)).not.toContain('Warfarin');
 });
 
 test('a pharmacist corrects a reading and moves it to the right patient, who finds it in Health', async ({
