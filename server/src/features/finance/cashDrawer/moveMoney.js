@@ -3,6 +3,7 @@ import { isInClosedCount } from '@ambervial/domain/finance/isInClosedCount';
 import { tillDateOf } from '@ambervial/domain/finance/till';
 import { exactMoney } from '@ambervial/domain/money';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
+import { shiftOfPayment } from '../shifts/shiftOfPayment.js';
 import { holdTill } from './openTill.js';
 
 /** Holds the till for money that comes or goes outside a sale. Gives its record's fields, and the till's `openDate`. */
@@ -14,7 +15,7 @@ export const moveMoney = async (staff, details) => {
   const dated = { ...details, date: businessDate };
   const days = await holdTill(branch);
 
-  return {
+  const fields = {
     amount,
     businessDate,
     tillDate: tillDateOf(dated, days, today),
@@ -23,4 +24,5 @@ export const moveMoney = async (staff, details) => {
     branchId: branch.id,
     membershipId: staff.id,
   };
+  return { ...fields, shiftId: await shiftOfPayment(staff, { ...details, ...fields }, days) };
 };

@@ -9,6 +9,7 @@ import { publish } from '../../../realtime/publish.js';
 import { audit } from '../../identity/audit/audit.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { lockTill } from '../../sales/till/queries.js';
+import { readTillShifts } from '../shifts/readShifts.js';
 import { readTillDays, sumTillFlows } from './queries.js';
 
 /** Locks the till until commit, and has other finance screens refresh then. Gives the till's days. */
@@ -45,6 +46,7 @@ export const readOpenTill = async (staff, asked) => {
     openingFloat: toMoney(float?.amount ?? firstFloat, currency),
     methods: flowsByMethod(await sumTillFlows(branch, firstDate, date), currency),
   };
+  till.shifts = await readTillShifts(staff, till);
   return { ...till, expectedCash: expectedCashOf(till, currency) };
 };
 

@@ -22,5 +22,5 @@ export const readTillDays = (branch, today) =>
 export const sumTillFlows = (branch, firstDate, date) =>
   queryRows(sql`
     SELECT method, sum(taken) AS taken, sum(refunded) AS refunded, sum(spent) AS spent,
-      sum(paid_to_suppliers) AS paid_to_suppliers, sum(repaid) AS repaid
+      sum(paid_to_suppliers) AS paid_to_suppliers, sum(repaid) AS repaid, sum(put_in) AS put_in, sum(taken_out) AS taken_out
     FROM money_flows WHERE branch_id = ${branch.id} AND till_date BETWEEN ${firstDate} AND ${date} GROUP BY method`);

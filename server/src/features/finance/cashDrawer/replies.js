@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { decimal, id, plainDate } from '../../../http/replies.js';
+import { tillShifts } from '../shifts/replies.js';
 import { methodFlows } from '../takings/replies.js';
 
 export const tillReply = z
@@ -11,6 +12,7 @@ export const tillReply = z
     closedThrough: plainDate.nullable(),
     openingFloat: decimal,
     methods: methodFlows,
+    shifts: tillShifts,
     expectedCash: decimal,
   })
   .meta({ id: 'Till' });

@@ -3,6 +3,7 @@ import { cashSteps } from '@ambervial/domain/finance/till';
 import { createFormat } from '@ambervial/domain/format';
 import { pdfReply } from '../../../documents/pdfReply.js';
 import { pdfTable } from '../../../documents/pdfTable.js';
+import { shiftTables } from './shiftTables.js';
 
 const FLOWS = ['taken', 'repaid', 'refunded', 'spent', 'paidToSuppliers'];
 
@@ -36,6 +37,7 @@ export const dayClosePdf = (staff, close, { t, language }) => {
         { hasTotal: true },
       ),
       close.note ?? '',
+      ...(close.shifts ? shiftTables(close, t, format) : []),
       pdfTable(
         ['method', ...flows].map(name => t(`finance.field.${name}`)),
         close.methods.map(sums => [

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DayClose } from '../../../db/models/index.js';
 import { fieldsOf } from '../../../http/replies.js';
+import { tillShifts } from '../shifts/replies.js';
 import { methodFlows } from '../takings/replies.js';
 
 export const dayCloseReply = z
@@ -10,6 +11,7 @@ export const dayCloseReply = z
       'id branchId date firstDate openingFloat expectedCash countedCash diff note membershipId at',
     ),
     methods: methodFlows,
+    shifts: tillShifts,
     staffName: z.string(),
   })
   .meta({ id: 'DayClose' });

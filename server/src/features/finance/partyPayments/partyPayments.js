@@ -9,6 +9,7 @@ import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { moveMoney } from '../cashDrawer/moveMoney.js';
 import { holdTill } from '../cashDrawer/openTill.js';
 import { payOut } from '../cashDrawer/payOut.js';
+import { shiftOfCancellation } from '../shifts/shiftOfPayment.js';
 
 /**
  * Records a payment to or from a party, in the till and on its balance, in the caller's transaction.
@@ -53,6 +54,7 @@ export const cancelPayment = async (staff, payment, cancellation) => {
     amount: `-${amount}`,
     note: cancellation.reason,
     businessDate: todayAt(branch),
+    shiftId: await shiftOfCancellation(staff, payment, cancellation, days),
     tillDate: tillDateOfCancellation(payment, cancellation, days),
     membershipId: staff.id,
   });

@@ -9,6 +9,8 @@ export const methodFlows = z.array(
     spent: decimal,
     repaid: decimal.optional(),
     paidToSuppliers: decimal.optional(),
+    putIn: decimal.optional(),
+    takenOut: decimal.optional(),
   }),
 );
 

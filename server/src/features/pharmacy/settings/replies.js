@@ -8,7 +8,7 @@ export const tenantReply = z
       Tenant,
       `id name country currency deliveryEnabled locationSecurity programsEnabled discountLimitPercent
       idleLockMinutes prescriptionMonths controlledPrescriptionDays pricesIncludeTax cashRounding
-      approvedAt approvedName publicName closedAt createdAt`,
+      shiftsEnabled approvedAt approvedName publicName closedAt createdAt`,
     ),
   )
   .extend({ accountCodes: z.record(z.string(), z.string()) })

@@ -1,8 +1,8 @@
-import { Refusal } from '@ambervial/domain/errors';
+import { Conflict, Refusal } from '@ambervial/domain/errors';
 import { PROGRAM_NAMES } from '@ambervial/domain/programs/programs';
 import { checkedCoin } from '@ambervial/domain/sales/cashRounding';
 import { inTransaction } from '../../../db/connection.js';
-import { Branch } from '../../../db/models/index.js';
+import { Branch, Shift } from '../../../db/models/index.js';
 import { auditAll } from '../../identity/audit/audit.js';
 import { lockWholePharmacy } from './lockTenant.js';
 import { publishPharmacyChange } from './publishPharmacyChange.js';
@@ -13,6 +13,7 @@ const ENTRIES_FOR = {
   name: (name, before) => [{ action: 'tenant.renamed', details: { name, before } }],
   deliveryEnabled: isOn => [{ action: isOn ? 'tenant.deliveryOn' : 'tenant.deliveryOff' }],
   locationSecurity: isOn => [{ action: isOn ? 'tenant.locationOn' : 'tenant.locationOff' }],
+  shiftsEnabled: isOn => [{ action: isOn ? 'tenant.shiftsOn' : 'tenant.shiftsOff' }],
   discountLimitPercent: (percent, before) => [
     {
       action: 'tenant.discountLimitSet',
@@ -47,6 +48,19 @@ const requirePositions = async tenantId => {
   }
 };
 
+const requireShiftsEnded = async staff => {
+  const open = await Shift.ofBranches(staff).findOne({
+    where: { endedAt: null },
+    include: ['membership', 'branch'],
+  });
+  if (open) {
+    throw new Conflict('shifts.endBeforeTurningOff', {
+      name: open.membership.staffName,
+      branch: open.branch.name,
+    });
+  }
+};
+
 const keepApprovedName = tenant => {
   const approved = tenant.approvedName ?? tenant.previous('name');
   tenant.approvedName = tenant.approvedAt && approved !== tenant.name ? approved : null;
@@ -57,6 +71,9 @@ export const updateTenant = (staff, { programs, accountCodes, ...changes }) =>
     const tenant = await lockWholePharmacy(staff);
     if (changes.deliveryEnabled || changes.locationSecurity) {
       await requirePositions(tenant.id);
+    }
+    if (changes.shiftsEnabled === false) {
+      await requireShiftsEnded(staff);
     }
 
     if (changes.cashRounding) {

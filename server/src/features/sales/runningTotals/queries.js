@@ -17,7 +17,7 @@ const ADD_RECEIPT = sql`
   refunded = t.refunded + excluded.refunded,
   total = t.total + excluded.total, tax = t.tax + excluded.tax, cost = t.cost + excluded.cost`;
 
-/** Adds to a branch's totals by day, cashier, tax rate, method and product. It is one statement, since the till is locked meanwhile. */
+/** Adds to a branch's totals by day, cashier, shift, tax rate, method and product. It is one statement, since the till is locked meanwhile. */
 export const addToRunningTotals = (
   { branchId, cashierId, businessDate, tillDate },
   { saleCount = 0, discount = 0, refunded = 0, rounding = 0, lines, payments },
@@ -25,6 +25,7 @@ export const addToRunningTotals = (
   run(
     prepared(sql`
     WITH lines AS (SELECT * FROM ${rowsAsTable('line', lines, LINE_TYPES)}),
+    paid AS (SELECT * FROM ${rowsAsTable('payment', payments, PAYMENT_TYPES)}),
     by_day AS (
       INSERT INTO daily_sales AS t (branch_id, date, sale_count, discount, refunded, rounding, total, tax, cost)
       SELECT ${branchId}, ${businessDate}, ${saleCount}, ${discount}, ${refunded}, ${rounding}, sum(total), sum(tax), sum(cost) FROM lines
@@ -39,10 +40,16 @@ export const addToRunningTotals = (
       ON CONFLICT (branch_id, date, tax_rate) DO UPDATE SET total = t.total + excluded.total, tax = t.tax + excluded.tax
     ), by_method AS (
       INSERT INTO daily_payments AS t (branch_id, date, till_date, method, taken, refunded)
-      SELECT ${branchId}, ${businessDate}, ${tillDate}, method, sum(taken), sum(refunded)
-      FROM ${rowsAsTable('payment', payments, PAYMENT_TYPES)} GROUP BY method
+      SELECT ${branchId}, ${businessDate}, ${tillDate}, method, sum(taken), sum(refunded) FROM paid GROUP BY method
       ON CONFLICT (branch_id, date, till_date, method) DO UPDATE SET
         taken = t.taken + excluded.taken, refunded = t.refunded + excluded.refunded
+    ), by_shift AS (
+      INSERT INTO shift_sales AS t (shift_id, till_date, branch_id, flow_count, taken, refunded)
+      SELECT s.id, ${tillDate}, s.branch_id, 1, sum(taken), sum(refunded) FROM shifts s, paid
+      WHERE s.branch_id = ${branchId} AND s.membership_id = ${cashierId} AND s.ended_at IS NULL AND method = 'cash'
+      GROUP BY s.id
+      ON CONFLICT (shift_id, till_date) DO UPDATE SET
+        flow_count = t.flow_count + 1, taken = t.taken + excluded.taken, refunded = t.refunded + excluded.refunded
     ), by_product_and_day AS (
       INSERT INTO daily_product_sales AS t (branch_id, date, product_id, qty, loose_qty, total, tax, cost)
       SELECT ${branchId}, ${businessDate}, product_id, sum(qty), sum(loose_qty), sum(total), sum(tax), sum(cost)
