@@ -123,6 +123,7 @@ const SCREEN_FOLDERS = [
   'cover',
   'insurers',
   'balances',
+  'shifts',
   'twins',
 ].map(folder => `./src/screens/signedIn/${folder}`);
 

@@ -18,6 +18,7 @@ import registerScreens from '../screens/signedIn/register/screens';
 import reportScreens from '../screens/signedIn/reports/screens';
 import repricingScreens from '../screens/signedIn/repricing/screens';
 import reviewScreens from '../screens/signedIn/review/screens';
+import shiftScreens from '../screens/signedIn/shifts/screens';
 import supplierScreens from '../screens/signedIn/suppliers/screens';
 import Rail from './Rail';
 import SectionNavigator from './SectionNavigator';
@@ -38,6 +39,7 @@ const SCREENS = {
   ...supplierScreens,
   ...creditScreens,
   ...financeScreens,
+  ...shiftScreens,
   ...insurerScreens,
   ...reportScreens,
   ...messagingScreens,

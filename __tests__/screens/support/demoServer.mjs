@@ -43,6 +43,7 @@ const describeDemo = async () => {
     delivery: await first(admin, `/deliveries${atBranch}`),
     debtor: await first(admin, '/patient-accounts'),
     claim: await first(admin, '/claims'),
+    shift: await first(admin, `/shifts${atBranch}`),
     repricing: await first(admin, '/repricings'),
     stocktake: await admin.post('/stocktakes', { id: randomUUID(), branchId }),
     preview: await admin.post('/product-imports/preview', importForm(PRICE_LIST)),

@@ -10,7 +10,8 @@ import {
 import { closeDay } from '../../../server/src/features/finance/dayClose/dayCloses.js';
 import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 
-const CLOSED_DAYS = 10;
+export const CLOSED_DAYS = 10;
+export const FLOAT = '100.00';
 
 const EXPENSES = [
   [1, 'supplies', '12.50', 'cash', 'Till rolls'],
@@ -18,7 +19,7 @@ const EXPENSES = [
   [6, 'utilities', '142.30', 'bank', 'Electricity'],
   [8, 'maintenance', '85.00', 'card', 'Fridge service'],
 ];
-const MISCOUNTS = {
+export const MISCOUNTS = {
   2: { by: '-2', note: 'Probably wrong change at lunchtime.' },
   7: { by: '0.5' },
 };
@@ -27,7 +28,7 @@ const keepBooks = async (staff, { id: branchId, timeZone }) => {
   const dateOf = daysAgo => addDays(todayAt({ timeZone }), -daysAgo);
   const hourOf = (date, hour) => Number(startOfDate(date, timeZone)) + hour * HOUR_MS;
 
-  await setOpeningFloat(staff, { branchId, openingFloat: '100', date: dateOf(CLOSED_DAYS) });
+  await setOpeningFloat(staff, { branchId, openingFloat: FLOAT, date: dateOf(CLOSED_DAYS) });
   await Expense.bulkCreate(
     EXPENSES.map(([daysAgo, category, amount, method, note]) => {
       const date = dateOf(daysAgo);

@@ -6,7 +6,10 @@ import useLatestCallback from 'use-latest-callback';
 import { BranchPicker, ToolButton } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
 import { useStrayScans } from '../../../hooks/useStrayScans';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 import PatientPicker from '../patients/components/PatientPicker';
+import ShiftBar from '../shifts/components/ShiftBar';
+import StartShiftDialog from '../shifts/components/StartShiftDialog';
 import AccountsButton from './components/AccountsButton';
 import BranchCheckBadge from './components/BranchCheckBadge';
 import BranchCheckBanner from './components/BranchCheckBanner';
@@ -33,6 +36,7 @@ import { useTill } from './useTill';
 const PosScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const isOnline = useOnline();
+  const { tenant } = useWorkspace();
   const till = useTill();
   const cartId = useCartFact(cart => cart?.id);
   const hasLines = useCartFact(cart => cart?.lines.length > 0);
@@ -154,12 +158,16 @@ const PosScreen = ({ navigation, route }) => {
           />
         )
       }
+      betweenSales={
+        !hasCart && tenant.shiftsEnabled && <ShiftBar onStart={() => openDialog('shift')} />
+      }
       chargeButton={
         hasCart && (
           <ChargeButton isUnanswered={isUnanswered} disabled={!canCharge} onPress={charge} />
         )
       }
     >
+      {dialog?.name === 'shift' && <StartShiftDialog onScan={scan} onClose={closeDialog} />}
       {dialog?.name === 'discount' && <DiscountDialog onScan={scan} onClose={closeDialog} />}
       {dialog?.name === 'patient' && (
         <PatientPicker onPick={till.setPatient} onClose={closeDialog} />

@@ -4,7 +4,7 @@ import { Card, Section, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import SettingToggle from './SettingToggle';
 
-const SERVICES = ['deliveryEnabled', 'locationSecurity'];
+const SERVICES = ['deliveryEnabled', 'locationSecurity', 'shiftsEnabled'];
 
 const ServiceToggles = ({ disabled }) => {
   const { t } = useTranslation();

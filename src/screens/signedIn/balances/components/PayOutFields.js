@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceInput, DateInput, Field, Toggle } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useToday } from '../../../../hooks/useToday';
+import DrawerField from '../../shifts/components/DrawerField';
 
-/** How and when money left a branch, or with a `drawerLabel` came in: `method`, `fromDrawer` and `date`. */
+/** How and when money left a branch, or with a `drawerLabel` came in: `method`, `fromDrawer`, `date` and `shiftId`. */
 const PayOutFields = ({ drawerLabel }) => {
   const { t } = useTranslation();
   const methods = useOptions('terms.method', EXPENSE_METHODS);
   const today = useToday();
-  const [method, date] = useWatch({ name: ['method', 'date'] });
+  const [method, date, fromDrawer] = useWatch({ name: ['method', 'date', 'fromDrawer'] });
 
   return (
     <>
@@ -24,6 +25,7 @@ const PayOutFields = ({ drawerLabel }) => {
         label={t('finance.paidOn')}
         hint={date < today && t('finance.paidEarlierHint')}
       />
+      {method === 'cash' && fromDrawer && <DrawerField />}
     </>
   );
 };

@@ -12,10 +12,11 @@ import {
   QueryView,
   Text,
 } from '../../../../components';
+import DifferenceBadge from '../../../../components/cash/DifferenceBadge';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import DifferenceBadge from './DifferenceBadge';
+import ShiftTotals from '../../shifts/components/ShiftTotals';
 
 const CloseDayDialog = ({ till: { branchId, date, firstDate }, onClosed, onClose }) => {
   const { t } = useTranslation();
@@ -46,10 +47,10 @@ const CloseDayDialog = ({ till: { branchId, date, firstDate }, onClosed, onClose
         as={MoneyInput}
         name="countedCash"
         label={t('finance.step.countedCash')}
-        hint={t('finance.countHint')}
+        hint={t(query.data?.shifts ? 'shifts.dayCountHint' : 'finance.countHint')}
       />
       <QueryView query={query}>
-        {({ openingFloat, expectedCash }) => (
+        {({ openingFloat, expectedCash, shifts }) => (
           <>
             {firstDate < date && (
               <DetailRow
@@ -64,6 +65,12 @@ const CloseDayDialog = ({ till: { branchId, date, firstDate }, onClosed, onClose
             />
             {counted && (
               <DifferenceBadge diff={cashDifference(counted, expectedCash, tenant.currency)} />
+            )}
+            {shifts && (
+              <ShiftTotals
+                shifts={shifts}
+                diff={counted && cashDifference(counted, expectedCash, tenant.currency)}
+              />
             )}
           </>
         )}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner, Divider, Text } from '../../../../components';
+import CashSteps from '../../../../components/cash/CashSteps';
 import { useFormat } from '../../../../hooks/useFormat';
-import CashSteps from './CashSteps';
+import TillShifts from '../../shifts/components/TillShifts';
 import MethodTotals from './MethodTotals';
 
 const DayCloseDetail = ({ close }) => {
@@ -21,6 +22,12 @@ const DayCloseDetail = ({ close }) => {
       <CashSteps till={close} />
       {close.note && <Banner icon="text" message={close.note} />}
       <Divider />
+      {close.shifts && (
+        <>
+          <TillShifts till={close} />
+          <Divider />
+        </>
+      )}
       <MethodTotals title={t('finance.byMethod')} methods={close.methods} />
     </>
   );

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDayClosesInfiniteQuery } from '../../../../api/finance';
 import { EmptyState, ListRow, PagedList, ShareButton, SplitView } from '../../../../components';
+import DifferenceBadge from '../../../../components/cash/DifferenceBadge';
 import { useFormat } from '../../../../hooks/useFormat';
 import DayCloseDetail from './DayCloseDetail';
-import DifferenceBadge from './DifferenceBadge';
 
 const DayCloses = ({ branchId, openClose: open, onShowClose }) => {
   const { t } = useTranslation();

@@ -1,11 +1,25 @@
+import { openShiftOf } from '@ambervial/domain/finance/till';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenTillQuery } from '../../../../api/finance';
-import { Banner, Button, Card, Panes, QueryView, Row, Section, Text } from '../../../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  Panes,
+  QueryView,
+  Row,
+  Section,
+  Text,
+} from '../../../../components';
+import CashSteps from '../../../../components/cash/CashSteps';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
 import { useToday } from '../../../../hooks/useToday';
-import CashSteps from './CashSteps';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import TillShifts from '../../shifts/components/TillShifts';
 import CloseDayDialog from './CloseDayDialog';
 import FloatDialog from './FloatDialog';
 import MethodTotals from './MethodTotals';
@@ -17,6 +31,8 @@ const OpenTill = ({ branchId, onShowClose }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const navigation = useNavigation();
+  const { tenant } = useWorkspace();
   const query = useFreshOnFocus(useOpenTillQuery({ branchId }), REFRESH_MS);
   const [dialog, setDialog] = useState();
   const closeDialog = () => setDialog(undefined);
@@ -43,6 +59,11 @@ const OpenTill = ({ branchId, onShowClose }) => {
               <Card>
                 <Text variant="figure">{format.money(till.expectedCash)}</Text>
                 <CashSteps till={till} />
+                {openShiftOf(till) && (
+                  <Text variant="secondary">
+                    {t('shifts.stillOpen', { name: openShiftOf(till).staffName })}
+                  </Text>
+                )}
                 <Row wrap>
                   <Button
                     grow
@@ -55,13 +76,28 @@ const OpenTill = ({ branchId, onShowClose }) => {
                       grow
                       icon="lock"
                       label={t('finance.closeDay')}
+                      disabled={Boolean(openShiftOf(till)) && till.firstDate === till.date}
                       onPress={() => setDialog('close')}
                     />
                   )}
                 </Row>
               </Card>
             </Section>
-            <MethodTotals title={t('finance.sinceLastClose')} methods={till.methods} />
+            <Column gap={6}>
+              {(tenant.shiftsEnabled || till.shifts) && (
+                <TillShifts
+                  till={till}
+                  action={
+                    <Button
+                      kind="link"
+                      label={t('shifts.all')}
+                      onPress={() => navigation.navigate('Shifts')}
+                    />
+                  }
+                />
+              )}
+              <MethodTotals title={t('finance.sinceLastClose')} methods={till.methods} />
+            </Column>
           </Panes>
           {dialog === 'float' && <FloatDialog till={till} onClose={closeDialog} />}
           {dialog === 'close' && (

@@ -17,6 +17,7 @@ const TillFrame = ({
   lines,
   summary,
   chargeButton,
+  betweenSales,
   lastSaleId,
   children,
   ...titleBar
@@ -32,10 +33,11 @@ const TillFrame = ({
     { value: 'products', label: t('pos.products') },
     { value: 'cart', label: t('pos.cart.title'), count: lineCount },
   ];
-  const payment = summary && (
+  const payment = (summary || betweenSales) && (
     <Column gap={2}>
       {summary}
       {chargeButton}
+      {betweenSales}
     </Column>
   );
 
@@ -61,6 +63,7 @@ const TillFrame = ({
           <Card grow style={styles.tab}>
             {lines}
             {summary}
+            {betweenSales}
           </Card>
         </>
       ) : (

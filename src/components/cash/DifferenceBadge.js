@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import Badge from '../display/Badge';
 
 const BY_SIGN = { '-1': ['short', 'danger'], 0: ['balanced', 'good'], 1: ['over', 'caution'] };
 

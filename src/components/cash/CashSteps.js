@@ -1,7 +1,8 @@
 import { cashSteps } from '@ambervial/domain/finance/till';
 import { useTranslation } from 'react-i18next';
-import { Column, DetailRow } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
+import { useFormat } from '../../hooks/useFormat';
+import DetailRow from '../display/DetailRow';
+import Column from '../layout/Column';
 
 const CashSteps = ({ till }) => {
   const { t } = useTranslation();

@@ -1,0 +1,37 @@
+import { shiftSchema } from '@ambervial/domain/schemas/shifts';
+import { useTranslation } from 'react-i18next';
+import { useStartShiftMutation } from '../../../../api/shifts';
+import { Field, FormDialog, MoneyInput } from '../../../../components';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+
+const StartShiftDialog = ({ onScan, onClose }) => {
+  const { t } = useTranslation();
+  const [start] = useStartShiftMutation();
+  const form = useSchemaForm({
+    schema: shiftSchema,
+    defaultValues: { branchId: useWorkspace().branch.id, openingFloat: '' },
+    onSubmit: shift => start(shift).unwrap().then(onClose),
+  });
+
+  return (
+    <FormDialog
+      form={form}
+      title={t('shifts.start.title')}
+      submitLabel={t('shifts.start.submit')}
+      onClose={onClose}
+    >
+      <Field
+        submits
+        autoFocus
+        as={MoneyInput}
+        name="openingFloat"
+        label={t('finance.step.openingFloat')}
+        hint={t('shifts.start.hint')}
+        onScan={onScan}
+      />
+    </FormDialog>
+  );
+};
+
+export default StartShiftDialog;

@@ -1,0 +1,4 @@
+import ShiftScreen from './ShiftScreen';
+import ShiftsScreen from './ShiftsScreen';
+
+export default { Shifts: ShiftsScreen, Shift: ShiftScreen };
