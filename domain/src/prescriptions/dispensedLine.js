@@ -3,17 +3,13 @@ import { withSubstitute } from '../orders/suppliedLines.js';
 import { productLabel } from '../products/productLabel.js';
 import { termsOf } from '../sales/termsOf.js';
 import { splitUnits } from '../stock/quantity.js';
-import { mismatchOf } from './generics.js';
+import { refuseMismatch } from './generics.js';
 import { supplyFromShelf } from './supplyFromShelf.js';
 
 const checkProduct = (product, prescribed) => {
-  const names = { name: productLabel(product), prescribed: productLabel(prescribed) };
-  const mismatch = mismatchOf(prescribed, product);
-  if (mismatch) {
-    throw new Refusal(`prescriptions.refusal.${mismatch}`, names);
-  }
+  refuseMismatch(prescribed, product);
   if (product.archived) {
-    throw new Refusal('orders.refusal.notSold', names);
+    throw new Refusal('orders.refusal.notSold', { name: productLabel(product) });
   }
 };
 

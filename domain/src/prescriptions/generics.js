@@ -1,3 +1,5 @@
+import { Refusal } from '../errors.js';
+import { productLabel } from '../products/productLabel.js';
 import { unitOfForm } from '../regimens/forms.js';
 
 const DOSES = /\d+([.,]\d+)?\s*(mg|g|mcg|µg|ml|%|iu|ui)/gi;
@@ -40,3 +42,11 @@ const isControlledSwap = (prescribed, product) =>
 export const mismatchOf = (prescribed, product) =>
   Object.keys(TRAITS).find(name => TRAITS[name](prescribed) !== TRAITS[name](product)) ??
   (isControlledSwap(prescribed, product) ? 'controlledSubstitute' : undefined);
+
+export const refuseMismatch = (prescribed, product) => {
+  const mismatch = mismatchOf(prescribed, product);
+  if (mismatch) {
+    const names = { name: productLabel(product), prescribed: productLabel(prescribed) };
+    throw new Refusal(`prescriptions.refusal.${mismatch}`, names);
+  }
+};

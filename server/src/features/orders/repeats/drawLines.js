@@ -1,7 +1,5 @@
-import { Refusal } from '@ambervial/domain/errors';
 import { drawOf } from '@ambervial/domain/orders/drawOf';
-import { mismatchOf } from '@ambervial/domain/prescriptions/generics';
-import { productLabel } from '@ambervial/domain/products/productLabel';
+import { refuseMismatch } from '@ambervial/domain/prescriptions/generics';
 import { Product } from '../../../db/models/index.js';
 import { drawOnItems } from '../../patients/prescriptions/drawOnItems.js';
 
@@ -12,11 +10,7 @@ export const drawLines = async (patient, { branch }, lines) => {
 
   for (const { item, productId } of draws) {
     const product = products.find(({ id }) => id === productId);
-    const mismatch = mismatchOf(item.product, product);
-    if (mismatch) {
-      const names = { name: productLabel(product), prescribed: item.name };
-      throw new Refusal(`prescriptions.refusal.${mismatch}`, names);
-    }
+    refuseMismatch(item.product, product);
   }
   return draws;
 };

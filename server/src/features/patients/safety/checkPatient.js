@@ -20,7 +20,10 @@ const findBrands = (staff, reference, texts) => {
 const withReasons = (alert, lastOverrides, order) => {
   const key = hash('sha256', alert.key).slice(0, 32);
   const last = lastOverrides.find(override => override.key === key);
-  return { ...alert, key, [last?.orderId === order?.id ? 'reason' : 'lastReason']: last?.reason };
+  const isForThisOrder = order && last?.orderId === order.id;
+  return isForThisOrder
+    ? { ...alert, key, reason: last.reason }
+    : { ...alert, key, lastReason: last?.reason };
 };
 
 /** Runs the checks, for the screens and for whatever enforces them. An `order` under review may have no `patient`. */
