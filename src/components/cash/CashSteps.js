@@ -13,6 +13,7 @@ const CashSteps = ({ till }) => {
       {cashSteps(till).map(({ name, amount, isResult }) => (
         <DetailRow
           key={name}
+          isAmount
           bold={isResult}
           label={t(`finance.step.${name}`)}
           value={format.money(amount)}

@@ -9,7 +9,13 @@ const ShiftTotals = ({ shifts, diff }) => {
   const { money } = useFormat();
 
   return shiftTotals({ shifts, diff }).map(({ name, amount, isResult }) => (
-    <DetailRow key={name} bold={isResult} label={t(`shifts.total.${name}`)} value={money(amount)} />
+    <DetailRow
+      key={name}
+      isAmount
+      bold={isResult}
+      label={t(`shifts.total.${name}`)}
+      value={money(amount)}
+    />
   ));
 };
 
