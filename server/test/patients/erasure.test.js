@@ -4,11 +4,13 @@ import { DAY_MS } from '@ambervial/domain/time';
 import { Tenant } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
+import { accountOf } from '../support/credit.js';
 import { createLongtimePatient } from '../support/longtimePatient.js';
 import { placeOrder } from '../support/orders.js';
 import { linkByCode } from '../support/patientLinks.js';
 import { createLinkedPatient, createPatient } from '../support/patients.js';
 import { createPerson, createPharmacy } from '../support/people.js';
+import { createStockedProduct } from '../support/products.js';
 import { openCabinet } from '../support/register.js';
 import { stockTablets } from '../support/repeats.js';
 import { units } from '../support/sales.js';
@@ -30,6 +32,10 @@ test('a walk-in’s export is whole, and after erasure no table holds them while
   const { admin } = pharmacy;
   const details = { fullName: 'Ingrid Vasquez', phone: '+256 772 314159' };
   const patient = await createLongtimePatient(pharmacy, details);
+  const product = await createStockedProduct(pharmacy, { name: 'Zinc', price: '1' });
+  const account = accountOf({ ...pharmacy, product }, patient);
+  await account.owe(5);
+  await account.repay('5', { reference: details.phone, note: details.fullName });
   const totals = async () => (await admin.get('/sales')).items.map(({ total }) => total);
   const [held, before] = [await tablesThatHold([patient.id]), await totals()];
   assert.deepEqual(
