@@ -61,7 +61,7 @@ const tradeAtTheLimits = async (pharmacy, customer) => {
 
 test('after trade at the largest quantities and amounts, totals are exact and everything reads over the widest dates', async () => {
   const pharmacy = await createPharmacy();
-  const { admin, branch } = pharmacy;
+  const { branch } = pharmacy;
   const customer = await createPerson({ homeBranchId: branch.id });
   const { lines, purchase, sale, close } = await tradeAtTheLimits(pharmacy, customer);
   for (const program of ['bp', 'kidney', 'workout']) {
@@ -79,6 +79,8 @@ test('after trade at the largest quantities and amounts, totals are exact and ev
     '/day-closes/:id': close.id,
     '/orders/:id': sale.orderId,
   };
+  const callerFor = ({ personal, roles }) =>
+    personal ? customer : pharmacy[roles.at(-1) ?? 'admin'];
   for (const { call, access, query } of await loadFromFeatures('routes.js')) {
     const [method, pattern] = call.split(' ');
     const fits =
@@ -90,7 +92,7 @@ test('after trade at the largest quantities and amounts, totals are exact and ev
       for (const format of ['', ...formats.map(name => `&format=${name}`)]) {
         const path = `${pattern.replace(':id', ids[pattern])}?${everything}${format}`;
         const { status, body } = await withinBudget(path, () =>
-          (access.personal ? customer : admin).attempt.get(path),
+          callerFor(access).attempt.get(path),
         );
         assert.ok(
           status === 200 || /tooLong/i.test(body.code),
