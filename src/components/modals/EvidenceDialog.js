@@ -11,6 +11,7 @@ import Dialog from './Dialog';
 const EvidenceDialog = ({
   name,
   headline,
+  targetTitle,
   target,
   rule,
   steps,
@@ -27,7 +28,7 @@ const EvidenceDialog = ({
       <Row wrap>{headline}</Row>
       <Panes compact gap={8} weights={[3, 2]}>
         <Column gap={5}>
-          <Section gap={2} title={t('programs.target')}>
+          <Section gap={2} title={targetTitle ?? t('programs.target')}>
             <Text>{target}</Text>
           </Section>
           <Section gap={2} title={t('programs.evidence.method')}>

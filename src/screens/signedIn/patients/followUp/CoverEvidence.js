@@ -23,6 +23,7 @@ const CoverEvidence = ({ medicine, onClose }) => {
           {isLow && <Badge tone="caution" label={t('followUp.cover.low')} />}
         </>
       }
+      targetTitle={t('followUp.cover.targetTitle')}
       target={t('followUp.cover.target', { share: format.percent(threshold) })}
       rule={t('followUp.cover.rule')}
       steps={[

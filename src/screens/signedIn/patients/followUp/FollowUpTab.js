@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { useFollowUpsInfiniteQuery } from '../../../../api/followUps';
-import { Button, EmptyState, PagedList, Text } from '../../../../components';
+import { Button, Column, EmptyState, PagedList, Text } from '../../../../components';
 import { useIsVisible } from '../../../../hooks/useIsVisible';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import RecordSplitView from '../components/RecordSplitView';
@@ -44,25 +44,27 @@ const FollowUpTab = ({ openId, onOpen }) => {
         }
         onClose={() => onOpen(undefined)}
       >
-        <Text variant="secondary">{t('followUp.notWatched')}</Text>
-        <PagedList
-          query={{ ...query, data, currentData: data }}
-          keyOf={row => row.patientId}
-          empty={
-            <EmptyState
-              icon="check-circle-outline"
-              title={t('followUp.empty')}
-              message={t('followUp.emptyHint')}
-            />
-          }
-          renderItem={row => (
-            <FollowUpRow
-              row={row}
-              selected={row === open}
-              onPress={() => onOpen({ id: row.patientId })}
-            />
-          )}
-        />
+        <Column grow gap={3}>
+          <Text variant="secondary">{t('followUp.notWatched')}</Text>
+          <PagedList
+            query={{ ...query, data, currentData: data }}
+            keyOf={row => row.patientId}
+            empty={
+              <EmptyState
+                icon="check-circle-outline"
+                title={t('followUp.empty')}
+                message={t('followUp.emptyHint')}
+              />
+            }
+            renderItem={row => (
+              <FollowUpRow
+                row={row}
+                selected={row === open}
+                onPress={() => onOpen({ id: row.patientId })}
+              />
+            )}
+          />
+        </Column>
       </RecordSplitView>
       {calling && <OutcomeDialog row={calling} onClose={() => setCalling(undefined)} />}
     </>
