@@ -6,5 +6,5 @@ export const unreadByMember = (thread, profileId) => {
   return member ? thread.lastNumber - member.readNumber : 0;
 };
 
-/** What a branch has not read in an order's thread, where its staff share one mark. */
+/** What a branch has not read in a customer's thread, where its staff share one mark. */
 export const unreadByBranch = thread => (thread ? thread.lastNumber - thread.staffReadNumber : 0);

@@ -4,7 +4,9 @@ const tags = ['message'];
 
 export const {
   useThreadsInfiniteQuery,
-  useOrderThreadQuery,
+  useThreadQuery,
+  useCustomerThreadQuery,
+  usePharmacyContactsQuery,
   useUnreadMessagesQuery,
   useMessagesInfiniteQuery,
   useColleaguesQuery,
@@ -14,10 +16,16 @@ export const {
 } = api.injectEndpoints({
   endpoints: build => ({
     threads: pagedQuery(build, '/threads', { providesTags: tags }),
-    // An order has one thread, which the first call makes and every later one finds.
-    orderThread: build.query({
-      query: orderId => ({ url: '/threads', method: 'POST', body: { orderId } }),
+    thread: build.query({ query: id => `/threads/${id}`, providesTags: [...tags, 'pharmacy'] }),
+    // An order has one thread, as has a patient with a branch. The first call makes it, and later ones find it.
+    customerThread: build.query({
+      query: body => ({ url: '/threads', method: 'POST', body }),
       ...SAVES_NOTHING,
+    }),
+    pharmacyContacts: build.query({
+      query: () => '/me/pharmacy-contacts',
+      transformResponse: ({ items }) => items,
+      providesTags: [...tags, 'patient', 'pharmacy', 'me'],
     }),
     unreadMessages: build.query({ query: () => '/threads/unread', providesTags: tags }),
     messages: pagedQuery(build, threadId => ({ url: `/threads/${threadId}/messages` }), {

@@ -6,6 +6,7 @@ import {
   openOrderThread,
   startStaffThread,
 } from '../../../server/src/features/care/messaging/openThread.js';
+import { openPatientThread } from '../../../server/src/features/care/messaging/patientThreads.js';
 
 const atWork = staff => ({ staff, person: { id: staff.profileId } });
 
@@ -23,7 +24,7 @@ const threadOfLatestOrder = async caller => {
   return openOrderThread(caller, order.id);
 };
 
-export default async ({ staff: { otherAdmin, ...team }, patient, customers }) => {
+export default async ({ staff: { otherAdmin, ...team }, patient, customers, recordNamed }) => {
   const [pharmacist, inventory, admin] = [team.pharmacist, team.inventory, team.admin].map(atWork);
   const [helene, neighbour] = [{ person: patient }, { person: customers[0] }];
 
@@ -35,6 +36,22 @@ export default async ({ staff: { otherAdmin, ...team }, patient, customers }) =>
   await talk(await threadOfLatestOrder(neighbour), [
     neighbour,
     'I finish work at six. Will you still be open?',
+  ]);
+  const samuel = { person: customers.find(({ fullName }) => fullName === 'Samuel O’Connor') };
+  const threadWith = ({ person }) =>
+    openPatientThread(pharmacist, {
+      patientId: recordNamed(person.fullName).id,
+      branchId: team.pharmacist.branches[0].id,
+    });
+  await talk(
+    await threadWith(helene),
+    [helene, 'My monitor reads higher than yours did. Could you check it?'],
+    [pharmacist, 'Gladly. Bring it in with its cuff, and we’ll compare the two.'],
+    [helene, 'Thank you, I’ll come on Thursday.'],
+  );
+  await talk(await threadWith(samuel), [
+    samuel,
+    'My new tablets are a different colour. Are they the same medicine?',
   ]);
   await talk(
     await startStaffThread(admin, {

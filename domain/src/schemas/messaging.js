@@ -16,9 +16,9 @@ export const staffThreadSchema = z.object({
 
 export const newThreadSchema = staffThreadSchema
   .partial()
-  .extend({ id, orderId: id.optional() })
+  .extend({ id, orderId: id.optional(), patientId: id.optional(), branchId: optional(id) })
   .refine(
-    thread => Boolean(thread.orderId) !== Boolean(thread.members),
+    ({ orderId, patientId, members }) => [orderId, patientId, members].filter(Boolean).length === 1,
     because('messaging.orderOrMembers'),
   );
 

@@ -1,4 +1,4 @@
-import { openOrderThread, say } from '../../support/messaging.js';
+import { openOrderThread, openPatientThread, say } from '../../support/messaging.js';
 import { ALL_STAFF } from '../who.js';
 
 const allow = ['customer', ...ALL_STAFF];
@@ -32,6 +32,12 @@ export default {
     path: `/threads/${id}/read`,
     body: { number: 1 },
   })),
+  'GET /me/pharmacy-contacts': {
+    allow: ['customer'],
+    prepare: async ({ pharmacy, customer }) => ({
+      hides: (await openPatientThread(customer, pharmacy)).patientId,
+    }),
+  },
   'GET /colleagues': {
     allow: ALL_STAFF,
     tenantWide: true,

@@ -8,10 +8,11 @@ import { useOptions } from '../../../hooks/useOptions';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import Conversation from './components/Conversation';
 import NewThreadDialog from './components/NewThreadDialog';
+import SubjectButton from './components/SubjectButton';
 import ThreadRow from './components/ThreadRow';
 import { threadTitle } from './threadTitle';
 
-const MessagingScreen = ({ navigation }) => {
+const MessagingScreen = () => {
   const { t } = useTranslation();
   const writesToCustomers = useWorkspace().can('write', 'customerThreads');
   const [kind, setKind] = useState(writesToCustomers ? 'customers' : 'staff');
@@ -39,15 +40,7 @@ const MessagingScreen = ({ navigation }) => {
         fixed
         detailWidth={600}
         detailTitle={open && threadTitle(t, open)}
-        detailAction={
-          open?.orderId && (
-            <ToolButton
-              icon="shopping"
-              label={t('messaging.viewOrder')}
-              onPress={() => navigation.navigate('QueuedOrder', { id: open.orderId })}
-            />
-          )
-        }
+        detailAction={open && <SubjectButton thread={open} />}
         detail={open && <Conversation key={open.id} thread={open} isCovered={isStarting} />}
         placeholder={
           itemsOf(threads.data).length > 0 && (

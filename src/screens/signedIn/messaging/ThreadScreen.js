@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useOrderThreadQuery } from '../../../api/threads';
-import { Card, QueryView, Screen } from '../../../components';
-import Conversation from './components/Conversation';
+import { useCustomerThreadQuery } from '../../../api/threads';
+import { Screen } from '../../../components';
+import ConversationCard from './components/ConversationCard';
 import { threadTitle } from './threadTitle';
 
+/** Its params are `{orderId}` or `{patientId, branchId}`. */
 const ThreadScreen = ({ route }) => {
   const { t } = useTranslation();
-  const query = useOrderThreadQuery(route.params.orderId);
+  const query = useCustomerThreadQuery(route.params);
 
   return (
     <Screen
@@ -14,13 +15,7 @@ const ThreadScreen = ({ route }) => {
       narrow
       title={query.currentData ? threadTitle(t, query.currentData) : t('messaging.messages')}
     >
-      <QueryView quiet query={query}>
-        {thread => (
-          <Card grow>
-            <Conversation key={thread.id} thread={thread} />
-          </Card>
-        )}
-      </QueryView>
+      <ConversationCard query={query} />
     </Screen>
   );
 };

@@ -9,6 +9,7 @@ import { useFreshOnFocus } from '../../../hooks/useFreshOnFocus';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenOrders } from '../../../hooks/useOpenOrders';
 import { pharmacyChosen, selectCart } from '../../../redux/slices/shopSlice';
+import AskButton from '../messaging/components/AskButton';
 import AtPharmacy from './components/AtPharmacy';
 import CartBar from './components/CartBar';
 import CartPane from './components/CartPane';
@@ -53,14 +54,17 @@ const PharmacyScreen = ({ navigation, route }) => {
       fixed
       title={t('common.section.Pharmacy')}
       action={
-        <Button
-          kind="secondary"
-          icon="receipt-text-outline"
-          label={
-            orders.length > 0 ? t('shop.openOrders', { open: orders.length }) : t('orders.title')
-          }
-          onPress={() => navigation.navigate('Orders')}
-        />
+        <>
+          <AskButton />
+          <Button
+            kind="secondary"
+            icon="receipt-text-outline"
+            label={
+              orders.length > 0 ? t('shop.openOrders', { open: orders.length }) : t('orders.title')
+            }
+            onPress={() => navigation.navigate('Orders')}
+          />
+        </>
       }
       aside={pharmacy && isWide && <CartPane pharmacy={pharmacy} />}
       footer={hasLines && !isWide && <CartBar pharmacy={pharmacy} />}

@@ -10,6 +10,7 @@ import { useHealthCards } from '../health/useHealthCards';
 import OpenedDialog from '../medicines/components/OpenedDialog';
 import { useMedicines } from '../medicines/useMedicines';
 import { useOfferCards } from '../medicines/useOfferCards';
+import { useMessageCards } from '../messaging/useMessageCards';
 import { useNoticeCards } from '../notices/useNoticeCards';
 import { useOrderCards } from '../orders/useOrderCards';
 import ProgramSummaries from '../programs/components/ProgramSummaries';
@@ -45,6 +46,7 @@ const TodayScreen = () => {
   const notices = useNoticeCards();
   const health = useHealthCards({ onLog: logReading });
   const orders = useOrderCards();
+  const messages = useMessageCards();
   const offers = useOfferCards();
   const renewals = useRenewalCards(medicines, now);
   const doses = useDoseCards(unlogged, now);
@@ -58,7 +60,8 @@ const TodayScreen = () => {
   const cards = [
     health.pressing,
     notices.recalls,
-    // A new label may change the doses and the refills below it.
+    // A pharmacist's message or a new label may change the doses and the refills below it.
+    messages.cards,
     offers.cards,
     doses,
     health.readingDue,
@@ -70,7 +73,7 @@ const TodayScreen = () => {
   ].flat();
   const queries = [
     query,
-    ...[notices, health, orders, offers, renewals].flatMap(source => source.queries),
+    ...[notices, health, orders, messages, offers, renewals].flatMap(source => source.queries),
   ];
   const failed = queries.filter(source => source.error);
   const isLoading = queries.some(source => source.isLoading);

@@ -1,11 +1,17 @@
 import { col, DataTypes, fn, Op } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
-/** A conversation between a customer and a branch about an order or, without `orderId`, among colleagues. */
+/**
+ * A conversation between a customer and a branch, about an order or as its patient. Without `branchId` it is among
+ * colleagues.
+ */
 export const Thread = defineModel('Thread', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),
   orderId: optional(DataTypes.UUID),
+  patientId: optional(DataTypes.UUID),
+  // Its member's account is no longer linked to the patient's record.
+  unlinked: required(DataTypes.BOOLEAN, false),
   branchId: optional(DataTypes.UUID),
   subject: optional(DataTypes.TEXT),
   lastNumber: required(DataTypes.INTEGER, 0),
@@ -14,9 +20,10 @@ export const Thread = defineModel('Thread', {
   formerNames: required(DataTypes.ARRAY(DataTypes.TEXT), []),
 });
 
-Thread.associate = ({ Branch, Message, Order, Tenant, ThreadMember }) => {
+Thread.associate = ({ Branch, Message, Order, Patient, Tenant, ThreadMember }) => {
   Thread.belongsTo(Tenant, { as: 'tenant' });
   Thread.belongsTo(Order, { as: 'order' });
+  Thread.belongsTo(Patient, { as: 'patient' });
   Thread.belongsTo(Branch, { as: 'branch' });
   Thread.hasMany(ThreadMember, { as: 'members', foreignKey: 'threadId' });
   Thread.hasOne(ThreadMember, { as: 'member', foreignKey: 'threadId' });

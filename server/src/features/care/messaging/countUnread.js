@@ -15,9 +15,9 @@ const countAfter = async (readMark, threads) => {
 
 export const countUnread = async caller => {
   const ownMark = col('member.read_number');
-  const markOnOrders = caller.staff ? col('staff_read_number') : ownMark;
+  const markOnCustomers = caller.staff ? col('staff_read_number') : ownMark;
   return {
-    customers: await countAfter(markOnOrders, visibleThreads(caller, 'customers')),
+    customers: await countAfter(markOnCustomers, visibleThreads(caller, 'customers')),
     staff: caller.staff ? await countAfter(ownMark, visibleThreads(caller, 'staff')) : 0,
   };
 };

@@ -1,10 +1,12 @@
-import { found } from '@ambervial/domain/errors';
+import { Conflict, found } from '@ambervial/domain/errors';
 import { fn } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { findPage } from '../../../db/findPage.js';
-import { Membership, Message, Thread, ThreadMember } from '../../../db/models/index.js';
+import { Message, Thread, ThreadMember } from '../../../db/models/index.js';
 import { publish } from '../../../realtime/publish.js';
+import { audienceOf } from './audience.js';
+import { endOf } from './readThreads.js';
 import { findVisibleThread } from './visibleThreads.js';
 
 const include = [{ association: 'sender', attributes: ['fullName'] }];
@@ -14,27 +16,13 @@ const describeMessage = message => ({
   senderName: message.staffName ?? message.sender?.fullName ?? null,
 });
 
-const audienceOf = async thread => {
-  const { orderId, branchId, tenantId } = thread;
-  const members = (await thread.getMembers()).map(member => member.profileId);
-  if (orderId) {
-    return { profileIds: members, branchId, modules: ['customerThreads'] };
-  }
-  const memberships = await Membership.findAll({
-    where: { tenantId, profileId: members, active: true },
-  });
-  return {
-    membershipIds: [...new Map(memberships.map(({ profileId, id }) => [profileId, id])).values()],
-  };
-};
-
 /** Whatever numbers a message or moves a read mark holds this lock. */
 const lockThread = async id => found(await Thread.findByPk(id, { lock: 'NO KEY UPDATE' }));
 
 /** Counts as read the messages up to `number`, and the `written` ones that the caller has just added. */
 const moveReadMark = async ({ person, staff }, thread, number, { written = 0 } = {}) => {
   const moved = mark => Math.min(Math.max(mark, number) + written, thread.lastNumber);
-  if (staff && thread.orderId) {
+  if (staff && thread.branchId) {
     await thread.update({ staffReadNumber: moved(thread.staffReadNumber) });
   } else {
     const member = await ThreadMember.ofPerson(person).findOne({ where: { threadId: thread.id } });
@@ -45,10 +33,14 @@ const moveReadMark = async ({ person, staff }, thread, number, { written = 0 } =
 const addMessage = async (caller, threadId, { id, body, readNumber }) => {
   const { person, staff } = caller;
   const thread = await lockThread(threadId);
+  const ended = endOf(thread, await thread.getTenant({ attributes: ['closedAt'] }));
+  if (ended) {
+    throw new Conflict(`messaging.ended.${ended}`);
+  }
   const number = thread.lastNumber + 1;
 
   await thread.update({ lastNumber: number, activeAt: fn('clock_timestamp') });
-  if (!thread.orderId) {
+  if (!thread.branchId) {
     // An admin who writes in a colleagues' thread joins it.
     await ThreadMember.join(thread, [person.id]);
   }

@@ -41,7 +41,7 @@ const hasExactly = (thread, profileIds) =>
  */
 const findStaffThread = async ({ person, staff }, { id, profileIds, subject }) => {
   const threads = await Thread.ofMember(person.id).findAll({
-    where: { tenantId: staff.tenantId, orderId: null },
+    where: { tenantId: staff.tenantId, branchId: null },
     include: ['members'],
     order: [['activeAt', 'DESC']],
   });

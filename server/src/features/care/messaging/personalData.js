@@ -1,14 +1,16 @@
 import { Op } from 'sequelize';
 import { Membership, Message, Thread } from '../../../db/models/index.js';
 
-const threadsAsCustomer = profileId =>
+const STILL_THEIRS = { unlinked: false };
+
+const threadsAsCustomer = (profileId, where) =>
   Thread.ofMember(profileId).findAll({
-    attributes: ['id', 'orderId', 'subject'],
-    where: { orderId: { [Op.ne]: null } },
+    attributes: ['id', 'orderId', 'patientId', 'subject'],
+    where: { ...where, branchId: { [Op.ne]: null } },
   });
 
-const threadIdsAsCustomer = async profileId =>
-  (await threadsAsCustomer(profileId)).map(thread => thread.id);
+const threadIdsAsCustomer = async (profileId, where) =>
+  (await threadsAsCustomer(profileId, where)).map(thread => thread.id);
 
 /** Leaves a person's name on their threads with colleagues, for when their account is gone. */
 const keepNameOnStaffThreads = async profileId => {
@@ -17,7 +19,7 @@ const keepNameOnStaffThreads = async profileId => {
     order: [['createdAt', 'DESC']],
   });
   const threads = await Thread.ofMember(profileId).findAll({
-    where: { orderId: null, tenantId: memberships.map(({ tenantId }) => tenantId) },
+    where: { branchId: null, tenantId: memberships.map(({ tenantId }) => tenantId) },
     order: ['id'],
     lock: { level: 'NO KEY UPDATE', of: Thread },
   });
@@ -31,7 +33,7 @@ const keepNameOnStaffThreads = async profileId => {
 export default [
   {
     name: 'conversations',
-    read: threadsAsCustomer,
+    read: profileId => threadsAsCustomer(profileId, STILL_THEIRS),
     erase: async profileId => {
       // The pharmacy's replies may name its customer, so the whole conversation goes.
       await Thread.destroy({ where: { id: await threadIdsAsCustomer(profileId) } });
@@ -43,7 +45,12 @@ export default [
     read: async profileId =>
       Message.findAll({
         attributes: ['id', 'threadId', 'fromStaff', 'body', 'at'],
-        where: { threadId: await threadIdsAsCustomer(profileId) },
+        where: {
+          [Op.or]: [
+            { threadId: await threadIdsAsCustomer(profileId, STILL_THEIRS) },
+            { senderId: profileId, fromStaff: false },
+          ],
+        },
         order: ['at'],
       }),
   },

@@ -7,20 +7,32 @@ import { findVisibleThread, visibleThreads } from './visibleThreads.js';
 const PREVIEW_LENGTH = 120;
 
 const include = [
-  { association: 'tenant', attributes: ['publicName'] },
+  { association: 'tenant', attributes: ['publicName', 'closedAt'] },
   { association: 'order', attributes: ['number'] },
+  { association: 'patient', attributes: ['fullName'] },
   { association: 'lastMessage', attributes: ['body'] },
   { association: 'members', separate: true },
 ];
 
 const memberIdsOf = thread => thread.members.map(member => member.profileId);
 
+/** Why nobody can write in a thread any more, or null. */
+export const endOf = (thread, tenant) => {
+  if (tenant.closedAt) {
+    return 'closed';
+  }
+  return thread.unlinked ? 'unlinked' : null;
+};
+
 /** Who the caller is talking to: a pharmacy, a customer or colleagues. */
 const otherNamesIn = (thread, { person, staff }, profiles) => {
   if (!staff) {
     return [thread.tenant.publicName];
   }
-  const otherIds = memberIdsOf(thread).filter(id => thread.orderId || id !== person.id);
+  if (thread.patient && !thread.unlinked) {
+    return [thread.patient.fullName];
+  }
+  const otherIds = memberIdsOf(thread).filter(id => thread.branchId || id !== person.id);
   const others = profiles.filter(profile => otherIds.includes(profile.id));
   return [...others.map(profile => profile.fullName), ...thread.formerNames];
 };
@@ -35,10 +47,11 @@ const describeThreads = async (caller, threads) => {
     ...thread.get(),
     members: memberIdsOf(thread),
     otherNames: otherNamesIn(thread, caller, profiles),
+    ended: endOf(thread, thread.tenant),
     orderNumber: thread.order && thread.order.number,
     preview: thread.lastMessage && [...thread.lastMessage.body].slice(0, PREVIEW_LENGTH).join(''),
     unread:
-      caller.staff && thread.orderId
+      caller.staff && thread.branchId
         ? unreadByBranch(thread)
         : unreadByMember(thread, caller.person.id),
   }));
@@ -49,13 +62,16 @@ export const findThread = async (caller, id) => {
   return (await describeThreads(caller, [thread]))[0];
 };
 
-/** An order's thread is listed from its first message on. */
+export const findThreads = async (caller, where) =>
+  describeThreads(caller, await visibleThreads(caller).findAll({ include, where }));
+
+/** A customer's thread is listed from its first message on. */
 export const listThreads = async (caller, { kind, ...page }) => {
   const { items, nextCursor } = await findPage(
     visibleThreads(caller, kind),
     {
       include,
-      where: { [Op.or]: [{ lastNumber: { [Op.gt]: 0 } }, { orderId: null }] },
+      where: { [Op.or]: [{ lastNumber: { [Op.gt]: 0 } }, { branchId: null }] },
       order: ['activeAt', 'id'],
       descending: true,
     },

@@ -4,7 +4,8 @@ import { fieldsOf, id } from '../../../http/replies.js';
 
 export const thread = z
   .object({
-    ...fieldsOf(Thread, 'id tenantId branchId orderId subject activeAt'),
+    ...fieldsOf(Thread, 'id tenantId branchId orderId patientId subject activeAt'),
+    ended: z.enum(['unlinked', 'closed']).nullable(),
     orderNumber: z.int().nullable(),
     members: z.array(id),
     otherNames: z.array(z.string().nullable()),
@@ -19,6 +20,14 @@ export const message = z
     senderName: z.string().nullable(),
   })
   .meta({ id: 'Message' });
+
+export const contact = z.object({
+  patientId: id,
+  branchId: id,
+  pharmacyName: z.string(),
+  branchName: z.string(),
+  thread: thread.nullable(),
+});
 
 export const unreadCounts = z.object({ customers: z.int(), staff: z.int() });
 

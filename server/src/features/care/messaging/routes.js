@@ -5,16 +5,25 @@ import {
   readMarkSchema,
   threadQuerySchema,
 } from '@ambervial/domain/schemas/messaging';
-import { canWrite, customerOr } from '../../../http/access.js';
+import { canWrite, customerOr, signedIn } from '../../../http/access.js';
 import { noContent, pageOf } from '../../../http/replies.js';
 import { listColleagues } from './colleagues.js';
 import { countUnread } from './countUnread.js';
 import { listMessages, markRead, postMessage } from './messages.js';
 import { openOrderThread, startStaffThread } from './openThread.js';
+import { listContacts, openPatientThread } from './patientThreads.js';
 import { findThread, listThreads } from './readThreads.js';
-import { colleague, message, thread, unreadCounts } from './replies.js';
+import { colleague, contact, message, thread, unreadCounts } from './replies.js';
 
 const access = customerOr(canWrite('staffThreads', 'customerThreads'));
+
+const openThread = caller => {
+  const { body } = caller;
+  if (body.orderId) {
+    return openOrderThread(caller, body.orderId);
+  }
+  return body.patientId ? openPatientThread(caller, body) : startStaffThread(caller, body);
+};
 
 export default [
   {
@@ -41,15 +50,13 @@ export default [
   },
   {
     call: 'POST /threads',
-    summary: 'Opens the one conversation about an order, or of some colleagues on a subject',
+    summary:
+      'Opens the one conversation about an order, with a patient, or of colleagues on a subject',
     access,
     creates: true,
     body: newThreadSchema,
     reply: thread,
-    handle: caller =>
-      caller.body.orderId
-        ? openOrderThread(caller, caller.body.orderId)
-        : startStaffThread(caller, caller.body),
+    handle: openThread,
   },
   {
     call: 'GET /threads/:id/messages',
@@ -75,6 +82,13 @@ export default [
     body: readMarkSchema,
     reply: noContent,
     handle: caller => markRead(caller, caller.params.id, caller.body.number),
+  },
+  {
+    call: 'GET /me/pharmacy-contacts',
+    summary: 'The branches whose pharmacists the caller can write to, with any conversation so far',
+    access: signedIn,
+    reply: pageOf(contact),
+    handle: ({ person }) => listContacts(person),
   },
   {
     call: 'GET /colleagues',

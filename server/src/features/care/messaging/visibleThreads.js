@@ -7,16 +7,23 @@ import { Thread } from '../../../db/models/index.js';
 export const customerBranchesOf = staff =>
   roleCan(staff.role, 'write', 'customerThreads') ? branchIdsOf(staff) : [];
 
+/** People write their readings to a pharmacist, so no other role reads those threads. */
+export const readsPatientThreads = staff => roleCan(staff.role, 'write', 'followUp');
+
 const conditionsByKind = ({ person, staff }) => {
   const isMember = { '$member.profile_id$': person.id };
   if (!staff) {
-    return { customers: { ...isMember, orderId: { [Op.ne]: null } } };
+    return { customers: { ...isMember, branchId: { [Op.ne]: null }, unlinked: false } };
   }
   const { tenantId } = staff;
   const seesWholeTenant = roleCan(staff.role, 'read', 'admin') && !staff.branchId;
   return {
-    customers: { tenantId, branchId: customerBranchesOf(staff) },
-    staff: { tenantId, orderId: null, ...(!seesWholeTenant && isMember) },
+    customers: {
+      tenantId,
+      branchId: customerBranchesOf(staff),
+      ...(!readsPatientThreads(staff) && { patientId: null }),
+    },
+    staff: { tenantId, branchId: null, ...(!seesWholeTenant && isMember) },
   };
 };
 

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
-import { useMessagesInfiniteQuery } from '../../../../api/threads';
-import { Column, EmptyState, PagedList } from '../../../../components';
+import { useMessagesInfiniteQuery, useThreadQuery } from '../../../../api/threads';
+import { Banner, Column, EmptyState, PagedList, Text } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useReadMark } from '../useReadMark';
 import Composer from './Composer';
@@ -16,12 +16,19 @@ const Conversation = ({ thread, isCovered }) => {
   const { t } = useTranslation();
   const { membership } = useWorkspace();
   const messages = useMessagesInfiniteQuery(thread.id);
+  const current = useThreadQuery(thread.id, { skip: !thread.patientId });
+  const { ended } = current.currentData ?? thread;
+  const customerHint = thread.patientId ? 'messaging.ask.hint' : 'messaging.customerHint';
   const list = useRef();
   const [isScrolledBack, setScrolledBack] = useState(false);
   const latest = itemsOf(messages.data)[0]?.number;
   const readNumber = useReadMark(thread.id, isCovered || isScrolledBack ? undefined : latest);
   const showLatest = () => list.current?.scrollToOffset({ offset: 0, animated: false });
 
+  // What was unlinked or erased must not stay on screen as the last answer.
+  if (messages.error?.status === 404) {
+    return <EmptyState icon="message-text" title={t('messaging.gone')} />;
+  }
   return (
     <>
       <Column grow>
@@ -35,13 +42,22 @@ const Conversation = ({ thread, isCovered }) => {
             <EmptyState
               icon="message-text"
               title={t('messaging.noMessages')}
-              message={t(membership ? 'messaging.staffHint' : 'messaging.customerHint')}
+              message={t(membership ? 'messaging.staffHint' : customerHint)}
             />
           }
           renderItem={message => <MessageBubble message={message} thread={thread} />}
         />
       </Column>
-      <Composer threadId={thread.id} readNumber={readNumber} onSent={showLatest} />
+      {thread.patientId && !ended && (
+        <Text variant="secondary">
+          {t(membership ? 'messaging.ask.notWatchedForStaff' : 'messaging.ask.notWatched')}
+        </Text>
+      )}
+      {ended ? (
+        <Banner message={t(`messaging.ended.${ended}`)} />
+      ) : (
+        <Composer threadId={thread.id} readNumber={readNumber} onSent={showLatest} />
+      )}
     </>
   );
 };

@@ -11,7 +11,7 @@ const MessageBubble = ({ message, thread }) => {
   const { profile, membership } = useWorkspace();
   const isFromMySide = message.fromStaff === Boolean(membership);
   const isMine = isFromMySide && message.senderId === profile.id;
-  const isOutgoing = thread.orderId ? isFromMySide : isMine;
+  const isOutgoing = thread.branchId ? isFromMySide : isMine;
 
   return (
     <Column accessible gap={1} padding={3} style={[styles.bubble, isOutgoing && styles.outgoing]}>

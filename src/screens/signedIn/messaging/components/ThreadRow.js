@@ -9,8 +9,8 @@ const ThreadRow = ({ thread, ...row }) => {
 
   return (
     <ListRow
-      {...row}
       title={threadTitle(t, thread)}
+      {...row}
       subtitle={format.recent(thread.activeAt)}
       trailing={
         thread.unread > 0 && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePatientQuery } from '../../../../api/patients';
 import { EmptyState, QueryView, SplitView } from '../../../../components';
+import MessagePatientButton from './MessagePatientButton';
 import PatientRecord from './PatientRecord';
 import UsesAppBadge from './UsesAppBadge';
 
@@ -15,7 +16,14 @@ const RecordSplitView = ({ openId, hint, banner, footer, onClose, children }) =>
     <SplitView
       detailWidth="60%"
       detailTitle={patient?.fullName ?? t('patients.title')}
-      detailAction={patient && <UsesAppBadge patient={patient} />}
+      detailAction={
+        patient && (
+          <>
+            <UsesAppBadge patient={patient} />
+            <MessagePatientButton patient={patient} />
+          </>
+        )
+      }
       detail={
         openId && (
           <>

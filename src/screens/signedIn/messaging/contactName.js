@@ -1,0 +1,1 @@
+export const contactName = ({ pharmacyName, branchName }) => `${pharmacyName} · ${branchName}`;
