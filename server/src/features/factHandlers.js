@@ -8,6 +8,7 @@ import {
   Prescription,
   RecallCall,
   Sale,
+  Thread,
 } from '../db/models/index.js';
 import { handleFacts } from '../facts.js';
 import { tellBackInStock } from './care/backInStock/tellBackInStock.js';
@@ -18,6 +19,7 @@ import {
   hideDispensings,
   showDispensings,
 } from './care/linkedRecords/followLink.js';
+import { endThreads, eraseThreads, resumeThreads } from './care/messaging/followRecord.js';
 import { tellOwingsInStock, withdrawOwingNotices } from './care/owedStock/owingNotices.js';
 import { applyRecallsToLot } from './care/recalls/applyRecallsToLot.js';
 import { hideRecalls, showRecalls } from './care/recalls/followLink.js';
@@ -78,6 +80,7 @@ handleFacts({
     followMerge(FollowUpOutcome),
     followMerge(Consent),
     followMerge(CounterReading),
+    followMerge(Thread),
     mergeImported,
     moveDebt,
     mergeCovers,
@@ -88,16 +91,18 @@ handleFacts({
     ({ patient }) => clearSaleTexts({ patientId: patient.id }),
     endSharingOfRecord,
     eraseCounterReadings,
+    eraseThreads,
     // These two go after those that find their rows through them.
     forgetPatient(Order),
     forgetPatient(Sale),
     keepDebtor,
   ],
   balanceChanged: [forgetSettledDebtor],
-  patientLinked: [showDispensings, showRecalls, showCounterReadings],
+  patientLinked: [showDispensings, resumeThreads, showRecalls, showCounterReadings],
   patientUnlinked: [
     cancelOrdersOfWrongLink,
     hideDispensings,
+    endThreads,
     hideRecalls,
     endSharingOfRecord,
     hideCounterReadings,

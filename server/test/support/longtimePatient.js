@@ -2,8 +2,11 @@ import { reasonsFor, serving } from './checks.js';
 import { takeReading } from './consents.js';
 import { recordOutcome } from './followUps.js';
 import { openInsurance } from './insurers.js';
+import { say } from './messaging.js';
 import { importPatients } from './patientImports.js';
+import { linkByCode } from './patientLinks.js';
 import { createPatient } from './patients.js';
+import { createPerson } from './people.js';
 import { dispense, drawOf, handOver, itemOf, prescribe } from './prescriptions.js';
 import { createStockedProduct } from './products.js';
 import { refund, sell, units } from './sales.js';
@@ -28,6 +31,10 @@ export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
   });
   await pharmacist.post(`/patients/${patient.id}/merges`, { duplicateId: imported.id });
   await takeReading(pharmacist, patient);
+
+  await linkByCode(pharmacy, patient, await createPerson());
+  await say(pharmacist, await pharmacist.post('/threads', { patientId: patient.id }), mention);
+  await pharmacist.delete(`/patients/${patient.id}/link`);
 
   const [amoxicillin, other] = [await stock('Amoxicillin'), await stock('Metformin')];
   const { items } = await prescribe(

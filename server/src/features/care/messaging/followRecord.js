@@ -24,7 +24,8 @@ export const resumeThreads = async ({ patient }) => {
     },
     order: ['unlinked', ['activeAt', 'DESC']],
   });
-  for (const [first] of Map.groupBy(threads, thread => thread.branchId).values()) {
+  for (const branchId of new Set(threads.map(thread => thread.branchId))) {
+    const first = threads.find(thread => thread.branchId === branchId);
     await publishChange(await first.update({ unlinked: false }));
   }
 };
