@@ -54,6 +54,7 @@ export const createLongtimePatient = async (pharmacy, { fullName, phone }) => {
   const sale = await sell(pharmacist, lines, {
     patientId: patient.id,
     prescriptionRef: mention,
+    payments: [{ method: 'account', amount: amoxicillin.price }],
     ...(await reasons()),
   });
   await refund(pharmacist, sale, lines, { reason: mention });
