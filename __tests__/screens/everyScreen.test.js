@@ -42,6 +42,7 @@ const PERSONAL = {
   Supply: ({ product }) => [product.name, { supply: { ...product, units: 28 } }],
   RecallNotice: ({ notice }) => [notice.batchNo, { notice }],
   Thread: ({ order }) => [`Order ${order.number}`, { orderId: order.id }],
+  AskPharmacist: () => ['not an emergency service'],
   Account: () => ['patient@ambervial.test'],
   PharmacyRecords: () => ['Harbour Pharmacy'],
   Devices: () => ['This device'],
