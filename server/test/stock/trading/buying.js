@@ -1,3 +1,4 @@
+import { toMoney } from '@ambervial/domain/money';
 import { packsOf } from '@ambervial/domain/procurement/priceDelivery';
 import Big from 'big.js';
 import { StockMove } from '../../../src/db/models/index.js';
@@ -55,7 +56,7 @@ export default {
     const line = invoiceLine(product, count * 3, dice);
     const delivery = await shop.inventory.post('/deliveries', {
       supplierId: supplier.id,
-      discount: oneOf(['0', '0.05'], dice),
+      discount: toMoney(oneOf(['0', '0.05'], dice), step.currency),
       lines: [line],
     });
     noteInvoice(papers, delivery);
@@ -142,8 +143,8 @@ export default {
     return less(quantity);
   },
 
-  payment: async ({ admin, shop, supplier, papers, dice, later, id }) => {
-    const amount = Big(dice + 1).div(20);
+  payment: async ({ admin, shop, supplier, papers, dice, coins, later, id }) => {
+    const amount = coins(5 * dice + 3);
     await admin.post('/supplier-payments', {
       id,
       amount,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { sumOf } from '@ambervial/domain/money';
+import { sumOf, toMoney } from '@ambervial/domain/money';
 import { queryRow, sql } from '../../../src/db/query.js';
+import { checkBooks } from '../../support/books.js';
 
 // `papers` holds what each document says: the value `bought` or `returned`, and what is `owed` to its `supplierId`.
 
@@ -30,13 +31,35 @@ export const checkValue = async ({ admin, tenant, papers }) => {
   assert.ok(gap.eq(0), `${JSON.stringify(parts)} is ${gap} more than was bought`);
 };
 
-export const checkBalances = async ({ admin, suppliers, papers }) => {
+export const checkBalances = async ({ admin, suppliers, papers, currency }) => {
   for (const { id } of suppliers) {
     const theirs = [...papers.values()].filter(paper => paper.supplierId === id);
-    const owed = totalOf(theirs, 'owed').toFixed(2);
+    const owed = toMoney(totalOf(theirs, 'owed'), currency);
     const { balance } = await admin.get(`/suppliers/${id}`);
     const { totals } = await admin.get(`/suppliers/${id}/statement`);
 
     assert.deepEqual([balance, totals.closingBalance], [owed, owed]);
   }
+};
+
+/** The journal of each branch and of both, against the reports, the parties' balances and the papers. */
+export const checkJournal = async ({ admin, tenant, shops, papers, patient, insurer }) => {
+  const branchIds = shops.map(shop => shop.branch.id);
+  const [accounts] = await Promise.all(
+    [branchIds, ...branchIds.map(id => [id])].map(ids => checkBooks(admin, ids)),
+  );
+  const uninvoiced = [...papers.values()].filter(paper => !paper.supplierId);
+  const expected = {
+    suppliers: totalOf(papers, 'owed').neg(),
+    customers: (await admin.get(`/patients/${patient.id}`)).balance,
+    insurers: (await admin.get(`/insurers/${insurer.id}`)).balance,
+    stock_brought_in: totalOf(uninvoiced, 'bought').neg(),
+    with_couriers: (await readUnreported(tenant)).withCouriers,
+    insurance_references: 0,
+  };
+  for (const [account, amount] of Object.entries(expected)) {
+    const booked = accounts[account] ?? 0;
+    assert.ok(sumOf([amount]).eq(booked), `${account} is ${booked}, not ${amount}`);
+  }
+  return accounts;
 };

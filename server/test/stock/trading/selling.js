@@ -70,12 +70,20 @@ export default {
     return NO_CHANGE;
   },
 
-  dispatch: async ({ shop, customer, line, later }) => {
+  dispatch: async ({ shop, customer, line, dice, later }) => {
     const { id } = await readyOrder(customer, shop, [line], deliveryNear(shop));
     const bag = await listedPicks(shop.pharmacist, id);
     const dispatched = await tryTo(shop.pharmacist, `/orders/${id}/dispatch`);
     assert.deepEqual(await byLot(await listedPicks(shop.pharmacist, id)), await byLot(bag));
     await tryTo(customer, `/orders/${id}/cancel`);
+    if (dispatched && dice % 2 === 0) {
+      const door = saleOf(undefined, { despiteRecall: true });
+      later(
+        'delivered',
+        async () => (await shop.pharmacist.post(`/orders/${id}/deliver`, door)) && NO_CHANGE,
+      );
+      return less(line);
+    }
     later(
       'failed delivery',
       async () =>
