@@ -45,6 +45,7 @@ test('iOS explains each request in both languages, and asks for no background wo
     'Camera',
     'HealthShare',
     'HealthUpdate',
+    'LocalNetwork',
     'LocationAlwaysAndWhenInUse',
     'LocationWhenInUse',
     'Microphone',
