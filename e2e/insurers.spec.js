@@ -1,5 +1,7 @@
 import { openInsurance } from '../server/test/support/insurers.js';
-import { createPatient } from '../server/test/support/patients.js';
+import { deliveryNear, readyOrder } from '../server/test/support/orders.js';
+import { createLinkedPatient, createPatient } from '../server/test/support/patients.js';
+import { createPerson } from '../server/test/support/people.js';
 import { createStockedProduct } from '../server/test/support/products.js';
 import { openCounter } from '../server/test/support/sales.js';
 import {
@@ -15,6 +17,7 @@ import {
   words,
 } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { openAsStaff } from './support/shopping.js';
 import { addToCart, charge, pay, refundFromReceipt } from './support/till.js';
 
 const sellTo = async (page, name, ...products) => {
@@ -128,4 +131,24 @@ test('the exceptions are answered one by one, and the rest of a claim at once', 
   await press(dialog(page), 'Cancel claim');
   await expect(words(page, 'Cancelled: Wrong month')).toBeVisible();
   expect((await account()).unclaimed).toBe('1188.00');
+});
+
+test('a delivery asks only for the patient’s co-pay', async ({ openTablet }) => {
+  const shop = await openInsurance(
+    await openCounter({ price: '30.00' }, { deliveryEnabled: true }),
+  );
+  const customer = await createPerson();
+  await shop.cover({ copay: '5' }, await createLinkedPatient(shop, customer));
+  const order = await readyOrder(customer, shop, shop.lines, {
+    ...deliveryNear(shop),
+    recipient: 'self',
+  });
+  await shop.admin.post(`/orders/${order.id}/dispatch`);
+
+  const page = await openTablet(shop.cashier);
+  await openAsStaff(page, ['Orders', 'Out for delivery'], `Order ${order.number}`);
+  await press(page, 'Delivered');
+  await expect(field(page, 'Cash received')).toHaveValue('5.00');
+  await press(page, 'Complete sale');
+  await expect.poll(async () => (await shop.account()).balance).toBe('25.00');
 });

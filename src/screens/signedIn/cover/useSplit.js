@@ -6,7 +6,10 @@ import { useToday } from '../../../hooks/useToday';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { describeLapse } from './describeCover';
 
-/** The `query` for a patient's cover. If they have one, also the `cover`, any `lapse` in words, and the `split` of priced lines. */
+/**
+ * The `query` for a patient's cover. If they have one, also the `cover`, any `lapse` in words, the `split` of priced
+ * lines, and any `insurerPayment` to send with the sale.
+ */
 export const useSplit = (patientId, { lines, uncovered }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -15,13 +18,14 @@ export const useSplit = (patientId, { lines, uncovered }) => {
   const query = useCoverQuery(patientId, { skip: !patientId });
   const cover = query.currentData?.cover;
 
+  if (!cover) {
+    return { query, isLoading: query.isFetching && !query.currentData && !query.error };
+  }
+  const split = splitSale({ lines, cover, uncovered, today }, currency);
+  const insurerPayment = { method: 'insurance', insurerId: cover.insurerId, amount: split.insurer };
   return {
-    query,
-    isLoading: query.isFetching && !query.currentData && !query.error,
-    ...(cover && {
-      cover,
-      lapse: describeLapse(cover, today, t, format),
-      split: splitSale({ lines, cover, uncovered, today }, currency),
-    }),
+    ...{ query, cover, split },
+    lapse: describeLapse(cover, today, t, format),
+    ...(split.insurer > 0 && { insurerPayment }),
   };
 };

@@ -2,17 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDeliverOrderMutation, usePickListQuery } from '../../../../api/orders';
-import { Button, ConfirmDialog } from '../../../../components';
+import { Button, ConfirmDialog, Toggle } from '../../../../components';
+import { useFormat } from '../../../../hooks/useFormat';
 import { useNewId } from '../../../../hooks/useNewId';
 import {
   deliveryPaymentsEntered,
   selectDeliveryPayments,
 } from '../../../../redux/slices/tillSlice';
+import { describeSplit, describeTerms } from '../../cover/describeCover';
+import { useSplit } from '../../cover/useSplit';
 import PaidBadge from '../../pos/components/PaidBadge';
 import PaymentDialog from '../../pos/components/PaymentDialog';
 
 const DeliveredButton = ({ order }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const dispatch = useDispatch();
   const entered = useSelector(state => selectDeliveryPayments(state, order.id));
   const saleId = useNewId();
@@ -20,9 +24,15 @@ const DeliveredButton = ({ order }) => {
   const [step, setStep] = useState();
   const despiteRecall = usePickListQuery(order.id).currentData?.items.some(lot => lot.recalled);
   const leave = left => () => setStep(current => (current === left ? undefined : current));
+  const { cover, split, insurerPayment } = useSplit(order.patientId, {
+    lines: [{ total: order.total }],
+  });
+  const [usesCover, setUsesCover] = useState(true);
+  const isInsured = usesCover && insurerPayment;
 
   const keep = payments => dispatch(deliveryPaymentsEntered({ orderId: order.id, payments }));
-  const pay = async payments => {
+  const pay = async atTheDoor => {
+    const payments = atTheDoor.concat(isInsured ? insurerPayment : []);
     await deliver({ orderId: order.id, id: saleId, payments, despiteRecall }).unwrap();
     keep([]);
     setStep(undefined);
@@ -57,13 +67,22 @@ const DeliveredButton = ({ order }) => {
       )}
       {step === 'payment' && (
         <PaymentDialog
-          total={order.total}
+          total={isInsured ? split.patient : order.total}
           cashRounding={order.cashRounding}
           entered={entered}
           onEnter={keep}
           onPay={pay}
           onClose={leave('payment')}
-        />
+        >
+          {insurerPayment && (
+            <Toggle
+              label={describeTerms(cover, t, format)}
+              hint={describeSplit(split, t, format)}
+              value={usesCover}
+              onChange={setUsesCover}
+            />
+          )}
+        </PaymentDialog>
       )}
     </>
   );

@@ -6,7 +6,7 @@ import PaymentFields from './PaymentFields';
 import PaymentRow from './PaymentRow';
 
 /** Takes payments until the total is covered: an amount that falls short starts a split. See `usePaymentForm`. */
-const PaymentDialog = ({ onScan, onClose, ...sale }) => {
+const PaymentDialog = ({ onScan, onClose, children, ...sale }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { form, taken, owed, isPaid, overpaid, roundedFrom, rest, remove } = usePaymentForm(sale);
@@ -27,6 +27,7 @@ const PaymentDialog = ({ onScan, onClose, ...sale }) => {
           tone={rest.gt(0) ? 'caution' : 'good'}
         />
       </Row>
+      {children}
       {taken.map((payment, index) => (
         <PaymentRow
           key={index}
