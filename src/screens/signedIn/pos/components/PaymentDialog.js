@@ -1,3 +1,4 @@
+import { isOnAccount } from '@ambervial/domain/balances/debtsOf';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormDialog, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -13,8 +14,13 @@ const PaymentDialog = ({ onScan, onClose, children, ...sale }) => {
   const dueLabel = roundedFrom
     ? t('pricing.dueRoundedFrom', { amount: format.money(roundedFrom) })
     : t('pos.payment.due');
+  // Nothing changed hands for a part on account, so a lower total pays none of it back.
+  const lastPart = taken.findLast(payment => payment.method !== 'cash');
+  const lowersCredit = overpaid.gt(0) && isOnAccount(lastPart) && overpaid.lte(lastPart.amount);
   const submitLabel = overpaid.gt(0)
-    ? t('pos.payment.paidBack', { amount: format.money(overpaid) })
+    ? t(lowersCredit ? 'credit.till.lower' : 'pos.payment.paidBack', {
+        amount: format.money(overpaid),
+      })
     : t(rest.gt(0) ? 'pos.payment.addPart' : 'pos.payment.complete');
 
   return (
@@ -35,7 +41,7 @@ const PaymentDialog = ({ onScan, onClose, children, ...sale }) => {
           onRemove={() => form.isSending() || remove(index)}
         />
       ))}
-      {overpaid.gt(0) && (
+      {overpaid.gt(0) && !lowersCredit && (
         <Banner
           tone="caution"
           title={t('pos.payment.payBack', { amount: format.money(overpaid) })}
