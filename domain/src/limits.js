@@ -24,6 +24,7 @@ export const LIMITS = {
   messageLength: 4000,
   statementPdfLines: 500,
   claimSales: 500,
+  shelfLabels: 100,
   analyticsDays: 1100,
   socketsPerPerson: 10,
   socketFrameBytes: 16 * 1024,

@@ -1,5 +1,6 @@
 import { readBarcode } from '../barcodes/readBarcode.js';
 import { isOrderCode } from '../labels/orderCode.js';
+import { isReceiptCode } from './receiptCode.js';
 
 // Today's date only decides the century of a pack's expiry, which is not read here.
 const ANY_DATE = '2000-01-01';
@@ -7,8 +8,10 @@ const ANY_DATE = '2000-01-01';
 const SHORTEST_SURE_CODE = 12;
 const OWN_CODE = /^(?=.*\d{3})[\w/-]{5,}$/;
 
+const isPrintedByUs = text => isOrderCode(text) || isReceiptCode(text);
+
 /** Whether a search can only be a barcode. A strength may have many digits, but never twelve. */
-export const isOnlyACode = text => /^\]|^[\d\s]{5,}$|\d{12}/.test(text) || isOrderCode(text);
+export const isOnlyACode = text => /^\]|^[\d\s]{5,}$|\d{12}/.test(text) || isPrintedByUs(text);
 
 const upTo = last => Array.from({ length: last + 1 }, (_, index) => index);
 
@@ -41,6 +44,6 @@ export const findScan = (text, typing) => {
   const readings = [...byTiming, ...readingsByShape(text, typing)];
   return (
     readings.find(({ code }) => readBarcode(code, ANY_DATE)) ??
-    byTiming.find(({ code }) => OWN_CODE.test(code) || isOrderCode(code))
+    byTiming.find(({ code }) => OWN_CODE.test(code) || isPrintedByUs(code))
   );
 };

@@ -72,6 +72,9 @@ export const tenantChangesSchema = z
     prescriptionMonths: wholeNumber(1, 36),
     controlledPrescriptionDays: wholeNumber(1, 365),
     accountCodes: accountCodesSchema,
+    taxNumber: optional(text(40)),
+    licenceNumber: optional(text(40)),
+    receiptFooter: optional(text(300)),
   })
   .partial();
 

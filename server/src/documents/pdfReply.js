@@ -27,8 +27,8 @@ const HOUSE_STYLE = {
 };
 
 /** Renders a pdfmake document in the house style. */
+export const renderPdf = async document =>
+  pdfmake.createPdf(await typeset({ ...HOUSE_STYLE, ...document })).getBuffer();
+
 export const pdfReply = async (name, document) =>
-  new FileReply({
-    name,
-    content: await pdfmake.createPdf(await typeset({ ...HOUSE_STYLE, ...document })).getBuffer(),
-  });
+  new FileReply({ name, content: await renderPdf(document) });

@@ -5,6 +5,8 @@ import {
   repaymentSchema,
 } from '@ambervial/domain/schemas/credit';
 import { formatQuery } from '@ambervial/domain/schemas/fields';
+import { receiptPrinterChoice } from '@ambervial/domain/schemas/printing';
+import { printJobReply } from '../../../documents/printJobs/printJob.js';
 import { canRead, canWrite } from '../../../http/access.js';
 import { cancelDebtWriteOff, findDebtWriteOff, writeDebtOff } from './debtWriteOffs.js';
 import { repaymentPdf } from './repaymentPdf.js';
@@ -32,6 +34,15 @@ export default [
       const payment = await findRepayment(call.staff, call.params.id);
       return call.query.format === 'pdf' ? repaymentPdf(call.staff, payment, call) : payment;
     },
+  },
+  {
+    call: 'GET /patient-payments/:id/print-job',
+    summary: 'A payment’s receipt, drawn for a receipt printer',
+    access: canRead('credit'),
+    query: receiptPrinterChoice,
+    reply: printJobReply,
+    handle: async ({ staff, params, query, ...reader }) =>
+      repaymentPdf(staff, await findRepayment(staff, params.id), { ...reader, ...query }),
   },
   {
     call: 'POST /patient-payments/:id/cancel',

@@ -1,34 +1,12 @@
-import { wrapText } from '../../../documents/typeset/wrapText.js';
+import { atMost, heightOf, linesOf } from '../../../documents/labels/labelLines.js';
 
 // All in points.
-export const LINE_HEIGHT = 1.15;
 export const GAP = 2;
 const TEXT_SIZES = [10, 9, 8, 7];
 const TITLE = { fontSize: 9, bold: true };
 const NAME = { fontSize: 8, bold: true };
 const ASIDE = { fontSize: 6.5 };
 const SMALL_PRINT = { fontSize: 6 };
-
-export const heightOf = lines => lines.reduce((sum, line) => sum + line.height, 0);
-
-// A number stays on the line of what it counts.
-const forWrapping = text =>
-  text.replace(/\s*\n\s*/g, '\n').replace(/(\b\d+|[¼½¾]) (?=\p{L})/gu, '$1\u00a0');
-
-const linesOf = (text, style, width) =>
-  (text ? wrapText(forWrapping(text), { ...style, lineHeight: LINE_HEIGHT }, width) : []).map(
-    line => ({ ...style, ...line, text: line.text.replaceAll('\u00a0', ' ') }),
-  );
-
-/** For what stands on every label, and must leave room for the directions. */
-const atMost = (count, text, style, width) => {
-  const lines = linesOf(text, style, width);
-  if (lines.length <= count) {
-    return lines;
-  }
-  const kept = linesOf(text, style, width - style.fontSize).slice(0, count);
-  return kept.with(-1, { ...kept.at(-1), text: `${kept.at(-1).text}…` });
-};
 
 const footOf = (label, width) => {
   const [date] = linesOf(label.date, { fontSize: NAME.fontSize }, width);

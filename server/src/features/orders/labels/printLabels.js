@@ -56,7 +56,7 @@ const owedWith = async (order, { branch, patient }) =>
   );
 
 /** An order's labels and then its owing slips, or the labels of one product alone. */
-export const printLabels = async (reader, id, { productId }) => {
+export const printLabels = async (reader, id, { productId, printer }) => {
   const order = await findOrder(reader.staff, id);
   const supplies = suppliesIn(order, productId);
   const context = await labelContext(reader, order);
@@ -71,5 +71,5 @@ export const printLabels = async (reader, id, { productId }) => {
     ),
     ...owings.map(owing => describeOwingSlip({ ...context, ...owing }, t, format)),
   ];
-  return labelsPdf(reader.t('labels.fileName'), labels, context);
+  return labelsPdf(reader.t('labels.fileName'), labels, { ...context, printer });
 };

@@ -5,7 +5,7 @@ import { owingsOf } from '../owings/queries.js';
 import { labelContext } from './labelContext.js';
 import { labelsPdf } from './labelsPdf.js';
 
-export const printOwingSlips = async (reader, patientId, { branchId }) => {
+export const printOwingSlips = async (reader, patientId, { branchId, printer }) => {
   const context = await labelContext(reader, {
     patientId,
     branchId: branchOf(reader.staff, branchId).id,
@@ -16,5 +16,5 @@ export const printOwingSlips = async (reader, patientId, { branchId }) => {
     throw new Conflict('owings.refusal.notOwed');
   }
   const slips = owings.map(owing => describeOwingSlip({ ...context, ...owing }, t, format));
-  return labelsPdf(reader.t('labels.slip.fileName'), slips, context);
+  return labelsPdf(reader.t('labels.slip.fileName'), slips, { ...context, printer });
 };

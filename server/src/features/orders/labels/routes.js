@@ -1,5 +1,9 @@
-import { branchChoice } from '@ambervial/domain/schemas/fields';
-import { labelSizeSchema, labelsQuerySchema } from '@ambervial/domain/schemas/labels';
+import {
+  labelSizeSchema,
+  labelsQuerySchema,
+  owingSlipsQuerySchema,
+} from '@ambervial/domain/schemas/labels';
+import { printJobReply } from '../../../documents/printJobs/printJob.js';
 import { canRead } from '../../../http/access.js';
 import { noContent } from '../../../http/replies.js';
 import { changeLabelSize } from './changeLabelSize.js';
@@ -12,7 +16,7 @@ export default [
     summary: 'A label for each box supplied on a prescription, then a slip for whatever is owed',
     access: canRead('patients'),
     query: labelsQuerySchema,
-    reply: noContent,
+    reply: printJobReply,
     file: 'application/pdf',
     handle: ({ params, query, ...reader }) => printLabels(reader, params.id, query),
   },
@@ -20,8 +24,8 @@ export default [
     call: 'GET /patients/:id/owing-slips',
     summary: 'A slip for each thing that a branch owes a patient',
     access: canRead('patients'),
-    query: branchChoice,
-    reply: noContent,
+    query: owingSlipsQuerySchema,
+    reply: printJobReply,
     file: 'application/pdf',
     handle: ({ params, query, ...reader }) => printOwingSlips(reader, params.id, query),
   },

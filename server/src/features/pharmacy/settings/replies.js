@@ -8,7 +8,8 @@ export const tenantReply = z
       Tenant,
       `id name country currency deliveryEnabled locationSecurity programsEnabled discountLimitPercent
       idleLockMinutes prescriptionMonths controlledPrescriptionDays pricesIncludeTax cashRounding
-      shiftsEnabled approvedAt approvedName publicName closedAt createdAt`,
+      shiftsEnabled taxNumber licenceNumber receiptFooter
+      approvedAt approvedName publicName closedAt createdAt`,
     ),
   )
   .extend({ accountCodes: z.record(z.string(), z.string()) })

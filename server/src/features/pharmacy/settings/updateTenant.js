@@ -32,6 +32,9 @@ const ENTRIES_FOR = {
     { action: 'tenant.controlledValiditySet', details: { count } },
   ],
   accountCodes: () => [{ action: 'tenant.accountCodesSet' }],
+  taxNumber: number => [{ action: 'tenant.taxNumberSet', details: { number } }],
+  licenceNumber: number => [{ action: 'tenant.licenceNumberSet', details: { number } }],
+  receiptFooter: () => [{ action: 'tenant.receiptFooterSet' }],
   programsEnabled: (enabled, before) =>
     PROGRAM_NAMES.filter(program => enabled.includes(program) !== before.includes(program)).map(
       program => ({

@@ -1,5 +1,6 @@
 import { createFormat } from '@ambervial/domain/format';
 import { describeReceipt } from '@ambervial/domain/sales/describeReceipt';
+import { receiptCode } from '@ambervial/domain/sales/receiptCode';
 import { tillRollPdf } from './tillRollPdf.js';
 
 export const receiptPdf = ({ tenant }, sale, reader) => {
@@ -9,6 +10,7 @@ export const receiptPdf = ({ tenant }, sale, reader) => {
 
   return tillRollPdf(tenant, sale.branchId, reader, {
     ...describeReceipt(sale, { t, format, currency }),
+    code: receiptCode(sale),
     fileName: t('sales.receipt.fileName', { receiptNo: sale.receiptNo }),
   });
 };

@@ -1,5 +1,7 @@
 import { formatQuery } from '@ambervial/domain/schemas/fields';
+import { receiptPrinterChoice } from '@ambervial/domain/schemas/printing';
 import { salesQuerySchema } from '@ambervial/domain/schemas/sales';
+import { printJobReply } from '../../../documents/printJobs/printJob.js';
 import { canRead } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { withDebt } from '../debts/withDebt.js';
@@ -30,5 +32,14 @@ export default [
         ? receiptPdf(staff, sale, reader)
         : withDebt(sale, staff.tenant.currency);
     },
+  },
+  {
+    call: 'GET /sales/:id/print-job',
+    summary: 'A sale’s receipt, drawn for a receipt printer',
+    access: canRead('pos', 'finance'),
+    query: receiptPrinterChoice,
+    reply: printJobReply,
+    handle: async ({ staff, params, query, ...reader }) =>
+      receiptPdf(staff, await findSale(staff, params.id), { ...reader, ...query }),
   },
 ];

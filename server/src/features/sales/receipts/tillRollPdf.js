@@ -1,59 +1,98 @@
+import { RECEIPT_PRINTERS } from '@ambervial/domain/printing/printers';
 import { Branch } from '../../../db/models/index.js';
-import { PDF_COLORS, pdfReply } from '../../../documents/pdfReply.js';
+import { drawBars } from '../../../documents/drawBars.js';
+import { pdfOrPrintJob } from '../../../documents/printJobs/printJob.js';
+import { wrapText } from '../../../documents/typeset/wrapText.js';
+import { dotOf, MM } from '../../../documents/units.js';
 
-// An 80 mm till roll, in points.
-const WIDTH = 227;
-const MARGIN = 14;
+const COLUMN_GAP = 8;
 
-const rule = () => ({
-  canvas: [
-    { type: 'line', x1: 0, y1: 0, x2: WIDTH - 2 * MARGIN, y2: 0, lineColor: PDF_COLORS.rule },
-  ],
+// In points. The PDF is a whole 80 mm roll, whereas a printer leaves its own margins.
+const paperFor = printer =>
+  printer ? { width: RECEIPT_PRINTERS[printer].width * MM, margin: 1 } : { width: 227, margin: 14 };
+
+const rule = width => ({
+  canvas: [{ type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth: 0.35 }],
   margin: [0, 8, 0, 4],
 });
 
-const note = text => ({ text, style: 'muted', fontSize: 8 });
+const note = text => ({ text, fontSize: 8 });
 
-const row = ({ label, value, notes = [], strong }) => ({
-  margin: [0, 4, 0, 0],
-  stack: [
-    {
-      columns: [label, { text: value, width: 'auto', noWrap: true }],
-      columnGap: 8,
-      bold: strong,
-      fontSize: strong ? 13 : 9,
-    },
-    ...notes.map(note),
-  ],
-});
+const row = ({ label, value, notes = [], strong }, room) => {
+  const style = { bold: strong, fontSize: strong ? 13 : 9 };
+  const [amount] = value ? wrapText(value, style, Infinity) : [{ width: 0 }];
+  return {
+    margin: [0, 4, 0, 0],
+    stack: [
+      {
+        ...style,
+        // Without a set width, one long word would push the amount off the paper.
+        columns: [
+          { text: label, width: room - amount.width - COLUMN_GAP },
+          { text: value, alignment: 'right', noWrap: true },
+        ],
+      },
+      ...notes.map(note),
+    ],
+  };
+};
 
-/** A branch's receipt, from words such as `describeReceipt` gives. */
+const letterhead = ({ name, address, phone, tenant: { taxNumber, licenceNumber } }, t) =>
+  [
+    name,
+    address,
+    phone,
+    taxNumber && t('printing.receipt.taxNumber', { taxNumber }),
+    licenceNumber && t('printing.receipt.licenceNumber', { licenceNumber }),
+  ].filter(Boolean);
+
+const barcode = (code, printer) => [
+  {
+    ...drawBars('code128', code, { thinnest: 2 * dotOf(printer), height: 9 * MM }),
+    margin: [0, 8, 0, 2],
+  },
+  note(code),
+];
+
+/** A branch's receipt, from words such as `describeReceipt` gives: a PDF, or a job for a `printer`. */
 export const tillRollPdf = async (
   tenant,
   branchId,
-  { t, language },
-  { fileName, title, facts, sections },
+  { t, language, printer },
+  { fileName, title, facts, sections, code },
 ) => {
-  const { name, address, phone } = await Branch.findByPk(branchId);
+  const branch = await Branch.findByPk(branchId, { include: 'tenant' });
+  const { width, margin } = paperFor(printer);
+  const room = width - 2 * margin;
 
-  return pdfReply(fileName, {
+  const stack = [
+    {
+      alignment: 'center',
+      stack: [
+        { text: tenant.name, style: 'title', fontSize: 14 },
+        ...letterhead(branch, t).map(note),
+        { text: title, style: 'heading', color: 'black' },
+        ...facts.map(note),
+      ],
+    },
+    ...sections.flatMap(rows => [rule(room), ...rows.map(words => row(words, room))]),
+    rule(room),
+    {
+      alignment: 'center',
+      marginTop: 4,
+      stack: [
+        note(branch.tenant.receiptFooter ?? t('sales.receipt.thanks')),
+        ...(code ? barcode(code, printer) : []),
+      ],
+    },
+  ];
+  const document = {
     info: { title },
     language,
-    pageSize: { width: WIDTH, height: 'auto' },
-    pageMargins: MARGIN,
-    content: [
-      {
-        alignment: 'center',
-        stack: [
-          { text: tenant.name, style: 'title', fontSize: 14 },
-          ...[name, address, phone].filter(Boolean).map(note),
-          { text: title, style: 'heading' },
-          ...facts.map(note),
-        ],
-      },
-      ...sections.flatMap(rows => [rule(), ...rows.map(row)]),
-      rule(),
-      { ...note(t('sales.receipt.thanks')), alignment: 'center', marginTop: 4 },
-    ],
-  });
+    pageSize: { width, height: 'auto' },
+    pageMargins: margin,
+    // Thermal paper has no greys.
+    content: [{ stack, color: 'black' }],
+  };
+  return pdfOrPrintJob(fileName, document, printer);
 };

@@ -1,0 +1,24 @@
+import { LABEL_SIZES } from '@ambervial/domain/labels/labelSizes';
+import { MM } from '../units.js';
+
+export const MARGIN = 2 * MM;
+export const LINE_HEIGHT = 1.15;
+
+/** A page for each label that `drawLabels(area)` gives, in the branch's size and in plain black for a thermal printer. */
+export const labelRoll = ({ branch, language }, drawLabels) => {
+  const size = LABEL_SIZES[branch.labelSize];
+  const pageSize = { width: size.width * MM, height: size.height * MM };
+  const area = { width: pageSize.width - 2 * MARGIN, height: pageSize.height - 2 * MARGIN };
+
+  return {
+    language,
+    pageSize,
+    pageMargins: 0,
+    content: drawLabels(area).map((stack, index) => ({
+      stack,
+      color: 'black',
+      lineHeight: LINE_HEIGHT,
+      ...(index > 0 && { pageBreak: 'before' }),
+    })),
+  };
+};
