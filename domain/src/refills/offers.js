@@ -41,6 +41,11 @@ const dosingOf = regimen =>
     Boolean(regimen.endDate),
   ]);
 
+/** Whether an edit leaves a medicine that a label can no longer be said to describe. */
+export const departsFromLabel = (before, after) =>
+  dosingOf(before) !== dosingOf(after) ||
+  ['name', 'strength', 'dose', 'endDate'].some(name => before[name] !== after[name]);
+
 const scheduleOf = supply => regimenFrom(supply, supply.collectedOn);
 
 const changesDose = (supply, medicine) => {

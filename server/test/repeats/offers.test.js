@@ -45,6 +45,24 @@ test('a counter dispensing is offered once it is collected, and two taps add it 
   assert.deepEqual([await offersOf(customer), (await customer.get('/supplies')).items], [[], []]);
 });
 
+for (const kind of ['new', 'change']) {
+  test(`a label accepted as “${kind}” is named on the medicine until its dose is edited`, async () => {
+    const scene = await openRepeats({ regimen: { times: ['08:00'], unitsPerDose: 2 } });
+    const { customer, tenant } = scene;
+    if (kind === 'change') {
+      await addMedicine(customer, { productId: scene.product.id });
+    }
+    await accept(customer, await collectOffer(scene));
+    const [{ id, labelConfirmedAt }] = await medicinesOf(customer);
+    const labelAfter = async changes =>
+      (await customer.patch(`/medicines/${id}`, changes)).labelPharmacy;
+
+    assert.ok(labelConfirmedAt);
+    assert.equal(await labelAfter({ times: ['09:30'], color: 'red', stockCount: 3 }), tenant.name);
+    assert.equal(await labelAfter({ unitsPerDose: 3 }), null);
+  });
+}
+
 test('a repeat adds stock only on a tap, and leaves the person’s own times alone', async () => {
   const scene = await openRepeats();
   const { customer, pharmacist } = scene;

@@ -37,6 +37,8 @@ export const Medicine = defineModel('Medicine', {
   refillAtDoses: optional(DataTypes.INTEGER),
   discardOn: optional(DataTypes.DATEONLY),
   color: optional(DataTypes.TEXT),
+  labelPharmacy: optional(DataTypes.TEXT),
+  labelConfirmedAt: optional(DataTypes.DATE),
 });
 
 Medicine.associate = ({ DoseLog, Product, Profile }) => {

@@ -35,8 +35,15 @@ const answer = (person, id, respond) =>
     return readTopUp(person, topUp.id);
   });
 
+const confirmed = offer => ({ labelPharmacy: offer.pharmacyName, labelConfirmedAt: new Date() });
+
 const addAsNew = async (person, offer) => {
-  const details = { ...MEDICINE_DEFAULTS, ...medicineOnLabel(offer), id: randomUUID() };
+  const details = {
+    ...MEDICINE_DEFAULTS,
+    ...medicineOnLabel(offer),
+    ...confirmed(offer),
+    id: randomUUID(),
+  };
   return { becameMedicineId: (await createMedicine(person, details)).id };
 };
 
@@ -53,7 +60,8 @@ const addToKnown = async (person, offer, changes) => {
 const ACCEPTANCES = {
   new: addAsNew,
   stock: addToKnown,
-  change: (person, offer) => addToKnown(person, offer, changesOnLabel(offer, offer.medicine)),
+  change: (person, offer) =>
+    addToKnown(person, offer, { ...changesOnLabel(offer, offer.medicine), ...confirmed(offer) }),
   replace: async (person, offer) => {
     await updateMedicine(person, offer.medicine.id, { active: false });
     return addAsNew(person, offer);

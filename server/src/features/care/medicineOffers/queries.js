@@ -17,6 +17,7 @@ export const dispensedTo = (profileId, since) =>
       p.name, p.generic_name, p.strength, p.form, p.pack_size,
       i.prescription_id, i.product_id AS prescribed_product_id, i.regimen, i.is_course, i.days_supply, i.directions,
       (SELECT name FROM products WHERE id = i.product_id) AS prescribed_name,
+      (SELECT public_name FROM tenants WHERE id = p.tenant_id) AS pharmacy_name,
       ARRAY(SELECT product_id FROM prescription_items WHERE prescription_id = i.prescription_id AND NOT cancelled)
         AS product_ids_on_paper,
       EXISTS (

@@ -69,7 +69,7 @@ export const medicineReply = z
     ...laterRegimenFields.shape,
     stockCount: z.number().nullable(),
     runsOutOn: plainDate.nullable(),
-    ...fieldsOf(Medicine, 'refillAtDoses discardOn color'),
+    ...fieldsOf(Medicine, 'refillAtDoses discardOn color labelPharmacy labelConfirmedAt'),
     ...fieldsOf(Medicine, 'refillThreshold active timeZone scheduleFrom uncheckedFrom createdAt'),
     carriedDoses: dosesByDate,
     carriedUnits: z.record(instantText, z.number()),

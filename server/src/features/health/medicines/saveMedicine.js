@@ -2,6 +2,7 @@ import { found, Refusal } from '@ambervial/domain/errors';
 import { earlierDosagesAfter } from '@ambervial/domain/medicines/dosage';
 import { reschedule, startSchedule } from '@ambervial/domain/medicines/reschedule';
 import { firstDoseFrom, openFrom } from '@ambervial/domain/medicines/schedule';
+import { departsFromLabel } from '@ambervial/domain/refills/offers';
 import { withConsequences } from '@ambervial/domain/regimens/changeRegimen';
 import { regimenProblems } from '@ambervial/domain/regimens/regimenProblems';
 import { MOST_MEDICINES } from '@ambervial/domain/schemas/medicines';
@@ -14,6 +15,8 @@ import { announce } from '../../../facts.js';
 import { markMissed } from './markMissed.js';
 import { publishChange } from './publishChange.js';
 import { findMedicine, lockMedicine } from './readMedicines.js';
+
+const NO_LABEL = { labelPharmacy: null, labelConfirmedAt: null };
 
 /** A person knows the products of listed pharmacies, and of those that keep their record. */
 const checkProductIsKnown = async ({ productId, profileId }) => {
@@ -76,7 +79,13 @@ export const updateMedicine = (person, id, sent, now = new Date()) =>
     const earlierDosages = earlierDosagesAfter(before, after, now);
 
     await Medicine.update(
-      { ...changes, ...rescheduled, uncheckedFrom, earlierDosages },
+      {
+        ...(departsFromLabel(before, after) && NO_LABEL),
+        ...changes,
+        ...rescheduled,
+        uncheckedFrom,
+        earlierDosages,
+      },
       { where: { id } },
     );
     await publishChange(before);

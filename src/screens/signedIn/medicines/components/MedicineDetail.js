@@ -4,7 +4,7 @@ import { hasSteps } from '@ambervial/domain/regimens/amounts';
 import { endsWithSteps } from '@ambervial/domain/regimens/steps';
 import { dateIn, spanOfDates } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
-import { Column, DetailRow } from '../../../../components';
+import { Column, DetailRow, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import AsNeededButtons from './AsNeededButtons';
 import CourseSteps from './CourseSteps';
@@ -26,6 +26,14 @@ const MedicineDetail = ({ medicine, now }) => {
     <>
       <MedicineFigures medicine={medicine} todaysDoses={doses} now={now} />
       {hasSteps(medicine) && <CourseSteps medicine={medicine} today={today} />}
+      {medicine.labelPharmacy && (
+        <Text variant="secondary">
+          {t('medicines.fromLabel', {
+            pharmacy: medicine.labelPharmacy,
+            date: format.date(medicine.labelConfirmedAt),
+          })}
+        </Text>
+      )}
       <Column gap={2}>
         {doses.length > 0 && <DoseList brief doses={doses} />}
         {medicine.schedule === 'as_needed' && <AsNeededButtons medicine={medicine} />}
