@@ -45,3 +45,11 @@ export const listOpenCharges = (staff, { branchId, ...where }, page) =>
     { where: { ...where, ...IS_OWED }, order: ['dueDate', 'id'], raw: true },
     page,
   );
+
+/** For each branch, the `count` and open `amount` of the charges that are due by a date. */
+export const sumChargesDue = (staff, { branchId, ...where }, date) =>
+  BalanceEntry.ofBranches(staff, branchId).count({
+    attributes: ['branchId', [fn('sum', col('open_amount')), 'amount']],
+    where: { ...where, ...IS_OWED, dueDate: { [Op.lte]: date } },
+    group: ['branchId'],
+  });

@@ -1,6 +1,6 @@
 import { branchIdsOf } from '@ambervial/domain/branchReach';
 import { recordLooks } from '../../patients/consents/looks.js';
-import { pageOfFollowUps } from './queries.js';
+import { countPatientsWithReasons, pageOfFollowUps } from './queries.js';
 import { runDueChecks } from './runDueChecks.js';
 
 const withReasons = row => ({
@@ -17,4 +17,11 @@ export const listFollowUps = async (staff, { branchId, ...page }) => {
   const consentIds = items.flatMap(row => row.details).flatMap(({ consentId }) => consentId ?? []);
   await recordLooks(staff, consentIds, 'follow_up');
   return { items: items.map(withReasons), nextCursor };
+};
+
+/** A count names nobody, so it is no look at anyone's readings. */
+export const countFollowUps = async (staff, branchIds) => {
+  await runDueChecks(staff);
+  const [{ count }, ...parts] = await countPatientsWithReasons(staff.tenantId, branchIds);
+  return { count, parts };
 };

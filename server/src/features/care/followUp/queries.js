@@ -56,10 +56,19 @@ export const querySharedPrograms = (patientIds, now) =>
     FROM consents c JOIN enrollments e ON e.id = c.enrollment_id JOIN profiles p ON p.id = c.profile_id
     WHERE c.patient_id = ANY(${patientIds}::uuid[]) AND c.subject = 'readings'`);
 
+/** A reason that belongs to no branch is open at all of them. */
+const isOpenAt = branchIds => sql`(branch_id IS NULL OR branch_id = ANY(${branchIds}::uuid[]))`;
+
+/** How many patients have an open reason at each branch, after one row without a branch that counts each patient once. */
+export const countPatientsWithReasons = (tenantId, branchIds) =>
+  queryRows(sql`
+    SELECT branch.id AS branch_id, count(DISTINCT patient_id)::int
+    FROM follow_up_reasons JOIN unnest(${branchIds}::uuid[]) branch (id) ON ${isOpenAt(sql`ARRAY[branch.id]`)}
+    WHERE tenant_id = ${tenantId} GROUP BY ROLLUP (branch.id) ORDER BY branch.id NULLS FIRST`);
+
 /** The patients with an open reason at the branches, each in the place of their most pressing one. */
 export const pageOfFollowUps = (tenantId, branchIds, page) => {
-  const reasons = sql`(
-    SELECT * FROM follow_up_reasons WHERE branch_id IS NULL OR branch_id = ANY(${branchIds}::uuid[]))`;
+  const reasons = sql`(SELECT * FROM follow_up_reasons WHERE ${isOpenAt(branchIds)})`;
   const ofPatient = columns => sql`
     SELECT ${columns} FROM ${reasons} own WHERE own.patient_id = first.patient_id ORDER BY rank, place, key`;
 

@@ -44,24 +44,32 @@ export const holdersOfLot = lot =>
       unnest(ARRAY[s.profile_id, p.profile_id]) holder
     WHERE holder IS NOT NULL ORDER BY holder, s.at DESC`);
 
-/** A page of the patients whom no app tells of a recall. Its lifting concerns only those who were reached. */
-export const pageOfWalkIns = (recall, kind, branchIds, page) => {
+/** The patients whom no app tells of a recall. Its lifting concerns only those who were reached. */
+const selectWalkIns = (recall, kind, branchIds) => {
   const callsOf = kindOfCall =>
     sql`recall_calls c WHERE c.patient_id = p.id AND c.recall_id = ${recall.id} AND c.kind = ${kindOfCall}`;
-  return queryPage(
-    sql`
-      SELECT p.id, p.words, p.full_name, p.phone, s.supplied_at, call.at AS reached_at, m.staff_name AS reached_by_name,
-        count(*) OVER ()::int AS total, count(call.at) OVER ()::int AS reached
-      FROM (
-        SELECT patient_id, max(at) AS supplied_at FROM ${suppliesOfLot(recall)} supplied
-        WHERE profile_id IS NULL AND branch_id = ANY(${branchIds}::uuid[]) GROUP BY patient_id) s
-      JOIN patients p ON p.id = s.patient_id AND p.profile_id IS NULL
-      LEFT JOIN LATERAL (SELECT * FROM ${callsOf(kind)} ORDER BY at LIMIT 1) call ON true
-      LEFT JOIN memberships m ON m.id = call.membership_id
-      ${when(recall.liftedAt, sql`WHERE EXISTS (SELECT FROM ${callsOf('recall')})`)}`,
-    { by: ['words', 'id'] },
-    page,
-  );
+  return sql`
+    SELECT p.id, p.words, p.full_name, p.phone, s.supplied_at, call.at AS reached_at, m.staff_name AS reached_by_name,
+      count(*) OVER ()::int AS total, count(call.at) OVER ()::int AS reached
+    FROM (
+      SELECT patient_id, max(at) AS supplied_at FROM ${suppliesOfLot(recall)} supplied
+      WHERE profile_id IS NULL AND branch_id = ANY(${branchIds}::uuid[]) GROUP BY patient_id) s
+    JOIN patients p ON p.id = s.patient_id AND p.profile_id IS NULL
+    LEFT JOIN LATERAL (SELECT * FROM ${callsOf(kind)} ORDER BY at LIMIT 1) call ON true
+    LEFT JOIN memberships m ON m.id = call.membership_id
+    ${when(recall.liftedAt, sql`WHERE EXISTS (SELECT FROM ${callsOf('recall')})`)}`;
+};
+
+export const pageOfWalkIns = (recall, kind, branchIds, page) =>
+  queryPage(selectWalkIns(recall, kind, branchIds), { by: ['words', 'id'] }, page);
+
+/** For each standing recall made `since` a date, how many of those patients nobody has reached. */
+export const countUnreachedWalkIns = (tenantId, branchIds, since) => {
+  const recall = { id: sql`r.id`, productId: sql`r.product_id`, batchNo: sql`r.batch_no` };
+  return queryRows(sql`
+    SELECT r.id AS recall_id, r.batch_no, (SELECT name FROM products WHERE id = r.product_id) AS product_name,
+      (SELECT count(*)::int FROM (${selectWalkIns(recall, 'recall', branchIds)}) walk_in WHERE reached_at IS NULL) AS count
+    FROM recalls r WHERE r.tenant_id = ${tenantId} AND r.lifted_at IS NULL AND r.at >= ${since}`);
 };
 
 /** A page of the people who got a recall's notice, with those who have not read it first: they are the ones to call. */

@@ -1,4 +1,4 @@
-import { queryRow, queryRows, sql, when } from '../../../db/query.js';
+import { join, queryRow, queryRows, sql, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
@@ -25,9 +25,14 @@ export const owingsOf = (branch, patientId) =>
 export const pageOwings = (branch, page) =>
   queryPage(owingsWithStock(branch), { by: ['awaits_stock', 'since', 'id'] }, page);
 
-export const countOwings = branch =>
-  queryRow(sql`
-    SELECT count(*)::int AS open, count(*) FILTER (WHERE NOT awaits_stock)::int AS in_stock FROM (${owingsWithStock(branch)}) o`);
+const selectOwingCounts = branch => sql`
+  SELECT ${branch.id}::uuid AS branch_id, count(*)::int AS open, count(*) FILTER (WHERE NOT awaits_stock)::int AS in_stock
+  FROM (${owingsWithStock(branch)}) o`;
+
+export const countOwings = branch => queryRow(selectOwingCounts(branch));
+
+export const countOwingsByBranch = branches =>
+  queryRows(join(branches.map(selectOwingCounts), ' UNION ALL '));
 
 /**
  * Marks the owings of linked patients that stock now covers, and gives those that were not marked yet. A row that is

@@ -1,7 +1,5 @@
 import { branchIdsOf } from '@ambervial/domain/branchReach';
 import { orderNumberIn } from '@ambervial/domain/labels/orderCode';
-import { OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
-import { Order } from '../../../db/models/index.js';
 import { searchOrders } from './queries.js';
 import { queueDetails } from './queueDetails.js';
 import { wantedStatuses } from './wantedStatuses.js';
@@ -22,16 +20,4 @@ export const listBranchOrders = async (staff, query) => {
     query,
   );
   return { ...page, items: page.items.map(order => ({ ...order, ...queueDetails(staff, order) })) };
-};
-
-/** Open orders by status. `review` and `queue` are those that wait for a pharmacist and for the counter. */
-export const countOpenOrders = async (staff, { branchId }) => {
-  const rows = await Order.ofBranches(staff, branchId).count({
-    where: { status: OPEN_STATUSES },
-    group: ['status'],
-  });
-  const byStatus = Object.fromEntries(
-    OPEN_STATUSES.map(status => [status, rows.find(row => row.status === status)?.count ?? 0]),
-  );
-  return { review: byStatus.in_review, queue: byStatus.submitted + byStatus.ready, byStatus };
 };

@@ -1,7 +1,7 @@
 import { USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays, startOfDate } from '@ambervial/domain/time';
-import { queryRow, queryRows, sql } from '../../../db/query.js';
+import { join, queryRow, queryRows, raw, sql } from '../../../db/query.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** Every product's level at a branch. Its `shortage` is the one definition of low and out of stock. */
@@ -40,12 +40,21 @@ export const selectExpiringIds = branch => sql`
   SELECT product_id FROM stock_batches
   WHERE branch_id = ${branch.id} AND has_units AND expiry <= ${addDays(todayAt(branch), EXPIRING_DAYS)}`;
 
-/** How many products are `among` a SELECT of ids. Counting stops at `most`, if it is given. */
-export const countProducts = async ({ among, withArchived = false }, most) => {
-  const { count } = await queryRow(sql`
-    SELECT count(*)::int FROM (
-      SELECT FROM products WHERE id IN (${among}) AND (${withArchived} OR NOT archived) LIMIT ${most}) counted`);
-  return count;
+const selectCount = ({ among, withArchived = false }, most) => sql`
+  SELECT count(*)::int FROM (
+    SELECT FROM products WHERE id IN (${among}) AND (${withArchived} OR NOT archived) LIMIT ${most}) counted`;
+
+/** How many products are `among` a SELECT of ids. */
+export const countProducts = async filter => (await queryRow(selectCount(filter))).count;
+
+/** A row for each branch, with a count under each name of `[name, filterAt]` pairs. Counting stops at `most`. */
+export const countProductsByBranch = (branches, filters, most) => {
+  const countsAt = branch =>
+    filters.map(
+      ([name, filterAt]) => sql`(${selectCount(filterAt(branch), most)}) AS ${raw(name)}`,
+    );
+  const rowOf = branch => sql`SELECT ${branch.id}::uuid AS branch_id, ${join(countsAt(branch))}`;
+  return queryRows(join(branches.map(rowOf), ' UNION ALL '));
 };
 
 /**

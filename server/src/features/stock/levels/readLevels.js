@@ -8,6 +8,7 @@ import { findProducts } from '../../catalogue/search/findProducts.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import {
   countProducts,
+  countProductsByBranch,
   lastDeliveriesOf,
   levelsOf,
   recentUseOf,
@@ -62,13 +63,15 @@ export const findLevel = async (staff, id, { branchId }) => {
   };
 };
 
-/** How many products are low and how many expiring. Counting stops one past MOST_COUNTED. */
-export const countLevels = async (staff, { branchId }) => {
-  const branch = branchOf(staff, branchId);
-  return {
-    low: await countProducts(FILTERS.low(branch), MOST_COUNTED + 1),
-    expiring: await countProducts(FILTERS.expiring(branch), MOST_COUNTED + 1),
-  };
-};
+/** How many products each of the named filters finds at each branch. Counting stops one past MOST_COUNTED. */
+export const countLevelsByBranch = (branches, names) =>
+  countProductsByBranch(
+    branches,
+    names.map(name => [name, FILTERS[name]]),
+    MOST_COUNTED + 1,
+  );
+
+export const countLevels = async (staff, { branchId }) =>
+  (await countLevelsByBranch([branchOf(staff, branchId)], ['low', 'expiring']))[0];
 
 export const countOutOfStock = branch => countProducts(FILTERS.out(branch));
