@@ -84,6 +84,7 @@ const AREAS = [
 // The folders of signed-in screens, from the top, under the same rule.
 const SCREEN_FOLDERS = [
   'today',
+  'overview',
   'admin',
   'account',
   'workspaces',

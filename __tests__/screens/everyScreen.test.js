@@ -49,6 +49,7 @@ const PERSONAL = {
   Privacy: () => ['What we keep'],
 };
 const STAFF = {
+  Overview: () => ['Sold today'],
   Pos: () => ['Paracetamol'],
   SalesHistory: ({ sale }) => [sale.total],
   Receipt: ({ sale }) => [sale.total, { saleId: sale.id }],

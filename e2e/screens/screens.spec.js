@@ -57,7 +57,7 @@ for (const tour of tours) {
   for (const { claim, language, stretch, viewsOf } of passesOf(tour)) {
     test(`${tour.name}: ${claim}`, async ({ openTablet }) => {
       test.slow();
-      const { login, trouble, surroundings } = tour;
+      const { login, trouble, surroundings, onOverview } = tour;
       const views = viewsOf(tour);
       const [home] = views;
       const texts = textsIn(language);
@@ -66,6 +66,7 @@ for (const tour of tours) {
         locale: language,
         viewport: VIEWPORTS[home.size],
         surroundings,
+        onOverview,
         prepare: opening => changeAnswers(opening, { language, stretch, trouble }),
       });
       const guide = createGuide(page, texts, tour);

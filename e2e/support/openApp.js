@@ -10,12 +10,29 @@ const storedFor = ({ token, profileId, membershipId = null }) => ({
   },
 });
 
-/** Opens the app in an API client's workspace, or signed out without one. `surroundings` sets the stand-ins, and `prepare` gets the page before it loads. */
+/** Whenever staff land on Overview, goes on to the first section of their own work, such as the till. */
+const passOverview = page => {
+  const items = page.locator('[aria-orientation=vertical] > [role=tab]');
+  return page.addLocatorHandler(
+    items.first().and(page.locator('[aria-selected=true]')),
+    // Clicked from within the page, since a dialog or the lock may cover the rail.
+    () =>
+      items.evaluateAll(tabs =>
+        tabs.filter(tab => !tab.ariaLabel.startsWith('Messag'))[1]?.click(),
+      ),
+    { noWaitAfter: true },
+  );
+};
+
+/**
+ * Opens the app in an API client's workspace, or signed out without one. `surroundings` sets the stand-ins, and
+ * `prepare` gets the page before it loads. Staff stay on their Overview only with `onOverview`.
+ */
 export const openApp = async (
   browser,
   appUrl,
   client,
-  { surroundings = {}, watch, prepare, ...options } = {},
+  { surroundings = {}, watch, prepare, onOverview, ...options } = {},
 ) => {
   const stored = Object.entries({ surroundings, ...(client && storedFor(client)) });
   const localStorage = stored.map(([name, value]) => ({ name, value: JSON.stringify(value) }));
@@ -29,6 +46,9 @@ export const openApp = async (
   const page = await context.newPage();
   watch?.(page);
   await prepare?.(page);
+  if (!onOverview) {
+    await passOverview(page);
+  }
   await page.goto(appUrl);
   return page;
 };

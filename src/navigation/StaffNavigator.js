@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+import { ScreenCaptionContext } from '../components/layout/ScreenCaption';
 import { useWorkspace } from '../hooks/useWorkspace';
 import accountScreens from '../screens/signedIn/account/screens';
 import adminScreens from '../screens/signedIn/admin/screens';
@@ -9,6 +11,7 @@ import insurerScreens from '../screens/signedIn/insurers/screens';
 import inventoryScreens from '../screens/signedIn/inventory/screens';
 import messagingScreens from '../screens/signedIn/messaging/screens';
 import orderQueueScreens from '../screens/signedIn/orderQueue/screens';
+import overviewScreens from '../screens/signedIn/overview/screens';
 import patientScreens from '../screens/signedIn/patients/screens';
 import posScreens from '../screens/signedIn/pos/screens';
 import prescriptionScreens from '../screens/signedIn/prescriptions/screens';
@@ -25,6 +28,7 @@ import SectionNavigator from './SectionNavigator';
 import { STAFF_SECTIONS } from './sections';
 
 const SCREENS = {
+  ...overviewScreens,
   ...posScreens,
   ...patientScreens,
   ...prescriptionScreens,
@@ -48,23 +52,33 @@ const SCREENS = {
   ...accountScreens,
 };
 
+const firstSectionOf = ({ role, tenant }) => {
+  // Where a new pharmacy's approval stands is in Admin.
+  if (role === 'admin' && !tenant.approvedAt) {
+    return 'Admin';
+  }
+  return role === 'cashier' ? 'Pos' : 'Overview';
+};
+
 const StaffNavigator = () => {
-  const { can, tenant, membership } = useWorkspace();
+  const { t } = useTranslation();
+  const { can, tenant, branch, membership } = useWorkspace();
   const sections = STAFF_SECTIONS.filter(
     ({ modules, isShown }) =>
       (!modules || can('read', ...modules)) && (!isShown || isShown(membership)),
   );
-  // A new pharmacy's checklist, and where its approval stands, are in Admin.
-  const first = !tenant.approvedAt && can('write', 'admin') ? 'Admin' : undefined;
+  const place = [tenant.name, branch.name, t(`terms.role.${membership.role}`)].join(' · ');
 
   return (
-    <SectionNavigator
-      sections={sections}
-      first={first}
-      screens={SCREENS}
-      Menu={Rail}
-      menuPosition="left"
-    />
+    <ScreenCaptionContext value={place}>
+      <SectionNavigator
+        sections={sections}
+        first={firstSectionOf(membership)}
+        screens={SCREENS}
+        Menu={Rail}
+        menuPosition="left"
+      />
+    </ScreenCaptionContext>
   );
 };
 

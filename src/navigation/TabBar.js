@@ -24,7 +24,10 @@ const TabBar = ({ items }) => {
               <>
                 <View>
                   <Icon name={item.icon} tone={tone} />
-                  <CountBadge count={counts[item.name]} style={styles.count} />
+                  <CountBadge
+                    count={counts[item.name]}
+                    style={[styles.count, scaled(1) > 1 && styles.countBeside]}
+                  />
                 </View>
                 <Text
                   variant={isPhone ? 'badge' : 'secondary'}
@@ -62,6 +65,7 @@ const styles = StyleSheet.create({
     gap: space(0.5),
   },
   count: { position: 'absolute', top: -space(1.5), left: space(4.5) },
+  countBeside: { top: -space(2), left: space(6.5) },
 });
 
 export default TabBar;

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { Column, Icon, Text, Touchable } from '../components';
+import { Column, Icon, Logo, Text, Touchable } from '../components';
 import { useWorkspace } from '../hooks/useWorkspace';
 import { workspaceLeft } from '../redux/slices/workspaceSlice';
 import { colors, radii, space, TOUCH_TARGET } from '../styles/theme';
@@ -10,7 +10,7 @@ import { colors, radii, space, TOUCH_TARGET } from '../styles/theme';
 const WorkspaceButton = ({ showsName }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { tenant, branch, membership } = useWorkspace();
+  const { tenant, branch } = useWorkspace();
 
   return (
     <Touchable
@@ -18,17 +18,20 @@ const WorkspaceButton = ({ showsName }) => {
       onPress={() => dispatch(workspaceLeft())}
       style={styles.button}
     >
+      <Logo size={28} />
       {showsName && (
-        <Column grow gap={0}>
-          <Text variant="secondary" tone="plain" bold numberOfLines={2}>
-            {tenant.name}
-          </Text>
-          <Text variant="secondary" numberOfLines={3}>
-            {branch.name} · {t(`terms.role.${membership.role}`)}
-          </Text>
-        </Column>
+        <>
+          <Column grow gap={0}>
+            <Text variant="secondary" tone="plain" bold numberOfLines={2}>
+              {tenant.name}
+            </Text>
+            <Text variant="secondary" numberOfLines={2}>
+              {branch.name}
+            </Text>
+          </Column>
+          <Icon name="unfold-more-horizontal" size={20} />
+        </>
       )}
-      <Icon name="unfold-more-horizontal" />
     </Touchable>
   );
 };
@@ -39,7 +42,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space(2.5),
+    gap: space(1),
+    paddingHorizontal: space(1.5),
     paddingVertical: space(2),
     borderRadius: radii.card,
     backgroundColor: colors.card,

@@ -9,11 +9,16 @@ export const PERSONAL_SECTIONS = [
   { name: 'Account', icon: 'account' },
 ];
 
-export const STAFF_SECTIONS = [
+const COUNTER = [
+  { name: 'Overview', icon: 'view-dashboard' },
   { name: 'Pos', icon: 'cash-register', modules: ['pos'] },
   { name: 'Patients', icon: 'account-heart', modules: ['patients'] },
   { name: 'Review', icon: 'clipboard-check', modules: ['review'] },
   { name: 'OrderQueue', icon: 'shopping', modules: ['orders'] },
+  { name: 'Messaging', icon: 'message-text', modules: ['staffThreads'] },
+];
+
+const STOCKROOM = [
   { name: 'Inventory', icon: 'archive', modules: ['inventory'] },
   {
     name: 'Register',
@@ -23,10 +28,18 @@ export const STAFF_SECTIONS = [
   },
   { name: 'Procurement', icon: 'truck', modules: ['procurement'] },
   { name: 'Suppliers', icon: 'storefront', modules: ['procurement'] },
+];
+
+const OFFICE = [
   { name: 'Finance', icon: 'wallet', modules: ['finance'] },
   { name: 'Reports', icon: 'file-document', modules: ['salesReports', 'stockReports'] },
-  { name: 'Messaging', icon: 'message-text', modules: ['staffThreads'] },
   { name: 'Analytics', icon: 'chart-timeline-variant', modules: ['analytics'] },
   { name: 'Admin', icon: 'cog', modules: ['admin'] },
-  { name: 'Account', icon: 'account' },
+];
+
+export const STAFF_SECTIONS = [
+  ...[COUNTER, STOCKROOM, OFFICE].flatMap((sections, group) =>
+    sections.map(section => ({ ...section, group })),
+  ),
+  { name: 'Account', icon: 'account-circle' },
 ];

@@ -4,6 +4,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles/theme';
 import Column from './Column';
 import Row from './Row';
+import ScreenCaption from './ScreenCaption';
 import Scroll from './Scroll';
 import TitleBar from './TitleBar';
 
@@ -20,6 +21,7 @@ const Screen = ({ tabs, footer, aside, fixed, narrow, children, ...titleBar }) =
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
       <SafeAreaView edges={['top']} style={styles.panes}>
         <Column grow gap={0}>
+          <ScreenCaption />
           <TitleBar {...titleBar} />
           {tabs}
           <View style={styles.page}>

@@ -58,6 +58,7 @@ import medicines from './medicines.json';
 import messaging from './messaging.json';
 import orderQueue from './orderQueue.json';
 import orders from './orders.json';
+import overview from './overview.json';
 import owings from './owings.json';
 import patients from './patients.json';
 import pos from './pos.json';
@@ -142,6 +143,7 @@ export default [
     messaging,
     orderQueue,
     orders,
+    overview,
     owings,
     patients,
     pos,

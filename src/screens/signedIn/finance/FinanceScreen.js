@@ -19,7 +19,7 @@ const TABS = {
   owed: { Content: Owed, fixed: true },
 };
 
-const FinanceScreen = () => {
+const FinanceScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
   const isOwed = useOwedParts().length > 0;
@@ -27,7 +27,8 @@ const FinanceScreen = () => {
     'finance.tab',
     Object.keys(TABS).filter(name => name !== 'owed' || isOwed),
   );
-  const [tab, setTab] = useState('till');
+  const tab = route.params?.tab ?? 'till';
+  const setTab = chosen => navigation.setParams({ tab: chosen });
   const [openClose, setOpenClose] = useOpenRow(branch.id);
   const [isAddingExpense, setAddingExpense] = useState(false);
   const { Content, fixed } = TABS[tab];

@@ -1,5 +1,4 @@
 import { CLOSED_STATUSES, isOpen } from '@ambervial/domain/orders/orderSteps';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderCountsQuery, useOrderQuery, useOrdersInfiniteQuery } from '../../../api/orders';
 import {
@@ -30,10 +29,10 @@ const TABS = {
   closed: CLOSED_STATUSES,
 };
 
-const OrderQueueScreen = () => {
+const OrderQueueScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const branchId = useWorkspace().branch.id;
-  const [tab, setTab] = useState('new');
+  const tab = route.params?.tab ?? 'new';
   const [q, search] = useSearch();
   const { currentData: counts } = useOrderCountsQuery({ branchId });
   // A search covers every tab, since a customer at the counter does not know where their order stands.
@@ -53,7 +52,7 @@ const OrderQueueScreen = () => {
   }));
   const openTab = value => {
     search.onChange('');
-    setTab(value);
+    navigation.setParams({ tab: value });
   };
   const badgeOf = item => {
     if (item.needsRepack) {

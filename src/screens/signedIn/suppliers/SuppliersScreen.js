@@ -7,11 +7,12 @@ import OpenInvoices from './components/OpenInvoices';
 import SupplierDialog from './components/SupplierDialog';
 import SupplierList from './components/SupplierList';
 
-const SuppliersScreen = () => {
+const SuppliersScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
   const tabs = useOptions('suppliers.tab', ['inUse', 'toPay', 'archived']);
-  const [{ tab, open }, show] = useState({ tab: 'inUse' });
+  const { tab = 'inUse', open } = route.params ?? {};
+  const show = navigation.replaceParams;
   const [isAdding, setAdding] = useState(false);
 
   return (

@@ -9,7 +9,7 @@ export const readChecklist = async (staff, branches) => ({
   // Unordered, the search would read through other pharmacies' batches first.
   stock: await hasAny(StockBatch, { branchId: branches.map(({ id }) => id) }, ['branchId']),
   staff:
-    (await hasAny(Membership.ofTenant(staff), { id: { [Op.ne]: staff.id } })) ||
+    (await hasAny(Membership.ofTenant(staff), { profileId: { [Op.ne]: staff.profileId } })) ||
     (await hasAny(Invite.ofTenant(staff))),
 });
 

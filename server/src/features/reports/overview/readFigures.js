@@ -1,6 +1,6 @@
 import { owedOf } from '@ambervial/domain/balances/ageing';
-import { sumOf, toMoney } from '@ambervial/domain/money';
 import { NAMED_PERIODS } from '@ambervial/domain/finance/periods';
+import { sumOf, toMoney } from '@ambervial/domain/money';
 import { addDays, datesOf, inZone, lastDays } from '@ambervial/domain/time';
 import Big from 'big.js';
 import { col, fn, Op } from 'sequelize';

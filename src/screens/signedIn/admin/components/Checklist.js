@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useTenantQuery } from '../../../../api/tenant';
 import { Badge, Card, Section, Text } from '../../../../components';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
@@ -9,12 +8,11 @@ import MenuRow from '../../workspaces/components/MenuRow';
 import InviteDialog from './InviteDialog';
 
 /** A new pharmacy's first steps. It goes away once they are all done. */
-const Checklist = () => {
+const Checklist = ({ checklist }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const { profile } = useWorkspace();
-  const { data: tenant } = useTenantQuery();
 
   const steps = Object.entries({
     products: { onPress: () => navigation.navigate('ProductImport') },
@@ -22,12 +20,12 @@ const Checklist = () => {
     staff: { opens: InviteDialog },
     pin: { opens: PinDialog },
   });
-  const isDone = { ...tenant?.checklist, pin: profile.hasPin };
+  const isDone = { ...checklist, pin: profile.hasPin };
   const done = steps.filter(([step]) => isDone[step]).length;
   const progress = t('admin.checklist.progress', { done, total: steps.length });
 
   return (
-    tenant &&
+    checklist &&
     done < steps.length && (
       <Section
         title={t('admin.checklist.title')}

@@ -1,6 +1,7 @@
 import { runsWholePharmacy } from '@ambervial/domain/admin/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useTenantQuery } from '../../../../api/tenant';
 import { Banner, Card, Column, Panes, Section } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
@@ -19,12 +20,17 @@ const SettingsTab = () => {
   const navigation = useNavigation();
   const { tenant, membership } = useWorkspace();
   const mayChange = runsWholePharmacy(membership);
+  const { data: settings } = useTenantQuery(undefined, { skip: !mayChange });
   const listing = tenant.approvedAt ? 'listed' : 'waiting';
 
   return (
     <Panes>
       <Column gap={6}>
-        {mayChange ? <Checklist /> : <Banner message={t('admin.readOnly')} />}
+        {mayChange ? (
+          <Checklist checklist={settings?.checklist} />
+        ) : (
+          <Banner message={t('admin.readOnly')} />
+        )}
         <Section title={t('admin.pharmacy')}>
           <Banner
             tone={tenant.approvedAt ? 'good' : 'info'}

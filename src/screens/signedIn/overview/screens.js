@@ -1,0 +1,5 @@
+import OverviewScreen from './OverviewScreen';
+
+export default {
+  Overview: OverviewScreen,
+};

@@ -1,0 +1,90 @@
+const sumOf = (parts, name) => parts.reduce((sum, part) => sum + part[name], 0);
+const earliest = (parts, name) => parts.map(part => part[name]).sort()[0];
+const firstDate = ({ parts }, format) => ({ date: format.longDay(earliest(parts, 'date')) });
+
+/**
+ * How each kind of task looks. `blanks` fill its hint, and `lead(part, can)` gives its button's
+ * `[verb, section, params]` for the part that will open.
+ */
+export const TASKS = {
+  recallCalls: {
+    icon: 'phone-alert',
+    tone: 'danger',
+    blanks: ({ parts }) => ({
+      lots: parts.map(({ productName, batchNo }) => `${productName} (${batchNo})`).join(', '),
+    }),
+    lead: ({ recallId }) => ['open', 'Inventory', { tab: 'recalls', recallId }],
+  },
+  reviews: {
+    icon: 'clipboard-check',
+    tone: 'danger',
+    blanks: ({ parts }, format) => ({ since: format.recent(earliest(parts, 'since')) }),
+    lead: (_, can) => [can('write', 'review') ? 'review' : 'view', 'Review'],
+  },
+  repacks: {
+    icon: 'package-variant-closed-remove',
+    tone: 'danger',
+    lead: () => ['open', 'OrderQueue', { tab: 'ready' }],
+  },
+  orders: {
+    icon: 'shopping',
+    tone: 'brand',
+    blanks: ({ count, parts }) => ({
+      toPack: sumOf(parts, 'toPack'),
+      ready: count - sumOf(parts, 'toPack'),
+    }),
+    lead: ({ toPack }) => ['open', 'OrderQueue', { tab: toPack > 0 ? 'new' : 'ready' }],
+  },
+  shortDays: {
+    icon: 'cash-remove',
+    tone: 'caution',
+    blanks: firstDate,
+    lead: () => ['view', 'Finance', { tab: 'closes' }],
+  },
+  unclosedDays: {
+    icon: 'cash-clock',
+    tone: 'caution',
+    blanks: firstDate,
+    lead: () => ['count', 'Finance', { tab: 'till' }],
+  },
+  owings: {
+    icon: 'clock-check-outline',
+    tone: 'good',
+    lead: (_, can) => [can('write', 'patients') ? 'supply' : 'view', 'Patients', { tab: 'owings' }],
+  },
+  followUps: {
+    icon: 'account-heart',
+    tone: 'info',
+    lead: () => ['view', 'Patients', { tab: 'followUp' }],
+  },
+  invoices: {
+    icon: 'receipt-text-clock',
+    tone: 'caution',
+    lead: () => ['view', 'Suppliers', { tab: 'toPay' }],
+  },
+  transfers: {
+    icon: 'swap-horizontal',
+    tone: 'info',
+    lead: () => ['receive', 'Inventory', { tab: 'transfers' }],
+  },
+  lowStock: {
+    icon: 'archive-alert',
+    tone: 'caution',
+    isCapped: true,
+    lead: ({ count, out }, can) =>
+      can('write', 'procurement')
+        ? ['order', 'Procurement', { tab: 'suggested' }]
+        : ['view', 'Inventory', { tab: count > out ? 'low' : 'out' }],
+  },
+  deliveries: {
+    icon: 'truck-delivery',
+    tone: 'info',
+    lead: () => ['receive', 'Procurement', { tab: 'open' }],
+  },
+  expiring: {
+    icon: 'calendar-alert',
+    tone: 'caution',
+    isCapped: true,
+    lead: () => ['view', 'Inventory', { tab: 'expiring' }],
+  },
+};
