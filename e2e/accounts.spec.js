@@ -30,6 +30,7 @@ test('a new person signs up with an emailed code and stays signed in after a res
 
   await fillIn(page, { Password: randomUUID() });
   await press(page, 'Get started');
+  await press(page, 'Skip');
   await expect(todayTab(page)).toBeVisible();
   await page.reload();
   await expect(todayTab(page)).toBeVisible();

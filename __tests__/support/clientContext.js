@@ -10,7 +10,9 @@ export const createClientContext = ({
   config: { apiUrl: 'https://server.test' },
   session: { token: `token-of-${profileId}`, profileId },
   account: accountFolder(storage, profileId),
+  colleagues: [],
   onSignedOut: jest.fn(),
+  isHandedOver: () => false,
 });
 
 /** Answers each request with the `[status, body]` that `answer(url, options)` gives. */

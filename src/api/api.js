@@ -43,7 +43,7 @@ export const CONFIRMS_ITSELF = SAVES_NOTHING;
 /** Endpoint options for a read that goes on record, and that must not outlast the view that shows it. */
 export const UNCACHED = { keepUnusedDataFor: 0 };
 
-const baseQuery = async (given, { extra, getState, dispatch }, { asksOutcome = true } = {}) => {
+const send = async (given, { extra, getState, dispatch }, { asksOutcome = true } = {}) => {
   const request = {
     method: 'GET',
     membershipId: getState().workspace.membershipId,
@@ -55,6 +55,13 @@ const baseQuery = async (given, { extra, getState, dispatch }, { asksOutcome = t
   const result = await sendWrite(extra, request);
   result.error?.unconfirmed?.known.then(() => dispatch(api.util.invalidateTags(TAGS)));
   return result;
+};
+
+// An answer that comes once a colleague has the tablet is never given, so it can show or print nothing for them.
+// A sale then stays as it was sent, for its cashier to confirm.
+const baseQuery = async (request, thunk, options) => {
+  const result = await send(request, thunk, options);
+  return thunk.extra.isHandedOver() ? new Promise(() => {}) : result;
 };
 
 /** A thunk for an answer that is neither kept nor watched, such as a scan's. It gives the data, or throws the error. */

@@ -8,7 +8,7 @@ const RETRY_MS = 30000;
 /** Tells the server of sign-outs, at once and then until it has heard them all, whoever is signed in meanwhile. */
 export const useSignOutSender = () => {
   const device = useDevice();
-  const { config, session } = useSession();
+  const { config, session, colleagues } = useSession();
 
   useEffect(() => {
     const send = async () => {
@@ -26,5 +26,5 @@ export const useSignOutSender = () => {
 
     send();
     return stop;
-  }, [device, config, session]);
+  }, [device, config, session, colleagues]);
 };

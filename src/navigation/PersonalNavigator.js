@@ -7,6 +7,7 @@ import orderScreens from '../screens/signedIn/orders/screens';
 import programScreens from '../screens/signedIn/programs/screens';
 import shopScreens from '../screens/signedIn/shop/screens';
 import todayScreens from '../screens/signedIn/today/screens';
+import { useFirstSection } from '../screens/signedIn/workspaces/useFirstSection';
 import SectionNavigator from './SectionNavigator';
 import { PERSONAL_SECTIONS } from './sections';
 import TabBar from './TabBar';
@@ -23,13 +24,18 @@ const SCREENS = {
   ...accountScreens,
 };
 
-const PersonalNavigator = () => (
-  <SectionNavigator
-    sections={PERSONAL_SECTIONS}
-    screens={SCREENS}
-    Menu={TabBar}
-    menuPosition="bottom"
-  />
-);
+const PersonalNavigator = () => {
+  const first = useFirstSection();
+
+  return (
+    <SectionNavigator
+      sections={PERSONAL_SECTIONS}
+      first={first}
+      screens={SCREENS}
+      Menu={TabBar}
+      menuPosition="bottom"
+    />
+  );
+};
 
 export default PersonalNavigator;

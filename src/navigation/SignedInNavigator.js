@@ -5,11 +5,14 @@ import WorkspaceRoot from './WorkspaceRoot';
 
 const useDestination = () => {
   const { profile, memberships, membership } = useWorkspace();
-  const { chosen, membershipId } = useSelector(state => state.workspace);
+  const { chosen, membershipId, firstRun } = useSelector(state => state.workspace);
   const lostMembership = membershipId && !membership;
 
   if (!profile.fullName || !profile.hasPassword) {
     return 'Welcome';
+  }
+  if (firstRun === 'asking' && memberships.length === 0) {
+    return 'FirstRun';
   }
   return lostMembership || (!chosen && memberships.length > 0)
     ? 'Workspaces'
@@ -20,7 +23,7 @@ const SignedInNavigator = () => {
   const destination = useDestination();
 
   return (
-    <IdleLock isPersonal={['personal', 'Welcome'].includes(destination)}>
+    <IdleLock isPersonal={['personal', 'Welcome', 'FirstRun'].includes(destination)}>
       <WorkspaceRoot key={destination} destination={destination} />
     </IdleLock>
   );

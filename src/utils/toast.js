@@ -14,4 +14,6 @@ export const toast = (message, { action, isError = false } = {}) => {
   );
 };
 
+export const hideToast = () => Toast.hide();
+
 export const toastError = error => toast(error.message, { isError: true });

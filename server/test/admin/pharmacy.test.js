@@ -14,7 +14,7 @@ import { withServer } from '../support/withServer.js';
 
 withServer();
 
-const foundPharmacy = async () => {
+const foundPharmacy = async more => {
   const owner = await createPerson();
   const details = {
     id: randomUUID(),
@@ -22,6 +22,7 @@ const foundPharmacy = async () => {
     country: 'UG',
     currency: 'UGX',
     branch: { name: 'Main', timeZone: 'Africa/Kampala' },
+    ...more,
   };
   const { membershipId } = await owner.post('/tenants', details);
   const admin = owner.with({ membershipId });
@@ -41,6 +42,21 @@ test('creating a pharmacy makes its founder the admin, once however often it is 
     memberships.map(({ role, branchId, branches }) => [role, branchId, branches.length]),
     [['admin', null, 1]],
   );
+});
+
+test('a founder who is the pharmacist gets both roles once, and still has staff to invite', async () => {
+  const { admin, details } = await foundPharmacy({ isPharmacist: true });
+  assert.equal((await admin.post('/tenants', details)).membershipId, admin.membershipId);
+
+  const { memberships } = await admin.get('/me');
+  assert.deepEqual(
+    memberships.map(({ id, role, branchId }) => [role, branchId, id === admin.membershipId]).sort(),
+    [
+      ['admin', null, true],
+      ['pharmacist', null, false],
+    ],
+  );
+  assert.equal((await admin.get('/tenant')).checklist.staff, false);
 });
 
 test('the checklist follows products, stock and staff', async () => {

@@ -1,52 +1,22 @@
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useSession } from '../../hooks/useSession';
 import { sendQueue } from '../../redux/queueActions';
 import { countSalesWithMoney, countUnfinishedSales } from '../../redux/slices/tillSlice';
-import { toast } from '../../utils/toast';
-import ConfirmDialog from '../modals/ConfirmDialog';
-import Button from './Button';
+import GuardedSignOut from './GuardedSignOut';
 
-/** Sends what waits in the offline queue first. It asks before any of that is lost, or money is left off the books. */
+/** Signs out whoever's session is open. */
 const SignOutButton = ({ kind = 'secondary' }) => {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
-  const session = useSession();
+  const { signOut } = useSession();
   const unfinishedSales = useSelector(countUnfinishedSales);
   const salesWithMoney = useSelector(countSalesWithMoney);
-  const [warnings, setWarnings] = useState([]);
-
-  const signOut = async () => {
-    await session.signOut();
-    if (unfinishedSales > 0) {
-      toast(t('pos.signOut.kept', { count: unfinishedSales }));
-    }
-  };
-
-  const trySignOut = async () => {
-    const unsent = await dispatch(sendQueue());
-    const found = [
-      unsent.length > 0 && t('auth.unsent.message', { count: unsent.length }),
-      salesWithMoney > 0 && t('pos.signOut.withMoney', { count: salesWithMoney }),
-    ].filter(Boolean);
-    return found.length > 0 ? setWarnings(found) : signOut();
-  };
 
   return (
-    <>
-      <Button kind={kind} icon="logout" label={t('auth.signOut')} onPress={trySignOut} />
-      {warnings.length > 0 && (
-        <ConfirmDialog
-          title={t('auth.unsent.title')}
-          message={warnings.join('\n\n')}
-          confirmLabel={t('auth.unsent.confirm')}
-          cancelLabel={t('auth.unsent.stay')}
-          onConfirm={signOut}
-          onClose={() => setWarnings([])}
-        />
-      )}
-    </>
+    <GuardedSignOut
+      {...{ kind, unfinishedSales, salesWithMoney }}
+      sendUnsent={() => dispatch(sendQueue())}
+      onSignOut={signOut}
+    />
   );
 };
 

@@ -6,7 +6,7 @@ import { Button, Field, Form, Row, WelcomeFrame } from '../../components';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useBeginSession } from './useBeginSession';
 
-const SignInScreen = ({ navigation }) => {
+const SignInScreen = ({ navigation, onBackToLock }) => {
   const { t, i18n } = useTranslation();
   const [signIn] = useSignInMutation();
   const form = useSchemaForm({
@@ -36,7 +36,15 @@ const SignInScreen = ({ navigation }) => {
         <Button kind="link" label={t('auth.forgotPassword')} onPress={askForCode('reset')} />
         <Button kind="link" label={t('auth.purpose.signUp.title')} onPress={askForCode('signUp')} />
       </Row>
-      <Row wrap justify="center">
+      <Row wrap justify={onBackToLock ? 'space-between' : 'center'}>
+        {onBackToLock && (
+          <Button
+            kind="link"
+            icon="arrow-left"
+            label={t('auth.backToLock')}
+            onPress={onBackToLock}
+          />
+        )}
         {LANGUAGES.filter(lng => lng !== i18n.resolvedLanguage).map(lng => (
           <Button
             key={lng}

@@ -1,5 +1,5 @@
 import CodeScreen from './CodeScreen';
 import EmailScreen from './EmailScreen';
-import SignInScreen from './SignInScreen';
+import EntranceScreen from './EntranceScreen';
 
-export default { SignIn: SignInScreen, Email: EmailScreen, Code: CodeScreen };
+export default { SignIn: EntranceScreen, Email: EmailScreen, Code: CodeScreen };

@@ -2,7 +2,15 @@ import { tenantSchema } from '@ambervial/domain/schemas/admin';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCreateTenantMutation } from '../../../api/tenant';
-import { Banner, Field, FormScreen, Panes, Section, SelectInput } from '../../../components';
+import {
+  Banner,
+  Field,
+  FormScreen,
+  Panes,
+  Section,
+  SelectInput,
+  Toggle,
+} from '../../../components';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import BranchFields from './components/BranchFields';
@@ -21,6 +29,7 @@ const CreatePharmacyScreen = () => {
       country: countryOfZone(timeZone) ?? '',
       currency: '',
       branch: { name: '', address: '', phone: '', timeZone },
+      isPharmacist: false,
     },
     onSubmit: async (values, { id }) =>
       open((await create({ ...values, id }).unwrap()).membershipId),
@@ -58,6 +67,12 @@ const CreatePharmacyScreen = () => {
       <Section gap={5} title={t('workspaces.create.firstBranch')}>
         <BranchFields prefix="branch." />
       </Section>
+      <Field
+        as={Toggle}
+        name="isPharmacist"
+        label={t('workspaces.create.isPharmacist')}
+        hint={t('workspaces.create.isPharmacistHint')}
+      />
       <Banner message={t('workspaces.create.note')} />
     </FormScreen>
   );

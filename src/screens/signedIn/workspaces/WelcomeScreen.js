@@ -1,16 +1,27 @@
 import { signUpSchema } from '@ambervial/domain/schemas/auth';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { useFinishSignUpMutation } from '../../../api/auth';
 import { Button, Field, Form, SignOutButton, Text, WelcomeFrame } from '../../../components';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../hooks/useWorkspace';
+import { firstRunMoved } from '../../../redux/slices/workspaceSlice';
 
 const WelcomeScreen = () => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { profile, invites } = useWorkspace();
   const [finishSignUp, { isSuccess }] = useFinishSignUpMutation();
   const form = useSchemaForm({
     schema: signUpSchema,
     defaultValues: { fullName: '', password: '' },
-    onSubmit: finishSignUp,
+    onSubmit: values => {
+      // Before it is sent, so that a lost reply does not lose the question. An invite already says why they came.
+      if (!profile.fullName && invites.length === 0) {
+        dispatch(firstRunMoved('asking'));
+      }
+      return finishSignUp(values);
+    },
   });
 
   return (

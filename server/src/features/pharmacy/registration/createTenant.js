@@ -7,12 +7,16 @@ import { grantRole } from '../staff/grantRole.js';
 const withFounder = async (tenantId, person) => {
   const founder = await Membership.findOne({
     where: { tenantId, profileId: person.id },
-    order: ['createdAt'],
+    // The founder's two roles may be made in the same instant, and 'admin' sorts first.
+    order: ['createdAt', 'role'],
   });
   return { ...(await Tenant.findByPk(tenantId, { raw: true })), membershipId: founder.id };
 };
 
-/** Opens a pharmacy with its first branch and the caller as its admin. It is not listed until approved. */
+/**
+ * Opens a pharmacy with its first branch. The caller is its admin, and with `isPharmacist` its pharmacist too.
+ * It is not listed until approved.
+ */
 export const createTenant = (person, { branch, ...details }) =>
   createOnce({
     id: details.id,
@@ -20,9 +24,14 @@ export const createTenant = (person, { branch, ...details }) =>
     find: () => withFounder(details.id, person),
     create: async () => {
       await checkTimeZone(branch, 'branch.');
-      const tenant = await Tenant.create(details);
+      const { isPharmacist, ...settings } = details;
+      const tenant = await Tenant.create(settings);
       await Branch.create({ ...branch, tenantId: tenant.id });
-      const admin = await grantRole(person, { tenantId: tenant.id, branchId: null, role: 'admin' });
+      const everywhere = { tenantId: tenant.id, branchId: null };
+      const admin = await grantRole(person, { ...everywhere, role: 'admin' });
+      if (isPharmacist) {
+        await grantRole(person, { ...everywhere, role: 'pharmacist' });
+      }
       await audit(admin, 'tenant.created', tenant, { name: tenant.name });
       return withFounder(tenant.id, person);
     },

@@ -1,16 +1,9 @@
 import { dateIn } from '@ambervial/domain/time';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionCard,
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  Section,
-  Skeleton,
-} from '../../../../components';
+import { ActionCard, Card, Column, EmptyState, Section, Skeleton } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import DoseList from '../../medicines/components/DoseList';
+import CalmActions from './CalmActions';
 import TakeAllButton from './TakeAllButton';
 
 /** What needs attention, then the rest of the day's doses, with `asNeeded` before those that are done. */
@@ -41,7 +34,7 @@ const Agenda = ({ cards, isLoading, isCalm, unlogged, asNeeded, onLogReading, ..
             tone="good"
             title={t('today.empty')}
             message={t('today.emptyHint')}
-            action={<Button icon="plus" label={t('today.logReading')} onPress={onLogReading} />}
+            action={<CalmActions onLogReading={onLogReading} />}
           />
         </Card>
       )}

@@ -1,17 +1,15 @@
 import { unlockSchema } from '@ambervial/domain/schemas/account';
 import { useTranslation } from 'react-i18next';
-import { useUnlockMutation } from '../../../../api/account';
 import { Button, Field, Form } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 /** `secret` is 'pin' or 'password'. */
-const SecretForm = ({ secret, autoFocus, onUnlock }) => {
+const SecretForm = ({ secret, autoFocus, onSubmit }) => {
   const { t } = useTranslation();
-  const [unlock] = useUnlockMutation();
   const form = useSchemaForm({
     schema: unlockSchema,
     defaultValues: { [secret]: '' },
-    onSubmit: values => unlock(values).unwrap().then(onUnlock),
+    onSubmit,
   });
 
   return (

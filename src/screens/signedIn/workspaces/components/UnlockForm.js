@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../../components';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
 import SecretForm from './SecretForm';
 
 /** Takes the PIN, where the person has one, or the password. The children are further links. */
-const UnlockForm = ({ children, ...form }) => {
+const UnlockForm = ({ hasPin, children, ...form }) => {
   const { t } = useTranslation();
-  const { hasPin } = useWorkspace().profile;
-  const [secret, setSecret] = useState(hasPin ? 'pin' : 'password');
+  const [preferred, setPreferred] = useState('pin');
+  const secret = hasPin ? preferred : 'password';
   const other = secret === 'pin' ? 'password' : 'pin';
 
   return (
@@ -19,7 +18,7 @@ const UnlockForm = ({ children, ...form }) => {
           <Button
             kind="link"
             label={t(`workspaces.lock.use.${other}`)}
-            onPress={() => setSecret(other)}
+            onPress={() => setPreferred(other)}
           />
         )}
         {children}
