@@ -2,6 +2,7 @@ import { useState } from 'react';
 import HealthStorePanel from './HealthStorePanel';
 import LoginPanel from './LoginPanel';
 import MailPanel from './MailPanel';
+import PrintersPanel from './PrintersPanel';
 import RemindersPanel from './RemindersPanel';
 import SurroundingsPanel from './SurroundingsPanel';
 
@@ -19,6 +20,7 @@ const DevDrawer = ({ config }) => {
           <HealthStorePanel />
           <RemindersPanel config={config} />
           <MailPanel />
+          <PrintersPanel />
         </>
       )}
     </details>

@@ -6,6 +6,7 @@ import { keyboardScanner } from './keyboardScanner';
 import { location } from './location';
 import MapSketch from './MapSketch';
 import { network, Socket } from './network';
+import { printer } from './printer';
 import { reminders } from './reminders';
 import { keystore, storage } from './storage';
 
@@ -20,6 +21,7 @@ export const standIns = {
   keyboardScanner,
   pickPhotos,
   files,
+  printer,
   location,
   healthStore,
   reminders,

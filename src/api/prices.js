@@ -6,6 +6,7 @@ export const {
   useBelowCostInfiniteQuery,
   useProductCostQuery,
   useRecentRepricingsQuery,
+  useRepricedProductsQuery,
   useRepricingQuery,
   useRepricingLinesInfiniteQuery,
   usePreviewRepricingMutation,
@@ -17,6 +18,10 @@ export const {
     productCost: build.query({ query: id => `/products/${id}/cost`, ...withCosts }),
     recentRepricings: build.query({
       query: () => ({ url: '/repricings', params: { limit: 10 } }),
+      providesTags: ['product'],
+    }),
+    repricedProducts: build.query({
+      query: params => ({ url: '/repriced-products', params }),
       providesTags: ['product'],
     }),
     repricing: build.query({ query: id => `/repricings/${id}`, providesTags: ['product'] }),

@@ -1,8 +1,12 @@
+import { LIMITS } from '@ambervial/domain/limits';
 import { api, ask, CONFIRMS_ITSELF, pagedQuery, SAVES_NOTHING } from './api';
 
 const invalidatesTags = ['sale', 'stock', 'finance', 'order'];
 
 export const checkPack = params => ask({ url: '/pack-checks', params });
+
+export const findSalesNumbered = receiptNo =>
+  ask({ url: '/sales', params: { receiptNo, limit: LIMITS.pageSize } });
 
 export const findReferenceUses = prescriptionRef =>
   ask({ url: '/reference-uses', params: { prescriptionRef } });

@@ -15,6 +15,7 @@ export { default as Chips } from './controls/Chips';
 export { default as IconButton } from './controls/IconButton';
 export { SECOND_TAP_MS } from './controls/lastTap';
 export { default as MenuButton } from './controls/MenuButton';
+export { default as ReceiptButtons } from './controls/ReceiptButtons';
 export { default as SearchBar } from './controls/SearchBar';
 export { default as ShareButton } from './controls/ShareButton';
 export { default as SignOutButton } from './controls/SignOutButton';

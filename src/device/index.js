@@ -9,6 +9,7 @@ import { keystore } from './keystore';
 import { location } from './location';
 import { createNetwork } from './network';
 import { pickPhotos } from './pickPhotos';
+import { printer } from './printer';
 import { reminders } from './reminders';
 import { storage } from './storage';
 
@@ -23,6 +24,7 @@ export const createDevice = config => ({
   keyboardScanner,
   pickPhotos,
   files,
+  printer,
   location,
   healthStore,
   reminders,

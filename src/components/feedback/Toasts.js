@@ -11,18 +11,19 @@ const ABOVE_TAB_BAR = 84;
 
 const renderToast = ({ isVisible, text1, hide, props: { action, isError } }) =>
   isVisible && (
-    <Row role={isError ? 'alert' : 'status'} style={styles.toast}>
+    <Row wrap={action?.length > 1} role={isError ? 'alert' : 'status'} style={styles.toast}>
       <Icon name={isError ? 'alert-circle' : 'check-circle'} tone="inverse" />
       <Text tone="inverse">{text1}</Text>
-      {action && (
+      {[action || []].flat().map(({ onPress, ...button }) => (
         <Button
-          label={action.label}
+          key={button.label}
+          {...button}
           onPress={() => {
             hide();
-            return action.onPress();
+            return onPress();
           }}
         />
-      )}
+      ))}
     </Row>
   );
 

@@ -1,6 +1,8 @@
 import healthSyncSlice from './healthSyncSlice';
 import idleLockSlice from './idleLockSlice';
 import messageDraftsSlice from './messageDraftsSlice';
+import printersSlice from './printersSlice';
+import printJobsSlice from './printJobsSlice';
 import queueSlice from './queueSlice';
 import remindersSlice from './remindersSlice';
 import shopSlice from './shopSlice';
@@ -22,6 +24,6 @@ export const savedSlices = [
 ];
 
 /** Kept on the device for whoever signs in, so they hold nothing about a person. */
-export const deviceSlices = [tabletSlice];
+export const deviceSlices = [printersSlice, tabletSlice];
 
-export const memorySlices = [queueSlice];
+export const memorySlices = [printJobsSlice, queueSlice];

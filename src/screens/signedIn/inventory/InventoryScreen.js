@@ -4,7 +4,7 @@ import { useStockCountsQuery } from '../../../api/stock';
 import { BranchPicker, Screen, Tabs } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import BelowCostBanner from '../prices/components/BelowCostBanner';
-import RepriceButton from '../prices/components/RepriceButton';
+import PriceActions from '../prices/components/PriceActions';
 import PricesTab from '../prices/PricesTab';
 import ProductActions from '../products/components/ProductActions';
 import RecallButton from '../recalls/components/RecallButton';
@@ -22,7 +22,7 @@ const TABS = {
   low: STOCK,
   out: STOCK,
   expiring: STOCK,
-  prices: { Tab: PricesTab, Actions: RepriceButton },
+  prices: { Tab: PricesTab, Actions: PriceActions },
   stocktakes: { Tab: StocktakesTab, Actions: StartStocktakeButton },
   transfers: { Tab: TransfersTab, Actions: SendStockButton },
   recalls: { Tab: RecallsTab, Actions: RecallButton },

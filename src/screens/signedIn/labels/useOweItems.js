@@ -14,6 +14,6 @@ export const useOweItems = () => {
   return async dispensing => {
     await oweItems({ ...dispensing, branchId }).unwrap();
     toast(t('owings.recorded'));
-    await printSlips({ ...dispensing, branchId });
+    printSlips({ ...dispensing, branchId });
   };
 };

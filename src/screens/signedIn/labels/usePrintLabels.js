@@ -1,31 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { useShareFileMutation } from '../../../api/files';
-import { toast } from '../../../utils/toast';
+import { usePrinter } from '../../../hooks/usePrinter';
 
-/** It reports a failure and does not throw, since what was dispensed or owed stands either way. */
-const usePrint = () => {
-  const { t } = useTranslation();
-  const [shareFile] = useShareFileMutation();
-
-  return async file => {
-    const { error } = await shareFile(file);
-    if (error) {
-      toast(t('labels.notPrinted', { cause: error.message }), { isError: true });
-    }
-  };
-};
-
-/** Gives a function that hands an order's labels and owing slips to the share sheet, or the labels of one `productId`. */
+/** Gives a function that prints an order's labels and owing slips, or the labels of one `productId`. */
 export const usePrintLabels = () => {
   const { t } = useTranslation();
-  const print = usePrint();
+  const { print } = usePrinter('label');
   return ({ id }, productId) =>
     print({ url: `/orders/${id}/labels`, params: { productId }, name: t('labels.fileName') });
 };
 
 export const usePrintOwingSlips = () => {
   const { t } = useTranslation();
-  const print = usePrint();
+  const { print } = usePrinter('label');
   return ({ patientId, branchId }) =>
     print({
       url: `/patients/${patientId}/owing-slips`,

@@ -3,8 +3,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
+import { saleReceipt } from '../../../api/receipts';
 import { BranchPicker, ToolButton } from '../../../components';
 import { useOnline } from '../../../hooks/useOnline';
+import { usePrinter } from '../../../hooks/usePrinter';
 import { useStrayScans } from '../../../hooks/useStrayScans';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import PatientPicker from '../patients/components/PatientPicker';
@@ -80,11 +82,13 @@ const PosScreen = ({ navigation, route }) => {
   };
   const refusal = adder.refusal && <NotAddedBanner {...adder.refusal} onDismiss={dismissRefusal} />;
 
+  const { followPayment } = usePrinter('receipt');
   const [send, isSending] = useSaleSender({
     position: branchCheck.position,
     signOffOf,
     onSold: sale => {
       setLastSale(sale);
+      followPayment(sale, saleReceipt(sale, t));
       adder.dismissRefusal();
     },
     onSignOffDue: () => openDialog('checkout'),

@@ -12,7 +12,6 @@ import {
   PeriodFilter,
   QueryView,
   Screen,
-  SearchBar,
   SplitView,
 } from '../../../components';
 import { useOpenRow } from '../../../hooks/useOpenRow';
@@ -21,10 +20,9 @@ import { usePeriod } from '../../../hooks/usePeriod';
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import ReceiptActions from './components/ReceiptActions';
+import ReceiptSearch from './components/ReceiptSearch';
 import ReceiptView from './components/ReceiptView';
 import SaleRow from './components/SaleRow';
-
-const RECEIPT_NO = /[1-9]\d{0,8}/;
 
 /** Finance and Analytics open it on a `period`, and on one `branchId` or `allBranches`, or one `product`. */
 const SalesHistoryScreen = ({ route }) => {
@@ -63,12 +61,7 @@ const SalesHistoryScreen = ({ route }) => {
         onOpen={setChosen}
         onClose={() => setChosen(undefined)}
       >
-        <SearchBar
-          label={t('pos.history.search')}
-          inputMode="numeric"
-          value={search.value}
-          onChange={typed => search.onChange(typed.match(RECEIPT_NO)?.[0] ?? '')}
-        />
+        <ReceiptSearch {...search} />
         <FilterBar>
           <PeriodFilter optional {...periodFilter} />
           <MenuButton

@@ -1,20 +1,23 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { isOrderCode, orderNumberIn } from '@ambervial/domain/labels/orderCode';
 import { productLabel } from '@ambervial/domain/products/productLabel';
+import { isReceiptCode } from '@ambervial/domain/sales/receiptCode';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { toast } from '../../../utils/toast';
 import { useOpenOrder } from './useOpenOrder';
+import { useOpenReceipt } from './useOpenReceipt';
 import { useScanner } from './useScanner';
 import { useTill } from './useTill';
 
-/** Adds to the open cart by product or by code, or opens a label's order. While a dialog hides the cart, toasts say what happened. */
+/** Adds to the open cart by product or by code, or opens a label's order or a receipt. While a dialog hides the cart, toasts say what happened. */
 export const useProductAdder = ({ isCartHidden }) => {
   const { t } = useTranslation();
   const till = useTill();
   const read = useScanner();
   const openOrder = useOpenOrder();
+  const openReceipt = useOpenReceipt();
   const lookUps = useRef(0);
   // A refusal outlasts the scans that follow it, since a cashier looks at the packs and not at the screen.
   const [refusal, setRefusal] = useState();
@@ -43,6 +46,13 @@ export const useProductAdder = ({ isCartHidden }) => {
       if (isOrderCode(code)) {
         await openOrder({ number: orderNumberIn(code) });
         setRefusal(undefined);
+        return true;
+      }
+      if (isReceiptCode(code)) {
+        if (isCartHidden) {
+          throw new Refusal('printing.scan.closeFirst');
+        }
+        await openReceipt(code);
         return true;
       }
       const { product, pack } = await read(code);

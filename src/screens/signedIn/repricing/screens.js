@@ -1,7 +1,9 @@
 import RepricingFormScreen from './RepricingFormScreen';
 import RepricingScreen from './RepricingScreen';
+import ShelfLabelsScreen from './ShelfLabelsScreen';
 
 export default {
   RepricingForm: RepricingFormScreen,
   Repricing: RepricingScreen,
+  ShelfLabels: ShelfLabelsScreen,
 };

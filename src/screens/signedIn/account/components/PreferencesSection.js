@@ -6,6 +6,7 @@ import MenuRow from '../../workspaces/components/MenuRow';
 import { zoneName } from '../../workspaces/places';
 import LanguageDialog from './LanguageDialog';
 import MyPharmacyRow from './MyPharmacyRow';
+import PrintersRow from './PrintersRow';
 import TimeZoneDialog from './TimeZoneDialog';
 import UnitsDialog from './UnitsDialog';
 
@@ -39,7 +40,7 @@ const PreferencesSection = ({ isPersonal }) => {
             opens={UnitsDialog}
           />
         )}
-        {isPersonal && <MyPharmacyRow />}
+        {isPersonal ? <MyPharmacyRow /> : <PrintersRow />}
         {isPersonal && (
           <Column padding={4}>
             <ConnectedHealthToggle />

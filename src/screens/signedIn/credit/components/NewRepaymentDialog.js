@@ -2,9 +2,11 @@ import { EXPENSE_METHODS } from '@ambervial/domain/finance/till';
 import { repaymentSchema } from '@ambervial/domain/schemas/credit';
 import { useTranslation } from 'react-i18next';
 import { useTakeRepaymentMutation } from '../../../../api/credit';
+import { repaymentReceipt } from '../../../../api/receipts';
 import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useOptions } from '../../../../hooks/useOptions';
+import { usePrinter } from '../../../../hooks/usePrinter';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useSeenBalance } from '../../balances/useSeenBalance';
@@ -17,6 +19,7 @@ const NewRepaymentDialog = ({ account, onPaid, onClose }) => {
   const methods = useOptions('terms.method', EXPENSE_METHODS);
   const [takeRepayment] = useTakeRepaymentMutation();
   const [owed, send] = useSeenBalance(account.balance, takeRepayment);
+  const { followPayment } = usePrinter('receipt');
   const form = useSchemaForm({
     schema: repaymentSchema,
     defaultValues: {
@@ -26,8 +29,11 @@ const NewRepaymentDialog = ({ account, onPaid, onClose }) => {
       method: 'cash',
       reference: '',
     },
-    onSubmit: ({ reference, ...payment }) =>
-      send({ ...payment, ...(payment.method !== 'cash' && { reference }) }).then(onPaid),
+    onSubmit: async ({ reference, ...payment }) => {
+      const paid = await send({ ...payment, ...(payment.method !== 'cash' && { reference }) });
+      followPayment({ id: paid.id, payments: [paid] }, repaymentReceipt(paid, t));
+      onPaid(paid);
+    },
   });
 
   return (

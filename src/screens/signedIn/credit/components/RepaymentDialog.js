@@ -2,7 +2,8 @@ import { mayApprove } from '@ambervial/domain/sales/approvals';
 import { repaymentCancellationSchema } from '@ambervial/domain/schemas/credit';
 import { useTranslation } from 'react-i18next';
 import { useCancelRepaymentMutation, useRepaymentQuery } from '../../../../api/credit';
-import { DetailRow, ShareButton } from '../../../../components';
+import { repaymentReceipt } from '../../../../api/receipts';
+import { DetailRow, ReceiptButtons } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import DocumentDialog from '../../balances/components/DocumentDialog';
@@ -33,13 +34,7 @@ const RepaymentDialog = dialog => {
     onSubmit: values => cancel({ ...values, id }),
     ...(!mayApprove(membership.role, 'cancellation') && WITH_APPROVAL),
   };
-  const receipt = stands && (
-    <ShareButton
-      format="pdf"
-      url={`/patient-payments/${id}`}
-      fileName={t('credit.receipt.fileName', { date: payment.businessDate })}
-    />
-  );
+  const receipt = stands && <ReceiptButtons receipt={repaymentReceipt(payment, t)} />;
 
   return (
     <DocumentDialog {...dialog} query={query} cancelling={cancelling} action={receipt}>

@@ -1,10 +1,10 @@
 import { returnableOf } from '@ambervial/domain/sales/priceRefund';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components';
+import { saleReceipt } from '../../../../api/receipts';
+import { Button, ReceiptButtons } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import RefundDialog from './RefundDialog';
-import ShareReceiptButton from './ShareReceiptButton';
 
 const ReceiptActions = ({ sale }) => {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ const ReceiptActions = ({ sale }) => {
         />
       )}
       {toRefund && <RefundDialog sale={toRefund} onClose={() => setToRefund(undefined)} />}
-      <ShareReceiptButton sale={sale} />
+      <ReceiptButtons receipt={saleReceipt(sale, t)} />
     </>
   );
 };

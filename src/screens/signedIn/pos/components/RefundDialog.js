@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useRefundSaleMutation } from '../../../../api/sales';
 import { Column, Field, FormDialog, Panes, Toggle } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
+import { usePrinter } from '../../../../hooks/usePrinter';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
@@ -20,6 +21,7 @@ const RefundDialog = ({ sale, onClose }) => {
   const format = useFormat();
   const { tenant, membership } = useWorkspace();
   const [refundSale] = useRefundSaleMutation();
+  const { followPayment } = usePrinter('receipt');
   const returnable = returnableOf(sale);
   const refundable = leftToPayBack(sale, tenant.currency);
   const offersCash = refundable.some(
@@ -39,6 +41,7 @@ const RefundDialog = ({ sale, onClose }) => {
     onSubmit: async (values, { id }) => {
       const refund = await refundSale({ ...values, id, saleId: sale.id }).unwrap();
       onClose();
+      followPayment(refund);
       const toDo = refund.payments.map(({ method, amount }) =>
         t(`refunds.toDo.${method}`, { amount: format.money(amount) }),
       );

@@ -1,9 +1,17 @@
 import { roundedTotalOf } from '@ambervial/domain/sales/cashRounding';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, EmptyState, Row, Scroll, Text } from '../../../../components';
+import { saleReceipt } from '../../../../api/receipts';
+import {
+  Button,
+  Column,
+  EmptyState,
+  ReceiptButtons,
+  Row,
+  Scroll,
+  Text,
+} from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import ShareReceiptButton from './ShareReceiptButton';
 
 /** Fills the cart's place between sales. The last sale's change stays in view until the next scan. */
 const TillReady = ({ lastSale: sale }) => {
@@ -36,7 +44,7 @@ const TillReady = ({ lastSale: sale }) => {
                     label={t('pos.sold.receipt')}
                     onPress={() => navigation.navigate('Receipt', { saleId: sale.id })}
                   />
-                  <ShareReceiptButton sale={sale} />
+                  <ReceiptButtons receipt={saleReceipt(sale, t)} />
                 </Row>
               </>
             }

@@ -1,0 +1,11 @@
+import RepriceButton from './RepriceButton';
+import ShelfLabelsButton from './ShelfLabelsButton';
+
+const PriceActions = () => (
+  <>
+    <ShelfLabelsButton />
+    <RepriceButton />
+  </>
+);
+
+export default PriceActions;
