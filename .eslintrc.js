@@ -11,6 +11,7 @@ const DEVICE_LIBRARIES = [
   'react-native-maps',
   'react-native-notify-kit',
   'react-native-share',
+  'react-native-tcp-socket',
   'react-native-vision-camera*',
 ];
 

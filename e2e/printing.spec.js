@@ -15,6 +15,7 @@ import {
   tapQuickly,
   words,
 } from './support/actions.js';
+import { loseReply } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
 import { addToCart, charge, pay, refundFromReceipt, scan } from './support/till.js';
 
@@ -66,6 +67,16 @@ test('receipts print by themselves, only cash opens the drawer, and a printer th
   await press(page, 'View receipt');
   await refundFromReceipt(page);
   await expectSoFar(page, { pages: 4, drawerOpenings: 2 });
+
+  await press(page, 'Back');
+  await addToCart(page, 'Paracetamol');
+  await charge(page);
+  const mendNetwork = await loseReply(page, /\/sales$/);
+  await press(page, 'Complete sale');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await mendNetwork();
+  await press(page, /^(Try|Send|Check).*again|^Retry/);
+  await expectSoFar(page, { pages: 5, drawerOpenings: 3 });
 });
 
 test('a scanned receipt opens, but not in place of another branch’s with its number', async ({

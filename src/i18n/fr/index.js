@@ -21,6 +21,7 @@ import patientsMessages from '@ambervial/domain/messages/fr/patients.json';
 import prescriptionsMessages from '@ambervial/domain/messages/fr/prescriptions.json';
 import pricesMessages from '@ambervial/domain/messages/fr/prices.json';
 import pricingMessages from '@ambervial/domain/messages/fr/pricing.json';
+import printingMessages from '@ambervial/domain/messages/fr/printing.json';
 import procurementMessages from '@ambervial/domain/messages/fr/procurement.json';
 import productsMessages from '@ambervial/domain/messages/fr/products.json';
 import recallsMessages from '@ambervial/domain/messages/fr/recalls.json';
@@ -63,6 +64,7 @@ import owings from './owings.json';
 import patients from './patients.json';
 import pos from './pos.json';
 import prices from './prices.json';
+import printing from './printing.json';
 import procurement from './procurement.json';
 import products from './products.json';
 import programs from './programs.json';
@@ -103,6 +105,7 @@ export default [
     patients: patientsMessages,
     prescriptions: prescriptionsMessages,
     prices: pricesMessages,
+    printing: printingMessages,
     pricing: pricingMessages,
     procurement: procurementMessages,
     products: productsMessages,
@@ -148,6 +151,7 @@ export default [
     patients,
     pos,
     prices,
+    printing,
     procurement,
     products,
     programs,

@@ -11,6 +11,7 @@ import Checklist from './Checklist';
 import ClosePharmacyDialog from './ClosePharmacyDialog';
 import DispensingSettings from './DispensingSettings';
 import PricingSettings from './PricingSettings';
+import ReceiptSettings from './ReceiptSettings';
 import ServiceToggles from './ServiceToggles';
 import SettingRow from './SettingRow';
 
@@ -88,6 +89,7 @@ const SettingsTab = () => {
           </Card>
         </Section>
         <DispensingSettings />
+        <ReceiptSettings />
       </Column>
       <Column gap={6}>
         <PricingSettings disabled={!mayChange} />
