@@ -80,5 +80,5 @@ test('check 11: a cashier’s rail shows neither Finance nor Admin', async ({ op
   await press(page, /High Street · Cashier/);
 
   const rail = page.locator('[role=tablist][aria-orientation=vertical]');
-  await expect(rail.getByRole('tab')).toHaveText([/POS/, /Orders/, /Messaging/, /Account/]);
+  await expect(rail.getByRole('tab')).toHaveText([/Overview/, /POS/, /Orders/, /Messaging/]);
 });

@@ -36,8 +36,7 @@ test('an owner goes from an empty database to a closed day and its exported repo
 
   await test.step('the owner signs up and creates the pharmacy', async () => {
     await signUp(office, 'owner@example.test', 'Ruth Nakato');
-    await openTab(office, 'Account');
-    await press(office, /^Create a pharmacy/);
+    await press(office, /^Opening a pharmacy/);
     await fillIn(office, { 'Pharmacy name': 'Lakeside', 'Branch name': 'Port Road' });
     await select(office, 'Country', 'Uganda');
     await select(office, 'Time zone', 'Kampala');

@@ -19,6 +19,7 @@ const SIGNED_OUT = {
 const BEFORE_A_WORKSPACE = {
   Workspaces: () => ['Admin'],
   Welcome: () => ['name'],
+  FirstRun: () => ['Joining a team'],
   CreatePharmacy: () => ['Currency'],
 };
 const PERSONAL = {

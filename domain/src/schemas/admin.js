@@ -49,6 +49,7 @@ export const tenantSchema = z.object({
   country: z.string().regex(/^[A-Z]{2}$/),
   currency: z.enum(CURRENCIES),
   branch: branchSchema.pick({ name: true, address: true, phone: true }).extend({ timeZone }),
+  isPharmacist: z.boolean().optional(),
 });
 
 export const newTenantSchema = tenantSchema.extend({ id });
