@@ -30,6 +30,7 @@ test('two records of one person are merged, and everything is on the one that st
     phone: duplicate.phone,
     profileId: duplicate.profileId,
     usesApp: true,
+    account: { name: 'Maya Lindgren', differs: true },
     allergies: ['Pénicilline', 'Latex'],
     notes: 'Deaf\nA merged record had: Sam Connor',
     version: 2,
