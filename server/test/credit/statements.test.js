@@ -43,3 +43,19 @@ test('a statement and a payment’s receipt show what is still owed, and name no
   assert.match(statement, /Sale 1.*Payment.*Sale 2.*Closing balance.*\$18\.00/s);
   assert.doesNotMatch(receipt + statement, /Paracetamol/);
 });
+
+test('a statement has the balances of its own period, on every page', async () => {
+  const { finance, patient, owe, repay } = await openAccount();
+  const { businessDate: today, ...first } = await owe(40);
+  const documents = [first, await repay('25'), await owe(3), await owe(7)];
+  const dates = [-9, -5, -5, 0].map(days => addDays(today, days));
+  for (const [place, { id: documentId }] of documents.entries()) {
+    await BalanceEntry.update({ date: dates[place] }, { where: { documentId } });
+  }
+
+  const path = `/patients/${patient.id}/statement?from=${dates[1]}&to=${dates[1]}&limit=1`;
+  const { items, totals, nextCursor } = await finance.get(path);
+  assert.deepEqual(totals, { openingBalance: '40.00', closingBalance: '18.00' });
+  assert.equal(items[0].balance, '18.00');
+  assert.equal((await finance.get(`${path}&cursor=${nextCursor}`)).items[0].balance, '15.00');
+});
