@@ -4,8 +4,10 @@ import { test } from 'node:test';
 import { sumOf } from '@ambervial/domain/money';
 import { addDays } from '@ambervial/domain/time';
 import { BalanceEntry } from '../../src/db/models/index.js';
+import { queryRow, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
 import { openInsurance } from '../support/insurers.js';
+import { interruptAt } from '../support/interruptAt.js';
 import { createPatient } from '../support/patients.js';
 import { pdfText } from '../support/pdfText.js';
 import { withServer } from '../support/withServer.js';
@@ -190,4 +192,21 @@ test('a claim’s files name the member and the covered goods, and its screen no
   assert.match(pdf, /Claim CL-1.*Casco Mutual.*CM-2.*Insulin pen.*1 sale\s+\$316\.00/s);
   assert.doesNotMatch(csv + pdf, /Calamine|undefined/);
   assert.doesNotMatch(JSON.stringify(made), /Insulin/);
+});
+
+test('a refund holds the account of a patient who was billed before it changes anything', async () => {
+  const { sellInsured, takeBack, claim, answer, cream, patient } = await openInsurance();
+  const sale = await sellInsured();
+  await answer(await claim(), [short(sale, '300', 'rebill')]);
+
+  await interruptAt(
+    'refunds',
+    () => takeBack(sale, cream),
+    async () => {
+      const { isFree } = await queryRow(
+        sql`SELECT pg_try_advisory_xact_lock(hashtextextended(${`balance ${patient.id}`}, 0)) AS is_free`,
+      );
+      assert.equal(isFree, false);
+    },
+  );
 });

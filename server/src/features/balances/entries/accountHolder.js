@@ -1,14 +1,12 @@
 import { BalanceEntry, PartyPayment } from '../../../db/models/index.js';
-import { lockBalance } from './queries.js';
+import { lockBalances } from './queries.js';
 import { settleBalance } from './settleBalance.js';
 
 // These change whose entries they are, or what names their holder. No amount or date changes.
 
 /** Makes one account of two, in which the credit of either settles the debt of the other. */
 export const mergeAccounts = async (partyId, formerId) => {
-  for (const id of [partyId, formerId].sort()) {
-    await lockBalance(id);
-  }
+  await lockBalances([partyId, formerId]);
   const where = { partyId: formerId };
   await PartyPayment.update({ partyId }, { where });
   const [, moved] = await BalanceEntry.update({ partyId }, { where, returning: true });

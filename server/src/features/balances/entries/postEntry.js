@@ -7,7 +7,7 @@ import { BalanceEntry } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { publish } from '../../../realtime/publish.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
-import { lockBalance } from './queries.js';
+import { lockBalance, lockBalances } from './queries.js';
 import { settleBalance, unsettle } from './settleBalance.js';
 
 // The only module that changes a balance. Each function runs in the caller's transaction, after its other locks.
@@ -103,9 +103,7 @@ const amendEntry = async (staff, first, { amount, note, against, ...heading }) =
 export const amendDocument = async (staff, documentId, { partyId, ...changes }) => {
   const firstEntries = await findFirstEntries(documentId);
   const partyIds = firstEntries.map(entry => entry.partyId);
-  for (const id of new Set([...partyIds, partyId].filter(Boolean).sort())) {
-    await lockBalance(id);
-  }
+  await lockBalances(partyIds.concat(partyId ?? []));
 
   const amended = { ...changes, dueDate: changes.dueDate ?? changes.date };
   for (const first of firstEntries) {

@@ -1,6 +1,6 @@
 import { Conflict } from '@ambervial/domain/errors';
 import { Patient } from '../../../db/models/index.js';
-import { lockBalances } from '../../sales/debts/postDebts.js';
+import { lockBalances } from '../../balances/entries/queries.js';
 import { findRebills } from '../../sales/insuredSales/rests.js';
 import { readClaimLines } from './queries.js';
 import { findClaim } from './readClaims.js';
@@ -22,10 +22,8 @@ export const lockClaim = async (staff, id, saleIdsToBill = []) => {
     order: ['id'],
     lock: 'NO KEY UPDATE',
   });
-  await lockBalances([
-    ...[claim.insurerId, ...patientIds].map(partyId => ({ partyId })),
-    ...(await findRebills(seen)),
-  ]);
+  const rebills = await findRebills(seen);
+  await lockBalances([claim.insurerId, ...patientIds, ...rebills.map(rebill => rebill.partyId)]);
 
   if ((await claim.reload()).cancelReason) {
     throw new Conflict('balances.alreadyCancelled');

@@ -1,18 +1,15 @@
 import { debtsOf, isOnAccount } from '@ambervial/domain/balances/debtsOf';
 import { Refusal } from '@ambervial/domain/errors';
-import { BalanceEntry } from '../../../db/models/index.js';
+import { BalanceEntry, ClaimLine } from '../../../db/models/index.js';
 import { postEntry } from '../../balances/entries/postEntry.js';
-import { lockBalance } from '../../balances/entries/queries.js';
+import { lockBalances } from '../../balances/entries/queries.js';
 import { reopenWrittenOff } from '../../balances/entries/writeOffs.js';
 import { addClaimLine, refundClaimLine } from '../insuredSales/claimLines.js';
+import { findRebills } from '../insuredSales/rests.js';
 
 // The one place where a sale or a refund changes a balance. For one that was simply paid, it runs no statement.
 
-export const lockBalances = async debts => {
-  for (const partyId of debts.map(debt => debt.partyId).sort()) {
-    await lockBalance(partyId);
-  }
-};
+const partiesOf = rows => rows.map(row => row.partyId);
 
 const MAKES_ROOM_FOR_REFUND = { patient: reopenWrittenOff, insurer: refundClaimLine };
 
@@ -29,7 +26,7 @@ export const postSaleDebts = async (staff, sale, payments) => {
     throw new Refusal('balances.needsPatient', {}, { field: 'patientId' });
   }
   const debts = debtsOf(payments, sale.patientId);
-  await lockBalances(debts);
+  await lockBalances(partiesOf(debts));
   for (const debt of debts) {
     await postEntry(staff, { ...debt, ...entryFor(sale, sale), kind: 'sale' });
     if (debt.party === 'insurer') {
@@ -44,8 +41,17 @@ export const findSaleCharges = async ({ id, payments }) =>
     ? BalanceEntry.findAll({ where: { documentId: id, kind: 'sale' } })
     : [];
 
-/** Holds the balances that a refund of a locked sale would change. Call it after locking the till. */
-export const lockSaleDebts = async sale => lockBalances(await findSaleCharges(sale));
+/**
+ * Holds the balances that a refund of a locked sale would change, with that of whoever has been billed for an insurer's
+ * rest, or may be meanwhile. Call it after locking the till.
+ */
+export const lockSaleDebts = async sale => {
+  const charges = await findSaleCharges(sale);
+  if (charges.length > 0) {
+    const rebills = await findRebills(await ClaimLine.findAll({ where: { saleId: sale.id } }));
+    await lockBalances(partiesOf([...charges, ...rebills]).concat(sale.patientId ?? []));
+  }
+};
 
 /** Credits each of them with its share of a refund. What was written off is taken back first, so it never becomes credit. */
 export const postRefundDebts = async (staff, sale, refund, shares) => {
@@ -56,7 +62,7 @@ export const postRefundDebts = async (staff, sale, refund, shares) => {
   );
   for (const { amount, ...debtor } of debts) {
     const charge = charges.find(({ partyId }) => partyId === debtor.partyId);
-    await MAKES_ROOM_FOR_REFUND[debtor.party](staff, charge, amount);
+    await MAKES_ROOM_FOR_REFUND[debtor.party](staff, await charge.reload(), amount);
     await postEntry(staff, {
       ...debtor,
       ...entryFor(refund, sale),
