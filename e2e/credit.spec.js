@@ -1,8 +1,11 @@
 import { openAccount, SPLIT } from '../server/test/support/credit.js';
-import { createPatient } from '../server/test/support/patients.js';
+import { deliveryNear, readyOrder } from '../server/test/support/orders.js';
+import { createLinkedPatient, createPatient } from '../server/test/support/patients.js';
+import { createPerson } from '../server/test/support/people.js';
 import { openCounter } from '../server/test/support/sales.js';
 import { button, choose, dialog, fillIn, openTab, press, words } from './support/actions.js';
 import { expect, test } from './support/fixtures.js';
+import { openAsStaff } from './support/shopping.js';
 import { addToCart, charge, refundFromReceipt, signOff } from './support/till.js';
 
 test('a patient gets a limit, passes it with approval, repays some, and has the rest refunded', async ({
@@ -68,4 +71,31 @@ test('finance writes a debt off, and takes that back', async ({ openTablet }) =>
   await press(dialog(page), 'Cancel write-off');
   await expect(words(page, 'Still written off')).toBeVisible();
   expect(await balance()).toBe('40.00');
+});
+
+test('a delivery goes on its own patient’s account, whoever is at the till', async ({
+  openTablet,
+}) => {
+  const shop = await openCounter({ price: '30.00' }, { deliveryEnabled: true });
+  await createPatient(shop, { creditLimit: '500' });
+  const customer = await createPerson();
+  const patient = await createLinkedPatient(shop, customer, { creditLimit: '50' });
+  const order = await readyOrder(customer, shop, shop.lines, {
+    ...deliveryNear(shop),
+    recipient: 'self',
+  });
+  await shop.admin.post(`/orders/${order.id}/dispatch`);
+
+  const page = await openTablet(shop.cashier);
+  await addToCart(page, 'Paracetamol');
+  await press(page, 'Choose patient');
+  await press(page, /^Samuel/);
+  await openAsStaff(page, ['Orders', 'Out for delivery'], `Order ${order.number}`);
+  await press(page, 'Delivered');
+  await choose(dialog(page), 'On account');
+  await expect(dialog(page)).toContainText(`${patient.fullName} has $50.00 of credit left`);
+  await press(page, 'Complete sale');
+  await expect
+    .poll(async () => (await shop.cashier.get(`/patients/${patient.id}`)).balance)
+    .toBe('30.00');
 });

@@ -1,13 +1,12 @@
 import Big from 'big.js';
 import { Refusal } from '../errors.js';
 import { placesOf, toMoney } from '../money.js';
-import { owedAfter, settle } from './settle.js';
+import { isCash, owedAfter, settle } from './settle.js';
 
 const COINS = [
   0.005, 0.01, 0.025, 0.05, 0.1, 0.2, 0.25, 0.5, 1, 5, 10, 25, 50, 100, 250, 500, 1000,
 ];
 
-const isCash = payment => payment.method === 'cash';
 const inCash = amount => ({ method: 'cash', amount, paymentRef: null });
 
 /** What a currency's smallest coin or note may be, where that is more than its smallest unit. */

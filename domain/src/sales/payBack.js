@@ -1,10 +1,9 @@
 import Big from 'big.js';
 import { toMoney } from '../money.js';
 import { roundCash, roundedTotalOf } from './cashRounding.js';
-import { paidIn } from './settle.js';
+import { isCash, paidIn } from './settle.js';
 import { refundableOf, shareRefund } from './shareRefund.js';
 
-const isCash = payment => payment.method === 'cash';
 const cashIn = payments => paidIn(payments.filter(isCash));
 const cashPaidBack = ({ refunds }) => cashIn(refunds.flatMap(refund => refund.payments));
 

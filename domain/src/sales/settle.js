@@ -4,7 +4,7 @@ import { exactMoney, placesOf, sumOf, toMoney } from '../money.js';
 
 const NOTE_STEPS = [0.1, 0.5, 1, 2, 5, 10];
 
-const isCash = payment => payment.method === 'cash';
+export const isCash = payment => payment.method === 'cash';
 
 export const paidIn = payments => sumOf(payments.map(payment => payment.amount));
 

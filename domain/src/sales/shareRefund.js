@@ -4,9 +4,9 @@ import { Refusal } from '../errors.js';
 import { insuredPartOf, isSplitByLine } from '../insurance/insuredLines.js';
 import { leastOf, placesOf, sumOf, toMoney } from '../money.js';
 import { partOf } from './partOf.js';
+import { isCash } from './settle.js';
 
 const paidBy = method => payment => payment.method === method;
-const isCash = paidBy('cash');
 export const isInsurer = paidBy('insurance');
 const isCustomer = payment => !isInsurer(payment);
 const isHandedOver = payment => isCustomer(payment) && !isOnAccount(payment);

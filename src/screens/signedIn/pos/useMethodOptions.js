@@ -1,7 +1,6 @@
 import { PAYMENT_METHODS, SALE_METHODS } from '@ambervial/domain/money';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCartAccount } from './useCartAccount';
 
 const ICONS = {
   cash: 'cash-multiple',
@@ -11,9 +10,11 @@ const ICONS = {
   account: 'notebook-outline',
 };
 
-export const useMethodOptions = () => {
+const methodsWith = account => (account ? SALE_METHODS : PAYMENT_METHODS);
+
+export const useMethodOptions = account => {
   const { t } = useTranslation();
-  const methods = useCartAccount() ? SALE_METHODS : PAYMENT_METHODS;
+  const methods = methodsWith(account);
   return useMemo(
     () =>
       methods.map(value => ({
@@ -25,6 +26,6 @@ export const useMethodOptions = () => {
   );
 };
 
-/** The method chosen for the open cart, unless it has gone with the cart's patient. */
-export const useCartMethod = ({ method }) =>
-  useMethodOptions().some(({ value }) => value === method) ? method : 'cash';
+/** The method chosen for a cart, unless it has gone with the cart's patient. */
+export const methodOfCart = ({ method }, account) =>
+  methodsWith(account).includes(method) ? method : 'cash';

@@ -1,6 +1,7 @@
 import { toMoney } from '@ambervial/domain/money';
 import { dueBy, payableWith } from '@ambervial/domain/sales/cashRounding';
 import {
+  isCash,
   isPaidUp,
   overpaidBy,
   owedAfter,
@@ -11,7 +12,6 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
-const isCash = payment => payment.method === 'cash';
 const paymentFrom = ({ paymentRef, ...payment }) =>
   isCash(payment) ? payment : { ...payment, paymentRef };
 

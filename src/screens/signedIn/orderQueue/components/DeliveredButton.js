@@ -11,6 +11,7 @@ import {
 } from '../../../../redux/slices/tillSlice';
 import { describeSplit, describeTerms } from '../../cover/describeCover';
 import { useSplit } from '../../cover/useSplit';
+import { useCreditAccount } from '../../credit/useCreditAccount';
 import PaidBadge from '../../pos/components/PaidBadge';
 import PaymentDialog from '../../pos/components/PaymentDialog';
 
@@ -27,6 +28,7 @@ const DeliveredButton = ({ order }) => {
   const { cover, split, insurerPayment } = useSplit(order.patientId, {
     lines: [{ total: order.total }],
   });
+  const account = useCreditAccount(order.patientId);
   const [usesCover, setUsesCover] = useState(true);
   const isInsured = usesCover && insurerPayment;
 
@@ -69,6 +71,7 @@ const DeliveredButton = ({ order }) => {
         <PaymentDialog
           total={isInsured ? split.patient : order.total}
           cashRounding={order.cashRounding}
+          account={account}
           entered={entered}
           onEnter={keep}
           onPay={pay}

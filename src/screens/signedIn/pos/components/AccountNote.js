@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useCartAccount } from '../useCartAccount';
 
 /** Where the patient's account stands before this sale. */
-const AccountNote = () => {
+const AccountNote = ({ account }) => {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const account = useCartAccount();
-  if (!account) {
-    return null;
-  }
   const { fullName, balance, creditLimit, overdue } = account;
 
   return (

@@ -1,7 +1,8 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { useState } from 'react';
 import { useBill } from '../useBill';
-import { useCartMethod } from '../useMethodOptions';
+import { useCartAccount } from '../useCartAccount';
+import { methodOfCart } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
 import CollectorDialog from './CollectorDialog';
@@ -13,7 +14,7 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const till = useTill();
   const { cart, totals } = useOpenCart();
   const { bill, insurerPayment, isLoading } = useBill();
-  const method = useCartMethod(cart);
+  const account = useCartAccount();
   const { isDue, matters, forColleague, overLimit, give } = signOffOf(cart);
   // Asked at every Charge, so that a wrong name can be changed by going back.
   const [isCollectorNoted, setCollectorNoted] = useState(false);
@@ -50,10 +51,10 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
     />
   ) : (
     <PaymentDialog
-      {...{ onScan, onClose }}
+      {...{ account, onScan, onClose }}
       total={bill.total}
       cashRounding={bill.cashRounding}
-      method={method}
+      method={methodOfCart(cart, account)}
       entered={paymentsOf(cart)}
       onEnter={payments => till.change(cart, { payments })}
       onPay={pay}

@@ -1,4 +1,5 @@
 import { isOnAccount } from '@ambervial/domain/balances/debtsOf';
+import { isCash } from '@ambervial/domain/sales/settle';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormDialog, Row, Stat } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -7,7 +8,7 @@ import PaymentFields from './PaymentFields';
 import PaymentRow from './PaymentRow';
 
 /** Takes payments until the total is covered: an amount that falls short starts a split. See `usePaymentForm`. */
-const PaymentDialog = ({ onScan, onClose, children, ...sale }) => {
+const PaymentDialog = ({ account, onScan, onClose, children, ...sale }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { form, taken, owed, isPaid, overpaid, roundedFrom, rest, remove } = usePaymentForm(sale);
@@ -15,7 +16,7 @@ const PaymentDialog = ({ onScan, onClose, children, ...sale }) => {
     ? t('pricing.dueRoundedFrom', { amount: format.money(roundedFrom) })
     : t('pos.payment.due');
   // Nothing changed hands for a part on account, so a lower total pays none of it back.
-  const lastPart = taken.findLast(payment => payment.method !== 'cash');
+  const lastPart = taken.findLast(payment => !isCash(payment));
   const lowersCredit = overpaid.gt(0) && isOnAccount(lastPart) && overpaid.lte(lastPart.amount);
   const submitLabel = overpaid.gt(0)
     ? t(lowersCredit ? 'credit.till.lower' : 'pos.payment.paidBack', {
@@ -48,7 +49,9 @@ const PaymentDialog = ({ onScan, onClose, children, ...sale }) => {
           message={t('pos.payment.payBackHint')}
         />
       )}
-      {!isPaid && <PaymentFields {...{ form, owed, onScan }} cashRounding={sale.cashRounding} />}
+      {!isPaid && (
+        <PaymentFields {...{ form, owed, account, onScan }} cashRounding={sale.cashRounding} />
+      )}
     </FormDialog>
   );
 };

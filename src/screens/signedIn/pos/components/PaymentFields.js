@@ -6,9 +6,9 @@ import AccountNote from './AccountNote';
 import CashShortcuts from './CashShortcuts';
 import InsurerField from './InsurerField';
 
-const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
+const PaymentFields = ({ form, owed, account, cashRounding, onScan }) => {
   const { t } = useTranslation();
-  const methods = useMethodOptions();
+  const methods = useMethodOptions(account);
   const quietFocus = useQuietFocus();
   const method = form.watch('method');
   const isCash = method === 'cash';
@@ -48,7 +48,7 @@ const PaymentFields = ({ form, owed, cashRounding, onScan }) => {
         )}
       </Panes>
       {method === 'insurance' && <InsurerField />}
-      {isOnAccount && <AccountNote />}
+      {isOnAccount && account && <AccountNote account={account} />}
       {isCash && <CashShortcuts owed={owed} coin={cashRounding} onPay={payCash} />}
     </>
   );
