@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { queryRows, sql } from '../../server/src/db/query.js';
 import { takeStep } from '../../server/src/features/orders/core/takeStep.js';
+import { patientOfSale } from '../../server/src/features/sales/till/patientOfSale.js';
 import { recordSale } from '../../server/src/features/sales/till/recordSale.js';
 import { takeStock } from '../../server/src/features/stock/ledger/ledger.js';
 
@@ -16,7 +17,7 @@ export const sell = async ({ order, cashier, at }, step, id, allocations) => {
     allocations,
     orderId: order.id,
     customerId: order.profileId,
-    patientId: order.patientId,
+    patient: await patientOfSale(cashier, { order }),
     lines: suppliedLines(order),
     payments: [{ method: 'card', amount: order.total }],
     verifiedLocation: step === 'handOver',

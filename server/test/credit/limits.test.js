@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assertRefused } from '../support/client.js';
 import { onAccount, openAccount } from '../support/credit.js';
-import { createPatient } from '../support/patients.js';
-import { createBranch, createStaff } from '../support/people.js';
+import { deliveryNear, readyOrder } from '../support/orders.js';
+import { createLinkedPatient, createPatient } from '../support/patients.js';
+import { createBranch, createPerson, createStaff } from '../support/people.js';
 import { dispense, drawOf, handOver, openDispensary } from '../support/prescriptions.js';
 import { createStockedProduct } from '../support/products.js';
-import { approvalBy, auditTrailOf, units } from '../support/sales.js';
+import { approvalBy, auditTrailOf, openCounter, units } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -85,4 +86,25 @@ test('a dispensing goes on the account of its patient, and waits while that is r
   await pharmacist.patch(path, { creditLimit: order.total });
   await handOver(cashier, order, { payments });
   assert.equal((await cashier.get(path)).balance, order.total);
+});
+
+test('a delivery on account is held to the limit, as a sale at the till is', async () => {
+  const shop = await openCounter({ price: '30.00' }, { deliveryEnabled: true });
+  const { admin, cashier, pharmacist } = shop;
+  const customer = await createPerson();
+  const path = `/patients/${(await createLinkedPatient(shop, customer)).id}`;
+  const order = await readyOrder(customer, shop, shop.lines, {
+    ...deliveryNear(shop),
+    recipient: 'self',
+  });
+  await admin.post(`/orders/${order.id}/dispatch`);
+  const sale = { id: randomUUID(), payments: [onAccount(30)] };
+  const deliver = client => client.post(`/orders/${order.id}/deliver`, sale);
+
+  await assertRefused(deliver(cashier.attempt), 422, 'credit.noLimit');
+  await pharmacist.patch(path, { creditLimit: '20' });
+  await assertRefused(deliver(cashier.attempt), ...NEEDS_APPROVAL);
+  await deliver(pharmacist);
+  assert.equal((await cashier.get(path)).balance, '30.00');
+  assert.deepEqual(await auditTrailOf(sale), [['sale.creditApproved', pharmacist.membershipId]]);
 });

@@ -6,6 +6,7 @@ import { createOnce } from '../../../db/createOnce.js';
 import { DispatchedLot, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { refuseNewAlerts } from '../../patients/safety/recheckOrder.js';
+import { patientOfSale } from '../../sales/till/patientOfSale.js';
 import { recordSale } from '../../sales/till/recordSale.js';
 import { moveStock, takeStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
@@ -67,7 +68,7 @@ export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }
           ...pricingOf(order),
           allocations,
           customerId: order.profileId,
-          patientId: order.patientId,
+          patient: await patientOfSale(staff, { order }),
           verifiedLocation: false,
         });
       }),

@@ -10,8 +10,8 @@ import { approverOf } from '../approvals/approvers.js';
  * Holds a sale that has just been recorded to its patient's limit. Recording it locked their balance, so of two tills
  * the second counts the first. With `withinLimit`, nobody has agreed to pass it, whatever their role.
  */
-export const approveCredit = async (staff, sale, { patient, colleague, withinLimit }) => {
-  const owed = onAccountIn(sale.payments);
+export const approveCredit = async (staff, sale, payments, { patient, colleague, withinLimit }) => {
+  const owed = onAccountIn(payments);
   if (owed.eq(0)) {
     return;
   }

@@ -4,6 +4,7 @@ import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { dateIn } from '@ambervial/domain/time';
 import { Payment, Sale, SaleAllocation, SaleLine } from '../../../db/models/index.js';
+import { approveCredit } from '../debts/approveCredit.js';
 import { postSaleDebts } from '../debts/postDebts.js';
 import { insureSale } from '../insuredSales/insureSale.js';
 import { presentSale } from '../receipts/presentSale.js';
@@ -24,11 +25,14 @@ const partsOf = (sale, rows) =>
  * It runs in the caller's transaction. Call it last, since the branch's other sales wait from here until the commit.
  */
 export const recordSale = async (staff, branch, details) => {
-  const { id, allocations } = details;
+  const { id, allocations, patient } = details;
   const { currency } = staff.tenant;
   const { lines: pricedLines, ...totals } = details.priced ?? priceSale(details, currency);
   const { change, rounding, ...paid } = settleBill(totals, details.payments, currency);
-  const { lines, payments } = await insureSale(staff, pricedLines, paid.payments, details);
+  const { lines, payments } = await insureSale(staff, pricedLines, paid.payments, {
+    patientId: patient?.id,
+    uncovered: details.uncovered,
+  });
   const at = new Date(details.at ?? Date.now());
   const businessDate = dateIn(at, branch.timeZone);
   const items = lines.map(line => ({
@@ -45,7 +49,7 @@ export const recordSale = async (staff, branch, details) => {
     receiptNo,
     cashierId: staff.id,
     customerId: details.customerId ?? null,
-    patientId: details.patientId ?? null,
+    patientId: patient?.id ?? null,
     orderId: details.orderId ?? null,
     ...totals,
     cost: costOf(allocations),
@@ -65,11 +69,12 @@ export const recordSale = async (staff, branch, details) => {
   await insert(Payment, partsOf(sale, payments));
   await addSaleToTotals(sale, items, payments);
   await postSaleDebts(staff, sale, payments);
+  await approveCredit(staff, sale, payments, details);
 
   return presentSale(
     {
       ...sale,
-      patientName: details.patientName ?? null,
+      patientName: patient?.fullName ?? null,
       items,
       allocations,
       payments,
