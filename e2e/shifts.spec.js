@@ -19,6 +19,7 @@ test('a cashier works a shift and counts it blind, and the owner corrects the co
 
   await press(till, 'Start shift');
   await fillIn(till, { 'Opening float': 50 });
+  await choose(dialog(till), 'Fresh from the safe');
   await press(till, 'Start with this float');
   await expect(button(till, 'My shift')).toBeVisible();
   await addToCart(till, 'Paracetamol');

@@ -5,6 +5,7 @@ import { flowsByMethod } from './flowsByMethod.js';
 import { cashDifference, expectedCashOf, isInOpenTill } from './till.js';
 
 export const CASH_DIRECTIONS = ['in', 'out'];
+export const FLOAT_SOURCES = ['drawer', 'safe'];
 export const SHIFT_FIGURES = ['openingFloat', 'countedCash'];
 
 const INCOMING_FLOWS = ['taken', 'repaid', 'putIn'];
@@ -30,17 +31,19 @@ export const shiftFigures = ({ openingFloat, countedCash }, flows, currency) => 
 const cameBefore = ({ tillDate, at }, shift) =>
   tillDate < shift.tillDate || (tillDate === shift.tillDate && at && at <= shift.startedAt);
 
+const isFromSafe = shift => shift.floatSource === 'safe';
+
 /**
- * The least that the branch must have begun with, for its shifts to have had their floats. A float comes first from
- * drawers already counted and from cash taken outside any shift, so a drawer that is handed on adds nothing.
- * `shifts` and the `outside` flows are in order of time.
+ * The least that the branch must have begun with, for its shifts to have had their floats. One from the safe counts in
+ * full. Any other comes first from drawers already counted and from cash taken outside any shift, so a drawer that is
+ * handed on adds nothing. `shifts` and the `outside` flows are in order of time.
  */
-export const floatNeededBy = (shifts, outside) => {
+const floatNeededBy = (shifts, outside) => {
   const ended = shifts.filter(shift => shift.endedAt).sort((a, b) => a.endedAt - b.endedAt);
   const flows = [...outside];
   let [drawn, needed] = [Big(0), Big(0)];
 
-  for (const shift of shifts) {
+  for (const shift of shifts.filter(one => !isFromSafe(one))) {
     while (ended.length > 0 && ended[0].id !== shift.id && ended[0].endedAt <= shift.startedAt) {
       drawn = drawn.minus(ended.shift().countedCash);
     }
@@ -51,7 +54,7 @@ export const floatNeededBy = (shifts, outside) => {
     const fromFloat = drawn.minus(shift.soldBefore);
     needed = fromFloat.gt(needed) ? fromFloat : needed;
   }
-  return needed;
+  return needed.plus(sumOf(shifts.filter(isFromSafe).map(shift => shift.openingFloat)));
 };
 
 /** What the shifts of one close come to. `flows` went through their drawers, and `outside` ones through none of them. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CASH_DIRECTIONS, SHIFT_FIGURES } from '../finance/shifts.js';
+import { CASH_DIRECTIONS, FLOAT_SOURCES, SHIFT_FIGURES } from '../finance/shifts.js';
 import {
   amount,
   branchChoice,
@@ -14,7 +14,11 @@ import { payOutSchema } from './finance.js';
 
 export const shiftsQuerySchema = branchPageQuery.extend({ paidOn: optional(plainDate) });
 
-export const shiftSchema = branchChoice.extend({ id, openingFloat: amount });
+const floatSource = z.enum(FLOAT_SOURCES);
+
+export const shiftFormSchema = branchChoice.extend({ id, openingFloat: amount, floatSource });
+
+export const shiftSchema = shiftFormSchema.extend({ floatSource: floatSource.default('drawer') });
 
 export const shiftCountSchema = z.object({
   id,
@@ -27,6 +31,7 @@ export const shiftCorrectionSchema = z.object({
   id,
   figure: z.enum(SHIFT_FIGURES),
   amount,
+  floatSource: optional(floatSource),
   reason: text(300),
 });
 

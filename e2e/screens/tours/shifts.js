@@ -9,6 +9,7 @@ export default [
       'Pos: start a shift': [section('Pos'), press('shifts.start.title')],
       'Pos: in a shift': [
         type('finance.step.openingFloat', '100'),
+        choose('shifts.source.safe'),
         press('shifts.start.submit'),
         see('shifts.bar.show'),
       ],

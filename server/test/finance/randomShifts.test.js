@@ -34,10 +34,11 @@ const beginDay = async currency => {
 
   const start = async (client, size) => {
     const float = size * 3;
-    const { id } = await startShift(client, money(float * 10));
+    const floatSource = size === 2 ? 'safe' : 'drawer';
+    const { id } = await startShift(client, money(float * 10), { floatSource });
     await correctShift(client, { id }, 'openingFloat', money(float));
     // What is not lying aside comes from the safe.
-    aside.cash = Math.max(aside.cash - float, 0);
+    aside.cash = floatSource === 'safe' ? aside.cash : Math.max(aside.cash - float, 0);
     drawers.set(client, { id, cash: float });
   };
   const count = async (client, size) => {

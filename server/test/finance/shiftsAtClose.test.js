@@ -57,6 +57,26 @@ test('floats beyond the branch’s own raise the expected cash, until that float
   assert.deepEqual([expectedCash, shifts.furtherFloats], ['160.00', '0.00']);
 });
 
+test('floats that are fresh from the safe all count, and a wrong answer about one is put right', async () => {
+  const { cashier, pharmacist, finance, take, expectedOn } = await openShifts();
+  await finance.patch('/till', { openingFloat: '100' });
+  const morning = await startShift(cashier, '100', { floatSource: 'safe' });
+  await take(cashier, 30);
+  await countShift(cashier, morning, '130');
+  const afternoon = await startShift(pharmacist, '100');
+  await countShift(pharmacist, afternoon, '100');
+  assert.equal(await expectedOn(0), '130.00');
+
+  const { corrections } = await finance.post(`/shifts/${afternoon.id}/corrections`, {
+    figure: 'openingFloat',
+    amount: '100',
+    floatSource: 'safe',
+    reason: 'Not handed on',
+  });
+  assert.equal(corrections[0].floatSource, 'safe');
+  assert.equal((await finance.post('/day-closes', { countedCash: '230' })).diff, '0.00');
+});
+
 test('cash taken before a shift began, and found in its float, counts once', async () => {
   const { cashier, take, expectedOn } = await openShifts({ takenYesterday: 9 });
   await take(cashier, 6);

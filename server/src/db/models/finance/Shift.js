@@ -8,6 +8,7 @@ export const Shift = defineModel('Shift', {
   membershipId: required(DataTypes.UUID),
   tillDate: required(DataTypes.DATEONLY),
   openingFloat: required(DataTypes.DECIMAL),
+  floatSource: required(DataTypes.TEXT, 'drawer'),
   soldBefore: required(DataTypes.DECIMAL, 0),
   startedAt: required(DataTypes.DATE, fn('clock_timestamp')),
   endedAt: optional(DataTypes.DATE),

@@ -1,5 +1,5 @@
 import { DataTypes, fn } from 'sequelize';
-import { defineModel, required, uuidKey } from '../../defineModel.js';
+import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
 /** A change to a shift's float or count, which keeps what was first entered. */
 export const ShiftCorrection = defineModel('ShiftCorrection', {
@@ -8,6 +8,7 @@ export const ShiftCorrection = defineModel('ShiftCorrection', {
   figure: required(DataTypes.TEXT),
   formerAmount: required(DataTypes.DECIMAL),
   amount: required(DataTypes.DECIMAL),
+  floatSource: optional(DataTypes.TEXT),
   reason: required(DataTypes.TEXT),
   membershipId: required(DataTypes.UUID),
   at: required(DataTypes.DATE, fn('clock_timestamp')),

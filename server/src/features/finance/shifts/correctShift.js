@@ -20,12 +20,14 @@ export const correctShift = (staff, shiftId, correction) => {
       throw new Conflict('shifts.notCounted');
     }
 
-    await Shift.update({ [figure]: amount }, { where: { id: shiftId } });
+    const floatSource = (figure === 'openingFloat' && correction.floatSource) || shift.floatSource;
+    await Shift.update({ [figure]: amount, floatSource }, { where: { id: shiftId } });
     await ShiftCorrection.create({
       ...correction,
       shiftId,
       formerAmount,
       amount,
+      floatSource: floatSource === shift.floatSource ? null : floatSource,
       membershipId: staff.id,
     });
     await audit(staff, ACTIONS[figure], shift, {

@@ -16,7 +16,7 @@ export const shiftRowReply = figures.extend(fieldsOf(Shift, 'branchId startedAt 
 
 export const shiftReply = shiftRowReply
   .extend({
-    ...fieldsOf(Shift, 'countedBy note'),
+    ...fieldsOf(Shift, 'floatSource countedBy note'),
     counterName: staffName.nullable(),
     flowCount: z.int(),
     cash: methodFlows.element.omit({ method: true }).nullable(),
@@ -29,7 +29,7 @@ export const shiftReply = shiftRowReply
     ),
     corrections: z.array(
       z.object({
-        ...fieldsOf(ShiftCorrection, 'id figure formerAmount amount reason at'),
+        ...fieldsOf(ShiftCorrection, 'id figure formerAmount amount floatSource reason at'),
         staffName,
       }),
     ),

@@ -32,6 +32,7 @@ export const startShift = (staff, details) => {
       membershipId: staff.id,
       tillDate: openDate,
       openingFloat,
+      floatSource: details.floatSource,
       soldBefore: (await sumSoldOutsideShifts(branch.id, openDate)).amount,
     });
     await audit(staff, 'shift.started', shift, { floatAmount: openingFloat });

@@ -6,6 +6,7 @@ import { ChoiceInput, Field, FormDialog, MoneyInput, Text } from '../../../../co
 import { useFormat } from '../../../../hooks/useFormat';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import FloatSourceField from './FloatSourceField';
 
 const CorrectionDialog = ({ shift, onClose }) => {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ const CorrectionDialog = ({ shift, onClose }) => {
     defaultValues: {
       figure: shift.endedAt ? 'countedCash' : 'openingFloat',
       amount: '',
+      floatSource: shift.floatSource,
       reason: '',
     },
     onSubmit: correction =>
@@ -24,6 +26,7 @@ const CorrectionDialog = ({ shift, onClose }) => {
         .unwrap()
         .then(onClose),
   });
+  const figure = form.watch('figure');
 
   return (
     <FormDialog
@@ -39,8 +42,9 @@ const CorrectionDialog = ({ shift, onClose }) => {
         as={MoneyInput}
         name="amount"
         label={t('shifts.correct.amount')}
-        hint={t('shifts.correct.entered', { amount: format.money(shift[form.watch('figure')]) })}
+        hint={t('shifts.correct.entered', { amount: format.money(shift[figure]) })}
       />
+      {figure === 'openingFloat' && <FloatSourceField />}
       <Field submits name="reason" label={t('shifts.reason')} />
       {shift.endedAt && <Text variant="secondary">{t('shifts.correct.closeStays')}</Text>}
     </FormDialog>

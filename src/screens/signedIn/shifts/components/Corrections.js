@@ -10,16 +10,25 @@ const Corrections = ({ corrections }) => {
     corrections.length > 0 && (
       <Section title={t('shifts.correct.list')}>
         <Card divided>
-          {corrections.map(({ id, figure, formerAmount, amount, reason, staffName, at }) => (
-            <ListRow
-              key={id}
-              title={t(`shifts.correct.made.${figure}`, {
-                before: format.money(formerAmount),
-                after: format.money(amount),
-              })}
-              subtitle={[reason, staffName, format.dateTime(at)].join(' · ')}
-            />
-          ))}
+          {corrections.map(
+            ({ id, figure, formerAmount, amount, floatSource, reason, staffName, at }) => (
+              <ListRow
+                key={id}
+                title={t(`shifts.correct.made.${figure}`, {
+                  before: format.money(formerAmount),
+                  after: format.money(amount),
+                })}
+                subtitle={[
+                  floatSource && t(`shifts.source.${floatSource}`),
+                  reason,
+                  staffName,
+                  format.dateTime(at),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+              />
+            ),
+          )}
         </Card>
       </Section>
     )

@@ -13,6 +13,9 @@ const DrawerCard = ({ shift, children }) => {
   return (
     <Card>
       <Text bold>{hoursOf(shift)}</Text>
+      {shift.floatSource === 'safe' && (
+        <Text variant="secondary">{t('shifts.source.wasSafe')}</Text>
+      )}
       {shift.endedAt ? (
         <>
           <CashSteps till={shift} />

@@ -1,15 +1,16 @@
-import { shiftSchema } from '@ambervial/domain/schemas/shifts';
+import { shiftFormSchema } from '@ambervial/domain/schemas/shifts';
 import { useTranslation } from 'react-i18next';
 import { useStartShiftMutation } from '../../../../api/shifts';
 import { Field, FormDialog, MoneyInput } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import FloatSourceField from './FloatSourceField';
 
 const StartShiftDialog = ({ onScan, onClose }) => {
   const { t } = useTranslation();
   const [start] = useStartShiftMutation();
   const form = useSchemaForm({
-    schema: shiftSchema,
+    schema: shiftFormSchema,
     defaultValues: { branchId: useWorkspace().branch.id, openingFloat: '' },
     onSubmit: shift => start(shift).unwrap().then(onClose),
   });
@@ -30,6 +31,7 @@ const StartShiftDialog = ({ onScan, onClose }) => {
         hint={t('shifts.start.hint')}
         onScan={onScan}
       />
+      <FloatSourceField />
     </FormDialog>
   );
 };
