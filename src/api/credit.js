@@ -17,6 +17,7 @@ export const {
   useDebtWriteOffQuery,
   useTakeRepaymentMutation,
   useCancelRepaymentMutation,
+  usePayCreditBackMutation,
   useWriteDebtOffMutation,
   useCancelDebtWriteOffMutation,
 } = api.injectEndpoints({
@@ -32,6 +33,7 @@ export const {
     debtWriteOff: build.query({ query: id => `/patient-write-offs/${id}`, ...provides }),
     takeRepayment: build.mutation(creatingAt('/patient-payments')),
     cancelRepayment: build.mutation(cancellingAt('/patient-payments')),
+    payCreditBack: build.mutation(creatingAt('/patient-paybacks')),
     writeDebtOff: build.mutation(creatingAt('/patient-write-offs')),
     cancelDebtWriteOff: build.mutation(cancellingAt('/patient-write-offs')),
   }),

@@ -18,8 +18,13 @@ export const titleOfEntry = (entry, t) =>
   [kindOfEntry(entry, t), entry.reference].filter(Boolean).join(' ');
 
 /** How it was paid, why, and for someone who reaches several `branches`, where. */
-export const detailsOfEntry = ({ method, note, branchId }, branches, t) =>
+export const detailsOfEntry = (
+  { kind, isCorrection, amount, method, note, branchId },
+  branches,
+  t,
+) =>
   [
+    kind === 'payment' && !isCorrection && amount > 0 && t('balances.paidBack'),
     method && t(`terms.method.${method}`),
     note,
     branches.length > 1 && branches.find(branch => branch.id === branchId)?.name,

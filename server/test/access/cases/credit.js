@@ -1,4 +1,5 @@
 import { accountOf } from '../../support/credit.js';
+import { openAccountInCredit } from '../../support/paybacks.js';
 import { createPatient } from '../../support/patients.js';
 import { createStockedProduct } from '../../support/products.js';
 import { approvalBy } from '../../support/sales.js';
@@ -44,6 +45,13 @@ export default {
     path: `/patient-payments/${(await repay('1')).id}/cancel`,
     body: { reason, approval },
   })),
+  'POST /patient-paybacks': {
+    allow: [...BOOKKEEPERS, 'pharmacist'],
+    prepare: async ({ pharmacy }) => {
+      const { patient } = await openAccountInCredit(pharmacy);
+      return { body: { patientId: patient.id, branchId: pharmacy.branch.id, amount: '1' } };
+    },
+  },
   'POST /patient-write-offs': withDebt(
     BOOKKEEPERS,
     ({ patientId }) => ({ body: { patientId, amount: '1', reason } }),

@@ -1,9 +1,9 @@
 import { shareAmongBranches } from '@ambervial/domain/balances/settle';
-import { Conflict, Refusal } from '@ambervial/domain/errors';
+import { Refusal } from '@ambervial/domain/errors';
 import Big from 'big.js';
+import { lockSeenBalance } from './lockSeenBalance.js';
 import { postEntry } from './postEntry.js';
-import { lockBalance } from './queries.js';
-import { findOpenCharges, readBalance } from './readBalances.js';
+import { findOpenCharges } from './readBalances.js';
 
 /**
  * Lowers a balance by `amount`: first the charges of `documentIds`, and then those that fall due first, at every branch
@@ -16,11 +16,7 @@ export const postCredit = async (
   { documentIds = [], expectedBalance, withinBalance } = {},
 ) => {
   const { partyId } = credit;
-  await lockBalance(partyId);
-  const { balance } = await readBalance(staff, { partyId });
-  if (!Big(expectedBalance ?? balance).eq(balance)) {
-    throw new Conflict('balances.moved', {}, { details: { balance } });
-  }
+  const balance = await lockSeenBalance(staff, partyId, expectedBalance);
   if (withinBalance && Big(credit.amount).gt(balance)) {
     const words = { owed: Big(balance).gt(0) ? balance : 0, currency: staff.tenant.currency };
     throw new Refusal('balances.moreThanOwed', words, { field: 'amount' });

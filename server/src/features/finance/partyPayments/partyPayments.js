@@ -2,6 +2,8 @@ import { PARTIES } from '@ambervial/domain/balances/parties';
 import { branchOf } from '@ambervial/domain/branchReach';
 import { Conflict, found } from '@ambervial/domain/errors';
 import { isInOpenTill, tillDateOfCancellation } from '@ambervial/domain/finance/till';
+import { toMoney } from '@ambervial/domain/money';
+import Big from 'big.js';
 import { PartyPayment, Till } from '../../../db/models/index.js';
 import { cancelDocument } from '../../balances/entries/postEntry.js';
 import { postPayment } from '../../balances/entries/postPayment.js';
@@ -51,7 +53,7 @@ export const cancelPayment = async (staff, payment, cancellation) => {
   await PartyPayment.create({
     ...{ party, partyId, branchId, method },
     cancelsId: id,
-    amount: `-${amount}`,
+    amount: toMoney(Big(amount).neg(), staff.tenant.currency),
     note: cancellation.reason,
     businessDate: todayAt(branch),
     shiftId: await shiftOfCancellation(staff, payment, cancellation, days),

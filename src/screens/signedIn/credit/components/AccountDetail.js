@@ -8,13 +8,15 @@ import Ageing from '../../balances/components/Ageing';
 import BalanceStats from '../../balances/components/BalanceStats';
 import CreditLimitRow from '../../patients/components/CreditLimitRow';
 import NewWriteOffDialog from './NewWriteOffDialog';
+import PaybackDialog from './PaybackDialog';
 
 const AccountDetail = ({ account }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { can } = useWorkspace();
-  const [isWritingOff, setWritingOff] = useState(false);
+  const [dialog, setDialog] = useState();
+  const closeDialog = () => setDialog(undefined);
   const elsewhere = account.balance - account.balanceInReach;
 
   return (
@@ -43,11 +45,19 @@ const AccountDetail = ({ account }) => {
           <FigureRow
             title={t('credit.writeOff.open')}
             icon="chevron-right"
-            onPress={() => setWritingOff(true)}
+            onPress={() => setDialog('writeOff')}
+          />
+        )}
+        {can('write', 'credit') && account.balance < 0 && (
+          <FigureRow
+            title={t('credit.payback.open')}
+            icon="chevron-right"
+            onPress={() => setDialog('payback')}
           />
         )}
       </Column>
-      {isWritingOff && <NewWriteOffDialog account={account} onClose={() => setWritingOff(false)} />}
+      {dialog === 'writeOff' && <NewWriteOffDialog account={account} onClose={closeDialog} />}
+      {dialog === 'payback' && <PaybackDialog account={account} onClose={closeDialog} />}
     </>
   );
 };
