@@ -5,7 +5,7 @@ import { inTransaction } from '../../../db/connection.js';
 import { MergedPatient } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { lockPatients } from './findPatient.js';
-import { readPatient, shownTo } from './readPatient.js';
+import { presentPatient, readPatient } from './readPatient.js';
 import { recordChange } from './recordChange.js';
 import { changePatient } from './savePatient.js';
 
@@ -41,5 +41,5 @@ export const mergePatients = ({ staff, t, language }, id, { duplicateId }) =>
       await announce('patientLinked', { patient });
     }
     await recordChange(staff, 'patient.merged', patient);
-    return shownTo(staff, patient.get());
+    return presentPatient(staff, patient);
   });

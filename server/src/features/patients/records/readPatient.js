@@ -14,9 +14,12 @@ export const shownTo = (staff, { id, fullName, phone, creditLimit, ...record }) 
   ...(readsRecords(staff) && { ...record, usesApp: Boolean(record.profileId) }),
 });
 
-export const readPatient = async (staff, id) => {
-  const patient = await (readsRecords(staff) ? openPatient : findPatient)(staff, id);
+/** `shownTo` for one whole record, with the account that it is linked to. */
+export const presentPatient = async (staff, patient) => {
   const profile = patient.profileId && (await patient.getProfile());
   const account = profile && (await describeAccount(profile, patient));
   return shownTo(staff, { ...patient.get(), account });
 };
+
+export const readPatient = async (staff, id) =>
+  presentPatient(staff, await (readsRecords(staff) ? openPatient : findPatient)(staff, id));
