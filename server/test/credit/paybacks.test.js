@@ -29,7 +29,11 @@ test('a rest that was paid and then refunded is paid back, which leaves nothing 
   assert.deepEqual(await balanceAndCash(), ['-80.00', '80.00']);
   await assertRefused(payBack(pharmacist.attempt, '80.01'), 422, 'balances.moreThanCredit');
 
-  await payBack(pharmacist, '80');
+  const { id } = await payBack(pharmacist, '80');
+  assert.match(
+    await pdfText(await admin.get(`/patient-payments/${id}?format=pdf`)),
+    /Paid back\s\$80\.00/,
+  );
   assert.deepEqual(await balanceAndCash(), ['0.00', '0.00']);
   const { cash, customers } = await checkBooks(admin, [branch.id]);
   assert.deepEqual([cash, customers], [undefined, undefined]);

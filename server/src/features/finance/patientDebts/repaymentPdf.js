@@ -1,10 +1,13 @@
 import { createFormat } from '@ambervial/domain/format';
+import Big from 'big.js';
 import { tillRollPdf } from '../../sales/receipts/tillRollPdf.js';
 
 export const repaymentPdf = ({ tenant }, payment, reader) => {
   const { t, language } = reader;
   const { money, date } = createFormat({ language, currency: tenant.currency });
   const { reference, cancelledAt } = payment;
+  const amount = money(Big(payment.amount).abs());
+  const paid = t(payment.amount < 0 ? 'balances.paidBack' : 'credit.receipt.paid');
 
   return tillRollPdf(tenant, payment.branchId, reader, {
     fileName: t('credit.receipt.fileName', { date: payment.businessDate }),
@@ -13,10 +16,10 @@ export const repaymentPdf = ({ tenant }, payment, reader) => {
     sections: [
       [{ label: payment.patientName ?? t('credit.erased'), value: '' }],
       [
-        { label: t('credit.receipt.paid'), value: money(payment.amount), strong: true },
+        { label: paid, value: amount, strong: true },
         {
           label: t(`terms.method.${payment.method}`),
-          value: money(payment.amount),
+          value: amount,
           notes: reference ? [t('sales.receipt.reference', { paymentRef: reference })] : [],
         },
       ],
