@@ -1,6 +1,6 @@
 import { accountOf } from '../../support/credit.js';
-import { openAccountInCredit } from '../../support/paybacks.js';
 import { createPatient } from '../../support/patients.js';
+import { openAccountInCredit } from '../../support/paybacks.js';
 import { createStockedProduct } from '../../support/products.js';
 import { approvalBy } from '../../support/sales.js';
 import { BOOKKEEPERS, CREDIT_READERS } from '../who.js';

@@ -1,5 +1,5 @@
 import { patientIdOf } from '@ambervial/domain/sales/cartCredit';
-import { useCreditAccount } from '../credit/useCreditAccount';
+import { useCreditAccount } from '../../../hooks/useCreditAccount';
 import { useCartFact } from './useOpenCart';
 
 export const useCartAccount = () =>

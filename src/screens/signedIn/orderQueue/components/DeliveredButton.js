@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useDeliverOrderMutation, usePickListQuery } from '../../../../api/orders';
 import { Button, ConfirmDialog, Toggle } from '../../../../components';
+import { useCreditAccount } from '../../../../hooks/useCreditAccount';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useNewId } from '../../../../hooks/useNewId';
 import {
@@ -11,7 +12,6 @@ import {
 } from '../../../../redux/slices/tillSlice';
 import { describeSplit, describeTerms } from '../../cover/describeCover';
 import { useSplit } from '../../cover/useSplit';
-import { useCreditAccount } from '../../credit/useCreditAccount';
 import PaidBadge from '../../pos/components/PaidBadge';
 import PaymentDialog from '../../pos/components/PaymentDialog';
 

@@ -1,4 +1,4 @@
-import { usePatientAccountQuery } from '../../../api/credit';
+import { usePatientAccountQuery } from '../api/credit';
 
 /** A patient's account, if they have a credit limit. */
 export const useCreditAccount = patientId => {
