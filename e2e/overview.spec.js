@@ -2,6 +2,7 @@ import { openBooks } from '../server/test/support/finance.js';
 import { placeOrder, readyOrder } from '../server/test/support/orders.js';
 import { createPerson } from '../server/test/support/people.js';
 import { createProduct } from '../server/test/support/products.js';
+import { MORPHINE } from '../server/test/support/register.js';
 import { openCounter } from '../server/test/support/sales.js';
 import { secondBranch } from '../server/test/support/stock.js';
 import { openAccount } from '../server/test/support/suppliers.js';
@@ -62,7 +63,7 @@ test('a burst of orders costs few calls, and none while the overview is out of s
 
 test('the rail fits an admin’s items, says who works where, and locks', async ({ openTablet }) => {
   const shop = await openCounter();
-  await createProduct(shop, { name: 'Morphine', rxRequired: true, controlled: true });
+  await createProduct(shop, MORPHINE);
   const page = await openTablet(shop.admin, { onOverview: true });
   const items = page.locator('[aria-orientation=vertical]').getByRole('tab');
   await expect(items).toHaveCount(14);
