@@ -88,6 +88,7 @@ export const productQuerySchema = branchPageQuery.extend({
       .transform(ids => ids.split(','))
       .pipe(z.array(id).max(LIMITS.pageSize)),
   ),
+  rxRequired: optional(flag),
   inStock: optional(flag),
   archived: optional(flag),
   sort: optional(z.enum(['name', 'top'])),

@@ -1,13 +1,19 @@
 import { pipeline } from 'node:stream/promises';
 
-/** What a handler returns to answer with a file. `content` is a Buffer, or an async iterable to stream. */
+/**
+ * What a handler returns to answer with a file. `content` is a Buffer, or an async iterable to stream.
+ * `mayBeKept` lets a tablet cache a file that never changes and holds nothing personal.
+ */
 export class FileReply {
-  constructor({ name, content }) {
-    Object.assign(this, { name, content });
+  constructor({ name, content, mayBeKept }) {
+    Object.assign(this, { name, content, mayBeKept });
   }
 
   async sendTo(response) {
     response.attachment(this.name);
+    if (this.mayBeKept) {
+      response.setHeader('Cache-Control', 'private, max-age=31536000, immutable');
+    }
     await (Buffer.isBuffer(this.content)
       ? response.send(this.content)
       : pipeline(this.content, response));

@@ -24,6 +24,7 @@ export { CostCeiling } from './catalogue/CostCeiling.js';
 export { DrugReference } from './catalogue/DrugReference.js';
 export { OwnPair } from './catalogue/OwnPair.js';
 export { Product } from './catalogue/Product.js';
+export { ProductPhoto } from './catalogue/ProductPhoto.js';
 export { ProductWord } from './catalogue/ProductWord.js';
 export { Repricing } from './catalogue/Repricing.js';
 export { RepricingLine } from './catalogue/RepricingLine.js';

@@ -19,6 +19,7 @@ export const Product = defineModel(
     barcode: optional(DataTypes.TEXT),
     otherBarcodes: required(DataTypes.ARRAY(DataTypes.TEXT), []),
     shelf: optional(DataTypes.TEXT),
+    photoId: optional(DataTypes.UUID),
     packSize: required(DataTypes.INTEGER, 1),
     orderMultiple: required(DataTypes.INTEGER, 1),
     sellLoose: required(DataTypes.BOOLEAN, false),
@@ -36,8 +37,9 @@ export const Product = defineModel(
   { defaultScope: { attributes: { exclude: ['gtin', 'otherGtins', 'sortName', 'search'] } } },
 );
 
-Product.associate = ({ StockBatch, StockLevel, Tenant }) => {
+Product.associate = ({ ProductPhoto, StockBatch, StockLevel, Tenant }) => {
   Product.belongsTo(Tenant, { as: 'tenant' });
+  Product.belongsTo(ProductPhoto, { as: 'photo' });
   Product.hasMany(StockBatch, { as: 'batches', foreignKey: 'productId' });
   Product.hasMany(StockLevel, { as: 'levels', foreignKey: 'productId' });
 };

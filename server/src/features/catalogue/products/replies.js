@@ -7,7 +7,7 @@ export const product = z
     fieldsOf(
       Product,
       `id tenantId name genericName form strength category price taxRate
-       rxRequired sku barcode packSize orderMultiple archived
+       rxRequired sku barcode packSize orderMultiple archived photoId
        sellLoose loosePrice tracking counterOnly controlled shelf otherBarcodes priceChangedAt`,
     ),
   )
@@ -18,7 +18,7 @@ export const listedProduct = z.object(
   fieldsOf(
     Product,
     `id tenantId name genericName form strength category price taxRate
-     rxRequired barcode packSize sellLoose loosePrice`,
+     rxRequired barcode packSize sellLoose loosePrice photoId`,
   ),
 );
 

@@ -25,7 +25,7 @@ const pageOfMatches = (query, readings) => {
  * `among`, a SELECT of product ids, narrows them, as `isForShop` does to what customers may see.
  * `withArchived` lists the archived ones too.
  * `details`, a SELECT of one row about `product.id`, adds its columns to each product without another round trip.
- * `search` holds a page's `limit` and `cursor`, and any of `q`, `barcode`, `category`, `ids` and `archived`.
+ * `search` holds a page's `limit` and `cursor`, and any of `q`, `barcode`, `category`, `rxRequired`, `ids` and `archived`.
  */
 export const findProducts = async (
   { tenantId, among, isForShop, withArchived, details },

@@ -11,15 +11,25 @@ const LAST_LETTER = '\u{10FFFF}';
 const COLUMNS = sql`
   id, tenant_id, name, generic_name, form, strength, category, price, price_changed_at, tax_rate,
   rx_required, sku, barcode, other_barcodes, shelf, pack_size, order_multiple,
-  sell_loose, loose_price, tracking, counter_only, controlled, archived, sort_name`;
+  sell_loose, loose_price, tracking, counter_only, controlled, archived, photo_id, sort_name`;
 
 const hasGtin = gtin => sql`(gtin = ${gtin} OR other_gtins @> ${unseen([gtin], 'text[]')})`;
 
-const andFilters = ({ archived, withArchived, isForShop, barcode, category, ids, among }) => sql`
+const andFilters = ({
+  archived,
+  withArchived,
+  isForShop,
+  barcode,
+  category,
+  rxRequired,
+  ids,
+  among,
+}) => sql`
   ${when(archived || !withArchived, sql`AND archived = ${Boolean(archived)}`)}
   ${when(isForShop, sql`AND NOT counter_only AND tracking <> 'none'`)}
   ${when(barcode, sql`AND ${hasGtin(toGtin(barcode))}`)}
   ${when(category, sql`AND category = ${category}`)}
+  ${when(typeof rxRequired === 'boolean', sql`AND rx_required = ${rxRequired}`)}
   ${when(ids, sql`AND id = ANY(${ids}::uuid[])`)}
   ${when(among, sql`AND id IN (${among})`)}`;
 

@@ -3,14 +3,16 @@ import { found, Refusal } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { createOnce } from '../../../db/createOnce.js';
 import { Order, PrescriptionPhoto } from '../../../db/models/index.js';
+import { cleanPhoto } from '../../../documents/cleanPhoto.js';
 import { withOrder } from '../core/lockOrder.js';
-import { cleanPhoto } from './cleanPhoto.js';
 import { findPhoto } from './readPhotos.js';
+
+const LONGEST_SIDE = 2400;
 
 /** Stores an upload as a page of the row that `owner` names. `whileLocked(work)` runs the work under that row's lock. */
 export const storePhoto = async ({ id, bytes }, owner, whileLocked) => {
   // Slow, so it holds no connection or lock.
-  const photo = await cleanPhoto(bytes);
+  const photo = await cleanPhoto(bytes, LONGEST_SIDE);
 
   return createOnce({
     id,

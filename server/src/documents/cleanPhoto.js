@@ -3,14 +3,13 @@ import { LIMITS } from '@ambervial/domain/limits';
 import sharp from 'sharp';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
-const LONGEST_SIDE = 2400;
 
 const refuseAsUnreadable = () => {
   throw new Refusal('orders.refusal.notAPhoto', {}, { field: 'image' });
 };
 
 /** Draws an upload again as an upright JPEG, which leaves its tags and anything hidden in it behind. */
-export const cleanPhoto = async bytes => {
+export const cleanPhoto = async (bytes, longestSide) => {
   // The header alone is read first, so our own limit applies before any pixel is decoded.
   const photo = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
   const { format, width, height } = await photo.metadata().catch(refuseAsUnreadable);
@@ -24,7 +23,7 @@ export const cleanPhoto = async bytes => {
 
   const { data, info } = await photo
     .autoOrient()
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .jpeg({ quality: 85 })
     .toBuffer({ resolveWithObject: true })
