@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { heading, openTab, press, words } from './actions.js';
+import { fillIn, heading, openTab, press, words } from './actions.js';
 import { charge, pay } from './till.js';
 
 /** The first tile or row whose words include these. */
@@ -8,8 +8,9 @@ export const item = (page, name) => page.getByRole('button', { name }).first();
 export const todayCard = (page, title) => page.getByRole('group', { name: title });
 
 export const addToCart = async (page, name) => {
-  await item(page, name).click();
-  await press(page, 'Add to cart');
+  await fillIn(page, { 'Search by brand or generic name': name });
+  await expect(heading(page, 'Browse')).toBeHidden();
+  await press(page, new RegExp(`^Add ${name}.* to cart$`));
 };
 
 export const photographPrescription = async page => {

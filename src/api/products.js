@@ -1,5 +1,5 @@
 import { LIMITS } from '@ambervial/domain/limits';
-import { api, askForFirst, pagedQuery } from './api';
+import { api, askForFirst, CONFIRMS_ITSELF, pagedQuery } from './api';
 import { keptOffline } from './offlineCache';
 
 const withStock = { providesTags: ['product', 'stock'] };
@@ -14,6 +14,8 @@ export const {
   useProductCategoriesQuery,
   useAddProductMutation,
   useChangeProductMutation,
+  useProductPhotoQuery,
+  useSetProductPhotoMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     products: pagedQuery(build, '/products', withStock),
@@ -48,6 +50,21 @@ export const {
     addProduct: build.mutation({
       query: body => ({ url: '/products', method: 'POST', body }),
       invalidatesTags: ['product'],
+    }),
+    productPhoto: build.query({
+      query: ({ id, photoId }) => ({
+        url: `/products/${id}/photo`,
+        download: `product-${photoId}.jpg`,
+      }),
+    }),
+    /** Without a `file`, removes the photo. */
+    setProductPhoto: build.mutation({
+      query: ({ id, file }) => ({
+        url: `/products/${id}/photo`,
+        ...(file ? { method: 'PUT', upload: { field: 'image', file } } : { method: 'DELETE' }),
+      }),
+      invalidatesTags: ['product'],
+      ...CONFIRMS_ITSELF,
     }),
     changeProduct: build.mutation({
       query: ({ id, ...body }) => ({ url: `/products/${id}`, method: 'PATCH', body }),

@@ -3,9 +3,23 @@ import { keptOffline } from './offlineCache';
 
 const providesTags = ['product', 'notice'];
 
+// Prescription medicines are listed only for a search or a category.
+const productsRequest = search => ({
+  url: '/products',
+  params: search.q || search.category ? search : { ...search, rxRequired: false },
+});
+
 export const shopApi = api.injectEndpoints({
   endpoints: build => ({
-    shopProducts: pagedQuery(build, '/products', { providesTags, ...keptOffline(({ q }) => !q) }),
+    shopProducts: pagedQuery(build, productsRequest, {
+      providesTags,
+      ...keptOffline(({ q }) => !q),
+    }),
+    shopFront: build.query({
+      query: branchId => ({ url: '/shop-front', params: { branchId } }),
+      providesTags,
+      ...keptOffline(),
+    }),
     /** Those of `ids` that the branch still sells, at today's price. */
     shopProductsById: build.query({
       query: ({ branchId, ids }) => ({
@@ -28,6 +42,9 @@ export const prefetchShop = branchId => dispatch => {
   dispatch(api.endpoints.pharmacy.initiate(branchId, options));
   dispatch(api.endpoints.shopProducts.initiate({ branchId }, options));
   dispatch(api.endpoints.productCategories.initiate(branchId, options));
+  dispatch(api.endpoints.shopFront.initiate(branchId, options));
+  dispatch(api.endpoints.refills.initiate(undefined, options));
 };
 
-export const { useShopProductsInfiniteQuery, useShopProductsByIdQuery } = shopApi;
+export const { useShopProductsInfiniteQuery, useShopProductsByIdQuery, useShopFrontQuery } =
+  shopApi;

@@ -1,9 +1,9 @@
 import { Refusal } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { orderableQuantity } from '@ambervial/domain/orders/orderableQuantity';
-import { isNothing } from '@ambervial/domain/stock/quantity';
+import { isNothing, quantityOf } from '@ambervial/domain/stock/quantity';
 import { shopApi } from '../api/shop';
-import { linesSet, selectCart } from './slices/shopSlice';
+import { linesSet, selectCart, selectLine } from './slices/shopSlice';
 
 export const putInCart = (branchId, lines) => (dispatch, getState) => {
   const together = [...selectCart(getState(), branchId).lines, ...lines];
@@ -12,6 +12,12 @@ export const putInCart = (branchId, lines) => (dispatch, getState) => {
     throw new Refusal('shop.cart.full', { limit: LIMITS.cartLines });
   }
   dispatch(linesSet({ branchId, lines }));
+};
+
+/** Adds one pack. It counts from the store, not from what is drawn, so that no quick tap is lost. */
+export const addPack = (branchId, product) => (dispatch, getState) => {
+  const { qty, looseQty } = quantityOf(selectLine(getState(), branchId, product.id) ?? {});
+  dispatch(putInCart(branchId, [{ product, qty: Math.min(qty + 1, LIMITS.quantity), looseQty }]));
 };
 
 /** Puts lines of `{productId, qty, looseQty}` in the cart at today's prices, and gives those that the branch still sells. */

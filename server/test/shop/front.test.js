@@ -20,7 +20,7 @@ const frontOf = async (person, { branch }) => {
 
 const collectOrder = async (shop, product) => {
   const { id: orderId } = await readyOrder(shop.customer, shop, [units(product)]);
-  await sell(shop.pharmacist, [units(product)], { orderId });
+  await sell(shop.pharmacist, undefined, { orderId });
 };
 
 test('a prescription medicine is on the front of whoever bought it there, and of nobody else', async () => {

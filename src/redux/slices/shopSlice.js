@@ -55,10 +55,14 @@ const shopSlice = createSlice({
       .addMatcher(isHomeChosen, shop => {
         shop.branchId = null;
       }),
-  selectors: { selectCart: cartAt },
+  selectors: {
+    selectCart: cartAt,
+    selectLine: (shop, branchId, productId) =>
+      cartAt(shop, branchId).lines.find(line => line.product.id === productId),
+  },
 });
 
 export const { pharmacyChosen, linesSet, checkoutChanged, cartOrdered } = shopSlice.actions;
-export const { selectCart } = shopSlice.selectors;
+export const { selectCart, selectLine } = shopSlice.selectors;
 
 export default shopSlice;

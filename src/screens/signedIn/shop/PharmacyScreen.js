@@ -8,19 +8,22 @@ import { Button, Screen } from '../../../components';
 import { useFreshOnFocus } from '../../../hooks/useFreshOnFocus';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenOrders } from '../../../hooks/useOpenOrders';
+import { addPack } from '../../../redux/cartActions';
 import { pharmacyChosen, selectCart } from '../../../redux/slices/shopSlice';
 import AskButton from '../messaging/components/AskButton';
 import AtPharmacy from './components/AtPharmacy';
 import CartBar from './components/CartBar';
 import CartPane from './components/CartPane';
 import Catalogue from './components/Catalogue';
+import OwnMedicines from './components/OwnMedicines';
+import PharmacyButton from './components/PharmacyButton';
 import ProductDialog from './components/ProductDialog';
 import { useShopPharmacy } from './useShopPharmacy';
 
 const PharmacyScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const { pharmacy, branchId: shopId } = useShopPharmacy();
   const { orders } = useOpenOrders();
   const hasLines = useSelector(state => selectCart(state, pharmacy?.id).lines.length > 0);
@@ -30,6 +33,8 @@ const PharmacyScreen = ({ navigation, route }) => {
   );
   const [tapped, setTapped] = useState();
   const product = tapped ?? linked.currentData;
+  // Where there is room it is there from the start, so that Checkout never comes up under a tapping finger.
+  const hasCartBar = !isWide && (hasLines || !isShort);
 
   useFreshOnFocus({ refetch: useCallback(() => dispatch(refreshShop()), [dispatch]) });
   useEffect(() => {
@@ -44,6 +49,7 @@ const PharmacyScreen = ({ navigation, route }) => {
     }
   }, [branchId, dispatch, navigation]);
 
+  const add = useCallback(chosen => dispatch(addPack(shopId, chosen)), [dispatch, shopId]);
   const closeProduct = () => {
     setTapped(undefined);
     navigation.setParams({ productId: undefined });
@@ -53,6 +59,7 @@ const PharmacyScreen = ({ navigation, route }) => {
     <Screen
       fixed
       title={t('common.section.Pharmacy')}
+      badge={<PharmacyButton />}
       action={
         <>
           <AskButton />
@@ -67,10 +74,14 @@ const PharmacyScreen = ({ navigation, route }) => {
         </>
       }
       aside={pharmacy && isWide && <CartPane pharmacy={pharmacy} />}
-      footer={hasLines && !isWide && <CartBar pharmacy={pharmacy} />}
+      footer={pharmacy && hasCartBar && <CartBar pharmacy={pharmacy} />}
     >
       <AtPharmacy>
-        {() => <Catalogue key={pharmacy.id} pharmacy={pharmacy} onOpen={setTapped} />}
+        {() => (
+          <Catalogue key={pharmacy.id} pharmacy={pharmacy} onOpen={setTapped} onAdd={add}>
+            <OwnMedicines pharmacy={pharmacy} />
+          </Catalogue>
+        )}
       </AtPharmacy>
       {product && pharmacy && (
         <ProductDialog product={product} pharmacy={pharmacy} onClose={closeProduct} />

@@ -9,6 +9,7 @@ import { linesSet, pharmacyChosen } from '../../../redux/slices/shopSlice';
 import { useMedicines } from '../medicines/useMedicines';
 import AtPharmacy from './components/AtPharmacy';
 import MedicineMatcher from './components/MedicineMatcher';
+import PharmacyButton from './components/PharmacyButton';
 
 /**
  * Goes straight to the checkout with a medicine's product, or asks for that first. `rematch` asks again, and
@@ -52,7 +53,7 @@ const RefillScreen = ({ navigation, route }) => {
     );
 
   return (
-    <Screen fixed title={t('shop.refill.title')}>
+    <Screen fixed title={t('shop.refill.title')} badge={!refill && <PharmacyButton />}>
       <QueryView quiet query={refill ? product : refills}>
         {() => (refill ? <Skeleton /> : <AtPharmacy>{renderMatcher}</AtPharmacy>)}
       </QueryView>

@@ -2,7 +2,7 @@ import { barcodeIn } from '@ambervial/domain/products/barcodeIn';
 import { PRODUCT_DEFAULTS, productSchema } from '@ambervial/domain/schemas/products';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAddProductMutation, useChangeProductMutation } from '../../../../api/products';
+import { z } from 'zod';
 import { findProductTwins } from '../../../../api/twins';
 import {
   Banner,
@@ -18,35 +18,39 @@ import { usePriceWording } from '../../../../hooks/usePriceWording';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { toast } from '../../../../utils/toast';
 import { useTwinCheck } from '../../twins/useTwinCheck';
+import { useProductSaver } from '../useProductSaver';
 import ArchiveButton from './ArchiveButton';
 import BelowCostNote from './BelowCostNote';
 import CategoryInput from './CategoryInput';
 import FurtherDetails from './FurtherDetails';
+import PhotoInput from './PhotoInput';
 import PrescriptionFields from './PrescriptionFields';
 import ProductTwinDialog from './ProductTwinDialog';
+
+const formSchema = productSchema.extend({ photo: z.any() });
 
 const valuesOf = product => ({
   ...Object.fromEntries(
     Object.keys(productSchema.shape).map(field => [field, product[field] ?? '']),
   ),
   otherBarcodes: product.otherBarcodes.join(', '),
+  photo: product.photoId ? { id: product.id, photoId: product.photoId } : null,
 });
 
 const ProductForm = ({ product }) => {
   const { t } = useTranslation();
   const wording = usePriceWording();
   const navigation = useNavigation();
-  const [add] = useAddProductMutation();
-  const [change] = useChangeProductMutation();
+  const save = useProductSaver(product);
   const { maySave, question } = useTwinCheck(findProductTwins, ['name', 'strength']);
   const form = useSchemaForm({
-    schema: productSchema,
+    schema: formSchema,
     defaultValues: valuesOf(product ?? PRODUCT_DEFAULTS),
     onSubmit: async (values, { id, changes }) => {
       if (!(await maySave(values, { id: product?.id ?? id, changes }))) {
         return;
       }
-      await (product ? change({ ...changes, id: product.id }) : add({ ...values, id })).unwrap();
+      await save(values, { id, changes });
       toast(t('common.saved'));
       navigation.goBack();
     },
@@ -92,6 +96,7 @@ const ProductForm = ({ product }) => {
         <Field {...named('orderMultiple')} kind="whole" hint={t('products.hint.orderMultiple')} />
       </Panes>
       <Field {...named('category')} as={CategoryInput} />
+      <Field name="photo" as={PhotoInput} />
       <FurtherDetails product={product} />
       {question && <ProductTwinDialog {...question} form={form} />}
     </FormScreen>

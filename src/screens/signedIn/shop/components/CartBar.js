@@ -9,15 +9,16 @@ const CartBar = ({ pharmacy }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const cart = useCart(pharmacy);
+  const isEmpty = cart.lines.length === 0;
 
   return (
     <>
-      <CartTotal cart={cart} />
+      <CartTotal cart={cart} label={isEmpty ? t('shop.cart.empty') : undefined} />
       <Button
         large
         icon="cart"
         label={t('shop.checkout.title')}
-
+        disabled={isEmpty}
         onPress={() => navigation.navigate('Checkout', { branchId: pharmacy.id })}
       />
     </>

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Button, Column, Row, Stepper, Text } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 import AvailabilityBadge from './AvailabilityBadge';
+import ProductPicture from './ProductPicture';
 import QuantitySteppers from './QuantitySteppers';
 
 const CartLine = ({ cart, product, isOnOrder }) => {
@@ -45,17 +46,20 @@ const CartLine = ({ cart, product, isOnOrder }) => {
   return (
     <Column gap={2} padding={4}>
       <Row wrap gap={2}>
-        <Column gap={1} style={[styles.words, { flexBasis: scaled(140) }]}>
-          <Text bold>{productLabel(product)}</Text>
-          <Row wrap gap={2}>
-            <Text variant="secondary">{packLabel(product)}</Text>
-            {isAsPrescribed && <Text bold>{describeQuantity(quantity, t)}</Text>}
-            {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
-            {product.availability !== 'in_stock' && <AvailabilityBadge product={product} />}
-            {needsWholePacks && <Badge tone="caution" label={t('shop.loose.ended')} />}
-            {isOnOrder && <Badge tone="caution" label={t('shop.cart.alreadyOrdered')} />}
-          </Row>
-        </Column>
+        <Row style={[styles.words, { flexBasis: scaled(200) }]}>
+          <ProductPicture square product={product} height={44} />
+          <Column grow gap={0.5}>
+            <Text bold>{productLabel(product)}</Text>
+            <Row wrap gap={2}>
+              <Text variant="secondary">{packLabel(product)}</Text>
+              {isAsPrescribed && <Text bold>{describeQuantity(quantity, t)}</Text>}
+              {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
+              {product.availability !== 'in_stock' && <AvailabilityBadge product={product} />}
+              {needsWholePacks && <Badge tone="caution" label={t('shop.loose.ended')} />}
+              {isOnOrder && <Badge tone="caution" label={t('shop.cart.alreadyOrdered')} />}
+            </Row>
+          </Column>
+        </Row>
         <Row justify={control ? 'space-between' : 'flex-end'} style={styles.amounts}>
           {control}
           <Text bold align="right" style={styles.price}>

@@ -28,9 +28,9 @@ const CartPane = ({ pharmacy }) => {
       {cart.lines.length > 0 && (
         <>
           <Divider />
-          <Row wrap padding={4}>
+          <Column padding={4}>
             <CartBar pharmacy={pharmacy} />
-          </Row>
+          </Column>
         </>
       )}
     </Column>
@@ -38,7 +38,7 @@ const CartPane = ({ pharmacy }) => {
 };
 
 const styles = StyleSheet.create({
-  pane: { width: 400, borderLeftWidth: 1, borderColor: colors.outline },
+  pane: { width: 340, borderLeftWidth: 1, borderColor: colors.outline },
   head: { minHeight: 68 },
 });
 

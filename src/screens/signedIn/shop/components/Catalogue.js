@@ -1,95 +1,88 @@
-import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShopProductsInfiniteQuery } from '../../../../api/shop';
 import {
-  Badge,
   Banner,
+  Column,
   EmptyState,
   PagedGrid,
-  ProductTile,
+  QueryView,
+  Scroll,
   SearchBar,
+  Section,
   Text,
 } from '../../../../components';
-import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useOnline } from '../../../../hooks/useOnline';
 import { useSearch } from '../../../../hooks/useSearch';
-import CategoryChips from '../../products/components/CategoryChips';
-import { useCart } from '../useCart';
-import AvailabilityBadge from './AvailabilityBadge';
+import { useShelf } from '../useShelf';
+import ShelfChips from './ShelfChips';
+import ShopTile from './ShopTile';
 
 const PHONE_TILE_WIDTH = 160;
+const TILE_WIDTH = 175;
 
-/** A pharmacy's products. A search looks through every category. */
-const Catalogue = ({ pharmacy, initialSearch, onOpen }) => {
+/** A pharmacy's products, under `children`. A search looks through every category, and puts all else away. */
+const Catalogue = ({ pharmacy, initialSearch, onOpen, onAdd, children }) => {
   const { t } = useTranslation();
-  const format = useFormat();
   const isOnline = useOnline();
   const { isPhone } = useLayout();
-  const { quantityIn } = useCart(pharmacy);
   const [q, search] = useSearch(initialSearch);
   const [category, setCategory] = useState();
-  const products = useShopProductsInfiniteQuery({
-    branchId: pharmacy.id,
-    ...(q ? { q } : { category }),
-  });
+  const shelf = useShelf(pharmacy.id, { q, category });
+  const hasTiles = (shelf.error ? shelf.currentData : shelf.data)?.pages[0].items.length > 0;
 
   const renderTile = useCallback(
-    product => {
-      const inCart = quantityIn(product);
-      return (
-        <ProductTile
-          product={product}
-          price={format.money(product.price, pharmacy.currency)}
-          status={
-            !isNothing(inCart) ? (
-              <Badge
-                tone="highlight"
-                label={t('shop.cart.holds', { qty: describeQuantity(inCart, t) })}
-              />
-            ) : (
-              <AvailabilityBadge product={product} />
-            )
-          }
-          onPress={() => onOpen(product)}
-        />
-      );
-    },
-    [t, format, pharmacy.currency, quantityIn, onOpen],
+    product => <ShopTile product={product} pharmacy={pharmacy} onOpen={onOpen} onAdd={onAdd} />,
+    [pharmacy, onOpen, onAdd],
   );
+  const header = q ? null : (
+    <Column gap={4}>
+      {children}
+      <Section
+        title={t('shop.front.browse')}
+        action={<Text variant="secondary">{t('shop.front.findRx')}</Text>}
+      >
+        <ShelfChips branchId={pharmacy.id} value={category} onChange={setCategory} />
+      </Section>
+    </Column>
+  );
+  const empty = q
+    ? {
+        icon: 'magnify-close',
+        title: t('common.noMatch'),
+        message: t('shop.catalogue.noMatchHint'),
+      }
+    : {
+        icon: 'medication',
+        title: t('shop.catalogue.empty'),
+        message: t('shop.catalogue.emptyHint'),
+      };
 
   return (
     <>
       <SearchBar label={t('shop.catalogue.search')} {...search} />
-      {!q && <CategoryChips branchId={pharmacy.id} value={category} onChange={setCategory} />}
       {pharmacy.pricesIncludeTax === false && (
         <Text variant="secondary">{t('pricing.shopNote')}</Text>
       )}
-      {!isOnline && products.isSuccess && (
+      {!isOnline && shelf.isSuccess && (
         <Banner tone="caution" icon="cloud-off-outline" message={t('shop.catalogue.stale')} />
       )}
-      <PagedGrid
-        query={products}
-        staleMessage={t('shop.catalogue.stale')}
-        minTileWidth={isPhone ? PHONE_TILE_WIDTH : undefined}
-        empty={
-          q ? (
-            <EmptyState
-              icon="magnify-close"
-              title={t('common.noMatch')}
-              message={t('shop.catalogue.noMatchHint')}
-            />
-          ) : (
-            <EmptyState
-              icon="medication"
-              title={t('shop.catalogue.empty')}
-              message={t('shop.catalogue.emptyHint')}
-            />
-          )
-        }
-        renderItem={renderTile}
-      />
+      {hasTiles ? (
+        <PagedGrid
+          query={shelf}
+          staleMessage={t('shop.catalogue.stale')}
+          minTileWidth={isPhone ? PHONE_TILE_WIDTH : TILE_WIDTH}
+          ListHeaderComponent={header}
+          renderItem={renderTile}
+        />
+      ) : (
+        <Scroll>
+          {header}
+          <QueryView keepPrevious query={shelf}>
+            {() => <EmptyState {...empty} />}
+          </QueryView>
+        </Scroll>
+      )}
     </>
   );
 };

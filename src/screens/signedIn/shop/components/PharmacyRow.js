@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow } from '../../../../components';
 import { useLayout } from '../../../../hooks/useLayout';
 
-/** A pharmacy's name and, unless `brief`, its address, hours and phone. */
-const PharmacyRow = ({ pharmacy, brief, ...row }) => {
+/** A pharmacy's name, address, hours and phone. */
+const PharmacyRow = ({ pharmacy, ...row }) => {
   const { t } = useTranslation();
   const { isPhone } = useLayout();
   const unbrokenPhone = pharmacy.phone?.replaceAll(' ', '\u00a0');
@@ -12,9 +12,7 @@ const PharmacyRow = ({ pharmacy, brief, ...row }) => {
     <ListRow
       leading={!isPhone && <IconTile icon="mortar-pestle-plus" size={44} />}
       title={t('shop.pharmacy.name', { replace: pharmacy })}
-      subtitle={
-        !brief && [pharmacy.address, pharmacy.hours, unbrokenPhone].filter(Boolean).join(' · ')
-      }
+      subtitle={[pharmacy.address, pharmacy.hours, unbrokenPhone].filter(Boolean).join(' · ')}
       {...row}
     />
   );

@@ -6,6 +6,7 @@ import { Banner, Column, DetailRow, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import BackInStockButton from '../../notices/components/BackInStockButton';
 import AvailabilityBadge from './AvailabilityBadge';
+import ProductPicture from './ProductPicture';
 
 const ProductDetail = ({ product, pharmacy }) => {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ const ProductDetail = ({ product, pharmacy }) => {
 
   return (
     <>
+      <ProductPicture product={product} height={product.photoId ? 200 : 96} />
       <Row wrap justify="space-between">
         <Text variant="figure">
           {pharmacy.pricesIncludeTax === false
