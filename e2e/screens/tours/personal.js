@@ -108,7 +108,7 @@ const tours = [
     stops: {
       Refill: [press('medicines.refill')],
       Pharmacy: [section('Pharmacy')],
-      'Pharmacy: choose another': [press('shop.pharmacy.changeName')],
+      'Pharmacy: choose another': [open('shop.pharmacy.changeName')],
       'Pharmacy: out of stock': [close, type('shop.catalogue.search', 'melat'), item('Melatonin')],
       'Pharmacy: product': [close, type('shop.catalogue.search', 'amlo'), item('Amlodipine')],
       'Pharmacy: cart': [press('shop.cart.add')],

@@ -119,7 +119,7 @@ test('staff see stock counts and customers only whether there is any', async () 
   );
   assert.equal(
     Object.keys(items[0]).sort().join(' '),
-    'availability barcode category form genericName id loosePrice name packSize price rxRequired sellLoose strength taxRate tenantId',
+    'availability barcode category form genericName id loosePrice name packSize photoId price rxRequired sellLoose strength taxRate tenantId',
   );
   assert.deepEqual(await namesFor(pharmacy.cashier, { inStock: true }), ['A', 'B']);
   assert.deepEqual(await namesFor(pharmacy.cashier, { ids: [items[2].id, items[0].id] }), [

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { useProductQuery } from '../../../api/products';
 import { prefetchShop, refreshShop } from '../../../api/shop';
 import { Button, Screen } from '../../../components';
@@ -9,7 +9,7 @@ import { useFreshOnFocus } from '../../../hooks/useFreshOnFocus';
 import { useLayout } from '../../../hooks/useLayout';
 import { useOpenOrders } from '../../../hooks/useOpenOrders';
 import { addPack } from '../../../redux/cartActions';
-import { pharmacyChosen, selectCart } from '../../../redux/slices/shopSlice';
+import { pharmacyChosen } from '../../../redux/slices/shopSlice';
 import AskButton from '../messaging/components/AskButton';
 import AtPharmacy from './components/AtPharmacy';
 import CartBar from './components/CartBar';
@@ -23,18 +23,17 @@ import { useShopPharmacy } from './useShopPharmacy';
 const PharmacyScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { isWide, isShort } = useLayout();
+  const { isWide } = useLayout();
   const { pharmacy, branchId: shopId } = useShopPharmacy();
   const { orders } = useOpenOrders();
-  const hasLines = useSelector(state => selectCart(state, pharmacy?.id).lines.length > 0);
   const { branchId, productId } = route.params ?? {};
   const linked = useProductQuery(
     productId && pharmacy && !branchId ? { id: productId, branchId: pharmacy.id } : skipToken,
   );
   const [tapped, setTapped] = useState();
   const product = tapped ?? linked.currentData;
-  // Where there is room it is there from the start, so that Checkout never comes up under a tapping finger.
-  const hasCartBar = !isWide && (hasLines || !isShort);
+  // It is there from the start, so that Checkout never comes up under a tapping finger.
+  const hasCartBar = pharmacy && !isWide;
 
   useFreshOnFocus({ refetch: useCallback(() => dispatch(refreshShop()), [dispatch]) });
   useEffect(() => {
@@ -74,7 +73,7 @@ const PharmacyScreen = ({ navigation, route }) => {
         </>
       }
       aside={pharmacy && isWide && <CartPane pharmacy={pharmacy} />}
-      footer={pharmacy && hasCartBar && <CartBar pharmacy={pharmacy} />}
+      footer={hasCartBar && <CartBar pharmacy={pharmacy} />}
     >
       <AtPharmacy>
         {() => (

@@ -38,7 +38,7 @@ const CartPane = ({ pharmacy }) => {
 };
 
 const styles = StyleSheet.create({
-  pane: { width: 340, borderLeftWidth: 1, borderColor: colors.outline },
+  pane: { width: 320, borderLeftWidth: 1, borderColor: colors.outline },
   head: { minHeight: 68 },
 });
 

@@ -32,7 +32,7 @@ const ShopTile = ({ product, pharmacy, onOpen, onAdd }) => {
           {holding ? (
             <Badge tone="highlight" label={holding} />
           ) : (
-            product.wasBought && <Badge tone="inverse" label={t('shop.front.boughtBefore')} />
+            product.wasBought && <Badge tone="plain" label={t('shop.front.boughtBefore')} />
           )}
           {product.availability !== 'in_stock' && <AvailabilityBadge product={product} />}
         </Row>
