@@ -1,5 +1,6 @@
 import { MEASUREMENTS } from '../health/measurementTypes.js';
 import { ASKED_UNITS } from '../schemas/readingImports.js';
+import { withStonesAsWeight } from './stones.js';
 import { typeMeasuredIn, unitIn, unitsOf } from './units.js';
 import { FIELD_TYPES } from './vocabulary.js';
 
@@ -80,7 +81,7 @@ export const measuresReader = columns => {
 
   return values => {
     const named = namedMeasures(values, headerUnits.value);
-    return (named.length > 0 ? named : columnMeasures(values)).map(measure => ({
+    return (named.length > 0 ? named : columnMeasures(withStonesAsWeight(values))).map(measure => ({
       ...measure,
       unit: unitOf(measure, values.unit),
     }));

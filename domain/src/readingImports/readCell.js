@@ -5,12 +5,11 @@ import { bareWord, cellExcerpt, cellText } from '../sheets/cellText.js';
 import { candidateColumns } from '../sheets/guessColumns.js';
 import { checkedBy } from '../sheets/readRows.js';
 import { readMoment, readZone } from './readMoment.js';
-import { unitNamed } from './units.js';
+import { POUNDS_PER_STONE, unitNamed } from './units.js';
 import { FIELD_TYPES, READING_VOCABULARY } from './vocabulary.js';
 
 const NOTHING = /^([\p{Pd}/?. ]+|n\/?a|null|nan)$/iu;
 const STONES = /^(\d+) ?st(?:ones?)?(?: ?(\d+(?:\.\d+)?) ?(?:lbs?)?)?$/i;
-const POUNDS_PER_STONE = 14;
 
 const DAY_PARTS = {
   am: /^am$/,

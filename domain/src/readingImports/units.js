@@ -17,6 +17,8 @@ const SPELLINGS = {
   bpm: 'bpm|(beats|count|batt?)min',
 };
 
+export const POUNDS_PER_STONE = 14;
+
 // Units that are not stored, with the size of each in one that is.
 const CONVERSIONS = {
   cmHg: { unit: 'mmHg', size: 10, places: 0 },

@@ -33,6 +33,7 @@ const WORDS = {
   eveningDiastolic: evening(PRESSURE_WORDS.diastolic),
   eveningPulse: evening(PRESSURE_WORDS.pulse),
   weight: 'weight bodyweight bodymass poids kg lb lbs pounds',
+  stones: 'stones stone st weightstones weightstone weightst weightstlb weightstlbs',
   glucose:
     'glucose bloodglucose bloodsugar bloodsugarmeasurement glucosevalue glucoselevel glucosereading bgvalue bg historicglucose sugar glycemie historiqueduglucose mgdl mmoll',
   glucoseBefore:
@@ -77,6 +78,7 @@ export const FIELD_TYPES = {
   eveningSystolic: 'bp',
   eveningPulse: 'heart_rate',
   weight: 'weight',
+  stones: 'weight',
   glucose: 'glucose',
   glucoseBefore: 'glucose',
   glucoseAfter: 'glucose',

@@ -18,6 +18,7 @@ export const READING_FIELDS = [
   'activeMinutes',
   'egfr',
   'acr',
+  'stones',
   'glucoseBefore',
   'glucoseAfter',
   'eveningPressure',

@@ -142,6 +142,19 @@ test('a unit is asked for unless the values can be in one only', () => {
   assert.equal(outcome('ACR', '12'), 'acr?');
 });
 
+test('stones and pounds in two columns are one weight, and a decimal of stones is refused', () => {
+  const cells = ['12|11', '12|', '12 st|0', '12 st 11|', '12.8|179', '12.8|'];
+  for (const header of ['Stones|Pounds', 'st|lb', 'Weight (st)|Weight (lbs)']) {
+    assert.deepEqual(outcomeOf([`Date|${header}`, ...cells.map(row => `2026-03-02|${row}`)]), [
+      ...[81.2, 76.2, 76.2, 81.2, 81.2].map(kg => `2026-03-02 weight ${kg} kg`),
+      '7 health.file.stones',
+    ]);
+  }
+  assert.deepEqual(outcomeOf(['Date|st|lb|kg', '2026-03-02|12|11|81.3']), [
+    '2026-03-02 weight 81.3 kg',
+  ]);
+});
+
 test('of a shared monitor’s readings, only the person’s own are taken', () => {
   const rows = ['Date|User|Sys|Dia', '2026-03-02|1|141|88', '2026-03-02|2|110|70'];
   assert.deepEqual(outcomeOf(rows), ['user?']);
