@@ -1,5 +1,6 @@
 import { addDays, dateIn } from '@ambervial/domain/time';
 import { TAPER } from '../server/test/support/medicines.js';
+import { createLinkedPatient } from '../server/test/support/patients.js';
 import { createPharmacy } from '../server/test/support/people.js';
 import { createProduct } from '../server/test/support/products.js';
 import {
@@ -133,6 +134,19 @@ test('seven medicines, a taper and insulin among them, are seven rows in under 5
 
   const [chart] = await Promise.all([page.waitForEvent('download'), press(page, 'Print my list')]);
   expect(chart.suggestedFilename()).toBe(`my-medicines-${today}.pdf`);
+});
+
+test('someone who has only linked their record gets that pharmacy’s suggestions', async ({
+  openTablet,
+}) => {
+  const [patient, pharmacy] = await Promise.all([patientAtNoon(), createPharmacy()]);
+  await createProduct(pharmacy, { name: 'Ramipril' });
+  await createLinkedPatient(pharmacy, patient);
+  const page = await openTablet(patient);
+  await openTab(page, 'Medicines');
+  await press(page, 'Add medicine');
+  await type(page, 'Rami');
+  await expect(page.getByRole('group', { name: 'From your pharmacy' })).toContainText('Ramipril');
 });
 
 test('a scanned box fills in the form, and another strength is no longer that product', async ({

@@ -8,6 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDebounce } from 'use-debounce';
 import { itemsOf } from '../../../api/api';
 import { findByBarcode, useProductsInfiniteQuery } from '../../../api/products';
+import { usePharmacyContactsQuery } from '../../../api/threads';
 import { useAction } from '../../../hooks/useAction';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { toast } from '../../../utils/toast';
@@ -21,7 +22,10 @@ export const useSuggestions = isWanted => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { homeBranchId } = useWorkspace().profile;
-  const branchId = useSelector(state => homeBranchId ?? state.shop.branchId);
+  const chosenId = useSelector(state => homeBranchId ?? state.shop.branchId);
+  // Someone who linked their record at the counter may never have opened the shop.
+  const { data: linked } = usePharmacyContactsQuery(undefined, { skip: Boolean(chosenId) });
+  const branchId = chosenId ?? linked?.[0]?.branchId;
   const { getValues, setValue } = useFormContext();
   const [name, strength] = useWatch({ name: ['name', 'strength'] });
   const [picked, setPicked] = useState();
