@@ -2,7 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { applyLog } from '@ambervial/domain/medicines/doseLogs';
 import { dosesBetween, isoOf } from '@ambervial/domain/medicines/schedule';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
-import { addDays, dateIn, DAY_MS, inZone, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
+import {
+  addDays,
+  dateIn,
+  DAY_MS,
+  DAY_MS,
+  inZone,
+  MINUTE_MS,
+  startOfDate,
+} from '@ambervial/domain/time';
 import { DoseLog } from '../../../server/src/db/models/index.js';
 import { createMedicine } from '../../../server/src/features/health/medicines/saveMedicine.js';
 import { createRandom } from '../random.js';
@@ -90,7 +98,7 @@ const historyOf = (medicine, now) => {
   });
 };
 
-export default async ({ patient, productNamed }) => {
+export default async ({ harbour, patient, productNamed }) => {
   const now = Date.now();
   const addedAt = startOfDate(
     addDays(dateIn(now, patient.timeZone), -DAYS_OF_HISTORY),
@@ -99,13 +107,20 @@ export default async ({ patient, productNamed }) => {
   // Whenever the demo is first opened, one dose waits to be taken.
   const overdue = inZone(now - 5 * MINUTE_MS, patient.timeZone).startOf('hour');
 
+  const label = {
+    labelPharmacy: harbour.tenant.name,
+    labelConfirmedAt: new Date(now - 6 * DAY_MS),
+  };
   const medicines = [];
   for (const details of medicinesFor(overdue.toFormat('HH:mm'), dateIn(now, patient.timeZone))) {
     const { id: productId, strength } = productNamed(details.name);
     medicines.push(
       await createMedicine(
         patient,
-        newMedicineSchema.parse({ id: randomUUID(), productId, strength, ...details }),
+        {
+          ...newMedicineSchema.parse({ id: randomUUID(), productId, strength, ...details }),
+          ...(details.steps && label),
+        },
         addedAt,
       ),
     );
