@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePatientQuery } from '../../../../api/patients';
 import { EmptyState, QueryView, SplitView } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
 import MessagePatientButton from './MessagePatientButton';
 import PatientRecord from './PatientRecord';
 import UsesAppBadge from './UsesAppBadge';
@@ -8,6 +9,7 @@ import UsesAppBadge from './UsesAppBadge';
 /** A list of patients (the children) with the open one's record, between an optional `banner` and `footer`. */
 const RecordSplitView = ({ openId, hint, banner, footer, onClose, children }) => {
   const { t } = useTranslation();
+  const { isPhone } = useLayout();
   const record = usePatientQuery(openId, { skip: !openId });
   // A record that has been erased must not stay on screen as the last answer.
   const patient = record.error?.status === 404 ? undefined : record.currentData;
@@ -19,7 +21,7 @@ const RecordSplitView = ({ openId, hint, banner, footer, onClose, children }) =>
       detailAction={
         patient && (
           <>
-            <UsesAppBadge patient={patient} />
+            {!isPhone && <UsesAppBadge patient={patient} />}
             <MessagePatientButton patient={patient} />
           </>
         )
