@@ -2,15 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { applyLog } from '@ambervial/domain/medicines/doseLogs';
 import { dosesBetween, isoOf } from '@ambervial/domain/medicines/schedule';
 import { newMedicineSchema } from '@ambervial/domain/schemas/medicines';
-import {
-  addDays,
-  dateIn,
-  DAY_MS,
-  DAY_MS,
-  inZone,
-  MINUTE_MS,
-  startOfDate,
-} from '@ambervial/domain/time';
+import { addDays, dateIn, DAY_MS, inZone, MINUTE_MS, startOfDate } from '@ambervial/domain/time';
 import { DoseLog } from '../../../server/src/db/models/index.js';
 import { createMedicine } from '../../../server/src/features/health/medicines/saveMedicine.js';
 import { createRandom } from '../random.js';
