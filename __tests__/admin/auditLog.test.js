@@ -7,9 +7,10 @@ import { describeAudit } from '../../src/screens/signedIn/admin/describeAudit';
 
 const FEATURES = 'server/src/features';
 
-// Any quoted 'entity.verb' that is not an event's type or a file's name. One built from parts is found too,
-// and fails, since its sentence could not be checked.
-const DOTTED_NAME = /(?<!type: )['`](\w{3,}\.(?!(?:js|jpg|pdf|csv)['`])(?:\w+(?=')|\w*\${))/g;
+// Any quoted 'entity.verb' that is not an event's type, a field or a file's name. One built from parts is found
+// too, and fails, since its sentence could not be checked.
+const DOTTED_NAME =
+  /(?<!(?:type|field): )['`](\w{3,}\.(?!(?:js|jpg|pdf|csv)['`])(?:\w+(?=')|\w*\${))/g;
 
 test('every audit action in the server’s code has a sentence', () => {
   const actions = readdirSync(FEATURES, { recursive: true })

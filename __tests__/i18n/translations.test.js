@@ -4,7 +4,7 @@ import i18n from '../../src/i18n';
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 const KEY_IN_CODE =
-  /(?:\bt|\bbecause|new (?:Refusal|Conflict|NotFound|TooLarge|TooMany|Unavailable))\(\s*'([\w.]+)'/g;
+  /(?:\bt|\bbecause|new (?:Refusal|Conflict|NotFound|TooLarge|TooMany|Unavailable))\(\s*'([\w.]+)'(, { returnObjects)?/g;
 
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([name, value]) =>
@@ -30,10 +30,12 @@ test('every key that the code names has a text', () => {
   const used = ['src', 'domain/src', 'server/src']
     .flatMap(folder => readdirSync(folder, { recursive: true }).map(file => join(folder, file)))
     .filter(file => file.endsWith('.js'))
-    .flatMap(file => [...readFileSync(file, 'utf8').matchAll(KEY_IN_CODE)].map(([, key]) => key));
+    .flatMap(file => [...readFileSync(file, 'utf8').matchAll(KEY_IN_CODE)]);
+  const lacksText = ([, key, isGroup]) =>
+    isGroup ? ![...known].some(name => name.startsWith(`${key}.`)) : !known.has(key);
 
   expect(used.length).toBeGreaterThan(50);
-  expect(used.filter(key => !known.has(key))).toEqual([]);
+  expect(used.filter(lacksText).map(([, key]) => key)).toEqual([]);
 });
 
 test.each([

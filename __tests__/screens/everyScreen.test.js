@@ -54,7 +54,7 @@ const STAFF = {
   Pos: () => ['Paracetamol'],
   SalesHistory: ({ sale }) => [sale.total],
   Receipt: ({ sale }) => [sale.total, { saleId: sale.id }],
-  Patients: () => ['Joseph Mwangi'],
+  Patients: () => ['Beatriz Fonseca'],
   Review: () => ['Waiting'],
   OrderReview: ({ order }) => [`Order ${order.number}`, { id: order.id }],
   OrderQueue: () => ['Pickup'],
@@ -98,6 +98,7 @@ const STAFF = {
   OrderFills: () => ['supplied', lastMonth],
   StockOuts: ({ branchId }) => ['Main', { branchId, branchName: 'Main' }],
   Admin: () => ['Harbour Pharmacy'],
+  AccountCodes: () => ['Who owes what'],
   BranchForm: ({ branchId }) => ['Latitude', { id: branchId }],
 };
 const PHARMACIST = {

@@ -4,6 +4,7 @@ import authMessages from '@ambervial/domain/messages/en/auth.json';
 import balancesMessages from '@ambervial/domain/messages/en/balances.json';
 import booksMessages from '@ambervial/domain/messages/en/books.json';
 import checksMessages from '@ambervial/domain/messages/en/checks.json';
+import consentsMessages from '@ambervial/domain/messages/en/consents.json';
 import creditMessages from '@ambervial/domain/messages/en/credit.json';
 import deliveriesMessages from '@ambervial/domain/messages/en/deliveries.json';
 import errorsMessages from '@ambervial/domain/messages/en/errors.json';
@@ -89,6 +90,7 @@ export default [
     balances: balancesMessages,
     books: booksMessages,
     checks: checksMessages,
+    consents: consentsMessages,
     credit: creditMessages,
     deliveries: deliveriesMessages,
     errors: errorsMessages,

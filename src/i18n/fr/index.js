@@ -4,6 +4,7 @@ import authMessages from '@ambervial/domain/messages/fr/auth.json';
 import balancesMessages from '@ambervial/domain/messages/fr/balances.json';
 import booksMessages from '@ambervial/domain/messages/fr/books.json';
 import checksMessages from '@ambervial/domain/messages/fr/checks.json';
+import consentsMessages from '@ambervial/domain/messages/fr/consents.json';
 import creditMessages from '@ambervial/domain/messages/fr/credit.json';
 import deliveriesMessages from '@ambervial/domain/messages/fr/deliveries.json';
 import errorsMessages from '@ambervial/domain/messages/fr/errors.json';
@@ -89,6 +90,7 @@ export default [
     balances: balancesMessages,
     books: booksMessages,
     checks: checksMessages,
+    consents: consentsMessages,
     credit: creditMessages,
     deliveries: deliveriesMessages,
     errors: errorsMessages,

@@ -3,6 +3,12 @@ import { roleCan } from '@ambervial/domain/roles';
 import { AlertOverride } from '../../../db/models/index.js';
 import { auditAll } from '../../identity/audit/audit.js';
 
+const AUDITED_AS = {
+  allergy: 'patient.allergyOverridden',
+  interaction: 'patient.interactionOverridden',
+  early: 'patient.earlyOverridden',
+};
+
 /** The alerts on any of these lines that still need a reason. */
 export const unansweredOn = (lines, alerts) =>
   alerts
@@ -42,7 +48,7 @@ const recordOverrides = async (staff, { patientId, branchId, orderId, saleId }, 
   await auditAll(
     staff,
     overrides.map(({ id, kind, name }) => ({
-      action: `patient.${kind}Overridden`,
+      action: AUDITED_AS[kind],
       id: patientId,
       branchId,
       details: { name, overrideId: id },

@@ -45,7 +45,11 @@ export const checkBalance = (staff, { id, productId, countedUnits, putRight, ...
         reason: putRight?.reason,
       });
     }
-    await auditRegister(staff, difference === 0 ? 'agreed' : 'differed', register);
+    await auditRegister(
+      staff,
+      difference === 0 ? 'register.agreed' : 'register.differed',
+      register,
+    );
     return find();
   };
   return createOnce({ id, sameAs: [branch.id, productId, countedUnits, putRight], find, create });

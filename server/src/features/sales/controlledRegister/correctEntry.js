@@ -72,7 +72,7 @@ export const correctEntry = async (staff, entryId, { id, reason, ...wanted }) =>
       const unitsBack = entry.asCorrected.units - units;
       await BRING_BACK[entry.kind](staff, { entry, register, unitsBack, correction });
     }
-    await auditRegister(staff, 'corrected', register);
+    await auditRegister(staff, 'register.corrected', register);
     return find();
   };
   return createOnce({ id, sameAs: [entryId, reason, wanted], find, create });

@@ -31,7 +31,7 @@ export const destroyUnits = async (
       note: reason,
       entry: { id, kind: 'destroyed', ...witness },
     });
-    await auditRegister(staff, 'destroyed', register);
+    await auditRegister(staff, 'register.destroyed', register);
     return find();
   };
   return createOnce({ id, sameAs: [batchId, units, reason], find, create });

@@ -15,4 +15,4 @@ export const lockRegister = async (branch, productId) => {
 };
 
 export const auditRegister = (staff, action, { branchId, product }) =>
-  audit(staff, `register.${action}`, { id: product.id, branchId }, { name: productLabel(product) });
+  audit(staff, action, { id: product.id, branchId }, { name: productLabel(product) });

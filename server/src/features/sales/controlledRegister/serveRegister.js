@@ -48,6 +48,6 @@ export const serveRegister = async call => {
     zoneOf: entry => zoneAt(branch.id, entry.at),
   };
   const file = await FILES[query.format](register, call);
-  await auditRegister(staff, 'exported', { branchId: branch.id, product });
+  await auditRegister(staff, 'register.exported', { branchId: branch.id, product });
   return file;
 };
