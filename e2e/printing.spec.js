@@ -75,7 +75,8 @@ test('receipts print by themselves, only cash opens the drawer, and a printer th
   await press(page, 'Complete sale');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await mendNetwork();
-  await press(page, /^(Try|Send|Check).*again|^Retry/);
+  await expect(words(page, 'Not confirmed yet')).toBeVisible();
+  await button(page, 'Try again').last().click();
   await expectSoFar(page, { pages: 5, drawerOpenings: 3 });
 });
 
@@ -114,6 +115,7 @@ test('labels go to the label printer, or to the share sheet while it is off', as
   await addPrinter(page, 'label');
 
   await openTab(page, 'Orders');
+  await openTab(page, 'Ready');
   await press(page, 'Print labels');
   await expectSoFar(page, { pages: 1, drawerOpenings: 0 });
 

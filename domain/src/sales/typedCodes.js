@@ -35,6 +35,14 @@ const readingsByShape = (text, { atFocus, before }) =>
     .filter(at => at === 0 || before)
     .map(at => ({ typed: text.slice(0, at) || atFocus, code: text.slice(at) }));
 
+// The code of a label or a receipt is known by its letters, however slowly they came.
+const ourCodeAtEnd = (text, { atFocus }) => {
+  const at = upTo(text.length).find(start => isPrintedByUs(text.slice(start)));
+  return at === undefined || readBarcode(text, ANY_DATE)
+    ? undefined
+    : { typed: text.slice(0, at) || atFocus, code: text.slice(at) };
+};
+
 /**
  * Splits a field's text into what a person `typed` and the `code` that a scanner added, if one did. The field held
  * `atFocus` when it took the focus, and `before` until its last `keys` came faster than anyone types.
@@ -43,7 +51,9 @@ export const findScan = (text, typing) => {
   const byTiming = readingsByTiming(text, typing);
   const readings = [...byTiming, ...readingsByShape(text, typing)];
   return (
+    byTiming.find(({ code }) => isPrintedByUs(code)) ??
+    ourCodeAtEnd(text, typing) ??
     readings.find(({ code }) => readBarcode(code, ANY_DATE)) ??
-    byTiming.find(({ code }) => OWN_CODE.test(code) || isPrintedByUs(code))
+    byTiming.find(({ code }) => OWN_CODE.test(code))
   );
 };

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { isCodeOf, receiptCode, receiptNoIn } from '../../src/sales/receiptCode.js';
-import { isOnlyACode } from '../../src/sales/typedCodes.js';
+import { findScan, isOnlyACode } from '../../src/sales/typedCodes.js';
 import { printerSchema } from '../../src/schemas/printing.js';
 
 test('a receipt’s code names its sale, and not another branch’s with the same number', () => {
@@ -21,6 +21,13 @@ test('a receipt’s code names its sale, and not another branch’s with the sam
     }),
     { seed: 1 },
   );
+});
+
+test('the code of a receipt or a label stays whole when its first key comes early', () => {
+  for (const code of ['RCT0902391', 'ORDER1042']) {
+    const typing = { atFocus: '', before: code[0], keys: code.length - 1 };
+    assert.deepEqual(findScan(code, typing), { typed: '', code });
+  }
 });
 
 test('a printer’s address is on the local network, and may be typed as its test page shows it', () => {
