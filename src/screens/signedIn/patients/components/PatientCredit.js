@@ -14,8 +14,8 @@ const PatientCredit = ({ patient }) => {
     <>
       {hasAccount && (
         <FigureRow
-          title={t('credit.owes')}
-          figure={format.money(patient.balance)}
+          title={t(patient.balance < 0 ? 'balances.age.credit' : 'credit.owes')}
+          figure={format.money(Math.abs(patient.balance))}
           icon="chevron-right"
           onPress={() => navigation.navigate('PatientAccount', { id: patient.id })}
         />

@@ -42,6 +42,7 @@ const PaymentDialog = ({ account, onScan, onClose, children, ...sale }) => {
           onRemove={() => form.isSending() || remove(index)}
         />
       ))}
+      {lowersCredit && rest.eq(0) && <Banner message={t('credit.till.totalFell')} />}
       {overpaid.gt(0) && !lowersCredit && (
         <Banner
           tone="caution"
