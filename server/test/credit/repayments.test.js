@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { checkBooks } from '../support/books.js';
 import { assertRefused } from '../support/client.js';
-import { openAccount } from '../support/credit.js';
+import { onAccount, openAccount } from '../support/credit.js';
 import { createBranch, createStaff } from '../support/people.js';
 import { approvalBy } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
@@ -81,4 +82,38 @@ test('a write-off needs a reason, moves no cash, and can be cancelled once', asy
   assert.equal((await cancel(finance)).standing, '0.00');
   await assertRefused(cancel(finance.attempt), 409, 'balances.alreadyCancelled');
   assert.equal(await balance(), '40.00');
+});
+
+test('cash that pays off a debt is rounded to the smallest coin, and leaves nothing owed', async () => {
+  const { admin, branch, owe, repay, balance } = await openAccount({}, { cashRounding: '0.05' });
+  const payOff = async (debt, amount, method = 'cash') => {
+    await owe(10, {
+      payments: [onAccount(debt), { method: 'card', amount: (10 - debt).toFixed(2) }],
+    });
+    return repay(amount, { method });
+  };
+  const payments = [
+    await payOff(7.42, '7.42'),
+    await payOff(7.43, '7.45'),
+    await payOff(0.02, '0.02'),
+    await payOff(7.42, '7.42', 'card'),
+  ];
+  assert.deepEqual(
+    payments.map(paid => [paid.amount, paid.rounding, paid.balanceAfter].map(Number)),
+    [
+      [7.4, -0.02, 0],
+      [7.45, 0.02, 0],
+      [0, -0.02, 0],
+      [7.42, 0, 0],
+    ],
+  );
+  assert.equal((await admin.get('/till')).expectedCash, '14.85');
+
+  const inBooks = async () => {
+    const accounts = await checkBooks(admin, [branch.id]);
+    return ['cash', 'rounding', 'between_branches'].map(account => accounts[account] ?? 0);
+  };
+  assert.deepEqual(await inBooks(), [14.85, 0.02, 0]);
+  await admin.post(`/patient-payments/${payments[0].id}/cancel`, { reason: 'Wrong patient' });
+  assert.deepEqual([await balance(), await inBooks()], ['7.42', [7.45, 0, 0]]);
 });

@@ -1,13 +1,14 @@
 import { DataTypes, fn } from 'sequelize';
 import { defineModel, optional, required, uuidKey } from '../../defineModel.js';
 
-/** Money that lowers a party's balance, or with `cancelsId` and a negative amount, the undoing of that. */
+/** Money that changed hands for a party's balance, or with `cancelsId` and the opposite amount, the undoing of that. */
 export const PartyPayment = defineModel('PartyPayment', {
   id: uuidKey(),
   branchId: required(DataTypes.UUID),
   party: required(DataTypes.TEXT),
   partyId: required(DataTypes.UUID),
   amount: required(DataTypes.DECIMAL),
+  rounding: required(DataTypes.DECIMAL, 0),
   method: required(DataTypes.TEXT),
   reference: optional(DataTypes.TEXT),
   note: optional(DataTypes.TEXT),

@@ -7,9 +7,10 @@ import { lockSeenBalance } from './lockSeenBalance.js';
 import { postEntry } from './postEntry.js';
 import { reachFor } from './reachFor.js';
 
-/** Uses up `amount` of a party's unused credit, at the branches that hold it, for money that is paid back to them. */
+/** Uses up a party's unused credit, at the branches that hold it, for money that is paid back to them. */
 export const postPayback = async (caller, payment, expectedBalance) => {
-  const { id: documentId, party, partyId, amount, reference, note, businessDate: date } = payment;
+  const { id: documentId, party, partyId, reference, note, businessDate: date } = payment;
+  const amount = Big(payment.amount).minus(payment.rounding);
   const staff = await reachFor(caller, party);
   const balance = await lockSeenBalance(staff, partyId, expectedBalance);
   if (Big(balance).plus(amount).gt(0)) {
@@ -24,7 +25,7 @@ export const postPayback = async (caller, payment, expectedBalance) => {
     ...credit,
     openAmount: Big(credit.openAmount).neg(),
   }));
-  for (const share of shareAmongBranches(payment, owedToThem)) {
+  for (const share of shareAmongBranches({ ...payment, amount }, owedToThem)) {
     await postEntry(staff, {
       ...share,
       party,

@@ -41,9 +41,14 @@ export const findPayment = async (staff, party, id) => {
   };
 };
 
+export const oppositeOf = ({ amount, rounding }, currency) => ({
+  amount: toMoney(Big(0).minus(amount), currency),
+  rounding: toMoney(Big(0).minus(rounding), currency),
+});
+
 /** Undoes a payment that `findPayment` gave, by an entry of today. It runs in the caller's transaction. */
 export const cancelPayment = async (staff, payment, cancellation) => {
-  const { id, party, partyId, branchId, method, amount } = payment;
+  const { id, party, partyId, branchId, method } = payment;
   const branch = branchOf(staff, branchId);
   const days = await holdTill(branch);
   if (await PartyPayment.findOne({ where: { cancelsId: id } })) {
@@ -53,7 +58,7 @@ export const cancelPayment = async (staff, payment, cancellation) => {
   await PartyPayment.create({
     ...{ party, partyId, branchId, method },
     cancelsId: id,
-    amount: toMoney(Big(amount).neg(), staff.tenant.currency),
+    ...oppositeOf(payment, staff.tenant.currency),
     note: cancellation.reason,
     businessDate: todayAt(branch),
     shiftId: await shiftOfCancellation(staff, payment, cancellation, days),

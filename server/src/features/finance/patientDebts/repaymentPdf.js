@@ -5,7 +5,7 @@ import { tillRollPdf } from '../../sales/receipts/tillRollPdf.js';
 export const repaymentPdf = ({ tenant }, payment, reader) => {
   const { t, language } = reader;
   const { money, date } = createFormat({ language, currency: tenant.currency });
-  const { reference, cancelledAt } = payment;
+  const { reference, rounding, cancelledAt } = payment;
   const amount = money(Big(payment.amount).abs());
   const paid = t(payment.amount < 0 ? 'balances.paidBack' : 'credit.receipt.paid');
 
@@ -22,6 +22,7 @@ export const repaymentPdf = ({ tenant }, payment, reader) => {
           value: amount,
           notes: reference ? [t('sales.receipt.reference', { paymentRef: reference })] : [],
         },
+        ...(Big(rounding).eq(0) ? [] : [{ label: t('pricing.rounding'), value: money(rounding) }]),
       ],
       ...(cancelledAt
         ? []

@@ -1,9 +1,11 @@
+import { roundLastPayment } from '@ambervial/domain/balances/roundLastPayment';
 import { branchOf } from '@ambervial/domain/branchReach';
 import { toMoney } from '@ambervial/domain/money';
 import { DataTypes, Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { BalanceEntry } from '../../../db/models/index.js';
+import { wholeBalanceOf } from '../../balances/entries/wholeBalanceOf.js';
 import { findDebtor, lockDebtor } from '../../patients/accounts/findDebtor.js';
 import { approverOf, verifyApproval } from '../../sales/approvals/approvers.js';
 import { cancelPayment, findPayment, recordPayment } from '../partyPayments/partyPayments.js';
@@ -33,7 +35,9 @@ export const takeRepayment = (staff, { expectedBalance, ...details }) => {
   const create = async () => {
     const { id: partyId } = await lockDebtor(staff, details.patientId);
     const settling = { expectedBalance, withinBalance: true };
-    await recordPayment(staff, { ...details, party: 'patient', partyId }, settling);
+    const owed = await wholeBalanceOf({ partyId }, staff.tenant.currency);
+    const rounded = roundLastPayment(details, owed, staff.tenant);
+    await recordPayment(staff, { ...details, ...rounded, party: 'patient', partyId }, settling);
     const repayment = await find();
     await auditDebt(staff, 'patient.repaid', repayment);
     return repayment;

@@ -3,7 +3,12 @@ import { decimal, id, instant, plainDate } from '../../../http/replies.js';
 import { partyPaymentReply } from '../partyPayments/replies.js';
 
 export const repaymentReply = partyPaymentReply
-  .extend({ patientId: id, patientName: z.string().nullable(), balanceAfter: decimal })
+  .extend({
+    patientId: id,
+    patientName: z.string().nullable(),
+    rounding: decimal,
+    balanceAfter: decimal,
+  })
   .meta({ id: 'PatientPayment' });
 
 export const debtWriteOffReply = z

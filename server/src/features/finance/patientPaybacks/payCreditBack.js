@@ -1,8 +1,12 @@
+import { roundLastPayment } from '@ambervial/domain/balances/roundLastPayment';
+import Big from 'big.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { PartyPayment } from '../../../db/models/index.js';
 import { postPayback } from '../../balances/entries/postPayback.js';
+import { wholeBalanceOf } from '../../balances/entries/wholeBalanceOf.js';
 import { lockDebtor } from '../../patients/accounts/findDebtor.js';
 import { moveMoney } from '../cashDrawer/moveMoney.js';
+import { oppositeOf } from '../partyPayments/partyPayments.js';
 import { auditDebt } from '../patientDebts/auditDebt.js';
 import { findRepayment } from '../patientDebts/repayments.js';
 
@@ -12,11 +16,14 @@ export const payCreditBack = (staff, { expectedBalance, ...details }) => {
 
   const create = async () => {
     const { id: partyId } = await lockDebtor(staff, details.patientId);
-    const { amount, ...inTill } = await moveMoney(staff, details);
-    const payment = { ...details, ...inTill, party: 'patient', partyId };
-    await PartyPayment.create({ ...payment, amount: `-${amount}` });
-    await postPayback(staff, { ...payment, amount }, expectedBalance);
-    await auditDebt(staff, 'patient.paidBack', { ...payment, patientId: partyId, amount });
+    const { currency } = staff.tenant;
+    const credit = Big(await wholeBalanceOf({ partyId }, currency)).neg();
+    const rounded = { ...details, ...roundLastPayment(details, credit, staff.tenant) };
+    const payback = { ...rounded, ...(await moveMoney(staff, rounded)), party: 'patient', partyId };
+
+    await PartyPayment.create({ ...payback, ...oppositeOf(payback, currency) });
+    await postPayback(staff, payback, expectedBalance);
+    await auditDebt(staff, 'patient.paidBack', { ...payback, patientId: partyId });
     return find();
   };
   return createOnce({ id: details.id, sameAs: [staff.tenantId, 'payback', details], find, create });

@@ -11,6 +11,7 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useSeenBalance } from '../../balances/useSeenBalance';
 import { holderOf } from '../holderOf';
+import CoinNote from './CoinNote';
 
 const NewRepaymentDialog = ({ account, onPaid, onClose }) => {
   const { t } = useTranslation();
@@ -58,6 +59,7 @@ const NewRepaymentDialog = ({ account, onPaid, onClose }) => {
         hint={branches.length > 1 && t('credit.repay.tillHint', { branch: branch.name })}
         options={methods}
       />
+      <CoinNote owed={owed} method={form.watch('method')} />
       {form.watch('method') !== 'cash' && (
         <Field submits name="reference" kind="code" label={t('pos.payment.reference')} />
       )}

@@ -10,6 +10,7 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useSeenBalance } from '../../balances/useSeenBalance';
 import { holderOf } from '../holderOf';
+import CoinNote from './CoinNote';
 
 const PaybackDialog = ({ account, onClose }) => {
   const { t } = useTranslation();
@@ -46,6 +47,7 @@ const PaybackDialog = ({ account, onClose }) => {
         hint={branches.length > 1 && t('credit.repay.tillHint', { branch: branch.name })}
         options={methods}
       />
+      <CoinNote owed={credit} method={form.watch('method')} />
     </FormDialog>
   );
 };

@@ -37,13 +37,17 @@ const SALES = [
 const PAYMENTS = [
   {
     source: sql`
-      SELECT p.branch_id, p.business_date AS date, p.party, p.party_id, p.method,
+      SELECT p.branch_id, p.business_date AS date, p.party, p.party_id, p.method, p.rounding,
         coalesce(p.cancels_id, p.id) AS document_id, p.cancels_id IS NOT NULL AS is_correction,
         CASE p.party WHEN 'supplier' THEN -p.amount ELSE p.amount END AS received,
         p.in_closed_count OR p.method = 'cash' AND p.till_date IS NULL AND (
           SELECT till_date IS NOT NULL OR in_closed_count FROM party_payments WHERE id = p.cancels_id) AS in_closed_count
       FROM party_payments p`,
-    lines: [debit(MONEY, 'received'), credit('between_branches', 'received')],
+    lines: [
+      debit(MONEY, 'received'),
+      credit('rounding', 'rounding'),
+      credit('between_branches', 'received - rounding'),
+    ],
   },
   {
     source: sql`
