@@ -17,7 +17,7 @@ const RailFoot = ({ account, count, style }) => {
   const role = t(`terms.role.${membership.role}`);
 
   return (
-    <View style={[styles.foot, isWide && styles.abreast, style]}>
+    <View style={[styles.foot, isWide ? styles.abreast : style]}>
       <Column role="tablist" grow={isWide}>
         <RailItem
           item={account}
@@ -42,8 +42,8 @@ const RailFoot = ({ account, count, style }) => {
 
 const styles = StyleSheet.create({
   foot: { alignItems: 'center', paddingVertical: space(1) },
-  abreast: { flexDirection: 'row' },
-  person: { minHeight: TOUCH_TARGET, maxHeight: 3 * TOUCH_TARGET, paddingRight: space(1) },
+  abreast: { flexDirection: 'row', paddingLeft: space(3), paddingRight: space(1) },
+  person: { minHeight: TOUCH_TARGET, maxHeight: 3 * TOUCH_TARGET, paddingRight: 0 },
 });
 
 export default RailFoot;

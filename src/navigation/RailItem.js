@@ -23,6 +23,7 @@ const RailItem = ({ item, count, hint, style, children }) => {
         styles.item,
         { maxHeight: scaled(TOUCH_TARGET) },
         isWide && styles.wide,
+        isStacked && styles.stacked,
         item.isOpen && styles.open,
         style,
       ]}
@@ -54,6 +55,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
   },
   wide: { flexDirection: 'row', gap: space(2.5), paddingHorizontal: space(3) },
+  stacked: { paddingVertical: space(2.5) },
   open: { backgroundColor: colors.brandHighlight },
   cornerCount: { position: 'absolute', top: 0, right: -space(1) },
 });

@@ -1,3 +1,4 @@
+import { seesFigures } from '@ambervial/domain/overviewTasks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchFilter, Column, Panes, QueryView, Screen } from '../../../components';
@@ -39,13 +40,14 @@ const Day = ({ date, tasks, figures, checklist }) => {
 const OverviewScreen = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { branches } = useWorkspace();
+  const { branches, membership } = useWorkspace();
   const [chosenId, chooseBranch] = useState();
   const branchId = branches.find(({ id }) => id === chosenId)?.id;
   const overview = useLiveOverview(branchId);
 
   return (
     <Screen
+      narrow={!seesFigures(membership.role)}
       title={t('common.section.Overview')}
       subtitle={format.longDay(overview.data?.date ?? Date.now())}
       action={<BranchFilter value={branchId} onChange={chooseBranch} />}

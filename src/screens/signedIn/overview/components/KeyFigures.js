@@ -7,6 +7,7 @@ import { useLayout } from '../../../../hooks/useLayout';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 import { colors, radii, space } from '../../../../styles/theme';
 
+const TILE_WIDTH = 228;
 // A longer amount would not fit a tile at the size of a key figure.
 const LONGEST_LARGE_FIGURE = 10;
 
@@ -44,27 +45,39 @@ const KeyFigures = ({ figures: { sold, soldWeekAgo, month, receivable, payable }
   });
   const fitsLarge = tiles.every(([, { value }]) => value.length <= LONGEST_LARGE_FIGURE);
 
+  const drawTile = ([name, { value, note, opens }]) => (
+    <Touchable
+      key={name}
+      onPress={() => openSection(...opens)}
+      style={[styles.elastic, styles.tile, { flexBasis: scaled(TILE_WIDTH) }]}
+    >
+      <Text variant="secondary">{t(`overview.figure.${name}`)}</Text>
+      <Text variant={fitsLarge ? 'figure' : 'title'}>{value}</Text>
+      <Text variant="secondary">{note}</Text>
+    </Touchable>
+  );
+  // They wrap in pairs, so that no width leaves three above one.
+  const drawPair = pair => (
+    <Row
+      wrap
+      align="stretch"
+      style={[styles.elastic, { flexBasis: scaled(2 * TILE_WIDTH) + space(3) }]}
+    >
+      {pair.map(drawTile)}
+    </Row>
+  );
+
   return (
     <Row wrap align="stretch">
-      {tiles.map(([name, { value, note, opens }]) => (
-        <Touchable
-          key={name}
-          onPress={() => openSection(...opens)}
-          style={[styles.tile, { flexBasis: scaled(228) }]}
-        >
-          <Text variant="secondary">{t(`overview.figure.${name}`)}</Text>
-          <Text variant={fitsLarge ? 'figure' : 'title'}>{value}</Text>
-          <Text variant="secondary">{note}</Text>
-        </Touchable>
-      ))}
+      {drawPair(tiles.slice(0, 2))}
+      {drawPair(tiles.slice(2))}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
+  elastic: { flexGrow: 1, flexShrink: 1, alignContent: 'stretch' },
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
     paddingHorizontal: space(4),
     paddingVertical: space(3.5),
     borderRadius: radii.card,

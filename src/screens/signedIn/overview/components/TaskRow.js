@@ -12,6 +12,7 @@ import { branchChosen } from '../../../../redux/slices/workspaceSlice';
 import { space } from '../../../../styles/theme';
 import { TASKS } from '../tasks';
 
+const MOST_PLACES_NAMED = 3;
 const PERIODS = { expiringDays: EXPIRING_DAYS, invoiceDays: INVOICE_NOTICE_DAYS };
 
 const useWording = task => {
@@ -26,10 +27,13 @@ const useWording = task => {
     const name = branches.find(({ id }) => id === part.branchId)?.name;
     return name && parts.length > 1 ? `${name}\u00a0(${numberOf(part.count)})` : name;
   };
+  const places = branches.length > 1 ? parts.map(placeOf).filter(Boolean) : [];
+  const named =
+    places.length > MOST_PLACES_NAMED ? [...places.slice(0, MOST_PLACES_NAMED), '…'] : places;
   const hints = [
     amount && format.money(amount),
     t(`overview.hint.${kind}`, { ...PERIODS, ...blanks?.(task, format) }),
-    branches.length > 1 && parts.map(placeOf).filter(Boolean).join(', '),
+    named.join(', '),
   ];
   return {
     title: t(`overview.task.${kind}`, { count, number: numberOf(count) }),
