@@ -65,7 +65,7 @@ export default [
       ],
       'OrderReview: substitute': [item('Amlodipine')],
       'OrderReview: an image used before': [close, back, item('Joseph Mwangi')],
-      Messaging: [section('Messaging'), item('Hélène Moreau')],
+      Messaging: [section('Messaging'), item('She only needs your name')],
       QueuedOrder: [press('messaging.viewOrder')],
       'Messaging: new thread': [back, tab('messaging.kind.staff'), press('messaging.start')],
       'Inventory: read only': [
