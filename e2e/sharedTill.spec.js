@@ -89,7 +89,8 @@ test('each colleague’s secret opens their own pharmacy and cart, also after a 
   await press(page, 'Unlock');
   await expect(cartLine(page, 'Paracetamol')).toBeVisible();
 
-  await unlockAs(await lock(page), locum, { Password: locum.password });
+  await press(page, 'Lock');
+  await unlockAs(page, locum, { Password: locum.password });
   await expect(heading(page, 'Locked')).toBeHidden();
   await expect(tillSearch(page)).toBeVisible();
   await expect(page.getByText('Paracetamol')).toHaveCount(0);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { LOGINS } from '../../../dev/seed/logins.js';
 import { createPerson } from '../../../server/test/support/people.js';
 import { leaveIdle } from '../../support/lock.js';
@@ -30,7 +31,12 @@ export default [
   },
   {
     name: 'A first run',
-    login: () => createPerson({ fullName: null, passwordHash: null }),
+    login: () =>
+      createPerson({
+        email: `${randomUUID().slice(0, 8)}@example.test`,
+        fullName: null,
+        passwordHash: null,
+      }),
     stops: {
       FirstRun: [
         type('auth.fullName', 'Ada Obi'),
