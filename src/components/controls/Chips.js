@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space(4),
+    paddingVertical: space(1),
     borderRadius: radii.chip,
     borderWidth: 1,
     borderColor: colors.outline,

@@ -24,7 +24,7 @@ const ColleaguesLock = ({ onSomeoneElse }) => {
       <NamePicker people={colleagues} value={chosenId} onChange={setChosenId} />
       {chosen && <ColleagueUnlock key={chosenId} colleague={chosen} onUnlock={begin} />}
       <Button
-        kind="secondary"
+        kind="link"
         icon="account-plus"
         label={t('workspaces.lock.someoneElse')}
         onPress={onSomeoneElse}
