@@ -1,24 +1,14 @@
 import { isUrgent } from '../health/urgency.js';
-import { BP_WINDOW_DAYS, bpResult, bpWindowStart } from '../programs/bpResult.js';
+import { bpResult, bpWindowStart } from '../programs/bpResult.js';
 import { kidneyResult } from '../programs/kidneyResult.js';
 import { PROGRAMS } from '../programs/programs.js';
 import { workoutResult } from '../programs/workoutResult.js';
-import { addDays, dateIn, DAY_MS, startOfDate } from '../time.js';
+import { addDays, dateIn, startOfDate } from '../time.js';
+import { agesOutAt, timeOf, urgentReason } from './pressures.js';
 import { reasonFor } from './reasons.js';
 
 const DAYS_FOR_FIRST_READING = 14;
 const OVERDUE_AFTER_DAYS = { bp: 14, kidney: PROGRAMS.kidney.dueAfterDays + 30, workout: 14 };
-
-const timeOf = reading => new Date(reading.takenAt).getTime();
-
-const urgentReason = (reading, { branchId }) => {
-  const { id, value1, value2, takenAt } = reading;
-  return reasonFor(
-    'urgent_reading',
-    { occurrence: [id, value1, value2], place: -timeOf(reading), branchId },
-    { pressure: { systolic: value1, diastolic: value2 }, takenAt: new Date(takenAt).toISOString() },
-  );
-};
 
 // One more high reading is no news about someone who is known to be above target.
 const aboveReason = ({ average }, { id, targets, branchId }) => {
@@ -44,7 +34,7 @@ const judgeBp = (enrollment, now) => {
       urgent && urgentReason(urgent, enrollment),
       result.status === 'above' && aboveReason(result, enrollment),
     ],
-    changesAt: readings.slice(-1).map(oldest => timeOf(oldest) + BP_WINDOW_DAYS * DAY_MS + 1),
+    changesAt: readings.slice(-1).map(agesOutAt),
   };
 };
 

@@ -21,6 +21,15 @@ export const reasonFor = (reason, { occurrence, place, branchId = null }, facts)
   facts,
 });
 
+/** A reason from shared readings. Its key names the consent, so that an outcome keeps it no longer than that. */
+export const underConsent = (reason, consentId) => ({
+  ...reason,
+  consentId,
+  key: `${reason.key}@${consentId}`,
+});
+
+export const consentIdIn = key => key.split('@')[1];
+
 const mostPressingFirst = reasons =>
   [...reasons].sort((one, other) => one.rank - other.rank || one.place - other.place);
 

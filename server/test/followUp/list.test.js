@@ -5,6 +5,7 @@ import { DAY_MS } from '@ambervial/domain/time';
 import { FollowUpReason } from '../../src/db/models/index.js';
 import { runDueChecks } from '../../src/features/care/followUp/runDueChecks.js';
 import { assertRefused } from '../support/client.js';
+import { takeReading } from '../support/consents.js';
 import { collectedAgo, createSharer, recordOutcome } from '../support/followUps.js';
 import { addPressure } from '../support/health.js';
 import { createPatient } from '../support/patients.js';
@@ -14,7 +15,6 @@ import { createStockedProduct } from '../support/products.js';
 import { refund, units } from '../support/sales.js';
 import { tablesThatHold } from '../support/tablesThatHold.js';
 import { daysAgo } from '../support/time.js';
-import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -194,6 +194,37 @@ test('reasons and outcomes follow a merge, and go with an erased record', async 
   );
 
   await admin.post(`/patients/${kept.id}/erasure`, { password: admin.password });
-  await runJob('check-follow-ups');
   assert.equal(await FollowUpReason.count({ where: { tenantId: shop.tenant.id } }), 0);
+});
+
+test('an urgent pressure at the counter lists a walk-in at that branch, until it is corrected', async () => {
+  const shop = await openShop();
+  const { pharmacist, patient } = shop;
+  const urgent = { value1: 186, value2: 104 };
+  await takeReading(pharmacist, patient, { ...urgent, takenAt: daysAgo(8) });
+  assert.deepEqual(await reasonsAt(shop), []);
+
+  const { id } = await takeReading(pharmacist, patient, urgent);
+  assert.deepEqual(await reasonsAt(shop), [['urgent_reading']]);
+  const branch = await createBranch(shop.tenant);
+  const elsewhere = await createStaff({ ...shop, branch }, 'pharmacist');
+  assert.deepEqual(await reasonsAt({ pharmacist: elsewhere }), []);
+
+  await pharmacist.patch(`/counter-readings/${id}`, { value1: 136 });
+  assert.deepEqual(await reasonsAt(shop), []);
+});
+
+test('a sharing person’s pressure from the counter is one reason, which outlasts the consent', async () => {
+  const pharmacy = await createPharmacy();
+  const person = await createSharer(pharmacy);
+  const [record] = (await person.get('/me/patient-links')).items;
+  await takeReading(pharmacy.pharmacist, record, { value1: 186, value2: 104 });
+  const [{ details }] = await rowsOf(pharmacy);
+  assert.deepEqual(
+    details.map(({ reason }) => reason),
+    ['urgent_reading', 'above_target'],
+  );
+
+  await person.patch(`/enrollments/${person.enrollment.id}`, { sharedWithPharmacy: false });
+  assert.deepEqual(await reasonsAt(pharmacy), [['urgent_reading']]);
 });

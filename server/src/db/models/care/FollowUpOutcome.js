@@ -6,6 +6,8 @@ export const FollowUpOutcome = defineModel('FollowUpOutcome', {
   id: uuidKey(),
   tenantId: required(DataTypes.UUID),
   patientId: required(DataTypes.UUID),
+  // Only this branch's pharmacists read the note, which may quote a reading.
+  branchId: required(DataTypes.UUID),
   membershipId: required(DataTypes.UUID),
   outcome: required(DataTypes.TEXT),
   note: optional(DataTypes.TEXT),
@@ -14,8 +16,9 @@ export const FollowUpOutcome = defineModel('FollowUpOutcome', {
   hiddenUntil: required(DataTypes.DATE),
 });
 
-FollowUpOutcome.associate = ({ Membership, Patient, Tenant }) => {
+FollowUpOutcome.associate = ({ Branch, Membership, Patient, Tenant }) => {
   FollowUpOutcome.belongsTo(Tenant, { as: 'tenant' });
+  FollowUpOutcome.belongsTo(Branch, { as: 'branch' });
   FollowUpOutcome.belongsTo(Patient, { as: 'patient' });
   FollowUpOutcome.belongsTo(Membership, { as: 'membership' });
 };

@@ -1,3 +1,6 @@
-import { outcomesOf } from './outcomes.js';
+import { notesOf, outcomesOf } from './outcomes.js';
 
-export default [{ name: 'followUpCalls', read: outcomesOf }];
+export default [
+  { name: 'followUpCalls', read: outcomesOf },
+  { name: 'followUpNotes', hiddenFromAdmins: true, read: notesOf },
+];

@@ -34,7 +34,7 @@ export const followUpReply = z
 
 export const outcomeReply = z
   .object({
-    ...fieldsOf(FollowUpOutcome, 'id patientId outcome note at hiddenUntil'),
+    ...fieldsOf(FollowUpOutcome, 'id patientId branchId outcome note at hiddenUntil'),
     staffName: z.string().nullable(),
   })
   .meta({ id: 'FollowUpOutcome' });

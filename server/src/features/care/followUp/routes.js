@@ -1,4 +1,4 @@
-import { branchPageQuery, id, pageQuery } from '@ambervial/domain/schemas/fields';
+import { branchChoice, branchPageQuery, id, pageQuery } from '@ambervial/domain/schemas/fields';
 import { outcomeSchema } from '@ambervial/domain/schemas/followUps';
 import { canRead, canWrite } from '../../../http/access.js';
 import { noContent, pageOf } from '../../../http/replies.js';
@@ -29,7 +29,7 @@ export default [
     summary: 'Records how a call ended, which hides its reasons for 7 or 30 days',
     access: canWrite('followUp'),
     creates: true,
-    body: outcomeSchema.extend({ id }),
+    body: outcomeSchema.extend({ id, ...branchChoice.shape }),
     reply: outcomeReply,
     handle: ({ staff, params, body }) => recordOutcome(staff, params.id, body),
   },

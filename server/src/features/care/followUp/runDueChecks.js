@@ -1,10 +1,13 @@
+import { counterFindings } from '@ambervial/domain/followUp/counterFindings';
 import { programFindings } from '@ambervial/domain/followUp/programFindings';
-import { openReasons } from '@ambervial/domain/followUp/reasons';
+import { openReasons, underConsent } from '@ambervial/domain/followUp/reasons';
 import { supplyFindings } from '@ambervial/domain/followUp/supplyFindings';
+import { bpWindowStart } from '@ambervial/domain/programs/bpResult';
 import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import {
   Branch,
+  CounterReading,
   FollowUpCheck,
   FollowUpOutcome,
   FollowUpReason,
@@ -18,12 +21,18 @@ const CHECKS_AT_ONCE = 100;
 
 const dueNow = () => ({ dueAt: { [Op.lte]: Date.now() } });
 
-const judgeProgram = (enrollment, now) => {
+const isAmong = ({ reasons }, { key, branchId }) =>
+  reasons.some(reason => reason.key === key && reason.branchId === branchId);
+
+/** A person's readings include copies of those taken `atCounter`, which have given their reason already. */
+const judgeProgram = (enrollment, atCounter, now) => {
   const { id, patientId, branchId, consentId } = enrollment;
   const { reasons, changesAt, atTarget, overdue } = programFindings(enrollment, now);
   return {
     changesAt,
-    reasons: reasons.map(reason => ({ ...reason, consentId })),
+    reasons: reasons
+      .filter(reason => !isAmong(atCounter, reason))
+      .map(reason => underConsent(reason, consentId)),
     standing: { patientId, enrollmentId: id, branchId, atTarget, overdue },
   };
 };
@@ -38,6 +47,14 @@ const judgePatients = async (tenantId, patientIds) => {
   const calendar = calendarOf(branches, now);
   const prescriptions = await readSupplied(patientIds, calendar);
   const enrollments = await querySharedPrograms(patientIds, now);
+  const pressures = await CounterReading.findAll({
+    where: { patientId: patientIds, type: 'bp', takenAt: { [Op.gte]: bpWindowStart(now) } },
+    order: [
+      ['takenAt', 'DESC'],
+      ['id', 'DESC'],
+    ],
+    raw: true,
+  });
   const outcomes = await FollowUpOutcome.findAll({
     where: { patientId: patientIds, hiddenUntil: { [Op.gt]: new Date(now) } },
     raw: true,
@@ -45,8 +62,9 @@ const judgePatients = async (tenantId, patientIds) => {
 
   return patientIds.map(patientId => {
     const own = rows => rows.filter(row => row.patientId === patientId);
-    const programs = own(enrollments).map(enrollment => judgeProgram(enrollment, now));
-    const findings = [...programs, supplyFindings(own(prescriptions), calendar)];
+    const atCounter = counterFindings(own(pressures));
+    const programs = own(enrollments).map(enrollment => judgeProgram(enrollment, atCounter, now));
+    const findings = [atCounter, ...programs, supplyFindings(own(prescriptions), calendar)];
     const { reasons, dueAt } = openReasons(findings, own(outcomes), now);
     return {
       reasons: reasons.map(reason => ({ ...reason, tenantId, patientId })),

@@ -4,11 +4,13 @@ import { useRecordOutcomeMutation } from '../../../../api/followUps';
 import { ChoiceInput, Field, FormDialog } from '../../../../components';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { toast } from '../../../../utils/toast';
 import { useUndoOutcome } from './useUndoOutcome';
 
 const OutcomeDialog = ({ row, onClose }) => {
   const { t } = useTranslation();
+  const { branch } = useWorkspace();
   const [record] = useRecordOutcomeMutation();
   const undo = useUndoOutcome();
   const outcomes = useOptions('followUp.outcome', OUTCOMES);
@@ -17,7 +19,7 @@ const OutcomeDialog = ({ row, onClose }) => {
     defaultValues: { hiddenDays: HIDDEN_DAYS[0] },
     onSubmit: async (values, { id }) => {
       const keys = row.details.map(({ key }) => key);
-      await record({ ...values, id, keys, patientId: row.patientId }).unwrap();
+      await record({ ...values, id, keys, branchId: branch.id, patientId: row.patientId }).unwrap();
       onClose();
       toast(t('followUp.recorded'), {
         action: { label: t('common.undo'), onPress: () => undo(id) },

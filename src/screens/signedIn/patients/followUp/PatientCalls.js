@@ -6,10 +6,11 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useUndoOutcome } from './useUndoOutcome';
 
-const Call = ({ call: { id, outcome, note, at, hiddenUntil, staffName } }) => {
+const Call = ({ call: { id, branchId, outcome, note, at, hiddenUntil, staffName } }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const undo = useUndoOutcome();
+  const isOurs = useWorkspace().branches.some(branch => branch.id === branchId);
   const hides = Date.parse(hiddenUntil) > Date.now();
   const facts = [
     format.recent(at),
@@ -24,7 +25,7 @@ const Call = ({ call: { id, outcome, note, at, hiddenUntil, staffName } }) => {
         {note && <Text selectable>{note}</Text>}
         <Text variant="secondary">{facts.filter(Boolean).join(' · ')}</Text>
       </Column>
-      {hides && (
+      {hides && isOurs && (
         <ConfirmButton
           kind="link"
           label={t('common.undo')}
