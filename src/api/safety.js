@@ -4,12 +4,20 @@ const provides = { providesTags: ['product'] };
 
 const writing = request => ({ query: request, invalidatesTags: ['product'] });
 
+const checking = url => ({
+  query: body => ({ url, method: 'POST', body }),
+  providesTags: ['patient', 'order', 'sale', 'product'],
+  keepUnusedDataFor: 0,
+  ...SAVES_NOTHING,
+});
+
 const substancesOf = productId => `/products/${productId}/substances`;
 
 export const checkBag = params => ask({ url: '/bag-checks', params });
 
 export const {
   useSafetyChecksQuery,
+  useCartCheckQuery,
   useNewAlertsQuery,
   useAnswerNewAlertsMutation,
   useSubstancesQuery,
@@ -21,12 +29,8 @@ export const {
   useRemoveOwnPairMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    safetyChecks: build.query({
-      query: body => ({ url: '/safety-checks', method: 'POST', body }),
-      providesTags: ['patient', 'order', 'sale', 'product'],
-      keepUnusedDataFor: 0,
-      ...SAVES_NOTHING,
-    }),
+    safetyChecks: build.query(checking('/safety-checks')),
+    cartCheck: build.query(checking('/cart-checks')),
     newAlerts: build.query({
       query: orderId => `/orders/${orderId}/new-alerts`,
       transformResponse: ({ items }) => items,

@@ -19,6 +19,11 @@ export const bagQuerySchema = z
   .object({ orderId: optional(id), number: optional(wholeNumber(1, LAST_ORDER_NUMBER)) })
   .refine(bag => bag.orderId || bag.number, because('validation.required', {}, 'orderId'));
 
+export const cartCheckSchema = branchChoice.extend({
+  patientId: id,
+  productIds: z.array(id).max(LIMITS.cartLines),
+});
+
 export const safetyCheckSchema = branchChoice
   .extend({
     patientId: optional(id),

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertNeedsReason, kindsOf, openChecks, reasonsFor } from '../support/checks.js';
 import { assertRefused } from '../support/client.js';
-import { deliveryNear, draftOrder, shareSnapshot } from '../support/orders.js';
+import { deliveryNear, draftOrder, readyOrder, shareSnapshot } from '../support/orders.js';
 import { createPatient } from '../support/patients.js';
+import { createPerson } from '../support/people.js';
 import { dispense, drawOf, handOver } from '../support/prescriptions.js';
 import { openRepeats, repeatLine, review, submit } from '../support/repeats.js';
 import { approvalBy, sell, units } from '../support/sales.js';
@@ -109,4 +110,41 @@ test('a sign-off for a patient with a record meets the checks', async () => {
 
   assert.equal((await check(amoxicillin)).alerts[0].lastReason, 'Tolerated since');
   await assertNeedsReason(signOff(pharmacist.attempt, amoxicillin));
+});
+
+test('an over-the-counter sale warns of an allergy or interaction, is never refused, and keeps a reason', async () => {
+  const counter = await openChecks();
+  const { pharmacist, cashier, patient, stock, check } = counter;
+  const aspirin = await stock('Aspirin', { rxRequired: false });
+  const patientId = patient.id;
+  const verdict = () => cashier.post('/cart-checks', { patientId, productIds: [aspirin.id] });
+
+  await sell(cashier, [units(aspirin)], { patientId });
+  assert.deepEqual(await verdict(), { askPharmacist: false, needsReason: false });
+  await counter.supplied(await stock('Warfarin'), 3);
+  assert.deepEqual(await verdict(), { askPharmacist: true, needsReason: false });
+  await pharmacist.patch(`/patients/${patientId}`, { allergies: ['Aspirin'] });
+  assert.deepEqual(await verdict(), { askPharmacist: true, needsReason: true });
+
+  await sell(cashier, [units(aspirin)], { patientId });
+  const reasons = reasonsFor(await check(aspirin), 'Tolerated since');
+  await sell(pharmacist, [units(aspirin)], { patientId, ...reasons });
+  assert.equal((await check(aspirin)).alerts[0].lastReason, 'Tolerated since');
+});
+
+test('an order with no record meets the checks of the patient who is chosen at the till', async () => {
+  const counter = await openChecks(['Penicillin']);
+  const { pharmacist, cashier, patient, stock } = counter;
+  const product = await stock('Amoxicillin');
+  const order = await readyOrder(await createPerson(), counter, [units(product)]);
+  const chosen = { patientId: patient.id };
+
+  await assertOnlyAsked(handOver(cashier.attempt, order, chosen));
+  await assertNeedsReason(handOver(pharmacist.attempt, order, chosen));
+  const checks = await pharmacist.post('/safety-checks', {
+    ...chosen,
+    orderId: order.id,
+    productIds: [product.id],
+  });
+  await handOver(pharmacist, order, { ...chosen, ...reasonsFor(checks) });
 });

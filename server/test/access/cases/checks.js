@@ -30,20 +30,23 @@ const onBag = (allow, pathOf, body) => ({
   },
 });
 
+const onProducts = allow => ({
+  allow,
+  tenantWide: true,
+  prepare: async ({ pharmacy }) => ({
+    body: {
+      patientId: (await createPatient(pharmacy)).id,
+      productIds: [(await createProduct(pharmacy)).id],
+    },
+  }),
+});
+
 export default {
   'GET /bag-checks': onBag(COUNTER_STAFF, ({ id }) => `/bag-checks?orderId=${id}`),
   'GET /orders/:id/new-alerts': onBag(['pharmacist'], ({ id }) => `/orders/${id}/new-alerts`),
   'POST /orders/:id/overrides': onBag(['pharmacist'], ({ id }) => `/orders/${id}/overrides`, {}),
-  'POST /safety-checks': {
-    allow: ['pharmacist'],
-    tenantWide: true,
-    prepare: async ({ pharmacy }) => ({
-      body: {
-        patientId: (await createPatient(pharmacy)).id,
-        productIds: [(await createProduct(pharmacy)).id],
-      },
-    }),
-  },
+  'POST /safety-checks': onProducts(['pharmacist']),
+  'POST /cart-checks': onProducts(COUNTER_STAFF),
   'GET /substances': { allow: READERS },
   'GET /products/:id/substances': onSubstances(READERS),
   'PUT /products/:id/substances': onSubstances(['pharmacist'], { substances: ['paracetamol'] }),

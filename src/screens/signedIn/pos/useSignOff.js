@@ -19,11 +19,15 @@ const subjectOf = (cart, { lines, subtotal, discount }, matters) =>
     overLimitOf(cart),
   ]);
 
+const checkSubjectOf = ({ id, patient, lines }) =>
+  [id, patient.id, ...lines.map(line => line.productId)].join();
+
 /** Gives a function from a cart to its sign-off. The reference is saved with the cart, and the PIN stays in memory. */
 export const useSignOff = () => {
   const { tenant, membership } = useWorkspace();
   const till = useTill();
   const [given, setGiven] = useState();
+  const [checked, setChecked] = useState();
 
   return cart => {
     const totals = totalsOf(cart, tenant.currency);
@@ -35,18 +39,30 @@ export const useSignOff = () => {
     const forColleague = matters.filter(matter => !mayApprove(membership.role, matter));
     const subject = subjectOf(cart, totals, matters);
     const isGiven = given?.subject === subject;
+    // A prescription's sign-off shows the alerts itself.
+    const hasOwnCheck = Boolean(cart.patient) && !matters.includes('prescription');
+    const isChecked = hasOwnCheck && checked?.subject === checkSubjectOf(cart);
 
     return {
       matters,
       forColleague,
       overLimit,
       isDue: !isGiven && (matters.some(isAlwaysAsked) || forColleague.length > 0),
-      fields: isGiven ? given.fields : undefined,
+      isCheckDue: hasOwnCheck && !isChecked,
+      fields: { ...(isGiven && given.fields), ...(isChecked && { overrides: checked.overrides }) },
+      noteChecked: overrides => setChecked({ subject: checkSubjectOf(cart), overrides }),
       give: fields => {
         till.change(cart, { prescriptionRef: fields.prescriptionRef });
         setGiven({ subject, fields });
       },
-      forget: () => isGiven && setGiven(undefined),
+      forget: () => {
+        if (isGiven) {
+          setGiven(undefined);
+        }
+        if (isChecked) {
+          setChecked(undefined);
+        }
+      },
     };
   };
 };

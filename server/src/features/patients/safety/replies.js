@@ -63,3 +63,5 @@ export const checksReply = z.object({
     }),
   ),
 });
+
+export const cartCheckReply = z.object({ askPharmacist: z.boolean(), needsReason: z.boolean() });

@@ -1,6 +1,7 @@
-import { safetyCheckSchema } from '@ambervial/domain/schemas/safety';
+import { cartCheckSchema, safetyCheckSchema } from '@ambervial/domain/schemas/safety';
 import { canWrite } from '../../../http/access.js';
-import { checksReply } from './replies.js';
+import { checkCart } from './alertsOfCart.js';
+import { cartCheckReply, checksReply } from './replies.js';
 import { showChecks } from './showChecks.js';
 
 export default [
@@ -11,5 +12,13 @@ export default [
     body: safetyCheckSchema,
     reply: checksReply,
     handle: ({ staff, body }) => showChecks(staff, body),
+  },
+  {
+    call: 'POST /cart-checks',
+    summary: 'Whether to ask the pharmacist before selling these products to a patient',
+    access: canWrite('pos'),
+    body: cartCheckSchema,
+    reply: cartCheckReply,
+    handle: ({ staff, body }) => checkCart(staff, body),
   },
 ];

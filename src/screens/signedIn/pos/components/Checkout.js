@@ -5,6 +5,7 @@ import { useCartAccount } from '../useCartAccount';
 import { methodOfCart } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
+import CartAlerts from './CartAlerts';
 import CollectorDialog from './CollectorDialog';
 import PaymentDialog from './PaymentDialog';
 import SignOffDialog from './SignOffDialog';
@@ -15,7 +16,8 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const { cart, totals } = useOpenCart();
   const { bill, insurerPayment, isLoading } = useBill();
   const account = useCartAccount();
-  const { isDue, matters, forColleague, overLimit, give } = signOffOf(cart);
+  const { isDue, matters, forColleague, overLimit, give, isCheckDue, noteChecked } =
+    signOffOf(cart);
   // Asked at every Charge, so that a wrong name can be changed by going back.
   const [isCollectorNoted, setCollectorNoted] = useState(false);
 
@@ -27,6 +29,9 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
 
   if (isLoading) {
     return null;
+  }
+  if (isCheckDue) {
+    return <CartAlerts cart={cart} onChecked={noteChecked} onClose={onClose} />;
   }
   if (cart.order?.asksCollector && !isCollectorNoted) {
     return (

@@ -1,0 +1,68 @@
+import { interruptsSale } from '@ambervial/domain/safety/tillAlerts';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
+import { useCartCheckQuery } from '../../../../api/safety';
+import { Banner, Button, Dialog } from '../../../../components';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
+import AlertList from '../../safety/components/AlertList';
+import NotChecked from '../../safety/components/NotChecked';
+import { useSafetyChecks } from '../../safety/useSafetyChecks';
+
+/** Checks a cart against its patient's record. A pharmacist sees the alerts, and anyone else is told to ask one. */
+const CartAlerts = ({ cart: { patient, order, lines }, onChecked, onClose }) => {
+  const { t } = useTranslation();
+  const { branch, can } = useWorkspace();
+  const seesAlerts = can('write', 'patients');
+  const checks = useSafetyChecks({ patientId: patient.id, orderId: order?.id, lines });
+  const verdict = useCartCheckQuery(
+    { branchId: branch.id, patientId: patient.id, productIds: lines.map(line => line.productId) },
+    { skip: seesAlerts },
+  );
+  const { askPharmacist, needsReason } = verdict.currentData ?? {};
+  const needsPharmacistAtTill = Boolean(order && needsReason);
+
+  const isClear = seesAlerts
+    ? checks.isChecked && !checks.alerts.some(interruptsSale)
+    : askPharmacist === false;
+  const goOn = useLatestCallback(() => onChecked(checks.overrides));
+  useEffect(() => {
+    if (isClear) {
+      goOn();
+    }
+  }, [isClear, goOn]);
+
+  if (isClear || checks.isWaiting || verdict.isLoading) {
+    return null;
+  }
+  return (
+    <Dialog
+      title={t('checks.till.title', { name: patient.fullName })}
+      onClose={onClose}
+      footer={
+        <>
+          <Button kind="secondary" label={t('checks.till.back')} onPress={onClose} />
+          {!needsPharmacistAtTill && (
+            <Button
+              label={t(askPharmacist ? 'checks.till.agreed' : 'common.continue')}
+              disabled={checks.unanswered.length > 0}
+              onPress={goOn}
+            />
+          )}
+        </>
+      }
+    >
+      {askPharmacist && (
+        <Banner
+          tone="caution"
+          title={t('checks.refusal.askPharmacist')}
+          message={needsPharmacistAtTill ? t('checks.till.pharmacistHandsOver') : undefined}
+        />
+      )}
+      <AlertList checks={checks} />
+      <NotChecked checks={seesAlerts ? checks : verdict} />
+    </Dialog>
+  );
+};
+
+export default CartAlerts;
