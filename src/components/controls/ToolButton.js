@@ -4,9 +4,9 @@ import { colors, radii } from '../../styles/theme';
 import Button from './Button';
 import IconButton from './IconButton';
 
-/** A button for a title or filter bar, which shrinks to its icon at phone width. */
-const ToolButton = ({ kind = 'secondary', ...props }) =>
-  useLayout().isPhone ? (
+/** A button for a title or filter bar, which shrinks to its icon at phone width, or when the bar is `crowded`. */
+const ToolButton = ({ kind = 'secondary', crowded, ...props }) =>
+  useLayout().isPhone || crowded ? (
     <IconButton raised style={styles[kind]} {...props} />
   ) : (
     <Button kind={kind} {...props} />

@@ -2,7 +2,7 @@ import { pricePlans } from '@ambervial/domain/prescriptions/planSupply';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, ConfirmDialog, Row, Text } from '../../../../components';
+import { Badge, Button, Card, Column, ConfirmDialog, Row, Text } from '../../../../components';
 import TotalNote from '../../../../components/orders/TotalNote';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -62,17 +62,15 @@ const DispenseBar = ({ dispensing, patientId, isCreated }) => {
         >
           <Text variant="secondary">
             {isInsured ? describeSplit(split, t, format) : t('dispensing.itemsNow', { count })}
+          </Text>
+          <Row wrap gap={2}>
+            <Text variant="title" style={styles.amount}>
+              {format.money(totals.total)}
+            </Text>
             {alerts > 0 && (
-              <Text
-                bold
-                variant="secondary"
-                tone="caution"
-              >{` · ${t('dispensing.alerts', { count: alerts })}`}</Text>
+              <Badge tone="caution" label={t('dispensing.alerts', { count: alerts })} />
             )}
-          </Text>
-          <Text variant="title" style={styles.amount}>
-            {format.money(totals.total)}
-          </Text>
+          </Row>
           <TotalNote totals={isInsured ? { ...totals, cashRounding: null } : totals} />
         </Total>
         {isAllOwed ? (

@@ -4,13 +4,14 @@ import { useOwingPartiesQuery } from '../../../../api/credit';
 import { ToolButton } from '../../../../components';
 
 /** Leads to repayments, in a pharmacy that has given credit. */
-const AccountsButton = () => {
+const AccountsButton = ({ crowded }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     useOwingPartiesQuery().data?.includes('patient') && (
       <ToolButton
+        crowded={crowded}
         icon="notebook-outline"
         label={t('credit.accounts')}
         onPress={() => navigation.navigate('PatientAccounts')}
