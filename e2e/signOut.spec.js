@@ -16,7 +16,7 @@ test('signing out ends the session, and leaves nothing of the person on the tabl
   await expect(heading(page, 'Sign in')).toBeVisible();
   await expect
     .poll(async () => Object.keys(await storedOn(page)).sort())
-    .toEqual(['device/tablet', 'surroundings']);
+    .toEqual(['device/printers', 'device/tablet', 'surroundings']);
   expect(await statusOf(admin)).toBe(401);
 });
 
