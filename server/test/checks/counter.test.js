@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { AuditLog } from '../../src/db/models/index.js';
 import { assertNeedsReason, kindsOf, openChecks, reasonsFor } from '../support/checks.js';
 import { assertRefused } from '../support/client.js';
 import { deliveryNear, draftOrder, readyOrder, shareSnapshot } from '../support/orders.js';
@@ -125,6 +126,8 @@ test('an over-the-counter sale warns of an allergy or interaction, is never refu
   assert.deepEqual(await verdict(), { askPharmacist: true, needsReason: false });
   await pharmacist.patch(`/patients/${patientId}`, { allergies: ['Aspirin'] });
   assert.deepEqual(await verdict(), { askPharmacist: true, needsReason: true });
+  const where = { action: 'patient.opened', actorId: cashier.membershipId };
+  assert.equal(await AuditLog.count({ where }), 1);
 
   await sell(cashier, [units(aspirin)], { patientId });
   const reasons = reasonsFor(await check(aspirin), 'Tolerated since');

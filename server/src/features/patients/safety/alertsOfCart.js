@@ -1,6 +1,7 @@
 import { branchOf } from '@ambervial/domain/branchReach';
 import { interruptsSale } from '@ambervial/domain/safety/tillAlerts';
 import { findPatient } from '../records/findPatient.js';
+import { openPatient } from '../records/openPatient.js';
 import { asPharmacistAt } from './asPharmacistAt.js';
 import { checkPatient } from './checkPatient.js';
 
@@ -11,7 +12,7 @@ const everyAlertOf = async (staff, branch, patient, lines) =>
 export const alertsOfCart = async (staff, branch, patient, lines) =>
   (await everyAlertOf(staff, branch, patient, lines)).filter(alert => alert.needsReason);
 
-/** All that a cashier may learn of a cart's alerts. */
+/** All that a cashier may learn of a cart's alerts. A yes hints at the record, so it is audited as an opening. */
 export const checkCart = async (staff, { branchId, patientId, productIds }) => {
   const alerts = await everyAlertOf(
     staff,
@@ -19,8 +20,9 @@ export const checkCart = async (staff, { branchId, patientId, productIds }) => {
     await findPatient(staff, patientId),
     productIds.map(productId => ({ productId })),
   );
-  return {
-    askPharmacist: alerts.some(interruptsSale),
-    needsReason: alerts.some(alert => alert.needsReason),
-  };
+  const askPharmacist = alerts.some(interruptsSale);
+  if (askPharmacist) {
+    await openPatient(staff, patientId);
+  }
+  return { askPharmacist, needsReason: alerts.some(alert => alert.needsReason) };
 };
