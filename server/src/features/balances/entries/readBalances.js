@@ -7,11 +7,11 @@ import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 // Each branch has its own account with a party, and staff see the sum of those that they reach.
 
-const sumOpenEntries = (staff, { branchId, ...where }) =>
+const sumOpenEntries = (staff, { branchId, ...where }, by = ['dueDate']) =>
   BalanceEntry.ofBranches(staff, branchId).findAll({
-    attributes: ['partyId', 'dueDate', [fn('sum', col('open_amount')), 'openAmount']],
+    attributes: [...by, [fn('sum', col('open_amount')), 'openAmount']],
     where: { ...where, openAmount: { [Op.ne]: 0 } },
-    group: ['partyId', 'dueDate', fn('sign', col('open_amount'))],
+    group: [...by, fn('sign', col('open_amount'))],
     raw: true,
   });
 
@@ -26,7 +26,8 @@ export const readBalance = async (staff, which) =>
 
 /** Adds the same three to each of several parties. */
 export const withBalances = async (staff, parties) => {
-  const entries = await sumOpenEntries(staff, { partyId: parties.map(party => party.id) });
+  const partyId = parties.map(party => party.id);
+  const entries = await sumOpenEntries(staff, { partyId }, ['partyId', 'dueDate']);
   const summarise = summariserFor(staff);
   return parties.map(party => ({
     ...party.get(),

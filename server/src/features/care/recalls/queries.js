@@ -31,10 +31,9 @@ const suppliesOfLot = ({ productId, batchNo }) => sql`(
   FROM sale_lines l JOIN sales s ON s.id = l.sale_id, unnest(l.scanned_lots) scanned
   WHERE l.product_id = ${productId} AND l.scanned_lots <> '{}' AND is_same_lot(scanned, ${batchNo})
   UNION ALL
-  SELECT o.profile_id, o.patient_id, o.branch_id, m.at
-  FROM batches b
-  JOIN stock_moves m ON (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
-  JOIN orders o ON o.id = m.ref_id AND o.status = 'out_for_delivery')`;
+  SELECT o.profile_id, o.patient_id, o.branch_id, o.status_at
+  FROM batches b JOIN dispatched_lots d ON d.batch_id = b.id
+  JOIN orders o ON o.id = d.order_id AND o.status = 'out_for_delivery')`;
 
 /** Each account that got the lot, itself or through its linked record, with the branch that last supplied it. */
 export const holdersOfLot = lot =>

@@ -3,7 +3,7 @@ import { toCost, toMoney } from '@ambervial/domain/money';
 import { sumCharges } from '@ambervial/domain/procurement/charges';
 import { cast, col, fn, Op, where } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
-import { Delivery } from '../../../db/models/index.js';
+import { Delivery, Supplier } from '../../../db/models/index.js';
 
 export const PRODUCT_FIELDS = [
   'name',
@@ -80,16 +80,27 @@ const contains = (key, column, text) =>
     0,
   );
 
-const mentions = q => ({
-  [Op.or]: [contains('invoice_key', 'invoice_no', q), contains('name_key', 'supplier.name', q)],
-});
+// The suppliers are found first, since a name's key is too slow to work out for each delivery.
+const mentions = async (staff, q) => {
+  const suppliers = await Supplier.ofTenant(staff).findAll({
+    attributes: ['id'],
+    where: { [Op.and]: contains('name_key', 'name', q) },
+  });
+  return {
+    [Op.or]: [
+      { supplierId: suppliers.map(({ id }) => id) },
+      contains('invoice_key', 'invoice_no', q),
+    ],
+  };
+};
 
 export const listDeliveries = async (staff, { branchId, supplierId, q, ...page }) => {
+  const mentioned = q && (await mentions(staff, q));
   const { items, nextCursor } = await findPage(
     Delivery.ofBranches(staff, branchId),
     {
       // Numbers are indexed by tenant.
-      where: { tenantId: staff.tenantId, ...(supplierId && { supplierId }), ...(q && mentions(q)) },
+      where: { tenantId: staff.tenantId, ...(supplierId && { supplierId }), ...mentioned },
       include: HEADING,
       order: ['number'],
       descending: true,
