@@ -1,8 +1,9 @@
-import { Counter } from './models/index.js';
+import { queryRow, sql } from './query.js';
 
 /** The next number in one of a tenant's series, such as 'order'. The series stays locked until commit. */
 export const nextNumber = async (tenantId, series) => {
-  await Counter.bulkCreate([{ tenantId, series, value: 0 }], { ignoreDuplicates: true });
-  const counter = await Counter.findOne({ where: { tenantId, series } });
-  return (await counter.increment('value')).value;
+  const { value } = await queryRow(sql`
+    INSERT INTO counters (tenant_id, series, value) VALUES (${tenantId}, ${series}, 1)
+    ON CONFLICT (tenant_id, series) DO UPDATE SET value = counters.value + 1 RETURNING value`);
+  return value;
 };

@@ -111,7 +111,7 @@ test('a sale of 30 lines takes no more statements than a sale of one', async con
     }
     return Math.min(...counts);
   };
-  assert.deepEqual([await statementsFor(lines.slice(0, 1)), await statementsFor(lines)], [13, 13]);
+  assert.deepEqual([await statementsFor(lines.slice(0, 1)), await statementsFor(lines)], [10, 10]);
 });
 
 test('a sale sent again, at once or from elsewhere, is sold once', async () => {

@@ -26,7 +26,10 @@ export const postSaleDebts = async (staff, sale, payments) => {
     throw new Refusal('balances.needsPatient', {}, { field: 'patientId' });
   }
   const debts = debtsOf(payments, sale.patientId);
-  await lockBalances(partiesOf(debts));
+  // Each entry locks its own balance, so only several need putting in order.
+  if (debts.length > 1) {
+    await lockBalances(partiesOf(debts));
+  }
   for (const debt of debts) {
     await postEntry(staff, { ...debt, ...entryFor(sale, sale), kind: 'sale' });
     if (debt.party === 'insurer') {

@@ -3,6 +3,7 @@ import { costOf } from '@ambervial/domain/sales/costOf';
 import { priceSale } from '@ambervial/domain/sales/priceSale';
 import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { dateIn } from '@ambervial/domain/time';
+import { insertTogether } from '../../../db/insertTogether.js';
 import { Payment, Sale, SaleAllocation, SaleLine } from '../../../db/models/index.js';
 import { approveCredit } from '../debts/approveCredit.js';
 import { postSaleDebts } from '../debts/postDebts.js';
@@ -13,9 +14,6 @@ import { lockTill } from './queries.js';
 
 const scannedLotsOf = (productId, packs = []) =>
   packs.filter(pack => pack.productId === productId && pack.batchNo).map(pack => pack.batchNo);
-
-// The till is locked while these rows are written, so nothing is read back.
-const insert = (model, rows) => model.bulkCreate(rows, { returning: false });
 
 const partsOf = (sale, rows) =>
   rows.map((row, position) => ({ ...row, position, saleId: sale.id }));
@@ -63,10 +61,12 @@ export const recordSale = async (staff, branch, details) => {
     tillDate,
     at,
   };
-  await insert(Sale, [sale]);
-  await insert(SaleLine, partsOf(sale, items));
-  await insert(SaleAllocation, partsOf(sale, allocations));
-  await insert(Payment, partsOf(sale, payments));
+  await insertTogether(
+    [Sale, [sale]],
+    [SaleLine, partsOf(sale, items)],
+    [SaleAllocation, partsOf(sale, allocations)],
+    [Payment, partsOf(sale, payments)],
+  );
   await addSaleToTotals(sale, items, payments);
   await postSaleDebts(staff, sale, payments);
   await approveCredit(staff, sale, payments, details);
