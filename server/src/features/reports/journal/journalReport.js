@@ -1,21 +1,28 @@
 import { asLines, debitsFirst } from '@ambervial/domain/books/journal';
 import { branchOf } from '@ambervial/domain/branchReach';
 import { plainDate } from '@ambervial/domain/schemas/fields';
-import { addDays } from '@ambervial/domain/time';
+import { addDays, daysBetween } from '@ambervial/domain/time';
 import { readCursor } from '../../../db/cursors.js';
 import { periodScope } from '../../finance/periods/periodScope.js';
 import { reportColumns } from '../tables/reportColumns.js';
 import { readAccountCodes } from './accountCodes.js';
 import { pageOfEntries, sumAccounts } from './queries.js';
 
-/** A branch that trades makes an entry each day, so a page is first sought in that many days rather than in the whole period. */
+const FIRST_DAYS = 7;
+const WIDENING = 6;
+
+/** Finding a page works out every entry of its period, so it is sought in a few days first, and then in ever more. */
 const readEntries = async (scope, page) => {
   const reached = page.cursor && plainDate.safeParse(readCursor(page.cursor, 3)[0]).data;
   const from = reached > scope.from ? reached : scope.from;
-  const to = addDays(from, Math.ceil(page.limit / scope.branches.length));
 
-  const nearby = to < scope.to && (await pageOfEntries({ ...scope, from, to }, page));
-  return nearby.nextCursor ? nearby : pageOfEntries({ ...scope, from }, page);
+  for (let days = FIRST_DAYS; days < daysBetween(from, scope.to); days *= WIDENING) {
+    const nearby = await pageOfEntries({ ...scope, from, to: addDays(from, days) }, page);
+    if (nearby.nextCursor) {
+      return nearby;
+    }
+  }
+  return pageOfEntries({ ...scope, from }, page);
 };
 
 export const journalReport = async (staff, query, t) => {
