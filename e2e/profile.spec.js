@@ -29,7 +29,7 @@ test('a person edits their details, units, zone, pharmacy and language', async (
   await press(page, /^Units/);
   await choose(page, 'mg/dL');
   await press(page, 'Save');
-  await press(page, /^My pharmacy/);
+  await press(page, /^My pharmacy(?! records)/);
   await dialog(page).getByRole('searchbox').fill(tenant.name);
   await press(dialog(page), new RegExp(tenant.name));
   await press(page, /^Time zone/);

@@ -82,7 +82,8 @@ export const useSchemaForm = ({ schema, defaultValues, onSubmit }) => {
       ([name]) => name && name !== 'id' && form.getValues(name) !== undefined,
     );
     for (const [name, message] of fields.length > 0 ? fields : [['root', error.message]]) {
-      form.setError(name, { message });
+      // The focus brings the first refused field of a long form into view.
+      form.setError(name, { message }, { shouldFocus: name === fields[0]?.[0] });
     }
     // The refusal says that the first entry was saved, so the next try is a second one.
     if (error.code === 'errors.idReused') {
