@@ -84,6 +84,7 @@ test('an owner goes from an empty database to a closed day and its exported repo
     await expect(words(office, 'Listed for customers')).toBeVisible();
 
     await signUp(home, 'customer@example.test', 'Ada Obi');
+    await press(home, 'Skip');
     await openTab(home, 'Pharmacy');
     await item(home, 'Lakeside').click();
     await addToCart(home, 'Zinc');
