@@ -38,15 +38,15 @@ export default [
       'Pos: the insurer’s share': [
         section('Pos'),
         item('Paracetamol'),
-        item('Ibuprofen'),
+        item('Cetirizine'),
         press('patients.sale.add'),
         type('patients.search', 'oconnor'),
         item('Samuel'),
       ],
       'Pos: covered lines': [item('Casco')],
+      'Pos: a caution before the sale': [close, press('pos.charge')],
       'Pos: a typed insurance payment': [
-        close,
-        press('pos.charge'),
+        press('common.continue'),
         choose('terms.method.insurance'),
       ],
     },
