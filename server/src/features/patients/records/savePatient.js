@@ -9,7 +9,7 @@ import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { auditLimit, withCheckedLimit } from '../accounts/creditLimit.js';
 import { lockPatient } from './findPatient.js';
 import { withPhoneDigits } from './phoneDigits.js';
-import { readPatient, shownTo } from './readPatient.js';
+import { presentPatient, readPatient } from './readPatient.js';
 import { publishPatient, recordChange } from './recordChange.js';
 
 /** The row for a new record of a tenant, which is `{id, country}`. */
@@ -44,7 +44,7 @@ export const createPatient = (staff, request) => {
       const patient = await Patient.create(patientRow(staff.tenant, details));
       await recordChange(staff, 'patient.added', patient);
       await auditLimit(staff, patient);
-      return shownTo(staff, patient.get());
+      return presentPatient(staff, patient);
     },
   });
 };
@@ -70,5 +70,5 @@ export const updatePatient = (staff, id, request) =>
     await changePatient(staff.tenant, patient, changes);
     await auditLimit(staff, patient, formerLimit);
     await (isOnlyLimit ? publishPatient(patient) : recordChange(staff, 'patient.changed', patient));
-    return shownTo(staff, patient.get());
+    return presentPatient(staff, patient);
   });
