@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { StockMove } from '../../src/db/models/index.js';
-import { watchValuations } from '../stock/trading/pastValuations.js';
+import { watchPastDays } from '../stock/trading/pastDays.js';
 import { assertRefused } from '../support/client.js';
 import { createSupplier } from '../support/procurement.js';
 import { loose, refund, sell, units } from '../support/sales.js';
@@ -153,7 +153,7 @@ test('packs booked as missing are taken back by the correction that matches them
 
 test('tablets sold before a correction come back at its cost, and each past day keeps its valuation', async () => {
   const shop = await deliver({ qty: 100, costPrice: '100' });
-  const endDay = watchValuations(shop);
+  const endDay = watchPastDays(shop);
   const sale = await sell(shop.pharmacist, [loose(shop.product, 10)]);
   await endDay();
 
