@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import Big from 'big.js';
 import fc from 'fast-check';
 import { queryRows, sql } from '../../src/db/query.js';
 import buying from '../stock/trading/buying.js';
@@ -116,6 +117,7 @@ const trade = async seed => {
   const market = {
     ...{ ...pharmacy, shops, suppliers, products },
     papers: new Map(),
+    coins: count => Big(count).div(100),
     first: (name, preparation) => preparation(),
     later: (name, followUp) => waiting.push(followUp),
   };
