@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space(4),
     paddingVertical: space(2.5),
   },
-  action: { paddingRight: space(3), paddingVertical: space(1) },
+  action: { paddingRight: space(3), paddingVertical: space(2) },
   selected: { backgroundColor: colors.brandTint },
 });
 
