@@ -33,7 +33,7 @@ const TypeGrid = ({ chosen, onChoose }) => {
               type === chosen && styles.chosen,
             ]}
           >
-            <Row gap={2}>
+            <Row gap={2} align="flex-start" style={styles.name}>
               <Icon name={TYPE_ICONS[type]} tone="brand" size={20} />
               <Text bold>{t(`health.type.${type}`)}</Text>
             </Row>
@@ -56,7 +56,6 @@ const TypeGrid = ({ chosen, onChoose }) => {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: space(2),
     minHeight: 120,
     padding: space(3),
@@ -65,6 +64,8 @@ const styles = StyleSheet.create({
     borderColor: colors.clear,
     backgroundColor: colors.card,
   },
+  // Takes the spare height, so that values stay level beside a name that wraps.
+  name: { flexGrow: 1 },
   half: { flexBasis: '40%' },
   quarter: { flexBasis: '21%' },
   chosen: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
