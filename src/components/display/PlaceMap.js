@@ -16,7 +16,8 @@ const PlaceMap = ({ point, area, onPick }) => {
   const { t } = useTranslation();
   const { MapView } = useDevice();
   const format = useFormat();
-  const [lat, lng] = [point.lat, point.lng].map(degrees =>
+  // i18next would take a value named `lng` for the language.
+  const [latitude, longitude] = [point.lat, point.lng].map(degrees =>
     format.number(degrees, COORDINATE_PLACES),
   );
 
@@ -28,7 +29,7 @@ const PlaceMap = ({ point, area, onPick }) => {
         </View>
       )}
       <Text variant="secondary">
-        {t('common.place', { lat, lng, radius: format.number(area.radiusM) })}
+        {t('common.place', { latitude, longitude, radius: format.number(area.radiusM) })}
       </Text>
     </Column>
   );
