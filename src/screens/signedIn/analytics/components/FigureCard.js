@@ -9,9 +9,7 @@ const FigureCard = ({ name, onOpen, children }) => {
     <Card>
       <Section
         title={t(`analytics.${name}.title`)}
-        action={
-          onOpen && <Button kind="link" label={t(`analytics.${name}.rows`)} onPress={onOpen} />
-        }
+        link={onOpen && <Button kind="link" label={t(`analytics.${name}.rows`)} onPress={onOpen} />}
       >
         {children}
         <Text variant="secondary">{t(`analytics.${name}.definition`)}</Text>

@@ -87,7 +87,7 @@ const OpenTill = ({ branchId, onShowClose }) => {
               {(tenant.shiftsEnabled || till.shifts) && (
                 <TillShifts
                   till={till}
-                  action={
+                  link={
                     <Button
                       kind="link"
                       label={t('shifts.all')}

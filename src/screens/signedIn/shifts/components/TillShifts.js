@@ -4,11 +4,11 @@ import ShiftRow from './ShiftRow';
 import ShiftTotals from './ShiftTotals';
 
 /** The shifts of an open till or of a day close, added up. */
-const TillShifts = ({ till: { shifts, diff }, action }) => {
+const TillShifts = ({ till: { shifts, diff }, link }) => {
   const { t } = useTranslation();
 
   return (
-    <Section title={t('shifts.title')} action={action}>
+    <Section title={t('shifts.title')} link={link}>
       <Card divided>
         {shifts?.items.map(shift => (
           <ShiftRow key={shift.id} shift={shift} />
