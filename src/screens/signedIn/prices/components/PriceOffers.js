@@ -1,8 +1,10 @@
 import { pricesToReview } from '@ambervial/domain/prices/priceOffer';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useProductsByIdQuery } from '../../../../api/products';
 import { Card, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { colors } from '../../../../styles/theme';
 import PriceRow from './PriceRow';
 
 /** Asks for new prices where `costs`, each `{productId, oldCost, newCost}` and booked at `since`, call for them. */
@@ -23,7 +25,7 @@ const PriceOffers = ({ costs, since }) => {
   return (
     prices.length > 0 && (
       <Section title={t('prices.toReview')}>
-        <Card divided>
+        <Card divided style={styles.offers}>
           {prices.map(price => (
             <PriceRow key={price.productId} {...price} />
           ))}
@@ -32,5 +34,9 @@ const PriceOffers = ({ costs, since }) => {
     )
   );
 };
+
+const styles = StyleSheet.create({
+  offers: { borderWidth: 1, borderColor: colors.outline },
+});
 
 export default PriceOffers;
