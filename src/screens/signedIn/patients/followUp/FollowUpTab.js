@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { itemsOf } from '../../../../api/api';
 import { useFollowUpsInfiniteQuery } from '../../../../api/followUps';
 import { Button, Column, EmptyState, PagedList, Text } from '../../../../components';
@@ -45,7 +46,9 @@ const FollowUpTab = ({ openId, onOpen }) => {
         onClose={() => onOpen(undefined)}
       >
         <Column grow gap={3}>
-          <Text variant="secondary">{t('followUp.notWatched')}</Text>
+          <Text variant="secondary" style={styles.note}>
+            {t('followUp.notWatched')}
+          </Text>
           <PagedList
             query={{ ...query, data, currentData: data }}
             keyOf={row => row.patientId}
@@ -70,5 +73,9 @@ const FollowUpTab = ({ openId, onOpen }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  note: { flexShrink: 0 },
+});
 
 export default FollowUpTab;
