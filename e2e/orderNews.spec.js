@@ -86,6 +86,7 @@ test('a pharmacist changes only the quantity, and the customer is told just that
   await press(offer, 'View');
   await expect(words(home, 'Quantity changed from 3')).toBeVisible();
   await expect(words(home, 'Substitute')).toBeHidden();
+  await expect(words(home, /new message/)).toBeHidden();
   await expect(button(home, 'Accept for $6.50')).toBeVisible();
 });
 

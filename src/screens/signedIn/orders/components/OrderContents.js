@@ -18,7 +18,7 @@ const OrderContents = ({ order }) => {
 
   return (
     <Column gap={4}>
-      {canTake(order, 'accept') && <UnreadBanner order={order} />}
+      {order.unread > 0 && canTake(order, 'accept') && <UnreadBanner order={order} />}
       <NextStep order={order} />
       <RecipientLine order={order} />
       <OrderLines order={order} />
