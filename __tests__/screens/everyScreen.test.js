@@ -35,7 +35,7 @@ const PERSONAL = {
   Program: () => ['mmHg', { program: 'bp' }],
   Medicines: ({ medicine }) => [medicine.name],
   MedicineForm: ({ medicine }) => ['Save', { id: medicine.id }],
-  Pharmacy: ({ branchId, product }) => [product.name, { branchId }],
+  Pharmacy: ({ branchId }) => ['Bought before', { branchId }],
   Refill: ({ medicine }) => [medicine.name, { medicineId: medicine.id, rematch: true }],
   Checkout: ({ branchId }) => ['cart', { branchId }],
   Orders: ({ order }) => [`Order ${order.number}`],
@@ -157,10 +157,20 @@ const openWorkspace = async name => {
   await settle();
 };
 
+// Jest lays nothing out, and grids and charts wait for their width.
+const layOut = () => {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 800, height: 600 } };
+  for (const view of hostViews(({ type, props }) => type === 'View' && props.onLayout)) {
+    fireEvent(view, 'layout', { nativeEvent, persist: () => {} });
+  }
+  return settle();
+};
+
 const testScreens = cases =>
   test.each(Object.keys(cases))('%s renders', async name => {
     const [words, params] = cases[name](demo);
     await showScreen(name, params);
+    await layOut();
 
     expect(screen.UNSAFE_queryAllByType(REGISTERED[name]).length).toBe(1);
     expect(wordsShown()).toContain(words);

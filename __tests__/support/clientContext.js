@@ -6,7 +6,7 @@ export const createClientContext = ({
   profileId = 'ada',
   storage = createMemoryStorage(),
 } = {}) => ({
-  device: { storage, network: { isOnline: () => true } },
+  device: { storage, network: { isOnline: () => true, subscribe: () => () => {} } },
   config: { apiUrl: 'https://server.test' },
   session: { token: `token-of-${profileId}`, profileId },
   account: accountFolder(storage, profileId),

@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import { Text } from '../../src/components';
+import { DeviceContext } from '../../src/hooks/useDevice';
 import { WorkspaceContext } from '../../src/hooks/useWorkspace';
 import i18n from '../../src/i18n';
 import { SessionContext } from '../../src/redux/SessionContext';
@@ -32,15 +33,17 @@ beforeEach(() => {
 
 const appIn = workspace => (
   <I18nextProvider i18n={i18n}>
-    <SessionContext value={context}>
-      <Provider store={opened.store}>
-        <WorkspaceContext value={workspace}>
-          <IdleLock isPersonal={!workspace.membership}>
-            <Text>Warfarin</Text>
-          </IdleLock>
-        </WorkspaceContext>
-      </Provider>
-    </SessionContext>
+    <DeviceContext value={context.device}>
+      <SessionContext value={context}>
+        <Provider store={opened.store}>
+          <WorkspaceContext value={workspace}>
+            <IdleLock isPersonal={!workspace.membership}>
+              <Text>Warfarin</Text>
+            </IdleLock>
+          </WorkspaceContext>
+        </Provider>
+      </SessionContext>
+    </DeviceContext>
   </I18nextProvider>
 );
 
