@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { useReportInfiniteQuery } from '../../../../api/reports';
 import { QueryView, Scroll } from '../../../../components';
 import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
+import { space } from '../../../../styles/theme';
 import NothingBooked from './NothingBooked';
 import ReportBar from './ReportBar';
 
@@ -12,10 +14,18 @@ const ReportSheet = ({ render, isEmpty, ...bar }) => {
     <>
       <ReportBar {...bar} />
       <QueryView query={query}>
-        {({ pages: [page] }) => <Scroll>{isEmpty(page) ? <NothingBooked /> : render(page)}</Scroll>}
+        {({ pages: [page] }) => (
+          <Scroll contentStyle={styles.sheet}>
+            {isEmpty(page) ? <NothingBooked /> : render(page)}
+          </Scroll>
+        )}
       </QueryView>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  sheet: { paddingTop: space(2) },
+});
 
 export default ReportSheet;
