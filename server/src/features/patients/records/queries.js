@@ -31,8 +31,7 @@ export const readNameWords = name =>
 const selectNamed = (tenantId, words, listedAlready) => {
   const [longest] = words.toSorted((one, other) => other.length - one.length);
   return sql`
-    SELECT w.word AS place, w.words, w.patient_id AS id, ${COLUMNS}
-    FROM patient_words w, LATERAL (SELECT * FROM patients WHERE id = w.patient_id LIMIT 1) p
+    SELECT w.word AS place, w.words, w.patient_id AS id FROM patient_words w
     WHERE w.tenant_id = ${unseen(tenantId)} AND ${startsWith(sql`w.word`, longest)}
       AND ${hasAll(sql`w.words`, words)}
       AND strpos(w.words, ${unseen(` ${longest}`, 'text')}) = strpos(w.words, ' ' || w.word || ' ')
@@ -44,9 +43,12 @@ const selectsByName = (tenantId, { apart, closed }) => [
   ...(closed.length < apart.length ? [selectNamed(tenantId, closed, apart)] : []),
 ];
 
+const withRecords = named =>
+  sql`SELECT named.*, ${COLUMNS} FROM (${named}) named, LATERAL (SELECT * FROM patients WHERE id = named.id LIMIT 1) p`;
+
 /** Those with a word that starts with each typed one. A whole word comes before the longer ones that it starts. */
 export const pageByName = ({ tenantId }, words, page) =>
-  pageOf(selectsByName(tenantId, words), page);
+  pageOf(selectsByName(tenantId, words).map(withRecords), page);
 
 /** Those with the name who were born on one of the `dates`, or whose number has the `phoneStart` or the `phoneEnd`. */
 export const pageByNumber = (
