@@ -1,0 +1,51 @@
+import { Unavailable } from '@ambervial/domain/errors';
+import pLimit from 'p-limit';
+
+/**
+ * Gives `inTurn(caller, work, signal)`, which runs `atOnce` pieces of work at a time, and `perCaller` of one
+ * caller's. The rest of that caller's wait in a line of their own, so they are ahead of nobody else.
+ * Work that has not started within `waitMs`, or when its `signal` aborts, is refused and never runs.
+ */
+export const fairQueue = ({ atOnce, perCaller = 1, waitMs }) => {
+  const shared = pLimit(atOnce);
+  const lines = new Map();
+
+  const queueUp = async (caller, start) => {
+    const line = lines.get(caller) ?? { limit: pLimit(perCaller), length: 0 };
+    lines.set(caller, line);
+    line.length += 1;
+    await line.limit(() => shared(start));
+    line.length -= 1;
+    if (line.length === 0) {
+      lines.delete(caller);
+    }
+  };
+
+  return (caller, work, signal) =>
+    new Promise((resolve, reject) => {
+      let isWaiting = true;
+      const stopWaiting = () => {
+        isWaiting = false;
+        clearTimeout(deadline);
+        signal?.removeEventListener('abort', giveUp);
+      };
+      const giveUp = () => {
+        stopWaiting();
+        reject(signal?.aborted ? signal.reason : new Unavailable('errors.busy'));
+      };
+      signal?.throwIfAborted();
+      signal?.addEventListener('abort', giveUp);
+      const deadline = waitMs && setTimeout(giveUp, waitMs);
+
+      queueUp(caller, async () => {
+        if (isWaiting) {
+          stopWaiting();
+          try {
+            resolve(await work());
+          } catch (error) {
+            reject(error);
+          }
+        }
+      });
+    });
+};

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { fairQueue } from '../../src/fairQueue.js';
+
+test("a caller's backlog is not ahead of another caller's work", async () => {
+  const inTurn = fairQueue({ atOnce: 1 });
+  const order = [];
+  await Promise.all(
+    ['chain', 'chain', 'chain', 'kiosk'].map(caller =>
+      inTurn(caller, async () => {
+        await nextTurn();
+        order.push(caller);
+      }),
+    ),
+  );
+  assert.deepEqual(order, ['chain', 'kiosk', 'chain', 'chain']);
+});
+
+test('work that waits too long, or whose caller leaves, is refused and never runs', async () => {
+  const inTurn = fairQueue({ atOnce: 1, waitMs: 20 });
+  const first = Promise.withResolvers();
+  const ran = [];
+  const running = inTurn('chain', () => first.promise);
+  const leaving = new AbortController();
+  const left = inTurn('kiosk', () => ran.push('left'), leaving.signal);
+  const late = inTurn('chain', () => ran.push('late'));
+
+  leaving.abort(new Error('left'));
+  await assert.rejects(left, /left/);
+  await assert.rejects(late, { status: 503, code: 'errors.busy' });
+  first.reject(new Error('failed'));
+  await assert.rejects(running, /failed/);
+  await inTurn('chain', () => ran.push('next'));
+  assert.deepEqual(ran, ['next']);
+});
