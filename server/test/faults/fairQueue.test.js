@@ -19,9 +19,9 @@ test("a caller's backlog is not ahead of another caller's work", async () => {
 
 test('work that waits too long, or whose caller leaves, is refused and never runs', async () => {
   const inTurn = fairQueue({ atOnce: 1, waitMs: 20 });
-  const first = Promise.withResolvers();
+  let failFirst;
   const ran = [];
-  const running = inTurn('chain', () => first.promise);
+  const running = inTurn('chain', () => new Promise((resolve, reject) => (failFirst = reject)));
   const leaving = new AbortController();
   const left = inTurn('kiosk', () => ran.push('left'), leaving.signal);
   const late = inTurn('chain', () => ran.push('late'));
@@ -29,7 +29,7 @@ test('work that waits too long, or whose caller leaves, is refused and never run
   leaving.abort(new Error('left'));
   await assert.rejects(left, /left/);
   await assert.rejects(late, { status: 503, code: 'errors.busy' });
-  first.reject(new Error('failed'));
+  failFirst(new Error('failed'));
   await assert.rejects(running, /failed/);
   await inTurn('chain', () => ran.push('next'));
   assert.deepEqual(ran, ['next']);
