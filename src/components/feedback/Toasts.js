@@ -7,7 +7,8 @@ import Icon from '../display/Icon';
 import Text from '../display/Text';
 import Row from '../layout/Row';
 
-const ABOVE_TAB_BAR = 84;
+// A form's buttons, or the cart's bar, stand on the tab bar.
+const ABOVE_BARS = 160;
 
 const renderToast = ({ isVisible, text1, hide, props: { action, isError } }) =>
   isVisible && (
@@ -31,7 +32,7 @@ const Toasts = () => (
   <Toast
     config={{ success: renderToast }}
     position="bottom"
-    bottomOffset={ABOVE_TAB_BAR + useSafeAreaInsets().bottom}
+    bottomOffset={ABOVE_BARS + useSafeAreaInsets().bottom}
   />
 );
 

@@ -8,7 +8,7 @@ import Column from '../layout/Column';
 import FieldNote from './FieldNote';
 
 /** A switch whose whole row can be tapped. If `onChange` saves and fails, the failure is shown. */
-const Toggle = ({ label, hint, error, value, onChange, disabled }) => {
+const Toggle = ({ icon, label, hint, error, value, onChange, disabled }) => {
   const [flip, isBusy] = useAction(() => onChange(!value));
 
   return (
@@ -22,6 +22,7 @@ const Toggle = ({ label, hint, error, value, onChange, disabled }) => {
       onPress={flip}
       style={styles.row}
     >
+      {icon && <Icon name={icon} tone="muted" />}
       <Column grow gap={0.5}>
         <Text bold>{label}</Text>
         <FieldNote error={error} hint={hint} />
@@ -36,7 +37,7 @@ const Toggle = ({ label, hint, error, value, onChange, disabled }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space(4), minHeight: TOUCH_TARGET },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space(3), minHeight: TOUCH_TARGET },
 });
 
 export default Toggle;

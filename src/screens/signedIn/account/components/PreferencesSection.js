@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card, Column, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { space } from '../../../../styles/theme';
 import ConnectedHealthToggle from '../../health/components/ConnectedHealthToggle';
 import MenuRow from '../../workspaces/components/MenuRow';
 import { zoneName } from '../../workspaces/places';
@@ -42,7 +44,7 @@ const PreferencesSection = ({ isPersonal }) => {
         )}
         {isPersonal ? <MyPharmacyRow /> : <PrintersRow />}
         {isPersonal && (
-          <Column padding={4}>
+          <Column style={styles.toggle}>
             <ConnectedHealthToggle />
           </Column>
         )}
@@ -50,5 +52,9 @@ const PreferencesSection = ({ isPersonal }) => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  toggle: { paddingHorizontal: space(4), paddingVertical: space(1) },
+});
 
 export default PreferencesSection;
