@@ -47,3 +47,14 @@ test.each([
     expect(require('../../src/i18n').default.resolvedLanguage).toBe(language);
   });
 });
+
+test.each([
+  ['Paul', 'Session de Paul'],
+  ['Alice', 'Session d’Alice'],
+  ['Hélène', 'Session d’Hélène'],
+  ['Hassan', 'Session de Hassan'],
+  ['Yves', 'Session d’Yves'],
+  ['Yann de Oliveira', 'Session de Yann de Oliveira'],
+])('French joins "de" to %s as it is spoken', (name, text) => {
+  expect(i18n.t('shifts.of', { name, lng: 'fr' })).toBe(text);
+});

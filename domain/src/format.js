@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { signOf } from './currencySigns.js';
+import { withFirstDay } from './french.js';
 import { COST_PLACES, placesOf, toMoney } from './money.js';
 import { inZone } from './time.js';
 
@@ -31,11 +32,12 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     })
       .replace('€', () => signOf(currency))
       .replace(/(\p{L})(\d)/u, '$1\u00a0$2');
-  const timeAs = options => value =>
-    (isPlainDate(value)
-      ? DateTime.fromISO(value, { zone: 'utc' })
-      : inZone(value, timeZone)
+  const timeAs = options => value => {
+    const text = (
+      isPlainDate(value) ? DateTime.fromISO(value, { zone: 'utc' }) : inZone(value, timeZone)
     ).toLocaleString(options, { locale });
+    return language === 'fr' ? withFirstDay(text) : text;
+  };
   const date = timeAs(DateTime.DATE_MED);
   const time = timeAs({ hour: '2-digit', minute: '2-digit' });
   const dateTime = timeAs({ ...DateTime.DATE_MED, hour: '2-digit', minute: '2-digit' });

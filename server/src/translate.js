@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
-import { LANGUAGES, TRANSLATION_OPTIONS } from '@ambervial/domain/languages';
+import { LANGUAGES, startTranslations } from '@ambervial/domain/languages';
 import { createInstance } from 'i18next';
 
 const readMessages = language => {
@@ -14,11 +14,11 @@ const readMessages = language => {
 };
 
 const i18n = createInstance();
-i18n.init({
-  ...TRANSLATION_OPTIONS,
-  resources: Object.fromEntries(
+startTranslations(
+  i18n,
+  Object.fromEntries(
     LANGUAGES.map(language => [language, { translation: readMessages(language) }]),
   ),
-});
+);
 
 export const translatorFor = language => i18n.getFixedT(language);

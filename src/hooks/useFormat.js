@@ -15,7 +15,9 @@ const formatFor = weakMapMemoize((language, timeZone, currency) => {
     return key ? i18n.t(key, { time }) : `${format.date(date)}, ${time}`;
   };
   const recent = instant => recentOn(dateIn(instant, timeZone), format.time(instant));
-  return { ...format, recent, recentOn, timeZone };
+  // What is not "Today" or "Yesterday" starts with a figure, which has no case.
+  const recentInSentence = instant => recent(instant).replace(/^./, first => first.toLowerCase());
+  return { ...format, recent, recentInSentence, recentOn, timeZone };
 });
 
 /** Formats in the reader's language, and in the zone and currency of the open workspace. */

@@ -1,12 +1,12 @@
 import 'intl-pluralrules';
-import { TRANSLATION_OPTIONS } from '@ambervial/domain/languages';
+import { startTranslations } from '@ambervial/domain/languages';
 import { createInstance } from 'i18next';
 import en from './en';
 import fr from './fr';
 
 const i18n = createInstance();
 
-i18n.init({ ...TRANSLATION_OPTIONS, resources: {} });
+startTranslations(i18n, {});
 
 // A feature's screen texts and the messages that it shares with the server sit under one key.
 for (const [language, bundles] of Object.entries({ en, fr })) {

@@ -2,7 +2,7 @@ import { convert, MEASUREMENTS, roundHalfUp, unitFor } from './measurementTypes.
 import { outOfRange } from './thresholds.js';
 import { comesFirst, isUrgent } from './urgency.js';
 
-const WORDED_UNITS = ['bpm', 'steps'];
+const WORDED_UNITS = { bpm: 'bpm', steps: 'steps', [MEASUREMENTS.egfr.unit]: 'egfr' };
 const EXTRA_PLACES = [0, 1, 2, 3, 4, 5];
 
 const verdictsOn = reading =>
@@ -18,7 +18,7 @@ export const readingWords = ({ t, format, profile }) => {
     return number(amount, places + (extra ?? 0));
   };
 
-  const unitName = name => (WORDED_UNITS.includes(name) ? t(`health.unit.${name}`) : name);
+  const unitName = name => (WORDED_UNITS[name] ? t(`health.unit.${WORDED_UNITS[name]}`) : name);
   const unit = type => unitName(unitFor(type, profile));
 
   const value = reading => {

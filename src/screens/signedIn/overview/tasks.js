@@ -18,7 +18,7 @@ export const TASKS = {
   reviews: {
     icon: 'clipboard-check',
     tone: 'danger',
-    blanks: ({ parts }, format) => ({ since: format.recent(earliest(parts, 'since')) }),
+    blanks: ({ parts }, format) => ({ since: format.recentInSentence(earliest(parts, 'since')) }),
     lead: (_, can) => [can('write', 'review') ? 'review' : 'view', 'Review'],
   },
   repacks: {

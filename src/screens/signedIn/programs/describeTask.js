@@ -13,7 +13,7 @@ export const describeTask = (result, words) => {
       ? t(`programs.task.due.${task.type}`)
       : t(`programs.task.next.${program}`, { count: task.daysLeft }),
     subtitle: task.last
-      ? t('programs.task.last', { when: format.recent(task.last.takenAt) })
+      ? t('programs.task.last', { when: format.recentInSentence(task.last.takenAt) })
       : t('programs.task.first'),
   };
 };

@@ -2,8 +2,8 @@ import { isWholeDay } from '@ambervial/domain/health/deviceRecords';
 import { MEASUREMENTS } from '@ambervial/domain/health/measurementTypes';
 import { dateIn } from '@ambervial/domain/time';
 
-export const whenTaken = (reading, format) =>
-  (reading.untimed || isWholeDay(reading) ? format.date : format.recent)(reading.takenAt);
+export const whenTaken = (reading, format, timed = format.recent) =>
+  (reading.untimed || isWholeDay(reading) ? format.date : timed)(reading.takenAt);
 
 /** A type's latest `value` and `when` it was taken. For steps and minutes that is the day's total. */
 export const describeLatest = ({ latest, days }, { value, format }) => {

@@ -16,10 +16,11 @@ const ConnectedHealthToggle = () => {
   return (
     <>
       <Toggle
+        icon="sync"
         label={t('health.sync.toggle')}
         hint={
           isConnected && lastSync
-            ? t('health.sync.last', { when: format.recent(lastSync.at) })
+            ? t('health.sync.last', { when: format.recentInSentence(lastSync.at) })
             : t('health.sync.toggleHint', { store: t(`health.sync.store.${healthStore.name}`) })
         }
         value={isConnected}

@@ -18,7 +18,7 @@ const SyncReport = ({ at, tallies }) => {
   return (
     <Column>
       <Text bold role="status">
-        {t('health.sync.last', { when: format.recent(at) })}
+        {t('health.sync.last', { when: format.recentInSentence(at) })}
       </Text>
       {eventful.length === 0 && <Text tone="muted">{t('health.sync.nothing')}</Text>}
       {eventful.map(tally => (

@@ -16,7 +16,10 @@ const ReadingRow = ({ reading }) => {
   const [deleteReading] = useDeleteReadingMutation();
   const [dialog, setDialog] = useState();
   const { queueKey, refusal, pharmacyName } = reading;
-  const named = { value: valueWithUnit(reading), when: whenTaken(reading, format) };
+  const named = {
+    value: valueWithUnit(reading),
+    when: whenTaken(reading, format, format.recentInSentence),
+  };
   const close = () => setDialog(undefined);
 
   return (
@@ -24,7 +27,7 @@ const ReadingRow = ({ reading }) => {
       <ListRow
         title={named.value}
         subtitle={[
-          named.when,
+          whenTaken(reading, format),
           pulseOrMeal(reading),
           reading.source === 'device' && t('health.reading.synced'),
           reading.importId && t('health.reading.imported'),

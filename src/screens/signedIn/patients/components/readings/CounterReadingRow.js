@@ -21,7 +21,7 @@ const CounterReadingRow = ({ patient, reading }) => {
   const [remove] = useRemoveCounterReadingMutation();
   const [dialog, setDialog] = useState();
   const [rightPatient, setRightPatient] = useState();
-  const named = { value: valueWithUnit(reading), when: format.recent(reading.takenAt) };
+  const named = { value: valueWithUnit(reading), when: format.recentInSentence(reading.takenAt) };
   const close = () => setDialog(undefined);
 
   return (
