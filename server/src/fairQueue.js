@@ -4,17 +4,18 @@ import pLimit from 'p-limit';
 /**
  * Gives `inTurn(caller, work, signal)`, which runs `atOnce` pieces of work at a time, and `perCaller` of one
  * caller's. The rest of that caller's wait in a line of their own, so they are ahead of nobody else.
+ * Work that counts against several callers lists them, always in the same order, such as person and pharmacy.
  * Work that has not started within `waitMs`, or when its `signal` aborts, is refused and never runs.
  */
 export const fairQueue = ({ atOnce, perCaller = 1, waitMs }) => {
   const shared = pLimit(atOnce);
   const lines = new Map();
 
-  const queueUp = async (caller, start) => {
+  const queueUp = async ([caller, ...others], start) => {
     const line = lines.get(caller) ?? { limit: pLimit(perCaller), length: 0 };
     lines.set(caller, line);
     line.length += 1;
-    await line.limit(() => shared(start));
+    await line.limit(() => (others.length > 0 ? queueUp(others, start) : shared(start)));
     line.length -= 1;
     if (line.length === 0) {
       lines.delete(caller);
@@ -37,7 +38,7 @@ export const fairQueue = ({ atOnce, perCaller = 1, waitMs }) => {
       signal?.addEventListener('abort', giveUp);
       const deadline = waitMs && setTimeout(giveUp, waitMs);
 
-      queueUp(caller, async () => {
+      queueUp(Array.isArray(caller) ? caller : [caller], async () => {
         if (isWaiting) {
           stopWaiting();
           try {

@@ -1,7 +1,10 @@
 import { Router } from 'express';
+import { workFor } from '../currentCaller.js';
+import { BOUNDS } from '../db/bounds.js';
 import { handleAndRecord } from '../features/identity/writeOutcomes/recordWrite.js';
 import { translatorFor } from '../translate.js';
 import { AccessRule } from './access.js';
+import { callerOf, unknownCallerOf } from './callerOf.js';
 import { FileReply } from './FileReply.js';
 import { languageOf } from './languageOf.js';
 import { authenticate } from './middleware/authenticate.js';
@@ -10,7 +13,7 @@ import { limitRequests } from './middleware/limitRequests.js';
 import { readBody } from './middleware/readBody.js';
 import { validateInput } from './middleware/validateInput.js';
 
-const answer = (route, config) => async (request, response) => {
+const answer = async (route, config, request, response) => {
   const { person, staff, input, ip: address } = request;
   const language = languageOf(request);
   const call = { ...input, person, staff, address, language, t: translatorFor(language), config };
@@ -29,11 +32,12 @@ const answer = (route, config) => async (request, response) => {
 const byFewestParams = (one, other) => one.call.split(':').length - other.call.split(':').length;
 
 /**
- * A router for routes of the form `{call: 'POST /sales', summary, access, query, body, upload, creates, reply, file, handle}`.
+ * A router for routes of the form `{call: 'POST /sales', summary, access, query, body, upload, creates, reply, file, load, handle}`.
+ * A `load` of 'report' or 'bulk' gives it the time limits of that name.
  * The caller is admitted before any body is read.
  */
 export const createRouter = (routes, config) => {
-  const router = Router();
+  const router = Router().use((request, response, next) => workFor(unknownCallerOf(request), next));
   const limit = limitRequests(config.requestsPerMinute);
 
   for (const route of routes.toSorted(byFewestParams)) {
@@ -43,6 +47,9 @@ export const createRouter = (routes, config) => {
     if (!route.reply) {
       throw new Error(`${route.call} declares no reply`);
     }
+    if (route.load && !BOUNDS[route.load]) {
+      throw new Error(`${route.call} declares an unknown load`);
+    }
     const [method, path] = route.call.split(' ');
 
     router[method.toLowerCase()](
@@ -50,7 +57,8 @@ export const createRouter = (routes, config) => {
       route.access.isPublic ? limit : [authenticate, limit, checkAccess(route.access)],
       route.body || route.upload ? readBody(route.upload) : [],
       validateInput(route),
-      answer(route, config),
+      (request, response) =>
+        workFor(callerOf(route, request, response), () => answer(route, config, request, response)),
     );
   }
   return router;

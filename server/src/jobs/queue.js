@@ -1,5 +1,7 @@
 import PgBoss from 'pg-boss';
 import { QueryTypes } from 'sequelize';
+import { workFor } from '../currentCaller.js';
+import { BOUNDS, ownConnection } from '../db/bounds.js';
 import { sequelize } from '../db/connection.js';
 import { withSchemaLock } from '../db/migrate.js';
 import { log } from '../log.js';
@@ -29,7 +31,7 @@ const startWorker = async (started, job) => {
     // After a job the worker looks for the next at once, so a backlog does not wait for polls.
     started.notifyWorker(workerId);
     try {
-      await job.run(data ?? {});
+      await workFor({ load: 'bulk' }, () => job.run(data ?? {}));
     } catch (error) {
       log.error({ error, job: job.name }, 'job failed');
       // pg-boss stores what is thrown, and the original may quote personal data.
@@ -57,9 +59,9 @@ const dropOtherSchedules = async (started, jobs) => {
   }
 };
 
-/** Runs jobs of the form `{name, cron, run}`. Each goes to one server, and again if it fails. */
+/** Runs jobs of the form `{name, cron, workers, run}`. Each goes to one server, and again if it fails. */
 export const startJobs = async (config, jobs) => {
-  const started = new PgBoss({ connectionString: config.databaseUrl, max: 2 });
+  const started = new PgBoss({ ...ownConnection(config.databaseUrl, BOUNDS.report), max: 2 });
   started.on('error', logInterruption);
 
   // Each queue is a table, and two servers that create one at once deadlock.
@@ -70,7 +72,9 @@ export const startJobs = async (config, jobs) => {
     }
   });
   for (const job of jobs) {
-    await startWorker(started, job);
+    for (let count = 0; count < (job.workers ?? 1); count += 1) {
+      await startWorker(started, job);
+    }
     if (job.cron) {
       await started.schedule(job.name, job.cron);
     }

@@ -12,7 +12,8 @@ import { languageOf } from '../languageOf.js';
 // PostgreSQL's error codes, and classes of them.
 const NUMBER_OUT_OF_RANGE = '22003';
 const BAD_VALUE = /^22/;
-const WORTH_RETRYING = /^(08|40|53|57)/;
+const TIMED_OUT = ['55P03', '57014'];
+const WORTH_RETRYING = /^(08|25P03|40|53|57)/;
 
 const asRefusal = error => {
   if (error instanceof UniqueConstraintError || error instanceof ForeignKeyConstraintError) {
@@ -22,9 +23,13 @@ const asRefusal = error => {
     return new NotFound();
   }
   const { code, severity } = error.original ?? {};
+  if (TIMED_OUT.includes(code)) {
+    return new Unavailable('errors.tookTooLong');
+  }
   // A database error without a severity came from the connection, not from PostgreSQL.
   if (
     error instanceof ConnectionError ||
+    error.code === 'ERR_STREAM_PREMATURE_CLOSE' ||
     (error instanceof DatabaseError && !severity) ||
     WORTH_RETRYING.test(code)
   ) {

@@ -1,20 +1,30 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
+import { pipeline, Transform } from 'node:stream';
 
-/** Stands between a server and a service that it uses. `cut` drops every connection, and new ones until `mend`. */
+/**
+ * Stands between a server and a service that it uses. Until `mend`, `cut` drops every connection,
+ * and `freeze` keeps them open and passes nothing on.
+ */
 export const startRelay = async (context, serviceUrl, defaultPort) => {
   const address = new URL(serviceUrl);
   const service = { host: address.hostname, port: address.port || defaultPort };
   const sockets = new Set();
   let isCut = false;
+  let heldBack;
+
+  const valve = () =>
+    new Transform({
+      transform: (chunk, encoding, pass) =>
+        heldBack ? heldBack.push(() => pass(null, chunk)) : pass(null, chunk),
+    });
 
   const relay = createServer({ noDelay: true }, socket => {
     if (isCut) {
       socket.resetAndDestroy();
     } else {
       sockets.add(socket);
-      pipeline(socket, connect({ ...service, noDelay: true }), socket, () =>
+      pipeline(socket, valve(), connect({ ...service, noDelay: true }), valve(), socket, () =>
         sockets.delete(socket),
       );
     }
@@ -29,8 +39,14 @@ export const startRelay = async (context, serviceUrl, defaultPort) => {
       isCut = true;
       sockets.forEach(socket => socket.destroy());
     },
+    freeze: () => {
+      heldBack = [];
+    },
     mend: () => {
+      const passes = heldBack ?? [];
       isCut = false;
+      heldBack = undefined;
+      passes.forEach(pass => pass());
     },
   };
 };

@@ -31,6 +31,7 @@ export default [
     creates: true,
     body: recallSchema,
     reply: recall,
+    load: 'bulk',
     handle: ({ staff, body }) => recallLot(staff, body),
   },
   {
@@ -39,6 +40,7 @@ export default [
     access: canWrite('quarantine'),
     body: liftSchema,
     reply: recall,
+    load: 'bulk',
     handle: ({ staff, params, body }) => liftRecall(staff, params.id, body),
   },
   {

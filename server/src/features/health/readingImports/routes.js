@@ -18,6 +18,7 @@ export default [
     upload: sheetUpload,
     body: readingFileSchema,
     reply: readingImportPreview,
+    load: 'bulk',
     handle: async ({ person, body, file, t }) =>
       describeImport(await previewImport(person, body, file), t),
   },
@@ -29,6 +30,7 @@ export default [
     creates: true,
     body: newReadingImportSchema,
     reply: readingImport,
+    load: 'bulk',
     handle: async ({ person, body, file, t }) =>
       describeImport((await importReadings(person, body, file)).get(), t),
   },
@@ -45,6 +47,7 @@ export default [
     summary: 'Undoes an import: deletes the readings that it added',
     access: signedIn,
     reply: noContent,
+    load: 'bulk',
     handle: ({ person, params }) => undoImport(person, params.id),
   },
 ];

@@ -18,6 +18,7 @@ export default [
     upload: sheetUpload,
     body: patientFileSchema,
     reply: patientImportPreview,
+    load: 'bulk',
     handle: call => previewImport(call, call.body, call.file),
   },
   {
@@ -28,6 +29,7 @@ export default [
     creates: true,
     body: newPatientImportSchema,
     reply: newPatientImport,
+    load: 'bulk',
     handle: call => importPatients(call, call.body, call.file),
   },
   {
@@ -43,6 +45,7 @@ export default [
     summary: 'Undoes an import, apart from the records that were changed or used since',
     access: canWrite('patients'),
     reply: undoneImport,
+    load: 'bulk',
     handle: ({ staff, params }) => undoImport(staff, params.id),
   },
 ];

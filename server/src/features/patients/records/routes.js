@@ -73,6 +73,7 @@ export default [
     access: canWrite('patients'),
     body: patientMergeSchema,
     reply: patientReply,
+    load: 'bulk',
     handle: async call =>
       withBalance(call.staff, await mergePatients(call, call.params.id, call.body)),
   },

@@ -26,6 +26,7 @@ export default [
     creates: true,
     body: newBranchSchema,
     reply: branchReply,
+    load: 'bulk',
     handle: ({ staff, body }) => createBranch(staff, body),
   },
   {

@@ -9,6 +9,7 @@ export default [
     access: signedIn,
     reply: noContent,
     file: 'application/json',
+    load: 'report',
     handle: ({ person }) => downloadData(person),
   },
 ];

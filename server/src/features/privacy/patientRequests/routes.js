@@ -10,6 +10,7 @@ export default [
     access: canWrite('admin'),
     reply: noContent,
     file: 'application/json',
+    load: 'report',
     handle: ({ staff, params }) => exportRecord(staff, params.id),
   },
   {
@@ -18,6 +19,7 @@ export default [
     access: canWrite('admin'),
     body: passwordCheckSchema,
     reply: noContent,
+    load: 'bulk',
     handle: call => eraseWalkIn(call, call.params.id, call.body),
   },
 ];

@@ -10,6 +10,7 @@ export default [
     access: canWrite('admin'),
     body: passwordCheckSchema,
     reply: noContent,
+    load: 'bulk',
     handle: ({ person, staff, body }) => closeTenant(person, staff, body),
   },
 ];

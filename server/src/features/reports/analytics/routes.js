@@ -15,6 +15,7 @@ export default [
     access: canRead('analytics'),
     query: periodSchema,
     reply: analytics,
+    load: 'report',
     handle: ({ staff, query }) => readAnalytics(staff, query),
   },
   {
@@ -31,6 +32,7 @@ export default [
     access: canRead('analytics'),
     query: periodPageSchema,
     reply: pageOf(orderFill),
+    load: 'report',
     handle: ({ staff, query }) => listOrderFills(staff, query),
   },
 ];

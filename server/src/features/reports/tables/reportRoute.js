@@ -7,6 +7,7 @@ const routeFor = module => (report, reply) => ({
   query: reportQuerySchema,
   reply,
   file: 'text/csv',
+  load: 'report',
   handle: serveReport(report),
 });
 

@@ -93,6 +93,7 @@ export default [
     access: canWrite('inventory'),
     body: expiredWriteOffSchema,
     reply: expiredStockReply,
+    load: 'bulk',
     handle: ({ staff, body }) => writeOffExpired(staff, body),
   },
 ];

@@ -41,6 +41,7 @@ export default [
     creates: true,
     body: repricingSchema,
     reply: repricing,
+    load: 'bulk',
     handle: ({ staff, body }) => previewRepricing(staff, body),
   },
   {
@@ -63,6 +64,7 @@ export default [
     summary: 'Sets the previewed prices, unless one of them has changed since',
     access: canWrite('inventory'),
     reply: repricing,
+    load: 'bulk',
     handle: ({ staff, params }) => applyRepricing(staff, params.id),
   },
   {
@@ -70,6 +72,7 @@ export default [
     summary: 'Puts the earlier prices back, apart from any that were set since',
     access: canWrite('inventory'),
     reply: repricing,
+    load: 'bulk',
     handle: ({ staff, params }) => undoRepricing(staff, params.id),
   },
 ];

@@ -46,6 +46,7 @@ export default [
     summary: 'Saves an import that was planned for review',
     access,
     reply: productImport,
+    load: 'bulk',
     handle: async ({ staff, params, t }) =>
       describeImport(await confirmImport(staff, params.id), t),
   },

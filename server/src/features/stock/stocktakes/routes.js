@@ -31,6 +31,7 @@ export default [
     creates: true,
     body: branchChoice.extend({ id }),
     reply: stocktakeReply,
+    load: 'bulk',
     handle: ({ staff, body }) => openStocktake(staff, body),
   },
   {
@@ -71,6 +72,7 @@ export default [
     access: canWrite('inventory'),
     body: postingSchema,
     reply: stocktakeReply,
+    load: 'bulk',
     handle: ({ staff, params, body }) => postStocktake(staff, params.id, body),
   },
   {
