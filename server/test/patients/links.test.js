@@ -29,6 +29,11 @@ test('a code links one record, however it is spaced and however often it is sent
 
   const again = await enterCode(pharmacy.pharmacist, linked, code);
   assert.deepEqual([again.profileId, again.language, again.version], [person.profile.id, 'fr', 2]);
+  assert.equal(again.account.name, person.profile.fullName);
+  assert.deepEqual(
+    again.account,
+    (await pharmacy.pharmacist.get(`/patients/${linked.id}`)).account,
+  );
 
   await pharmacy.pharmacist.delete(`/patients/${linked.id}/link`);
   await assertWrong(enterCode(attempt, linked, code));

@@ -9,7 +9,7 @@ import { attemptCounter } from '../../identity/signIn/attempts.js';
 import { keyedHash } from '../../identity/signIn/keyedHash.js';
 import { describeAccount } from '../records/describeAccount.js';
 import { lockPatient } from '../records/findPatient.js';
-import { shownTo } from '../records/readPatient.js';
+import { presentPatient } from '../records/readPatient.js';
 import { auditPatient } from '../records/recordChange.js';
 import { linkPatient } from './linkPatient.js';
 
@@ -78,6 +78,6 @@ export const redeemLinkCode = async ({ staff, config }, id, { code, onlyIfAlike 
       await linkPatient(staff.tenant, profile.id, patient);
       await auditPatient(staff, 'patient.linked', patient);
     }
-    return shownTo(staff, patient.get());
+    return presentPatient(staff, patient);
   });
 };
