@@ -4,11 +4,21 @@ import { recheckOrder } from '../../patients/safety/recheckOrder.js';
 
 const hasKeyOf = (list, alert) => list.some(({ key }) => key === alert.key);
 
-const alertsThatStop = async (staff, { branch, patient, order, lines }) => {
-  if (order) {
-    return (await recheckOrder(staff, { ...order, patientId: patient.id })).alerts;
+/** The alerts that stop the sale, and those others that were given a reason. */
+const alertsToAnswer = async (staff, { branch, patient, order, lines }, overrides) => {
+  if (!order && lines.some(line => line.rxRequired)) {
+    return alertsOfCart(staff, branch, patient, lines);
   }
-  return lines.some(line => line.rxRequired) ? alertsOfCart(staff, branch, patient, lines) : [];
+  const stopping = order
+    ? (await recheckOrder(staff, { ...order, patientId: patient.id })).alerts
+    : [];
+  const further = overrides.filter(override => !hasKeyOf(stopping, override));
+  // An order on a record has had its other reasons recorded already.
+  if (further.length === 0 || order?.patientId) {
+    return stopping;
+  }
+  const others = await alertsOfCart(staff, branch, patient, lines);
+  return [...stopping, ...others.filter(alert => hasKeyOf(further, alert))];
 };
 
 /**
@@ -16,18 +26,10 @@ const alertsThatStop = async (staff, { branch, patient, order, lines }) => {
  * No other alert stops it, but a reason that was given for one is kept too.
  */
 export const checkSafety = async (staff, sale, { id, overrides = [] }) => {
-  const { branch, patient, order, lines } = sale;
+  const { branch, patient, order } = sale;
   if (!patient) {
     return;
   }
-  const stopping = await alertsThatStop(staff, sale);
-  const further = overrides.filter(override => !hasKeyOf(stopping, override));
-  // An order on a record has had its other reasons recorded already.
-  const others =
-    further.length > 0 && !order?.patientId
-      ? await alertsOfCart(staff, branch, patient, lines)
-      : [];
-
   await overrideAlerts(
     staff,
     {
@@ -35,7 +37,7 @@ export const checkSafety = async (staff, sale, { id, overrides = [] }) => {
       branchId: branch.id,
       ...(order ? { orderId: order.id } : { saleId: id }),
     },
-    [...stopping, ...others.filter(alert => hasKeyOf(further, alert))],
+    await alertsToAnswer(staff, sale, overrides),
     overrides,
   );
 };
