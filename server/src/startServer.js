@@ -23,12 +23,11 @@ export const startServer = async config => {
   const server = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   server.on('clientError', handleClientError);
-  // An upgrade bypasses Express, whose request knows which proxy may vouch for HTTPS.
-  const mayUpgrade = request =>
-    !config.httpsOnly || Object.setPrototypeOf(request, app.request).secure;
+  // An upgrade bypasses Express, whose request knows which proxy may vouch for HTTPS and for an address.
+  const throughExpress = request => Object.setPrototypeOf(request, app.request);
 
   const jobs = await startJobs(config, await loadFromFeatures('jobs.js'));
-  const realtime = await startRealtime(config, server, mayUpgrade);
+  const realtime = await startRealtime(config, server, throughExpress);
   await once(server.listen(config.port, config.host), 'listening');
 
   const stop = async () => {

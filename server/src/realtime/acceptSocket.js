@@ -1,6 +1,8 @@
+import { SignedOut } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { CLOSE_CODES, HEARTBEAT_MS } from '@ambervial/domain/socketProtocol';
-import { findCaller } from '../features/identity/caller/queries.js';
+import { checkToken } from '../features/identity/caller/checkToken.js';
+import { countAsWaiting, limitMessages, sendEvent } from './socketLimits.js';
 
 const TOKEN_WAIT_MS = 5000;
 
@@ -18,7 +20,7 @@ const keepAlive = socket => {
   const pings = setInterval(() => socket.ping(), HEARTBEAT_MS);
   socket.on('pong', () => silence.refresh());
   // Apps cannot see protocol pings, so they send a message and wait for this answer.
-  socket.on('message', () => socket.send(JSON.stringify({ type: 'pong' })));
+  socket.on('message', () => sendEvent(socket, { type: 'pong' }));
   socket.once('close', () => {
     clearTimeout(silence);
     clearInterval(pings);
@@ -26,34 +28,37 @@ const keepAlive = socket => {
 };
 
 /** Signs a new socket in by its first message, and keeps it in `socketsByPerson` while it is open. */
-export const acceptSocket = (socket, socketsByPerson) => {
+export const acceptSocket = (socket, address, socketsByPerson) => {
+  limitMessages(socket);
+  const stopWaiting = countAsWaiting(socket, address);
   const waiting = setTimeout(() => socket.close(CLOSE_CODES.tryAgain), TOKEN_WAIT_MS);
   socket.on('error', () => socket.close());
   socket.once('close', () => clearTimeout(waiting));
 
   const register = caller => {
-    if (!caller || socket.readyState !== socket.OPEN) {
-      return socket.close(CLOSE_CODES.signedOut);
+    if (socket.readyState !== socket.OPEN) {
+      return;
     }
     const { id, sessionId } = caller.person;
     const sessions = socketsByPerson.get(id) ?? new Map();
     if (sessions.size >= LIMITS.socketsPerPerson) {
-      return socket.close(
-        CLOSE_CODES.tooMany,
-        `At most ${LIMITS.socketsPerPerson} sockets per person`,
-      );
+      socket.close(CLOSE_CODES.tooMany, `At most ${LIMITS.socketsPerPerson} sockets per person`);
+      return;
     }
     socketsByPerson.set(id, sessions.set(socket, sessionId));
     socket.once(
       'close',
       () => sessions.delete(socket) && sessions.size === 0 && socketsByPerson.delete(id),
     );
+    stopWaiting();
     keepAlive(socket);
-    return socket.send(JSON.stringify({ type: 'ready' }));
+    sendEvent(socket, { type: 'ready' });
   };
+  const refuse = error =>
+    socket.close(error instanceof SignedOut ? CLOSE_CODES.signedOut : CLOSE_CODES.tryAgain);
 
   socket.once('message', message => {
     clearTimeout(waiting);
-    findCaller(tokenIn(message)).then(register, () => socket.close(CLOSE_CODES.tryAgain));
+    checkToken({ token: tokenIn(message), address }).then(register, refuse);
   });
 };

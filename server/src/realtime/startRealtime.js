@@ -5,17 +5,24 @@ import { log } from '../log.js';
 import { acceptSocket } from './acceptSocket.js';
 import { sessionsIn } from './audience.js';
 import { listen } from './listen.js';
+import { sendEvent } from './socketLimits.js';
 
-export const startRealtime = async (config, server, mayUpgrade) => {
+export const startRealtime = async (config, server, throughExpress) => {
   const socketsByPerson = new Map();
+  const mayUpgrade = request => !config.httpsOnly || throughExpress(request).secure;
   const sockets = new WebSocketServer({
     server,
     path: '/ws',
     verifyClient: ({ req }, decide) => decide(mayUpgrade(req), 422, 'Use wss://'),
     maxPayload: LIMITS.socketFrameBytes,
+    maxFragments: LIMITS.socketFragments,
+    // One read can hold ten thousand messages, and other calls get their turn between them.
+    allowSynchronousEvents: false,
     closeTimeout: 1000,
   });
-  sockets.on('connection', socket => acceptSocket(socket, socketsByPerson));
+  sockets.on('connection', (socket, request) =>
+    acceptSocket(socket, throughExpress(request).ip, socketsByPerson),
+  );
   sockets.on('error', error => log.error({ error }, 'socket server failed'));
 
   // An app that reconnects fetches again what it shows, which makes up for any lost event.
@@ -26,9 +33,7 @@ export const startRealtime = async (config, server, mayUpgrade) => {
     for (const session of socketsByPerson.size > 0 ? await sessionsIn(audience) : []) {
       socketsByPerson
         .get(session.profileId)
-        ?.forEach(
-          (sessionId, socket) => sessionId === session.id && socket.send(JSON.stringify(event)),
-        );
+        ?.forEach((sessionId, socket) => sessionId === session.id && sendEvent(socket, event));
     }
   };
 

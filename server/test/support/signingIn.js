@@ -6,7 +6,7 @@ import { testServer } from './testServer.js';
 let addressCount = 0;
 
 /** An address for the proxy's header, from the range that is kept for examples. */
-export const newAddress = () => `2001:db8::${(addressCount += 1)}`;
+export const newAddress = () => `2001:db8:${(addressCount += 1)}::1`;
 
 const codeNeverMailed = () =>
   ['000000', '000001'].find(code =>

@@ -25,6 +25,7 @@ import pricingMessages from '@ambervial/domain/messages/en/pricing.json';
 import printingMessages from '@ambervial/domain/messages/en/printing.json';
 import procurementMessages from '@ambervial/domain/messages/en/procurement.json';
 import productsMessages from '@ambervial/domain/messages/en/products.json';
+import quotasMessages from '@ambervial/domain/messages/en/quotas.json';
 import recallsMessages from '@ambervial/domain/messages/en/recalls.json';
 import refundsMessages from '@ambervial/domain/messages/en/refunds.json';
 import registerMessages from '@ambervial/domain/messages/en/register.json';
@@ -111,6 +112,7 @@ export default [
     pricing: pricingMessages,
     procurement: procurementMessages,
     products: productsMessages,
+    quotas: quotasMessages,
     recalls: recallsMessages,
     refunds: refundsMessages,
     register: registerMessages,

@@ -25,6 +25,7 @@ import pricingMessages from '@ambervial/domain/messages/fr/pricing.json';
 import printingMessages from '@ambervial/domain/messages/fr/printing.json';
 import procurementMessages from '@ambervial/domain/messages/fr/procurement.json';
 import productsMessages from '@ambervial/domain/messages/fr/products.json';
+import quotasMessages from '@ambervial/domain/messages/fr/quotas.json';
 import recallsMessages from '@ambervial/domain/messages/fr/recalls.json';
 import refundsMessages from '@ambervial/domain/messages/fr/refunds.json';
 import registerMessages from '@ambervial/domain/messages/fr/register.json';
@@ -111,6 +112,7 @@ export default [
     pricing: pricingMessages,
     procurement: procurementMessages,
     products: productsMessages,
+    quotas: quotasMessages,
     recalls: recallsMessages,
     refunds: refundsMessages,
     register: registerMessages,

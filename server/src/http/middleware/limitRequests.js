@@ -1,5 +1,6 @@
 import { TooMany } from '@ambervial/domain/errors';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { networkOf } from '../../features/identity/quotas/networkOf.js';
 
 /** Allows `limit` requests a minute to each person, or to each address that has not signed in. */
 export const limitRequests = limit => {
@@ -7,7 +8,7 @@ export const limitRequests = limit => {
 
   return async (request, response, next) => {
     await limiter
-      .consume(request.caller?.person.id ?? request.ip)
+      .consume(request.caller?.person.id ?? networkOf(request.ip))
       .catch(() => Promise.reject(new TooMany(undefined, { limit })));
     next();
   };

@@ -13,6 +13,8 @@ export const attemptCounter = ({ name, limit, minutes, message }) => {
     storeType: 'sequelize',
     tableName: 'attempts',
     tableCreated: true,
+    // A job does that, for all counters at once.
+    clearExpiredByTimeout: false,
     keyPrefix: name,
     points: limit,
     duration: minutes * 60,
@@ -36,5 +38,16 @@ export const attemptCounter = ({ name, limit, minutes, message }) => {
     }
     return takeBack;
   };
-  return { count };
+
+  /** Runs `work` as an attempt that counts only if it succeeds. */
+  const countIfDone = async (subject, work) => {
+    const takeBack = await count(subject);
+    try {
+      return await work();
+    } catch (error) {
+      await takeBack();
+      throw error;
+    }
+  };
+  return { count, countIfDone };
 };

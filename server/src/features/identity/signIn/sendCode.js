@@ -1,7 +1,10 @@
 import { Refusal, TooMany } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { sendMail } from '../../../mail.js';
-import { CODE_MINUTES, createCode, isOpenTo, withLiveCodes } from './codes.js';
+import { networkOf } from '../quotas/networkOf.js';
+import { attemptCounter } from './attempts.js';
+import { CODE_MINUTES, createCode, isOpenTo, liveCodesOf, withLiveCodes } from './codes.js';
+import { keyedHash } from './keyedHash.js';
 import { sourceCounter } from './sourceCounter.js';
 import { addressSource, sourceHashOf } from './sources.js';
 
@@ -11,6 +14,13 @@ const codesSent = sourceCounter([
   { name: 'code', limit: LIMITS.codesPerHour, ...HOURLY },
   { name: 'code-group', limit: LIMITS.groupCodesPerHour, wholeGroup: true, ...HOURLY },
 ]);
+
+const codesFromAddress = attemptCounter({
+  name: 'address-code',
+  limit: LIMITS.addressCodesPerHour,
+  minutes: 60,
+  message: 'quotas.addressCodes',
+});
 
 // The limit holds only while the mailbox has a code that the caller can use, so nobody can leave its owner without one.
 const createCodeWithinLimit = async (config, request) => {
@@ -43,8 +53,7 @@ const mailCode = async ({ email, language }, { code, longCode }) => {
   }
 };
 
-/** Mails a new code, and leaves earlier ones working. It never looks at whether the email has an account. */
-export const sendCode = async (config, request) => {
+const createAndMailCode = async (config, request) => {
   const { row, takeBack, ...codes } = await createCodeWithinLimit(config, request);
   try {
     await mailCode(request, codes);
@@ -53,6 +62,24 @@ export const sendCode = async (config, request) => {
     await row.destroy();
     await takeBack?.();
     throw error;
+  }
+};
+
+const hasOwnCode = async (config, request) => {
+  const sourceHash = sourceHashOf(config, request);
+  const codes = await liveCodesOf(config, request.email);
+  return codes.some(row => row.sourceHash?.equals(sourceHash) && row.triesLeft > 0);
+};
+
+/** Mails a new code, and leaves earlier ones working. It never looks at whether the email has an account. */
+export const sendCode = async (config, request) => {
+  const network = keyedHash(config, 'network', networkOf(request.address));
+  try {
+    await codesFromAddress.countIfDone(network, () => createAndMailCode(config, request));
+  } catch (error) {
+    // Someone who asks again after a lost reply is sent on to the code that they have.
+    const hasCode = error instanceof TooMany && (await hasOwnCode(config, request));
+    throw hasCode ? new TooMany('auth.tooManyCodes', error.values) : error;
   }
   return { expiresInMinutes: CODE_MINUTES };
 };

@@ -2,13 +2,14 @@ import { randomBytes } from 'node:crypto';
 import { DAY_MS } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
 import { KnownSource } from '../../../db/models/index.js';
+import { networkOf } from '../quotas/networkOf.js';
 import { keyedHash } from './keyedHash.js';
 
 const KNOWN_FOR_DAYS = 365;
 
 const hashesOf = (config, { email, deviceKey, address }) => ({
   device: keyedHash(config, email, 'device', deviceKey),
-  address: keyedHash(config, email, 'address', address),
+  address: keyedHash(config, email, 'address', networkOf(address)),
 });
 
 export const addressSource = (config, request) => ({

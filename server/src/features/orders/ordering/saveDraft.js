@@ -1,8 +1,10 @@
+import { LIMITS } from '@ambervial/domain/limits';
 import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
 import { recipientOf } from '@ambervial/domain/orders/recipient';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
 import { Order } from '../../../db/models/index.js';
+import { checkQuota } from '../../identity/quotas/checkQuota.js';
 import { findListedBranch } from '../../pharmacy/directory/listedBranches.js';
 import { withOrder } from '../core/lockOrder.js';
 import { priceLines } from '../core/priceLines.js';
@@ -40,6 +42,11 @@ export const createDraft = (person, draft) =>
         ...recipientOf(draft),
       });
       await saveLines({ id: draft.id, currency: branch.currency, ...pricingOf(branch) }, lines);
+      await checkQuota(person.id, {
+        message: 'quotas.unsentOrders',
+        limit: LIMITS.unsentOrders,
+        count: () => Order.ofPerson(person).count({ where: { submittedAt: null } }),
+      });
     },
   });
 

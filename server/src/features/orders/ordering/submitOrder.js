@@ -1,12 +1,15 @@
 import { Conflict, found, Refusal } from '@ambervial/domain/errors';
+import { LIMITS } from '@ambervial/domain/limits';
 import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
 import { awaitsReview } from '@ambervial/domain/orders/offer';
+import { OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
 import { checkRecipient, isForSomeoneElse } from '@ambervial/domain/orders/recipient';
 import { isSamePricing } from '@ambervial/domain/sales/pricingOf';
 import { inTransaction } from '../../../db/connection.js';
 import { Order, PrescriptionPhoto, Profile, Tenant } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
 import { refreshAccounts } from '../../identity/profiles/refreshAccounts.js';
+import { checkQuota } from '../../identity/quotas/checkQuota.js';
 import { endConsents } from '../../patients/consents/consents.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { withOrder } from '../core/lockOrder.js';
@@ -75,4 +78,10 @@ export const submitOrder = ({ person }, id) =>
       lock: 'SHARE',
     });
     await send(person, draft, await recordForOrder(tenant, draft));
+    await checkQuota(person.id, {
+      message: 'quotas.openOrders',
+      limit: LIMITS.openOrders,
+      count: () =>
+        Order.ofPerson(person).count({ where: { status: OPEN_STATUSES, dispenserId: null } }),
+    });
   });

@@ -4,6 +4,7 @@ import { LIMITS } from '@ambervial/domain/limits';
 import { createOnce } from '../../../db/createOnce.js';
 import { Order, PrescriptionPhoto } from '../../../db/models/index.js';
 import { cleanPhoto } from '../../../documents/cleanPhoto.js';
+import { checkQuota, inLastDays } from '../../identity/quotas/checkQuota.js';
 import { withOrder } from '../core/lockOrder.js';
 import { findPhoto } from './readPhotos.js';
 
@@ -33,7 +34,17 @@ export const storePhoto = async ({ id, bytes }, owner, whileLocked) => {
 export const addPhoto = async (person, orderId, upload) => {
   found(await Order.count({ where: { id: orderId, profileId: person.id } }));
   return storePhoto(upload, { orderId, profileId: person.id }, work =>
-    withOrder({ person }, orderId, 'edit', work),
+    withOrder({ person }, orderId, 'edit', async () => {
+      const photo = await work();
+      await checkQuota(person.id, {
+        message: 'quotas.orderPhotos',
+        limit: LIMITS.orderPhotosPerMonth,
+        count: () =>
+          PrescriptionPhoto.ofPerson(person).count({ where: { createdAt: inLastDays(30) } }),
+        field: 'image',
+      });
+      return photo;
+    }),
   );
 };
 

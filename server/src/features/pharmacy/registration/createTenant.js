@@ -1,6 +1,8 @@
+import { LIMITS } from '@ambervial/domain/limits';
 import { createOnce } from '../../../db/createOnce.js';
 import { Branch, Membership, Tenant } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
+import { checkQuota, countAudited } from '../../identity/quotas/checkQuota.js';
 import { checkTimeZone } from '../branches/checkTimeZone.js';
 import { grantRole } from '../staff/grantRole.js';
 
@@ -33,6 +35,11 @@ export const createTenant = (person, { branch, ...details }) =>
         await grantRole(person, { ...everywhere, role: 'pharmacist' });
       }
       await audit(admin, 'tenant.created', tenant, { name: tenant.name });
+      await checkQuota(person.id, {
+        message: 'quotas.newPharmacies',
+        limit: LIMITS.newPharmaciesPerMonth,
+        count: () => countAudited(person.id, 'tenant.created', 30),
+      });
       return withFounder(tenant.id, person);
     },
   });

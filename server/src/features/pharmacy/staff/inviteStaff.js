@@ -1,23 +1,32 @@
 import { INVITE_DAYS, INVITES_PER_DAY } from '@ambervial/domain/admin/rules';
 import { Conflict, found } from '@ambervial/domain/errors';
+import { LIMITS } from '@ambervial/domain/limits';
 import { DAY_MS } from '@ambervial/domain/time';
 import { inTransaction } from '../../../db/connection.js';
-import { createOnce } from '../../../db/createOnce.js';
+import { createOnce, isRepeat } from '../../../db/createOnce.js';
 import { Invite, Membership } from '../../../db/models/index.js';
 import { enqueue } from '../../../jobs/queue.js';
 import { audit } from '../../identity/audit/audit.js';
+import { networkOf } from '../../identity/quotas/networkOf.js';
 import { attemptCounter } from '../../identity/signIn/attempts.js';
+import { keyedHash } from '../../identity/signIn/keyedHash.js';
 import { lockAsAdmin } from '../settings/lockTenant.js';
 import { publishInviteChange } from './publishInviteChange.js';
 import { grantableBranchId, withinReach } from './reach.js';
 import { readInvite } from './readInvites.js';
 
-// Anyone can become an admin by creating a pharmacy, so the mail that one person can cause is limited.
+// Anyone can become an admin by creating a pharmacy, so the mail that one person or address can cause is limited.
 const invitesSent = attemptCounter({
   name: 'invite',
   limit: INVITES_PER_DAY,
   minutes: 24 * 60,
   message: 'admin.tooManyInvites',
+});
+const invitesFromAddress = attemptCounter({
+  name: 'address-invite',
+  limit: LIMITS.addressInvitesPerDay,
+  minutes: 24 * 60,
+  message: 'quotas.addressInvites',
 });
 
 const refuseIfHeld = async ({ email, ...grant }) => {
@@ -30,16 +39,13 @@ const refuseIfHeld = async ({ email, ...grant }) => {
   }
 };
 
-/** Invites an email address to a role. It replaces an earlier invite to the same role and branch. */
-export const inviteStaff = async (staff, { id, email, role, branchId }, language) => {
+const saveInvite = (staff, { id, email, role, branchId }, language) => {
   const grant = {
     tenantId: staff.tenantId,
     branchId: grantableBranchId(staff, branchId),
     role,
     email,
   };
-  await invitesSent.count(staff.profileId);
-
   return createOnce({
     id,
     sameAs: grant,
@@ -61,6 +67,18 @@ export const inviteStaff = async (staff, { id, email, role, branchId }, language
       return readInvite(id);
     },
   });
+};
+
+/** Invites an email address to a role. It replaces an earlier invite to the same role and branch. */
+export const inviteStaff = async ({ staff, language, address, config }, invite) => {
+  const save = () => saveInvite(staff, invite, language);
+  if (await isRepeat(invite.id)) {
+    return save();
+  }
+  const network = keyedHash(config, 'network', networkOf(address));
+  return invitesSent.countIfDone(staff.profileId, () =>
+    invitesFromAddress.countIfDone(network, save),
+  );
 };
 
 export const withdrawInvite = (staff, id) =>

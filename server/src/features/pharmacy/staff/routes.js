@@ -45,7 +45,7 @@ export default [
     creates: true,
     body: newInviteSchema,
     reply: inviteReply,
-    handle: ({ staff, body, language }) => inviteStaff(staff, body, language),
+    handle: call => inviteStaff(call, call.body),
   },
   {
     call: 'DELETE /invites/:id',

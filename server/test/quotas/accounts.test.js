@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { LIMITS } from '@ambervial/domain/limits';
+import { DAY_MS } from '@ambervial/domain/time';
+import { AuditLog, Order, PrescriptionPhoto } from '../../src/db/models/index.js';
+import { startProcess } from '../faults/support/processes.js';
+import { assertRefused } from '../support/client.js';
+import { draftOrder, prescriptionForm } from '../support/orders.js';
+import { createPerson, createStaff } from '../support/people.js';
+import { openDispensary } from '../support/prescriptions.js';
+import { photoForm, photograph } from '../support/productPhotos.js';
+import { leaveAttempts, statusesOf } from '../support/quotas.js';
+import { openCounter } from '../support/sales.js';
+import { withServer } from '../support/withServer.js';
+
+withServer();
+
+const copies = (length, make) => Array.from({ length }, (_, index) => make(index));
+
+const storeOrders = (customer, { tenant, branch }, count, details = () => {}) =>
+  Order.bulkCreate(
+    copies(count, index => ({
+      tenantId: tenant.id,
+      branchId: branch.id,
+      profileId: customer.profileId,
+      fulfilment: 'pickup',
+      total: 0,
+      ...details(index),
+    })),
+  );
+
+const storeAudits = ({ id, tenantId }, action, count, at) =>
+  AuditLog.bulkCreate(
+    copies(count, () => ({
+      tenantId,
+      actorId: id,
+      action,
+      entity: action.split('.')[0],
+      entityId: randomUUID(),
+      details: {},
+      at,
+    })),
+  );
+
+test('of orders sent at once to two pharmacies and two servers, only those within the limit open', async context => {
+  const counters = [await openCounter(), await openCounter()];
+  const customer = await createPerson({ language: 'fr', homeBranchId: counters[0].branch.id });
+  const clients = [customer, (await startProcess(context)).reach(customer)];
+  await storeOrders(customer, counters[0], LIMITS.openOrders - 1, index => ({
+    status: 'submitted',
+    submittedAt: new Date(),
+    number: 1000 + index,
+  }));
+  const drafts = await Promise.all(
+    [...counters, ...counters].map(counter => draftOrder(customer, counter, counter.lines)),
+  );
+  const submit = ({ id }, index = 0) => clients[index % 2].attempt.post(`/orders/${id}/submit`);
+
+  const replies = await Promise.all(drafts.map(submit));
+  assert.deepEqual(statusesOf(replies), [200, 422, 422, 422]);
+  const sent = replies.find(({ status }) => status === 200).body;
+  const waiting = drafts.find(({ id }) => id !== sent.id);
+  const refusal = await assertRefused(submit(waiting), 422, 'quotas.openOrders');
+  assert.match(refusal.message, /100 commandes en cours/);
+  assert.equal((await assertRefused(submit(sent), 409)).orderStatus, 'submitted');
+
+  await customer.post(`/orders/${sent.id}/cancel`, {});
+  assert.equal((await submit(waiting)).status, 200);
+});
+
+test('drafts stop at the limit, and the last can still be sent again', async () => {
+  const [counter, customer] = [await openCounter(), await createPerson()];
+  await storeOrders(customer, counter, LIMITS.unsentOrders - 1);
+  const start = (client, id = randomUUID()) => draftOrder(client, counter, counter.lines, { id });
+
+  const replies = await Promise.all(copies(3, () => start(customer.attempt)));
+  assert.deepEqual(statusesOf(replies), [201, 422, 422]);
+  await assertRefused(start(customer.attempt), 422, 'quotas.unsentOrders');
+  await start(customer, replies.find(({ status }) => status === 201).body.id);
+});
+
+test('an account creates only so many pharmacies in 30 days', async () => {
+  const { admin } = await openCounter();
+  await storeAudits(admin.membership, 'tenant.created', LIMITS.newPharmaciesPerMonth - 1);
+  await storeAudits(admin.membership, 'tenant.created', 5, Date.now() - 31 * DAY_MS);
+  const create = (id = randomUUID()) =>
+    admin.attempt.post('/tenants', {
+      id,
+      name: 'Riverside Pharmacy',
+      country: 'US',
+      currency: 'USD',
+      branch: { name: 'Quay', address: '1 Quay Road', timeZone: 'UTC', lat: 51.5, lng: -0.12 },
+    });
+
+  const replies = await Promise.all(copies(3, () => create()));
+  assert.deepEqual(statusesOf(replies), [201, 422, 422]);
+  const refusal = await assertRefused(create(), 422, 'quotas.newPharmacies');
+  assert.match(refusal.message, /20 pharmacies in 30 days/);
+  assert.equal((await create(replies.find(({ status }) => status === 201).body.id)).status, 201);
+});
+
+test('a customer adds only so many photos in 30 days, over all their orders', async () => {
+  const [counter, customer] = [await openCounter(), await createPerson()];
+  const [earlier, ...drafts] = await storeOrders(customer, counter, 4);
+  await PrescriptionPhoto.bulkCreate(
+    copies(LIMITS.orderPhotosPerMonth + 4, index => ({
+      orderId: earlier.id,
+      profileId: customer.profileId,
+      image: Buffer.from('page'),
+      width: 1,
+      height: 1,
+      createdAt: Date.now() - (index < 5 ? 31 : 29) * DAY_MS,
+    })),
+  );
+  const upload = async ({ id }) =>
+    customer.attempt.post(
+      `/orders/${id}/prescriptions`,
+      await prescriptionForm(undefined, { id: photoIds[id] }),
+    );
+  const photoIds = Object.fromEntries(drafts.map(({ id }) => [id, randomUUID()]));
+
+  const replies = await Promise.all(drafts.map(upload));
+  assert.deepEqual(statusesOf(replies), [201, 422, 422]);
+  assert.match(replies.find(({ status }) => status === 422).body.fields.image, /300 prescription/);
+  assert.deepEqual(
+    await Promise.all(drafts.map(async draft => (await upload(draft)).status)),
+    replies.map(({ status }) => status),
+  );
+});
+
+test('a pharmacist files only so many photos a day, and a colleague can go on', async () => {
+  const dispensary = await openDispensary();
+  const { pharmacist, prescription } = dispensary;
+  await storeAudits(pharmacist.membership, 'patient.photoAdded', LIMITS.filedPhotosPerDay - 1);
+  const upload = async (client, id = randomUUID()) =>
+    client.post(
+      `/filed-prescriptions/${prescription.id}/photos`,
+      await prescriptionForm(undefined, { id }),
+    );
+
+  const last = await upload(pharmacist);
+  await assertRefused(upload(pharmacist.attempt), 422, 'quotas.filedPhotos');
+  await upload(pharmacist, last.id);
+  await upload(await createStaff(dispensary, 'pharmacist'));
+});
+
+test('past the day’s product photos, one can still be replaced', async () => {
+  const { admin, product } = await openCounter();
+  const path = `/products/${product.id}/photo`;
+  await photograph(admin, product);
+  await leaveAttempts('product-photo', 0, LIMITS.productPhotosPerDay);
+
+  await photograph(admin, product);
+  await admin.delete(path);
+  const refusal = await assertRefused(admin.attempt.put(path, await photoForm()), 429);
+  assert.match(refusal.message, /5,000 products a photo in a day.*24 h/);
+});
