@@ -1,11 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS } from '@ambervial/domain/time';
-import { Op } from 'sequelize';
 import { KnownSource } from '../../../db/models/index.js';
 import { networkOf } from '../quotas/networkOf.js';
 import { keyedHash } from './keyedHash.js';
-
-const KNOWN_FOR_DAYS = 365;
 
 const hashesOf = (config, { email, deviceKey, address }) => ({
   device: keyedHash(config, email, 'device', deviceKey),
@@ -54,6 +50,3 @@ export const rememberSource = async (config, profileId, request) => {
 };
 
 export const forgetSourcesOf = profileId => KnownSource.destroy({ where: { profileId } });
-
-export const forgetOldSources = () =>
-  KnownSource.destroy({ where: { signedInAt: { [Op.lt]: Date.now() - KNOWN_FOR_DAYS * DAY_MS } } });

@@ -1,12 +1,9 @@
-import { DAY_MS } from '@ambervial/domain/time';
-import { Op } from 'sequelize';
 import { Order } from '../../../db/models/index.js';
+import { olderThanDays, prune } from '../../../jobs/prune.js';
 
-const UNSENT_KEPT_MS = 30 * DAY_MS;
+const UNSENT_KEPT_DAYS = 30;
 
 const forgetUnsentOrders = () =>
-  Order.destroy({
-    where: { submittedAt: null, statusAt: { [Op.lt]: new Date(Date.now() - UNSENT_KEPT_MS) } },
-  });
+  prune(Order, { submittedAt: null, statusAt: olderThanDays(UNSENT_KEPT_DAYS) }, { batchSize: 20 });
 
 export default [{ name: 'forget-unsent-orders', cron: '41 3 * * *', run: forgetUnsentOrders }];

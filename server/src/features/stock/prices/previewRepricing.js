@@ -1,17 +1,10 @@
 import { found } from '@ambervial/domain/errors';
 import { exactMoney } from '@ambervial/domain/money';
 import { planRepricing } from '@ambervial/domain/prices/planRepricing';
-import { DAY_MS } from '@ambervial/domain/time';
-import { Op } from 'sequelize';
 import { createOnce } from '../../../db/createOnce.js';
 import { Repricing, Supplier } from '../../../db/models/index.js';
 import { insertLines, readProductsWithCost } from './queries.js';
 import { findRepricing } from './readRepricings.js';
-
-const forgetOldPreviews = staff =>
-  Repricing.ofTenant(staff).destroy({
-    where: { status: 'previewed', at: { [Op.lt]: new Date(Date.now() - DAY_MS) } },
-  });
 
 /** Works the new prices out and keeps them, so that what is applied later is what was seen. */
 export const previewRepricing = (staff, rule) =>
@@ -32,7 +25,6 @@ export const previewRepricing = (staff, rule) =>
         currency,
       );
 
-      await forgetOldPreviews(staff);
       await Repricing.create({
         ...rule,
         ...counts,
