@@ -27,7 +27,7 @@ export const LIMITS = {
   newPharmaciesPerMonth: 20,
   orderPhotosPerMonth: 300,
   filedPhotosPerDay: 1000,
-  productPhotosPerDay: 5000,
+  productPhotos: 50000,
   cartLines: 200,
   quantity: 99999,
   messageLength: 4000,

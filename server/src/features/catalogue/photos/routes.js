@@ -3,8 +3,7 @@ import { anyone, canRead, canWrite } from '../../../http/access.js';
 import { noContent } from '../../../http/replies.js';
 import { savedProduct } from '../products/replies.js';
 import { readOwnPhoto, readShopPhoto } from './readPhoto.js';
-import { removePhoto } from './savePhoto.js';
-import { uploadPhoto } from './uploadPhoto.js';
+import { removePhoto, setPhoto } from './savePhoto.js';
 
 export default [
   {
@@ -13,7 +12,7 @@ export default [
     access: canWrite('inventory'),
     upload: { field: 'image', megabytes: LIMITS.prescriptionMegabytes },
     reply: savedProduct,
-    handle: ({ staff, params, file }) => uploadPhoto(staff, params.id, file.buffer),
+    handle: ({ staff, params, file }) => setPhoto(staff, params.id, file.buffer),
   },
   {
     call: 'DELETE /products/:id/photo',
