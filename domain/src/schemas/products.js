@@ -12,6 +12,7 @@ import {
   percent,
   quantity,
   text,
+  wholeNumber,
 } from './fields.js';
 
 /** How a spreadsheet shows a long code: 3.40094E+12. */
@@ -77,6 +78,13 @@ export const newProductSchema = productSchema
   .extend({ id });
 
 export const productChangesSchema = productSchema.extend({ archived: z.boolean() }).partial();
+
+const TILL_PAGE_SIZE = 500;
+
+export const tillProductsQuerySchema = z.object({
+  after: wholeNumber(0, Number.MAX_SAFE_INTEGER).default(0),
+  limit: wholeNumber(1, TILL_PAGE_SIZE).default(TILL_PAGE_SIZE),
+});
 
 export const productQuerySchema = branchPageQuery.extend({
   q: optional(text(300)),

@@ -1,5 +1,5 @@
 import { createProduct } from '../../support/products.js';
-import { STOCK_KEEPERS, STOCK_READERS } from '../who.js';
+import { COUNTER_STAFF, STOCK_KEEPERS, STOCK_READERS } from '../who.js';
 
 const body = { name: 'Zinc', price: '1.80', rxRequired: false };
 
@@ -30,6 +30,11 @@ export default {
     path: `/product-categories?${atBranch}`,
     hides: category,
   })),
+  'GET /till-products': {
+    allow: COUNTER_STAFF,
+    tenantWide: true,
+    prepare: onProduct(({ id }) => ({ hides: id })),
+  },
   'GET /products/export': {
     allow: STOCK_READERS,
     tenantWide: true,

@@ -29,12 +29,19 @@ export const Product = defineModel(
     controlled: required(DataTypes.BOOLEAN, false),
     archived: required(DataTypes.BOOLEAN, false),
     createdAt: required(DataTypes.DATE, fn('now')),
+    // A trigger sets these two at every write.
+    revision: required(DataTypes.BIGINT, 0),
+    stamp: required(DataTypes.INTEGER, 0),
     gtin: generated(DataTypes.TEXT),
     otherGtins: generated(DataTypes.ARRAY(DataTypes.TEXT)),
     sortName: generated(DataTypes.TEXT),
     search: generated(DataTypes.TSVECTOR),
   },
-  { defaultScope: { attributes: { exclude: ['gtin', 'otherGtins', 'sortName', 'search'] } } },
+  {
+    defaultScope: {
+      attributes: { exclude: ['gtin', 'otherGtins', 'sortName', 'search', 'revision', 'stamp'] },
+    },
+  },
 );
 
 Product.associate = ({ ProductPhoto, StockBatch, StockLevel, Tenant }) => {
