@@ -48,9 +48,12 @@ export const useSignOff = () => {
       forColleague,
       overLimit,
       isDue: !isGiven && (matters.some(isAlwaysAsked) || forColleague.length > 0),
+      hasOwnCheck,
       isCheckDue: hasOwnCheck && !isChecked,
+      wasClear: isChecked && checked.isClear,
       fields: { ...(isGiven && given.fields), ...(isChecked && { overrides: checked.overrides }) },
-      noteChecked: overrides => setChecked({ subject: checkSubjectOf(cart), overrides }),
+      noteChecked: (overrides, isClear) =>
+        setChecked({ subject: checkSubjectOf(cart), overrides, isClear }),
       give: fields => {
         till.change(cart, { prescriptionRef: fields.prescriptionRef });
         setGiven({ subject, fields });

@@ -1,31 +1,20 @@
-import { interruptsSale } from '@ambervial/domain/safety/tillAlerts';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import { useCartCheckQuery } from '../../../../api/safety';
 import { Banner, Button, Dialog } from '../../../../components';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
 import AlertList from '../../safety/components/AlertList';
 import NotChecked from '../../safety/components/NotChecked';
-import { useSafetyChecks } from '../../safety/useSafetyChecks';
+import { useCartChecks } from '../useCartChecks';
 
 /** Checks a cart against its patient's record. A pharmacist sees the alerts, and anyone else is told to ask one. */
-const CartAlerts = ({ cart: { patient, order, lines }, onChecked, onClose }) => {
+const CartAlerts = ({ cart, onChecked, onClose }) => {
   const { t } = useTranslation();
-  const { branch, can } = useWorkspace();
-  const seesAlerts = can('write', 'patients');
-  const checks = useSafetyChecks({ patientId: patient.id, orderId: order?.id, lines });
-  const verdict = useCartCheckQuery(
-    { branchId: branch.id, patientId: patient.id, productIds: lines.map(line => line.productId) },
-    { skip: seesAlerts },
-  );
+  const { patient, order } = cart;
+  const { seesAlerts, checks, verdict, isClear } = useCartChecks(cart);
   const { askPharmacist, needsReason } = verdict.currentData ?? {};
   const needsPharmacistAtTill = Boolean(order && needsReason);
 
-  const isClear = seesAlerts
-    ? checks.isChecked && !checks.alerts.some(interruptsSale)
-    : askPharmacist === false;
-  const goOn = useLatestCallback(() => onChecked(checks.overrides));
+  const goOn = useLatestCallback(() => onChecked(checks.overrides, isClear));
   useEffect(() => {
     if (isClear) {
       goOn();

@@ -1,7 +1,8 @@
 import { paymentsOf } from '@ambervial/domain/sales/cart';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useBill } from '../useBill';
 import { useCartAccount } from '../useCartAccount';
+import { useCartChecks } from '../useCartChecks';
 import { methodOfCart } from '../useMethodOptions';
 import { useOpenCart } from '../useOpenCart';
 import { useTill } from '../useTill';
@@ -16,8 +17,11 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const { cart, totals } = useOpenCart();
   const { bill, insurerPayment, isLoading } = useBill();
   const account = useCartAccount();
-  const { isDue, matters, forColleague, overLimit, give, isCheckDue, noteChecked } =
-    signOffOf(cart);
+  const { isDue, matters, forColleague, overLimit, give, ...check } = signOffOf(cart);
+  // The answer from while the cart was filled opens the payment at once. A newer one may still interrupt it.
+  const { interrupts, refetch } = useCartChecks(cart, { skip: !check.hasOwnCheck });
+  const checkAgain = useEffectEvent(refetch);
+  useEffect(() => checkAgain(), []);
   // Asked at every Charge, so that a wrong name can be changed by going back.
   const [isCollectorNoted, setCollectorNoted] = useState(false);
 
@@ -30,8 +34,8 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   if (isLoading) {
     return null;
   }
-  if (isCheckDue) {
-    return <CartAlerts cart={cart} onChecked={noteChecked} onClose={onClose} />;
+  if (check.isCheckDue || (check.wasClear && interrupts)) {
+    return <CartAlerts cart={cart} onChecked={check.noteChecked} onClose={onClose} />;
   }
   if (cart.order?.asksCollector && !isCollectorNoted) {
     return (
