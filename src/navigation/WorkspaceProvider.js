@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { api } from '../api/api';
 import { useMeQuery } from '../api/me';
 import { Skeleton } from '../components';
+import { useCatalogueCleanUp } from '../hooks/useCatalogueCleanUp';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useQueueSender } from '../hooks/useQueueSender';
 import { WorkspaceContext } from '../hooks/useWorkspace';
@@ -27,6 +28,7 @@ const WorkspaceProvider = ({ children }) => {
 
   useLiveUpdates();
   useQueueSender();
+  useCatalogueCleanUp(me.data?.memberships);
   // Before any screen asks the server, which words notices in the language of the request.
   useLayoutEffect(() => {
     if (language && language !== i18n.resolvedLanguage) {

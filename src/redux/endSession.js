@@ -1,4 +1,5 @@
 import { cacheFolder } from '../api/offlineCache';
+import { cataloguesFolder } from '../api/storedCatalogue';
 import { accountFolder } from '../utils/storageFolder';
 import { clearSession, markSignedOut } from '../utils/storedSession';
 import tillSlice from './slices/tillSlice';
@@ -7,7 +8,9 @@ import tillSlice from './slices/tillSlice';
 export const dropSession = ({ keystore, storage }, session) =>
   Promise.all([
     clearSession(keystore, session),
-    cacheFolder(accountFolder(storage, session.profileId)).clear(),
+    ...[cacheFolder, cataloguesFolder].map(folderOf =>
+      folderOf(accountFolder(storage, session.profileId)).clear(),
+    ),
   ]);
 
 export const signSessionOut = ({ keystore, storage }, session, { keepsSales }) =>

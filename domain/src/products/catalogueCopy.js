@@ -50,6 +50,7 @@ export const emptyCatalogueCopy = () => {
       }
     },
     checksum: () => checksum,
+    isEmpty: () => entries.size === 0,
     products: () => Array.from(entries.values(), entry => entry.product),
     withBarcode: code => byGtin.get(toGtin(barcodeIn(code))),
     search: search => findByName(entries.values(), search),

@@ -6,16 +6,17 @@ import { refuseControlled } from '../register/refuseControlled.js';
 import { isNothing, leftAfter, quantityOf, sellableOf, unitsOf } from '../stock/quantity.js';
 import { awaitsLooseScan, withLooseScan, withOpenedPack, withPack } from './scannedPacks.js';
 
-/** The most that a line's `field`, `qty` or `looseQty`, can be while the other stays. */
+/** The most that a line's `field`, `qty` or `looseQty`, can be while the other stays. Stock may not be known yet. */
 const mostOf = (line, field) => {
-  if (isService(line)) {
+  if (isService(line) || line.sellable === undefined) {
     return LIMITS.quantity;
   }
   const left = leftAfter(sellableOf(line), { ...quantityOf(line), [field]: 0 }, line.packSize);
   return field === 'qty' ? left.qty : unitsOf(left, line.packSize);
 };
 
-const lineOf = (product, existing = {}) => {
+/** A line with a product's terms and stock, and what was counted and scanned for the `existing` one. */
+export const lineOf = (product, existing = {}) => {
   const { id: productId, price: unitPrice, packSize, loosePrice, taxRate } = product;
   const { rxRequired, sellLoose, tracking, sellable, sellableLoose } = product;
   return {
@@ -23,7 +24,18 @@ const lineOf = (product, existing = {}) => {
     ...{ rxRequired, sellLoose, tracking, sellable, sellableLoose },
     ...quantityOf(existing),
     scanned: existing.scanned,
+    unchecked: existing.unchecked,
   };
+};
+
+export const shortageOf = product => {
+  const { id: productId, sellable, sellableLoose, unsellableReason } = product;
+  const context = sellableLoose > 0 ? 'loose' : unsellableReason;
+  return new Refusal(
+    'stock.short',
+    { name: productLabel(product), sellable, sellableLoose, context },
+    { details: { productId } },
+  );
 };
 
 /** One more pack. Where only an open one is left, the line starts with one loose unit. */
@@ -35,17 +47,7 @@ const oneMoreOf = (product, existing, pack) => {
   if (!existing && line.sellLoose && line.sellableLoose > 0) {
     return withLooseScan({ ...line, looseQty: 1 }, pack);
   }
-  const { productId, name, sellable, sellableLoose } = line;
-  throw new Refusal(
-    'stock.short',
-    {
-      name,
-      sellable,
-      sellableLoose,
-      context: sellableLoose > 0 ? 'loose' : product.unsellableReason,
-    },
-    { details: { productId } },
-  );
+  throw shortageOf(product);
 };
 
 const changedBy = (cart, line, product, pack) => {

@@ -48,6 +48,32 @@ export const withOpenedPack = line => {
   return withLooseScan({ ...line, scanned: [...ofItsLot, ...earlier] }, last);
 };
 
+/** A line without one pack that was scanned for it, or without the loose units that were to come from that pack. */
+export const withoutPack = (line, pack) => {
+  const sealed = sealedPacksOf(line);
+  const counted = sealed.find(other => isSameLot(other, pack));
+  if (counted) {
+    const rest = sealed.map(other =>
+      other === counted ? { ...other, qty: other.qty - 1 } : other,
+    );
+    const scanned = [...rest.filter(other => other.qty > 0), ...openIn(line)];
+    return { ...line, qty: line.qty - 1, scanned };
+  }
+  const isOpened = openIn(line).some(other => isSameLot(other, pack));
+  return isOpened ? withLooseScan({ ...line, looseQty: 0 }) : line;
+};
+
+/** A line on which one scanned `pack` turns out to be of the lot that was `read`. */
+export const withPackReadAs = (line, pack, read) => {
+  const without = isSameLot(pack, read) ? line : withoutPack(line, pack);
+  if (without === line) {
+    return line;
+  }
+  return without.qty < line.qty
+    ? withPack({ ...without, qty: line.qty }, read)
+    : withLooseScan(line, read);
+};
+
 /** Whether the next scan is of the pack that the loose units come from, rather than of one more to sell. */
 export const awaitsLooseScan = (line, { isOnOrder }) =>
   line.looseQty > 0 &&

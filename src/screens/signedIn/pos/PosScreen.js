@@ -20,6 +20,7 @@ import CartLines from './components/CartLines';
 import CartSummary from './components/CartSummary';
 import ChargeButton from './components/ChargeButton';
 import Checkout from './components/Checkout';
+import CheckoutPrefetch from './components/CheckoutPrefetch';
 import CoveredLinesDialog from './components/CoveredLinesDialog';
 import DiscountDialog from './components/DiscountDialog';
 import HeldSalesButton from './components/HeldSalesButton';
@@ -27,9 +28,11 @@ import LooseDialog from './components/LooseDialog';
 import NotAddedBanner from './components/NotAddedBanner';
 import OrderLoader from './components/OrderLoader';
 import ProductFinder from './components/ProductFinder';
+import StalePricesBanner from './components/StalePricesBanner';
 import TillFrame from './components/TillFrame';
 import TillReady from './components/TillReady';
 import { useBranchCheck } from './useBranchCheck';
+import { useCatalogue } from './useCatalogue';
 import { useCartFact } from './useOpenCart';
 import { useProductAdder } from './useProductAdder';
 import { useSaleSender } from './useSaleSender';
@@ -72,17 +75,20 @@ const PosScreen = ({ navigation, route }) => {
   useFocusEffect(focusSearch);
   useEffect(focusSearch, [focusSearch, dialog, cartId]);
 
-  const adder = useProductAdder({ isCartHidden: Boolean(dialog) });
+  const catalogue = useCatalogue();
+  const adder = useProductAdder(catalogue, { isCartHidden: Boolean(dialog) });
   const scan = useLatestCallback(code => {
     adder.addByCode(code);
     focusSearch();
   });
   useStrayScans(scan);
-  const dismissRefusal = () => {
-    adder.dismissRefusal();
+  const dismissRefusals = () => {
+    adder.dismissRefusals();
     focusSearch();
   };
-  const refusal = adder.refusal && <NotAddedBanner {...adder.refusal} onDismiss={dismissRefusal} />;
+  const refusal = adder.refusals.length > 0 && (
+    <NotAddedBanner refusals={adder.refusals} onDismiss={dismissRefusals} />
+  );
 
   const { followPayment } = usePrinter('receipt');
   const [send, isSending] = useSaleSender({
@@ -91,7 +97,7 @@ const PosScreen = ({ navigation, route }) => {
     onSold: sale => {
       setLastSale(sale);
       followPayment(sale, saleReceipt(sale, t));
-      adder.dismissRefusal();
+      adder.dismissRefusals();
     },
     onSignOffDue: () => openDialog('checkout'),
     onBackToCart: closeDialog,
@@ -104,7 +110,7 @@ const PosScreen = ({ navigation, route }) => {
     }
     if (isUnanswered) {
       await send(sentPayments);
-    } else if (await branchCheck.maySell()) {
+    } else if ((await branchCheck.maySell()) && (await adder.checkAll())) {
       openDialog('checkout');
     }
   };
@@ -132,11 +138,16 @@ const PosScreen = ({ navigation, route }) => {
         </>
       }
       lastSaleId={lastSale?.id}
-      notice={<BranchCheckBanner {...branchCheck} />}
+      notice={
+        <>
+          <BranchCheckBanner {...branchCheck} />
+          <StalePricesBanner catalogue={catalogue} />
+        </>
+      }
       refusal={refusal}
       finder={
         <ProductFinder
-          {...{ searchRef, adder }}
+          {...{ searchRef, adder, catalogue }}
           notice={refusal}
           onLeave={() => lastQtyRef.current?.focus()}
           onFinish={() => canCharge && charge()}
@@ -174,6 +185,7 @@ const PosScreen = ({ navigation, route }) => {
         )
       }
     >
+      {hasCart && <CheckoutPrefetch signOffOf={signOffOf} />}
       {dialog?.name === 'shift' && <StartShiftDialog onScan={scan} onClose={closeDialog} />}
       {dialog?.name === 'discount' && <DiscountDialog onScan={scan} onClose={closeDialog} />}
       {dialog?.name === 'patient' && (

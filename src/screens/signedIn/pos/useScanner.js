@@ -1,32 +1,40 @@
-import { lacksSeparators } from '@ambervial/domain/barcodes/gs1';
-import { readBarcode } from '@ambervial/domain/barcodes/readBarcode';
 import { hasLots } from '@ambervial/domain/products/kinds';
+import { readScan } from '@ambervial/domain/sales/readScan';
 import { dateIn } from '@ambervial/domain/time';
 import { useDispatch } from 'react-redux';
+import { isWorthRetrying } from '../../../api/offlineQueue';
 import { findByBarcode } from '../../../api/products';
 import { checkPack } from '../../../api/sales';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
-const MORE_THAN_A_GTIN = /01\d{16}/;
+const asRefusal = error => (isWorthRetrying(error) ? Promise.reject(error) : { refusal: error });
 
-/** Gives a function from a scanned or typed code to `{product, pack}`. It rejects a pack that may not be sold. */
-export const useScanner = () => {
+/** Gives a function that asks the server about a scanned or typed code, for its `product`, and its `pack` or a `refusal` of that. */
+export const useCodeLookUp = () => {
   const dispatch = useDispatch();
   const { id: branchId, timeZone } = useWorkspace().branch;
   const find = barcode => dispatch(findByBarcode({ barcode, branchId }));
 
   return async code => {
-    const { barcode = code, ...printed } = readBarcode(code, dateIn(Date.now(), timeZone)) ?? {};
-    const mayHideLot = barcode !== code && MORE_THAN_A_GTIN.test(code) && lacksSeparators(code);
-    if (!printed.batchNo && !printed.expiry && !mayHideLot) {
-      // A short UPC may have been saved as printed, rather than expanded.
-      return { product: (await find(barcode)) ?? (barcode === code ? null : await find(code)) };
+    const { barcodes, printed, mayHideLot } = readScan(code, dateIn(Date.now(), timeZone));
+    const [barcode, otherForm] = barcodes;
+    if (!printed) {
+      return { product: (await find(barcode)) ?? (otherForm && (await find(otherForm))) };
     }
     const check = dispatch(
       checkPack({ ...printed, barcode, branchId, ...(mayHideLot && { code }) }),
-    );
+    ).then(pack => ({ pack }), asRefusal);
     // Its refusal matters only for a product that we know, and keep by lot.
     const [product] = await Promise.all([find(barcode), Promise.allSettled([check])]);
-    return { product, pack: product && hasLots(product) ? await check : undefined };
+    return { product, ...(product && hasLots(product) && (await check)) };
+  };
+};
+
+/** The same for `{product, pack}` alone. It rejects a pack that may not be sold. */
+export const useScanner = () => {
+  const lookUp = useCodeLookUp();
+  return async code => {
+    const { refusal, ...found } = await lookUp(code);
+    return refusal ? Promise.reject(refusal) : found;
   };
 };

@@ -1,6 +1,7 @@
 import { isSupplied, suppliedLines } from '@ambervial/domain/orders/suppliedLines';
 import { linesWith, linesWithQuantity } from '@ambervial/domain/sales/cart';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
+import { linesWithUnchecked } from '@ambervial/domain/sales/uncheckedScans';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -19,16 +20,21 @@ const newCart = branchId => ({ id: newId(), branchId, startedAt: Date.now(), lin
 const collectorQuestionOf = ({ lines, patientName }) =>
   lines.some(line => line.controlled && isSupplied(line)) && { asksCollector: true, patientName };
 
+const addingTo = (branchId, pricing, linesOf) => (dispatch, getState) => {
+  const cart = selectOpenCart(getState(), branchId) ?? { ...newCart(branchId), ...pricing };
+  dispatch(cartOpened({ ...cart, lines: linesOf(cart) }));
+};
+
 // These read the store when they run, since the next scan may come before the last one has been drawn.
 const actionsOn = ({ dispatch, getState }, branchId, pricing) => ({
   openCart: () => selectOpenCart(getState(), branchId),
   open: cart => dispatch(cartOpened(cart)),
   change: ({ id }, changes) => dispatch(cartChanged({ id, ...changes })),
   close: ({ id }) => dispatch(cartClosed(id)),
-  add: (product, pack) => {
-    const cart = selectOpenCart(getState(), branchId) ?? { ...newCart(branchId), ...pricing };
-    dispatch(cartOpened({ ...cart, lines: linesWith(cart, product, pack) }));
-  },
+  add: (product, pack) =>
+    dispatch(addingTo(branchId, pricing, cart => linesWith(cart, product, pack))),
+  addUnchecked: (product, scan, today) =>
+    dispatch(addingTo(branchId, pricing, cart => linesWithUnchecked(cart, product, scan, today))),
   setQuantity: (productId, quantity) => {
     const cart = selectOpenCart(getState(), branchId);
     dispatch(cartChanged({ id: cart.id, lines: linesWithQuantity(cart, productId, quantity) }));

@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { Banner, IconButton } from '../../../../components';
 import OtherBranches from './OtherBranches';
 
-const NotAddedBanner = ({ message, shortId, onDismiss }) => {
+const NotAddedBanner = ({ refusals, onDismiss }) => {
   const { t } = useTranslation();
+  const { shortId } = refusals.at(-1);
 
   return (
     <>
       <Banner
         tone="danger"
         title={t('pos.notAdded')}
-        message={message}
+        message={refusals.map(refusal => refusal.message).join('\n')}
         action={
           <IconButton icon="close" tone="danger" label={t('pos.dismiss')} onPress={onDismiss} />
         }

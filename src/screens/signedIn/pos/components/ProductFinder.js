@@ -13,15 +13,15 @@ const LEAVE_KEY = '/';
 const startsACode = text => /^\d+$/.test(text) || isOnlyACode(text);
 
 /** Finds products by scan, search or tap. In the empty field, Enter calls `onFinish` and a slash `onLeave`. */
-const ProductFinder = ({ searchRef, adder, notice, onFinish, onLeave }) => {
+const ProductFinder = ({ searchRef, adder, catalogue, notice, onFinish, onLeave }) => {
   const { t } = useTranslation();
   const [q, { value, onChange: setText }] = useSearch();
   const quietFocus = useQuietFocus();
   const [finish] = useAction(onFinish);
   const refocus = () => searchRef.current?.focus();
 
-  const pick = useLatestCallback(product => {
-    if (adder.add(product)) {
+  const pick = useLatestCallback((product, { isStale }) => {
+    if (isStale ? adder.addUnchecked(product) : adder.add(product)) {
       setText('');
     }
     refocus();
@@ -62,6 +62,7 @@ const ProductFinder = ({ searchRef, adder, notice, onFinish, onLeave }) => {
       <ProductShelf
         // Searching for half a barcode would only make the shelf flicker.
         q={startsACode(value) || startsACode(q) ? undefined : q}
+        catalogue={catalogue}
         onPick={pick}
       />
     </Column>

@@ -3,16 +3,16 @@ import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedCallback } from 'use-debounce';
 import useLatestCallback from 'use-latest-callback';
-import { useProductsInfiniteQuery } from '../../../../api/products';
 import { EmptyState, PagedGrid, ProductTile, SECOND_TAP_MS } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import CategoryChips from '../../products/components/CategoryChips';
 import StockNote from '../../products/components/StockNote';
+import { useShelf } from '../useShelf';
 
 /** The branch's top sellers, a category, or what a search finds in all of them. */
-const ProductShelf = ({ q: searched, onPick }) => {
+const ProductShelf = ({ q: searched, catalogue, onPick }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { isPhone } = useLayout();
@@ -22,14 +22,12 @@ const ProductShelf = ({ q: searched, onPick }) => {
   const [held, hold] = useState();
   const release = useDebouncedCallback(() => hold(undefined), SECOND_TAP_MS);
   const q = searched ?? held;
+  const { query, isStale } = useShelf(catalogue, { q, category });
   const pick = useLatestCallback(product => {
     hold(q);
     release();
-    onPick(product);
+    onPick(product, { isStale });
   });
-  const products = useProductsInfiniteQuery(
-    q ? { branchId, q } : { branchId, category, sort: 'top' },
-  );
   const renderTile = useCallback(
     product => (
       <ProductTile
@@ -37,7 +35,8 @@ const ProductShelf = ({ q: searched, onPick }) => {
         product={product}
         price={format.money(product.price)}
         status={
-          !isService(product) && (
+          !isService(product) &&
+          product.sellable !== undefined && (
             <StockNote units={product.sellable} looseUnits={product.sellableLoose} />
           )
         }
@@ -58,7 +57,7 @@ const ProductShelf = ({ q: searched, onPick }) => {
         />
       )}
       <PagedGrid
-        query={products}
+        query={query}
         // More come on request, so that Tab gets past the tiles.
         onEndReached={undefined}
         minTileWidth={isPhone ? 136 : 176}
