@@ -1,6 +1,7 @@
 import { paymentCancellationSchema } from '@ambervial/domain/schemas/balances';
 import { useTranslation } from 'react-i18next';
 import { Field, FormDialog, Text, Toggle } from '../../../../components';
+import { useCashDrawer } from '../../../../hooks/useCashDrawer';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 /** Asks why a document is undone, and with `asksDrawer` whether its cash moves back. Further fields need a `schema`. */
@@ -16,10 +17,15 @@ const CancelDialog = ({
   children,
 }) => {
   const { t } = useTranslation();
+  const openDrawer = useCashDrawer();
   const form = useSchemaForm({
     schema,
     defaultValues: { reason: '', toDrawer: false, ...defaultValues },
-    onSubmit: values => onSubmit(values).unwrap().then(onClose),
+    onSubmit: async values => {
+      await onSubmit(values).unwrap();
+      openDrawer({ fromDrawer: Boolean(values.toDrawer) });
+      onClose();
+    },
   });
 
   return (

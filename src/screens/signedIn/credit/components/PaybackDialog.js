@@ -4,6 +4,7 @@ import { repaymentSchema } from '@ambervial/domain/schemas/credit';
 import { useTranslation } from 'react-i18next';
 import { usePayCreditBackMutation } from '../../../../api/credit';
 import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
+import { useCashDrawer } from '../../../../hooks/useCashDrawer';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
@@ -20,10 +21,15 @@ const PaybackDialog = ({ account, onClose }) => {
   const [balance, send] = useSeenBalance(account.balance, payBack);
   const credit = toMoney(Math.max(-balance, 0), tenant.currency);
   const methods = useOptions('terms.method', EXPENSE_METHODS);
+  const openDrawer = useCashDrawer();
   const form = useSchemaForm({
     schema: repaymentSchema,
     defaultValues: { patientId: account.id, branchId: branch.id, amount: credit, method: 'cash' },
-    onSubmit: payback => send(payback).then(onClose),
+    onSubmit: async payback => {
+      await send(payback);
+      openDrawer(payback);
+      onClose();
+    },
   });
 
   return (

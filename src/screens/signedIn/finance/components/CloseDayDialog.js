@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../../../components';
 import DifferenceBadge from '../../../../components/cash/DifferenceBadge';
+import { useDrawerToCount } from '../../../../hooks/useCashDrawer';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
@@ -23,6 +24,7 @@ const CloseDayDialog = ({ till: { branchId, date, firstDate }, onClosed, onClose
   const format = useFormat();
   const { tenant } = useWorkspace();
   const [closeDay] = useCloseDayMutation();
+  useDrawerToCount();
   const form = useSchemaForm({
     schema: dayCloseSchema,
     defaultValues: { branchId, date, countedCash: '', note: '' },

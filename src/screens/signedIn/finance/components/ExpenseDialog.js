@@ -3,6 +3,7 @@ import { expenseSchema } from '@ambervial/domain/schemas/finance';
 import { useTranslation } from 'react-i18next';
 import { useAddExpenseMutation } from '../../../../api/finance';
 import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
+import { useCashDrawer } from '../../../../hooks/useCashDrawer';
 import { useOptions } from '../../../../hooks/useOptions';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
@@ -15,6 +16,7 @@ const ExpenseDialog = ({ onClose }) => {
   const categories = useOptions('finance.category', EXPENSE_CATEGORIES);
   const today = useToday();
   const [add] = useAddExpenseMutation();
+  const openDrawer = useCashDrawer();
   const form = useSchemaForm({
     schema: expenseSchema,
     defaultValues: {
@@ -28,6 +30,7 @@ const ExpenseDialog = ({ onClose }) => {
     },
     onSubmit: async expense => {
       await add(expense).unwrap();
+      openDrawer(expense);
       toast(t('finance.expenseAdded'));
       onClose();
     },

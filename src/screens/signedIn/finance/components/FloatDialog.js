@@ -2,12 +2,14 @@ import { openingFloatSchema } from '@ambervial/domain/schemas/finance';
 import { useTranslation } from 'react-i18next';
 import { useSetOpeningFloatMutation } from '../../../../api/finance';
 import { DateInput, Field, FormDialog, MoneyInput } from '../../../../components';
+import { useDrawerToCount } from '../../../../hooks/useCashDrawer';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 const FloatDialog = ({ till: { branchId, date, firstDate, openingFloat }, onClose }) => {
   const { t } = useTranslation();
   const [setFloat] = useSetOpeningFloatMutation();
   const hasEarlierDays = firstDate < date;
+  useDrawerToCount();
   const form = useSchemaForm({
     schema: openingFloatSchema,
     defaultValues: { branchId, openingFloat, date: hasEarlierDays ? date : null },

@@ -2,6 +2,7 @@ import { insurerPaymentSchema } from '@ambervial/domain/schemas/insurers';
 import { useTranslation } from 'react-i18next';
 import { useTakeInsurerPaymentMutation } from '../../../../api/insurers';
 import { Field, FormDialog, MoneyInput } from '../../../../components';
+import { useCashDrawer } from '../../../../hooks/useCashDrawer';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
@@ -17,6 +18,7 @@ const ReceiveDialog = ({ insurer, onClose }) => {
   const format = useFormat();
   const [take] = useTakeInsurerPaymentMutation();
   const [seenBalance, send] = useSeenBalance(insurer.balance, take);
+  const openDrawer = useCashDrawer();
   const form = useSchemaForm({
     schema: insurerPaymentSchema,
     defaultValues: {
@@ -30,6 +32,7 @@ const ReceiveDialog = ({ insurer, onClose }) => {
     },
     onSubmit: async payment => {
       await send(payment);
+      openDrawer(payment);
       toast(t('insurers.payment.done'));
       onClose();
     },

@@ -2,16 +2,22 @@ import { cashMoveSchema } from '@ambervial/domain/schemas/shifts';
 import { useTranslation } from 'react-i18next';
 import { useMoveCashMutation } from '../../../../api/shifts';
 import { Banner, Chips, Field, FormDialog, MoneyInput } from '../../../../components';
+import { useCashDrawer } from '../../../../hooks/useCashDrawer';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 const CashMoveDialog = ({ shift, direction, onClose }) => {
   const { t } = useTranslation();
   const { title, hint, reasons } = t(`shifts.moves.${direction}`, { returnObjects: true });
   const [moveCash] = useMoveCashMutation();
+  const openDrawer = useCashDrawer();
   const form = useSchemaForm({
     schema: cashMoveSchema,
     defaultValues: { shiftId: shift.id, direction, amount: '', reason: '' },
-    onSubmit: move => moveCash(move).unwrap().then(onClose),
+    onSubmit: async move => {
+      await moveCash(move).unwrap();
+      openDrawer({ fromDrawer: !shift.endedAt });
+      onClose();
+    },
   });
 
   return (

@@ -2,12 +2,14 @@ import { shiftCountSchema } from '@ambervial/domain/schemas/shifts';
 import { useTranslation } from 'react-i18next';
 import { useCountShiftMutation } from '../../../../api/shifts';
 import { Field, FormDialog, MoneyInput, Text } from '../../../../components';
+import { useDrawerToCount } from '../../../../hooks/useCashDrawer';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 
 /** `flowCount` is the shift's as the counting began. `onCashMoved` begins it again. */
 const CountDialog = ({ shift, flowCount, onCashMoved, onClose }) => {
   const { t } = useTranslation();
   const [count] = useCountShiftMutation();
+  useDrawerToCount();
   const form = useSchemaForm({
     schema: shiftCountSchema,
     defaultValues: { countedCash: '', note: '' },

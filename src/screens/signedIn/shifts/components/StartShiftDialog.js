@@ -2,6 +2,7 @@ import { shiftFormSchema } from '@ambervial/domain/schemas/shifts';
 import { useTranslation } from 'react-i18next';
 import { useStartShiftMutation } from '../../../../api/shifts';
 import { Field, FormDialog, MoneyInput } from '../../../../components';
+import { useDrawerToCount } from '../../../../hooks/useCashDrawer';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import FloatSourceField from './FloatSourceField';
@@ -9,6 +10,7 @@ import FloatSourceField from './FloatSourceField';
 const StartShiftDialog = ({ onScan, onClose }) => {
   const { t } = useTranslation();
   const [start] = useStartShiftMutation();
+  useDrawerToCount();
   const form = useSchemaForm({
     schema: shiftFormSchema,
     defaultValues: { branchId: useWorkspace().branch.id, openingFloat: '' },

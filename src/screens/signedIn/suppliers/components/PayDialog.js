@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { itemsOf } from '../../../../api/api';
 import { useOpenInvoicesInfiniteQuery, usePaySupplierMutation } from '../../../../api/suppliers';
 import { ChoiceInput, Field, FormDialog, MoneyInput } from '../../../../components';
+import { useCashDrawer } from '../../../../hooks/useCashDrawer';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useToday } from '../../../../hooks/useToday';
@@ -22,6 +23,7 @@ const PayDialog = ({ supplier, invoice, onClose }) => {
   const invoices = itemsOf(useOpenInvoicesInfiniteQuery({ supplierId: supplier.id }).data);
   const [paySupplier] = usePaySupplierMutation();
   const [seenBalance, pay] = useSeenBalance(supplier.balance, paySupplier);
+  const openDrawer = useCashDrawer();
   const form = useSchemaForm({
     schema: supplierPaymentSchema,
     defaultValues: {
@@ -36,6 +38,7 @@ const PayDialog = ({ supplier, invoice, onClose }) => {
     },
     onSubmit: async payment => {
       await pay(payment);
+      openDrawer(payment);
       toast(t('suppliers.paid'));
       onClose();
     },
