@@ -1,10 +1,19 @@
 import { openBooks } from '../server/test/support/finance.js';
+import { createSharer } from '../server/test/support/followUps.js';
+import { addPressure } from '../server/test/support/health.js';
 import { placeOrder, readyOrder } from '../server/test/support/orders.js';
+import { createPatient } from '../server/test/support/patients.js';
 import { createPerson } from '../server/test/support/people.js';
-import { createProduct } from '../server/test/support/products.js';
+import { dispense, drawOf, fileOneItem, handOver } from '../server/test/support/prescriptions.js';
+import { setReorderLevel, submitPurchaseOrder } from '../server/test/support/procurement.js';
+import {
+  createBatch,
+  createProduct,
+  createStockedProduct,
+} from '../server/test/support/products.js';
 import { MORPHINE } from '../server/test/support/register.js';
-import { openCounter } from '../server/test/support/sales.js';
-import { secondBranch } from '../server/test/support/stock.js';
+import { openCounter, sell, units } from '../server/test/support/sales.js';
+import { recall, secondBranch } from '../server/test/support/stock.js';
 import { openAccount } from '../server/test/support/suppliers.js';
 import { button, heading, openTab, press, words } from './support/actions.js';
 import { VIEWPORTS } from './support/chromium.js';
@@ -33,6 +42,53 @@ test('each task leads to its tab, at the branch that has the work', async ({ ope
     await expect(page.getByRole('tab', { name: tab, selected: true })).toBeVisible();
     await expect(button(page, 'Switch workspace')).toContainText(branch);
   }
+});
+
+test('the other tasks each open the list that holds what they count', async ({ openTablet }) => {
+  const shop = await openBooks({ takenYesterday: 20 });
+  const { pharmacist, cashier } = shop;
+  const stocked = (name, details) => createStockedProduct(shop, { name, ...details });
+  const person = fullName => createPerson({ fullName });
+
+  const recalled = await stocked('Ranitidine');
+  await createBatch(shop, recalled, { batchNo: 'B2', expiresInDays: 500 });
+  const buyer = await createPatient(shop, { fullName: 'Bea Bought' });
+  await sell(cashier, [units(recalled)], { patientId: buyer.id });
+  await readyOrder(await person('Pat Packed'), shop, [units(recalled)]);
+  await recall(pharmacist, { productId: recalled.id, batchNo: 'A1' });
+  const losartan = await stocked('Losartan', { rxRequired: true });
+  await placeOrder(await person('Rae Review'), shop, [units(losartan)]);
+  const owed = await fileOneItem(shop, { units: 56 }, { qty: 1 });
+  await handOver(pharmacist, await dispense(pharmacist, owed.patient, [drawOf(owed.item, 28)]));
+  await createBatch(shop, owed.product);
+  await addPressure(await createSharer(shop, 'bp', { fullName: 'Flo Follow' }), 190, 125, 0);
+  await setReorderLevel(shop, await stocked('Zinc'), 1000);
+  await createBatch(shop, await stocked('Calamine'), { batchNo: 'OLD', expiresInDays: 30 });
+  await submitPurchaseOrder(shop, shop.lines);
+
+  const follow = async (staff, tasks) => {
+    const page = await openTablet(staff, { onOverview: true });
+    for (const [title, thing] of tasks) {
+      await openTab(page, 'Overview');
+      await task(page, title).getByRole('button').click();
+      await expect(heading(page, 'Overview')).toBeHidden();
+      await expect(words(page, thing), title).toBeVisible();
+    }
+  };
+  await follow(pharmacist, [
+    ['1 patient to phone about a recall', 'Bea Bought'],
+    ['1 prescription to review', 'Rae Review'],
+    ['1 order to repack', 'Pat Packed'],
+    ['1 owing can be supplied', owed.patient.fullName],
+    ['1 patient to follow up', 'Flo Follow'],
+    ['1 product is expiring', 'Calamine'],
+    ['low or out', 'Zinc'],
+  ]);
+  await follow(shop.admin, [
+    ['1 till was not closed', 'The till has been open since'],
+    ['low or out', 'Zinc'],
+    ['1 delivery is expected', 'Northline Wholesale'],
+  ]);
 });
 
 test('a burst of orders costs few calls, and none while the overview is out of sight', async ({
