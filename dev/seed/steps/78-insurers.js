@@ -6,6 +6,7 @@ import { createInsurer } from '../../../server/src/features/balances/insurers/sa
 import { answerClaim } from '../../../server/src/features/finance/claims/answerClaim.js';
 import { makeClaim } from '../../../server/src/features/finance/claims/makeClaim.js';
 import { takeInsurerPayment } from '../../../server/src/features/finance/partyPayments/insurerPayments.js';
+import { takeRepayment } from '../../../server/src/features/finance/patientDebts/repayments.js';
 import { setCover } from '../../../server/src/features/patients/cover/cover.js';
 import { patientRow } from '../../../server/src/features/patients/records/savePatient.js';
 import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
@@ -57,6 +58,13 @@ const answerOf = ({ saleId, amount }, index) => ({
     3: { outcome: 'rejected', rest: 'rebill', reason: 'Not on the formulary' },
   }[index],
 });
+
+/** The insurer first rejects a claim's `line`, and its patient pays. A later yes leaves them in credit. */
+const billPatientFirst = async (staff, claimId, { saleId, patientId, amount }) => {
+  const answers = [{ saleId, outcome: 'rejected', rest: 'rebill', reason: 'No member number' }];
+  await answerClaim(staff, claimId, { id: randomUUID(), answers });
+  await takeRepayment(staff, { id: randomUUID(), patientId, amount, method: 'card' });
+};
 
 /** Two insurers: a claim that is paid, two that wait, sales still to claim, and a cover of each kind. */
 export default async ({ harbour, staff: { finance }, recordNamed }) => {
@@ -112,9 +120,17 @@ export default async ({ harbour, staff: { finance }, recordNamed }) => {
     return claim;
   };
   const { id, lines } = await claimUpTo('casco', 31);
+  const answers = lines.map(answerOf);
+  const debtor = lines[answers.findIndex(({ rest }) => rest === 'rebill')];
+  const accepted = lines.filter((line, index) => answers[index].outcome === 'paid');
+  await billPatientFirst(
+    finance,
+    id,
+    accepted.find(line => line.patientId !== debtor.patientId),
+  );
   const { paid } = await answerClaim(finance, id, {
     id: randomUUID(),
-    answers: lines.map(answerOf),
+    answers,
   });
   await takeInsurerPayment(finance, {
     id: randomUUID(),

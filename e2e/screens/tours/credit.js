@@ -1,3 +1,4 @@
+import { words } from '../../support/actions.js';
 import { back, choose, close, item, open, press, section, see, tab, type } from '../steps.js';
 
 export default [
@@ -43,6 +44,18 @@ export default [
         item('Omar Siddiqui'),
         press('credit.statement'),
         open('balances.kind.write_off'),
+      ],
+    },
+  },
+  {
+    name: 'Paying credit back',
+    login: 'finance',
+    stops: {
+      'Finance: pay back credit': [
+        section('Finance'),
+        tab('finance.tab.owed'),
+        ({ page, pattern }) => words(page, pattern('balances.inCredit')).click(),
+        press('credit.payback.open'),
       ],
     },
   },
