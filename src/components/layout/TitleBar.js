@@ -1,25 +1,52 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
 import { useOnline } from '../../hooks/useOnline';
-import { space } from '../../styles/theme';
+import { space, TOUCH_TARGET } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
 import Badge from '../display/Badge';
 import Text from '../display/Text';
+import CrowdedContext from './CrowdedContext';
 import Row from './Row';
 
+const PADDING = space(2.5);
+
+/** Gives `[isCrowded, onLayout]`. A bar that took a second line stays crowded until it widens, so it cannot flicker. */
+const useCrowding = () => {
+  const oneLine = useLayout().scaled(TOUCH_TARGET + space(1)) + 2 * PADDING;
+  const [crowdedAt, setCrowdedAt] = useState(0);
+
+  const onLayout = ({ nativeEvent: { layout } }) => {
+    if (layout.height > oneLine) {
+      setCrowdedAt(layout.width);
+    } else if (layout.width > crowdedAt) {
+      setCrowdedAt(0);
+    }
+  };
+  return [crowdedAt > 0, onLayout];
+};
+
+/** To keep its buttons beside the title, it shrinks the lesser ones to icons, and lets the words wrap. */
 const TitleBar = ({ title, subtitle, badge, action }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
   const isPushed = useNavigationState(state => state.routes[0].key !== route.key);
   const isOnline = useOnline();
-  const { gutter } = useLayout();
+  const { gutter, isPhone, scaled } = useLayout();
+  const [isCrowded, onLayout] = useCrowding();
+  const narrowed = isCrowded && !isPhone && { flexGrow: 1, flexBasis: scaled(260) };
 
   return (
-    <Row wrap justify="space-between" style={[styles.bar, { paddingHorizontal: space(gutter) }]}>
-      <Row gap={1} style={styles.words}>
+    <Row
+      wrap
+      justify="space-between"
+      onLayout={onLayout}
+      style={[styles.bar, { paddingHorizontal: space(gutter) }]}
+    >
+      <Row gap={1} style={[styles.words, narrowed]}>
         {isPushed && (
           <IconButton
             icon="arrow-left"
@@ -37,13 +64,17 @@ const TitleBar = ({ title, subtitle, badge, action }) => {
           {!isOnline && <Badge tone="caution" label={t('common.noConnection')} />}
         </Row>
       </Row>
-      {action && <Row wrap>{action}</Row>}
+      {action && (
+        <CrowdedContext value={isCrowded}>
+          <Row wrap>{action}</Row>
+        </CrowdedContext>
+      )}
     </Row>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 68, paddingVertical: space(2.5), alignContent: 'center' },
+  bar: { minHeight: 68, paddingVertical: PADDING, alignContent: 'center' },
   words: { flexShrink: 1, rowGap: 0 },
   back: { marginLeft: -space(3) },
 });
