@@ -33,6 +33,7 @@ const Chips = ({ label, options, value, onChange, multiple, scroll, fill }) => {
             onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
             style={[
               styles.chip,
+              option.icon && styles.withIcon,
               fill && [styles.fill, { flexBasis: scaled(140) }],
               isChosen && styles.chosen,
             ]}
@@ -78,6 +79,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  withIcon: { gap: space(1.5), paddingHorizontal: space(3) },
   fill: { flexGrow: 1 },
   chosen: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
 });

@@ -27,7 +27,7 @@ const QueueRow = ({ order, badge, ...row }) => {
         {order.lines.map(line => line.name).join(', ')}
       </Text>
       {order.unread > 0 && (
-        <Badge tone="inverse" label={t('orders.newMessages', { count: order.unread })} />
+        <Badge below tone="inverse" label={t('orders.newMessages', { count: order.unread })} />
       )}
     </ListRow>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnPairsInfiniteQuery } from '../../../api/safety';
-import { Button, EmptyState, PagedList, Row, Text } from '../../../components';
+import { EmptyState, PagedList, Row, Text, ToolButton } from '../../../components';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import OwnPairDialog from './components/OwnPairDialog';
 import OwnPairRow from './components/OwnPairRow';
@@ -15,10 +15,17 @@ const OwnPairsTab = () => {
 
   return (
     <>
-      <Row wrap justify="space-between">
-        <Text variant="secondary">{t('checks.pairs.hint')}</Text>
+      <Row>
+        <Text grow variant="secondary">
+          {t('checks.pairs.hint')}
+        </Text>
         {can('write', 'patients') && (
-          <Button icon="plus" label={t('checks.pairs.add')} onPress={() => setAdding(true)} />
+          <ToolButton
+            kind="primary"
+            icon="plus"
+            label={t('checks.pairs.add')}
+            onPress={() => setAdding(true)}
+          />
         )}
       </Row>
       <PagedList

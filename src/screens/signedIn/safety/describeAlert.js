@@ -9,6 +9,8 @@ export const seenFrom = (alert, productId) =>
       }
     : alert;
 
+const withItsYear = source => source.replace(/ (\d{4})$/, '\u00a0$1');
+
 const describeOther = ({ kind, other }, t) => {
   const place = (other.isItem && 'item') || (other.isShared ? 'shared' : 'record');
   return t(`checks.${kind === 'allergy' ? 'allergyIn' : 'medicineIn'}.${place}`, other);
@@ -40,7 +42,7 @@ export const describeAlert = (alert, t, format) => {
     message: [
       describeCause(alert, t, format),
       note && t('checks.note', { note }),
-      t('checks.sources', { count: sources.length, sources: sources.join(', ') }),
+      t('checks.sources', { count: sources.length, sources: sources.map(withItsYear).join(', ') }),
     ]
       .filter(Boolean)
       .join(' '),

@@ -29,6 +29,7 @@ const DispenseBar = ({ dispensing, patientId, isCreated }) => {
   const count = plans.filter(plan => plan.quantity?.unitsNow > 0).length;
   // Some may be scrolled out of view.
   const alerts = checks.alerts.filter(alert => alert.severity !== 'note').length;
+  const hasGraveAlert = checks.unanswered.length > 0;
   const isAllOwed =
     count === 0 && plans.length > 0 && plans.every(plan => plan.isShort && plan.owed > 0);
   const isReady =
@@ -68,7 +69,10 @@ const DispenseBar = ({ dispensing, patientId, isCreated }) => {
               {format.money(totals.total)}
             </Text>
             {alerts > 0 && (
-              <Badge tone="caution" label={t('dispensing.alerts', { count: alerts })} />
+              <Badge
+                tone={hasGraveAlert ? 'danger' : 'caution'}
+                label={t('dispensing.alerts', { count: alerts })}
+              />
             )}
           </Row>
           <TotalNote totals={isInsured ? { ...totals, cashRounding: null } : totals} />

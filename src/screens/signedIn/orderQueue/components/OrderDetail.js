@@ -2,7 +2,7 @@ import { blockingLine } from '@ambervial/domain/orders/offer';
 import { isDispensing } from '@ambervial/domain/orders/orderSteps';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, Row, Section, Text } from '../../../../components';
+import { Badge, Banner, Button, Column, Row, Section, Text } from '../../../../components';
 import { describeKind } from '../../../../components/orders/describeKind';
 import MessageButton from '../../../../components/orders/MessageButton';
 import OrderLines from '../../../../components/orders/OrderLines';
@@ -22,6 +22,8 @@ const OrderDetail = ({ order }) => {
   const format = useFormat();
   const { id, status, lapsesAt, saleId, needsRepack, patientName } = order;
   const blocking = blockingLine(order);
+  const isOnItsWay = status === 'out_for_delivery';
+  const place = order.deliveryLat !== null && <DeliveryPlace order={order} />;
 
   return (
     <>
@@ -32,7 +34,11 @@ const OrderDetail = ({ order }) => {
             <Text bold>{t('patients.sale.for', { name: patientName })}</Text>
           ) : null}
           <Row wrap gap={2}>
-            <OrderStatusBadge order={order} />
+            {needsRepack ? (
+              <Badge tone="danger" label={t('orderQueue.repack.label')} />
+            ) : (
+              <OrderStatusBadge order={order} />
+            )}
             <Text selectable variant="secondary">
               {[describeKind(order, t), order.customerPhone].filter(Boolean).join(' · ')}
             </Text>
@@ -45,13 +51,7 @@ const OrderDetail = ({ order }) => {
       {blocking && (
         <Banner tone="danger" message={t('orders.refusal.unreviewed', { name: blocking.name })} />
       )}
-      {needsRepack && !blocking && (
-        <Banner
-          tone="danger"
-          title={t('orderQueue.repack.label')}
-          message={t('orderQueue.repack.why')}
-        />
-      )}
+      {needsRepack && !blocking && <Banner tone="danger" message={t('orderQueue.repack.why')} />}
       {needsRepack && isDispensing(order) && (
         <Banner message={t('prescriptions.refusal.pharmacistRepacks')} />
       )}
@@ -72,9 +72,8 @@ const OrderDetail = ({ order }) => {
           )}
         />
       )}
-      {status === 'out_for_delivery' && (
-        <PickList orderId={id} title={t('orderQueue.withCourier')} />
-      )}
+      {isOnItsWay && place}
+      {isOnItsWay && <PickList orderId={id} title={t('orderQueue.withCourier')} />}
       <Section title={t('orderQueue.items')}>
         <OrderLines order={order} />
       </Section>
@@ -96,7 +95,7 @@ const OrderDetail = ({ order }) => {
           onPress={() => navigation.navigate('Receipt', { saleId })}
         />
       )}
-      {order.deliveryLat !== null && <DeliveryPlace order={order} />}
+      {!isOnItsWay && place}
       <Section title={t('orderQueue.history')}>
         <OrderTimeline order={order} />
       </Section>

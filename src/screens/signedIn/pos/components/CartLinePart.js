@@ -24,7 +24,7 @@ const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, children, ...s
 
   return (
     <Row wrap gap={3} align="flex-start">
-      <View style={styles.count}>
+      <View style={!isFixed && styles.stepper}>
         {isFixed ? (
           <Text bold>{format.number(count)} ×</Text>
         ) : (
@@ -69,8 +69,8 @@ const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, children, ...s
 };
 
 const styles = StyleSheet.create({
-  count: { minHeight: HEIGHT, justifyContent: 'center' },
-  amount: { marginLeft: 'auto' },
+  stepper: { minHeight: HEIGHT, justifyContent: 'center' },
+  amount: { marginLeft: 'auto', paddingLeft: space(1) },
   words: { flexGrow: 1, maxWidth: '100%', minHeight: HEIGHT },
   details: { maxWidth: '100%' },
   pair: { columnGap: space(1) },

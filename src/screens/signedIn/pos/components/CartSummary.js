@@ -42,11 +42,20 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient, onChangeCover 
   const discountLabel = cart.discountPercent
     ? t('pos.discount.ofPercent', { percent: format.percent(cart.discountPercent / 100, 4) })
     : t('sales.receipt.discount');
+  const patientButton = !patientIdOf(cart) && (
+    <Button
+      kind="link"
+      label={t('patients.sale.add')}
+      disabled={isUnanswered}
+      onPress={onChoosePatient}
+    />
+  );
 
   return (
     <Column gap={2}>
       <Column gap={0}>
         {cart.patient && <CartPatient cart={cart} disabled={isUnanswered} />}
+        {hasDiscount && patientButton && <Row>{patientButton}</Row>}
         {(hasDiscount || hasAddedTax(totals)) && (
           <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
         )}
@@ -64,14 +73,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient, onChangeCover 
               label={t('pos.discount.lapsed', { amount: format.money(cart.discount) })}
             />
           )}
-          {!patientIdOf(cart) && (
-            <Button
-              kind="link"
-              label={t('patients.sale.add')}
-              disabled={isUnanswered}
-              onPress={onChoosePatient}
-            />
-          )}
+          {!hasDiscount && patientButton}
         </Row>
         {hasAddedTax(totals) && (
           <Column style={styles.tax}>

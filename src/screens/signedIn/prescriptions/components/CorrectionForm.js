@@ -40,7 +40,7 @@ const valuesOf = ({ prescriber, issuedOn, validUntil, version, items }, tenant) 
   };
 };
 
-const CorrectionForm = ({ prescription }) => {
+const CorrectionForm = ({ prescription, patientName }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { tenant } = useWorkspace();
@@ -72,7 +72,12 @@ const CorrectionForm = ({ prescription }) => {
   );
 
   return (
-    <FormScreen form={form} title={t('dispensing.correct.title')} notice={notice}>
+    <FormScreen
+      form={form}
+      title={t('dispensing.correct.title')}
+      subtitle={patientName}
+      notice={notice}
+    >
       {prescription.items.some(item => item.waitingUnits > 0) && (
         <Banner message={t('dispensing.correct.waiting')} />
       )}

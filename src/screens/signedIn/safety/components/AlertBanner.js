@@ -4,12 +4,17 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { describeAlert } from '../describeAlert';
 import { SEVERITY_LOOKS } from '../severityLooks';
 
-const AlertBanner = ({ alert, action }) => {
+/** `named` says which product it is about, for a list that mixes several. */
+const AlertBanner = ({ alert, named, action }) => {
   const { t } = useTranslation();
   const { title, message } = describeAlert(alert, t, useFormat());
 
   return (
-    <Banner {...SEVERITY_LOOKS[alert.severity]} title={title} action={action}>
+    <Banner
+      {...SEVERITY_LOOKS[alert.severity]}
+      title={named && alert.name ? `${alert.name} · ${title}` : title}
+      action={action}
+    >
       <Text variant="secondary" tone="plain">
         {message}
       </Text>

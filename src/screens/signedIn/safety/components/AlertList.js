@@ -19,6 +19,7 @@ const AlertList = ({ checks, productId }) => {
     <AlertBanner
       key={alert.key}
       alert={alert}
+      named={!productId}
       action={
         alert.needsReason &&
         !alert.isRecorded && (

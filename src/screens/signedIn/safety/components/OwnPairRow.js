@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRemoveOwnPairMutation } from '../../../../api/safety';
-import { Badge, ConfirmButton, ListRow, Row } from '../../../../components';
+import { Badge, ConfirmButton, ListRow } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { SEVERITY_LOOKS } from '../severityLooks';
 
@@ -25,12 +25,11 @@ const OwnPairRow = ({ pair: { id, a, b, severity, note } }) => {
         )
       }
     >
-      <Row>
-        <Badge
-          tone={SEVERITY_LOOKS[severity].tone}
-          label={t(`checks.pairs.severity.${severity}`)}
-        />
-      </Row>
+      <Badge
+        below
+        tone={SEVERITY_LOOKS[severity].tone}
+        label={t(`checks.pairs.severity.${severity}`)}
+      />
     </ListRow>
   );
 };

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, Section, Text } from '../../../../components';
+import { Badge, Card, Column, Divider, Section, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
 const describeOrigin = ({ isShared, suppliedOn, repeatsLeft }, t, format) =>
@@ -22,7 +22,12 @@ const TakesNow = ({ checks }) => {
   return (
     medicines && (
       <Card>
-        <Section gap={2} title={t('checks.takesNow.title')}>
+        <Section
+          gap={2}
+          title={t('checks.takesNow.title')}
+          // The list may be cut off at the edge of a row, and then looks whole.
+          action={medicines.length > 0 && <Badge label={format.number(medicines.length)} />}
+        >
           {medicines.length === 0 && <Text variant="secondary">{t('checks.takesNow.none')}</Text>}
           {medicines.map((medicine, place) => (
             <Fragment key={medicine.productId ?? place}>

@@ -30,7 +30,7 @@ const ShiftBar = ({ onStart }) => {
             })
           : t('shifts.bar.none')}
       </Text>
-      <Row wrap gap={2}>
+      <Row wrap gap={4}>
         {shift ? (
           <Button
             grow
