@@ -2,9 +2,14 @@ import { build, createServer, mergeConfig, preview } from 'vite';
 import { viteConfig } from './viteConfig.js';
 
 // The page and the API share an origin, so the server needs no CORS, which tablets do not use.
-const hosting = ({ apiUrl, mailbox }) => {
+const hosting = ({ apiUrl, mailbox, proxyOptions }) => {
   const proxy = {
-    '/api': { target: apiUrl, ws: true, rewrite: path => path.slice('/api'.length) },
+    '/api': {
+      target: apiUrl,
+      ws: true,
+      rewrite: path => path.slice('/api'.length),
+      ...proxyOptions,
+    },
   };
   const serveMail = ({ middlewares }) => {
     middlewares.use('/mailbox', (request, response) =>
