@@ -1,6 +1,7 @@
 import { NotFound, Refusal } from '@ambervial/domain/errors';
 import express from 'express';
 import helmet from 'helmet';
+import { compressReplies } from './http/compressReplies.js';
 import { createRouter } from './http/createRouter.js';
 import { handleError } from './http/middleware/handleError.js';
 import { logRequest } from './http/middleware/logRequest.js';
@@ -12,7 +13,7 @@ export const createApp = (config, routes) => {
   const app = express();
   app.set('trust proxy', config.trustProxy).set('etag', false);
 
-  app.use(logRequest, helmet(), (request, response, next) => {
+  app.use(logRequest, helmet(), compressReplies, (request, response, next) => {
     // Android's HTTP client would otherwise keep health data in its disk cache.
     response.setHeader('Cache-Control', 'no-store');
     const isRefused = config.httpsOnly && !request.secure && request.path !== PROBE_PATH;
