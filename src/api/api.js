@@ -92,10 +92,12 @@ export const ANSWER_ONLY = {
   }),
 };
 
+export const PAGING = { initialPageParam: '', getNextPageParam: page => page.nextCursor };
+
 /** An endpoint for a list that the server gives in pages. Its argument becomes the query string. */
 export const pagedQuery = (build, request, options) =>
   build.infiniteQuery({
-    infiniteQueryOptions: { initialPageParam: '', getNextPageParam: page => page.nextCursor },
+    infiniteQueryOptions: PAGING,
     query: ({ queryArg, pageParam }) => {
       const { url, params } =
         typeof request === 'string' ? { url: request, params: queryArg } : request(queryArg);

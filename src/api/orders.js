@@ -1,6 +1,7 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { isOpen } from '@ambervial/domain/orders/orderSteps';
-import { api, pagedQuery, UNCACHED } from './api';
+import { api, UNCACHED } from './api';
+import { listWithFirst } from './listWithFirst';
 import { keptOffline } from './offlineCache';
 
 const tags = ['order'];
@@ -47,7 +48,9 @@ export const {
   useWithdrawSnapshotMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    orders: pagedQuery(build, '/orders', { providesTags: [...tags, 'message'] }),
+    orders: listWithFirst(build, '/orders', order => [['order', order.id, order]], {
+      providesTags: [...tags, 'message'],
+    }),
     /** Personal in any workspace, since reminders follow it. */
     myOpenOrders: build.query({
       query: () => ({

@@ -7,6 +7,9 @@ const withStock = { providesTags: ['product', 'stock'] };
 /** A thunk that gives the product with `{barcode, branchId}`, if there is one. */
 export const findByBarcode = params => askForFirst({ url: '/products', params });
 
+/** The argument of `productsById` for the products on some lines. */
+export const productIdsIn = lines => [...new Set(lines.map(line => line.productId))];
+
 export const {
   useProductsInfiniteQuery,
   useProductQuery,

@@ -1,7 +1,15 @@
 import { api, pagedQuery } from './api';
+import { listWithFirst } from './listWithFirst';
+import { productIdsIn } from './products';
 
 const tags = ['purchaseOrder'];
 const providesTags = [...tags, 'supplier'];
+
+const answersIn = ({ order, delivery, products }) => [
+  ['purchaseOrder', order.id, order],
+  ['delivery', delivery?.id, delivery],
+  ['productsById', productIdsIn(delivery?.lines ?? []), products],
+];
 
 export const {
   usePurchaseOrdersInfiniteQuery,
@@ -13,7 +21,7 @@ export const {
   useDraftSuggestionsMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    purchaseOrders: pagedQuery(build, '/purchase-orders', { providesTags }),
+    purchaseOrders: listWithFirst(build, '/purchase-orders', answersIn, { providesTags }),
     purchaseOrder: build.query({ query: id => `/purchase-orders/${id}`, providesTags }),
     suggestedOrders: pagedQuery(build, '/suggested-orders', { providesTags }),
     draftPurchaseOrder: build.mutation({

@@ -1,5 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
-import { api, pagedQuery } from './api';
+import { api, pagedQuery, PAGING } from './api';
+import { listWithFirst } from './listWithFirst';
 
 const providesTags = ['stock', 'product'];
 const invalidatesTags = ['stock'];
@@ -12,6 +13,16 @@ const onBatch = path => ({
   }),
   invalidatesTags,
 });
+
+const answersIn = ({ level, batches, moves, substances }, { branchId }) => {
+  const shelf = { branchId, productId: level.id };
+  return [
+    ['stockLevel', shelf, level],
+    ['batchesOnHand', shelf, batches.items],
+    ['stockMoves', shelf, { pages: [moves], pageParams: [PAGING.initialPageParam] }],
+    ['productSubstances', level.id, substances],
+  ];
+};
 
 export const {
   useStockLevelsInfiniteQuery,
@@ -31,7 +42,7 @@ export const {
   useWriteOffExpiredMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    stockLevels: pagedQuery(build, '/stock-levels', { providesTags }),
+    stockLevels: listWithFirst(build, '/stock-levels', answersIn, { providesTags }),
     stockLevel: build.query({
       query: ({ productId, ...params }) => ({ url: `/stock-levels/${productId}`, params }),
       providesTags,

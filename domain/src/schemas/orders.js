@@ -70,6 +70,7 @@ export const orderQuerySchema = branchPageQuery.extend({
   awaitingReply: flag.optional(),
   needsAttention: flag.optional(),
   oldestFirst: flag.optional(),
+  withFirst: flag.optional(),
   q: optional(text()),
 });
 

@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { findByBarcode } from '../../../api/products';
-import { useStockLevelQuery, useStockLevelsInfiniteQuery } from '../../../api/stock';
+import { useStockLevelsInfiniteQuery } from '../../../api/stock';
 import { EmptyState, IconButton, QueryView, SplitView, Toggle } from '../../../components';
 import { useSearch } from '../../../hooks/useSearch';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -15,6 +15,7 @@ import ExpiredBanner from './components/ExpiredBanner';
 import StockActions from './components/StockActions';
 import StockDetail from './components/StockDetail';
 import StockTable from './components/StockTable';
+import { useOpenLevel } from './useOpenLevel';
 
 const StockTab = ({ tab, productId, onOpen }) => {
   const { t } = useTranslation();
@@ -23,8 +24,14 @@ const StockTab = ({ tab, productId, onOpen }) => {
   const [q, search] = useSearch();
   const [filter, setFilter] = useState();
   const dispatch = useDispatch();
-  const levels = useStockLevelsInfiniteQuery({ branchId, show: tab, q, ...filter });
-  const level = useStockLevelQuery({ branchId, productId }, { skip: !productId });
+  const levels = useStockLevelsInfiniteQuery({
+    branchId,
+    show: tab,
+    q,
+    ...filter,
+    withFirst: true,
+  });
+  const level = useOpenLevel(productId);
   const product = level.currentData;
   const open = useCallback(({ id }) => onOpen({ productId: id }), [onOpen]);
 

@@ -39,7 +39,7 @@ const OrderQueueScreen = ({ navigation, route }) => {
   const params = q
     ? { branchId, q }
     : { branchId, status: TABS[tab].join(), oldestFirst: tab !== 'closed' };
-  const orders = useOrdersInfiniteQuery(params);
+  const orders = useOrdersInfiniteQuery({ ...params, withFirst: true });
 
   const [open, setOpen] = useOpenRow(params);
   const chosen = useOrderQuery(open?.id, { skip: !open });

@@ -1,7 +1,8 @@
 import { OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
 import { z } from 'zod';
 import { Order, OrderEvent, OrderLine, Product } from '../../../db/models/index.js';
-import { decimal, fieldsOf, id, instant, pageOf } from '../../../http/replies.js';
+import { decimal, fieldsOf, id, instant } from '../../../http/replies.js';
+import { pageWithFirst } from '../../../http/withFirst.js';
 import { listedBranchReply } from '../../pharmacy/directory/replies.js';
 import { photoReply, reviewedPhotoReply } from '../prescriptionPhotos/replies.js';
 
@@ -94,7 +95,10 @@ const ownListItem = z.object({
   lines: z.array(briefLine.extend({ rxRequired: z.boolean().optional() })),
 });
 
-export const orderPageReply = z.union([pageOf(branchListItem), pageOf(ownListItem)]);
+export const orderPageReply = z.union([
+  pageWithFirst(branchListItem, staffOrderReply),
+  pageWithFirst(ownListItem, customerOrderReply),
+]);
 
 export const orderCountsReply = z.object({
   review: z.int(),

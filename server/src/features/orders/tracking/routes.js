@@ -3,6 +3,7 @@ import { orderQuerySchema } from '@ambervial/domain/schemas/orders';
 import { requiredVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canRead, customerOr, signedIn } from '../../../http/access.js';
 import { noContent } from '../../../http/replies.js';
+import { withFirst } from '../../../http/withFirst.js';
 import { countOpenOrders } from './countOrders.js';
 import { listBranchOrders } from './listBranchOrders.js';
 import { listOwnOrders } from './listOwnOrders.js';
@@ -17,8 +18,10 @@ export default [
     access: customerOr(canRead('orders')),
     query: orderQuerySchema,
     reply: orderPageReply,
-    handle: ({ person, staff, query }) =>
-      staff ? listBranchOrders(staff, query) : listOwnOrders(person, query),
+    handle: async ({ person, staff, query }) => {
+      const page = await (staff ? listBranchOrders(staff, query) : listOwnOrders(person, query));
+      return withFirst(page, query, ({ id }) => readOrder({ person, staff }, id));
+    },
   },
   {
     call: 'GET /orders/counts',

@@ -5,9 +5,13 @@ import {
   purchaseOrderQuerySchema,
 } from '@ambervial/domain/schemas/procurement';
 import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
+import { z } from 'zod';
 import { canRead, canWrite } from '../../../http/access.js';
-import { pageOf } from '../../../http/replies.js';
+import { pageWithFirst, withFirst } from '../../../http/withFirst.js';
+import { shownProduct } from '../../stock/productStock/replies.js';
+import { delivery } from '../deliveries/replies.js';
 import { advancePurchaseOrder } from './advancePurchaseOrder.js';
+import { openPurchaseOrder } from './openPurchaseOrder.js';
 import { purchaseOrderPdf } from './purchaseOrderPdf.js';
 import { findPurchaseOrder, listPurchaseOrders } from './readPurchaseOrders.js';
 import { listedPurchaseOrder, purchaseOrder } from './replies.js';
@@ -19,14 +23,23 @@ const STEP_SUMMARIES = {
   cancel: 'Cancels an order of which nothing has arrived',
 };
 
+const openedPurchaseOrder = z.object({
+  order: purchaseOrder,
+  delivery: delivery.optional(),
+  products: z.array(shownProduct).optional(),
+});
+
 export default [
   {
     call: 'GET /purchase-orders',
     summary: 'Purchase orders, the latest first',
     access: canRead('procurement'),
     query: purchaseOrderQuerySchema,
-    reply: pageOf(listedPurchaseOrder),
-    handle: ({ staff, query }) => listPurchaseOrders(staff, query),
+    reply: pageWithFirst(listedPurchaseOrder, openedPurchaseOrder),
+    handle: async ({ staff, query }) =>
+      withFirst(await listPurchaseOrders(staff, query), query, ({ id }) =>
+        openPurchaseOrder(staff, id),
+      ),
   },
   {
     call: 'GET /purchase-orders/:id',

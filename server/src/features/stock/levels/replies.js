@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { StockLevel } from '../../../db/models/index.js';
-import { decimal, fieldsOf, id, plainDate } from '../../../http/replies.js';
+import { decimal, fieldsOf, id, pageOf, plainDate } from '../../../http/replies.js';
 import { product } from '../../catalogue/products/replies.js';
+import { productSubstancesReply } from '../../catalogue/substances/replies.js';
+import { batchReply, moveReply } from '../batches/replies.js';
 import { stockFigures } from '../productStock/replies.js';
 
 export const stockLevel = product
@@ -18,6 +20,13 @@ export const stockLevelDetails = stockLevel.extend({
   lastSupplierId: id.nullable(),
   lastCost: decimal.nullable(),
   daysOfCover: z.int().nullable(),
+});
+
+export const openedLevel = z.object({
+  level: stockLevelDetails,
+  batches: pageOf(batchReply),
+  moves: pageOf(moveReply),
+  substances: productSubstancesReply.optional(),
 });
 
 export const levelCounts = z.object({ low: z.int(), expiring: z.int() });

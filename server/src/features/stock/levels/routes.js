@@ -1,10 +1,11 @@
 import { branchChoice } from '@ambervial/domain/schemas/fields';
 import { levelQuerySchema, reorderLevelSchema } from '@ambervial/domain/schemas/stock';
 import { canRead, canWrite } from '../../../http/access.js';
-import { pageOf } from '../../../http/replies.js';
+import { pageWithFirst, withFirst } from '../../../http/withFirst.js';
 import { changeReorderLevel } from './changeReorderLevel.js';
+import { openLevel } from './openLevel.js';
 import { countLevels, findLevel, listLevels } from './readLevels.js';
-import { levelCounts, stockLevel, stockLevelDetails } from './replies.js';
+import { levelCounts, openedLevel, stockLevel, stockLevelDetails } from './replies.js';
 
 export default [
   {
@@ -12,8 +13,9 @@ export default [
     summary: 'Products with their stock at a branch: all, low, out or expiring',
     access: canRead('inventory'),
     query: levelQuerySchema,
-    reply: pageOf(stockLevel),
-    handle: ({ staff, query }) => listLevels(staff, query),
+    reply: pageWithFirst(stockLevel, openedLevel),
+    handle: async ({ staff, query }) =>
+      withFirst(await listLevels(staff, query), query, ({ id }) => openLevel(staff, id, query)),
   },
   {
     call: 'GET /stock-levels/counts',

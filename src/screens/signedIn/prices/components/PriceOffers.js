@@ -1,7 +1,7 @@
 import { pricesToReview } from '@ambervial/domain/prices/priceOffer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useProductsByIdQuery } from '../../../../api/products';
+import { productIdsIn, useProductsByIdQuery } from '../../../../api/products';
 import { Card, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { colors } from '../../../../styles/theme';
@@ -11,10 +11,9 @@ import PriceRow from './PriceRow';
 const PriceOffers = ({ costs, since }) => {
   const { t } = useTranslation();
   const { can, tenant } = useWorkspace();
-  const { currentData: products = [] } = useProductsByIdQuery(
-    [...new Set(costs.map(cost => cost.productId))],
-    { skip: costs.length === 0 || !can('write', 'inventory') },
-  );
+  const { currentData: products = [] } = useProductsByIdQuery(productIdsIn(costs), {
+    skip: costs.length === 0 || !can('write', 'inventory'),
+  });
   const { currency, pricesIncludeTax } = tenant;
   const prices = pricesToReview(
     products.map(product => ({ ...product, pricesIncludeTax })),

@@ -12,7 +12,11 @@ import PurchaseOrderDetail from './PurchaseOrderDetail';
 const PurchaseOrderList = ({ tab, openId, onOpen }) => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
-  const orders = usePurchaseOrdersInfiniteQuery({ branchId: branch.id, open: tab === 'open' });
+  const orders = usePurchaseOrdersInfiniteQuery({
+    branchId: branch.id,
+    open: tab === 'open',
+    withFirst: true,
+  });
   const chosen = usePurchaseOrderQuery(openId, { skip: !openId });
   const open = chosen.currentData;
   const isElsewhere = open && open.branchId !== branch.id;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { itemsOf } from '../../../../api/api';
 import {
   useOpenInvoicesInfiniteQuery,
   useSupplierQuery,
@@ -22,7 +23,9 @@ const SupplierList = ({ archived, open, onOpen }) => {
   const [q, search] = useSearch();
   const suppliers = useSuppliersInfiniteQuery({ q, archived });
   const totals = useOpenInvoicesInfiniteQuery({}, { skip: archived }).data?.pages[0].totals;
-  const supplier = useSupplierQuery(open?.id, { skip: !open }).currentData ?? open;
+  const listed = itemsOf(suppliers.currentData).find(({ id }) => id === open?.id);
+  const unlisted = useSupplierQuery(open?.id, { skip: !open || Boolean(listed) }).currentData;
+  const supplier = listed ?? unlisted ?? open;
   const [editing, setEditing] = useState();
   const columns = useBalanceColumns({
     title: t('suppliers.supplier'),

@@ -1,0 +1,9 @@
+import { pageOf } from './replies.js';
+
+// A list that opens its first row can bring that row's details along, which saves the tablet a round trip.
+
+export const pageWithFirst = (item, details) => pageOf(item).extend({ first: details.optional() });
+
+/** Adds `first`, which `read` gives for the page's first item, if the query asks `withFirst`. */
+export const withFirst = async (page, query, read) =>
+  query.withFirst && page.items.length > 0 ? { ...page, first: await read(page.items[0]) } : page;

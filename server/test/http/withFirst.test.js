@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { placeOrder } from '../support/orders.js';
+import { createPerson, createPharmacy } from '../support/people.js';
+import { deliveryOf, submitPurchaseOrder } from '../support/procurement.js';
+import { createStockedProduct } from '../support/products.js';
+import { withServer } from '../support/withServer.js';
+
+withServer();
+
+const firstOf = async (client, path) => (await client.get(`${path}?withFirst=true`)).first;
+
+test('a list of orders brings the first as each caller would read it, and only when asked', async () => {
+  const [pharmacy, customer] = await Promise.all([createPharmacy(), createPerson()]);
+  assert.equal(await firstOf(customer, '/orders'), undefined);
+  const product = await createStockedProduct(pharmacy);
+  const { id } = await placeOrder(customer, pharmacy, [{ productId: product.id, qty: 1 }]);
+
+  for (const client of [customer, pharmacy.cashier, pharmacy.pharmacist]) {
+    assert.deepEqual(await firstOf(client, '/orders'), await client.get(`/orders/${id}`));
+  }
+  assert.equal((await pharmacy.cashier.get('/orders')).first, undefined);
+});
+
+test('a list of stock brings its first product’s details, and substances only for those who may read them', async () => {
+  const pharmacy = await createPharmacy();
+  const { pharmacist, inventory } = pharmacy;
+  const { id } = await createStockedProduct(pharmacy);
+
+  assert.deepEqual(await firstOf(pharmacist, '/stock-levels'), {
+    level: await pharmacist.get(`/stock-levels/${id}`),
+    batches: await pharmacist.get(`/stock-batches?productId=${id}&inStock=true`),
+    moves: await pharmacist.get(`/stock-moves?productId=${id}`),
+    substances: await pharmacist.get(`/products/${id}/substances`),
+  });
+  assert.equal((await firstOf(inventory, '/stock-levels')).substances, undefined);
+});
+
+test('a list of purchase orders brings the first with its latest delivery', async () => {
+  const pharmacy = await createPharmacy();
+  const { admin } = pharmacy;
+  const { id: productId } = await createStockedProduct(pharmacy);
+  const { id } = await submitPurchaseOrder(pharmacy, [{ productId, qty: 5, unitCost: '2' }]);
+  await admin.post(`/purchase-orders/${id}/receipts`, deliveryOf([{ productId, qty: 2 }]));
+
+  const order = await admin.get(`/purchase-orders/${id}`);
+  assert.deepEqual(await firstOf(admin, '/purchase-orders'), {
+    order,
+    delivery: await admin.get(`/deliveries/${order.deliveries[0].id}`),
+    products: (await admin.get(`/products?ids=${productId}`)).items,
+  });
+});
