@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 const MONTHS = 12;
 
 /** An ISO date as a pack would print it, in a way that `readExpiry` reads back. Other text stays as it is. */
-export const typedExpiry = text => {
+export const typedExpiry = (text, language) => {
   const date = DateTime.fromFormat(text, 'yyyy-MM-dd', { zone: 'utc', locale: 'en-US' });
   if (!date.isValid) {
     return text;
@@ -11,5 +11,9 @@ export const typedExpiry = text => {
   if (date.day === date.daysInMonth) {
     return date.toFormat('MM/yyyy');
   }
-  return date.toFormat(date.day > MONTHS ? 'dd/MM/yyyy' : 'd MMM yyyy').toUpperCase();
+  if (date.day > MONTHS) {
+    return date.toFormat('dd/MM/yyyy');
+  }
+  const month = date.toLocaleString({ month: 'short' }, { locale: language });
+  return `${date.day} ${month.toUpperCase()} ${date.year}`;
 };

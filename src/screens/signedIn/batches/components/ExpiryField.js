@@ -10,6 +10,7 @@ import { useToday } from '../../../../hooks/useToday';
 
 /** Rewords a date that was scanned, stored or read from a file, but never what is being typed. */
 const ExpiryInput = ({ value, onChange, ...props }) => {
+  const { i18n } = useTranslation();
   const [typed, setTyped] = useState();
   const type = text => {
     setTyped(text);
@@ -18,7 +19,7 @@ const ExpiryInput = ({ value, onChange, ...props }) => {
 
   return (
     <TextInput
-      value={value === typed ? typed : typedExpiry(value ?? '')}
+      value={value === typed ? typed : typedExpiry(value ?? '', i18n.resolvedLanguage)}
       onChange={type}
       {...props}
     />
