@@ -3,7 +3,6 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radii, space } from '../../styles/theme';
-import { withUnbrokenStrengths } from '../../utils/withUnbrokenStrengths';
 import Touchable from '../controls/Touchable';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
@@ -17,7 +16,7 @@ const ProductTile = ({ product, price, status, ...props }) => {
   return (
     <Touchable style={styles.tile} {...props}>
       <Column gap={1}>
-        <Text bold>{withUnbrokenStrengths(productLabel(product))}</Text>
+        <Text bold>{productLabel(product)}</Text>
         <Row gap={2}>
           <Text variant="secondary">{packLabel(product)}</Text>
           {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}

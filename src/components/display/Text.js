@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { fonts, tones, typography } from '../../styles/theme';
+import { withUnbrokenStrengths } from '../../utils/withUnbrokenStrengths';
 
 /** `variant` is a size from the theme and `tone` a colour. `grow` makes it take a row's spare width and wrap. */
 const Text = ({
@@ -10,6 +11,7 @@ const Text = ({
   align,
   grow,
   style,
+  children,
   ...props
 }) => (
   <NativeText
@@ -23,7 +25,9 @@ const Text = ({
       style,
     ]}
     {...props}
-  />
+  >
+    {typeof children === 'string' ? withUnbrokenStrengths(children) : children}
+  </NativeText>
 );
 
 const styles = StyleSheet.create({

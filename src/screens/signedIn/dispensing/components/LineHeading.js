@@ -9,7 +9,6 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { space } from '../../../../styles/theme';
 import { toast } from '../../../../utils/toast';
-import { withUnbrokenStrengths } from '../../../../utils/withUnbrokenStrengths';
 import LineMenu from './LineMenu';
 
 const LineHeading = ({ plan, lines }) => {
@@ -38,7 +37,7 @@ const LineHeading = ({ plan, lines }) => {
       <Column grow gap={0.5}>
         <Row wrap gap={2}>
           <Text bold role="heading" aria-level={2}>
-            {withUnbrokenStrengths(productLabel(product))}
+            {productLabel(product)}
           </Text>
           {line.substitute && (
             <Badge tone="info" label={t('dispensing.line.inPlaceOf', { name })} />

@@ -8,7 +8,6 @@ import MedicineTile from '../../../../components/regimens/MedicineTile';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { selectLine } from '../../../../redux/slices/shopSlice';
-import { withUnbrokenStrengths } from '../../../../utils/withUnbrokenStrengths';
 import { describeHomeStock } from '../describeHomeStock';
 
 /** `repeat` is the item on file that a refill would draw on. */
@@ -46,7 +45,7 @@ const OwnMedicine = ({ medicine, branchId, repeat, isOnOrder, now, onRefill }) =
       <Row wrap justify="flex-end">
         <MedicineTile unit={medicine.unit} color={medicine.color} />
         <Column gap={0} style={[styles.words, { flexBasis: scaled(130) }]}>
-          <Text variant="heading">{withUnbrokenStrengths(name)}</Text>
+          <Text variant="heading">{name}</Text>
           {homeStock && <Text>{homeStock}</Text>}
           {repeat && (
             <Text variant="secondary">

@@ -8,7 +8,6 @@ import { Badge, Card, Column, IconButton, Row, Text, Touchable } from '../../../
 import { useFormat } from '../../../../hooks/useFormat';
 import { selectLine } from '../../../../redux/slices/shopSlice';
 import { colors, radii, space } from '../../../../styles/theme';
-import { withUnbrokenStrengths } from '../../../../utils/withUnbrokenStrengths';
 import AvailabilityBadge from './AvailabilityBadge';
 import ProductPicture from './ProductPicture';
 
@@ -24,7 +23,7 @@ const ShopTile = ({ product, pharmacy, onOpen, onAdd }) => {
       <Touchable style={styles.grow} onPress={() => onOpen(product)}>
         <ProductPicture product={product} height={112} style={styles.picture} />
         <Column gap={0} style={styles.words}>
-          <Text bold>{withUnbrokenStrengths(name)}</Text>
+          <Text bold>{name}</Text>
           <Text variant="secondary">{packLabel(product)}</Text>
         </Column>
         {/* Over the picture, so that + stays under the finger as they change. */}
