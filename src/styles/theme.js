@@ -47,5 +47,8 @@ export const radii = { badge: 6, chip: 8, card: 12, panel: 32 };
 
 export const TOUCH_TARGET = 48;
 
+/** For what scrolls. Text shrinks too, so as to wrap in a row, and on a tablet would lose lines to a long list below it. */
+export const SHRINKS_FIRST = { flexShrink: 1000 };
+
 /** Spacing comes in steps of four points. */
 export const space = steps => steps * 4;

@@ -34,6 +34,7 @@ const SplitView = ({
   const { t } = useTranslation();
   const { isWide, isPhone, isShort } = useLayout();
   const hasDetail = Boolean(detail);
+  const isUnder = hasDetail && !isWide;
   const opensItself = isWide && Boolean(list);
   const firstRow = list?.currentData?.pages[0].items[0];
   const awaitsRow = firstRow || (list?.isFetching && !list.currentData);
@@ -45,11 +46,14 @@ const SplitView = ({
     }
   }, [opensItself, hasDetail, firstRow]);
 
-  useBackButton(useIsFocused() && hasDetail && !isWide, onClose);
+  useBackButton(useIsFocused() && isUnder, onClose);
 
   return (
     <Column grow gap={4} style={isWide && styles.abreast}>
-      <Column grow style={(isPhone || isShort) && !isWide && hasDetail && styles.hidden}>
+      <Column
+        grow={!isUnder}
+        style={isUnder && (isPhone || isShort ? styles.hidden : styles.above)}
+      >
         {children}
       </Column>
       {(hasDetail || (isWide && (placeholder || awaitsRow))) && (
@@ -60,7 +64,7 @@ const SplitView = ({
         >
           {hasDetail && (
             <Row style={styles.head}>
-              <Text grow variant="heading" role="heading" aria-level={2}>
+              <Text grow variant="heading" role="heading" aria-level={2} style={styles.title}>
                 {detailTitle}
               </Text>
               {detailAction}
@@ -96,14 +100,17 @@ const styles = StyleSheet.create({
   abreast: { flexDirection: 'row' },
   hidden: { display: 'none' },
   beside: { maxWidth: '70%' },
-  below: { flex: 2 },
+  above: { maxHeight: '34%' },
+  below: { flex: 1 },
   head: {
-    minHeight: TOUCH_TARGET + space(1),
-    paddingTop: space(1),
+    minHeight: TOUCH_TARGET + space(3),
+    paddingTop: space(2),
+    paddingBottom: space(1),
     paddingLeft: space(4),
     paddingRight: space(1),
   },
-  content: { paddingHorizontal: space(4), paddingTop: space(2), paddingBottom: space(4) },
+  title: { paddingVertical: space(2) },
+  content: { paddingHorizontal: space(4), paddingTop: space(1), paddingBottom: space(4) },
   footer: { borderTopWidth: 1, borderColor: colors.divider },
 });
 

@@ -23,6 +23,7 @@ const PagedGrid = ({ minTileWidth = 190, renderItem, ...props }) => {
     <Column grow onLayout={measure}>
       {(width > 0 || !props.query.data) && (
         <PagedList
+          bare
           key={columns}
           numColumns={columns}
           initialNumToRender={Math.ceil(FIRST_TILES / columns)}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { itemsOf } from '../../api/api';
-import { colors, radii } from '../../styles/theme';
+import { colors, radii, SHRINKS_FIRST } from '../../styles/theme';
 import Button from '../controls/Button';
 import Divider from '../layout/Divider';
 import Scroll from '../layout/Scroll';
@@ -11,15 +11,20 @@ import QueryView from '../states/QueryView';
 // With the bars above a list, about one row shows for this much of the window's height.
 const HEIGHT_PER_ROW = 80;
 
+const HEAD = {};
+
 const Item = memo(({ item, render }) => render(item));
 
 /**
  * The rows of a `pagedQuery`, loading more as they scroll. It belongs in a `fixed` Screen or Dialog.
  * While `renderItem` stays the same function, only rows that changed are drawn again.
+ * `head` stays in view above the rows. They stand on a card, unless `bare`.
  */
 const PagedList = ({
   query,
   renderItem,
+  head,
+  bare,
   empty,
   staleMessage,
   keyOf = item => item.id,
@@ -41,9 +46,12 @@ const PagedList = ({
         ) : (
           <FlatList
             tabIndex={0}
-            data={itemsOf(data)}
-            keyExtractor={keyOf}
-            renderItem={({ item }) => <Item item={item} render={renderItem} />}
+            data={head ? [HEAD, ...itemsOf(data)] : itemsOf(data)}
+            keyExtractor={(item, index) => (item === HEAD ? 'head' : keyOf(item, index))}
+            renderItem={({ item }) =>
+              item === HEAD ? head : <Item item={item} render={renderItem} />
+            }
+            stickyHeaderIndices={head && [props.ListHeaderComponent ? 1 : 0]}
             initialNumToRender={Math.ceil(height / HEIGHT_PER_ROW)}
             maxToRenderPerBatch={5}
             windowSize={5}
@@ -61,7 +69,7 @@ const PagedList = ({
                 />
               ) : null
             }
-            contentContainerStyle={styles.card}
+            style={[SHRINKS_FIRST, !bare && styles.card]}
             {...props}
           />
         )
@@ -71,7 +79,7 @@ const PagedList = ({
 };
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+  card: { flexGrow: 0, borderRadius: radii.card, backgroundColor: colors.card },
 });
 
 export default PagedList;

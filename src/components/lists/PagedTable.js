@@ -7,10 +7,13 @@ import Text from '../display/Text';
 import PagedList from './PagedList';
 
 const Cells = ({ columns, contentOf }) =>
-  columns.map(column => (
+  columns.map((column, index) => (
     <View
       key={column.title}
-      style={[{ flex: column.weight ?? 1 }, column.isNumber && styles.number]}
+      style={[
+        { flex: column.weight ?? 1 },
+        column.isNumber ? styles.number : columns[index - 1]?.isNumber && styles.afterNumber,
+      ]}
     >
       {contentOf(column)}
     </View>
@@ -64,13 +67,11 @@ const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
 
   return (
     <PagedList
-      ListHeaderComponent={
-        <>
-          {summary}
-          <View style={[styles.line, styles.head]}>
-            <Cells columns={shown} contentOf={titleOf} />
-          </View>
-        </>
+      ListHeaderComponent={summary}
+      head={
+        <View style={[styles.line, styles.head]}>
+          <Cells columns={shown} contentOf={titleOf} />
+        </View>
       }
       renderItem={item => (
         <TableRow
@@ -94,8 +95,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space(4),
     paddingVertical: space(2),
   },
-  head: { minHeight: 40, borderBottomWidth: 1, borderColor: colors.divider },
+  head: { minHeight: 40, backgroundColor: colors.card },
   number: { alignItems: 'flex-end' },
+  // Or 78 beside Oct 2027 would read as one date.
+  afterNumber: { paddingLeft: space(3) },
   selected: { backgroundColor: colors.brandTint },
 });
 

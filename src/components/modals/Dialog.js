@@ -51,7 +51,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
               style={[styles.sheet, { maxWidth: scaled(wide ? 840 : 560) }, fixed && styles.tall]}
             >
               <Row style={[sides, styles.head]}>
-                <Text grow variant="title" role="heading" aria-level={2}>
+                <Text grow variant="title" role="heading" aria-level={2} style={styles.title}>
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   sheet: { width: '100%', flexShrink: 1 },
   tall: { flexGrow: 1, maxHeight: 860 },
   head: { paddingTop: space(3), paddingRight: space(3) },
+  title: { paddingVertical: space(2) },
   content: { paddingTop: space(3), paddingBottom: space(6) },
   footer: { paddingVertical: space(4), borderTopWidth: 1, borderColor: colors.divider },
 });

@@ -33,6 +33,7 @@ const Conversation = ({ thread, isCovered }) => {
     <>
       <Column grow>
         <PagedList
+          bare
           inverted
           ref={list}
           query={messages}

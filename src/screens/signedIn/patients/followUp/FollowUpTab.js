@@ -1,10 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { itemsOf } from '../../../../api/api';
 import { useFollowUpsInfiniteQuery } from '../../../../api/followUps';
-import { Button, Column, EmptyState, PagedList, Text } from '../../../../components';
+import { Button, EmptyState, PagedList, Text } from '../../../../components';
 import { useIsVisible } from '../../../../hooks/useIsVisible';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import RecordSplitView from '../components/RecordSplitView';
@@ -45,37 +44,29 @@ const FollowUpTab = ({ openId, onOpen }) => {
         }
         onClose={() => onOpen(undefined)}
       >
-        <Column grow gap={3}>
-          <Text variant="secondary" style={styles.note}>
-            {t('followUp.notWatched')}
-          </Text>
-          <PagedList
-            query={{ ...query, data, currentData: data }}
-            keyOf={row => row.patientId}
-            empty={
-              <EmptyState
-                icon="check-circle-outline"
-                title={t('followUp.empty')}
-                message={t('followUp.emptyHint')}
-              />
-            }
-            renderItem={row => (
-              <FollowUpRow
-                row={row}
-                selected={row === open}
-                onPress={() => onOpen({ id: row.patientId })}
-              />
-            )}
-          />
-        </Column>
+        <Text variant="secondary">{t('followUp.notWatched')}</Text>
+        <PagedList
+          query={{ ...query, data, currentData: data }}
+          keyOf={row => row.patientId}
+          empty={
+            <EmptyState
+              icon="check-circle-outline"
+              title={t('followUp.empty')}
+              message={t('followUp.emptyHint')}
+            />
+          }
+          renderItem={row => (
+            <FollowUpRow
+              row={row}
+              selected={row === open}
+              onPress={() => onOpen({ id: row.patientId })}
+            />
+          )}
+        />
       </RecordSplitView>
       {calling && <OutcomeDialog row={calling} onClose={() => setCalling(undefined)} />}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  note: { flexShrink: 0 },
-});
 
 export default FollowUpTab;
