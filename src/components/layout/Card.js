@@ -1,6 +1,6 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, radii } from '../../styles/theme';
+import { colors, radii, space } from '../../styles/theme';
 import Column from './Column';
 import Divider from './Divider';
 
@@ -12,15 +12,24 @@ const withDividers = children =>
     </Fragment>
   ));
 
-/** A white Column. `divided` makes it a short list of rows, from edge to edge. */
-const Card = ({ divided, style, children, ...props }) => (
-  <Column padding={divided ? 0 : 4} gap={divided ? 0 : 3} style={[styles.card, style]} {...props}>
+/**
+ * A white Column. `divided` makes it a short list of rows, from edge to edge.
+ * One that is `nested` in another card lines its text up with that card's.
+ */
+const Card = ({ divided, nested, style, children, ...props }) => (
+  <Column
+    padding={divided ? 0 : 4}
+    gap={divided ? 0 : 3}
+    style={[styles.card, nested && styles.nested, style]}
+    {...props}
+  >
     {divided ? withDividers(children) : children}
   </Column>
 );
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.card, overflow: 'hidden' },
+  nested: { marginHorizontal: -space(4), borderRadius: 0 },
 });
 
 export default Card;

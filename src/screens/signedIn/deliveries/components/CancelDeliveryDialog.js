@@ -22,6 +22,7 @@ const CancelDeliveryDialog = ({ delivery: { id: deliveryId, number, version }, o
       title={t('deliveries.cancel.title', { number })}
       submitKind="danger"
       submitLabel={t('deliveries.cancel.submit')}
+      cancelLabel={t('common.notNow')}
       onClose={onClose}
     >
       <Text>{t('deliveries.cancel.message')}</Text>

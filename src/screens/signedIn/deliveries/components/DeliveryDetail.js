@@ -22,7 +22,6 @@ const DeliveryDetail = ({ delivery }) => {
         <Text bold>{delivery.supplierName}</Text>
         <DeliveryBadge delivery={delivery} />
       </Row>
-      <DeliveryPrices key={delivery.id} delivery={delivery} />
       {fact('deliveries.field.invoiceNo', delivery.invoiceNo)}
       {fact('deliveries.field.invoiceDate', format.date(delivery.invoiceDate))}
       {fact(
@@ -34,6 +33,7 @@ const DeliveryDetail = ({ delivery }) => {
         'deliveries.bookedBy',
         [delivery.staffName, format.recent(delivery.at)].filter(Boolean).join(' · '),
       )}
+      <DeliveryPrices key={delivery.id} delivery={delivery} />
       <Divider />
       {delivery.lines.map(line => (
         <Row key={line.id} accessible align="flex-start">

@@ -13,6 +13,7 @@ import {
   MoneyInput,
   Panes,
 } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
 import { space } from '../../../../styles/theme';
 import ExpiryField from '../../batches/components/ExpiryField';
 import TypedLotWarning from '../../recalls/components/TypedLotWarning';
@@ -24,6 +25,7 @@ const NEXT_FIELD = { batchNo: 'expiry', expiry: 'qty', qty: 'costPrice' };
 const RowFields = ({ row, rows, order, error, showsExtras, onScan }) => {
   const { t } = useTranslation();
   const { setFocus } = useFormContext();
+  const { isWide } = useLayout();
   const { key, product, source } = row;
   const { unfold } = rows;
   const prefix = `lines.${row.index}.`;
@@ -32,6 +34,8 @@ const RowFields = ({ row, rows, order, error, showsExtras, onScan }) => {
   // A row that an error opened stays open while that is put right.
   useEffect(() => unfold(key), [unfold, key]);
 
+  // On one line each field has the width that it needs. Stacked, they line up.
+  const widths = (...weights) => (isWide ? weights : undefined);
   const field = part => ({
     name: prefix + part,
     label: t(`deliveries.field.${part}`),
@@ -51,17 +55,17 @@ const RowFields = ({ row, rows, order, error, showsExtras, onScan }) => {
       {product && (
         <Panes gap={4} weights={hasLots(product) ? [8, 7, 8] : [7, 8]}>
           {hasLots(product) && (
-            <Panes compact weights={[3, 4]}>
+            <Panes compact weights={widths(3, 4)}>
               <Field {...field('batchNo')} kind="code" autoCapitalize="characters" />
               <ExpiryField {...field('expiry')} />
             </Panes>
           )}
-          <Panes compact weights={[2, 3]}>
+          <Panes compact weights={widths(2, 3)}>
             <Field {...field('qty')} selectTextOnFocus kind="whole" />
             <Field {...field('costPrice')} as={MoneyInput} />
           </Panes>
           {showsExtras && (
-            <Panes compact weights={[4, 5, 5]}>
+            <Panes compact weights={widths(4, 5, 5)}>
               <Field {...field('freeQty')} selectTextOnFocus kind="whole" />
               <Field {...field('discountPercent')} selectTextOnFocus kind="decimal" suffix="%" />
               <Field {...field('taxRate')} selectTextOnFocus kind="decimal" suffix="%" />

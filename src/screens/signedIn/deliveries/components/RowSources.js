@@ -36,7 +36,7 @@ const RowSources = ({ rows, hint, onScan }) => {
   };
 
   return (
-    <Column gap={2}>
+    <Column>
       <Row wrap>
         <Column style={styles.search}>
           <SearchBar
@@ -51,12 +51,18 @@ const RowSources = ({ rows, hint, onScan }) => {
             <ScanButton onScan={onScan} />
           </SearchBar>
         </Column>
-        <ToolButton icon="plus" label={t('products.lines.add')} onPress={() => setSearch(typed)} />
-        <ToolButton
-          icon="file-upload"
-          label={t('deliveries.file.open')}
-          onPress={() => setFileOpen(true)}
-        />
+        <Row wrap>
+          <ToolButton
+            icon="plus"
+            label={t('products.lines.add')}
+            onPress={() => setSearch(typed)}
+          />
+          <ToolButton
+            icon="file-upload"
+            label={t('deliveries.file.open')}
+            onPress={() => setFileOpen(true)}
+          />
+        </Row>
       </Row>
       {fileRead ? <FileOutcome file={fileRead} /> : <FieldNote hint={hint} />}
       {search !== undefined && (

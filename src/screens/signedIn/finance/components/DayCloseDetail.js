@@ -24,11 +24,11 @@ const DayCloseDetail = ({ close }) => {
       <Divider />
       {close.shifts && (
         <>
-          <TillShifts till={close} />
+          <TillShifts nested till={close} />
           <Divider />
         </>
       )}
-      <MethodTotals title={t('finance.byMethod')} methods={close.methods} />
+      <MethodTotals nested title={t('finance.byMethod')} methods={close.methods} />
     </>
   );
 };

@@ -5,17 +5,17 @@ import { useFormat } from '../../../../hooks/useFormat';
 
 const OTHER_FLOWS = ['repaid', 'refunded', 'spent', 'paidToSuppliers'];
 
-const MethodTotals = ({ title, methods }) => {
+const MethodTotals = ({ title, methods, nested }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const otherFlowsOf = sums =>
     OTHER_FLOWS.filter(flow => Number(sums[flow]))
       .map(flow => `${t(`finance.field.${flow}`)} ${format.money(sums[flow])}`)
-      .join(' · ');
+      .join('\n');
 
   return (
     <Section title={title}>
-      <Card divided>
+      <Card divided nested={nested}>
         {methods
           .filter(sums => SALE_METHODS.includes(sums.method) || otherFlowsOf(sums))
           .map(sums => (

@@ -4,12 +4,12 @@ import ShiftRow from './ShiftRow';
 import ShiftTotals from './ShiftTotals';
 
 /** The shifts of an open till or of a day close, added up. */
-const TillShifts = ({ till: { shifts, diff }, link }) => {
+const TillShifts = ({ till: { shifts, diff }, link, nested }) => {
   const { t } = useTranslation();
 
   return (
     <Section title={t('shifts.title')} link={link}>
-      <Card divided>
+      <Card divided nested={nested}>
         {shifts?.items.map(shift => (
           <ShiftRow key={shift.id} shift={shift} />
         ))}
