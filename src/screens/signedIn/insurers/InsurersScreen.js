@@ -10,7 +10,7 @@ const InsurersScreen = () => {
   const add = { icon: 'plus', label: t('insurers.add'), onPress: () => setAdding(true) };
 
   return (
-    <Screen fixed title={t('insurers.title')} action={<ToolButton kind="primary" {...add} />}>
+    <Screen fixed title={t('insurers.title')} action={<ToolButton {...add} />}>
       <InsurerList />
       {isAdding && <InsurerDialog onClose={() => setAdding(false)} />}
     </Screen>

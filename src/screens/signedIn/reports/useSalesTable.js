@@ -3,12 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { useWorkspace } from '../../../hooks/useWorkspace';
 
 /** The props of ReportTable, and the makers of columns, that the sales reports share. */
 export const useSalesTable = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const hasBranches = useWorkspace().branches.length > 1;
 
   const statsOf = totals => {
     const marginShare = shareOf(totals.margin, totals.revenue);
@@ -44,7 +46,10 @@ export const useSalesTable = () => {
       weight: 2,
       render: ({ kind, receiptNo, productName }) =>
         `${t(`reports.kind.${kind}`)} ${receiptNo ?? `· ${productName}`}`,
-      detail: entry => `${format.date(entry.date)}, ${entry.time} · ${entry.branchName}`,
+      detail: entry =>
+        [`${format.date(entry.date)}, ${entry.time}`, hasBranches && entry.branchName]
+          .filter(Boolean)
+          .join(' · '),
       tone: entry => (entry.kind === 'refund' ? 'danger' : 'plain'),
     },
     amounts: (...names) =>

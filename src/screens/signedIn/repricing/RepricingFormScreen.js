@@ -46,14 +46,14 @@ const RepricingFormScreen = ({ navigation, route }) => {
           name="category"
           as={SelectInput}
           label={t('products.field.category')}
-          hint={t('prices.hint.category')}
+          placeholder={t('prices.hint.category')}
           options={categories.map(name => ({ value: name, label: name }))}
         />
         <Field
           name="supplierId"
           as={SupplierInput}
           label={t('prices.supplier')}
-          hint={t('prices.hint.supplier')}
+          placeholder={t('prices.hint.supplier')}
           onClear={() => form.setValue('supplierId', null)}
         />
       </Panes>

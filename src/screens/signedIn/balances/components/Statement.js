@@ -11,6 +11,7 @@ import {
   Row,
   ShareButton,
   Stat,
+  ToolButton,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -50,6 +51,7 @@ const useColumns = () => {
 const Statement = ({ party, partyId, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isWide } = useLayout();
   const [period, periodFilter] = usePeriod();
   const [branchId, setBranchId] = useState();
   const params = { branchId, ...period };
@@ -58,6 +60,8 @@ const Statement = ({ party, partyId, onPress }) => {
 
   const share = type => (
     <ShareButton
+      as={ToolButton}
+      crowded={!isWide}
       format={type}
       url={statementPath({ party, partyId })}
       params={params}
@@ -68,10 +72,16 @@ const Statement = ({ party, partyId, onPress }) => {
 
   return (
     <>
-      <FilterBar action={share('csv')}>
+      <FilterBar
+        action={
+          <>
+            {share('pdf')}
+            {share('csv')}
+          </>
+        }
+      >
         <PeriodFilter optional {...periodFilter} />
         <BranchFilter value={branchId} onChange={setBranchId} />
-        {share('pdf')}
       </FilterBar>
       <PagedTable
         query={statement}

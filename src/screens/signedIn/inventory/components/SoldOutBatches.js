@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBatchesInfiniteQuery } from '../../../../api/stock';
-import { Button, Dialog, PagedList, Row, Text } from '../../../../components';
+import { Button, Dialog, EmptyState, PagedList, Row } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import BatchRow from './BatchRow';
 
@@ -22,7 +22,7 @@ const SoldOutBatches = ({ product }) => {
         <Dialog fixed title={t('inventory.soldOutBatches')} onClose={() => setOpen(false)}>
           <PagedList
             query={query}
-            empty={<Text tone="muted">{t('inventory.noSoldOutBatches')}</Text>}
+            empty={<EmptyState icon="archive" title={t('inventory.noSoldOutBatches')} />}
             renderItem={batch => <BatchRow product={product} batch={batch} />}
           />
         </Dialog>

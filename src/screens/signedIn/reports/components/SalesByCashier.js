@@ -7,6 +7,7 @@ const SalesByCashier = props => {
   const { table, amounts } = useSalesTable();
   const cashier = {
     title: t('reports.column.cashierName'),
+    weight: 1.4,
     render: sums => sums.cashierName,
     detail: sums => t('reports.saleCount', { count: sums.saleCount }),
   };

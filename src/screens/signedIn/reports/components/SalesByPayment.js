@@ -8,7 +8,6 @@ const SalesByPayment = props => {
   const [amount] = amounts('amount');
   const method = {
     title: t('reports.column.methods'),
-    weight: 2,
     render: payment => t(`terms.method.${payment.method}`),
     detail: payment => payment.reference,
   };
