@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   abreast: { flexDirection: 'row' },
   hidden: { display: 'none' },
   beside: { maxWidth: '70%' },
-  above: { maxHeight: '34%' },
+  above: { maxHeight: '38%' },
   below: { flex: 1 },
   head: {
     minHeight: TOUCH_TARGET + space(3),

@@ -43,14 +43,14 @@ const NewClaimDialog = ({ insurer: { id: insurerId, name }, onClose }) => {
           as={DateInput}
           name="from"
           label={t('insurers.claim.from')}
-          hint={t('insurers.claim.fromHint')}
+          placeholder={t('insurers.claim.earliest')}
         />
         <Field as={DateInput} name="to" label={t('insurers.claim.to')} />
       </Panes>
       <BranchField
         clearable
         label={t('insurers.column.branch')}
-        hint={t('insurers.claim.branchHint')}
+        placeholder={t('common.allBranches')}
       />
       {due?.hasMore && <Banner message={t('insurers.claim.full', { most: LIMITS.claimSales })} />}
     </FormDialog>

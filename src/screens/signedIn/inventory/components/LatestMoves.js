@@ -41,6 +41,7 @@ const LatestMoves = ({ product }) => {
           onClose={() => setShowsAll(false)}
         >
           <PagedList
+            bare
             query={query}
             ItemSeparatorComponent={null}
             renderItem={move => <MoveRow inFull move={move} />}

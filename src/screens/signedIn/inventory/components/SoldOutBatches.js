@@ -21,6 +21,8 @@ const SoldOutBatches = ({ product }) => {
       {isOpen && (
         <Dialog fixed title={t('inventory.soldOutBatches')} onClose={() => setOpen(false)}>
           <PagedList
+            bare
+            ItemSeparatorComponent={null}
             query={query}
             empty={<EmptyState icon="archive" title={t('inventory.noSoldOutBatches')} />}
             renderItem={batch => <BatchRow product={product} batch={batch} />}

@@ -28,7 +28,6 @@ const PurchaseOrderDetail = ({ order }) => {
         <Text bold>{order.supplierName}</Text>
         <PurchaseStatusBadge order={order} />
       </Row>
-      {latest && <DeliveryPrices key={latest.id} delivery={latest} />}
       {order.submittedAt && (
         <DetailRow
           label={t('procurement.status.submitted')}
@@ -36,6 +35,7 @@ const PurchaseOrderDetail = ({ order }) => {
         />
       )}
       {order.note && <DetailRow label={t('procurement.note')} value={order.note} />}
+      {latest && <DeliveryPrices key={latest.id} delivery={latest} />}
       <Divider />
       {order.lines.map(line => (
         <Row key={line.productId} align="flex-start">

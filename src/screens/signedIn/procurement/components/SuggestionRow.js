@@ -1,7 +1,7 @@
 import { dailyUseOf, unitsAboveLevel } from '@ambervial/domain/procurement/suggestion';
 import { describeQuantity, sellableOf } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, Text } from '../../../../components';
+import { Badge, Column, Row, Text } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import LineHeading from '../../products/components/LineHeading';
 
@@ -32,11 +32,15 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
       <Text variant="secondary" tone="plain">
         {reasons.filter(Boolean).join(' ')}
       </Text>
-      {suggestion.owedUnits > 0 && (
-        <Badge tone="caution" label={t('owings.suggested', { count: suggestion.owedUnits })} />
-      )}
-      {suggestion.waiting > 0 && (
-        <Badge tone="caution" label={t('procurement.waiting', { count: suggestion.waiting })} />
+      {(suggestion.owedUnits > 0 || suggestion.waiting > 0) && (
+        <Row wrap gap={2}>
+          {suggestion.owedUnits > 0 && (
+            <Badge tone="caution" label={t('owings.suggested', { count: suggestion.owedUnits })} />
+          )}
+          {suggestion.waiting > 0 && (
+            <Badge tone="caution" label={t('procurement.waiting', { count: suggestion.waiting })} />
+          )}
+        </Row>
       )}
     </Column>
   );

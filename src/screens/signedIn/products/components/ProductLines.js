@@ -28,7 +28,7 @@ const ProductLines = ({ lineOf, noteOf, among, withLoose, hint, children }) => {
       {fields.map((line, index) => (
         <Column key={line.id} gap={5} role="group" aria-label={productLabel(line)}>
           <Divider />
-          <Panes compact weights={[withLoose ? 1 : 2]}>
+          <Panes compact weights={withLoose ? [] : [7, 3, 4]}>
             <LineHeading line={line} note={noteOf?.(line)}>
               <IconButton
                 icon="delete-outline"

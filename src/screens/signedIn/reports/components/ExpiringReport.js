@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useToday } from '../../../../hooks/useToday';
+import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useStockColumns } from '../useStockColumns';
 import ReportTable from './ReportTable';
 
@@ -10,6 +11,7 @@ const ExpiringReport = props => {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const { branches } = useWorkspace();
   const { product, units, value } = useStockColumns();
 
   const expiry = {
@@ -39,7 +41,7 @@ const ExpiringReport = props => {
           weight: 1.4,
           isMinor: true,
           render: batch => batch.batchNo,
-          detail: batch => batch.branchName,
+          detail: batch => branches.length > 1 && batch.branchName,
         },
         expiry,
         units,

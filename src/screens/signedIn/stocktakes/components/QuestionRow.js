@@ -1,7 +1,7 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { lotKey } from '@ambervial/domain/stock/planCounts';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, ListRow, Row, Text } from '../../../../components';
+import { Button, Column, Divider, ListRow, Row, Text } from '../../../../components';
 import { describeCount } from '../describeCount';
 import CountQuestion from './CountQuestion';
 
@@ -12,8 +12,9 @@ const QuestionRow = ({ stocktakeId, product, onRecount }) => {
     <ListRow title={productLabel(product)}>
       {product.lots
         .filter(lot => lot.questions.length > 0)
-        .map(lot => (
+        .map((lot, index) => (
           <Column key={lotKey(lot)} gap={2}>
+            {index > 0 && <Divider />}
             {lot.questions.map(question => (
               <CountQuestion
                 key={question.moveId}

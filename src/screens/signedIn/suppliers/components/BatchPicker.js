@@ -35,7 +35,9 @@ const BatchPicker = ({ product, branchId, lines, onPick, onClose }) => {
         {({ items }) => (
           <>
             <Text>{t(items.length > 0 ? 'suppliers.whichBatch' : 'suppliers.noBatches')}</Text>
-            <Card divided>{items.map(renderBatch)}</Card>
+            <Card divided nested>
+              {items.map(renderBatch)}
+            </Card>
           </>
         )}
       </QueryView>

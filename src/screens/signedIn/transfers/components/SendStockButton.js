@@ -11,7 +11,6 @@ const SendStockButton = () => {
   return (
     can('write', 'inventory') && (
       <ToolButton
-        kind="primary"
         icon="arrow-top-right"
         label={t('inventory.transfer.new')}
         onPress={() => navigation.navigate('TransferForm')}
