@@ -7,12 +7,12 @@ import Text from '../display/Text';
 import PagedList from './PagedList';
 
 const Cells = ({ columns, contentOf }) =>
-  columns.map((column, index) => (
+  columns.map(column => (
     <View
       key={column.title}
       style={[
         { flex: column.weight ?? 1 },
-        column.isNumber ? styles.number : columns[index - 1]?.isNumber && styles.afterNumber,
+        column.isNumber ? styles.number : column.isSetApart && styles.setApart,
       ]}
     >
       {contentOf(column)}
@@ -61,7 +61,10 @@ const TableRow = memo(({ item, columns, isSelected, onPress }) => {
 const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
   const { isPhone } = useLayout();
   const shown = useMemo(
-    () => columns.filter(column => !(isPhone && column.isMinor)),
+    () =>
+      isPhone
+        ? columns.filter(column => !column.isMinor)
+        : columns.map((column, index) => ({ ...column, isSetApart: columns[index - 1]?.isNumber })),
     [columns, isPhone],
   );
 
@@ -98,7 +101,7 @@ const styles = StyleSheet.create({
   head: { minHeight: 40, backgroundColor: colors.card },
   number: { alignItems: 'flex-end' },
   // Or 78 beside Oct 2027 would read as one date.
-  afterNumber: { paddingLeft: space(3) },
+  setApart: { paddingLeft: space(3) },
   selected: { backgroundColor: colors.brandTint },
 });
 
