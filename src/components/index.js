@@ -18,6 +18,7 @@ export { default as MenuButton } from './controls/MenuButton';
 export { default as ReceiptButtons } from './controls/ReceiptButtons';
 export { default as SearchBar } from './controls/SearchBar';
 export { default as ShareButton } from './controls/ShareButton';
+export { default as ShareButtons } from './controls/ShareButtons';
 export { default as SignOutButton } from './controls/SignOutButton';
 export { default as Stepper } from './controls/Stepper';
 export { default as Tabs } from './controls/Tabs';

@@ -2,14 +2,20 @@ import { ANSWERS, linesMatching } from '@ambervial/domain/insurance/claims';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaimQuery, useInsurerQuery } from '../../../api/insurers';
-import { EmptyState, LoadedScreen, MenuButton, Screen, SearchBar } from '../../../components';
+import {
+  EmptyState,
+  LoadedScreen,
+  MenuButton,
+  Screen,
+  SearchBar,
+  ShareButtons,
+} from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { useOptions } from '../../../hooks/useOptions';
 import { useSearch } from '../../../hooks/useSearch';
 import AnswerDialog from './components/AnswerDialog';
 import ClaimActions from './components/ClaimActions';
 import ClaimBadge from './components/ClaimBadge';
-import ClaimFiles from './components/ClaimFiles';
 import ClaimLines from './components/ClaimLines';
 import ClaimSummary from './components/ClaimSummary';
 
@@ -50,7 +56,12 @@ const ClaimScreen = ({ route }) => {
       <Screen
         fixed
         {...headingOf(claim)}
-        action={<ClaimFiles claim={claim} />}
+        action={
+          <ShareButtons
+            url={`/claims/${claim.id}`}
+            nameOf={type => t('insurers.fileName', { reference: claim.reference, type })}
+          />
+        }
         footer={<ClaimActions {...{ claim, lines }} onAnswer={setAnswering} />}
       >
         <SearchBar label={t('insurers.claim.search')} {...search}>

@@ -9,9 +9,8 @@ import {
   PagedTable,
   PeriodFilter,
   Row,
-  ShareButton,
+  ShareButtons,
   Stat,
-  ToolButton,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -51,35 +50,24 @@ const useColumns = () => {
 const Statement = ({ party, partyId, onPress }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { isWide } = useLayout();
   const [period, periodFilter] = usePeriod();
   const [branchId, setBranchId] = useState();
   const params = { branchId, ...period };
   const statement = useStatementInfiniteQuery({ party, partyId, params });
   const totals = statement.data?.pages[0].totals;
 
-  const share = type => (
-    <ShareButton
-      as={ToolButton}
-      crowded={!isWide}
-      format={type}
+  const files = (
+    <ShareButtons
       url={statementPath({ party, partyId })}
       params={params}
-      fileName={t('balances.fileName', { type })}
+      nameOf={type => t('balances.fileName', { type })}
     />
   );
   const stat = name => <Stat label={t(`balances.${name}`)} value={format.money(totals[name])} />;
 
   return (
     <>
-      <FilterBar
-        action={
-          <>
-            {share('pdf')}
-            {share('csv')}
-          </>
-        }
-      >
+      <FilterBar action={files}>
         <PeriodFilter optional {...periodFilter} />
         <BranchFilter value={branchId} onChange={setBranchId} />
       </FilterBar>

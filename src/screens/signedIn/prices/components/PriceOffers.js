@@ -1,10 +1,8 @@
 import { pricesToReview } from '@ambervial/domain/prices/priceOffer';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { productIdsIn, useProductsByIdQuery } from '../../../../api/products';
-import { Card, Section } from '../../../../components';
+import { Card, Divider, Section } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import { colors } from '../../../../styles/theme';
 import PriceRow from './PriceRow';
 
 /** Asks for new prices where `costs`, each `{productId, oldCost, newCost}` and booked at `since`, call for them. */
@@ -23,19 +21,18 @@ const PriceOffers = ({ costs, since }) => {
 
   return (
     prices.length > 0 && (
-      <Section title={t('prices.toReview')}>
-        <Card divided style={styles.offers}>
-          {prices.map(price => (
-            <PriceRow key={price.productId} {...price} />
-          ))}
-        </Card>
-      </Section>
+      <>
+        <Divider />
+        <Section gap={1} title={t('prices.toReview')}>
+          <Card divided nested>
+            {prices.map(price => (
+              <PriceRow key={price.productId} {...price} />
+            ))}
+          </Card>
+        </Section>
+      </>
     )
   );
 };
-
-const styles = StyleSheet.create({
-  offers: { borderWidth: 1, borderColor: colors.outline },
-});
 
 export default PriceOffers;

@@ -8,7 +8,7 @@ import {
   FilterBar,
   PagedTable,
   PeriodFilter,
-  ShareButton,
+  ShareButtons,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -73,20 +73,18 @@ const EntryTable = ({ productId, mayCorrect }) => {
   const [period, periodFilter] = usePeriod();
   const params = { branchId: useWorkspace().branch.id, productId, ...period };
   const [open, setOpen] = useState();
-  const share = type => (
-    <ShareButton
-      format={type}
+  const files = (
+    <ShareButtons
       url={REGISTER_PATH}
       params={params}
-      fileName={t('register.fileName', { type })}
+      nameOf={type => t('register.fileName', { type })}
     />
   );
 
   return (
     <>
-      <FilterBar action={share('csv')}>
+      <FilterBar action={files}>
         <PeriodFilter optional {...periodFilter} />
-        {share('pdf')}
         <BranchPicker />
       </FilterBar>
       <PagedTable
