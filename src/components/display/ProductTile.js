@@ -22,7 +22,7 @@ const ProductTile = ({ product, price, status, ...props }) => {
           {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
         </Row>
       </Column>
-      <Row wrap gap={1} justify="space-between">
+      <Row wrap gap={1} justify="space-between" style={styles.foot}>
         <Text variant="heading">{price}</Text>
         {status}
       </Row>
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
+  foot: { columnGap: space(3) },
 });
 
 export default ProductTile;
