@@ -1,4 +1,4 @@
-import { IANAZone, Info } from 'luxon';
+import { IANAZone, Info, Settings } from 'luxon';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MOST_KNOWN_DAYS = 1000;
@@ -25,8 +25,14 @@ class RememberingZone extends IANAZone {
 }
 
 const zones = new Map();
+// More than there are zones. But a name is valid in any mix of cases, and Luxon keeps a formatter for each.
+const MOST_KNOWN_NAMES = 1000;
 
 export const zoneNamed = name => {
+  if (zones.size > MOST_KNOWN_NAMES) {
+    zones.clear();
+    Settings.resetCaches();
+  }
   if (!zones.has(name)) {
     const zone = Info.normalizeZone(name);
     zones.set(name, zone.type === 'iana' ? new RememberingZone(name) : zone);
