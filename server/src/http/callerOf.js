@@ -1,4 +1,5 @@
 import { Unavailable } from '@ambervial/domain/errors';
+import { networkOf } from '../features/identity/quotas/networkOf.js';
 
 const whenCallerLeaves = response => {
   const left = new AbortController();
@@ -13,13 +14,13 @@ const whenCallerLeaves = response => {
 
 /** Until a token has been looked up, it stands for its person. */
 export const unknownCallerOf = request => ({
-  key: request.headers.authorization ?? request.ip,
+  key: request.headers.authorization ?? networkOf(request.ip),
   load: 'call',
 });
 
 /** Whom an admitted call works for, as `workFor` takes it. A write runs to its end even if they leave. */
 export const callerOf = (route, { person, staff, input, ip, method }, response) => ({
-  key: staff?.tenantId ?? person?.id ?? ip,
+  key: staff?.tenantId ?? person?.id ?? networkOf(ip),
   personId: person?.id,
   load: route.load ?? (input.query?.format === 'csv' ? 'report' : 'call'),
   signal: method === 'GET' ? whenCallerLeaves(response) : undefined,

@@ -1,6 +1,7 @@
 import { SignedOut } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { CLOSE_CODES, HEARTBEAT_MS } from '@ambervial/domain/socketProtocol';
+import { workFor } from '../currentCaller.js';
 import { checkToken } from '../features/identity/caller/checkToken.js';
 import { countAsWaiting, limitMessages, sendEvent } from './socketLimits.js';
 
@@ -59,6 +60,10 @@ export const acceptSocket = (socket, address, socketsByPerson) => {
 
   socket.once('message', message => {
     clearTimeout(waiting);
-    checkToken({ token: tokenIn(message), address }).then(register, refuse);
+    const token = tokenIn(message);
+    workFor({ key: token, load: 'call' }, () => checkToken({ token, address })).then(
+      register,
+      refuse,
+    );
   });
 };

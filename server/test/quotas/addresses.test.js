@@ -12,7 +12,7 @@ import { letMinutesPass, newAddress, visitorAs } from '../support/signingIn.js';
 import { connectSocket, listenAs } from '../support/sockets.js';
 import { withServer } from '../support/withServer.js';
 
-withServer();
+const testServer = withServer();
 
 const newEmail = () => `${randomUUID()}@example.test`;
 const fromNewAddress = () => ({ headers: { 'X-Forwarded-For': newAddress() } });
@@ -32,7 +32,9 @@ test('one network gets only so many codes an hour, whatever the emails', async (
     visitorAs(email, { address: `2001:db8:c0de::${host}` });
   const first = onNetwork(1);
   await first.askForCode();
-  await leaveAttempts('address-code', 2, LIMITS.addressCodesPerHour);
+  await leaveAttempts('address-code', 3, LIMITS.addressCodesPerHour);
+  testServer.mailbox.refusals.set('nobody@example.test', '550 No such user');
+  await assertRefused(onNetwork(1, 'nobody@example.test').askForCode(), 422, 'auth.emailRefused');
 
   const asked = await Promise.all([2, 3, 4, 5].map(host => onNetwork(host).askForCode()));
   assert.deepEqual(statusesOf(asked), [200, 200, 429, 429]);

@@ -1,8 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { SignedOut } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
-import AsyncLock from 'async-lock';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { fairQueue } from '../../../fairQueue.js';
 import { networkOf } from '../quotas/networkOf.js';
 import { findCaller } from './queries.js';
 
@@ -10,7 +10,7 @@ const SLOW_ANSWER_MS = 1000;
 
 const limit = LIMITS.badTokensPerMinute;
 const badTokens = new RateLimiterMemory({ points: limit, duration: 60 });
-const turns = new AsyncLock({ maxPending: Infinity });
+const inTurn = fairQueue({ atOnce: 2, waitMs: 5000 });
 
 /**
  * Gives a token's caller, or refuses it as signed out. Only a look-up tells a good token from a bad one, so an address
@@ -20,7 +20,7 @@ export const checkToken = async ({ token, membershipId, address }) => {
   const network = networkOf(address);
   const isPastLimit = (await badTokens.get(network))?.consumedPoints >= limit;
   const lookUp = () => findCaller(token, membershipId);
-  const caller = await (isPastLimit ? turns.acquire(network, lookUp) : lookUp());
+  const caller = await (isPastLimit ? inTurn(network, lookUp) : lookUp());
   if (caller) {
     return caller;
   }

@@ -74,12 +74,19 @@ const hasOwnCode = async (config, request) => {
 /** Mails a new code, and leaves earlier ones working. It never looks at whether the email has an account. */
 export const sendCode = async (config, request) => {
   const network = keyedHash(config, 'network', networkOf(request.address));
-  try {
-    await codesFromAddress.countIfDone(network, () => createAndMailCode(config, request));
-  } catch (error) {
+  const takeBack = await codesFromAddress.count(network).catch(async error => {
     // Someone who asks again after a lost reply is sent on to the code that they have.
     const hasCode = error instanceof TooMany && (await hasOwnCode(config, request));
     throw hasCode ? new TooMany('auth.tooManyCodes', error.values) : error;
+  });
+  try {
+    await createAndMailCode(config, request);
+  } catch (error) {
+    // Mail to made-up addresses harms the sender's name, so it counts.
+    if (error.code !== 'auth.emailRefused') {
+      await takeBack();
+    }
+    throw error;
   }
   return { expiresInMinutes: CODE_MINUTES };
 };
