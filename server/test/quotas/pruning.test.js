@@ -13,7 +13,7 @@ import { runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 const { Attempt, Invite, LinkCode, Notice, Order, PrescriptionPhoto } = models;
-const { Recall, Repricing, Session, SignInCode } = models;
+const { ProductImport, Recall, Repricing, Session, SignInCode } = models;
 
 withServer();
 
@@ -86,7 +86,7 @@ test('sessions, codes and counts of tries go once they have expired', async () =
   });
 });
 
-test('lapsed invites and previews of prices go, and applied prices stay', async () => {
+test('lapsed invites, old imports and previews of prices go, and applied prices stay', async () => {
   const { tenant, admin } = await openCounter();
   const [tenantId, { membershipId }] = [tenant.id, admin];
   const invite = () => ({
@@ -95,12 +95,17 @@ test('lapsed invites and previews of prices go, and applied prices stay', async 
     role: 'cashier',
     email: `${randomUUID()}@example.test`,
   });
+  const upload = () => ({ tenantId, membershipId, fileName: 'a.csv', choices: {}, status: 'done' });
   const counts = { lineCount: 0, belowCost: 0, withoutCost: 0 };
   const repricing = () => ({ tenantId, membershipId, method: 'raise', percent: 5, ...counts });
 
   await assertPrunes('forget-lapsed-invites', Invite, invite, {
     goes: [{ expiresAt: daysAgo(31) }],
     stays: [{ expiresAt: daysAgo(29) }],
+  });
+  await assertPrunes('forget-old-imports', ProductImport, upload, {
+    goes: [{ at: daysAgo(91) }, { at: daysAgo(2), status: 'planned' }],
+    stays: [{ at: daysAgo(89) }, { at: daysAgo(0.5), status: 'planned' }],
   });
   await assertPrunes('forget-old-price-previews', Repricing, repricing, {
     goes: [{ at: daysAgo(2) }],
