@@ -6,6 +6,7 @@ import { Button, ConfirmDialog, Toggle } from '../../../../components';
 import { useCreditAccount } from '../../../../hooks/useCreditAccount';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useNewId } from '../../../../hooks/useNewId';
+import { usePrinter } from '../../../../hooks/usePrinter';
 import {
   deliveryPaymentsEntered,
   selectDeliveryPayments,
@@ -22,6 +23,7 @@ const DeliveredButton = ({ order }) => {
   const entered = useSelector(state => selectDeliveryPayments(state, order.id));
   const saleId = useNewId();
   const [deliver] = useDeliverOrderMutation();
+  const { followPayment } = usePrinter('receipt');
   const [step, setStep] = useState();
   const despiteRecall = usePickListQuery(order.id).currentData?.items.some(lot => lot.recalled);
   const leave = left => () => setStep(current => (current === left ? undefined : current));
@@ -36,6 +38,7 @@ const DeliveredButton = ({ order }) => {
   const pay = async atTheDoor => {
     const payments = atTheDoor.concat(isInsured ? insurerPayment : []);
     await deliver({ orderId: order.id, id: saleId, payments, despiteRecall }).unwrap();
+    followPayment({ id: saleId, payments });
     keep([]);
     setStep(undefined);
   };

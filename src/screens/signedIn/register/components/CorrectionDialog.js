@@ -3,12 +3,15 @@ import { entryCorrectionSchema } from '@ambervial/domain/schemas/register';
 import { useTranslation } from 'react-i18next';
 import { useCorrectEntryMutation } from '../../../../api/register';
 import { Field, FormDialog, Text, Toggle } from '../../../../components';
+import { usePrinter } from '../../../../hooks/usePrinter';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { usePaymentsBack } from '../usePaymentsBack';
 import RefundNote from './RefundNote';
 
 const CorrectionDialog = ({ entry, onClose }) => {
   const { t } = useTranslation();
   const [correct] = useCorrectEntryMutation();
+  const { followPayment } = usePrinter('receipt');
   const fields = correctableIn(entry);
   const form = useSchemaForm({
     schema: entryCorrectionSchema,
@@ -16,16 +19,18 @@ const CorrectionDialog = ({ entry, onClose }) => {
       ...Object.fromEntries(fields.map(name => [name, entry.asCorrected[name] ?? ''])),
       reason: '',
     },
-    onSubmit: (_, { id, changes }) =>
-      correct({ ...changes, id, entryId: entry.id })
-        .unwrap()
-        .then(onClose),
+    onSubmit: async (_, { id, changes }) => {
+      await correct({ ...changes, id, entryId: entry.id }).unwrap();
+      followPayment({ id, payments });
+      onClose();
+    },
   });
   const inputs = {
     units: { kind: 'whole', label: t(`register.reallyLeft.${entry.kind}`) },
     idChecked: { as: Toggle },
   };
   const unitsBack = entry.asCorrected.units - Number.parseInt(form.watch('units'), 10);
+  const payments = usePaymentsBack(entry, unitsBack);
 
   return (
     <FormDialog
@@ -45,9 +50,7 @@ const CorrectionDialog = ({ entry, onClose }) => {
           label={t(`register.field.${name}`, { context: entry.kind })}
           {...inputs[name]}
         />,
-        name === 'units' && entry.saleId && unitsBack > 0 && (
-          <RefundNote key="refund" entry={entry} units={unitsBack} />
-        ),
+        name === 'units' && <RefundNote key="refund" payments={payments} />,
       ])}
     </FormDialog>
   );
