@@ -7,10 +7,10 @@ import Button from './Button';
 import IconButton from './IconButton';
 
 /** A button for a title or filter bar, which shrinks to its icon at phone width. A secondary one does so in a crowded bar too. */
-const ToolButton = ({ kind = 'secondary', crowded, ...props }) => {
+const ToolButton = ({ kind = 'secondary', ...props }) => {
   const givesWay = useContext(CrowdedContext) && kind === 'secondary';
 
-  return useLayout().isPhone || crowded || givesWay ? (
+  return useLayout().isPhone || givesWay ? (
     <IconButton raised style={styles[kind]} {...props} />
   ) : (
     <Button kind={kind} {...props} />

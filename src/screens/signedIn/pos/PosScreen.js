@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { saleReceipt } from '../../../api/receipts';
 import { BranchPicker, ToolButton } from '../../../components';
-import { useLayout } from '../../../hooks/useLayout';
 import { useOnline } from '../../../hooks/useOnline';
 import { usePrinter } from '../../../hooks/usePrinter';
 import { useStrayScans } from '../../../hooks/useStrayScans';
@@ -42,8 +41,7 @@ import { useTill } from './useTill';
 const PosScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const isOnline = useOnline();
-  const { tenant, branches } = useWorkspace();
-  const isTitleCrowded = useLayout().isWide && branches.length > 1;
+  const { tenant } = useWorkspace();
   const till = useTill();
   const cartId = useCartFact(cart => cart?.id);
   const hasLines = useCartFact(cart => cart?.lines.length > 0);
@@ -128,9 +126,8 @@ const PosScreen = ({ navigation, route }) => {
       action={
         <>
           <HeldSalesButton />
-          <AccountsButton crowded={isTitleCrowded} />
+          <AccountsButton />
           <ToolButton
-            crowded={isTitleCrowded}
             icon="receipt-text-outline"
             label={t('pos.history.open')}
             onPress={() => navigation.navigate('SalesHistory')}

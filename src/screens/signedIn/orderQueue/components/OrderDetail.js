@@ -72,8 +72,8 @@ const OrderDetail = ({ order }) => {
           )}
         />
       )}
-      {isOnItsWay && place}
       {isOnItsWay && <PickList orderId={id} title={t('orderQueue.withCourier')} />}
+      {isOnItsWay && place}
       <Section title={t('orderQueue.items')}>
         <OrderLines order={order} />
       </Section>

@@ -14,9 +14,10 @@ const FollowUpRow = ({ row: { fullName, phone, reasons, details }, ...listRow })
       {...listRow}
     >
       <Text>{describe(details[0])}</Text>
-      <Row wrap gap={1.5}>
+      <Row wrap gap={1}>
         {reasons.map(reason => (
           <Badge
+            below
             key={reason}
             tone={REASON_LOOKS[reason].tone}
             label={t(`followUp.reason.${reason}`)}

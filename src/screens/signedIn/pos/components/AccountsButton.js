@@ -4,14 +4,13 @@ import { useOwingPartiesQuery } from '../../../../api/credit';
 import { ToolButton } from '../../../../components';
 
 /** Leads to repayments, in a pharmacy that has given credit. */
-const AccountsButton = ({ crowded }) => {
+const AccountsButton = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   return (
     useOwingPartiesQuery().data?.includes('patient') && (
       <ToolButton
-        crowded={crowded}
         icon="notebook-outline"
         label={t('credit.accounts')}
         onPress={() => navigation.navigate('PatientAccounts')}

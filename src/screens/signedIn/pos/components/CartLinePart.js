@@ -7,7 +7,6 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { space } from '../../../../styles/theme';
-import { withUnbrokenStrengths } from '../../../../utils/withUnbrokenStrengths';
 import PickNotes from './PickNotes';
 
 const GAP = '\u00a0\u00a0';
@@ -40,7 +39,7 @@ const CartLinePart = ({ part, picks, qtyRef, isFixed, onQuantity, children, ...s
       <View style={[styles.words, { flexBasis: scaled(150) }]}>
         <Row wrap gap={0} align="flex-start" style={styles.pair}>
           <Text bold grow style={{ minWidth: scaled(120) }}>
-            {withUnbrokenStrengths(name)}
+            {name}
             {part.rxRequired && (
               <Text variant="badge" tone="info">
                 {GAP + t('products.rx')}

@@ -42,12 +42,12 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient, onChangeCover 
   const discountLabel = cart.discountPercent
     ? t('pos.discount.ofPercent', { percent: format.percent(cart.discountPercent / 100, 4) })
     : t('sales.receipt.discount');
-  const patientButton = !patientIdOf(cart) && (
+  const discountButton = (
     <Button
       kind="link"
-      label={t('patients.sale.add')}
+      label={hasDiscount ? discountLabel : t('pos.discount.add')}
       disabled={isUnanswered}
-      onPress={onChoosePatient}
+      onPress={onDiscount}
     />
   );
 
@@ -55,28 +55,34 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient, onChangeCover 
     <Column gap={2}>
       <Column gap={0}>
         {cart.patient && <CartPatient cart={cart} disabled={isUnanswered} />}
-        {hasDiscount && patientButton && <Row>{patientButton}</Row>}
-        {(hasDiscount || hasAddedTax(totals)) && (
-          <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
-        )}
-        <Row wrap gap={1} justify="space-between">
-          <Button
-            kind="link"
-            label={hasDiscount ? discountLabel : t('pos.discount.add')}
-            disabled={isUnanswered}
-            onPress={onDiscount}
-          />
-          {hasDiscount && <Text>−{format.money(totals.discount)}</Text>}
+        <Row wrap gap={1} justify={hasDiscount ? 'flex-end' : 'space-between'}>
+          {!hasDiscount && discountButton}
           {Number(cart.discount) > 0 && !hasDiscount && (
             <Badge
               tone="caution"
               label={t('pos.discount.lapsed', { amount: format.money(cart.discount) })}
             />
           )}
-          {!hasDiscount && patientButton}
+          {!patientIdOf(cart) && (
+            <Button
+              kind="link"
+              label={t('patients.sale.add')}
+              disabled={isUnanswered}
+              onPress={onChoosePatient}
+            />
+          )}
         </Row>
+        {(hasDiscount || hasAddedTax(totals)) && (
+          <DetailRow label={t('sales.receipt.subtotal')} value={format.money(totals.subtotal)} />
+        )}
+        {hasDiscount && (
+          <Row wrap gap={1} justify="space-between">
+            {discountButton}
+            <Text>−{format.money(totals.discount)}</Text>
+          </Row>
+        )}
         {hasAddedTax(totals) && (
-          <Column style={styles.tax}>
+          <Column style={[styles.tax, !hasDiscount && styles.underSubtotal]}>
             <DetailRow label={t('pricing.tax')} value={format.money(totals.tax)} />
           </Column>
         )}
@@ -115,6 +121,7 @@ const CartSummary = ({ isUnanswered, onDiscount, onChoosePatient, onChangeCover 
 
 const styles = StyleSheet.create({
   tax: { paddingBottom: space(2) },
+  underSubtotal: { paddingTop: space(2) },
 });
 
 export default CartSummary;

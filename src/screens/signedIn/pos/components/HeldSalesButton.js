@@ -20,7 +20,6 @@ const HeldSalesButton = () => {
     shallowEqual,
   );
   const [isOpen, setOpen] = useState(false);
-  const title = t('pos.held.title', { held: held.length });
 
   const resume = cart => {
     setOpen(false);
@@ -30,9 +29,13 @@ const HeldSalesButton = () => {
   return (
     held.length > 0 && (
       <>
-        <Button kind="secondary" label={title} onPress={() => setOpen(true)} />
+        <Button
+          kind="secondary"
+          label={t('pos.held.title', { held: held.length })}
+          onPress={() => setOpen(true)}
+        />
         {isOpen && (
-          <Dialog title={title} onClose={() => setOpen(false)}>
+          <Dialog title={t('pos.held.list')} onClose={() => setOpen(false)}>
             <Text tone="muted">{t('pos.held.hint')}</Text>
             <Card divided>
               {held.map(cart => (

@@ -2,7 +2,17 @@ import { CASH_DIRECTIONS } from '@ambervial/domain/finance/shifts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCancelCashMoveMutation } from '../../../../api/shifts';
-import { Badge, Button, Card, Column, ListRow, Row, Section, Text } from '../../../../components';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  ListRow,
+  Row,
+  Section,
+  Text,
+} from '../../../../components';
 import ReasonDialog from '../../../../components/orders/ReasonDialog';
 import { useFormat } from '../../../../hooks/useFormat';
 
@@ -28,19 +38,23 @@ const CashMoves = ({ shift, mayChange, onMove }) => {
               format.time(move.at),
               move.staffName,
             ].join(' · ')}
+            action={
+              mayChange &&
+              !move.cancelReason && (
+                <IconButton
+                  icon="undo"
+                  tone="muted"
+                  label={t('shifts.moves.cancel.submit')}
+                  onPress={() => setCancelling(move)}
+                />
+              )
+            }
             trailing={
-              <Column gap={0} align="flex-end">
+              <Column gap={1} align="flex-end">
                 <Text variant="heading" tone={move.cancelReason ? 'muted' : undefined}>
                   {amountOf(move)}
                 </Text>
                 {move.cancelReason && <Badge label={t('shifts.moves.cancelled')} />}
-                {mayChange && !move.cancelReason && (
-                  <Button
-                    kind="link"
-                    label={t('shifts.moves.cancel.submit')}
-                    onPress={() => setCancelling(move)}
-                  />
-                )}
               </Column>
             }
           >
