@@ -1,12 +1,15 @@
 import { TILL_FIELDS } from '@ambervial/domain/products/catalogueCopy';
+import { inSlices, letScreenDraw } from '../utils/inSlices';
 
 // Android reads no stored value above 2 MB, and one part of a large catalogue is parsed within a frame.
 const PARTS = Array.from({ length: 64 }, (_, part) => part);
 const CURSOR = 'cursor';
 
-const letScreenDraw = () => new Promise(resolve => setTimeout(resolve));
-
 const partOf = ({ id }) => parseInt(id.slice(-2), 16) % PARTS.length;
+
+const INDEXED_AT_ONCE = 160;
+
+export const applyInSlices = (copy, products) => inSlices(products, INDEXED_AT_ONCE, copy.apply);
 
 export const cataloguesFolder = account => account.folder('catalogue');
 
@@ -30,7 +33,8 @@ export const storedCatalogue = (account, tenantId, mayWrite) => {
       for (const part of PARTS) {
         const { fields, rows } = (await folder.read(part)) ?? {};
         if (rows) {
-          copy.apply(
+          await applyInSlices(
+            copy,
             rows.map(row => Object.fromEntries(fields.map((name, at) => [name, row[at]]))),
           );
           lacksFields ||= TILL_FIELDS.some(name => !fields.includes(name));

@@ -2,7 +2,7 @@ import { emptyCatalogueCopy } from '@ambervial/domain/products/catalogueCopy';
 import { Mutex } from 'async-mutex';
 import { api, ask } from './api';
 import { isWorthRetrying } from './offlineQueue';
-import { storedCatalogue } from './storedCatalogue';
+import { applyInSlices, storedCatalogue } from './storedCatalogue';
 
 const RETRY_MS = 5000;
 
@@ -39,7 +39,7 @@ export const tillCatalogue = (membershipId, tenantId) => (dispatch, _getState, e
     for (let page = { revision: after }; isWanted();) {
       const params = { after: page.revision };
       page = await dispatch(ask({ url: '/till-products', params, membershipId }));
-      take(page);
+      await take(page);
       if (page.checksum !== null) {
         return page;
       }
@@ -50,7 +50,7 @@ export const tillCatalogue = (membershipId, tenantId) => (dispatch, _getState, e
   // The copy in use stays until the new one is whole.
   const replaceCopy = async () => {
     const copy = emptyCatalogueCopy();
-    const last = await fetchPages(0, page => copy.apply(page.items));
+    const last = await fetchPages(0, page => applyInSlices(copy, page.items));
     if (last) {
       revision = last.revision;
       stored.noteReplaced();
@@ -59,8 +59,8 @@ export const tillCatalogue = (membershipId, tenantId) => (dispatch, _getState, e
   };
 
   const fetchChanges = async () => {
-    const last = await fetchPages(revision, page => {
-      state.copy.apply(page.items);
+    const last = await fetchPages(revision, async page => {
+      await applyInSlices(state.copy, page.items);
       stored.noteChanged(page.items);
       revision = page.revision;
       tell({ isUnreachable: false });

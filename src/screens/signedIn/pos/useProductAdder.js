@@ -66,7 +66,8 @@ export const useProductAdder = (catalogue, { isCartHidden }) => {
   };
 
   const addProductByCode = async (code, mayBeName) => {
-    if (!isOnline) {
+    // Just after a start, the stored catalogue may still be on its way in.
+    if (!isOnline && !findOnTablet(code)) {
       await catalogue.whenRead();
     }
     // A scan that checks an order, or that changes what is being paid, waits for the server's word.

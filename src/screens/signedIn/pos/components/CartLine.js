@@ -10,11 +10,23 @@ import LotChoice from './LotChoice';
 import OtherBranches from './OtherBranches';
 import SellLooseButton from './SellLooseButton';
 
-const CartLine = ({ line, orderId, qtyRef, isChecked, onLotChosen, onSellLoose, ...controls }) => {
+const CartLine = ({
+  line,
+  orderId,
+  qtyFields,
+  isChecked,
+  onLotChosen,
+  onSellLoose,
+  ...controls
+}) => {
   const { t } = useTranslation();
   const lots = useLineLots(line, orderId);
   const parts = partsOfLine(line);
   const offersLoose = line.sellLoose && !line.looseQty && !controls.isFixed;
+
+  const qtyRef = field => {
+    qtyFields.set(line.productId, field);
+  };
 
   return (
     <Column role="listitem" gap={2.5} style={styles.line}>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Divider, Scroll } from '../../../../components';
 import { useOpenCart } from '../useOpenCart';
@@ -12,6 +12,12 @@ const CartLines = ({ lastQtyRef, onScan, onQtyEntered, onSellLoose }) => {
   const { order, lines, sentPayments } = useOpenCart().cart;
   const listRef = useRef();
   const linesSeen = useRef(0);
+
+  // A ref that moved to each new line would draw the one before it again.
+  const qtyFields = useRef(new Map()).current;
+  useImperativeHandle(lastQtyRef, () => ({
+    focus: () => qtyFields.get(lines.at(-1)?.productId)?.focus(),
+  }));
 
   const showNewLine = () => {
     if (lines.length > linesSeen.current) {
@@ -35,7 +41,7 @@ const CartLines = ({ lastQtyRef, onScan, onQtyEntered, onSellLoose }) => {
           <CartLine
             key={line.productId}
             line={line}
-            qtyRef={line === lines.at(-1) ? lastQtyRef : undefined}
+            qtyFields={qtyFields}
             isFixed={Boolean(order || sentPayments)}
             isChecked={Boolean(order && line.scanned?.length)}
             orderId={order?.id}
