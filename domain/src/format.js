@@ -9,6 +9,8 @@ export const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 
 const isPlainDate = value => typeof value === 'string' && value.length === 'YYYY-MM-DD'.length;
 
+const asTitle = text => text[0].toUpperCase() + text.slice(1);
+
 /** Words for numbers, money and time, on screens and in documents. A plain date reads the same in every zone. */
 export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
   const locale = LOCALES[language];
@@ -41,6 +43,8 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
   const date = timeAs(DateTime.DATE_MED);
   const time = timeAs({ hour: '2-digit', minute: '2-digit' });
   const dateTime = timeAs({ ...DateTime.DATE_MED, hour: '2-digit', minute: '2-digit' });
+  const longDay = timeAs({ weekday: 'long', day: 'numeric', month: 'long' });
+  const longMonth = timeAs({ month: 'long', year: 'numeric' });
 
   return {
     number: (value, places = 2) => formatNumber(value, { maximumFractionDigits: places }),
@@ -54,7 +58,9 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     dayMonth: timeAs({ day: 'numeric', month: 'short' }),
     monthYear: timeAs({ month: 'short', year: 'numeric' }),
     weekday: timeAs({ weekday: 'short' }),
-    longDay: timeAs({ weekday: 'long', day: 'numeric', month: 'long' }),
+    longDay,
+    dayTitle: value => asTitle(longDay(value)),
+    monthTitle: value => asTitle(longMonth(value)),
     time,
     dateTime,
     timeSpan: (from, to) =>

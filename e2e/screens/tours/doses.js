@@ -117,7 +117,7 @@ export default [
       'Medicines: every kind': [choose('medicines.status.taken'), close, section('Medicines')],
       'Medicines: a taper': [item('Prednisolone')],
       'Medicines: one history': [press('medicines.history.open')],
-      'MedicineForm: steps': [press('common.edit')],
+      'MedicineForm: steps': [close, press('common.edit')],
       'MedicineForm: amounts by time': [
         back,
         press('common.closeDetails'),

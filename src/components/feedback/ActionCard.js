@@ -68,7 +68,7 @@ const ActionCard = ({
 
 const styles = StyleSheet.create({
   words: { flexGrow: 1, maxWidth: '100%' },
-  button: { minWidth: 108 },
+  button: { minWidth: 124 },
 });
 
 export default ActionCard;

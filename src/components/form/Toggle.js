@@ -28,7 +28,7 @@ const Toggle = ({ icon, label, hint, error, value, onChange, disabled }) => {
         <FieldNote error={error} hint={hint} />
       </Column>
       <Icon
-        name={value ? 'toggle-switch' : 'toggle-switch-off'}
+        name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
         size={52}
         tone={value ? 'brand' : 'muted'}
       />

@@ -15,7 +15,7 @@ import TitleBar from './TitleBar';
 const Screen = ({ tabs, footer, aside, fixed, narrow, children, ...titleBar }) => {
   const { gutter, scaled } = useLayout();
   const padding = { paddingHorizontal: space(gutter), paddingVertical: space(4) };
-  const content = [padding, narrow && [styles.narrow, { maxWidth: scaled(760) }]];
+  const content = [padding, narrow && [styles.narrow, { maxWidth: scaled(800) }]];
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
@@ -24,7 +24,7 @@ const Screen = ({ tabs, footer, aside, fixed, narrow, children, ...titleBar }) =
           <ScreenCaption />
           <TitleBar {...titleBar} />
           {tabs}
-          <View style={styles.page}>
+          <View style={[styles.page, !tabs && styles.underBar, footer && styles.overBar]}>
             {fixed ? (
               <Column grow style={content}>
                 {children}
@@ -48,7 +48,10 @@ const Screen = ({ tabs, footer, aside, fixed, narrow, children, ...titleBar }) =
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.card },
   panes: { flex: 1, flexDirection: 'row' },
-  page: { flex: 1, backgroundColor: colors.page },
+  page: { flex: 1, backgroundColor: colors.page, borderColor: colors.outline },
+  // Without a rule, a white card would run into a white bar as it scrolls. Tabs draw their own.
+  underBar: { borderTopWidth: 1 },
+  overBar: { borderBottomWidth: 1 },
   narrow: { width: '100%', alignSelf: 'center' },
 });
 

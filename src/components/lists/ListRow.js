@@ -13,6 +13,7 @@ const ListRow = ({
   trailing,
   action,
   selected,
+  roomy,
   onPress,
   children,
   ...props
@@ -21,7 +22,7 @@ const ListRow = ({
 
   return (
     <Row gap={0} style={selected && styles.selected}>
-      <Body onPress={onPress} style={styles.body} {...props}>
+      <Body onPress={onPress} style={[styles.body, roomy && styles.roomy]} {...props}>
         {leading}
         <Column grow gap={0.5}>
           <Text bold>{title}</Text>
@@ -49,6 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space(4),
     paddingVertical: space(2.5),
   },
+  roomy: { paddingVertical: space(4) },
   action: { paddingRight: space(3), paddingVertical: space(2) },
   selected: { backgroundColor: colors.brandTint },
 });

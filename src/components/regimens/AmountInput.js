@@ -6,8 +6,12 @@ import NumberInput from '../form/NumberInput';
 const AmountInput = props => {
   const { t } = useTranslation();
   const unit = useWatch({ name: 'unit' });
+  const count = Number(props.value);
+  const suffix = count
+    ? t(`medicines.amount.${unit}`, { count: Math.max(count, 1), amount: '' }).trim()
+    : t(`medicines.unit.${unit}`);
 
-  return <NumberInput selectTextOnFocus suffix={t(`medicines.unit.${unit}`)} {...props} />;
+  return <NumberInput selectTextOnFocus suffix={suffix} {...props} />;
 };
 
 export default AmountInput;

@@ -33,7 +33,7 @@ const StepsFields = () => {
   });
 
   return (
-    <Column gap={4}>
+    <Column gap={5}>
       {dated.map(({ number, from, to }, index) => (
         <Row key={number} gap={1} align="flex-start">
           <Column grow>

@@ -55,7 +55,7 @@ const TimesFields = () => {
       <Column gap={1}>
         <Row wrap gap={4} align="flex-start">
           {times.map((time, index) => (
-            <Column key={index} gap={4} style={{ width: scaled(208) }}>
+            <Column key={index} gap={5} style={{ width: scaled(208) }}>
               <DateInput
                 clearable={times.length > 1}
                 mode="time"

@@ -42,7 +42,7 @@ const CodeScreen = ({ navigation, route }) => {
           name="code"
           kind="code"
           inputMode={isLong ? 'text' : 'numeric'}
-          icon={isLong ? 'alphabetical' : 'numeric'}
+          icon="key-variant"
           autoComplete="one-time-code"
           label={t(isLong ? 'auth.longCode' : 'auth.code')}
           hint={isLong ? t('auth.longCodeHint') : undefined}

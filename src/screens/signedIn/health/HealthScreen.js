@@ -16,7 +16,7 @@ import TypeGrid from './components/TypeGrid';
 const HealthScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const tabs = useOptions('health.tab', ['readings', 'programs']);
-  const { isPhone } = useLayout();
+  const { isPhone, isWide } = useLayout();
   const { query } = useReadings();
   const [tab, setTab] = useState('readings');
   const [type, setType] = useState('bp');
@@ -56,9 +56,12 @@ const HealthScreen = ({ navigation }) => {
               <Panes weights={[1, 2]}>
                 <>
                   <TypeGrid chosen={type} onChoose={setType} />
-                  <HistoryButtons />
+                  {isWide && <HistoryButtons />}
                 </>
-                <MeasurementDetail type={type} />
+                <>
+                  <MeasurementDetail type={type} />
+                  {!isWide && <HistoryButtons />}
+                </>
               </Panes>
             )
           }

@@ -1,7 +1,7 @@
 import { FIRST_SYNC_DAYS } from '@ambervial/domain/health/deviceRecords';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, Dialog, ProgressBar, Text } from '../../../../components';
+import { Banner, Button, Column, Dialog, ProgressBar, Row, Text } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useDevice } from '../../../../hooks/useDevice';
 import { useConnectedHealth } from '../useConnectedHealth';
@@ -78,11 +78,13 @@ const SyncDialog = ({ onClose }) => {
       )}
       {isConnected && !isBusy && lastSync && <SyncReport {...lastSync} />}
       {(isConnected || error?.code === 'health.sync.denied') && (
-        <Button
-          kind="link"
-          label={t('health.sync.settings', { store })}
-          onPress={healthStore.openSettings}
-        />
+        <Row>
+          <Button
+            kind="link"
+            label={t('health.sync.settings', { store })}
+            onPress={healthStore.openSettings}
+          />
+        </Row>
       )}
     </Dialog>
   );

@@ -31,13 +31,13 @@ const AsNeededButtons = ({ medicine }) => {
         />
       )}
       <Row wrap>
+        <LogNowButton grow kind="primary" label={t('medicines.logNow')} medicine={medicine} />
         <Button
           grow
           kind="secondary"
           label={t('medicines.logEarlier')}
           onPress={() => setPicking(true)}
         />
-        <LogNowButton grow kind="primary" label={t('medicines.logNow')} medicine={medicine} />
       </Row>
       {isPicking && (
         <DoseDialog

@@ -35,7 +35,7 @@ const DoseHistory = ({ medicineId, now }) => {
       <Card padding={isOne ? 0 : 4}>
         <Section
           gap={1}
-          title={format.monthYear(month.toISODate())}
+          title={format.monthTitle(month.toISODate())}
           action={
             <Row gap={0}>
               <IconButton
@@ -67,7 +67,7 @@ const DoseHistory = ({ medicineId, now }) => {
         </Section>
       </Card>
       {chosen ? (
-        <Section title={format.longDay(date)}>
+        <Section title={format.dayTitle(date)}>
           {chosen.doses.length > 0 ? (
             <DoseList brief={isOne} readOnly={date > today} doses={chosen.doses} />
           ) : (

@@ -10,9 +10,9 @@ import AsNeededButtons from './AsNeededButtons';
 import CourseSteps from './CourseSteps';
 import DoseHistory from './DoseHistory';
 import DoseList from './DoseList';
-import FoldedHistory from './FoldedHistory';
 import HomeStock from './HomeStock';
 import MedicineFigures from './MedicineFigures';
+import MonthSoFar from './MonthSoFar';
 
 const MedicineDetail = ({ medicine, now }) => {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ const MedicineDetail = ({ medicine, now }) => {
         )}
       </Column>
       <HomeStock medicine={medicine} now={now} />
-      <FoldedHistory medicineId={medicine.id} today={today} now={now} />
+      <MonthSoFar medicine={medicine} today={today} now={now} />
     </>
   ) : (
     <DoseHistory medicineId={medicine.id} now={now} />

@@ -52,6 +52,7 @@ const MedicineRow = ({ medicine, now, ...row }) => {
 
   return (
     <ListRow
+      roomy
       leading={!isPhone && <MedicineTile unit={medicine.unit} color={medicine.color} />}
       title={<Text variant="heading">{name}</Text>}
       trailing={!isPhone && badge}

@@ -1,12 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../../components';
+import { StyleSheet } from 'react-native';
+import { Column, Icon, Text, Touchable } from '../../../../components';
+import { useLayout } from '../../../../hooks/useLayout';
+import { space, TOUCH_TARGET } from '../../../../styles/theme';
 import { useShopPharmacy } from '../useShopPharmacy';
 import PharmacyPicker from './PharmacyPicker';
 
 /** Names the pharmacy at hand in a title bar, and offers the others. */
 const PharmacyButton = () => {
   const { t } = useTranslation();
+  const { scaled } = useLayout();
   const { pharmacy, choose } = useShopPharmacy();
   const [isChanging, setChanging] = useState(false);
   if (!pharmacy) {
@@ -16,16 +20,35 @@ const PharmacyButton = () => {
 
   return (
     <>
-      <Button
-        kind="link"
-        icon="map-marker"
-        label={name}
-        accessibleName={t('shop.pharmacy.changeName', { name })}
+      <Touchable
+        label={t('shop.pharmacy.changeName', { name })}
         onPress={() => setChanging(true)}
-      />
+        style={[styles.button, { maxWidth: scaled(260) }]}
+      >
+        <Icon name="map-marker" size={22} tone="brand" />
+        <Column gap={0} style={styles.words}>
+          <Text bold tone="brand" numberOfLines={1}>
+            {pharmacy.tenantName}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {pharmacy.name}
+          </Text>
+        </Column>
+      </Touchable>
       {isChanging && <PharmacyPicker onPick={choose} onClose={() => setChanging(false)} />}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space(1),
+    minHeight: TOUCH_TARGET,
+  },
+  words: { flexShrink: 1 },
+});
 
 export default PharmacyButton;
