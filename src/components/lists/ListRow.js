@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     paddingVertical: space(2.5),
   },
   roomy: { paddingVertical: space(4) },
-  action: { paddingRight: space(3), paddingVertical: space(2) },
+  action: { paddingRight: space(4), paddingVertical: space(2) },
   selected: { backgroundColor: colors.brandTint },
 });
 

@@ -54,15 +54,17 @@ const SupplyScreen = ({ navigation, route }) => {
           })}
         />
       )}
-      <Field
-        as={ChoiceInput}
-        name="medicineId"
-        label={t('orders.supply.addTo')}
-        options={[
-          ...candidates.map(medicine => ({ value: medicine.id, label: productLabel(medicine) })),
-          { value: NEW, icon: 'plus', label: t('orders.supply.asNew') },
-        ]}
-      />
+      {(state !== 'new' || candidates.length > 0) && (
+        <Field
+          as={ChoiceInput}
+          name="medicineId"
+          label={t('orders.supply.addTo')}
+          options={[
+            ...candidates.map(medicine => ({ value: medicine.id, label: productLabel(medicine) })),
+            { value: NEW, icon: 'plus', label: t('orders.supply.asNew') },
+          ]}
+        />
+      )}
       <Field
         submits
         name="units"

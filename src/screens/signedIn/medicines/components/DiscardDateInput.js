@@ -20,7 +20,8 @@ const DiscardDateInput = input => {
       />
       <Row>
         <Button
-          kind="link"
+          large
+          kind="secondary"
           label={t('medicines.discard.inDays', { days: USUAL_DAYS })}
           onPress={() => input.onChange(addDays(today, USUAL_DAYS))}
         />

@@ -103,7 +103,7 @@ const DoseRow = ({ dose, today, brief, readOnly }) => {
 };
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space(2), rowGap: 0 },
+  row: { paddingVertical: space(3), rowGap: 0 },
   inset: { paddingHorizontal: space(4) },
   words: { flexGrow: 1, maxWidth: '100%', minHeight: TOUCH_TARGET },
   time: { flexShrink: 0 },

@@ -92,7 +92,7 @@ const ReadingDialog = ({ title, reading, atCounter, onSave, onClose, children })
           submits
           name="value1"
           label={t(`health.type.${type}`)}
-          hint={t(`health.about.${type}`)}
+          hint={reading.source === 'device' ? undefined : t(`health.about.${type}`)}
         />
       )}
       {isExtreme && (

@@ -43,7 +43,7 @@ const FulfilmentCard = ({ pharmacy, cart, addressError }) => {
       <Card divided>
         <PharmacyRow pharmacy={pharmacy} />
         {hasChoice && (
-          <Column padding={4} gap={4}>
+          <Column padding={4} gap={5}>
             <Chips
               fill
               label={t('shop.checkout.fulfilment')}

@@ -11,7 +11,7 @@ const RecipientCard = ({ cart, draft, errors }) => {
 
   return (
     <Section title={t('repeats.recipient.title')}>
-      <Card gap={4}>
+      <Card gap={5}>
         <Chips
           fill
           label={t('repeats.recipient.title')}

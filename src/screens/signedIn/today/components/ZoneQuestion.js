@@ -1,11 +1,13 @@
 import { inZone, isTimeZone } from '@ambervial/domain/time';
 import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useUpdateProfileMutation } from '../../../../api/me';
 import { Banner, Button, Row } from '../../../../components';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { zoneDeclined } from '../../../../redux/slices/travelSlice';
+import { space } from '../../../../styles/theme';
 import { deviceTimeZone } from '../../../../utils/deviceTimeZone';
 import { cityOf } from '../../workspaces/places';
 
@@ -33,24 +35,27 @@ const ZoneQuestion = ({ now }) => {
         icon="airplane"
         title={t('today.zone.title', cities)}
         message={t('today.zone.message', cities)}
-        action={
-          <Row wrap>
-            <Button
-              kind="secondary"
-              label={t('today.zone.keep', cities)}
-              onPress={() => dispatch(zoneDeclined(here))}
-            />
-            <Button
-              kind="secondary"
-              label={t('today.zone.switch', cities)}
-              onPress={() => updateProfile({ timeZone: here })}
-            />
-          </Row>
-        }
-      />
+      >
+        <Row wrap style={styles.answers}>
+          <Button
+            kind="secondary"
+            label={t('today.zone.keep', cities)}
+            onPress={() => dispatch(zoneDeclined(here))}
+          />
+          <Button
+            kind="secondary"
+            label={t('today.zone.switch', cities)}
+            onPress={() => updateProfile({ timeZone: here })}
+          />
+        </Row>
+      </Banner>
     )
   );
 };
+
+const styles = StyleSheet.create({
+  answers: { paddingTop: space(2) },
+});
 
 // Asking for the tablet's zone is slow, so it is done only as `now` moves on.
 export default memo(ZoneQuestion);
