@@ -12,7 +12,7 @@ const withAttribute = (attributes, added) =>
 /**
  * One page of `findAll`, as `{items, nextCursor}`. It seeks by key, so a deep page costs what the first does.
  * `order` names attributes that are never null and are unique together, such as ['at', 'id'].
- * A long list over several branches gives a `where` for each in `parts`, so that each walks its own index.
+ * A long list of a few kinds gives a `where` for each in `parts`, so that each walks its own index. Each is a query.
  */
 export const findPage = async (
   model,

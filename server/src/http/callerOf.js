@@ -1,8 +1,11 @@
+import { setMaxListeners } from 'node:events';
 import { Unavailable } from '@ambervial/domain/errors';
 import { networkOf } from '../features/identity/quotas/networkOf.js';
 
 const whenCallerLeaves = response => {
   const left = new AbortController();
+  // Each of a call's statements listens while it waits for its turn.
+  setMaxListeners(0, left.signal);
   const onClose = () => response.writableFinished || left.abort(new Unavailable());
   if (response.closed) {
     onClose();

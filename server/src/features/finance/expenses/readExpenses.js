@@ -4,11 +4,9 @@ import { isExpenseClosed } from '@ambervial/domain/finance/till';
 import { toMoney } from '@ambervial/domain/money';
 import { DataTypes, Op } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
-import { DayClose, Expense } from '../../../db/models/index.js';
+import { Expense } from '../../../db/models/index.js';
 import { periodScope } from '../periods/periodScope.js';
-
-const findLastClose = branchId =>
-  DayClose.findOne({ where: { branchId }, order: [['date', 'DESC']] });
+import { lastClosesAt } from './queries.js';
 
 const presentExpense = (expense, lastClose) => ({
   ...expense.get(),
@@ -18,7 +16,8 @@ const presentExpense = (expense, lastClose) => ({
 
 export const findExpense = async (staff, id) => {
   const expense = found(await Expense.ofBranches(staff).findByPk(id, { include: 'membership' }));
-  return presentExpense(expense, await findLastClose(expense.branchId));
+  const [lastClose] = await lastClosesAt([expense.branchId]);
+  return presentExpense(expense, lastClose);
 };
 
 const inPeriod = ({ branchIds, from, to }) =>
@@ -30,8 +29,8 @@ const listExpenses = async (scope, page) => {
     { include: 'membership', order: ['businessDate', 'at', 'id'], descending: true },
     page,
   );
-  const lastCloses = await Promise.all(scope.branchIds.map(findLastClose));
-  const lastCloseAt = ({ branchId }) => lastCloses.find(close => close?.branchId === branchId);
+  const lastCloses = await lastClosesAt(scope.branchIds);
+  const lastCloseAt = ({ branchId }) => lastCloses.find(close => close.branchId === branchId);
   return { items: items.map(item => presentExpense(item, lastCloseAt(item))), nextCursor };
 };
 

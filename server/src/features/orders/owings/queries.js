@@ -1,23 +1,24 @@
-import { join, queryRow, queryRows, sql, when } from '../../../db/query.js';
+import { queryRow, queryRows, sql, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
+import { atEachBranch } from '../../pharmacy/branches/queries.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 // A correction may still lengthen a prescription that has just expired.
 const DAYS_WATCHED_AFTER_EXPIRY = 90;
 
-const owingsAt = branch => sql`
+const owingsAt = (branch, today = todayAt(branch)) => sql`
   SELECT o.*, p.pack_size, full_name AS patient_name, phone, profile_id,
     json_build_object('id', p.id, 'name', p.name, 'strength', strength, 'form', form, 'packSize', p.pack_size) AS product
-  FROM owings_at(${branch.id}, ${todayAt(branch)}) o
+  FROM owings_at(${branch.id}, ${today}) o
     JOIN products p ON p.id = o.product_id JOIN patients ON patients.id = o.patient_id`;
 
 /** Stock goes to whoever has waited longest, so that one box is not announced to three people. */
-const owingsWithStock = branch => sql`
+const owingsWithStock = (branch, today = todayAt(branch)) => sql`
   SELECT o.*, shelf.units AS units_in_stock,
     sum(owed_units) OVER (PARTITION BY product_id ORDER BY since, id) > shelf.units AS awaits_stock
-  FROM (${owingsAt(branch)} OFFSET 0) o, LATERAL (
+  FROM (${owingsAt(branch, today)} OFFSET 0) o, LATERAL (
     SELECT sellable::float8 * o.pack_size + sellable_loose AS units
-    FROM stock_of(o.branch_id, o.product_id, ${todayAt(branch)})) shelf`;
+    FROM stock_of(o.branch_id, o.product_id, ${today})) shelf`;
 
 export const owingsOf = (branch, patientId) =>
   queryRows(sql`${owingsAt(branch)} WHERE o.patient_id = ${patientId} ORDER BY since, o.id`);
@@ -25,14 +26,13 @@ export const owingsOf = (branch, patientId) =>
 export const pageOwings = (branch, page) =>
   queryPage(owingsWithStock(branch), { by: ['awaits_stock', 'since', 'id'] }, page);
 
-const selectOwingCounts = branch => sql`
+const selectOwingCounts = (branch, today) => sql`
   SELECT ${branch.id}::uuid AS branch_id, count(*)::int AS open, count(*) FILTER (WHERE NOT awaits_stock)::int AS in_stock
-  FROM (${owingsWithStock(branch)}) o`;
+  FROM (${owingsWithStock(branch, today)}) o`;
 
 export const countOwings = branch => queryRow(selectOwingCounts(branch));
 
-export const countOwingsByBranch = branches =>
-  queryRows(join(branches.map(selectOwingCounts), ' UNION ALL '));
+export const countOwingsByBranch = branches => queryRows(atEachBranch(branches, selectOwingCounts));
 
 /**
  * Marks the owings of linked patients that stock now covers, and gives those that were not marked yet. A row that is

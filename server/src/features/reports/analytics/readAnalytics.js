@@ -16,7 +16,7 @@ export const readAnalytics = async (staff, query) => {
     readRevenue(scope),
     readRevenue(periodScope(staff, { ...query, ...periodBefore(scope) })),
     readTopProducts(scope),
-    Promise.all(scope.branches.map(countStockOuts)),
+    countStockOuts(scope),
     readFillRate(scope),
   ]);
   return { current, previous, topProducts, stockOuts, fillRate };

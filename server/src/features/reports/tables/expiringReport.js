@@ -3,27 +3,9 @@ import { toCost } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays } from '@ambervial/domain/time';
-import { Op } from 'sequelize';
-import { findPage } from '../../../db/findPage.js';
-import { StockBatch } from '../../../db/models/index.js';
 import { branchScope } from '../../finance/periods/periodScope.js';
-import { expiringTotals } from './queries.js';
+import { expiringTotals, pageOfExpiring } from './queries.js';
 import { reportColumns } from './reportColumns.js';
-
-const pageOfExpiring = ({ branchIds, from, to }, page) =>
-  findPage(
-    StockBatch,
-    {
-      where: { hasUnits: true, expiry: { [Op.lte]: to, ...(from && { [Op.gte]: from }) } },
-      parts: branchIds.map(branchId => ({ branchId })),
-      include: {
-        association: 'product',
-        attributes: ['name', 'strength', 'form', 'packSize', 'sku'],
-      },
-      order: ['expiry', 'id'],
-    },
-    page,
-  );
 
 /** Without `from`, it starts with what has already expired and is still on the shelf. */
 export const expiringReport = (staff, query, t) => {
@@ -32,19 +14,15 @@ export const expiringReport = (staff, query, t) => {
   const scope = { branchIds, from: query.from, to };
   const { words, figures } = reportColumns(t);
 
-  const toItem = ({ product, ...batch }) => ({
+  const toItem = batch => ({
     ...batch,
-    ...product,
     branchName: branchOf(staff, batch.branchId).name,
     value: toCost(batch.value, currency),
   });
 
   return {
     fileName: t('reports.file.expiring-batches', { to }),
-    readPage: async page => {
-      const { items, nextCursor } = await pageOfExpiring(scope, page);
-      return { items: items.map(batch => toItem(batch.toJSON())), nextCursor };
-    },
+    readPage: page => pageOfExpiring(scope, toItem, page),
     readTotals: async () => {
       const totals = await expiringTotals(scope);
       return { ...totals, value: toCost(totals.value, currency) };

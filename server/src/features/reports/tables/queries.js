@@ -1,5 +1,5 @@
 import { addDays, dateIn, spanOfDates, startOfDate } from '@ambervial/domain/time';
-import { queryRow, sql } from '../../../db/query.js';
+import { queryRow, sql, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
 import { selectCostCorrections } from '../../sales/costCorrections/queries.js';
@@ -23,17 +23,24 @@ export const pageOfSalesAndRefunds = ({ branches, branchIds, from, to }, toItem,
     FROM refunds
     WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
 
-  const correctionsAt = branch => sql`
+  const corrections = sql`
     SELECT 'cost_correction' AS kind, md5(id::text)::uuid AS id, branch_id, at, date, NULL::uuid AS sale_id, NULL::int AS receipt_no,
       0 AS discount, 0 AS total, 0 AS rounding, 0 AS tax, cost, '{}'::text[] AS methods,
       (SELECT name FROM products WHERE id = product_id) AS product_name
-    FROM (${selectCostCorrections(branch, { from, to })}) correction`;
+    FROM (${selectCostCorrections({ branches, from, to })}) correction`;
 
   return queryPage(
-    [...branchIds.map(salesAt), ...branchIds.map(refundsAt), ...branches.map(correctionsAt)],
+    [...branchIds.map(salesAt), ...branchIds.map(refundsAt), corrections],
     { by: ['at', 'id'], descending: true, toItem },
     page,
   );
+};
+
+export const pageOfExpiring = ({ branchIds, from, to }, toItem, page) => {
+  const batchesAt = branchId => sql`
+    SELECT b.*, p.name, p.strength, p.form, p.sku FROM stock_batches b JOIN products p ON p.id = b.product_id
+    WHERE branch_id = ${branchId} AND has_units AND expiry BETWEEN ${from ?? '-infinity'} AND ${to}`;
+  return queryPage(branchIds.map(batchesAt), { by: ['expiry', 'id'], toItem }, page);
 };
 
 export const expiringTotals = ({ branchIds, from, to }) =>
@@ -47,7 +54,7 @@ export const expiringTotals = ({ branchIds, from, to }) =>
 
 const DAY_END_TYPES = { id: 'uuid', dayEnd: 'timestamptz' };
 
-/** What a branch held of a product is what it holds now, less every move since. */
+/** What a branch held of a product is what it holds now, less every move since. Only where it has had a batch can that be any. */
 export const pageOfStockHeld = (branches, toItem, page) =>
   queryPage(
     sql`
@@ -60,8 +67,10 @@ export const pageOfStockHeld = (branches, toItem, page) =>
           SELECT -delta, -loose_delta, -value FROM stock_moves
           WHERE branch_id = branch.id AND product_id = p.id AND at >= branch.day_end
         ) part
+        ${when(branches.length > 1, sql`WHERE branch.id = ANY(ARRAY(SELECT branch_id FROM stock_batches WHERE product_id = p.id))`)}
       ) held
-      WHERE p.tenant_id = ${branches[0].tenantId} AND held.qty + held.loose_qty > 0`,
+      WHERE p.tenant_id = ${branches[0].tenantId} AND held.qty + held.loose_qty > 0
+        AND p.id IN (SELECT product_id FROM stock_batches WHERE branch_id = ANY(${branches.map(({ id }) => id)}))`,
     { by: ['sort_name', 'id'], toItem },
     page,
   );

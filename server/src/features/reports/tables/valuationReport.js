@@ -1,17 +1,16 @@
 import { toCost } from '@ambervial/domain/money';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { branchScope } from '../../finance/periods/periodScope.js';
-import { endOfDayAt } from '../../pharmacy/branches/zoneHistory.js';
+import { withDayEnds } from '../../pharmacy/branches/zoneHistory.js';
 import { pageOfStockHeld, pageOfStockInTransit, valuationTotals } from './queries.js';
 import { reportColumns } from './reportColumns.js';
 
 export const valuationReport = async (staff, query, t) => {
   const scope = branchScope(staff, query.branchId);
   const to = query.to ?? scope.today;
-  const branches = await Promise.all(
-    scope.branches
-      .toSorted((one, other) => one.name.localeCompare(other.name))
-      .map(async branch => ({ ...branch, dayEnd: await endOfDayAt(branch, to) })),
+  const branches = await withDayEnds(
+    scope.branches.toSorted((one, other) => one.name.localeCompare(other.name)),
+    to,
   );
   const valued = row => ({ ...row, value: toCost(row.value, scope.currency) });
   const { words, figures } = reportColumns(t);

@@ -1,20 +1,20 @@
 import { addDays, spanOfDates } from '@ambervial/domain/time';
-import { join, queryRow, sql } from '../../../db/query.js';
+import { queryRow, sql } from '../../../db/query.js';
+import { atEachBranch } from '../../pharmacy/branches/queries.js';
 import { clockAt } from '../receipts/queries.js';
 
 /** Selects the `cost` that corrections added to goods which had already left a branch, on the `date` of each. */
-export const selectCostCorrections = (branch, { from, to }) => {
+export const selectCostCorrections = ({ branches, from, to }) => {
   const { start, end } = spanOfDates(addDays(from, -1), addDays(to, 1), 'UTC');
-  return sql`
+  const selectAt = branch => sql`
     SELECT id, branch_id, product_id, at, date, -value AS cost
     FROM stock_moves move, LATERAL (SELECT ${clockAt(branch, sql`move.at`)}::date AS date) day
     WHERE reason = 'recost' AND branch_id = ${branch.id} AND at >= ${start} AND at < ${end}
       AND date BETWEEN ${from} AND ${to}`;
+  return atEachBranch(branches, selectAt);
 };
 
-export const sumCostCorrections = ({ branches, ...period }) => {
-  const selects = branches.map(branch => selectCostCorrections(branch, period));
-  return queryRow(
-    sql`SELECT coalesce(sum(cost), 0) AS cost FROM (${join(selects, ' UNION ALL ')}) corrections`,
+export const sumCostCorrections = scope =>
+  queryRow(
+    sql`SELECT coalesce(sum(cost), 0) AS cost FROM (${selectCostCorrections(scope)}) corrections`,
   );
-};

@@ -3,20 +3,26 @@ import { StockBatch } from '../../../db/models/index.js';
 import { searchSales } from './queries.js';
 
 // A product is looked for by its batches, whose ids also tell PostgreSQL whether it sells often. A service has none.
-const filterForProduct = async (branchId, productId) => {
-  const batches = await StockBatch.findAll({ attributes: ['id'], where: { branchId, productId } });
-  return batches.length > 0 ? { batchIds: batches.map(({ id }) => id) } : { serviceId: productId };
+const withProduct = async (filtersByBranch, productId) => {
+  const batches = await StockBatch.findAll({
+    attributes: ['id', 'branchId'],
+    where: { branchId: filtersByBranch.map(({ branch }) => branch.id), productId },
+    raw: true,
+  });
+  return filtersByBranch.map(filters => {
+    const batchIds = batches
+      .filter(batch => batch.branchId === filters.branch.id)
+      .map(({ id }) => id);
+    return { ...filters, ...(batchIds.length > 0 ? { batchIds } : { serviceId: productId }) };
+  });
 };
 
 export const listSales = async (staff, { branchId, productId, limit, cursor, ...filters }) => {
-  const filtersByBranch = await Promise.all(
-    branchesOf(staff, branchId).map(async branch => ({
-      ...filters,
-      branch,
-      ...(productId && (await filterForProduct(branch.id, productId))),
-    })),
+  const filtersByBranch = branchesOf(staff, branchId).map(branch => ({ ...filters, branch }));
+  const { items, nextCursor } = await searchSales(
+    productId ? await withProduct(filtersByBranch, productId) : filtersByBranch,
+    { limit, cursor },
   );
-  const { items, nextCursor } = await searchSales(filtersByBranch, { limit, cursor });
   return {
     items: items.map(sale => ({ ...sale, methods: [...new Set(sale.methods)] })),
     nextCursor,

@@ -1,14 +1,15 @@
 import { USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays, startOfDate } from '@ambervial/domain/time';
-import { join, queryRow, queryRows, raw, sql } from '../../../db/query.js';
+import { join, queryRows, raw, sql } from '../../../db/query.js';
+import { atEachBranch } from '../../pharmacy/branches/queries.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 
 /** Every product's level at a branch. Its `shortage` is the one definition of low and out of stock. */
-const selectLevels = branch => sql`
+const selectLevels = (branch, today = todayAt(branch)) => sql`
   SELECT product_id, stock.*, reorder_level,
     CASE WHEN sellable + sellable_loose = 0 THEN 'out' WHEN sellable <= reorder_level THEN 'low' END AS shortage
-  FROM stock_levels, stock_of(branch_id, product_id, ${todayAt(branch)}) stock
+  FROM stock_levels, stock_of(branch_id, product_id, ${today}) stock
   WHERE branch_id = ${branch.id}`;
 
 /** A Map from each product's id to its level. `firstExpiry` is that of any unit on hand, sellable or not. */
@@ -25,37 +26,44 @@ export const levelsOf = async (branch, productIds) => {
  * Selects the ids of the products that are 'low', or 'out'. To spare working out every product's stock, it trusts
  * is_low and is_out, which count the units outside quarantine, unless some of those are reserved, recalled or expired.
  */
-export const selectShortIds = (branch, shortage) => sql`
-  SELECT product_id FROM (${selectLevels(branch)}) level
-  WHERE shortage = ${shortage}
-  AND product_id NOT IN (SELECT id FROM products WHERE tenant_id = ${branch.tenantId} AND tracking = 'none')
-  AND product_id IN (
-    SELECT product_id FROM stock_levels WHERE branch_id = ${branch.id} AND is_low AND is_out = ${shortage === 'out'}
-    UNION ALL SELECT product_id FROM reservations WHERE branch_id = ${branch.id}
-    UNION ALL SELECT product_id FROM recalls WHERE tenant_id = ${branch.tenantId}
-    UNION ALL SELECT product_id FROM stock_batches WHERE branch_id = ${branch.id} AND has_units AND expiry < ${todayAt(branch)})`;
+export const selectShortIds = (branch, shortage, today = todayAt(branch)) => {
+  const doubtful = sql`
+    SELECT product_id FROM reservations WHERE branch_id = ${branch.id}
+    UNION SELECT product_id FROM recalls WHERE tenant_id = ${branch.tenantId}
+    UNION SELECT product_id FROM stock_batches WHERE branch_id = ${branch.id} AND has_units AND expiry < ${today}`;
+  return sql`
+    SELECT product_id FROM (
+      SELECT product_id FROM stock_levels
+      WHERE branch_id = ${branch.id} AND is_low AND is_out = ${shortage === 'out'} AND product_id NOT IN (${doubtful})
+      UNION ALL
+      SELECT product_id FROM (${doubtful}) doubtful
+      WHERE (SELECT shortage FROM (${selectLevels(branch, today)}) level WHERE product_id = doubtful.product_id) = ${shortage}
+    ) short
+    WHERE product_id NOT IN (SELECT id FROM products WHERE tenant_id = ${branch.tenantId} AND tracking = 'none')`;
+};
 
 /** Selects the ids of the products with units that have expired or soon will. */
-export const selectExpiringIds = branch => sql`
-  SELECT product_id FROM stock_batches
-  WHERE branch_id = ${branch.id} AND has_units AND expiry <= ${addDays(todayAt(branch), EXPIRING_DAYS)}`;
+export const selectExpiringIds = (branch, today = todayAt(branch)) => sql`
+  SELECT DISTINCT product_id FROM stock_batches
+  WHERE branch_id = ${branch.id} AND has_units AND expiry <= ${today}::date + ${EXPIRING_DAYS}::int`;
 
-const selectCount = ({ among, withArchived = false }, most) => sql`
+const selectCount = ({ tenantId }, { among, withArchived = false }, most) => sql`
   SELECT count(*)::int FROM (
-    SELECT FROM products WHERE id IN (${among}) AND (${withArchived} OR NOT archived) LIMIT ${most}) counted`;
+    SELECT FROM (${among}) found
+    WHERE ${withArchived} OR product_id NOT IN (SELECT id FROM products WHERE tenant_id = ${tenantId} AND archived)
+    LIMIT ${most}) counted`;
 
-/** How many products are `among` a SELECT of ids. */
-export const countProducts = async filter => (await queryRow(selectCount(filter))).count;
-
-/** A row for each branch, with a count under each name of `[name, filterAt]` pairs. Counting stops at `most`. */
-export const countProductsByBranch = (branches, filters, most) => {
-  const countsAt = branch =>
-    filters.map(
-      ([name, filterAt]) => sql`(${selectCount(filterAt(branch), most)}) AS ${raw(name)}`,
-    );
-  const rowOf = branch => sql`SELECT ${branch.id}::uuid AS branch_id, ${join(countsAt(branch))}`;
-  return queryRows(join(branches.map(rowOf), ' UNION ALL '));
-};
+/** A row for each branch, with a count under each name of `[name, filterAt]` pairs. Counting stops at any `most`. */
+export const countProductsByBranch = (branches, filters, most) =>
+  queryRows(
+    atEachBranch(branches, (branch, today) => {
+      const counts = filters.map(
+        ([name, filterAt]) =>
+          sql`(${selectCount(branch, filterAt(branch, today), most)}) AS ${raw(name)}`,
+      );
+      return sql`SELECT ${branch.id} AS branch_id, ${join(counts)}`;
+    }),
+  );
 
 /**
  * For each product, `{id, sold, inStockDays}`: the packs that a branch lately sold, loose units as parts of one, and on how many days it had any.

@@ -7,7 +7,6 @@ import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { findProducts } from '../../catalogue/search/findProducts.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import {
-  countProducts,
   countProductsByBranch,
   lastDeliveriesOf,
   levelsOf,
@@ -18,10 +17,10 @@ import {
 
 const FILTERS = {
   all: () => ({}),
-  low: branch => ({ among: selectShortIds(branch, 'low') }),
-  out: branch => ({ among: selectShortIds(branch, 'out') }),
+  low: (branch, today) => ({ among: selectShortIds(branch, 'low', today) }),
+  out: (branch, today) => ({ among: selectShortIds(branch, 'out', today) }),
   // An archived product's units still stand on the shelf, and have to be written off.
-  expiring: branch => ({ among: selectExpiringIds(branch), withArchived: true }),
+  expiring: (branch, today) => ({ among: selectExpiringIds(branch, today), withArchived: true }),
 };
 
 const withLevels = async (branch, products) => {
@@ -74,4 +73,5 @@ export const countLevelsByBranch = (branches, names) =>
 export const countLevels = async (staff, { branchId }) =>
   (await countLevelsByBranch([branchOf(staff, branchId)], ['low', 'expiring']))[0];
 
-export const countOutOfStock = branch => countProducts(FILTERS.out(branch));
+export const countOutOfStock = branches =>
+  countProductsByBranch(branches, [['count', FILTERS.out]]);

@@ -1,5 +1,6 @@
 import { addDays, spanOfDates } from '@ambervial/domain/time';
 import { sql } from '../../../../db/query.js';
+import { atEachBranch } from '../../../pharmacy/branches/queries.js';
 import { clockAt } from '../../../sales/receipts/queries.js';
 import { credit, debit } from '../postings/queries.js';
 
@@ -74,32 +75,23 @@ const MOVES = [
 ];
 
 /** Goods stay in their sender's `stock` until the transfer is closed. */
-const inTransit = (branch, { start, end }) =>
-  against(
-    'transfer',
-    'between_branches',
-    sql`
-      SELECT from_branch_id AS branch_id, ${clockAt(branch, sql`step.at`)}::date AS date, sign * l.value AS value
-      FROM transfers t, LATERAL (VALUES (sent_at, 1), (closed_at, -1)) step (at, sign),
-        LATERAL (SELECT sum(value) AS value FROM transfer_lines WHERE transfer_id = t.id) l
-      WHERE tenant_id = ${branch.tenantId} AND from_branch_id = ${branch.id}
-        AND sent_at < ${end} AND (closed_at IS NULL OR closed_at >= ${start})`,
-  );
+const inTransit = (branch, { start, end }) => sql`
+  SELECT from_branch_id AS branch_id, ${clockAt(branch, sql`step.at`)}::date AS date, sign * l.value AS value
+  FROM transfers t, LATERAL (VALUES (sent_at, 1), (closed_at, -1)) step (at, sign),
+    LATERAL (SELECT sum(value) AS value FROM transfer_lines WHERE transfer_id = t.id) l
+  WHERE tenant_id = ${branch.tenantId} AND from_branch_id = ${branch.id}
+    AND sent_at < ${end} AND (closed_at IS NULL OR closed_at >= ${start})`;
 
 /** A corrected cost is the buying branch's, also where its goods have moved to another. */
-const correctedElsewhere = (branch, { start, end }) => ({
-  kind: 'stock_in',
-  source: sql`
-    SELECT ${branch.id}::uuid AS branch_id, ${clockAt(branch, sql`m.at`)}::date AS date,
-      CASE origin.branch_id WHEN ${branch.id} THEN m.value ELSE -m.value END AS value
-    FROM stock_moves m
-    JOIN stock_batches b ON b.id = m.batch_id AND b.id <> b.origin_id
-    JOIN stock_batches origin ON origin.id = b.origin_id
-    WHERE m.reason = 'correction' AND m.at >= ${start} AND m.at < ${end}
-      AND m.branch_id = ANY(ARRAY(SELECT id FROM branches WHERE tenant_id = ${branch.tenantId}))
-      AND ${branch.id} IN (m.branch_id, origin.branch_id)`,
-  lines: [debit('between_branches', 'value'), credit('stock_brought_in', 'value')],
-});
+const correctedElsewhere = (branch, { start, end }) => sql`
+  SELECT ${branch.id}::uuid AS branch_id, ${clockAt(branch, sql`m.at`)}::date AS date,
+    CASE origin.branch_id WHEN ${branch.id} THEN m.value ELSE -m.value END AS value
+  FROM stock_moves m
+  JOIN stock_batches b ON b.id = m.batch_id AND b.id <> b.origin_id
+  JOIN stock_batches origin ON origin.id = b.origin_id
+  WHERE m.reason = 'correction' AND m.at >= ${start} AND m.at < ${end}
+    AND m.branch_id = ANY(ARRAY(SELECT id FROM branches WHERE tenant_id = ${branch.tenantId}))
+    AND ${branch.id} IN (m.branch_id, origin.branch_id)`;
 
 export const stockRules = ({ branches, from, to }) => {
   // A day to spare on each side covers every time zone.
@@ -108,6 +100,15 @@ export const stockRules = ({ branches, from, to }) => {
     INVOICES,
     ...RETURNS,
     ...MOVES,
-    ...branches.flatMap(branch => [...inTransit(branch, span), correctedElsewhere(branch, span)]),
+    ...against(
+      'transfer',
+      'between_branches',
+      atEachBranch(branches, branch => inTransit(branch, span)),
+    ),
+    {
+      kind: 'stock_in',
+      source: atEachBranch(branches, branch => correctedElsewhere(branch, span)),
+      lines: [debit('between_branches', 'value'), credit('stock_brought_in', 'value')],
+    },
   ];
 };

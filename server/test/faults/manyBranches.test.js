@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sequelize } from '../../src/db/connection.js';
+import { currentCaller } from '../../src/currentCaller.js';
+import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
+import { createBranch } from '../support/people.js';
+import { openCounter } from '../support/sales.js';
+import { withServer } from '../support/withServer.js';
+
+const MORE_BRANCHES = 5;
+
+withServer();
+
+test('no list or report takes more statements for a pharmacy with more branches', async () => {
+  const { admin, tenant, branch, product } = await openCounter();
+  const paths = [
+    ...(await loadFromFeatures('routes.js'))
+      .filter(({ call, access }) => /^GET [^:]+$/.test(call) && access.roles.includes('admin'))
+      .map(({ call }) => call.split(' ')[1]),
+    `/sales?productId=${product.id}`,
+    `/products/${product.id}/other-branches?branchId=${branch.id}`,
+  ];
+  let statements;
+  sequelize.addHook('beforeQuery', () => {
+    statements += currentCaller().key === tenant.id ? 1 : 0;
+  });
+  const countStatements = async () => {
+    const counts = {};
+    for (const path of paths) {
+      statements = 0;
+      const { status } = await admin.attempt.get(path);
+      counts[path] = { status, statements };
+    }
+    return counts;
+  };
+
+  await createBranch(tenant, { name: 'Harbour' });
+  const withTwo = await countStatements();
+  for (let number = 0; number < MORE_BRANCHES; number += 1) {
+    await createBranch(tenant, { name: `Branch ${number}` });
+  }
+
+  assert.equal(withTwo['/analytics'].status, 200);
+  assert.ok(withTwo['/analytics'].statements > 0);
+  assert.deepEqual(await countStatements(), withTwo);
+});
