@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sequelize } from '../../src/db/connection.js';
 import { currentCaller } from '../../src/currentCaller.js';
+import { sequelize } from '../../src/db/connection.js';
 import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
 import { createBranch } from '../support/people.js';
 import { openCounter } from '../support/sales.js';
