@@ -49,15 +49,15 @@ const Conversation = ({ thread, isCovered }) => {
           renderItem={message => <MessageBubble message={message} thread={thread} />}
         />
       </Column>
-      {thread.patientId && !ended && (
-        <Text variant="secondary">
-          {t(membership ? 'messaging.ask.notWatchedForStaff' : 'messaging.ask.notWatched')}
-        </Text>
-      )}
       {ended ? (
         <Banner message={t(`messaging.ended.${ended}`)} />
       ) : (
         <Composer threadId={thread.id} readNumber={readNumber} onSent={showLatest} />
+      )}
+      {thread.patientId && !ended && (
+        <Text variant="secondary">
+          {t(membership ? 'messaging.ask.notWatchedForStaff' : 'messaging.ask.notWatched')}
+        </Text>
       )}
     </>
   );
