@@ -149,7 +149,10 @@ afterAll(async () => {
 
 const stringsIn = matches =>
   hostViews(matches).flatMap(view => view.children.filter(child => typeof child === 'string'));
-const wordsShown = () => stringsIn(view => view.type === 'Text').join(' ');
+const wordsShown = () =>
+  stringsIn(view => view.type === 'Text')
+    .join(' ')
+    .replaceAll('\u00a0', ' ');
 
 const openWorkspace = async name => {
   await showScreen('Workspaces');
