@@ -40,16 +40,19 @@ export const useOfferCards = () => {
       units: offer.unit && describeUnits(offer.units, offer.unit, t, format),
     };
     const directions = describeDirections(offer, t, format);
+    const remind = () => offer.regimen?.times.length > 0 && askToRemind(device);
+    const remindIfSaved = failure => {
+      failure.unconfirmed?.known.then(({ outcome }) => outcome === 'saved' && remind());
+      throw failure;
+    };
     const accept = async keepBoth => {
-      const supply = await send({ id, fingerprint, keepBoth }).unwrap();
+      const supply = await send({ id, fingerprint, keepBoth }).unwrap().catch(remindIfSaved);
       if (kind === 'ask') {
         navigation.navigate('Supply', { supply });
         return;
       }
       toast(t('repeats.offer.accepted', names));
-      if (offer.regimen?.times.length > 0) {
-        await askToRemind(device);
-      }
+      await remind();
     };
 
     return {
