@@ -3,6 +3,7 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button, Dialog, Row, Text } from '../../../../components';
 import { useMonthOfDoses } from '../useMonthOfDoses';
 import DoseHistory from './DoseHistory';
@@ -26,11 +27,18 @@ const MonthSoFar = ({ medicine, today, now }) => {
       />
       {isOpen && (
         <Dialog title={productLabel(medicine)} onClose={() => setOpen(false)}>
-          <DoseHistory medicineId={medicine.id} now={now} />
+          <View style={styles.history}>
+            <DoseHistory medicineId={medicine.id} now={now} />
+          </View>
         </Dialog>
       )}
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  // Room for the longest month and a dose, so that the arrows and days stay under the finger.
+  history: { minHeight: 560 },
+});
 
 export default MonthSoFar;

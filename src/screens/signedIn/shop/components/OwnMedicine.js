@@ -40,7 +40,7 @@ const OwnMedicine = ({ medicine, branchId, repeat, isOnOrder, now, onRefill }) =
       role="group"
       aria-label={name}
       justify="center"
-      style={[styles.card, { flexBasis: scaled(340) }]}
+      style={[styles.card, { flexBasis: scaled(400) }]}
     >
       <Row wrap justify="flex-end">
         <MedicineTile unit={medicine.unit} color={medicine.color} />

@@ -24,7 +24,10 @@ const ShopTile = ({ product, pharmacy, onOpen, onAdd }) => {
         <ProductPicture product={product} height={112} style={styles.picture} />
         <Column gap={0} style={styles.words}>
           <Text bold>{name}</Text>
-          <Text variant="secondary">{packLabel(product)}</Text>
+          <Row gap={2}>
+            <Text variant="secondary">{packLabel(product)}</Text>
+            {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
+          </Row>
         </Column>
         {/* Over the picture, so that + stays under the finger as they change. */}
         <Row wrap gap={1} justify="space-between" style={styles.badges}>
@@ -40,7 +43,6 @@ const ShopTile = ({ product, pharmacy, onOpen, onAdd }) => {
         <Text variant="heading" style={styles.grow}>
           {format.money(product.price, pharmacy.currency)}
         </Text>
-        {product.rxRequired && <Badge tone="info" label={t('products.rx')} />}
         {onAdd && (
           <IconButton
             repeats
@@ -57,7 +59,7 @@ const ShopTile = ({ product, pharmacy, onOpen, onAdd }) => {
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  picture: { borderRadius: 0 },
+  picture: { borderRadius: 0, paddingTop: space(4) },
   words: { paddingHorizontal: space(3), paddingTop: space(2) },
   badges: { position: 'absolute', top: space(1.5), left: space(1.5), right: space(1.5) },
   foot: { padding: space(3), paddingTop: space(1) },
