@@ -2,7 +2,6 @@ import { CLOSED_STATUSES, isOpen } from '@ambervial/domain/orders/orderSteps';
 import { useTranslation } from 'react-i18next';
 import { useOrderCountsQuery, useOrderQuery, useOrdersInfiniteQuery } from '../../../api/orders';
 import {
-  Badge,
   BranchPicker,
   EmptyState,
   PagedList,
@@ -12,14 +11,13 @@ import {
   SplitView,
   Tabs,
 } from '../../../components';
-import OrderStatusBadge from '../../../components/orders/OrderStatusBadge';
-import QueueRow from '../../../components/orders/QueueRow';
-import WaitingBadge from '../../../components/orders/WaitingBadge';
 import { useOpenRow } from '../../../hooks/useOpenRow';
 import { useSearch } from '../../../hooks/useSearch';
+import { useToday } from '../../../hooks/useToday';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import OrderActions from './components/OrderActions';
 import OrderDetail from './components/OrderDetail';
+import OrderRow from './components/OrderRow';
 
 const TABS = {
   new: ['submitted'],
@@ -32,6 +30,7 @@ const TABS = {
 const OrderQueueScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const branchId = useWorkspace().branch.id;
+  const today = useToday();
   const tab = route.params?.tab ?? 'new';
   const [q, search] = useSearch();
   const { currentData: counts } = useOrderCountsQuery({ branchId });
@@ -53,16 +52,6 @@ const OrderQueueScreen = ({ navigation, route }) => {
   const openTab = value => {
     search.onChange('');
     navigation.setParams({ tab: value });
-  };
-  const badgeOf = item => {
-    if (item.needsRepack) {
-      return <Badge tone="danger" label={t('orderQueue.repack.label')} />;
-    }
-    return item.status === 'submitted' ? (
-      <WaitingBadge since={item.submittedAt} />
-    ) : (
-      <OrderStatusBadge order={item} />
-    );
   };
 
   return (
@@ -98,12 +87,8 @@ const OrderQueueScreen = ({ navigation, route }) => {
             />
           }
           renderItem={item => (
-            <QueueRow
-              order={item}
-              badge={badgeOf(item)}
-              selected={item.id === open?.id}
-              onPress={() => setOpen(item)}
-            />
+            // A new day words each row's time anew.
+            <OrderRow key={today} order={item} selected={item.id === open?.id} onOpen={setOpen} />
           )}
         />
       </SplitView>

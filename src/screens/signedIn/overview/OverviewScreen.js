@@ -1,5 +1,5 @@
 import { seesFigures } from '@ambervial/domain/overviewTasks';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchFilter, Column, Panes, QueryView, Screen } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
@@ -11,7 +11,7 @@ import RecentDays from './components/RecentDays';
 import TaskList from './components/TaskList';
 import { useLiveOverview } from './useLiveOverview';
 
-const Day = ({ date, tasks, figures, checklist }) => {
+const Day = memo(({ date, tasks, figures, checklist }) => {
   if (checklist) {
     return (
       <Column gap={6}>
@@ -35,7 +35,7 @@ const Day = ({ date, tasks, figures, checklist }) => {
       </Panes>
     </Column>
   );
-};
+});
 
 const OverviewScreen = () => {
   const { t } = useTranslation();

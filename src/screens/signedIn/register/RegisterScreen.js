@@ -1,5 +1,5 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegistersInfiniteQuery } from '../../../api/register';
 import { BranchPicker, EmptyState, PagedTable, Screen } from '../../../components';
@@ -39,13 +39,17 @@ const useColumns = () => {
 const RegisterScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
+  const open = useCallback(
+    ({ id }) => navigation.navigate('RegisterEntries', { productId: id }),
+    [navigation],
+  );
 
   return (
     <Screen fixed title={t('register.fullTitle')} action={<BranchPicker />}>
       <PagedTable
         query={useRegistersInfiniteQuery({ branchId: branch.id })}
         columns={useColumns()}
-        onPress={({ id }) => navigation.navigate('RegisterEntries', { productId: id })}
+        onPress={open}
         empty={
           <EmptyState
             icon="book-lock"

@@ -15,23 +15,20 @@ import ReceiptSettings from './ReceiptSettings';
 import ServiceToggles from './ServiceToggles';
 import SettingRow from './SettingRow';
 
+const SetUpSteps = () => <Checklist checklist={useTenantQuery().data?.checklist} />;
+
 const SettingsTab = () => {
   const { t, i18n } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { tenant, membership } = useWorkspace();
   const mayChange = runsWholePharmacy(membership);
-  const { data: settings } = useTenantQuery(undefined, { skip: !mayChange });
   const listing = tenant.approvedAt ? 'listed' : 'waiting';
 
   return (
     <Panes>
       <Column gap={6}>
-        {mayChange ? (
-          <Checklist checklist={settings?.checklist} />
-        ) : (
-          <Banner message={t('admin.readOnly')} />
-        )}
+        {mayChange ? <SetUpSteps /> : <Banner message={t('admin.readOnly')} />}
         <Section title={t('admin.pharmacy')}>
           <Banner
             tone={tenant.approvedAt ? 'good' : 'info'}

@@ -1,6 +1,6 @@
 import { quarantinedOf } from '@ambervial/domain/stock/batchParts';
 import { describeQuantity, isNothing } from '@ambervial/domain/stock/quantity';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, DetailRow, FigureRow } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -54,4 +54,4 @@ const BatchRow = ({ product, batch }) => {
   );
 };
 
-export default BatchRow;
+export default memo(BatchRow);

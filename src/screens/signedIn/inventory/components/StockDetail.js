@@ -2,7 +2,7 @@ import { isService } from '@ambervial/domain/products/kinds';
 import { packLabel } from '@ambervial/domain/products/packLabel';
 import { isNothing, onHandOf } from '@ambervial/domain/stock/quantity';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner, Column, FigureRow } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
@@ -85,4 +85,4 @@ const StockDetail = ({ product }) => {
   );
 };
 
-export default StockDetail;
+export default memo(StockDetail);

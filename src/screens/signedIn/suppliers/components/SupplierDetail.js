@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, FigureRow } from '../../../../components';
 import Ageing from '../../balances/components/Ageing';
@@ -32,4 +33,4 @@ const SupplierDetail = ({ supplier }) => {
   );
 };
 
-export default SupplierDetail;
+export default memo(SupplierDetail);

@@ -17,6 +17,8 @@ import SupplierActions from './SupplierActions';
 import SupplierDetail from './SupplierDetail';
 import SupplierDialog from './SupplierDialog';
 
+const nameOf = ({ name }) => name;
+
 const SupplierList = ({ archived, open, onOpen }) => {
   const { t } = useTranslation();
   const { can } = useWorkspace();
@@ -29,7 +31,7 @@ const SupplierList = ({ archived, open, onOpen }) => {
   const [editing, setEditing] = useState();
   const columns = useBalanceColumns({
     title: t('suppliers.supplier'),
-    render: ({ name }) => name,
+    render: nameOf,
     detail: contactOf,
   });
 
