@@ -2,13 +2,13 @@ import { build, createServer, mergeConfig, preview } from 'vite';
 import { viteConfig } from './viteConfig.js';
 
 // The page and the API share an origin, so the server needs no CORS, which tablets do not use.
-const hosting = ({ apiUrl, mailbox, proxyOptions }) => {
+const hosting = ({ apiUrl, mailbox, apiHeaders, https }) => {
   const proxy = {
     '/api': {
       target: apiUrl,
       ws: true,
       rewrite: path => path.slice('/api'.length),
-      ...proxyOptions,
+      headers: apiHeaders,
     },
   };
   const serveMail = ({ middlewares }) => {
@@ -19,7 +19,7 @@ const hosting = ({ apiUrl, mailbox, proxyOptions }) => {
   return {
     plugins: [{ name: 'mailbox', configureServer: serveMail, configurePreviewServer: serveMail }],
     server: { host: '127.0.0.1', proxy },
-    preview: { port: 0 },
+    preview: { port: 0, https },
   };
 };
 
