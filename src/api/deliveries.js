@@ -1,8 +1,15 @@
-import { api, pagedQuery, SAVES_NOTHING } from './api';
+import { api, SAVES_NOTHING } from './api';
+import { listWithFirst } from './listWithFirst';
+import { productIdsIn } from './products';
 import { sendSheet } from './sendSheet';
 
 const providesTags = ['delivery', 'supplier'];
 const invalidatesTags = ['delivery', 'purchaseOrder', 'supplier', 'stock'];
+
+export const answersAboutDelivery = ({ delivery, products }) => [
+  ['delivery', delivery.id, delivery],
+  ['productsById', productIdsIn(delivery.lines), products],
+];
 
 export const {
   useDeliveriesInfiniteQuery,
@@ -13,7 +20,7 @@ export const {
   useReadDeliveryFileMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    deliveries: pagedQuery(build, '/deliveries', { providesTags }),
+    deliveries: listWithFirst(build, '/deliveries', answersAboutDelivery, { providesTags }),
     delivery: build.query({
       query: id => `/deliveries/${id}`,
       providesTags: [...providesTags, 'stock'],

@@ -1,14 +1,13 @@
 import { api, pagedQuery } from './api';
+import { answersAboutDelivery } from './deliveries';
 import { listWithFirst } from './listWithFirst';
-import { productIdsIn } from './products';
 
 const tags = ['purchaseOrder'];
 const providesTags = [...tags, 'supplier'];
 
-const answersIn = ({ order, delivery, products }) => [
-  ['purchaseOrder', order.id, order],
-  ['delivery', delivery?.id, delivery],
-  ['productsById', productIdsIn(delivery?.lines ?? []), products],
+const answersIn = first => [
+  ['purchaseOrder', first.order.id, first.order],
+  ...(first.delivery ? answersAboutDelivery(first) : []),
 ];
 
 export const {

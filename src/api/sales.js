@@ -1,5 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
-import { api, ask, CONFIRMS_ITSELF, pagedQuery, SAVES_NOTHING } from './api';
+import { api, ask, CONFIRMS_ITSELF, SAVES_NOTHING } from './api';
+import { listWithFirst } from './listWithFirst';
 
 const invalidatesTags = ['sale', 'stock', 'finance', 'order'];
 
@@ -22,7 +23,9 @@ export const {
   useRefundSaleMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    sales: pagedQuery(build, '/sales', { providesTags: ['sale'] }),
+    sales: listWithFirst(build, '/sales', sale => [['sale', sale.id, sale]], {
+      providesTags: ['sale'],
+    }),
     sale: build.query({ query: id => `/sales/${id}`, providesTags: ['sale', 'patient'] }),
     batchesToSell: build.query({
       query: params => ({ url: '/stock-batches', params: { ...params, inStock: true } }),

@@ -1,4 +1,5 @@
-import { api, pagedQuery } from './api';
+import { api } from './api';
+import { listWithFirst } from './listWithFirst';
 
 const providesTags = ['transfer'];
 const invalidatesTags = ['transfer', 'stock'];
@@ -12,7 +13,12 @@ export const {
   useCancelTransferMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    transfers: pagedQuery(build, '/transfers', { providesTags }),
+    transfers: listWithFirst(
+      build,
+      '/transfers',
+      transfer => [['transfer', transfer.id, transfer]],
+      { providesTags },
+    ),
     transfer: build.query({
       query: id => `/transfers/${id}`,
       providesTags: [...providesTags, 'recall'],

@@ -70,7 +70,6 @@ export const orderQuerySchema = branchPageQuery.extend({
   awaitingReply: flag.optional(),
   needsAttention: flag.optional(),
   oldestFirst: flag.optional(),
-  withFirst: flag.optional(),
   q: optional(text()),
 });
 

@@ -47,7 +47,6 @@ export const purchaseOrderChangesSchema = purchaseOrderSchema
 export const purchaseOrderQuerySchema = branchPageQuery.extend({
   supplierId: optional(id),
   open: flag.optional(),
-  withFirst: flag.optional(),
 });
 
 const suggestionSchema = branchChoice.extend({

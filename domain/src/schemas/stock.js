@@ -67,7 +67,6 @@ export const levelQuerySchema = productFilterSchema.extend({
   ...branchChoice.shape,
   show: z.enum(['all', 'low', 'out', 'expiring']).default('all'),
   archived: flag.default(false),
-  withFirst: flag.optional(),
 });
 
 export const reorderLevelSchema = branchChoice.extend({ reorderLevel: unitCount });

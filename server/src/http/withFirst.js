@@ -1,6 +1,9 @@
+import { flag } from '@ambervial/domain/schemas/fields';
 import { pageOf } from './replies.js';
 
 // A list that opens its first row can bring that row's details along, which saves the tablet a round trip.
+
+export const queryWithFirst = schema => schema.extend({ withFirst: flag.optional() });
 
 export const pageWithFirst = (item, details) => pageOf(item).extend({ first: details.optional() });
 

@@ -4,6 +4,7 @@ import { placeOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { deliveryOf, submitPurchaseOrder } from '../support/procurement.js';
 import { createStockedProduct } from '../support/products.js';
+import { secondBranch } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -36,7 +37,7 @@ test('a list of stock brings its first product’s details, and substances only 
   assert.equal((await firstOf(inventory, '/stock-levels')).substances, undefined);
 });
 
-test('a list of purchase orders brings the first with its latest delivery', async () => {
+test('lists of purchase orders and deliveries bring the first, with the delivery’s products', async () => {
   const pharmacy = await createPharmacy();
   const { admin } = pharmacy;
   const { id: productId } = await createStockedProduct(pharmacy);
@@ -44,9 +45,28 @@ test('a list of purchase orders brings the first with its latest delivery', asyn
   await admin.post(`/purchase-orders/${id}/receipts`, deliveryOf([{ productId, qty: 2 }]));
 
   const order = await admin.get(`/purchase-orders/${id}`);
-  assert.deepEqual(await firstOf(admin, '/purchase-orders'), {
-    order,
+  const delivered = {
     delivery: await admin.get(`/deliveries/${order.deliveries[0].id}`),
     products: (await admin.get(`/products?ids=${productId}`)).items,
+  };
+  assert.deepEqual(await firstOf(admin, '/purchase-orders'), { order, ...delivered });
+  assert.deepEqual(await firstOf(admin, '/deliveries'), delivered);
+});
+
+test('lists of sales and transfers bring the first', async () => {
+  const pharmacy = await createPharmacy();
+  const { cashier, inventory } = pharmacy;
+  const lines = [{ productId: (await createStockedProduct(pharmacy)).id, qty: 1 }];
+  const sale = await cashier.post('/sales', {
+    lines,
+    payments: [{ method: 'cash', amount: '100' }],
   });
+  const toBranchId = (await secondBranch(pharmacy)).branch.id;
+  const transfer = await inventory.post('/transfers', { toBranchId, lines });
+
+  assert.deepEqual(await firstOf(cashier, '/sales'), await cashier.get(`/sales/${sale.id}`));
+  assert.deepEqual(
+    await firstOf(inventory, '/transfers'),
+    await inventory.get(`/transfers/${transfer.id}`),
+  );
 });

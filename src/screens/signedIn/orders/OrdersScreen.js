@@ -29,7 +29,7 @@ const OrdersScreen = () => {
   const openSection = useOpenSection();
   const [tab, setTab] = useState('all');
   const [chosen, setChosen] = useState();
-  const orders = useOrdersInfiniteQuery(FILTERS[tab]);
+  const orders = useOrdersInfiniteQuery({ ...FILTERS[tab], withFirst: true });
   const detail = useOrderQuery(chosen?.id ?? skipToken);
 
   const openTab = value => {

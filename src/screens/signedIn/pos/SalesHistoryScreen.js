@@ -37,7 +37,7 @@ const SalesHistoryScreen = ({ route }) => {
   const isFiltered = Object.values(filters).some(Boolean);
   const params = { ...filters, branchId: allBranches ? undefined : (branchId ?? branch.id) };
 
-  const sales = useSalesInfiniteQuery(params);
+  const sales = useSalesInfiniteQuery({ ...params, withFirst: true });
   const [chosen, setChosen] = useOpenRow(params);
   const receipt = useSaleQuery(chosen?.id, { skip: !chosen });
   const nameOf = id => branches.find(other => other.id === id)?.name;

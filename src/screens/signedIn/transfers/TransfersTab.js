@@ -20,7 +20,7 @@ const TransfersTab = ({ transferId, onOpen }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch, can } = useWorkspace();
-  const transfers = useTransfersInfiniteQuery({ branchId: branch.id });
+  const transfers = useTransfersInfiniteQuery({ branchId: branch.id, withFirst: true });
   const detail = useTransferQuery(transferId, { skip: !transferId });
   const open = detail.currentData;
   const isElsewhere = open && ![open.fromBranchId, open.toBranchId].includes(branch.id);

@@ -3,7 +3,7 @@ import { orderQuerySchema } from '@ambervial/domain/schemas/orders';
 import { requiredVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canRead, customerOr, signedIn } from '../../../http/access.js';
 import { noContent } from '../../../http/replies.js';
-import { withFirst } from '../../../http/withFirst.js';
+import { queryWithFirst, withFirst } from '../../../http/withFirst.js';
 import { countOpenOrders } from './countOrders.js';
 import { listBranchOrders } from './listBranchOrders.js';
 import { listOwnOrders } from './listOwnOrders.js';
@@ -16,7 +16,7 @@ export default [
     call: 'GET /orders',
     summary: 'A customer’s own orders, or those sent to the staff’s branches',
     access: customerOr(canRead('orders')),
-    query: orderQuerySchema,
+    query: queryWithFirst(orderQuerySchema),
     reply: orderPageReply,
     handle: async ({ person, staff, query }) => {
       const page = await (staff ? listBranchOrders(staff, query) : listOwnOrders(person, query));

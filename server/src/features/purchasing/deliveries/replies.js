@@ -8,6 +8,7 @@ import {
   StockBatch,
 } from '../../../db/models/index.js';
 import { decimal, fieldsOf, id } from '../../../http/replies.js';
+import { shownProduct } from '../../stock/productStock/replies.js';
 import { purchaseOrder, recalledLots } from '../purchaseOrders/replies.js';
 import { PRODUCT_FIELDS } from './readDeliveries.js';
 
@@ -62,3 +63,5 @@ export const delivery = listedDelivery
 export const savedDelivery = delivery.extend({ recalledLots });
 
 export const receivedOrder = purchaseOrder.extend({ recalledLots });
+
+export const openedDelivery = z.object({ delivery, products: z.array(shownProduct).optional() });

@@ -5,20 +5,28 @@ import {
   receiptSchema,
 } from '@ambervial/domain/schemas/deliveries';
 import { canRead, canWrite } from '../../../http/access.js';
-import { pageOf } from '../../../http/replies.js';
+import { pageWithFirst, queryWithFirst, withFirst } from '../../../http/withFirst.js';
 import { bookDelivery, bookReceipt } from './bookDelivery.js';
 import { correctDelivery } from './correctDelivery.js';
+import { openDelivery } from './openDelivery.js';
 import { findDelivery, listDeliveries } from './readDeliveries.js';
-import { delivery, listedDelivery, receivedOrder, savedDelivery } from './replies.js';
+import {
+  delivery,
+  listedDelivery,
+  openedDelivery,
+  receivedOrder,
+  savedDelivery,
+} from './replies.js';
 
 export default [
   {
     call: 'GET /deliveries',
     summary: 'Suppliers’ deliveries, the latest first, found by invoice number or supplier',
     access: canRead('procurement'),
-    query: deliveryQuerySchema,
-    reply: pageOf(listedDelivery),
-    handle: ({ staff, query }) => listDeliveries(staff, query),
+    query: queryWithFirst(deliveryQuerySchema),
+    reply: pageWithFirst(listedDelivery, openedDelivery),
+    handle: async ({ staff, query }) =>
+      withFirst(await listDeliveries(staff, query), query, ({ id }) => openDelivery(staff, id)),
   },
   {
     call: 'GET /deliveries/:id',

@@ -5,11 +5,9 @@ import {
   purchaseOrderQuerySchema,
 } from '@ambervial/domain/schemas/procurement';
 import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
-import { z } from 'zod';
 import { canRead, canWrite } from '../../../http/access.js';
-import { pageWithFirst, withFirst } from '../../../http/withFirst.js';
-import { shownProduct } from '../../stock/productStock/replies.js';
-import { delivery } from '../deliveries/replies.js';
+import { pageWithFirst, queryWithFirst, withFirst } from '../../../http/withFirst.js';
+import { openedDelivery } from '../deliveries/replies.js';
 import { advancePurchaseOrder } from './advancePurchaseOrder.js';
 import { openPurchaseOrder } from './openPurchaseOrder.js';
 import { purchaseOrderPdf } from './purchaseOrderPdf.js';
@@ -23,18 +21,14 @@ const STEP_SUMMARIES = {
   cancel: 'Cancels an order of which nothing has arrived',
 };
 
-const openedPurchaseOrder = z.object({
-  order: purchaseOrder,
-  delivery: delivery.optional(),
-  products: z.array(shownProduct).optional(),
-});
+const openedPurchaseOrder = openedDelivery.partial().extend({ order: purchaseOrder });
 
 export default [
   {
     call: 'GET /purchase-orders',
     summary: 'Purchase orders, the latest first',
     access: canRead('procurement'),
-    query: purchaseOrderQuerySchema,
+    query: queryWithFirst(purchaseOrderQuerySchema),
     reply: pageWithFirst(listedPurchaseOrder, openedPurchaseOrder),
     handle: async ({ staff, query }) =>
       withFirst(await listPurchaseOrders(staff, query), query, ({ id }) =>

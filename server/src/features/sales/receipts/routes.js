@@ -3,7 +3,7 @@ import { receiptPrinterChoice } from '@ambervial/domain/schemas/printing';
 import { salesQuerySchema } from '@ambervial/domain/schemas/sales';
 import { printJobReply } from '../../../documents/printJobs/printJob.js';
 import { canRead } from '../../../http/access.js';
-import { pageOf } from '../../../http/replies.js';
+import { pageWithFirst, queryWithFirst, withFirst } from '../../../http/withFirst.js';
 import { withDebt } from '../debts/withDebt.js';
 import { findSale } from './findSale.js';
 import { listSales } from './listSales.js';
@@ -15,9 +15,12 @@ export default [
     call: 'GET /sales',
     summary: 'Sales, newest first',
     access: canRead('pos', 'finance'),
-    query: salesQuerySchema,
-    reply: pageOf(listedSale),
-    handle: ({ staff, query }) => listSales(staff, query),
+    query: queryWithFirst(salesQuerySchema),
+    reply: pageWithFirst(listedSale, saleReply),
+    handle: async ({ staff, query }) =>
+      withFirst(await listSales(staff, query), query, async ({ id }) =>
+        withDebt(await findSale(staff, id), staff.tenant.currency),
+      ),
   },
   {
     call: 'GET /sales/:id',

@@ -1,7 +1,7 @@
 import { branchChoice } from '@ambervial/domain/schemas/fields';
 import { levelQuerySchema, reorderLevelSchema } from '@ambervial/domain/schemas/stock';
 import { canRead, canWrite } from '../../../http/access.js';
-import { pageWithFirst, withFirst } from '../../../http/withFirst.js';
+import { pageWithFirst, queryWithFirst, withFirst } from '../../../http/withFirst.js';
 import { changeReorderLevel } from './changeReorderLevel.js';
 import { openLevel } from './openLevel.js';
 import { countLevels, findLevel, listLevels } from './readLevels.js';
@@ -12,7 +12,7 @@ export default [
     call: 'GET /stock-levels',
     summary: 'Products with their stock at a branch: all, low, out or expiring',
     access: canRead('inventory'),
-    query: levelQuerySchema,
+    query: queryWithFirst(levelQuerySchema),
     reply: pageWithFirst(stockLevel, openedLevel),
     handle: async ({ staff, query }) =>
       withFirst(await listLevels(staff, query), query, ({ id }) => openLevel(staff, id, query)),

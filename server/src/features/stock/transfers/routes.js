@@ -2,6 +2,7 @@ import { branchChoice, branchPageQuery } from '@ambervial/domain/schemas/fields'
 import { arrivalSchema, transferSchema } from '@ambervial/domain/schemas/transfers';
 import { canRead, canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
+import { pageWithFirst, queryWithFirst, withFirst } from '../../../http/withFirst.js';
 import { cancelTransfer, receiveTransfer } from './closeTransfer.js';
 import { findTransfer, listDestinations, listTransfers } from './readTransfers.js';
 import { destinationReply, listedTransferReply, transferReply } from './replies.js';
@@ -12,9 +13,10 @@ export default [
     call: 'GET /transfers',
     summary: 'Transfers from and to a branch, newest first',
     access: canRead('inventory'),
-    query: branchPageQuery,
-    reply: pageOf(listedTransferReply),
-    handle: ({ staff, query }) => listTransfers(staff, query),
+    query: queryWithFirst(branchPageQuery),
+    reply: pageWithFirst(listedTransferReply, transferReply),
+    handle: async ({ staff, query }) =>
+      withFirst(await listTransfers(staff, query), query, ({ id }) => findTransfer(staff, id)),
   },
   {
     call: 'GET /transfers/destinations',

@@ -23,7 +23,7 @@ const DeliveryList = ({ openId, onOpen }) => {
   const format = useFormat();
   const { branch, can } = useWorkspace();
   const [q, search] = useSearch();
-  const deliveries = useDeliveriesInfiniteQuery({ branchId: branch.id, q });
+  const deliveries = useDeliveriesInfiniteQuery({ branchId: branch.id, q, withFirst: true });
   const chosen = useDeliveryQuery(openId, { skip: !openId });
   const open = chosen.currentData;
   const isElsewhere = open && open.branchId !== branch.id;
