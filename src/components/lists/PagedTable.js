@@ -1,5 +1,6 @@
 import { isValidElement, memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
@@ -60,6 +61,7 @@ const TableRow = memo(({ item, columns, isSelected, onPress }) => {
  */
 const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
   const { isPhone } = useLayout();
+  const press = useLatestCallback(onPress);
   const shown = useMemo(
     () =>
       isPhone
@@ -81,7 +83,7 @@ const PagedTable = ({ columns, onPress, selectedId, summary, ...props }) => {
           item={item}
           columns={shown}
           isSelected={Boolean(selectedId) && item.id === selectedId}
-          onPress={onPress}
+          onPress={onPress && press}
         />
       )}
       {...props}

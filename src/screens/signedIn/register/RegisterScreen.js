@@ -1,5 +1,5 @@
 import { productLabel } from '@ambervial/domain/products/productLabel';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegistersInfiniteQuery } from '../../../api/register';
 import { BranchPicker, EmptyState, PagedTable, Screen } from '../../../components';
@@ -39,17 +39,13 @@ const useColumns = () => {
 const RegisterScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { branch } = useWorkspace();
-  const open = useCallback(
-    ({ id }) => navigation.navigate('RegisterEntries', { productId: id }),
-    [navigation],
-  );
 
   return (
     <Screen fixed title={t('register.fullTitle')} action={<BranchPicker />}>
       <PagedTable
         query={useRegistersInfiniteQuery({ branchId: branch.id })}
         columns={useColumns()}
-        onPress={open}
+        onPress={({ id }) => navigation.navigate('RegisterEntries', { productId: id })}
         empty={
           <EmptyState
             icon="book-lock"
