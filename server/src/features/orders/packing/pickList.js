@@ -51,6 +51,14 @@ const inOrderOfLines = ({ lines }, lots) =>
       .map(lot => ({ ...lot, name, form: line.form, shelf: line.shelf }));
   });
 
+const picksOf = async (order, held) => {
+  const picks = [];
+  for (const lot of held) {
+    picks.push(await withDirections(order, lot));
+  }
+  return picks;
+};
+
 /**
  * The batches that a ready order holds, or that a delivery took. `toOpen` is how many packs to open for an item's loose
  * units, unless it `isBagged`: a pharmacist counted them out when dispensing.
@@ -62,9 +70,7 @@ export const readPickList = async (staff, id) => {
   const order = await loadOrder(id);
   const held = await heldBatches(id);
   const picks =
-    order.status === 'ready'
-      ? await Promise.all(held.map(lot => withDirections(order, lot)))
-      : await dispatchedAllocations(order);
+    order.status === 'ready' ? await picksOf(order, held) : await dispatchedAllocations(order);
   const surplus = held.map(lot => ({ ...lot, ...beyond(packedOf(lot), lot) }));
 
   return { ...wholeList(inOrderOfLines(order, picks)), takeOut: inOrderOfLines(order, surplus) };

@@ -15,5 +15,9 @@ export const listOwnLinks = async person => {
     include: 'tenant',
     order: ['createdAt'],
   });
-  return wholeList(await Promise.all(records.map(toLink)));
+  const links = [];
+  for (const record of records) {
+    links.push(await toLink(record));
+  }
+  return wholeList(links);
 };

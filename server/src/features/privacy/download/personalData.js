@@ -6,7 +6,11 @@ export default [
     name: 'patientRecords',
     read: async profileId => {
       const records = await Patient.findAll({ where: { profileId }, order: ['createdAt'] });
-      return Promise.all(records.map(record => describeRecord(record, { isForAdmin: false })));
+      const described = [];
+      for (const record of records) {
+        described.push(await describeRecord(record, { isForAdmin: false }));
+      }
+      return described;
     },
   },
 ];
