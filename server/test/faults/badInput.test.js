@@ -85,6 +85,11 @@ for (const [route, who] of routes.flatMap(one =>
     };
 
     await stage();
+    // Spoiling a request that is refused anyway would test nothing.
+    const { status, text } = await sendParts(working);
+    assert.ok(status < 300, `The working request answered ${status} ${text}`);
+    hasWritten = working.method !== 'GET';
+
     for (let round = 0; round < ROUNDS; round += 1) {
       for (const turn of changes.keys()) {
         let refusal = await send(round, turn);

@@ -12,11 +12,18 @@ export const startRelay = async (context, serviceUrl, defaultPort) => {
   const sockets = new Set();
   let isCut = false;
   let heldBack;
+  let marker;
+  const stalled = new Set();
 
-  const valve = () =>
+  const valve = socket =>
     new Transform({
-      transform: (chunk, encoding, pass) =>
-        heldBack ? heldBack.push(() => pass(null, chunk)) : pass(null, chunk),
+      transform: (chunk, encoding, pass) => {
+        if (marker && chunk.includes(marker)) {
+          stalled.add(socket);
+        }
+        const release = () => pass(null, stalled.has(socket) ? undefined : chunk);
+        return heldBack ? heldBack.push(release) : release();
+      },
     });
 
   const relay = createServer({ noDelay: true }, socket => {
@@ -24,8 +31,13 @@ export const startRelay = async (context, serviceUrl, defaultPort) => {
       socket.resetAndDestroy();
     } else {
       sockets.add(socket);
-      pipeline(socket, valve(), connect({ ...service, noDelay: true }), valve(), socket, () =>
-        sockets.delete(socket),
+      pipeline(
+        socket,
+        valve(socket),
+        connect({ ...service, noDelay: true }),
+        valve(socket),
+        socket,
+        () => sockets.delete(socket),
       );
     }
   });
@@ -41,6 +53,11 @@ export const startRelay = async (context, serviceUrl, defaultPort) => {
     },
     freeze: () => {
       heldBack = [];
+    },
+    /** Passes nothing more on a connection from the moment that `text` is sent on it. Gives the Set of those. */
+    stallAt: text => {
+      marker = text;
+      return stalled;
     },
     mend: () => {
       const passes = heldBack ?? [];

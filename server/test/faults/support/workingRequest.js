@@ -22,6 +22,7 @@ export const workingRequest = async (route, accessCase, who) => {
     : { ...body };
 
   return {
+    pharmacy,
     caller,
     method: method.toUpperCase(),
     pathname,
@@ -42,6 +43,7 @@ export const workingRequest = async (route, accessCase, who) => {
 
 /** Sends a request from its parts, however wrong they are. */
 export const sendParts = async ({
+  url = testServer.url,
   caller,
   method,
   pathname,
@@ -53,22 +55,19 @@ export const sendParts = async ({
   fileField,
   fileName,
 }) => {
-  const response = await fetch(
-    `${testServer.url}${pathname}?${new URLSearchParams(asFields(query))}`,
-    {
-      method,
-      headers: {
-        Authorization: `Bearer ${caller.token}`,
-        'X-Membership-Id': caller.membershipId ?? '',
-        ...(!file && { 'Content-Type': 'application/json' }),
-        ...headers,
-      },
-      body:
-        rawBody ??
-        (file
-          ? fileForm(fileField, fileName, file, Object.fromEntries(asFields(body)))
-          : JSON.stringify(body)),
+  const response = await fetch(`${url}${pathname}?${new URLSearchParams(asFields(query))}`, {
+    method,
+    headers: {
+      Authorization: `Bearer ${caller.token}`,
+      'X-Membership-Id': caller.membershipId ?? '',
+      ...(!file && { 'Content-Type': 'application/json' }),
+      ...headers,
     },
-  );
+    body:
+      rawBody ??
+      (file
+        ? fileForm(fileField, fileName, file, Object.fromEntries(asFields(body)))
+        : JSON.stringify(body)),
+  });
   return { status: response.status, text: await response.text() };
 };
