@@ -39,7 +39,7 @@ const statementsOfDownload = person =>
         statements.push(query.sql.replaceAll('"', ''));
       }
     });
-    await text(downloadData(person).content);
+    await text((await downloadData(person)).content);
     sequelize.removeHook('afterQuery', 'download');
     return statements.join(' ');
   });

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
 import { test } from 'node:test';
 import { Refund, Sale, UsedId } from '../../src/db/models/index.js';
-import personalData from '../../src/features/sales/receipts/personalData.js';
 import { assertRefused } from '../support/client.js';
 import { readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
@@ -100,7 +99,7 @@ test('an order’s tablets are handed over as agreed, and are in the customer’
   await product.update({ sellLoose: false, price: '9.00' });
 
   await sell(cashier, undefined, { orderId: order.id });
-  const [{ items }] = await personalData[0].read(customer.profile.id);
+  const [{ items }] = (await customer.get('/me/data')).purchases;
   assert.deepEqual(items, [{ name: 'Paracetamol 500 mg', qty: 0, looseQty: 10, total: '2.32' }]);
 });
 

@@ -131,9 +131,12 @@ test('a customer’s purchases are in their download, and erasing them clears th
     payments: [{ method: 'insurance', amount: '2.40', paymentRef: 'Lindgren 77' }],
   });
   await refund(admin, sale, lines, { reason: 'Ms Lindgren had some' });
-  const [{ read, erase }] = personalData;
+  const [{ erase }] = personalData;
 
-  assert.match(JSON.stringify(await read(customer.profile.id)), /Paracetamol.*Lindgren 77/);
+  assert.match(
+    JSON.stringify((await customer.get('/me/data')).purchases),
+    /Paracetamol.*Lindgren 77/,
+  );
   await erase(customer.profile.id);
   assert.doesNotMatch(JSON.stringify(await admin.get(`/sales/${sale.id}`)), /Lindgren/);
 });

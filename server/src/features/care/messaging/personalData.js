@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { everyRow } from '../../../db/everyRow.js';
 import { Membership, Message, Thread } from '../../../db/models/index.js';
 
 const STILL_THEIRS = { unlinked: false };
@@ -43,7 +44,7 @@ export default [
   {
     name: 'messages',
     read: async profileId =>
-      Message.findAll({
+      everyRow(Message, {
         attributes: ['id', 'threadId', 'fromStaff', 'body', 'at'],
         where: {
           [Op.or]: [
@@ -51,7 +52,7 @@ export default [
             { senderId: profileId, fromStaff: false },
           ],
         },
-        order: ['at'],
+        order: ['at', 'id'],
       }),
   },
 ];

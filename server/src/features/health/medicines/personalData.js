@@ -1,3 +1,4 @@
+import { everyRow } from '../../../db/everyRow.js';
 import { DoseLog, Medicine } from '../../../db/models/index.js';
 
 export default [
@@ -5,6 +6,10 @@ export default [
   {
     name: 'doseLogs',
     read: profileId =>
-      DoseLog.findAll({ attributes: { exclude: ['profileId'] }, where: { profileId } }),
+      everyRow(DoseLog, {
+        attributes: { exclude: ['profileId'] },
+        where: { profileId },
+        order: ['scheduledAt', 'id'],
+      }),
   },
 ];

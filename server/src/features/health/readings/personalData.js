@@ -1,19 +1,24 @@
+import { everyRow } from '../../../db/everyRow.js';
 import { DiscardedRecord, Measurement } from '../../../db/models/index.js';
 
 export default [
   {
     name: 'measurements',
     read: profileId =>
-      Measurement.findAll({
+      everyRow(Measurement, {
         attributes: { exclude: ['profileId', 'syncedAs', 'viewed'] },
         where: { profileId },
-        order: ['type', 'takenAt'],
+        order: ['type', 'takenAt', 'id'],
         raw: true,
       }),
   },
   {
     name: 'discardedRecords',
     read: profileId =>
-      DiscardedRecord.findAll({ attributes: ['externalId', 'syncedAs'], where: { profileId } }),
+      everyRow(DiscardedRecord, {
+        attributes: ['externalId', 'syncedAs'],
+        where: { profileId },
+        order: ['externalId'],
+      }),
   },
 ];

@@ -1,3 +1,4 @@
+import { everyRow } from '../../../db/everyRow.js';
 import { Order, OrderEvent, OrderLine } from '../../../db/models/index.js';
 
 const ofOwnOrders = async profileId => {
@@ -9,17 +10,16 @@ const ofOwnOrders = async profileId => {
 export default [
   {
     name: 'orders',
-    read: async profileId => {
+    async *read(profileId) {
       const attributes = ['orderId', ...OrderLine.BRIEF];
-      const orders = await Order.findAll({
+      const orders = everyRow(Order, {
         where: { profileId },
         include: { association: 'lines', attributes, separate: true, order: ['position'] },
-        order: ['createdAt'],
+        order: ['createdAt', 'id'],
       });
-      return orders.map(row => {
-        const { lines, ...order } = row.toJSON();
-        return { ...order, lines: lines.map(({ orderId, ...line }) => line) };
-      });
+      for await (const { lines, ...order } of orders) {
+        yield { ...order, lines: lines.map(({ orderId, ...line }) => line) };
+      }
     },
     erase: async profileId => {
       await Order.destroy({ where: { profileId, submittedAt: null } });
@@ -38,7 +38,7 @@ export default [
   {
     name: 'orderLines',
     read: async profileId =>
-      OrderLine.findAll({
+      everyRow(OrderLine, {
         where: await ofOwnOrders(profileId),
         attributes: { exclude: ['suppliedQty', 'suppliedLooseQty'] },
         order: ['orderId', 'position'],
@@ -49,7 +49,7 @@ export default [
   {
     name: 'orderEvents',
     read: async profileId =>
-      OrderEvent.findAll({ where: await ofOwnOrders(profileId), order: ['orderId', 'version'] }),
+      everyRow(OrderEvent, { where: await ofOwnOrders(profileId), order: ['orderId', 'version'] }),
     erase: async profileId =>
       OrderEvent.update({ reason: null }, { where: await ofOwnOrders(profileId) }),
   },

@@ -1,13 +1,30 @@
+import { found } from '@ambervial/domain/errors';
+import { col, fn } from 'sequelize';
+import { everyRow } from '../../../db/everyRow.js';
 import { PrescriptionPhoto } from '../../../db/models/index.js';
+import { LongText } from '../../../documents/jsonReply.js';
 
-const toBase64Lines = bytes => bytes.toString('base64').replace(/.{76}/g, '$&\n');
+// PostgreSQL writes 57 bytes to a line of base64, so slices of whole lines join up.
+const SLICE_BYTES = 57 * 2048;
+
+async function* base64Of(id, size) {
+  for (let start = 1; start <= size; start += SLICE_BYTES) {
+    const slice = fn('encode', fn('substring', col('image'), start, SLICE_BYTES), 'base64');
+    // If the photo is deleted meanwhile, the download breaks off, and so cannot pass for a whole one.
+    yield found(await PrescriptionPhoto.findByPk(id, { attributes: [[slice, 'text']], raw: true }))
+      .text;
+  }
+}
 
 /** The photos that `options` find, as a download has them. `ownerField` says what each belongs to. */
-export const exportPhotos = async (ownerField, options) => {
-  const photos = await PrescriptionPhoto.unscoped().findAll({
+export async function* exportPhotos(ownerField, options) {
+  const photos = everyRow(PrescriptionPhoto.unscoped(), {
     ...options,
-    attributes: ['id', ownerField, 'createdAt', 'image'],
+    attributes: ['id', ownerField, 'createdAt', [fn('length', col('image')), 'size']],
+    order: ['createdAt', 'id'],
     raw: true,
   });
-  return photos.map(({ image, ...photo }) => ({ ...photo, jpegBase64: toBase64Lines(image) }));
-};
+  for await (const { size, ...photo } of photos) {
+    yield { ...photo, jpegBase64: () => new LongText(base64Of(photo.id, size)) };
+  }
+}

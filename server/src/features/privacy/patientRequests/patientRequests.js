@@ -1,6 +1,6 @@
 import { Conflict } from '@ambervial/domain/errors';
 import { inTransaction } from '../../../db/connection.js';
-import { FileReply } from '../../../http/FileReply.js';
+import { jsonReply } from '../../../documents/jsonReply.js';
 import { confirmPassword } from '../../identity/credentials/credentials.js';
 import { erasePatient } from '../../patients/records/erasePatient.js';
 import { findPatient, lockPatient } from '../../patients/records/findPatient.js';
@@ -10,13 +10,9 @@ import { describeRecord } from '../download/describeRecord.js';
 export const exportRecord = async (staff, id) => {
   const patient = await findPatient(staff, id);
   await auditPatient(staff, 'patient.exported', patient);
-  const record = {
+  return jsonReply('patient-record.json', {
     exportedAt: new Date(),
     ...(await describeRecord(patient, { isForAdmin: true })),
-  };
-  return new FileReply({
-    name: 'patient-record.json',
-    content: Buffer.from(JSON.stringify(record, null, 1)),
   });
 };
 

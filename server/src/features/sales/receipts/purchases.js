@@ -1,3 +1,5 @@
+import { everyPage } from '../../../db/everyPage.js';
+import { findPage } from '../../../db/findPage.js';
 import { ClaimLine, Payment, Refund, Sale } from '../../../db/models/index.js';
 
 const toRefund = ({ at, reason, total, rounding, payments }) => ({
@@ -25,13 +27,16 @@ const toPurchase = ({ branch, items, payments, refunds, ...sale }) => ({
 });
 
 /** Sales as their customer may see them. */
-export const readPurchases = async where => {
-  const sales = await Sale.scope('itemised').findAll({
-    where,
-    include: [{ association: 'branch', include: 'tenant' }],
-  });
-  return sales.map(sale => toPurchase(sale.get({ plain: true })));
-};
+export async function* readPurchases(where) {
+  const listed = { attributes: ['id'], where, order: ['at', 'id'], raw: true };
+  for await (const rows of everyPage(page => findPage(Sale, listed, page))) {
+    const sales = await Sale.scope('itemised').findAll({
+      where: { id: rows.map(({ id }) => id) },
+      include: [{ association: 'branch', include: 'tenant' }],
+    });
+    yield* sales.map(sale => toPurchase(sale.get({ plain: true })));
+  }
+}
 
 /** The sales stay, without the typed text: a policy number or a phone number names the customer too. */
 export const clearSaleTexts = async ofCustomer => {
