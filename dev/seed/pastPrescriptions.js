@@ -7,6 +7,7 @@ import { dispense } from '../../server/src/features/orders/dispensing/dispense.j
 import { addFiledPhoto } from '../../server/src/features/orders/prescriptionPhotos/filedPhotos.js';
 import { createPrescription } from '../../server/src/features/patients/prescriptions/filePrescription.js';
 import { todayAt } from '../../server/src/features/pharmacy/branches/todayAt.js';
+import { asUpload } from './asUpload.js';
 import { drawPrescription } from './drawPrescription.js';
 import { backdate, collect, MINUTES_A_STEP } from './pastOrders.js';
 
@@ -50,7 +51,7 @@ export const filePapers = async (
     if (paper.hasPhoto) {
       const boxes = prescription.items.map(({ product }) => ({ product, qty: 1 }));
       const bytes = await drawPrescription(paper.patient, morningOf(paper.writtenAgo), boxes);
-      await addFiledPhoto(pharmacist, prescription.id, { id: randomUUID(), bytes });
+      await addFiledPhoto(pharmacist, prescription.id, { id: randomUUID(), file: asUpload(bytes) });
     }
     for (const dispensedAt of (paper.collectedAgo ?? []).map(morningOf)) {
       const order = await dispenseAll(prescription);

@@ -1,4 +1,5 @@
 import { setPhoto } from '../../../server/src/features/catalogue/photos/savePhoto.js';
+import { asUpload } from '../asUpload.js';
 import { drawPack } from '../drawPack.js';
 
 const PACK_COLORS = {
@@ -13,6 +14,10 @@ const PACK_COLORS = {
 export default async ({ productNamed }) => {
   for (const [name, color] of Object.entries(PACK_COLORS)) {
     const product = productNamed(name);
-    await setPhoto({ tenantId: product.tenantId }, product.id, await drawPack(product, color));
+    await setPhoto(
+      { tenantId: product.tenantId },
+      product.id,
+      asUpload(await drawPack(product, color)),
+    );
   }
 };

@@ -5,6 +5,7 @@ import { Enrollment } from '../../../server/src/db/models/index.js';
 import { importReadings } from '../../../server/src/features/health/readingImports/importReadings.js';
 import { syncMeasurements } from '../../../server/src/features/health/readings/syncMeasurements.js';
 import { translatorFor } from '../../../server/src/translate.js';
+import { asUpload } from '../asUpload.js';
 import { createRandom } from '../random.js';
 
 const DAYS = 120;
@@ -34,10 +35,10 @@ const monitorFile = firstTyped => {
       68 + (week % 9),
     ].join(),
   );
-  return {
-    originalname: 'monitor.csv',
-    buffer: Buffer.from(['Date,Time,Systolic,Diastolic,Pulse', ...rows].join('\n')),
-  };
+  return asUpload(
+    Buffer.from(['Date,Time,Systolic,Diastolic,Pulse', ...rows].join('\n')),
+    'monitor.csv',
+  );
 };
 
 export default async ({ patient }) => {

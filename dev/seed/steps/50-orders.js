@@ -22,6 +22,7 @@ import {
   previewHealthDetails,
   shareHealthDetails,
 } from '../../../server/src/features/orders/sharedHealthDetails/shareHealthDetails.js';
+import { asUpload } from '../asUpload.js';
 import { drawPrescription } from '../drawPrescription.js';
 import { SAMUEL, STORIES } from '../orderStories.js';
 import { backdate, collect, MINUTES_A_STEP, sell } from '../pastOrders.js';
@@ -80,7 +81,7 @@ const send = async (person, branch, items, { sentAt, to, isDraft, forWhom }) => 
     const key = [person.id, ...prescribed.map(({ product }) => product.id)].join();
     const patientName = forWhom?.recipientName ?? person.fullName;
     photos.set(key, photos.get(key) ?? (await drawPrescription(patientName, sentAt, prescribed)));
-    await addPhoto(person, id, { id: randomUUID(), bytes: photos.get(key) });
+    await addPhoto(person, id, { id: randomUUID(), file: asUpload(photos.get(key)) });
   }
   if (!isDraft) {
     await submitOrder({ person }, id);

@@ -2,14 +2,15 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { Refusal } from '@ambervial/domain/errors';
 import { MINUTE_MS } from '@ambervial/domain/time';
-import AsyncLock from 'async-lock';
+import { currentCaller } from '../../currentCaller.js';
+import { fairQueue } from '../../fairQueue.js';
 
 const READER = new URL('childProcess.js', import.meta.url);
 const HEAP_MEGABYTES = 1024;
 // These stop the whole server, and say nothing of the file.
 const SHUTDOWN_SIGNALS = ['SIGINT', 'SIGTERM'];
 
-const turns = new AsyncLock();
+const inTurn = fairQueue({ atOnce: 2 });
 
 const runReader = async request => {
   const reader = fork(READER, {
@@ -37,8 +38,15 @@ const runReader = async request => {
 };
 
 /**
- * Runs one of the `TASKS` that the module at `tasksUrl` exports, in a process of its own and one file at a time.
- * A large file then holds up no request, and one that takes too much memory ends only that process.
+ * Runs one of the `TASKS` that the module at `tasksUrl` exports on an `upload`, in a process of its own and for each
+ * `caller` in turn. A large file then holds up no request, and one that takes too much memory ends only that process.
  */
-export const readInChildProcess = (tasksUrl, task, input) =>
-  turns.acquire(`${tasksUrl}#${task}`, () => runReader({ tasksUrl, task, input }));
+export const readInChildProcess = (
+  tasksUrl,
+  task,
+  { upload, caller = currentCaller().key, ...input },
+) =>
+  inTurn(caller, async () => {
+    const file = { fileName: upload.originalname, content: await upload.read() };
+    return runReader({ tasksUrl, task, input: { ...input, ...file } });
+  });

@@ -4,12 +4,6 @@ import { plainDate } from '../../http/replies.js';
 
 export const sheetUpload = { field: 'file', megabytes: LIMITS.importMegabytes };
 
-/** An upload as `readSheet` takes it. */
-export const sheetFile = ({ originalname, buffer }) => ({
-  fileName: originalname,
-  content: buffer,
-});
-
 const texts = z.array(z.string());
 
 export const sheetPreview = z.object({

@@ -12,7 +12,7 @@ export default [
     access: canWrite('inventory'),
     upload: { field: 'image', megabytes: LIMITS.prescriptionMegabytes },
     reply: savedProduct,
-    handle: ({ staff, params, file }) => setPhoto(staff, params.id, file.buffer),
+    handle: ({ staff, params, file }) => setPhoto(staff, params.id, file),
   },
   {
     call: 'DELETE /products/:id/photo',

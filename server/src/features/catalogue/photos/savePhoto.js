@@ -31,9 +31,9 @@ const replacePhoto = (staff, productId, image) =>
     return product;
   });
 
-export const setPhoto = async (staff, productId, bytes) => {
+export const setPhoto = async (staff, productId, upload) => {
   // Slow, so it holds no connection or lock.
-  const { image } = await cleanPhoto(bytes, LONGEST_SIDE);
+  const { image } = await cleanPhoto(upload, LONGEST_SIDE);
   return replacePhoto(staff, productId, image);
 };
 

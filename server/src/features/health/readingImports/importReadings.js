@@ -1,13 +1,12 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { isHistory } from '@ambervial/domain/health/urgency';
 import { cellExcerpt } from '@ambervial/domain/sheets/cellText';
-import AsyncLock from 'async-lock';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { MeasurementImport } from '../../../db/models/index.js';
 import { readInChildProcess } from '../../../documents/sheets/readInChildProcess.js';
-import { sheetFile } from '../../../documents/sheets/sheetRoutes.js';
+import { fairQueue } from '../../../fairQueue.js';
 import { changeReadings } from '../readings/dayTotals.js';
 import { planImport } from './planImport.js';
 import { edgesOfDays, insertReadings, lockImports, refreshStatistics } from './queries.js';
@@ -15,13 +14,13 @@ import { edgesOfDays, insertReadings, lockImports, refreshStatistics } from './q
 const ROWS_OF_LARGE_IMPORT = 2000;
 
 // A person's further files wait here, where they hold no connection and no one else's place at the reader.
-const turns = new AsyncLock();
+const inTurn = fairQueue({ atOnce: Infinity });
 
 const withFile = (person, choices, upload, work) =>
-  turns.acquire(person.id, async () =>
+  inTurn(person.id, async () =>
     work(
       await readInChildProcess(import.meta.resolve('./readerTasks.js'), 'readings', {
-        ...sheetFile(upload),
+        upload,
         choices,
         zone: person.timeZone,
         now: Date.now(),
@@ -78,7 +77,7 @@ export const importReadings = (person, { id: givenId, ...choices }, upload) =>
     const id = givenId ?? randomUUID();
     return createOnce({
       id,
-      sameAs: [person.id, choices, hash('sha256', upload.buffer)],
+      sameAs: [person.id, choices, upload.sha256],
       find: () => MeasurementImport.ofPerson(person).findByPk(id),
       create: () => save(person, { id, fileName: cellExcerpt(upload.originalname) }, file),
     });

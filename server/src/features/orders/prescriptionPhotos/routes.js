@@ -20,8 +20,7 @@ export default [
     summary: 'Adds a page of a prescription to a draft',
     access: signedIn,
     ...TAKES_A_PHOTO,
-    handle: ({ person, params, body, file }) =>
-      addPhoto(person, params.id, { id: body.id, bytes: file.buffer }),
+    handle: ({ person, params, body, file }) => addPhoto(person, params.id, { id: body.id, file }),
   },
   {
     call: 'GET /prescriptions/:id',
@@ -44,7 +43,7 @@ export default [
     access: canWrite('patients'),
     ...TAKES_A_PHOTO,
     handle: ({ staff, params, body, file }) =>
-      addFiledPhoto(staff, params.id, { id: body.id, bytes: file.buffer }),
+      addFiledPhoto(staff, params.id, { id: body.id, file }),
   },
   {
     call: 'DELETE /filed-prescriptions/:id/photos/:photoId',

@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { found, Refusal } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { createOnce } from '../../../db/createOnce.js';
@@ -11,13 +10,13 @@ import { findPhoto } from './readPhotos.js';
 const LONGEST_SIDE = 2400;
 
 /** Stores an upload as a page of the row that `owner` names. `whileLocked(work)` runs the work under that row's lock. */
-export const storePhoto = async ({ id, bytes }, owner, whileLocked) => {
+export const storePhoto = async ({ id, file }, owner, whileLocked) => {
   // Slow, so it holds no connection or lock.
-  const photo = await cleanPhoto(bytes, LONGEST_SIDE);
+  const photo = await cleanPhoto(file, LONGEST_SIDE);
 
   return createOnce({
     id,
-    sameAs: [owner.orderId ?? owner.prescriptionId, hash('sha256', bytes)],
+    sameAs: [owner.orderId ?? owner.prescriptionId, file.sha256],
     find: () => findPhoto(id),
     create: () =>
       whileLocked(async () => {

@@ -1,11 +1,10 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { Conflict, Refusal } from '@ambervial/domain/errors';
 import { cellExcerpt } from '@ambervial/domain/sheets/cellText';
 import { wordProblem } from '@ambervial/domain/sheets/problemOf';
 import { createOnce } from '../../../db/createOnce.js';
 import { PatientImport } from '../../../db/models/index.js';
 import { readInChildProcess } from '../../../documents/sheets/readInChildProcess.js';
-import { sheetFile } from '../../../documents/sheets/sheetRoutes.js';
 import { audit } from '../../identity/audit/audit.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { publishPatients } from '../records/recordChange.js';
@@ -18,7 +17,7 @@ const MOST_EXAMPLES = 5;
 
 const readFile = ({ tenant, branches }, choices, upload) =>
   readInChildProcess(import.meta.resolve('./readerTasks.js'), 'patients', {
-    ...sheetFile(upload),
+    upload,
     choices,
     tenant,
     today: todayAt(branches[0]),
@@ -79,7 +78,7 @@ export const importPatients = async ({ staff, t }, { id: givenId, ...choices }, 
 
   return createOnce({
     id,
-    sameAs: [staff.tenantId, choices, hash('sha256', upload.buffer)],
+    sameAs: [staff.tenantId, choices, upload.sha256],
     find: async () => describe(await PatientImport.findByPk(id), await planImport(staff, file)),
     create: async () => {
       await lockImports(staff.tenantId);

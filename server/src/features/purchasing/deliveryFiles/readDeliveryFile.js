@@ -3,15 +3,11 @@ import { wordProblem } from '@ambervial/domain/sheets/problemOf';
 import { col, fn, Op, where } from 'sequelize';
 import { DeliveryLine, Product } from '../../../db/models/index.js';
 import { readInChildProcess } from '../../../documents/sheets/readInChildProcess.js';
-import { sheetFile } from '../../../documents/sheets/sheetRoutes.js';
 import { withBarcode } from '../../catalogue/products/withBarcode.js';
 import { productIdsBeginning } from './queries.js';
 
-const read = (task, file, input) =>
-  readInChildProcess(import.meta.resolve('./readerTasks.js'), task, {
-    ...sheetFile(file),
-    ...input,
-  });
+const read = (task, upload, input) =>
+  readInChildProcess(import.meta.resolve('./readerTasks.js'), task, { upload, ...input });
 
 /** Gives each row the `chosenProductId` that staff last chose for its wording in a file from this supplier. */
 const withEarlierChoices = async ({ tenantId }, supplierId, rows) => {

@@ -7,7 +7,7 @@ const RESULT_DAYS = 90;
 const PLAN_DAYS = 1;
 
 export default [
-  { name: 'import-products', run: runImport },
+  { name: 'import-products', run: runImport, workers: 3 },
   {
     name: 'forget-old-imports',
     cron: '43 3 * * *',

@@ -5,7 +5,7 @@ import {
   refusalQuerySchema,
 } from '@ambervial/domain/schemas/imports';
 import { sheetSchema } from '@ambervial/domain/schemas/sheets';
-import { sheetFile, sheetUpload } from '../../../documents/sheets/sheetRoutes.js';
+import { sheetUpload } from '../../../documents/sheets/sheetRoutes.js';
 import { canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { describeImport, findImport, listImports, listRefusals, listRows } from './readImports.js';
@@ -25,7 +25,7 @@ export default [
     reply: importPreview,
     handle: ({ staff, file, body }) =>
       readProductFile('preview', {
-        ...sheetFile(file),
+        upload: file,
         choices: body,
         pricesIncludeTax: staff.tenant.pricesIncludeTax,
       }),

@@ -5,6 +5,7 @@ import { ProductImport } from '../../../db/models/index.js';
 import { publishProducts } from '../../catalogue/products/catalogueChanges.js';
 import { audit } from '../../identity/audit/audit.js';
 import { refreshStatistics } from './queries.js';
+import { putOffIfBehind } from './queueImport.js';
 import { readProductFile } from './readProductFile.js';
 import { runPart } from './runPart.js';
 
@@ -37,8 +38,8 @@ const runFile = async run => {
     throw new Refusal('imports.interrupted');
   }
   const { columns, parts, ...layout } = await readProductFile('entries', {
-    fileName,
-    content,
+    upload: { originalname: fileName, read: () => content },
+    caller: run.tenantId,
     choices,
     currency,
     pricesIncludeTax: run.tenant.pricesIncludeTax,
@@ -80,7 +81,7 @@ const awaitReview = ({ id }) =>
 
 /** The import job. An error that is no refusal is thrown on, and the next try carries on from the last saved part. */
 export const runImport = async ({ importId }) => {
-  const run = await begin(importId);
+  const run = !(await putOffIfBehind(importId)) && (await begin(importId));
   if (!run) {
     return;
   }

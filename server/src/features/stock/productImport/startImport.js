@@ -1,19 +1,12 @@
-import { hash } from 'node:crypto';
 import { Conflict } from '@ambervial/domain/errors';
 import { cellText } from '@ambervial/domain/sheets/cellText';
 import { inTransaction } from '../../../db/connection.js';
 import { createOnce } from '../../../db/createOnce.js';
 import { ProductImport } from '../../../db/models/index.js';
-import { enqueue } from '../../../jobs/queue.js';
 import { catalogueFor } from '../../catalogue/products/catalogueFor.js';
 import { IMPORT_COUNTS } from './importCounts.js';
+import { queueImport } from './queueImport.js';
 import { findImport } from './readImports.js';
-
-// How soon another server takes over from one that died. Two at once do no harm.
-const TAKEOVER_SECONDS = 120;
-
-const queueJob = importId =>
-  enqueue('import-products', { importId }, { expireInSeconds: TAKEOVER_SECONDS });
 
 export const startImport = async (staff, { id, branchId, ...choices }, file) => {
   const { branch } = await catalogueFor({ staff }, branchId);
@@ -23,9 +16,11 @@ export const startImport = async (staff, { id, branchId, ...choices }, file) => 
     fileName: cellText(file.originalname),
   };
 
+  const content = await file.read();
+
   return createOnce({
     id,
-    sameAs: [staff.tenantId, branch?.id, choices, hash('sha256', file.buffer)],
+    sameAs: [staff.tenantId, branch?.id, choices, file.sha256],
     find: () => findImport(staff, id),
     create: async () => {
       await ProductImport.destroy({ where: { ...upload, status: 'planned' } });
@@ -34,13 +29,13 @@ export const startImport = async (staff, { id, branchId, ...choices }, file) => 
           ...upload,
           id,
           tenantId: staff.tenantId,
-          content: file.buffer,
+          content,
           choices,
           review: choices.review ? 'awaited' : null,
         },
         { returning: false },
       );
-      await queueJob(id);
+      await queueImport(id);
       return findImport(staff, id);
     },
   });
@@ -63,7 +58,7 @@ export const confirmImport = (staff, id) =>
       { where: { id, status: 'planned' } },
     );
     if (confirmed) {
-      await queueJob(id);
+      await queueImport(id);
     }
     return findImport(staff, id);
   });
