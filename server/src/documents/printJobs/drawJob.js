@@ -1,6 +1,5 @@
 import { PRINTERS, RECEIPT_PRINTERS } from '@ambervial/domain/printing/printers';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
-import { renderPdf } from '../pdfReply.js';
 import { MM } from '../units.js';
 import { toEscPos } from './toEscPos.js';
 import { toZpl } from './toZpl.js';
@@ -20,10 +19,10 @@ const dotsOf = async (page, dotsPerMm) => {
   return { width, height, isBlack };
 };
 
-/** Runs in a worker thread. A job holds only dots, so no text can be taken for one of the printer's commands. */
-export default async ({ document, printer }) => {
+/** A PDF as a printer's job. That holds only dots, so no text can be taken for one of the printer's commands. */
+export const drawJob = async (bytes, printer) => {
   const encode = printer in RECEIPT_PRINTERS ? toEscPos : toZpl;
-  const pdf = await pdfium.loadDocument(await renderPdf(document));
+  const pdf = await pdfium.loadDocument(bytes);
   try {
     const pages = [];
     for (const page of pdf.pages()) {

@@ -44,13 +44,16 @@ export const FONTS = {
 
 export const FONT_FILES = Object.values(FILES).flatMap(Object.values);
 
+const DRAWN = /[^\p{Default_Ignorable_Code_Point}\p{Cc}]/gu;
+
+export const canDraw = (font, text) =>
+  (text.match(DRAWN) ?? []).every(one =>
+    open(FILES[font].normal).hasGlyphForCodePoint(one.codePointAt(0)),
+  );
+
 /** The first font that can draw a letter with all of its accents. */
-export const fontFor = letter => {
-  const characters = letter.match(/\P{Default_Ignorable_Code_Point}/gu) ?? [];
-  const canDraw = font =>
-    characters.every(one => open(FILES[font].normal).hasGlyphForCodePoint(one.codePointAt(0)));
-  return Object.keys(FILES).find(canDraw) ?? HOUSE_FONT;
-};
+export const fontFor = letter =>
+  Object.keys(FILES).find(font => canDraw(font, letter)) ?? HOUSE_FONT;
 
 /** A text's width in points. */
 export const widthOf = (text, { font, bold, fontSize }) => {

@@ -10,9 +10,6 @@ const MAY_END_LINE = /(?!\u00a0)[\s\p{Script=Han}]/u;
 // Anything longer is cut up, so that it can wrap.
 const LONGEST_WORD = 20;
 
-/** Lets a person's text run its own way inside a sentence of ours. */
-export const inOwnDirection = text => `\u2068${text}\u2069`;
-
 const isSpace = piece => piece.text.trim() === '';
 const isReversed = level => level % 2 === 1;
 

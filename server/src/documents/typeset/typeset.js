@@ -1,17 +1,19 @@
 import pdfmake from 'pdfmake';
-import { widthOf } from './fonts.js';
+import { canDraw, HOUSE_FONT, widthOf } from './fonts.js';
 import { groupLetters, lettersOf, toSpan } from './letters.js';
 import { mapParagraphs, styleOf } from './paragraphs.js';
 import { linesOf, RIGHT_TO_LEFT, splitByDirection, startsFromRight } from './rightToLeft.js';
 
-const BEYOND_ASCII = /\P{ASCII}/u;
 // In points. A column that is as wide as its text must not wrap it for a rounding error.
 const SLACK = 1;
 
 const holds = (paragraph, pattern) => paragraph.text.some(span => pattern.test(span.text));
 
+// Going letter by letter is slow, and most text has no need of it.
+const needsSetting = ({ text }) => /\p{Bidi_Control}/u.test(text) || !canDraw(HOUSE_FONT, text);
+
 const withFonts = paragraph =>
-  holds(paragraph, BEYOND_ASCII)
+  paragraph.text.some(needsSetting)
     ? { ...paragraph, text: groupLetters(lettersOf(paragraph.text)).map(toSpan) }
     : paragraph;
 

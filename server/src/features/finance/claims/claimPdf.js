@@ -1,5 +1,6 @@
 import { createFormat } from '@ambervial/domain/format';
 import { Branch } from '../../../db/models/index.js';
+import { PAGE_NUMBERS } from '../../../documents/houseStyle.js';
 import { pdfReply } from '../../../documents/pdfReply.js';
 import { pdfTable } from '../../../documents/pdfTable.js';
 
@@ -42,11 +43,11 @@ export const claimPdf = async ({ staff, t, language }, { claim, name, sales }) =
 
   return pdfReply(name, {
     language,
-    footer: (page, pages) => ({
-      text: `${title} · ${page}/${pages}`,
+    footer: {
+      text: `${title} · ${PAGE_NUMBERS.page}/${PAGE_NUMBERS.pages}`,
       style: 'muted',
       alignment: 'center',
-    }),
+    },
     content: [
       { text: title, style: 'title' },
       {

@@ -6,8 +6,9 @@ import { trendOf } from '@ambervial/domain/health/trends';
 import { targetLines } from '@ambervial/domain/programs/targetLines';
 import { dateIn, spanOfDates } from '@ambervial/domain/time';
 import { Profile } from '../../../db/models/index.js';
+import { PAGE_NUMBERS } from '../../../documents/houseStyle.js';
+import { inOwnDirection } from '../../../documents/inOwnDirection.js';
 import { pdfReply } from '../../../documents/pdfReply.js';
-import { inOwnDirection } from '../../../documents/typeset/rightToLeft.js';
 import { adherenceOf, currentMedicines } from '../medicines/readMedicines.js';
 import { readDays } from '../readings/dayTotals.js';
 import { readSummary } from './readSummary.js';
@@ -70,18 +71,18 @@ export const summaryPdf = async (person, asked, { t, language }) => {
     info: { title: t('summary.title') },
     language,
     pageMargins: [PAGE_MARGIN, PAGE_MARGIN, PAGE_MARGIN, 56],
-    footer: (page, pages) => ({
+    footer: {
       margin: [PAGE_MARGIN, 6, PAGE_MARGIN, 0],
       columnGap: 24,
       columns: [
         note(t('summary.footer')),
         {
-          ...note(`${profile.fullName ?? ''}\n${t('summary.page', { page, pages })}`),
+          ...note(`${profile.fullName ?? ''}\n${t('summary.page', PAGE_NUMBERS)}`),
           width: 130,
           alignment: 'right',
         },
       ],
-    }),
+    },
     content: [
       letterhead(profile, period, words),
       programsSection(joined, period, words),

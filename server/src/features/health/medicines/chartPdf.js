@@ -3,15 +3,16 @@ import { chartRows } from '@ambervial/domain/medicines/chartRows';
 import { PARTS_OF_DAY } from '@ambervial/domain/regimens/usualTimes';
 import { dateIn } from '@ambervial/domain/time';
 import { Profile } from '../../../db/models/index.js';
-import { PDF_COLORS, pdfReply } from '../../../documents/pdfReply.js';
-import { inOwnDirection } from '../../../documents/typeset/rightToLeft.js';
+import { PDF_COLORS } from '../../../documents/houseStyle.js';
+import { inOwnDirection } from '../../../documents/inOwnDirection.js';
+import { pdfReply } from '../../../documents/pdfReply.js';
 import { currentMedicines } from './readMedicines.js';
 
 // The largest type in which so many medicines fit on one page.
 const SIZES = [
-  { most: 8, fontSize: 11, padding: 7 },
-  { most: 13, fontSize: 9.5, padding: 4 },
-  { most: Infinity, fontSize: 8, padding: 2 },
+  { most: 8, fontSize: 11, layout: 'roomyGrid' },
+  { most: 13, fontSize: 9.5, layout: 'grid' },
+  { most: Infinity, fontSize: 8, layout: 'tightGrid' },
 ];
 
 const doseCell = ({ when, amount }) => [{ text: amount, bold: true }, when];
@@ -26,7 +27,7 @@ const cellsOf = ({ name, byPart, asNeeded, notes }) => [
 ];
 
 const chartOf = (rows, t) => {
-  const { fontSize, padding } = SIZES.find(({ most }) => rows.length <= most);
+  const { fontSize, layout } = SIZES.find(({ most }) => rows.length <= most);
   const titles = [
     t('summary.medicines.name'),
     ...PARTS_OF_DAY.map(part => t(`medicines.chart.${part}`)),
@@ -44,12 +45,7 @@ const chartOf = (rows, t) => {
         ...rows.map(cellsOf),
       ],
     },
-    layout: {
-      hLineColor: PDF_COLORS.rule,
-      vLineColor: PDF_COLORS.rule,
-      paddingTop: () => padding,
-      paddingBottom: () => padding,
-    },
+    layout,
   };
 };
 

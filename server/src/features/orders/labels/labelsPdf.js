@@ -1,32 +1,14 @@
-import { toSVG } from 'bwip-js';
-import { drawLines, heightOf } from '../../../documents/labels/labelLines.js';
-import { labelRoll, MARGIN } from '../../../documents/labels/labelRoll.js';
+import { isShortRun } from '../../../documents/labels/labelRoll.js';
 import { pdfOrPrintJob } from '../../../documents/printJobs/printJob.js';
-import { MM } from '../../../documents/units.js';
-import { GAP, layOutLabel } from './layOutLabel.js';
-
-// Fourteen modules, of four dots each at 203 dpi.
-const CODE_SIDE = 7 * MM;
-
-const drawCode = (text, { width, height }) => ({
-  svg: toSVG({ bcid: 'datamatrix', text }),
-  width: CODE_SIDE,
-  absolutePosition: { x: MARGIN + width - CODE_SIDE, y: MARGIN + height - CODE_SIDE },
-});
-
-const drawLabel = (label, area, t) => {
-  const footWidth = label.code ? area.width - CODE_SIDE - 2 * GAP : area.width;
-  return layOutLabel(label, { ...area, footWidth }, t).map(({ body, foot }) => [
-    ...drawLines(body, MARGIN, area.width),
-    ...drawLines(foot, MARGIN + area.height - heightOf(foot), footWidth),
-    ...(label.code ? [drawCode(label.code, area)] : []),
-  ]);
-};
 
 /** The labels as a PDF, or as a job for the context's `printer`. */
-export const labelsPdf = (name, labels, context) =>
+export const labelsPdf = (name, labels, { branch, language, printer }) =>
   pdfOrPrintJob(
     name,
-    labelRoll(context, area => labels.flatMap(label => drawLabel(label, area, context.t))),
-    context.printer,
+    {
+      drawnBy: import.meta.resolve('./drawLabels.js'),
+      input: { labels, labelSize: branch.labelSize, language },
+      isShort: isShortRun(labels),
+    },
+    printer,
   );

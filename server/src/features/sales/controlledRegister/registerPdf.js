@@ -4,7 +4,8 @@ import { LIMITS } from '@ambervial/domain/limits';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { particularsOf, titleOfEntry } from '@ambervial/domain/register/describeEntry';
 import { dateIn } from '@ambervial/domain/time';
-import { PDF_COLORS, pdfReply } from '../../../documents/pdfReply.js';
+import { PAGE_NUMBERS } from '../../../documents/houseStyle.js';
+import { pdfReply } from '../../../documents/pdfReply.js';
 
 const MARGIN = 36;
 const WIDTHS = {
@@ -19,16 +20,6 @@ const WIDTHS = {
 };
 const FIGURES = ['in', 'out', 'balance'];
 const IN_OWN_COLUMN = ['party', 'address', 'document'];
-
-const RULED = {
-  hLineWidth: line => (line > 1 ? 0.5 : 0),
-  vLineWidth: () => 0,
-  hLineColor: () => PDF_COLORS.rule,
-  paddingTop: () => 4,
-  paddingBottom: () => 4,
-  paddingLeft: column => (column > 0 ? 16 : 0),
-  paddingRight: () => 0,
-};
 
 const muted = text => ({ text: text ?? '', style: 'muted' });
 
@@ -86,14 +77,14 @@ export const registerPdf = async (register, { staff, query, t, language }) => {
     language,
     pageOrientation: 'landscape',
     pageMargins: [MARGIN, MARGIN, MARGIN, 48],
-    footer: (page, pages) => ({
+    footer: {
       margin: [MARGIN, 14],
       fontSize: 8,
-      ...muted(t('register.footer', { page, pages, at: format.dateTime(now) })),
-    }),
+      ...muted(t('register.footer', { ...PAGE_NUMBERS, at: format.dateTime(now) })),
+    },
     content: {
       fontSize: 9,
-      layout: RULED,
+      layout: 'ruledUnderTitle',
       table: {
         headerRows: 2,
         dontBreakRows: true,

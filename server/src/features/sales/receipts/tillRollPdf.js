@@ -1,41 +1,7 @@
-import { RECEIPT_PRINTERS } from '@ambervial/domain/printing/printers';
 import { Branch } from '../../../db/models/index.js';
-import { drawBars } from '../../../documents/drawBars.js';
 import { pdfOrPrintJob } from '../../../documents/printJobs/printJob.js';
-import { wrapText } from '../../../documents/typeset/wrapText.js';
-import { dotOf, MM } from '../../../documents/units.js';
 
-const COLUMN_GAP = 8;
-
-// In points. The PDF is a whole 80 mm roll, whereas a printer leaves its own margins.
-const paperFor = printer =>
-  printer ? { width: RECEIPT_PRINTERS[printer].width * MM, margin: 1 } : { width: 227, margin: 14 };
-
-const rule = width => ({
-  canvas: [{ type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineWidth: 0.35 }],
-  margin: [0, 8, 0, 4],
-});
-
-const note = text => ({ text, fontSize: 8 });
-
-const row = ({ label, value, notes = [], strong }, room) => {
-  const style = { bold: strong, fontSize: strong ? 13 : 9 };
-  const [amount] = value ? wrapText(value, style, Infinity) : [{ width: 0 }];
-  return {
-    margin: [0, 4, 0, 0],
-    stack: [
-      {
-        ...style,
-        // Without a set width, one long word would push the amount off the paper.
-        columns: [
-          { text: label, width: room - amount.width - COLUMN_GAP },
-          { text: value, alignment: 'right', noWrap: true },
-        ],
-      },
-      ...notes.map(note),
-    ],
-  };
-};
+const ROWS_OF_LONGEST_SHORT_RECEIPT = 50;
 
 const letterhead = ({ name, address, phone, tenant: { taxNumber, licenceNumber } }, t) =>
   [
@@ -46,53 +12,24 @@ const letterhead = ({ name, address, phone, tenant: { taxNumber, licenceNumber }
     licenceNumber && t('printing.receipt.licenceNumber', { licenceNumber }),
   ].filter(Boolean);
 
-const barcode = (code, printer) => [
-  {
-    ...drawBars('code128', code, { thinnest: 2 * dotOf(printer), height: 9 * MM }),
-    margin: [0, 8, 0, 2],
-  },
-  note(code),
-];
-
 /** A branch's receipt, from words such as `describeReceipt` gives: a PDF, or a job for a `printer`. */
 export const tillRollPdf = async (
   tenant,
   branchId,
   { t, language, printer },
-  { fileName, title, facts, sections, code },
+  { fileName, ...words },
 ) => {
   const branch = await Branch.findByPk(branchId, { include: 'tenant' });
-  const { width, margin } = paperFor(printer);
-  const room = width - 2 * margin;
-
-  const stack = [
-    {
-      alignment: 'center',
-      stack: [
-        { text: tenant.name, style: 'title', fontSize: 14 },
-        ...letterhead(branch, t).map(note),
-        { text: title, style: 'heading', color: 'black' },
-        ...facts.map(note),
-      ],
+  const drawing = {
+    drawnBy: import.meta.resolve('./drawTillRoll.js'),
+    input: {
+      ...words,
+      language,
+      pharmacy: tenant.name,
+      letterhead: letterhead(branch, t),
+      footer: branch.tenant.receiptFooter ?? t('sales.receipt.thanks'),
     },
-    ...sections.flatMap(rows => [rule(room), ...rows.map(words => row(words, room))]),
-    rule(room),
-    {
-      alignment: 'center',
-      marginTop: 4,
-      stack: [
-        note(branch.tenant.receiptFooter ?? t('sales.receipt.thanks')),
-        ...(code ? barcode(code, printer) : []),
-      ],
-    },
-  ];
-  const document = {
-    info: { title },
-    language,
-    pageSize: { width, height: 'auto' },
-    pageMargins: margin,
-    // Thermal paper has no greys.
-    content: [{ stack, color: 'black' }],
+    isShort: words.sections.flat().length <= ROWS_OF_LONGEST_SHORT_RECEIPT,
   };
-  return pdfOrPrintJob(fileName, document, printer);
+  return pdfOrPrintJob(fileName, drawing, printer);
 };

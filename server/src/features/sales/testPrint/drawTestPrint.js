@@ -33,8 +33,8 @@ export const drawTestPrint = async ({ staff, t, language }, { branchId, printer 
     return tillRollPdf(staff.tenant, id, { t, language, printer }, testReceipt(t));
   }
   const branch = await Branch.findByPk(id);
-  return printJob(
-    labelRoll({ branch, language }, area => [testLabel(branch, area, t)]),
-    printer,
-  );
+  const input = labelRoll({ labelSize: branch.labelSize, language }, area => [
+    testLabel(branch, area, t),
+  ]);
+  return printJob({ input, isShort: true }, printer);
 };

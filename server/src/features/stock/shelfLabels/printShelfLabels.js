@@ -3,10 +3,8 @@ import { NotFound } from '@ambervial/domain/errors';
 import { createFormat } from '@ambervial/domain/format';
 import { describeShelfLabel } from '@ambervial/domain/labels/describeShelfLabel';
 import { Branch, Product } from '../../../db/models/index.js';
-import { inPrintThread } from '../../../documents/printJobs/printJob.js';
-import { FileReply } from '../../../http/FileReply.js';
-
-const RENDERER = new URL('./renderShelfLabels.js', import.meta.url);
+import { isShortRun } from '../../../documents/labels/labelRoll.js';
+import { pdfOrPrintJob } from '../../../documents/printJobs/printJob.js';
 
 export const printShelfLabels = async (
   { staff, t, language },
@@ -25,13 +23,10 @@ export const printShelfLabels = async (
   const format = createFormat({ language, currency: staff.tenant.currency });
   const labels = products.map(product => describeShelfLabel(product, staff.tenant, t, format));
 
-  const data = await inPrintThread(RENDERER, {
-    labels,
-    labelSize: branch.labelSize,
-    language,
-    printer,
-  });
-  return printer
-    ? { data }
-    : new FileReply({ name: t('printing.shelf.fileName'), content: Buffer.from(data) });
+  const drawing = {
+    drawnBy: import.meta.resolve('./drawShelfLabels.js'),
+    input: { labels, labelSize: branch.labelSize, language },
+    isShort: isShortRun(labels),
+  };
+  return pdfOrPrintJob(t('printing.shelf.fileName'), drawing, printer);
 };

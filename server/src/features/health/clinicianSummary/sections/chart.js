@@ -1,4 +1,4 @@
-import { PDF_COLORS } from '../../../../documents/pdfReply.js';
+import { PDF_COLORS } from '../../../../documents/houseStyle.js';
 
 const [WIDTH, HEIGHT] = [246, 100];
 const PLOT = { left: 30, right: WIDTH - 3, top: 8, bottom: HEIGHT - 14 };

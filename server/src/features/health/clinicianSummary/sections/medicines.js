@@ -4,7 +4,7 @@ import { startsLater } from '@ambervial/domain/medicines/schedule';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { amountsOf } from '@ambervial/domain/regimens/amounts';
 import { dateIn } from '@ambervial/domain/time';
-import { PDF_COLORS } from '../../../../documents/pdfReply.js';
+import { PDF_COLORS } from '../../../../documents/houseStyle.js';
 import { heading, note, ruledTable } from './parts.js';
 
 const COUNT_COLUMNS = ['taken', 'skipped', 'missed', 'share'];

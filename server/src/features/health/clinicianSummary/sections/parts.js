@@ -1,5 +1,3 @@
-import { PDF_COLORS } from '../../../../documents/pdfReply.js';
-
 export const PAGE_MARGIN = 40;
 
 export const heading = text => ({ text, style: 'heading' });
@@ -18,12 +16,5 @@ export const ruledTable = ({ widths, header, rows }) => ({
       ...rows,
     ],
   },
-  layout: {
-    hLineWidth: line => (line === 0 ? 0 : 0.5),
-    hLineColor: PDF_COLORS.rule,
-    vLineWidth: () => 0,
-    paddingLeft: column => (column === 0 ? 0 : 8),
-    paddingTop: () => 3,
-    paddingBottom: () => 3,
-  },
+  layout: 'ruledTightly',
 });
