@@ -34,3 +34,22 @@ test('work that waits too long, or whose caller leaves, is refused and never run
   await inTurn('chain', () => ran.push('next'));
   assert.deepEqual(ran, ['next']);
 });
+
+test('work that counts against a person and a pharmacy waits for both', async () => {
+  const inTurn = fairQueue({ atOnce: 4 });
+  const started = [];
+  const start = (...callers) =>
+    inTurn(callers, async () => {
+      started.push(callers.join(' at '));
+      await nextTurn();
+    });
+
+  await Promise.all([
+    start('Ada', 'chain'),
+    start('Ada', 'kiosk'),
+    start('Ben', 'chain'),
+    start('Cy', 'village'),
+  ]);
+  assert.deepEqual(started.slice(0, 2), ['Ada at chain', 'Cy at village']);
+  assert.equal(started.length, 4);
+});
