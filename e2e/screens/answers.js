@@ -11,7 +11,7 @@ const LONGER = {
   Pantoprazole: ' sodium sesquihydrate, gastro-resistant',
 };
 const NAME = new RegExp(Object.keys(LONGER).join('|'), 'g');
-const AMOUNT = /(?<!Rate|Percent|Limit)":"(-?)(\d+\.\d\d)"/g;
+const AMOUNT = /(?<!Rate|Percent|Limit)":"(-?)(\d+\.\d{2,})"/g;
 
 const stretched = json =>
   json
