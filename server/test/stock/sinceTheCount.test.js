@@ -80,6 +80,27 @@ test('a recount of either lot after a sale takes the sale off once', async () =>
   }
 });
 
+test('a lot’s first count after a sale is taken only with a new count of the others', async () => {
+  const shelf = await counted({ A: 5, B: 10 }, { B: 10 });
+  // The shelf had only 2 of lot A, so the other 3 came from lot B.
+  await shelf.sell(5);
+
+  await assert.rejects(shelf.count({ A: 0 }), /since lot B was counted/);
+  await shelf.count({ A: 0, B: 7 });
+  assert.deepEqual(await shelf.post(), { B: 7 });
+});
+
+test('lots are counted one by one while nothing is sold in between', async () => {
+  const shelf = await counted({ A: 5, B: 10, C: 3 }, { B: 10 });
+  await shelf.sell(1);
+  await shelf.count({ B: 9 });
+  await shelf.count({ A: 4 });
+  await shelf.deliver(2, 'B');
+  await shelf.count({ C: 2 });
+
+  assert.deepEqual(await shelf.post(), { A: 4, B: 11, C: 2 });
+});
+
 test('a count that a recount proves wrong costs the next lot nothing', async () => {
   const shelf = await counted({ A: 5, B: 10 }, { A: 0, B: 10 });
   await shelf.sell(3);

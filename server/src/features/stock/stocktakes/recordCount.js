@@ -4,6 +4,7 @@ import { createOnce } from '../../../db/createOnce.js';
 import { StockBatch, StockMove, StocktakeCount } from '../../../db/models/index.js';
 import { findOwnProduct } from '../../catalogue/products/findOwnProduct.js';
 import { lockStock } from '../ledger/lockStock.js';
+import { checkCountedTogether } from './checkCountedTogether.js';
 import { saveCountedLines } from './lines.js';
 import { lockOpenStocktake } from './openStocktake.js';
 import { publishStocktake } from './publishStocktake.js';
@@ -17,6 +18,7 @@ const saveCount = async (stocktake, product, lots) => {
     raw: true,
   });
   checkCountable(product, lots, batches);
+  await checkCountedTogether(stocktake, product, lots);
   const counted = lots.map(lot => ({ ...lot, productId, packSize }));
   const lines = await saveCountedLines(
     stocktake,
