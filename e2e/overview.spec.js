@@ -63,6 +63,7 @@ test('the other tasks each open the list that holds what they count', async ({ o
   await createBatch(shop, owed.product);
   await addPressure(await createSharer(shop, 'bp', { fullName: 'Flo Follow' }), 190, 125, 0);
   await setReorderLevel(shop, await stocked('Zinc'), 1000);
+  await createProduct(shop, { name: 'Iodine' });
   await createBatch(shop, await stocked('Calamine'), { batchNo: 'OLD', expiresInDays: 30 });
   await submitPurchaseOrder(shop, shop.lines);
 
@@ -82,7 +83,8 @@ test('the other tasks each open the list that holds what they count', async ({ o
     ['1 owing can be supplied', owed.patient.fullName],
     ['1 patient to follow up', 'Flo Follow'],
     ['1 product is expiring', 'Calamine'],
-    ['low or out', 'Zinc'],
+    ['running low', 'Zinc'],
+    ['out of stock', 'Iodine'],
   ]);
   await follow(shop.admin, [
     ['1 till was not closed', 'The till has been open since'],

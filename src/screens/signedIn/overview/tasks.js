@@ -71,10 +71,19 @@ export const TASKS = {
     icon: 'archive-alert',
     tone: 'caution',
     isCapped: true,
-    lead: ({ count, out }, can) =>
-      can('write', 'procurement')
-        ? ['order', 'Procurement', { tab: 'suggested' }]
-        : ['view', 'Inventory', { tab: count > out ? 'low' : 'out' }],
+    lead: () => ['order', 'Procurement', { tab: 'suggested' }],
+  },
+  outOfStock: {
+    icon: 'archive-remove',
+    tone: 'caution',
+    isCapped: true,
+    lead: () => ['view', 'Inventory', { tab: 'out' }],
+  },
+  runningLow: {
+    icon: 'archive-alert',
+    tone: 'caution',
+    isCapped: true,
+    lead: () => ['view', 'Inventory', { tab: 'low' }],
   },
   deliveries: {
     icon: 'truck-delivery',
@@ -88,3 +97,22 @@ export const TASKS = {
     lead: () => ['view', 'Inventory', { tab: 'expiring' }],
   },
 };
+
+const shareOf = (task, kind, countOf) => {
+  const parts = task.parts
+    .map(part => ({ ...part, count: countOf(part) }))
+    .filter(part => part.count > 0)
+    .sort((one, other) => other.count - one.count);
+  return parts.length > 0 ? [{ kind, count: sumOf(parts, 'count'), parts }] : [];
+};
+
+/** Whoever cannot order is led to Inventory, where low and out of stock are two tabs, so each gets a row. */
+export const rowsOf = (tasks, can) =>
+  tasks.flatMap(task =>
+    task.kind === 'lowStock' && !can('write', 'procurement')
+      ? [
+          ...shareOf(task, 'outOfStock', part => part.out),
+          ...shareOf(task, 'runningLow', part => part.count - part.out),
+        ]
+      : task,
+  );
