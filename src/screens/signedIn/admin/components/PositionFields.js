@@ -1,4 +1,5 @@
 import { readCoordinates } from '@ambervial/domain/admin/readCoordinates';
+import { toTypedNumber } from '@ambervial/domain/numbers/typedNumbers';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ const NAMES = ['lat', 'lng'];
 
 /** Either field takes one number or the pair. It shows the text as typed until it is left, as more digits may come. */
 const PositionFields = ({ onChange }) => {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [lat, lng] = useWatch({ name: NAMES });
   const [entry, setEntry] = useState();
   // A tap on the map replaces what was being typed.
@@ -34,7 +35,9 @@ const PositionFields = ({ onChange }) => {
           label={t(`admin.branch.${name}`)}
           onChange={typed => type(name, typed)}
           onBlur={() => setEntry(undefined)}
-          {...(isTyping(name) && { value: entry.typed })}
+          value={
+            isTyping(name) ? entry.typed : toTypedNumber({ lat, lng }[name], i18n.resolvedLanguage)
+          }
         />
       ))}
     </Panes>
