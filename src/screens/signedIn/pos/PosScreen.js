@@ -24,6 +24,7 @@ import CoveredLinesDialog from './components/CoveredLinesDialog';
 import DiscountDialog from './components/DiscountDialog';
 import HeldSalesButton from './components/HeldSalesButton';
 import LooseDialog from './components/LooseDialog';
+import NextFrame from './components/NextFrame';
 import NotAddedBanner from './components/NotAddedBanner';
 import OrderLoader from './components/OrderLoader';
 import ProductFinder from './components/ProductFinder';
@@ -165,12 +166,14 @@ const PosScreen = ({ navigation, route }) => {
       }
       summary={
         hasCart && (
-          <CartSummary
-            isUnanswered={isUnanswered}
-            onDiscount={() => openDialog('discount')}
-            onChangeCover={() => openDialog('cover')}
-            onChoosePatient={() => openDialog('patient')}
-          />
+          <NextFrame>
+            <CartSummary
+              isUnanswered={isUnanswered}
+              onDiscount={() => openDialog('discount')}
+              onChangeCover={() => openDialog('cover')}
+              onChoosePatient={() => openDialog('patient')}
+            />
+          </NextFrame>
         )
       }
       betweenSales={
@@ -178,7 +181,9 @@ const PosScreen = ({ navigation, route }) => {
       }
       chargeButton={
         hasCart && (
-          <ChargeButton isUnanswered={isUnanswered} disabled={!canCharge} onPress={charge} />
+          <NextFrame>
+            <ChargeButton isUnanswered={isUnanswered} disabled={!canCharge} onPress={charge} />
+          </NextFrame>
         )
       }
     >
