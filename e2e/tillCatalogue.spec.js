@@ -58,6 +58,20 @@ test('a scan shows its line before the server answers, and what may not be sold 
   await pay(page, ['Cash']);
 });
 
+test('Enter right after a scan opens the payment once the scan is checked', async ({
+  openTablet,
+}) => {
+  const { page } = await openTill(openTablet);
+  const release = await holdCalls(page);
+  await scan(page, PARACETAMOL);
+  await expect(cartLine(page, 'Paracetamol')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  release();
+  await expect(field(page, 'Cash received')).toBeFocused();
+});
+
 test('a price changed on a second tablet reaches the till, and one that it missed is pointed out', async ({
   openTablet,
 }) => {

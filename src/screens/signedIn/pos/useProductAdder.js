@@ -113,7 +113,7 @@ export const useProductAdder = (catalogue, { isCartHidden }) => {
     addUnchecked: product => (till.openCart()?.order ? add(product) : addUnchecked(product)),
     addByCode,
     checkAll: checks.checkAll,
-    isLookingUp: () => lookUps.current > 0 || checks.isChecking(),
+    isLookingUp: () => lookUps.current > 0,
     refusals,
     dismissRefusals: dismiss,
   };

@@ -72,9 +72,5 @@ export const useScanChecks = (catalogue, { onRefusal }) => {
     }
   }, [checkSoon, cartId, isCutOff]);
 
-  return {
-    checkSoon,
-    checkAll,
-    isChecking: () => !isCutOff && uncheckedIn(till.openCart()).length > 0,
-  };
+  return { checkSoon, checkAll };
 };
