@@ -5,11 +5,11 @@ import { join, prepared, raw, run, sql, when, withFieldNames } from './query.js'
  * One page of a SELECT, as `{items, nextCursor}`. It seeks by key, so a deep page costs what the first does.
  * `by` names output columns that are never null and are unique together, such as ['at', 'id'].
  * Several selects, such as one per branch, are merged, each walking its own index.
- * `hidden` names columns that are there only to sort by.
+ * `hidden` names columns to leave out, and `lookUps` adds columns that are read only for the rows of the `page`.
  */
 export const queryPage = async (
   select,
-  { by, descending = false, hidden = [], toItem = row => row, isPrepared },
+  { by, descending = false, hidden = [], lookUps, toItem = row => row, isPrepared },
   { limit, cursor },
 ) => {
   const keys = by.map(column => `page.${column}`);
@@ -30,7 +30,7 @@ export const queryPage = async (
         )
       : selects[0];
   const keyColumn = raw(`json_build_array(${keys.map(key => `${key}::text`)})::text AS page_key`);
-  const statement = firstRowsOf(source, sql`*, ${keyColumn}`);
+  const statement = firstRowsOf(source, sql`*, ${keyColumn} ${when(lookUps, sql`, ${lookUps}`)}`);
   const rows = await run(isPrepared ? prepared(statement) : statement);
 
   return {

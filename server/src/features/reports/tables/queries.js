@@ -10,28 +10,31 @@ export const pageOfSalesAndRefunds = ({ branches, branchIds, from, to }, toItem,
   const { start, end } = spanOfDates(addDays(from, -1), addDays(to, 1), 'UTC');
 
   const salesAt = branchId => sql`
-    SELECT 'sale' AS kind, id, branch_id, at, business_date AS date, id AS sale_id, receipt_no,
-      discount, total, rounding, tax, cost,
-      ARRAY(SELECT method FROM payments WHERE sale_id = sales.id ORDER BY position) AS methods, NULL::text AS product_name
+    SELECT 'sale' AS kind, id, branch_id, at, business_date AS date, id AS sale_id, receipt_no AS own_no,
+      discount, total, rounding, tax, cost, NULL::text AS product_name
     FROM sales
     WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
 
   const refundsAt = branchId => sql`
-    SELECT 'refund' AS kind, id, branch_id, at, business_date AS date, sale_id, (SELECT receipt_no FROM sales WHERE id = sale_id),
-      0 * total AS discount, -total AS total, -rounding AS rounding, -tax AS tax, -cost AS cost,
-      ARRAY(SELECT method FROM refund_payments WHERE refund_id = refunds.id ORDER BY position) AS methods, NULL::text AS product_name
+    SELECT 'refund' AS kind, id, branch_id, at, business_date AS date, sale_id, NULL::int AS own_no,
+      0 * total AS discount, -total AS total, -rounding AS rounding, -tax AS tax, -cost AS cost, NULL::text AS product_name
     FROM refunds
     WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
 
   const corrections = sql`
-    SELECT 'cost_correction' AS kind, md5(id::text)::uuid AS id, branch_id, at, date, NULL::uuid AS sale_id, NULL::int AS receipt_no,
-      0 AS discount, 0 AS total, 0 AS rounding, 0 AS tax, cost, '{}'::text[] AS methods,
+    SELECT 'cost_correction' AS kind, md5(id::text)::uuid AS id, branch_id, at, date, NULL::uuid AS sale_id, NULL::int AS own_no,
+      0 AS discount, 0 AS total, 0 AS rounding, 0 AS tax, cost,
       (SELECT name FROM products WHERE id = product_id) AS product_name
     FROM (${selectCostCorrections({ branches, from, to })}) correction`;
 
+  const lookUps = sql`
+    coalesce(own_no, (SELECT receipt_no FROM sales WHERE id = page.sale_id)) AS receipt_no,
+    CASE kind WHEN 'sale' THEN ARRAY(SELECT method FROM payments WHERE sale_id = page.id ORDER BY position)
+      ELSE ARRAY(SELECT method FROM refund_payments WHERE refund_id = page.id ORDER BY position) END AS methods`;
+
   return queryPage(
     [...branchIds.map(salesAt), ...branchIds.map(refundsAt), corrections],
-    { by: ['at', 'id'], descending: true, toItem },
+    { by: ['at', 'id'], descending: true, hidden: ['own_no'], lookUps, toItem },
     page,
   );
 };
