@@ -71,4 +71,4 @@ async function* inChunks(pieces) {
  * its turn comes, and may give a list as an async iterable, or a `LongText`.
  */
 export const jsonReply = (name, value) =>
-  new FileReply({ name, content: inChunks(toJson(value, '\n')) });
+  new FileReply({ name, content: inChunks(toJson(value, '\n')), holdsPhotos: true });

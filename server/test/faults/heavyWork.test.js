@@ -47,8 +47,10 @@ test('a download holds a slice of one photo at a time, and gives each photo whol
   for await (const chunk of (await downloadData({ id: customer.profileId })).content) {
     assert.ok(chunk.length < 300000, `${chunk.length} characters at once`);
   }
+  const { headers, body } = await customer.attempt.get('/me/data');
+  assert.equal(headers.get('content-encoding'), null);
   assert.deepEqual(
-    (await customer.get('/me/data')).prescriptions.map(photo => photo.jpegBase64),
+    body.prescriptions.map(photo => photo.jpegBase64),
     images.map(image => image.toString('base64').replace(/.{76}/g, '$&\n')),
   );
 });

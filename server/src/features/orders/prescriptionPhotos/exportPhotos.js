@@ -1,18 +1,27 @@
 import { found } from '@ambervial/domain/errors';
 import { col, fn } from 'sequelize';
+import { currentCaller } from '../../../currentCaller.js';
 import { everyRow } from '../../../db/everyRow.js';
 import { PrescriptionPhoto } from '../../../db/models/index.js';
 import { LongText } from '../../../documents/jsonReply.js';
+import { fairQueue } from '../../../fairQueue.js';
 
 // PostgreSQL writes 57 bytes to a line of base64, so slices of whole lines join up.
 const SLICE_BYTES = 57 * 2048;
 
+// Several quick readers at once would keep the event loop full.
+const inTurn = fairQueue({ atOnce: 1 });
+
+const readSlice = async (id, start) => {
+  const slice = fn('encode', fn('substring', col('image'), start, SLICE_BYTES), 'base64');
+  const photo = await PrescriptionPhoto.findByPk(id, { attributes: [[slice, 'text']], raw: true });
+  // If the photo is deleted meanwhile, the download breaks off, and so cannot pass for a whole one.
+  return found(photo).text;
+};
+
 async function* base64Of(id, size) {
   for (let start = 1; start <= size; start += SLICE_BYTES) {
-    const slice = fn('encode', fn('substring', col('image'), start, SLICE_BYTES), 'base64');
-    // If the photo is deleted meanwhile, the download breaks off, and so cannot pass for a whole one.
-    yield found(await PrescriptionPhoto.findByPk(id, { attributes: [[slice, 'text']], raw: true }))
-      .text;
+    yield await inTurn(currentCaller().key, () => readSlice(id, start));
   }
 }
 
