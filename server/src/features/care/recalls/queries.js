@@ -52,7 +52,7 @@ const selectWalkIns = (recall, kind, branchIds) => {
       count(*) OVER ()::int AS total, count(call.at) OVER ()::int AS reached
     FROM (
       SELECT patient_id, max(at) AS supplied_at FROM ${suppliesOfLot(recall)} supplied
-      WHERE profile_id IS NULL AND branch_id = ANY(${branchIds}::uuid[]) GROUP BY patient_id) s
+      WHERE profile_id IS NULL AND patient_id IS NOT NULL AND branch_id = ANY(${branchIds}::uuid[]) GROUP BY patient_id) s
     JOIN patients p ON p.id = s.patient_id AND p.profile_id IS NULL
     LEFT JOIN LATERAL (SELECT * FROM ${callsOf(kind)} ORDER BY at LIMIT 1) call ON true
     LEFT JOIN memberships m ON m.id = call.membership_id
