@@ -24,7 +24,7 @@ const supply = async (staff, branch, request) => {
   const draws = (await drawOnItems(patient, branch, request.lines)).map(withProduct);
   await enforceChecks(staff, {
     patient,
-    order: { id, branchId: branch.id },
+    order: { id, branchId: branch.id, isNew: true },
     lines: draws,
     overrides: request.overrides,
   });

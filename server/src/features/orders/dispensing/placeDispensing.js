@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { totalOf } from '@ambervial/domain/orders/suppliedLines';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
-import { Order } from '../../../db/models/index.js';
+import { insertTogether } from '../../../db/insertTogether.js';
+import { Order, OrderLine } from '../../../db/models/index.js';
 import { nextNumber } from '../../../db/nextNumber.js';
 import { reserveBag } from '../../stock/ledger/reservations.js';
-import { addLines } from '../core/saveLines.js';
+import { lineRowsOf } from '../core/saveLines.js';
 import { recordStep } from '../core/takeStep.js';
 
 /** Stores a dispensing as a pickup that is ready from the start, with its lines' `picks` in its bag. */
@@ -22,14 +24,17 @@ export const placeDispensing = async (staff, { id, branch, patient, lines }) => 
     fulfilment: 'pickup',
     ...pricingOf(staff.tenant),
     total: totalOf({ ...staff.tenant, lines }),
+    createdAt: now,
     submittedAt: now,
     statusAt: now,
   };
-  await Order.bulkCreate([order], { returning: false });
-  await addLines(
-    id,
-    lines.map((line, position) => ({ ...line, position, reviewerId: staff.id })),
-  );
+  const reviewed = lines.map((line, position) => ({
+    ...line,
+    id: randomUUID(),
+    position,
+    reviewerId: staff.id,
+  }));
+  await insertTogether([Order, [order]], [OrderLine, lineRowsOf(id, reviewed)]);
   await reserveBag(
     branch,
     id,

@@ -43,7 +43,7 @@ export const photosOf = async (order, staff) => {
     order: ['createdAt'],
   });
   const photos = rows.map(withPath);
-  return staff ? withEarlierUses(photos, order) : photos;
+  return staff && photos.length > 0 ? withEarlierUses(photos, order) : photos;
 };
 
 const openOnOrder = async ({ person, staff }, { id, orderId }) => {

@@ -1,6 +1,7 @@
 import { shareBatches, withShare } from '@ambervial/domain/orders/heldLots';
 import { isService } from '@ambervial/domain/products/kinds';
 import { isNothing, quantitiesByProduct, sumQuantities } from '@ambervial/domain/stock/quantity';
+import { insertTogether } from '../../../db/insertTogether.js';
 import { HeldLot, Reservation } from '../../../db/models/index.js';
 import { lockStock } from './lockStock.js';
 
@@ -14,19 +15,20 @@ export const releaseStock = async orderId => {
   await HeldLot.destroy({ where: { orderId } });
 };
 
-/** The products' reservations, oldest order first, each with all the `lots` that its order holds. */
-const readClaims = async (branch, productIds) => {
+/** The `lots` that an order holds, and the products' reservations as `claims`: oldest order first, each with its `lots`. */
+const readClaims = async (branch, productIds, ownId) => {
   const reservations = await Reservation.findAll({
     where: { branchId: branch.id, productId: productIds },
     include: { association: 'order', attributes: [] },
     order: [['order', 'number']],
     raw: true,
   });
-  const lots = await heldLotsOf(reservations.map(({ orderId }) => orderId));
-  return reservations.map(claim => ({
-    ...claim,
-    lots: lots.filter(lot => lot.orderId === claim.orderId),
-  }));
+  const held = await heldLotsOf([ownId, ...reservations.map(({ orderId }) => orderId)]);
+  const lotsOf = orderId => held.filter(lot => lot.orderId === orderId);
+  return {
+    lots: lotsOf(ownId),
+    claims: reservations.map(claim => ({ ...claim, lots: lotsOf(claim.orderId) })),
+  };
 };
 
 /** An order that has not reserved the product before comes after all that have. */
@@ -39,8 +41,7 @@ const shareFor = (own, batches, claims) => {
 export const reserveLines = async (branch, orderId, lines) => {
   const wanted = quantitiesByProduct(lines);
   const stock = await lockStock(branch, [...wanted.keys()]);
-  const claims = await readClaims(branch, [...wanted.keys()]);
-  const lots = await heldLotsOf(orderId);
+  const { lots, claims } = await readClaims(branch, [...wanted.keys()], orderId);
 
   const needsNoStock = productId => isService(stock.get(productId).product);
   const goods = [...wanted].filter(([productId]) => !needsNoStock(productId));
@@ -54,10 +55,14 @@ export const reserveLines = async (branch, orderId, lines) => {
 
   // The lots of a product that has dropped off the order stay, until they are taken out of the bag.
   const batchId = [...stock.values()].flatMap(({ batches }) => batches.map(batch => batch.id));
-  await HeldLot.destroy({ where: { orderId, batchId } });
-  await HeldLot.bulkCreate(reserved.flatMap(({ held }) => held.map(lot => ({ ...lot, orderId }))));
+  if (lots.length > 0) {
+    await HeldLot.destroy({ where: { orderId, batchId } });
+  }
   await Reservation.destroy({ where: { orderId } });
-  await Reservation.bulkCreate(reserved.filter(line => !isNothing(line)));
+  await insertTogether(
+    [HeldLot, reserved.flatMap(({ held }) => held.map(lot => ({ ...lot, orderId })))],
+    [Reservation, reserved.filter(line => !isNothing(line))],
+  );
   return quantitiesByProduct([...reserved, ...lines.filter(line => needsNoStock(line.productId))]);
 };
 
@@ -78,6 +83,5 @@ export const reserveBag = async (branch, orderId, picks) => {
     productId,
     ...quantity,
   }));
-  await HeldLot.bulkCreate(lots, { returning: false });
-  await Reservation.bulkCreate(reserved, { returning: false });
+  await insertTogether([HeldLot, lots], [Reservation, reserved]);
 };
