@@ -2,13 +2,15 @@ import { hash } from 'node:crypto';
 import { Conflict, found } from '@ambervial/domain/errors';
 import { inTransaction } from './connection.js';
 import { UsedId } from './models/index.js';
-import { queryRow, sql } from './query.js';
+import { prepared, queryRow, sql } from './query.js';
 
 // A model's insert does not say whether it met a conflict.
 const claimId = (id, fingerprint) =>
-  queryRow(sql`
+  queryRow(
+    prepared(sql`
     INSERT INTO used_ids (id, fingerprint) VALUES (${id}, ${fingerprint})
-    ON CONFLICT DO NOTHING RETURNING id`);
+    ON CONFLICT DO NOTHING RETURNING id`),
+  );
 
 /**
  * Makes a create safe to send again. The first call with an id runs `create`, in a transaction; a repeat

@@ -1,5 +1,6 @@
-import { queryRow, sql } from '../db/query.js';
+import { prepared, run, sql } from '../db/query.js';
 
 export const CHANNEL = 'ambervial_events';
 
-export const notifyServers = payload => queryRow(sql`SELECT pg_notify(${CHANNEL}, ${payload})`);
+export const notifyServers = payload =>
+  run(prepared(sql`SELECT pg_notify(${CHANNEL}, ${payload})`));

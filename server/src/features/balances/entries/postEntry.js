@@ -7,8 +7,8 @@ import { BalanceEntry } from '../../../db/models/index.js';
 import { announce } from '../../../facts.js';
 import { publish } from '../../../realtime/publish.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
-import { lockBalance, lockBalances } from './queries.js';
-import { settleBalance, unsettle } from './settleBalance.js';
+import { addOpenEntry, lockBalance, lockBalances } from './queries.js';
+import { settleBalance, settleCredits, unsettle } from './settleBalance.js';
 
 // The only module that changes a balance. Each function runs in the caller's transaction, after its other locks.
 
@@ -44,16 +44,16 @@ export const postEntry = async (staff, { against = [], ...details }) => {
   const { termDays = 0 } = PARTIES[details.party];
   await lockBalance(details.partyId);
 
-  const entry = await BalanceEntry.create({
+  const entry = await addOpenEntry(staff.id, {
     ...details,
     date,
     dueDate: details.dueDate ?? addDays(date, Big(amount).gt(0) ? termDays : 0),
     amount,
-    openAmount: amount,
-    membershipId: staff.id,
   });
-  await settleBalance(entry, await wishesOf(entry, against));
-  await publishBalance(staff, entry);
+  if (entry.hasCredit) {
+    await settleCredits(details, await wishesOf(entry, against));
+  }
+  await publishBalance(staff, details);
 };
 
 const addCorrection = async (staff, first, { difference, note, reference }) => {

@@ -4,11 +4,7 @@ import { Op } from 'sequelize';
 import { BalanceEntry, Settlement } from '../../../db/models/index.js';
 
 /** Sets a party's open credits at a branch against its open charges there. */
-export const settleBalance = async ({ partyId, branchId }, wishes) => {
-  const credits = { partyId, branchId, openAmount: { [Op.lt]: 0 } };
-  if (!(await BalanceEntry.findOne({ attributes: ['id'], where: credits, raw: true }))) {
-    return;
-  }
+export const settleCredits = async ({ partyId, branchId }, wishes) => {
   const entries = await BalanceEntry.findAll({
     attributes: ['id', 'dueDate', 'openAmount'],
     where: { partyId, branchId, openAmount: { [Op.ne]: 0 } },
@@ -22,6 +18,14 @@ export const settleBalance = async ({ partyId, branchId }, wishes) => {
   for (const openAmount of new Set(changed.map(({ id }) => openAmounts.get(id)))) {
     const ids = changed.map(({ id }) => id).filter(id => openAmounts.get(id) === openAmount);
     await BalanceEntry.update({ openAmount }, { where: { id: ids } });
+  }
+};
+
+/** `settleCredits` for a party that may have none, whose open charges then need no reading. */
+export const settleBalance = async ({ partyId, branchId }, wishes) => {
+  const credits = { partyId, branchId, openAmount: { [Op.lt]: 0 } };
+  if (await BalanceEntry.findOne({ attributes: ['id'], where: credits, raw: true })) {
+    await settleCredits({ partyId, branchId }, wishes);
   }
 };
 
