@@ -1,28 +1,32 @@
 import { Router } from 'express';
+import { z } from 'zod';
 import { workFor } from '../currentCaller.js';
 import { BOUNDS } from '../db/bounds.js';
 import { handleAndRecord } from '../features/identity/writeOutcomes/recordWrite.js';
-import { translatorFor } from '../translate.js';
 import { AccessRule } from './access.js';
 import { callerOf, unknownCallerOf } from './callerOf.js';
 import { FileReply } from './FileReply.js';
-import { languageOf } from './languageOf.js';
 import { authenticate } from './middleware/authenticate.js';
 import { checkAccess } from './middleware/checkAccess.js';
 import { limitRequests } from './middleware/limitRequests.js';
 import { readBody } from './middleware/readBody.js';
 import { validateInput } from './middleware/validateInput.js';
 
+const compiledReplies = new Map();
+
+// Compiling every schema as the server starts would take half a second.
+const replySchemaOf = ({ reply }) =>
+  compiledReplies.get(reply) ?? compiledReplies.set(reply, z.compile(reply)).get(reply);
+
 const answer = async (route, config, request, response) => {
   const { person, staff, input, ip: address } = request;
-  const language = languageOf(request);
-  const call = { ...input, person, staff, address, language, t: translatorFor(language), config };
+  const call = { ...input, person, staff, address, config };
   const result = await handleAndRecord(route, request, call);
 
   if (result instanceof FileReply) {
     return result.sendTo(response);
   }
-  const reply = route.reply.parse(result);
+  const reply = replySchemaOf(route).parse(result);
   return reply === undefined
     ? response.status(204).end()
     : response.status(route.creates ? 201 : 200).json(reply);

@@ -11,9 +11,10 @@ const readParams = params =>
     Object.entries(params).map(([name, value]) => [name, found(id.safeParse(value).data)]),
   );
 
-/** Sets `request.input` to what the route's schemas let through, which is all that its handler sees. */
+/** Sets `request.input` to what the route's schemas let through, which is all that its handler sees, and the language. */
 export const validateInput = route => (request, response, next) => {
-  const t = translatorFor(languageOf(request));
+  const language = languageOf(request);
+  const t = translatorFor(language);
   const sent = request.body ?? {};
   request.input = {
     params: readParams(request.params),
@@ -21,6 +22,8 @@ export const validateInput = route => (request, response, next) => {
     body:
       route.body && validate(route.body, route.creates ? { id: randomUUID(), ...sent } : sent, t),
     file: request.file,
+    language,
+    t,
   };
   next();
 };
