@@ -70,15 +70,26 @@ test('of orders sent at once to two pharmacies and two servers, only those withi
   assert.equal((await submit(waiting)).status, 200);
 });
 
-test('drafts stop at the limit, and the last can still be sent again', async () => {
+test('at the limit of drafts, a new one takes the place of the oldest', async () => {
   const [counter, customer] = [await openCounter(), await createPerson()];
-  await storeOrders(customer, counter, LIMITS.unsentOrders - 1);
-  const start = (client, id = randomUUID()) => draftOrder(client, counter, counter.lines, { id });
+  const daysAgo = days => new Date(Date.now() - days * DAY_MS);
+  const [sent] = await storeOrders(customer, counter, 1, () => ({
+    status: 'submitted',
+    submittedAt: daysAgo(9),
+    statusAt: daysAgo(9),
+    number: 1000,
+  }));
+  const stored = await storeOrders(customer, counter, LIMITS.unsentOrders - 1, index => ({
+    statusAt: daysAgo(index < 2 ? 5 : 1),
+  }));
 
-  const replies = await Promise.all(copies(3, () => start(customer.attempt)));
-  assert.deepEqual(statusesOf(replies), [201, 422, 422]);
-  await assertRefused(start(customer.attempt), 422, 'quotas.unsentOrders');
-  await start(customer, replies.find(({ status }) => status === 201).body.id);
+  const started = await Promise.all(copies(3, () => draftOrder(customer, counter, counter.lines)));
+
+  const idsOf = orders => orders.map(({ id }) => id).sort();
+  assert.deepEqual(
+    idsOf(await Order.findAll({ where: { profileId: customer.profileId } })),
+    idsOf([sent, ...stored.slice(2), ...started]),
+  );
 });
 
 test('an account creates only so many pharmacies in 30 days', async () => {

@@ -1,16 +1,15 @@
-import { LIMITS } from '@ambervial/domain/limits';
 import { checkDelivery } from '@ambervial/domain/orders/checkDelivery';
 import { recipientOf } from '@ambervial/domain/orders/recipient';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
 import { Order } from '../../../db/models/index.js';
-import { checkQuota } from '../../identity/quotas/checkQuota.js';
 import { findListedBranch } from '../../pharmacy/directory/listedBranches.js';
 import { withOrder } from '../core/lockOrder.js';
 import { priceLines } from '../core/priceLines.js';
 import { saveLines } from '../core/saveLines.js';
 import { checkOwnItems } from '../repeats/checkOwnItems.js';
 import { branchOfDraft } from './branchOfDraft.js';
+import { dropOldestDrafts } from './dropOldestDrafts.js';
 
 /** A pickup keeps no trace of where the customer is. */
 const fulfilmentAt = (branch, draft) => {
@@ -42,11 +41,7 @@ export const createDraft = (person, draft) =>
         ...recipientOf(draft),
       });
       await saveLines({ id: draft.id, currency: branch.currency, ...pricingOf(branch) }, lines);
-      await checkQuota(person.id, {
-        message: 'quotas.unsentOrders',
-        limit: LIMITS.unsentOrders,
-        count: () => Order.ofPerson(person).count({ where: { submittedAt: null } }),
-      });
+      await dropOldestDrafts(person);
     },
   });
 
