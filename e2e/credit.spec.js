@@ -74,13 +74,13 @@ test('finance writes a debt off, and takes that back', async ({ openTablet }) =>
   expect(await balance()).toBe('40.00');
 });
 
-test('a delivery goes on its own patient’s account, whoever is at the till', async ({
+test('a delivery goes on its own patient’s account, and past their limit with a PIN', async ({
   openTablet,
 }) => {
   const shop = await openCounter({ price: '30.00' }, { deliveryEnabled: true });
   await createPatient(shop, { creditLimit: '500' });
   const customer = await createPerson();
-  const patient = await createLinkedPatient(shop, customer, { creditLimit: '50' });
+  const patient = await createLinkedPatient(shop, customer, { creditLimit: '20' });
   const order = await readyOrder(customer, shop, shop.lines, {
     ...deliveryNear(shop),
     recipient: 'self',
@@ -94,8 +94,13 @@ test('a delivery goes on its own patient’s account, whoever is at the till', a
   await openAsStaff(page, ['Orders', 'Out for delivery'], `Order ${order.number}`);
   await press(page, 'Delivered');
   await choose(dialog(page), 'On account');
-  await expect(dialog(page)).toContainText(`${patient.fullName} has $50.00 of credit left`);
+  await expect(dialog(page)).toContainText(`${patient.fullName} has $20.00 of credit left`);
   await press(page, 'Complete sale');
+  await expect(dialog(page)).toContainText(`Above the credit limit · ${patient.fullName}`);
+  await press(dialog(page), 'Cancel');
+  await expect(button(page, 'Remove the payment of $30.00')).toBeVisible();
+  await press(page, 'Complete sale');
+  await signOff(page, { approver: shop.admin });
   await expect
     .poll(async () => (await shop.cashier.get(`/patients/${patient.id}`)).balance)
     .toBe('30.00');

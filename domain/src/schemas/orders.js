@@ -17,7 +17,7 @@ import {
 import { patientDetailsSchema } from './patients.js';
 import { withQuantity } from './quantityLines.js';
 import { overridesSchema } from './safety.js';
-import { paymentsSchema } from './sales.js';
+import { approvalSchema, paymentsSchema } from './sales.js';
 import { unitCount } from './stock.js';
 import { seenVersionSchema } from './versions.js';
 
@@ -87,6 +87,8 @@ export const deliverySchema = z.object({
   id,
   payments: paymentsSchema,
   despiteRecall: z.boolean().default(false),
+  approval: optional(approvalSchema),
+  withinLimit: optional(z.boolean()),
 });
 
 export const lineReviewSchema = seenVersionSchema

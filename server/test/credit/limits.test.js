@@ -99,12 +99,18 @@ test('a delivery on account is held to the limit, as a sale at the till is', asy
   });
   await admin.post(`/orders/${order.id}/dispatch`);
   const sale = { id: randomUUID(), payments: [onAccount(30)] };
-  const deliver = client => client.post(`/orders/${order.id}/deliver`, sale);
+  const deliver = (client, more) =>
+    client.post(`/orders/${order.id}/deliver`, { ...sale, ...more });
+  const approval = approvalBy(pharmacist);
 
   await assertRefused(deliver(cashier.attempt), 422, 'credit.noLimit');
   await pharmacist.patch(path, { creditLimit: '20' });
   await assertRefused(deliver(cashier.attempt), ...NEEDS_APPROVAL);
-  await deliver(pharmacist);
+  await assertRefused(deliver(pharmacist.attempt, { withinLimit: true }), ...NEEDS_APPROVAL);
+  const mistyped = { approval: { ...approval, pin: '000000' } };
+  await assertRefused(deliver(cashier.attempt, mistyped), 422, 'sales.wrongPin');
+  await deliver(cashier, { approval });
+  await deliver(cashier);
   assert.equal((await cashier.get(path)).balance, '30.00');
   assert.deepEqual(await auditTrailOf(sale), [['sale.creditApproved', pharmacist.membershipId]]);
 });

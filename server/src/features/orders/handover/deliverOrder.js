@@ -1,11 +1,13 @@
-import { Refusal } from '@ambervial/domain/errors';
+import { branchOf } from '@ambervial/domain/branchReach';
+import { found, Refusal } from '@ambervial/domain/errors';
 import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
-import { DispatchedLot, Sale } from '../../../db/models/index.js';
+import { DispatchedLot, Order, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { refuseNewAlerts } from '../../patients/safety/recheckOrder.js';
+import { colleagueFor } from '../../sales/approvals/approvers.js';
 import { patientOfSale } from '../../sales/till/patientOfSale.js';
 import { recordSale } from '../../sales/till/recordSale.js';
 import { moveStock, takeStock } from '../../stock/ledger/ledger.js';
@@ -50,8 +52,14 @@ const checkRecalls = async (staff, order, allocations, despiteRecall) => {
 };
 
 /** Makes the sale from what was paid at the door, where no branch check applies. */
-export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }) =>
-  createOnce({
+export const deliverOrder = async ({ staff }, orderId, request) => {
+  const { id, payments, despiteRecall, withinLimit } = request;
+  const { branchId } = found(
+    await Order.visibleTo({ staff }).findByPk(orderId, { attributes: ['branchId'] }),
+  );
+  const colleague = await colleagueFor(staff, branchOf(staff, branchId), request);
+
+  return createOnce({
     id,
     sameAs: [staff.tenantId, orderId, payments],
     find: () => Sale.findByPk(id),
@@ -69,10 +77,13 @@ export const deliverOrder = ({ staff }, orderId, { id, payments, despiteRecall }
           allocations,
           customerId: order.profileId,
           patient: await patientOfSale(staff, { order }),
+          colleague,
+          withinLimit,
           verifiedLocation: false,
         });
       }),
   });
+};
 
 /** Puts every unit back into the batch that it came from, with the value that it left with. */
 export const failDelivery = ({ staff }, id, { reason }) =>

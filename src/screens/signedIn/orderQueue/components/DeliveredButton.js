@@ -15,6 +15,7 @@ import { describeSplit, describeTerms } from '../../cover/describeCover';
 import { useSplit } from '../../cover/useSplit';
 import PaidBadge from '../../pos/components/PaidBadge';
 import PaymentDialog from '../../pos/components/PaymentDialog';
+import CreditApprovalDialog from './CreditApprovalDialog';
 
 const DeliveredButton = ({ order }) => {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ const DeliveredButton = ({ order }) => {
   const [deliver] = useDeliverOrderMutation();
   const { followPayment } = usePrinter('receipt');
   const [step, setStep] = useState();
+  const [overLimit, setOverLimit] = useState();
   const despiteRecall = usePickListQuery(order.id).currentData?.items.some(lot => lot.recalled);
   const leave = left => () => setStep(current => (current === left ? undefined : current));
   const { cover, split, insurerPayment } = useSplit(order.patientId, {
@@ -35,13 +37,21 @@ const DeliveredButton = ({ order }) => {
   const isInsured = usesCover && insurerPayment;
 
   const keep = payments => dispatch(deliveryPaymentsEntered({ orderId: order.id, payments }));
-  const pay = async atTheDoor => {
+  const complete = async (atTheDoor, credit) => {
     const payments = atTheDoor.concat(isInsured ? insurerPayment : []);
-    await deliver({ orderId: order.id, id: saleId, payments, despiteRecall }).unwrap();
+    await deliver({ orderId: order.id, id: saleId, payments, despiteRecall, ...credit }).unwrap();
     followPayment({ id: saleId, payments });
     keep([]);
     setStep(undefined);
   };
+  const pay = atTheDoor =>
+    complete(atTheDoor, { withinLimit: true }).catch(error => {
+      if (!error.overLimit) {
+        throw error;
+      }
+      setOverLimit(error.overLimit);
+      setStep('approval');
+    });
 
   return (
     <>
@@ -68,6 +78,14 @@ const DeliveredButton = ({ order }) => {
           confirmLabel={t('orderQueue.alreadyDelivered.confirm')}
           onConfirm={() => setStep('payment')}
           onClose={leave('warning')}
+        />
+      )}
+      {step === 'approval' && (
+        <CreditApprovalDialog
+          overLimit={overLimit}
+          name={account?.fullName}
+          onApprove={approval => complete(entered, { approval })}
+          onClose={() => setStep('payment')}
         />
       )}
       {step === 'payment' && (

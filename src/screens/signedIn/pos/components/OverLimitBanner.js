@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useCartAccount } from '../useCartAccount';
 
-const OverLimitBanner = ({ overLimit: { amount, balance, creditLimit } }) => {
+const OverLimitBanner = ({ overLimit: { amount, balance, creditLimit }, name }) => {
   const { t } = useTranslation();
   const { money } = useFormat();
 
@@ -11,7 +10,7 @@ const OverLimitBanner = ({ overLimit: { amount, balance, creditLimit } }) => {
     <Banner
       tone="caution"
       icon="notebook-outline"
-      title={[t('credit.till.overLimit'), useCartAccount()?.fullName].filter(Boolean).join(' · ')}
+      title={[t('credit.till.overLimit'), name].filter(Boolean).join(' · ')}
       message={t('credit.till.wouldOwe', {
         amount: money(amount),
         balance: money(balance),

@@ -14,6 +14,7 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import AlertList from '../../safety/components/AlertList';
 import NotChecked from '../../safety/components/NotChecked';
 import { useSafetyChecks } from '../../safety/useSafetyChecks';
+import { useCartAccount } from '../useCartAccount';
 import { useCartFact } from '../useOpenCart';
 import ApproverFields, { NO_APPROVAL } from './ApproverFields';
 import OverLimitBanner from './OverLimitBanner';
@@ -40,6 +41,7 @@ const SignOffDialog = ({
   const { branch } = useWorkspace();
   const [checkApproval] = useCheckApprovalMutation();
   const dispatch = useDispatch();
+  const account = useCartAccount();
   const [warning, setWarning] = useState();
   const needsReference = matters.includes('prescription');
   const needsPin = forColleague.length > 0;
@@ -96,7 +98,7 @@ const SignOffDialog = ({
           })}
         />
       )}
-      {overLimit && <OverLimitBanner overLimit={overLimit} />}
+      {overLimit && <OverLimitBanner overLimit={overLimit} name={account?.fullName} />}
       {needsReference && (
         <>
           <Banner
