@@ -39,6 +39,23 @@ test('an order whose lot is recalled says Repack, and leaves with the new lot on
   expect(lotsIn((await shop.cashier.get(`/sales/${saleId}`)).allocations)).toEqual(['2 of A1']);
 });
 
+test('the counter is told of recalled packs in the bag of a cancelled order', async ({
+  openTablet,
+}) => {
+  const shop = await openShop();
+  const bad = await createBatch(shop, shop.plain, { batchNo: 'BAD', expiresInDays: 30 });
+  const { id } = await readyOrder(shop.customer, shop, [units(shop.plain, 2)]);
+  const page = await openTablet(shop.cashier);
+  await openTab(page, 'Orders');
+  await recall(shop.pharmacist, bad);
+  await shop.customer.post(`/orders/${id}/cancel`, {});
+
+  await press(page, 'Unpack');
+  await expect(words(page, 'Recalled: keep off the shelf')).toBeVisible();
+  await press(page, 'It is unpacked');
+  await expect(words(page, 'Take out of the bag')).toBeHidden();
+});
+
 test('a pharmacist lifts a recall, and the customer reads why in place of the warning', async ({
   openTablet,
 }) => {

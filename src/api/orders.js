@@ -36,6 +36,7 @@ export const {
   useConfirmOrderMutation,
   useRejectOrderMutation,
   useRepackOrderMutation,
+  useUnpackOrderMutation,
   useDispatchOrderMutation,
   useDeliverOrderMutation,
   useFailDeliveryMutation,
@@ -105,6 +106,7 @@ export const {
     confirmOrder: changing(build, step('confirm'), STOCK),
     rejectOrder: changing(build, step('reject')),
     repackOrder: changing(build, step('repack')),
+    unpackOrder: changing(build, step('unpack')),
     dispatchOrder: changing(build, step('dispatch'), STOCK),
     deliverOrder: changing(
       build,

@@ -7,6 +7,14 @@ import { isNothing, isSameQuantity, quantityOf, sumQuantities } from '../stock/q
 
 export const packedOf = lot => quantityOf({ qty: lot.packedQty, looseQty: lot.packedLooseQty });
 
+export const beyond = (one, other) => ({
+  qty: Math.max(one.qty - other.qty, 0),
+  looseQty: Math.max(one.looseQty - other.looseQty, 0),
+});
+
+/** What the bag holds of a lot beyond its pick list. */
+export const toTakeOutOf = lot => beyond(packedOf(lot), lot);
+
 const looksLike = (one, other) => isSameLot(one, other) && one.expiry === other.expiry;
 
 const lotOf = (lots, batch) => lots.find(lot => lot.batchId === batch.id);

@@ -26,6 +26,7 @@ export const ORDER_STEPS = {
   rework: { from: RESERVED, to: ['partially_available'] },
   reduce: { from: ['ready'], to: ['ready', 'cancelled'] },
   repack: { from: ['ready'] },
+  unpack: { from: ['cancelled'] },
   handOver: { from: ['ready'], only: 'pickup', to: ['completed'] },
   dispatch: { from: ['ready'], only: 'delivery', to: ['out_for_delivery'] },
   deliver: { from: ['out_for_delivery'], to: ['completed'] },

@@ -116,6 +116,29 @@ test('a repack is audited once, however often it is sent', async () => {
   assert.equal(items.filter(({ action }) => action === 'order.repacked').length, 1);
 });
 
+test('an order that is cancelled before its repack still says what to take out', async () => {
+  const shop = await packBag();
+  const { cashier, customer, order } = shop;
+  const sound = await shop.place(1);
+  await recall(shop.pharmacist, shop.bad);
+  await customer.post(`/orders/${order.id}/cancel`, {});
+  await customer.post(`/orders/${sound.id}/cancel`, {});
+
+  const { queue, toUnpack } = await cashier.get('/orders/counts');
+  assert.deepEqual([queue, toUnpack], [1, [{ id: order.id, number: order.number }]]);
+  const { items, takeOut } = await pickListOf(shop, order);
+  assert.deepEqual([items, lotsIn(takeOut)], [[], ['2 of BAD']]);
+  assert.equal((await reread(shop, order)).needsUnpack, true);
+  assert.deepEqual(lotsIn((await sell(cashier, [units(shop.plain, 10)])).allocations), [
+    '10 of A1',
+  ]);
+
+  await Promise.all([1, 2].map(() => cashier.post(`/orders/${order.id}/unpack`)));
+  assert.deepEqual((await cashier.get('/orders/counts')).toUnpack, []);
+  const audited = await shop.admin.get('/audit-logs?topic=orders');
+  assert.equal(audited.items.filter(({ action }) => action === 'order.unpacked').length, 1);
+});
+
 test('nobody can confirm a pick list that they have not seen', async () => {
   const shop = await packBag();
   const next = await createBatch(shop, shop.plain, { batchNo: 'NEXT', expiresInDays: 60 });

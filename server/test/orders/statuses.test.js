@@ -41,7 +41,7 @@ const ALLOWED = {
   out_for_delivery: { share: 'out_for_delivery', deliver: 'completed', failDelivery: 'cancelled' },
   completed: {},
   rejected: {},
-  cancelled: {},
+  cancelled: { unpack: 'cancelled' },
 };
 
 const post =
@@ -68,6 +68,7 @@ const STAFF_ACTIONS = {
   cancelByStaff: post('cancel'),
   handOver: (client, { id }) => client.post('/sales', saleOf(undefined, { orderId: id })),
   repack: post('repack'),
+  unpack: post('unpack'),
   dispatch: post('dispatch'),
   deliver: post('deliver', paid),
   failDelivery: post('fail-delivery', reason),

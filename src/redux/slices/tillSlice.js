@@ -1,3 +1,4 @@
+import { handedOverIn } from '@ambervial/domain/balances/debtsOf';
 import { isOpen } from '@ambervial/domain/orders/orderSteps';
 import { paymentsOf } from '@ambervial/domain/sales/cart';
 import { createSlice, isFulfilled } from '@reduxjs/toolkit';
@@ -13,7 +14,7 @@ const isClosedOrderRead = action =>
 /**
  * The counter's carts: at most one open at a branch, and any number held. A cart's `id` becomes its sale's,
  * `payments` are those entered so far, and `sentPayments` marks one that went to the server and has had no answer.
- * `deliveryPayments` are those entered for deliveries, by order id.
+ * `deliveryPayments` are those entered for deliveries, by order id. A cancelled one's stay until they are paid back.
  */
 const tillSlice = createSlice({
   name: 'till',
@@ -44,12 +45,16 @@ const tillSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addMatcher(isClosedOrderRead, (state, { payload: order }) => {
-      delete state.deliveryPayments[order.id];
+      const paid = handedOverIn(state.deliveryPayments[order.id] ?? NO_PAYMENTS);
+      if (order.status === 'completed' || paid.eq(0)) {
+        delete state.deliveryPayments[order.id];
+      }
     }),
   selectors: {
     selectCarts: state => state.carts,
     selectOpenCart: (state, branchId) => state.carts.find(isOpenAt(branchId)),
     selectDeliveryPayments: (state, orderId) => state.deliveryPayments[orderId] ?? NO_PAYMENTS,
+    selectPaidDeliveries: state => state.deliveryPayments,
     countUnfinishedSales: state => state.carts.length + Object.keys(state.deliveryPayments).length,
     countSalesWithMoney: state =>
       state.carts.filter(hasPayments).length + Object.keys(state.deliveryPayments).length,
@@ -61,6 +66,7 @@ export const {
   selectCarts,
   selectOpenCart,
   selectDeliveryPayments,
+  selectPaidDeliveries,
   countUnfinishedSales,
   countSalesWithMoney,
 } = tillSlice.selectors;

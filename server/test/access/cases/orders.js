@@ -31,6 +31,11 @@ const readyDelivery = async (customer, pharmacy, lines) => {
   return readyOrder(customer, pharmacy, lines, deliveryNear(pharmacy));
 };
 
+const cancelled = async (customer, pharmacy, lines) => {
+  const { id } = await placeOrder(customer, pharmacy, lines);
+  return customer.post(`/orders/${id}/cancel`, {});
+};
+
 const dispatched = async (customer, pharmacy, lines) => {
   const { id } = await readyDelivery(customer, pharmacy, lines);
   return pharmacy.admin.post(`/orders/${id}/dispatch`);
@@ -93,6 +98,7 @@ export default {
     prepare: on(placeOrder, at('/seen', { version: 2 })),
   },
   'POST /orders/:id/repack': { allow: COUNTER_STAFF, prepare: on(readyDelivery, at('/repack')) },
+  'POST /orders/:id/unpack': { allow: COUNTER_STAFF, prepare: on(cancelled, at('/unpack')) },
   'POST /orders/:id/dispatch': {
     allow: COUNTER_STAFF,
     prepare: on(readyDelivery, at('/dispatch')),

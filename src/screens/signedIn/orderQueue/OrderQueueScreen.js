@@ -15,6 +15,7 @@ import { useOpenRow } from '../../../hooks/useOpenRow';
 import { useSearch } from '../../../hooks/useSearch';
 import { useToday } from '../../../hooks/useToday';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import LeftToDo from './components/LeftToDo';
 import OrderActions from './components/OrderActions';
 import OrderDetail from './components/OrderDetail';
 import OrderRow from './components/OrderRow';
@@ -61,6 +62,7 @@ const OrderQueueScreen = ({ navigation, route }) => {
       badge={<BranchPicker />}
       tabs={<Tabs options={tabs} value={q ? undefined : tab} onChange={openTab} />}
     >
+      <LeftToDo toUnpack={counts?.toUnpack} />
       <SplitView
         detailWidth={460}
         detailTitle={open && t('orderQueue.number', { number: open.number })}

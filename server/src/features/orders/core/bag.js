@@ -1,8 +1,9 @@
 import { Conflict } from '@ambervial/domain/errors';
-import { needsRepack } from '@ambervial/domain/orders/heldLots';
+import { needsRepack, toTakeOutOf } from '@ambervial/domain/orders/heldLots';
+import { isNothing } from '@ambervial/domain/stock/quantity';
 import { col } from 'sequelize';
 import { HeldLot } from '../../../db/models/index.js';
-import { heldLotsOf } from '../../stock/ledger/reservations.js';
+import { heldLotsOf, releaseStock } from '../../stock/ledger/reservations.js';
 
 const AS_LISTED = { packedQty: col('qty'), packedLooseQty: col('loose_qty') };
 
@@ -13,6 +14,24 @@ export const startBag = orderId =>
 export const markRepacked = async orderId => {
   await HeldLot.destroy({ where: { orderId, qty: 0, looseQty: 0 } });
   await HeldLot.update(AS_LISTED, { where: { orderId } });
+};
+
+/** Frees a cancelled order's stock. What had to leave its bag stays listed until that is unpacked. */
+export const abandonBag = async orderId => {
+  const unfit = (await heldLotsOf(orderId))
+    .map(lot => ({ batchId: lot.batchId, ...toTakeOutOf(lot) }))
+    .filter(lot => !isNothing(lot));
+  await releaseStock(orderId);
+  await HeldLot.bulkCreate(
+    unfit.map(({ batchId, qty: packedQty, looseQty: packedLooseQty }) => ({
+      orderId,
+      batchId,
+      qty: 0,
+      looseQty: 0,
+      packedQty,
+      packedLooseQty,
+    })),
+  );
 };
 
 /** The lots that a locked order leaves with. It refuses one that is waiting to be repacked. */

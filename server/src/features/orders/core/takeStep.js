@@ -5,7 +5,7 @@ import { Order, OrderEvent } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { endConsents } from '../../patients/consents/consents.js';
 import { releaseStock } from '../../stock/ledger/reservations.js';
-import { startBag } from './bag.js';
+import { abandonBag, startBag } from './bag.js';
 import { mailCustomerLater } from './mailCustomer.js';
 import { publishOrder } from './publishOrder.js';
 
@@ -54,7 +54,7 @@ export const takeStep = async (order, step, { outcome, staff, reason } = {}) => 
     await startBag(order.id);
   }
   if (CLOSED_STATUSES.includes(status)) {
-    await releaseStock(order.id);
+    await (status === 'cancelled' ? abandonBag : releaseStock)(order.id);
     await endConsents({ orderId: order.id });
   }
   await recordStep(order, step, moved, { staff, reason });

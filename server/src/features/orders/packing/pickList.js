@@ -1,5 +1,5 @@
 import { found } from '@ambervial/domain/errors';
-import { packedOf } from '@ambervial/domain/orders/heldLots';
+import { beyond, packedOf, toTakeOutOf } from '@ambervial/domain/orders/heldLots';
 import { isDispensing } from '@ambervial/domain/orders/orderSteps';
 import { packsToOpen } from '@ambervial/domain/orders/packsToOpen';
 import { supplyOf } from '@ambervial/domain/orders/suppliedLines';
@@ -10,11 +10,6 @@ import { wholeList } from '../../../db/wholeList.js';
 import { loadOrder } from '../core/loadOrder.js';
 import { dispatchedAllocations, heldBatches } from './orderBatches.js';
 import { reworkOrder } from './reworkOrders.js';
-
-const beyond = (one, other) => ({
-  qty: Math.max(one.qty - other.qty, 0),
-  looseQty: Math.max(one.looseQty - other.looseQty, 0),
-});
 
 /** Orders are taken to be packed in the order that they became ready. */
 const countPacksToOpen = async (order, { batchId, looseQty }) => {
@@ -71,7 +66,7 @@ export const readPickList = async (staff, id) => {
   const held = await heldBatches(id);
   const picks =
     order.status === 'ready' ? await picksOf(order, held) : await dispatchedAllocations(order);
-  const surplus = held.map(lot => ({ ...lot, ...beyond(packedOf(lot), lot) }));
+  const surplus = held.map(lot => ({ ...lot, ...toTakeOutOf(lot) }));
 
   return { ...wholeList(inOrderOfLines(order, picks)), takeOut: inOrderOfLines(order, surplus) };
 };

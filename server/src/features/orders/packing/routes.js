@@ -5,6 +5,7 @@ import { staffOrderReply } from '../tracking/replies.js';
 import { readPickList } from './pickList.js';
 import { repackOrder } from './repackOrder.js';
 import { pickListReply } from './replies.js';
+import { unpackOrder } from './unpackOrder.js';
 
 export default [
   {
@@ -21,5 +22,12 @@ export default [
     body: repackSchema,
     reply: staffOrderReply,
     handle: actOnOrder(repackOrder),
+  },
+  {
+    call: 'POST /orders/:id/unpack',
+    summary: 'Confirms that the packs to take out of a cancelled order’s bag are out',
+    access: canWrite('orders'),
+    reply: staffOrderReply,
+    handle: actOnOrder(unpackOrder),
   },
 ];

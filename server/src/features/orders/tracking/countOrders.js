@@ -19,11 +19,26 @@ const summarise = rows => {
   return { review: byStatus.in_review, queue: byStatus.submitted + byStatus.ready, byStatus };
 };
 
-/** Open orders by status. `review` and `queue` are those that wait for a pharmacist and for the counter. */
-export const countOpenOrders = async (staff, { branchId }) =>
-  summarise(await countByBranchAndStatus(branchIdsOf(staff, branchId)));
+const findBagsToUnpack = branchIds =>
+  Order.findAll({
+    attributes: ['id', 'number'],
+    where: { branchId: branchIds, status: 'cancelled' },
+    include: { association: 'heldLots', attributes: [], required: true },
+    order: ['number'],
+  });
 
-/** The same for each branch, with the time `since` which its oldest review has waited. */
+/**
+ * Open orders by status, and the cancelled ones `toUnpack`.
+ * `review` and `queue` count those that wait for a pharmacist and for the counter.
+ */
+export const countOpenOrders = async (staff, { branchId }) => {
+  const branchIds = branchIdsOf(staff, branchId);
+  const counts = summarise(await countByBranchAndStatus(branchIds));
+  const toUnpack = await findBagsToUnpack(branchIds);
+  return { ...counts, queue: counts.queue + toUnpack.length, toUnpack };
+};
+
+/** The open orders of each branch, with the time `since` which its oldest review has waited. */
 export const countOpenOrdersByBranch = async branchIds => {
   const rows = await countByBranchAndStatus(branchIds);
   return branchIds.map(branchId => {

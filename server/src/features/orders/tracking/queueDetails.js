@@ -11,5 +11,6 @@ export const queueDetails = (staff, order) => ({
   customerName: customerOf(order)?.fullName ?? null,
   patientName: order.patient?.fullName ?? null,
   needsRepack: order.status === 'ready' && needsRepack(order.heldLots),
+  needsUnpack: order.status === 'cancelled' && order.heldLots.length > 0,
   ...(roleCan(staff.role, 'write', 'customerThreads') && { unread: unreadByBranch(order.thread) }),
 });

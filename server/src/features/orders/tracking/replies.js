@@ -54,6 +54,7 @@ const staffFields = {
   customerName: z.string().nullable(),
   patientName: z.string().nullable(),
   needsRepack: z.boolean(),
+  needsUnpack: z.boolean(),
   unread: z.int().optional(),
 };
 
@@ -104,4 +105,5 @@ export const orderCountsReply = z.object({
   review: z.int(),
   queue: z.int(),
   byStatus: z.record(z.enum(OPEN_STATUSES), z.int()),
+  toUnpack: z.array(z.object(fieldsOf(Order, 'id number'))),
 });

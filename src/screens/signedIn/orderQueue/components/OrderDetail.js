@@ -15,6 +15,7 @@ import NewAlerts from '../../safety/components/NewAlerts';
 import DeliveryPlace from './DeliveryPlace';
 import PickList from './PickList';
 import RecordButton from './RecordButton';
+import Unpacking from './Unpacking';
 
 const OrderDetail = ({ order }) => {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ const OrderDetail = ({ order }) => {
       {needsRepack && isDispensing(order) && (
         <Banner message={t('prescriptions.refusal.pharmacistRepacks')} />
       )}
+      {order.needsUnpack && <Unpacking orderId={id} />}
       {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
       {lapsesAt && !blocking && !needsRepack && (
         <Banner

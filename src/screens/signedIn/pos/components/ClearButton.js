@@ -1,14 +1,11 @@
-import { onAccountIn } from '@ambervial/domain/balances/debtsOf';
+import { handedOverIn } from '@ambervial/domain/balances/debtsOf';
 import { paymentsOf } from '@ambervial/domain/sales/cart';
-import { paidIn } from '@ambervial/domain/sales/settle';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmButton } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { toast } from '../../../../utils/toast';
 import { useCartFact } from '../useOpenCart';
 import { useTill } from '../useTill';
-
-const handedOverIn = payments => paidIn(payments).minus(onAccountIn(payments));
 
 /** Drops the open cart, once any money that was entered for it has been paid back. */
 const ClearButton = ({ disabled }) => {
