@@ -17,9 +17,9 @@ const shopWithRecall = async () => {
   await createBatch(other, plain, { batchNo: 'K17', expiresInDays: 200 });
 
   await sell(pharmacist, undefined, { orderId: (await readyOrder(customer, shop, lines)).id });
-  await readyOrder(customer, shop, [...lines, units(shop.rx)]);
+  const order = await readyOrder(customer, shop, [...lines, units(shop.rx)]);
   await other.inventory.post('/transfers', { toBranchId: shop.branch.id, lines });
-  return { ...shop, recalled: await recall(pharmacist, lot) };
+  return { ...shop, order, recalled: await recall(pharmacist, lot) };
 };
 
 const customerOfLiftedRecall = async () => {
@@ -28,6 +28,12 @@ const customerOfLiftedRecall = async () => {
     reason: 'We typed the wrong lot number',
   });
   return customer;
+};
+
+const cashierWithCancelledBag = async () => {
+  const { cashier, customer, order } = await shopWithRecall();
+  await customer.post(`/orders/${order.id}/cancel`, {});
+  return cashier;
 };
 
 const openLiftedCard = ({ page }) =>
@@ -73,6 +79,15 @@ export default [
       ],
       'Inventory: a transfer with a recalled lot': [close, discard, tab('inventory.tab.transfers')],
       'Inventory: receiving a recalled lot': [press('inventory.transfer.receive')],
+    },
+  },
+  {
+    name: 'Recalled packs in a cancelled order',
+    login: cashierWithCancelledBag,
+    once: true,
+    stops: {
+      'OrderQueue: a bag to unpack': [section('OrderQueue'), see('orderQueue.unpack.open')],
+      'QueuedOrder: unpacking': [press('orderQueue.unpack.open'), see('orderQueue.repack.takeOut')],
     },
   },
   {
