@@ -60,6 +60,14 @@ test('an owner imports a spreadsheet, learns which row was refused and why, and 
     { price: '4.50', sellable: 12, nextExpiry: '2098-04-03' },
     { price: '12.75', sellable: 40, barcode: '00123' },
   ]);
+
+  await press(page, /^Zinc/);
+  await press(page, 'Adjust');
+  await choose(page, 'Entered by mistake');
+  await fillIn(page, { 'Quantity to remove': 36 });
+  await press(page, 'Save');
+  await expect(words(page, 'Quantity corrected')).toBeVisible();
+  expect(await listed(admin, 'sellable')).toEqual(['12', '4']);
 });
 
 test('the price is asked for, and a wrong answer is seen in the review and put right', async ({

@@ -3,7 +3,7 @@ import { productLabel } from '../products/productLabel.js';
 import { quarantinedOf, unquarantinedOf } from './batchParts.js';
 import { covers, difference, leftAfter, quantityOf, sumQuantities, unitsOf } from './quantity.js';
 
-export const ADJUSTMENT_KINDS = ['missing', 'found', 'damaged', 'expired', 'sent_back'];
+export const ADJUSTMENT_KINDS = ['missing', 'found', 'damaged', 'expired', 'sent_back', 'mistyped'];
 
 /** These bring the books in line with the shelf. With the other kinds, packs leave the shelf too. */
 export const correctsBooks = kind => kind === 'missing' || kind === 'found';
@@ -54,6 +54,22 @@ export const planAdjustment = (batch, { kind, fromQuarantine, ...quantity }) => 
   }
   checkAtMost(quantity, batch, batch.packSize);
   return removalOf(batch, quantity, fromQuarantine);
+};
+
+/** Takes back units that were booked without a delivery and never existed, of the `bookedPacks` so far. */
+export const planMistyped = (
+  batch,
+  change,
+  { originId, fromDelivery, supplierId, bookedPacks },
+) => {
+  if (fromDelivery || supplierId) {
+    throw new Refusal('inventory.mistypedDelivery', {}, { field: 'kind' });
+  }
+  const booked = Math.round(bookedPacks * batch.packSize);
+  if (originId !== batch.id || unitsOf(change, batch.packSize) > booked) {
+    throw new Refusal('inventory.mistypedNotAdded', {}, { field: 'kind' });
+  }
+  return planAdjustment(batch, change);
 };
 
 export const planQuarantine = (batch, quantity) => {

@@ -2,15 +2,18 @@ import { branchOf } from '@ambervial/domain/branchReach';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import {
   planAdjustment,
+  planMistyped,
   planQuarantine,
   planRelease,
   refuseLoose,
 } from '@ambervial/domain/stock/adjustments';
 import { quantityOf } from '@ambervial/domain/stock/quantity';
 import { createOnce } from '../../../db/createOnce.js';
+import { StockBatch } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { moveStock } from '../ledger/ledger.js';
 import { lockStock } from '../ledger/lockStock.js';
+import { readSameGoods } from '../ledger/queries.js';
 import { findBatch } from './readBatches.js';
 
 const AUDITED_AS = {
@@ -21,8 +24,20 @@ const AUDITED_AS = {
   sent_back: 'stockBatch.sentBack',
 };
 
-const changeBatch = async (staff, batchId, change, { plan, reason, action }) => {
-  const { id, kind, note } = change;
+// A slip in the books is no loss, so it undoes its booking as a delivery's corrected quantity does.
+const MISTYPED = {
+  plan: async (batch, change) => {
+    const { originId } = await StockBatch.findByPk(batch.id);
+    const [firstBooked] = await readSameGoods(originId);
+    return planMistyped(batch, change, firstBooked);
+  },
+  reason: 'correction',
+  kind: 'quantity',
+  action: 'stockBatch.mistyped',
+};
+
+const changeBatch = async (staff, batchId, change, { plan, reason, kind, action }) => {
+  const { id, note } = change;
   const batch = await findBatch(staff, batchId);
   const { productId, batchNo } = batch;
   const branch = branchOf(staff, batch.branchId);
@@ -36,7 +51,7 @@ const changeBatch = async (staff, batchId, change, { plan, reason, action }) => 
       const locked = batches.find(candidate => candidate.id === batchId);
       refuseLoose(product, change, locked);
 
-      await moveStock(staff, [plan(locked, change)], { reason, kind, note, refId: id });
+      await moveStock(staff, [await plan(locked, change)], { reason, kind, note, refId: id });
       await audit(staff, action, batch, {
         name: productLabel(product),
         batchNo,
@@ -47,12 +62,20 @@ const changeBatch = async (staff, batchId, change, { plan, reason, action }) => 
   });
 };
 
+const adjustmentOf = kind => ({
+  plan: planAdjustment,
+  reason: kind === 'expired' ? 'expire' : 'adjust',
+  kind,
+  action: AUDITED_AS[kind],
+});
+
 export const adjustBatch = (staff, batchId, change) =>
-  changeBatch(staff, batchId, change, {
-    plan: planAdjustment,
-    reason: change.kind === 'expired' ? 'expire' : 'adjust',
-    action: AUDITED_AS[change.kind],
-  });
+  changeBatch(
+    staff,
+    batchId,
+    change,
+    change.kind === 'mistyped' ? MISTYPED : adjustmentOf(change.kind),
+  );
 
 export const quarantineBatch = (staff, batchId, change) =>
   changeBatch(staff, batchId, change, {

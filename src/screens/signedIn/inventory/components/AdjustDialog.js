@@ -62,8 +62,13 @@ const AdjustDialog = ({ product, batches, prefill, onClose }) => {
         name="kind"
         as={ChoiceInput}
         label={t('inventory.reason')}
-        hint={product.controlled ? t('register.destroyedInRegister') : undefined}
-        options={kinds}
+        hint={
+          kind === 'mistyped'
+            ? t('inventory.adjust.mistypedHint')
+            : product.controlled && t('register.destroyedInRegister')
+        }
+        // A delivery's quantity is corrected on the delivery, where the invoice follows.
+        options={kinds.filter(({ value }) => value !== 'mistyped' || !batch.supplierId)}
       />
       <QuantityFields
         product={product}
