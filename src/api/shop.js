@@ -44,6 +44,7 @@ export const prefetchShop = branchId => dispatch => {
   dispatch(api.endpoints.productCategories.initiate(branchId, options));
   dispatch(api.endpoints.shopFront.initiate(branchId, options));
   dispatch(api.endpoints.refills.initiate(undefined, options));
+  dispatch(api.endpoints.myPrescriptions.initiate(undefined, options));
 };
 
 export const { useShopProductsInfiniteQuery, useShopProductsByIdQuery, useShopFrontQuery } =
