@@ -14,14 +14,20 @@ const RUN_ON_CODE = `010${BARCODE}1740063010K1721SN993`;
 
 const warningOf = (scope, batchNo) => words(scope, `Lot ${batchNo} is recalled`);
 
-test('an order whose lot is recalled says Repack, and leaves with the new lot once that is done', async ({
-  openTablet,
-}) => {
+/** A cashier's Orders, with a ready order that holds 2 of the lot `bad`. */
+const openOrdersWithBag = async openTablet => {
   const shop = await openShop();
   const bad = await createBatch(shop, shop.plain, { batchNo: 'BAD', expiresInDays: 30 });
   const { id } = await readyOrder(shop.customer, shop, [units(shop.plain, 2)]);
   const page = await openTablet(shop.cashier);
   await openTab(page, 'Orders');
+  return { shop, bad, id, page };
+};
+
+test('an order whose lot is recalled says Repack, and leaves with the new lot once that is done', async ({
+  openTablet,
+}) => {
+  const { shop, bad, id, page } = await openOrdersWithBag(openTablet);
   await openTab(page, 'Ready');
   await expect(button(page, 'Hand over')).toBeVisible();
 
@@ -42,11 +48,7 @@ test('an order whose lot is recalled says Repack, and leaves with the new lot on
 test('the counter is told of recalled packs in the bag of a cancelled order', async ({
   openTablet,
 }) => {
-  const shop = await openShop();
-  const bad = await createBatch(shop, shop.plain, { batchNo: 'BAD', expiresInDays: 30 });
-  const { id } = await readyOrder(shop.customer, shop, [units(shop.plain, 2)]);
-  const page = await openTablet(shop.cashier);
-  await openTab(page, 'Orders');
+  const { shop, bad, id, page } = await openOrdersWithBag(openTablet);
   await recall(shop.pharmacist, bad);
   await shop.customer.post(`/orders/${id}/cancel`, {});
 
