@@ -87,6 +87,12 @@ const withCount = (line, [field, asked]) => {
   return { ...line, [field]: count, ...(asked > count && { lowered: { asked, to: count } }) };
 };
 
+// Until a scan is checked, more units on its line may be more of a pack that will be refused.
+const notingRaise = (line, before) =>
+  line.unchecked && unitsOf(line, line.packSize) > unitsOf(before, line.packSize)
+    ? { ...line, unchecked: line.unchecked.map(scan => ({ ...scan, wasRaised: true })) }
+    : line;
+
 /** A cart's lines with a new `qty` or `looseQty` for one. Nothing removes it, and too much is `lowered`. */
 export const linesWithQuantity = ({ lines }, productId, wanted) =>
   lines.flatMap(line => {
@@ -100,7 +106,7 @@ export const linesWithQuantity = ({ lines }, productId, wanted) =>
     if (isNothing(changed)) {
       return [];
     }
-    return isPackOpened ? withOpenedPack(changed) : changed;
+    return notingRaise(isPackOpened ? withOpenedPack(changed) : changed, line);
   });
 
 /** The money that has been entered for a cart. */

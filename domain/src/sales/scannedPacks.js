@@ -63,6 +63,13 @@ export const withoutPack = (line, pack) => {
   return isOpened ? withLooseScan({ ...line, looseQty: 0 }) : line;
 };
 
+/** A line without the units for which no pack was scanned. */
+export const withScannedOnly = line => ({
+  ...line,
+  qty: sumQty(sealedPacksOf(line)),
+  looseQty: openIn(line).length > 0 ? line.looseQty : 0,
+});
+
 /** A line on which one scanned `pack` turns out to be of the lot that was `read`. */
 export const withPackReadAs = (line, pack, read) => {
   const without = isSameLot(pack, read) ? line : withoutPack(line, pack);

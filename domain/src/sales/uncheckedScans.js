@@ -9,11 +9,13 @@ import {
   withLooseScan,
   withOpenedPack,
   withoutPack,
+  withPack,
   withPackReadAs,
+  withScannedOnly,
 } from './scannedPacks.js';
 
 // A product from the tablet's catalogue joins the cart before the server has seen its stock or its pack.
-// Until then its line lists the scan as `unchecked`, as `{id, code?, pack?}`.
+// Until then its line lists the scan as `unchecked`, as `{id, code?, pack?, isOnlyNoted, wasRaised?}`.
 
 export const uncheckedIn = cart =>
   (cart?.lines ?? []).flatMap(({ productId, unchecked = [] }) =>
@@ -38,13 +40,17 @@ export const linesWithUnchecked = (cart, product, scan, today) => {
 };
 
 const withCheckedPack = (line, scan, { pack, refusal }) => {
-  if (!scan.pack) {
+  if (!pack && !refusal) {
     return line;
   }
-  if (refusal) {
-    return scan.isOnlyNoted ? withLooseScan(line) : withoutPack(line, scan.pack);
+  // The tablet notes no pack for a product that its catalogue does not yet keep by lot.
+  const noted = scan.pack ?? {};
+  const withNoted = scan.pack ? line : (line.qty > 0 ? withPack : withLooseScan)(line, noted);
+  if (pack) {
+    return withPackReadAs(withNoted, noted, pack);
   }
-  return pack ? withPackReadAs(line, scan.pack, pack) : line;
+  const rest = scan.isOnlyNoted ? withLooseScan(withNoted) : withoutPack(withNoted, noted);
+  return scan.wasRaised ? withScannedOnly(rest) : rest;
 };
 
 const withinStock = (line, product) => {

@@ -70,3 +70,24 @@ test('a line goes if its code is no longer that product’s, or the product is n
     assert.deepEqual([lines, refusals[0].code], [[], 'sales.productChanged']);
   }
 });
+
+test('a quantity that was raised after a scan goes with its refused pack, and other scanned packs stay', () => {
+  for (const raised of [{ qty: 5 }, { qty: 2, looseQty: 3 }]) {
+    const lines = linesWithQuantity(cartOf({ batchNo: 'BAD' }, { batchNo: 'A1' }), 'zinc', raised);
+    const [line] = checkFirst({ lines }, { product: stocked(9), refusal: recalled }).lines;
+    assert.deepEqual([line.qty, line.looseQty, packsOf(line)], [1, 0, [{ batchNo: 'A1', qty: 1 }]]);
+  }
+});
+
+test('a quantity that was raised after a good scan stays', () => {
+  const lines = linesWithQuantity(cartOf({ batchNo: 'A1' }), 'zinc', { qty: 5 });
+  const answer = { product: stocked(9), pack: { batchNo: 'A1' } };
+  assert.equal(checkFirst({ lines }, answer).lines[0].qty, 5);
+});
+
+test('a pack is judged and noted though the tablet did not know that its product is kept by lot', () => {
+  const product = stocked(5);
+  assert.deepEqual(checkFirst(cartOf(undefined), { product, refusal: recalled }).lines, []);
+  const { lines } = checkFirst(cartOf(undefined), { product, pack: { batchNo: 'A1' } });
+  assert.deepEqual(packsOf(lines[0]), [{ batchNo: 'A1', qty: 1 }]);
+});
