@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { NotFound } from '@ambervial/domain/errors';
+import { withFirst } from '../../src/http/withFirst.js';
 import { placeOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { deliveryOf, submitPurchaseOrder } from '../support/procurement.js';
@@ -69,4 +71,11 @@ test('lists of sales and transfers bring the first', async () => {
     await firstOf(inventory, '/transfers'),
     await inventory.get(`/transfers/${transfer.id}`),
   );
+});
+
+test('a list stands though its first row has gone meanwhile, or cannot be read', async () => {
+  const page = { items: [{ id: 'first' }], nextCursor: null };
+  for (const error of [new NotFound(), new Error('lock timeout')]) {
+    assert.deepEqual(await withFirst(page, { withFirst: true }, () => Promise.reject(error)), page);
+  }
 });
