@@ -8,6 +8,7 @@ import { expect, test } from './support/fixtures.js';
 import { addToCart, cartLine, charge, pay, scan, tillSearch } from './support/till.js';
 
 const PARACETAMOL = '9506000111117';
+const RECALLED = `010${PARACETAMOL}10K17`;
 const ZINC = '042100007770';
 
 const storedCatalogue = page =>
@@ -29,23 +30,25 @@ const openTill = async (openTablet, stock = () => {}) => {
   return { ...pharmacy, zinc, page };
 };
 
-/** Leaves every call unanswered, until the function that it gives is called. */
-const holdCalls = async page => {
+const recallLot = async pharmacy => {
+  await createBatch(pharmacy, pharmacy.product, { batchNo: 'K17' });
+  await recall(pharmacy.admin, { productId: pharmacy.product.id, batchNo: 'K17' });
+};
+
+/** Leaves calls unanswered, until the function that it gives is called. */
+const holdCalls = async (page, url = '**/api/**') => {
   let release;
   const released = new Promise(resolve => (release = resolve));
-  await page.route('**/api/**', route => released.then(() => route.fallback()));
+  await page.route(url, route => released.then(() => route.fallback()));
   return release;
 };
 
 test('a scan shows its line before the server answers, and what may not be sold then leaves it', async ({
   openTablet,
 }) => {
-  const { page } = await openTill(openTablet, async pharmacy => {
-    await createBatch(pharmacy, pharmacy.product, { batchNo: 'K17' });
-    await recall(pharmacy.admin, { productId: pharmacy.product.id, batchNo: 'K17' });
-  });
+  const { page } = await openTill(openTablet, recallLot);
   const release = await holdCalls(page);
-  for (const code of [PARACETAMOL, `010${PARACETAMOL}10K17`, ZINC, ZINC]) {
+  for (const code of [PARACETAMOL, RECALLED, ZINC, ZINC]) {
     await scan(page, code);
   }
   await press(page, 'Charge $8.40');
@@ -154,12 +157,52 @@ test('a stored catalogue that lacks a part is fetched anew, and it goes with the
   await expect.poll(() => storedCatalogue(page)).toBe('');
 });
 
-test('Charge opens a patient’s payment at once, and a newer alert still interrupts it', async ({
+test('a pack is still reported as recalled if its line was removed before the answer', async ({
   openTablet,
 }) => {
-  const { pharmacist, cashier, patient, stock } = await openChecks();
-  await stock('Aspirin', { rxRequired: false });
-  const page = await openTablet(cashier);
+  const { page } = await openTill(openTablet, recallLot);
+  const release = await holdCalls(page);
+  await scan(page, RECALLED);
+  await press(page, /^One fewer Paracetamol/);
+  await expect(cartLine(page, 'Paracetamol')).toBeHidden();
+
+  release();
+  await expect(page.getByRole('alert')).toContainText(/K17.*recalled/);
+});
+
+test('Charge stops if a check changes the total, and leaves a dialog that was opened meanwhile', async ({
+  openTablet,
+}) => {
+  const { page, admin, product } = await openTill(openTablet);
+  await admin.patch('/tenant', { pricesIncludeTax: false });
+  const caughtUp = page.waitForResponse(/till-products/);
+  await muteLiveUpdates(page);
+  await caughtUp;
+  await admin.patch(`/products/${product.id}`, { taxRate: '25' });
+  let release = await holdCalls(page);
+  await scan(page, PARACETAMOL);
+  await charge(page);
+  release();
+  await expect(words(page, /Check Paracetamol.*the total is now \$3\.00/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  release = await holdCalls(page);
+  await scan(page, ZINC);
+  await charge(page);
+  await press(page, 'Add discount');
+  await field(page, 'Take off').fill('5');
+  const checked = page.waitForResponse(new RegExp(`barcode=\\d*${ZINC}`));
+  release();
+  await (await checked).finished();
+  await press(page, 'Apply');
+  await expect(button(page, /^Discount/)).toBeVisible();
+});
+
+/** A patient's cart whose checks have come, on a till that hears of no later change. */
+const openCheckedCart = async openTablet => {
+  const pharmacy = await openChecks();
+  await pharmacy.stock('Aspirin', { rxRequired: false });
+  const page = await openTablet(pharmacy.cashier);
   await muteLiveUpdates(page);
   await addToCart(page, 'Aspirin');
   const checked = page.waitForResponse(/cart-checks/);
@@ -167,11 +210,35 @@ test('Charge opens a patient’s payment at once, and a newer alert still interr
   await dialog(page).getByRole('searchbox').fill('Samuel');
   await press(dialog(page), /^Samuel/);
   await (await checked).finished();
+  return { ...pharmacy, page };
+};
 
+test('Charge opens a patient’s payment at once, and no sale overtakes a newer alert', async ({
+  openTablet,
+}) => {
+  const { page, pharmacist, cashier, patient } = await openCheckedCart(openTablet);
   await pharmacist.patch(`/patients/${patient.id}`, { allergies: ['Aspirin'] });
-  const release = await holdCalls(page);
+  const release = await holdCalls(page, /cart-checks/);
   await charge(page);
-  await expect(field(page, 'Cash received')).toBeVisible();
+  await press(page, 'Complete sale');
   release();
   await expect(words(page, 'Ask the pharmacist before you hand this over.')).toBeVisible();
+  expect((await cashier.get('/sales')).items).toEqual([]);
+
+  await press(page, 'The pharmacist agrees');
+  await press(page, 'Complete sale');
+  await expect(words(page, 'Sale complete')).toBeVisible();
+});
+
+test('a patient’s checks that fail at Charge are not passed off with the earlier answer', async ({
+  openTablet,
+}) => {
+  const { page } = await openCheckedCart(openTablet);
+  await page.route(/cart-checks/, route => route.fulfill({ status: 503, json: {} }));
+  await charge(page);
+  await expect(button(dialog(page), 'Try again')).toBeVisible();
+
+  await page.unroute(/cart-checks/);
+  await press(dialog(page), 'Try again');
+  await pay(page, ['Cash']);
 });

@@ -110,7 +110,10 @@ const PosScreen = ({ navigation, route }) => {
     if (isUnanswered) {
       await send(sentPayments);
     } else if ((await branchCheck.maySell()) && (await adder.checkAll())) {
-      openDialog('checkout');
+      // A dialog that was opened during the wait keeps what was typed in it.
+      setDialog(open => open ?? { name: 'checkout', cartId });
+    } else {
+      focusSearch();
     }
   };
   const orderId = route.params?.orderId;

@@ -15,18 +15,17 @@ export const useCartChecks = ({ patient, order, lines }, { skip } = {}) => {
     { branchId: branch.id, patientId: patient?.id, productIds: lines.map(line => line.productId) },
     { skip: skip || seesAlerts },
   );
-  const interrupts = seesAlerts
-    ? checks.alerts.some(interruptsSale)
-    : verdict.currentData?.askPharmacist;
-  const isAnswered = seesAlerts ? checks.isChecked : Boolean(verdict.currentData) && !verdict.error;
+  const query = seesAlerts ? checks : verdict;
+  const interrupts = answer =>
+    seesAlerts ? answer.alerts.some(interruptsSale) : answer.askPharmacist;
+  const clears = ({ data, error }) => Boolean(data) && !error && !interrupts(data);
+  const answer = seesAlerts ? checks.isChecked && checks.answer : verdict.currentData;
 
   return {
-    ...{ seesAlerts, checks, verdict, interrupts },
-    isClear: isAnswered && !interrupts,
-    refetch: () => {
-      if (!skip) {
-        (seesAlerts ? checks : verdict).refetch();
-      }
-    },
+    ...{ seesAlerts, checks, verdict },
+    isClear: clears({ data: answer, error: query.error }),
+    isFetching: query.isFetching,
+    /** Asks again, or joins the call that is under way, and gives whether the cart is clear. */
+    checkAgain: async () => skip || clears(await query.refetch()),
   };
 };

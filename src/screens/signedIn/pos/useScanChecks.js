@@ -8,7 +8,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import { toast } from '../../../utils/toast';
 import { useIsCutOff } from './useCatalogue';
-import { useCartFact } from './useOpenCart';
+import { totalsOf, useCartFact } from './useOpenCart';
 import { useCodeLookUp } from './useScanner';
 import { useTill } from './useTill';
 
@@ -20,36 +20,45 @@ export const useScanChecks = (catalogue, { onRefusal }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useDispatch();
-  const branchId = useWorkspace().branch.id;
+  const { branch, tenant } = useWorkspace();
   const till = useTill();
   const lookUp = useCodeLookUp();
   const cartId = useCartFact(cart => cart?.id);
   const isCutOff = useIsCutOff(catalogue);
   const underWay = useRef(new Map());
 
-  const askAbout = async ({ code, productId: ids }) =>
-    code
-      ? lookUp(code)
-      : { product: await dispatch(askForFirst({ url: '/products', params: { ids, branchId } })) };
+  const totalOf = cart => totalsOf(cart, tenant.currency).total;
+  const findById = ids =>
+    dispatch(askForFirst({ url: '/products', params: { ids, branchId: branch.id } }));
+  const askAbout = async ({ code, productId }) =>
+    code ? lookUp(code) : { product: await findById(productId) };
 
   const check = async scan => {
     const answer = await askAbout(scan).finally(() => underWay.current.delete(scan.id));
     const cart = till.openCart();
-    // Its line may have been removed meanwhile, or its cart held.
+    // Its line may have been removed meanwhile, or its cart held. A bad pack must still not go back on the shelf.
     if (!uncheckedIn(cart).some(({ id }) => id === scan.id)) {
-      return true;
+      if (answer.refusal) {
+        onRefusal(answer.refusal);
+      }
+      return !answer.refusal;
     }
     const { lines, refusals, isRepriced } = afterCheck(cart, scan, answer);
     till.change(cart, { lines });
     refusals.forEach(onRefusal);
     const line = lines.find(({ productId }) => productId === scan.productId);
-    if (isRepriced && line) {
+    const total = totalOf({ ...cart, lines });
+    const isAsShown = refusals.length === 0 && !isRepriced && total === totalOf(cart);
+    if (line && isRepriced) {
       toast(t('pos.priceNow', { name: line.name, price: format.money(line.unitPrice) }));
+    } else if (line && !isAsShown && refusals.length === 0) {
+      // Its tax or loose price is new, or only an open box is left.
+      toast(t('pos.totalNow', { name: line.name, total: format.money(total) }));
     }
-    if (isRepriced || !line) {
+    if (!isAsShown) {
       catalogue.catchUp();
     }
-    return refusals.length === 0 && !isRepriced;
+    return isAsShown;
   };
 
   const checkAll = useLatestCallback(async () => {

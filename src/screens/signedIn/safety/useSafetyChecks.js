@@ -43,6 +43,7 @@ export const useSafetyChecks = ({ patientId, orderId, lines }) => {
     alerts,
     error: query.error,
     isChecked: Boolean(query.currentData) && !query.error,
+    isFetching: query.isFetching,
     isWaiting: !skip && !answer && !query.error,
     unanswered: alerts.filter(alert => alert.needsReason && !alert.reason),
     overrides: alerts.filter(alert => alert.reason).map(({ key, reason }) => ({ key, reason })),

@@ -10,7 +10,7 @@ import { useCartChecks } from '../useCartChecks';
 const CartAlerts = ({ cart, onChecked, onClose }) => {
   const { t } = useTranslation();
   const { patient, order } = cart;
-  const { seesAlerts, checks, verdict, isClear } = useCartChecks(cart);
+  const { seesAlerts, checks, verdict, isClear, isFetching } = useCartChecks(cart);
   const { askPharmacist, needsReason } = verdict.currentData ?? {};
   const needsPharmacistAtTill = Boolean(order && needsReason);
 
@@ -34,7 +34,7 @@ const CartAlerts = ({ cart, onChecked, onClose }) => {
           {!needsPharmacistAtTill && (
             <Button
               label={t(askPharmacist ? 'checks.till.agreed' : 'common.continue')}
-              disabled={checks.unanswered.length > 0}
+              disabled={isFetching || checks.unanswered.length > 0}
               onPress={goOn}
             />
           )}

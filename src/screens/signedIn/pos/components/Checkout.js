@@ -18,23 +18,28 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const { bill, insurerPayment, isLoading } = useBill();
   const account = useCartAccount();
   const { isDue, matters, forColleague, overLimit, give, ...check } = signOffOf(cart);
-  // The answer from while the cart was filled opens the payment at once. A newer one may still interrupt it.
-  const { interrupts, refetch } = useCartChecks(cart, { skip: !check.hasOwnCheck });
-  const checkAgain = useEffectEvent(refetch);
-  useEffect(() => checkAgain(), []);
+  // The answer from while the cart was filled opens the payment at once. The sale waits for a newer one.
+  const { isClear, isFetching, checkAgain } = useCartChecks(cart, { skip: !check.hasOwnCheck });
+  const onOpen = useEffectEvent(checkAgain);
+  useEffect(() => {
+    onOpen();
+  }, []);
   // Asked at every Charge, so that a wrong name can be changed by going back.
   const [isCollectorNoted, setCollectorNoted] = useState(false);
 
-  // The insurer's share stays with the cart, so that a sale without an answer is sent again as it was.
-  const pay = payments => {
+  const pay = async payments => {
+    if (check.wasClear && isFetching && !(await checkAgain())) {
+      return;
+    }
+    // The insurer's share stays with the cart, so that a sale without an answer is sent again as it was.
     till.change(cart, { insurerPayment });
-    return send(payments);
+    await send(payments);
   };
 
   if (isLoading) {
     return null;
   }
-  if (check.isCheckDue || (check.wasClear && interrupts)) {
+  if (check.isCheckDue || (check.wasClear && !isClear)) {
     return <CartAlerts cart={cart} onChecked={check.noteChecked} onClose={onClose} />;
   }
   if (cart.order?.asksCollector && !isCollectorNoted) {
