@@ -64,3 +64,31 @@ for (const [login, viewport] of VISITS) {
     }
   });
 }
+
+test('ready orders, deliveries under way and recalls open in one round trip too', async ({
+  openTablet,
+}) => {
+  const page = await openTablet(await demoLogin('admin'), {
+    onOverview: true,
+    prepare: tablet => tablet.addInitScript(holdCallsOnDemand),
+  });
+  // These leave a look on the patient's record, so they wait until the order is on screen.
+  const isOnRecord = url => url.endsWith('/new-alerts');
+
+  for (const [section, name] of [
+    [/^Orders/, /^Ready/],
+    [/^Orders/, /^Out/],
+    [/^Inventory/, /^Recalls/],
+  ]) {
+    await open(menuItems(page).and(page.getByLabel(section)));
+    await callsOnceIdle(page);
+    await holdCalls(page);
+    await open(page.getByRole('tab', { name }));
+    expect
+      .soft(
+        (await secondWave(page)).filter(url => !isOnRecord(url)),
+        String(name),
+      )
+      .toEqual([]);
+  }
+});

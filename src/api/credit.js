@@ -1,4 +1,5 @@
-import { api, pagedQuery } from './api';
+import { api } from './api';
+import { listWithFirst } from './listWithFirst';
 
 const provides = { providesTags: ['patient'] };
 
@@ -27,7 +28,12 @@ export const {
       transformResponse: ({ items }) => items.map(({ party }) => party),
       providesTags: ['patient', 'insurer'],
     }),
-    patientAccounts: pagedQuery(build, '/patient-accounts', provides),
+    patientAccounts: listWithFirst(
+      build,
+      '/patient-accounts',
+      account => [['patientAccount', account.id, account]],
+      provides,
+    ),
     patientAccount: build.query({ query: id => `/patient-accounts/${id}`, ...provides }),
     repayment: build.query({ query: id => `/patient-payments/${id}`, ...provides }),
     debtWriteOff: build.query({ query: id => `/patient-write-offs/${id}`, ...provides }),

@@ -1,5 +1,8 @@
 import { api, PAGING } from './api';
 
+/** A list's first page, as the value of a `pagedQuery`. */
+export const asFirstPage = page => page && { pages: [page], pageParams: [PAGING.initialPageParam] };
+
 /**
  * A `pagedQuery` for a list that opens its first row. Given `withFirst`, its first answer brings that row's details.
  * `answersIn(first, arg)` lists them as `[endpointName, arg, value]`, and those queries then need no call.

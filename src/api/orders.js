@@ -6,6 +6,11 @@ import { keptOffline } from './offlineCache';
 
 const tags = ['order'];
 
+const answersIn = ({ pickList, ...order }) => [
+  ['order', order.id, order],
+  ['pickList', order.id, pickList],
+];
+
 const changing = (build, query, alsoChanged = []) =>
   build.mutation({ query, invalidatesTags: [...tags, ...alsoChanged] });
 
@@ -49,7 +54,7 @@ export const {
   useWithdrawSnapshotMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    orders: listWithFirst(build, '/orders', order => [['order', order.id, order]], {
+    orders: listWithFirst(build, '/orders', answersIn, {
       providesTags: [...tags, 'message'],
     }),
     /** Personal in any workspace, since reminders follow it. */

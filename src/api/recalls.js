@@ -1,6 +1,13 @@
 import { api, pagedQuery } from './api';
+import { asFirstPage, listWithFirst } from './listWithFirst';
 
 const tags = ['recall', 'stock'];
+
+const answersIn = ({ id, productId, batchNo, trace, walkIns, customers }) => [
+  ['lotTrace', { productId, batchNo }, trace],
+  ['recallWalkIns', id, asFirstPage(walkIns)],
+  ['recallCustomers', id, asFirstPage(customers)],
+];
 
 export const {
   useRecallsInfiniteQuery,
@@ -12,7 +19,7 @@ export const {
   useLiftRecallMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
-    recalls: pagedQuery(build, '/recalls', { providesTags: ['recall'] }),
+    recalls: listWithFirst(build, '/recalls', answersIn, { providesTags: ['recall'] }),
     recallCustomers: pagedQuery(build, id => ({ url: `/recalls/${id}/customers` }), {
       providesTags: ['recall'],
     }),

@@ -1,6 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
-import { api, pagedQuery, PAGING } from './api';
-import { listWithFirst } from './listWithFirst';
+import { api, pagedQuery } from './api';
+import { asFirstPage, listWithFirst } from './listWithFirst';
 
 const providesTags = ['stock', 'product'];
 const invalidatesTags = ['stock'];
@@ -19,7 +19,7 @@ const answersIn = ({ level, batches, moves, substances }, { branchId }) => {
   return [
     ['stockLevel', shelf, level],
     ['batchesOnHand', shelf, batches.items],
-    ['stockMoves', shelf, { pages: [moves], pageParams: [PAGING.initialPageParam] }],
+    ['stockMoves', shelf, asFirstPage(moves)],
     ['productSubstances', level.id, substances],
   ];
 };

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NotFound } from '@ambervial/domain/errors';
 import { withFirst } from '../../src/http/withFirst.js';
-import { placeOrder } from '../support/orders.js';
+import { openAccount, SPLIT } from '../support/credit.js';
+import { placeOrder, readyOrder } from '../support/orders.js';
 import { createPerson, createPharmacy } from '../support/people.js';
 import { deliveryOf, submitPurchaseOrder } from '../support/procurement.js';
 import { createStockedProduct } from '../support/products.js';
-import { secondBranch } from '../support/stock.js';
+import { recall, secondBranch } from '../support/stock.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -78,4 +79,33 @@ test('a list stands though its first row has gone meanwhile, or cannot be read',
   for (const error of [new NotFound(), new Error('lock timeout')]) {
     assert.deepEqual(await withFirst(page, { withFirst: true }, () => Promise.reject(error)), page);
   }
+});
+
+test('a ready order comes with its pick list for staff, and a recall with what each role may read', async () => {
+  const [pharmacy, customer] = await Promise.all([createPharmacy(), createPerson()]);
+  const { admin, cashier, inventory } = pharmacy;
+  const { id: productId } = await createStockedProduct(pharmacy);
+  const order = await readyOrder(customer, pharmacy, [{ productId, qty: 1 }]);
+  const pickList = await cashier.get(`/orders/${order.id}/pick-list`);
+  assert.deepEqual((await firstOf(cashier, '/orders')).pickList, pickList);
+  assert.equal((await firstOf(customer, '/orders')).pickList, undefined);
+
+  const { batchNo } = pickList.items[0];
+  const { id } = await recall(admin, { productId, batchNo });
+  assert.deepEqual(await firstOf(admin, '/recalls'), {
+    ...{ id, productId, batchNo },
+    trace: await admin.get(`/lot-traces?productId=${productId}&batchNo=${batchNo}`),
+    walkIns: await admin.get(`/recalls/${id}/patients`),
+    customers: await admin.get(`/recalls/${id}/customers`),
+  });
+  assert.equal((await firstOf(inventory, '/recalls')).walkIns, undefined);
+});
+
+test('a list of patients’ accounts brings the first', async () => {
+  const { admin, patient, owe } = await openAccount();
+  await owe(...SPLIT);
+  assert.deepEqual(
+    await firstOf(admin, '/patient-accounts'),
+    await admin.get(`/patient-accounts/${patient.id}`),
+  );
 });

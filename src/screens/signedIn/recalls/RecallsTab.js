@@ -21,7 +21,7 @@ const RecallsTab = ({ recallId, onOpen }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { can } = useWorkspace();
-  const recalls = useRecallsInfiniteQuery();
+  const recalls = useRecallsInfiniteQuery({ withFirst: true });
   const [lifting, setLifting] = useState();
   const open = itemsOf(recalls.data).find(recall => recall.id === recallId);
   const titleOf = recall =>

@@ -54,3 +54,10 @@ export const lotTrace = z
     lookalikes: z.array(z.string()),
   })
   .meta({ id: 'LotTrace' });
+
+export const openedRecall = z.object({
+  ...fieldsOf(Recall, 'id productId batchNo'),
+  trace: lotTrace,
+  walkIns: recallWalkIns.optional(),
+  customers: pageOf(recallCustomer).optional(),
+});

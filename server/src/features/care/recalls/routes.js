@@ -8,11 +8,13 @@ import {
 } from '@ambervial/domain/schemas/recalls';
 import { canRead, canWrite } from '../../../http/access.js';
 import { noContent, pageOf } from '../../../http/replies.js';
+import { pageWithFirst, queryWithFirst, withFirst } from '../../../http/withFirst.js';
 import { listWalkIns, markReached } from './callWalkIns.js';
 import { liftRecall } from './liftRecall.js';
+import { openRecall } from './openRecall.js';
 import { listRecallCustomers, listRecalls } from './readRecalls.js';
 import { recallLot } from './recallLot.js';
-import { lotTrace, recall, recallCustomer, recallWalkIns } from './replies.js';
+import { lotTrace, openedRecall, recall, recallCustomer, recallWalkIns } from './replies.js';
 import { traceLot } from './traceLot.js';
 
 export default [
@@ -20,9 +22,10 @@ export default [
     call: 'GET /recalls',
     summary: 'The pharmacy’s recalls, newest first',
     access: canRead('inventory'),
-    query: recallQuerySchema,
-    reply: pageOf(recall),
-    handle: ({ staff, query }) => listRecalls(staff, query),
+    query: queryWithFirst(recallQuerySchema),
+    reply: pageWithFirst(recall, openedRecall),
+    handle: async ({ staff, query }) =>
+      withFirst(await listRecalls(staff, query), query, first => openRecall(staff, first, query)),
   },
   {
     call: 'POST /recalls',

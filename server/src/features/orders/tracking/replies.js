@@ -4,6 +4,7 @@ import { Order, OrderEvent, OrderLine, Product } from '../../../db/models/index.
 import { decimal, fieldsOf, id, instant } from '../../../http/replies.js';
 import { pageWithFirst } from '../../../http/withFirst.js';
 import { listedBranchReply } from '../../pharmacy/directory/replies.js';
+import { pickListReply } from '../packing/replies.js';
 import { photoReply, reviewedPhotoReply } from '../prescriptionPhotos/replies.js';
 
 const orderFields = {
@@ -97,7 +98,7 @@ const ownListItem = z.object({
 });
 
 export const orderPageReply = z.union([
-  pageWithFirst(branchListItem, staffOrderReply),
+  pageWithFirst(branchListItem, staffOrderReply.extend({ pickList: pickListReply.optional() })),
   pageWithFirst(ownListItem, customerOrderReply),
 ]);
 

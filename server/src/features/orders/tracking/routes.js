@@ -8,6 +8,7 @@ import { countOpenOrders } from './countOrders.js';
 import { listBranchOrders } from './listBranchOrders.js';
 import { listOwnOrders } from './listOwnOrders.js';
 import { markOrderSeen } from './markOrderSeen.js';
+import { openOrder } from './openOrder.js';
 import { readOrder } from './readOrder.js';
 import { orderCountsReply, orderPageReply, orderReply } from './replies.js';
 
@@ -20,7 +21,7 @@ export default [
     reply: orderPageReply,
     handle: async ({ person, staff, query }) => {
       const page = await (staff ? listBranchOrders(staff, query) : listOwnOrders(person, query));
-      return withFirst(page, query, ({ id }) => readOrder({ person, staff }, id));
+      return withFirst(page, query, first => openOrder({ person, staff }, first));
     },
   },
   {

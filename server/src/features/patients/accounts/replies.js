@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ErasedDebtor, Patient } from '../../../db/models/index.js';
-import { decimal, fieldsOf, pageOf } from '../../../http/replies.js';
+import { decimal, fieldsOf } from '../../../http/replies.js';
+import { pageWithFirst } from '../../../http/withFirst.js';
 import { balanceReply } from '../../balances/entries/replies.js';
 
 const debtor = balanceReply.extend({
@@ -9,10 +10,12 @@ const debtor = balanceReply.extend({
   isErased: z.boolean(),
 });
 
-export const debtorsReply = pageOf(debtor).extend({ totals: balanceReply.optional() });
-
 export const patientAccountReply = debtor
   .extend({
     balanceInReach: decimal.meta({ description: 'The part owed at the caller’s branches' }),
   })
   .meta({ id: 'PatientAccount' });
+
+export const debtorsReply = pageWithFirst(debtor, patientAccountReply).extend({
+  totals: balanceReply.optional(),
+});

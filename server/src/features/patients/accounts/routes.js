@@ -1,6 +1,7 @@
 import { statementQuerySchema } from '@ambervial/domain/schemas/balances';
 import { debtorsQuerySchema } from '@ambervial/domain/schemas/credit';
 import { canRead } from '../../../http/access.js';
+import { queryWithFirst, withFirst } from '../../../http/withFirst.js';
 import { statementReply } from '../../balances/statements/replies.js';
 import { listDebtors } from './listDebtors.js';
 import { readAccount, servePatientStatement } from './readAccount.js';
@@ -11,9 +12,10 @@ export default [
     call: 'GET /patient-accounts',
     summary: 'The patients with an open balance, the longest owed first, or any whom `q` finds',
     access: canRead('credit'),
-    query: debtorsQuerySchema,
+    query: queryWithFirst(debtorsQuerySchema),
     reply: debtorsReply,
-    handle: ({ staff, query }) => listDebtors(staff, query),
+    handle: async ({ staff, query }) =>
+      withFirst(await listDebtors(staff, query), query, ({ id }) => readAccount(staff, id)),
   },
   {
     call: 'GET /patient-accounts/:id',

@@ -13,7 +13,7 @@ import TakePaymentButton from './TakePaymentButton';
 const AccountList = ({ branchId }) => {
   const { t } = useTranslation();
   const [q, search] = useSearch();
-  const accounts = usePatientAccountsInfiniteQuery({ q, branchId });
+  const accounts = usePatientAccountsInfiniteQuery({ q, branchId, withFirst: true });
   const totals = accounts.data?.pages[0].totals;
   const [open, setOpen] = useOpenRow({ q, branchId });
   const opened = usePatientAccountQuery(open?.id, { skip: !open });
