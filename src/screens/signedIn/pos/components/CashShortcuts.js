@@ -1,10 +1,9 @@
 import { roundCash } from '@ambervial/domain/sales/cashRounding';
 import { likelyNotes, owedAfter } from '@ambervial/domain/sales/settle';
 import { useTranslation } from 'react-i18next';
-import { Row } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
-import Shortcut from './Shortcut';
+import Shortcuts from './Shortcuts';
 
 /** Round sums, each of which pays with one tap. */
 const CashShortcuts = ({ owed, coin, onPay }) => {
@@ -14,18 +13,15 @@ const CashShortcuts = ({ owed, coin, onPay }) => {
   const notes = likelyNotes(owed, currency).filter(note => roundCash(note, coin).eq(note));
 
   return (
-    <Row wrap gap={2}>
-      {notes.map(amount => (
-        <Shortcut
-          key={amount}
-          label={format.money(amount)}
-          note={t('pos.payment.changeOf', {
-            change: format.money(owedAfter(owed, [{ amount }]).abs()),
-          })}
-          onPress={() => onPay(amount)}
-        />
-      ))}
-    </Row>
+    <Shortcuts
+      options={notes.map(amount => ({
+        label: format.money(amount),
+        note: t('pos.payment.changeOf', {
+          change: format.money(owedAfter(owed, [{ amount }]).abs()),
+        }),
+        onPress: () => onPay(amount),
+      }))}
+    />
   );
 };
 

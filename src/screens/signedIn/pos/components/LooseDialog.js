@@ -7,7 +7,7 @@ import { useFormat } from '../../../../hooks/useFormat';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import { useTill } from '../useTill';
-import Shortcut from './Shortcut';
+import Shortcuts from './Shortcuts';
 
 const USUAL_COUNTS = [1, 2, 4, 5, 7, 10, 14, 20];
 
@@ -45,16 +45,13 @@ const LooseDialog = ({ line, onScan, onClose }) => {
         hint={describePrice({ ...line, isLoose: true }, { t, format })}
         onScan={onScan}
       />
-      <Row wrap gap={2}>
-        {USUAL_COUNTS.filter(looseQty => looseQty < line.packSize).map(looseQty => (
-          <Shortcut
-            key={looseQty}
-            label={format.number(looseQty)}
-            note={format.money(grossOf({ ...line, qty: 0, looseQty }, currency))}
-            onPress={() => sell({ qty: form.getValues('qty'), looseQty })}
-          />
-        ))}
-      </Row>
+      <Shortcuts
+        options={USUAL_COUNTS.filter(looseQty => looseQty < line.packSize).map(looseQty => ({
+          label: format.number(looseQty),
+          note: format.money(grossOf({ ...line, qty: 0, looseQty }, currency)),
+          onPress: () => sell({ qty: form.getValues('qty'), looseQty }),
+        }))}
+      />
       <Row>
         <Text grow>{t('pos.loose.boxes')}</Text>
         <Stepper
