@@ -1,16 +1,25 @@
 import { describeQuantity } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
+import { useLayout } from '../../../../hooks/useLayout';
 import { useSalesTable } from '../useSalesTable';
 import ReportTable from './ReportTable';
 
 const SalesByLine = props => {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { table, receipt, amounts, openReceipt } = useSalesTable();
   const product = {
     title: t('reports.column.product'),
     weight: 1.5,
     render: line => line.name,
   };
+  const productOverReceipt = {
+    ...product,
+    weight: 2.8,
+    detail: line => `${receipt.render(line)} · ${receipt.detail(line)}`,
+    tone: receipt.tone,
+  };
+  const names = isWide ? [receipt, product] : [productOverReceipt];
   const units = {
     title: t('reports.column.qty'),
     isNumber: true,
@@ -24,7 +33,7 @@ const SalesByLine = props => {
       {...props}
       {...table}
       report="sales-by-line"
-      columns={[{ ...receipt, isMinor: true }, product, units, ...amounts('revenue', 'margin')]}
+      columns={[...names, units, ...amounts('revenue', 'margin')]}
       onPress={openReceipt}
     />
   );
