@@ -12,7 +12,8 @@ import PatientReadings from './readings/PatientReadings';
 import RecordActions from './RecordActions';
 import SimilarRecords from './SimilarRecords';
 
-const PatientRecord = ({ patient }) => {
+/** `isQuiet` fills none of its buttons, for a screen whose next action is elsewhere. */
+const PatientRecord = ({ patient, isQuiet }) => {
   const writes = useWorkspace().can('write', 'patients');
   const [pair, setPair] = useState();
   const compare = other => setPair([patient.id, other.id]);
@@ -24,7 +25,7 @@ const PatientRecord = ({ patient }) => {
       {writes && <SimilarRecords patient={patient} onCompare={compare} />}
       <PatientNotes patient={patient} />
       <PatientCalls patientId={patient.id} />
-      <PatientPrescriptions patientId={patient.id} />
+      <PatientPrescriptions patientId={patient.id} isQuiet={isQuiet} />
       {writes && <PatientReadings patient={patient} />}
       <DaysCovered patientId={patient.id} />
       <PatientHistory patientId={patient.id} />

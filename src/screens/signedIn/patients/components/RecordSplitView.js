@@ -31,7 +31,7 @@ const RecordSplitView = ({ openId, hint, banner, footer, onClose, children }) =>
           <>
             {banner}
             <QueryView query={{ ...record, currentData: patient }}>
-              {() => <PatientRecord key={openId} patient={patient} />}
+              {() => <PatientRecord key={openId} patient={patient} isQuiet={Boolean(footer)} />}
             </QueryView>
           </>
         )

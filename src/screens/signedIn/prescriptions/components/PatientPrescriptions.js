@@ -12,7 +12,7 @@ import FiledPrescription from './FiledPrescription';
 
 const isCurrent = ({ items }) => items.some(item => isActive(item) || item.waitingUnits > 0);
 
-const PatientPrescriptions = ({ patientId }) => {
+const PatientPrescriptions = ({ patientId, isQuiet }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const writes = useWorkspace().can('write', 'patients');
@@ -27,11 +27,12 @@ const PatientPrescriptions = ({ patientId }) => {
   const dispense = items =>
     navigation.navigate('Dispense', { patientId, itemIds: items.map(item => item.id) });
 
+  const mainKind = isQuiet ? 'secondary' : 'primary';
   const buttons = (
     <Row wrap>
       <Button
         grow
-        kind={repeat.items.length > 0 ? 'secondary' : 'primary'}
+        kind={repeat.items.length > 0 ? 'secondary' : mainKind}
         icon="plus"
         label={t('dispensing.file.add')}
         onPress={() => dispense([])}
@@ -39,6 +40,7 @@ const PatientPrescriptions = ({ patientId }) => {
       {repeat.items.length > 0 && (
         <Button
           grow
+          kind={mainKind}
           icon={isFirstSupply ? 'pill' : 'repeat'}
           label={t(isFirstSupply ? 'dispensing.title' : 'dispensing.file.repeat')}
           onPress={() => dispense(repeat.items)}
