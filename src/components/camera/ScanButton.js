@@ -1,6 +1,8 @@
 import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../hooks/useDevice';
+import { space } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
 import Text from '../display/Text';
 import CameraDialog from './CameraDialog';
@@ -34,22 +36,26 @@ const ScanDialog = ({ onScan, onClose }) => {
   );
 };
 
-/** Opens the camera and gives `onScan` the text of one barcode. */
-const ScanButton = ({ onScan }) => {
+/** Opens the camera and gives `onScan` the text of one barcode. `besideField` levels it with a form's field, which is taller. */
+const ScanButton = ({ onScan, besideField }) => {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
 
   return (
     <>
-      <IconButton
-        raised
-        icon="barcode-scan"
-        label={t('common.camera.scanTitle')}
-        onPress={() => setOpen(true)}
-      />
+      <View style={besideField && styles.besideField}>
+        <IconButton
+          raised
+          icon="barcode-scan"
+          label={t('common.camera.scanTitle')}
+          onPress={() => setOpen(true)}
+        />
+      </View>
       {isOpen && <ScanDialog onScan={onScan} onClose={() => setOpen(false)} />}
     </>
   );
 };
+
+const styles = StyleSheet.create({ besideField: { paddingTop: space(1) } });
 
 export default memo(ScanButton);

@@ -43,7 +43,7 @@ const PackFields = ({ prefix = '', product }) => {
               label={t('inventory.field.batchNo')}
             />
           </Column>
-          <ScanButton onScan={fillFromPack} />
+          <ScanButton besideField onScan={fillFromPack} />
         </Row>
         <ExpiryField name={`${prefix}expiry`} />
       </Panes>

@@ -26,7 +26,7 @@ const NameFields = ({ suggests }) => {
               hint={isOffered ? t('medicines.form.nameHint') : undefined}
             />
           </Column>
-          {isOffered && <ScanButton onScan={scan} />}
+          {isOffered && <ScanButton besideField onScan={scan} />}
         </Row>
         <Field
           name="strength"

@@ -20,7 +20,7 @@ const BarcodesInput = ({ value, onChange, ...input }) => (
         onBlur={() => onChange(tidied(value))}
       />
     </Column>
-    <ScanButton onScan={code => onChange(readyForNext(value) + barcodeIn(code))} />
+    <ScanButton besideField onScan={code => onChange(readyForNext(value) + barcodeIn(code))} />
   </Row>
 );
 

@@ -87,6 +87,7 @@ const ProductForm = ({ product }) => {
             <Field {...named('barcode')} kind="code" />
           </Column>
           <ScanButton
+            besideField
             onScan={code => form.setValue('barcode', barcodeIn(code), { shouldDirty: true })}
           />
         </Row>
