@@ -1,7 +1,9 @@
 import { changeToLot } from '@ambervial/domain/stock/planCounts';
 import { describeQuantity, isNothing, splitUnits, unitsOf } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Row, Text } from '../../../../components';
+import { space } from '../../../../styles/theme';
 import { useLotLabel } from '../../batches/useLotLabel';
 import { describeCount } from '../describeCount';
 
@@ -51,7 +53,7 @@ const LotResult = ({ lot, packSize }) => {
 
   return (
     <>
-      <Row wrap gap={1} justify="space-between">
+      <Row wrap gap={1} justify="space-between" style={styles.lot}>
         <Text variant="secondary">{lot.batchNo && lotLabel(lot)}</Text>
         {(isCounted || !isNothing(change)) && (
           <Row wrap>
@@ -69,5 +71,7 @@ const LotResult = ({ lot, packSize }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({ lot: { marginTop: space(1) } });
 
 export default LotResult;
