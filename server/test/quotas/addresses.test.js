@@ -59,7 +59,7 @@ for (const [counter, limit, code] of [
     await admin.post('/invites', newInvite());
     await leaveAttempts(counter, 1, limit);
 
-    await admin.post('/invites', last);
+    await Promise.all([1, 2, 3].map(() => admin.post('/invites', last)));
     const refusal = await assertRefused(admin.attempt.post('/invites', newInvite()), 429, code);
     assert.match(refusal.message, new RegExp(`${limit} invites a day`));
     assert.equal((await admin.post('/invites', last)).id, last.id);

@@ -3,14 +3,18 @@ import { TooMany } from '@ambervial/domain/errors';
 import { MINUTE_MS } from '@ambervial/domain/time';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { Op } from 'sequelize';
-import { isInTransaction, sequelize } from '../../../db/connection.js';
+import { isInTransaction } from '../../../db/connection.js';
 import { Attempt } from '../../../db/models/index.js';
+import { run } from '../../../db/query.js';
+
+// Given Sequelize itself, the limiter would take connections without waiting for its caller's turn.
+const throughSequelize = { query: async statement => ({ rows: await run(statement) }) };
 
 /** Counts attempts in PostgreSQL, so that a limit holds across servers. Emails and ids are stored hashed. */
 export const attemptCounter = ({ name, limit, minutes, message }) => {
   const limiter = new RateLimiterPostgres({
-    storeClient: sequelize,
-    storeType: 'sequelize',
+    storeClient: throughSequelize,
+    storeType: 'client',
     tableName: 'attempts',
     tableCreated: true,
     // A job does that, for all counters at once.
@@ -20,11 +24,7 @@ export const attemptCounter = ({ name, limit, minutes, message }) => {
     duration: minutes * 60,
   });
 
-  /** Counts an attempt or refuses it, in the wording for `context`. Gives a function that takes it back. */
-  const count = async (subject, { points = 1, context } = {}) => {
-    if (isInTransaction()) {
-      throw new Error('Count attempts outside the transaction, or its rollback forgets them');
-    }
+  const add = async (subject, { points = 1, context } = {}) => {
     const key = hash('sha256', subject);
     const { consumedPoints, msBeforeNext } = await limiter.penalty(key, points);
     // The limiter's own `reward` would credit the next period if this one had ended meanwhile.
@@ -39,15 +39,15 @@ export const attemptCounter = ({ name, limit, minutes, message }) => {
     return takeBack;
   };
 
-  /** Runs `work` as an attempt that counts only if it succeeds. */
-  const countIfDone = async (subject, work) => {
-    const takeBack = await count(subject);
-    try {
-      return await work();
-    } catch (error) {
-      await takeBack();
-      throw error;
-    }
+  return {
+    /** Counts an attempt or refuses it, in the wording for `context`. Gives a function that takes it back. */
+    count: async (subject, options) => {
+      if (isInTransaction()) {
+        throw new Error('Count attempts outside the transaction, or its rollback forgets them');
+      }
+      return add(subject, options);
+    },
+    /** Counts the open transaction's write if that commits, or refuses it. Call it last, since it locks the count. */
+    countWrite: add,
   };
-  return { count, countIfDone };
 };

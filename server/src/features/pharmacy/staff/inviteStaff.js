@@ -3,7 +3,7 @@ import { Conflict, found } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { DAY_MS } from '@ambervial/domain/time';
 import { inTransaction } from '../../../db/connection.js';
-import { createOnce, isRepeat } from '../../../db/createOnce.js';
+import { createOnce } from '../../../db/createOnce.js';
 import { Invite, Membership } from '../../../db/models/index.js';
 import { enqueue } from '../../../jobs/queue.js';
 import { audit } from '../../identity/audit/audit.js';
@@ -39,7 +39,11 @@ const refuseIfHeld = async ({ email, ...grant }) => {
   }
 };
 
-const saveInvite = (staff, { id, email, role, branchId }, language) => {
+/** Invites an email address to a role. It replaces an earlier invite to the same role and branch. */
+export const inviteStaff = (
+  { staff, language, address, config },
+  { id, email, role, branchId },
+) => {
   const grant = {
     tenantId: staff.tenantId,
     branchId: grantableBranchId(staff, branchId),
@@ -64,21 +68,11 @@ const saveInvite = (staff, { id, email, role, branchId }, language) => {
       await audit(staff, 'invite.sent', invite, { email, role });
       await enqueue('mail-invite', { inviteId: id, language });
       await publishInviteChange(invite);
+      await invitesSent.countWrite(staff.profileId);
+      await invitesFromAddress.countWrite(keyedHash(config, 'network', networkOf(address)));
       return readInvite(id);
     },
   });
-};
-
-/** Invites an email address to a role. It replaces an earlier invite to the same role and branch. */
-export const inviteStaff = async ({ staff, language, address, config }, invite) => {
-  const save = () => saveInvite(staff, invite, language);
-  if (await isRepeat(invite.id)) {
-    return save();
-  }
-  const network = keyedHash(config, 'network', networkOf(address));
-  return invitesSent.countIfDone(staff.profileId, () =>
-    invitesFromAddress.countIfDone(network, save),
-  );
 };
 
 export const withdrawInvite = (staff, id) =>
