@@ -5,9 +5,12 @@ import { request } from 'node:http';
 import { test } from 'node:test';
 import { LIMITS } from '@ambervial/domain/limits';
 import sharp from 'sharp';
+import { workFor } from '../../src/currentCaller.js';
 import { inTransaction } from '../../src/db/connection.js';
+import { inConnectionTurn } from '../../src/db/connectionTurns.js';
 import { Measurement, PrescriptionPhoto, ProductImport } from '../../src/db/models/index.js';
 import { lockCatalogue } from '../../src/features/catalogue/products/queries.js';
+import { exportPhotos } from '../../src/features/orders/prescriptionPhotos/exportPhotos.js';
 import { downloadData } from '../../src/features/privacy/download/downloadData.js';
 import { assertRefused } from '../support/client.js';
 import { csv, endOfImport, importFile, importForm } from '../support/imports.js';
@@ -53,6 +56,23 @@ test('a download holds a slice of one photo at a time, and gives each photo whol
     body.prescriptions.map(photo => photo.jpegBase64),
     images.map(image => image.toString('base64').replace(/.{76}/g, '$&\n')),
   );
+});
+
+test('a download that waits for its pharmacy’s reports holds up nobody else’s photos', async () => {
+  const { customer, orderId } = await customerWithDraft();
+  const photo = { orderId, profileId: customer.profileId, width: 1, height: 1 };
+  await PrescriptionPhoto.create({ ...photo, image: randomBytes(10) });
+  const { value: listed } = await exportPhotos('orderId', { where: { orderId } }).next();
+  const asChain = work => workFor({ key: 'chain', load: 'report' }, work);
+
+  let endReports;
+  const slowReport = new Promise(resolve => (endReports = resolve));
+  const held = [1, 2].map(() => asChain(() => inConnectionTurn(() => slowReport)));
+  const slice = asChain(() => listed.jpegBase64().parts.next());
+  const { prescriptions } = await customer.get('/me/data').finally(endReports);
+
+  assert.equal((await slice).value, prescriptions[0].jpegBase64);
+  await Promise.all(held);
 });
 
 test('a download has every row of a list that takes several pages, once', async () => {

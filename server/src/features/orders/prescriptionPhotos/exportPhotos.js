@@ -1,6 +1,7 @@
 import { found } from '@ambervial/domain/errors';
 import { col, fn } from 'sequelize';
 import { currentCaller } from '../../../currentCaller.js';
+import { inTransaction } from '../../../db/connection.js';
 import { everyRow } from '../../../db/everyRow.js';
 import { PrescriptionPhoto } from '../../../db/models/index.js';
 import { LongText } from '../../../documents/jsonReply.js';
@@ -21,7 +22,8 @@ const readSlice = async (id, start) => {
 
 async function* base64Of(id, size) {
   for (let start = 1; start <= size; start += SLICE_BYTES) {
-    yield await inTurn(currentCaller().key, () => readSlice(id, start));
+    // The connection comes first, or one caller's wait for it would hold up every other download.
+    yield await inTransaction(() => inTurn(currentCaller().key, () => readSlice(id, start)));
   }
 }
 
