@@ -3,6 +3,7 @@ import pg from 'pg';
 import { parse } from 'pg-connection-string';
 import { Sequelize } from 'sequelize';
 import { currentCaller } from '../currentCaller.js';
+import { log } from '../log.js';
 import { BOUNDS, CONNECTION_BOUNDS } from './bounds.js';
 import { cancelAbandonedStatements } from './cancelAbandoned.js';
 import { inConnectionTurn, POOL_SIZE } from './connectionTurns.js';
@@ -78,10 +79,13 @@ export const inTransaction = async work => {
     }),
   );
   for (const later of afterwards) {
-    await later();
+    await later().catch(error => log.warn({ error }, 'work after a commit failed'));
   }
   return result;
 };
 
-/** Runs `work` once the open transaction has released its locks. `inTransaction` waits for it, and so does the reply. */
+/**
+ * Runs `work` once the open transaction has released its locks. `inTransaction` waits for it, and so does the reply.
+ * What was committed must not be reported as failed, so a failure here is only logged, and a job has to make up for it.
+ */
 export const afterCommit = work => scope.getStore().get('afterwards').push(work);
