@@ -53,3 +53,31 @@ test('work that counts against a person and a pharmacy waits for both', async ()
   assert.deepEqual(started.slice(0, 2), ['Ada at chain', 'Cy at village']);
   assert.equal(started.length, 4);
 });
+
+test('each stuck caller takes half of the places that are left, and more once the others end', async () => {
+  const inTurn = fairQueue({ atOnce: 15, perCaller: 8 });
+  const running = { first: [], second: [], third: [] };
+  for (const [caller, ends] of Object.entries(running)) {
+    for (let sent = 0; sent < 10; sent += 1) {
+      inTurn(caller, () => new Promise(resolve => ends.push(resolve)));
+    }
+    await nextTurn();
+  }
+  const counts = () => Object.values(running).map(ends => ends.length);
+  assert.deepEqual(counts(), [8, 4, 2]);
+  assert.equal(await inTurn('kiosk', () => 'sold'), 'sold');
+
+  for (const ends of [
+    running.first,
+    running.first,
+    running.second,
+    running.second,
+    running.second,
+  ]) {
+    ends.splice(0).forEach(end => end());
+    await nextTurn();
+  }
+  running.third.shift()();
+  await nextTurn();
+  assert.deepEqual(counts(), [0, 0, 8]);
+});

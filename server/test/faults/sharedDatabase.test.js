@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { sql } from '../../src/db/query.js';
+import { StockBatch } from '../../src/db/models/index.js';
+import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
-import { createPharmacy } from '../support/people.js';
+import { readyOrder } from '../support/orders.js';
+import { createPerson, createPharmacy } from '../support/people.js';
+import { statusesOf } from '../support/quotas.js';
 import { attemptSale, openCounter, saleOf, sell } from '../support/sales.js';
-import { eventually } from '../support/waiting.js';
+import { visitorAs } from '../support/signingIn.js';
+import { eventually, runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 import { connectionsWhere, lockWaiters, stockLocksOf, whileLocked } from './support/locks.js';
 
@@ -49,6 +53,64 @@ test('a pharmacy whose sales all wait on its own lock holds half the connections
   const made = (await Promise.all(sales)).filter(({ status }) => status === 201);
   assert.equal((await stuck.cashier.get('/sales')).items.length, made.length);
   assert.ok(made.length > 0);
+});
+
+test('two pharmacies that are stuck at once leave connections for a third', async () => {
+  const [first, second, other] = [await openCounter(), await openCounter(), await openCounter()];
+  const sellMany = ({ cashier, lines }) =>
+    Array.from({ length: 8 }, () => attemptSale(cashier, lines));
+
+  const sales = await whileLocked(stockLocksOf(first, second), async () => {
+    const sent = sellMany(first);
+    await atLeastWaiting(7);
+    sent.push(...sellMany(second));
+    await atLeastWaiting(10);
+    await sell(other.cashier, other.lines);
+    assert.ok((await lockWaiters()).length <= 12);
+    return sent;
+  });
+
+  assert.deepEqual([...new Set(statusesOf(await Promise.all(sales)))], [201]);
+});
+
+test("counting one address's attempts stays within its share of the connections", async () => {
+  const { cashier, lines } = await openCounter();
+  const visitor = visitorAs('crowd@example.test');
+
+  const tries = await whileLocked(sql`LOCK TABLE attempts`, async () => {
+    const sent = Array.from({ length: 20 }, () => visitor.askForCode());
+    await atLeastWaiting(7);
+    await sell(cashier, lines);
+    const waiters = await lockWaiters();
+    assert.ok(waiters.length > 0 && waiters.length <= 8, `${waiters.length} connections`);
+    return sent;
+  });
+
+  assert.ok(!statusesOf(await Promise.all(tries)).includes(503));
+});
+
+test('a stock change that is saved says so, though the orders that it affects must wait', async () => {
+  const counter = await openCounter();
+  const order = await readyOrder(await createPerson(), counter, counter.lines);
+  const batch = await StockBatch.findOne({ where: { productId: counter.lines[0].productId } });
+
+  const reply = await whileLocked(
+    sql`SELECT FROM orders WHERE id = ${order.id} FOR UPDATE`,
+    async () => {
+      const sent = counter.pharmacist.attempt.post(`/stock-batches/${batch.id}/quarantines`, {
+        qty: batch.qty,
+        note: 'Damp',
+      });
+      const [{ pid }] = await atLeastWaiting(1);
+      await queryRows(sql`SELECT pg_cancel_backend(${pid})`);
+      return sent;
+    },
+  );
+
+  assert.equal((await batch.reload()).quarantinedQty, batch.qty);
+  assert.ok(reply.status < 300, `answered ${reply.status}`);
+  await runJob('rework-uncovered-orders');
+  assert.notEqual((await counter.cashier.get(`/orders/${order.id}`)).status, 'ready');
 });
 
 test("a pharmacy's reports run two statements at a time, and leave room for its till", async () => {

@@ -12,8 +12,8 @@ export const whileLocked = async (statement, work) => {
   }
 };
 
-export const stockLocksOf = ({ branch }) =>
-  sql`SELECT FROM stock_levels WHERE branch_id = ${branch.id} FOR UPDATE`;
+export const stockLocksOf = (...counters) =>
+  sql`SELECT FROM stock_levels WHERE branch_id = ANY(${counters.map(({ branch }) => branch.id)}) FOR UPDATE`;
 
 /** This database's connections, each as `{pid}`, that meet a condition on pg_stat_activity. */
 export const connectionsWhere = condition =>
