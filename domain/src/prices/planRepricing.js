@@ -37,6 +37,15 @@ const lineOf = (product, rule, currency) => {
   };
 };
 
+const belowCostFirst = lines => lines.sort((one, other) => other.isBelowCost - one.isBelowCost);
+
+const planOf = (lines, withoutCost) => ({
+  lines: belowCostFirst(lines),
+  lineCount: lines.length,
+  belowCost: lines.filter(line => line.isBelowCost).length,
+  withoutCost,
+});
+
 /**
  * What a `{method, percent, roundTo}` rule does to products, each with its `costPrice`: a line for each price that
  * changes, those below cost first. A markup passes over the products `withoutCost`.
@@ -46,13 +55,13 @@ export const planRepricing = (products, rule, currency) => {
   const priceable = products.filter(({ costPrice }) => rule.method !== 'markup' || costPrice > 0);
   const lines = priceable
     .map(product => lineOf(product, { ...rule, roundTo }, currency))
-    .filter(line => !Big(line.newPrice).eq(line.oldPrice))
-    .sort((one, other) => other.isBelowCost - one.isBelowCost);
-
-  return {
-    lines,
-    lineCount: lines.length,
-    belowCost: lines.filter(line => line.isBelowCost).length,
-    withoutCost: products.length - priceable.length,
-  };
+    .filter(line => !Big(line.newPrice).eq(line.oldPrice));
+  return planOf(lines, products.length - priceable.length);
 };
+
+/** One plan from those of a catalogue's parts. */
+export const joinPlans = plans =>
+  planOf(
+    plans.flatMap(plan => plan.lines),
+    plans.reduce((sum, plan) => sum + plan.withoutCost, 0),
+  );

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { priceOffer } from '@ambervial/domain/prices/priceOffer';
-import { AuditLog, Supplier } from '../../src/db/models/index.js';
+import { AuditLog, Product, RepricingLine, Supplier } from '../../src/db/models/index.js';
 import { assertRefused } from '../support/client.js';
 import { importFile, listed } from '../support/imports.js';
 import { createPharmacy } from '../support/people.js';
@@ -143,4 +143,18 @@ test('the form, an import and a repricing note when a price changed, and nothing
   const { id } = await preview(inventory, { category: 'Minerals' });
   await inventory.post(`/repricings/${id}/apply`);
   assert.deepEqual(await areStamped(), [true, true, true]);
+});
+
+test('a large catalogue’s preview has every price once, with those below cost first', async () => {
+  const pharmacy = await createPharmacy();
+  const item = { tenantId: pharmacy.tenant.id, price: '1.00', rxRequired: false };
+  await Product.bulkCreate(Array.from({ length: 2050 }, (_, at) => ({ ...item, name: `A${at}` })));
+  const last = await createProduct(pharmacy, { name: 'Zinc' });
+  await createBatch(pharmacy, last, { costPrice: '9' });
+
+  const { id, lineCount, belowCost: flagged } = await preview(pharmacy.inventory);
+
+  const lines = await RepricingLine.findAll({ where: { repricingId: id }, order: ['position'] });
+  assert.deepEqual([lineCount, flagged, lines[0].productId], [2051, 1, last.id]);
+  assert.deepEqual([lines.length, lines.at(-1).position], [2051, 2050]);
 });

@@ -55,8 +55,8 @@ const LINE_TYPES = {
   isBelowCost: 'boolean',
 };
 
-export const insertLines = (repricingId, lines) => {
-  const numbered = lines.map((line, position) => ({ ...line, position }));
+export const insertLines = (repricingId, lines, firstPosition) => {
+  const numbered = lines.map((line, index) => ({ ...line, position: firstPosition + index }));
   return queryRows(sql`
     INSERT INTO repricing_lines
       (repricing_id, position, product_id, old_price, new_price, old_loose_price, new_loose_price, is_below_cost)
