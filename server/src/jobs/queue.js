@@ -9,6 +9,9 @@ import { log } from '../log.js';
 // The waits double, and add up to outlast a mail server that is down for a weekend.
 const RETRIES = { retryLimit: 16, retryDelay: 5, retryBackoff: true };
 
+// How soon another server takes over from one that died or froze.
+const TAKEOVER = { expireInSeconds: 120 };
+
 let boss;
 
 // Through Sequelize, a job joins the open transaction and so exists only if its cause does.
@@ -21,9 +24,12 @@ const throughSequelize = {
   }),
 };
 
-/** Queues a job. `data` holds ids only, since finished jobs are kept for a while. */
+/**
+ * Queues a job. `data` holds ids only, since finished jobs are kept for a while.
+ * One that runs for over two minutes may be started again meanwhile, so keep it short or make that harmless.
+ */
 export const enqueue = (name, data, options) =>
-  boss.send(name, data, { ...RETRIES, ...options, db: throughSequelize });
+  boss.send(name, data, { ...RETRIES, ...TAKEOVER, ...options, db: throughSequelize });
 
 const startWorker = async (started, job) => {
   const polling = { pollingIntervalSeconds: job.cron ? 10 : 0.5 };

@@ -1,13 +1,16 @@
 import { isSameLot } from '@ambervial/domain/stock/isSameLot';
 import { Notice, Recall } from '../../../db/models/index.js';
-import { enqueue } from '../../../jobs/queue.js';
 import { sendNotices } from '../notices/sendNotices.js';
+import { queueRecallMail } from './mailRecall.js';
 
 const send = async ({ id: recallId, productId }, kind, people) => {
   await sendNotices(
     people.map(({ profileId, branchId }) => ({ kind, recallId, productId, profileId, branchId })),
   );
-  await enqueue('mail-recall', { recallId });
+  await queueRecallMail(
+    recallId,
+    people.map(({ profileId }) => profileId),
+  );
 };
 
 /**

@@ -2,11 +2,8 @@ import { Op } from 'sequelize';
 import { ProductImport } from '../../../db/models/index.js';
 import { enqueue } from '../../../jobs/queue.js';
 
-// How soon another server takes over from one that died. Two at once do no harm.
-const TAKEOVER_SECONDS = 120;
-
 export const queueImport = (importId, startAfter = 0) =>
-  enqueue('import-products', { importId }, { expireInSeconds: TAKEOVER_SECONDS, startAfter });
+  enqueue('import-products', { importId }, { startAfter });
 
 /**
  * Sends an import back to the queue, and says so, while its pharmacy has one that runs or came first.
