@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { currentCaller } from '../../src/currentCaller.js';
 import { sequelize } from '../../src/db/connection.js';
 import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
-import { createBranch } from '../support/people.js';
+import { createBranch, createPharmacy } from '../support/people.js';
+import { createBatch, createProduct } from '../support/products.js';
 import { openCounter } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
 
@@ -43,4 +44,21 @@ test('no list or report takes more statements for a pharmacy with more branches'
   assert.equal(withTwo['/analytics'].status, 200);
   assert.ok(withTwo['/analytics'].statements > 0);
   assert.deepEqual(await countStatements(), withTwo);
+});
+
+test('a chain’s valuation adds up the few branches that hold a product', async () => {
+  const chain = await createPharmacy();
+  const product = await createProduct(chain);
+  for (let number = 0; number < 10; number += 1) {
+    const branch = await createBranch(chain.tenant, { name: `Branch ${number}` });
+    if (number % 4 === 0) {
+      await createBatch({ branch }, product, { qty: 10 + number });
+    }
+  }
+
+  const { items } = await chain.admin.get('/reports/stock-valuation');
+  assert.deepEqual(
+    items.map(({ productId, qty }) => [productId, qty]),
+    [[product.id, 42]],
+  );
 });

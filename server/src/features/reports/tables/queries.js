@@ -57,6 +57,9 @@ export const expiringTotals = ({ branchIds, from, to }) =>
 
 const DAY_END_TYPES = { id: 'uuid', dayEnd: 'timestamptz' };
 
+// Asking each of these is quicker than first reading all of a product's batches to see where it has been.
+const FEW_BRANCHES = 8;
+
 /** What a branch held of a product is what it holds now, less every move since. Only where it has had a batch can that be any. */
 export const pageOfStockHeld = (branches, toItem, page) =>
   queryPage(
@@ -70,7 +73,7 @@ export const pageOfStockHeld = (branches, toItem, page) =>
           SELECT -delta, -loose_delta, -value FROM stock_moves
           WHERE branch_id = branch.id AND product_id = p.id AND at >= branch.day_end
         ) part
-        ${when(branches.length > 1, sql`WHERE branch.id = ANY(ARRAY(SELECT branch_id FROM stock_batches WHERE product_id = p.id))`)}
+        ${when(branches.length > FEW_BRANCHES, sql`WHERE branch.id = ANY(ARRAY(SELECT branch_id FROM stock_batches WHERE product_id = p.id))`)}
       ) held
       WHERE p.tenant_id = ${branches[0].tenantId} AND held.qty + held.loose_qty > 0
         AND p.id IN (SELECT product_id FROM stock_batches WHERE branch_id = ANY(${branches.map(({ id }) => id)}))`,
