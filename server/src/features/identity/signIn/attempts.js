@@ -5,15 +5,12 @@ import { RateLimiterPostgres } from 'rate-limiter-flexible';
 import { Op } from 'sequelize';
 import { isInTransaction } from '../../../db/connection.js';
 import { Attempt } from '../../../db/models/index.js';
-import { run } from '../../../db/query.js';
-
-// Given Sequelize itself, the limiter would take connections without waiting for its caller's turn.
-const throughSequelize = { query: async statement => ({ rows: await run(statement) }) };
+import { limiterClient } from './queries.js';
 
 /** Counts attempts in PostgreSQL, so that a limit holds across servers. Emails and ids are stored hashed. */
 export const attemptCounter = ({ name, limit, minutes, message }) => {
   const limiter = new RateLimiterPostgres({
-    storeClient: throughSequelize,
+    storeClient: limiterClient,
     storeType: 'client',
     tableName: 'attempts',
     tableCreated: true,
