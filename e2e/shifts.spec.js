@@ -57,5 +57,5 @@ test('a cashier works a shift and counts it blind, and the owner corrects the co
   await fillIn(office, { 'Counted cash': 35 });
   await press(office, 'Close with this count');
   await expect(words(office, /Difference outside shifts\s*\$0\.00/)).toBeVisible();
-  await expect(words(office, /Difference in shifts\s*-\$1\.00/)).toBeVisible();
+  await expect(words(office, /Difference in shifts\s*−\$1\.00/)).toBeVisible();
 });

@@ -98,7 +98,7 @@ test('a delivery asks for location only when chosen, and is followed live to the
   await expect(words(page, 'delivers within 5 km')).toBeVisible();
   await setSurroundings(page, { position: { lat: 51.51, lng: -0.12 } });
   await press(page, 'Use my current position');
-  await expect(words(page, 'Latitude 51.51, longitude -0.12')).toBeVisible();
+  await expect(words(page, 'Latitude 51.51, longitude −0.12')).toBeVisible();
   await fillIn(page, { 'Address and directions': '4 Mill Lane, blue door' });
 
   await openAsStaff(counter, ['Orders'], await submitOrder(page));

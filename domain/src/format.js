@@ -21,8 +21,9 @@ export const createFormat = ({ language, timeZone, currency: ownCurrency }) => {
     if (!numberFormats.has(key)) {
       numberFormats.set(key, new Intl.NumberFormat(locale, options));
     }
-    // French groups digits with a narrow space, which is easily missed in small type.
-    return numberFormats.get(key).format(Number(value)).replaceAll('\u202f', '\u00a0');
+    const text = numberFormats.get(key).format(Number(value));
+    // A hyphen, and the narrow space that groups French digits, are easily missed in small type.
+    return text.replace('-', '−').replaceAll('\u202f', '\u00a0');
   };
   // Every platform writes euros alike, so the euro shows where a language puts its sign.
   const formatMoney = (value, currency, maximumFractionDigits) =>

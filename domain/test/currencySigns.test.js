@@ -8,7 +8,7 @@ const money = (language, ...amount) =>
     .replaceAll('\u00a0', ' ');
 
 test('an amount has its currency’s home sign, or its code where our font lacks the sign', () => {
-  assert.equal(money('en', '-1234.5', 'USD'), '-$1,234.50');
+  assert.equal(money('en', '-1234.5', 'USD'), '−$1,234.50');
   assert.equal(money('fr', '1234.5', 'USD'), '1 234,50 $');
   assert.equal(money('en', '1200', 'XOF'), 'F CFA 1,200');
   assert.equal(money('en', '2.4', 'NGN'), '₦2.40');

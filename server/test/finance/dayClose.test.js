@@ -55,7 +55,7 @@ test('a close counts cash refunds and cash expenses, happens once, and never cha
   assert.deepEqual([next.date, next.expectedCash], [addDays(close.date, 1), '10.00']);
 
   const text = await pdfText(await finance.get(`/day-closes/${close.id}?format=pdf`));
-  assert.match(text, /Expected cash\s\$15\.50.*-\$0\.50.*A coin rolled away.*\$900\.00/s);
+  assert.match(text, /Expected cash\s\$15\.50.*−\$0\.50.*A coin rolled away.*\$900\.00/s);
 });
 
 test('a day left open can be closed the next morning without today’s cash, but tomorrow cannot', async () => {

@@ -42,7 +42,7 @@ test('a drawer that is handed on counts its float once, and the close and its PD
   );
   assert.match(
     await pdfText(await finance.get(`/day-closes/${close.id}?format=pdf`)),
-    /Cash taken out\s-\$40\.00.*-\$2\.00.*\$0\.50.*in shifts\s-\$1\.50.*outside shifts\s-\$0\.25/s,
+    /Cash taken out\s−\$40\.00.*−\$2\.00.*\$0\.50.*in shifts\s−\$1\.50.*outside shifts\s−\$0\.25/s,
   );
 });
 

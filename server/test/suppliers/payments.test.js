@@ -35,7 +35,7 @@ test('cash paid to a supplier lowers the drawer and shows in the close, and is n
   assert.equal(close.diff, '0.00');
   assert.match(
     await pdfText(await finance.get(`/day-closes/${close.id}?format=pdf`)),
-    /Cash expenses\s\$0\.00\sCash paid to suppliers\s-\$30\.00.*Bank transfer.*\$45\.00/s,
+    /Cash expenses\s\$0\.00\sCash paid to suppliers\s−\$30\.00.*Bank transfer.*\$45\.00/s,
   );
 });
 
