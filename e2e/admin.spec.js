@@ -24,7 +24,7 @@ test('an admin changes settings and a geofence, and the log tells it in sentence
   await toggle(page, 'Workout').click();
   await toggle(page, 'Kidney protection').click();
   await press(page, /^Discount limit/);
-  await fillIn(dialog(page), { 'Discount limit': '12,5' });
+  await fillIn(dialog(page), { 'Largest discount': '12,5' });
   await press(page, 'Save');
   await expect(words(page, 'Up to 12.5% without approval')).toBeVisible();
   expect((await tenant.reload()).programsEnabled).toEqual(['bp']);
@@ -36,7 +36,7 @@ test('an admin changes settings and a geofence, and the log tells it in sentence
     Latitude: '51.5072, -0.1276',
     'Branch area radius': 80,
   });
-  await expect(words(page, 'Latitude 51.5072, longitude -0.1276 · radius 80 m')).toBeVisible();
+  await expect(words(page, 'Latitude 51.5072, longitude −0.1276 · radius 80 m')).toBeVisible();
   await page
     .getByTestId('map')
     .last()

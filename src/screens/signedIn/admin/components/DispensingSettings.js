@@ -19,6 +19,7 @@ const DispensingSettings = () => {
             icon={icon}
             title={t(`admin.dispensing.${name}.title`)}
             summary={t(`admin.dispensing.${name}.summary`, { count: tenant[name] })}
+            label={t('admin.dispensing.validFor')}
             kind="whole"
             suffix={t(`admin.dispensing.${name}.unit`)}
             hint={t('admin.dispensing.validityHint')}

@@ -20,6 +20,7 @@ const ReceiptSettings = () => {
             icon={icon}
             title={t(`printing.settings.${name}`)}
             summary={tenant[name] ?? t('printing.settings.notSet')}
+            label={t('printing.settings.number')}
             kind="code"
             hint={t('printing.settings.numberHint')}
           />
@@ -29,6 +30,7 @@ const ReceiptSettings = () => {
           icon="receipt-text-outline"
           title={t('printing.settings.footer')}
           summary={tenant.receiptFooter ?? t('sales.receipt.thanks')}
+          label={t('printing.settings.footerText')}
           kind="long"
           submits={false}
           hint={t('printing.settings.footerHint')}

@@ -4,7 +4,7 @@ import { Field, FormDialog } from '../../../../components';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
-const SettingDialog = ({ onClose, ...field }) => {
+const SettingDialog = ({ title, onClose, ...field }) => {
   const { tenant } = useWorkspace();
   const [change] = useChangeTenantMutation();
   const form = useSchemaForm({
@@ -14,7 +14,7 @@ const SettingDialog = ({ onClose, ...field }) => {
   });
 
   return (
-    <FormDialog form={form} title={field.label} onClose={onClose}>
+    <FormDialog form={form} title={title} onClose={onClose}>
       <Field submits {...field} />
     </FormDialog>
   );

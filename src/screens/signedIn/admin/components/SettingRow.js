@@ -13,7 +13,7 @@ const SettingRow = ({ icon, title, summary, ...field }) => {
   return runsWholePharmacy(membership) ? (
     <>
       <MenuRow icon={icon} title={title} subtitle={summary} onPress={() => setEditing(true)} />
-      {isEditing && <SettingDialog label={title} {...field} onClose={() => setEditing(false)} />}
+      {isEditing && <SettingDialog title={title} {...field} onClose={() => setEditing(false)} />}
     </>
   ) : (
     <ListRow leading={<Icon name={icon} tone="muted" />} title={title} subtitle={summary} />

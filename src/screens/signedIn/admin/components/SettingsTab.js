@@ -48,6 +48,7 @@ const SettingsTab = () => {
                 countryName(tenant.country, i18n.resolvedLanguage),
                 tenant.currency,
               ].join(' · ')}
+              label={t('admin.newName')}
             />
             <SettingRow
               name="discountLimitPercent"
@@ -56,6 +57,7 @@ const SettingsTab = () => {
               summary={t('admin.discount.summary', {
                 limit: format.number(tenant.discountLimitPercent),
               })}
+              label={t('admin.discount.label')}
               kind="decimal"
               suffix="%"
               hint={t('admin.discount.hint')}
@@ -65,6 +67,7 @@ const SettingsTab = () => {
               icon="lock-clock"
               title={t('admin.idle.title')}
               summary={t('admin.idle.summary', { count: tenant.idleLockMinutes })}
+              label={t('admin.idle.label')}
               kind="whole"
               suffix={t('admin.idle.unit')}
               hint={t('admin.idle.hint')}
