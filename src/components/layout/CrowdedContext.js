@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** True inside a title bar whose buttons do not fit beside its words. */
+/** True inside a bar whose buttons do not fit beside its words or filters. */
 export default createContext(false);
