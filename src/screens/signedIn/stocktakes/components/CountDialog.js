@@ -84,7 +84,7 @@ const CountDialog = ({ stocktakeId, product, pack, onClose }) => {
           </Fragment>
         ),
       )}
-      <Row wrap>
+      <Row wrap justify="space-between">
         {hasLots(product) && (
           <Button
             kind="link"
