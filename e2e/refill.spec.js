@@ -81,6 +81,10 @@ test('a known refill takes three taps, brings another medicine along and tops bo
   const [home, till] = await Promise.all([openTablet(patient), openTablet(pharmacy.cashier)]);
 
   await press(home, 'Refill');
+  // The person's own medicines must not go on another patient's record.
+  await choose(home, 'Someone else');
+  await expect(home.getByText('Also running out soon')).toBeHidden();
+  await choose(home, 'Me');
   await press(home, 'Add Aspirin');
   await expect(field(home, 'Quantity of Aspirin')).toHaveValue('1');
   await expect(button(home, 'Add Zinc')).toBeHidden();

@@ -1,3 +1,4 @@
+import { isForSomeoneElse } from '@ambervial/domain/orders/recipient';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,7 +44,7 @@ const CheckoutForm = ({ pharmacy, medicineId }) => {
             {medicineId && <RematchButton {...{ medicineId, pharmacy, cart }} />}
           </Section>
           <RecipientCard cart={cart} draft={draft} errors={submission.refusal?.fields} />
-          <RunningLow pharmacy={pharmacy} cart={cart} />
+          {!isForSomeoneElse(cart) && <RunningLow pharmacy={pharmacy} cart={cart} />}
         </Column>
         <Column gap={6}>
           <PrescriptionSection cart={cart} prescription={prescription} />
