@@ -47,7 +47,7 @@ test('Today does not say that nothing needs attention when a call fails, or unde
     await expect(page.getByLabel('Loading')).toBeHidden();
     await expect(words(page, 'Nothing needs attention')).toBeHidden();
   };
-  await expect(words(page, 'This list may be incomplete')).toBeVisible();
+  await expect(words(page, 'Could not check what needs attention')).toBeVisible();
   await expectNoAllClear();
   await page.unrouteAll();
   await page.reload();

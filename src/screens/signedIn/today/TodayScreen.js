@@ -77,6 +77,7 @@ const TodayScreen = () => {
   ];
   const failed = queries.filter(source => source.error);
   const isLoading = queries.some(source => source.isLoading);
+  const isBlank = cards.length === 0 && medicines.length === 0 && programs.length === 0;
   const isCalm = cards.length === 0 && failed.length === 0 && !isLoading && !isUrgent;
 
   return (
@@ -89,7 +90,7 @@ const TodayScreen = () => {
     >
       <UrgentBanner />
       <NotSavedNotices />
-      {failed.length > 0 && <IncompleteNotice failed={failed} />}
+      {failed.length > 0 && <IncompleteNotice failed={failed} alone={isBlank} />}
       {medicines.some(medicine => isScheduled(medicine, now)) && <ZoneQuestion now={now} />}
       <Panes weights={[7, 4]}>
         <Agenda
