@@ -28,6 +28,7 @@ const MyPharmacyRow = () => {
       />
       {isPicking && (
         <PharmacyPicker
+          currentId={homeBranchId}
           onPick={({ id }) => update({ homeBranchId: id })}
           onClose={() => setPicking(false)}
         />

@@ -8,7 +8,8 @@ import PharmacyPicker from '../../shop/components/PharmacyPicker';
 /** For a person with no pharmacy, or with one that offers no program. */
 const NoPrograms = () => {
   const { t } = useTranslation();
-  const reason = useWorkspace().profile.homeBranchId ? 'noneOffered' : 'noPharmacy';
+  const { homeBranchId } = useWorkspace().profile;
+  const reason = homeBranchId ? 'noneOffered' : 'noPharmacy';
   const [updateProfile] = useUpdateProfileMutation();
   const [isPicking, setPicking] = useState(false);
 
@@ -28,6 +29,7 @@ const NoPrograms = () => {
       />
       {isPicking && (
         <PharmacyPicker
+          currentId={homeBranchId}
           onPick={pharmacy => updateProfile({ homeBranchId: pharmacy.id })}
           onClose={() => setPicking(false)}
         />

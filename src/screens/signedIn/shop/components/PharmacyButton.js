@@ -10,7 +10,7 @@ import PharmacyPicker from './PharmacyPicker';
 /** Names the pharmacy at hand in a title bar, and offers the others. */
 const PharmacyButton = () => {
   const { t } = useTranslation();
-  const { scaled } = useLayout();
+  const { isWide, scaled } = useLayout();
   const { pharmacy, choose } = useShopPharmacy();
   const [isChanging, setChanging] = useState(false);
   if (!pharmacy) {
@@ -23,7 +23,7 @@ const PharmacyButton = () => {
       <Touchable
         label={t('shop.pharmacy.changeName', { name })}
         onPress={() => setChanging(true)}
-        style={[styles.button, { maxWidth: scaled(232) }]}
+        style={[styles.button, { maxWidth: scaled(isWide ? 400 : 232) }]}
       >
         <Icon name="map-marker" size={22} tone="brand" />
         <Column gap={0} style={styles.words}>
@@ -35,7 +35,13 @@ const PharmacyButton = () => {
           </Text>
         </Column>
       </Touchable>
-      {isChanging && <PharmacyPicker onPick={choose} onClose={() => setChanging(false)} />}
+      {isChanging && (
+        <PharmacyPicker
+          currentId={pharmacy.id}
+          onPick={choose}
+          onClose={() => setChanging(false)}
+        />
+      )}
     </>
   );
 };

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { usePharmaciesInfiniteQuery } from '../../../../api/pharmacies';
-import { EmptyState, PagedList, SearchBar } from '../../../../components';
+import { EmptyState, Icon, PagedList, SearchBar } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useSearch } from '../../../../hooks/useSearch';
 import DeliveryBadge from './DeliveryBadge';
 import PharmacyRow from './PharmacyRow';
 
-const PharmacyList = ({ onPick }) => {
+const PharmacyList = ({ currentId, onPick }) => {
   const { t } = useTranslation();
   const [q, search] = useSearch();
   const pharmacies = usePharmaciesInfiniteQuery({ q });
@@ -27,7 +27,14 @@ const PharmacyList = ({ onPick }) => {
         renderItem={pharmacy => (
           <PharmacyRow
             pharmacy={pharmacy}
-            trailing={<DeliveryBadge pharmacy={pharmacy} />}
+            selected={pharmacy.id === currentId}
+            aria-current={pharmacy.id === currentId}
+            trailing={
+              <>
+                {pharmacy.id === currentId && <Icon name="check" tone="brand" />}
+                <DeliveryBadge pharmacy={pharmacy} />
+              </>
+            }
             onPress={() => pick(pharmacy)}
           />
         )}

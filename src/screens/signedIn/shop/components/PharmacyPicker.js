@@ -4,12 +4,15 @@ import { settled } from '../../../../utils/settled';
 import PharmacyList from './PharmacyList';
 
 /** Closes once `onPick` has worked. If that saves and fails, the failure is shown. */
-const PharmacyPicker = ({ onPick, onClose }) => {
+const PharmacyPicker = ({ currentId, onPick, onClose }) => {
   const { t } = useTranslation();
 
   return (
     <Dialog fixed wide title={t('shop.pharmacy.choose')} onClose={onClose}>
-      <PharmacyList onPick={pharmacy => settled(onPick(pharmacy)).then(() => onClose())} />
+      <PharmacyList
+        currentId={currentId}
+        onPick={pharmacy => settled(onPick(pharmacy)).then(() => onClose())}
+      />
     </Dialog>
   );
 };
