@@ -1,7 +1,9 @@
-import { memo } from 'react';
+import { Children, memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { fonts, tones, typography } from '../../styles/theme';
 import { withUnbrokenStrengths } from '../../utils/withUnbrokenStrengths';
+
+const unbroken = child => (typeof child === 'string' ? withUnbrokenStrengths(child) : child);
 
 /** `variant` is a size from the theme and `tone` a colour. `grow` makes it take a row's spare width and wrap. */
 const Text = ({
@@ -26,7 +28,7 @@ const Text = ({
     ]}
     {...props}
   >
-    {typeof children === 'string' ? withUnbrokenStrengths(children) : children}
+    {Array.isArray(children) ? Children.map(children, unbroken) : unbroken(children)}
   </NativeText>
 );
 
