@@ -39,6 +39,7 @@ const TextInput = ({
   const { t } = useTranslation();
   const [hasFocus, setFocus] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
+  const endsFrame = !suffix && kind !== 'password';
 
   const enter = event => {
     setFocus(true);
@@ -60,7 +61,7 @@ const TextInput = ({
         onFocus={enter}
         onBlur={leave}
         placeholderTextColor={colors.muted}
-        style={[styles.input, kind === 'long' && styles.long]}
+        style={[styles.input, kind === 'long' && styles.long, endsFrame && styles.last]}
         {...KINDS[kind]}
         {...(isRevealed && { secureTextEntry: false })}
         {...props}
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   long: { minHeight: 96, paddingVertical: space(4), textAlignVertical: 'top' },
+  last: { marginRight: space(2) },
   suffix: { flexShrink: 0, paddingRight: space(3) },
 });
 

@@ -23,7 +23,8 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
   const { isLocked } = useIdleLock();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardLeftUp();
-  const sides = { paddingHorizontal: space(isPhone ? 4 : 6) };
+  const margin = space(isPhone ? 4 : 6);
+  const sides = { paddingHorizontal: margin };
 
   return (
     <DialogWindow
@@ -50,7 +51,7 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
               gap={0}
               style={[styles.sheet, { maxWidth: scaled(wide ? 840 : 560) }, fixed && styles.tall]}
             >
-              <Row style={[sides, styles.head]}>
+              <Row align="flex-start" style={[styles.head, { paddingLeft: margin }]}>
                 <Text grow variant="title" role="heading" aria-level={2} style={styles.title}>
                   {title}
                 </Text>

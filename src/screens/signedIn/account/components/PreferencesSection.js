@@ -54,7 +54,7 @@ const PreferencesSection = ({ isPersonal }) => {
 };
 
 const styles = StyleSheet.create({
-  toggle: { paddingHorizontal: space(4), paddingVertical: space(1) },
+  toggle: { paddingHorizontal: space(4), paddingVertical: space(2.5) },
 });
 
 export default PreferencesSection;

@@ -20,6 +20,7 @@ const PricingSettings = ({ disabled }) => {
       <Card divided>
         <Column padding={4}>
           <Toggle
+            icon="tag"
             label={t('pricing.settings.addedTax')}
             hint={t('pricing.settings.addedTaxHint')}
             value={!pricesIncludeTax}

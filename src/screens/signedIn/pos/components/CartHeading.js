@@ -1,7 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useOrderQuery } from '../../../../api/orders';
 import { Button, Column, Row, Text } from '../../../../components';
+import { space } from '../../../../styles/theme';
 import { useTill } from '../useTill';
 import ClearButton from './ClearButton';
 
@@ -12,7 +14,7 @@ const CartHeading = ({ order, isSent }) => {
 
   return (
     <Row gap={4}>
-      <Column grow gap={0}>
+      <Column grow gap={0} style={styles.words}>
         <Text variant="heading" role="heading" aria-level={2}>
           {order ? t('pos.cart.order', { number: order.number }) : t('pos.cart.title')}
         </Text>
@@ -27,5 +29,9 @@ const CartHeading = ({ order, isSent }) => {
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  words: { paddingVertical: space(2) },
+});
 
 export default memo(CartHeading);

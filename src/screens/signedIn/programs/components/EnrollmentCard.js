@@ -20,12 +20,14 @@ const EnrollmentCard = ({ result, onLeft }) => {
         <Row wrap>
           {Object.keys(result.targets).length > 0 && (
             <Button
+              grow
               kind="secondary"
               label={t('programs.changeTarget')}
               onPress={() => setEditing(true)}
             />
           )}
           <ConfirmButton
+            grow
             label={t('programs.leave')}
             title={t('programs.leaveTitle')}
             message={t('programs.leaveMessage')}
