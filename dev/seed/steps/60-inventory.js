@@ -51,6 +51,7 @@ const ageShelves = async ({ staff, products, productNamed }, market, stock) => {
       ...stock.get(productNamed(name).id).batches[0],
       batchNo,
       qty,
+      value: undefined,
       expiry: addDays(todayAt(market), daysLeft),
     })),
     { reason: 'receive', at: new Date(Date.now() - 70 * DAY_MS) },
