@@ -13,15 +13,17 @@ import Row from './Row';
 
 const PADDING = space(2.5);
 
-/** Gives `[isCrowded, onLayout]`. A bar that took a second line stays crowded until it widens, so it cannot flicker. */
+/** Gives `[isCrowded, onLayout]`. A bar that took a second line stays crowded until it has more room, so it cannot flicker. */
 const useCrowding = () => {
-  const oneLine = useLayout().scaled(TOUCH_TARGET + space(1)) + 2 * PADDING;
+  const { scaled } = useLayout();
+  const oneLine = scaled(TOUCH_TARGET + space(1)) + 2 * PADDING;
   const [crowdedAt, setCrowdedAt] = useState(0);
 
   const onLayout = ({ nativeEvent: { layout } }) => {
+    const room = layout.width / scaled(1);
     if (layout.height > oneLine) {
-      setCrowdedAt(layout.width);
-    } else if (layout.width > crowdedAt) {
+      setCrowdedAt(room);
+    } else if (room > crowdedAt) {
       setCrowdedAt(0);
     }
   };

@@ -23,7 +23,7 @@ const PharmacyButton = () => {
       <Touchable
         label={t('shop.pharmacy.changeName', { name })}
         onPress={() => setChanging(true)}
-        style={[styles.button, { maxWidth: scaled(isWide ? 400 : 232) }]}
+        style={[styles.button, { maxWidth: scaled(isWide ? 300 : 232) }]}
       >
         <Icon name="map-marker" size={22} tone="brand" />
         <Column gap={0} style={styles.words}>
