@@ -23,7 +23,7 @@ const GeofenceFields = () => {
     <Section gap={5} title={t('admin.branch.position')}>
       <Text variant="secondary">{t('admin.branch.positionHint')}</Text>
       <PositionFields onChange={setPosition} />
-      <Panes compact gap={5}>
+      <Panes compact>
         <Field
           name="radiusM"
           kind="whole"

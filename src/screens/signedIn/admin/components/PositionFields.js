@@ -24,7 +24,7 @@ const PositionFields = ({ onChange }) => {
   };
 
   return (
-    <Panes compact gap={5}>
+    <Panes compact>
       {NAMES.map(name => (
         // The decimal keypad of iOS has no minus sign.
         <Field

@@ -7,11 +7,11 @@ const BranchFields = ({ prefix = '' }) => {
 
   return (
     <>
-      <Panes compact gap={5}>
+      <Panes compact>
         <Field name={`${prefix}name`} autoCapitalize="words" label={t('admin.branch.name')} />
         <Field name={`${prefix}address`} label={t('admin.branch.address')} />
       </Panes>
-      <Panes compact gap={5}>
+      <Panes compact>
         <Field name={`${prefix}phone`} kind="phone" label={t('account.phone')} />
         <Field
           as={TimeZoneInput}
