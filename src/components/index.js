@@ -41,6 +41,7 @@ export { default as DateFilter } from './filters/DateFilter';
 export { default as FilterBar } from './filters/FilterBar';
 export { default as PeriodFilter } from './filters/PeriodFilter';
 
+export { default as BesideField } from './form/BesideField';
 export { default as BirthDateInput } from './form/BirthDateInput';
 export { default as ChoiceInput } from './form/ChoiceInput';
 export { default as DateInput } from './form/DateInput';

@@ -1,10 +1,9 @@
-import { memo, useRef, useState } from 'react';
+import { Fragment, memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../hooks/useDevice';
-import { space } from '../../styles/theme';
 import IconButton from '../controls/IconButton';
 import Text from '../display/Text';
+import BesideField from '../form/BesideField';
 import CameraDialog from './CameraDialog';
 
 const ScanDialog = ({ onScan, onClose }) => {
@@ -40,22 +39,21 @@ const ScanDialog = ({ onScan, onClose }) => {
 const ScanButton = ({ onScan, besideField }) => {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
+  const Place = besideField ? BesideField : Fragment;
 
   return (
     <>
-      <View style={besideField && styles.besideField}>
+      <Place>
         <IconButton
           raised
           icon="barcode-scan"
           label={t('common.camera.scanTitle')}
           onPress={() => setOpen(true)}
         />
-      </View>
+      </Place>
       {isOpen && <ScanDialog onScan={onScan} onClose={() => setOpen(false)} />}
     </>
   );
 };
-
-const styles = StyleSheet.create({ besideField: { paddingTop: space(1) } });
 
 export default memo(ScanButton);

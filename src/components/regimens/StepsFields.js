@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import Button from '../controls/Button';
 import IconButton from '../controls/IconButton';
+import BesideField from '../form/BesideField';
 import FieldNote from '../form/FieldNote';
 import NumberInput from '../form/NumberInput';
 import Column from '../layout/Column';
@@ -56,12 +57,14 @@ const StepsFields = () => {
               />
             </Panes>
           </Column>
-          <IconButton
-            icon="close"
-            tone="muted"
-            label={t('medicines.form.removeStep', { number })}
-            onPress={() => onChange(steps.toSpliced(index, 1))}
-          />
+          <BesideField>
+            <IconButton
+              icon="close"
+              tone="muted"
+              label={t('medicines.form.removeStep', { number })}
+              onPress={() => onChange(steps.toSpliced(index, 1))}
+            />
+          </BesideField>
         </Row>
       ))}
       <FieldNote error={error?.message} />

@@ -7,6 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useOptions } from '../../hooks/useOptions';
 import { toast } from '../../utils/toast';
 import Button from '../controls/Button';
+import BesideField from '../form/BesideField';
 import ChoiceInput from '../form/ChoiceInput';
 import DateInput from '../form/DateInput';
 import FieldNote from '../form/FieldNote';
@@ -75,12 +76,14 @@ const TimesFields = () => {
             </Column>
           ))}
           {times.length < MOST_TIMES && (
-            <Button
-              kind="link"
-              icon="plus"
-              label={t('medicines.form.addTime')}
-              onPress={() => setTimes([...times, furtherTime(times)])}
-            />
+            <BesideField>
+              <Button
+                kind="link"
+                icon="plus"
+                label={t('medicines.form.addTime')}
+                onPress={() => setTimes([...times, furtherTime(times)])}
+              />
+            </BesideField>
           )}
         </Row>
         <FieldNote error={fieldState.error?.message ?? amounts.fieldState.error?.message} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Field, MoneyInput, Panes, Row } from '../../../../components';
+import { BesideField, Button, Field, MoneyInput, Panes, Row } from '../../../../components';
 
 const ExtrasFields = ({ extras }) => {
   const { t } = useTranslation();
@@ -7,14 +7,14 @@ const ExtrasFields = ({ extras }) => {
   return extras.areShown ? (
     <Panes compact weights={[1, 2]}>
       <Field as={MoneyInput} name="discount" label={t('deliveries.field.discount')} />
-      <Row>
+      <BesideField>
         <Button
           kind="link"
           icon="percent"
           label={t('deliveries.fillTax')}
           onPress={extras.fillTaxRates}
         />
-      </Row>
+      </BesideField>
     </Panes>
   ) : (
     <Row>
