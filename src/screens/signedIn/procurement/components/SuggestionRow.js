@@ -14,7 +14,11 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
     daysOfCover,
     sold: describeQuantity({ qty: suggestion.sold, looseQty: suggestion.soldLoose }, t),
     sellable: describeQuantity(sellableOf(suggestion), t),
-    perDay: format.number(perDay),
+    // After a count of loose units, a bare rate would read as units too.
+    perDay:
+      suggestion.soldLoose > 0
+        ? t('procurement.reason.packs', { count: perDay, rate: format.number(perDay) })
+        : format.number(perDay),
     needed: format.number(perDay * daysOfCover, 1),
   };
   const reasons = [
