@@ -6,6 +6,9 @@ import { fileURLToPath } from 'node:url';
 
 const PRODUCTION_ENTRY = new URL('../server/src/index.js', import.meta.url);
 
+// As in `npm start`.
+const HEAP_LIMIT = '--max-old-space-size=1024';
+
 const portLoggedBy = async child => {
   for await (const line of createInterface({ input: child.stdout })) {
     const { port } = JSON.parse(line);
@@ -20,7 +23,7 @@ const portLoggedBy = async child => {
  * must carry `headers`. If the server cannot start, this fails with what it printed.
  */
 export const startServerProcess = async (settings, entry = PRODUCTION_ENTRY) => {
-  const child = spawn(process.execPath, [fileURLToPath(entry)], {
+  const child = spawn(process.execPath, [HEAP_LIMIT, fileURLToPath(entry)], {
     // The port is learnt from the log.
     env: { ...process.env, PORT: '0', ...settings, NODE_ENV: 'production', LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'pipe'],
