@@ -50,7 +50,8 @@ export const layOutChart = (
   }));
   const positions = [...[...ticks, ...points].map(({ x }) => x), ...marks.xs].map(positionOf);
   const left = Math.max(...yLabels.map(label => widthOf(label.text))) + EDGE;
-  const overhangOf = tick => widthOf(tick.text) / 2;
+  // A capital, as in "Mon", is wider than a digit.
+  const overhangOf = tick => widthOf(tick.text) / 2 + fontSize / 4;
   const scale = scaleLinear(
     [Math.min(...positions), Math.max(...positions)],
     [Math.max(overhangOf(ticks[0]), left + EDGE), width - Math.max(overhangOf(ticks.at(-1)), EDGE)],
