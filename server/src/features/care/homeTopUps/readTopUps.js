@@ -1,5 +1,5 @@
-import { DAY_MS } from '@ambervial/domain/time';
 import { Op } from 'sequelize';
+import { inLastDays } from '../../../db/inLastDays.js';
 import { HomeTopUp } from '../../../db/models/index.js';
 import { wholeList } from '../../../db/wholeList.js';
 
@@ -23,7 +23,7 @@ export const readTopUp = async (person, id) =>
 // Plasters and sun cream are not worth a card, so of the new products only those on prescription get one.
 const shownOnToday = () => ({
   dismissed: false,
-  at: { [Op.gt]: new Date(Date.now() - DAYS_ON_TODAY * DAY_MS) },
+  at: inLastDays(DAYS_ON_TODAY),
   [Op.or]: [{ medicineId: { [Op.ne]: null } }, { '$product.rx_required$': true }],
 });
 

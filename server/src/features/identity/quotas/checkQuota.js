@@ -1,6 +1,5 @@
 import { Refusal } from '@ambervial/domain/errors';
-import { DAY_MS } from '@ambervial/domain/time';
-import { Op } from 'sequelize';
+import { inLastDays } from '../../../db/inLastDays.js';
 import { AuditLog, Membership } from '../../../db/models/index.js';
 import { lockQuota } from './queries.js';
 
@@ -14,8 +13,6 @@ export const checkQuota = async (profileId, { message, limit, count, field }) =>
     throw new Refusal(message, { limit }, { field });
   }
 };
-
-export const inLastDays = days => ({ [Op.gt]: new Date(Date.now() - days * DAY_MS) });
 
 /** How often a person did something in the last `days`, in any role at any pharmacy. */
 export const countAudited = async (profileId, action, days) => {

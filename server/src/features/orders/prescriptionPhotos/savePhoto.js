@@ -1,9 +1,10 @@
 import { found, Refusal } from '@ambervial/domain/errors';
 import { LIMITS } from '@ambervial/domain/limits';
 import { createOnce } from '../../../db/createOnce.js';
+import { inLastDays } from '../../../db/inLastDays.js';
 import { Order, PrescriptionPhoto } from '../../../db/models/index.js';
 import { cleanPhoto } from '../../../documents/cleanPhoto.js';
-import { checkQuota, inLastDays } from '../../identity/quotas/checkQuota.js';
+import { checkQuota } from '../../identity/quotas/checkQuota.js';
 import { withOrder } from '../core/lockOrder.js';
 import { findPhoto } from './readPhotos.js';
 
