@@ -272,6 +272,23 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['server/test/**'],
+      excludedFiles: ['server/test/faults/processes/*'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              {
+                group: ['**/startProcess.js', '**/serverProcess.js'],
+                message: 'A further server needs the connections that only faults/processes/ has.',
+              },
+            ],
+          },
+        ],
+      },
+    },
     { files: ['server/**/*.js'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
     { files: ['*.mjs'], env: { node: true }, parserOptions: { ecmaVersion: 'latest' } },
     { files: ['dev/**/*.js', 'e2e/**/*.js', 'bench/**/*.js'], env: { browser: true } },

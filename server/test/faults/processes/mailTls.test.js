@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { startMailbox } from '../../../dev/mailbox.js';
-import { connectMail } from '../../src/mail.js';
-import { startProcess } from '../faults/support/processes.js';
-import { makeCertificate } from '../support/certificate.js';
-import { assertRefused, createClient } from '../support/client.js';
-import { withServer } from '../support/withServer.js';
+import { startMailbox } from '../../../../dev/mailbox.js';
+import { connectMail } from '../../../src/mail.js';
+import { makeCertificate } from '../../support/certificate.js';
+import { assertRefused, createClient } from '../../support/client.js';
+import { withServer } from '../../support/withServer.js';
+import { startProcess } from './startProcess.js';
 
 withServer();
 

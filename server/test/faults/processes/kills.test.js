@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually } from '../support/waiting.js';
-import { withServer } from '../support/withServer.js';
-import { openBusyShop } from './support/busyShop.js';
-import { startProcess } from './support/processes.js';
+import { eventually } from '../../support/waiting.js';
+import { withServer } from '../../support/withServer.js';
+import { openBusyShop } from '../support/busyShop.js';
+import { startProcess } from './startProcess.js';
 
 const KILLS = 20;
 

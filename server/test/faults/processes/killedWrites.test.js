@@ -1,18 +1,18 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { Branch } from '../../src/db/models/index.js';
-import { join, queryRow, raw, sql } from '../../src/db/query.js';
-import { loadFromFeatures } from '../../src/features/loadFromFeatures.js';
-import { loadCases } from '../access/loadCases.js';
-import { checkStock } from '../stock/trading/checkStock.js';
-import { checkBooks } from '../support/books.js';
-import { eventually } from '../support/waiting.js';
-import { withServer } from '../support/withServer.js';
-import { connectionsWhere } from './support/locks.js';
-import { startProcess } from './support/processes.js';
-import { startRelay } from './support/relay.js';
-import { sendParts, workingRequest } from './support/workingRequest.js';
+import { Branch } from '../../../src/db/models/index.js';
+import { join, queryRow, raw, sql } from '../../../src/db/query.js';
+import { loadFromFeatures } from '../../../src/features/loadFromFeatures.js';
+import { loadCases } from '../../access/loadCases.js';
+import { checkStock } from '../../stock/trading/checkStock.js';
+import { checkBooks } from '../../support/books.js';
+import { eventually } from '../../support/waiting.js';
+import { withServer } from '../../support/withServer.js';
+import { connectionsWhere } from '../support/locks.js';
+import { startRelay } from '../support/relay.js';
+import { sendParts, workingRequest } from '../support/workingRequest.js';
+import { startProcess } from './startProcess.js';
 
 const POSTGRES_PORT = 5432;
 

@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIMITS } from '@ambervial/domain/limits';
-import { queryRow, sql } from '../../src/db/query.js';
-import { assertRefused, createClient } from '../support/client.js';
-import { placeOrder } from '../support/orders.js';
-import { createPerson } from '../support/people.js';
-import { openCounter, saleOf } from '../support/sales.js';
-import { listenAs } from '../support/sockets.js';
-import { eventually } from '../support/waiting.js';
-import { withServer } from '../support/withServer.js';
-import { startProcess } from './support/processes.js';
+import { queryRow, sql } from '../../../src/db/query.js';
+import { assertRefused, createClient } from '../../support/client.js';
+import { draftOrder, placeOrder } from '../../support/orders.js';
+import { createPerson } from '../../support/people.js';
+import { statusesOf, storeOrders } from '../../support/quotas.js';
+import { openCounter, saleOf } from '../../support/sales.js';
+import { listenAs } from '../../support/sockets.js';
+import { eventually } from '../../support/waiting.js';
+import { withServer } from '../../support/withServer.js';
+import { startProcess } from './startProcess.js';
 
 const testServer = withServer();
 
@@ -96,4 +97,30 @@ test('two servers on one database', async context => {
     const recipients = testServer.mailbox.messages.map(({ to }) => to);
     assert.deepEqual(recipients.filter(to => emails.includes(to)).sort(), emails);
   });
+});
+
+test('of orders sent at once to two pharmacies and two servers, only those within the limit open', async context => {
+  const counters = [await openCounter(), await openCounter()];
+  const customer = await createPerson({ language: 'fr', homeBranchId: counters[0].branch.id });
+  const clients = [customer, (await startProcess(context)).reach(customer)];
+  await storeOrders(customer, counters[0], LIMITS.openOrders - 1, index => ({
+    status: 'submitted',
+    submittedAt: new Date(),
+    number: 1000 + index,
+  }));
+  const drafts = await Promise.all(
+    [...counters, ...counters].map(counter => draftOrder(customer, counter, counter.lines)),
+  );
+  const submit = ({ id }, index = 0) => clients[index % 2].attempt.post(`/orders/${id}/submit`);
+
+  const replies = await Promise.all(drafts.map(submit));
+  assert.deepEqual(statusesOf(replies), [200, 422, 422, 422]);
+  const sent = replies.find(({ status }) => status === 200).body;
+  const waiting = drafts.find(({ id }) => id !== sent.id);
+  const refusal = await assertRefused(submit(waiting), 422, 'quotas.openOrders');
+  assert.match(refusal.message, /100 commandes en cours/);
+  assert.equal((await assertRefused(submit(sent), 409)).orderStatus, 'submitted');
+
+  await customer.post(`/orders/${sent.id}/cancel`, {});
+  assert.equal((await submit(waiting)).status, 200);
 });
