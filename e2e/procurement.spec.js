@@ -82,11 +82,13 @@ test('a delivery takes scanned and typed lots, skips a line left blank, and show
 test('a suggestion shows its reasoning and becomes a draft', async ({ openTablet }) => {
   const pharmacy = await createPharmacy({ branch: { timeZone: zoneAtNoon() } });
   await createSupplier(pharmacy);
-  await sell(pharmacy.cashier, [units(await createStockedProduct(pharmacy, { qty: 10 }), 2)]);
+  await sell(pharmacy.cashier, [units(await createStockedProduct(pharmacy, { qty: 22 }), 14)]);
   const page = await openTablet(pharmacy.procurement);
   await openTab(page, 'Procurement');
   await openTab(page, 'Suggested');
-  await expect(words(page, '2 a day, or 56 in 28 days. You have 8 to sell')).toBeVisible();
+  await expect(
+    words(page, 'Spread over 7 days, that is 2 a day, or 56 in 28 days. You have 8 to sell'),
+  ).toBeVisible();
   await press(page, 'Make drafts');
   await press(page, 'Northline Wholesale');
 

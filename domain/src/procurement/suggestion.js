@@ -2,11 +2,14 @@ import { LIMITS } from '../limits.js';
 import { unitsOf } from '../stock/quantity.js';
 
 export const USE_WINDOW_DAYS = 90;
+/** Sales are spread over at least this many days, so that one good day does not pass for the rule. */
+export const FEWEST_USE_DAYS = 7;
 export const DEFAULT_DAYS_OF_COVER = 28;
 
 // Days without stock are left out, since nothing could be sold on them.
 const singlesUsedIn = (days, { sold, soldLoose, packSize = 1, inStockDays }) =>
-  (unitsOf({ qty: sold, looseQty: soldLoose }, packSize) * days) / Math.max(inStockDays, 1);
+  (unitsOf({ qty: sold, looseQty: soldLoose }, packSize) * days) /
+  Math.max(inStockDays, FEWEST_USE_DAYS);
 
 /** In packs. */
 export const dailyUseOf = use => singlesUsedIn(1, use) / (use.packSize ?? 1);

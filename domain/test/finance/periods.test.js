@@ -40,7 +40,7 @@ test('a suggestion is the smallest multiple that covers the days', () => {
   const positive = max => fc.integer({ min: 1, max });
   const figures = fc.record({
     sold: fc.nat(5000),
-    inStockDays: positive(90),
+    inStockDays: fc.integer({ min: 7, max: 90 }),
     sellable: fc.nat(300),
     onOrder: fc.nat(300),
     orderMultiple: positive(50),

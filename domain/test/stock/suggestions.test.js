@@ -19,3 +19,12 @@ test('without sales, a suggestion is the smallest multiple that lifts stock abov
     assert.ok(qty === 0 || !isAbove(qty - product.orderMultiple));
   });
 });
+
+test('fewer than seven days in stock count as seven', () => {
+  const product = { sold: 10, sellable: 0, onOrder: 0, orderMultiple: 1 };
+
+  assert.deepEqual(
+    [0, 1, 6, 7, 8].map(inStockDays => suggestedQty({ ...product, inStockDays }, 28)),
+    [40, 40, 40, 40, 35],
+  );
+});

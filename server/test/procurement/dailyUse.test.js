@@ -26,10 +26,10 @@ test('a product with ample stock is suggested once enough of it sells', async ()
   const counter = await openCounter({ qty: 100 });
   await sell(counter.cashier, counter.lines);
   await sell(counter.cashier, counter.lines);
-  assert.deepEqual(await suggestionsAt(counter, 10), {});
+  assert.deepEqual(await suggestionsAt(counter, 70), {});
 
   await sell(counter.cashier, [units(counter.product, 8)]);
-  assert.deepEqual(await suggestionsAt(counter, 10), { Paracetamol: 10 });
+  assert.deepEqual(await suggestionsAt(counter, 70), { Paracetamol: 10 });
 });
 
 test('a delivery counts once it is paid for, though its stock left earlier', async () => {
@@ -40,19 +40,19 @@ test('a delivery counts once it is paid for, though its stock left earlier', asy
   await counter.cashier.post(`/orders/${order.id}/deliver`, {
     payments: [{ method: 'card', amount: order.total }],
   });
-  assert.deepEqual(await suggestionsAt(counter, 10), { Paracetamol: 10 });
+  assert.deepEqual(await suggestionsAt(counter, 70), { Paracetamol: 10 });
 });
 
-test('a change of zone that joins two days in stock into one doubles the daily use', async context => {
+test('a change of zone that joins two days in stock into one raises the daily use', async context => {
   const pharmacy = await createPharmacy({ branch: { timeZone: 'UTC' } });
   context.mock.method(Date, 'now', () => Date.parse('2027-01-05T01:00Z'));
   const product = await createProduct(pharmacy);
-  await createBatch(pharmacy, product, { qty: 100, at: '2027-01-04T23:00Z' });
+  await createBatch(pharmacy, product, { qty: 100, at: '2026-12-29T23:00Z' });
   await sellAt(pharmacy, '2027-01-05T00:30Z', product, 10);
-  assert.deepEqual(await suggestionsAt(pharmacy, 10), {});
+  assert.deepEqual(await suggestionsAt(pharmacy, 70), {});
 
   await pharmacy.admin.patch(`/branches/${pharmacy.branch.id}`, { timeZone: 'Africa/Kampala' });
-  assert.deepEqual(await suggestionsAt(pharmacy, 10), { Paracetamol: 10 });
+  assert.deepEqual(await suggestionsAt(pharmacy, 70), { Paracetamol: 10 });
 });
 
 test('daily use rises while a shelf stands empty, and the suggestion follows it, after a restock too', async () => {

@@ -153,7 +153,7 @@ test('loose sales and loose stock count as parts of a pack, and a service is nev
   await createBatch(pharmacy, product, { qty: 10 });
   await sell(pharmacy.cashier, [{ productId: product.id, looseQty: 10 }]);
 
-  const { items } = await pharmacy.procurement.get('/suggested-orders?daysOfCover=29');
+  const { items } = await pharmacy.procurement.get('/suggested-orders?daysOfCover=203');
   assert.deepEqual(
     items.map(({ soldLoose, sellable, sellableLoose, qty }) => [
       soldLoose,

@@ -1,5 +1,5 @@
 import { OPEN_STATUSES } from '@ambervial/domain/procurement/purchaseOrders';
-import { USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
+import { FEWEST_USE_DAYS, USE_WINDOW_DAYS } from '@ambervial/domain/procurement/suggestion';
 import { lastDays, startOfDate } from '@ambervial/domain/time';
 import { readCursor } from '../../../db/cursors.js';
 import { join, queryRows, sql, when } from '../../../db/query.js';
@@ -55,6 +55,6 @@ export const shortlistFor = (branch, daysOfCover, cursor) => {
     FROM figures JOIN products p USING (id)
     WHERE NOT archived AND tracking <> 'none' ${when(cursor, sql`AND (p.name, id) > (${after})`)}
       AND greatest(least_stock, 0) + on_order < owed_units / pack_size + greatest(reorder_level + sign(reorder_level), waiting,
-        (greatest(sold, 0) + greatest(sold_loose, 0) / pack_size) * ${daysOfCover} / greatest(least_days, 1))
+        (greatest(sold, 0) + greatest(sold_loose, 0) / pack_size) * ${daysOfCover} / greatest(least_days, ${FEWEST_USE_DAYS}))
     ORDER BY p.name, id`);
 };

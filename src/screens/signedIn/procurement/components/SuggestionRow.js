@@ -1,4 +1,8 @@
-import { dailyUseOf, unitsAboveLevel } from '@ambervial/domain/procurement/suggestion';
+import {
+  dailyUseOf,
+  FEWEST_USE_DAYS,
+  unitsAboveLevel,
+} from '@ambervial/domain/procurement/suggestion';
 import { describeQuantity, sellableOf } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
 import { Badge, Column, Row, Text } from '../../../../components';
@@ -12,6 +16,7 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
   const figures = {
     ...suggestion,
     daysOfCover,
+    fewestDays: FEWEST_USE_DAYS,
     sold: describeQuantity({ qty: suggestion.sold, looseQty: suggestion.soldLoose }, t),
     sellable: describeQuantity(sellableOf(suggestion), t),
     // After a count of loose units, a bare rate would read as units too.
@@ -21,8 +26,9 @@ const SuggestionRow = ({ suggestion, daysOfCover }) => {
         : format.number(perDay),
     needed: format.number(perDay * daysOfCover, 1),
   };
+  const use = suggestion.inStockDays < FEWEST_USE_DAYS ? 'shortUse' : 'use';
   const reasons = [
-    perDay > 0 && t('procurement.reason.use', { ...figures, count: suggestion.inStockDays }),
+    perDay > 0 && t(`procurement.reason.${use}`, { ...figures, count: suggestion.inStockDays }),
     unitsAboveLevel(suggestion) > perDay * daysOfCover && t('procurement.reason.level', figures),
     t('procurement.reason.stock', figures),
     suggestion.orderMultiple > 1 && t('procurement.reason.multiple', figures),
