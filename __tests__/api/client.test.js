@@ -1,4 +1,5 @@
-import { callServer } from '../../src/api/client';
+import { BULK, callServer, REPORT } from '../../src/api/client';
+import { sendSheet } from '../../src/api/sendSheet';
 import { answerRequests, createClientContext } from '../support/clientContext';
 
 const OFFLINE = { offline: true, message: 'Offline – try again' };
@@ -43,15 +44,28 @@ test('a 401 ends the session', async () => {
   expect(context.onSignedOut).toHaveBeenCalledTimes(1);
 });
 
-test('a call gives up after 15 seconds', async () => {
+test.each([
+  ['a call', 15, {}],
+  ['a report', 45, REPORT],
+  ['a bulk change', 315, BULK],
+])('%s gives up after %i seconds', async (_, seconds, kind) => {
   const onResult = jest.fn();
   answerRequests(
     (url, { signal }) => new Promise((resolve, reject) => signal.addEventListener('abort', reject)),
   );
-  callServer(createClientContext(), { url: '/me' }).then(onResult);
+  callServer(createClientContext(), { url: '/me', ...kind }).then(onResult);
 
-  await jest.advanceTimersByTimeAsync(14999);
+  await jest.advanceTimersByTimeAsync(seconds * 1000 - 1);
   expect(onResult).not.toHaveBeenCalled();
   await jest.advanceTimersByTimeAsync(1);
   expect(onResult).toHaveBeenCalledWith({ error: OFFLINE });
+});
+
+test('a spreadsheet is waited for as long as a bulk change', async () => {
+  const context = createClientContext();
+  const upload = jest.fn(async () => ({ status: 204 }));
+  context.device.files = { upload };
+  await callServer(context, sendSheet('/patient-imports', { file: { name: 'patients.csv' } }));
+
+  expect(upload.mock.calls).toMatchObject([[{ idleTimeoutMs: BULK.timeoutMs }]]);
 });

@@ -99,9 +99,9 @@ export const pagedQuery = (build, request, options) =>
   build.infiniteQuery({
     infiniteQueryOptions: PAGING,
     query: ({ queryArg, pageParam }) => {
-      const { url, params } =
+      const { params, ...rest } =
         typeof request === 'string' ? { url: request, params: queryArg } : request(queryArg);
-      return { url, params: { ...params, cursor: pageParam } };
+      return { ...rest, params: { ...params, cursor: pageParam } };
     },
     ...options,
   });

@@ -1,6 +1,13 @@
+import { WORK_MS } from '@ambervial/domain/workLimits';
 import i18n from '../i18n';
 
-export const TIMEOUT_MS = 15000;
+const TIMEOUT_MS = 15000;
+
+/** Part of a request for a report or a file, which the server may take longer over. */
+export const REPORT = { timeoutMs: WORK_MS.report + TIMEOUT_MS };
+
+/** Part of a request whose work grows with a spreadsheet or with the whole catalogue. */
+export const BULK = { timeoutMs: WORK_MS.bulk + TIMEOUT_MS };
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
@@ -10,9 +17,9 @@ const queryString = (params = {}) =>
     .map(([name, value], index) => `${index === 0 ? '?' : '&'}${name}=${encodeURIComponent(value)}`)
     .join('');
 
-const sendJson = async ({ url, method, headers, body }) => {
+const sendJson = async ({ url, method, headers, body }, timeoutMs) => {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, {
       method,
@@ -26,13 +33,13 @@ const sendJson = async ({ url, method, headers, body }) => {
   }
 };
 
-const transfer = (files, { upload, download, ...request }) => {
+const transfer = (files, { upload, download, timeoutMs = TIMEOUT_MS, ...request }) => {
   if (upload) {
-    return files.upload({ ...request, idleTimeoutMs: TIMEOUT_MS, ...upload });
+    return files.upload({ ...request, idleTimeoutMs: timeoutMs, ...upload });
   }
   return download
-    ? files.download({ ...request, name: download, idleTimeoutMs: TIMEOUT_MS })
-    : sendJson(request);
+    ? files.download({ ...request, name: download, idleTimeoutMs: timeoutMs })
+    : sendJson(request, timeoutMs);
 };
 
 const offlineError = () => ({ offline: true, message: i18n.t('common.offline') });
@@ -51,7 +58,7 @@ const readReply = ({ status, text, file }) => {
 
 /**
  * Makes one call and gives `{data}` or `{error}`, whose `message` is fit to show.
- * A request is `{url, method, params, body, membershipId, writeId}`, with `upload: {field, file, fields, onProgress}`
+ * A request is `{url, method, params, body, membershipId, writeId, timeoutMs}`, with `upload: {field, file, fields, onProgress}`
  * to send a file or `download: 'name.pdf'` to fetch one.
  */
 export const callServer = async (

@@ -1,4 +1,5 @@
 import { api, pagedQuery, SAVES_NOTHING } from './api';
+import { BULK } from './client';
 import { sendSheet } from './sendSheet';
 
 const tags = ['patient'];
@@ -20,7 +21,7 @@ export const {
     }),
     patientImports: pagedQuery(build, '/patient-imports', { providesTags: tags }),
     undoPatientImport: build.mutation({
-      query: id => ({ url: `/patient-imports/${id}`, method: 'DELETE' }),
+      query: id => ({ url: `/patient-imports/${id}`, method: 'DELETE', ...BULK }),
       invalidatesTags: tags,
     }),
   }),

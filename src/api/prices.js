@@ -1,4 +1,5 @@
 import { api, pagedQuery } from './api';
+import { BULK } from './client';
 
 const withCosts = { providesTags: ['product', 'stock'] };
 
@@ -27,14 +28,14 @@ export const {
     repricing: build.query({ query: id => `/repricings/${id}`, providesTags: ['product'] }),
     repricingLines: pagedQuery(build, id => ({ url: `/repricings/${id}/lines` })),
     previewRepricing: build.mutation({
-      query: body => ({ url: '/repricings', method: 'POST', body }),
+      query: body => ({ url: '/repricings', method: 'POST', body, ...BULK }),
     }),
     applyRepricing: build.mutation({
-      query: id => ({ url: `/repricings/${id}/apply`, method: 'POST' }),
+      query: id => ({ url: `/repricings/${id}/apply`, method: 'POST', ...BULK }),
       invalidatesTags: ['product'],
     }),
     undoRepricing: build.mutation({
-      query: id => ({ url: `/repricings/${id}/undo`, method: 'POST' }),
+      query: id => ({ url: `/repricings/${id}/undo`, method: 'POST', ...BULK }),
       invalidatesTags: ['product'],
     }),
   }),

@@ -1,4 +1,5 @@
 import { api, pagedQuery, SAVES_NOTHING } from './api';
+import { BULK } from './client';
 import { sendSheet } from './sendSheet';
 
 const tags = ['measurement'];
@@ -20,7 +21,7 @@ export const {
     }),
     readingImports: pagedQuery(build, '/measurement-imports', { providesTags: tags }),
     undoReadingImport: build.mutation({
-      query: id => ({ url: `/measurement-imports/${id}`, method: 'DELETE' }),
+      query: id => ({ url: `/measurement-imports/${id}`, method: 'DELETE', ...BULK }),
       invalidatesTags: tags,
     }),
   }),

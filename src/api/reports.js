@@ -1,5 +1,8 @@
 import { entriesOf } from '@ambervial/domain/books/journal';
 import { api, pagedQuery } from './api';
+import { REPORT } from './client';
+
+const reportAt = url => params => ({ url, params, ...REPORT });
 
 // No tags: these cost too much to fetch again with every sale, so their screens do it as they come into view.
 export const {
@@ -10,12 +13,12 @@ export const {
   useOrderFillsInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: build => ({
-    report: pagedQuery(build, ({ report, ...params }) => ({ url: `/reports/${report}`, params })),
-    journalEntries: pagedQuery(build, '/reports/journal', {
+    report: pagedQuery(build, ({ report, ...params }) => reportAt(`/reports/${report}`)(params)),
+    journalEntries: pagedQuery(build, reportAt('/reports/journal'), {
       transformResponse: page => ({ ...page, items: entriesOf(page.items) }),
     }),
-    analytics: build.query({ query: params => ({ url: '/analytics', params }) }),
+    analytics: build.query({ query: reportAt('/analytics') }),
     stockOuts: pagedQuery(build, '/analytics/stock-outs'),
-    orderFills: pagedQuery(build, '/analytics/order-fills'),
+    orderFills: pagedQuery(build, reportAt('/analytics/order-fills')),
   }),
 });

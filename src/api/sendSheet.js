@@ -1,8 +1,4 @@
-import { MINUTE_MS } from '@ambervial/domain/time';
-import { TIMEOUT_MS } from './client';
-
-// The server is silent while it reads a file, which may take it a minute.
-const READING_TIMEOUT_MS = MINUTE_MS + TIMEOUT_MS;
+import { BULK } from './client';
 
 const asText = value => (typeof value === 'string' ? value : JSON.stringify(value));
 
@@ -18,6 +14,6 @@ export const sendSheet = (url, { file, ...choices }) => ({
         .filter(([, value]) => value !== undefined && value !== null)
         .map(([name, value]) => [name, asText(value)]),
     ),
-    idleTimeoutMs: READING_TIMEOUT_MS,
   },
+  ...BULK,
 });

@@ -1,5 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { api, pagedQuery } from './api';
+import { BULK } from './client';
 import { asFirstPage, listWithFirst } from './listWithFirst';
 
 const providesTags = ['stock', 'product'];
@@ -85,7 +86,7 @@ export const {
     quarantineBatch: build.mutation(onBatch('quarantines')),
     releaseBatch: build.mutation(onBatch('releases')),
     writeOffExpired: build.mutation({
-      query: body => ({ url: '/expired-batches/write-off', method: 'POST', body }),
+      query: body => ({ url: '/expired-batches/write-off', method: 'POST', body, ...BULK }),
       invalidatesTags,
     }),
   }),

@@ -1,4 +1,5 @@
 import { api, askForFirst, pagedQuery } from './api';
+import { BULK } from './client';
 
 const tags = ['stocktake'];
 
@@ -21,7 +22,7 @@ export const {
     stocktake: build.query({ query: id => `/stocktakes/${id}`, providesTags: [...tags, 'stock'] }),
     countSheet: pagedQuery(build, sheet, { providesTags: [...tags, 'stock'] }),
     openStocktake: build.mutation({
-      query: body => ({ url: '/stocktakes', method: 'POST', body }),
+      query: body => ({ url: '/stocktakes', method: 'POST', body, ...BULK }),
       invalidatesTags: tags,
     }),
     recordCount: build.mutation({
@@ -41,7 +42,12 @@ export const {
       invalidatesTags: tags,
     }),
     postStocktake: build.mutation({
-      query: ({ id, ...body }) => ({ url: `/stocktakes/${id}/post`, method: 'POST', body }),
+      query: ({ id, ...body }) => ({
+        url: `/stocktakes/${id}/post`,
+        method: 'POST',
+        body,
+        ...BULK,
+      }),
       invalidatesTags: [...tags, 'stock'],
     }),
     cancelStocktake: build.mutation({

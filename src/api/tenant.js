@@ -1,4 +1,5 @@
 import { api, pagedQuery } from './api';
+import { BULK } from './client';
 
 const invalidatesTags = ['me', 'audit'];
 
@@ -26,7 +27,7 @@ export const {
       invalidatesTags,
     }),
     addBranch: build.mutation({
-      query: body => ({ url: '/branches', method: 'POST', body }),
+      query: body => ({ url: '/branches', method: 'POST', body, ...BULK }),
       invalidatesTags,
     }),
     changeBranch: build.mutation({

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@ambervial/domain/time';
+import { WORK_MS } from '@ambervial/domain/workLimits';
 
 const SECOND_MS = 1000;
 
@@ -9,8 +10,8 @@ const SECOND_MS = 1000;
  */
 export const BOUNDS = {
   call: { statementMs: 12 * SECOND_MS, lockMs: 5 * SECOND_MS, idleMs: 5 * SECOND_MS },
-  report: { statementMs: 30 * SECOND_MS, lockMs: 5 * SECOND_MS, idleMs: 5 * SECOND_MS },
-  bulk: { statementMs: 5 * MINUTE_MS, lockMs: MINUTE_MS, idleMs: 15 * SECOND_MS },
+  report: { statementMs: WORK_MS.report, lockMs: 5 * SECOND_MS, idleMs: 5 * SECOND_MS },
+  bulk: { statementMs: WORK_MS.bulk, lockMs: MINUTE_MS, idleMs: 15 * SECOND_MS },
   upkeep: { statementMs: 60 * MINUTE_MS, lockMs: 60 * MINUTE_MS, idleMs: MINUTE_MS },
 };
 

@@ -5,10 +5,12 @@ import { MINUTE_MS } from '@ambervial/domain/time';
 import { WRITE_KEPT_MS } from '@ambervial/domain/writes';
 import { Write } from '../../src/db/models/index.js';
 import jobs from '../../src/features/identity/writeOutcomes/jobs.js';
+import { HEARTBEAT_MS } from '../../src/features/identity/writeOutcomes/recordWrite.js';
 import { assertRefused } from '../support/client.js';
 import { interruptAt } from '../support/interruptAt.js';
 import { createPharmacy } from '../support/people.js';
 import { createSupplier } from '../support/procurement.js';
+import { eventually } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -56,6 +58,23 @@ test('a write that is still running is pending', async () => {
     'suppliers',
     () => sender.post('/suppliers', { name: 'Northline' }),
     async () => assert.equal((await outcome()).outcome, 'pending'),
+  );
+
+  assert.equal((await outcome()).outcome, 'saved');
+});
+
+test('a long write stays pending for as long as its server works on it', async context => {
+  const { sender, outcome, leaveAs } = await nameWrite();
+  context.mock.timers.enable({ apis: ['setInterval'] });
+  await interruptAt(
+    'suppliers',
+    () => sender.post('/suppliers', { name: 'Northline' }),
+    async () => {
+      await leaveAs({ startedAt: new Date(Date.now() - 4 * MINUTE_MS) });
+      assert.equal((await outcome()).outcome, 'unknown');
+      context.mock.timers.tick(HEARTBEAT_MS);
+      await eventually(async () => (await outcome()).outcome === 'pending');
+    },
   );
 
   assert.equal((await outcome()).outcome, 'saved');

@@ -8,6 +8,7 @@ export const Write = defineModel('Write', {
   status: required(DataTypes.TEXT),
   createdId: optional(DataTypes.UUID),
   startedAt: required(DataTypes.DATE),
+  aliveAt: optional(DataTypes.DATE),
 });
 
 Write.associate = ({ Session }) => {

@@ -1,10 +1,10 @@
 import { isRepeat } from '../../../db/createOnce.js';
-import { claimWrite } from './recordWrite.js';
+import { claimWrite, HEARTBEAT_MS } from './recordWrite.js';
 
-// A write that has not ended by then most likely lost its server.
-const PENDING_MS = 30000;
+// A write that has been silent for this long most likely lost its server.
+const SILENCE_MS = 3 * HEARTBEAT_MS;
 
-const outcomeOf = async ({ status, createdId, startedAt }) => {
+const outcomeOf = async ({ status, createdId, startedAt, aliveAt }) => {
   if (status === 'refused' || status === 'withdrawn') {
     return 'not_saved';
   }
@@ -15,7 +15,7 @@ const outcomeOf = async ({ status, createdId, startedAt }) => {
   if (status === 'failed') {
     return createdId ? 'not_saved' : 'unknown';
   }
-  return Date.now() - startedAt < PENDING_MS ? 'pending' : 'unknown';
+  return Date.now() - (aliveAt ?? startedAt) < SILENCE_MS ? 'pending' : 'unknown';
 };
 
 /** Says how a write ended. One that has not arrived is withdrawn, so that "not saved" stays true. */

@@ -4,14 +4,17 @@ import { Op } from 'sequelize';
 import { Write } from '../../../db/models/index.js';
 import { log } from '../../../log.js';
 
+/** How often a running write says that it is still alive. */
+export const HEARTBEAT_MS = 10000;
+
 /** Stores a write unless its id is known, and gives the stored one either way. */
 export const claimWrite = async write =>
   (await Write.upsert({ ...write, startedAt: new Date() }, { fields: ['id'] }))[0];
 
 // A network library may send a request twice, and the second's refusal must not hide the first's success.
 // The reply matters more than its record, so a failure to store that is only logged.
-const finish = (key, status) =>
-  Write.update({ status }, { where: { ...key, status: { [Op.ne]: 'done' } } }).catch(error =>
+const note = (key, news) =>
+  Write.update(news, { where: { ...key, status: { [Op.ne]: 'done' } } }).catch(error =>
     log.warn({ error }, 'write not recorded'),
   );
 
@@ -30,12 +33,16 @@ export const handleAndRecord = async (route, request, call) => {
     throw new Conflict('errors.writeWithdrawn');
   }
 
+  const heartbeat = setInterval(() => note(key, { aliveAt: new Date() }), HEARTBEAT_MS);
   try {
     const result = await route.handle(call);
-    await finish(key, 'done');
+    await note(key, { status: 'done' });
     return result;
   } catch (error) {
-    await finish(key, error instanceof Refusal && error.status < 500 ? 'refused' : 'failed');
+    const isRefused = error instanceof Refusal && error.status < 500;
+    await note(key, { status: isRefused ? 'refused' : 'failed' });
     throw error;
+  } finally {
+    clearInterval(heartbeat);
   }
 };
