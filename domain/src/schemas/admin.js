@@ -18,6 +18,7 @@ import {
   optional,
   percent,
   phone,
+  plainDate,
   text,
   timeZone,
   wholeNumber,
@@ -43,6 +44,11 @@ export const branchSchema = z.object({
 });
 
 export const newBranchSchema = branchSchema.extend({ id });
+
+// Puts the details that are sent with it on the receipts already issued since that day.
+const onReceiptsSince = optional(plainDate);
+
+export const branchEditSchema = branchSchema.extend({ onReceiptsSince });
 
 export const tenantSchema = z.object({
   name: text(120),
@@ -76,6 +82,7 @@ export const tenantChangesSchema = z
     taxNumber: optional(text(40)),
     licenceNumber: optional(text(40)),
     receiptFooter: optional(text(300)),
+    onReceiptsSince,
   })
   .partial();
 

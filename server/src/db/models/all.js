@@ -9,6 +9,7 @@ export { Write } from './identity/Write.js';
 
 export { Branch } from './pharmacy/Branch.js';
 export { Counter } from './pharmacy/Counter.js';
+export { FormerReceiptDetail } from './pharmacy/FormerReceiptDetail.js';
 export { FormerStaffName } from './pharmacy/FormerStaffName.js';
 export { FormerTimeZone } from './pharmacy/FormerTimeZone.js';
 export { Invite } from './pharmacy/Invite.js';

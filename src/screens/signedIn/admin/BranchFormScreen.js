@@ -1,5 +1,6 @@
 import { BRANCH_DEFAULTS } from '@ambervial/domain/admin/rules';
-import { branchSchema } from '@ambervial/domain/schemas/admin';
+import { RECEIPT_DETAILS } from '@ambervial/domain/printing/receiptDetails';
+import { branchEditSchema, branchSchema } from '@ambervial/domain/schemas/admin';
 import { useTranslation } from 'react-i18next';
 import { useAddBranchMutation, useChangeBranchMutation } from '../../../api/tenant';
 import { Field, FormScreen, Toggle } from '../../../components';
@@ -7,6 +8,8 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import BranchFields from '../workspaces/components/BranchFields';
 import GeofenceFields from './components/GeofenceFields';
+import PastReceiptsField from './components/PastReceiptsField';
+import { withPastReceipts } from './pastReceipts';
 
 const BLANK = { name: '', address: '', phone: '', hours: '', lat: '', lng: '', ...BRANCH_DEFAULTS };
 
@@ -17,10 +20,13 @@ const BranchFormScreen = ({ navigation, route }) => {
   const [add] = useAddBranchMutation();
   const [change] = useChangeBranchMutation();
   const form = useSchemaForm({
-    schema: branchSchema,
-    defaultValues: edited ?? { ...BLANK, timeZone: branch.timeZone },
+    schema: edited ? branchEditSchema : branchSchema,
+    defaultValues: edited
+      ? { ...edited, onReceiptsSince: null }
+      : { ...BLANK, timeZone: branch.timeZone },
     onSubmit: async (values, { id, changes }) => {
-      await (edited ? change({ ...changes, id }) : add({ ...values, id })).unwrap();
+      const edits = withPastReceipts(changes, values, RECEIPT_DETAILS.branch);
+      await (edited ? change({ ...edits, id }) : add({ ...values, id })).unwrap();
       navigation.goBack();
     },
   });
@@ -28,6 +34,7 @@ const BranchFormScreen = ({ navigation, route }) => {
   return (
     <FormScreen form={form} title={t(edited ? 'admin.branch.edit' : 'admin.branch.add')}>
       <BranchFields />
+      {edited && <PastReceiptsField owner="branch" />}
       <Field
         name="hours"
         label={t('admin.branch.hours')}

@@ -28,13 +28,13 @@ export const findPayment = async (staff, party, id) => {
   const payment = found(
     await PartyPayment.ofBranches(staff).findOne({
       where: { id, party, cancelsId: null },
-      include: ['membership', 'cancellation'],
+      include: [{ association: 'membership', include: 'formerNames' }, 'cancellation'],
     }),
   );
   const { closedThrough } = await Till.findByPk(payment.branchId);
   return {
     ...payment.get(),
-    staffName: payment.membership.staffName,
+    staffName: payment.membership.nameAt(payment.at),
     inOpenTill: isInOpenTill(payment, { closedThrough }),
     cancelledAt: payment.cancellation?.at ?? null,
     cancelReason: payment.cancellation?.note ?? null,

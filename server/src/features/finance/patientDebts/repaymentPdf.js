@@ -9,7 +9,7 @@ export const repaymentPdf = ({ tenant }, payment, reader) => {
   const amount = money(Big(payment.amount).abs());
   const paid = t(payment.amount < 0 ? 'balances.paidBack' : 'credit.receipt.paid');
 
-  return tillRollPdf(tenant, payment.branchId, reader, {
+  return tillRollPdf(payment, reader, {
     fileName: t('credit.receipt.fileName', { date: payment.businessDate }),
     title: t(cancelledAt ? 'balances.corrected.payment' : 'credit.receipt.title'),
     facts: [date(payment.businessDate), t('sales.receipt.servedBy', { name: payment.staffName })],

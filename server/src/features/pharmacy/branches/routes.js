@@ -1,4 +1,4 @@
-import { branchSchema, newBranchSchema } from '@ambervial/domain/schemas/admin';
+import { branchEditSchema, newBranchSchema } from '@ambervial/domain/schemas/admin';
 import { anyStaff, canWrite } from '../../../http/access.js';
 import { pageOf } from '../../../http/replies.js';
 import { createBranch, findBranch, listBranches, updateBranch } from './branches.js';
@@ -33,7 +33,7 @@ export default [
     call: 'PATCH /branches/:id',
     summary: 'Changes a branch or its geofence',
     access: canWrite('admin'),
-    body: branchSchema.partial(),
+    body: branchEditSchema.partial(),
     reply: branchReply,
     handle: ({ staff, params, body }) => updateBranch(staff, params.id, body),
   },

@@ -8,7 +8,7 @@ export const receiptPdf = ({ tenant }, sale, reader) => {
   const { currency } = tenant;
   const format = createFormat({ language, currency });
 
-  return tillRollPdf(tenant, sale.branchId, reader, {
+  return tillRollPdf(sale, reader, {
     ...describeReceipt(sale, { t, format, currency }),
     code: receiptCode(sale),
     fileName: t('sales.receipt.fileName', { receiptNo: sale.receiptNo }),

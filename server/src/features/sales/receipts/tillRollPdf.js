@@ -1,9 +1,9 @@
-import { Branch } from '../../../db/models/index.js';
 import { pdfOrPrintJob } from '../../../documents/printJobs/printJob.js';
+import { readReceiptDetails } from '../../pharmacy/settings/receiptDetails.js';
 
 const ROWS_OF_LONGEST_SHORT_RECEIPT = 50;
 
-const letterhead = ({ name, address, phone, tenant: { taxNumber, licenceNumber } }, t) =>
+const letterhead = ({ name, address, phone }, { taxNumber, licenceNumber }, t) =>
   [
     name,
     address,
@@ -12,22 +12,21 @@ const letterhead = ({ name, address, phone, tenant: { taxNumber, licenceNumber }
     licenceNumber && t('printing.receipt.licenceNumber', { licenceNumber }),
   ].filter(Boolean);
 
-/** A branch's receipt, from words such as `describeReceipt` gives: a PDF, or a job for a `printer`. */
+/** The receipt that a branch issued `at` an instant, from words such as `describeReceipt` gives: a PDF, or a job for a `printer`. */
 export const tillRollPdf = async (
-  tenant,
-  branchId,
+  { branchId, at },
   { t, language, printer },
   { fileName, ...words },
 ) => {
-  const branch = await Branch.findByPk(branchId, { include: 'tenant' });
+  const { tenant, branch } = await readReceiptDetails(branchId, at);
   const drawing = {
     drawnBy: import.meta.resolve('./drawTillRoll.js'),
     input: {
       ...words,
       language,
       pharmacy: tenant.name,
-      letterhead: letterhead(branch, t),
-      footer: branch.tenant.receiptFooter ?? t('sales.receipt.thanks'),
+      letterhead: letterhead(branch, tenant, t),
+      footer: tenant.receiptFooter ?? t('sales.receipt.thanks'),
     },
     isShort: words.sections.flat().length <= ROWS_OF_LONGEST_SHORT_RECEIPT,
   };

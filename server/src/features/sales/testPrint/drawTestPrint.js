@@ -30,7 +30,7 @@ const testLabel = ({ labelSize }, { width, height }, t) => [
 export const drawTestPrint = async ({ staff, t, language }, { branchId, printer }) => {
   const { id } = branchOf(staff, branchId);
   if (printer in RECEIPT_PRINTERS) {
-    return tillRollPdf(staff.tenant, id, { t, language, printer }, testReceipt(t));
+    return tillRollPdf({ branchId: id, at: new Date() }, { t, language, printer }, testReceipt(t));
   }
   const branch = await Branch.findByPk(id);
   const input = labelRoll({ labelSize: branch.labelSize, language }, area => [
