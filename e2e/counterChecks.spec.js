@@ -82,6 +82,8 @@ test('aspirin, and an order with no record, show their alerts before the payment
   await expect(words(till, 'Ask the pharmacist before you hand this over.')).toBeVisible();
   await expect(words(till, /allerg/i)).toBeHidden();
   await press(till, 'The pharmacist agrees');
+  await expect(dialog(till).getByText(counter.admin.profile.fullName)).toBeHidden();
+  await signOff(till, { approver: pharmacist });
   await pay(till, ['Card']);
 
   const page = await openTablet(pharmacist);

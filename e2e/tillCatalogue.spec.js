@@ -5,7 +5,7 @@ import { recall } from '../server/test/support/stock.js';
 import { button, dialog, field, press, setSurroundings, words } from './support/actions.js';
 import { loseReply, muteLiveUpdates } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
-import { addToCart, cartLine, charge, pay, scan, tillSearch } from './support/till.js';
+import { addToCart, cartLine, charge, pay, scan, signOff, tillSearch } from './support/till.js';
 
 const PARACETAMOL = '9506000111117';
 const RECALLED = `010${PARACETAMOL}10K17`;
@@ -226,6 +226,7 @@ test('Charge opens a patient’s payment at once, and no sale overtakes a newer 
   expect((await cashier.get('/sales')).items).toEqual([]);
 
   await press(page, 'The pharmacist agrees');
+  await signOff(page, { approver: pharmacist });
   await press(page, 'Complete sale');
   await expect(words(page, 'Sale complete')).toBeVisible();
 });

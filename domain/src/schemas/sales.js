@@ -66,6 +66,7 @@ export const saleSchema = z
     position: optional(z.object({ lat: latitude, lng: longitude, mocked: optional(z.boolean()) })),
     prescriptionRef: optional(prescriptionRef),
     overrides: overridesSchema,
+    despiteAlert: optional(z.boolean()),
     collectedBy: optional(collectorSchema.shape.collectedBy),
     idChecked: optional(collectorSchema.shape.idChecked),
     approval: optional(approvalSchema),

@@ -1,4 +1,11 @@
+import { openChecks } from '../../../server/test/support/checks.js';
 import { close, item, open, press, section, see, tab, type } from '../steps.js';
+
+const cashierWithAllergicPatient = async () => {
+  const { cashier, stock } = await openChecks(['Aspirin']);
+  await stock('Aspirin', { rxRequired: false });
+  return cashier;
+};
 
 export default [
   {
@@ -23,6 +30,22 @@ export default [
         see('checks.giveReason'),
       ],
       'Dispense: a reason': [press('checks.giveReason')],
+    },
+  },
+  {
+    name: 'An alert at a cashier’s till',
+    login: cashierWithAllergicPatient,
+    once: true,
+    stops: {
+      'Pos: ask the pharmacist': [
+        item('Aspirin'),
+        press('patients.sale.add'),
+        type('patients.search', 'Samuel'),
+        item('Samuel'),
+        press('pos.charge'),
+        see('checks.till.agreed'),
+      ],
+      'Pos: approving an alert': [press('checks.till.agreed'), see('pos.approval.pin')],
     },
   },
 ];

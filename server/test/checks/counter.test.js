@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { AuditLog } from '../../src/db/models/index.js';
 import { assertNeedsReason, kindsOf, openChecks, reasonsFor } from '../support/checks.js';
@@ -8,7 +9,7 @@ import { createPatient } from '../support/patients.js';
 import { createPerson } from '../support/people.js';
 import { dispense, drawOf, handOver } from '../support/prescriptions.js';
 import { openRepeats, repeatLine, review, submit } from '../support/repeats.js';
-import { approvalBy, sell, units } from '../support/sales.js';
+import { approvalBy, attemptSale, sell, units } from '../support/sales.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -133,6 +134,24 @@ test('an over-the-counter sale warns of an allergy or interaction, is never refu
   const reasons = reasonsFor(await check(aspirin), 'Tolerated since');
   await sell(pharmacist, [units(aspirin)], { patientId, ...reasons });
   assert.equal((await check(aspirin)).alerts[0].lastReason, 'Tolerated since');
+});
+
+test('only a pharmacist can approve a sale despite an alert, and the log names them once', async () => {
+  const { pharmacist, cashier, admin, patient, stock } = await openChecks(['Aspirin']);
+  const lines = [units(await stock('Aspirin', { rxRequired: false }))];
+  const sale = { id: randomUUID(), patientId: patient.id, despiteAlert: true };
+
+  for (const approval of [undefined, approvalBy(admin)]) {
+    const attempt = attemptSale(cashier, lines, { ...sale, approval });
+    await assertRefused(attempt, 422, 'sales.needsApproval.alert');
+  }
+  const approved = { ...sale, approval: approvalBy(pharmacist) };
+  await Promise.all([1, 2].map(() => sell(cashier, lines, approved)));
+  const logged = await AuditLog.findAll({ where: { action: 'sale.alertApproved' } });
+  assert.deepEqual(
+    logged.map(entry => entry.actorId),
+    [pharmacist.membershipId],
+  );
 });
 
 test('an order with no record meets the checks of the patient who is chosen at the till', async () => {

@@ -24,6 +24,8 @@ export const useCartChecks = ({ patient, order, lines }, { skip } = {}) => {
   return {
     ...{ seesAlerts, checks, verdict },
     isClear: clears({ data: answer, error: query.error }),
+    /** Whether the cart has a serious alert, which whoever is at the till cannot answer. */
+    needsPharmacist: !seesAlerts && Boolean(verdict.currentData?.needsReason),
     isFetching: query.isFetching,
     /** Asks again, or joins the call that is under way, and gives whether the cart is clear. */
     checkAgain: async () => skip || clears(await query.refetch()),

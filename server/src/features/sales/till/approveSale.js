@@ -5,13 +5,15 @@ import { approverOf } from '../approvals/approvers.js';
 
 const AUDITED_AS = {
   prescription: 'sale.prescriptionApproved',
+  alert: 'sale.alertApproved',
   discount: 'sale.discountApproved',
 };
 
 /** Gives who answers for each matter of a priced sale, for `auditApprovals`, or refuses the sale. */
-export const approveSale = (staff, colleague, priced, { discountPercent, prescriptionRef }) => {
+export const approveSale = (staff, colleague, priced, request) => {
+  const { discountPercent, despiteAlert, prescriptionRef } = request;
   const matters = mattersToApprove(
-    { ...priced, discountPercent },
+    { ...priced, discountPercent, despiteAlert },
     staff.tenant.discountLimitPercent,
   );
   const approvals = matters.map(matter => ({

@@ -10,11 +10,13 @@ import { useCartChecks } from '../useCartChecks';
 const CartAlerts = ({ cart, onChecked, onClose }) => {
   const { t } = useTranslation();
   const { patient, order } = cart;
-  const { seesAlerts, checks, verdict, isClear, isFetching } = useCartChecks(cart);
-  const { askPharmacist, needsReason } = verdict.currentData ?? {};
-  const needsPharmacistAtTill = Boolean(order && needsReason);
+  const { seesAlerts, checks, verdict, isClear, needsPharmacist, isFetching } = useCartChecks(cart);
+  const { askPharmacist } = verdict.currentData ?? {};
+  const needsPharmacistAtTill = Boolean(order) && needsPharmacist;
 
-  const goOn = useLatestCallback(() => onChecked(checks.overrides, isClear));
+  const goOn = useLatestCallback(() =>
+    onChecked({ overrides: checks.overrides, isClear, despiteAlert: needsPharmacist }),
+  );
   useEffect(() => {
     if (isClear) {
       goOn();

@@ -19,7 +19,9 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   const account = useCartAccount();
   const { isDue, matters, forColleague, overLimit, give, ...check } = signOffOf(cart);
   // The answer from while the cart was filled opens the payment at once. The sale waits for a newer one.
-  const { isClear, isFetching, checkAgain } = useCartChecks(cart, { skip: !check.hasOwnCheck });
+  const { isClear, needsPharmacist, isFetching, checkAgain } = useCartChecks(cart, {
+    skip: !check.hasOwnCheck,
+  });
   const onOpen = useEffectEvent(checkAgain);
   useEffect(() => {
     onOpen();
@@ -39,7 +41,9 @@ const Checkout = ({ signOffOf, send, onScan, onClose }) => {
   if (isLoading) {
     return null;
   }
-  if (check.isCheckDue || (check.wasClear && !isClear)) {
+  const hasNewAlert =
+    (check.wasClear && !isClear) || (needsPharmacist && !matters.includes('alert'));
+  if (check.isCheckDue || hasNewAlert) {
     return <CartAlerts cart={cart} onChecked={check.noteChecked} onClose={onClose} />;
   }
   if (cart.order?.asksCollector && !isCollectorNoted) {

@@ -22,6 +22,7 @@ import UsedReferenceBanner from './UsedReferenceBanner';
 
 const TITLES = {
   prescription: 'pos.approval.prescriptionTitle',
+  alert: 'pos.approval.prescriptionTitle',
   discount: 'pos.approval.discountTitle',
   credit: 'credit.till.approveTitle',
 };
@@ -46,9 +47,12 @@ const SignOffDialog = ({
   const needsReference = matters.includes('prescription');
   const needsPin = forColleague.length > 0;
   const patientId = useCartFact(open => (needsReference ? open?.patient?.id : undefined));
+  const patientName = useCartFact(open => open?.patient?.fullName);
   const cart = patientId && { patientId, productIds: totals.lines.map(line => line.productId) };
   const checks = useSafetyChecks({ patientId, lines: totals.lines });
 
+  const listOf = lines =>
+    lines.map(line => `${describeQuantity(line, t)} × ${line.name}`).join('\n');
   const unseenUsesOf = async reference =>
     needsReference && reference !== warning?.reference
       ? (await dispatch(findReferenceUses(reference))).items
@@ -86,6 +90,14 @@ const SignOffDialog = ({
       submitLabel={t(isWarned ? 'pos.approval.approveAnyway' : 'pos.approval.approve')}
       onClose={onClose}
     >
+      {matters.includes('alert') && (
+        <Banner
+          tone="caution"
+          icon="medication"
+          title={t('pos.approval.alert', { name: patientName })}
+          message={listOf(totals.lines)}
+        />
+      )}
       {matters.includes('discount') && (
         <Banner
           tone="caution"
@@ -104,10 +116,7 @@ const SignOffDialog = ({
           <Banner
             icon="medication"
             title={t('products.prescriptionOnly')}
-            message={totals.lines
-              .filter(line => line.rxRequired)
-              .map(line => `${describeQuantity(line, t)} × ${line.name}`)
-              .join('\n')}
+            message={listOf(totals.lines.filter(line => line.rxRequired))}
           />
           <AlertList checks={checks} />
           <NotChecked checks={checks} />
