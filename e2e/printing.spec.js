@@ -83,7 +83,7 @@ test('receipts print by themselves, only cash opens the drawer, and a printer th
   await expectSoFar(page, { pages: 5, drawerOpenings: 3 });
 });
 
-test('the drawer opens for a float, cash taken out, a cash expense and a count', async ({
+test('the drawer opens for a float, cash taken out, a cash expense, and a count once that is on record', async ({
   openTablet,
 }) => {
   const page = await openTablet((await openShifts()).admin);
@@ -117,6 +117,15 @@ test('the drawer opens for a float, cash taken out, a cash expense and a count',
   await press(page, /^Sam the admin.*Open/);
   await press(page, 'Count and end shift');
   await expectOpenings(4);
+  await press(dialog(page), 'Cancel');
+  await expect(words(page, 'Drawer opened for a count')).toBeVisible();
+
+  await page.route('**/drawer-openings', route => route.abort(), { times: 1 });
+  await press(page, 'Count and end shift');
+  await expect(words(page, 'The drawer stays shut')).toBeVisible();
+  await expectOpenings(4);
+  await press(page, 'Try again');
+  await expectOpenings(5);
 });
 
 test('a scanned receipt opens, but not in place of another branch’s with its number', async ({

@@ -1,4 +1,4 @@
-import { api, pagedQuery } from './api';
+import { api, CONFIRMS_ITSELF, pagedQuery } from './api';
 
 const providesTags = ['finance'];
 
@@ -17,6 +17,7 @@ export const {
   useCorrectShiftMutation,
   useMoveCashMutation,
   useCancelCashMoveMutation,
+  useRecordDrawerOpeningMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
     openShift: build.query({ query: params => ({ url: '/open-shift', params }), providesTags }),
@@ -36,5 +37,10 @@ export const {
       url: `/cash-moves/${id}/cancel`,
       body,
     })),
+    recordDrawerOpening: build.mutation({
+      query: body => ({ url: '/drawer-openings', method: 'POST', body }),
+      invalidatesTags: ['finance'],
+      ...CONFIRMS_ITSELF,
+    }),
   }),
 });

@@ -1,5 +1,8 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
+import { useRecordDrawerOpeningMutation } from '../api/shifts';
+import { toast } from '../utils/toast';
 import { useNewId } from './useNewId';
 import { usePrinter } from './usePrinter';
 import { useToday } from './useToday';
@@ -19,8 +22,41 @@ export const useCashDrawer = () => {
   };
 };
 
-/** Opens the drawer as a form appears that asks how much is in it. */
-export const useDrawerToCount = () => {
-  const openDrawer = useLatestCallback(useCashDrawer());
-  useEffect(() => openDrawer(), [openDrawer]);
+/**
+ * Opens this branch's drawer as a form appears that asks how much is in it. The form may then be cancelled and leave
+ * no trace, so the opening goes on record first.
+ */
+export const useDrawerToCount = ({ branchId, shiftId }) => {
+  const { t } = useTranslation();
+  const id = useNewId();
+  const { branch } = useWorkspace();
+  const { printer } = usePrinter('receipt');
+  const [record] = useRecordDrawerOpeningMutation();
+  const openDrawer = useCashDrawer();
+
+  const recordAndOpen = useLatestCallback(async isWanted => {
+    if (!printer?.opensDrawer || branchId !== branch.id) {
+      return;
+    }
+    const { error } = await record({ id, branchId, shiftId });
+    if (!isWanted()) {
+      return;
+    }
+    if (error) {
+      toast(t('shifts.openings.failed', { cause: error.message }), {
+        isError: true,
+        action: { label: t('common.retry'), onPress: () => recordAndOpen(isWanted) },
+      });
+    } else {
+      openDrawer();
+    }
+  });
+
+  useEffect(() => {
+    let isShown = true;
+    recordAndOpen(() => isShown);
+    return () => {
+      isShown = false;
+    };
+  }, [recordAndOpen]);
 };

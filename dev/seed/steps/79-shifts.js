@@ -1,6 +1,12 @@
 import { addDays, HOUR_MS, startOfDate } from '@ambervial/domain/time';
 import Big from 'big.js';
-import { CashMove, DailyPayment, Shift, ShiftSale } from '../../../server/src/db/models/index.js';
+import {
+  AuditLog,
+  CashMove,
+  DailyPayment,
+  Shift,
+  ShiftSale,
+} from '../../../server/src/db/models/index.js';
 import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 import { CLOSED_DAYS, FLOAT, MISCOUNTS } from './80-finance.js';
 
@@ -34,6 +40,16 @@ const workShift = async (cashier, daysAgo) => {
       .toFixed(2),
   });
   await ShiftSale.create({ ...day, shiftId, flowCount: 1, taken, refunded });
+  await AuditLog.create({
+    tenantId: cashier.tenantId,
+    branchId: branch.id,
+    actorId: cashier.id,
+    action: 'shift.drawerOpened',
+    entity: 'shift',
+    entityId: shiftId,
+    details: { name: cashier.name },
+    at: at(19),
+  });
   if (move) {
     await CashMove.create({
       ...day,

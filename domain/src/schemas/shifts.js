@@ -35,6 +35,8 @@ export const shiftCorrectionSchema = z.object({
   reason: text(300),
 });
 
+export const drawerOpeningSchema = branchChoice.extend({ id, shiftId: optional(id) });
+
 export const cashMoveSchema = z.object({
   id,
   shiftId: id,

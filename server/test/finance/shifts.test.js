@@ -206,3 +206,24 @@ test('an amount finer than the currency is refused', async () => {
   await assertRefused(correctShift(cashier.attempt, shift, 'openingFloat', '1.005'), 422);
   await assertRefused(countShift(cashier.attempt, shift, '1.005'), 422);
 });
+
+test('each opening of the drawer is logged once, and one for a count stays on its shift', async () => {
+  const { admin, cashier, pharmacist } = await openShifts();
+  await cashier.post('/drawer-openings', {});
+  const shift = await startShift(cashier);
+  const opening = { id: randomUUID(), shiftId: shift.id };
+  await Promise.all([1, 2].map(() => cashier.post('/drawer-openings', opening)));
+  const ofAnother = { shiftId: shift.id };
+  assert.equal((await pharmacist.attempt.post('/drawer-openings', ofAnother)).status, 404);
+
+  const { drawerOpenings } = await countShift(admin, shift, '0');
+  assert.deepEqual(
+    drawerOpenings.map(({ staffName }) => staffName),
+    [shift.staffName],
+  );
+  const { items } = await admin.get('/audit-logs?topic=finance');
+  assert.deepEqual(
+    items.map(({ action }) => action).filter(action => action.endsWith('drawerOpened')),
+    ['shift.drawerOpened', 'till.drawerOpened'],
+  );
+});

@@ -38,6 +38,7 @@ export default {
     path: `/shifts/${id}/corrections`,
     body: { figure: 'openingFloat', amount: '5', reason },
   })),
+  'POST /drawer-openings': onShift(({ id, branchId }) => ({ body: { branchId, shiftId: id } })),
   'POST /cash-moves': onShift(({ id }) => ({
     body: { shiftId: id, direction: 'in', amount: '5', reason },
   })),

@@ -9,6 +9,7 @@ import CorrectionDialog from './components/CorrectionDialog';
 import Corrections from './components/Corrections';
 import CountDialog from './components/CountDialog';
 import DrawerCard from './components/DrawerCard';
+import DrawerOpenings from './components/DrawerOpenings';
 import ShiftBadge from './components/ShiftBadge';
 
 const ShiftScreen = ({ route }) => {
@@ -56,6 +57,7 @@ const ShiftScreen = ({ route }) => {
                 onMove={direction => setDialog({ name: 'move', direction })}
               />
               <Corrections corrections={shift.corrections} />
+              <DrawerOpenings openings={shift.drawerOpenings} />
             </Column>
           </Panes>
           {dialog?.name === 'count' && (

@@ -6,6 +6,7 @@ import { findPage } from '../../../db/findPage.js';
 import { Shift } from '../../../db/models/index.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { readTillDays } from '../cashDrawer/queries.js';
+import { drawerOpeningsOf } from './drawerOpenings.js';
 import { listFlowsOutside, sumShiftFlows } from './queries.js';
 import { ownOpenShift, reachableShifts } from './reachableShifts.js';
 
@@ -53,6 +54,7 @@ export const findShift = async (staff, id) => {
     counterName: shift.counter?.staffName ?? null,
     cashMoves: presentMoves(shift.cashMoves),
     corrections: shift.corrections.map(withName),
+    drawerOpenings: await drawerOpeningsOf(staff, shift),
   };
 };
 

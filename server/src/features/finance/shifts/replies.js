@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { CashMove, Shift, ShiftCorrection } from '../../../db/models/index.js';
-import { decimal, fieldsOf, instantText } from '../../../http/replies.js';
+import { AuditLog, CashMove, Shift, ShiftCorrection } from '../../../db/models/index.js';
+import { decimal, fieldsOf, id, instantText } from '../../../http/replies.js';
 import { methodFlows } from '../takings/replies.js';
 
 const staffName = z.string();
@@ -33,8 +33,11 @@ export const shiftReply = shiftRowReply
         staffName,
       }),
     ),
+    drawerOpenings: z.array(z.object({ ...fieldsOf(AuditLog, 'id at'), staffName })),
   })
   .meta({ id: 'Shift' });
+
+export const drawerOpeningReply = z.object({ id });
 
 export const openShiftReply = z.object({
   shift: z.object(fieldsOf(Shift, 'id tillDate startedAt')).nullable(),

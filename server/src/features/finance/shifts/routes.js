@@ -2,6 +2,7 @@ import { cancellationSchema } from '@ambervial/domain/schemas/balances';
 import { branchChoice } from '@ambervial/domain/schemas/fields';
 import {
   cashMoveSchema,
+  drawerOpeningSchema,
   shiftCorrectionSchema,
   shiftCountSchema,
   shiftSchema,
@@ -12,8 +13,9 @@ import { pageOf } from '../../../http/replies.js';
 import { cancelCashMove, moveCash } from './cashMoves.js';
 import { correctShift } from './correctShift.js';
 import { countShift } from './countShift.js';
+import { recordDrawerOpening } from './drawerOpenings.js';
 import { findShift, listShifts, readOpenShift } from './readShifts.js';
-import { openShiftReply, shiftReply, shiftRowReply } from './replies.js';
+import { drawerOpeningReply, openShiftReply, shiftReply, shiftRowReply } from './replies.js';
 import { startShift } from './startShift.js';
 
 export default [
@@ -66,6 +68,15 @@ export default [
     body: shiftCorrectionSchema,
     reply: shiftReply,
     handle: ({ staff, params, body }) => correctShift(staff, params.id, body),
+  },
+  {
+    call: 'POST /drawer-openings',
+    summary: 'Records that the cash drawer is being opened for a float or a count',
+    access: canWrite('pos', 'finance'),
+    creates: true,
+    body: drawerOpeningSchema,
+    reply: drawerOpeningReply,
+    handle: ({ staff, body }) => recordDrawerOpening(staff, body),
   },
   {
     call: 'POST /cash-moves',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Field, FormDialog, Text, Toggle } from '../../../../components';
 import { useCashDrawer } from '../../../../hooks/useCashDrawer';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { onceSaved } from '../../../../utils/onceSaved';
 
 /** Asks why a document is undone, and with `asksDrawer` whether its cash moves back. Further fields need a `schema`. */
 const CancelDialog = ({
@@ -22,8 +23,7 @@ const CancelDialog = ({
     schema,
     defaultValues: { reason: '', toDrawer: false, ...defaultValues },
     onSubmit: async values => {
-      await onSubmit(values).unwrap();
-      openDrawer({ fromDrawer: Boolean(values.toDrawer) });
+      await onceSaved(onSubmit(values), () => openDrawer({ fromDrawer: Boolean(values.toDrawer) }));
       onClose();
     },
   });

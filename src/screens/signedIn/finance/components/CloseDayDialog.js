@@ -24,7 +24,7 @@ const CloseDayDialog = ({ till: { branchId, date, firstDate }, onClosed, onClose
   const format = useFormat();
   const { tenant } = useWorkspace();
   const [closeDay] = useCloseDayMutation();
-  useDrawerToCount();
+  useDrawerToCount({ branchId });
   const form = useSchemaForm({
     schema: dayCloseSchema,
     defaultValues: { branchId, date, countedCash: '', note: '' },

@@ -9,7 +9,7 @@ const FloatDialog = ({ till: { branchId, date, firstDate, openingFloat }, onClos
   const { t } = useTranslation();
   const [setFloat] = useSetOpeningFloatMutation();
   const hasEarlierDays = firstDate < date;
-  useDrawerToCount();
+  useDrawerToCount({ branchId });
   const form = useSchemaForm({
     schema: openingFloatSchema,
     defaultValues: { branchId, openingFloat, date: hasEarlierDays ? date : null },

@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 const CountDialog = ({ shift, flowCount, onCashMoved, onClose }) => {
   const { t } = useTranslation();
   const [count] = useCountShiftMutation();
-  useDrawerToCount();
+  useDrawerToCount({ branchId: shift.branchId, shiftId: shift.id });
   const form = useSchemaForm({
     schema: shiftCountSchema,
     defaultValues: { countedCash: '', note: '' },

@@ -10,10 +10,11 @@ import FloatSourceField from './FloatSourceField';
 const StartShiftDialog = ({ onScan, onClose }) => {
   const { t } = useTranslation();
   const [start] = useStartShiftMutation();
-  useDrawerToCount();
+  const branchId = useWorkspace().branch.id;
+  useDrawerToCount({ branchId });
   const form = useSchemaForm({
     schema: shiftFormSchema,
-    defaultValues: { branchId: useWorkspace().branch.id, openingFloat: '' },
+    defaultValues: { branchId, openingFloat: '' },
     onSubmit: shift => start(shift).unwrap().then(onClose),
   });
 
