@@ -78,6 +78,7 @@ export { DailyPayment } from './sales/DailyPayment.js';
 export { DailyProductSale } from './sales/DailyProductSale.js';
 export { DailyRateSale } from './sales/DailyRateSale.js';
 export { DailySale } from './sales/DailySale.js';
+export { ErasedMember } from './sales/ErasedMember.js';
 export { MonthlyProductSale } from './sales/MonthlyProductSale.js';
 export { Payment } from './sales/Payment.js';
 export { Refund } from './sales/Refund.js';

@@ -16,8 +16,8 @@ export const sumClaims = ids =>
 /** A claim's lines, oldest first. The member number is that on the record, so correcting it there corrects the claim. */
 export const readClaimLines = claimId =>
   queryRows(sql`
-    SELECT l.*, s.receipt_no, s.patient_id, p.full_name AS patient_name, pay.payment_ref,
-      coalesce(c.member_no, pay.payment_ref) AS member_no
+    SELECT l.*, s.receipt_no, s.patient_id, coalesce(p.full_name, kept.full_name) AS patient_name, pay.payment_ref,
+      coalesce(c.member_no, pay.payment_ref, kept.member_no) AS member_no, p.id IS NULL AND kept.sale_id IS NOT NULL AS is_erased
     FROM claim_lines l
     JOIN sales s ON s.id = l.sale_id
     CROSS JOIN LATERAL (
@@ -25,6 +25,7 @@ export const readClaimLines = claimId =>
     ) pay
     LEFT JOIN patients p ON p.id = s.patient_id
     LEFT JOIN covers c ON c.patient_id = s.patient_id AND c.insurer_id = l.insurer_id
+    LEFT JOIN erased_members kept ON kept.sale_id = l.sale_id AND kept.insurer_id = l.insurer_id
     WHERE l.claim_id = ${claimId} ORDER BY s.at, s.id`);
 
 const QUANTITY_AND_TOTAL = sql`'productId', product_id, 'qty', qty, 'looseQty', loose_qty, 'total', line.total::text`;

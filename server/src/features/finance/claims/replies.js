@@ -27,6 +27,7 @@ const line = z.object({
   ...fieldsOf(Sale, 'receiptNo patientId'),
   patientName: z.string().nullable(),
   memberNo: z.string().nullable(),
+  isErased: z.boolean().meta({ description: 'Its member is named only until it is settled' }),
   outcome: z.enum([...ANSWERS, 'waiting', 'refunded']),
   unpaid: decimal,
 });

@@ -1,6 +1,7 @@
 import { everyPage } from '../../../db/everyPage.js';
 import { findPage } from '../../../db/findPage.js';
 import { ClaimLine, Payment, Refund, Sale } from '../../../db/models/index.js';
+import { keepMembers } from '../insuredSales/queries.js';
 
 const toRefund = ({ at, reason, total, rounding, payments }) => ({
   at,
@@ -38,13 +39,17 @@ export async function* readPurchases(where) {
   }
 }
 
-/** The sales stay, without the typed text: a policy number or a phone number names the customer too. */
+/**
+ * The sales stay, without the typed text: a policy number or a phone number names the customer too. What an unsettled
+ * claim needs is set aside first.
+ */
 export const clearSaleTexts = async ofCustomer => {
   const [, sales] = await Sale.update(
     { paymentRef: null, prescriptionRef: null },
     { where: ofCustomer, returning: ['id'] },
   );
   const where = { saleId: sales.map(({ id }) => id) };
+  await keepMembers(where.saleId);
   await Payment.update({ paymentRef: null }, { where });
   await Refund.update({ reason: '' }, { where });
   await ClaimLine.update({ reason: null }, { where });

@@ -16,7 +16,10 @@ const useColumns = () => {
       title: t('balances.kind.sale'),
       weight: isPhone ? 2 : 4,
       render: line => [receiptOf(line), line.patientName].filter(Boolean).join(' · '),
-      detail: line => [format.date(line.date), line.memberNo].filter(Boolean).join(' · '),
+      detail: line =>
+        [format.date(line.date), line.memberNo, line.isErased && t('credit.erased')]
+          .filter(Boolean)
+          .join(' · '),
     },
     {
       title: t('insurers.answer.title'),
