@@ -1,11 +1,11 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { useWorkspace } from '../hooks/useWorkspace';
 import IdleLock from '../screens/signedIn/workspaces/IdleLock';
 import WorkspaceRoot from './WorkspaceRoot';
 
 const useDestination = () => {
   const { profile, memberships, membership } = useWorkspace();
-  const { chosen, membershipId, firstRun } = useSelector(state => state.workspace);
+  const { chosen, membershipId, firstRun } = useSelector(state => state.workspace, shallowEqual);
   const lostMembership = membershipId && !membership;
 
   if (!profile.fullName || !profile.hasPassword) {

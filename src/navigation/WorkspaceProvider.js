@@ -1,6 +1,6 @@
 import { roleCan } from '@ambervial/domain/roles';
 import { useLayoutEffect, useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { api } from '../api/api';
 import { useMeQuery } from '../api/me';
 import { Skeleton } from '../components';
@@ -22,7 +22,8 @@ const describeWorkspace = (me, { membershipId, branchId }) => {
 const WorkspaceProvider = ({ children }) => {
   const dispatch = useDispatch();
   const me = useMeQuery();
-  const choice = useSelector(state => state.workspace);
+  // Saving a cart copies every stored slice, which must not redraw every screen.
+  const choice = useSelector(state => state.workspace, shallowEqual);
   const workspace = useMemo(() => me.data && describeWorkspace(me.data, choice), [me.data, choice]);
   const language = me.data?.profile.language;
 

@@ -1,3 +1,4 @@
+import { ANSWER_ONLY } from '../api/api';
 import { useOrderCountsQuery } from '../api/orders';
 import { useUnreadMessagesQuery } from '../api/threads';
 import { useWorkspace } from '../hooks/useWorkspace';
@@ -6,10 +7,13 @@ import { useOwingCounts } from '../screens/signedIn/owings/useOwingCounts';
 /** How many things wait in each section, by its name. */
 export const useSectionCounts = () => {
   const { branch, can, invites } = useWorkspace();
-  const { data: unread = { customers: 0, staff: 0 } } = useUnreadMessagesQuery();
+  const { data: unread = { customers: 0, staff: 0 } } = useUnreadMessagesQuery(
+    undefined,
+    ANSWER_ONLY,
+  );
   const { data: orders } = useOrderCountsQuery(
     { branchId: branch?.id },
-    { skip: !can('read', 'orders') },
+    { ...ANSWER_ONLY, skip: !can('read', 'orders') },
   );
   const owings = useOwingCounts();
 
