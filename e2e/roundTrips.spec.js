@@ -1,3 +1,6 @@
+import { openChecks } from '../server/test/support/checks.js';
+import { dispense, drawOf } from '../server/test/support/prescriptions.js';
+import { words } from './support/actions.js';
 import { VIEWPORTS } from './support/chromium.js';
 import { expect, test } from './support/fixtures.js';
 import { callsOnceIdle, holdCalls, holdCallsOnDemand, releaseCalls } from './support/heldCalls.js';
@@ -72,8 +75,6 @@ test('ready orders, deliveries under way and recalls open in one round trip too'
     onOverview: true,
     prepare: tablet => tablet.addInitScript(holdCallsOnDemand),
   });
-  // These leave a look on the patient's record, so they wait until the order is on screen.
-  const isOnRecord = url => url.endsWith('/new-alerts');
 
   for (const [section, name] of [
     [/^Orders/, /^Ready/],
@@ -84,11 +85,34 @@ test('ready orders, deliveries under way and recalls open in one round trip too'
     await callsOnceIdle(page);
     await holdCalls(page);
     await open(page.getByRole('tab', { name }));
-    expect
-      .soft(
-        (await secondWave(page)).filter(url => !isOnRecord(url)),
-        String(name),
-      )
-      .toEqual([]);
+    expect.soft(await secondWave(page), String(name)).toEqual([]);
   }
 });
+
+for (const viewport of ['landscape', 'portrait']) {
+  test(`a ready order’s new alerts come with it in ${viewport}`, async ({ openTablet }) => {
+    const { pharmacist, patient, stock, file } = await openChecks();
+    await dispense(pharmacist, patient, [drawOf(await file(await stock('Amoxicillin')))]);
+    await pharmacist.patch(`/patients/${patient.id}`, { allergies: ['Penicillin'] });
+    const page = await openTablet(pharmacist, {
+      onOverview: true,
+      viewport: VIEWPORTS[viewport],
+      prepare: tablet => tablet.addInitScript(holdCallsOnDemand),
+    });
+    await open(menuItems(page).and(page.getByLabel(/^Orders/)));
+    await callsOnceIdle(page);
+    const ready = page.getByRole('tab', { name: /^Ready/ });
+    if (viewport === 'landscape') {
+      await holdCalls(page);
+      await open(ready);
+    } else {
+      await open(ready);
+      await callsOnceIdle(page);
+      await holdCalls(page);
+      await page.getByRole('button', { name: /Amoxicillin/ }).click();
+    }
+
+    expect(await secondWave(page)).toEqual([]);
+    await expect(words(page, /Penicillin/).first()).toBeVisible();
+  });
+}

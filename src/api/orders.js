@@ -6,9 +6,10 @@ import { keptOffline } from './offlineCache';
 
 const tags = ['order'];
 
-const answersIn = ({ pickList, ...order }) => [
+const answersIn = ({ pickList, newAlerts, ...order }) => [
   ['order', order.id, order],
   ['pickList', order.id, pickList],
+  ['newAlerts', order.id, newAlerts],
 ];
 
 const changing = (build, query, alsoChanged = []) =>
@@ -56,6 +57,8 @@ export const {
   endpoints: build => ({
     orders: listWithFirst(build, '/orders', answersIn, {
       providesTags: [...tags, 'message'],
+      // The rows are the same either way.
+      serializeQueryArgs: ({ queryArgs: { withAlerts, ...list } }) => list,
     }),
     /** Personal in any workspace, since reminders follow it. */
     myOpenOrders: build.query({

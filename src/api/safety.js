@@ -35,7 +35,8 @@ export const {
       query: orderId => `/orders/${orderId}/new-alerts`,
       transformResponse: ({ items }) => items,
       providesTags: ['patient', 'order', 'sale', 'product'],
-      keepUnusedDataFor: 0,
+      // Just long enough for those that came with a list to be drawn.
+      keepUnusedDataFor: 2,
     }),
     answerNewAlerts: build.mutation({
       query: ({ orderId, ...body }) => ({

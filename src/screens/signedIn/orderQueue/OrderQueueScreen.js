@@ -11,10 +11,12 @@ import {
   SplitView,
   Tabs,
 } from '../../../components';
+import { useLayout } from '../../../hooks/useLayout';
 import { useOpenRow } from '../../../hooks/useOpenRow';
 import { useSearch } from '../../../hooks/useSearch';
 import { useToday } from '../../../hooks/useToday';
 import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useNewAlerts } from '../safety/useNewAlerts';
 import LeftToDo from './components/LeftToDo';
 import OrderActions from './components/OrderActions';
 import OrderDetail from './components/OrderDetail';
@@ -31,6 +33,7 @@ const TABS = {
 const OrderQueueScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
   const branchId = useWorkspace().branch.id;
+  const { isWide } = useLayout();
   const today = useToday();
   const tab = route.params?.tab ?? 'new';
   const [q, search] = useSearch();
@@ -39,11 +42,15 @@ const OrderQueueScreen = ({ navigation, route }) => {
   const params = q
     ? { branchId, q }
     : { branchId, status: TABS[tab].join(), oldestFirst: tab !== 'closed' };
-  const orders = useOrdersInfiniteQuery({ ...params, withFirst: true });
+  // Alerts go on record as seen. The first row is sure to open only in landscape, and with no search being typed.
+  const withAlerts = (isWide && !q) || undefined;
+  const orders = useOrdersInfiniteQuery({ ...params, withFirst: true, withAlerts });
 
   const [open, setOpen] = useOpenRow(params);
   const chosen = useOrderQuery(open?.id, { skip: !open });
   const order = chosen.currentData;
+  // Asked for together with the order, and not after its answer.
+  useNewAlerts(order ?? open);
 
   const tabs = Object.entries(TABS).map(([value, statuses]) => ({
     value,

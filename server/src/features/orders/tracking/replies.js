@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Order, OrderEvent, OrderLine, Product } from '../../../db/models/index.js';
 import { decimal, fieldsOf, id, instant } from '../../../http/replies.js';
 import { pageWithFirst } from '../../../http/withFirst.js';
+import { alertReply } from '../../patients/safety/replies.js';
 import { listedBranchReply } from '../../pharmacy/directory/replies.js';
 import { pickListReply } from '../packing/replies.js';
 import { photoReply, reviewedPhotoReply } from '../prescriptionPhotos/replies.js';
@@ -98,7 +99,13 @@ const ownListItem = z.object({
 });
 
 export const orderPageReply = z.union([
-  pageWithFirst(branchListItem, staffOrderReply.extend({ pickList: pickListReply.optional() })),
+  pageWithFirst(
+    branchListItem,
+    staffOrderReply.extend({
+      pickList: pickListReply.optional(),
+      newAlerts: z.array(alertReply).optional(),
+    }),
+  ),
   pageWithFirst(ownListItem, customerOrderReply),
 ]);
 

@@ -1,4 +1,4 @@
-import { branchChoice } from '@ambervial/domain/schemas/fields';
+import { branchChoice, flag } from '@ambervial/domain/schemas/fields';
 import { orderQuerySchema } from '@ambervial/domain/schemas/orders';
 import { requiredVersionSchema } from '@ambervial/domain/schemas/versions';
 import { canRead, customerOr, signedIn } from '../../../http/access.js';
@@ -17,11 +17,11 @@ export default [
     call: 'GET /orders',
     summary: 'A customer’s own orders, or those sent to the staff’s branches',
     access: customerOr(canRead('orders')),
-    query: queryWithFirst(orderQuerySchema),
+    query: queryWithFirst(orderQuerySchema).extend({ withAlerts: flag.optional() }),
     reply: orderPageReply,
     handle: async ({ person, staff, query }) => {
       const page = await (staff ? listBranchOrders(staff, query) : listOwnOrders(person, query));
-      return withFirst(page, query, first => openOrder({ person, staff }, first));
+      return withFirst(page, query, first => openOrder({ person, staff }, first, query));
     },
   },
   {

@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useAnswerNewAlertsMutation, useNewAlertsQuery } from '../../../../api/safety';
+import { useAnswerNewAlertsMutation } from '../../../../api/safety';
 import { Section, Text } from '../../../../components';
-import { useWorkspace } from '../../../../hooks/useWorkspace';
+import { useNewAlerts } from '../useNewAlerts';
 import AlertList from './AlertList';
 
 /** What has come up while an order waited. Only a pharmacist sees it. */
 const NewAlerts = ({ order }) => {
   const { t } = useTranslation();
-  const { can } = useWorkspace();
-  const skip = order.status !== 'ready' || !order.patientId || !can('write', 'patients');
-  const { currentData: alerts = [] } = useNewAlertsQuery(order.id, { skip });
+  const alerts = useNewAlerts(order);
   const [answer] = useAnswerNewAlertsMutation();
   const giveReason = ({ key }, reason) =>
     answer({ orderId: order.id, overrides: [{ key, reason }] }).unwrap();
