@@ -80,3 +80,31 @@ test('a controlled drug’s register gets the correction', async () => {
   const where = { productId: batch.productId, kind: 'correction' };
   assert.equal(await RegisterEntry.count({ where }), 1);
 });
+
+test('two tablets cannot take back more than was added, even if more was found since', async () => {
+  const shop = await createPharmacy();
+  const batch = await addStock(shop, { qty: 30 });
+  await shop.inventory.post(`/stock-batches/${batch.id}/adjustments`, { kind: 'found', qty: 30 });
+
+  const replies = await Promise.all(
+    [shop.inventory, shop.admin].map(client => takeBack(client.attempt, batch, { qty: 20 })),
+  );
+  assert.deepEqual(replies.map(({ body }) => body.code ?? body.qty).sort(), [
+    40,
+    'inventory.mistypedNotAdded',
+  ]);
+});
+
+test('too much that was taken back is added again, with no gain or loss', async () => {
+  const shop = await createPharmacy();
+  const batch = await addStock(shop, { qty: 200 });
+  await takeBack(shop.inventory, batch, { qty: 200 });
+  await shop.inventory.patch(`/stock-batches/${batch.id}`, { costPrice: '3', reason: 'Mistyped' });
+
+  const { id, qty, value } = await shop.inventory.post('/stock-batches', {
+    ...{ productId: batch.productId, qty: 20, costPrice: '3' },
+    ...lotNamed('A'),
+  });
+  assert.deepEqual([id, qty, Number(value)], [batch.id, 20, 60]);
+  assert.equal((await shop.finance.get('/reports/profit')).totals.profit, '0.00');
+});
