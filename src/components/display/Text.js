@@ -1,9 +1,9 @@
 import { Children, memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { fonts, tones, typography } from '../../styles/theme';
-import { withUnbrokenStrengths } from '../../utils/withUnbrokenStrengths';
+import { keepTogether } from '../../utils/keepTogether';
 
-const unbroken = child => (typeof child === 'string' ? withUnbrokenStrengths(child) : child);
+const unbroken = child => (typeof child === 'string' ? keepTogether(child) : child);
 
 /** `variant` is a size from the theme and `tone` a colour. `grow` makes it take a row's spare width and wrap. */
 const Text = ({
