@@ -2,9 +2,11 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { Button, Dialog, SplitView, Text } from '../../src/components';
+import Toasts from '../../src/components/feedback/Toasts';
 import i18n from '../../src/i18n';
 import NavigationRoot from '../../src/navigation/NavigationRoot';
 import SectionNavigator from '../../src/navigation/SectionNavigator';
+import { hideToast, toast } from '../../src/utils/toast';
 
 const wrapper = ({ children }) => <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
 const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -77,6 +79,55 @@ test('on iOS, a dialog waits for the one before it to close', async () => {
   await pass(100);
   expect(screen.getByText('Count')).toBeOnTheScreen();
   expect(modalCount()).toBe(1);
+});
+
+describe('a toast in a dialog', () => {
+  const Page = ({ isPaying }) => (
+    <>
+      <Toasts />
+      {isPaying && <Dialog title="Pay" />}
+    </>
+  );
+
+  beforeEach(async () => {
+    render(<Page isPaying />, { wrapper });
+    await pass(0);
+    act(() => toast('Paid'));
+  });
+
+  test.each([0, 1000])('outlives the dialog when that closes %i ms later', async ms => {
+    await pass(ms);
+    screen.rerender(<Page />);
+    expect(screen.getByText('Paid')).toBeOnTheScreen();
+
+    await pass(3500);
+    expect(screen.queryByText('Paid')).toBeNull();
+  });
+
+  test.each([
+    ['has run out', () => pass(3500)],
+    ['was hidden', () => act(hideToast)],
+  ])('does not come back once it %s', async (_, end) => {
+    await end();
+    screen.rerender(<Page />);
+    expect(screen.queryByText('Paid')).toBeNull();
+  });
+});
+
+test('a date, like a strength, is never split over two lines', () => {
+  const texts = {
+    'Due 2 Mar 2027, 14:05': 'Due 2_Mar_2027, 14:05',
+    'Monday 30 September': 'Monday 30_September',
+    'du 1er févr. 2027 au 3 août 2027': 'du 1er_févr._2027 au 3_août_2027',
+    'Lot 12 · exp. janv. 2028': 'Lot 12 · exp. janv._2028',
+    '2 marques de 500 mg': '2 marques de 500_mg',
+  };
+  const drawn = text =>
+    render(<Text>{text}</Text>)
+      .toJSON()
+      .children[0].replaceAll('\u00a0', '_');
+
+  expect(Object.keys(texts).map(drawn)).toEqual(Object.values(texts));
 });
 
 test('a dialog stays clear of a keyboard that was already up', async () => {

@@ -1,7 +1,9 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radii, space } from '../../styles/theme';
+import { handOnToast } from '../../utils/toast';
 import Button from '../controls/Button';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
@@ -28,13 +30,21 @@ const renderToast = ({ isVisible, text1, hide, props: { action, isError } }) =>
     </Row>
   );
 
-const Toasts = () => (
-  <Toast
-    config={{ success: renderToast }}
-    position="bottom"
-    bottomOffset={ABOVE_BARS + useSafeAreaInsets().bottom}
-  />
-);
+/** The app has one, and so has each dialog. A toast shows in the top one, and outlives a dialog that closes. */
+const Toasts = () => {
+  const showing = useRef();
+  useEffect(() => () => handOnToast(showing.current), []);
+
+  return (
+    <Toast
+      config={{ success: renderToast }}
+      position="bottom"
+      bottomOffset={ABOVE_BARS + useSafeAreaInsets().bottom}
+      onShow={shown => (showing.current = shown)}
+      onHide={() => (showing.current = undefined)}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
   toast: {
