@@ -1,5 +1,6 @@
 import { isTimeZone } from '@ambervial/domain/time';
 import {
+  cityOf,
   countryOptions,
   currencyOf,
   currencyOptions,
@@ -28,6 +29,11 @@ test('countries, currencies and zones are offered in the reader’s words', () =
   expect(labelOf(currencyOptions('fr'), 'CHF')).toBe('CHF · franc suisse');
   expect(labelOf(currencyOptions('en'), 'XAU')).toBeUndefined();
   expect(labelOf(zoneOptions('fr', 'UTC'), 'Africa/Kampala')).toBe('Kampala, Ouganda');
+});
+
+test('a zone without a city is named by its true offset', () => {
+  const zones = ['Etc/GMT+11', 'Etc/GMT-3', 'Etc/GMT+0', 'Etc/UTC', 'America/New_York'];
+  expect(zones.map(cityOf)).toEqual(['UTC−11', 'UTC+3', 'UTC', 'UTC', 'New York']);
 });
 
 test('the server accepts every zone that is offered', () => {

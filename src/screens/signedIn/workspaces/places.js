@@ -1,9 +1,11 @@
+import { inZone } from '@ambervial/domain/time';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getAllTimezones, getCountryForTimezone } from 'countries-and-timezones';
 import currencies from 'currency-codes';
 import countries from 'i18n-iso-countries';
 import english from 'i18n-iso-countries/langs/en.json';
 import french from 'i18n-iso-countries/langs/fr.json';
+import { FixedOffsetZone } from 'luxon';
 
 [english, french].forEach(names => countries.registerLocale(names));
 
@@ -33,7 +35,11 @@ export const currencyOf = country => {
   return used.length === 1 ? used[0].code : undefined;
 };
 
-export const cityOf = zone => zone.split('/').at(-1).replaceAll('_', ' ');
+/** A zone's city, or its offset if it has none. Such a zone's own name misleads: Etc/GMT+11 is UTC−11. */
+export const cityOf = zone =>
+  zone.startsWith('Etc/')
+    ? FixedOffsetZone.instance(inZone(0, zone).offset).name.replace('-', '−')
+    : zone.split('/').at(-1).replaceAll('_', ' ');
 
 export const zoneName = (zone, language) => {
   const city = cityOf(zone);
