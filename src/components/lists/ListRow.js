@@ -1,11 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
+import Icon from '../display/Icon';
 import Text from '../display/Text';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 
-/** `leading` and `trailing` are part of what is tapped. Buttons of the row's own go in `action`. */
+/**
+ * `leading` and `trailing` are part of what is tapped. Buttons of the row's own go in `action`.
+ * `selected` marks the row whose detail is open, and `current` the one that a picker would replace.
+ */
 const ListRow = ({
   title,
   subtitle,
@@ -13,6 +17,7 @@ const ListRow = ({
   trailing,
   action,
   selected,
+  current,
   roomy,
   onPress,
   children,
@@ -21,14 +26,20 @@ const ListRow = ({
   const Body = onPress ? Touchable : View;
 
   return (
-    <Row gap={0} style={selected && styles.selected}>
-      <Body onPress={onPress} style={[styles.body, roomy && styles.roomy]} {...props}>
+    <Row gap={0} style={(selected || current) && styles.selected}>
+      <Body
+        aria-current={current}
+        onPress={onPress}
+        style={[styles.body, roomy && styles.roomy]}
+        {...props}
+      >
         {leading}
         <Column grow gap={0.5}>
           <Text bold>{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           {children}
         </Column>
+        {current && <Icon name="check" tone="brand" />}
         {trailing}
       </Body>
       {action && (

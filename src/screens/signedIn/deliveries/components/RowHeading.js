@@ -75,6 +75,7 @@ const RowHeading = ({ row: { index, productId, product, source }, rows, order, n
       )}
       {isPicking && (
         <ProductPicker
+          currentId={productId}
           initialSearch={name.split(' ')[0]}
           onPick={picked => rows.changeProduct(index, picked)}
           onClose={() => setPicking(false)}

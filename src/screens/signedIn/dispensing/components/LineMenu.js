@@ -41,6 +41,7 @@ const LineMenu = ({ plan: { line, due }, lines }) => {
       {isPicking && (
         <ProductPicker
           title={t('dispensing.line.inPlaceOf', { name })}
+          currentId={givenProductOf(line).id}
           initialSearch={prescribed.genericName ?? prescribed.name}
           lines={lines.all.map(other => ({ productId: givenProductOf(other).id }))}
           whyNot={whyNot}

@@ -4,7 +4,7 @@ import { EmptyState, ListRow, PagedList, SearchBar } from '../../../../component
 import { usePatientLine } from '../usePatientLine';
 
 /** A search bar and the patients that it finds. `q` and `search` come from `useSearch`. */
-const PatientFinder = ({ q, search, selectedId, disabledId, autoFocus, onPress }) => {
+const PatientFinder = ({ q, search, selectedId, currentId, disabledId, autoFocus, onPress }) => {
   const { t } = useTranslation();
   const lineOf = usePatientLine();
 
@@ -25,6 +25,7 @@ const PatientFinder = ({ q, search, selectedId, disabledId, autoFocus, onPress }
             title={patient.fullName}
             subtitle={lineOf(patient)}
             selected={patient.id === selectedId}
+            current={patient.id === currentId}
             disabled={patient.id === disabledId}
             onPress={() => onPress(patient)}
           />

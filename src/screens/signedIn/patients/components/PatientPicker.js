@@ -10,7 +10,7 @@ import PatientFinder from './PatientFinder';
  * Finds or adds a patient. `suggested` details, such as `{fullName, dob}`, start the search and a new record.
  * With `otherThan`, an id, it picks one of the other records that exist.
  */
-const PatientPicker = ({ title, suggested, otherThan, onPick, onClose }) => {
+const PatientPicker = ({ title, suggested, currentId, otherThan, onPick, onClose }) => {
   const { t } = useTranslation();
   const [q, search] = useSearch(suggested?.fullName);
   const [isAdding, setAdding] = useState(false);
@@ -35,7 +35,12 @@ const PatientPicker = ({ title, suggested, otherThan, onPick, onClose }) => {
         )
       }
     >
-      <PatientFinder autoFocus {...{ q, search }} disabledId={otherThan} onPress={pick} />
+      <PatientFinder
+        autoFocus
+        {...{ q, search, currentId }}
+        disabledId={otherThan}
+        onPress={pick}
+      />
       {isAdding && (
         <PatientDialog
           searched={search.value.trim()}

@@ -23,7 +23,16 @@ import StockNote from './StockNote';
  * Lets staff find one product, and closes before it calls `onPick`. `params` narrow the list, as `{inStock: true}`
  * does. Products that are among `lines` already cannot be picked, nor those for which `whyNot` gives a reason.
  */
-const ProductPicker = ({ title, params, lines = [], whyNot, initialSearch, onPick, onClose }) => {
+const ProductPicker = ({
+  title,
+  params,
+  currentId,
+  lines = [],
+  whyNot,
+  initialSearch,
+  onPick,
+  onClose,
+}) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { branch } = useWorkspace();
@@ -52,6 +61,7 @@ const ProductPicker = ({ title, params, lines = [], whyNot, initialSearch, onPic
             </Column>
           </>
         }
+        current={product.id === currentId}
         onPress={obstacle ? undefined : pick}
       >
         {obstacle && <Badge label={obstacle} />}

@@ -89,6 +89,7 @@ const LineDecision = ({ line, order, checks }) => {
         <ProductPicker
           title={t('review.substituteTitle', named)}
           params={{ branchId, inStock: true }}
+          currentId={line.substituteProductId}
           lines={lines.filter(({ id }) => id !== line.id).map(supplyOf)}
           whyNot={product => !isInShop(product) && t('review.counterOnly')}
           initialSearch={ordered.genericName ?? ordered.name}

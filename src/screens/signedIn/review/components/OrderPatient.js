@@ -54,6 +54,7 @@ const OrderPatient = ({ order, mayChoose, action }) => {
       )}
       {isPicking && (
         <PatientPicker
+          currentId={order.patientId}
           suggested={namedOn(order)}
           onPick={({ id }) => choose({ orderId: order.id, patientId: id }).unwrap()}
           onClose={() => setPicking(false)}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { usePharmaciesInfiniteQuery } from '../../../../api/pharmacies';
-import { EmptyState, Icon, PagedList, SearchBar } from '../../../../components';
+import { EmptyState, PagedList, SearchBar } from '../../../../components';
 import { useAction } from '../../../../hooks/useAction';
 import { useSearch } from '../../../../hooks/useSearch';
 import DeliveryBadge from './DeliveryBadge';
@@ -27,14 +27,8 @@ const PharmacyList = ({ currentId, onPick }) => {
         renderItem={pharmacy => (
           <PharmacyRow
             pharmacy={pharmacy}
-            selected={pharmacy.id === currentId}
-            aria-current={pharmacy.id === currentId}
-            trailing={
-              <>
-                {pharmacy.id === currentId && <Icon name="check" tone="brand" />}
-                <DeliveryBadge pharmacy={pharmacy} />
-              </>
-            }
+            current={pharmacy.id === currentId}
+            trailing={<DeliveryBadge pharmacy={pharmacy} />}
             onPress={() => pick(pharmacy)}
           />
         )}

@@ -18,6 +18,7 @@ const SupplierInput = ({ value, onChange, ...input }) => {
       {isOpen && (
         <SupplierPicker
           title={input.label}
+          currentId={value}
           onPick={({ id }) => onChange(id)}
           onClose={() => setOpen(false)}
         />

@@ -8,7 +8,7 @@ import { contactOf } from '../contactOf';
 import NoSuppliers from './NoSuppliers';
 import SupplierDialog from './SupplierDialog';
 
-const SupplierPicker = ({ title, onPick, onClose }) => {
+const SupplierPicker = ({ title, currentId, onPick, onClose }) => {
   const { t } = useTranslation();
   const [q, search] = useSearch();
   const suppliers = useSuppliersInfiniteQuery({ q });
@@ -40,6 +40,7 @@ const SupplierPicker = ({ title, onPick, onClose }) => {
           <ListRow
             title={supplier.name}
             subtitle={contactOf(supplier)}
+            current={supplier.id === currentId}
             onPress={() => pick(supplier)}
           />
         )}
