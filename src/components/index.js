@@ -65,6 +65,7 @@ export { default as Screen } from './layout/Screen';
 export { default as Scroll } from './layout/Scroll';
 export { default as Section } from './layout/Section';
 export { default as SplitView } from './layout/SplitView';
+export { default as Tiles } from './layout/Tiles';
 export { default as WelcomeFrame } from './layout/WelcomeFrame';
 
 export { default as FigureGroup } from './lists/FigureGroup';

@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLayout } from '../../hooks/useLayout';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, space, TOUCH_TARGET } from '../../styles/theme';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
+import Row from '../layout/Row';
+import Tiles from '../layout/Tiles';
 import Touchable from './Touchable';
 
 const toggled = (values, value) =>
@@ -11,16 +12,14 @@ const toggled = (values, value) =>
 
 /**
  * Picks one of `options` (`{value, label, icon}`), or several with `multiple`.
- * They wrap, or stay on one line with `scroll`. `fill` stretches them across the row, two or more abreast.
+ * They wrap, or stay on one line with `scroll`. `fill` stretches them across the row as `Tiles`.
  */
 const Chips = ({ label, options, value, onChange, multiple, scroll, fill }) => {
-  const { scaled } = useLayout();
+  const [Group, layout] = fill
+    ? [Tiles, { tileWidth: 124 }]
+    : [Row, { wrap: !scroll, gap: 2, align: 'stretch' }];
   const chips = (
-    <View
-      role={multiple ? 'group' : 'radiogroup'}
-      aria-label={label}
-      style={[styles.row, !scroll && styles.wrap]}
-    >
+    <Group role={multiple ? 'group' : 'radiogroup'} aria-label={label} {...layout}>
       {options.map(option => {
         const isChosen = multiple ? value.includes(option.value) : option.value === value;
         const tone = isChosen ? 'brand' : 'plain';
@@ -34,7 +33,7 @@ const Chips = ({ label, options, value, onChange, multiple, scroll, fill }) => {
             style={[
               styles.chip,
               option.icon && styles.withIcon,
-              fill && [styles.fill, { flexBasis: scaled(140) }],
+              fill && styles.fill,
               isChosen && styles.chosen,
             ]}
           >
@@ -45,7 +44,7 @@ const Chips = ({ label, options, value, onChange, multiple, scroll, fill }) => {
           </Touchable>
         );
       })}
-    </View>
+    </Group>
   );
 
   return scroll ? (
@@ -64,8 +63,6 @@ const Chips = ({ label, options, value, onChange, multiple, scroll, fill }) => {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', gap: space(2) },
-  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

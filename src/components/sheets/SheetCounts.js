@@ -4,7 +4,7 @@ import Stat from '../display/Stat';
 import Text from '../display/Text';
 import Banner from '../feedback/Banner';
 import Card from '../layout/Card';
-import Row from '../layout/Row';
+import Tiles from '../layout/Tiles';
 
 /** What importing a file would do, and what it would leave out. */
 const SheetCounts = ({ texts, preview, changes, hasChanges }) => {
@@ -27,7 +27,7 @@ const SheetCounts = ({ texts, preview, changes, hasChanges }) => {
           message={t(`${texts}.skippedSheets`, { sheets: skippedSheets.join(', ') })}
         />
       )}
-      <Row wrap align="stretch">
+      <Tiles>
         {[...changes, 'duplicates', 'refused'].map(count => (
           <Stat
             key={count}
@@ -35,7 +35,7 @@ const SheetCounts = ({ texts, preview, changes, hasChanges }) => {
             value={format.number(preview[count])}
           />
         ))}
-      </Row>
+      </Tiles>
       {unread.length > 0 && (
         <Text variant="secondary">{t('imports.sheet.unread', { headers: unread.join(', ') })}</Text>
       )}

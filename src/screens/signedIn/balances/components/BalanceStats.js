@@ -1,6 +1,6 @@
 import { owedOf } from '@ambervial/domain/balances/ageing';
 import { useTranslation } from 'react-i18next';
-import { Row, Stat } from '../../../../components';
+import { Stat, Tiles } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 
 const BalanceStats = ({ of, ...row }) => {
@@ -9,7 +9,7 @@ const BalanceStats = ({ of, ...row }) => {
   const { overdue, ageing } = of;
 
   return (
-    <Row wrap gap={2} align="stretch" {...row}>
+    <Tiles {...row}>
       <Stat label={t('balances.owed')} value={format.money(owedOf(of))} />
       <Stat
         label={t('balances.overdue')}
@@ -19,7 +19,7 @@ const BalanceStats = ({ of, ...row }) => {
       {ageing.credit < 0 && (
         <Stat label={t('balances.age.credit')} value={format.money(-ageing.credit)} />
       )}
-    </Row>
+    </Tiles>
   );
 };
 

@@ -15,7 +15,13 @@ const PayOutFields = ({ drawerLabel }) => {
 
   return (
     <>
-      <Field as={ChoiceInput} name="method" label={t('reports.column.methods')} options={methods} />
+      <Field
+        fill
+        as={ChoiceInput}
+        name="method"
+        label={t('reports.column.methods')}
+        options={methods}
+      />
       {method === 'cash' && (
         <Field as={Toggle} name="fromDrawer" label={drawerLabel ?? t('finance.fromDrawer')} />
       )}

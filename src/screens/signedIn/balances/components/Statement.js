@@ -8,9 +8,9 @@ import {
   FilterBar,
   PagedTable,
   PeriodFilter,
-  Row,
   ShareButtons,
   Stat,
+  Tiles,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -77,10 +77,10 @@ const Statement = ({ party, partyId, onPress }) => {
         onPress={onPress}
         summary={
           totals && (
-            <Row wrap gap={2} padding={4} align="stretch">
+            <Tiles padding={4}>
               {period && stat('openingBalance')}
               {stat('closingBalance')}
-            </Row>
+            </Tiles>
           )
         }
         empty={

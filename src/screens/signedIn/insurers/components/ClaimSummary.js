@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Column, Row, Stat, Text } from '../../../../components';
+import { Banner, Button, Column, Stat, Text, Tiles } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import ReceiveDialog from './ReceiveDialog';
 
@@ -13,11 +13,11 @@ const ClaimSummary = ({ claim, insurer }) => {
 
   return (
     <Column gap={2} padding={4}>
-      <Row wrap gap={2} align="stretch">
+      <Tiles>
         {['total', ...PARTS.filter(part => claim[part] > 0)].map(name => (
           <Stat key={name} label={t(`insurers.claim.figure.${name}`)} value={money(claim[name])} />
         ))}
-      </Row>
+      </Tiles>
       {claim.firstTotal !== claim.total && (
         <Text variant="secondary">
           {t('insurers.claim.lowered', { amount: money(claim.firstTotal) })}

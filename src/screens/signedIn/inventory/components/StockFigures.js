@@ -5,7 +5,7 @@ import {
   sellableOf,
 } from '@ambervial/domain/stock/quantity';
 import { useTranslation } from 'react-i18next';
-import { Row, Stat } from '../../../../components';
+import { Stat, Tiles } from '../../../../components';
 
 const FIGURES = { onHand: onHandOf, reserved: reservedOf, sellable: sellableOf };
 
@@ -13,7 +13,7 @@ const StockFigures = ({ product }) => {
   const { t } = useTranslation();
 
   return (
-    <Row wrap gap={2} align="stretch">
+    <Tiles>
       {Object.entries(FIGURES).map(([figure, quantityIn]) => (
         <Stat
           key={figure}
@@ -21,7 +21,7 @@ const StockFigures = ({ product }) => {
           value={describeQuantity(quantityIn(product), t)}
         />
       ))}
-    </Row>
+    </Tiles>
   );
 };
 

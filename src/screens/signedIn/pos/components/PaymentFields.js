@@ -21,7 +21,7 @@ const PaymentFields = ({ form, owed, account, cashRounding, onScan }) => {
 
   return (
     <>
-      <Field as={Chips} name="method" label={t('pos.payment.method')} options={methods} />
+      <Field fill as={Chips} name="method" label={t('pos.payment.method')} options={methods} />
       <Panes compact>
         <Field
           // Mounting anew selects what is left to pay, so that typing replaces it.

@@ -10,8 +10,10 @@ const TrendFigures = ({ type, trend, ...chart }) => {
   const { t, value } = useReadingWords();
   const { scaled } = useLayout();
   const context = MEASUREMENTS[type].addsUp ? 'day' : type;
+  // Three abreast would leave a fourth alone.
+  const flexBasis = trend?.groups.length === 1 ? '45%' : '30%';
   const stat = (name, figure) => (
-    <View key={name} style={[styles.third, { minWidth: scaled(120) }]}>
+    <View key={name} style={[styles.tile, { flexBasis, minWidth: scaled(120) }]}>
       <Stat label={t(`health.stat.${name}`, { context })} value={value(figure)} />
     </View>
   );
@@ -35,7 +37,7 @@ const TrendFigures = ({ type, trend, ...chart }) => {
 };
 
 const styles = StyleSheet.create({
-  third: { flexGrow: 1, flexBasis: '30%' },
+  tile: { flexGrow: 1 },
 });
 
 export default TrendFigures;

@@ -7,8 +7,8 @@ import {
   FigureGroup,
   FigureRow,
   QueryView,
-  Row,
   Stat,
+  Tiles,
 } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { describeChange } from '../../batches/describeChange';
@@ -45,7 +45,7 @@ const LotTrace = ({ productId, batchNo, totalsOnly }) => {
               message={t('recalls.lookalikes', { batchNo, lots: lookalikes.join(', ') })}
             />
           )}
-          <Row wrap gap={2} align="stretch">
+          <Tiles>
             {['received', 'sold', 'remaining'].map(figure => (
               <Stat
                 key={figure}
@@ -57,7 +57,7 @@ const LotTrace = ({ productId, batchNo, totalsOnly }) => {
               />
             ))}
             <Stat label={t('recalls.trace.customers')} value={format.number(customers)} />
-          </Row>
+          </Tiles>
           {!totalsOnly && suppliers.length > 0 && (
             <DetailRow label={t('inventory.supplier')} value={suppliers.join(', ')} />
           )}

@@ -1,5 +1,5 @@
 import { useReportInfiniteQuery } from '../../../../api/reports';
-import { PagedTable, Row, Stat } from '../../../../components';
+import { PagedTable, Stat, Tiles } from '../../../../components';
 import { useFreshOnFocus } from '../../../../hooks/useFreshOnFocus';
 import ReportBar from './ReportBar';
 
@@ -18,11 +18,11 @@ const ReportTable = ({ report, params, statsOf, children, ...table }) => {
         query={rows}
         summary={
           totals && (
-            <Row wrap align="stretch" padding={4}>
+            <Tiles padding={4}>
               {statsOf(totals).map(stat => (
                 <Stat key={stat.label} {...stat} />
               ))}
-            </Row>
+            </Tiles>
           )
         }
       />

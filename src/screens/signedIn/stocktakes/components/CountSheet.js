@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { findOnSheet, useCountSheetInfiniteQuery } from '../../../../api/stocktakes';
-import { Banner, Card, EmptyState, PagedList, Row, Stat } from '../../../../components';
+import { Banner, Card, EmptyState, PagedList, Stat, Tiles } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useSearch } from '../../../../hooks/useSearch';
 import { signed } from '../../../../utils/signed';
@@ -35,14 +35,14 @@ const CountSheet = ({ stocktake, tab, mayCount }) => {
       {tab === 'questions' && <Banner message={t('inventory.stocktake.questionsHint')} />}
       {tab === 'differences' && (
         <Card>
-          <Row wrap gap={2} align="stretch">
+          <Tiles>
             <Stat label={t('inventory.stocktake.short')} value={short} />
             <Stat label={t('inventory.stocktake.over')} value={over} />
             <Stat
               label={t('inventory.stocktake.value')}
               value={signed(stocktake.varianceValue, format.money)}
             />
-          </Row>
+          </Tiles>
         </Card>
       )}
       {['uncounted', 'counted'].includes(tab) && (
