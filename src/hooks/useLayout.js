@@ -11,6 +11,7 @@ export const useLayout = () => {
   return {
     isWide: room >= 1000,
     isPhone: room < 600,
+    isUpright: height > width,
     isShort: height < scaled(600),
     gutter: room < 600 ? 3 : 6,
     scaled,

@@ -12,6 +12,7 @@ import CrowdedContext from './CrowdedContext';
 import Row from './Row';
 
 const PADDING = space(2.5);
+const THREE_ICONS = 3 * TOUCH_TARGET + 2 * space(3);
 
 /** Gives `[isCrowded, onLayout]`. A bar that took a second line stays crowded until it has more room, so it cannot flicker. */
 const useCrowding = () => {
@@ -30,16 +31,30 @@ const useCrowding = () => {
   return [crowdedAt > 0, onLayout];
 };
 
-/** To keep its buttons beside the title, it shrinks the lesser ones to icons, and lets the words wrap. */
+/**
+ * To keep its buttons beside the title, it shrinks the lesser ones to icons, and lets the words wrap.
+ * An upright tablet has height to spare, so there they keep their labels and take a second line.
+ * On a phone, a few icons stay beside the title, and the subtitle and badges move below.
+ */
 const TitleBar = ({ title, subtitle, badge, action }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
   const isPushed = useNavigationState(state => state.routes[0].key !== route.key);
   const isOnline = useOnline();
-  const { gutter, isPhone, scaled } = useLayout();
+  const { gutter, isPhone, isUpright, scaled } = useLayout();
   const [isCrowded, onLayout] = useCrowding();
+  const [actionWidth, setActionWidth] = useState(0);
   const narrowed = isCrowded && !isPhone && { flexGrow: 1, flexBasis: scaled(260) };
+  const notes = (subtitle || badge || !isOnline) && (
+    <>
+      {subtitle && <Text tone="muted">{subtitle}</Text>}
+      {badge}
+      {!isOnline && <Badge tone="caution" label={t('common.noConnection')} />}
+    </>
+  );
+  const hasNotesBelow =
+    isCrowded && isPhone && Boolean(action && notes) && actionWidth <= THREE_ICONS;
 
   return (
     <Row
@@ -61,15 +76,20 @@ const TitleBar = ({ title, subtitle, badge, action }) => {
           <Text variant="title" role="heading" aria-level={1}>
             {title}
           </Text>
-          {subtitle && <Text tone="muted">{subtitle}</Text>}
-          {badge}
-          {!isOnline && <Badge tone="caution" label={t('common.noConnection')} />}
+          {!hasNotesBelow && notes}
         </Row>
       </Row>
       {action && (
-        <CrowdedContext value={isCrowded}>
-          <Row wrap>{action}</Row>
+        <CrowdedContext value={isCrowded && !isUpright}>
+          <Row wrap onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
+            {action}
+          </Row>
         </CrowdedContext>
+      )}
+      {hasNotesBelow && (
+        <Row wrap style={styles.notes}>
+          {notes}
+        </Row>
       )}
     </Row>
   );
@@ -78,6 +98,7 @@ const TitleBar = ({ title, subtitle, badge, action }) => {
 const styles = StyleSheet.create({
   bar: { minHeight: 68, paddingVertical: PADDING, alignContent: 'center' },
   words: { flexShrink: 1, rowGap: 0 },
+  notes: { width: '100%', rowGap: 0, marginTop: -space(2) },
   back: { marginLeft: -space(3) },
 });
 
