@@ -37,7 +37,12 @@ const Button = ({
       ) : (
         icon && <Icon name={icon} size={22} tone={tone} />
       )}
-      <Text bold variant={large ? 'heading' : 'body'} tone={tone} align="center">
+      <Text
+        bold
+        variant={large ? 'heading' : 'body'}
+        tone={tone}
+        align={kind === 'link' ? undefined : 'center'}
+      >
         {label}
       </Text>
     </Touchable>

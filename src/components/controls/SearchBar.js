@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIdleLock } from '../../hooks/useIdleLock';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, space, TOUCH_TARGET, typography } from '../../styles/theme';
 import Icon from '../display/Icon';
 import Row from '../layout/Row';
@@ -13,6 +14,7 @@ const SearchBar = ({ label, value, onChange, children, ...props }) => {
   const { t } = useTranslation();
   const { isLocked } = useIdleLock();
   const [hasFocus, setFocus] = useState(false);
+  const isTight = useLayout().isPhone && Boolean(children);
 
   return (
     <Row>
@@ -23,7 +25,7 @@ const SearchBar = ({ label, value, onChange, children, ...props }) => {
           key={isLocked}
           role="searchbox"
           aria-label={label}
-          placeholder={label}
+          placeholder={isTight ? t('common.search') : label}
           placeholderTextColor={colors.muted}
           value={value}
           onChangeText={onChange}

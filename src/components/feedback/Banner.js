@@ -26,16 +26,18 @@ const Banner = ({
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: tones[tone].tint }]}
     >
-      <Icon name={icon} tone={tone} />
-      <Column gap={0.5} style={[styles.words, { flexBasis: scaled(220) }]}>
-        {title && (
-          <Text bold tone={tone}>
-            {title}
-          </Text>
-        )}
-        {message && <Text tone={tone}>{message}</Text>}
-        {children}
-      </Column>
+      <Row style={[styles.body, { flexBasis: scaled(250) }]}>
+        <Icon name={icon} tone={tone} />
+        <Column grow gap={0.5}>
+          {title && (
+            <Text bold tone={tone}>
+              {title}
+            </Text>
+          )}
+          {message && <Text tone={tone}>{message}</Text>}
+          {children}
+        </Column>
+      </Row>
       {action}
     </Row>
   );
@@ -43,7 +45,7 @@ const Banner = ({
 
 const styles = StyleSheet.create({
   banner: { padding: space(3), borderRadius: radii.card },
-  words: { flexGrow: 1, maxWidth: '100%' },
+  body: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default Banner;

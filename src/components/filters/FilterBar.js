@@ -1,9 +1,13 @@
 import { ScrollView } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import Row from '../layout/Row';
 
-/** Filters on one line, which scrolls if they do not fit. `action` stays in view at its end. */
+/**
+ * Filters on one line, which scrolls if they do not fit. `action` stays in view at its end,
+ * or at phone width moves below, where it hides no filter.
+ */
 const FilterBar = ({ action, children }) => (
-  <Row gap={2}>
+  <Row wrap={useLayout().isPhone} gap={2} justify="flex-end">
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -11,7 +15,7 @@ const FilterBar = ({ action, children }) => (
     >
       <Row gap={2}>{children}</Row>
     </ScrollView>
-    {action}
+    {action && <Row gap={2}>{action}</Row>}
   </Row>
 );
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import Button from '../controls/Button';
 import Card from '../layout/Card';
 import Screen from '../layout/Screen';
@@ -15,6 +16,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isPhone } = useLayout();
   const guard = useLeaveGuard(form, { title: screen.title });
 
   return (
@@ -40,7 +42,7 @@ const FormScreen = ({ form, submitLabel, summary, notice, children, ...screen })
         </>
       }
     >
-      <Card padding={6}>
+      <Card padding={isPhone ? 4 : 6}>
         <Form form={form} hidesError>
           {children}
         </Form>
