@@ -45,7 +45,7 @@ const LotTrace = ({ productId, batchNo, totalsOnly }) => {
               message={t('recalls.lookalikes', { batchNo, lots: lookalikes.join(', ') })}
             />
           )}
-          <Tiles>
+          <Tiles tileWidth={130}>
             {['received', 'sold', 'remaining'].map(figure => (
               <Stat
                 key={figure}
