@@ -1,4 +1,5 @@
 import { LIMITS } from '@ambervial/domain/limits';
+import { letScreenDraw } from '../utils/inSlices';
 import { api, ask, CONFIRMS_ITSELF, SAVES_NOTHING } from './api';
 import { listWithFirst } from './listWithFirst';
 
@@ -51,7 +52,12 @@ export const {
     }),
     makeSale: build.mutation({
       query: body => ({ url: '/sales', method: 'POST', body }),
-      invalidatesTags,
+      // The change that is due shows first, since a refresh draws every open section again.
+      onQueryStarted: async (_sale, { dispatch, queryFulfilled }) => {
+        await Promise.allSettled([queryFulfilled]);
+        await letScreenDraw();
+        dispatch(api.util.invalidateTags(invalidatesTags));
+      },
       ...CONFIRMS_ITSELF,
     }),
     refundSale: build.mutation({
