@@ -43,6 +43,7 @@ export const prefetchShop = branchId => dispatch => {
   dispatch(api.endpoints.shopProducts.initiate({ branchId }, options));
   dispatch(api.endpoints.productCategories.initiate(branchId, options));
   dispatch(api.endpoints.shopFront.initiate(branchId, options));
+  dispatch(api.endpoints.medicines.initiate(undefined, options));
   dispatch(api.endpoints.refills.initiate(undefined, options));
   dispatch(api.endpoints.myPrescriptions.initiate(undefined, options));
 };

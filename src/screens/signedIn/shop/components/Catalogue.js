@@ -77,7 +77,8 @@ const Catalogue = ({ pharmacy, initialSearch, onOpen, onAdd, children }) => {
         />
       ) : (
         <Scroll>
-          {header}
+          {/* The grid mounts its own header, so this one waits to see whether there are tiles. */}
+          {(shelf.data || shelf.error) && header}
           <QueryView keepPrevious query={shelf}>
             {() => <EmptyState {...empty} />}
           </QueryView>
