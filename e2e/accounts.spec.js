@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createPerson, createPharmacy } from '../server/test/support/people.js';
 import { codeMailedTo } from '../server/test/support/waiting.js';
 import { field, fillIn, heading, press, setSurroundings, words } from './support/actions.js';
+import { holdAnswers } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
 
 const signIn = async (page, { profile, password }) => {
@@ -61,6 +62,15 @@ test('sign-in shows a refusal or that it is offline, and keeps what was typed', 
   await press(page, 'Sign in');
   await expect(words(page, 'Offline – try again')).toBeVisible();
   await expect(field(page, 'Email')).toHaveValue(person.profile.email);
+});
+
+test('after signing in, the first section waits for no call about the account', async ({
+  openTablet,
+}) => {
+  const page = await openTablet();
+  await holdAnswers(page, /\/api\/me$/);
+  await signIn(page, await createPerson());
+  await expect(heading(page, 'Today')).toBeVisible();
 });
 
 test('someone whose account cannot be loaded can sign out, and choose a language before signing in', async ({

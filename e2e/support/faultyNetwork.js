@@ -27,3 +27,11 @@ export const muteLiveUpdates = async page => {
   await page.routeWebSocket(/\/ws$/, () => {});
   await page.reload();
 };
+
+/** Leaves calls unanswered, until the function that it gives is called. */
+export const holdAnswers = async (page, url = '**/api/**') => {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await page.route(url, route => released.then(() => route.fallback()));
+  return release;
+};

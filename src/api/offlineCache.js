@@ -35,11 +35,15 @@ export const readOfflineCache = async account => {
   return api.util.upsertQueryEntries(entries.filter(entry => api.endpoints[entry.endpointName]));
 };
 
+/** Stores the answer of an endpoint that takes no argument. */
+export const writeOfflineCopy = (account, endpointName, value) =>
+  cacheFolder(account).write(defaultSerializeQueryArgs({ endpointName }), { endpointName, value });
+
 /** Changes the stored answer of an endpoint that takes no argument, if there is one. */
 export const changeOfflineCopy = async (account, endpointName, change) => {
   const key = defaultSerializeQueryArgs({ endpointName });
   const stored = await cacheFolder(account).read(key);
   if (stored) {
-    await cacheFolder(account).write(key, { ...stored, value: change(stored.value) });
+    await writeOfflineCopy(account, endpointName, change(stored.value));
   }
 };

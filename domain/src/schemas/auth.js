@@ -33,6 +33,7 @@ export const codeRequestSchema = z.object({
 const sessionRequest = codeRequestSchema.extend({
   deviceName: optional(text(80)),
   timeZone: optional(text(64)),
+  withAccount: z.boolean().optional(),
 });
 
 export const passwordSignInSchema = sessionRequest.extend({ password: knownSecret });

@@ -138,3 +138,12 @@ test('secrets are stored hashed and never given out', async () => {
   assert.ok(!session.tokenHash.includes(person.token));
   assert.doesNotMatch(JSON.stringify(await person.get('/me')), /argon2/);
 });
+
+test('a sign-in brings the new session’s account, only if asked', async () => {
+  const { profile, password } = (await createPharmacy()).cashier;
+  const login = { email: profile.email, password };
+  const { token, account } = await visitor.post('/auth/sign-in', { ...login, withAccount: true });
+
+  assert.deepEqual(account, await createClient({ token }).get('/me'));
+  assert.equal((await visitor.post('/auth/sign-in', login)).account, undefined);
+});

@@ -1,7 +1,9 @@
+import { writeOfflineCopy } from '../../api/offlineCache';
 import { useDevice } from '../../hooks/useDevice';
 import { useSession } from '../../hooks/useSession';
 import { readDeviceKey, writeDeviceKey } from '../../utils/deviceKey';
 import { deviceTimeZone } from '../../utils/deviceTimeZone';
+import { accountFolder } from '../../utils/storageFolder';
 
 /** Turns a mutation that answers with a session into a form's `onSubmit`. */
 export const useBeginSession = mutate => {
@@ -9,13 +11,18 @@ export const useBeginSession = mutate => {
   const { name, storage } = useDevice();
 
   return async values => {
-    const { deviceKey, ...session } = await mutate({
+    const { deviceKey, account, ...session } = await mutate({
       ...values,
       deviceName: name,
       deviceKey: await readDeviceKey(storage),
       timeZone: deviceTimeZone(),
+      withAccount: true,
     }).unwrap();
     await writeDeviceKey(storage, deviceKey);
+    // The first section then need not wait for `/me`.
+    if (account) {
+      await writeOfflineCopy(accountFolder(storage, session.profileId), 'me', account);
+    }
     await begin(session);
   };
 };

@@ -1,21 +1,11 @@
-import {
-  codeRequestSchema,
-  passwordResetSchema,
-  signInSchema,
-  signUpSchema,
-} from '@ambervial/domain/schemas/auth';
+import { codeRequestSchema, signUpSchema } from '@ambervial/domain/schemas/auth';
 import { anyone, signedIn } from '../../../http/access.js';
 import { noContent } from '../../../http/replies.js';
 import { finishSignUp } from './finishSignUp.js';
-import { codeSentReply, sessionReply } from './replies.js';
+import { forVisitor } from './forVisitor.js';
+import { codeSentReply } from './replies.js';
 import { sendCode } from './sendCode.js';
 import { endSession } from './sessions.js';
-import { resetPassword, signIn } from './signIn.js';
-
-const forVisitor =
-  handle =>
-  ({ config, body, language, address }) =>
-    handle(config, { ...body, language, address });
 
 export default [
   {
@@ -25,23 +15,6 @@ export default [
     body: codeRequestSchema,
     reply: codeSentReply,
     handle: forVisitor(sendCode),
-  },
-  {
-    call: 'POST /auth/sign-in',
-    summary:
-      'Starts a session from a password or a code; a code for a new email creates the profile',
-    access: anyone,
-    body: signInSchema,
-    reply: sessionReply,
-    handle: forVisitor(signIn),
-  },
-  {
-    call: 'POST /auth/password-resets',
-    summary: 'Sets a new password from a code, ends every session and starts a new one',
-    access: anyone,
-    body: passwordResetSchema,
-    reply: sessionReply,
-    handle: forVisitor(resetPassword),
   },
   {
     call: 'POST /auth/sign-up',

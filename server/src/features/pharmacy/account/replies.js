@@ -32,3 +32,12 @@ export const accountReply = z
     sessionId: id,
   })
   .meta({ id: 'Account' });
+
+export const sessionReply = z
+  .object({
+    token: z.string(),
+    profileId: id,
+    deviceKey: z.string(),
+    account: accountReply.optional(),
+  })
+  .meta({ id: 'Session' });

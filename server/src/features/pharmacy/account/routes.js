@@ -1,10 +1,31 @@
 import { profileChangesSchema } from '@ambervial/domain/schemas/account';
-import { signedIn } from '../../../http/access.js';
+import { passwordResetSchema, signInSchema } from '@ambervial/domain/schemas/auth';
+import { anyone, signedIn } from '../../../http/access.js';
+import { forVisitor } from '../../identity/signIn/forVisitor.js';
+import { resetPassword, signIn } from '../../identity/signIn/signIn.js';
 import { readMe } from './readMe.js';
-import { accountReply } from './replies.js';
+import { accountReply, sessionReply } from './replies.js';
 import { updateProfile } from './updateProfile.js';
+import { withAccount } from './withAccount.js';
 
 export default [
+  {
+    call: 'POST /auth/sign-in',
+    summary:
+      'Starts a session from a password or a code; a code for a new email creates the profile',
+    access: anyone,
+    body: signInSchema,
+    reply: sessionReply,
+    handle: forVisitor(withAccount(signIn)),
+  },
+  {
+    call: 'POST /auth/password-resets',
+    summary: 'Sets a new password from a code, ends every session and starts a new one',
+    access: anyone,
+    body: passwordResetSchema,
+    reply: sessionReply,
+    handle: forVisitor(withAccount(resetPassword)),
+  },
   {
     call: 'GET /me',
     summary: 'The caller’s profile, active memberships and open invites',
