@@ -5,15 +5,27 @@ export const tillSearch = page => field(page, 'Search or scan a barcode');
 
 export const cartLine = (page, name) => page.getByRole('listitem').filter({ hasText: name });
 
+export const storedCatalogue = page =>
+  page.evaluate(() =>
+    Object.entries(localStorage)
+      .filter(([key]) => key.includes('/catalogue/'))
+      .join(),
+  );
+
+export const whenCatalogueIsStored = page =>
+  expect.poll(() => storedCatalogue(page)).toContain('/cursor');
+
 /** Types a code and Enter wherever the focus is, as a keyboard-style scanner does. */
 export const scan = async (page, code) => {
   await expect(tillSearch(page)).toBeFocused();
   await page.keyboard.type(`${code}\n`);
 };
 
+/** Taps a tile once the server has answered the search, so that no check of the line is under way afterwards. */
 export const addToCart = async (page, name) => {
   await tillSearch(page).fill(name);
   await button(page, new RegExp(`^${name}`))
+    .and(page.locator('[aria-busy=false]'))
     .first()
     .click();
   await expect(cartLine(page, name)).toBeVisible();

@@ -13,6 +13,7 @@ import messagingScreens from '../screens/signedIn/messaging/screens';
 import orderQueueScreens from '../screens/signedIn/orderQueue/screens';
 import overviewScreens from '../screens/signedIn/overview/screens';
 import patientScreens from '../screens/signedIn/patients/screens';
+import CatalogueProvider from '../screens/signedIn/pos/components/CatalogueProvider';
 import posScreens from '../screens/signedIn/pos/screens';
 import prescriptionScreens from '../screens/signedIn/prescriptions/screens';
 import procurementScreens from '../screens/signedIn/procurement/screens';
@@ -71,13 +72,15 @@ const StaffNavigator = () => {
 
   return (
     <ScreenCaptionContext value={place}>
-      <SectionNavigator
-        sections={sections}
-        first={firstSectionOf(membership)}
-        screens={SCREENS}
-        Menu={Rail}
-        menuPosition="left"
-      />
+      <CatalogueProvider>
+        <SectionNavigator
+          sections={sections}
+          first={firstSectionOf(membership)}
+          screens={SCREENS}
+          Menu={Rail}
+          menuPosition="left"
+        />
+      </CatalogueProvider>
     </ScreenCaptionContext>
   );
 };

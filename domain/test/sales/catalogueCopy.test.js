@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { emptyCatalogueCopy } from '../../src/products/catalogueCopy.js';
+import { withServerMatches } from '../../src/products/withServerMatches.js';
 
 const copyOf = (...products) => {
   const copy = emptyCatalogueCopy();
@@ -33,6 +34,18 @@ test('a search takes the starts of words in any order, case and accent, and name
 
   assert.deepEqual(namesFor('PARACÉ 500'), ['Paracetamol', 'Doliprane']);
   assert.deepEqual(namesFor('para', 2), ['Paracetamol', 'Paracetamol forte']);
+  assert.deepEqual(namesFor('pa'), ['Paracetamol', 'Paracetamol forte']);
   assert.deepEqual(namesFor('2.5mg biso'), ['Bisoprolol']);
   assert.deepEqual([namesFor('cetamol'), namesFor('?')], [[], []]);
+});
+
+test('the server’s matches fill in the till’s own where they stand, and further ones follow', () => {
+  const own = [{ id: 'a' }, { id: 'b' }, { id: 'c' }];
+  const fromServer = ['d', 'c', 'a'].map(id => ({ id, sellable: 1 }));
+  assert.deepEqual(withServerMatches(own, fromServer), [
+    { id: 'a', sellable: 1 },
+    { id: 'b' },
+    { id: 'c', sellable: 1 },
+    { id: 'd', sellable: 1 },
+  ]);
 });

@@ -2,6 +2,7 @@ import { packLabel } from '@ambervial/domain/products/packLabel';
 import { productLabel } from '@ambervial/domain/products/productLabel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, radii, space } from '../../styles/theme';
 import Touchable from '../controls/Touchable';
 import Column from '../layout/Column';
@@ -9,9 +10,15 @@ import Row from '../layout/Row';
 import Badge from './Badge';
 import Text from './Text';
 
-/** A product in a PagedGrid. `price` is ready to show, and `status` is an element that tells of its stock. */
-const ProductTile = ({ product, price, status, ...props }) => {
+const STATUS_HEIGHT = 24;
+
+/**
+ * A product in a PagedGrid. `price` is ready to show, and `status` is an element that tells of its stock.
+ * With `keepsRoomForStatus`, one that comes late moves nothing.
+ */
+const ProductTile = ({ product, price, status, keepsRoomForStatus, ...props }) => {
   const { t } = useTranslation();
+  const { scaled } = useLayout();
 
   return (
     <Touchable style={styles.tile} {...props}>
@@ -24,7 +31,11 @@ const ProductTile = ({ product, price, status, ...props }) => {
       </Column>
       <Row wrap gap={1} justify="space-between" style={styles.foot}>
         <Text variant="heading">{price}</Text>
-        {status}
+        {keepsRoomForStatus ? (
+          <Row style={[styles.ownLine, { minHeight: scaled(STATUS_HEIGHT) }]}>{status}</Row>
+        ) : (
+          status
+        )}
       </Row>
     </Touchable>
   );
@@ -40,6 +51,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.card,
   },
+  ownLine: { width: '100%' },
   foot: { columnGap: space(3) },
 });
 

@@ -1,30 +1,12 @@
-import { useEffect, useMemo, useSyncExternalStore } from 'react';
-import { useDispatch } from 'react-redux';
-import { tillCatalogue, useProductNewsQuery } from '../../../api/tillCatalogue';
+import { createContext, useContext, useEffect, useSyncExternalStore } from 'react';
 import { useOnline } from '../../../hooks/useOnline';
-import { useWorkspace } from '../../../hooks/useWorkspace';
 
-const EACH_RUN = { selectFromResult: ({ requestId }) => ({ requestId }) };
+export const CatalogueContext = createContext();
 
-/** The pharmacy's `tillCatalogue`, which follows the server's for as long as the caller is mounted. */
+/** The pharmacy's `tillCatalogue`, which from now on follows the server's. */
 export const useCatalogue = () => {
-  const dispatch = useDispatch();
-  const { membership, tenant } = useWorkspace();
-  const catalogue = useMemo(
-    () => dispatch(tillCatalogue(membership.id, tenant.id)),
-    [dispatch, membership.id, tenant.id],
-  );
-  const { requestId } = useProductNewsQuery(undefined, EACH_RUN);
-
-  useEffect(() => {
-    catalogue.open();
-    return catalogue.close;
-  }, [catalogue]);
-  useEffect(() => {
-    if (requestId) {
-      catalogue.catchUp();
-    }
-  }, [catalogue, requestId]);
+  const { catalogue, start } = useContext(CatalogueContext);
+  useEffect(start, [start]);
   return catalogue;
 };
 

@@ -1,3 +1,4 @@
+import { FIRST_LETTERS } from '@ambervial/domain/products/findByName';
 import {
   pageByBarcode,
   pageByCommonWords,
@@ -7,9 +8,6 @@ import {
 } from './queries.js';
 import { guessCommonerWords, readSearch } from './readSearch.js';
 import { searchTermsOf } from './searchTerms.js';
-
-// One or two letters start some word of nearly every product, so they are taken as the start of a name.
-const FIRST_LETTERS = /^[a-z]{1,2}$/;
 
 const pageOfMatches = (query, readings) => {
   const terms = searchTermsOf(query.tenantId, readings);

@@ -20,8 +20,8 @@ const ProductFinder = ({ searchRef, adder, catalogue, notice, onFinish, onLeave 
   const [finish] = useAction(onFinish);
   const refocus = () => searchRef.current?.focus();
 
-  const pick = useLatestCallback((product, { isStale }) => {
-    if (isStale ? adder.addUnchecked(product) : adder.add(product)) {
+  const pick = useLatestCallback((product, { isUnchecked }) => {
+    if (isUnchecked ? adder.addUnchecked(product) : adder.add(product)) {
       setText('');
     }
     refocus();

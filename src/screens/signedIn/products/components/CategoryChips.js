@@ -1,11 +1,13 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ANSWER_ONLY } from '../../../../api/api';
 import { useProductCategoriesQuery } from '../../../../api/products';
 import { Chips } from '../../../../components';
 
 /** Picks one of a branch's categories. The first chip, `allLabel`, stands for none and gives undefined. */
 const CategoryChips = ({ branchId, allLabel, value, onChange }) => {
   const { t } = useTranslation();
-  const { currentData: categories = [] } = useProductCategoriesQuery(branchId);
+  const { currentData: categories = [] } = useProductCategoriesQuery(branchId, ANSWER_ONLY);
 
   return (
     (categories.length > 0 || Boolean(value)) && (
@@ -23,4 +25,4 @@ const CategoryChips = ({ branchId, allLabel, value, onChange }) => {
   );
 };
 
-export default CategoryChips;
+export default memo(CategoryChips);
