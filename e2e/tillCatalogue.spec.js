@@ -3,20 +3,23 @@ import { createBatch, createStockedProduct } from '../server/test/support/produc
 import { openCounter } from '../server/test/support/sales.js';
 import { recall } from '../server/test/support/stock.js';
 import { button, dialog, field, press, setSurroundings, words } from './support/actions.js';
-import { loseReply, muteLiveUpdates } from './support/faultyNetwork.js';
+import { holdAnswers, loseReply, muteLiveUpdates } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
-import { addToCart, cartLine, charge, pay, scan, signOff, tillSearch } from './support/till.js';
+import {
+  addToCart,
+  cartLine,
+  charge,
+  pay,
+  scan,
+  signOff,
+  storedCatalogue,
+  tillSearch,
+  whenCatalogueIsStored,
+} from './support/till.js';
 
 const PARACETAMOL = '9506000111117';
 const RECALLED = `010${PARACETAMOL}10K17`;
 const ZINC = '042100007770';
-
-const storedCatalogue = page =>
-  page.evaluate(() =>
-    Object.entries(localStorage)
-      .filter(([key]) => key.includes('/catalogue/'))
-      .join(),
-  );
 
 const openTill = async (openTablet, stock = () => {}) => {
   const pharmacy = await openCounter({ barcode: PARACETAMOL });
@@ -26,7 +29,7 @@ const openTill = async (openTablet, stock = () => {}) => {
   });
   await stock(pharmacy);
   const page = await openTablet(pharmacy.cashier);
-  await expect.poll(() => storedCatalogue(page)).toContain('/cursor');
+  await whenCatalogueIsStored(page);
   return { ...pharmacy, zinc, page };
 };
 
@@ -35,19 +38,11 @@ const recallLot = async pharmacy => {
   await recall(pharmacy.admin, { productId: pharmacy.product.id, batchNo: 'K17' });
 };
 
-/** Leaves calls unanswered, until the function that it gives is called. */
-const holdCalls = async (page, url = '**/api/**') => {
-  let release;
-  const released = new Promise(resolve => (release = resolve));
-  await page.route(url, route => released.then(() => route.fallback()));
-  return release;
-};
-
 test('a scan shows its line before the server answers, and what may not be sold then leaves it', async ({
   openTablet,
 }) => {
   const { page } = await openTill(openTablet, recallLot);
-  const release = await holdCalls(page);
+  const release = await holdAnswers(page);
   for (const code of [PARACETAMOL, RECALLED, ZINC, ZINC]) {
     await scan(page, code);
   }
@@ -65,7 +60,7 @@ test('Enter right after a scan opens the payment once the scan is checked', asyn
   openTablet,
 }) => {
   const { page } = await openTill(openTablet);
-  const release = await holdCalls(page);
+  const release = await holdAnswers(page);
   await scan(page, PARACETAMOL);
   await expect(cartLine(page, 'Paracetamol')).toBeVisible();
   await page.keyboard.press('Enter');
@@ -86,7 +81,7 @@ test('a price changed on a second tablet reaches the till, and one that it misse
   await muteLiveUpdates(page);
   await caughtUp;
   await admin.patch(`/products/${zinc.id}`, { price: '2.00' });
-  const release = await holdCalls(page);
+  const release = await holdAnswers(page);
   await scan(page, PARACETAMOL);
   await scan(page, ZINC);
   await expect(button(page, 'Charge $4.95')).toBeVisible();
@@ -161,7 +156,7 @@ test('a pack is still reported as recalled if its line was removed before the an
   openTablet,
 }) => {
   const { page } = await openTill(openTablet, recallLot);
-  const release = await holdCalls(page);
+  const release = await holdAnswers(page);
   await scan(page, RECALLED);
   await press(page, /^One fewer Paracetamol/);
   await expect(cartLine(page, 'Paracetamol')).toBeHidden();
@@ -179,14 +174,14 @@ test('Charge stops if a check changes the total, and leaves a dialog that was op
   await muteLiveUpdates(page);
   await caughtUp;
   await admin.patch(`/products/${product.id}`, { taxRate: '25' });
-  let release = await holdCalls(page);
+  let release = await holdAnswers(page);
   await scan(page, PARACETAMOL);
   await charge(page);
   release();
   await expect(words(page, /Check Paracetamol.*the total is now \$3\.00/)).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
 
-  release = await holdCalls(page);
+  release = await holdAnswers(page);
   await scan(page, ZINC);
   await charge(page);
   await press(page, 'Add discount');
@@ -218,7 +213,7 @@ test('Charge opens a patient’s payment at once, and no sale overtakes a newer 
 }) => {
   const { page, pharmacist, cashier, patient } = await openCheckedCart(openTablet);
   await pharmacist.patch(`/patients/${patient.id}`, { allergies: ['Aspirin'] });
-  const release = await holdCalls(page, /cart-checks/);
+  const release = await holdAnswers(page, /cart-checks/);
   await charge(page);
   await press(page, 'Complete sale');
   release();
