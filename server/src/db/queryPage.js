@@ -4,7 +4,8 @@ import { join, prepared, raw, run, sql, when, withFieldNames } from './query.js'
 /**
  * One page of a SELECT, as `{items, nextCursor}`. It seeks by key, so a deep page costs what the first does.
  * `by` names output columns that are never null and are unique together, such as ['at', 'id'].
- * Several selects, such as one per branch, are merged, each walking its own index.
+ * Several selects are merged, each walking its own index. One that merges parts itself, as `mergedBranches` does,
+ * is a function, and is given `firstRowsOf` to cut each part down to the page.
  * `hidden` names columns to leave out, and `lookUps` adds columns that are read only for the rows of the `page`.
  */
 export const queryPage = async (
@@ -21,7 +22,7 @@ export const queryPage = async (
     ORDER BY ${raw(keys.map(key => (descending ? `${key} DESC` : key)).join())}
     LIMIT ${raw(String(Number(limit) + 1))})`;
 
-  const selects = [select].flat();
+  const selects = [select].flat().map(one => (typeof one === 'function' ? one(firstRowsOf) : one));
   const source =
     selects.length > 1
       ? join(

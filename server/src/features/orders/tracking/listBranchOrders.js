@@ -1,4 +1,4 @@
-import { branchIdsOf } from '@ambervial/domain/branchReach';
+import { branchesOf } from '@ambervial/domain/branchReach';
 import { orderNumberIn } from '@ambervial/domain/labels/orderCode';
 import { searchOrders } from './queries.js';
 import { queueDetails } from './queueDetails.js';
@@ -13,7 +13,7 @@ export const listBranchOrders = async (staff, query) => {
   const page = await searchOrders(
     {
       tenantId: staff.tenantId,
-      branchIds: branchIdsOf(staff, query.branchId),
+      branches: branchesOf(staff, query.branchId),
       statuses: wantedStatuses(query),
       ...numberOrName(query.q),
     },

@@ -1,6 +1,7 @@
-import { join, queryRows, sql, unseen, when } from '../../../db/query.js';
+import { join, queryRows, sql, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 import { readNameWords, selectIdsByName } from '../../patients/records/queries.js';
+import { mergedBranches } from '../../pharmacy/branches/queries.js';
 
 const FEW_PEOPLE = 30;
 
@@ -26,37 +27,45 @@ const isForNamed = async (tenantId, name) => {
   return sql`(${join(ways.filter(Boolean), ' OR ')})`;
 };
 
+const ORDER_DETAILS = sql`
+  (SELECT json_build_object('fullName', full_name) FROM patients WHERE id = page.patient_id) AS patient,
+  (SELECT json_build_object('fullName', full_name) FROM profiles WHERE id = page.profile_id) AS profile,
+  (SELECT json_build_object('lastNumber', last_number, 'staffReadNumber', staff_read_number)
+   FROM threads WHERE order_id = page.id) AS thread,
+  (SELECT coalesce(json_agg(json_build_object(
+     'qty', qty, 'looseQty', loose_qty, 'packedQty', packed_qty, 'packedLooseQty', packed_loose_qty)), '[]')
+   FROM held_lots WHERE order_id = page.id) AS held_lots,
+  (SELECT json_agg(json_build_object(
+     'productId', product_id, 'name', name, 'qty', qty, 'looseQty', loose_qty, 'reviewStatus', review_status,
+     'available', available, 'availableLoose', available_loose, 'substituteProductId', substitute_product_id,
+     'substituteQty', substitute_qty, 'substituteLooseQty', substitute_loose_qty) ORDER BY position)
+   FROM order_lines WHERE order_id = page.id) AS lines`;
+
 /**
  * A page of the orders sent to these branches, each with its `profile`, `patient`, `thread`, `heldLots` and `lines`.
  * To meet its speed target it is one statement, which is prepared when there is no filter.
  */
-export const searchOrders = async ({ tenantId, branchIds, statuses, number, name }, query) => {
+export const searchOrders = async ({ tenantId, branches, statuses, number, name }, query) => {
   const isNamed = name && (await isForNamed(tenantId, name));
   const isPrepared = !statuses && !number && !name;
-  const ordersOf = branchId => sql`
+  const ordersOf = branch => sql`
     SELECT o.id, o.branch_id, o.number, o.status, o.version, o.fulfilment, o.total, o.submitted_at,
-      o.patient_id, o.dispenser_id,
-      (SELECT json_build_object('fullName', full_name) FROM patients WHERE id = o.patient_id) AS patient,
-      (SELECT json_build_object('fullName', full_name) FROM profiles WHERE id = o.profile_id) AS profile,
-      (SELECT json_build_object('lastNumber', last_number, 'staffReadNumber', staff_read_number)
-       FROM threads WHERE order_id = o.id) AS thread,
-      (SELECT coalesce(json_agg(json_build_object(
-         'qty', qty, 'looseQty', loose_qty, 'packedQty', packed_qty, 'packedLooseQty', packed_loose_qty)), '[]')
-       FROM held_lots WHERE order_id = o.id) AS held_lots,
-      (SELECT json_agg(json_build_object(
-         'productId', product_id, 'name', name, 'qty', qty, 'looseQty', loose_qty, 'reviewStatus', review_status,
-         'available', available, 'availableLoose', available_loose, 'substituteProductId', substitute_product_id,
-         'substituteQty', substitute_qty, 'substituteLooseQty', substitute_loose_qty) ORDER BY position)
-       FROM order_lines WHERE order_id = o.id) AS lines
+      o.profile_id, o.patient_id, o.dispenser_id
     FROM orders o
-    WHERE o.branch_id = ${isPrepared ? unseen(branchId) : branchId} AND o.submitted_at IS NOT NULL
+    WHERE o.branch_id = ${branch.id} AND o.submitted_at IS NOT NULL
       ${when(statuses, sql`AND o.status = ANY(${statuses})`)}
       ${when(number, sql`AND o.tenant_id = ${tenantId} AND o.number = ${number}`)}
       ${when(name, sql`AND ${isNamed}`)}`;
 
   return queryPage(
-    branchIds.map(ordersOf),
-    { by: ['submitted_at', 'id'], descending: !query.oldestFirst, isPrepared },
+    mergedBranches(branches, ordersOf, { isUnseen: isPrepared }),
+    {
+      by: ['submitted_at', 'id'],
+      descending: !query.oldestFirst,
+      hidden: ['profile_id'],
+      lookUps: ORDER_DETAILS,
+      isPrepared,
+    },
     query,
   );
 };

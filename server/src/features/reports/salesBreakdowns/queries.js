@@ -1,6 +1,7 @@
 import { addDays, spanOfDates } from '@ambervial/domain/time';
 import { queryRows, sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
+import { mergedBranches } from '../../pharmacy/branches/queries.js';
 
 // A receipt's parts travel as JSON, where an amount must be text to stay exact.
 
@@ -8,21 +9,21 @@ export const LINES = {
   sale: sql`
     SELECT position, product_id AS "productId", name, qty, loose_qty AS "looseQty", trim_scale(tax_rate)::text AS "taxRate",
       discount::text, total::text, tax::text, cost::text
-    FROM sale_lines WHERE sale_id = receipt.id`,
+    FROM sale_lines WHERE sale_id = page.id`,
   refund: sql`
     SELECT position, product_id AS "productId", name, -back.qty AS qty, -back.loose_qty AS "looseQty",
       trim_scale(tax_rate)::text AS "taxRate",
       '0' AS discount, (-back.total)::text AS total, (-back.tax)::text AS tax, (-back.cost)::text AS cost
-    FROM refund_lines back JOIN sale_lines USING (product_id) WHERE refund_id = receipt.id AND sale_id = receipt.sale_id`,
+    FROM refund_lines back JOIN sale_lines USING (product_id) WHERE refund_id = page.id AND sale_id = page.sale_id`,
 };
 
 export const PAYMENTS = {
   sale: sql`
-    SELECT position, method, payment_ref AS reference, amount::text FROM payments WHERE sale_id = receipt.id`,
+    SELECT position, method, payment_ref AS reference, amount::text FROM payments WHERE sale_id = page.id`,
   refund: sql`
     SELECT position, method, (-amount)::text AS amount,
-      (SELECT payment_ref FROM payments WHERE sale_id = receipt.sale_id AND position = payment_index) AS reference
-    FROM refund_payments WHERE refund_id = receipt.id`,
+      (SELECT payment_ref FROM payments WHERE sale_id = page.sale_id AND position = payment_index) AS reference
+    FROM refund_payments WHERE refund_id = page.id`,
 };
 
 const RECEIPTS = {
@@ -31,17 +32,18 @@ const RECEIPTS = {
 };
 
 /** Sales and refunds, the latest first, each with its `parts`: its LINES or its PAYMENTS. */
-export const pageOfReceipts = ({ branchIds, from, to }, parts, page) => {
+export const pageOfReceipts = ({ branches, from, to }, parts, page) => {
   const span = spanOfDates(addDays(from, -1), addDays(to, 1), 'UTC');
-  const select = (kind, branchId) => sql`
-    SELECT ${kind}::text AS kind, id, sale_id, receipt_no, branch_id, at, business_date AS date,
-      (SELECT json_agg(part ORDER BY position) FROM (${parts[kind]}) part) AS parts
+  const select = (kind, branch) => sql`
+    SELECT ${kind}::text AS kind, id, sale_id, receipt_no, branch_id, at, business_date AS date
     FROM (${RECEIPTS[kind]}) receipt
-    WHERE branch_id = ${branchId} AND business_date BETWEEN ${from} AND ${to} AND at >= ${span.start} AND at < ${span.end}`;
+    WHERE branch_id = ${branch.id} AND business_date BETWEEN ${from} AND ${to} AND at >= ${span.start} AND at < ${span.end}`;
+  const partsOf = kind => sql`(SELECT json_agg(part ORDER BY position) FROM (${parts[kind]}) part)`;
+  const lookUps = sql`CASE kind WHEN 'sale' THEN ${partsOf('sale')} ELSE ${partsOf('refund')} END AS parts`;
 
   return queryPage(
-    branchIds.flatMap(branchId => Object.keys(RECEIPTS).map(kind => select(kind, branchId))),
-    { by: ['at', 'id'], descending: true },
+    Object.keys(RECEIPTS).map(kind => mergedBranches(branches, branch => select(kind, branch))),
+    { by: ['at', 'id'], descending: true, lookUps },
     page,
   );
 };

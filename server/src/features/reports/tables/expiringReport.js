@@ -9,9 +9,9 @@ import { reportColumns } from './reportColumns.js';
 
 /** Without `from`, it starts with what has already expired and is still on the shelf. */
 export const expiringReport = (staff, query, t) => {
-  const { branchIds, today, currency } = branchScope(staff, query.branchId);
+  const { branches, branchIds, today, currency } = branchScope(staff, query.branchId);
   const to = query.to ?? addDays(today, EXPIRING_DAYS);
-  const scope = { branchIds, from: query.from, to };
+  const scope = { branches, branchIds, from: query.from, to };
   const { words, figures } = reportColumns(t);
 
   const toItem = batch => ({

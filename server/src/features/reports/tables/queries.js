@@ -2,24 +2,25 @@ import { addDays, dateIn, spanOfDates, startOfDate } from '@ambervial/domain/tim
 import { queryRow, sql, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 import { rowsAsTable } from '../../../db/rowsAsTable.js';
+import { mergedBranches } from '../../pharmacy/branches/queries.js';
 import { selectCostCorrections } from '../../sales/costCorrections/queries.js';
 
 /** The latest first. A refund's amounts are negative, and a cost correction has only its cost and product. */
-export const pageOfSalesAndRefunds = ({ branches, branchIds, from, to }, toItem, page) => {
+export const pageOfSalesAndRefunds = ({ branches, from, to }, toItem, page) => {
   // The business date decides, as it does in the totals. Only instants are indexed, so they get a day to spare.
   const { start, end } = spanOfDates(addDays(from, -1), addDays(to, 1), 'UTC');
 
-  const salesAt = branchId => sql`
+  const salesAt = branch => sql`
     SELECT 'sale' AS kind, id, branch_id, at, business_date AS date, id AS sale_id, receipt_no AS own_no,
       discount, total, rounding, tax, cost, NULL::text AS product_name
     FROM sales
-    WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
+    WHERE branch_id = ${branch.id} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
 
-  const refundsAt = branchId => sql`
+  const refundsAt = branch => sql`
     SELECT 'refund' AS kind, id, branch_id, at, business_date AS date, sale_id, NULL::int AS own_no,
       0 * total AS discount, -total AS total, -rounding AS rounding, -tax AS tax, -cost AS cost, NULL::text AS product_name
     FROM refunds
-    WHERE branch_id = ${branchId} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
+    WHERE branch_id = ${branch.id} AND at >= ${start} AND at < ${end} AND business_date BETWEEN ${from} AND ${to}`;
 
   const corrections = sql`
     SELECT 'cost_correction' AS kind, md5(id::text)::uuid AS id, branch_id, at, date, NULL::uuid AS sale_id, NULL::int AS own_no,
@@ -33,17 +34,17 @@ export const pageOfSalesAndRefunds = ({ branches, branchIds, from, to }, toItem,
       ELSE ARRAY(SELECT method FROM refund_payments WHERE refund_id = page.id ORDER BY position) END AS methods`;
 
   return queryPage(
-    [...branchIds.map(salesAt), ...branchIds.map(refundsAt), corrections],
+    [mergedBranches(branches, salesAt), mergedBranches(branches, refundsAt), corrections],
     { by: ['at', 'id'], descending: true, hidden: ['own_no'], lookUps, toItem },
     page,
   );
 };
 
-export const pageOfExpiring = ({ branchIds, from, to }, toItem, page) => {
-  const batchesAt = branchId => sql`
+export const pageOfExpiring = ({ branches, from, to }, toItem, page) => {
+  const batchesAt = branch => sql`
     SELECT b.*, p.name, p.strength, p.form, p.sku FROM stock_batches b JOIN products p ON p.id = b.product_id
-    WHERE branch_id = ${branchId} AND has_units AND expiry BETWEEN ${from ?? '-infinity'} AND ${to}`;
-  return queryPage(branchIds.map(batchesAt), { by: ['expiry', 'id'], toItem }, page);
+    WHERE branch_id = ${branch.id} AND has_units AND expiry BETWEEN ${from ?? '-infinity'} AND ${to}`;
+  return queryPage(mergedBranches(branches, batchesAt), { by: ['expiry', 'id'], toItem }, page);
 };
 
 export const expiringTotals = ({ branchIds, from, to }) =>

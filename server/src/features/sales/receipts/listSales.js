@@ -3,24 +3,23 @@ import { StockBatch } from '../../../db/models/index.js';
 import { searchSales } from './queries.js';
 
 // A product is looked for by its batches, whose ids also tell PostgreSQL whether it sells often. A service has none.
-const withProduct = async (filtersByBranch, productId) => {
+const locateProduct = async (branches, productId) => {
   const batches = await StockBatch.findAll({
     attributes: ['id', 'branchId'],
-    where: { branchId: filtersByBranch.map(({ branch }) => branch.id), productId },
+    where: { branchId: branches.map(({ id }) => id), productId },
     raw: true,
   });
-  return filtersByBranch.map(filters => {
-    const batchIds = batches
-      .filter(batch => batch.branchId === filters.branch.id)
-      .map(({ id }) => id);
-    return { ...filters, ...(batchIds.length > 0 ? { batchIds } : { serviceId: productId }) };
-  });
+  return branch => {
+    const batchIds = batches.filter(batch => batch.branchId === branch.id).map(({ id }) => id);
+    return batchIds.length > 0 ? { batchIds } : { serviceId: productId };
+  };
 };
 
 export const listSales = async (staff, { branchId, productId, limit, cursor, ...filters }) => {
-  const filtersByBranch = branchesOf(staff, branchId).map(branch => ({ ...filters, branch }));
+  const branches = branchesOf(staff, branchId);
   const { items, nextCursor } = await searchSales(
-    productId ? await withProduct(filtersByBranch, productId) : filtersByBranch,
+    branches,
+    { ...filters, productAt: productId && (await locateProduct(branches, productId)) },
     { limit, cursor },
   );
   return {

@@ -1,6 +1,7 @@
 import { addDays, startOfDate } from '@ambervial/domain/time';
 import { sql, when } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
+import { mergedBranches } from '../../pharmacy/branches/queries.js';
 
 const midnightUtc = (date, daysLater) => date && startOfDate(addDays(date, daysLater), 'UTC');
 
@@ -10,12 +11,10 @@ export const clockAt = (branch, instant) => sql`(${instant} AT TIME ZONE coalesc
   ${branch.timeZone}))`;
 
 // The business date decides, as it does in the totals. The wider span of instants lets the index find those days.
-const salesAtBranch = ({ branch, from, to, receiptNo, method, batchIds, serviceId }) => sql`
+const salesAtBranch = (branch, { from, to, receiptNo, method, batchIds, serviceId }) => sql`
   SELECT id, branch_id, receipt_no, cashier_id, customer_id, order_id, subtotal, discount, tax, total, rounding, change,
     method, payment_ref, verified_location, prescription_ref, business_date, at, refunded, all_returned,
-    to_char(${clockAt(branch, sql`s.at`)}, 'HH24:MI') AS time,
-    to_json(ARRAY(SELECT name FROM sale_lines WHERE sale_id = s.id ORDER BY position)) AS item_names,
-    to_json(ARRAY(SELECT method FROM payments WHERE sale_id = s.id ORDER BY position)) AS methods
+    ${branch.timeZone}::text AS time_zone
   FROM sales s WHERE branch_id = ${branch.id}
     ${when(from, sql`AND business_date >= ${from} AND at >= ${midnightUtc(from, -1)}`)}
     ${when(to, sql`AND business_date <= ${to} AND at < ${midnightUtc(to, 2)}`)}
@@ -26,6 +25,30 @@ const salesAtBranch = ({ branch, from, to, receiptNo, method, batchIds, serviceI
     -- The running totals spare a walk through every sale for a method that the branch has never taken.
     ${when(method, sql`AND EXISTS (SELECT FROM daily_payments WHERE branch_id = ${branch.id} AND method = ${method})`)}`;
 
-/** A page of sales, newest first, given each branch's filters. Models would need four queries, and cannot say EXISTS. */
-export const searchSales = (filtersByBranch, page) =>
-  queryPage(filtersByBranch.map(salesAtBranch), { by: ['at', 'id'], descending: true }, page);
+const SALE_DETAILS = sql`
+  to_char(${clockAt({ id: sql`page.branch_id`, timeZone: sql`page.time_zone` }, sql`page.at`)}, 'HH24:MI') AS time,
+  to_json(ARRAY(SELECT name FROM sale_lines WHERE sale_id = page.id ORDER BY position)) AS item_names,
+  to_json(ARRAY(SELECT method FROM payments WHERE sale_id = page.id ORDER BY position)) AS methods`;
+
+/**
+ * A page of sales, newest first. Models would need four queries, and cannot say EXISTS.
+ * `productAt(branch)` gives the `batchIds` or `serviceId` to look for, and then each branch needs a plan of its own.
+ */
+export const searchSales = (branches, { productAt, ...filters }, page) => {
+  const isPrepared = !productAt && !Object.values(filters).some(Boolean);
+  return queryPage(
+    productAt
+      ? branches.map(branch => salesAtBranch(branch, { ...filters, ...productAt(branch) }))
+      : mergedBranches(branches, branch => salesAtBranch(branch, filters), {
+          isUnseen: isPrepared,
+        }),
+    {
+      by: ['at', 'id'],
+      descending: true,
+      hidden: ['time_zone'],
+      lookUps: SALE_DETAILS,
+      isPrepared,
+    },
+    page,
+  );
+};
