@@ -2,21 +2,21 @@ import { ACCOUNTS, ENTRY_KINDS } from '@ambervial/domain/books/accounts';
 import { join, queryRows, sql } from '../../../db/query.js';
 import { queryPage } from '../../../db/queryPage.js';
 import { MONEY_RULES } from './moneyPostings/queries.js';
-import { mayPostTo, postings } from './postings/queries.js';
+import { mayPostTo, postedSums, postings } from './postings/queries.js';
 import { stockRules } from './stockPostings/queries.js';
 
-const allPostings = (scope, accounts = ACCOUNTS) =>
+const ofAllRules = (select, scope, accounts = ACCOUNTS) =>
   join(
     [...MONEY_RULES, ...stockRules(scope)]
       .filter(rule => mayPostTo(accounts, rule))
-      .map(rule => postings(scope, rule)),
+      .map(rule => select(scope, rule)),
     ' UNION ALL ',
   );
 
 /** By what `amount` a period changed each `account` of those asked for. A debit is positive. */
 export const sumAccounts = (scope, accounts = ACCOUNTS) =>
   queryRows(sql`
-    SELECT account, sum(amount) AS amount FROM (${allPostings(scope, accounts)}) posted
+    SELECT account, sum(amount) AS amount FROM (${ofAllRules(postedSums, scope, accounts)}) posted
     WHERE account = ANY(${accounts}) GROUP BY account HAVING sum(amount) <> 0`);
 
 /** Entries with their `{account, amount}` lines, the earliest first. The cursor's first key is a date. */
@@ -28,7 +28,7 @@ export const pageOfEntries = (scope, page) =>
         json_agg(json_build_object('account', account, 'amount', amount::text)) AS lines
       FROM (
         SELECT branch_id, date, kind, document, account, max(reference) AS reference, sum(amount) AS amount
-        FROM (${allPostings(scope)}) posted GROUP BY 1, 2, 3, 4, 5 HAVING sum(amount) <> 0
+        FROM (${ofAllRules(postings, scope)}) posted GROUP BY 1, 2, 3, 4, 5 HAVING sum(amount) <> 0
       ) lines
       GROUP BY branch_id, date, kind, document`,
     { by: ['date', 'place', 'entry_id'], hidden: ['place'] },
