@@ -81,13 +81,14 @@ export const traceLot = async (staff, lot) => {
   });
   const ofLot = ofProduct.filter(batch => isSameLot(batch, lot));
   const inReach = ofLot.filter(batch => branchIds.includes(batch.branchId));
+  const [branches, holders] = await Promise.all([figuresByBranch(lot, inReach), holdersOfLot(lot)]);
 
   return {
     everStocked: ofLot.length > 0,
     suppliers: await supplierNames(inReach),
-    branches: await figuresByBranch(lot, inReach),
+    branches,
     ...figure('inTransit', await unitsInTransit(ofLot, branchIds)),
-    customers: (await holdersOfLot(lot)).length,
+    customers: holders.length,
     lookalikes: await lookalikesOf(lot, ofProduct),
   };
 };
