@@ -28,6 +28,7 @@ export const shortlistFor = (branch, daysOfCover, cursor) => {
       SELECT product_id, 'stock', packs FROM batches
       UNION ALL SELECT product_id, 'days', ${today}::date - since + 1 FROM batches WHERE packs > 0
       UNION ALL SELECT product_id, 'stock', -(qty + loose_qty) FROM reservations WHERE branch_id = ${branch.id}
+      UNION ALL SELECT id, 'packSize', pack_size FROM products WHERE tenant_id = ${branch.tenantId} AND NOT archived
       UNION ALL SELECT product_id, 'level', reorder_level FROM stock_levels WHERE branch_id = ${branch.id}
       UNION ALL SELECT product_id, 'waiting', 1 FROM stock_alerts WHERE branch_id = ${branch.id}
       UNION ALL SELECT product_id, 'owed', owed_units FROM owings_at(${branch.id}, ${today})
@@ -37,9 +38,10 @@ export const shortlistFor = (branch, daysOfCover, cursor) => {
       UNION ALL SELECT product_id, part.* FROM (
           SELECT product_id, sum(qty) AS packs, sum(loose_qty) AS loose FROM daily_product_sales
           WHERE branch_id = ${branch.id} AND date >= ${from} GROUP BY 1
-        ) sales, LATERAL (VALUES ('sold', packs), ('soldLoose', loose)) part
+        ) sales, LATERAL (VALUES ('sold', packs), ('soldLoose', loose)) part (name, amount) WHERE amount <> 0
     ), figures AS (
       SELECT product_id AS id,
+        max(amount) FILTER (WHERE name = 'packSize') AS units_in_pack,
         coalesce(sum(amount) FILTER (WHERE name = 'stock'), 0) AS least_stock,
         coalesce(max(amount) FILTER (WHERE name = 'days'), 0) AS least_days,
         coalesce(sum(amount) FILTER (WHERE name = 'level'), 0) AS reorder_level,
@@ -54,7 +56,7 @@ export const shortlistFor = (branch, daysOfCover, cursor) => {
       greatest(sold, 0) AS sold, greatest(sold_loose, 0) AS sold_loose
     FROM figures JOIN products p USING (id)
     WHERE NOT archived AND tracking <> 'none' ${when(cursor, sql`AND (p.name, id) > (${after})`)}
-      AND greatest(least_stock, 0) + on_order < owed_units / pack_size + greatest(reorder_level + sign(reorder_level), waiting,
-        (greatest(sold, 0) + greatest(sold_loose, 0) / pack_size) * ${daysOfCover} / greatest(least_days, ${FEWEST_USE_DAYS}))
+      AND greatest(least_stock, 0) + on_order < owed_units / units_in_pack + greatest(reorder_level + sign(reorder_level), waiting,
+        (greatest(sold, 0) + greatest(sold_loose, 0) / units_in_pack) * ${daysOfCover} / greatest(least_days, ${FEWEST_USE_DAYS}))
     ORDER BY p.name, id`);
 };
