@@ -29,7 +29,7 @@ export const keepReceiptDetails = async (staff, kind, owner, { onReceiptsSince, 
   );
   const { timeZone } = kind === 'branch' ? owner : staff.branches[0];
   const start = onReceiptsSince ? startOfDate(onReceiptsSince, timeZone) : new Date();
-  if (start > Date.now()) {
+  if (onReceiptsSince && start > Date.now()) {
     throw new Refusal('printing.sinceFuture', {}, { field: 'onReceiptsSince' });
   }
 
