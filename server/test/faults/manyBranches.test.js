@@ -46,6 +46,29 @@ test('no list or report takes more statements for a pharmacy with more branches'
   assert.deepEqual(await countStatements(), withTwo);
 });
 
+test('the lists that merge branches send no longer statements for more branches', async context => {
+  const { admin, tenant } = await openCounter();
+  const reports = ['sales', 'sales-by-line', 'expiring-batches'].map(name => `/reports/${name}`);
+  const { mock } = context.mock.method(sequelize, 'query');
+  const sizesOfPages = async () => {
+    mock.resetCalls();
+    for (const path of ['/sales', '/orders', '/orders?open=true', ...reports]) {
+      await admin.get(path);
+    }
+    return mock.calls
+      .map(call => String(call.arguments[0]))
+      .filter(text => text.includes('page_key'))
+      .map(text => text.length);
+  };
+
+  await createBranch(tenant, { name: 'Harbour' });
+  const withTwo = await sizesOfPages();
+  await createBranch(tenant, { name: 'Hill' });
+
+  assert.equal(withTwo.length, 6);
+  assert.deepEqual(await sizesOfPages(), withTwo);
+});
+
 test('a chain’s valuation adds up the few branches that hold a product', async () => {
   const chain = await createPharmacy();
   const product = await createProduct(chain);
