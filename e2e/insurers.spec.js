@@ -16,6 +16,7 @@ import {
   tapQuickly,
   words,
 } from './support/actions.js';
+import { loseReply } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
 import { openAsStaff } from './support/shopping.js';
 import { addToCart, charge, pay, refundFromReceipt } from './support/till.js';
@@ -131,6 +132,40 @@ test('the exceptions are answered one by one, and the rest of a claim at once', 
   await press(dialog(page), 'Cancel claim');
   await expect(words(page, 'Cancelled: Wrong month')).toBeVisible();
   expect((await account()).unclaimed).toBe('1188.00');
+});
+
+test('a share moves to the right insurer once its answer is taken back, despite a lost reply', async ({
+  openTablet,
+}) => {
+  const { sellInsured, claim, answer, finance, account } = await openInsurance();
+  const pine = await finance.post('/insurers', { name: 'Pine State' });
+  const { id: saleId } = await sellInsured();
+  const made = await claim();
+  await answer(made, [{ saleId, outcome: 'rejected', rest: 'write_off' }]);
+  const page = await openTablet(finance);
+  await openTab(page, 'Finance');
+  await openTab(page, 'Owed');
+  await press(page, /^Casco Mutual/);
+  await press(page, 'Statement');
+  await press(page, /^Sale 1/);
+
+  await press(page, 'Change insurer');
+  await select(page, 'Right insurer', 'Pine State');
+  await fillIn(page, { 'Member number': 'PS-9' });
+  await press(page, 'Move share');
+  await expect(words(page, /answered in claim CL-1/)).toBeVisible();
+
+  await answer(made, [{ saleId, outcome: 'waiting' }]);
+  const mend = await loseReply(page, /insurer-moves/);
+  await tapQuickly(button(page, 'Move share'));
+  await expect(words(page, /Not confirmed yet/)).toBeVisible();
+  await mend();
+  await expect(words(page, /Moved from Casco Mutual on/)).toBeVisible();
+  await expect(dialog(page)).toBeHidden();
+  await press(page, 'Back');
+  await expect(words(page, 'Moved out: sale 1')).toBeVisible();
+  expect((await account()).balance).toBe('0.00');
+  expect((await finance.get(`/insurers/${pine.id}`)).unclaimed).toBe('396.00');
 });
 
 test('a delivery asks only for the patient’s co-pay', async ({ openTablet }) => {

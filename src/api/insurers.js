@@ -35,6 +35,7 @@ export const {
   useMakeClaimMutation,
   useAnswerClaimMutation,
   useCancelClaimMutation,
+  useMoveShareMutation,
   useTakeInsurerPaymentMutation,
 } = api.injectEndpoints({
   endpoints: build => ({
@@ -63,6 +64,14 @@ export const {
     cancelClaim: build.mutation(
       writing('POST', id => `/claims/${id}/cancel`, 'insurer', 'patient'),
     ),
+    moveShare: build.mutation({
+      query: ({ saleId, ...body }) => ({
+        url: `/sales/${saleId}/insurer-moves`,
+        method: 'POST',
+        body,
+      }),
+      invalidatesTags: ['insurer', 'sale'],
+    }),
     takeInsurerPayment: build.mutation(creating('/insurer-payments', 'finance')),
   }),
 });

@@ -5,6 +5,7 @@ import { Claim, Patient, Sale } from '../../../server/src/db/models/index.js';
 import { createInsurer } from '../../../server/src/features/balances/insurers/saveInsurer.js';
 import { answerClaim } from '../../../server/src/features/finance/claims/answerClaim.js';
 import { makeClaim } from '../../../server/src/features/finance/claims/makeClaim.js';
+import { moveShare } from '../../../server/src/features/finance/insurerMoves/moveShare.js';
 import { takeInsurerPayment } from '../../../server/src/features/finance/partyPayments/insurerPayments.js';
 import { takeRepayment } from '../../../server/src/features/finance/patientDebts/repayments.js';
 import { setCover } from '../../../server/src/features/patients/cover/cover.js';
@@ -66,7 +67,7 @@ const billPatientFirst = async (staff, claimId, { saleId, patientId, amount }) =
   await takeRepayment(staff, { id: randomUUID(), patientId, amount, method: 'card' });
 };
 
-/** Two insurers: a claim that is paid, two that wait, sales still to claim, and a cover of each kind. */
+/** Two insurers: a claim that is paid, two that wait, sales still to claim, one that was moved, and a cover of each kind. */
 export default async ({ harbour, staff: { finance }, recordNamed }) => {
   const [branch] = harbour.branches;
   const dateOf = daysAgo => addDays(todayAt(branch), -daysAgo);
@@ -106,9 +107,17 @@ export default async ({ harbour, staff: { finance }, recordNamed }) => {
       refunded: null,
     },
   });
+  const memberOf = index => members[index % members.length];
+  const mischarged = sales.findLast((sale, index) => memberOf(index).insurerId === ids.pine);
   for (const [index, sale] of sales.entries()) {
-    await chargeToInsurer(finance, sale, members[index % members.length]);
+    const slip = sale === mischarged && { insurerId: ids.casco };
+    await chargeToInsurer(finance, sale, { ...memberOf(index), ...slip });
   }
+  await moveShare(finance, mischarged.id, {
+    id: randomUUID(),
+    fromInsurerId: ids.casco,
+    insurerId: ids.pine,
+  });
 
   const claimUpTo = async (insurer, daysAgo) => {
     const claim = await makeClaim(finance, {

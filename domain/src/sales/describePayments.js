@@ -6,11 +6,15 @@ export const titleOfPayment = ({ method, insurerName }, t) =>
   [t(`terms.method.${method}`), insurerName].filter(Boolean).join(' · ');
 
 /** A receipt's rows for how it was paid. Insurers come first, then the patient's share and how they paid that. */
-export const describePayments = (sale, { t, format: { money } }) => {
+export const describePayments = (sale, { t, format: { money, date } }) => {
   const rowOf = payment => ({
     label: titleOfPayment(payment, t),
     value: money(payment.amount),
-    notes: payment.paymentRef ? [t('sales.receipt.reference', payment)] : [],
+    notes: [
+      payment.paymentRef && t('sales.receipt.reference', payment),
+      payment.movedOn &&
+        t('insurers.move.note', { name: payment.formerInsurerName, date: date(payment.movedOn) }),
+    ].filter(Boolean),
   });
   const tendered = tenderedFor(sale);
   const insurers = tendered.filter(payment => payment.insurerId);

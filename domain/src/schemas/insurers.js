@@ -63,6 +63,13 @@ export const coverFormSchema = z.discriminatedUnion('terms', [
   membership.extend({ terms: z.literal('copay'), copay: amount }),
 ]);
 
+export const insurerMoveSchema = z.object({
+  id,
+  fromInsurerId: id,
+  insurerId: id,
+  memberNo: optional(membership.shape.memberNo),
+});
+
 export const unclaimedQuerySchema = branchChoice.extend({ insurerId: id, ...dateRange.shape });
 
 export const claimSchema = unclaimedQuerySchema.extend({ id });

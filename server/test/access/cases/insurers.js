@@ -65,6 +65,13 @@ export default {
     path: `/claims/${id}/cancel`,
     body: { reason },
   })),
+  'POST /sales/:id/insurer-moves': afterSale(BOOKKEEPERS, async ({ insurer, finance }, sale) => ({
+    path: `/sales/${sale.id}/insurer-moves`,
+    body: {
+      fromInsurerId: insurer.id,
+      insurerId: (await finance.post('/insurers', { name: 'Pine State' })).id,
+    },
+  })),
   'POST /insurer-payments': afterSale(BOOKKEEPERS, ({ insurer, branch }) => ({
     body: { insurerId: insurer.id, branchId: branch.id, amount: '5', method: 'bank' },
   })),

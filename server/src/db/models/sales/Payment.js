@@ -11,6 +11,9 @@ export const Payment = defineModel('Payment', {
   // The insurer that owes it. An insurance payment without one is only a reference.
   insurerId: optional(DataTypes.UUID),
   insurerName: optional(DataTypes.TEXT),
+  // Set when Finance moves it to another insurer.
+  formerInsurerName: optional(DataTypes.TEXT),
+  movedOn: optional(DataTypes.DATEONLY),
 });
 
 Payment.associate = ({ Sale }) => {

@@ -8,7 +8,7 @@ import { announce } from '../../../facts.js';
 import { publish } from '../../../realtime/publish.js';
 import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { addOpenEntry, lockBalance, lockBalances } from './queries.js';
-import { settleBalance, settleCredits, unsettle } from './settleBalance.js';
+import { lowerSettlement, settleBalance, settleCredits, unsettle } from './settleBalance.js';
 
 // The only module that changes a balance. Each function runs in the caller's transaction, after its other locks.
 
@@ -73,10 +73,7 @@ const addCorrection = async (staff, first, { difference, note, reference }) => {
 
 /** Lowers a settlement, which includes its `credit`, and that credit by `part`. Its charge is open for as much again. */
 export const takeBackSettlement = async (staff, settlement, part) => {
-  const kept = Big(settlement.amount).minus(part);
-  await (kept.gt(0) ? settlement.update({ amount: kept.toFixed() }) : settlement.destroy());
-  const charge = await settlement.getCharge();
-  await charge.update({ openAmount: part.plus(charge.openAmount).toFixed() });
+  await lowerSettlement(settlement, part);
   await addCorrection(staff, settlement.credit, { difference: part });
 };
 

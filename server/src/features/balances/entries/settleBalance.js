@@ -1,4 +1,5 @@
 import { settle } from '@ambervial/domain/balances/settle';
+import { leastOf } from '@ambervial/domain/money';
 import Big from 'big.js';
 import { Op } from 'sequelize';
 import { BalanceEntry, Settlement } from '../../../db/models/index.js';
@@ -26,6 +27,43 @@ export const settleBalance = async ({ partyId, branchId }, wishes) => {
   const credits = { partyId, branchId, openAmount: { [Op.lt]: 0 } };
   if (await BalanceEntry.findOne({ attributes: ['id'], where: credits, raw: true })) {
     await settleCredits({ partyId, branchId }, wishes);
+  }
+};
+
+/** Lowers a settlement by `part`, so that its charge is open for as much again. The caller sees to its credit. */
+export const lowerSettlement = async (settlement, part) => {
+  const kept = Big(settlement.amount).minus(part);
+  await (kept.gt(0) ? settlement.update({ amount: kept.toFixed() }) : settlement.destroy());
+  const charge = await settlement.getCharge();
+  await charge.update({ openAmount: part.plus(charge.openAmount).toFixed() });
+};
+
+/** A charge's settlements by credits of one `kind`, the latest first. */
+export const findSettlements = (charge, kind) =>
+  Settlement.findAll({
+    where: { chargeId: charge.id },
+    include: { association: 'credit', where: { kind } },
+    order: [['id', 'DESC']],
+  });
+
+/** The `[settlement, part]` pairs of that kind to take back, until `amount` of the charge is open or none is left. */
+export const partsToReopen = async (charge, kind, amount) => {
+  let lacking = Big(amount).minus(charge.openAmount);
+  const parts = [];
+  for (const settlement of lacking.gt(0) ? await findSettlements(charge, kind) : []) {
+    const part = leastOf(lacking, settlement.amount);
+    lacking = lacking.minus(part);
+    parts.push([settlement, part]);
+  }
+  return parts.filter(([, part]) => part.gt(0));
+};
+
+/** Frees the payments that settled a charge until `amount` of it is open. Post a credit next, which sets them anew. */
+export const reopenPaid = async (charge, amount) => {
+  for (const [settlement, part] of await partsToReopen(charge, 'payment', amount)) {
+    await lowerSettlement(settlement, part);
+    const credit = await settlement.getCredit();
+    await credit.update({ openAmount: Big(credit.openAmount).minus(part).toFixed() });
   }
 };
 

@@ -1,10 +1,11 @@
 import { Conflict, found } from '@ambervial/domain/errors';
-import { leastOf, sumOf, toMoney } from '@ambervial/domain/money';
+import { sumOf, toMoney } from '@ambervial/domain/money';
 import Big from 'big.js';
-import { BalanceEntry, Settlement } from '../../../db/models/index.js';
+import { BalanceEntry } from '../../../db/models/index.js';
 import { postCredit } from './postCredit.js';
 import { cancelDocument, takeBackSettlement } from './postEntry.js';
 import { lockBalance } from './queries.js';
+import { partsToReopen } from './settleBalance.js';
 
 /** Gives up `amount` of what a party owes. A write-off has no row but its entries, whose `documentId` is its `id`. */
 export const postWriteOff = (staff, { id, party, partyId, amount, reason }, settling) =>
@@ -41,22 +42,9 @@ export const cancelWriteOff = async (staff, party, id, reason) => {
   await cancelDocument(staff, id, reason);
 };
 
-/** The settlements by which a charge was written off, the latest first. */
-export const findWrittenOff = charge =>
-  Settlement.findAll({
-    where: { chargeId: charge.id },
-    include: { association: 'credit', where: { kind: 'write_off' } },
-    order: [['id', 'DESC']],
-  });
-
 /** Takes back a charge's write-offs until `amount` of it is open, or none is left. */
 export const reopenWrittenOff = async (staff, charge, amount) => {
-  let lacking = Big(amount).minus(charge.openAmount);
-  for (const settlement of lacking.gt(0) ? await findWrittenOff(charge) : []) {
-    const part = leastOf(lacking, settlement.amount);
-    if (part.gt(0)) {
-      await takeBackSettlement(staff, settlement, part);
-      lacking = lacking.minus(part);
-    }
+  for (const [settlement, part] of await partsToReopen(charge, 'write_off', amount)) {
+    await takeBackSettlement(staff, settlement, part);
   }
 };

@@ -38,10 +38,13 @@ export const postSaleDebts = async (staff, sale, payments) => {
   }
 };
 
-/** A sale's charges. They say who owes it even after its patient's record is erased. */
+/** A sale's charges, the latest first. They say who owes it even after its patient's record is erased. */
 export const findSaleCharges = async ({ id, payments }) =>
   payments.some(payment => isOnAccount(payment) || payment.insurerId)
-    ? BalanceEntry.findAll({ where: { documentId: id, kind: 'sale' } })
+    ? BalanceEntry.findAll({
+        where: { documentId: id, kind: ['sale', 'moved_in'] },
+        order: [['id', 'DESC']],
+      })
     : [];
 
 /**

@@ -1,8 +1,8 @@
 import { onAccountIn } from '@ambervial/domain/balances/debtsOf';
 import { leastOf, sumOf, toMoney } from '@ambervial/domain/money';
 import Big from 'big.js';
+import { findSettlements } from '../../balances/entries/settleBalance.js';
 import { wholeBalanceOf } from '../../balances/entries/wholeBalanceOf.js';
-import { findWrittenOff } from '../../balances/entries/writeOffs.js';
 import { findSaleCharges } from './postDebts.js';
 
 /**
@@ -18,7 +18,9 @@ export const withDebt = async (sale, currency) => {
     { partyId: charge.partyId, branchId: sale.branchId },
     currency,
   );
-  const writtenOff = sumOf((await findWrittenOff(charge)).map(({ amount }) => amount));
+  const writtenOff = sumOf(
+    (await findSettlements(charge, 'write_off')).map(({ amount }) => amount),
+  );
   const unpaid = Big(balance).gt(0) ? writtenOff.plus(balance) : writtenOff;
   return { ...sale, debt: toMoney(leastOf(unpaid, onAccountIn(sale.payments)), currency) };
 };

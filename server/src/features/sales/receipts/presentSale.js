@@ -17,6 +17,8 @@ export const presentSale = (sale, { cashierName, zoneAt }) => ({
     ...payment,
     insurerId: payment.insurerId ?? undefined,
     insurerName: payment.insurerName ?? undefined,
+    formerInsurerName: payment.formerInsurerName ?? undefined,
+    movedOn: payment.movedOn ?? undefined,
   })),
   refunds: sale.refunds.map(refund => ({ ...refund, time: clockTimeOf(refund, zoneAt) })),
 });

@@ -9,7 +9,7 @@ import {
   SaleLine,
   StockBatch,
 } from '../../../db/models/index.js';
-import { decimal, fieldsOf, id } from '../../../http/replies.js';
+import { decimal, fieldsOf, id, plainDate } from '../../../http/replies.js';
 
 // Costs stay out of all of these, since cashiers read them.
 
@@ -59,6 +59,8 @@ export const saleReply = z
         ...fieldsOf(Payment, 'method amount paymentRef'),
         insurerId: id.optional(),
         insurerName: z.string().optional(),
+        formerInsurerName: z.string().optional(),
+        movedOn: plainDate.optional(),
       }),
     ),
     refunds: z.array(refundReply),

@@ -22,8 +22,11 @@ const InsurerStatement = ({ insurerId }) => {
       ? navigation.navigate('Claim', { id: claim.id, insurerId })
       : toast(t('balances.elsewhere'));
   };
+  const showSale = line => showReceipt(line.documentId);
   const openers = {
-    sale: line => showReceipt(line.documentId),
+    sale: showSale,
+    moved_out: showSale,
+    moved_in: showSale,
     refund: async ({ branchId, reference }) =>
       showReceipt((await dispatch(findReceipt({ branchId, receiptNo: reference }))).id),
     payment: setPayment,
