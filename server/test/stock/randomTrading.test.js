@@ -16,7 +16,7 @@ import { secondBranch } from '../support/stock.js';
 import { MIDDAY_ZONE } from '../support/time.js';
 import { withServer } from '../support/withServer.js';
 import buying from './trading/buying.js';
-import { checkBalances, checkJournal, checkValue } from './trading/checkMoney.js';
+import { checkBalances, checkInsurers, checkJournal, checkValue } from './trading/checkMoney.js';
 import { checkStock } from './trading/checkStock.js';
 import keeping from './trading/keeping.js';
 import owing from './trading/owing.js';
@@ -57,6 +57,8 @@ const FOLLOW_UPS = [
   'refund after account',
   'refund after insurance',
   'answer corrected',
+  'share moved',
+  'share moved back',
   'repayment cancelled',
   'write-off cancelled',
   'remittance cancelled',
@@ -100,6 +102,7 @@ const OPENING = [
     repayment: [1],
     'write-off': [1],
     'insured sale': [1, 2],
+    'sale to the wrong insurer': [1, 3],
     remittance: [1],
   }).flatMap(([action, throws]) =>
     throws.map(dice => ({ action, dice, item: 0, count: dice + 1 })),
@@ -131,6 +134,7 @@ const openMarket = async settings => {
     customer: await createPerson(),
     patient: await createPatient(pharmacy, { creditLimit: '1000' }),
     insurer: await pharmacy.finance.post('/insurers', { name: 'Casco Mutual' }),
+    otherInsurer: await pharmacy.finance.post('/insurers', { name: 'Pine State' }),
     papers: new Map(),
   };
 };
@@ -186,14 +190,14 @@ const trade = async (market, seed) => {
       if (step.number % (2 * STEPS_A_DAY) === 0) {
         await closeTills(market);
       }
-      await Promise.all([checkBalances(market), checkJournal(market)]);
+      await Promise.all([checkBalances(market), checkInsurers(market), checkJournal(market)]);
       await endDay();
     }
   }
   while (waiting.length > 0) {
     await run(...waiting.shift());
   }
-  await Promise.all([checkBalances(market), checkJournal(market)]);
+  await Promise.all([checkBalances(market), checkInsurers(market), checkJournal(market)]);
   await endDay();
   return succeeded;
 };

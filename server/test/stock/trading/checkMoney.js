@@ -42,8 +42,27 @@ export const checkBalances = async ({ admin, suppliers, papers, currency }) => {
   }
 };
 
+/** Each insurer owes what the receipts name it for, less refunds, what it left unpaid, and its payments. */
+export const checkInsurers = async ({ admin, insurer, otherInsurer }) => {
+  for (const { id } of [insurer, otherInsurer]) {
+    const { shares, claimable, unpaid, received } = await queryRow(sql`
+      SELECT (SELECT coalesce(sum(amount), 0) FROM payments WHERE insurer_id = ${id})
+          - (SELECT coalesce(sum(back.amount), 0) FROM refund_payments back JOIN refunds r ON r.id = back.refund_id
+            JOIN payments p ON p.sale_id = r.sale_id AND p.position = back.payment_index WHERE p.insurer_id = ${id}) AS shares,
+        coalesce(sum(amount), 0) AS claimable, coalesce(sum(amount - least(paid, amount)), 0) AS unpaid,
+        (SELECT coalesce(sum(amount), 0) FROM party_payments WHERE party_id = ${id}) AS received
+      FROM claim_lines WHERE insurer_id = ${id}`);
+    const { balance } = await admin.get(`/insurers/${id}`);
+
+    assert.deepEqual(
+      [claimable, sumOf([balance, unpaid, received])].map(Number),
+      [shares, shares].map(Number),
+    );
+  }
+};
+
 /** The journal of each branch and of both, against the reports, the parties' balances and the papers. */
-export const checkJournal = async ({ admin, tenant, shops, papers, patient, insurer }) => {
+export const checkJournal = async ({ admin, tenant, shops, papers, patient }) => {
   const branchIds = shops.map(shop => shop.branch.id);
   const [accounts] = await Promise.all(
     [branchIds, ...branchIds.map(id => [id])].map(ids => checkBooks(admin, ids)),
@@ -52,7 +71,7 @@ export const checkJournal = async ({ admin, tenant, shops, papers, patient, insu
   const expected = {
     suppliers: totalOf(papers, 'owed').neg(),
     customers: (await admin.get(`/patients/${patient.id}`)).balance,
-    insurers: (await admin.get(`/insurers/${insurer.id}`)).balance,
+    insurers: (await admin.get('/insurers')).totals.balance,
     stock_brought_in: totalOf(uninvoiced, 'bought').neg(),
     with_couriers: (await readUnreported(tenant)).withCouriers,
     insurance_references: 0,

@@ -64,6 +64,32 @@ export default {
     return less(line);
   },
 
+  // Each move may find the sale refunded, claimed, or settled by a lump sum.
+  'sale to the wrong insurer': async step => {
+    const { admin, insurer, otherInsurer, line, dice, coins, later } = step;
+    const sale = await sellPartlyPaid(step, { method: 'insurance', insurerId: otherInsurer.id });
+    if (!sale) {
+      return undefined;
+    }
+    const move = (from, to) =>
+      tryTo(admin, `/sales/${sale.id}/insurer-moves`, { fromInsurerId: from.id, insurerId: to.id });
+    const wrong = { insurerId: otherInsurer.id, branchId: sale.branchId };
+
+    if (dice % 2) {
+      await admin.post('/insurer-payments', { ...wrong, amount: coins(3), method: 'bank' });
+    }
+    if (dice % 3 === 0) {
+      await admin.post('/claims', wrong);
+    }
+    if (dice % 4 > 1) {
+      await move(otherInsurer, insurer);
+      later('share moved back', async () => (await move(insurer, otherInsurer)) && NO_CHANGE);
+    } else {
+      later('share moved', async () => (await move(otherInsurer, insurer)) && NO_CHANGE);
+    }
+    return less(line);
+  },
+
   repayment: lowerDebt('repayment', '/patient-payments', 'patient', { method: 'card' }),
 
   'write-off': lowerDebt('write-off', '/patient-write-offs', 'patient', { reason }),
