@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@ambervial/domain/limits';
+import { MINUTE_MS } from '@ambervial/domain/time';
 import { hash, verify } from '@node-rs/argon2';
-import AsyncLock from 'async-lock';
+import { fairQueue } from '../../../fairQueue.js';
 import { sourceCounter } from './sourceCounter.js';
 
 const DAILY = { minutes: 24 * 60, message: 'auth.tooManyTriesToday' };
@@ -13,7 +14,7 @@ const wrongTries = sourceCounter([
 ]);
 
 // A try is counted before it is checked, so a source's tries take turns, or several right ones at once would hit the limit.
-const turns = new AsyncLock();
+const inTurn = fairQueue({ atOnce: Infinity, waitMs: MINUTE_MS });
 
 /** Argon2id, the library's default. Keyboards encode accents differently, hence the normal form. */
 export const hashSecret = secret => hash(secret.normalize());
@@ -27,7 +28,7 @@ const matches = ({ name, storedHash }, secret, source, options) => {
   const check = async ({ isAllowed }) =>
     verify(isAllowed && storedHash ? storedHash : await decoyHash, secret.normalize());
 
-  return turns.acquire(JSON.stringify([name, source.id]), () =>
+  return inTurn(JSON.stringify([name, source.id]), () =>
     wrongTries.guess(subject, source, check, options),
   );
 };
