@@ -37,7 +37,7 @@ const startWorker = async (started, job) => {
     // After a job the worker looks for the next at once, so a backlog does not wait for polls.
     started.notifyWorker(workerId);
     try {
-      await workFor({ load: 'bulk' }, () => job.run(data ?? {}));
+      await workFor({ key: job.name, isJob: true, load: 'bulk' }, () => job.run(data ?? {}));
     } catch (error) {
       log.error({ error, job: job.name }, 'job failed');
       // pg-boss stores what is thrown, and the original may quote personal data.
