@@ -2,8 +2,8 @@ import { FileReply } from '../http/FileReply.js';
 
 const CHUNK_LENGTH = 64 * 1024;
 
-/** A text that is too long to hold at once. `parts` is an async iterable of its pieces. */
-export class LongText {
+/** Base64 that is too long to hold at once. `parts` is an async iterable of its pieces, with no line breaks to escape. */
+export class LongBase64 {
   constructor(parts) {
     this.parts = parts;
   }
@@ -14,11 +14,9 @@ const isList = value => Array.isArray(value) || Boolean(value?.[Symbol.asyncIter
 const hasFieldToRead = value =>
   Object.values(value ?? {}).some(field => typeof field === 'function');
 
-async function* textJson({ parts }) {
+async function* base64Json({ parts }) {
   yield '"';
-  for await (const part of parts) {
-    yield JSON.stringify(part).slice(1, -1);
-  }
+  yield* parts;
   yield '"';
 }
 
@@ -43,8 +41,8 @@ async function* objectJson(fields, newLine) {
 }
 
 const toJson = (value, newLine) => {
-  if (value instanceof LongText) {
-    return textJson(value);
+  if (value instanceof LongBase64) {
+    return base64Json(value);
   }
   if (isList(value)) {
     return listJson(value, newLine);
@@ -68,7 +66,7 @@ async function* inChunks(pieces) {
 
 /**
  * Streams an object as a JSON file, no faster than the caller reads it. A field that is a function is called when
- * its turn comes, and may give a list as an async iterable, or a `LongText`.
+ * its turn comes, and may give a list as an async iterable, or a `LongBase64`.
  */
 export const jsonReply = (name, value) =>
   new FileReply({ name, content: inChunks(toJson(value, '\n')), holdsPhotos: true });

@@ -7,7 +7,7 @@ import { LIMITS } from '@ambervial/domain/limits';
 import sharp from 'sharp';
 import { workFor } from '../../src/currentCaller.js';
 import { inTransaction } from '../../src/db/connection.js';
-import { inConnectionTurn } from '../../src/db/connectionTurns.js';
+import { inConnectionTurn, POOL_SIZE } from '../../src/db/connectionTurns.js';
 import { Measurement, PrescriptionPhoto, ProductImport } from '../../src/db/models/index.js';
 import { lockCatalogue } from '../../src/features/catalogue/products/queries.js';
 import { exportPhotos } from '../../src/features/orders/prescriptionPhotos/exportPhotos.js';
@@ -36,7 +36,7 @@ const customerWithDraft = async () => {
 
 test('a download holds a slice of one photo at a time, and gives each photo whole', async () => {
   const { customer, orderId } = await customerWithDraft();
-  const images = [randomBytes(1000000), randomBytes(57 * 4096), randomBytes(1)];
+  const images = [randomBytes(1000000), randomBytes(3 * 30000 * 2), randomBytes(1)];
   for (const image of images) {
     await PrescriptionPhoto.create({
       orderId,
@@ -54,7 +54,7 @@ test('a download holds a slice of one photo at a time, and gives each photo whol
   assert.equal(headers.get('content-encoding'), null);
   assert.deepEqual(
     body.prescriptions.map(photo => photo.jpegBase64),
-    images.map(image => image.toString('base64').replace(/.{76}/g, '$&\n')),
+    images.map(image => image.toString('base64')),
   );
 });
 
@@ -163,4 +163,19 @@ test('a pharmacy’s imports run in order, and another’s waits for none of the
   await locked;
   await endOfImport(chain.inventory, ids.at(-1));
   assert.equal((await chain.inventory.get('/products')).items[0].price, '3.00');
+});
+
+test('jobs that are all due at once leave connections for calls', async () => {
+  const person = await createPerson();
+  let endJobs;
+  const slowWork = new Promise(resolve => (endJobs = resolve));
+  const jobs = Array.from({ length: 2 * POOL_SIZE }, (_, number) =>
+    workFor({ key: `job ${number}`, isJob: true, load: 'bulk' }, () =>
+      inTransaction(() => slowWork),
+    ),
+  );
+
+  const { status } = await person.attempt.get('/me').finally(endJobs);
+  assert.equal(status, 200);
+  await Promise.all(jobs);
 });

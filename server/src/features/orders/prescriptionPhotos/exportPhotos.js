@@ -1,29 +1,29 @@
 import { found } from '@ambervial/domain/errors';
 import { col, fn } from 'sequelize';
 import { currentCaller } from '../../../currentCaller.js';
-import { inTransaction } from '../../../db/connection.js';
 import { everyRow } from '../../../db/everyRow.js';
 import { PrescriptionPhoto } from '../../../db/models/index.js';
-import { LongText } from '../../../documents/jsonReply.js';
-import { fairQueue } from '../../../fairQueue.js';
+import { LongBase64 } from '../../../documents/jsonReply.js';
+import { paceTransfer } from '../../../http/paceTransfer.js';
 
-// PostgreSQL writes 57 bytes to a line of base64, so slices of whole lines join up.
-const SLICE_BYTES = 57 * 2048;
-
-// Several quick readers at once would keep the event loop full.
-const inTurn = fairQueue({ atOnce: 1 });
+// Base64 takes three bytes at a time, so slices of whole threes join up.
+const SLICE_BYTES = 3 * 30000;
 
 const readSlice = async (id, start) => {
-  const slice = fn('encode', fn('substring', col('image'), start, SLICE_BYTES), 'base64');
-  const photo = await PrescriptionPhoto.findByPk(id, { attributes: [[slice, 'text']], raw: true });
+  const lines = fn('encode', fn('substring', col('image'), start, SLICE_BYTES), 'base64');
+  const photo = await PrescriptionPhoto.findByPk(id, {
+    attributes: [[fn('replace', lines, '\n', ''), 'text']],
+    raw: true,
+  });
   // If the photo is deleted meanwhile, the download breaks off, and so cannot pass for a whole one.
   return found(photo).text;
 };
 
 async function* base64Of(id, size) {
   for (let start = 1; start <= size; start += SLICE_BYTES) {
-    // The connection comes first, or one caller's wait for it would hold up every other download.
-    yield await inTransaction(() => inTurn(currentCaller().key, () => readSlice(id, start)));
+    const slice = await readSlice(id, start);
+    await paceTransfer(currentCaller().key, slice.length);
+    yield slice;
   }
 }
 
@@ -36,6 +36,6 @@ export async function* exportPhotos(ownerField, options) {
     raw: true,
   });
   for await (const { size, ...photo } of photos) {
-    yield { ...photo, jpegBase64: () => new LongText(base64Of(photo.id, size)) };
+    yield { ...photo, jpegBase64: () => new LongBase64(base64Of(photo.id, size)) };
   }
 }
