@@ -10,6 +10,8 @@ import { sumSales } from '../../finance/takings/takings.js';
 
 const DAYS_CHARTED = 14;
 
+const byBranch = rows => new Map(rows.map(row => [row.branchId, row]));
+
 /** A morning is compared with a morning, so the day a week ago counts only up to this hour. */
 const readSoldWeekAgo = async ({ branches, branchIds, today, currency }) => {
   const until = inZone(Date.now(), branches[0].timeZone).minus({ weeks: 1 });
@@ -46,6 +48,8 @@ export const readFigures = async scope => {
     readDebt(scope, 'supplier'),
   ]);
   const takingsOn = date => takings.filter(row => row.date === date);
+  const takingsToday = byBranch(takingsOn(today));
+  const tillAt = byBranch(tills);
   const soldOn = date => toMoney(sumOf(takingsOn(date).map(row => row.total)), currency);
 
   return {
@@ -56,9 +60,8 @@ export const readFigures = async scope => {
     payable,
     days: dates.map(date => ({ date, sold: soldOn(date) })),
     branches: branches.map(({ id, name }) => {
-      const own = rows => rows.find(row => row.branchId === id);
-      const { saleCount = 0, total = 0 } = own(takingsOn(today)) ?? {};
-      return { ...own(tills), id, name, saleCount, sold: toMoney(total, currency) };
+      const { saleCount = 0, total = 0 } = takingsToday.get(id) ?? {};
+      return { ...tillAt.get(id), id, name, saleCount, sold: toMoney(total, currency) };
     }),
   };
 };
