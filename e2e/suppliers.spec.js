@@ -112,6 +112,9 @@ test('a recalled batch is sent back from Inventory, whole and to the supplier th
   await press(page, 'Send back');
 
   await expect(field(page, 'Quantity')).toHaveValue('10');
+  await press(page, /^Supplier: /);
+  await expect(dialog(page).locator('[aria-current=true]')).toHaveCount(1);
+  await press(dialog(page), 'Close');
   await choose(page, 'Recalled');
   await tapQuickly(button(page, 'Send back'));
   await expect(button(page, /^Credit note 1/)).toBeVisible();
