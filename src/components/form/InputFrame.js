@@ -5,7 +5,7 @@ import Text from '../display/Text';
 import Column from '../layout/Column';
 import FieldNote from './FieldNote';
 
-const LABEL_RISE = 10;
+export const LABEL_RISE = 10;
 
 /** The outline of an input, with its label floating on the top edge. It belongs on white. */
 const InputFrame = ({ label, error, hint, hasFocus, children }) => {
