@@ -27,7 +27,7 @@ const SheetCounts = ({ texts, preview, changes, hasChanges }) => {
           message={t(`${texts}.skippedSheets`, { sheets: skippedSheets.join(', ') })}
         />
       )}
-      <Tiles>
+      <Tiles tileWidth={130}>
         {[...changes, 'duplicates', 'refused'].map(count => (
           <Stat
             key={count}
