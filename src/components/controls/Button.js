@@ -1,8 +1,10 @@
+import { useContext } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { colors, radii, space, tones, TOUCH_TARGET } from '../../styles/theme';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
+import StretchContext from '../layout/StretchContext';
 import Touchable from './Touchable';
 
 const TONE_OF_KIND = { primary: 'plain', secondary: 'plain', link: 'brand', danger: 'danger' };
@@ -22,6 +24,7 @@ const Button = ({
 }) => {
   const [press, isRunning] = useAction(() => onPress());
   const isBusy = Boolean(busy || isRunning);
+  const isStretched = useContext(StretchContext) && kind !== 'link';
   const tone = TONE_OF_KIND[kind];
 
   return (
@@ -29,7 +32,13 @@ const Button = ({
       label={accessibleName ?? label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : press}
-      style={[styles.button, styles[kind], large && styles.large, grow && styles.grow, style]}
+      style={[
+        styles.button,
+        styles[kind],
+        large && styles.large,
+        (grow || isStretched) && styles.grow,
+        style,
+      ]}
       {...props}
     >
       {isBusy ? (

@@ -3,7 +3,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles/theme';
 import Column from './Column';
-import Row from './Row';
+import Footer from './Footer';
 import ScreenCaption from './ScreenCaption';
 import Scroll from './Scroll';
 import TitleBar from './TitleBar';
@@ -33,11 +33,7 @@ const Screen = ({ tabs, footer, aside, fixed, narrow, children, ...titleBar }) =
               <Scroll contentStyle={content}>{children}</Scroll>
             )}
           </View>
-          {footer && (
-            <Row wrap justify="flex-end" style={content}>
-              {footer}
-            </Row>
-          )}
+          {footer && <Footer style={content}>{footer}</Footer>}
         </Column>
         {aside}
       </SafeAreaView>

@@ -9,6 +9,7 @@ import IconButton from '../controls/IconButton';
 import Text from '../display/Text';
 import Card from './Card';
 import Column from './Column';
+import Footer from './Footer';
 import Row from './Row';
 import Scroll from './Scroll';
 
@@ -86,9 +87,9 @@ const SplitView = ({
             <Scroll contentStyle={styles.content}>{detail || placeholder}</Scroll>
           )}
           {hasDetail && detailFooter && (
-            <Row wrap padding={4} justify="flex-end" style={styles.footer}>
+            <Footer padding={4} style={styles.footer}>
               {detailFooter}
-            </Row>
+            </Footer>
           )}
         </Card>
       )}

@@ -11,9 +11,11 @@ import Text from '../display/Text';
 import Toasts from '../feedback/Toasts';
 import Card from '../layout/Card';
 import Column from '../layout/Column';
+import Footer from '../layout/Footer';
 import LockCover from '../layout/LockCover';
 import Row from '../layout/Row';
 import Scroll from '../layout/Scroll';
+import StretchContext from '../layout/StretchContext';
 import DialogWindow from './DialogWindow';
 
 /** Open while it is rendered. The content scrolls unless `fixed`, which gives a list the full height. */
@@ -57,18 +59,17 @@ const Dialog = ({ title, onClose, footer, wide, fixed, children }) => {
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </Row>
-              {fixed ? (
-                <Column grow style={[sides, styles.content]}>
-                  {children}
-                </Column>
-              ) : (
-                <Scroll contentStyle={[sides, styles.content]}>{children}</Scroll>
-              )}
-              {footer && (
-                <Row wrap justify="flex-end" style={[sides, styles.footer]}>
-                  {footer}
-                </Row>
-              )}
+              {/* A footer's button may have opened this dialog. */}
+              <StretchContext value={false}>
+                {fixed ? (
+                  <Column grow style={[sides, styles.content]}>
+                    {children}
+                  </Column>
+                ) : (
+                  <Scroll contentStyle={[sides, styles.content]}>{children}</Scroll>
+                )}
+              </StretchContext>
+              {footer && <Footer style={[sides, styles.footer]}>{footer}</Footer>}
             </Card>
           </View>
         </KeyboardAvoidingView>

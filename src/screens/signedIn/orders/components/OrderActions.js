@@ -6,14 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useAcceptOfferMutation, useCancelOrderMutation } from '../../../../api/orders';
 import { Button, ConfirmButton } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
-import { useLayout } from '../../../../hooks/useLayout';
 import OrderAgainButton from './OrderAgainButton';
 
 const OrderActions = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { isPhone } = useLayout();
   const [accept] = useAcceptOfferMutation();
   const [cancel] = useCancelOrderMutation();
   const { id, number, version, unread } = order;
@@ -21,7 +19,6 @@ const OrderActions = ({ order }) => {
   return (
     <>
       <Button
-        grow={isPhone}
         kind="secondary"
         icon="message-text"
         label={t(unread > 0 ? 'orders.unreadMessages' : 'orders.messages', { unread })}
@@ -29,7 +26,6 @@ const OrderActions = ({ order }) => {
       />
       {canTake(order, 'cancel') && (
         <ConfirmButton
-          grow={isPhone}
           label={t('orders.cancel.button')}
           title={t('orders.cancel.title', { number })}
           message={t('orders.cancel.message')}
@@ -39,13 +35,12 @@ const OrderActions = ({ order }) => {
       )}
       {canGoOn(order, 'accept') && suppliedLines(order).length > 0 && (
         <Button
-          grow={isPhone}
           icon="check"
           label={t('orders.accept', { total: format.money(order.total, order.currency) })}
           onPress={() => accept({ id, version })}
         />
       )}
-      {!isOpen(order) && <OrderAgainButton grow={isPhone} order={order} />}
+      {!isOpen(order) && <OrderAgainButton order={order} />}
     </>
   );
 };

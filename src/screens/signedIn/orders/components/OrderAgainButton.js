@@ -6,7 +6,7 @@ import { Button } from '../../../../components';
 import { fillCart } from '../../../../redux/cartActions';
 import { toast } from '../../../../utils/toast';
 
-const OrderAgainButton = ({ order: { branchId, lines }, grow }) => {
+const OrderAgainButton = ({ order: { branchId, lines } }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -22,7 +22,7 @@ const OrderAgainButton = ({ order: { branchId, lines }, grow }) => {
     navigation.navigate('Checkout', { branchId });
   };
 
-  return <Button grow={grow} icon="replay" label={t('orders.again')} onPress={orderAgain} />;
+  return <Button icon="replay" label={t('orders.again')} onPress={orderAgain} />;
 };
 
 export default OrderAgainButton;
