@@ -1,9 +1,11 @@
 import { receiptCode } from '@ambervial/domain/sales/receiptCode';
-import { createBranch } from '../server/test/support/people.js';
+import { deliveryNear, readyOrder } from '../server/test/support/orders.js';
+import { createBranch, createPerson } from '../server/test/support/people.js';
 import { dispense, drawOf, openDispensary } from '../server/test/support/prescriptions.js';
 import { createStockedProduct } from '../server/test/support/products.js';
 import { openCounter, sell, units } from '../server/test/support/sales.js';
 import { openShifts } from '../server/test/support/shifts.js';
+import { recall } from '../server/test/support/stock.js';
 import {
   button,
   choose,
@@ -126,6 +128,33 @@ test('the drawer opens for a float, cash taken out, a cash expense, and a count 
   await expectOpenings(4);
   await press(page, 'Try again');
   await expectOpenings(5);
+});
+
+test('a delivery’s cash opens the drawer after a lost reply, and a recall meanwhile is not passed unseen', async ({
+  openTablet,
+}) => {
+  const shop = await openCounter({}, { deliveryEnabled: true });
+  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
+  await shop.cashier.post(`/orders/${id}/dispatch`);
+  const page = await openTablet(shop.cashier);
+  await addPrinter(page, 'receipt');
+  await openTab(page, 'Orders');
+  await openTab(page, 'Out for delivery');
+  await press(page, 'Delivered');
+  await recall(shop.pharmacist, { productId: shop.product.id, batchNo: 'A1' });
+  await expect(page.getByText('Already delivered')).toBeAttached();
+  await press(page, 'Complete sale');
+  await expect(dialog(page)).toContainText('recalled');
+
+  await press(dialog(page), 'Close');
+  await press(page, 'Already delivered');
+  await press(page, 'The customer has it');
+  const mend = await loseReply(page, /deliver$/);
+  const lost = page.waitForEvent('requestfailed', request => request.url().endsWith('/deliver'));
+  await press(page, 'Complete sale');
+  await lost;
+  await mend();
+  await expectSoFar(page, { pages: 0, drawerOpenings: 1 });
 });
 
 test('a scanned receipt opens, but not in place of another branch’s with its number', async ({

@@ -55,6 +55,8 @@ test('the counter is told of recalled packs in the bag of a cancelled order', as
   await press(page, 'Unpack');
   await expect(words(page, 'Recalled: keep off the shelf')).toBeVisible();
   await press(page, 'It is unpacked');
+  await expect(dialog(page)).toContainText(`lot ${bad.batchNo}`);
+  await press(page, 'They are set aside');
   await expect(words(page, 'Take out of the bag')).toBeHidden();
 });
 

@@ -186,22 +186,28 @@ test('a delivery’s card part outlasts a closed dialog, a restart and a lost re
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('OK71');
 });
 
-test('what was paid for a delivery that fails must be paid back', async ({ openTablet }) => {
+test('every tablet knows what was paid for a delivery, and pays it back if that fails', async ({
+  openTablet,
+}) => {
   const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
   const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
   await shop.cashier.post(`/orders/${id}/dispatch`);
   const page = await openTablet(shop.cashier);
-  await openTab(page, 'Orders');
-  await openTab(page, 'Out for delivery');
+  const other = await openTablet(shop.admin);
+  for (const tablet of [page, other]) {
+    await openTab(tablet, 'Orders');
+    await openTab(tablet, 'Out for delivery');
+  }
   await press(page, 'Delivered');
   await enterCard(page, 25);
   await press(dialog(page), 'Close');
+  await press(other, 'Delivered');
+  await expect(button(other, 'Remove the payment of $25.00')).toBeVisible();
 
   await shop.admin.post(`/orders/${id}/fail-delivery`, { reason: 'Refused at the door' });
   await expect(words(page, 'Pay back $25.00')).toBeVisible();
-  await page.reload();
-  await openTab(page, 'Orders');
-  await press(page, 'I have paid back $25.00');
+  await press(other, 'I have paid back $25.00');
+  await expect(words(page, 'Pay back $25.00')).toBeHidden();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('OK71');
 });
 

@@ -52,6 +52,7 @@ export const STORIES = [
     'confirm',
     { to: FATIMAS_HOME },
   ],
+  [2 * HOUR, MEI_LING, { 'Saline nasal spray': 1 }, 'confirm'],
   [
     95,
     SAMUEL,

@@ -5,8 +5,10 @@ export const INVOICE_NOTICE_DAYS = 7;
 /** What can need a pharmacy's attention, the most pressing first, and the access that shows it. */
 const ACCESS_OF_TASK = {
   recallCalls: ['read', 'patients'],
+  unpacks: ['read', 'orders'],
   reviews: ['read', 'review'],
   repacks: ['read', 'orders'],
+  paybacks: ['read', 'orders'],
   orders: ['read', 'orders'],
   shortDays: ['read', 'finance'],
   unclosedDays: ['read', 'finance'],

@@ -1,6 +1,6 @@
 import { LIMITS } from '@ambervial/domain/limits';
 import { isOpen } from '@ambervial/domain/orders/orderSteps';
-import { api, UNCACHED } from './api';
+import { api, CONFIRMS_ITSELF, UNCACHED } from './api';
 import { listWithFirst } from './listWithFirst';
 import { keptOffline } from './offlineCache';
 
@@ -45,7 +45,9 @@ export const {
   useUnpackOrderMutation,
   useDispatchOrderMutation,
   useDeliverOrderMutation,
+  useEnterDoorPaymentsMutation,
   useFailDeliveryMutation,
+  usePayDeliveryBackMutation,
   usePrescriptionImageQuery,
   useUploadPrescriptionMutation,
   useRemovePrescriptionMutation,
@@ -121,7 +123,27 @@ export const {
       ({ orderId, ...body }) => ({ url: `/orders/${orderId}/deliver`, method: 'POST', body }),
       ['sale', 'finance'],
     ),
+    enterDoorPayments: build.mutation({
+      queryFn: async ({ orderId, payments }, { dispatch }, _options, callServer) => {
+        const url = `/orders/${orderId}/door-payments`;
+        const { error } = await callServer({ url, method: 'PUT', body: { payments } });
+        if (error) {
+          return { error };
+        }
+        // The tablet drops its own copy next, so the order must have them before it is read again.
+        dispatch(
+          api.util.updateQueryData('order', orderId, order => ({
+            ...order,
+            doorPayments: payments,
+          })),
+        );
+        return { data: null };
+      },
+      invalidatesTags: (_result, error) => (error ? [] : tags),
+      ...CONFIRMS_ITSELF,
+    }),
     failDelivery: changing(build, step('fail-delivery'), STOCK),
+    payDeliveryBack: changing(build, step('pay-back')),
 
     prescriptionImage: build.query({
       query: id => ({ url: `/prescriptions/${id}`, download: `prescription-${id}.jpg` }),

@@ -5,6 +5,7 @@ import { api } from '../api/api';
 import { useMeQuery } from '../api/me';
 import { Skeleton } from '../components';
 import { useCatalogueCleanUp } from '../hooks/useCatalogueCleanUp';
+import { useDeliveryPaymentSender } from '../hooks/useDeliveryPaymentSender';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useQueueSender } from '../hooks/useQueueSender';
 import { WorkspaceContext } from '../hooks/useWorkspace';
@@ -29,6 +30,7 @@ const WorkspaceProvider = ({ children }) => {
 
   useLiveUpdates();
   useQueueSender();
+  useDeliveryPaymentSender(choice.membershipId);
   useCatalogueCleanUp(me.data?.memberships);
   // Before any screen asks the server, which words notices in the language of the request.
   useLayoutEffect(() => {

@@ -6,6 +6,8 @@ import { waitForStock } from '../../../server/src/features/care/backInStock/wait
 import { markRead } from '../../../server/src/features/care/notices/markRead.js';
 import { liftRecall } from '../../../server/src/features/care/recalls/liftRecall.js';
 import { recallLot } from '../../../server/src/features/care/recalls/recallLot.js';
+import { cancelOrder } from '../../../server/src/features/orders/cancelling/cancelOrder.js';
+import { reworkOrder } from '../../../server/src/features/orders/packing/reworkOrders.js';
 import { todayAt } from '../../../server/src/features/pharmacy/branches/todayAt.js';
 import {
   adjustBatch,
@@ -118,6 +120,15 @@ const recallSpray = async ({ staff, patient, customers }, { id: batchId, product
   await markRead(customers[0], notices.find(notice => notice.profileId === customers[0].id).id);
 };
 
+// Its bag holds the recalled lot, and so has to be unpacked.
+const cancelSprayOrder = async ({ staff, orders, customers, productNamed }) => {
+  const { id, profileId } = orders.find(
+    ({ status, lines }) => status === 'ready' && lines[0].productId === productNamed(RECALLED).id,
+  );
+  await reworkOrder(staff.cashier, id);
+  await cancelOrder({ person: customers.find(person => person.id === profileId) }, id, {});
+};
+
 const recallByMistake = async ({ pharmacist }, { productId, batchNo }) => {
   const id = randomUUID();
   await recallLot(pharmacist, { id, productId, batchNo, reason: 'The leaflet is out of date.' });
@@ -158,6 +169,7 @@ export default async world => {
   );
   await recallByMistake(staff, batchesOf('Guaifenesin')[0]);
   await recallSpray(world, batchesOf(RECALLED)[0]);
+  await cancelSprayOrder(world);
 
   for (const [index, customer] of customers.entries()) {
     await waitForStock(customer, {

@@ -91,6 +91,8 @@ export const deliverySchema = z.object({
   withinLimit: optional(z.boolean()),
 });
 
+export const doorPaymentsSchema = deliverySchema.pick({ payments: true });
+
 export const lineReviewSchema = seenVersionSchema
   .extend({
     reviewStatus: z.enum(['approved', 'rejected', 'substitute_offered']),

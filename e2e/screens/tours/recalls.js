@@ -88,6 +88,7 @@ export default [
     stops: {
       'OrderQueue: a bag to unpack': [section('OrderQueue'), see('orderQueue.unpack.open')],
       'QueuedOrder: unpacking': [press('orderQueue.unpack.open'), see('orderQueue.repack.takeOut')],
+      'QueuedOrder: is it unpacked': [press('orderQueue.unpack.confirm')],
     },
   },
   {

@@ -139,6 +139,34 @@ test('an order that is cancelled before its repack still says what to take out',
   assert.equal(audited.items.filter(({ action }) => action === 'order.unpacked').length, 1);
 });
 
+test('a delivery that comes back with a recalled lot must be unpacked', async () => {
+  const shop = await packBag({ isDelivery: true });
+  const { cashier, order } = shop;
+  await send(shop, order);
+  await recall(shop.pharmacist, shop.bad);
+  await cashier.post(`/orders/${order.id}/fail-delivery`, { reason: 'Recalled' });
+
+  assert.deepEqual(lotsIn((await pickListOf(shop, order)).takeOut), ['2 of BAD']);
+  const { tasks } = await cashier.get('/overview');
+  assert.deepEqual(
+    tasks.map(({ kind, count }) => [kind, count]),
+    [['unpacks', 1]],
+  );
+});
+
+test('a lifted recall leaves nothing to unpack, unless its lot has expired', async () => {
+  for (const hasExpired of [false, true]) {
+    const shop = await packBag();
+    const { id } = await recall(shop.pharmacist, shop.bad);
+    await shop.customer.post(`/orders/${shop.order.id}/cancel`, {});
+    if (hasExpired) {
+      await MISHAPS.expires(shop);
+    }
+    await shop.pharmacist.post(`/recalls/${id}/lift`, { reason: 'Another lot' });
+    assert.equal((await reread(shop, shop.order)).needsUnpack, hasExpired);
+  }
+});
+
 test('nobody can confirm a pick list that they have not seen', async () => {
   const shop = await packBag();
   const next = await createBatch(shop, shop.plain, { batchNo: 'NEXT', expiresInDays: 60 });

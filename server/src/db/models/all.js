@@ -101,6 +101,7 @@ export { SupplierReturn } from './purchasing/SupplierReturn.js';
 export { SupplierReturnLine } from './purchasing/SupplierReturnLine.js';
 
 export { DispatchedLot } from './orders/DispatchedLot.js';
+export { DoorPayments } from './orders/DoorPayments.js';
 export { Order } from './orders/Order.js';
 export { OrderEvent } from './orders/OrderEvent.js';
 export { OrderLine } from './orders/OrderLine.js';

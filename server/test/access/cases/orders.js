@@ -7,11 +7,13 @@ import {
   shareSnapshot,
 } from '../../support/orders.js';
 import { createStockedProduct } from '../../support/products.js';
+import { recall } from '../../support/stock.js';
 import { COUNTER_STAFF } from '../who.js';
 
 const CUSTOMER = ['customer'];
 const BOTH_SIDES = [...CUSTOMER, ...COUNTER_STAFF];
 const reason = { reason: 'Nobody was home' };
+const paid = { payments: [{ method: 'cash', amount: '5' }] };
 
 const oneLine = async (pharmacy, product) => [
   { productId: (await createStockedProduct(pharmacy, product)).id, qty: 1 },
@@ -31,14 +33,21 @@ const readyDelivery = async (customer, pharmacy, lines) => {
   return readyOrder(customer, pharmacy, lines, deliveryNear(pharmacy));
 };
 
-const cancelled = async (customer, pharmacy, lines) => {
-  const { id } = await placeOrder(customer, pharmacy, lines);
+const cancelledWithRecall = async (customer, pharmacy, lines) => {
+  const { id } = await readyOrder(customer, pharmacy, lines);
+  await recall(pharmacy.pharmacist, { productId: lines[0].productId, batchNo: 'A1' });
   return customer.post(`/orders/${id}/cancel`, {});
 };
 
 const dispatched = async (customer, pharmacy, lines) => {
   const { id } = await readyDelivery(customer, pharmacy, lines);
   return pharmacy.admin.post(`/orders/${id}/dispatch`);
+};
+
+const failedAfterPaying = async (customer, pharmacy, lines) => {
+  const { id } = await dispatched(customer, pharmacy, lines);
+  await pharmacy.admin.put(`/orders/${id}/door-payments`, paid);
+  return pharmacy.admin.post(`/orders/${id}/fail-delivery`, reason);
 };
 
 const shared = async (customer, pharmacy, lines) => {
@@ -98,14 +107,25 @@ export default {
     prepare: on(placeOrder, at('/seen', { version: 2 })),
   },
   'POST /orders/:id/repack': { allow: COUNTER_STAFF, prepare: on(readyDelivery, at('/repack')) },
-  'POST /orders/:id/unpack': { allow: COUNTER_STAFF, prepare: on(cancelled, at('/unpack')) },
+  'POST /orders/:id/unpack': {
+    allow: COUNTER_STAFF,
+    prepare: on(cancelledWithRecall, at('/unpack')),
+  },
   'POST /orders/:id/dispatch': {
     allow: COUNTER_STAFF,
     prepare: on(readyDelivery, at('/dispatch')),
   },
+  'PUT /orders/:id/door-payments': {
+    allow: COUNTER_STAFF,
+    prepare: on(dispatched, at('/door-payments', paid)),
+  },
+  'POST /orders/:id/pay-back': {
+    allow: COUNTER_STAFF,
+    prepare: on(failedAfterPaying, at('/pay-back')),
+  },
   'POST /orders/:id/deliver': {
     allow: COUNTER_STAFF,
-    prepare: on(dispatched, at('/deliver', { payments: [{ method: 'cash', amount: '5' }] })),
+    prepare: on(dispatched, at('/deliver', paid)),
   },
   'POST /orders/:id/fail-delivery': {
     allow: COUNTER_STAFF,

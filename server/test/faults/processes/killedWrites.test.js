@@ -50,12 +50,19 @@ const GROUPS = {
     'POST /cash-moves',
     'POST /day-closes',
   ],
+  'bags and deliveries to the door': [
+    'POST /orders/:id/unpack',
+    'PUT /orders/:id/door-payments',
+    'POST /orders/:id/deliver',
+    'POST /orders/:id/fail-delivery',
+    'POST /orders/:id/pay-back',
+  ],
 };
 
 const TABLES =
   `stock_batches stock_moves reservations register_entries orders refunds deliveries delivery_corrections
   supplier_returns balance_entries party_payments claims claim_lines shifts cash_moves day_closes patients
-  measurements`.match(/\w+/g);
+  measurements held_lots door_payments`.match(/\w+/g);
 
 const [routes, cases] = await Promise.all([loadFromFeatures('routes.js'), loadCases()]);
 const testServer = withServer();

@@ -69,7 +69,7 @@ const OrderQueueScreen = ({ navigation, route }) => {
       badge={<BranchPicker />}
       tabs={<Tabs options={tabs} value={q ? undefined : tab} onChange={openTab} />}
     >
-      <LeftToDo toUnpack={counts?.toUnpack} />
+      <LeftToDo toUnpack={counts?.toUnpack} toPayBack={counts?.toPayBack} />
       <SplitView
         detailWidth={460}
         detailTitle={open && t('orderQueue.number', { number: open.number })}

@@ -15,6 +15,11 @@ export const TASKS = {
     }),
     lead: ({ recallId }) => ['open', 'Inventory', { tab: 'recalls', recallId }],
   },
+  unpacks: {
+    icon: 'package-variant-remove',
+    tone: 'danger',
+    lead: () => ['open', 'OrderQueue'],
+  },
   reviews: {
     icon: 'clipboard-check',
     tone: 'danger',
@@ -25,6 +30,11 @@ export const TASKS = {
     icon: 'package-variant-closed-remove',
     tone: 'danger',
     lead: () => ['open', 'OrderQueue', { tab: 'ready' }],
+  },
+  paybacks: {
+    icon: 'cash-refund',
+    tone: 'caution',
+    lead: () => ['open', 'OrderQueue'],
   },
   orders: {
     icon: 'shopping',

@@ -52,5 +52,6 @@ Order.associate = models => {
   Order.hasMany(models.Look, { as: 'healthDetailsViews', foreignKey });
   Order.hasOne(models.Consent, { as: 'healthDetails', foreignKey });
   Order.hasOne(models.Thread, { as: 'thread', foreignKey });
+  Order.hasOne(models.DoorPayments, { as: 'door', foreignKey });
   Order.hasOne(models.Sale, { as: 'sale', foreignKey });
 };

@@ -3,6 +3,7 @@ import { productLabel } from '@ambervial/domain/products/productLabel';
 import { inTransaction } from '../../../db/connection.js';
 import { Notice, Recall } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
+import { clearUnpacking } from '../../orders/packing/clearUnpacking.js';
 import { releaseLot } from './quarantine.js';
 import { findRecall } from './readRecalls.js';
 import { tellCustomers } from './tellCustomers.js';
@@ -17,6 +18,7 @@ export const liftRecall = (staff, id, { reason }) =>
     }
     await recall.update({ liftedAt: new Date(), liftedBy: staff.id, liftReason: reason });
     await releaseLot(staff, recall);
+    await clearUnpacking(recall);
     const told = await Notice.findAll({ where: { recallId: id, kind: 'recall' } });
     await tellCustomers(recall, 'recall_lifted', told);
 

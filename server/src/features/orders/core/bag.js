@@ -16,13 +16,9 @@ export const markRepacked = async orderId => {
   await HeldLot.update(AS_LISTED, { where: { orderId } });
 };
 
-/** Frees a cancelled order's stock. What had to leave its bag stays listed until that is unpacked. */
-export const abandonBag = async orderId => {
-  const unfit = (await heldLotsOf(orderId))
-    .map(lot => ({ batchId: lot.batchId, ...toTakeOutOf(lot) }))
-    .filter(lot => !isNothing(lot));
-  await releaseStock(orderId);
-  await HeldLot.bulkCreate(
+/** Lists the `{batchId, qty, looseQty}` lots that a cancelled order's bag must be rid of, until it is unpacked. */
+export const listToUnpack = (orderId, unfit) =>
+  HeldLot.bulkCreate(
     unfit.map(({ batchId, qty: packedQty, looseQty: packedLooseQty }) => ({
       orderId,
       batchId,
@@ -32,6 +28,14 @@ export const abandonBag = async orderId => {
       packedLooseQty,
     })),
   );
+
+/** Frees a cancelled order's stock, and keeps what had to leave its bag in view. */
+export const abandonBag = async orderId => {
+  const unfit = (await heldLotsOf(orderId))
+    .map(lot => ({ batchId: lot.batchId, ...toTakeOutOf(lot) }))
+    .filter(lot => !isNothing(lot));
+  await releaseStock(orderId);
+  await listToUnpack(orderId, unfit);
 };
 
 /** The lots that a locked order leaves with. It refuses one that is waiting to be repacked. */

@@ -4,7 +4,7 @@ import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
-import { DispatchedLot, Order, Sale } from '../../../db/models/index.js';
+import { DispatchedLot, DoorPayments, Order, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { refuseNewAlerts } from '../../patients/safety/recheckOrder.js';
 import { colleagueFor } from '../../sales/approvals/approvers.js';
@@ -13,10 +13,10 @@ import { recordSale } from '../../sales/till/recordSale.js';
 import { moveStock, takeStock } from '../../stock/ledger/ledger.js';
 import { lockStock } from '../../stock/ledger/lockStock.js';
 import { releaseStock } from '../../stock/ledger/reservations.js';
-import { packedLotsOf } from '../core/bag.js';
+import { listToUnpack, packedLotsOf } from '../core/bag.js';
 import { withOrder, withSeenOrder } from '../core/lockOrder.js';
 import { takeStep } from '../core/takeStep.js';
-import { dispatchedAllocations } from '../packing/orderBatches.js';
+import { dispatchedAllocations, hasExpired } from '../packing/orderBatches.js';
 import { reworkOrder } from '../packing/reworkOrders.js';
 import { completeOrder } from './completeOrder.js';
 
@@ -67,6 +67,7 @@ export const deliverOrder = async ({ staff }, orderId, request) => {
       withOrder({ staff }, orderId, 'deliver', async order => {
         const allocations = await dispatchedAllocations(order);
         await checkRecalls(staff, order, allocations, despiteRecall);
+        await DoorPayments.destroy({ where: { orderId } });
         const lines = await completeOrder(staff, order, 'deliver');
         return recordSale(staff, order.branch, {
           id,
@@ -85,7 +86,7 @@ export const deliverOrder = async ({ staff }, orderId, request) => {
   });
 };
 
-/** Puts every unit back into the batch that it came from, with the value that it left with. */
+/** Puts every unit back into the batch that it came from, with the value that it left with. Unfit ones must be unpacked. */
 export const failDelivery = ({ staff }, id, { reason }) =>
   withOrder({ staff }, id, 'failDelivery', async order => {
     const allocations = await dispatchedAllocations(order);
@@ -96,4 +97,8 @@ export const failDelivery = ({ staff }, id, { reason }) =>
       { reason: 'return', refId: id },
     );
     await takeStep(order, 'failDelivery', { staff, reason });
+    await listToUnpack(
+      id,
+      allocations.filter(lot => lot.recalled || hasExpired(lot, order.branch)),
+    );
   });

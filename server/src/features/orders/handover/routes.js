@@ -1,4 +1,4 @@
-import { deliverySchema, reasonSchema } from '@ambervial/domain/schemas/orders';
+import { deliverySchema, doorPaymentsSchema, reasonSchema } from '@ambervial/domain/schemas/orders';
 import { bagQuerySchema, orderOverridesSchema } from '@ambervial/domain/schemas/safety';
 import { saleSchema } from '@ambervial/domain/schemas/sales';
 import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
@@ -10,6 +10,7 @@ import { actOnOrder } from '../tracking/actOnOrder.js';
 import { staffOrderReply } from '../tracking/replies.js';
 import { checkBag } from './checkBag.js';
 import { deliverOrder, dispatchOrder, failDelivery } from './deliverOrder.js';
+import { enterDoorPayments, payDeliveryBack } from './doorPayments.js';
 import { answerNewAlerts, listNewAlerts } from './newAlerts.js';
 import { sellCartOrOrder } from './sellCartOrOrder.js';
 
@@ -55,6 +56,14 @@ export default [
     handle: actOnOrder(dispatchOrder),
   },
   {
+    call: 'PUT /orders/:id/door-payments',
+    summary: 'Keeps the payments that have been entered for a delivery so far',
+    access: canWrite('orders'),
+    body: doorPaymentsSchema,
+    reply: noContent,
+    handle: ({ staff, params, body }) => enterDoorPayments({ staff }, params.id, body),
+  },
+  {
     call: 'POST /orders/:id/deliver',
     summary: 'Completes a delivery, and makes its sale under the given id',
     access: canWrite('orders'),
@@ -70,5 +79,12 @@ export default [
     body: reasonSchema,
     reply: staffOrderReply,
     handle: actOnOrder(failDelivery),
+  },
+  {
+    call: 'POST /orders/:id/pay-back',
+    summary: 'Confirms that what was paid for a failed delivery has gone back to the customer',
+    access: canWrite('orders'),
+    reply: staffOrderReply,
+    handle: actOnOrder(payDeliveryBack),
   },
 ];

@@ -1,4 +1,5 @@
 import { DispatchedLot, HeldLot } from '../../../db/models/index.js';
+import { todayAt } from '../../pharmacy/branches/todayAt.js';
 import { markRecalled } from '../../stock/ledger/recalledLots.js';
 
 const BY_EXPIRY = {
@@ -13,6 +14,8 @@ const lotsIn = async (model, orderId) => {
   const rows = await model.findAll({ where: { orderId }, ...BY_EXPIRY, raw: true, nest: true });
   return markRecalled(rows.map(({ batch, ...lot }) => ({ ...batch, ...lot })));
 };
+
+export const hasExpired = ({ expiry }, branch) => Boolean(expiry) && expiry < todayAt(branch);
 
 /** The batches that an order holds, with the quantities on its pick list and in its bag. */
 export const heldBatches = orderId => lotsIn(HeldLot, orderId);

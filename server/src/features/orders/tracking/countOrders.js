@@ -3,6 +3,7 @@ import { needsRepack } from '@ambervial/domain/orders/heldLots';
 import { OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
 import { col, fn } from 'sequelize';
 import { HeldLot, Order } from '../../../db/models/index.js';
+import { findBagsToUnpack, findDeliveriesToPayBack } from './leftToDo.js';
 
 const countByBranchAndStatus = branchIds =>
   Order.count({
@@ -19,23 +20,17 @@ const summarise = rows => {
   return { review: byStatus.in_review, queue: byStatus.submitted + byStatus.ready, byStatus };
 };
 
-const findBagsToUnpack = branchIds =>
-  Order.findAll({
-    attributes: ['id', 'number'],
-    where: { branchId: branchIds, status: 'cancelled' },
-    include: { association: 'heldLots', attributes: [], required: true },
-    order: ['number'],
-  });
-
 /**
- * Open orders by status, and the cancelled ones `toUnpack`.
+ * Open orders by status, and the cancelled ones `toUnpack` and `toPayBack`.
  * `review` and `queue` count those that wait for a pharmacist and for the counter.
  */
 export const countOpenOrders = async (staff, { branchId }) => {
   const branchIds = branchIdsOf(staff, branchId);
   const counts = summarise(await countByBranchAndStatus(branchIds));
   const toUnpack = await findBagsToUnpack(branchIds);
-  return { ...counts, queue: counts.queue + toUnpack.length, toUnpack };
+  const toPayBack = await findDeliveriesToPayBack(branchIds, staff.tenant.currency);
+  const queue = counts.queue + toUnpack.length + toPayBack.length;
+  return { ...counts, queue, toUnpack, toPayBack };
 };
 
 /** The open orders of each branch, with the time `since` which its oldest review has waited. */

@@ -34,6 +34,7 @@ const FOR_STAFF = [
   ...FOR_EVERYONE,
   'thread',
   'heldLots',
+  'door',
   { association: 'profile', attributes: ['fullName', 'phone', 'dob'] },
   { association: 'patient', attributes: ['fullName', 'phone', 'dob'] },
 ];
@@ -54,6 +55,7 @@ const customerAgeOf = order => {
 
 const staffDetails = (staff, order) => ({
   ...queueDetails(staff, order),
+  doorPayments: order.door && !order.door.paidBack ? order.door.payments : [],
   customerPhone: customerOf(order)?.phone ?? null,
   ...(roleCan(staff.role, 'read', 'review') && { customerAge: customerAgeOf(order) }),
   ...(roleCan(staff.role, 'write', 'review') && {

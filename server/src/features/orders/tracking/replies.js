@@ -1,3 +1,4 @@
+import { SALE_METHODS } from '@ambervial/domain/money';
 import { OPEN_STATUSES } from '@ambervial/domain/orders/orderSteps';
 import { z } from 'zod';
 import { Order, OrderEvent, OrderLine, Product } from '../../../db/models/index.js';
@@ -40,6 +41,13 @@ const line = briefLine
 
 const event = z.object(fieldsOf(OrderEvent, 'version step status reason at'));
 
+const doorPayment = z.object({
+  method: z.enum(SALE_METHODS),
+  amount: decimal,
+  paymentRef: z.string().optional(),
+  insurerId: id.optional(),
+});
+
 const detailFields = {
   ...orderFields,
   ...fieldsOf(Order, 'recipient recipientName recipientDob'),
@@ -77,6 +85,7 @@ export const staffOrderReply = z
     ...detailFields,
     ...staffFields,
     customerPhone: z.string().nullable(),
+    doorPayments: z.array(doorPayment),
     customerAge: z.int().nullish(),
     timeline: z.array(event.extend({ staffName: z.string().nullable() })),
     prescriptions: z.array(reviewedPhotoReply),
@@ -114,4 +123,5 @@ export const orderCountsReply = z.object({
   queue: z.int(),
   byStatus: z.record(z.enum(OPEN_STATUSES), z.int()),
   toUnpack: z.array(z.object(fieldsOf(Order, 'id number'))),
+  toPayBack: z.array(z.object({ ...fieldsOf(Order, 'id number'), amount: decimal })),
 });

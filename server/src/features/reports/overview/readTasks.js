@@ -12,6 +12,7 @@ import {
   countOpenOrdersByBranch,
   countRepacksByBranch,
 } from '../../orders/tracking/countOrders.js';
+import { findBagsToUnpack, findDeliveriesToPayBack } from '../../orders/tracking/leftToDo.js';
 import { countLevelsByBranch } from '../../stock/levels/readLevels.js';
 import { expiringTotals } from '../tables/queries.js';
 
@@ -19,6 +20,12 @@ import { expiringTotals } from '../tables/queries.js';
 const RECALL_CALL_DAYS = 90;
 
 const counting = (rows, countOf) => ({ parts: rows.map(row => ({ ...row, count: countOf(row) })) });
+const countingByBranch = (rows, branchIds) => ({
+  parts: branchIds.map(branchId => ({
+    branchId,
+    count: rows.filter(row => row.branchId === branchId).length,
+  })),
+});
 const totalOf = (amounts, currency) => toMoney(sumOf(amounts).abs(), currency);
 
 /** Each gives a task's `parts`, which are its counts by branch or by recall, and perhaps its `amount`. */
@@ -30,9 +37,12 @@ const READERS = {
       addDays(today, -RECALL_CALL_DAYS),
     ),
   }),
+  unpacks: async ({ branchIds }) => countingByBranch(await findBagsToUnpack(branchIds), branchIds),
   reviews: async ({ branchIds }) =>
     counting(await countOpenOrdersByBranch(branchIds), row => row.review),
   repacks: async ({ branchIds }) => ({ parts: await countRepacksByBranch(branchIds) }),
+  paybacks: async ({ branchIds, currency }) =>
+    countingByBranch(await findDeliveriesToPayBack(branchIds, currency), branchIds),
   orders: async ({ branchIds }) => ({
     parts: (await countOpenOrdersByBranch(branchIds)).map(({ branchId, queue, byStatus }) => ({
       branchId,

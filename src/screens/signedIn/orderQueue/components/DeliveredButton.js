@@ -11,6 +11,7 @@ import {
   deliveryPaymentsEntered,
   selectDeliveryPayments,
 } from '../../../../redux/slices/tillSlice';
+import { onceSaved } from '../../../../utils/onceSaved';
 import { describeSplit, describeTerms } from '../../cover/describeCover';
 import { useSplit } from '../../cover/useSplit';
 import PaidBadge from '../../pos/components/PaidBadge';
@@ -21,13 +22,16 @@ const DeliveredButton = ({ order }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useDispatch();
-  const entered = useSelector(state => selectDeliveryPayments(state, order.id));
+  const entered =
+    useSelector(state => selectDeliveryPayments(state, order.id)) ?? order.doorPayments;
   const saleId = useNewId();
   const [deliver] = useDeliverOrderMutation();
   const { followPayment } = usePrinter('receipt');
   const [step, setStep] = useState();
-  const [overLimit, setOverLimit] = useState();
-  const despiteRecall = usePickListQuery(order.id).currentData?.items.some(lot => lot.recalled);
+  const [toApprove, setToApprove] = useState();
+  // Only the warning sets it, so a recall that comes while the payment is open is refused.
+  const [despiteRecall, setDespiteRecall] = useState(false);
+  const holdsRecall = usePickListQuery(order.id).currentData?.items.some(lot => lot.recalled);
   const leave = left => () => setStep(current => (current === left ? undefined : current));
   const { cover, split, insurerPayment } = useSplit(order.patientId, {
     lines: [{ total: order.total }],
@@ -39,9 +43,10 @@ const DeliveredButton = ({ order }) => {
   const keep = payments => dispatch(deliveryPaymentsEntered({ orderId: order.id, payments }));
   const complete = async (atTheDoor, credit) => {
     const payments = atTheDoor.concat(isInsured ? insurerPayment : []);
-    await deliver({ orderId: order.id, id: saleId, payments, despiteRecall, ...credit }).unwrap();
-    followPayment({ id: saleId, payments });
-    keep([]);
+    const sent = deliver({ orderId: order.id, id: saleId, payments, despiteRecall, ...credit });
+    await onceSaved(sent, () => {
+      followPayment({ id: saleId, payments });
+    });
     setStep(undefined);
   };
   const pay = atTheDoor =>
@@ -49,14 +54,14 @@ const DeliveredButton = ({ order }) => {
       if (!error.overLimit) {
         throw error;
       }
-      setOverLimit(error.overLimit);
+      setToApprove({ overLimit: error.overLimit, atTheDoor });
       setStep('approval');
     });
 
   return (
     <>
       <PaidBadge payments={entered} />
-      {despiteRecall ? (
+      {holdsRecall ? (
         <Button
           grow
           kind="danger"
@@ -76,15 +81,18 @@ const DeliveredButton = ({ order }) => {
           title={t('orderQueue.alreadyDelivered.title')}
           message={t('orderQueue.alreadyDelivered.message')}
           confirmLabel={t('orderQueue.alreadyDelivered.confirm')}
-          onConfirm={() => setStep('payment')}
+          onConfirm={() => {
+            setDespiteRecall(true);
+            setStep('payment');
+          }}
           onClose={leave('warning')}
         />
       )}
       {step === 'approval' && (
         <CreditApprovalDialog
-          overLimit={overLimit}
+          overLimit={toApprove.overLimit}
           name={account?.fullName}
-          onApprove={approval => complete(entered, { approval })}
+          onApprove={approval => complete(toApprove.atTheDoor, { approval })}
           onClose={() => setStep('payment')}
         />
       )}

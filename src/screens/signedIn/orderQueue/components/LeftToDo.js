@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { Banner, Button } from '../../../../components';
-import { selectPaidDeliveries } from '../../../../redux/slices/tillSlice';
 import PayBackBanner from './PayBackBanner';
 
 /** What cancelled orders have left for the counter: money to pay back, and bags to unpack, oldest first. */
-const LeftToDo = ({ toUnpack = [] }) => {
+const LeftToDo = ({ toUnpack = [], toPayBack = [] }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const paid = Object.entries(useSelector(selectPaidDeliveries));
   const [bag] = toUnpack;
 
   return (
     <>
-      {paid.map(([orderId, payments]) => (
-        <PayBackBanner key={orderId} orderId={orderId} payments={payments} />
+      {toPayBack.map(order => (
+        <PayBackBanner key={order.id} order={order} />
       ))}
       {bag && (
         <Banner

@@ -56,7 +56,7 @@ const OrderDetail = ({ order }) => {
       {needsRepack && isDispensing(order) && (
         <Banner message={t('prescriptions.refusal.pharmacistRepacks')} />
       )}
-      {order.needsUnpack && <Unpacking orderId={id} />}
+      {order.needsUnpack && <Unpacking order={order} />}
       {status === 'in_review' && <Banner message={t('orderQueue.awaitsReview')} />}
       {lapsesAt && !blocking && !needsRepack && (
         <Banner

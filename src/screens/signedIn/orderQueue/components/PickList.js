@@ -22,6 +22,7 @@ const Directions = ({ pick: { toAdd, toAddLoose, toOpen, looseQty } }) => {
   );
 };
 
+/** Without a `title`, it lists only what must leave the bag. */
 const PickList = ({ orderId, title }) => {
   const { t } = useTranslation();
 
@@ -38,7 +39,7 @@ const PickList = ({ orderId, title }) => {
               ))}
             </Section>
           )}
-          {items.length > 0 && (
+          {Boolean(title) && items.length > 0 && (
             <Section title={title}>
               {items.map(pick => (
                 <PickRow key={pick.batchId} pick={pick} icon="package-variant-closed">

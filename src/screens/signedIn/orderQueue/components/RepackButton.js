@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { usePickListQuery, useRepackOrderMutation } from '../../../../api/orders';
 import { ConfirmButton } from '../../../../components';
-import { describeGoods } from '../../../../components/orders/describeGoods';
+import { describePick } from './describePick';
 
 /** Confirms the pick list as it stood when the button was pressed. */
 const RepackButton = ({ order: { id, number, version } }) => {
@@ -9,10 +9,7 @@ const RepackButton = ({ order: { id, number, version } }) => {
   const [repack] = useRepackOrderMutation();
   const items = usePickListQuery(id).currentData?.items ?? [];
   const picks = items.map(({ batchId, qty, looseQty }) => ({ batchId, qty, looseQty }));
-  const contents = items.map(({ batchNo, ...pick }) => {
-    const goods = describeGoods(pick, t);
-    return batchNo ? t('orderQueue.repack.content', { goods, batchNo }) : goods;
-  });
+  const contents = items.map(pick => describePick(pick, t));
 
   return (
     <ConfirmButton

@@ -1,0 +1,6 @@
+-- What has been paid for a delivery that has no sale yet. If it fails, the row stays, and the money is owed back.
+CREATE TABLE door_payments (
+  order_id uuid PRIMARY KEY REFERENCES orders ON DELETE CASCADE,
+  payments jsonb NOT NULL,
+  paid_back boolean NOT NULL DEFAULT false
+);
