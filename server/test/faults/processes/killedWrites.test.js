@@ -50,12 +50,13 @@ const GROUPS = {
     'POST /cash-moves',
     'POST /day-closes',
   ],
-  'bags and deliveries to the door': [
+  'bags, deliveries to the door and a change of insurer': [
     'POST /orders/:id/unpack',
     'PUT /orders/:id/door-payments',
     'POST /orders/:id/deliver',
     'POST /orders/:id/fail-delivery',
     'POST /orders/:id/pay-back',
+    'POST /sales/:id/insurer-moves',
   ],
 };
 
