@@ -7,7 +7,8 @@ export const {
   usePreviewImportMutation,
   useReviewImportMutation,
   useConfirmImportMutation,
-  useRecentImportsQuery,
+  useUndoProductImportMutation,
+  useRecentImportsInfiniteQuery,
   useProductImportQuery,
   useImportRowsInfiniteQuery,
 } = api.injectEndpoints({
@@ -24,11 +25,12 @@ export const {
       query: id => ({ url: `/product-imports/${id}/confirm`, method: 'POST' }),
       invalidatesTags: tags,
     }),
-    // An import that ends announces a change of products.
-    recentImports: build.query({
-      query: () => '/product-imports?limit=5',
-      providesTags: [...tags, 'product'],
+    undoProductImport: build.mutation({
+      query: id => ({ url: `/product-imports/${id}/undo`, method: 'POST' }),
+      invalidatesTags: tags,
     }),
+    // An import that ends announces a change of products.
+    recentImports: pagedQuery(build, '/product-imports', { providesTags: [...tags, 'product'] }),
     productImport: build.query({
       query: id => `/product-imports/${id}`,
       providesTags: [...tags, 'product'],

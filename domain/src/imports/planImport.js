@@ -5,15 +5,17 @@ import { matchProducts } from './matchProducts.js';
 import { planEntry } from './planEntry.js';
 import { productIndex } from './productIndex.js';
 import { codeKeysOf } from './productKeys.js';
+import { idsFromWithdrawn } from './withdrawnProducts.js';
 
 /** What people are shown of an entry, before and after it is saved. */
-const rowOf = ({ lines: [line] }, { known, product, changes, arriving, notes }) => ({
+const rowOf = ({ lines: [line], details }, { known, product, changes, arriving, notes }) => ({
   line,
   name: productLabel(product),
   productId: product.id,
   outcome: (!known && 'created') || (changes.length > 0 ? 'updated' : 'unchanged'),
   price: product.price,
   rxRequired: product.rxRequired,
+  reorderLevel: details.reorderLevel,
   changes,
   lots: arriving.map(({ batchNo, expiry, qty, looseQty, costPrice }) => ({
     batchNo,
@@ -39,8 +41,12 @@ const refuseUnreviewed = (row, reviewed) => {
  * Works out what entries do to the `products` that they may stand for, each with its `recalls` and its `batches` at the branch.
  * Given the rows that were `reviewed`, an entry does what was shown or nothing.
  * `obstacles` holds, by product id, the refusal of a change that its stock does not allow.
+ * A new product takes the place of a like one among the `withdrawn`.
  */
-export const planImport = (entries, { products, columns, reviewed, obstacles, ...settings }) => {
+export const planImport = (
+  entries,
+  { products, withdrawn = [], columns, reviewed, obstacles, ...settings },
+) => {
   const readable = entries.filter(entry => entry.details);
   const index = productIndex(
     products.map(product => ({ ...product })),
@@ -50,6 +56,7 @@ export const planImport = (entries, { products, columns, reviewed, obstacles, ..
     readable.flatMap(entry => codeKeysOf(entry.details).map(key => [key, entry])),
   );
   const catalogue = { ...index, claimantOf, ...matchProducts(readable, index) };
+  const idFor = idsFromWithdrawn(withdrawn);
   const plan = {
     rows: [],
     refused: [],
@@ -64,6 +71,9 @@ export const planImport = (entries, { products, columns, reviewed, obstacles, ..
   const take = entry => {
     const planned = planEntry(entry, catalogue, settings);
     const { known, product, arriving, newCosts } = planned;
+    if (!known) {
+      product.id = idFor(product);
+    }
     const row = rowOf(entry, planned);
     if (obstacles?.has(product.id)) {
       throw obstacles.get(product.id);

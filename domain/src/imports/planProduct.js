@@ -16,7 +16,7 @@ const COMPARED_AS = {
   sku: sku => folded(sku).replace(/^0+(?=.)/, ''),
 };
 
-const changesTo = (product, details) =>
+export const changesTo = (product, details) =>
   Object.entries(details).flatMap(([field, to]) => {
     const compared = COMPARED_AS[field] ?? cellText;
     const from = product[field] ?? null;

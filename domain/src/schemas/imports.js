@@ -38,7 +38,7 @@ export const newImportSchema = sheetSchema.extend({
 });
 
 export const importRowQuerySchema = pageQuery.extend({
-  kind: optional(z.enum(['added', 'changed', 'noted', 'skipped'])),
+  kind: optional(z.enum(['added', 'changed', 'noted', 'skipped', 'kept'])),
 });
 
 export const refusalQuerySchema = pageQuery.extend(formatQuery('csv').shape);

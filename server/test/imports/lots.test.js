@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { queryRow, sql } from '../../src/db/query.js';
-import { countsOf, csv, importFile, listed, notesOf, STOCK_HEADER } from '../support/imports.js';
+import {
+  countsOf,
+  csv,
+  importFile,
+  listed,
+  notesOf,
+  shelfOf,
+  STOCK_HEADER,
+} from '../support/imports.js';
 import { createPharmacy } from '../support/people.js';
 import { sell } from '../support/sales.js';
 import { countOf } from '../support/stock.js';
@@ -10,11 +18,6 @@ import { withServer } from '../support/withServer.js';
 withServer();
 
 const zincAt = (cost, qty = 10) => csv(STOCK_HEADER, `Z,Zinc,20,no,${qty},L1,06/2098,${cost}`);
-
-const shelfOf = async client =>
-  (await client.get('/stock-batches?inStock=true')).items
-    .map(batch => `${batch.qty} at ${Number(batch.costPrice)}`)
-    .sort();
 
 test('lots with different printed prices all come in, and sell at the lowest', async () => {
   const { admin } = await createPharmacy();

@@ -28,6 +28,14 @@ test('a finished import keeps its counts and its refused rows', async () => {
   assert.match(String(await refusalsOf(admin, run)), /^3 Price: This is missing/);
 });
 
+test('a finished import kept no record of its changes, so it has no Undo', async () => {
+  const admin = await staffAs('admin');
+  const run = (await admin.get('/product-imports')).items.find(({ id }) => id !== importId);
+  const { status } = await admin.attempt.post(`/product-imports/${run.id}/undo`);
+
+  assert.deepEqual([run.canUndo, status], [false, 409]);
+});
+
 test('an import under way is finished, with each row saved once', async () => {
   await runJob('import-products', { importId });
   const run = await (await staffAs('admin')).get(`/product-imports/${importId}`);

@@ -7,16 +7,15 @@ import Badge from '../display/Badge';
 import Card from '../layout/Card';
 import Section from '../layout/Section';
 import ListRow from '../lists/ListRow';
-import ConfirmDialog from '../modals/ConfirmDialog';
 import Dialog from '../modals/Dialog';
 import RefusedRows from './RefusedRows';
+import UndoImportButton from './UndoImportButton';
 
 /** The imports of the paged query `runs`, each with Undo. One that kept its `refusals` opens them. */
 const PastImports = ({ texts, runs: query, describeRun, onUndo }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { data, hasNextPage, fetchNextPage } = query;
-  const [undoing, setUndoing] = useState();
   const [opened, setOpened] = useState();
   const runs = itemsOf(data);
 
@@ -39,14 +38,7 @@ const PastImports = ({ texts, runs: query, describeRun, onUndo }) => {
                     />
                   )
                 }
-                action={
-                  <Button
-                    kind="secondary"
-                    label={t('imports.sheet.undo')}
-                    accessibleName={t('imports.sheet.undoNamed', { fileName: run.fileName })}
-                    onPress={() => setUndoing(run)}
-                  />
-                }
+                action={<UndoImportButton texts={texts} run={run} onUndo={onUndo} />}
               />
             ))}
           </Card>
@@ -66,15 +58,6 @@ const PastImports = ({ texts, runs: query, describeRun, onUndo }) => {
         >
           <RefusedRows {...opened} />
         </Dialog>
-      )}
-      {undoing && (
-        <ConfirmDialog
-          title={t('imports.sheet.undoTitle')}
-          message={t(`${texts}.undoMessage`, { fileName: undoing.fileName })}
-          confirmLabel={t(`${texts}.undoConfirm`)}
-          onConfirm={() => onUndo(undoing.id)}
-          onClose={() => setUndoing(undefined)}
-        />
       )}
     </>
   );

@@ -10,8 +10,8 @@ const onImport = request => ({
   prepare: async ({ pharmacy: { tenant, branch, admin } }) =>
     request(
       await queryRow(sql`
-      INSERT INTO product_imports (id, tenant_id, branch_id, membership_id, file_name, choices, status)
-      VALUES (${randomUUID()}, ${tenant.id}, ${branch.id}, ${admin.membershipId}, 'products.csv', '{}', 'done') RETURNING id`),
+      INSERT INTO product_imports (id, tenant_id, branch_id, membership_id, file_name, choices, status, created)
+      VALUES (${randomUUID()}, ${tenant.id}, ${branch.id}, ${admin.membershipId}, 'products.csv', '{}', 'done', 1) RETURNING id`),
     ),
 });
 
@@ -29,6 +29,7 @@ export default {
   'POST /product-imports/:id/confirm': onImport(({ id }) => ({
     path: `/product-imports/${id}/confirm`,
   })),
+  'POST /product-imports/:id/undo': onImport(({ id }) => ({ path: `/product-imports/${id}/undo` })),
   'GET /product-imports/:id/rows': onImport(({ id }) => ({ path: `/product-imports/${id}/rows` })),
   'GET /product-imports/:id/refusals': onImport(({ id }) => ({
     path: `/product-imports/${id}/refusals`,

@@ -7,16 +7,18 @@ import ImportRow from './components/ImportRow';
 import ImportSummary from './components/ImportSummary';
 
 /** The lists that an import has, those that need a look first. */
-const kindsOf = ({ status, refused, noted, updated, created, lotsAdded, skipped }) =>
-  ['planned', 'done'].includes(status)
-    ? Object.entries({ refused, noted, changed: updated, added: created + lotsAdded, skipped })
-        .filter(([, count]) => count > 0)
-        .map(([kind]) => kind)
-    : [];
+const kindsOf = ({ status, refused, noted, updated, created, lotsAdded, skipped, kept }) => {
+  const imported = { refused, noted, changed: updated, added: created + lotsAdded, skipped };
+  return Object.entries({ planned: imported, done: imported, undone: { kept } }[status] ?? {})
+    .filter(([, count]) => count > 0)
+    .map(([kind]) => kind);
+};
 
 const renderRow = row => <ImportRow row={row} />;
 
-/** An import's review before it is saved, and its result afterwards. */
+const renderKept = ({ line, name, kept }) => <ImportRow row={{ line, name, notes: kept }} />;
+
+/** An import's review before it is saved, its result afterwards, and what its Undo kept. */
 const ImportResultScreen = ({ route }) => {
   const { id, draft } = route.params;
   const { t } = useTranslation();
@@ -55,7 +57,7 @@ const ImportResultScreen = ({ route }) => {
               keyOf={row => String(row.line)}
               ListHeaderComponent={heading}
               empty={heading}
-              renderItem={renderRow}
+              renderItem={kind === 'kept' ? renderKept : renderRow}
             />
           ) : (
             heading

@@ -28,6 +28,8 @@ export const Product = defineModel(
     counterOnly: required(DataTypes.BOOLEAN, false),
     controlled: required(DataTypes.BOOLEAN, false),
     archived: required(DataTypes.BOOLEAN, false),
+    // Archived by the Undo of the import that added it.
+    withdrawn: required(DataTypes.BOOLEAN, false),
     createdAt: required(DataTypes.DATE, fn('now')),
     // A trigger sets these two at every write.
     revision: required(DataTypes.BIGINT, 0),

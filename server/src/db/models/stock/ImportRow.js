@@ -14,6 +14,8 @@ export const ImportRow = defineModel('ImportRow', {
   changes: required(DataTypes.JSON),
   lots: required(DataTypes.JSON),
   notes: required(DataTypes.JSON),
+  reorderLevel: optional(DataTypes.INTEGER),
+  kept: required(DataTypes.JSON, []),
 });
 
 ImportRow.associate = ({ Product, ProductImport }) => {

@@ -29,6 +29,14 @@ export const ProductImport = defineModel(
     skippedSheets: required(DataTypes.ARRAY(DataTypes.TEXT), []),
     skipped: required(DataTypes.INTEGER, 0),
     noted: required(DataTypes.INTEGER, 0),
+    fields: optional(DataTypes.ARRAY(DataTypes.TEXT)),
+    hasRows: required(DataTypes.BOOLEAN, true),
+    undoerId: optional(DataTypes.UUID),
+    partsUndone: required(DataTypes.INTEGER, 0),
+    withdrawn: required(DataTypes.INTEGER, 0),
+    restored: required(DataTypes.INTEGER, 0),
+    lotsTakenOut: required(DataTypes.INTEGER, 0),
+    kept: required(DataTypes.INTEGER, 0),
   },
   { defaultScope: { attributes: { exclude: ['content'] } }, scopes: { withContent: {} } },
 );
@@ -37,4 +45,5 @@ ProductImport.associate = ({ Branch, Membership, Tenant }) => {
   ProductImport.belongsTo(Tenant, { as: 'tenant' });
   ProductImport.belongsTo(Branch, { as: 'branch' });
   ProductImport.belongsTo(Membership, { as: 'membership' });
+  ProductImport.belongsTo(Membership, { as: 'undoer' });
 };

@@ -71,6 +71,8 @@ export const updateProduct = (staff, id, changes) =>
     refuseBeyondRole(staff, before, changes);
 
     const priceChangedAt = priceChangedAtAfter(before, { ...before, ...changes });
+    // Once someone edits a product that an Undo withdrew, it is theirs, and no import may replace it.
+    product.withdrawn = false;
     await saveChecked(product, { ...withExactPrices(staff, changes), priceChangedAt });
     await announceStockKeeping(staff, [{ before, after: product.toJSON() }]);
     for (const { action, details } of auditedChanges(before, product)) {

@@ -6,6 +6,18 @@ import { rowsAsTable } from '../../../db/rowsAsTable.js';
 // Bounds the work for a catalogue in which every product has the same lot.
 const MOST_BATCHES_PER_LOT = 4;
 
+/** The move `m` is neither an import's Undo nor taken back by one. */
+export const MOVE_STANDS = sql`
+  (SELECT true FROM stock_moves WHERE kind = 'undone' AND batch_id = m.batch_id AND ref_id = m.ref_id LIMIT 1) IS NULL`;
+
+// A batch that only an undone import booked counts as one that the branch never had.
+const WAS_HAD = sql`(b.has_units OR (
+  SELECT true FROM stock_moves m
+  WHERE (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id) AND ${MOVE_STANDS} LIMIT 1))`;
+
+/** Any branch has had stock of the product `p`. */
+export const WAS_STOCKED = sql`(SELECT true FROM stock_batches b WHERE product_id = p.id AND ${WAS_HAD} LIMIT 1)`;
+
 const distinct = values => [...new Set(values.filter(Boolean))];
 
 /** Searches the catalogue for the products that entries may stand for or clash with: by SKU, barcode, name and lot. */
@@ -36,8 +48,8 @@ export const findPossibleMatches = ({ tenantId, branch }, entries) => {
     )
     SELECT DISTINCT ON (id) id, name, generic_name, form, strength, category, price, price_changed_at, tax_rate,
       rx_required, sku, barcode, other_barcodes, shelf, pack_size, order_multiple,
-      sell_loose, loose_price, tracking, counter_only, controlled, archived,
-      (SELECT true FROM stock_batches WHERE product_id = p.id LIMIT 1) AS was_stocked,
+      sell_loose, loose_price, tracking, counter_only, controlled, archived, withdrawn,
+      ${WAS_STOCKED} AS was_stocked,
       (SELECT reorder_level FROM stock_levels WHERE branch_id = ${branch?.id} AND product_id = p.id)
     FROM matches p`);
 };
@@ -53,9 +65,9 @@ export const batchesOf = ({ tenantId, branch }, productIds) =>
         bool_and(i.id IS NOT NULL) AS is_imported
       FROM stock_moves m LEFT JOIN product_imports i ON i.id = m.ref_id
       WHERE (m.branch_id, m.product_id, m.batch_id) = (b.branch_id, b.product_id, b.id)
-        AND (reason = 'receive' OR reason = 'transfer' AND delta > 0)
+        AND (reason = 'receive' OR reason = 'transfer' AND delta > 0) AND ${MOVE_STANDS}
     ) arrivals
-    WHERE b.branch_id = ${branch.id} AND b.product_id = ANY(${productIds}::uuid[])
+    WHERE b.branch_id = ${branch.id} AND b.product_id = ANY(${productIds}::uuid[]) AND ${WAS_HAD}
     ORDER BY b.id`);
 
 /** Until it has seen a large import's rows, the planner takes the tenant for an empty one and searches it row by row. */

@@ -5,6 +5,7 @@ import { col, fn, Op, where } from 'sequelize';
 import { findPage } from '../../../db/findPage.js';
 import { ImportRefusal, ImportRow, ProductImport } from '../../../db/models/index.js';
 import { csvReply } from '../../../documents/csvReply.js';
+import { canUndo } from './undo/canUndo.js';
 
 const importsOf = staff =>
   ProductImport.within({
@@ -16,7 +17,9 @@ const describeProblem = (problem, t) => wordProblem(problem, t, 'products.field'
 
 export const describeImport = (run, t) => ({
   ...run.get(),
-  progress: run.partsSaved / run.parts,
+  progress:
+    run.status === 'undoing' ? run.partsUndone / run.partsSaved : run.partsSaved / run.parts,
+  canUndo: canUndo(run),
   ...(run.problem && describeProblem(run.problem, t)),
 });
 
@@ -38,6 +41,7 @@ const ROW_KINDS = {
   changed: { outcome: 'updated' },
   noted: hasAny('notes'),
   skipped: { outcome: 'skipped' },
+  kept: hasAny('kept'),
 };
 
 export const listRows = async (staff, importId, { kind, ...page }, t) => {
@@ -47,7 +51,12 @@ export const listRows = async (staff, importId, { kind, ...page }, t) => {
     { where: ROW_KINDS[kind], order: ['line'], raw: true },
     page,
   );
-  const describeRow = row => ({ ...row, notes: row.notes.map(note => describeProblem(note, t)) });
+  const describeAll = problems => problems.map(problem => describeProblem(problem, t));
+  const describeRow = row => ({
+    ...row,
+    notes: describeAll(row.notes),
+    kept: describeAll(row.kept),
+  });
   return { items: items.map(describeRow), nextCursor };
 };
 

@@ -10,9 +10,10 @@ export const productImport = z
     ...fieldsOf(
       ProductImport,
       `id branchId fileName status review created updated unchanged refused skipped noted
-       lotsAdded lotsKept headerLine skippedSheets at`,
+       lotsAdded lotsKept headerLine skippedSheets at withdrawn restored lotsTakenOut kept`,
     ),
     progress: z.number(),
+    canUndo: z.boolean(),
     ...rowProblem.partial().shape,
   })
   .meta({ id: 'ProductImport' });
@@ -36,6 +37,7 @@ export const importRow = z.object({
     }),
   ),
   notes: z.array(rowProblem.omit({ field: true })),
+  kept: z.array(rowProblem),
 });
 
 export const importRefusal = rowProblem.extend(fieldsOf(ImportRefusal, 'line name'));

@@ -12,6 +12,7 @@ import { describeImport, findImport, listImports, listRefusals, listRows } from 
 import { readProductFile } from './readProductFile.js';
 import { importPreview, importRefusal, importRow, productImport } from './replies.js';
 import { confirmImport, startImport } from './startImport.js';
+import { startUndo } from './undo/startUndo.js';
 
 const access = canWrite('inventory');
 
@@ -51,6 +52,13 @@ export default [
       describeImport(await confirmImport(staff, params.id), t),
   },
   {
+    call: 'POST /product-imports/:id/undo',
+    summary: 'Starts undoing an import, apart from what was changed or used since',
+    access,
+    reply: productImport,
+    handle: async ({ staff, params, t }) => describeImport(await startUndo(staff, params.id), t),
+  },
+  {
     call: 'GET /product-imports',
     summary: 'Recent imports, newest first',
     access,
@@ -67,7 +75,7 @@ export default [
   },
   {
     call: 'GET /product-imports/:id/rows',
-    summary: 'What an import adds, changes, notes and skips, line by line',
+    summary: 'What an import adds, changes, notes and skips, and what its Undo kept, line by line',
     access,
     query: importRowQuerySchema,
     reply: pageOf(importRow),

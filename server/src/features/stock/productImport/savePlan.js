@@ -16,7 +16,7 @@ import { addStock, moveStock } from '../ledger/ledger.js';
 import { lockEverywhere, lockStock } from '../ledger/lockStock.js';
 import { setReorderLevels } from '../ledger/reorderLevels.js';
 
-const saveProducts = async (staff, { created, updated }) => {
+export const saveProducts = async (staff, { created, updated }) => {
   // Known products go first, since one whose code is corrected frees that code for a new one.
   const products = [
     ...updated.map(({ before, after }) => ({
@@ -28,7 +28,12 @@ const saveProducts = async (staff, { created, updated }) => {
   await Product.bulkCreate(
     products.map(product => ({ ...product, tenantId: staff.tenantId })),
     {
-      updateOnDuplicate: [...Object.keys(productSchema.shape), 'priceChangedAt'],
+      updateOnDuplicate: [
+        ...Object.keys(productSchema.shape),
+        'priceChangedAt',
+        'archived',
+        'withdrawn',
+      ],
       returning: false,
     },
   );

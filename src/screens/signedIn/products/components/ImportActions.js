@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useConfirmImportMutation } from '../../../../api/imports';
+import { useConfirmImportMutation, useUndoProductImportMutation } from '../../../../api/imports';
 import { Button, ShareButton } from '../../../../components';
+import UndoImportButton from '../../../../components/sheets/UndoImportButton';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 
 /** `draft` leads back to the columns. A review opened from the recent imports has none. */
-const ImportActions = ({ run: { id, status, refused }, draft }) => {
+const ImportActions = ({ run, draft }) => {
+  const { id, status, refused, canUndo } = run;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openSection = useOpenSection();
   const [confirm] = useConfirmImportMutation();
+  const [undo] = useUndoProductImportMutation();
 
   const toInventory = () => {
     navigation.popToTop();
@@ -18,6 +21,7 @@ const ImportActions = ({ run: { id, status, refused }, draft }) => {
 
   return (
     <>
+      {canUndo && <UndoImportButton texts="imports" run={run} onUndo={undo} />}
       {['planned', 'done'].includes(status) && refused > 0 && (
         <ShareButton
           label={t('imports.shareRefusals')}
@@ -39,7 +43,7 @@ const ImportActions = ({ run: { id, status, refused }, draft }) => {
       )}
       {!['planned', 'failed'].includes(status) && (
         <Button
-          kind={status === 'done' ? 'primary' : 'secondary'}
+          kind={['done', 'undone'].includes(status) ? 'primary' : 'secondary'}
           label={t('imports.toInventory')}
           onPress={toInventory}
         />

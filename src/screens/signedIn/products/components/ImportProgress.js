@@ -5,19 +5,28 @@ import { useFormat } from '../../../../hooks/useFormat';
 
 const POLL_MS = 600;
 
-/** Follows an import for as long as it is shown. */
+const stepOf = ({ status, review, progress }) => {
+  if (status === 'undoing') {
+    return 'undoing';
+  }
+  return review !== 'awaited' && progress > 0 ? 'saving' : 'reading';
+};
+
+/** Follows an import or its Undo for as long as it is shown. */
 const ImportProgress = ({ run }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const isSaving = run.review !== 'awaited';
-  const label = t(isSaving && run.progress > 0 ? 'imports.saving' : 'imports.reading');
+  const label = t(`imports.${stepOf(run)}`);
   useProductImportQuery(run.id, { pollingInterval: POLL_MS });
 
   return (
     <>
       <DetailRow bold label={label} value={format.percent(run.progress)} />
       <ProgressBar label={label} share={run.progress} />
-      {isSaving && <Text variant="secondary">{t('imports.carriesOn')}</Text>}
+      {isSaving && (
+        <Text variant="secondary">{t('imports.carriesOn', { context: run.status })}</Text>
+      )}
     </>
   );
 };

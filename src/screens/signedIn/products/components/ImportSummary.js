@@ -5,8 +5,16 @@ import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ImportProgress from './ImportProgress';
 
 const COUNTS = ['created', 'updated', 'unchanged', 'lotsAdded', 'refused'];
+const UNDO_COUNTS = ['withdrawn', 'restored', 'lotsTakenOut', 'kept'];
 
-const verdictOf = ({ status, message, refused, noted }, t) => {
+const verdictOf = ({ status, message, refused, noted, kept }, t) => {
+  if (status === 'undone') {
+    return {
+      tone: kept > 0 ? 'caution' : 'good',
+      title: kept > 0 ? t('imports.undoneBut', { count: kept }) : t('imports.undone'),
+      message: t('imports.undoneHint'),
+    };
+  }
   if (status === 'failed') {
     return { tone: 'danger', title: t('imports.failed'), message };
   }
@@ -30,29 +38,30 @@ const ImportSummary = ({ run }) => {
   const format = useFormat();
   const { branches } = useWorkspace();
   const branch = branches.length > 1 && branches.find(({ id }) => id === run.branchId);
+  const isUndo = ['undoing', 'undone'].includes(run.status);
 
   return (
     <Card>
-      {['queued', 'running'].includes(run.status) ? (
+      {['queued', 'running', 'undoing'].includes(run.status) ? (
         <ImportProgress run={run} />
       ) : (
         <Banner {...verdictOf(run, t)} />
       )}
-      {run.skippedSheets.length > 0 && (
+      {!isUndo && run.skippedSheets.length > 0 && (
         <Banner
           tone="caution"
           message={t('imports.skippedSheets', { sheets: run.skippedSheets.join(', ') })}
         />
       )}
       <Row wrap align="stretch">
-        {COUNTS.map(count => (
+        {(isUndo ? UNDO_COUNTS : COUNTS).map(count => (
           <Stat key={count} label={t(`imports.count.${count}`)} value={format.number(run[count])} />
         ))}
       </Row>
       {run.status === 'planned' && run.lotsAdded > 0 && branch && (
         <Text variant="secondary">{t('imports.stockGoesTo', { branch: branch.name })}</Text>
       )}
-      {run.lotsKept > 0 && (
+      {!isUndo && run.lotsKept > 0 && (
         <Text variant="secondary">{t('imports.lotsKept', { count: run.lotsKept })}</Text>
       )}
     </Card>
