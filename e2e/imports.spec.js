@@ -1,5 +1,6 @@
-import { listed } from '../server/test/support/imports.js';
+import { csv, importFile, listed, STOCK_HEADER } from '../server/test/support/imports.js';
 import { createPharmacy } from '../server/test/support/people.js';
+import { sell, units } from '../server/test/support/sales.js';
 import {
   button,
   choose,
@@ -10,6 +11,7 @@ import {
   tapQuickly,
   words,
 } from './support/actions.js';
+import { loseReply } from './support/faultyNetwork.js';
 import { expect, test } from './support/fixtures.js';
 
 const STOCK_LIST = [
@@ -111,4 +113,50 @@ test('a first line that was taken for a header is read as a product once the own
 
   await expect(words(page, 'Finished, with 1 row refused')).toBeVisible();
   expect(await listed(admin, 'name', 'price')).toEqual(['Iron|3.10', 'Zinc|2.50']);
+});
+
+const WRONG_FILE = csv(STOCK_HEADER, 'I,Iron,3,no,5,I1,05/2098,1', 'Z,Zinc,2,no,10,Z1,06/2098,1');
+
+test('an officer undoes an import from its result, learns what was kept, and imports it again', async ({
+  openTablet,
+}) => {
+  const { inventory, cashier } = await createPharmacy();
+  const page = await openTablet(inventory);
+  const importTheFile = async () => {
+    await chooseFile(page, WRONG_FILE);
+    await press(page, 'Review 2 rows');
+    await confirmReview(page);
+    await expect(button(page, 'Undo the import of stock.csv')).toBeVisible();
+  };
+  await importTheFile();
+  await sell(cashier, [units((await inventory.get('/products')).items[1])]);
+
+  await press(page, 'Undo the import of stock.csv');
+  await tapQuickly(button(page, 'Undo the import'));
+  await expect(words(page, 'Import undone, apart from 1 product')).toBeVisible();
+  await expect(words(page, 'Lot Z1 has been sold from')).toBeVisible();
+  expect(await listed(inventory, 'name', 'onHand')).toEqual(['Zinc|9']);
+
+  await press(page, 'Go to Inventory');
+  await importTheFile();
+  expect(await listed(inventory, 'name', 'onHand')).toEqual(['Iron|5', 'Zinc|9']);
+});
+
+test('an Undo from the recent imports whose reply is lost is seen to have worked', async ({
+  openTablet,
+}) => {
+  const { inventory } = await createPharmacy();
+  await importFile(inventory, WRONG_FILE);
+  const page = await openTablet(inventory);
+  await openTab(page, 'Inventory');
+  await press(page, 'Import');
+  await press(page, 'Undo the import of products.csv');
+
+  const mend = await loseReply(page, /undo$/);
+  await press(page, 'Undo the import');
+  await expect(words(page, /^Not confirmed yet/)).toBeVisible();
+  await mend();
+  await press(page, /^products.csv.*Undone/);
+  await expect(words(page, 'Import undone')).toBeVisible();
+  expect(await listed(inventory, 'name')).toEqual([]);
 });

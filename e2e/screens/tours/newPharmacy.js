@@ -1,3 +1,4 @@
+import { importFile } from '../../../server/test/support/imports.js';
 import { createPharmacy } from '../../../server/test/support/people.js';
 import { createStockedProduct } from '../../../server/test/support/products.js';
 import { stateTours } from '../stateTours.js';
@@ -15,7 +16,8 @@ const PRICE_LIST = [
 // These stops change data, so they have a pharmacy of their own, whose shillings make amounts large.
 const newOwner = async () => {
   const pharmacy = await createPharmacy({ currency: 'UGX', approvedAt: null });
-  await createStockedProduct(pharmacy, { name: 'Amlodipine', price: '1250000' });
+  await createStockedProduct(pharmacy, { name: 'Amlodipine', price: '1200000' });
+  await importFile(pharmacy.admin, 'Name,Price,Rx\nAmlodipine,1250000,no\nBoron,8000,no');
   return pharmacy.admin;
 };
 
@@ -28,6 +30,13 @@ const chooseFile = async guide => {
 };
 
 const choosePrice = ({ page }) => page.getByRole('radio', { name: 'MRP' }).click();
+
+// The later import has changed its price again, so the Undo has something to keep.
+const undoEarlierImport = ({ page, pattern }) =>
+  page
+    .getByRole('button', { name: pattern('imports.sheet.undoNamed') })
+    .last()
+    .click();
 
 export default [
   {
@@ -65,6 +74,9 @@ export default [
       'ImportResult: changes': [tab('imports.list.changed'), see('imports.change')],
       'ImportResult: notes': [tab('imports.list.noted'), see('imports.note.lowestPrice')],
       ImportResult: [press('imports.confirm'), see('imports.fixAndRepeat')],
+      'ProductImport: recent': [back, see('imports.recent')],
+      'ProductImport: undo': [undoEarlierImport, see('imports.sheet.undoTitle')],
+      'ImportResult: undone': [press('imports.undoConfirm'), see('imports.list.kept')],
     },
   },
   ...stateTours({
