@@ -89,6 +89,7 @@ export { default as SheetColumns } from './sheets/SheetColumns';
 export { default as SheetImport } from './sheets/SheetImport';
 export { default as SheetInvitation } from './sheets/SheetInvitation';
 export { default as SheetReview } from './sheets/SheetReview';
+export { default as UndoImportButton } from './sheets/UndoImportButton';
 
 export { default as EmptyState } from './states/EmptyState';
 export { default as LoadedScreen } from './states/LoadedScreen';

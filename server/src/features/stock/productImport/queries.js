@@ -36,7 +36,9 @@ export const findPossibleMatches = ({ tenantId, branch }, entries) => {
         SELECT * FROM products WHERE upper(sku) = given.sku
         UNION ALL SELECT * FROM products WHERE gtin = given.gtin
         UNION ALL SELECT * FROM products WHERE given.gtin IS NOT NULL AND other_gtins @> ARRAY[given.gtin]
-        UNION ALL SELECT * FROM products WHERE tenant_id = ${tenantId} AND sort_name BETWEEN given.name AND given.name || '!'
+        UNION ALL (
+          SELECT * FROM products WHERE tenant_id = ${tenantId} AND sort_name BETWEEN given.name AND given.name || '!'
+          ORDER BY sort_name, id) -- Only the order keeps the planner to the index of names.
         OFFSET 0 -- During a first import the planner takes the catalogue for empty, and would read all of it for each row.
       ) product WHERE tenant_id = ${tenantId}
       UNION ALL

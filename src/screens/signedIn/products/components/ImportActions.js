@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirmImportMutation, useUndoProductImportMutation } from '../../../../api/imports';
-import { Button, ShareButton } from '../../../../components';
-import UndoImportButton from '../../../../components/sheets/UndoImportButton';
+import { Button, ShareButton, UndoImportButton } from '../../../../components';
 import { useOpenSection } from '../../../../hooks/useOpenSection';
 
 /** `draft` leads back to the columns. A review opened from the recent imports has none. */

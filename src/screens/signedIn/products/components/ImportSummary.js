@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Row, Stat, Text } from '../../../../components';
+import { Banner, Card, Stat, Text, Tiles } from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 import ImportProgress from './ImportProgress';
@@ -53,11 +53,11 @@ const ImportSummary = ({ run }) => {
           message={t('imports.skippedSheets', { sheets: run.skippedSheets.join(', ') })}
         />
       )}
-      <Row wrap align="stretch">
+      <Tiles>
         {(isUndo ? UNDO_COUNTS : COUNTS).map(count => (
           <Stat key={count} label={t(`imports.count.${count}`)} value={format.number(run[count])} />
         ))}
-      </Row>
+      </Tiles>
       {run.status === 'planned' && run.lotsAdded > 0 && branch && (
         <Text variant="secondary">{t('imports.stockGoesTo', { branch: branch.name })}</Text>
       )}

@@ -5,8 +5,15 @@ import {
   useRecentImportsInfiniteQuery,
   useUndoProductImportMutation,
 } from '../../../../api/imports';
-import { Badge, Button, Card, ListRow, Section } from '../../../../components';
-import UndoImportButton from '../../../../components/sheets/UndoImportButton';
+import {
+  Badge,
+  Button,
+  Card,
+  ListRow,
+  Row,
+  Section,
+  UndoImportButton,
+} from '../../../../components';
 import { useFormat } from '../../../../hooks/useFormat';
 import { useWorkspace } from '../../../../hooks/useWorkspace';
 
@@ -56,12 +63,15 @@ const RecentImports = () => {
               key={run.id}
               title={run.fileName}
               subtitle={describeRun(run)}
-              trailing={<Badge {...badgeOf(run, t)} />}
               action={
                 run.canUndo && <UndoImportButton texts="imports" run={run} onUndo={undoRun} />
               }
               onPress={() => open(run.id)}
-            />
+            >
+              <Row>
+                <Badge {...badgeOf(run, t)} />
+              </Row>
+            </ListRow>
           ))}
         </Card>
         {hasNextPage && (
