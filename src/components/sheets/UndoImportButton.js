@@ -4,7 +4,7 @@ import Button from '../controls/Button';
 import ConfirmDialog from '../modals/ConfirmDialog';
 
 /** Asks before an import is taken back. `texts` is where its importer's `undoMessage` and `undoConfirm` are. */
-const UndoImportButton = ({ texts, run: { id, fileName }, onUndo }) => {
+const UndoImportButton = ({ texts, run: { id, fileName }, label, onUndo }) => {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
 
@@ -12,7 +12,7 @@ const UndoImportButton = ({ texts, run: { id, fileName }, onUndo }) => {
     <>
       <Button
         kind="secondary"
-        label={t('imports.sheet.undo')}
+        label={label ?? t('imports.sheet.undo')}
         accessibleName={t('imports.sheet.undoNamed', { fileName })}
         onPress={() => setAsking(true)}
       />

@@ -20,7 +20,14 @@ const ImportActions = ({ run, draft }) => {
 
   return (
     <>
-      {canUndo && <UndoImportButton texts="imports" run={run} onUndo={undo} />}
+      {canUndo && (
+        <UndoImportButton
+          texts="imports"
+          run={run}
+          label={t('imports.undoConfirm')}
+          onUndo={undo}
+        />
+      )}
       {['planned', 'done'].includes(status) && refused > 0 && (
         <ShareButton
           label={t('imports.shareRefusals')}
