@@ -17,8 +17,7 @@ const describeProblem = (problem, t) => wordProblem(problem, t, 'products.field'
 
 export const describeImport = (run, t) => ({
   ...run.get(),
-  progress:
-    run.status === 'undoing' ? run.partsUndone / run.partsSaved : run.partsSaved / run.parts,
+  progress: (run.status === 'undoing' ? run.partsUndone : run.partsSaved) / run.parts,
   canUndo: canUndo(run),
   ...(run.problem && describeProblem(run.problem, t)),
 });
