@@ -17,8 +17,8 @@ export const readOverview = async (staff, { branchId }) => {
   const reach = branchScope(staff, branchId);
   const tills = roleCan(staff.role, 'read', 'finance') ? await readTillStandings(reach) : [];
   const scope = { ...reach, staff, branchId, tills };
-  const [tasks, figures, checklist] = await Promise.all([
-    readTasks(scope),
+  const tasks = await readTasks(scope);
+  const [figures, checklist] = await Promise.all([
     seesFigures(staff.role) ? readFigures(scope) : undefined,
     runsWholePharmacy(staff) ? readFirstSteps(staff) : undefined,
   ]);

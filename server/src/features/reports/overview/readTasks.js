@@ -3,6 +3,7 @@ import { INVOICE_NOTICE_DAYS, seesFigures, taskKindsOf } from '@ambervial/domain
 import { PURCHASE_STEPS } from '@ambervial/domain/procurement/purchaseOrders';
 import { EXPIRING_DAYS } from '@ambervial/domain/stock/status';
 import { addDays } from '@ambervial/domain/time';
+import pLimit from 'p-limit';
 import { PurchaseOrder, Transfer } from '../../../db/models/index.js';
 import { sumChargesDue } from '../../balances/entries/readBalances.js';
 import { countFollowUps } from '../../care/followUp/listFollowUps.js';
@@ -18,6 +19,8 @@ import { expiringTotals } from '../tables/queries.js';
 
 // A patient who cannot be reached must not keep a recall on the list for ever.
 const RECALL_CALL_DAYS = 90;
+// All at once, a chain's statements would hold the event loop while they are written, and then every core.
+const READERS_AT_ONCE = 3;
 
 const counting = (rows, countOf) => ({ parts: rows.map(row => ({ ...row, count: countOf(row) })) });
 const countingByBranch = (rows, branchIds) => ({
@@ -106,6 +109,8 @@ const readTask = async (kind, scope) => {
 };
 
 export const readTasks = async scope => {
-  const tasks = await Promise.all(taskKindsOf(scope.staff.role).map(kind => readTask(kind, scope)));
+  const tasks = await pLimit(READERS_AT_ONCE).map(taskKindsOf(scope.staff.role), kind =>
+    readTask(kind, scope),
+  );
   return tasks.filter(task => task.count > 0);
 };
