@@ -206,6 +206,7 @@ test('every tablet knows what was paid for a delivery, and pays it back if that 
 
   await shop.admin.post(`/orders/${id}/fail-delivery`, { reason: 'Refused at the door' });
   await expect(words(page, 'Pay back $25.00')).toBeVisible();
+  await expect(words(other, 'Card · $25.00 · OK71')).toBeVisible();
   await press(other, 'I have paid back $25.00');
   await expect(words(page, 'Pay back $25.00')).toBeHidden();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('OK71');

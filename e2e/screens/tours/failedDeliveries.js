@@ -21,7 +21,7 @@ export default [
     onOverview: true,
     stops: {
       'Overview: money to pay back': [section('Overview'), see('overview.hint.paybacks')],
-      'OrderQueue: money to pay back': [section('OrderQueue'), see('orderQueue.failDelivery.paid')],
+      'OrderQueue: money to pay back': [section('OrderQueue'), see('pos.payment.payBack')],
     },
   },
 ];

@@ -42,7 +42,7 @@ test('money for a failed delivery is owed back once, however often it is sent', 
   const { admin, cashier, id, number, path, enter, fail, toPayBack } = await sendOut();
   await enter(CARD, ON_ACCOUNT);
   await fail();
-  assert.deepEqual(await toPayBack(), [{ id, number, amount: '25.00' }]);
+  assert.deepEqual(await toPayBack(), [{ id, number, amount: '25.00', payments: [CARD] }]);
   assert.equal((await cashier.get('/overview')).tasks[0].kind, 'paybacks');
 
   await Promise.all([admin, cashier].map(client => client.post(`${path}/pay-back`)));

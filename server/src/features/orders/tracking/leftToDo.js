@@ -1,4 +1,4 @@
-import { handedOverIn } from '@ambervial/domain/balances/debtsOf';
+import { handedOverIn, isOnAccount } from '@ambervial/domain/balances/debtsOf';
 import { toMoney } from '@ambervial/domain/money';
 import { Order } from '../../../db/models/index.js';
 
@@ -25,6 +25,7 @@ export const findDeliveriesToPayBack = async (branchIds, currency) => {
       id,
       branchId,
       number,
+      payments: door.payments.filter(payment => !isOnAccount(payment)),
       amount: toMoney(handedOverIn(door.payments), currency),
     }))
     .filter(({ amount }) => amount > 0);

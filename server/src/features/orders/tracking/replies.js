@@ -123,5 +123,7 @@ export const orderCountsReply = z.object({
   queue: z.int(),
   byStatus: z.record(z.enum(OPEN_STATUSES), z.int()),
   toUnpack: z.array(z.object(fieldsOf(Order, 'id number'))),
-  toPayBack: z.array(z.object({ ...fieldsOf(Order, 'id number'), amount: decimal })),
+  toPayBack: z.array(
+    z.object({ ...fieldsOf(Order, 'id number'), amount: decimal, payments: z.array(doorPayment) }),
+  ),
 });
