@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { BackHandler, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { Button, Dialog, SplitView, Text } from '../../src/components';
@@ -111,6 +111,46 @@ describe('a toast in a dialog', () => {
     await end();
     screen.rerender(<Page />);
     expect(screen.queryByText('Paid')).toBeNull();
+  });
+});
+
+describe('a toast with several windows open', () => {
+  const Page = ({ isPaying, isAsking }) => (
+    <>
+      <Toasts />
+      {isPaying && <Dialog title="Pay">{isAsking && <Dialog title="PIN" />}</Dialog>}
+    </>
+  );
+  const open = async windows => {
+    screen.rerender(<Page {...windows} />);
+    await pass(200);
+  };
+  const inDialog = title => within(screen.UNSAFE_getByProps({ title }));
+
+  beforeEach(() => {
+    render(<Page />, { wrapper });
+    act(() => toast('Held'));
+  });
+
+  test('shows in a dialog, also after one under it has run out', async () => {
+    await open({ isPaying: true });
+    await pass(3500);
+    act(() => toast('Added'));
+    expect(inDialog('Pay').getByText('Added')).toBeOnTheScreen();
+  });
+
+  test('shows in the upper of two dialogs, also after both were drawn again', async () => {
+    await open({ isPaying: true });
+    await open({ isPaying: true, isAsking: true });
+    await open({ isPaying: true, isAsking: true });
+    act(() => toast('Wrong PIN'));
+    expect(inDialog('PIN').getByText('Wrong PIN')).toBeOnTheScreen();
+  });
+
+  test('is hidden under a dialog too', async () => {
+    await open({ isPaying: true });
+    act(hideToast);
+    expect(screen.queryByText('Held', { includeHiddenElements: true })).toBeNull();
   });
 });
 

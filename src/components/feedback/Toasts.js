@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { colors, radii, space } from '../../styles/theme';
-import { handOnToast } from '../../utils/toast';
+import { addToastWindow, handOnToast } from '../../utils/toast';
 import Button from '../controls/Button';
 import Icon from '../display/Icon';
 import Text from '../display/Text';
@@ -32,11 +32,14 @@ const renderToast = ({ isVisible, text1, hide, props: { action, isError } }) =>
 
 /** The app has one, and so has each dialog. A toast shows in the top one, and outlives a dialog that closes. */
 const Toasts = () => {
+  const own = useRef();
   const showing = useRef();
+  useLayoutEffect(() => addToastWindow(own), []);
   useEffect(() => () => handOnToast(showing.current), []);
 
   return (
     <Toast
+      ref={own}
       config={{ success: renderToast }}
       position="bottom"
       bottomOffset={ABOVE_BARS + useSafeAreaInsets().bottom}
