@@ -4,7 +4,7 @@ import { DAY_MS } from '@ambervial/domain/time';
 import { Tenant } from '../../src/db/models/index.js';
 import { queryRows, sql } from '../../src/db/query.js';
 import { assertRefused } from '../support/client.js';
-import { accountOf } from '../support/credit.js';
+import { accountOf, openAccount } from '../support/credit.js';
 import { createLongtimePatient } from '../support/longtimePatient.js';
 import { placeOrder } from '../support/orders.js';
 import { linkByCode } from '../support/patientLinks.js';
@@ -102,6 +102,22 @@ test('a closed pharmacy’s walk-ins are erased after 90 days, and no other reco
   assert.deepEqual(await holdersAfter(91), []);
   assert.equal((await person.get('/me/patient-links')).items.length, 1);
   assert.equal((await open.pharmacist.get('/patients')).items.length, 1);
+});
+
+test('an open debt keeps no name once its pharmacy has been closed for 90 days', async () => {
+  const closing = await openAccount({ fullName: 'Ilse Vandermolen' });
+  for (const shop of [closing, await openAccount({ fullName: 'Tom Brackenridge' })]) {
+    await shop.owe(5);
+    await shop.admin.post(`/patients/${shop.patient.id}/erasure`, {
+      password: shop.admin.password,
+    });
+  }
+  const closedAt = new Date(Date.now() - 91 * DAY_MS);
+  await Tenant.update({ closedAt }, { where: { id: closing.tenant.id } });
+  await runJob('erase-closed-records');
+
+  assert.deepEqual(await tablesThatHold(['Vandermolen']), []);
+  assert.deepEqual(await tablesThatHold(['Brackenridge']), ['erased_debtors']);
 });
 
 const ERASURES_OF_A_RECIPIENT = {

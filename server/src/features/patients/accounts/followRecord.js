@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { inTransaction } from '../../../db/connection.js';
 import { BalanceEntry, ErasedDebtor } from '../../../db/models/index.js';
 import { clearAccountTexts, mergeAccounts } from '../../balances/entries/accountHolder.js';
 import { lockBalance } from '../../balances/entries/queries.js';
@@ -19,10 +20,22 @@ export const keepDebtor = async ({ patient: { id, tenantId, fullName } }) => {
   }
 };
 
+const forgetDebtor = async erased => {
+  await erased.update({ fullName: null });
+  await clearAccountTexts(erased.id);
+};
+
 export const forgetSettledDebtor = async ({ party, partyId }) => {
   const erased = party === 'patient' && (await ErasedDebtor.findByPk(partyId));
   if (erased && !(await isOpen(partyId))) {
-    await erased.update({ fullName: null });
-    await clearAccountTexts(partyId);
+    await forgetDebtor(erased);
+  }
+};
+
+/** For closed pharmacies, whose debts nobody is left to settle. */
+export const forgetDebtorsOf = async tenantIds => {
+  const where = { tenantId: tenantIds, fullName: { [Op.ne]: null } };
+  for (const erased of await ErasedDebtor.findAll({ where })) {
+    await inTransaction(() => forgetDebtor(erased));
   }
 };

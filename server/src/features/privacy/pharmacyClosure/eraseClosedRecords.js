@@ -3,6 +3,7 @@ import { Op } from 'sequelize';
 import { inTransaction } from '../../../db/connection.js';
 import { Patient, Tenant } from '../../../db/models/index.js';
 import { log } from '../../../log.js';
+import { forgetDebtorsOf } from '../../patients/accounts/followRecord.js';
 import { erasePatient } from '../../patients/records/erasePatient.js';
 
 // Time for whoever runs the server to pass the records on, where the law asks for that.
@@ -26,12 +27,14 @@ export const eraseClosedRecords = async () => {
     attributes: ['id'],
     where: { closedAt: { [Op.lt]: new Date(Date.now() - KEPT_AFTER_CLOSURE_MS) } },
   });
+  const tenantIds = closed.map(({ id }) => id);
   const due = await Patient.findAll({
     attributes: ['id'],
-    where: { tenantId: closed.map(({ id }) => id), profileId: null },
+    where: { tenantId: tenantIds, profileId: null },
     limit: MOST_IN_A_RUN,
   });
   for (const { id } of due) {
     await eraseIfUnlinked(id).catch(error => log.error({ error }, 'record not erased'));
   }
+  await forgetDebtorsOf(tenantIds);
 };
