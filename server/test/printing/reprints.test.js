@@ -55,7 +55,16 @@ test('a sale, its refund and a payment on account print as they were issued', as
   await cashier.patch('/me', { fullName: 'Married Name' });
 
   assert.deepEqual(await printBoth(), issued);
-  const latest = await receiptOf(await sell(cashier, lines));
+  const newSale = await sell(cashier, lines);
+  const shown = [await cashier.get(`/sales/${sale.id}`), newSale];
+  assert.deepEqual(
+    shown.map(({ pharmacyName, branchName }) => [pharmacyName, branchName]),
+    [
+      [shop.tenant.name, shop.branch.name],
+      ['Newleaf', 'Quayside'],
+    ],
+  );
+  const latest = await receiptOf(newSale);
   assert.match(latest, /Newleaf.*Quayside.*2 New Road.*0199.*C300.*Married.*Keep this receipt/s);
   assert.doesNotMatch(latest, /Licence/);
 });

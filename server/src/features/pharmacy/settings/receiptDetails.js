@@ -46,17 +46,28 @@ export const keepReceiptDetails = async (staff, kind, owner, { onReceiptsSince, 
   }
 };
 
-/** The `tenant` and the `branch` of a receipt that was issued at an instant, each with its `RECEIPT_DETAILS`. */
-export const readReceiptDetails = async (branchId, at) => {
-  const branch = await Branch.findByPk(branchId, { include: 'tenant' });
+/** Gives `valueOf(owner, field)`: what a detail of one of the `owners` was at an instant. */
+const readValuesAt = async (owners, at) => {
   const formers = await FormerReceiptDetail.findAll({
-    where: { ownerId: [branch.id, branch.tenantId], usedUntil: { [Op.gt]: at } },
+    where: { ownerId: owners.map(({ id }) => id), usedUntil: { [Op.gt]: at } },
     raw: true,
   });
-  const valueOf = (owner, field) => {
+  return (owner, field) => {
     const own = formers.filter(former => former.ownerId === owner.id && former.field === field);
     return (inUseAt(own, at) ?? { value: owner[field] }).value;
   };
+};
+
+/** The `pharmacyName` and the `branchName` of a receipt that was issued at an instant. */
+export const readReceiptNames = async (tenant, branch, at) => {
+  const valueOf = await readValuesAt([tenant, branch], at);
+  return { pharmacyName: valueOf(tenant, 'name'), branchName: valueOf(branch, 'name') };
+};
+
+/** The `tenant` and the `branch` of a receipt that was issued at an instant, each with its `RECEIPT_DETAILS`. */
+export const readReceiptDetails = async (branchId, at) => {
+  const branch = await Branch.findByPk(branchId, { include: 'tenant' });
+  const valueOf = await readValuesAt([branch.tenant, branch], at);
   const detailsOf = (kind, owner) =>
     Object.fromEntries(RECEIPT_DETAILS[kind].map(field => [field, valueOf(owner, field)]));
 

@@ -1,8 +1,9 @@
-import { branchesOf, branchIdsOf } from '@ambervial/domain/branchReach';
+import { branchesOf, branchIdsOf, branchOf } from '@ambervial/domain/branchReach';
 import { found } from '@ambervial/domain/errors';
 import { roleCan } from '@ambervial/domain/roles';
 import { Sale, SaleAllocation } from '../../../db/models/index.js';
 import { readZoneHistory } from '../../pharmacy/branches/zoneHistory.js';
+import { readReceiptNames } from '../../pharmacy/settings/receiptDetails.js';
 import { presentSale } from './presentSale.js';
 
 /** The batches that a sale took its units from, the first to expire first. */
@@ -36,6 +37,7 @@ export const findSale = async (staff, id) => {
       allocations: await findAllocations(id),
     },
     {
+      ...(await readReceiptNames(staff.tenant, branchOf(staff, sale.branchId), sale.at)),
       cashierName: sale.cashier.nameAt(sale.at),
       zoneAt: await readZoneHistory(branchesOf(staff, sale.branchId)),
     },

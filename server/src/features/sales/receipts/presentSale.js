@@ -5,9 +5,9 @@ const clockTimeOf = ({ branchId, at }, zoneAt) =>
   inZone(at, zoneAt(branchId, at)).toISOTime({ precision: 'minute', includeOffset: false });
 
 /** Completes a sale, whether just made or read again, for `saleReply` and the receipt. */
-export const presentSale = (sale, { cashierName, zoneAt }) => ({
+export const presentSale = (sale, { pharmacyName, branchName, cashierName, zoneAt }) => ({
   ...sale,
-  cashierName,
+  ...{ pharmacyName, branchName, cashierName },
   time: clockTimeOf(sale, zoneAt),
   items: sale.items.map(item => ({ ...item, insured: item.insured ?? undefined })),
   allocations: sale.allocations.toSorted((one, other) =>

@@ -36,6 +36,8 @@ const saleFields = {
 export const saleReply = z
   .object({
     ...saleFields,
+    pharmacyName: z.string(),
+    branchName: z.string(),
     cashierName: z.string(),
     ...fieldsOf(Sale, 'patientId pricesIncludeTax cashRounding'),
     patientName: z.string().nullable().meta({ description: 'For counter staff only' }),

@@ -80,6 +80,11 @@ export const recordSale = async (staff, branch, details) => {
       payments,
       refunds: [],
     },
-    { cashierName: staff.name, zoneAt: () => branch.timeZone },
+    {
+      pharmacyName: staff.tenant.name,
+      branchName: branch.name,
+      cashierName: staff.name,
+      zoneAt: () => branch.timeZone,
+    },
   );
 };

@@ -9,15 +9,13 @@ import ReceiptRow from './ReceiptRow';
 const ReceiptView = ({ sale }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tenant, branches } = useWorkspace();
-  const { currency } = tenant;
-  const { name } = branches.find(branch => branch.id === sale.branchId);
+  const { currency } = useWorkspace().tenant;
   const { facts, sections } = describeReceipt(sale, { t, format, currency });
 
   return (
     <Column>
       <Column gap={0.5}>
-        <Text bold>{`${tenant.name} · ${name}`}</Text>
+        <Text bold>{`${sale.pharmacyName} · ${sale.branchName}`}</Text>
         <Text variant="secondary">{facts.join('\n')}</Text>
         {sale.patientName && <Text>{t('patients.sale.for', { name: sale.patientName })}</Text>}
       </Column>
