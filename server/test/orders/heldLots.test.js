@@ -2,13 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addDays } from '@ambervial/domain/time';
 import { todayAt } from '../../src/features/pharmacy/branches/todayAt.js';
+import { lockWaiters } from '../faults/support/locks.js';
 import { assertRefused } from '../support/client.js';
+import { interruptAt } from '../support/interruptAt.js';
 import { deliveryNear, readyOrder } from '../support/orders.js';
 import { createBatch, createStockedProduct } from '../support/products.js';
 import { attemptSale, sell, units } from '../support/sales.js';
 import { listenAs } from '../support/sockets.js';
 import { countOf, lotsIn, recall, secondBranch } from '../support/stock.js';
-import { runJob } from '../support/waiting.js';
+import { eventually, runJob } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 import { openShop } from './openShop.js';
 
@@ -152,6 +154,23 @@ test('a delivery that comes back with a recalled lot must be unpacked', async ()
     tasks.map(({ kind, count }) => [kind, count]),
     [['unpacks', 1]],
   );
+});
+
+test('a delivery that comes back while its lot is being recalled must be unpacked', async () => {
+  const shop = await packBag({ isDelivery: true });
+  const { cashier, order } = shop;
+  await send(shop, order);
+  let failed;
+  await interruptAt(
+    'audit_logs',
+    () => recall(shop.pharmacist, shop.bad),
+    async () => {
+      failed = cashier.post(`/orders/${order.id}/fail-delivery`, { reason: 'Nobody home' });
+      await eventually(async () => (await lockWaiters()).length > 1);
+    },
+  );
+
+  assert.equal((await failed).needsUnpack, true);
 });
 
 test('a lifted recall leaves nothing to unpack, unless its lot has expired', async () => {

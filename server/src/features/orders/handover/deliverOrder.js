@@ -89,8 +89,9 @@ export const deliverOrder = async ({ staff }, orderId, request) => {
 /** Puts every unit back into the batch that it came from, with the value that it left with. Unfit ones must be unpacked. */
 export const failDelivery = ({ staff }, id, { reason }) =>
   withOrder({ staff }, id, 'failDelivery', async order => {
-    const allocations = await dispatchedAllocations(order);
     await lockStock(order.branch, suppliedProductIds(order));
+    // Read under that lock, so that a recall made while we waited for it counts.
+    const allocations = await dispatchedAllocations(order);
     await moveStock(
       staff,
       allocations.map(lot => ({ ...lot, delta: lot.qty, looseDelta: lot.looseQty })),
