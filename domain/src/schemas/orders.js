@@ -4,6 +4,7 @@ import { FULFILMENTS, ORDER_STATUSES } from '../orders/orderSteps.js';
 import { RECIPIENTS } from '../orders/recipient.js';
 import { quantitiesByProduct } from '../stock/quantity.js';
 import {
+  amount,
   because,
   branchPageQuery,
   flag,
@@ -92,6 +93,8 @@ export const deliverySchema = z.object({
 });
 
 export const doorPaymentsSchema = deliverySchema.pick({ payments: true });
+
+export const payBackSchema = z.object({ amount });
 
 export const lineReviewSchema = seenVersionSchema
   .extend({

@@ -121,7 +121,7 @@ export default {
   },
   'POST /orders/:id/pay-back': {
     allow: COUNTER_STAFF,
-    prepare: on(failedAfterPaying, at('/pay-back')),
+    prepare: on(failedAfterPaying, at('/pay-back', { amount: '5' })),
   },
   'POST /orders/:id/deliver': {
     allow: COUNTER_STAFF,

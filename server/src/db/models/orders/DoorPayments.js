@@ -1,11 +1,11 @@
 import { DataTypes } from 'sequelize';
 import { defineModel, key, required } from '../../defineModel.js';
 
-/** The payments that were entered for a delivery, until its sale takes them over or they are paid back. */
+/** The payments that were entered for a delivery, until its sale takes them over or they move to `paidBack`. */
 export const DoorPayments = defineModel('DoorPayments', {
   orderId: key(DataTypes.UUID),
   payments: required(DataTypes.JSONB),
-  paidBack: required(DataTypes.BOOLEAN, false),
+  paidBack: required(DataTypes.JSONB, []),
 });
 
 DoorPayments.associate = ({ Order }) => {

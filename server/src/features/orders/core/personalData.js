@@ -1,5 +1,6 @@
 import { everyRow } from '../../../db/everyRow.js';
-import { Order, OrderEvent, OrderLine } from '../../../db/models/index.js';
+import { DoorPayments, Order, OrderEvent, OrderLine } from '../../../db/models/index.js';
+import { clearDoorReferences } from './doorReferences.js';
 
 const ofOwnOrders = async profileId => {
   const orders = await Order.findAll({ where: { profileId }, attributes: ['id'] });
@@ -52,5 +53,10 @@ export default [
       everyRow(OrderEvent, { where: await ofOwnOrders(profileId), order: ['orderId', 'version'] }),
     erase: async profileId =>
       OrderEvent.update({ reason: null }, { where: await ofOwnOrders(profileId) }),
+  },
+  {
+    name: 'doorPayments',
+    read: async profileId => DoorPayments.findAll({ where: await ofOwnOrders(profileId) }),
+    erase: async profileId => clearDoorReferences(await ofOwnOrders(profileId)),
   },
 ];

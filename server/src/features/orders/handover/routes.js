@@ -1,4 +1,9 @@
-import { deliverySchema, doorPaymentsSchema, reasonSchema } from '@ambervial/domain/schemas/orders';
+import {
+  deliverySchema,
+  doorPaymentsSchema,
+  payBackSchema,
+  reasonSchema,
+} from '@ambervial/domain/schemas/orders';
 import { bagQuerySchema, orderOverridesSchema } from '@ambervial/domain/schemas/safety';
 import { saleSchema } from '@ambervial/domain/schemas/sales';
 import { seenVersionSchema } from '@ambervial/domain/schemas/versions';
@@ -84,6 +89,7 @@ export default [
     call: 'POST /orders/:id/pay-back',
     summary: 'Confirms that what was paid for a failed delivery has gone back to the customer',
     access: canWrite('orders'),
+    body: payBackSchema,
     reply: staffOrderReply,
     handle: actOnOrder(payDeliveryBack),
   },

@@ -1,5 +1,6 @@
 import { handedOverIn, isOnAccount } from '@ambervial/domain/balances/debtsOf';
 import { toMoney } from '@ambervial/domain/money';
+import { Op } from 'sequelize';
 import { Order } from '../../../db/models/index.js';
 
 const findCancelled = (branchIds, having) =>
@@ -18,7 +19,7 @@ export const findBagsToUnpack = branchIds =>
 export const findDeliveriesToPayBack = async (branchIds, currency) => {
   const orders = await findCancelled(branchIds, {
     association: 'door',
-    where: { paidBack: false },
+    where: { payments: { [Op.ne]: [] } },
   });
   return orders
     .map(({ id, branchId, number, door }) => ({

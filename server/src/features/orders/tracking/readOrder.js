@@ -55,7 +55,7 @@ const customerAgeOf = order => {
 
 const staffDetails = (staff, order) => ({
   ...queueDetails(staff, order),
-  doorPayments: order.door && !order.door.paidBack ? order.door.payments : [],
+  doorPayments: order.door?.payments ?? [],
   customerPhone: customerOf(order)?.phone ?? null,
   ...(roleCan(staff.role, 'read', 'review') && { customerAge: customerAgeOf(order) }),
   ...(roleCan(staff.role, 'write', 'review') && {

@@ -23,7 +23,7 @@ const PayBackBanner = ({ order: { id, number, amount: owed, payments } }) => {
         <Button
           kind="secondary"
           label={t('pos.payment.paidBack', { amount })}
-          onPress={() => payBack({ id }).unwrap()}
+          onPress={() => payBack({ id, amount: owed }).unwrap()}
         />
       }
     />
