@@ -34,6 +34,6 @@ test('an admin puts a late tax number and a corrected address on an earlier rece
   await expect.poll(receipt).toContain('2 Quay Road');
 
   await openTab(page, 'Audit log');
-  await expect(words(page, /the pharmacy’s details on receipts since 1 Jan 2020/)).toBeVisible();
-  await expect(words(page, /the details of .+ on receipts since 1 Jan 2020/)).toBeVisible();
+  await expect(words(page, /the pharmacy’s details on receipts since 1\sJan\s2020/)).toBeVisible();
+  await expect(words(page, /the details of .+ on receipts since 1\sJan\s2020/)).toBeVisible();
 });
