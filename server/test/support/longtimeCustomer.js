@@ -61,6 +61,7 @@ const orderAndReturn = async (customer, pharmacy, lines, mention) => {
 
   const undelivered = await readyOrder(customer, pharmacy, lines, delivery);
   await pharmacist.post(`/orders/${undelivered.id}/dispatch`);
+  await pharmacist.put(`/orders/${undelivered.id}/door-payments`, { payments });
   await pharmacist.post(`/orders/${undelivered.id}/fail-delivery`, { reason: mention });
   await shareSnapshot(customer, await readyOrder(customer, pharmacy, lines));
   await draftOrder(customer, pharmacy, lines, delivery);

@@ -56,7 +56,8 @@ export default [
   },
   {
     name: 'doorPayments',
-    read: async profileId => DoorPayments.findAll({ where: await ofOwnOrders(profileId) }),
+    read: async profileId =>
+      everyRow(DoorPayments, { where: await ofOwnOrders(profileId), order: ['orderId'] }),
     erase: async profileId => clearDoorReferences(await ofOwnOrders(profileId)),
   },
 ];
