@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import { leaveUncompressed } from './compressReplies.js';
 
 /**
  * What a handler returns to answer with a file. `content` is a Buffer, or an async iterable to stream.
@@ -16,7 +17,7 @@ export class FileReply {
       response.setHeader('Cache-Control', 'private, max-age=31536000, immutable');
     }
     if (this.holdsPhotos) {
-      response.setHeader('Cache-Control', 'no-store, no-transform');
+      leaveUncompressed(response);
     }
     await (Buffer.isBuffer(this.content)
       ? response.send(this.content)

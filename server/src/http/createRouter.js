@@ -5,6 +5,7 @@ import { BOUNDS } from '../db/bounds.js';
 import { handleAndRecord } from '../features/identity/writeOutcomes/recordWrite.js';
 import { AccessRule } from './access.js';
 import { callerOf, unknownCallerOf } from './callerOf.js';
+import { leaveUncompressed } from './compressReplies.js';
 import { FileReply } from './FileReply.js';
 import { authenticate } from './middleware/authenticate.js';
 import { checkAccess } from './middleware/checkAccess.js';
@@ -26,6 +27,9 @@ const answer = async (route, config, request, response) => {
   if (result instanceof FileReply) {
     return result.sendTo(response);
   }
+  if (route.holdsSecret) {
+    leaveUncompressed(response);
+  }
   const reply = replySchemaOf(route).parse(result);
   return reply === undefined
     ? response.status(204).end()
@@ -36,8 +40,9 @@ const answer = async (route, config, request, response) => {
 const byFewestParams = (one, other) => one.call.split(':').length - other.call.split(':').length;
 
 /**
- * A router for routes of the form `{call: 'POST /sales', summary, access, query, body, upload, creates, reply, file, load, handle}`.
+ * A router for routes of the form `{call: 'POST /sales', summary, access, query, body, upload, creates, reply, file, load, holdsSecret, handle}`.
  * A `load` of 'report' or 'bulk' gives it the time limits of that name.
+ * A reply that `holdsSecret` is never compressed, since its length would then tell something of the secret.
  * The caller is admitted before any body is read.
  */
 export const createRouter = (routes, config) => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createPharmacy } from '../support/people.js';
+import { createClient } from '../support/client.js';
+import { createBranch, createPharmacy } from '../support/people.js';
 import { createStockedProduct } from '../support/products.js';
+import { codeMailedTo } from '../support/waiting.js';
 import { withServer } from '../support/withServer.js';
 
 withServer();
@@ -27,4 +29,24 @@ test('large replies and exports are compressed for a client that accepts it, and
     }
   }
   assert.equal(encodingOf(await accepting('gzip').get('/stock-levels?limit=1')), null);
+});
+
+test('a reply that holds a token is not compressed, however large its account', async () => {
+  const { tenant, admin } = await createPharmacy();
+  for (let number = 0; number < 40; number += 1) {
+    await createBranch(tenant, { name: `Branch ${number}` });
+  }
+  const headers = { 'Accept-Encoding': 'gzip' };
+  assert.equal(encodingOf(await admin.with({ headers }).attempt.get('/me')), 'gzip');
+
+  const visitor = createClient({ headers });
+  const { email } = admin.profile;
+  const login = { email, password: admin.password, withAccount: true };
+  const signedIn = await visitor.attempt.post('/auth/sign-in', login);
+  assert.deepEqual([signedIn.status, encodingOf(signedIn)], [200, null]);
+
+  await visitor.post('/auth/codes', { email });
+  const code = await codeMailedTo(email);
+  const reset = await visitor.attempt.post('/auth/password-resets', { ...login, code });
+  assert.deepEqual([reset.status, encodingOf(reset)], [200, null]);
 });

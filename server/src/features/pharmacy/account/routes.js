@@ -16,6 +16,7 @@ export default [
     access: anyone,
     body: signInSchema,
     reply: sessionReply,
+    holdsSecret: true,
     handle: forVisitor(withAccount(signIn)),
   },
   {
@@ -24,6 +25,7 @@ export default [
     access: anyone,
     body: passwordResetSchema,
     reply: sessionReply,
+    holdsSecret: true,
     handle: forVisitor(withAccount(resetPassword)),
   },
   {
