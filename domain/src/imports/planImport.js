@@ -1,5 +1,6 @@
 import { Refusal } from '../errors.js';
 import { productLabel } from '../products/productLabel.js';
+import { productSchema } from '../schemas/products.js';
 import { problemOf } from '../sheets/problemOf.js';
 import { matchProducts } from './matchProducts.js';
 import { planEntry } from './planEntry.js';
@@ -7,7 +8,10 @@ import { productIndex } from './productIndex.js';
 import { codeKeysOf } from './productKeys.js';
 import { idsFromWithdrawn } from './withdrawnProducts.js';
 
-/** What people are shown of an entry, before and after it is saved. */
+const detailsOf = product =>
+  Object.fromEntries(Object.keys(productSchema.shape).map(field => [field, product[field]]));
+
+/** What people are shown of an entry, before and after it is saved, and what its Undo needs. */
 const rowOf = ({ lines: [line], details }, { known, product, changes, arriving, notes }) => ({
   line,
   name: productLabel(product),
@@ -15,7 +19,7 @@ const rowOf = ({ lines: [line], details }, { known, product, changes, arriving, 
   outcome: (!known && 'created') || (changes.length > 0 ? 'updated' : 'unchanged'),
   price: product.price,
   rxRequired: product.rxRequired,
-  reorderLevel: details.reorderLevel,
+  details: known ? details : { ...details, ...detailsOf(product) },
   changes,
   lots: arriving.map(({ batchNo, expiry, qty, looseQty, costPrice }) => ({
     batchNo,

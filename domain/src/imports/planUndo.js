@@ -1,3 +1,4 @@
+import { changesTo } from './planProduct.js';
 import { codeKeysOf } from './productKeys.js';
 import { undoChanges } from './undoChanges.js';
 
@@ -10,22 +11,26 @@ export const WITHDRAWN = {
   otherBarcodes: [],
 };
 
-const whyProductStays = ({ rxRequired }, product) => {
+// The reorder level is a branch's, and outlasts a withdrawal.
+const wasEdited = (product, { reorderLevel, ...added }) =>
+  Boolean(product.photoId) || changesTo(product, added).length > 0;
+
+const whyProductStays = ({ details }, product) => {
   if (product.wasUsed) {
     return 'imports.kept.productInUse';
   }
   if (product.laterImports.length > 0) {
     return 'imports.kept.listedLater';
   }
-  // Otherwise an Undo and a second import would make it over-the-counter, whoever did them.
-  return product.rxRequired && !rxRequired && 'imports.kept.madePrescription';
+  // A second import would overwrite the edit, and so let anyone lift a prescription or a control.
+  return wasEdited(product, details) && 'imports.kept.productEdited';
 };
 
 // A later import that gave the same value shows no change, yet it means that value to stay.
 const setsField =
   field =>
-  ({ fields, isSameBranch }) =>
-    (fields?.includes(field) ?? true) && (isSameBranch || field !== 'reorderLevel');
+  ({ details, isSameBranch }) =>
+    (!details || field in details) && (isSameBranch || field !== 'reorderLevel');
 
 /**
  * Works out what an Undo does to the products of an import's `rows`, once their stock is dealt with.

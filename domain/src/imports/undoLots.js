@@ -24,7 +24,8 @@ const takeOut = batch =>
 
 /** The import moved units from the `former` batches to `batch`, at another cost. Those still on the open shelf go back. */
 const restoreCost = (batch, former) => {
-  if (batch.wasCorrected) {
+  // Without a `former` batch of its lot, one of the two has had its lot corrected.
+  if (batch.wasCorrected || former.length === 0) {
     return { moves: [], note: 'costChangedSince' };
   }
   const { packSize } = batch;
@@ -53,16 +54,18 @@ const restoreCost = (batch, former) => {
 };
 
 /**
- * What an Undo does to the locked `batches` of one product that an import has `moved` a signed quantity in or out of.
+ * What an Undo does to the locked `batches` of one product that an import's `row` has `moved` a signed quantity in or out of.
  * A lot that has been used stays whole, since nobody can tell from the books how much of it is real.
  */
-export const undoLots = batches => {
+export const undoLots = (batches, row) => {
+  const correctsCost = row.changes.some(({ field }) => field === 'costPrice');
+  const tookUnitsOver = batch => correctsCost && !row.lots.some(lot => isSameBatch(lot, batch));
   const gaveUnits = batch => unitsOf(batch.moved, batch.packSize) < 0;
   const outcomes = batches
     .filter(batch => !gaveUnits(batch))
     .map(batch => {
       const former = batches.filter(other => gaveUnits(other) && isSameBatch(other, batch));
-      return { batch, ...(former.length > 0 ? restoreCost(batch, former) : takeOut(batch)) };
+      return { batch, ...(tookUnitsOver(batch) ? restoreCost(batch, former) : takeOut(batch)) };
     });
 
   return {

@@ -14,7 +14,8 @@ export const ImportRow = defineModel('ImportRow', {
   changes: required(DataTypes.JSON),
   lots: required(DataTypes.JSON),
   notes: required(DataTypes.JSON),
-  reorderLevel: optional(DataTypes.INTEGER),
+  // The values that it gives its product: for a new one, all of them.
+  details: optional(DataTypes.JSON),
   kept: required(DataTypes.JSON, []),
 });
 

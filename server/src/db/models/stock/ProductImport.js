@@ -29,7 +29,6 @@ export const ProductImport = defineModel(
     skippedSheets: required(DataTypes.ARRAY(DataTypes.TEXT), []),
     skipped: required(DataTypes.INTEGER, 0),
     noted: required(DataTypes.INTEGER, 0),
-    fields: optional(DataTypes.ARRAY(DataTypes.TEXT)),
     hasRows: required(DataTypes.BOOLEAN, true),
     undoerId: optional(DataTypes.UUID),
     partsUndone: required(DataTypes.INTEGER, 0),

@@ -60,14 +60,7 @@ const runFile = async run => {
     throw new Refusal('imports.needs.branch');
   }
 
-  await ProductImport.update(
-    {
-      ...layout,
-      parts: parts.length,
-      fields: Object.keys(columns).filter(field => columns[field]),
-    },
-    { where: { id: run.id } },
-  );
+  await ProductImport.update({ ...layout, parts: parts.length }, { where: { id: run.id } });
   for (const [position, part] of parts.entries()) {
     await runPart({ ...run, columns }, position, JSON.parse(part));
   }

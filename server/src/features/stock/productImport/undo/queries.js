@@ -9,10 +9,15 @@ export const readMovedBatches = ({ id, branchId, at }, productIds) =>
         SELECT FROM stocktakes s JOIN stocktake_lines l ON l.stocktake_id = s.id
         WHERE s.branch_id = ${branchId} AND (status = 'open' OR status = 'posted' AND closed_at > ${at})
           AND l.product_id = b.product_id AND (upper(l.batch_no), l.expiry) IS NOT DISTINCT FROM (upper(b.batch_no), b.expiry)
-          AND (counted_qty > 0 OR counted_loose_qty > 0)) AS was_used
+          AND (counted_qty > 0 OR counted_loose_qty > 0))
+      OR EXISTS (
+        -- A balance check names no lot. One that found all the units vouches for each.
+        SELECT FROM register_entries e
+        WHERE e.branch_id = ${branchId} AND e.product_id = b.product_id AND e.at > arrived_at AND counted_units >= balance) AS was_used
     FROM unnest(${productIds}::uuid[]) wanted (product_id), LATERAL (
       SELECT batch_id, sum(delta) FILTER (WHERE is_own)::int AS qty_moved,
         sum(loose_delta) FILTER (WHERE is_own)::int AS loose_qty_moved, bool_or(NOT is_own) AS was_moved,
+        min(at) FILTER (WHERE is_own) AS arrived_at,
         -- A later import corrects a cost by taking the units out of their batch.
         bool_or(NOT is_own AND (kind IN ('cost', 'lot') OR reason = 'receive' AND value < 0)) AS was_corrected
       FROM stock_moves m, LATERAL (SELECT ref_id IS NOT DISTINCT FROM ${id} AS is_own) sorted
@@ -20,7 +25,7 @@ export const readMovedBatches = ({ id, branchId, at }, productIds) =>
       GROUP BY batch_id HAVING bool_or(is_own)
     ) history JOIN stock_batches b ON b.id = batch_id`);
 
-/** Those of the products, which an import added, that have been stocked, sold, ordered, prescribed or recalled. */
+/** Those of the products, which an import added, that have been stocked, counted, sold, ordered, prescribed or recalled. */
 export const findUsedProducts = ({ tenantId, at }, productIds) =>
   queryRows(sql`
     SELECT id FROM unnest(${productIds}::uuid[]) p (id)
@@ -32,6 +37,10 @@ export const findUsedProducts = ({ tenantId, at }, productIds) =>
     SELECT product_id FROM branches b JOIN orders o ON o.branch_id = b.id JOIN order_lines ON order_id = o.id
     WHERE b.tenant_id = ${tenantId} AND submitted_at >= ${at} AND product_id = ANY(${productIds}::uuid[])
     UNION
+    SELECT product_id FROM branches b JOIN stocktakes s ON s.branch_id = b.id JOIN stocktake_lines ON stocktake_id = s.id
+    WHERE b.tenant_id = ${tenantId} AND status = 'open' AND (counted_qty > 0 OR counted_loose_qty > 0)
+      AND product_id = ANY(${productIds}::uuid[])
+    UNION
     SELECT product_id FROM branches b JOIN purchase_orders o ON o.branch_id = b.id JOIN purchase_order_lines ON purchase_order_id = o.id
     WHERE b.tenant_id = ${tenantId} AND status IN ('draft', 'submitted', 'partially_received')
       AND product_id = ANY(${productIds}::uuid[])`);
@@ -39,7 +48,7 @@ export const findUsedProducts = ({ tenantId, at }, productIds) =>
 /** A row for each of the products in each later import that changed anything and has not been undone. */
 export const findLaterListings = ({ id, tenantId, branchId }, productIds) =>
   queryRows(sql`
-    SELECT product_id, fields, branch_id IS NOT DISTINCT FROM ${branchId}::uuid AS is_same_branch
+    SELECT product_id, details, branch_id IS NOT DISTINCT FROM ${branchId}::uuid AS is_same_branch
     FROM product_imports i JOIN import_rows ON import_id = i.id AND part < parts_saved
     WHERE tenant_id = ${tenantId} AND at > (SELECT at FROM product_imports WHERE id = ${id})
       AND review IS DISTINCT FROM 'awaited' AND status <> 'undone' AND created + updated + lots_added > 0

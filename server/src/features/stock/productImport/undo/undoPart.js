@@ -10,18 +10,19 @@ const FIRST_REORDER_LEVEL = StockLevel.getAttributes().reorderLevel.defaultValue
 // Every branch's stock or register follows these.
 const PHARMACY_WIDE = ['packSize', 'tracking', 'controlled'];
 
-/** A part's rows that saved anything. A new product's reorder level counts as a change. */
+/** A new product's reorder level counts as a change. */
+const withFirstReorderLevel = row => {
+  const to = row.details?.reorderLevel;
+  return row.outcome === 'created' && to !== undefined
+    ? { ...row, changes: [{ field: 'reorderLevel', from: FIRST_REORDER_LEVEL, to }] }
+    : row;
+};
+
+/** A part's rows that saved anything. */
 const readRows = async (importId, part) =>
   (await ImportRow.findAll({ where: { importId, part }, order: ['line'], raw: true }))
     .filter(({ outcome, lots }) => ['created', 'updated'].includes(outcome) || lots.length > 0)
-    .map(row =>
-      row.outcome === 'created' && row.reorderLevel !== null
-        ? {
-            ...row,
-            changes: [{ field: 'reorderLevel', from: FIRST_REORDER_LEVEL, to: row.reorderLevel }],
-          }
-        : row,
-    );
+    .map(withFirstReorderLevel);
 
 const withoutCosts = row => ({
   ...row,

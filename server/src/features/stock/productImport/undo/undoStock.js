@@ -11,7 +11,8 @@ const isAtBranch = ({ lots, changes }) =>
  * Gives a Map from product id to what `undoLots` made of it.
  */
 export const undoStock = async (run, rows) => {
-  const productIds = rows.filter(isAtBranch).map(row => row.productId);
+  const stockRows = rows.filter(isAtBranch);
+  const productIds = stockRows.map(row => row.productId);
   if (productIds.length === 0) {
     return new Map();
   }
@@ -27,7 +28,9 @@ export const undoStock = async (run, rows) => {
       .get(productId)
       .batches.filter(({ id }) => histories.has(id))
       .map(batch => ({ ...batch, ...histories.get(batch.id) }));
-  const outcomes = new Map(productIds.map(id => [id, undoLots(movedBatchesOf(id))]));
+  const outcomes = new Map(
+    stockRows.map(row => [row.productId, undoLots(movedBatchesOf(row.productId), row)]),
+  );
 
   await moveStock(
     run.staff,
