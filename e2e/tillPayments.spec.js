@@ -212,6 +212,31 @@ test('every tablet knows what was paid for a delivery, and pays it back if that 
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('OK71');
 });
 
+test('a delivery’s payment on another tablet is not overlooked, and can be taken off', async ({
+  openTablet,
+}) => {
+  const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
+  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
+  const path = `/orders/${id}`;
+  await shop.cashier.post(`${path}/dispatch`);
+  const page = await openTablet(shop.cashier);
+  await openTab(page, 'Orders');
+  await openTab(page, 'Out for delivery');
+  await press(page, 'Delivered');
+  await expect(button(page, 'Complete sale')).toBeVisible();
+
+  await shop.admin.put(`${path}/door-payments`, { payments: [{ method: 'card', amount: '25' }] });
+  await press(page, 'Complete sale');
+  await expect(words(page, /Another tablet has entered a payment/)).toBeVisible();
+  await press(dialog(page), 'Close');
+  await expect(words(page, '$65.00 paid')).toBeVisible();
+  await press(page, 'Delivered');
+  await press(page, 'Remove the payment of $25.00');
+  await press(page, 'Complete sale');
+
+  await expect.poll(async () => (await shop.admin.get(path)).status).toBe('completed');
+});
+
 test('carts saved by 0.2.0 open, and an unconfirmed one keeps its payments when it is refused', async ({
   openTablet,
 }) => {

@@ -124,9 +124,9 @@ export const {
       ['sale', 'finance'],
     ),
     enterDoorPayments: build.mutation({
-      queryFn: async ({ orderId, payments }, { dispatch }, _options, callServer) => {
+      queryFn: async ({ orderId, ...body }, { dispatch }, _options, callServer) => {
         const url = `/orders/${orderId}/door-payments`;
-        const { error } = await callServer({ url, method: 'PUT', body: { payments } });
+        const { error } = await callServer({ url, method: 'PUT', body });
         if (error) {
           return { error };
         }
@@ -134,7 +134,7 @@ export const {
         dispatch(
           api.util.updateQueryData('order', orderId, order => ({
             ...order,
-            doorPayments: payments,
+            doorPayments: body.payments,
           })),
         );
         return { data: null };

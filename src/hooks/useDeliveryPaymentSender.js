@@ -3,7 +3,11 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isWorthRetrying } from '../api/offlineQueue';
 import { useEnterDoorPaymentsMutation } from '../api/orders';
-import { deliveryPaymentsSent, selectUnsentDeliveryPayments } from '../redux/slices/tillSlice';
+import {
+  deliveryPaymentsSent,
+  selectRemovedPayments,
+  selectUnsentDeliveryPayments,
+} from '../redux/slices/tillSlice';
 import { useOnline } from './useOnline';
 
 const RETRY_MS = 5000;
@@ -14,6 +18,7 @@ export const useDeliveryPaymentSender = membershipId => {
   const dispatch = useDispatch();
   const isOnline = useOnline();
   const unsent = useSelector(selectUnsentDeliveryPayments);
+  const removed = useSelector(selectRemovedPayments);
   const [enter] = useEnterDoorPaymentsMutation();
   // One at a time, or an earlier list could overwrite a later one.
   const [sending] = useState(() => new Mutex());
@@ -25,7 +30,7 @@ export const useDeliveryPaymentSender = membershipId => {
         if (!isWanted) {
           return;
         }
-        const { error } = await enter({ orderId, payments });
+        const { error } = await enter({ orderId, payments, removedPayments: removed[orderId] });
         if (!error || error.status === ALREADY_DELIVERED) {
           dispatch(deliveryPaymentsSent({ orderId, payments }));
         } else if (isWorthRetrying(error)) {
@@ -37,5 +42,5 @@ export const useDeliveryPaymentSender = membershipId => {
     return () => {
       isWanted = false;
     };
-  }, [dispatch, enter, isOnline, membershipId, sending, unsent]);
+  }, [dispatch, enter, isOnline, membershipId, removed, sending, unsent]);
 };

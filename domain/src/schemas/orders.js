@@ -18,7 +18,7 @@ import {
 import { patientDetailsSchema } from './patients.js';
 import { withQuantity } from './quantityLines.js';
 import { overridesSchema } from './safety.js';
-import { approvalSchema, paymentsSchema } from './sales.js';
+import { approvalSchema, paymentsSchema, removedPaymentsSchema } from './sales.js';
 import { unitCount } from './stock.js';
 import { seenVersionSchema } from './versions.js';
 
@@ -87,12 +87,13 @@ export const repackSchema = seenVersionSchema.extend({
 export const deliverySchema = z.object({
   id,
   payments: paymentsSchema,
+  removedPayments: removedPaymentsSchema,
   despiteRecall: z.boolean().default(false),
   approval: optional(approvalSchema),
   withinLimit: optional(z.boolean()),
 });
 
-export const doorPaymentsSchema = deliverySchema.pick({ payments: true });
+export const doorPaymentsSchema = deliverySchema.pick({ payments: true, removedPayments: true });
 
 export const payBackSchema = z.object({ amount });
 

@@ -41,6 +41,8 @@ const payment = z
 
 export const paymentsSchema = z.array(payment).max(MOST_PAYMENTS);
 
+export const removedPaymentsSchema = z.array(payment).max(LIMITS.bulkItems).default([]);
+
 export const approvalSchema = z.object({ membershipId: id, pin: text(32) });
 
 export const prescriptionRef = text(100);

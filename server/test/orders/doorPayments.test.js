@@ -38,6 +38,22 @@ test('a colleague sees what was paid for a delivery, until its sale has it', asy
   assert.equal((await enter(CARD)).status, 409);
 });
 
+test('a tablet that has not seen a colleague’s payment neither overwrites nor overlooks it', async () => {
+  const { admin, path, enter } = await sendOut();
+  const cash = { method: 'cash', amount: '40.00' };
+  const kept = async () => (await admin.get(path)).doorPayments;
+  const deliver = body => admin.attempt.post(`${path}/deliver`, { payments: [cash], ...body });
+  await enter(CARD);
+  await enter(cash);
+  await enter(cash);
+  assert.deepEqual(await kept(), [CARD, cash]);
+  await assertRefused(deliver(), 409, 'orders.refusal.paidElsewhere');
+
+  await admin.put(`${path}/door-payments`, { payments: [], removedPayments: [cash] });
+  assert.deepEqual(await kept(), [CARD]);
+  assert.equal((await deliver({ removedPayments: [CARD] })).body.status, 'completed');
+});
+
 test('money for a failed delivery is owed back once, however often it is sent', async () => {
   const { admin, cashier, id, number, path, enter, fail, toPayBack } = await sendOut();
   await enter(CARD, ON_ACCOUNT);

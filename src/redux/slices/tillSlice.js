@@ -8,10 +8,11 @@ const hasPayments = cart => paymentsOf(cart).length > 0;
  * The counter's carts: at most one open at a branch, and any number held. A cart's `id` becomes its sale's,
  * `payments` are those entered so far, and `sentPayments` marks one that went to the server and has had no answer.
  * `deliveryPayments` are those entered for deliveries, by order id, until the server has them.
+ * `removedPayments` are those taken off meanwhile, which tells them from a colleague's that this tablet never saw.
  */
 const tillSlice = createSlice({
   name: 'till',
-  initialState: { carts: [], deliveryPayments: {} },
+  initialState: { carts: [], deliveryPayments: {}, removedPayments: {} },
   reducers: {
     cartOpened: (state, { payload: cart }) => {
       const others = state.carts.filter(({ id }) => id !== cart.id);
@@ -28,12 +29,14 @@ const tillSlice = createSlice({
     cartClosed: (state, { payload: id }) => {
       state.carts = state.carts.filter(cart => cart.id !== id);
     },
-    deliveryPaymentsEntered: (state, { payload: { orderId, payments } }) => {
+    deliveryPaymentsEntered: (state, { payload: { orderId, payments, removed } }) => {
       state.deliveryPayments[orderId] = payments;
+      state.removedPayments[orderId] = [...(state.removedPayments[orderId] ?? []), ...removed];
     },
     deliveryPaymentsSent: (state, { payload: { orderId, payments } }) => {
       if (original(state).deliveryPayments[orderId] === payments) {
         delete state.deliveryPayments[orderId];
+        delete state.removedPayments[orderId];
       }
     },
   },
@@ -42,6 +45,7 @@ const tillSlice = createSlice({
     selectOpenCart: (state, branchId) => state.carts.find(isOpenAt(branchId)),
     selectDeliveryPayments: (state, orderId) => state.deliveryPayments[orderId],
     selectUnsentDeliveryPayments: state => state.deliveryPayments,
+    selectRemovedPayments: state => state.removedPayments,
     countUnfinishedSales: state => state.carts.length + Object.keys(state.deliveryPayments).length,
     countSalesWithMoney: state =>
       state.carts.filter(hasPayments).length + Object.keys(state.deliveryPayments).length,
@@ -60,6 +64,7 @@ export const {
   selectOpenCart,
   selectDeliveryPayments,
   selectUnsentDeliveryPayments,
+  selectRemovedPayments,
   countUnfinishedSales,
   countSalesWithMoney,
 } = tillSlice.selectors;

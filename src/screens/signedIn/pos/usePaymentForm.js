@@ -23,7 +23,7 @@ export const methodAfter = (payments, first = 'cash') => {
 
 /**
  * The form for the next payment towards `total`, after those already `entered`. `onEnter` gets each change to them,
- * to keep, and `onPay` gets them once they cover the total.
+ * to keep, with those that it `removed`. `onPay` gets them once they cover the total.
  */
 export const usePaymentForm = ({ total, cashRounding, method, entered, onEnter, onPay }) => {
   const { currency } = useWorkspace().tenant;
@@ -47,12 +47,17 @@ export const usePaymentForm = ({ total, cashRounding, method, entered, onEnter, 
     setTaken(payments);
     form.reset(offerAfter(payments));
   };
+  const keep = payments =>
+    onEnter(
+      payments,
+      taken.filter(payment => !payments.includes(payment)),
+    );
   const continueWith = payments => {
-    onEnter(payments);
+    keep(payments);
     show(payments);
   };
   const payWith = async payments => {
-    onEnter(payments);
+    keep(payments);
     try {
       await onPay(payments);
     } finally {

@@ -4,7 +4,7 @@ import { checkReviewed } from '@ambervial/domain/orders/offer';
 import { suppliedLines, suppliedProductIds } from '@ambervial/domain/orders/suppliedLines';
 import { pricingOf } from '@ambervial/domain/sales/pricingOf';
 import { createOnce } from '../../../db/createOnce.js';
-import { DispatchedLot, DoorPayments, Order, Sale } from '../../../db/models/index.js';
+import { DispatchedLot, Order, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { refuseNewAlerts } from '../../patients/safety/recheckOrder.js';
 import { colleagueFor } from '../../sales/approvals/approvers.js';
@@ -19,6 +19,7 @@ import { takeStep } from '../core/takeStep.js';
 import { dispatchedAllocations, hasExpired } from '../packing/orderBatches.js';
 import { reworkOrder } from '../packing/reworkOrders.js';
 import { completeOrder } from './completeOrder.js';
+import { handOverDoorPayments } from './doorPayments.js';
 
 export const dispatchOrder = async ({ staff }, id, { version } = {}) => {
   await reworkOrder(staff, id);
@@ -67,7 +68,7 @@ export const deliverOrder = async ({ staff }, orderId, request) => {
       withOrder({ staff }, orderId, 'deliver', async order => {
         const allocations = await dispatchedAllocations(order);
         await checkRecalls(staff, order, allocations, despiteRecall);
-        await DoorPayments.destroy({ where: { orderId } });
+        await handOverDoorPayments(order, request);
         const lines = await completeOrder(staff, order, 'deliver');
         return recordSale(staff, order.branch, {
           id,

@@ -14,21 +14,37 @@ const asStored = (payments, currency) =>
     ...(insurerId && { insurerId }),
   }));
 
-const withoutPaidBack = (payments, paidBack) =>
-  paidBack.reduce((left, { method, amount }) => {
+/** Each of the `others` takes out one payment of its method and amount. */
+const without = (payments, others) =>
+  others.reduce((left, { method, amount }) => {
     const index = left.findIndex(payment => payment.method === method && payment.amount === amount);
     return index < 0 ? left : left.toSpliced(index, 1);
   }, payments);
 
+/** The kept payments that a tablet's request neither has nor has removed, since they were entered on another. */
+const unknownTo = ({ payments, removedPayments }, door, currency) =>
+  door ? without(door.payments, asStored([...payments, ...removedPayments], currency)) : [];
+
 /** Keeps what has been paid for a delivery so far, so that no colleague asks for it again or overlooks it. */
 export const enterDoorPayments = ({ staff }, orderId, request) =>
   withOrder({ staff }, orderId, 'enterPayments', async order => {
-    const paidBack = (await DoorPayments.findByPk(orderId))?.paidBack ?? [];
+    const door = await DoorPayments.findByPk(orderId);
+    const paidBack = door?.paidBack ?? [];
     // A tablet sends its whole list, perhaps long after some of it went back.
-    const payments = withoutPaidBack(asStored(request.payments, order.currency), paidBack);
+    const own = without(asStored(request.payments, order.currency), paidBack);
+    const payments = [...unknownTo({ ...request, payments: own }, door, order.currency), ...own];
     await DoorPayments.upsert({ orderId, payments, paidBack });
     await publishOrder(order);
   });
+
+/** Drops a locked order's payments as its sale takes them over, unless the `request` for that overlooks some money. */
+export const handOverDoorPayments = async (order, request) => {
+  const door = await DoorPayments.findByPk(order.id);
+  if (handedOverIn(unknownTo(request, door, order.currency)).gt(0)) {
+    throw new Conflict('orders.refusal.paidElsewhere');
+  }
+  await door?.destroy();
+};
 
 /** Refuses an `amount` other than what is owed, since a late payment may have raised that. */
 export const payDeliveryBack = ({ staff }, orderId, { amount }) =>

@@ -10,6 +10,7 @@ import { usePrinter } from '../../../../hooks/usePrinter';
 import {
   deliveryPaymentsEntered,
   selectDeliveryPayments,
+  selectRemovedPayments,
 } from '../../../../redux/slices/tillSlice';
 import { onceSaved } from '../../../../utils/onceSaved';
 import { describeSplit, describeTerms } from '../../cover/describeCover';
@@ -24,6 +25,7 @@ const DeliveredButton = ({ order }) => {
   const dispatch = useDispatch();
   const entered =
     useSelector(state => selectDeliveryPayments(state, order.id)) ?? order.doorPayments;
+  const removedPayments = useSelector(selectRemovedPayments)[order.id];
   const saleId = useNewId();
   const [deliver] = useDeliverOrderMutation();
   const { followPayment } = usePrinter('receipt');
@@ -40,10 +42,18 @@ const DeliveredButton = ({ order }) => {
   const [usesCover, setUsesCover] = useState(true);
   const isInsured = usesCover && insurerPayment;
 
-  const keep = payments => dispatch(deliveryPaymentsEntered({ orderId: order.id, payments }));
+  const keep = (payments, removed) =>
+    dispatch(deliveryPaymentsEntered({ orderId: order.id, payments, removed }));
   const complete = async (atTheDoor, credit) => {
     const payments = atTheDoor.concat(isInsured ? insurerPayment : []);
-    const sent = deliver({ orderId: order.id, id: saleId, payments, despiteRecall, ...credit });
+    const sent = deliver({
+      orderId: order.id,
+      id: saleId,
+      payments,
+      removedPayments,
+      despiteRecall,
+      ...credit,
+    });
     await onceSaved(sent, () => {
       followPayment({ id: saleId, payments });
     });
