@@ -1,6 +1,4 @@
 ALTER TABLE product_imports
-  -- The fields that the file has a column for.
-  ADD fields text[],
   -- Without its rows, an import cannot be undone.
   ADD has_rows boolean NOT NULL DEFAULT true,
   ADD undoer_id uuid REFERENCES memberships,
@@ -16,10 +14,17 @@ UPDATE product_imports i SET has_rows = false
 WHERE status IN ('done', 'failed') AND NOT EXISTS (SELECT FROM import_rows WHERE import_id = i.id);
 
 ALTER TABLE import_rows
-  ADD reorder_level int,
+  -- The values that a row gave its product, which for a new one are all that it had. Null where they are not known.
+  ADD details json,
   -- What an Undo left of this row, and why.
   ADD kept json NOT NULL DEFAULT '[]';
 CREATE INDEX ON import_rows (import_id, part);
+
+UPDATE import_rows SET details = jsonb_strip_nulls(jsonb_build_object(
+  'price', price::text,
+  'rxRequired', rx_required,
+  'controlled', CASE WHEN product_id IN (SELECT entity_id FROM audit_logs WHERE action = 'product.controlled') THEN false END))
+WHERE outcome = 'created';
 
 -- Archived by the Undo of the import that added it. No later import is refused for its sake.
 ALTER TABLE products ADD withdrawn boolean NOT NULL DEFAULT false;

@@ -2,5 +2,6 @@
 CREATE TABLE door_payments (
   order_id uuid PRIMARY KEY REFERENCES orders ON DELETE CASCADE,
   payments jsonb NOT NULL,
-  paid_back boolean NOT NULL DEFAULT false
+  -- More can arrive from a tablet that was offline, so the row keeps which payments have gone back.
+  paid_back jsonb NOT NULL DEFAULT '[]'
 );
