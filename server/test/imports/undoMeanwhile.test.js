@@ -118,14 +118,15 @@ test('units whose cost an import corrected are never taken out, even once their 
   assert.match(String(await keptOf(admin, run)), /L1 has been corrected since/);
 });
 
-test('a value goes back if a later import left its cell empty', async () => {
-  const { admin } = await createPharmacy();
-  await importFile(admin, csv('sku,name,price,rx', 'Z,Zinc,2,no'));
-  const run = await importFile(admin, csv('sku,price', 'Z,200'));
-  await importFile(admin, csv('sku,price,shelf', 'Z,,A1'));
-  await undoImport(admin, run);
+test('a value goes back if another branch’s later import left its cell empty', async () => {
+  const pharmacy = await createPharmacy();
+  const [own, other] = [pharmacy.inventory, (await secondBranch(pharmacy)).inventory];
+  await importFile(own, csv('sku,name,price,rx', 'Z,Zinc,2,no'));
+  const run = await importFile(own, csv('sku,price', 'Z,200'));
+  await importFile(other, csv('sku,price,shelf', 'Z,,A1'));
+  await undoImport(own, run);
 
-  assert.deepEqual(await listed(admin, 'price', 'shelf'), ['2.00|A1']);
+  assert.deepEqual(await listed(own, 'price', 'shelf'), ['2.00|A1']);
 });
 
 test('a reorder level goes back at a branch that is newer than its product', async () => {

@@ -1,4 +1,4 @@
-import { queryRows, sql } from '../../../../db/query.js';
+import { queryRow, queryRows, sql } from '../../../../db/query.js';
 import { MOVE_STANDS, WAS_STOCKED } from '../queries.js';
 
 /** What an import moved in or out of these products' batches, and what has happened to each batch since. */
@@ -45,11 +45,24 @@ export const findUsedProducts = ({ tenantId, at }, productIds) =>
     WHERE b.tenant_id = ${tenantId} AND status IN ('draft', 'submitted', 'partially_received')
       AND product_id = ANY(${productIds}::uuid[])`);
 
+const standingImportsAfter = ({ id, tenantId }) => sql`
+  SELECT * FROM product_imports
+  WHERE tenant_id = ${tenantId} AND at > (SELECT at FROM product_imports WHERE id = ${id})
+    AND review IS DISTINCT FROM 'awaited' AND status <> 'undone' AND created + updated + lots_added > 0`;
+
 /** A row for each of the products in each later import that changed anything and has not been undone. */
-export const findLaterListings = ({ id, tenantId, branchId }, productIds) =>
+export const findLaterListings = (run, productIds) =>
   queryRows(sql`
-    SELECT product_id, details, branch_id IS NOT DISTINCT FROM ${branchId}::uuid AS is_same_branch
-    FROM product_imports i JOIN import_rows ON import_id = i.id AND part < parts_saved
-    WHERE tenant_id = ${tenantId} AND at > (SELECT at FROM product_imports WHERE id = ${id})
-      AND review IS DISTINCT FROM 'awaited' AND status <> 'undone' AND created + updated + lots_added > 0
-      AND product_id = ANY(${productIds}::uuid[])`);
+    SELECT product_id, details, branch_id IS NOT DISTINCT FROM ${run.branchId}::uuid AS is_same_branch
+    FROM (${standingImportsAfter(run)}) i JOIN import_rows ON import_id = i.id AND part < parts_saved
+    WHERE product_id = ANY(${productIds}::uuid[])`);
+
+/** The latest such import into the same branch that lists any of its products, and whose Undo has not begun. */
+export const findImportOnTop = run =>
+  queryRow(sql`
+    SELECT file_name FROM (${standingImportsAfter(run)}) i
+    WHERE branch_id IS NOT DISTINCT FROM ${run.branchId}::uuid AND status <> 'undoing' AND EXISTS (
+      SELECT product_id FROM import_rows WHERE import_id = i.id AND part < i.parts_saved AND product_id IS NOT NULL
+      INTERSECT
+      SELECT product_id FROM import_rows WHERE import_id = ${run.id})
+    ORDER BY at DESC LIMIT 1`);

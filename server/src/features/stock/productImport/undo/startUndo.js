@@ -4,6 +4,7 @@ import { ProductImport } from '../../../../db/models/index.js';
 import { queueImport } from '../queueImport.js';
 import { findImport } from '../readImports.js';
 import { canUndo } from './canUndo.js';
+import { findImportOnTop } from './queries.js';
 
 /** Has the import job take an import back, in the name of whoever asks. A second Undo changes nothing. */
 export const startUndo = (staff, id) =>
@@ -14,6 +15,11 @@ export const startUndo = (staff, id) =>
     }
     if (!canUndo(run)) {
       throw new Conflict('imports.nothingToUndo');
+    }
+    // That one took this one's lots and values as given, so it would lose them, and its own Undo would bring them back.
+    const onTop = await findImportOnTop(run);
+    if (onTop) {
+      throw new Conflict('imports.undoLaterFirst', onTop);
     }
     const [started] = await ProductImport.update(
       { status: 'undoing', undoerId: staff.id, problem: null, attempts: 0 },
