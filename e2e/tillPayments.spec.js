@@ -237,6 +237,25 @@ test('a delivery’s payment on another tablet is not overlooked, and can be tak
   await expect.poll(async () => (await shop.admin.get(path)).status).toBe('completed');
 });
 
+test('a payment entered offline is pointed out if a colleague completed the delivery without it', async ({
+  openTablet,
+}) => {
+  const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
+  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
+  await shop.cashier.post(`/orders/${id}/dispatch`);
+  const page = await openTablet(shop.cashier);
+  await openTab(page, 'Orders');
+  await openTab(page, 'Out for delivery');
+  await press(page, 'Delivered');
+  await page.route('**/door-payments', route => route.abort());
+  await enterCard(page, 25);
+  await expect(button(page, 'Remove the payment of $25.00')).toBeVisible();
+
+  await shop.admin.post(`/orders/${id}/deliver`, { payments: [{ method: 'cash', amount: '40' }] });
+  await page.unroute('**/door-payments');
+  await expect(words(page, /was completed without a payment that you entered/)).toBeVisible();
+});
+
 test('carts saved by 0.2.0 open, and an unconfirmed one keeps its payments when it is refused', async ({
   openTablet,
 }) => {

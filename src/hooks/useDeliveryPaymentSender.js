@@ -8,10 +8,11 @@ import {
   selectRemovedPayments,
   selectUnsentDeliveryPayments,
 } from '../redux/slices/tillSlice';
+import { toastError } from '../utils/toast';
 import { useOnline } from './useOnline';
 
 const RETRY_MS = 5000;
-const ALREADY_DELIVERED = 409;
+const DELIVERED_WITHOUT = 409;
 
 /** Sends the payments entered for deliveries to the server, where every colleague sees them. */
 export const useDeliveryPaymentSender = membershipId => {
@@ -31,7 +32,10 @@ export const useDeliveryPaymentSender = membershipId => {
           return;
         }
         const { error } = await enter({ orderId, payments, removedPayments: removed[orderId] });
-        if (!error || error.status === ALREADY_DELIVERED) {
+        if (error?.status === DELIVERED_WITHOUT) {
+          toastError(error);
+        }
+        if (!error || error.status === DELIVERED_WITHOUT) {
           dispatch(deliveryPaymentsSent({ orderId, payments }));
         } else if (isWorthRetrying(error)) {
           setTimeout(() => send(orderId, payments), RETRY_MS);

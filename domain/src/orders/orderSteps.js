@@ -31,8 +31,8 @@ export const ORDER_STEPS = {
   dispatch: { from: ['ready'], only: 'delivery', to: ['out_for_delivery'] },
   deliver: { from: ['out_for_delivery'], to: ['completed'] },
   failDelivery: { from: ['out_for_delivery'], to: ['cancelled'] },
-  // A tablet may have been offline until after the delivery failed.
-  enterPayments: { from: ['out_for_delivery', 'cancelled'], only: 'delivery' },
+  // A tablet may have been offline until after the delivery ended.
+  enterPayments: { from: ['out_for_delivery', 'completed', 'cancelled'], only: 'delivery' },
   payBack: { from: ['cancelled'], only: 'delivery' },
   cancel: { from: ['draft', ...UNDISPATCHED], to: ['cancelled'] },
   cancelByPharmacy: { from: UNDISPATCHED, to: ['cancelled'] },

@@ -35,7 +35,15 @@ test('a colleague sees what was paid for a delivery, until its sale has it', asy
 
   const payments = [CARD, { method: 'cash', amount: '15' }];
   assert.deepEqual((await admin.post(`${path}/deliver`, { payments })).doorPayments, []);
-  assert.equal((await enter(CARD)).status, 409);
+  assert.equal((await enter(CARD, { method: 'cash', amount: '20' })).status, 204);
+  assert.deepEqual((await admin.get(path)).doorPayments, []);
+});
+
+test('a tablet that was offline learns that the delivery was completed without its payment', async () => {
+  const { admin, path, enter } = await sendOut();
+  await admin.post(`${path}/deliver`, { payments: [{ method: 'cash', amount: '40' }] });
+
+  await assertRefused(enter(CARD), 409, 'orders.refusal.deliveredWithout');
 });
 
 test('a tablet that has not seen a colleague’s payment neither overwrites nor overlooks it', async () => {

@@ -1,7 +1,7 @@
 import { handedOverIn } from '@ambervial/domain/balances/debtsOf';
 import { Conflict } from '@ambervial/domain/errors';
 import { exactMoney, toMoney } from '@ambervial/domain/money';
-import { DoorPayments } from '../../../db/models/index.js';
+import { DoorPayments, Sale } from '../../../db/models/index.js';
 import { audit } from '../../identity/audit/audit.js';
 import { withOrder } from '../core/lockOrder.js';
 import { publishOrder } from '../core/publishOrder.js';
@@ -25,9 +25,23 @@ const without = (payments, others) =>
 const unknownTo = ({ payments, removedPayments }, door, currency) =>
   door ? without(door.payments, asStored([...payments, ...removedPayments], currency)) : [];
 
+/** A sale's cash is net of the change, so any of it stands for all that was tendered. */
+const refuseIfNotInSale = async ({ id: orderId, number, currency }, entered) => {
+  const sale = await Sale.findOne({ where: { orderId }, include: 'payments' });
+  const missed = without(asStored(entered, currency), asStored(sale.payments, currency));
+  const hasCash = sale.payments.some(({ method }) => method === 'cash');
+  if (handedOverIn(missed.filter(({ method }) => method !== 'cash' || !hasCash)).gt(0)) {
+    throw new Conflict('orders.refusal.deliveredWithout', { number });
+  }
+};
+
 /** Keeps what has been paid for a delivery so far, so that no colleague asks for it again or overlooks it. */
 export const enterDoorPayments = ({ staff }, orderId, request) =>
   withOrder({ staff }, orderId, 'enterPayments', async order => {
+    if (order.status === 'completed') {
+      await refuseIfNotInSale(order, request.payments);
+      return;
+    }
     const door = await DoorPayments.findByPk(orderId);
     const paidBack = door?.paidBack ?? [];
     // A tablet sends its whole list, perhaps long after some of it went back.
