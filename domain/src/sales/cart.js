@@ -20,8 +20,17 @@ export const lineOf = (product, existing = {}) => {
   const { id: productId, price: unitPrice, packSize, loosePrice, taxRate } = product;
   const { rxRequired, sellLoose, tracking, sellable, sellableLoose } = product;
   return {
-    ...{ productId, name: productLabel(product), packSize, unitPrice, loosePrice, taxRate },
-    ...{ rxRequired, sellLoose, tracking, sellable, sellableLoose },
+    productId,
+    name: productLabel(product),
+    packSize,
+    unitPrice,
+    loosePrice,
+    taxRate,
+    rxRequired,
+    sellLoose,
+    tracking,
+    sellable,
+    sellableLoose,
     ...quantityOf(existing),
     scanned: existing.scanned,
     unchecked: existing.unchecked,

@@ -24,7 +24,9 @@ export const useSplit = (patientId, { lines, uncovered }) => {
   const split = splitSale({ lines, cover, uncovered, today }, currency);
   const insurerPayment = { method: 'insurance', insurerId: cover.insurerId, amount: split.insurer };
   return {
-    ...{ query, cover, split },
+    query,
+    cover,
+    split,
     lapse: describeLapse(cover, today, t, format),
     ...(split.insurer > 0 && { insurerPayment }),
   };

@@ -22,7 +22,9 @@ export const useCartChecks = ({ patient, order, lines }, { skip } = {}) => {
   const answer = seesAlerts ? checks.isChecked && checks.answer : verdict.currentData;
 
   return {
-    ...{ seesAlerts, checks, verdict },
+    seesAlerts,
+    checks,
+    verdict,
     isClear: clears({ data: answer, error: query.error }),
     /** Whether the cart has a serious alert, which whoever is at the till cannot answer. */
     needsPharmacist: !seesAlerts && Boolean(verdict.currentData?.needsReason),

@@ -11,8 +11,11 @@ const OWN_TILES = 30;
 // Every sale refreshes the shelf, which is drawn again only if that changes it.
 const TILES_ONLY = {
   selectFromResult: ({ data, currentData, error, hasNextPage, isFetchingNextPage }) => ({
-    ...{ data, currentData, error },
-    ...{ hasNextPage, isFetchingNextPage },
+    data,
+    currentData,
+    error,
+    hasNextPage,
+    isFetchingNextPage,
   }),
 };
 

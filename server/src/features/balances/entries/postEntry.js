@@ -60,7 +60,12 @@ const addCorrection = async (staff, first, { difference, note, reference }) => {
   const { party, partyId, branchId, kind, documentId } = first;
   const today = todayAt(await first.getBranch());
   await BalanceEntry.create({
-    ...{ party, partyId, branchId, kind, documentId, note },
+    party,
+    partyId,
+    branchId,
+    kind,
+    documentId,
+    note,
     isCorrection: true,
     reference: reference ?? first.reference,
     date: today,

@@ -9,7 +9,13 @@ export const postPayment = async (staff, payment, settling) => {
   await postCredit(
     await reachFor(staff, party),
     {
-      ...{ party, partyId, branchId, documentId, amount, reference, note },
+      party,
+      partyId,
+      branchId,
+      documentId,
+      amount,
+      reference,
+      note,
       kind: 'payment',
       date: payment.businessDate,
     },

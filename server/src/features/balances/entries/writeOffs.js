@@ -26,7 +26,12 @@ export const findWriteOff = async (staff, party, id) => {
   const totalOf = rows =>
     toMoney(Big(0).minus(sumOf(rows.map(row => row.amount))), staff.tenant.currency);
   return {
-    ...{ id, partyId, branchId, date, at, reason },
+    id,
+    partyId,
+    branchId,
+    date,
+    at,
+    reason,
     amount: totalOf(entries.filter(entry => !entry.isCorrection)),
     standing: totalOf(entries),
     staffName: membership.staffName,

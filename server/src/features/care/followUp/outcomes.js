@@ -17,7 +17,12 @@ const WITH_STAFF = { include: 'membership' };
 
 // Its keys name the reasons, which may come from readings, so they never leave the server.
 const withoutNote = ({ id, patientId, branchId, outcome, at, hiddenUntil, membership }) => ({
-  ...{ id, patientId, branchId, outcome, at, hiddenUntil },
+  id,
+  patientId,
+  branchId,
+  outcome,
+  at,
+  hiddenUntil,
   staffName: membership.staffName,
 });
 

@@ -48,7 +48,11 @@ export const makeClaim = (staff, details) => {
     }
 
     await Claim.create({
-      ...{ id, insurerId, number, tenantId: staff.tenantId, membershipId: staff.id },
+      id,
+      insurerId,
+      number,
+      tenantId: staff.tenantId,
+      membershipId: staff.id,
       branchIds: [...new Set(lines.map(line => line.branchId))],
       from: details.from ?? lines[0].date,
       to: details.to ?? lines.at(-1).date,

@@ -40,7 +40,9 @@ const postMove = async (staff, sale, { amount }, { from, to, date }) => {
 
   await reopenPaid(charge, amount);
   await postEntry(staff, {
-    ...{ ...entry, partyId: from.id, kind: 'moved_out' },
+    ...entry,
+    partyId: from.id,
+    kind: 'moved_out',
     amount: Big(amount).neg(),
     against: [{ documentId }],
   });
@@ -64,8 +66,11 @@ const renameInsurer = async (sale, line, { from, to, date, memberNo }) => {
   const paymentRef = await placeMemberNo(sale, to.id, memberNo);
   await Payment.update(
     {
-      ...{ insurerId: to.id, insurerName: to.name, paymentRef },
-      ...{ formerInsurerName: from.name, movedOn: date },
+      insurerId: to.id,
+      insurerName: to.name,
+      paymentRef,
+      formerInsurerName: from.name,
+      movedOn: date,
     },
     { where },
   );

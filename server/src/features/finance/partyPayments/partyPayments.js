@@ -56,7 +56,10 @@ export const cancelPayment = async (staff, payment, cancellation) => {
   }
 
   await PartyPayment.create({
-    ...{ party, partyId, branchId, method },
+    party,
+    partyId,
+    branchId,
+    method,
     cancelsId: id,
     ...oppositeOf(payment, staff.tenant.currency),
     note: cancellation.reason,

@@ -9,7 +9,9 @@ export const programConsentsOf = async profileId => {
     order: ['sharedAt', 'id'],
   });
   return consents.map(({ enrollmentId, enrollment, subject, sharedAt, branch }) => ({
-    ...{ enrollmentId, subject, sharedAt },
+    enrollmentId,
+    subject,
+    sharedAt,
     program: enrollment.program,
     pharmacyName: branch.tenant.publicName,
     branchName: branch.name,
@@ -23,7 +25,10 @@ export const programLooksOf = async profileId => {
     order: [['at', 'DESC'], 'subject'],
   });
   return looks.map(({ id, enrollment, subject, place, at, membership }) => ({
-    ...{ id, subject, place, at },
+    id,
+    subject,
+    place,
+    at,
     program: enrollment.program,
     staffName: membership.staffName,
     pharmacyName: membership.tenant.publicName,

@@ -47,7 +47,12 @@ export const checkPatient = async (staff, { patient, order, branchId, lines }) =
   const allergies = patient?.allergies ?? [];
   const typed = [...allergies, ...shared.allergies, ...shared.medicines.map(({ name }) => name)];
   const result = runChecks({
-    ...{ reference, ownPairs, products, allergies, shared, today },
+    reference,
+    ownPairs,
+    products,
+    allergies,
+    shared,
+    today,
     lines: firstOfEachProduct(lines),
     supplies: supplies.map(supply => ({ ...supply, on: dateIn(supply.at, branch.timeZone) })),
     catalogue: await findBrands(staff, reference, typed),

@@ -39,7 +39,13 @@ const refuseUnanswered = alerts => {
 const recordOverrides = async (staff, { patientId, branchId, orderId, saleId }, alerts) => {
   const overrides = await AlertOverride.bulkCreate(
     alerts.map(({ key, kind, name, other, reason }) => ({
-      ...{ patientId, orderId, saleId, key, kind, name, reason },
+      patientId,
+      orderId,
+      saleId,
+      key,
+      kind,
+      name,
+      reason,
       // What a person shares is theirs to take back, so none of it is kept.
       otherName: other?.isShared ? null : other?.name,
     })),

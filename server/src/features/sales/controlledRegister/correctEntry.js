@@ -60,7 +60,9 @@ export const correctEntry = async (staff, entryId, { id, reason, ...wanted }) =>
     const { units, ...particulars } = changesTo(entry, wanted);
     const correction = {
       ...particulars,
-      ...{ id, reason, saleId },
+      id,
+      reason,
+      saleId,
       kind: 'correction',
       correctsNumber: entry.number,
     };

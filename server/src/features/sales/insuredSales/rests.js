@@ -23,13 +23,20 @@ export const postRests = async (staff, claim, answered) => {
   for (const [documentId, lines] of byRest(answered)) {
     const [{ branchId, rest: kind }] = lines;
     await postEntry(staff, {
-      ...{ party: 'insurer', partyId: claim.insurerId, branchId, kind, documentId },
+      party: 'insurer',
+      partyId: claim.insurerId,
+      branchId,
+      kind,
+      documentId,
       reference: referenceOfClaim(claim),
       ...creditFor(lines),
     });
     for (const line of lines.filter(({ rebillId }) => rebillId)) {
       await postEntry(staff, {
-        ...{ party: 'patient', partyId: line.patientId, branchId, kind },
+        party: 'patient',
+        partyId: line.patientId,
+        branchId,
+        kind,
         documentId: line.rebillId,
         reference: String(line.receiptNo),
         amount: unpaidOf(line),

@@ -7,7 +7,9 @@ const clockTimeOf = ({ branchId, at }, zoneAt) =>
 /** Completes a sale, whether just made or read again, for `saleReply` and the receipt. */
 export const presentSale = (sale, { pharmacyName, branchName, cashierName, zoneAt }) => ({
   ...sale,
-  ...{ pharmacyName, branchName, cashierName },
+  pharmacyName,
+  branchName,
+  cashierName,
   time: clockTimeOf(sale, zoneAt),
   items: sale.items.map(item => ({ ...item, insured: item.insured ?? undefined })),
   allocations: sale.allocations.toSorted((one, other) =>
