@@ -26,6 +26,13 @@ const startSale = async (openTablet, details) => {
   return { ...pharmacy, page };
 };
 
+const dispatchOrder = async () => {
+  const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
+  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
+  await shop.cashier.post(`/orders/${id}/dispatch`);
+  return { shop, path: `/orders/${id}` };
+};
+
 const enterCard = async (page, amount) => {
   await choose(dialog(page), 'Card');
   await fillIn(page, { Amount: amount, 'Reference (optional)': 'OK71' });
@@ -159,9 +166,7 @@ test('a payment outlasts the last line, and Clear asks for it to be paid back', 
 test('a delivery’s card part outlasts a closed dialog, a restart and a lost reply', async ({
   openTablet,
 }) => {
-  const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
-  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
-  await shop.cashier.post(`/orders/${id}/dispatch`);
+  const { shop } = await dispatchOrder();
   const page = await openTablet(shop.cashier);
   const openPayment = async () => {
     await openTab(page, 'Orders');
@@ -189,9 +194,7 @@ test('a delivery’s card part outlasts a closed dialog, a restart and a lost re
 test('every tablet knows what was paid for a delivery, and pays it back if that fails', async ({
   openTablet,
 }) => {
-  const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
-  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
-  await shop.cashier.post(`/orders/${id}/dispatch`);
+  const { shop, path } = await dispatchOrder();
   const page = await openTablet(shop.cashier);
   const other = await openTablet(shop.admin);
   for (const tablet of [page, other]) {
@@ -204,7 +207,7 @@ test('every tablet knows what was paid for a delivery, and pays it back if that 
   await press(other, 'Delivered');
   await expect(button(other, 'Remove the payment of $25.00')).toBeVisible();
 
-  await shop.admin.post(`/orders/${id}/fail-delivery`, { reason: 'Refused at the door' });
+  await shop.admin.post(`${path}/fail-delivery`, { reason: 'Refused at the door' });
   await expect(words(page, 'Pay back $25.00')).toBeVisible();
   await expect(words(other, 'Card · $25.00 · OK71')).toBeVisible();
   await press(other, 'I have paid back $25.00');
@@ -215,10 +218,7 @@ test('every tablet knows what was paid for a delivery, and pays it back if that 
 test('a delivery’s payment on another tablet is not overlooked, and can be taken off', async ({
   openTablet,
 }) => {
-  const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
-  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
-  const path = `/orders/${id}`;
-  await shop.cashier.post(`${path}/dispatch`);
+  const { shop, path } = await dispatchOrder();
   const page = await openTablet(shop.cashier);
   await openTab(page, 'Orders');
   await openTab(page, 'Out for delivery');
@@ -240,9 +240,7 @@ test('a delivery’s payment on another tablet is not overlooked, and can be tak
 test('a payment entered offline is pointed out if a colleague completed the delivery without it', async ({
   openTablet,
 }) => {
-  const shop = await openCounter({ price: '40.00' }, { deliveryEnabled: true });
-  const { id } = await readyOrder(await createPerson(), shop, shop.lines, deliveryNear(shop));
-  await shop.cashier.post(`/orders/${id}/dispatch`);
+  const { shop, path } = await dispatchOrder();
   const page = await openTablet(shop.cashier);
   await openTab(page, 'Orders');
   await openTab(page, 'Out for delivery');
@@ -251,7 +249,7 @@ test('a payment entered offline is pointed out if a colleague completed the deli
   await enterCard(page, 25);
   await expect(button(page, 'Remove the payment of $25.00')).toBeVisible();
 
-  await shop.admin.post(`/orders/${id}/deliver`, { payments: [{ method: 'cash', amount: '40' }] });
+  await shop.admin.post(`${path}/deliver`, { payments: [{ method: 'cash', amount: '40' }] });
   await page.unroute('**/door-payments');
   await expect(words(page, /was completed without a payment that you entered/)).toBeVisible();
 });
