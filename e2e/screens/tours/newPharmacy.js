@@ -17,8 +17,12 @@ const PRICE_LIST = [
 const newOwner = async () => {
   const pharmacy = await createPharmacy({ currency: 'UGX', approvedAt: null });
   await createStockedProduct(pharmacy, { name: 'Amlodipine', price: '1200000' });
-  await importFile(pharmacy.admin, 'Name,Price,Rx\nAmlodipine,1250000,no\nBoron,8000,no');
-  return pharmacy.admin;
+  const { admin } = pharmacy;
+  await importFile(admin, 'Name,Price,Rx\nBoron,8000,no\nCopper,7000,no');
+  // An edit gives that import's Undo something to keep.
+  const [boron] = (await admin.get('/products?q=boron')).items;
+  await admin.patch(`/products/${boron.id}`, { price: '8500' });
+  return admin;
 };
 
 const chooseFile = async guide => {
@@ -31,7 +35,6 @@ const chooseFile = async guide => {
 
 const choosePrice = ({ page }) => page.getByRole('radio', { name: 'MRP' }).click();
 
-// The later import has changed its price again, so the Undo has something to keep.
 const undoEarlierImport = ({ page, pattern }) =>
   page
     .getByRole('button', { name: pattern('imports.sheet.undoNamed') })
