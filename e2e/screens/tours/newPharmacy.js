@@ -79,7 +79,7 @@ export default [
       ImportResult: [press('imports.confirm'), see('imports.fixAndRepeat')],
       'ProductImport: recent': [back, see('imports.recent')],
       'ProductImport: undo': [undoEarlierImport, see('imports.sheet.undoTitle')],
-      'ImportResult: undone': [press('imports.undoConfirm'), see('imports.list.kept')],
+      'ImportResult: undone': [press('imports.undoConfirm'), see('imports.kept.productEdited')],
     },
   },
   ...stateTours({
